@@ -1,0 +1,58 @@
+import { Buffer } from 'buffer';
+
+import type {
+  DownloadRequest,
+  FilePath,
+  FileStore,
+} from '../src/services/types';
+
+export function createMemoryFileStore() {
+  const contents = new Map<FilePath, Buffer>();
+
+  function readBytes(path: FilePath): Buffer {
+    const bytes = contents.get(path);
+    if (bytes === undefined) {
+      throw new Error(`File does not exist: path=${path}`);
+    }
+    return bytes;
+  }
+
+  function listPaths(root: FilePath): FilePath[] {
+    return [...contents.keys()].filter(
+      path => path === root || path.startsWith(`${root}/`),
+    );
+  }
+
+  const fileStore = {
+    getUri: path => `file:///${path}`,
+    hasFile: async path => contents.has(path),
+    listFiles: async directory =>
+      listPaths(directory)
+        .filter(path => path.lastIndexOf('/') === directory.length)
+        .map(path => ({ path, sizeBytes: readBytes(path).length })),
+    readText: async path => readBytes(path).toString(),
+    readBase64: async path => readBytes(path).toString('base64'),
+    async writeBytes(path, bytes) {
+      contents.set(path, Buffer.from(bytes));
+    },
+    async copyFile(source, destination) {
+      contents.set(destination, readBytes(source));
+    },
+    async moveFile(source, destination) {
+      contents.set(destination, readBytes(source));
+      contents.delete(source);
+    },
+    async deletePath(root) {
+      listPaths(root).forEach(path => contents.delete(path));
+    },
+    downloadFile: jest.fn(async ({ url, destination }: DownloadRequest) => {
+      contents.set(destination, Buffer.from(`content of ${url}`));
+      return { status: 200 };
+    }),
+    appendToForm(form, fieldName, file) {
+      form.append(fieldName, readBytes(file.path).toString('base64'));
+    },
+  } satisfies FileStore;
+
+  return { ...fileStore, readBytes, listPaths };
+}
