@@ -1,0 +1,1 @@
+"""Finds payment slips and due dates in QR payloads and page text."""

@@ -1,0 +1,1 @@
+"""Reads QR codes and text from page images."""

@@ -1,0 +1,1 @@
+"""Unpacks e-mail messages."""

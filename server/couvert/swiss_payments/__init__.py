@@ -1,0 +1,1 @@
+"""Swiss payment standards. This package imports neither Flask nor the database."""
