@@ -1,0 +1,99 @@
+import { useSyncExternalStore } from 'react';
+
+import {
+  DEVICE_SWITCHES,
+  getSwitch,
+  setSwitch,
+  subscribeToSwitches,
+  type SwitchName,
+  type SwitchValue,
+} from '../deviceSwitches';
+import { consumeLocationLink } from '../services/links';
+import logoUrl from './logo.svg';
+import './previewPage.css';
+
+const PHONE_HEIGHT_WITH_MARGINS = 908;
+
+const VALUE_LABELS: Record<SwitchValue<SwitchName>, string> = {
+  online: 'Online',
+  offline: 'Offline',
+  undetermined: 'Not asked',
+  granted: 'Granted',
+  denied: 'Denied',
+  present: 'Present',
+  missing: 'Missing',
+  succeeds: 'Succeeds',
+  fails: 'Fails',
+};
+
+const phoneUrl = consumeLocationLink() ?? '/';
+
+function subscribeToResize(listener: () => void) {
+  window.addEventListener('resize', listener);
+  return () => window.removeEventListener('resize', listener);
+}
+
+function getPhoneScale() {
+  return Math.min(1, window.innerHeight / PHONE_HEIGHT_WITH_MARGINS);
+}
+
+function DeviceSwitch({ name, label }: { name: SwitchName; label: string }) {
+  const selectedValue = useSyncExternalStore(subscribeToSwitches, () =>
+    getSwitch(name),
+  );
+  return (
+    <fieldset>
+      <legend>{label}</legend>
+      <div className="segments">
+        {DEVICE_SWITCHES[name].map(value => (
+          <label key={value}>
+            <input
+              type="radio"
+              name={name}
+              checked={value === selectedValue}
+              onChange={() => setSwitch(name, value)}
+            />
+            {VALUE_LABELS[value]}
+          </label>
+        ))}
+      </div>
+    </fieldset>
+  );
+}
+
+/** The app runs in an iframe, so that its window has the dimensions of a phone. */
+export function PreviewPage() {
+  const scale = useSyncExternalStore(subscribeToResize, getPhoneScale);
+  return (
+    <main className="preview">
+      <div className="phone" style={{ scale }}>
+        <iframe title="Couvert" src={phoneUrl} allow="clipboard-write" />
+      </div>
+      <aside>
+        <h1>
+          <img src={logoUrl} alt="" />
+          Couvert preview
+        </h1>
+        <p>
+          The phone app with simulated hardware. Test logins are in{' '}
+          <code>dev/README.md</code>.
+        </p>
+        <a
+          href={`${import.meta.env.API_URL}/dev`}
+          target="_blank"
+          rel="noreferrer"
+        >
+          Open the dev console
+          <small>Sign-in codes, letters, sample bills and the fake bank</small>
+        </a>
+        <DeviceSwitch name="connectivity" label="Connectivity" />
+        <DeviceSwitch name="cameraPermission" label="Camera permission" />
+        <DeviceSwitch name="camera" label="Camera" />
+        <DeviceSwitch
+          name="deviceAuthentication"
+          label="Biometrics or passcode"
+        />
+      </aside>
+    </main>
+  );
+}

@@ -1,0 +1,23 @@
+import { createRoot } from 'react-dom/client';
+
+import './fonts.css';
+import { forwardLinkToOpener, isSystemBrowser } from './services/links';
+
+const MAX_PHONE_WIDTH = 500;
+
+async function startPreview() {
+  const root = createRoot(document.getElementById('root')!);
+  if (window.innerWidth > MAX_PHONE_WIDTH) {
+    const { PreviewPage } = await import('./frame/PreviewPage');
+    root.render(<PreviewPage />);
+  } else {
+    const { createPhoneScreen } = await import('./phoneScreen');
+    root.render(await createPhoneScreen());
+  }
+}
+
+if (isSystemBrowser()) {
+  forwardLinkToOpener();
+} else {
+  startPreview();
+}

@@ -1,0 +1,52 @@
+import axios from 'axios';
+import { encodeToBase64 } from 'pdf-lib';
+
+import { getParentDirectory } from '../../src/services/filePaths';
+import type { FileStore } from '../../src/services/types';
+import {
+  deleteBlob,
+  getBlobUri,
+  listBlobPaths,
+  readBlob,
+  writeBlob,
+} from './blobStore';
+
+export const files: FileStore = {
+  getUri: getBlobUri,
+  hasFile: async path => listBlobPaths(path).includes(path),
+  listFiles: async directory =>
+    listBlobPaths(directory)
+      .filter(path => getParentDirectory(path) === directory)
+      .map(path => ({ path, sizeBytes: readBlob(path).size })),
+  readText: async path => readBlob(path).text(),
+  readBase64: async path =>
+    encodeToBase64(new Uint8Array(await readBlob(path).arrayBuffer())),
+  writeBytes: (path, bytes) => writeBlob(path, new Blob([bytes.slice()])),
+  copyFile: async (source, destination) =>
+    writeBlob(destination, readBlob(source)),
+  async moveFile(source, destination) {
+    await writeBlob(destination, readBlob(source));
+    await deleteBlob(source);
+  },
+  async deletePath(root) {
+    await Promise.all(listBlobPaths(root).map(deleteBlob));
+  },
+  async downloadFile({ url, headers, destination, signal, onProgress }) {
+    const response = await axios.get<Blob>(url, {
+      headers,
+      signal,
+      responseType: 'blob',
+      validateStatus: null,
+      onDownloadProgress: ({ loaded, total }) =>
+        onProgress(loaded, total ?? null),
+    });
+    await writeBlob(destination, response.data);
+    return { status: response.status };
+  },
+  appendToForm(form, fieldName, { path, fileName, mimeType }) {
+    form.append(
+      fieldName,
+      new File([readBlob(path)], fileName, { type: mimeType }),
+    );
+  },
+};

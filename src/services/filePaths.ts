@@ -1,0 +1,39 @@
+import { v4 as createUuid } from 'uuid';
+
+import type { FilePath } from './types';
+
+/** 80 UTF-16 code units stay below the file systems' limit of 255 UTF-8 bytes. */
+const MAX_FILE_NAME_LENGTH = 80;
+
+/** Returns the extension of `fileName` with its dot, or '' if it has none. */
+export function getExtension(fileName: string): string {
+  return /\.[a-z][a-z0-9]{1,4}$/i.exec(fileName)?.[0] ?? '';
+}
+
+/**
+ * Replaces the characters that are special in a path or a URI, because the
+ * native libraries disagree on whether a `file://` URI is percent-encoded.
+ */
+function sanitizeFileName(fileName: string): string {
+  const extension = getExtension(fileName);
+  const stem = fileName
+    .slice(0, fileName.length - extension.length)
+    .normalize()
+    .slice(0, MAX_FILE_NAME_LENGTH - extension.length)
+    .replace(/[^\p{L}\p{N} .,()&+'-]+/gu, '_')
+    .replace(/^[. ]+|[. ]+$/g, '');
+  return `${stem || '_'}${extension}`;
+}
+
+/** Returns a path that ends in `fileName`, in a new temporary directory. */
+export function createTemporaryPath(fileName: string): FilePath {
+  return `temporary/${createUuid()}/${sanitizeFileName(fileName)}`;
+}
+
+export function getBaseName(path: string): string {
+  return path.slice(path.lastIndexOf('/') + 1);
+}
+
+export function getParentDirectory(path: string): string {
+  return path.slice(0, path.lastIndexOf('/'));
+}
