@@ -1,0 +1,1 @@
+"""The server of Couvert, a Swiss digital postbox."""

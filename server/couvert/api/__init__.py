@@ -1,0 +1,1 @@
+"""The JSON API: a route parses, calls a service and serialises."""

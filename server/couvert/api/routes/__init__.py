@@ -1,0 +1,1 @@
+"""One module per resource. Each exports a `blueprint`, which `init_api` registers."""

@@ -1,0 +1,31 @@
+"""Probes for load balancers, and for the app's reachability check."""
+
+import os
+
+from redis import Redis
+from sqlalchemy import select
+
+from couvert.api.blueprint import ApiBlueprint
+from couvert.core.config import get_settings
+from couvert.core.database import db
+from couvert.core.errors import UnavailableError
+
+blueprint = ApiBlueprint("health", __name__)
+
+
+@blueprint.get("/health")
+@blueprint.response(204)
+def check_health() -> None:
+    """Answer as long as the process serves requests."""
+
+
+@blueprint.get("/ready")
+@blueprint.response(204)
+def check_readiness() -> None:
+    """Answer 503 unless PostgreSQL, Redis and the storage volume are available."""
+    settings = get_settings()
+    db.session.execute(select(1))
+    with Redis.from_url(settings.redis_url, socket_timeout=2, retry=None) as redis:
+        redis.ping()
+    if not os.access(settings.storage_directory, os.W_OK):
+        raise UnavailableError("STORAGE_DIRECTORY is not writable")

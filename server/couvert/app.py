@@ -1,0 +1,52 @@
+"""The application factory that every process uses."""
+
+from dataclasses import dataclass
+
+from flask import Flask
+
+from couvert.api.setup import init_api
+from couvert.core.config import Settings
+from couvert.core.database import db
+from couvert.core.discovery import import_feature_modules
+from couvert.core.encryption import KeyRing
+from couvert.core.http import init_http
+from couvert.core.letters import LetterSender
+from couvert.core.mail_sender import MailSender
+from couvert.core.rate_limits import init_rate_limits
+from couvert.core.sockets import init_sockets
+from couvert.core.task_queue import init_task_queue
+from couvert.payments.gateway import BankGateway
+from couvert.web import init_web
+
+
+@dataclass(frozen=True)
+class Gateways:
+    bank: BankGateway
+    mail_sender: MailSender
+    letter_sender: LetterSender
+
+
+def create_app(settings: Settings, gateways: Gateways) -> Flask:
+    app = Flask("couvert", static_folder=None, template_folder="core/templates")
+    app.config["SQLALCHEMY_DATABASE_URI"] = settings.database_url
+    app.extensions.update(
+        settings=settings,
+        key_ring=KeyRing(settings.encryption_keys, settings.encryption_key_version),
+        bank_gateway=gateways.bank,
+        mail_sender=gateways.mail_sender,
+        letter_sender=gateways.letter_sender,
+    )
+
+    for module_name in ("models", "errors", "tasks"):
+        import_feature_modules(module_name)
+    for module in import_feature_modules("cli"):
+        app.cli.add_command(module.cli)
+
+    db.init_app(app)
+    init_http(app, settings)
+    init_task_queue(app, settings)
+    init_rate_limits(app, settings)
+    init_api(app)
+    init_web(app)
+    init_sockets(app, settings)
+    return app

@@ -1,0 +1,140 @@
+"""Settings, read from environment variables and validated at start."""
+
+from decimal import Decimal
+from typing import Annotated, Literal, Self, TypeVar
+
+import limits
+from flask import current_app
+from pydantic import (
+    AfterValidator,
+    Base64Bytes,
+    DirectoryPath,
+    Field,
+    FilePath,
+    ValidationError,
+    model_validator,
+)
+from pydantic_settings import BaseSettings, SettingsError
+from stdnum import iban
+
+KEY_SIZE_BYTES = 32
+
+
+def _check_key_size(key: bytes) -> bytes:
+    if len(key) != KEY_SIZE_BYTES:
+        raise ValueError(f"expected {KEY_SIZE_BYTES} base64-encoded bytes, got {len(key)}")
+    return key
+
+
+def _check_rate_limit(rate_limit: str) -> str:
+    limits.parse_many(rate_limit)
+    return rate_limit
+
+
+RateLimit = Annotated[str, AfterValidator(_check_rate_limit)]
+Key = Annotated[Base64Bytes, AfterValidator(_check_key_size)]
+KeyVersion = Annotated[int, Field(ge=1, le=65535)]
+Secret = Annotated[str, Field(min_length=32, repr=False)]
+Iban = Annotated[str, AfterValidator(lambda value: iban.validate(value))]
+QrIban = Annotated[Iban, Field(pattern=r"^(CH|LI)\d\d3[01]")]
+EmailAddress = Annotated[str, Field(pattern=r"^[^@\s]+@[^@\s]+$")]
+Price = Annotated[Decimal, Field(gt=0, decimal_places=2)]
+
+
+class Settings(BaseSettings):
+    """The settings that `create_app` needs. A field's variable is its name in upper case."""
+
+    database_url: str = Field(pattern=r"^postgresql://", repr=False)
+    redis_url: str = Field(pattern=r"^rediss?://", repr=False)
+    redis_key_prefix: str = "couvert"
+    storage_directory: DirectoryPath
+
+    encryption_keys: dict[KeyVersion, Key] = Field(repr=False)
+    encryption_key_version: KeyVersion = 1
+    lookup_key: Key = Field(repr=False)
+    secret_key: Secret
+    scanning_centre_token: Secret
+
+    public_base_url: str = Field(pattern=r"^https?://[^/]+$")
+    app_link_base_url: str = Field(default="couvert://", pattern=r"/$")
+    postbox_domain: str = Field(pattern=r"^[a-z0-9.-]+$")
+    trusted_proxy_count: int = Field(default=1, ge=0)
+    socket_async_mode: Literal["threading", "gevent"] = "threading"
+    auth_rate_limit_per_address: RateLimit = "10/15 minutes;50/day"
+    auth_rate_limit_per_client: RateLimit = "100/15 minutes"
+    search_cache_bytes: int = Field(default=256 * 1024 * 1024, gt=0)
+
+    mail_from: EmailAddress
+    operator_email: EmailAddress
+    operator_name: str
+    operator_street: str
+    operator_building_number: str
+    operator_postal_code: str
+    operator_town: str
+
+    # The collection account holds the users' top-ups. Statements name it by its regular IBAN;
+    # payers use its QR-IBAN. Subscription bills are paid to the operator's own QR-IBAN.
+    collection_iban: Iban
+    collection_qr_iban: QrIban
+    billing_iban: QrIban
+    standard_price_chf: Price = Decimal("119.00")
+    premium_price_chf: Price = Decimal("239.00")
+
+    @property
+    def uses_https(self) -> bool:
+        return self.public_base_url.startswith("https://")
+
+    @model_validator(mode="after")
+    def check_encryption_key_version(self) -> Self:
+        if self.encryption_key_version not in self.encryption_keys:
+            raise ValueError(
+                f"ENCRYPTION_KEY_VERSION {self.encryption_key_version} is not in ENCRYPTION_KEYS"
+            )
+        return self
+
+
+class ProductionSettings(Settings):
+    """Adds the settings of the real gateways, and requires HTTPS."""
+
+    public_base_url: str = Field(pattern=r"^https://[^/]+$")
+    bank_gateway: str = Field(pattern=r"^[\w.]+:\w+$")
+    letter_spool_directory: DirectoryPath
+    mail_relay_host: str
+    mail_relay_port: int = 587
+    mail_relay_username: str | None = None
+    mail_relay_password: str = Field(default="", repr=False)
+
+
+class SmtpSettings(BaseSettings):
+    """The listener of the SMTP process."""
+
+    smtp_host: str
+    smtp_port: int = 25
+    smtp_tls_certificate_file: FilePath
+    smtp_tls_key_file: FilePath
+
+
+SettingsT = TypeVar("SettingsT", bound=BaseSettings)
+
+
+def load_settings(settings_class: type[SettingsT]) -> SettingsT:
+    """Read `settings_class` from the environment.
+
+    Raises:
+        SystemExit: With one line per missing or invalid variable. Values are never printed.
+    """
+    try:
+        return settings_class()
+    except SettingsError as error:
+        raise SystemExit(f"Invalid settings: {error}") from None
+    except ValidationError as error:
+        lines = [
+            f"  {'.'.join(map(str, detail['loc'])).upper() or 'Settings'}: {detail['msg']}"
+            for detail in error.errors()
+        ]
+        raise SystemExit("\n".join(["Invalid settings:", *lines])) from None
+
+
+def get_settings() -> Settings:
+    settings: Settings = current_app.extensions["settings"]
+    return settings

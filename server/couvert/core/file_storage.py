@@ -1,0 +1,79 @@
+"""Encrypted files on the storage volume.
+
+A file key is `<account id>/<random id>`, the path below `STORAGE_DIRECTORY`. A file is a sequence
+of ciphertexts of `SEGMENT_SIZE` plaintext bytes each, so that it can be streamed. The last segment
+is shorter, and may be empty. The file key and the segment index are the associated data, so that
+a truncated, reordered or swapped file fails to decrypt.
+"""
+
+import shutil
+from collections.abc import Iterable, Iterator
+from itertools import count
+from pathlib import Path
+from uuid import UUID, uuid4
+
+from couvert.core.atomic_files import sync_directory, write_atomically
+from couvert.core.config import get_settings
+from couvert.core.encryption import CIPHERTEXT_OVERHEAD, KeyRing, get_key_ring
+
+SEGMENT_SIZE = 1024 * 1024
+
+
+def store_file(account_id: UUID, content: bytes | memoryview) -> str:
+    """Encrypt `content`, write it durably and return its file key."""
+    file_key = f"{account_id}/{uuid4()}"
+    account_directory = get_file_path(file_key).parent
+    if not account_directory.exists():
+        account_directory.mkdir(exist_ok=True)
+        sync_directory(account_directory.parent)
+    view = memoryview(content)
+    offsets = range(0, len(view) + 1, SEGMENT_SIZE)
+    write_segments(file_key, (view[offset : offset + SEGMENT_SIZE] for offset in offsets))
+    return file_key
+
+
+def write_segments(file_key: str, segments: Iterable[bytes | memoryview]) -> None:
+    """Replace the file of `file_key` with `segments`, encrypted under the active key."""
+    key_ring = get_key_ring()
+    ciphertexts = (
+        key_ring.encrypt(segment, _build_associated_data(file_key, index))
+        for index, segment in enumerate(segments)
+    )
+    write_atomically(get_file_path(file_key), ciphertexts)
+
+
+def read_file(file_key: str) -> bytes:
+    return b"".join(stream_file(file_key))
+
+
+def stream_file(file_key: str) -> Iterator[bytes]:
+    """Return the plaintext segments of `file_key`. Iterating needs no application context."""
+    return _decrypt_segments(get_file_path(file_key), file_key, get_key_ring())
+
+
+def delete_file(file_key: str) -> None:
+    get_file_path(file_key).unlink(missing_ok=True)
+
+
+def delete_account_files(account_id: UUID) -> None:
+    account_directory = get_settings().storage_directory / str(account_id)
+    if account_directory.exists():
+        shutil.rmtree(account_directory)
+
+
+def get_file_path(file_key: str) -> Path:
+    return get_settings().storage_directory / file_key
+
+
+def _decrypt_segments(path: Path, file_key: str, key_ring: KeyRing) -> Iterator[bytes]:
+    with path.open("rb") as file:
+        for index in count():
+            ciphertext = file.read(SEGMENT_SIZE + CIPHERTEXT_OVERHEAD)
+            segment = key_ring.decrypt(ciphertext, _build_associated_data(file_key, index))
+            yield segment
+            if len(segment) < SEGMENT_SIZE:
+                return
+
+
+def _build_associated_data(file_key: str, segment_index: int) -> bytes:
+    return f"{file_key}:{segment_index}".encode()

@@ -1,0 +1,48 @@
+"""Turns an `OutgoingMail` into a MIME message in Couvert's layout."""
+
+from email.headerregistry import Address
+from email.message import EmailMessage
+from email.utils import format_datetime
+from uuid import UUID
+
+from flask import render_template
+
+from couvert.core.clock import get_now
+from couvert.core.config import get_settings
+from couvert.core.file_storage import read_file
+from couvert.core.mail import OutgoingMail
+from couvert.core.translations import translate
+
+
+def render_mail(mail: OutgoingMail, mail_id: UUID) -> EmailMessage:
+    """Build the message. `mail_id` becomes its Message-ID, which a repeated delivery keeps."""
+    settings = get_settings()
+    sender = Address("Couvert", addr_spec=settings.mail_from)
+    message = EmailMessage()
+    message["From"] = sender
+    message["To"] = mail.recipient
+    message["Subject"] = _collapse_whitespace(mail.subject)
+    message["Date"] = format_datetime(get_now())
+    message["Message-ID"] = f"<{mail_id}@{sender.domain}>"
+    message["Auto-Submitted"] = "auto-generated"
+    if mail.reply_to:
+        message["Reply-To"] = mail.reply_to
+
+    footer = translate("couvert.core", mail.language, "mail.footer")
+    context = {"mail": mail, "footer": footer, "settings": settings}
+    message.set_content(render_template("mail/message.txt", **context))
+    message.add_alternative(render_template("mail/message.html", **context), subtype="html")
+
+    if mail.attachment:
+        maintype, subtype = mail.attachment.mime_type.split("/")
+        message.add_attachment(
+            read_file(mail.attachment.file_key),
+            maintype=maintype,
+            subtype=subtype,
+            filename=_collapse_whitespace(mail.attachment.file_name),
+        )
+    return message
+
+
+def _collapse_whitespace(header_value: str) -> str:
+    return " ".join(header_value.split())

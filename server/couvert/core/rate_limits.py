@@ -1,0 +1,17 @@
+"""The rate limiter. Its keys are stored in Redis: hash any key that holds personal data."""
+
+from flask import Flask
+from flask_limiter import Limiter
+from flask_limiter.util import get_remote_address
+
+from couvert.core.config import Settings
+
+limiter = Limiter(key_func=get_remote_address)
+
+
+def init_rate_limits(app: Flask, settings: Settings) -> None:
+    app.config.update(
+        RATELIMIT_STORAGE_URI=settings.redis_url,
+        RATELIMIT_STORAGE_OPTIONS={"key_prefix": f"{settings.redis_key_prefix}:limits"},
+    )
+    limiter.init_app(app)

@@ -1,0 +1,21 @@
+"""The Socket.IO instance. Every process emits through Redis."""
+
+from flask import Flask
+from flask_socketio import SocketIO
+
+from couvert.core.config import Settings
+
+socketio = SocketIO()
+
+
+def init_sockets(app: Flask, settings: Settings) -> None:
+    socketio.init_app(
+        app,
+        async_mode=settings.socket_async_mode,
+        message_queue=settings.redis_url,
+        channel=f"{settings.redis_key_prefix}:events",
+        # Without long polling, the proxy needs no sticky sessions.
+        transports=["websocket"],
+        # A socket authenticates with the bearer token, never a cookie, so its origin is irrelevant.
+        cors_allowed_origins="*",
+    )

@@ -1,0 +1,69 @@
+"""The Celery instance. Task arguments cross Redis unencrypted, so tasks take row ids only."""
+
+from enum import StrEnum
+from uuid import UUID
+
+from celery import Celery, Task
+from celery.signals import setup_logging
+from flask import Flask
+
+from couvert.core.config import Settings
+from couvert.core.database import db, run_after_commit
+from couvert.core.logs import request_id
+
+DEFAULT_TIME_LIMIT_SECONDS = 600
+# Redis redelivers an unacknowledged task after this time, so it exceeds every task's time limit.
+VISIBILITY_TIMEOUT_SECONDS = 2 * 3600
+
+
+class Queue(StrEnum):
+    DEFAULT = "default"
+    OCR = "ocr"
+    PAYMENTS = "payments"
+
+
+class TransactionalTask(Task):  # type: ignore[type-arg]  # Task is generic only in its stubs.
+    """Runs in its own application context, and commits when the task returns."""
+
+    def __call__(self, *args: object, **kwargs: object) -> object:
+        request_id.set(self.request.id)
+        flask_app: Flask = self.app.conf["flask_app"]
+        with flask_app.app_context():
+            result = self.run(*args, **kwargs)
+            db.session.commit()
+            return result
+
+
+celery = Celery("couvert", task_cls=TransactionalTask)
+
+
+@setup_logging.connect
+def keep_logging_configuration(**_: object) -> None:
+    """Celery replaces the log handlers unless this signal has a receiver."""
+
+
+def init_task_queue(app: Flask, settings: Settings) -> None:
+    celery.conf.update(
+        flask_app=app,
+        broker_url=settings.redis_url,
+        broker_transport_options={
+            "global_keyprefix": f"{settings.redis_key_prefix}:",
+            "visibility_timeout": VISIBILITY_TIMEOUT_SECONDS,
+            "socket_connect_timeout": 2,
+        },
+        broker_connection_max_retries=None,
+        task_default_queue=Queue.DEFAULT.value,
+        task_ignore_result=True,
+        task_time_limit=DEFAULT_TIME_LIMIT_SECONDS,
+        # Only these three together redeliver the task of a killed pool process.
+        task_acks_late=True,
+        task_reject_on_worker_lost=True,
+        worker_prefetch_multiplier=1,
+        timezone="Europe/Zurich",
+    )
+
+
+def enqueue_after_commit(task_name: str, *row_ids: UUID) -> None:
+    """Enqueue the task `task_name` with `row_ids` once the current transaction commits."""
+    task = celery.tasks[task_name]
+    run_after_commit(lambda: task.delay(*row_ids))

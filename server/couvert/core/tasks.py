@@ -1,0 +1,49 @@
+"""Delivers the outbox."""
+
+import logging
+from datetime import timedelta
+from uuid import UUID
+
+from sqlalchemy import select
+
+from couvert.core.clock import get_now
+from couvert.core.database import db
+from couvert.core.mail import MAIL_SERIALIZER
+from couvert.core.mail_rendering import render_mail
+from couvert.core.mail_sender import get_mail_sender
+from couvert.core.models import OutboxMail
+from couvert.core.task_queue import celery, enqueue_after_commit
+
+logger = logging.getLogger(__name__)
+
+# The delay doubles with each attempt, so the last one is made after about 34 hours.
+FIRST_RETRY_DELAY = timedelta(seconds=30)
+MAX_ATTEMPT_COUNT = 13
+
+
+@celery.task
+def deliver_mail(mail_id: UUID) -> None:
+    """Send the outbox row `mail_id` and delete it, or schedule its next attempt."""
+    row = db.session.get(OutboxMail, mail_id, with_for_update={"skip_locked": True})
+    if row is None:
+        return
+    try:
+        message = render_mail(MAIL_SERIALIZER.validate_json(row.content_json), row.id)
+        get_mail_sender().send_message(message)
+    except OSError:
+        row.next_attempt_at = get_now() + FIRST_RETRY_DELAY * 2**row.attempt_count
+        row.attempt_count += 1
+        logger.exception("Mail %s failed at attempt %d", mail_id, row.attempt_count)
+        if row.attempt_count < MAX_ATTEMPT_COUNT:
+            return
+    db.session.delete(row)
+
+
+@celery.task
+def enqueue_due_mails() -> None:
+    due_ids = select(OutboxMail.id).where(OutboxMail.next_attempt_at <= get_now())
+    for mail_id in db.session.scalars(due_ids):
+        enqueue_after_commit(deliver_mail.name, mail_id)
+
+
+celery.add_periodic_task(30, enqueue_due_mails.s(), name="enqueue-due-mails")

@@ -1,0 +1,8 @@
+"""The entry point of Celery's workers and beat."""
+
+from couvert.core.task_queue import celery
+from couvert.production import create_production_app
+
+__all__ = ["celery"]
+
+create_production_app()

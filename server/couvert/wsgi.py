@@ -1,0 +1,5 @@
+"""The entry point of gunicorn and of the `flask` command."""
+
+from couvert.production import create_production_app
+
+app = create_production_app()

@@ -1,0 +1,1 @@
+"""Development tooling: fake gateways, seed data and the dev console. Never deployed."""

@@ -1,0 +1,56 @@
+"""Settings for development and tests. The keys are public and protect nothing."""
+
+import base64
+import os
+from pathlib import Path
+
+from stdnum import iban
+
+from couvert.core.config import Settings
+
+DEFAULT_DATABASE_URL = "postgresql:///couvert_dev"
+DEFAULT_REDIS_URL = "redis://127.0.0.1:6379/0"
+
+
+def get_database_url() -> str:
+    return os.environ.get("DATABASE_URL", DEFAULT_DATABASE_URL)
+
+
+def get_redis_url() -> str:
+    return os.environ.get("REDIS_URL", DEFAULT_REDIS_URL)
+
+
+def create_swiss_iban(bank_code: str, account_number: str) -> str:
+    basic_number = bank_code + account_number.zfill(12)
+    return f"CH{iban.calc_check_digits('CH00' + basic_number)}{basic_number}"
+
+
+FIXED_VALUES: dict[str, object] = {
+    "encryption_keys": {1: base64.b64encode(b"development-only encryption key.").decode()},
+    "lookup_key": base64.b64encode(b"development-only lookup key.....").decode(),
+    "secret_key": "development-only secret key.....",
+    "scanning_centre_token": "development-only-scanning-centre-token",
+    "postbox_domain": "couvert.example",
+    "mail_from": "no-reply@couvert.example",
+    "operator_email": "operator@couvert.example",
+    "operator_name": "Couvert AG",
+    "operator_street": "Postgasse",
+    "operator_building_number": "7",
+    "operator_postal_code": "3011",
+    "operator_town": "Bern",
+    "collection_iban": "CH6307990000471100815",
+    "collection_qr_iban": "CH0331990000471100815",
+    "billing_iban": create_swiss_iban("31990", "471100900"),
+}
+
+
+def create_settings(database_url: str, storage_directory: Path, **overrides: object) -> Settings:
+    return Settings.model_validate(
+        {
+            **FIXED_VALUES,
+            "database_url": database_url,
+            "redis_url": get_redis_url(),
+            "storage_directory": storage_directory,
+            **overrides,
+        }
+    )
