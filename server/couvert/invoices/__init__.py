@@ -1,0 +1,1 @@
+"""Invoices: their details, lists, summary and warnings."""

@@ -1,0 +1,1 @@
+"""The transaction account: its movements, and top-ups from the operator's bank statements."""

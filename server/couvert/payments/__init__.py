@@ -1,0 +1,1 @@
+"""Bank accounts, `BankGateway` and the payment state machine."""

@@ -1,0 +1,36 @@
+from couvert.core.errors import ConflictError, FieldErrorCode, UnavailableError
+
+
+class PaymentFieldError(FieldErrorCode):
+    EXECUTION_DATE_IN_PAST = "execution_date_in_past"
+    TRANSACTION_ACCOUNT_CHF_ONLY = "transaction_account_chf_only"
+
+
+class BankUnavailableError(UnavailableError):
+    """The bank gave no answer. The request may or may not have reached it."""
+
+    code = "bank_unavailable"
+
+
+class ConsentExpiredError(ConflictError):
+    """The consent has expired or was revoked. The user has to reconnect the bank account."""
+
+    code = "consent_expired"
+
+
+class InvalidConsentError(ConflictError):
+    """The state or the authorization code of a consent is unknown, used or expired."""
+
+    code = "consent_invalid"
+
+
+class BankAccountInUseError(ConflictError):
+    code = "bank_account_in_use"
+
+
+class PaymentNotCancellableError(ConflictError):
+    code = "payment_not_cancellable"
+
+
+class WarningNotConfirmedError(ConflictError):
+    code = "warning_not_confirmed"

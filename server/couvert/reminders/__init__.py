@@ -1,0 +1,1 @@
+"""E-mail reminders of due invoices, failed payments and expiring bank consents."""

@@ -1,0 +1,68 @@
+"""The transactions of a camt file, and the key that identifies one across files."""
+
+from collections import Counter
+from collections.abc import Iterable, Iterator
+from dataclasses import dataclass
+from datetime import date
+from decimal import Decimal
+from enum import StrEnum
+
+
+class Direction(StrEnum):
+    """The direction of the booking itself, also for a reversal."""
+
+    CREDIT = "CRDT"
+    DEBIT = "DBIT"
+
+
+@dataclass(frozen=True)
+class CamtTransaction:
+    """One `TxDtls` element, or an `Ntry` that has none.
+
+    Attributes:
+        reference: The structured reference, else one in the free text; upper case, no spaces.
+        entry_id: The entry's `AcctSvcrRef`.
+        transaction_id: The transaction's `AcctSvcrRef`, else its `UETR`.
+        description: The other party's name and the free text, for the operator's review.
+        is_batch_total: Whether this is the sum of several transactions without details.
+        has_sum_mismatch: Whether the entry's transactions differ from the entry's amount.
+    """
+
+    account_iban: str
+    amount: Decimal
+    currency: str
+    direction: Direction
+    is_booked: bool
+    is_reversal: bool
+    reference: str | None
+    value_date: date | None
+    entry_id: str | None
+    transaction_id: str | None
+    end_to_end_id: str | None
+    description: str
+    is_batch_total: bool
+    has_sum_mismatch: bool
+
+
+def iterate_booked_transactions(
+    transactions: Iterable[CamtTransaction],
+) -> Iterator[tuple[str, CamtTransaction]]:
+    """Yield the booked `transactions` of one file, each with its de-duplication key.
+
+    A transaction has the same key in a statement and in a notification. Equal transactions within
+    one file differ by their occurrence index.
+    """
+    occurrence_counts: Counter[str] = Counter()
+    for transaction in transactions:
+        if not transaction.is_booked:
+            continue
+        parts = (
+            transaction.account_iban,
+            transaction.transaction_id or transaction.entry_id or transaction.value_date,
+            transaction.direction,
+            transaction.reference,
+            transaction.amount,
+        )
+        key = "|".join(map(str, parts))
+        yield f"{key}|{occurrence_counts[key]}", transaction
+        occurrence_counts[key] += 1

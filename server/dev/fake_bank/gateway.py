@@ -1,0 +1,167 @@
+"""`FakeBankGateway`: the six calls of `BankGateway`, answered from an SQLite file."""
+
+import secrets
+import time
+from dataclasses import asdict
+from datetime import UTC, datetime, timedelta
+from pathlib import Path
+from urllib.parse import urlencode
+from uuid import UUID
+
+from authlib.oauth2.rfc7636 import create_s256_code_challenge
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from couvert.payments.errors import BankUnavailableError, ConsentExpiredError, InvalidConsentError
+from couvert.payments.gateway import (
+    Bank,
+    Consent,
+    ConsentRequest,
+    PaymentOrder,
+    PaymentStatus,
+    StatusReport,
+)
+from dev.fake_bank.banks import BANKS
+from dev.fake_bank.controls import REJECTION_MESSAGE, FakeBankControls
+from dev.fake_bank.records import (
+    Behavior,
+    BehaviorRecord,
+    ConsentRecord,
+    PaymentRecord,
+    RecordStore,
+)
+
+CONSENT_PAGE_PATH = "/fake-bank/consent"
+CONSENT_LIFETIME = timedelta(days=90)
+REJECTED_REFERENCE = "REJECT"
+# The share of `confirmation_delay` during which a payment is pending, before it is sent.
+PENDING_SHARE = 0.7
+
+
+class FakeBankGateway:
+    """Settles a payment `confirmation_delay` after its creation, whatever its execution date."""
+
+    def __init__(
+        self, state_path: Path, public_base_url: str, confirmation_delay: timedelta
+    ) -> None:
+        self._store = RecordStore(state_path)
+        self._public_base_url = public_base_url
+        self._delay_seconds = confirmation_delay.total_seconds()
+        self.controls = FakeBankControls(self._store)
+
+    def list_banks(self) -> list[Bank]:
+        return [Bank(bank.id, bank.name) for bank in BANKS.values()]
+
+    def start_consent(self, request: ConsentRequest) -> str:
+        query = {name: value for name, value in asdict(request).items() if value is not None}
+        return f"{self._public_base_url}{CONSENT_PAGE_PATH}?{urlencode(query)}"
+
+    def approve_consent(
+        self, bank_id: str, iban: str, code_challenge: str, redirect_uri: str
+    ) -> str:
+        """Record the customer's approval on the consent page, and return the authorization code."""
+        code = secrets.token_urlsafe()
+        with self._store.begin_transaction() as session:
+            session.add(
+                ConsentRecord(
+                    token=secrets.token_urlsafe(),
+                    code=code,
+                    code_challenge=code_challenge,
+                    redirect_uri=redirect_uri,
+                    bank_id=bank_id,
+                    iban=iban,
+                    expires_at=time.time() + CONSENT_LIFETIME.total_seconds(),
+                )
+            )
+        return code
+
+    def complete_consent(
+        self, bank_id: str, code: str, code_verifier: str, redirect_uri: str
+    ) -> Consent:
+        statement = select(ConsentRecord).filter_by(
+            bank_id=bank_id,
+            code=code,
+            code_challenge=create_s256_code_challenge(code_verifier),
+            redirect_uri=redirect_uri,
+        )
+        with self._store.begin_transaction() as session:
+            record = session.scalar(statement)
+            if record is None:
+                raise InvalidConsentError("code is unknown or used, or code_verifier is wrong")
+            record.code = None
+        expires_at = datetime.fromtimestamp(record.expires_at, UTC)
+        return Consent(bank_id, record.token, record.iban, expires_at)
+
+    def create_payment(self, consent: Consent | None, order: PaymentOrder) -> StatusReport:
+        consent_token = consent.token if consent else None
+        with self._store.begin_transaction() as session:
+            _check_consent(session, consent)
+            if payment := session.get(PaymentRecord, order.payment_id):
+                return _create_report(payment)
+            behavior = _pop_behavior(session, order.reference, consent_token)
+            payment = self._create_record(order, consent_token, behavior)
+            if behavior is not Behavior.TIME_OUT_BEFORE_ACCEPTING:
+                session.add(payment)
+        if behavior in (Behavior.TIME_OUT_BEFORE_ACCEPTING, Behavior.TIME_OUT_AFTER_ACCEPTING):
+            raise BankUnavailableError(f"create_payment timed out for payment {order.payment_id}")
+        return _create_report(payment)
+
+    def cancel_payment(self, consent: Consent | None, payment_id: UUID) -> StatusReport:
+        with self._store.begin_transaction() as session:
+            _check_consent(session, consent)
+            payment = session.get_one(PaymentRecord, payment_id)
+            if payment.status is PaymentStatus.PENDING:
+                payment.is_cancelled = True
+            return _create_report(payment)
+
+    def get_payment_status(self, consent: Consent | None, payment_id: UUID) -> StatusReport:
+        with self._store.begin_transaction() as session:
+            _check_consent(session, consent)
+            return _create_report(session.get_one(PaymentRecord, payment_id))
+
+    def _create_record(
+        self, order: PaymentOrder, consent_token: str | None, behavior: Behavior | None
+    ) -> PaymentRecord:
+        now = time.time()
+        is_held = behavior is Behavior.HOLD
+        is_rejected = behavior is Behavior.REJECT or order.reference == REJECTED_REFERENCE
+        return PaymentRecord(
+            payment_id=order.payment_id,
+            consent_token=consent_token,
+            creditor_name=order.creditor_name,
+            iban=order.iban,
+            reference=order.reference,
+            amount=str(order.amount),
+            currency=order.currency,
+            execution_date=order.execution_date,
+            created_at=now,
+            sends_at=None if is_held else now + self._delay_seconds * PENDING_SHARE,
+            settles_at=None if is_held else now + self._delay_seconds,
+            rejection_message=REJECTION_MESSAGE if is_rejected else None,
+            is_cancelled=False,
+        )
+
+
+def _check_consent(session: Session, consent: Consent | None) -> None:
+    if consent is None:
+        return
+    record = session.get(ConsentRecord, consent.token)
+    if record is None or record.expires_at <= time.time():
+        raise ConsentExpiredError(f"the consent at bank {consent.bank_id} is unknown or expired")
+
+
+def _pop_behavior(
+    session: Session, reference: str | None, consent_token: str | None
+) -> Behavior | None:
+    """Remove and return the oldest behavior that applies to `reference` and `consent_token`."""
+    for record in session.scalars(select(BehaviorRecord).order_by(BehaviorRecord.id)).all():
+        if record.reference in (None, reference) and record.consent_token in (None, consent_token):
+            session.delete(record)
+            return record.behavior
+    return None
+
+
+def _create_report(payment: PaymentRecord) -> StatusReport:
+    status = payment.status
+    is_rejected = status is PaymentStatus.REJECTED
+    return StatusReport(status, payment.rejection_message if is_rejected else None)
