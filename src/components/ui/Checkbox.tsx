@@ -1,0 +1,66 @@
+import { View } from 'react-native';
+
+import { createThemedStyles } from '../../theme/createThemedStyles';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+
+type CheckboxProps = {
+  label: string;
+  isChecked: boolean;
+  onChange: (isChecked: boolean) => void;
+};
+
+export function Checkbox({ label, isChecked, onChange }: CheckboxProps) {
+  const styles = useStyles();
+
+  return (
+    <Touchable
+      role="checkbox"
+      aria-checked={isChecked}
+      aria-label={label}
+      onPress={() => onChange(!isChecked)}
+      style={styles.row}
+    >
+      <CheckboxIndicator isChecked={isChecked} />
+      <AppText variant="label" weight="medium" style={styles.label}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+export function CheckboxIndicator({ isChecked }: { isChecked: boolean }) {
+  const styles = useStyles();
+
+  return (
+    <View style={[styles.box, isChecked && styles.checked]}>
+      {isChecked && <Icon name="checkmark" size={16} color="onFill" />}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(
+  ({ colors, tones, spacing, radii, sizes }) => ({
+    row: {
+      minHeight: sizes.touchTarget,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.row,
+    },
+    label: { flex: 1 },
+    box: {
+      width: 22,
+      height: 22,
+      alignItems: 'center',
+      justifyContent: 'center',
+      borderWidth: 2,
+      borderColor: colors.borderStrong,
+      borderRadius: radii.xs,
+    },
+    checked: {
+      borderColor: tones.accent.fill,
+      backgroundColor: tones.accent.fill,
+    },
+  }),
+);

@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { spacing } from '../../theme/tokens';
+import { FieldLabel } from './FieldLabel';
+import { FieldMessage, type FieldMessageProps } from './FieldMessage';
+
+export type FieldProps = FieldMessageProps & {
+  label: string;
+  isLabelHidden?: boolean;
+  containerStyle?: StyleProp<ViewStyle>;
+};
+
+/** Places a control between its label and its message. */
+export function Field({
+  label,
+  isLabelHidden = false,
+  containerStyle,
+  children,
+  ...messageProps
+}: FieldProps & { children: ReactNode }) {
+  return (
+    <View style={[styles.field, containerStyle]}>
+      {!isLabelHidden && <FieldLabel>{label}</FieldLabel>}
+      {children}
+      <FieldMessage {...messageProps} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: spacing.xs },
+});

@@ -1,0 +1,24 @@
+import { View } from 'react-native';
+
+import { createThemedStyles } from '../../theme/createThemedStyles';
+
+export function RadioIndicator({ isSelected }: { isSelected: boolean }) {
+  const styles = useStyles();
+
+  return <View style={[styles.ring, isSelected && styles.selected]} />;
+}
+
+const useStyles = createThemedStyles(({ colors, radii }) => ({
+  ring: {
+    width: 22,
+    height: 22,
+    borderWidth: 2,
+    borderColor: colors.borderStrong,
+    borderRadius: radii.full,
+  },
+  selected: {
+    borderWidth: 7,
+    borderColor: colors.accentGraphic,
+    backgroundColor: colors.onFill,
+  },
+}));

@@ -1,0 +1,24 @@
+import { ListRow, type ListRowProps } from './ListRow';
+import { RadioIndicator } from './RadioIndicator';
+import { joinLabels } from './RowText';
+
+type RadioRowProps = Pick<
+  ListRowProps,
+  'title' | 'subtitle' | 'icon' | 'leading' | 'disabled'
+> & {
+  isSelected: boolean;
+  onPress: () => void;
+};
+
+export function RadioRow({ isSelected, ...rowProps }: RadioRowProps) {
+  return (
+    <ListRow
+      role="radio"
+      aria-checked={isSelected}
+      aria-label={joinLabels(rowProps.title, rowProps.subtitle)}
+      hasChevron={false}
+      trailing={<RadioIndicator isSelected={isSelected} />}
+      {...rowProps}
+    />
+  );
+}

@@ -1,0 +1,56 @@
+import { StyleSheet, View } from 'react-native';
+
+import type { TextColor } from '../../theme/themes';
+import type { FontWeight } from '../../theme/tokens';
+import { AppText } from './AppText';
+
+export type RowTextProps = {
+  title: string;
+  subtitle?: string;
+  titleWeight?: FontWeight;
+  titleColor?: TextColor;
+  subtitleVariant?: 'label' | 'caption';
+  subtitleColor?: TextColor;
+  numberOfLines?: number;
+};
+
+/** Joins the texts of a row to its accessible name. */
+export function joinLabels(...labels: (string | null | undefined)[]): string {
+  return labels.filter(Boolean).join(', ');
+}
+
+/** The title and subtitle column of a row or card. */
+export function RowText({
+  title,
+  subtitle,
+  titleWeight = 'medium',
+  titleColor,
+  subtitleVariant = 'label',
+  subtitleColor = 'tertiary',
+  numberOfLines,
+}: RowTextProps) {
+  return (
+    <View style={styles.column}>
+      <AppText
+        weight={titleWeight}
+        color={titleColor}
+        numberOfLines={numberOfLines}
+      >
+        {title}
+      </AppText>
+      {subtitle ? (
+        <AppText
+          variant={subtitleVariant}
+          color={subtitleColor}
+          numberOfLines={numberOfLines}
+        >
+          {subtitle}
+        </AppText>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { flex: 1 },
+});

@@ -1,0 +1,20 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../theme/tokens';
+import { SectionHeader, type SectionHeaderProps } from './SectionHeader';
+
+type SectionProps = SectionHeaderProps & { children: ReactNode };
+
+export function Section({ children, style, ...headerProps }: SectionProps) {
+  return (
+    <View style={[styles.section, style]}>
+      <SectionHeader {...headerProps} />
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: spacing.sm },
+});

@@ -1,0 +1,49 @@
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { spacing } from '../../theme/tokens';
+import { AppText } from './AppText';
+import { TextLink, type LabeledAction } from './TextLink';
+
+export type SectionHeaderProps = {
+  title: string;
+  action?: LabeledAction;
+  trailingText?: string;
+  style?: StyleProp<ViewStyle>;
+};
+
+export function SectionHeader({
+  title,
+  action,
+  trailingText,
+  style,
+}: SectionHeaderProps) {
+  return (
+    <View style={[styles.header, style]}>
+      <AppText
+        role="heading"
+        variant="label"
+        weight="semibold"
+        color="tertiary"
+        style={styles.title}
+      >
+        {title}
+      </AppText>
+      {trailingText ? (
+        <AppText variant="label" weight="medium" color="tertiary">
+          {trailingText}
+        </AppText>
+      ) : null}
+      {action && <TextLink {...action} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.xs,
+  },
+  title: { flex: 1 },
+});
