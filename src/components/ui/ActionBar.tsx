@@ -1,0 +1,48 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useContext, useEffect, type ReactNode } from 'react';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createThemedStyles } from '../../theme/createThemedStyles';
+import { spacing } from '../../theme/tokens';
+import { ScreenLayoutContext } from './screenLayout';
+import { useToast } from './ToastProvider';
+
+/** The fixed footer of a `Screen`. It moves up with the keyboard. */
+export function ActionBar({ children }: { children: ReactNode }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { registerBottomBar } = useToast();
+  const { actionBarHeight, setActionBarHeight } =
+    useContext(ScreenLayoutContext);
+  const paddingBottom = Math.max(insets.bottom, spacing.md);
+
+  useEffect(() => () => setActionBarHeight?.(0), [setActionBarHeight]);
+  useFocusEffect(
+    useCallback(
+      () => registerBottomBar(actionBarHeight),
+      [registerBottomBar, actionBarHeight],
+    ),
+  );
+
+  return (
+    <KeyboardStickyView
+      offset={{ opened: paddingBottom - spacing.row }}
+      onLayout={event => setActionBarHeight?.(event.nativeEvent.layout.height)}
+      style={[styles.bar, { paddingBottom }]}
+    >
+      {children}
+    </KeyboardStickyView>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  bar: {
+    gap: spacing.sm,
+    paddingTop: spacing.row,
+    paddingHorizontal: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+}));

@@ -1,0 +1,27 @@
+import { useId, useLayoutEffect } from 'react';
+
+import { useSheetHost, type SheetContent } from './sheetContexts';
+
+/** The props with which a screen controls any sheet. */
+export type SheetProps = { isOpen: boolean; onClose: () => void };
+
+/**
+ * A modal sheet. `SheetProvider` renders `children` above the navigator, one commit after this
+ * component, so the state of a text input belongs in a child. Children remount on each opening.
+ */
+export function BottomSheet({ isOpen, ...content }: SheetProps & SheetContent) {
+  return isOpen ? <SheetPortal {...content} /> : null;
+}
+
+function SheetPortal(content: SheetContent) {
+  const sheetId = useId();
+  const { showSheet, hideSheet } = useSheetHost();
+
+  useLayoutEffect(
+    () => showSheet(sheetId, content),
+    [showSheet, sheetId, content],
+  );
+  useLayoutEffect(() => () => hideSheet(sheetId), [hideSheet, sheetId]);
+
+  return null;
+}

@@ -1,0 +1,79 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { SolidTone } from '../../theme/themes';
+import { spacing } from '../../theme/tokens';
+import { AppText } from './AppText';
+import { BottomSheet, type SheetProps } from './BottomSheet';
+import { Button } from './Button';
+import { ErrorAlert } from './ErrorAlert';
+import type { IconName } from './Icon';
+import { IconTile } from './IconTile';
+
+type ConfirmSheetProps = SheetProps & {
+  title: string;
+  body?: ReactNode;
+  icon?: IconName;
+  tone?: SolidTone;
+  confirmLabel: string;
+  cancelLabel?: string;
+  /** The sheet stays open, so that it can show `isPending` and `error`. */
+  onConfirm: () => void;
+  isPending?: boolean;
+  error?: unknown;
+  children?: ReactNode;
+};
+
+export function ConfirmSheet({
+  isOpen,
+  onClose,
+  title,
+  body,
+  icon,
+  tone = 'danger',
+  confirmLabel,
+  cancelLabel,
+  onConfirm,
+  isPending,
+  error,
+  children,
+}: ConfirmSheetProps) {
+  const { t } = useTranslation();
+
+  return (
+    <BottomSheet isOpen={isOpen} onClose={onClose} title={title} isHeaderHidden>
+      <View style={styles.message}>
+        {icon && <IconTile icon={icon} tone={tone} shape="circle" size={64} />}
+        <AppText role="heading" variant="heading" align="center">
+          {title}
+        </AppText>
+        {body ? (
+          <AppText color="tertiary" align="center">
+            {body}
+          </AppText>
+        ) : null}
+      </View>
+      {children}
+      <ErrorAlert error={error} />
+      <View style={styles.buttons}>
+        <Button
+          label={confirmLabel}
+          variant={tone === 'danger' ? 'destructive' : 'filled'}
+          isPending={isPending}
+          onPress={onConfirm}
+        />
+        <Button
+          label={cancelLabel ?? t('common.cancel')}
+          variant="outlined"
+          onPress={onClose}
+        />
+      </View>
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  message: { alignItems: 'center', gap: spacing.sm, paddingTop: spacing.md },
+  buttons: { gap: spacing.sm },
+});

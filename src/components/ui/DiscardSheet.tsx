@@ -1,0 +1,34 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ConfirmSheet } from './ConfirmSheet';
+import type { DiscardRequest } from './sheetContexts';
+
+type DiscardSheetProps = {
+  request: DiscardRequest | null;
+  onChange: (request: null) => void;
+};
+
+// Each render of an open sheet updates SheetProvider, the parent. `memo` breaks that cycle.
+export const DiscardSheet = memo(function DiscardSheet({
+  request,
+  onChange,
+}: DiscardSheetProps) {
+  const { t } = useTranslation();
+
+  return (
+    <ConfirmSheet
+      isOpen={request !== null}
+      onClose={() => onChange(null)}
+      icon="alert-circle-outline"
+      title={request?.prompt?.title ?? t('ui.discard.title')}
+      body={request?.prompt?.body ?? t('ui.discard.body')}
+      confirmLabel={t('ui.discard.confirm')}
+      cancelLabel={t('ui.discard.cancel')}
+      onConfirm={() => {
+        onChange(null);
+        request?.onDiscard();
+      }}
+    />
+  );
+});

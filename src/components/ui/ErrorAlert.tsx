@@ -1,0 +1,11 @@
+import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { InlineAlert } from './InlineAlert';
+
+/** Shows the translated message of a failed request, or nothing if `error` is null or undefined. */
+export function ErrorAlert({ error }: { error: unknown }) {
+  const getErrorMessage = useErrorMessage();
+
+  return error ? (
+    <InlineAlert tone="danger" message={getErrorMessage(error)} />
+  ) : null;
+}

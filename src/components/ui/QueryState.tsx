@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { ApiError } from '../../api/ApiError';
+import { spacing } from '../../theme/tokens';
+import { InlineAlert } from './InlineAlert';
+import { ListPlaceholder } from './ListPlaceholder';
+import { isAccessError, QueryError } from './QueryError';
+import { ScrollContent } from './ScrollContent';
+
+type QueryStateProps<Data> = {
+  query: {
+    data: Data | undefined;
+    error: ApiError | null;
+    refetch: () => Promise<unknown>;
+  };
+  placeholder?: ReactNode;
+  children: (data: Data) => ReactNode;
+};
+
+/** Renders the data of `query`, or its loading or error state. Cached data outlives a failed refetch. */
+export function QueryState<Data>({
+  query,
+  placeholder = <ListPlaceholder />,
+  children,
+}: QueryStateProps<Data>) {
+  const { t } = useTranslation();
+  const { data, error } = query;
+  const retryQuery = () => query.refetch();
+
+  if (error && (data === undefined || isAccessError(error))) {
+    return (
+      <ScrollContent>
+        <QueryError error={error} onRetry={retryQuery} />
+      </ScrollContent>
+    );
+  }
+  if (data === undefined) {
+    return placeholder;
+  }
+  return (
+    <>
+      {/* OfflineIndicator already explains a refetch that failed offline. */}
+      {error && error.code !== 'offline' && (
+        <View style={styles.alert}>
+          <InlineAlert
+            tone="warning"
+            message={t('ui.refreshFailed')}
+            action={{ label: t('common.tryAgain'), onPress: retryQuery }}
+          />
+        </View>
+      )}
+      {children(data)}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  alert: { paddingHorizontal: spacing.md, paddingTop: spacing.md },
+});

@@ -1,0 +1,25 @@
+import { useMemo, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { createThemedStyles } from '../../theme/createThemedStyles';
+import { ScreenLayoutContext } from './screenLayout';
+
+/** The root of a screen: an `AppBar`, the content and an optional `ActionBar`. */
+export function Screen({ children }: { children: ReactNode }) {
+  const styles = useStyles();
+  const [actionBarHeight, setActionBarHeight] = useState(0);
+  const layout = useMemo(
+    () => ({ actionBarHeight, setActionBarHeight }),
+    [actionBarHeight],
+  );
+
+  return (
+    <ScreenLayoutContext value={layout}>
+      <View style={styles.screen}>{children}</View>
+    </ScreenLayoutContext>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+}));

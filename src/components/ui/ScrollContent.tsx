@@ -1,0 +1,28 @@
+import type { Ref } from 'react';
+import { ScrollView, type ScrollViewProps } from 'react-native';
+
+import { useContentStyle } from './screenLayout';
+import { useRefreshControl, type RefreshHandler } from './useRefreshControl';
+
+type ScrollContentProps = ScrollViewProps & {
+  onRefresh?: RefreshHandler;
+  ref?: Ref<ScrollView>;
+};
+
+export function ScrollContent({
+  onRefresh,
+  contentContainerStyle,
+  ...scrollViewProps
+}: ScrollContentProps) {
+  const contentStyle = useContentStyle();
+  const refreshControl = useRefreshControl(onRefresh);
+
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      refreshControl={refreshControl}
+      contentContainerStyle={[contentStyle, contentContainerStyle]}
+      {...scrollViewProps}
+    />
+  );
+}

@@ -1,0 +1,180 @@
+import DraggableSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useEffect, useLayoutEffect, useRef, useState } from 'react';
+import {
+  Keyboard,
+  Pressable,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import Animated, {
+  FadeIn,
+  ReduceMotion,
+  useAnimatedStyle,
+  useReducedMotion,
+  useSharedValue,
+} from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useHardwareBack } from '../../hooks/useHardwareBack';
+import { createThemedStyles } from '../../theme/createThemedStyles';
+import { spacing } from '../../theme/tokens';
+import {
+  UnsavedChangesContext,
+  useSheetHost,
+  type SheetContent,
+} from './sheetContexts';
+import { SheetHeader } from './SheetHeader';
+
+const MAX_HEIGHT_RATIO = 0.9;
+const SLIDE_ANIMATION = { duration: 250 };
+const FADE_ANIMATION = FadeIn.duration(150).reduceMotion(ReduceMotion.Never);
+
+type SheetFrameProps = SheetContent & {
+  isOpen: boolean;
+  isOnTop: boolean;
+  /** Called when the sheet has left the screen. */
+  onExited: () => void;
+};
+
+/** The scrim, handle, header and scroll view of one sheet in `SheetProvider`. */
+export function SheetFrame({
+  title,
+  subtitle,
+  isHeaderHidden = false,
+  isOpen,
+  isOnTop,
+  onClose,
+  onExited,
+  children,
+}: SheetFrameProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { height: windowHeight } = useWindowDimensions();
+  const isMotionReduced = useReducedMotion();
+  const { confirmDiscard } = useSheetHost();
+  const [hasUnsavedChanges, setHasUnsavedChanges] = useState(false);
+  const sheetRef = useRef<DraggableSheet>(null);
+  // The index runs from -1 (closed) to 0 (open).
+  const animatedIndex = useSharedValue(-1);
+  const scrimStyle = useAnimatedStyle(() => ({
+    opacity: animatedIndex.get() + 1,
+  }));
+
+  function requestClose() {
+    if (hasUnsavedChanges) {
+      confirmDiscard({ onDiscard: onClose });
+    } else {
+      onClose();
+    }
+  }
+
+  function handleExit() {
+    if (isOpen) {
+      onClose();
+    }
+    onExited();
+  }
+
+  // forceClose has no effect before the first layout, so it is repeated when the sheet settles.
+  function handleSettle(index: number) {
+    if (!isOpen && index === 0) {
+      sheetRef.current?.forceClose();
+    }
+  }
+
+  useHardwareBack(isOnTop, requestClose);
+  useLayoutEffect(() => Keyboard.dismiss(), [isOpen]);
+  useEffect(() => {
+    if (!isOpen) {
+      sheetRef.current?.forceClose();
+    }
+  }, [isOpen]);
+
+  return (
+    <Animated.View
+      role="dialog"
+      aria-label={title}
+      aria-hidden={!isOnTop}
+      onAccessibilityEscape={requestClose}
+      entering={isMotionReduced ? FADE_ANIMATION : undefined}
+      pointerEvents={isOpen ? 'auto' : 'none'}
+      style={StyleSheet.absoluteFill}
+    >
+      <Animated.View aria-hidden style={[styles.scrim, scrimStyle]}>
+        <Pressable
+          tabIndex={-1}
+          onPress={requestClose}
+          style={StyleSheet.absoluteFill}
+        />
+      </Animated.View>
+      <DraggableSheet
+        ref={sheetRef}
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        animatedIndex={animatedIndex}
+        animationConfigs={SLIDE_ANIMATION}
+        backgroundComponent={SheetBackground}
+        handleComponent={SheetHandle}
+        enablePanDownToClose={!hasUnsavedChanges}
+        enableBlurKeyboardOnGesture
+        keyboardBlurBehavior="restore"
+        maxDynamicContentSize={windowHeight * MAX_HEIGHT_RATIO}
+        topInset={insets.top}
+        onChange={handleSettle}
+        onClose={handleExit}
+      >
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <View
+            style={[
+              styles.content,
+              { paddingBottom: Math.max(insets.bottom, spacing.md) },
+            ]}
+          >
+            {!isHeaderHidden && (
+              <SheetHeader
+                title={title}
+                subtitle={subtitle}
+                onClose={requestClose}
+              />
+            )}
+            <UnsavedChangesContext value={setHasUnsavedChanges}>
+              {children}
+            </UnsavedChangesContext>
+          </View>
+        </BottomSheetScrollView>
+      </DraggableSheet>
+    </Animated.View>
+  );
+}
+
+// The library's own background and handle have untranslated accessibility labels.
+function SheetBackground() {
+  return <View style={useStyles().background} />;
+}
+
+function SheetHandle() {
+  return <View style={useStyles().handle} />;
+}
+
+const useStyles = createThemedStyles(({ colors, radii }) => ({
+  scrim: { ...StyleSheet.absoluteFill, backgroundColor: colors.scrim },
+  background: {
+    ...StyleSheet.absoluteFill,
+    backgroundColor: colors.background,
+    borderTopLeftRadius: radii.xl,
+    borderTopRightRadius: radii.xl,
+    boxShadow: `0 -1px 0 ${colors.surfaceRaised}`,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 36,
+    height: 4,
+    marginVertical: spacing.sm,
+    borderRadius: radii.full,
+    backgroundColor: colors.borderStrong,
+    opacity: 0.5,
+  },
+  content: { gap: spacing.md, paddingHorizontal: spacing.md },
+}));

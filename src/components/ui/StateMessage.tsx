@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { IllustrationName } from '../../assets/illustrations';
+import { spacing } from '../../theme/tokens';
+import { AppText } from './AppText';
+import { Illustration, type IllustrationBadge } from './Illustration';
+
+type StateMessageProps = {
+  illustration?: IllustrationName;
+  badge?: IllustrationBadge;
+  title: string;
+  body?: string;
+  /** Up to two buttons. */
+  children?: ReactNode;
+};
+
+/** An empty or error state, centred in the available height. */
+export function StateMessage({
+  illustration = 'documents',
+  badge,
+  title,
+  body,
+  children,
+}: StateMessageProps) {
+  return (
+    <View style={styles.container}>
+      <Illustration name={illustration} badge={badge} />
+      <View style={styles.texts}>
+        <AppText role="heading" variant="heading" align="center">
+          {title}
+        </AppText>
+        {body ? (
+          <AppText color="tertiary" align="center">
+            {body}
+          </AppText>
+        ) : null}
+      </View>
+      {children ? <View style={styles.actions}>{children}</View> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 1, justifyContent: 'center', gap: spacing.md },
+  texts: { gap: spacing.sm },
+  actions: {
+    alignSelf: 'center',
+    minWidth: 180,
+    maxWidth: '100%',
+    gap: spacing.sm,
+  },
+});

@@ -1,0 +1,111 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import Animated, { FadeIn } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { createThemedStyles } from '../../theme/createThemedStyles';
+import { ThemeProvider } from '../../theme/ThemeProvider';
+import { spacing } from '../../theme/tokens';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { Icon } from './Icon';
+
+const VISIBLE_DURATION_MS = 4000;
+const TAB_BAR_HEIGHT = 56;
+
+export type ToastAction = { label: string; onPress: () => void };
+
+export type ToastContent = {
+  /** A text, or an error whose translated message is shown. */
+  message: unknown;
+  isError?: boolean;
+  action?: ToastAction;
+};
+
+type ToastProps = {
+  content: ToastContent;
+  /** Defaults to the height of the tab bar. */
+  bottomBarHeight?: number;
+  onHide: () => void;
+};
+
+export function Toast({ content, bottomBarHeight, onHide }: ToastProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const getErrorMessage = useErrorMessage();
+  const { message, isError, action } = content;
+  const text = typeof message === 'string' ? message : getErrorMessage(message);
+  const bottom =
+    bottomBarHeight ?? TAB_BAR_HEIGHT + Math.max(insets.bottom, spacing.sm);
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(text);
+    const timer = setTimeout(onHide, VISIBLE_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [content, text, onHide]);
+
+  return (
+    <KeyboardStickyView
+      offset={{ opened: bottom }}
+      pointerEvents="box-none"
+      style={[styles.container, { bottom }]}
+    >
+      <Animated.View
+        entering={FadeIn.duration(150)}
+        pointerEvents="box-none"
+        style={styles.toast}
+      >
+        {/* The toast is dark in both themes. */}
+        <ThemeProvider appearance="dark">
+          <View accessible role="alert" style={styles.message}>
+            <Icon
+              name={isError ? 'alert-circle' : 'checkmark-circle'}
+              color={isError ? 'danger' : 'success'}
+              size={20}
+            />
+            <AppText variant="label" weight="medium" style={styles.text}>
+              {text}
+            </AppText>
+          </View>
+          {action && (
+            <Button
+              label={action.label}
+              variant="text"
+              size="small"
+              onPress={() => {
+                onHide();
+                action.onPress();
+              }}
+            />
+          )}
+        </ThemeProvider>
+      </Animated.View>
+    </KeyboardStickyView>
+  );
+}
+
+const useStyles = createThemedStyles(
+  ({ isDark, colors, radii, shadows, sizes }) => ({
+    container: { position: 'absolute', left: spacing.md, right: spacing.md },
+    toast: {
+      minHeight: sizes.field,
+      flexDirection: 'row',
+      alignItems: 'center',
+      marginBottom: spacing.row,
+      borderRadius: radii.md,
+      backgroundColor: isDark ? colors.surfaceRaised : colors.foreground,
+      boxShadow: shadows.dragged,
+    },
+    message: {
+      flex: 1,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.sm,
+      padding: spacing.row,
+      pointerEvents: 'none',
+    },
+    text: { flex: 1 },
+  }),
+);

@@ -1,0 +1,16 @@
+import { useTranslation } from 'react-i18next';
+
+import { useToast } from '../components/ui/ToastProvider';
+import { useServices } from '../context/ServicesContext';
+
+/** Returns a function that copies its argument and confirms it with a toast. */
+export function useCopyToClipboard(): (text: string) => void {
+  const { t } = useTranslation();
+  const { clipboard } = useServices();
+  const { showToast } = useToast();
+
+  return text => {
+    clipboard.copyText(text);
+    showToast(t('common.copied'));
+  };
+}

@@ -1,0 +1,33 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useCallback, useRef } from 'react';
+
+import {
+  useSheetHost,
+  type DiscardPrompt,
+} from '../components/ui/sheetContexts';
+
+/**
+ * Asks for confirmation before the screen is closed while `hasUnsavedChanges` is true.
+ * Returns a function that lifts the guard, for a screen that closes itself after saving.
+ */
+export function useDiscardGuard(
+  hasUnsavedChanges: boolean,
+  prompt?: DiscardPrompt,
+): () => void {
+  const navigation = useNavigation();
+  const { confirmDiscard } = useSheetHost();
+  const isLeaveAllowed = useRef(false);
+
+  usePreventRemove(hasUnsavedChanges, ({ data }) => {
+    const leaveScreen = () => navigation.dispatch(data.action);
+    if (isLeaveAllowed.current) {
+      leaveScreen();
+    } else {
+      confirmDiscard({ prompt, onDiscard: leaveScreen });
+    }
+  });
+
+  return useCallback(() => {
+    isLeaveAllowed.current = true;
+  }, []);
+}

@@ -1,0 +1,9 @@
+import { useCallback, useState } from 'react';
+
+/** Holds the open state of a sheet. */
+export function useDisclosure() {
+  const [isOpen, setIsOpen] = useState(false);
+  const open = useCallback(() => setIsOpen(true), []);
+  const close = useCallback(() => setIsOpen(false), []);
+  return { isOpen, open, close };
+}

@@ -1,0 +1,13 @@
+import { useContext, useEffect } from 'react';
+
+import { UnsavedChangesContext } from '../components/ui/sheetContexts';
+
+/** Asks for confirmation before the enclosing sheet is dismissed while `hasUnsavedChanges` is true. */
+export function useSheetDiscardGuard(hasUnsavedChanges: boolean): void {
+  const setHasUnsavedChanges = useContext(UnsavedChangesContext);
+
+  useEffect(() => {
+    setHasUnsavedChanges?.(hasUnsavedChanges);
+    return () => setHasUnsavedChanges?.(false);
+  }, [hasUnsavedChanges, setHasUnsavedChanges]);
+}

@@ -1,0 +1,5 @@
+import { Stack } from './stack';
+
+export type DocumentParamList = {};
+
+export const documentScreens = <Stack.Group>{null}</Stack.Group>;
