@@ -1,0 +1,1 @@
+"""Accounts, memberships, invitations, plans, permissions, redirecting and notifications."""

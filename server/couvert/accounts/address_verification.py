@@ -1,0 +1,91 @@
+"""Verification of the private address by the code in a letter."""
+
+from datetime import date, timedelta
+from uuid import UUID
+
+from limits import RateLimitItemPerDay
+from sqlalchemy import delete, select
+
+from couvert.accounts.creation import create_private_account
+from couvert.accounts.errors import LetterLimitReachedError
+from couvert.accounts.events import AccountEvent, emit_account_event
+from couvert.accounts.models import AccountType, AddressLetter, Membership
+from couvert.accounts.queries import list_owned_accounts
+from couvert.auth.codes import verify_code
+from couvert.auth.models import User
+from couvert.auth.postal_address import PostalAddress
+from couvert.auth.users import lock_user
+from couvert.core.clock import get_now
+from couvert.core.database import db
+from couvert.core.errors import ConflictError
+from couvert.core.rate_limits import limiter
+from couvert.core.task_queue import enqueue_after_commit
+
+LETTER_CODE_LIFETIME = timedelta(days=30)
+# Each letter costs postage and grants five more attempts at a code.
+LETTER_LIMIT = RateLimitItemPerDay(3, multiples=7)
+
+
+def add_private_account(user: User, birth_date: date, address: PostalAddress) -> Membership:
+    """Create the private account of `user` and send the letter that verifies `address`."""
+    membership = create_private_account(user, birth_date, address)
+    _queue_letter(user)
+    return membership
+
+
+def change_private_address(user: User, address: PostalAddress) -> None:
+    """Replace the address, which is unverified until the code of a new letter is entered."""
+    _lock_user_with_address(user)
+    if address == user.private_address:
+        return
+    user.private_address = address
+    user.address_verified = False
+    _queue_letter(user)
+    _emit_private_account_changed(user)
+
+
+def request_new_letter(user: User) -> None:
+    """Send another letter. The code of the previous one stops working."""
+    _lock_user_with_address(user)
+    if user.address_verified:
+        raise ConflictError(f"The address of user {user.id} is already verified")
+    _queue_letter(user)
+
+
+def verify_address(user: User, code: str) -> None:
+    """Mark the address as verified if `code` is the one in the latest letter."""
+    _lock_user_with_address(user)
+    letter = find_letter(user.id)
+    if letter is None:
+        return
+    verify_code(letter, code, LETTER_CODE_LIFETIME)
+    db.session.delete(letter)
+    user.address_verified = True
+    _emit_private_account_changed(user)
+
+
+def find_letter(user_id: UUID) -> AddressLetter | None:
+    """Return the letter whose code is awaited. A verified address has none."""
+    return db.session.scalar(select(AddressLetter).where(AddressLetter.user_id == user_id))
+
+
+def _queue_letter(user: User) -> None:
+    if not limiter.limiter.hit(LETTER_LIMIT, "address_letter", str(user.id)):
+        raise LetterLimitReachedError(f"Address letters are limited to {LETTER_LIMIT}")
+    db.session.execute(delete(AddressLetter).where(AddressLetter.user_id == user.id))
+    letter = AddressLetter(user_id=user.id, sent_at=get_now())
+    db.session.add(letter)
+    db.session.flush()
+    enqueue_after_commit("couvert.accounts.tasks.send_address_letter", letter.id)
+
+
+def _lock_user_with_address(user: User) -> None:
+    lock_user(user)
+    if user.private_address is None:
+        raise ConflictError(f"User {user.id} has no private account")
+
+
+def _emit_private_account_changed(user: User) -> None:
+    for account in list_owned_accounts(user.id):
+        if account.type == AccountType.PRIVATE:
+            emit_account_event(account.id, AccountEvent.ACCOUNT_CHANGED)

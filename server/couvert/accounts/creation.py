@@ -1,0 +1,86 @@
+"""Creating private and business accounts."""
+
+from datetime import date
+
+from couvert.accounts.errors import AccountFieldError, AddressNotVerifiedError
+from couvert.accounts.identifiers import (
+    generate_redirect_code,
+    hash_postbox_email,
+    issue_postbox_email,
+)
+from couvert.accounts.models import Account, AccountType, Membership, MembershipStatus, Role
+from couvert.accounts.plans import INITIAL_PLANS
+from couvert.accounts.queries import list_owned_accounts
+from couvert.auth.models import User
+from couvert.auth.postal_address import PostalAddress
+from couvert.auth.users import lock_user
+from couvert.core.database import db
+from couvert.core.errors import ConflictError, InvalidInputError
+
+
+def create_private_account(user: User, birth_date: date, address: PostalAddress) -> Membership:
+    """Create the private account of `user`, with `address` not yet verified.
+
+    Raises:
+        ConflictError: If `user` already has a private account.
+    """
+    lock_user(user)
+    if user.private_address is not None:
+        raise ConflictError(f"User {user.id} already has a private account")
+    user.iso_birth_date = birth_date.isoformat()
+    user.private_address = address
+    return _create_account(user, AccountType.PRIVATE, user.name)
+
+
+def create_business_account(owner: User, name: str, address: PostalAddress) -> Membership:
+    """Create a business account and return the membership of its `owner`.
+
+    Raises:
+        AddressNotVerifiedError: If the private address of `owner` is not verified.
+        InvalidInputError: If `owner` already owns a business called `name`, as after a retry.
+    """
+    lock_user(owner)
+    if not owner.address_verified:
+        raise AddressNotVerifiedError("A business account needs an owner with a verified address")
+    if any(
+        account.type == AccountType.BUSINESS and account.name.casefold() == name.casefold()
+        for account in list_owned_accounts(owner.id)
+    ):
+        raise InvalidInputError(
+            "The user already owns a business account with this name",
+            fields={"name": AccountFieldError.BUSINESS_NAME_TAKEN},
+        )
+    return _create_account(owner, AccountType.BUSINESS, name, address)
+
+
+def add_member(
+    account: Account, user: User, role: Role, may_pay_invoices: bool = True
+) -> Membership:
+    membership = Membership(
+        account=account,
+        user=user,
+        role=role,
+        status=MembershipStatus.ACTIVE,
+        may_pay_invoices=may_pay_invoices,
+    )
+    db.session.add(membership)
+    db.session.flush()
+    return membership
+
+
+def _create_account(
+    owner: User, account_type: AccountType, name: str, address: PostalAddress | None = None
+) -> Membership:
+    # An account needs its owner, so a pending deletion of the login no longer applies.
+    owner.deletion_due_at = None
+    postbox_email = issue_postbox_email(name)
+    account = Account(
+        type=account_type,
+        name=name,
+        business_address=address,
+        postbox_email=postbox_email,
+        postbox_email_hash=hash_postbox_email(postbox_email),
+        plan=INITIAL_PLANS[account_type],
+        redirect_code=generate_redirect_code(),
+    )
+    return add_member(account, owner, Role.OWNER)

@@ -1,0 +1,72 @@
+from couvert.core.errors import (
+    ConflictError,
+    FieldErrorCode,
+    ForbiddenError,
+    NotFoundError,
+    RateLimitedError,
+)
+
+
+class AccountFieldError(FieldErrorCode):
+    INVALID_POSTCODE = "invalid_postcode"
+    INVALID_BIRTH_DATE = "invalid_birth_date"
+    BUSINESS_NAME_TAKEN = "business_name_taken"
+    ALREADY_MEMBER = "already_member"
+
+
+class AccountNotFoundError(NotFoundError):
+    """The account does not exist, or the user is not an active member of it."""
+
+    code = "account_not_found"
+
+
+class RoleForbiddenError(ForbiddenError):
+    code = "role_forbidden"
+
+
+class AddressNotVerifiedError(ForbiddenError):
+    code = "address_not_verified"
+
+
+class LetterLimitReachedError(RateLimitedError):
+    code = "letter_limit_reached"
+
+
+class PlanLimitError(ForbiddenError):
+    code = "plan_limit"
+
+
+class StarterAllowanceUsedError(PlanLimitError):
+    code = "starter_allowance_used"
+
+
+class StorageLimitReachedError(PlanLimitError):
+    code = "storage_limit_reached"
+
+
+class PlanUpgradeRequiredError(ForbiddenError):
+    code = "plan_upgrade_required"
+
+
+class InvitationNotFoundError(NotFoundError):
+    code = "invitation_not_found"
+
+
+class InvitationExpiredError(ConflictError):
+    code = "invitation_expired"
+
+
+class InvitationUsedError(ConflictError):
+    code = "invitation_used"
+
+
+class InvitationRevokedError(ConflictError):
+    code = "invitation_revoked"
+
+
+class InvitationRequiresSignInError(ConflictError):
+    code = "invitation_requires_sign_in"
+
+
+class InvitationEmailMismatchError(ForbiddenError):
+    code = "invitation_email_mismatch"

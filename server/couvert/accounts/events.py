@@ -1,0 +1,68 @@
+"""Live updates for the app. Events cross Redis unencrypted, so they carry ids only."""
+
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, select
+
+from couvert.accounts.models import Membership, MembershipStatus
+from couvert.auth.models import UserSession
+from couvert.auth.sessions import is_session_live
+from couvert.core.database import db, run_after_commit
+from couvert.core.sockets import socketio
+
+SOCKET_EVENT_NAME = "account_event"
+
+
+class AccountEvent(StrEnum):
+    DOCUMENT_CHANGED = "document_changed"
+    INVOICE_CHANGED = "invoice_changed"
+    BANK_ACCOUNT_CHANGED = "bank_account_changed"
+    BALANCE_CHANGED = "balance_changed"
+    TAG_CHANGED = "tag_changed"
+    PARTNER_CHANGED = "partner_changed"
+    MEMBER_CHANGED = "member_changed"
+    ACCOUNT_CHANGED = "account_changed"
+    MEMBERSHIP_REVOKED = "membership_revoked"
+
+
+def get_socket_room(session_id: UUID) -> str:
+    """Return the room of one session of one user. A revoked session's room gets no events."""
+    return f"session:{session_id}"
+
+
+def emit_account_event(
+    account_id: UUID, event: AccountEvent, resource_id: UUID | None = None
+) -> None:
+    """Send `event` to the users who are active members once the transaction has committed."""
+    member_ids = select(Membership.user_id).where(
+        Membership.account_id == account_id, Membership.status == MembershipStatus.ACTIVE
+    )
+    _emit_after_commit(UserSession.user_id.in_(member_ids), account_id, event, resource_id)
+
+
+def emit_membership_revoked(account_id: UUID, user_id: UUID) -> None:
+    """Tell the app of `user_id` to leave the account and erase its cached data."""
+    _emit_after_commit(UserSession.user_id == user_id, account_id, AccountEvent.MEMBERSHIP_REVOKED)
+
+
+def _emit_after_commit(
+    is_recipient: ColumnElement[bool],
+    account_id: UUID,
+    event: AccountEvent,
+    resource_id: UUID | None = None,
+) -> None:
+    payload = {
+        "type": event.value,
+        "accountId": str(account_id),
+        "resourceId": str(resource_id) if resource_id else None,
+    }
+
+    def emit_event() -> None:
+        session_ids = select(UserSession.id).where(is_recipient, is_session_live())
+        rooms = [get_socket_room(session_id) for session_id in db.session.scalars(session_ids)]
+        # Flask-SocketIO treats an empty list of rooms as a broadcast.
+        if rooms:
+            socketio.emit(SOCKET_EVENT_NAME, payload, to=rooms)
+
+    run_after_commit(emit_event)

@@ -1,0 +1,169 @@
+"""Inviting a person to a business account, and accepting the invitation."""
+
+from dataclasses import dataclass
+from datetime import timedelta
+from uuid import UUID
+
+from authlib.common.security import generate_token
+from limits import RateLimitItemPerDay
+from sqlalchemy import select
+
+from couvert.accounts.errors import (
+    AccountFieldError,
+    InvitationEmailMismatchError,
+    InvitationExpiredError,
+    InvitationNotFoundError,
+    InvitationRequiresSignInError,
+    InvitationRevokedError,
+    InvitationUsedError,
+)
+from couvert.accounts.events import AccountEvent, emit_account_event
+from couvert.accounts.links import get_invitation_page_url
+from couvert.accounts.mails import build_account_mail
+from couvert.accounts.members import lock_managed_member
+from couvert.accounts.models import Membership, MembershipStatus, Role
+from couvert.accounts.queries import find_membership, lock_account
+from couvert.auth.models import User, UserSession
+from couvert.auth.passwords import hash_password
+from couvert.auth.sessions import create_session
+from couvert.auth.users import create_user, find_user_by_email, hash_email, normalize_email
+from couvert.core.clock import get_now
+from couvert.core.database import db
+from couvert.core.encryption import compute_keyed_hash
+from couvert.core.errors import InvalidInputError, RateLimitedError
+from couvert.core.mail import queue_mail
+from couvert.core.rate_limits import limiter
+from couvert.core.translations import Language
+
+INVITATION_LIFETIME = timedelta(days=7)
+INVITATION_LIMIT = RateLimitItemPerDay(100)
+TOKEN_LENGTH = 32
+
+
+@dataclass(frozen=True)
+class Invitation:
+    """An invitation that can be accepted. `has_login` tells whether `email` is registered."""
+
+    membership: Membership
+    email: str
+    has_login: bool
+
+
+def invite_member(actor: Membership, email: str, role: Role, may_pay_invoices: bool) -> Membership:
+    """Invite `email` to the account of `actor`, replacing a pending invitation of `email`.
+
+    Raises:
+        InvalidInputError: If `email` belongs to an active member.
+    """
+    lock_account(actor.account_id)
+    identity = {
+        "account_id": actor.account_id,
+        "status": MembershipStatus.INVITED,
+        "invited_email_hash": hash_email(email),
+    }
+    pending = db.session.scalar(select(Membership).filter_by(**identity).with_for_update())
+    invitee = find_user_by_email(email)
+    if invitee and find_membership(invitee.id, actor.account_id):
+        raise InvalidInputError(
+            "email belongs to an active member", fields={"email": AccountFieldError.ALREADY_MEMBER}
+        )
+    membership = pending or Membership(**identity)
+    membership.invited_email = normalize_email(email)
+    membership.role = role
+    membership.may_pay_invoices = may_pay_invoices
+    db.session.add(membership)
+    db.session.flush()
+    _send_invitation(actor, membership, membership.invited_email)
+    return membership
+
+
+def resend_invitation(actor: Membership, member_id: UUID) -> Membership:
+    """Send a new link that is valid for `INVITATION_LIFETIME`. The previous link stops working."""
+    membership = lock_managed_member(actor, member_id)
+    if membership.invited_email is None:
+        raise InvitationUsedError(f"Member {member_id} has already joined")
+    _send_invitation(actor, membership, membership.invited_email)
+    return membership
+
+
+def is_invitation_expired(membership: Membership) -> bool:
+    is_pending = membership.status == MembershipStatus.INVITED
+    return is_pending and get_now() >= membership.invited_at + INVITATION_LIFETIME
+
+
+def get_invitation(token: str) -> Invitation:
+    """Return the locked invitation of `token`, or raise the error that names its state."""
+    membership = db.session.scalar(
+        select(Membership).filter_by(invite_token_hash=_hash_token(token)).with_for_update()
+    )
+    if membership is None:
+        raise InvitationNotFoundError("token matches no invitation")
+    if membership.status == MembershipStatus.REVOKED:
+        raise InvitationRevokedError(f"Invitation {membership.id} was revoked")
+    if membership.invited_email is None:
+        raise InvitationUsedError(f"Invitation {membership.id} was already accepted")
+    if is_invitation_expired(membership):
+        raise InvitationExpiredError(f"Invitation {membership.id} has expired")
+    email = membership.invited_email
+    return Invitation(membership, email, has_login=find_user_by_email(email) is not None)
+
+
+def join_with_new_login(
+    token: str, name: str, password: str, language: Language
+) -> tuple[UserSession, Membership]:
+    """Create the invitee's login, without a private account, and accept the invitation.
+
+    Raises:
+        InvitationRequiresSignInError: If the invited address already has a login.
+    """
+    invitation = get_invitation(token)
+    if invitation.has_login:
+        raise InvitationRequiresSignInError("The invited address has a login; sign in to accept")
+    user = create_user(invitation.email, name, hash_password(password), language)
+    return create_session(user), _activate_membership(invitation.membership, user)
+
+
+def accept_invitation(token: str, user: User) -> Membership:
+    """Accept the invitation as the signed-in `user`.
+
+    Raises:
+        InvitationEmailMismatchError: If the invitation was sent to another address.
+    """
+    invitation = get_invitation(token)
+    if invitation.email != user.email:
+        raise InvitationEmailMismatchError("The invitation was sent to another address")
+    return _activate_membership(invitation.membership, user)
+
+
+def _activate_membership(membership: Membership, user: User) -> Membership:
+    membership.user = user
+    membership.status = MembershipStatus.ACTIVE
+    membership.invited_email = membership.invited_email_hash = None
+    db.session.flush()
+    emit_account_event(membership.account_id, AccountEvent.MEMBER_CHANGED, membership.id)
+    return membership
+
+
+def _send_invitation(actor: Membership, membership: Membership, email: str) -> None:
+    if not limiter.limiter.hit(INVITATION_LIMIT, "invitation", str(actor.user_id)):
+        raise RateLimitedError(f"Invitations are limited to {INVITATION_LIMIT}")
+    token = generate_token(TOKEN_LENGTH)
+    membership.invite_token_hash = _hash_token(token)
+    membership.invited_at = get_now()
+    inviter = db.session.get_one(User, actor.user_id)
+    # The language of a person without a login is unknown; the inviter's is the best estimate.
+    language = (find_user_by_email(email) or inviter).language
+    mail = build_account_mail(
+        email,
+        language,
+        "invitation",
+        get_invitation_page_url(token),
+        account=actor.account.name,
+        inviter=inviter.name,
+    )
+    queue_mail(mail, actor.account_id)
+    emit_account_event(actor.account_id, AccountEvent.MEMBER_CHANGED, membership.id)
+
+
+def _hash_token(token: str) -> bytes:
+    return compute_keyed_hash("invitation_token", token)

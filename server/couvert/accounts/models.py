@@ -1,0 +1,154 @@
+from datetime import datetime
+from decimal import Decimal
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import CheckConstraint, ForeignKey, Index, text
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+from sqlalchemy.types import BigInteger
+
+from couvert.auth.models import User
+from couvert.auth.postal_address import EncryptedPostalAddress, PostalAddress
+from couvert.core.database import AccountId, Base, CreatedAt, PrimaryKey
+from couvert.core.encrypted_types import EncryptedText
+
+
+class AccountType(StrEnum):
+    PRIVATE = "private"
+    BUSINESS = "business"
+
+
+class Plan(StrEnum):
+    FREE = "free"
+    STARTER = "starter"
+    STANDARD = "standard"
+    PREMIUM = "premium"
+
+
+class RedirectStatus(StrEnum):
+    OFF = "off"
+    REQUESTED = "requested"
+    ACTIVE = "active"
+
+
+class Role(StrEnum):
+    OWNER = "owner"
+    ADMIN = "admin"
+    MEMBER = "member"
+
+
+class MembershipStatus(StrEnum):
+    INVITED = "invited"
+    ACTIVE = "active"
+    REVOKED = "revoked"
+
+
+class NotificationKind(StrEnum):
+    NEW_MAIL = "new_mail"
+    DOCUMENT_FORWARDED = "document_forwarded"
+    INVOICE_DUE = "invoice_due"
+    PAYMENT_FAILED = "payment_failed"
+    CONSENT_EXPIRING = "consent_expiring"
+
+
+class Account(Base):
+    __tablename__ = "accounts"
+    __table_args__ = (CheckConstraint("balance_chf >= 0", name="balance_not_negative"),)
+
+    id: Mapped[PrimaryKey]
+    type: Mapped[AccountType]
+    name: Mapped[str] = mapped_column(EncryptedText)
+    business_address: Mapped[PostalAddress | None] = mapped_column(EncryptedPostalAddress)
+    postbox_email: Mapped[str] = mapped_column(EncryptedText)
+    postbox_email_hash: Mapped[bytes] = mapped_column(unique=True)
+    plan: Mapped[Plan]
+    starter_uploads_used: Mapped[int] = mapped_column(default=0)
+    storage_used_bytes: Mapped[int] = mapped_column(BigInteger, default=0)
+    plan_limit_notified_at: Mapped[datetime | None]
+    redirect_status: Mapped[RedirectStatus] = mapped_column(default=RedirectStatus.OFF)
+    redirect_code: Mapped[str] = mapped_column(unique=True)
+    balance_chf: Mapped[Decimal] = mapped_column(default=Decimal("0.00"))
+    deletion_due_at: Mapped[datetime | None]
+    deletion_delay_notified_at: Mapped[datetime | None]
+    created_at: Mapped[CreatedAt]
+
+
+class Membership(Base):
+    """A user's role in an account. An invitation is a membership that has no user yet."""
+
+    __tablename__ = "memberships"
+    __table_args__ = (
+        Index("ix_memberships_account_id", "account_id"),
+        Index(
+            "uq_memberships_active_user",
+            "user_id",
+            "account_id",
+            unique=True,
+            postgresql_where=text("status = 'active'"),
+        ),
+        Index(
+            "uq_memberships_pending_invitation",
+            "account_id",
+            "invited_email_hash",
+            unique=True,
+            postgresql_where=text("status = 'invited'"),
+        ),
+    )
+
+    id: Mapped[PrimaryKey]
+    account_id: Mapped[AccountId]
+    user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"))
+    role: Mapped[Role]
+    status: Mapped[MembershipStatus]
+    may_pay_invoices: Mapped[bool] = mapped_column(default=True)
+    invited_email: Mapped[str | None] = mapped_column(EncryptedText)
+    invited_email_hash: Mapped[bytes | None]
+    invite_token_hash: Mapped[bytes | None] = mapped_column(unique=True)
+    invited_at: Mapped[CreatedAt]
+
+    account: Mapped[Account] = relationship()
+    user: Mapped[User | None] = relationship()
+
+
+class IssuedPostboxAddress(Base):
+    """The keyed hash of a postbox address. It outlives the account, which prevents reuse."""
+
+    __tablename__ = "issued_postbox_addresses"
+
+    address_hash: Mapped[bytes] = mapped_column(primary_key=True)
+
+
+class PendingRegistration(Base):
+    """The registration form, held until the code of `challenge_id` confirms it."""
+
+    __tablename__ = "pending_registrations"
+
+    id: Mapped[PrimaryKey]
+    challenge_id: Mapped[UUID] = mapped_column(
+        ForeignKey("challenges.id", ondelete="CASCADE"), unique=True
+    )
+    name: Mapped[str] = mapped_column(EncryptedText)
+    iso_birth_date: Mapped[str] = mapped_column(EncryptedText)
+    address: Mapped[PostalAddress] = mapped_column(EncryptedPostalAddress)
+    password_hash: Mapped[str]
+
+
+class AddressLetter(Base):
+    """A user's latest verification letter. `code_hash` is None until the letter is printed."""
+
+    __tablename__ = "address_letters"
+
+    id: Mapped[PrimaryKey]
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), unique=True)
+    code_hash: Mapped[bytes | None]
+    attempt_count: Mapped[int] = mapped_column(default=0)
+    sent_at: Mapped[datetime]
+
+
+class NotificationOptOut(Base):
+    __tablename__ = "notification_opt_outs"
+
+    user_id: Mapped[UUID] = mapped_column(
+        ForeignKey("users.id", ondelete="CASCADE"), primary_key=True
+    )
+    kind: Mapped[NotificationKind] = mapped_column(primary_key=True)

@@ -1,0 +1,97 @@
+"""Finding accounts and memberships."""
+
+from uuid import UUID
+
+from sqlalchemy import Select, select
+from sqlalchemy.orm import joinedload
+
+from couvert.accounts.errors import AccountNotFoundError
+from couvert.accounts.identifiers import hash_postbox_email, normalize_redirect_code
+from couvert.accounts.models import Account, AccountType, Membership, MembershipStatus, Role
+from couvert.auth.models import User
+from couvert.auth.postal_address import PostalAddress
+from couvert.core.database import db
+
+
+def find_membership(user_id: UUID, account_id: UUID) -> Membership | None:
+    return db.session.scalar(
+        _select_memberships(user_id).where(Membership.account_id == account_id)
+    )
+
+
+def get_membership(user_id: UUID, account_id: UUID) -> Membership:
+    """Return the active membership, with its account. Every account route passes this check.
+
+    Raises:
+        AccountNotFoundError: If `user_id` is not an active member of `account_id`.
+    """
+    membership = find_membership(user_id, account_id)
+    if membership is None:
+        raise AccountNotFoundError(f"Account {account_id} not found")
+    return membership
+
+
+def list_memberships(user_id: UUID) -> list[Membership]:
+    """Return the active memberships of `user_id`: the private account first, then by name."""
+    return sorted(
+        db.session.scalars(_select_memberships(user_id)),
+        key=lambda membership: (
+            membership.account.type != AccountType.PRIVATE,
+            membership.account.name.casefold(),
+        ),
+    )
+
+
+def list_owned_accounts(user_id: UUID) -> list[Account]:
+    memberships = list_memberships(user_id)
+    return [membership.account for membership in memberships if membership.role == Role.OWNER]
+
+
+def select_member_users(account_id: UUID) -> Select[User]:
+    return (
+        select(User)
+        .join(Membership)
+        .where(Membership.account_id == account_id, Membership.status == MembershipStatus.ACTIVE)
+    )
+
+
+def get_owner(account_id: UUID) -> User:
+    owners = select_member_users(account_id).where(Membership.role == Role.OWNER)
+    return db.session.scalars(owners).one()
+
+
+def get_postal_address(account: Account) -> PostalAddress:
+    """Return the business address, or the owner's address for a private account."""
+    address = account.business_address or get_owner(account.id).private_address
+    if address is None:
+        raise LookupError(f"Account {account.id} has no postal address")
+    return address
+
+
+def lock_account(account_id: UUID) -> Account:
+    """Reload the account and hold its row lock until the transaction ends."""
+    # A plain FOR UPDATE would also block the foreign-key checks of concurrent inserts.
+    return db.session.get_one(
+        Account, account_id, with_for_update={"key_share": True}, populate_existing=True
+    )
+
+
+def find_account_by_postbox_email(postbox_email: str) -> Account | None:
+    return db.session.scalar(
+        select(Account).where(Account.postbox_email_hash == hash_postbox_email(postbox_email))
+    )
+
+
+def find_account_by_redirect_code(redirect_code: str) -> Account | None:
+    """Find the account in any redirect status: letters in transit are still delivered."""
+    return db.session.scalar(
+        select(Account).where(Account.redirect_code == normalize_redirect_code(redirect_code))
+    )
+
+
+def _select_memberships(user_id: UUID) -> Select[Membership]:
+    return (
+        select(Membership)
+        .options(joinedload(Membership.account, innerjoin=True))
+        .where(Membership.user_id == user_id, Membership.status == MembershipStatus.ACTIVE)
+    )

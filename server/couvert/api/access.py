@@ -1,0 +1,100 @@
+"""Authentication by bearer token, and the membership check of every account route."""
+
+from collections.abc import Callable
+from functools import wraps
+from typing import cast
+from uuid import UUID
+
+from flask import Flask, g, request
+from flask_jwt_extended import JWTManager, create_access_token, decode_token
+from flask_jwt_extended.exceptions import JWTExtendedException
+from jwt import PyJWTError
+from marshmallow import fields
+
+from couvert.accounts.models import Membership
+from couvert.accounts.permissions import Permission, require_permission
+from couvert.accounts.queries import get_membership
+from couvert.api.blueprint import ApiBlueprint, ViewT
+from couvert.api.schemas.base import RequestSchema
+from couvert.auth.models import User, UserSession
+from couvert.auth.sessions import resume_session
+from couvert.core.errors import UnauthenticatedError
+
+SECURITY_SCHEMES = {"sessionToken": {"type": "http", "scheme": "bearer", "bearerFormat": "JWT"}}
+
+
+class AccountHeaderSchema(RequestSchema):
+    selected_account_id = fields.UUID(required=True, data_key="X-Account-Id")
+
+
+# flask-smorest offers `arguments`, which parses and documents, only on a blueprint instance.
+_parse_account_header = ApiBlueprint("access", __name__).arguments(
+    AccountHeaderSchema, location="headers", as_kwargs=True
+)
+
+
+def init_access(app: Flask) -> None:
+    # A token only names its session; the session's row decides whether it is still valid.
+    app.config["JWT_ACCESS_TOKEN_EXPIRES"] = False
+    JWTManager(app)
+
+
+def create_session_token(session: UserSession) -> str:
+    token: str = create_access_token(str(session.id))
+    return token
+
+
+def find_session_by_token(token: str) -> UserSession | None:
+    """Return the session of `token`, or None if it is malformed, revoked or expired."""
+    try:
+        claims = decode_token(token)
+    except (PyJWTError, JWTExtendedException):
+        return None
+    return resume_session(UUID(claims["sub"]))
+
+
+def require_user(view: ViewT) -> ViewT:
+    """Answer 401 unless the request carries the bearer token of a live session."""
+
+    @wraps(view)
+    def authenticate_request(*args: object, **kwargs: object) -> object:
+        token = request.authorization.token if request.authorization else None
+        g.user_session = find_session_by_token(token) if token else None
+        if g.user_session is None:
+            raise UnauthenticatedError("The session token is missing, expired or revoked")
+        return view(*args, **kwargs)
+
+    return ApiBlueprint.doc(security=[{"sessionToken": []}])(cast(ViewT, authenticate_request))
+
+
+def require_membership(permission: Permission | None = None) -> Callable[[ViewT], ViewT]:
+    """Require a signed-in, active member of the account in the `X-Account-Id` header.
+
+    Any other user gets 404, and a member who lacks `permission` gets 403.
+    """
+
+    def decorate_view(view: ViewT) -> ViewT:
+        @wraps(view)
+        def check_membership(*args: object, selected_account_id: UUID, **kwargs: object) -> object:
+            g.membership = get_membership(get_current_user().id, selected_account_id)
+            if permission is not None:
+                require_permission(g.membership, permission)
+            return view(*args, **kwargs)
+
+        return require_user(_parse_account_header(cast(ViewT, check_membership)))
+
+    return decorate_view
+
+
+def get_current_session() -> UserSession:
+    session: UserSession = g.user_session
+    return session
+
+
+def get_current_user() -> User:
+    return get_current_session().user
+
+
+def get_current_membership() -> Membership:
+    membership: Membership = g.membership
+    return membership

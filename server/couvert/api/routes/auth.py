@@ -1,0 +1,93 @@
+from uuid import UUID
+
+from couvert.accounts import registration
+from couvert.api.access import get_current_session, require_user
+from couvert.api.blueprint import ApiBlueprint
+from couvert.api.schemas.auth import (
+    ChallengeReferenceSchema,
+    ChallengeSchema,
+    CodeConfirmation,
+    CodeConfirmationSchema,
+    CredentialsSchema,
+    PasswordResetConfirmation,
+    PasswordResetConfirmationSchema,
+    PasswordResetRequestSchema,
+    RegistrationSchema,
+    SessionSchema,
+)
+from couvert.auth import challenges, password_changes, sessions, sign_in
+from couvert.auth.models import Challenge, UserSession
+from couvert.auth.rate_limits import limit_client_attempts
+
+blueprint = ApiBlueprint("auth", __name__)
+
+
+@blueprint.post("/auth/register")
+@limit_client_attempts
+@blueprint.arguments(RegistrationSchema)
+@blueprint.response(202, ChallengeSchema)
+def start_registration(body: registration.Registration) -> Challenge:
+    """Send the code that confirms a registration."""
+    return registration.start_registration(body)
+
+
+@blueprint.post("/auth/register/confirm")
+@limit_client_attempts
+@blueprint.arguments(CodeConfirmationSchema)
+@blueprint.response(201, SessionSchema)
+def confirm_registration(body: CodeConfirmation) -> UserSession:
+    """Create the user with a private account, and sign in."""
+    return registration.complete_registration(**body)
+
+
+@blueprint.post("/auth/sign-in")
+@limit_client_attempts
+@blueprint.arguments(CredentialsSchema)
+@blueprint.response(202, ChallengeSchema)
+def start_sign_in(body: dict[str, str]) -> Challenge:
+    """Check the password and send the sign-in code."""
+    return sign_in.start_sign_in(**body)
+
+
+@blueprint.post("/auth/sign-in/confirm")
+@limit_client_attempts
+@blueprint.arguments(CodeConfirmationSchema)
+@blueprint.response(201, SessionSchema)
+def confirm_sign_in(body: CodeConfirmation) -> UserSession:
+    """Exchange the sign-in code for a session."""
+    return sign_in.complete_sign_in(**body)
+
+
+@blueprint.post("/auth/password-reset")
+@limit_client_attempts
+@blueprint.arguments(PasswordResetRequestSchema)
+@blueprint.response(202, ChallengeSchema)
+def start_password_reset(body: dict[str, str]) -> Challenge:
+    """Send the code that allows a new password."""
+    return password_changes.start_password_reset(**body)
+
+
+@blueprint.post("/auth/password-reset/confirm")
+@limit_client_attempts
+@blueprint.arguments(PasswordResetConfirmationSchema)
+@blueprint.response(201, SessionSchema)
+def confirm_password_reset(body: PasswordResetConfirmation) -> UserSession:
+    """Set the new password, revoke every session and sign in."""
+    return password_changes.complete_password_reset(**body)
+
+
+@blueprint.post("/auth/resend-code")
+@limit_client_attempts
+@blueprint.arguments(ChallengeReferenceSchema)
+@blueprint.response(202, ChallengeSchema)
+def resend_code(body: dict[str, UUID]) -> Challenge:
+    """Send a new code for a registration, sign-in or password reset."""
+    return challenges.resend_code(**body)
+
+
+@blueprint.post("/auth/sign-out")
+@require_user
+@blueprint.response(204)
+def sign_out() -> None:
+    """Revoke the current session."""
+    sessions.revoke_session(get_current_session().id)

@@ -1,0 +1,44 @@
+from typing import TypedDict
+
+from marshmallow import fields
+
+from couvert.accounts.models import Role
+from couvert.api.schemas.base import EnumField, RequestSchema, ResponseSchema, Text
+from couvert.api.schemas.personal_details import (
+    MAX_NAME_LENGTH,
+    SingleLineText,
+    validate_new_password,
+)
+from couvert.core.translations import Language
+
+MAX_TOKEN_LENGTH = 200
+
+
+class InvitationTokenSchema(RequestSchema):
+    token = Text(required=True, max_length=MAX_TOKEN_LENGTH)
+
+
+class InvitationSchema(ResponseSchema):
+    account_name = fields.String(attribute="membership.account.name")
+    role = EnumField(Role, attribute="membership.role")
+    email = fields.String()
+    has_login = fields.Boolean()
+
+
+class InvitationJoin(TypedDict):
+    token: str
+    name: str
+    password: str
+    language: Language
+
+
+class InvitationJoinSchema(InvitationTokenSchema):
+    name = SingleLineText(required=True, max_length=MAX_NAME_LENGTH)
+    password = fields.String(required=True, validate=validate_new_password)
+    language = EnumField(Language, required=True)
+
+
+class JoinedSessionSchema(ResponseSchema):
+    token = fields.String()
+    user_id = fields.UUID()
+    account_id = fields.UUID()

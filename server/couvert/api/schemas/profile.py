@@ -1,0 +1,87 @@
+from datetime import date
+from typing import TypedDict
+
+from marshmallow import fields
+
+from couvert.accounts.address_verification import find_letter
+from couvert.accounts.notifications import get_notification_switches
+from couvert.api.schemas.base import EnumField, RequestSchema, ResponseSchema
+from couvert.api.schemas.personal_details import (
+    PostalAddressSchema,
+    validate_birth_date,
+    validate_new_password,
+)
+from couvert.auth.models import User
+from couvert.auth.postal_address import PostalAddress
+from couvert.core.translations import Language
+
+
+class NotificationFields:
+    """One switch per `NotificationKind`."""
+
+    new_mail = fields.Boolean()
+    document_forwarded = fields.Boolean()
+    invoice_due = fields.Boolean()
+    payment_failed = fields.Boolean()
+    consent_expiring = fields.Boolean()
+
+
+class NotificationSwitchesSchema(NotificationFields, ResponseSchema):
+    pass
+
+
+class NotificationChangeSchema(NotificationFields, RequestSchema):
+    pass
+
+
+class ProfileSchema(ResponseSchema):
+    id = fields.UUID()
+    name = fields.String()
+    email = fields.String()
+    language = EnumField(Language)
+    birth_date = fields.String(allow_none=True, metadata={"format": "date"})
+    private_address = fields.Nested(PostalAddressSchema, allow_none=True)
+    address_verified = fields.Boolean()
+    letter_sent_at = fields.DateTime(allow_none=True)
+    notifications = fields.Nested(NotificationSwitchesSchema)
+    deletion_due_at = fields.DateTime(allow_none=True)
+
+
+class ProfileChangeSchema(RequestSchema):
+    language = EnumField(Language, required=True)
+
+
+class PasswordChangeSchema(RequestSchema):
+    current_password = fields.String(required=True)
+    new_password = fields.String(required=True, validate=validate_new_password)
+
+
+class PasswordConfirmationSchema(RequestSchema):
+    password = fields.String(required=True)
+
+
+class NewPrivateAccount(TypedDict):
+    birth_date: date
+    address: PostalAddress
+
+
+class NewPrivateAccountSchema(RequestSchema):
+    birth_date = fields.Date(required=True, validate=validate_birth_date)
+    address = fields.Nested(PostalAddressSchema, required=True)
+
+
+def describe_profile(user: User) -> dict[str, object]:
+    """Return the values of `ProfileSchema` for `user`."""
+    letter = find_letter(user.id)
+    return {
+        "id": user.id,
+        "name": user.name,
+        "email": user.email,
+        "language": user.language,
+        "birth_date": user.iso_birth_date,
+        "private_address": user.private_address,
+        "address_verified": user.address_verified,
+        "letter_sent_at": letter.sent_at if letter else None,
+        "notifications": get_notification_switches(user.id),
+        "deletion_due_at": user.deletion_due_at,
+    }

@@ -1,0 +1,22 @@
+"""Authenticates Socket.IO connections. Clients only listen; see `couvert.accounts.events`."""
+
+from flask_socketio import ConnectionRefusedError as SocketRefusedError
+from flask_socketio import join_room
+
+from couvert.accounts.events import get_socket_room
+from couvert.api.access import find_session_by_token
+from couvert.core.errors import UnauthenticatedError
+from couvert.core.sockets import socketio
+
+
+def register_socket_handlers() -> None:
+    socketio.on_event("connect", authenticate_socket)
+
+
+def authenticate_socket(auth: object = None) -> None:
+    """Accept a connection whose `auth` is `{"token": <session token>}`."""
+    token = auth.get("token") if isinstance(auth, dict) else None
+    session = find_session_by_token(token) if isinstance(token, str) else None
+    if session is None:
+        raise SocketRefusedError(UnauthenticatedError.code)
+    join_room(get_socket_room(session.id))

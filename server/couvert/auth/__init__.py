@@ -1,0 +1,1 @@
+"""Users, passwords, e-mailed codes and sessions."""

@@ -1,0 +1,67 @@
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import ForeignKey
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from couvert.auth.postal_address import EncryptedPostalAddress, PostalAddress
+from couvert.core.database import Base, CreatedAt, PrimaryKey
+from couvert.core.encrypted_types import EncryptedText
+from couvert.core.translations import Language
+
+
+class User(Base):
+    __tablename__ = "users"
+
+    id: Mapped[PrimaryKey]
+    email: Mapped[str] = mapped_column(EncryptedText)
+    email_hash: Mapped[bytes] = mapped_column(unique=True)
+    name: Mapped[str] = mapped_column(EncryptedText)
+    password_hash: Mapped[str]
+    language: Mapped[Language]
+    iso_birth_date: Mapped[str | None] = mapped_column(EncryptedText)
+    private_address: Mapped[PostalAddress | None] = mapped_column(EncryptedPostalAddress)
+    address_verified: Mapped[bool] = mapped_column(default=False)
+    deletion_due_at: Mapped[datetime | None]
+    created_at: Mapped[CreatedAt]
+
+
+class UserSession(Base):
+    """A sign-in on one device. Deleting the row revokes it."""
+
+    __tablename__ = "user_sessions"
+
+    id: Mapped[PrimaryKey]
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
+    last_used_at: Mapped[datetime]
+    created_at: Mapped[CreatedAt]
+
+    user: Mapped[User] = relationship(lazy="joined", innerjoin=True)
+
+
+class ChallengePurpose(StrEnum):
+    REGISTRATION = "registration"
+    SIGN_IN = "sign_in"
+    PASSWORD_RESET = "password_reset"
+
+
+class Challenge(Base):
+    """A pending request that the code sent to `email` confirms.
+
+    A challenge without `code_hash` accepts no code. It is issued when a request does not apply
+    to `email`, so that the response does not reveal whether the address is registered.
+    """
+
+    __tablename__ = "challenges"
+
+    id: Mapped[PrimaryKey]
+    purpose: Mapped[ChallengePurpose]
+    email: Mapped[str] = mapped_column(EncryptedText)
+    language: Mapped[Language]
+    user_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("users.id", ondelete="CASCADE"), index=True
+    )
+    code_hash: Mapped[bytes | None]
+    attempt_count: Mapped[int] = mapped_column(default=0)
+    sent_at: Mapped[datetime]

@@ -1,0 +1,53 @@
+"""Creating users and finding them by e-mail address."""
+
+from sqlalchemy import select
+from sqlalchemy.dialects.postgresql import insert
+
+from couvert.auth.errors import EmailTakenError
+from couvert.auth.models import User
+from couvert.core.database import db
+from couvert.core.encryption import compute_keyed_hash
+from couvert.core.translations import Language
+
+
+def normalize_email(email: str) -> str:
+    return email.strip().lower()
+
+
+def hash_email(email: str) -> bytes:
+    """Return the lookup key of `email`, which ignores letter case and outer whitespace."""
+    return compute_keyed_hash("email", normalize_email(email))
+
+
+def find_user_by_email(email: str) -> User | None:
+    return db.session.scalar(select(User).where(User.email_hash == hash_email(email)))
+
+
+def create_user(email: str, name: str, password_hash: str, language: Language) -> User:
+    """Create a user without an account.
+
+    Raises:
+        EmailTakenError: If `email` is registered. Call this only for a caller who has proved
+            that they receive mail at `email`, since the error reveals the registration.
+    """
+    user = db.session.scalar(
+        insert(User)
+        .values(
+            email=normalize_email(email),
+            email_hash=hash_email(email),
+            name=name,
+            password_hash=password_hash,
+            language=language,
+        )
+        .on_conflict_do_nothing()
+        .returning(User)
+    )
+    if user is None:
+        raise EmailTakenError("email is already registered")
+    return user
+
+
+def lock_user(user: User) -> None:
+    """Reload `user` and hold its row lock until the transaction ends."""
+    db.session.flush()
+    db.session.refresh(user, with_for_update={"key_share": True})

@@ -1,0 +1,1 @@
+"""The trash, and the deletion of accounts and logins."""

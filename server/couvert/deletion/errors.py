@@ -1,0 +1,5 @@
+from couvert.core.errors import ConflictError
+
+
+class OwnedAccountExistsError(ConflictError):
+    code = "owned_account_exists"
