@@ -1,0 +1,118 @@
+import { onlineManager } from '@tanstack/react-query';
+import axios, { type AxiosRequestConfig, isAxiosError } from 'axios';
+import { ApiError, convertAxiosError } from './ApiError';
+import type {
+  ApiPath,
+  HttpMethod,
+  OperationInput,
+  ResponseBody,
+} from './types';
+
+export const REQUEST_TIMEOUT_MS = 15_000;
+
+type TransferOptions = Pick<
+  AxiosRequestConfig,
+  'signal' | 'timeout' | 'onUploadProgress'
+>;
+
+type PathParameters = Record<string, string | number>;
+
+interface RequestOptions extends TransferOptions {
+  accountId?: string;
+  path?: PathParameters;
+  query?: object;
+  body?: unknown;
+}
+
+/** The options argument is optional only for an operation that requires no input. */
+type RequestArguments<Input> = object extends Input
+  ? [options?: Input & TransferOptions]
+  : [options: Input & TransferOptions];
+
+interface ApiClientOptions {
+  baseUrl: string;
+  token: string | null;
+  /** Receives the error of every request that was sent and failed. */
+  onError: (error: ApiError) => void;
+}
+
+function expandPathTemplate(
+  template: string,
+  parameters: PathParameters = {},
+): string {
+  return template.replace(/\{(\w+)\}/g, (_, name: string) =>
+    encodeURIComponent(String(parameters[name])),
+  );
+}
+
+/** Creates a client whose paths, parameters and bodies are checked against the OpenAPI schema. */
+export function createApiClient({ baseUrl, token, onError }: ApiClientOptions) {
+  const http = axios.create({
+    baseURL: baseUrl,
+    timeout: REQUEST_TIMEOUT_MS,
+    // The server expects `tag=a&tag=b`; the default is `tag[]=a&tag[]=b`.
+    paramsSerializer: { indexes: null },
+  });
+
+  function createHeaders(accountId?: string): Record<string, string> {
+    return {
+      ...(token && { Authorization: `Bearer ${token}` }),
+      ...(accountId && { 'X-Account-Id': accountId }),
+    };
+  }
+
+  async function sendRequest<Result>(
+    method: HttpMethod,
+    template: string,
+    { accountId, path, query, body, ...transferOptions }: RequestOptions = {},
+  ): Promise<Result> {
+    if (!onlineManager.isOnline()) {
+      throw new ApiError('offline');
+    }
+    try {
+      const response = await http.request<Result>({
+        method,
+        url: expandPathTemplate(template, path),
+        params: query,
+        data: body,
+        headers: createHeaders(accountId),
+        ...transferOptions,
+      });
+      return response.data;
+    } catch (error) {
+      if (!isAxiosError(error)) {
+        throw error;
+      }
+      const apiError = convertAxiosError(error);
+      onError(apiError);
+      throw apiError;
+    }
+  }
+
+  function bindMethod<Method extends HttpMethod>(method: Method) {
+    return <Path extends ApiPath<Method>>(
+      template: Path,
+      ...[options]: RequestArguments<OperationInput<Method, Path>>
+    ) =>
+      sendRequest<ResponseBody<Method, Path>>(
+        method,
+        template,
+        options as RequestOptions,
+      );
+  }
+
+  return {
+    get: bindMethod('get'),
+    post: bindMethod('post'),
+    put: bindMethod('put'),
+    patch: bindMethod('patch'),
+    delete: bindMethod('delete'),
+    /** Returns the URL and headers for a download that the file service performs. */
+    createRequestTarget: (urlPath: string, accountId: string) => ({
+      url: http.getUri({ url: urlPath }),
+      headers: createHeaders(accountId),
+    }),
+  };
+}
+
+export type ApiClient = ReturnType<typeof createApiClient>;

@@ -1,0 +1,32 @@
+import { QueryClient } from '@tanstack/react-query';
+import type { ApiError } from './ApiError';
+import { shareRowsById } from './structuralSharing';
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    defaultError: ApiError;
+    queryMeta: { persist?: boolean };
+  }
+}
+
+const STALE_TIME_MS = 30_000;
+
+/** 21 days. `gcTime` is a `setTimeout` delay, which overflows above 24.8 days. */
+export const CACHE_LIFETIME_MS = 21 * 24 * 60 * 60 * 1000;
+
+export function createQueryClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      queries: {
+        networkMode: 'always',
+        retry: false,
+        staleTime: STALE_TIME_MS,
+        gcTime: CACHE_LIFETIME_MS,
+        refetchOnReconnect: true,
+        structuralSharing: shareRowsById,
+      },
+      // The default mode pauses an offline mutation and runs it later, which a payment must not do.
+      mutations: { networkMode: 'always', gcTime: 0 },
+    },
+  });
+}

@@ -1,0 +1,28 @@
+import { createContext, useContext } from 'react';
+import type { Account } from '../api/accounts';
+
+export const ActiveAccountContext = createContext<Account | null>(null);
+
+/** Separate from the account, so that a changed quota or balance re-renders no list row. */
+export const ActiveAccountIdContext = createContext<string | null>(null);
+
+export function useActiveAccount(): Account {
+  const account = useContext(ActiveAccountContext);
+  if (!account) {
+    throw new Error('useActiveAccount requires an active account');
+  }
+  return account;
+}
+
+/** Returns null while the user is signed out or has not selected an account. */
+export function useOptionalActiveAccountId(): string | null {
+  return useContext(ActiveAccountIdContext);
+}
+
+export function useActiveAccountId(): string {
+  const accountId = useOptionalActiveAccountId();
+  if (!accountId) {
+    throw new Error('useActiveAccountId requires an active account');
+  }
+  return accountId;
+}

@@ -1,0 +1,40 @@
+import accountErrors from './de/accountErrors.json';
+import accounts from './de/accounts.json';
+import archive from './de/archive.json';
+import auth from './de/auth.json';
+import banking from './de/banking.json';
+import business from './de/business.json';
+import common from './de/common.json';
+import controls from './de/controls.json';
+import documentErrors from './de/documentErrors.json';
+import invoices from './de/invoices.json';
+import partners from './de/partners.json';
+import paymentErrors from './de/paymentErrors.json';
+import postbox from './de/postbox.json';
+import scan from './de/scan.json';
+import settings from './de/settings.json';
+import ui from './de/ui.json';
+import uploadErrors from './de/uploadErrors.json';
+import { mergeErrorTexts } from './mergeErrorTexts';
+
+export const de = {
+  accounts,
+  archive,
+  auth,
+  banking,
+  business,
+  common,
+  controls,
+  invoices,
+  partners,
+  postbox,
+  scan,
+  settings,
+  ui,
+  errors: mergeErrorTexts(
+    accountErrors,
+    documentErrors,
+    paymentErrors,
+    uploadErrors,
+  ),
+};

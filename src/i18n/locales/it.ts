@@ -1,0 +1,40 @@
+import accountErrors from './it/accountErrors.json';
+import accounts from './it/accounts.json';
+import archive from './it/archive.json';
+import auth from './it/auth.json';
+import banking from './it/banking.json';
+import business from './it/business.json';
+import common from './it/common.json';
+import controls from './it/controls.json';
+import documentErrors from './it/documentErrors.json';
+import invoices from './it/invoices.json';
+import partners from './it/partners.json';
+import paymentErrors from './it/paymentErrors.json';
+import postbox from './it/postbox.json';
+import scan from './it/scan.json';
+import settings from './it/settings.json';
+import ui from './it/ui.json';
+import uploadErrors from './it/uploadErrors.json';
+import { mergeErrorTexts } from './mergeErrorTexts';
+
+export const it = {
+  accounts,
+  archive,
+  auth,
+  banking,
+  business,
+  common,
+  controls,
+  invoices,
+  partners,
+  postbox,
+  scan,
+  settings,
+  ui,
+  errors: mergeErrorTexts(
+    accountErrors,
+    documentErrors,
+    paymentErrors,
+    uploadErrors,
+  ),
+};

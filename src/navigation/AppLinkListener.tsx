@@ -1,0 +1,24 @@
+import { useEffect } from 'react';
+import { useServices } from '../context/ServicesContext';
+import { useAppDispatch } from '../store/hooks';
+import { linkReceived } from '../store/pendingLinkSlice';
+import { parseAppLink } from './appLinks';
+
+/** Stores the link that launched the app, and each later one, as the pending link. */
+export function AppLinkListener() {
+  const { links, crashReporter } = useServices();
+  const dispatch = useAppDispatch();
+
+  useEffect(() => {
+    function handleUrl(url: string | null) {
+      const link = url && parseAppLink(url, links.prefix);
+      if (link) {
+        dispatch(linkReceived(link));
+      }
+    }
+    links.getInitialUrl().then(handleUrl, crashReporter.recordError);
+    return links.subscribe(handleUrl);
+  }, [links, crashReporter, dispatch]);
+
+  return null;
+}

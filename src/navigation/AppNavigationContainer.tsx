@@ -1,0 +1,63 @@
+import {
+  DefaultTheme,
+  NavigationContainer,
+  type Theme as NavigationTheme,
+} from '@react-navigation/native';
+import { type ReactNode, useMemo, useState } from 'react';
+import { ScreenBoundary } from '../components/ScreenBoundary';
+import { SheetProvider } from '../components/ui/SheetProvider';
+import { useOptionalActiveAccountId } from '../context/ActiveAccountContext';
+import { useTheme } from '../theme/ThemeProvider';
+import type { Theme } from '../theme/themes';
+import { navigationRef } from './navigationRef';
+import { usePendingLink } from './usePendingLink';
+
+/** Remounts all screens and sheets on an account switch, so none keeps the previous account's data. */
+export function AppNavigationContainer({ children }: { children: ReactNode }) {
+  const accountId = useOptionalActiveAccountId();
+  return (
+    <AccountNavigationContainer key={accountId}>
+      {children}
+    </AccountNavigationContainer>
+  );
+}
+
+function AccountNavigationContainer({ children }: { children: ReactNode }) {
+  const theme = useTheme();
+  const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
+  const [isReady, setIsReady] = useState(false);
+
+  usePendingLink(isReady);
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={navigationTheme}
+      onReady={() => setIsReady(true)}
+    >
+      {/* Sheets render outside their screen, and so outside its boundary. */}
+      <ScreenBoundary>
+        <SheetProvider>{children}</SheetProvider>
+      </ScreenBoundary>
+    </NavigationContainer>
+  );
+}
+
+function createNavigationTheme({
+  isDark,
+  colors,
+  tones,
+}: Theme): NavigationTheme {
+  return {
+    dark: isDark,
+    fonts: DefaultTheme.fonts,
+    colors: {
+      primary: tones.accent.fill,
+      background: colors.background,
+      card: colors.surface,
+      text: colors.foreground,
+      border: colors.border,
+      notification: tones.danger.fill,
+    },
+  };
+}

@@ -1,0 +1,41 @@
+import {
+  type BottomTabBarProps,
+  createBottomTabNavigator,
+} from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+import { ScreenBoundary } from '../components/ScreenBoundary';
+import { ArchiveScreen } from '../screens/archive/ArchiveScreen';
+import { InvoicesScreen } from '../screens/invoices/InvoicesScreen';
+import { PostboxScreen } from '../screens/postbox/PostboxScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { useUploadProcessor } from '../sync/uploadHooks';
+import { AppTabBar } from './AppTabBar';
+import type { TabParamList } from './types';
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+function renderTabBar(props: BottomTabBarProps) {
+  return <AppTabBar {...props} />;
+}
+
+function renderScreenLayout({ children }: { children: ReactNode }) {
+  return <ScreenBoundary>{children}</ScreenBoundary>;
+}
+
+export function AppTabs() {
+  useUploadProcessor();
+
+  return (
+    <Tab.Navigator
+      backBehavior="firstRoute"
+      tabBar={renderTabBar}
+      screenLayout={renderScreenLayout}
+      screenOptions={{ headerShown: false }}
+    >
+      <Tab.Screen name="Postbox" component={PostboxScreen} />
+      <Tab.Screen name="Invoices" component={InvoicesScreen} />
+      <Tab.Screen name="Archive" component={ArchiveScreen} />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
+    </Tab.Navigator>
+  );
+}

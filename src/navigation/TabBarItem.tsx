@@ -1,0 +1,81 @@
+import { View } from 'react-native';
+import { AppText } from '../components/ui/AppText';
+import { Badge } from '../components/ui/Badge';
+import { Icon, type IconName } from '../components/ui/Icon';
+import { joinLabels } from '../components/ui/RowText';
+import { Touchable } from '../components/ui/Touchable';
+import { createThemedStyles } from '../theme/createThemedStyles';
+import { maxFontScales } from '../theme/tokens';
+
+export interface TabBadge {
+  count: number;
+  tone: 'accent' | 'danger';
+  /** What a screen reader says in place of the bare number. */
+  label: string;
+}
+
+interface TabBarItemProps {
+  label: string;
+  icon: IconName;
+  badge?: TabBadge;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+export function TabBarItem({
+  label,
+  icon,
+  badge,
+  isSelected,
+  onPress,
+}: TabBarItemProps) {
+  const styles = useStyles();
+  const color = isSelected ? 'accent' : 'tertiary';
+
+  return (
+    <Touchable
+      role="tab"
+      aria-label={badge?.count ? joinLabels(label, badge.label) : label}
+      aria-selected={isSelected}
+      onPress={onPress}
+      style={styles.item}
+    >
+      <View>
+        <Icon name={icon} size={24} color={color} />
+        {badge && (
+          <Badge count={badge.count} tone={badge.tone} style={styles.badge} />
+        )}
+      </View>
+      <AppText
+        variant="micro"
+        weight="semibold"
+        color={color}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={maxFontScales.bar}
+      >
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, sizes, spacing }) => ({
+  // Items grow from their label's width, so that "Einstellungen" fits on a 320 pt screen.
+  item: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xxs,
+  },
+  badge: {
+    position: 'absolute',
+    top: -spacing.sm,
+    left: 18,
+    paddingHorizontal: spacing.xs,
+    borderWidth: 2,
+    borderColor: colors.surface,
+  },
+}));

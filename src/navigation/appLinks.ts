@@ -1,0 +1,36 @@
+import { getStateFromPath } from '@react-navigation/native';
+import { z } from 'zod';
+
+const LINK_CONFIG = {
+  screens: {
+    InvitationJoin: 'invitation/:token',
+    BankConsent: 'bank-consent',
+  },
+};
+
+const appLinkSchema = z.discriminatedUnion('name', [
+  z.object({
+    name: z.literal('InvitationJoin'),
+    params: z.object({ token: z.string().regex(/^[\w-]+$/) }),
+  }),
+  z.object({
+    name: z.literal('BankConsent'),
+    params: z.object({
+      state: z.string(),
+      code: z.string().optional(),
+      error: z.string().optional(),
+    }),
+  }),
+]);
+
+/** The route that a deep link opens. */
+export type AppLink = z.infer<typeof appLinkSchema>;
+
+/** Returns the route of `url`, or null if `url` is not a valid link that starts with `prefix`. */
+export function parseAppLink(url: string, prefix: string): AppLink | null {
+  if (!url.startsWith(prefix)) {
+    return null;
+  }
+  const state = getStateFromPath(url.slice(prefix.length), LINK_CONFIG);
+  return appLinkSchema.safeParse(state?.routes[0]).data ?? null;
+}

@@ -1,0 +1,23 @@
+import { focusManager, useQueryClient } from '@tanstack/react-query';
+import { useEffect, useSyncExternalStore } from 'react';
+import { useServices } from '../context/ServicesContext';
+import { useSession } from '../context/SessionContext';
+import { useIsOnline } from '../hooks/useIsOnline';
+import { connectLiveUpdates } from './liveUpdates';
+
+/** Holds the socket open while the app is signed in, online and in the foreground. */
+export function useLiveUpdates(): void {
+  const { apiUrl } = useServices();
+  const token = useSession().session?.token;
+  const queryClient = useQueryClient();
+  const isOnline = useIsOnline();
+  const isInForeground = useSyncExternalStore(focusManager.subscribe, () =>
+    focusManager.isFocused(),
+  );
+
+  useEffect(() => {
+    if (token && isOnline && isInForeground) {
+      return connectLiveUpdates(apiUrl, token, queryClient);
+    }
+  }, [apiUrl, token, queryClient, isOnline, isInForeground]);
+}
