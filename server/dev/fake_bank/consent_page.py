@@ -3,7 +3,7 @@
 from functools import partial
 from urllib.parse import urlencode
 
-from flask import Blueprint, abort, current_app, redirect, render_template, request
+from flask import Blueprint, abort, redirect, render_template, request
 from pydantic import TypeAdapter, ValidationError
 from werkzeug import Response
 
@@ -12,7 +12,7 @@ from couvert.core.translations import translate
 from couvert.payments.gateway import ConsentRequest
 from couvert.swiss_payments.iban import format_iban
 from dev.fake_bank.banks import BANKS
-from dev.fake_bank.gateway import CONSENT_LIFETIME, CONSENT_PAGE_PATH, FakeBankGateway
+from dev.fake_bank.gateway import CONSENT_LIFETIME, CONSENT_PAGE_PATH, get_fake_bank
 
 blueprint = Blueprint(
     "fake_bank",
@@ -21,11 +21,6 @@ blueprint = Blueprint(
     static_folder="static",
     static_url_path="/fake-bank/static",
 )
-
-
-def get_fake_bank() -> FakeBankGateway:
-    gateway: FakeBankGateway = current_app.extensions["bank_gateway"]
-    return gateway
 
 
 @blueprint.get(CONSENT_PAGE_PATH)

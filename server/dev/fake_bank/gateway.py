@@ -9,6 +9,7 @@ from urllib.parse import urlencode
 from uuid import UUID
 
 from authlib.oauth2.rfc7636 import create_s256_code_challenge
+from flask import current_app
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
@@ -140,6 +141,11 @@ class FakeBankGateway:
             rejection_message=REJECTION_MESSAGE if is_rejected else None,
             is_cancelled=False,
         )
+
+
+def get_fake_bank() -> FakeBankGateway:
+    gateway: FakeBankGateway = current_app.extensions["bank_gateway"]
+    return gateway
 
 
 def _check_consent(session: Session, consent: Consent | None) -> None:

@@ -1,4 +1,4 @@
-"""Parses camt.053 and camt.054 XML. The `{*}` paths match every version's namespace."""
+"""Parses camt.053 and camt.054 XML. Where versions differ, the paths of both are tried."""
 
 import re
 from dataclasses import replace
@@ -40,12 +40,12 @@ def parse_camt(content: bytes) -> list[CamtTransaction]:
     reports = _find_elements(root, "*/Stmt") + _find_elements(root, "*/Ntfctn")
     if not reports:
         raise InvalidCamtError("the Document has no Stmt or Ntfctn element")
-    return [
-        transaction
-        for report in reports
-        for entry in _find_elements(report, "Ntry")
-        for transaction in _parse_entry(entry, _require_text(report, "Acct/Id/IBAN"))
-    ]
+    transactions: list[CamtTransaction] = []
+    for report in reports:
+        account_iban = normalize_iban(_require_text(report, "Acct/Id/IBAN"))
+        for entry in _find_elements(report, "Ntry"):
+            transactions += _parse_entry(entry, account_iban)
+    return transactions
 
 
 def _parse_entry(entry: Element, account_iban: str) -> list[CamtTransaction]:
@@ -53,7 +53,7 @@ def _parse_entry(entry: Element, account_iban: str) -> list[CamtTransaction]:
     booking_text = _find_text(entry, "AddtlNtryInf") or ""
     batch_sizes = _find_texts(entry, "NtryDtls/Btch/NbOfTxs")
     total = CamtTransaction(
-        account_iban=normalize_iban(account_iban),
+        account_iban=account_iban,
         amount=amount,
         currency=currency,
         direction=_parse_direction(_require_text(entry, "CdtDbtInd")),
@@ -76,7 +76,8 @@ def _parse_entry(entry: Element, account_iban: str) -> list[CamtTransaction]:
         total = replace(total, reference=None)
 
     transactions = [_parse_details(details, total) for details in all_details]
-    has_sum_mismatch = sum(map(_get_signed_amount, transactions)) != _get_signed_amount(total)
+    details_sum = sum(transaction.signed_amount for transaction in transactions)
+    has_sum_mismatch = details_sum != total.signed_amount
     return [replace(transaction, has_sum_mismatch=has_sum_mismatch) for transaction in transactions]
 
 
@@ -132,10 +133,6 @@ def _parse_value_date(entry: Element) -> date | None:
         return date.fromisoformat(text[:10]) if text else None
     except ValueError as error:
         raise InvalidCamtError(f"ValDt must be an ISO 8601 date, got {text!r}") from error
-
-
-def _get_signed_amount(transaction: CamtTransaction) -> Decimal:
-    return transaction.amount if transaction.direction is Direction.CREDIT else -transaction.amount
 
 
 def _find_elements(parent: Element, path: str) -> list[Element]:

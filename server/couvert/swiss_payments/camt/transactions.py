@@ -43,6 +43,10 @@ class CamtTransaction:
     is_batch_total: bool
     has_sum_mismatch: bool
 
+    @property
+    def signed_amount(self) -> Decimal:
+        return self.amount if self.direction is Direction.CREDIT else -self.amount
+
 
 def iterate_booked_transactions(
     transactions: Iterable[CamtTransaction],

@@ -1,0 +1,69 @@
+from collections.abc import Sequence
+from uuid import UUID
+
+from couvert.accounts.permissions import Permission
+from couvert.api.access import (
+    get_current_membership,
+    get_current_user,
+    require_membership,
+    require_user,
+)
+from couvert.api.blueprint import ApiBlueprint
+from couvert.api.schemas.bank_accounts import (
+    BankAccountListSchema,
+    BankListSchema,
+    ConsentCompletionSchema,
+    ConsentPageSchema,
+    ConsentResultSchema,
+    ConsentStartSchema,
+)
+from couvert.payments import bank_accounts
+from couvert.payments.consents import ConsentResult, complete_consent, start_consent
+from couvert.payments.gateway import Bank, get_bank_gateway
+from couvert.payments.models import BankAccount
+
+blueprint = ApiBlueprint("bank_accounts", __name__)
+
+
+@blueprint.route("/banks")
+@require_membership()
+@blueprint.response(200, BankListSchema)
+def list_banks() -> dict[str, Sequence[Bank]]:
+    """List the supported banks."""
+    return {"items": get_bank_gateway().list_banks()}
+
+
+@blueprint.route("/bank-accounts")
+@require_membership()
+@blueprint.response(200, BankAccountListSchema)
+def list_bank_accounts() -> dict[str, Sequence[BankAccount]]:
+    """List the linked bank accounts, expired ones included."""
+    return {"items": bank_accounts.list_bank_accounts(get_current_membership().account_id)}
+
+
+@blueprint.route("/bank-accounts/<uuid:bank_account_id>", methods=["DELETE"])
+@require_membership(Permission.MANAGE_BANK_ACCOUNTS)
+@blueprint.response(204)
+def remove_bank_account(bank_account_id: UUID) -> None:
+    """Unlink a bank account that has no pending or sent payment."""
+    bank_accounts.remove_bank_account(get_current_membership().account_id, bank_account_id)
+
+
+@blueprint.route("/bank-consents", methods=["POST"])
+@require_membership(Permission.MANAGE_BANK_ACCOUNTS)
+@blueprint.arguments(ConsentStartSchema, as_kwargs=True)
+@blueprint.response(201, ConsentPageSchema)
+def start_bank_consent(bank_id: str, bank_account_id: UUID | None = None) -> dict[str, str]:
+    """Return the bank's consent page, for the system browser."""
+    language = get_current_user().language
+    url = start_consent(get_current_membership(), bank_id, language, bank_account_id)
+    return {"authorization_url": url}
+
+
+@blueprint.route("/bank-consents/complete", methods=["POST"])
+@require_user
+@blueprint.arguments(ConsentCompletionSchema, as_kwargs=True)
+@blueprint.response(200, ConsentResultSchema)
+def complete_bank_consent(state: str, code: str | None = None) -> ConsentResult:
+    """Complete a consent with the parameters of the link by which the bank returns to the app."""
+    return complete_consent(get_current_user().id, state, code)

@@ -1,0 +1,104 @@
+from collections.abc import Sequence
+from uuid import UUID
+
+from couvert.api.access import get_current_membership, require_membership
+from couvert.api.blueprint import ApiBlueprint
+from couvert.api.schemas.invoices import (
+    InvoiceDismissalSchema,
+    InvoiceEditSchema,
+    InvoiceListSchema,
+    InvoicePageQuerySchema,
+    InvoicePageSchema,
+    InvoiceSummarySchema,
+)
+from couvert.api.schemas.payments import InvoiceDetailSchema
+from couvert.core.pagination import Page
+from couvert.documents.queries import get_document
+from couvert.invoices import actions, queries
+from couvert.invoices.models import Invoice, InvoiceField, InvoiceStatus
+from couvert.invoices.summary import InvoiceSummary, summarize_invoices
+from couvert.payments.invoice_detail import InvoiceDetail, get_invoice_detail
+
+blueprint = ApiBlueprint("invoices", __name__)
+
+
+@blueprint.route("/invoices")
+@require_membership()
+@blueprint.arguments(InvoicePageQuerySchema, location="query", as_kwargs=True)
+@blueprint.response(200, InvoicePageSchema)
+def list_invoices(status: InvoiceStatus, cursor: str | None, limit: int) -> Page[Invoice]:
+    """List the invoices of one status."""
+    return queries.list_invoices(get_current_membership().account_id, status, cursor, limit)
+
+
+@blueprint.route("/invoices/summary")
+@require_membership()
+@blueprint.response(200, InvoiceSummarySchema)
+def get_invoice_summary() -> InvoiceSummary:
+    """Return the open totals, the amounts due per week and the badge counts."""
+    return summarize_invoices(get_current_membership().account_id)
+
+
+@blueprint.route("/invoices/<uuid:invoice_id>")
+@require_membership()
+@blueprint.response(200, InvoiceDetailSchema)
+def get_invoice(invoice_id: UUID) -> InvoiceDetail:
+    """Return an invoice with its payment and warnings."""
+    return get_invoice_detail(get_current_membership(), invoice_id)
+
+
+@blueprint.route("/invoices/<uuid:invoice_id>", methods=["PATCH"])
+@require_membership()
+@blueprint.arguments(InvoiceEditSchema, as_kwargs=True)
+@blueprint.response(200, InvoiceDetailSchema)
+def edit_invoice(invoice_id: UUID, version: int, **values: object) -> InvoiceDetail:
+    """Change the details of an open or failed invoice. Invalid values are stored too."""
+    details = {InvoiceField[name.upper()]: value for name, value in values.items()}
+    actions.edit_invoice(get_current_membership(), invoice_id, version, details)
+    return get_invoice_detail(get_current_membership(), invoice_id)
+
+
+@blueprint.route("/invoices/<uuid:invoice_id>/mark-paid", methods=["POST"])
+@require_membership()
+@blueprint.response(200, InvoiceDetailSchema)
+def mark_invoice_paid(invoice_id: UUID) -> InvoiceDetail:
+    """Record that an invoice was paid outside Couvert."""
+    actions.mark_invoice_paid(get_current_membership(), invoice_id)
+    return get_invoice_detail(get_current_membership(), invoice_id)
+
+
+@blueprint.route("/invoices/<uuid:invoice_id>/mark-unpaid", methods=["POST"])
+@require_membership()
+@blueprint.response(200, InvoiceDetailSchema)
+def mark_invoice_unpaid(invoice_id: UUID) -> InvoiceDetail:
+    """Reopen an invoice that was marked as paid."""
+    actions.mark_invoice_unpaid(get_current_membership(), invoice_id)
+    return get_invoice_detail(get_current_membership(), invoice_id)
+
+
+@blueprint.route("/invoices/<uuid:invoice_id>/dismiss", methods=["POST"])
+@require_membership()
+@blueprint.arguments(InvoiceDismissalSchema, as_kwargs=True)
+@blueprint.response(204)
+def dismiss_invoice(invoice_id: UUID, archive_document: bool) -> None:
+    """Remove an invoice: "Not an invoice", or with archiveDocument "Archive without paying"."""
+    actions.dismiss_invoice(get_current_membership(), invoice_id, should_archive=archive_document)
+
+
+@blueprint.route("/documents/<uuid:document_id>/invoices")
+@require_membership()
+@blueprint.response(200, InvoiceListSchema)
+def list_document_invoices(document_id: UUID) -> dict[str, Sequence[Invoice]]:
+    """List the invoices of a document, in the order of its slips."""
+    document = get_document(get_current_membership().account_id, document_id)
+    return {"items": queries.list_document_invoices(document.account_id, document.id)}
+
+
+@blueprint.route("/documents/<uuid:document_id>/invoices", methods=["POST"])
+@require_membership()
+@blueprint.response(200, InvoiceListSchema)
+def declare_invoice(document_id: UUID) -> dict[str, Sequence[Invoice]]:
+    """Restore a document's dismissed invoices or add an empty one: "This is an invoice"."""
+    membership = get_current_membership()
+    actions.declare_invoice(membership, document_id)
+    return {"items": queries.list_document_invoices(membership.account_id, document_id)}

@@ -1,0 +1,51 @@
+from datetime import date
+from typing import Any
+from uuid import UUID
+
+from couvert.accounts.permissions import Permission
+from couvert.api.access import get_current_membership, require_membership
+from couvert.api.blueprint import ApiBlueprint
+from couvert.api.schemas.payments import (
+    BusinessDayQuerySchema,
+    BusinessDaySchema,
+    InvoiceDetailSchema,
+    PaymentRequestSchema,
+)
+from couvert.core.clock import get_today
+from couvert.payments import cancellation
+from couvert.payments.confirmation import PaymentRequest, confirm_payment
+from couvert.payments.invoice_detail import InvoiceDetail, get_invoice_detail
+from couvert.swiss_payments.business_days import find_earlier_business_day, is_business_day
+
+blueprint = ApiBlueprint("payments", __name__)
+
+
+@blueprint.route("/invoices/<uuid:invoice_id>/payments", methods=["POST"])
+@require_membership(Permission.PAY_INVOICES)
+@blueprint.arguments(PaymentRequestSchema, as_kwargs=True)
+@blueprint.response(201, InvoiceDetailSchema)
+def pay_invoice(invoice_id: UUID, **values: Any) -> InvoiceDetail:  # Any: the schema checks types.
+    """Confirm the payment of an invoice. A retry with the same clientId creates nothing."""
+    confirm_payment(get_current_membership(), invoice_id, PaymentRequest(**values))
+    return get_invoice_detail(get_current_membership(), invoice_id)
+
+
+@blueprint.route("/payments/<uuid:payment_id>/cancel", methods=["POST"])
+@require_membership(Permission.PAY_INVOICES)
+@blueprint.response(200, InvoiceDetailSchema)
+def cancel_payment(payment_id: UUID) -> InvoiceDetail:
+    """Cancel a pending payment, and return its reopened invoice."""
+    payment = cancellation.cancel_payment(get_current_membership().account_id, payment_id)
+    return get_invoice_detail(get_current_membership(), payment.invoice_id)
+
+
+@blueprint.route("/business-day")
+@require_membership()
+@blueprint.arguments(BusinessDayQuerySchema, location="query", as_kwargs=True)
+@blueprint.response(200, BusinessDaySchema)
+def get_business_day(day: date) -> dict[str, object]:
+    """Return whether banks are open on a date, and else the business day before it."""
+    return {
+        "is_business_day": is_business_day(day),
+        "earlier_business_day": find_earlier_business_day(day, get_today()),
+    }

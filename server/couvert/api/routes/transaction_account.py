@@ -1,0 +1,56 @@
+from io import BytesIO
+
+from flask import Response, send_file
+
+from couvert.accounts.models import Account
+from couvert.api.access import get_current_membership, get_current_user, require_membership
+from couvert.api.blueprint import ApiBlueprint
+from couvert.api.schemas.base import PageQuerySchema
+from couvert.api.schemas.transaction_account import (
+    MovementPageSchema,
+    TopUpInstructionsSchema,
+    TransactionAccountSchema,
+)
+from couvert.core.pagination import Page
+from couvert.ledger import movements
+from couvert.ledger.models import TransactionMovement
+from couvert.ledger.top_up_instructions import get_top_up_bill, render_top_up_pdf
+from couvert.swiss_payments.qr_bill_image import QrBillContent
+
+PDF_MIME_TYPE = "application/pdf"
+
+blueprint = ApiBlueprint("transaction_account", __name__)
+
+
+@blueprint.route("/transaction-account")
+@require_membership()
+@blueprint.response(200, TransactionAccountSchema)
+def get_transaction_account() -> Account:
+    """Return the balance."""
+    return get_current_membership().account
+
+
+@blueprint.route("/transaction-account/movements")
+@require_membership()
+@blueprint.arguments(PageQuerySchema, location="query", as_kwargs=True)
+@blueprint.response(200, MovementPageSchema)
+def list_movements(cursor: str | None, limit: int) -> Page[TransactionMovement]:
+    """List the movements, latest first."""
+    return movements.list_movements(get_current_membership().account_id, cursor, limit)
+
+
+@blueprint.route("/transaction-account/top-up-instructions")
+@require_membership()
+@blueprint.response(200, TopUpInstructionsSchema)
+def get_top_up_instructions() -> QrBillContent:
+    """Return the IBAN, the personal reference and their Swiss QR code."""
+    return get_top_up_bill(get_current_membership())
+
+
+@blueprint.route("/transaction-account/top-up-slip")
+@require_membership()
+@blueprint.response(200, {"type": "string", "format": "binary"}, content_type=PDF_MIME_TYPE)
+def get_top_up_slip() -> Response:
+    """Return the top-up instructions as a QR-bill, to share with a banking app."""
+    pdf = render_top_up_pdf(get_top_up_bill(get_current_membership()), get_current_user().language)
+    return send_file(BytesIO(pdf), PDF_MIME_TYPE, as_attachment=True, download_name="Couvert.pdf")

@@ -1,0 +1,47 @@
+from marshmallow import fields
+
+from couvert.api.schemas.base import EnumField, RequestSchema, ResponseSchema, Text
+from couvert.payments.models import BankAccountStatus
+
+
+class BankSchema(ResponseSchema):
+    id = fields.String()
+    name = fields.String()
+
+
+class BankListSchema(ResponseSchema):
+    items = fields.List(fields.Nested(BankSchema))
+
+
+class BankAccountSchema(ResponseSchema):
+    id = fields.UUID()
+    bank_id = fields.String()
+    bank_name = fields.String()
+    iban_masked = fields.String()
+    consent_expires_at = fields.DateTime()
+    status = EnumField(BankAccountStatus)
+
+
+class BankAccountListSchema(ResponseSchema):
+    items = fields.List(fields.Nested(BankAccountSchema))
+
+
+class ConsentStartSchema(RequestSchema):
+    bank_id = Text(max_length=100, required=True)
+    bank_account_id = fields.UUID(metadata={"description": "The bank account to reconnect."})
+
+
+class ConsentPageSchema(ResponseSchema):
+    authorization_url = fields.String()
+
+
+class ConsentCompletionSchema(RequestSchema):
+    state = Text(max_length=200, required=True)
+    code = Text(
+        max_length=4000, allow_none=True, metadata={"description": "Absent if the user declined."}
+    )
+
+
+class ConsentResultSchema(ResponseSchema):
+    account_id = fields.UUID()
+    bank_account = fields.Nested(BankAccountSchema, allow_none=True)

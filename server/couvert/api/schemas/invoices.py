@@ -1,0 +1,126 @@
+from marshmallow import fields
+
+from couvert.api.schemas.base import (
+    EnumField,
+    Money,
+    PageQuerySchema,
+    PageSchema,
+    RequestSchema,
+    ResponseSchema,
+)
+from couvert.api.schemas.personal_details import SingleLineText
+from couvert.invoices.models import InvoiceField, InvoiceStatus
+from couvert.invoices.summary import DuePeriod
+from couvert.swiss_payments.currency import Currency
+
+# An unpaid invoice can hold a value that is too long to pay; `fieldErrors` then reports it.
+MAX_STORED_LENGTH = 500
+
+
+def _create_text_field() -> SingleLineText:
+    return SingleLineText(max_length=MAX_STORED_LENGTH, allow_none=True)
+
+
+class InvoiceDocumentSchema(ResponseSchema):
+    id = fields.UUID()
+    title = fields.String()
+    has_thumbnail = fields.Function(
+        lambda document: document.thumbnail_file_key is not None, metadata={"type": "boolean"}
+    )
+
+
+class InvoiceSchema(ResponseSchema):
+    id = fields.UUID()
+    version = fields.Integer()
+    status = EnumField(InvoiceStatus)
+    status_date = fields.Date(
+        allow_none=True,
+        metadata={"description": "The day it is scheduled for, or was paid or failed on."},
+    )
+    document_id = fields.UUID(allow_none=True)
+    document = fields.Nested(InvoiceDocumentSchema, allow_none=True)
+    slip_number = fields.Integer(metadata={"description": "From 1 to slipCount."})
+    slip_count = fields.Integer()
+
+    creditor_name = fields.String(allow_none=True)
+    creditor_street = fields.String(allow_none=True)
+    creditor_building_number = fields.String(allow_none=True)
+    creditor_postal_code = fields.String(allow_none=True)
+    creditor_town = fields.String(allow_none=True)
+    creditor_country = fields.String(allow_none=True)
+    iban = fields.String(allow_none=True)
+    reference = fields.String(allow_none=True)
+    message = fields.String(allow_none=True)
+    amount = Money(allow_none=True)
+    currency = EnumField(Currency, allow_none=True)
+    due_date = fields.Date(allow_none=True)
+
+    default_execution_date = fields.Date()
+    extraction_confidence = fields.Float()
+    needs_check = fields.Boolean()
+    fields_to_check = fields.List(fields.String(metadata={"enum": list(map(str, InvoiceField))}))
+    is_overdue = fields.Boolean()
+    is_marked_paid = fields.Boolean()
+    is_in_trash = fields.Boolean()
+    can_edit = fields.Boolean()
+
+
+class InvoicePageQuerySchema(PageQuerySchema):
+    status = EnumField(InvoiceStatus, required=True)
+
+
+class InvoicePageSchema(PageSchema):
+    items = fields.List(fields.Nested(InvoiceSchema))
+
+
+class InvoiceListSchema(ResponseSchema):
+    items = fields.List(fields.Nested(InvoiceSchema))
+
+
+class InvoiceChipSchema(ResponseSchema):
+    invoice_id = fields.UUID(attribute="invoice.id")
+    status = EnumField(InvoiceStatus, attribute="invoice.status")
+    amount = Money(attribute="invoice.amount", allow_none=True)
+    currency = EnumField(Currency, attribute="invoice.currency", allow_none=True)
+    due_date = fields.Date(attribute="invoice.due_date", allow_none=True)
+    is_overdue = fields.Boolean(attribute="invoice.is_overdue")
+    needs_check = fields.Boolean(attribute="invoice.needs_check")
+    invoice_count = fields.Integer()
+
+
+class PeriodTotalSchema(ResponseSchema):
+    period = EnumField(DuePeriod)
+    amount_chf = Money()
+
+
+class InvoiceSummarySchema(ResponseSchema):
+    open_count = fields.Integer()
+    failed_count = fields.Integer()
+    overdue_count = fields.Integer(metadata={"description": "Open and failed invoices."})
+    open_chf = Money()
+    overdue_chf = Money()
+    open_eur = Money()
+    overdue_eur = Money()
+    period_totals = fields.List(fields.Nested(PeriodTotalSchema))
+
+
+class InvoiceEditSchema(RequestSchema):
+    """An omitted field stays unchanged. Null or blank text empties it."""
+
+    version = fields.Integer(required=True, strict=True)
+    creditor_name = _create_text_field()
+    creditor_street = _create_text_field()
+    creditor_building_number = _create_text_field()
+    creditor_postal_code = _create_text_field()
+    creditor_town = _create_text_field()
+    creditor_country = _create_text_field()
+    iban = _create_text_field()
+    reference = _create_text_field()
+    message = _create_text_field()
+    amount = Money(allow_none=True)
+    currency = EnumField(Currency, allow_none=True)
+    due_date = fields.Date(allow_none=True)
+
+
+class InvoiceDismissalSchema(RequestSchema):
+    archive_document = fields.Boolean(required=True)

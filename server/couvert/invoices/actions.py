@@ -1,0 +1,88 @@
+"""What a member can do with an invoice, apart from paying it."""
+
+from uuid import UUID
+
+from couvert.accounts.events import AccountEvent, emit_account_event
+from couvert.accounts.models import Membership
+from couvert.core.clock import get_today
+from couvert.documents.actions import archive_document
+from couvert.documents.history import record_event
+from couvert.documents.models import Document, DocumentEventKind
+from couvert.documents.queries import get_document
+from couvert.invoices.changes import InvoiceDetails, publish_change, set_details, set_status
+from couvert.invoices.errors import InvoiceInTrashError, InvoiceStatusError
+from couvert.invoices.locks import lock_document_invoices, lock_invoice, lock_unpaid_invoice
+from couvert.invoices.models import Invoice, InvoiceStatus
+from couvert.invoices.queries import list_document_invoices
+from couvert.invoices.slips import add_empty_invoice
+
+
+def edit_invoice(
+    membership: Membership, invoice_id: UUID, version: int, details: InvoiceDetails
+) -> None:
+    """Store `details`, valid or not. A submitted value counts as checked, also if unchanged."""
+    invoice = lock_unpaid_invoice(membership.account_id, invoice_id, version)
+    changed_fields = set_details(invoice, details)
+    # A field that was and stays empty is not an edit, so text recognition can still fill it.
+    filled_fields = {field for field, value in details.items() if value is not None}
+    invoice.edited_fields = sorted({*invoice.edited_fields, *changed_fields, *filled_fields})
+    invoice.fields_to_check = [field for field in invoice.fields_to_check if field not in details]
+    if changed_fields:
+        record_invoice_event(invoice, DocumentEventKind.EDITED, membership.user_id)
+
+
+def mark_invoice_paid(membership: Membership, invoice_id: UUID) -> None:
+    """Record that the invoice was paid outside Couvert."""
+    invoice = lock_unpaid_invoice(membership.account_id, invoice_id)
+    invoice.is_marked_paid = True
+    set_status(invoice, InvoiceStatus.PAID, get_today())
+    record_invoice_event(invoice, DocumentEventKind.PAID, membership.user_id)
+
+
+def mark_invoice_unpaid(membership: Membership, invoice_id: UUID) -> None:
+    """Reverse `mark_invoice_paid`. An invoice that a bank has paid stays paid."""
+    invoice = lock_invoice(membership.account_id, invoice_id)
+    if not invoice.is_marked_paid:
+        raise InvoiceStatusError(f"Invoice {invoice_id} is not marked as paid")
+    invoice.is_marked_paid = False
+    set_status(invoice, InvoiceStatus.OPEN)
+    record_invoice_event(invoice, DocumentEventKind.EDITED, membership.user_id)
+
+
+def dismiss_invoice(membership: Membership, invoice_id: UUID, *, should_archive: bool) -> None:
+    """Remove the invoice from all lists. With `should_archive`, also archive its document."""
+    invoice = lock_unpaid_invoice(membership.account_id, invoice_id)
+    invoice.is_dismissed = True
+    publish_change(invoice)
+    if document := invoice.document:
+        _update_invoice_flag(document, membership)
+        if should_archive:
+            archive_document(document, membership.user_id)
+
+
+def declare_invoice(membership: Membership, document_id: UUID) -> None:
+    """Restore the document's dismissed invoices, or add an empty one if it has never had any."""
+    document = get_document(membership.account_id, document_id)
+    invoices = lock_document_invoices(document.id)
+    if document.deleted_at is not None:
+        raise InvoiceInTrashError(f"Document {document_id} is in the trash")
+    if not invoices:
+        publish_change(add_empty_invoice(document, slip_index=0))
+    for invoice in invoices:
+        if invoice.is_dismissed:
+            invoice.is_dismissed = False
+            publish_change(invoice)
+    _update_invoice_flag(document, membership)
+
+
+def record_invoice_event(invoice: Invoice, kind: DocumentEventKind, actor_id: UUID | None) -> None:
+    """Add an entry to the history of the invoice's document, unless that has been purged."""
+    if invoice.document_id is not None:
+        record_event(invoice.document_id, kind, actor_id)
+        emit_account_event(invoice.account_id, AccountEvent.DOCUMENT_CHANGED, invoice.document_id)
+
+
+def _update_invoice_flag(document: Document, membership: Membership) -> None:
+    document.is_invoice = bool(list_document_invoices(document.account_id, document.id))
+    record_event(document.id, DocumentEventKind.EDITED, membership.user_id)
+    emit_account_event(document.account_id, AccountEvent.DOCUMENT_CHANGED, document.id)

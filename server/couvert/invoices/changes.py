@@ -1,0 +1,75 @@
+"""The two ways in which an invoice changes: its details and its status. Callers hold its lock."""
+
+from collections.abc import Callable, Mapping
+from datetime import date
+
+from slugify import slugify
+
+from couvert.accounts.events import AccountEvent, emit_account_event
+from couvert.core.database import db
+from couvert.core.encryption import compute_keyed_hash
+from couvert.invoices.models import Invoice, InvoiceField, InvoiceStatus
+from couvert.swiss_payments.iban import normalize_iban
+from couvert.swiss_payments.references import normalize_reference
+from couvert.swiss_payments.separators import remove_separators
+
+InvoiceDetails = Mapping[InvoiceField, object]
+
+NORMALIZERS: dict[InvoiceField, Callable[[str], str]] = {
+    InvoiceField.IBAN: normalize_iban,
+    InvoiceField.REFERENCE: normalize_reference,
+    InvoiceField.CREDITOR_COUNTRY: str.upper,
+}
+LEGAL_FORMS = ("ag", "sa", "gmbh", "sarl", "sagl", "ltd", "llc", "inc")
+NAME_REPLACEMENTS = (("ä", "ae"), ("ö", "oe"), ("ü", "ue"), (".", ""))
+
+
+def set_details(invoice: Invoice, details: InvoiceDetails) -> set[InvoiceField]:
+    """Normalise and store `details`, and return the fields whose value changed."""
+    changed_fields = set()
+    for field, value in details.items():
+        normalized_value = _normalize_value(field, value)
+        if normalized_value != getattr(invoice, field.attribute_name):
+            setattr(invoice, field.attribute_name, normalized_value)
+            changed_fields.add(field)
+    if changed_fields:
+        _update_lookup_hashes(invoice)
+        publish_change(invoice)
+    return changed_fields
+
+
+def set_status(invoice: Invoice, status: InvoiceStatus, status_date: date | None = None) -> None:
+    invoice.status = status
+    invoice.status_date = status_date
+    publish_change(invoice)
+
+
+def publish_change(invoice: Invoice) -> None:
+    """Increment the version of `invoice`, and tell the account's members after the commit."""
+    invoice.version += 1
+    db.session.flush()
+    emit_account_event(invoice.account_id, AccountEvent.INVOICE_CHANGED, invoice.id)
+
+
+def _normalize_value(field: InvoiceField, value: object) -> object:
+    if isinstance(value, str) and field in NORMALIZERS:
+        value = NORMALIZERS[field](value)
+    return None if value == "" else value
+
+
+def _update_lookup_hashes(invoice: Invoice) -> None:
+    def compute_hash(purpose: str, value: str | None) -> bytes | None:
+        return compute_keyed_hash(purpose, invoice.account_id, value) if value else None
+
+    creditor_key = _fold_creditor_name(invoice.creditor_name or "")
+    reference_key = remove_separators(invoice.reference or "")
+    invoice.creditor_hash = compute_hash("invoice-creditor", creditor_key)
+    invoice.iban_hash = compute_hash("invoice-iban", invoice.iban)
+    invoice.reference_hash = compute_hash("invoice-reference", reference_key)
+
+
+def _fold_creditor_name(name: str) -> str:
+    """Drop case, accents, punctuation and the legal form: "Müller S.A." equals "MUELLER AG"."""
+    return slugify(
+        name.casefold(), separator="", stopwords=LEGAL_FORMS, replacements=NAME_REPLACEMENTS
+    )

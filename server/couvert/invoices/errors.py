@@ -1,0 +1,26 @@
+from couvert.core.errors import ConflictError, FieldErrorCode
+
+
+class InvoiceFieldError(FieldErrorCode):
+    INVALID_IBAN = "invalid_iban"
+    QR_REFERENCE_REQUIRED = "qr_reference_required"
+    INVALID_QR_REFERENCE = "invalid_qr_reference"
+    INVALID_CREDITOR_REFERENCE = "invalid_creditor_reference"
+    AMOUNT_OUT_OF_RANGE = "amount_out_of_range"
+    INVALID_COUNTRY = "invalid_country"
+
+
+class InvoiceChangedError(ConflictError):
+    """The request names an older version of the invoice than the stored one."""
+
+    code = "invoice_changed"
+
+
+class InvoiceStatusError(ConflictError):
+    """The invoice's status does not allow the action."""
+
+    code = "invoice_status_conflict"
+
+
+class InvoiceInTrashError(ConflictError):
+    code = "invoice_in_trash"

@@ -1,0 +1,64 @@
+"""Row locks on invoices.
+
+To avoid deadlocks, every transaction locks in this order: payment, document, invoice, bank
+account, account. `key_share=True` is FOR NO KEY UPDATE, which does not block foreign key checks.
+"""
+
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, select
+
+from couvert.core.database import db
+from couvert.core.errors import NotFoundError
+from couvert.documents.models import Document
+from couvert.invoices.errors import InvoiceChangedError, InvoiceInTrashError, InvoiceStatusError
+from couvert.invoices.models import Invoice
+
+
+def lock_invoice(account_id: UUID, invoice_id: UUID) -> Invoice:
+    """Lock and reload the invoice and its document."""
+    is_requested = (Invoice.id == invoice_id) & (Invoice.account_id == account_id)
+    _lock_document(select(Invoice.document_id).where(is_requested).scalar_subquery())
+    invoices = _lock_invoices(is_requested & ~Invoice.is_dismissed)
+    if not invoices:
+        raise NotFoundError(f"Invoice {invoice_id} does not exist")
+    return invoices[0]
+
+
+def lock_unpaid_invoice(
+    account_id: UUID, invoice_id: UUID, expected_version: int | None = None
+) -> Invoice:
+    """Lock an invoice that is about to be edited, paid or dismissed.
+
+    Raises:
+        InvoiceStatusError: If it is scheduled or paid.
+        InvoiceInTrashError: If its document is in the trash.
+        InvoiceChangedError: If `expected_version` is given and is not its version.
+    """
+    invoice = lock_invoice(account_id, invoice_id)
+    if not invoice.is_unpaid:
+        raise InvoiceStatusError(f"Invoice {invoice_id} is {invoice.status}, not open or failed")
+    if invoice.is_in_trash:
+        raise InvoiceInTrashError(f"The document of invoice {invoice_id} is in the trash")
+    if expected_version not in (None, invoice.version):
+        raise InvoiceChangedError(
+            f"Invoice {invoice_id} has version {invoice.version}, not {expected_version}"
+        )
+    return invoice
+
+
+def lock_document_invoices(document_id: UUID) -> Sequence[Invoice]:
+    """Lock and reload the document and its invoices, dismissed ones included."""
+    _lock_document(document_id)
+    return _lock_invoices(Invoice.document_id == document_id)
+
+
+def _lock_document(document_id: UUID | ColumnElement[UUID | None]) -> None:
+    statement = select(Document).where(Document.id == document_id).with_for_update(key_share=True)
+    db.session.scalar(statement.execution_options(populate_existing=True))
+
+
+def _lock_invoices(condition: ColumnElement[bool]) -> Sequence[Invoice]:
+    statement = select(Invoice).where(condition).with_for_update(key_share=True)
+    return db.session.scalars(statement.execution_options(populate_existing=True)).all()

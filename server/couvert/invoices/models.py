@@ -1,0 +1,144 @@
+from datetime import date
+from decimal import Decimal
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import ARRAY, Computed, ForeignKey, Index, Text, UniqueConstraint, text
+from sqlalchemy.orm import Mapped, mapped_column, query_expression, relationship
+
+from couvert.core.clock import get_today
+from couvert.core.database import AccountId, Base, CreatedAt, PrimaryKey
+from couvert.core.encrypted_types import EncryptedText
+from couvert.documents.models import Document
+from couvert.extraction.results import CONFIDENCE_THRESHOLD
+from couvert.swiss_payments.address import Address
+from couvert.swiss_payments.currency import Currency
+
+
+class InvoiceStatus(StrEnum):
+    OPEN = "open"
+    SCHEDULED = "scheduled"
+    PAID = "paid"
+    FAILED = "failed"
+
+
+UNPAID_STATUSES = (InvoiceStatus.OPEN, InvoiceStatus.FAILED)
+
+
+class InvoiceField(StrEnum):
+    """An editable detail of an invoice. The values are the API's field names."""
+
+    CREDITOR_NAME = "creditorName"
+    CREDITOR_STREET = "creditorStreet"
+    CREDITOR_BUILDING_NUMBER = "creditorBuildingNumber"
+    CREDITOR_POSTAL_CODE = "creditorPostalCode"
+    CREDITOR_TOWN = "creditorTown"
+    CREDITOR_COUNTRY = "creditorCountry"
+    IBAN = "iban"
+    REFERENCE = "reference"
+    MESSAGE = "message"
+    AMOUNT = "amount"
+    CURRENCY = "currency"
+    DUE_DATE = "dueDate"
+
+    @property
+    def attribute_name(self) -> str:
+        return self.name.lower()
+
+
+class Invoice(Base):
+    """One payment slip of a document. While it is unpaid, any detail can be missing or invalid."""
+
+    __tablename__ = "invoices"
+    __table_args__ = (
+        UniqueConstraint("document_id", "slip_index"),
+        Index("ix_invoices_list", "account_id", "status", "sort_date", "created_at", "id"),
+        Index("ix_invoices_iban", "iban_hash"),
+        Index("ix_invoices_creditor", "creditor_hash"),
+        Index("ix_invoices_due", "due_date", postgresql_where=text("status IN ('open', 'failed')")),
+    )
+
+    id: Mapped[PrimaryKey]
+    account_id: Mapped[AccountId]
+    # None once the document is purged: an invoice that has a payment outlives its document.
+    document_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("documents.id", ondelete="SET NULL")
+    )
+    slip_index: Mapped[int]
+    # Incremented with every change, so that a request can name the state that the user saw.
+    version: Mapped[int] = mapped_column(default=0)
+    status: Mapped[InvoiceStatus] = mapped_column(default=InvoiceStatus.OPEN)
+    # The day for which it is scheduled, or on which it was paid or failed. None while it is open.
+    status_date: Mapped[date | None]
+    sort_date: Mapped[date] = mapped_column(
+        Computed("COALESCE(status_date, due_date, '9999-12-31'::date)", persisted=True)
+    )
+    is_marked_paid: Mapped[bool] = mapped_column(default=False)
+    # Set by "Not an invoice". The row stays, so that extraction does not create it again.
+    is_dismissed: Mapped[bool] = mapped_column(default=False)
+    created_at: Mapped[CreatedAt]
+
+    creditor_name: Mapped[str | None] = mapped_column(EncryptedText)
+    creditor_street: Mapped[str | None] = mapped_column(EncryptedText)
+    creditor_building_number: Mapped[str | None] = mapped_column(EncryptedText)
+    creditor_postal_code: Mapped[str | None] = mapped_column(EncryptedText)
+    creditor_town: Mapped[str | None] = mapped_column(EncryptedText)
+    creditor_country: Mapped[str | None] = mapped_column(EncryptedText)
+    iban: Mapped[str | None] = mapped_column(EncryptedText)
+    reference: Mapped[str | None] = mapped_column(EncryptedText)
+    message: Mapped[str | None] = mapped_column(EncryptedText)
+    amount: Mapped[Decimal | None]
+    currency: Mapped[Currency | None]
+    due_date: Mapped[date | None]
+
+    creditor_hash: Mapped[bytes | None]
+    iban_hash: Mapped[bytes | None]
+    reference_hash: Mapped[bytes | None]
+
+    extraction_confidence: Mapped[float] = mapped_column(default=0.0)
+    # Both hold `InvoiceField` values. Extraction leaves the `edited_fields` unchanged.
+    fields_to_check: Mapped[list[str]] = mapped_column(ARRAY(Text), default=list)
+    edited_fields: Mapped[list[str]] = mapped_column(ARRAY(Text), default=list)
+
+    document: Mapped[Document | None] = relationship()
+
+    # Loaded by `queries.select_invoices`: the position among the document's invoices, from 1.
+    slip_number: Mapped[int] = query_expression()
+    slip_count: Mapped[int] = query_expression()
+
+    @property
+    def is_unpaid(self) -> bool:
+        return self.status in UNPAID_STATUSES
+
+    @property
+    def is_overdue(self) -> bool:
+        return self.is_unpaid and self.due_date is not None and self.due_date < get_today()
+
+    @property
+    def is_in_trash(self) -> bool:
+        return self.document is not None and self.document.deleted_at is not None
+
+    @property
+    def can_edit(self) -> bool:
+        return self.is_unpaid and not self.is_in_trash
+
+    @property
+    def needs_check(self) -> bool:
+        """Whether the details are uncertain, and the user has not yet saved all marked fields."""
+        is_checked = bool(self.edited_fields) and not self.fields_to_check
+        is_uncertain = self.extraction_confidence < CONFIDENCE_THRESHOLD
+        return self.is_unpaid and is_uncertain and not is_checked
+
+    @property
+    def default_execution_date(self) -> date:
+        return max(self.due_date or date.min, get_today())
+
+    @property
+    def creditor_address(self) -> Address:
+        return Address(
+            street=self.creditor_street,
+            building_number=self.creditor_building_number,
+            postal_code=self.creditor_postal_code,
+            town=self.creditor_town,
+            country=self.creditor_country,
+        )

@@ -1,0 +1,114 @@
+"""Reads invoices."""
+
+from collections import defaultdict
+from collections.abc import Collection, Sequence
+from dataclasses import dataclass
+from uuid import UUID
+
+from sqlalchemy import Select, exists, func, select
+from sqlalchemy.orm import contains_eager, load_only, with_expression
+
+from couvert.core.database import db
+from couvert.core.errors import NotFoundError
+from couvert.core.pagination import Page, paginate
+from couvert.documents.models import Document
+from couvert.invoices.models import UNPAID_STATUSES, Invoice, InvoiceStatus
+
+# An invoice that the user still has to pay. The statement must outer-join its document.
+IS_PAYABLE = (
+    Invoice.status.in_(UNPAID_STATUSES) & ~Invoice.is_dismissed & Document.deleted_at.is_(None)
+)
+
+_siblings = Invoice.__table__.alias("siblings").c
+_sibling_count = select(func.count()).where(
+    _siblings.document_id == Invoice.document_id,
+    _siblings.slip_index != Invoice.slip_index,
+    ~_siblings.is_dismissed,
+)
+_SLIP_COUNT = _sibling_count.scalar_subquery() + 1
+_SLIP_NUMBER = _sibling_count.where(_siblings.slip_index < Invoice.slip_index).scalar_subquery() + 1
+
+
+@dataclass(frozen=True)
+class InvoiceChip:
+    """What a document's row shows: its first unpaid invoice, or else its first one."""
+
+    invoice: Invoice
+    invoice_count: int
+
+
+def select_invoices(account_id: UUID) -> Select[Invoice]:
+    """Select the account's invoices with everything that the API returns, in one statement."""
+    return (
+        select(Invoice)
+        .outerjoin(Invoice.document)
+        .where(Invoice.account_id == account_id, ~Invoice.is_dismissed)
+        .options(
+            contains_eager(Invoice.document),
+            with_expression(Invoice.slip_number, _SLIP_NUMBER),
+            with_expression(Invoice.slip_count, _SLIP_COUNT),
+        )
+        .execution_options(populate_existing=True)
+    )
+
+
+def get_invoice(account_id: UUID, invoice_id: UUID) -> Invoice:
+    invoice = db.session.scalar(select_invoices(account_id).where(Invoice.id == invoice_id))
+    if invoice is None:
+        raise NotFoundError(f"Invoice {invoice_id} does not exist")
+    return invoice
+
+
+def list_invoices(
+    account_id: UUID, status: InvoiceStatus, cursor: str | None, limit: int
+) -> Page[Invoice]:
+    """Return open and scheduled invoices soonest first, and paid and failed ones latest first.
+
+    An unpaid invoice is left out while its document is in the trash.
+    """
+    statement = select_invoices(account_id).where(Invoice.status == status)
+    if status in UNPAID_STATUSES:
+        statement = statement.where(Document.deleted_at.is_(None))
+    order_columns = [Invoice.sort_date, Invoice.created_at, Invoice.id]
+    is_settled = status in (InvoiceStatus.PAID, InvoiceStatus.FAILED)
+    return paginate(statement, order_columns, cursor, limit, descending=is_settled)
+
+
+def list_document_invoices(account_id: UUID, document_id: UUID) -> Sequence[Invoice]:
+    statement = select_invoices(account_id).where(Invoice.document_id == document_id)
+    return db.session.scalars(statement.order_by(Invoice.slip_index)).all()
+
+
+def get_invoice_chips(document_ids: Collection[UUID]) -> dict[UUID, InvoiceChip]:
+    """Return the chip of each of `document_ids` that has an invoice, in one statement."""
+    chip_columns = load_only(
+        Invoice.status,
+        Invoice.amount,
+        Invoice.currency,
+        Invoice.due_date,
+        Invoice.extraction_confidence,
+        Invoice.fields_to_check,
+        Invoice.edited_fields,
+    )
+    rows = db.session.execute(
+        select(Document.id, Invoice)
+        .join(Invoice.document)
+        .where(Invoice.document_id.in_(document_ids), ~Invoice.is_dismissed)
+        .order_by(Invoice.status.not_in(UNPAID_STATUSES), Invoice.slip_index)
+        .options(chip_columns)
+    )
+    invoices_by_document = defaultdict(list)
+    for document_id, invoice in rows:
+        invoices_by_document[document_id].append(invoice)
+    return {
+        document_id: InvoiceChip(invoices[0], len(invoices))
+        for document_id, invoices in invoices_by_document.items()
+    }
+
+
+def has_scheduled_payment(document_id: UUID) -> bool:
+    """The result holds until the commit if the caller has locked the document."""
+    is_scheduled = exists().where(
+        Invoice.document_id == document_id, Invoice.status == InvoiceStatus.SCHEDULED
+    )
+    return db.session.scalars(select(is_scheduled)).one()

@@ -1,0 +1,62 @@
+"""Stores the payment slips that extraction found in a document as its invoices."""
+
+from collections.abc import Sequence
+
+from couvert.core.database import db
+from couvert.documents.models import Document
+from couvert.extraction.results import PaymentSlip, SlipField
+from couvert.invoices.changes import InvoiceDetails, set_details
+from couvert.invoices.locks import lock_document_invoices
+from couvert.invoices.models import Invoice, InvoiceField, InvoiceStatus
+
+
+def save_slips(document: Document, slips: Sequence[PaymentSlip]) -> None:
+    """Create or update one invoice per slip. A slip's position in `slips` identifies its invoice.
+
+    Only open invoices are updated, and only in the fields that no user has edited.
+    """
+    if not slips:
+        return
+    invoices = {invoice.slip_index: invoice for invoice in lock_document_invoices(document.id)}
+    for slip_index, slip in enumerate(slips):
+        invoice = invoices.get(slip_index) or add_empty_invoice(document, slip_index)
+        if invoice.status is InvoiceStatus.OPEN:
+            _apply_slip(invoice, slip)
+    db.session.flush()
+
+
+def add_empty_invoice(document: Document, slip_index: int) -> Invoice:
+    invoice = Invoice(account_id=document.account_id, document=document, slip_index=slip_index)
+    document.is_invoice = True
+    db.session.add(invoice)
+    db.session.flush()
+    return invoice
+
+
+def _apply_slip(invoice: Invoice, slip: PaymentSlip) -> None:
+    edited_fields = invoice.edited_fields
+    uncertain_fields = [
+        InvoiceField.CREDITOR_TOWN if field is SlipField.CREDITOR_ADDRESS else InvoiceField(field)
+        for field in slip.fields_to_check
+    ]
+    invoice.extraction_confidence = slip.confidence
+    invoice.fields_to_check = [field for field in uncertain_fields if field not in edited_fields]
+    details = _get_slip_details(slip)
+    set_details(invoice, {field: details[field] for field in details if field not in edited_fields})
+
+
+def _get_slip_details(slip: PaymentSlip) -> InvoiceDetails:
+    return {
+        InvoiceField.CREDITOR_NAME: slip.creditor_name,
+        InvoiceField.CREDITOR_STREET: slip.creditor_address.street,
+        InvoiceField.CREDITOR_BUILDING_NUMBER: slip.creditor_address.building_number,
+        InvoiceField.CREDITOR_POSTAL_CODE: slip.creditor_address.postal_code,
+        InvoiceField.CREDITOR_TOWN: slip.creditor_address.town,
+        InvoiceField.CREDITOR_COUNTRY: slip.creditor_address.country,
+        InvoiceField.IBAN: slip.iban,
+        InvoiceField.REFERENCE: slip.reference,
+        InvoiceField.MESSAGE: slip.message,
+        InvoiceField.AMOUNT: slip.amount,
+        InvoiceField.CURRENCY: slip.currency,
+        InvoiceField.DUE_DATE: slip.due_date,
+    }

@@ -1,0 +1,52 @@
+"""The rules that an invoice's details must meet before it can be paid."""
+
+from decimal import Decimal
+
+from iso3166 import countries_by_alpha2
+
+from couvert.core.errors import CommonFieldError, FieldErrorCode
+from couvert.invoices.errors import InvoiceFieldError
+from couvert.invoices.models import Invoice, InvoiceField
+from couvert.swiss_payments.iban import is_valid_iban
+from couvert.swiss_payments.references import find_reference_violation
+
+MAX_AMOUNT = Decimal("999999.99")
+REQUIRED_FIELDS = (
+    InvoiceField.CREDITOR_NAME,
+    InvoiceField.CREDITOR_TOWN,
+    InvoiceField.CREDITOR_COUNTRY,
+    InvoiceField.IBAN,
+    InvoiceField.AMOUNT,
+    InvoiceField.CURRENCY,
+)
+# The limits of a QR-bill and of an ISO 20022 payment order.
+MAX_LENGTHS = {
+    InvoiceField.CREDITOR_NAME: 70,
+    InvoiceField.CREDITOR_STREET: 70,
+    InvoiceField.CREDITOR_BUILDING_NUMBER: 16,
+    InvoiceField.CREDITOR_POSTAL_CODE: 16,
+    InvoiceField.CREDITOR_TOWN: 35,
+    InvoiceField.REFERENCE: 140,
+    InvoiceField.MESSAGE: 140,
+}
+
+
+def find_field_errors(invoice: Invoice) -> dict[str, FieldErrorCode]:
+    """Return the error of each field that prevents paying `invoice`, by its API name."""
+    errors: dict[str, FieldErrorCode] = {}
+    for field in REQUIRED_FIELDS:
+        if getattr(invoice, field.attribute_name) is None:
+            errors[field] = CommonFieldError.REQUIRED
+    for field, max_length in MAX_LENGTHS.items():
+        if len(getattr(invoice, field.attribute_name) or "") > max_length:
+            errors[field] = CommonFieldError.TOO_LONG
+
+    if invoice.iban and not is_valid_iban(invoice.iban):
+        errors[InvoiceField.IBAN] = InvoiceFieldError.INVALID_IBAN
+    if violation := find_reference_violation(invoice.iban, invoice.reference):
+        errors[InvoiceField.REFERENCE] = InvoiceFieldError(violation)
+    if invoice.amount is not None and not 0 < invoice.amount <= MAX_AMOUNT:
+        errors[InvoiceField.AMOUNT] = InvoiceFieldError.AMOUNT_OUT_OF_RANGE
+    if invoice.creditor_country and invoice.creditor_country not in countries_by_alpha2:
+        errors[InvoiceField.CREDITOR_COUNTRY] = InvoiceFieldError.INVALID_COUNTRY
+    return errors

@@ -1,0 +1,5 @@
+from couvert.core.errors import ConflictError
+
+
+class InsufficientBalanceError(ConflictError):
+    code = "insufficient_balance"

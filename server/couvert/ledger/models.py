@@ -1,0 +1,94 @@
+from datetime import date
+from decimal import Decimal
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import BigInteger, ForeignKey, Identity, Index, UniqueConstraint, text
+from sqlalchemy.orm import Mapped, mapped_column
+
+from couvert.core.database import AccountId, Base, CreatedAt, PrimaryKey
+from couvert.core.encrypted_types import EncryptedText
+
+
+class MovementKind(StrEnum):
+    """A reversed top-up is a negative `TOP_UP`. `PAYOUT` empties the balance before a purge."""
+
+    TOP_UP = "topup"
+    PAYMENT = "payment"
+    REFUND = "refund"
+    PAYOUT = "payout"
+
+
+class ReviewReason(StrEnum):
+    UNKNOWN_REFERENCE = "unknown_reference"
+    NOT_CHF = "not_chf"
+    BATCH_WITHOUT_DETAILS = "batch_without_details"
+    SUM_MISMATCH = "sum_mismatch"
+    POSSIBLE_DUPLICATE = "possible_duplicate"
+    REVERSAL_NOT_COVERED = "reversal_not_covered"
+    UNEXPLAINED_DEBIT = "unexplained_debit"
+    UNMATCHED_RETURN = "unmatched_return"
+
+
+class TransactionMovement(Base):
+    """One change of `Account.balance_chf`, by the signed `amount`."""
+
+    __tablename__ = "transaction_movements"
+    __table_args__ = (
+        UniqueConstraint("payment_id", "kind"),
+        Index("ix_transaction_movements_list", "account_id", "booking_date", "sequence_number"),
+    )
+
+    id: Mapped[PrimaryKey]
+    account_id: Mapped[AccountId]
+    kind: Mapped[MovementKind]
+    amount: Mapped[Decimal]
+    booking_date: Mapped[date]
+    sequence_number: Mapped[int] = mapped_column(BigInteger, Identity())
+    reference: Mapped[str | None] = mapped_column(EncryptedText)
+    creditor_name: Mapped[str | None] = mapped_column(EncryptedText)
+    payment_id: Mapped[UUID | None] = mapped_column(ForeignKey("payments.id"))
+    invoice_id: Mapped[UUID | None] = mapped_column(ForeignKey("invoices.id"), index=True)
+    deduplication_key: Mapped[str | None] = mapped_column(unique=True)
+    created_at: Mapped[CreatedAt]
+
+
+class TopUpReference(Base):
+    """The personal reference by which a bank transfer reaches an account."""
+
+    __tablename__ = "top_up_references"
+
+    account_id: Mapped[AccountId] = mapped_column(primary_key=True)
+    reference: Mapped[str] = mapped_column(unique=True)
+
+
+class StatementTransaction(Base):
+    """A booking on the operator's collection account. Its row prevents a second import.
+
+    It belongs to no account and outlives a purge. It therefore keeps `reference` and `description`
+    only while it has a `review_reason`.
+    """
+
+    __tablename__ = "statement_transactions"
+    __table_args__ = (
+        Index(
+            "ix_statement_transactions_review",
+            "review_reason",
+            postgresql_where=text("review_reason IS NOT NULL"),
+        ),
+    )
+
+    id: Mapped[PrimaryKey]
+    deduplication_key: Mapped[str] = mapped_column(unique=True)
+    entry_id: Mapped[str | None] = mapped_column(index=True)
+    has_transaction_id: Mapped[bool]
+    is_batch_total: Mapped[bool]
+    # Negative for a debit.
+    amount: Mapped[Decimal]
+    currency: Mapped[str]
+    value_date: Mapped[date]
+    review_reason: Mapped[ReviewReason | None]
+    reference: Mapped[str | None] = mapped_column(EncryptedText)
+    end_to_end_id: Mapped[str | None] = mapped_column(EncryptedText)
+    description: Mapped[str | None] = mapped_column(EncryptedText)
+    imported_at: Mapped[CreatedAt]

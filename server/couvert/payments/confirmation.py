@@ -1,0 +1,143 @@
+"""Pay: turns the user's confirmation into a pending payment."""
+
+from collections.abc import Collection
+from dataclasses import asdict, dataclass
+from datetime import date
+from uuid import UUID
+
+from sqlalchemy import func, select
+
+from couvert.accounts.models import Membership
+from couvert.accounts.permissions import require_verified_address
+from couvert.core.clock import get_now, get_today
+from couvert.core.database import db
+from couvert.core.errors import CommonFieldError, ConflictError, InvalidInputError
+from couvert.core.task_queue import enqueue_after_commit
+from couvert.invoices.changes import set_status
+from couvert.invoices.locks import lock_unpaid_invoice
+from couvert.invoices.models import Invoice, InvoiceStatus
+from couvert.invoices.validation import find_field_errors
+from couvert.invoices.warnings import WarningKind, find_warnings
+from couvert.ledger.movements import debit_payment
+from couvert.payments.bank_accounts import lock_bank_account
+from couvert.payments.errors import ConsentExpiredError, PaymentFieldError, WarningNotConfirmedError
+from couvert.payments.models import BankAccount, BankAccountStatus, Payment, SourceType
+from couvert.payments.tasks import TASK_LEASE, process_payment
+from couvert.swiss_payments.currency import Currency
+
+
+@dataclass(frozen=True)
+class PaymentRequest:
+    """`client_id` identifies one confirmation, and `invoice_version` the details that it showed."""
+
+    client_id: UUID
+    invoice_version: int
+    source_type: SourceType
+    execution_date: date
+    bank_account_id: UUID | None = None
+    confirmed_warnings: Collection[WarningKind] = ()
+
+
+def confirm_payment(membership: Membership, invoice_id: UUID, request: PaymentRequest) -> Payment:
+    """Schedule the invoice and submit its payment after the commit. A retry returns that payment.
+
+    Raises:
+        InvoiceChangedError: If `request.invoice_version` is outdated.
+        InvoiceStatusError: If the invoice is scheduled or paid.
+        InvalidInputError: With every invalid field of the invoice and of `request`.
+        WarningNotConfirmedError: If a warning is missing from `request.confirmed_warnings`.
+        ConsentExpiredError: If the bank account has to be reconnected.
+        InsufficientBalanceError: If the transaction account does not cover the amount.
+    """
+    require_verified_address(membership)
+    _lock_confirmations(membership.account_id)
+    if payment := _find_retried_payment(membership.account_id, invoice_id, request):
+        return payment
+
+    invoice = lock_unpaid_invoice(membership.account_id, invoice_id, request.invoice_version)
+    _validate_fields(invoice, request)
+    _require_confirmed_warnings(invoice, request)
+    payment = _add_payment(membership, invoice, request)
+    if payment.source_type is SourceType.TRANSACTION:
+        debit_payment(
+            payment.account_id,
+            payment.amount,
+            payment_id=payment.id,
+            invoice_id=invoice.id,
+            creditor_name=payment.creditor_name,
+            reference=payment.reference,
+        )
+    set_status(invoice, InvoiceStatus.SCHEDULED, payment.execution_date)
+    enqueue_after_commit(process_payment.name, payment.id)
+    return payment
+
+
+def _lock_confirmations(account_id: UUID) -> None:
+    """Serialise an account's confirmations, so that the second of two duplicates is warned."""
+    lock_key = func.hashtextextended(f"confirm-payment:{account_id}", 0)
+    db.session.execute(select(func.pg_advisory_xact_lock(lock_key)))
+
+
+def _find_retried_payment(
+    account_id: UUID, invoice_id: UUID, request: PaymentRequest
+) -> Payment | None:
+    statement = select(Payment).filter_by(account_id=account_id, client_id=request.client_id)
+    payment = db.session.scalar(statement)
+    if payment is None:
+        return None
+    if payment.invoice_id != invoice_id or payment.invoice_version != request.invoice_version:
+        raise ConflictError(f"clientId {request.client_id} belongs to another confirmation")
+    return payment
+
+
+def _validate_fields(invoice: Invoice, request: PaymentRequest) -> None:
+    errors = find_field_errors(invoice)
+    if request.execution_date < get_today():
+        errors["executionDate"] = PaymentFieldError.EXECUTION_DATE_IN_PAST
+    if request.source_type is SourceType.BANK and request.bank_account_id is None:
+        errors["bankAccountId"] = CommonFieldError.REQUIRED
+    if request.source_type is SourceType.TRANSACTION and request.bank_account_id is not None:
+        errors["bankAccountId"] = CommonFieldError.INVALID
+    if request.source_type is SourceType.TRANSACTION and invoice.currency is Currency.EUR:
+        errors["sourceType"] = PaymentFieldError.TRANSACTION_ACCOUNT_CHF_ONLY
+    if errors:
+        raise InvalidInputError(f"Invalid payment details: {', '.join(errors)}", errors)
+
+
+def _require_confirmed_warnings(invoice: Invoice, request: PaymentRequest) -> None:
+    for warning in find_warnings(invoice):
+        if warning.kind not in request.confirmed_warnings:
+            raise WarningNotConfirmedError(f"confirmedWarnings must contain {warning.kind}")
+
+
+def _lock_source_bank_account(account_id: UUID, request: PaymentRequest) -> BankAccount | None:
+    if request.bank_account_id is None:
+        return None
+    bank_account = lock_bank_account(account_id, request.bank_account_id)
+    if bank_account.status is BankAccountStatus.EXPIRED:
+        raise ConsentExpiredError(f"The consent of bank account {bank_account.id} has expired")
+    return bank_account
+
+
+def _add_payment(membership: Membership, invoice: Invoice, request: PaymentRequest) -> Payment:
+    payment = Payment(
+        account_id=invoice.account_id,
+        invoice_id=invoice.id,
+        client_id=request.client_id,
+        confirmed_by_id=membership.user_id,
+        source_type=request.source_type,
+        bank_account=_lock_source_bank_account(invoice.account_id, request),
+        invoice_version=invoice.version,
+        creditor_name=invoice.creditor_name,
+        creditor_address=asdict(invoice.creditor_address),
+        iban=invoice.iban,
+        reference=invoice.reference,
+        message=invoice.message,
+        amount=invoice.amount,
+        currency=invoice.currency,
+        execution_date=request.execution_date,
+        next_poll_at=get_now() + TASK_LEASE,
+    )
+    db.session.add(payment)
+    db.session.flush()
+    return payment

@@ -1,0 +1,69 @@
+"""Everything that the Invoice Detail screen shows: an invoice with its payment and warnings."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from uuid import UUID
+
+from sqlalchemy import select
+
+from couvert.accounts.models import Membership
+from couvert.accounts.permissions import Permission, has_permission
+from couvert.core.database import db
+from couvert.core.errors import FieldErrorCode
+from couvert.invoices.models import Invoice, InvoiceStatus
+from couvert.invoices.queries import get_invoice, list_document_invoices
+from couvert.invoices.validation import find_field_errors
+from couvert.invoices.warnings import InvoiceWarning, find_warnings
+from couvert.payments.gateway import PaymentStatus
+from couvert.payments.models import Payment
+
+
+@dataclass(frozen=True)
+class WarningDetail(InvoiceWarning):
+    earlier_payment: Payment | None
+
+
+@dataclass(frozen=True)
+class InvoiceDetail:
+    invoice: Invoice
+    sibling_invoices: Sequence[Invoice]
+    field_errors: dict[str, FieldErrorCode]
+    warnings: list[WarningDetail]
+    payment: Payment | None
+    can_pay: bool
+    can_cancel: bool
+
+
+def get_invoice_detail(membership: Membership, invoice_id: UUID) -> InvoiceDetail:
+    invoice = get_invoice(membership.account_id, invoice_id)
+    payment = _find_current_payment(invoice)
+    may_pay = has_permission(membership, Permission.PAY_INVOICES)
+    return InvoiceDetail(
+        invoice=invoice,
+        sibling_invoices=_list_sibling_invoices(invoice),
+        field_errors=find_field_errors(invoice) if invoice.is_unpaid else {},
+        warnings=[_add_earlier_payment(warning) for warning in find_warnings(invoice)],
+        payment=payment,
+        can_pay=may_pay and invoice.can_edit,
+        can_cancel=may_pay and payment is not None and payment.status is PaymentStatus.PENDING,
+    )
+
+
+def _find_current_payment(invoice: Invoice) -> Payment | None:
+    """Return the payment that caused the status of `invoice`, if a payment did."""
+    if invoice.status is InvoiceStatus.OPEN or invoice.is_marked_paid:
+        return None
+    payments = select(Payment).where(Payment.invoice_id == invoice.id)
+    return db.session.scalar(payments.order_by(Payment.invoice_version.desc()).limit(1))
+
+
+def _list_sibling_invoices(invoice: Invoice) -> list[Invoice]:
+    if invoice.document_id is None or invoice.slip_count == 1:
+        return []
+    invoices = list_document_invoices(invoice.account_id, invoice.document_id)
+    return [sibling for sibling in invoices if sibling is not invoice]
+
+
+def _add_earlier_payment(warning: InvoiceWarning) -> WarningDetail:
+    earlier_payment = _find_current_payment(warning.earlier_invoice)
+    return WarningDetail(warning.kind, warning.earlier_invoice, earlier_payment)

@@ -1,0 +1,87 @@
+"""Invoices, bank accounts, top-ups and payments. Each factory commits."""
+
+from dataclasses import replace
+from decimal import Decimal
+from itertools import count
+from uuid import uuid4
+
+from couvert.core.database import db
+from couvert.extraction.results import PaymentSlip
+from couvert.invoices.queries import list_document_invoices
+from couvert.invoices.slips import save_slips
+from couvert.ledger.movements import credit_top_up
+from couvert.swiss_payments.address import Address
+from couvert.swiss_payments.currency import Currency
+from couvert.swiss_payments.references import create_qr_reference
+from dev.fake_bank import scenarios
+from tests.factories.accounts import create_account, get_owner_membership
+from tests.factories.documents import create_document
+
+QR_IBAN = "CH4431999123000889012"
+REGULAR_IBAN = "CH9300762011623852957"
+QR_REFERENCE = "210000000003139471430009017"
+
+_reference_numbers = count(1)
+
+
+def create_slip(amount="80.00", **values):
+    """Return the slip of a valid QR-bill with a new reference; `values` overrides its fields."""
+    slip = PaymentSlip(
+        page_index=0,
+        creditor_name="Aarlicht Energie AG",
+        creditor_address=Address("Werkstrasse", "8", "5000", "Aarau", "CH"),
+        iban=QR_IBAN,
+        reference=create_qr_reference(str(next(_reference_numbers))),
+        amount=None if amount is None else Decimal(amount),
+        currency=Currency.CHF,
+        message=None,
+        due_date=None,
+        confidence=1.0,
+        fields_to_check=(),
+    )
+    return replace(slip, **values)
+
+
+def create_invoices(document, slips):
+    save_slips(document, slips)
+    db.session.commit()
+    return list_document_invoices(document.account_id, document.id)
+
+
+def create_invoice(account, document=None, **slip_values):
+    """Create an open invoice; `slip_values` are the arguments of `create_slip`."""
+    return create_invoices(document or create_document(account), [create_slip(**slip_values)])[0]
+
+
+def create_bank_account(account, bank_id="aarhorn"):
+    return scenarios.link_bank_account(get_owner_membership(account), bank_id)
+
+
+def create_top_up(account, amount):
+    credit_top_up(account.id, Decimal(amount), deduplication_key=uuid4().hex)
+    db.session.commit()
+
+
+def create_funded_account(balance):
+    account = create_account()
+    create_top_up(account, balance)
+    return account
+
+
+def create_payment(account, invoice=None, bank_account=None):
+    """Confirm a payment that is not yet submitted. Without `bank_account`, the balance pays it."""
+    invoice = invoice or create_invoice(account)
+    return scenarios.pay_invoice(get_owner_membership(account), invoice, bank_account)
+
+
+def create_accepted_payment(account, invoice=None, bank_account=None):
+    """Create a payment that the bank has accepted and keeps pending."""
+    invoice = invoice or create_invoice(account)
+    return scenarios.schedule_held_payment(get_owner_membership(account), invoice, bank_account)
+
+
+def create_paid_invoice(account, **slip_values):
+    invoice = create_invoice(account, **slip_values)
+    payment = create_accepted_payment(account, invoice, create_bank_account(account))
+    scenarios.execute_payment(payment)
+    return invoice
