@@ -38,6 +38,39 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("address_hash", name=op.f("pk_issued_postbox_addresses")),
     )
     op.create_table(
+        "statement_transactions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("deduplication_key", sa.Text(), nullable=False),
+        sa.Column("entry_id", sa.Text(), nullable=True),
+        sa.Column("has_transaction_id", sa.Boolean(), nullable=False),
+        sa.Column("is_batch_total", sa.Boolean(), nullable=False),
+        sa.Column("amount", sa.Numeric(precision=12, scale=2), nullable=False),
+        sa.Column("currency", sa.Text(), nullable=False),
+        sa.Column("value_date", sa.Date(), nullable=False),
+        sa.Column("review_reason", sa.String(length=40), nullable=True),
+        sa.Column("reference", sa.LargeBinary(), nullable=True),
+        sa.Column("end_to_end_id", sa.LargeBinary(), nullable=True),
+        sa.Column("description", sa.LargeBinary(), nullable=True),
+        sa.Column("imported_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_statement_transactions")),
+        sa.UniqueConstraint(
+            "deduplication_key", name=op.f("uq_statement_transactions_deduplication_key")
+        ),
+    )
+    op.create_index(
+        op.f("ix_statement_transactions_entry_id"),
+        "statement_transactions",
+        ["entry_id"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_statement_transactions_review",
+        "statement_transactions",
+        ["review_reason"],
+        unique=False,
+        postgresql_where=sa.text("review_reason IS NOT NULL"),
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("email", sa.LargeBinary(), nullable=False),
@@ -65,6 +98,35 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_address_letters")),
         sa.UniqueConstraint("user_id", name=op.f("uq_address_letters_user_id")),
+    )
+    op.create_table(
+        "bank_accounts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("account_id", sa.Uuid(), nullable=False),
+        sa.Column("bank_id", sa.LargeBinary(), nullable=False),
+        sa.Column("bank_name", sa.LargeBinary(), nullable=False),
+        sa.Column("iban", sa.LargeBinary(), nullable=False),
+        sa.Column("iban_hash", sa.LargeBinary(), nullable=False),
+        sa.Column("consent_token", sa.LargeBinary(), nullable=False),
+        sa.Column("consent_expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("is_removed", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["account_id"],
+            ["accounts.id"],
+            name=op.f("fk_bank_accounts_account_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_bank_accounts")),
+        sa.UniqueConstraint(
+            "account_id", "iban_hash", name=op.f("uq_bank_accounts_account_id_iban_hash")
+        ),
+    )
+    op.create_index(
+        op.f("ix_bank_accounts_consent_expires_at"),
+        "bank_accounts",
+        ["consent_expires_at"],
+        unique=False,
     )
     op.create_table(
         "challenges",
@@ -168,6 +230,34 @@ def upgrade() -> None:
     )
     op.create_index("ix_partners_account_id", "partners", ["account_id"], unique=False)
     op.create_table(
+        "pending_consents",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("account_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("state_hash", sa.LargeBinary(), nullable=False),
+        sa.Column("code_verifier", sa.LargeBinary(), nullable=False),
+        sa.Column("bank_id", sa.LargeBinary(), nullable=False),
+        sa.Column("bank_name", sa.LargeBinary(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["account_id"],
+            ["accounts.id"],
+            name=op.f("fk_pending_consents_account_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_pending_consents_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_pending_consents")),
+        sa.UniqueConstraint("state_hash", name=op.f("uq_pending_consents_state_hash")),
+    )
+    op.create_index(
+        op.f("ix_pending_consents_account_id"), "pending_consents", ["account_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_pending_consents_user_id"), "pending_consents", ["user_id"], unique=False
+    )
+    op.create_table(
         "recent_searches",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("account_id", sa.Uuid(), nullable=False),
@@ -196,6 +286,23 @@ def upgrade() -> None:
         op.f("ix_recent_searches_user_id"), "recent_searches", ["user_id"], unique=False
     )
     op.create_table(
+        "sent_reminders",
+        sa.Column("kind", sa.String(length=40), nullable=False),
+        sa.Column("subject_id", sa.Uuid(), nullable=False),
+        sa.Column("event_date", sa.Date(), nullable=False),
+        sa.Column("account_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["account_id"],
+            ["accounts.id"],
+            name=op.f("fk_sent_reminders_account_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("kind", "subject_id", "event_date", name=op.f("pk_sent_reminders")),
+    )
+    op.create_index(
+        op.f("ix_sent_reminders_account_id"), "sent_reminders", ["account_id"], unique=False
+    )
+    op.create_table(
         "tags",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("account_id", sa.Uuid(), nullable=False),
@@ -206,6 +313,19 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_tags")),
         sa.UniqueConstraint("account_id", "name_hash", name=op.f("uq_tags_account_id_name_hash")),
+    )
+    op.create_table(
+        "top_up_references",
+        sa.Column("account_id", sa.Uuid(), nullable=False),
+        sa.Column("reference", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["account_id"],
+            ["accounts.id"],
+            name=op.f("fk_top_up_references_account_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("account_id", name=op.f("pk_top_up_references")),
+        sa.UniqueConstraint("reference", name=op.f("uq_top_up_references_reference")),
     )
     op.create_table(
         "user_sessions",
@@ -241,6 +361,7 @@ def upgrade() -> None:
         sa.Column("size_bytes", sa.Integer(), nullable=False),
         sa.Column("file_key", sa.Text(), nullable=False),
         sa.Column("viewer_file_key", sa.Text(), nullable=True),
+        sa.Column("viewer_size_bytes", sa.Integer(), nullable=True),
         sa.Column("thumbnail_file_key", sa.Text(), nullable=True),
         sa.Column("extraction_status", sa.String(length=40), nullable=False),
         sa.Column("page_count", sa.Integer(), nullable=True),
@@ -407,6 +528,85 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_document_tags_tag_id"), "document_tags", ["tag_id"], unique=False)
     op.create_table(
+        "extraction_jobs",
+        sa.Column("document_id", sa.Uuid(), nullable=False),
+        sa.Column("stage", sa.String(length=40), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("enqueued_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["document_id"],
+            ["documents.id"],
+            name=op.f("fk_extraction_jobs_document_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("document_id", name=op.f("pk_extraction_jobs")),
+    )
+    op.create_table(
+        "invoices",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("account_id", sa.Uuid(), nullable=False),
+        sa.Column("document_id", sa.Uuid(), nullable=True),
+        sa.Column("slip_index", sa.Integer(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("status", sa.String(length=40), nullable=False),
+        sa.Column("status_date", sa.Date(), nullable=True),
+        sa.Column(
+            "sort_date",
+            sa.Date(),
+            sa.Computed("COALESCE(status_date, due_date, '9999-12-31'::date)", persisted=True),
+            nullable=False,
+        ),
+        sa.Column("is_marked_paid", sa.Boolean(), nullable=False),
+        sa.Column("is_dismissed", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("creditor_name", sa.LargeBinary(), nullable=True),
+        sa.Column("creditor_street", sa.LargeBinary(), nullable=True),
+        sa.Column("creditor_building_number", sa.LargeBinary(), nullable=True),
+        sa.Column("creditor_postal_code", sa.LargeBinary(), nullable=True),
+        sa.Column("creditor_town", sa.LargeBinary(), nullable=True),
+        sa.Column("creditor_country", sa.LargeBinary(), nullable=True),
+        sa.Column("iban", sa.LargeBinary(), nullable=True),
+        sa.Column("reference", sa.LargeBinary(), nullable=True),
+        sa.Column("message", sa.LargeBinary(), nullable=True),
+        sa.Column("amount", sa.Numeric(precision=12, scale=2), nullable=True),
+        sa.Column("currency", sa.String(length=40), nullable=True),
+        sa.Column("due_date", sa.Date(), nullable=True),
+        sa.Column("creditor_hash", sa.LargeBinary(), nullable=True),
+        sa.Column("iban_hash", sa.LargeBinary(), nullable=True),
+        sa.Column("reference_hash", sa.LargeBinary(), nullable=True),
+        sa.Column("extraction_confidence", sa.Double(), nullable=False),
+        sa.Column("fields_to_check", sa.ARRAY(sa.Text()), nullable=False),
+        sa.Column("edited_fields", sa.ARRAY(sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["account_id"], ["accounts.id"], name=op.f("fk_invoices_account_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["document_id"],
+            ["documents.id"],
+            name=op.f("fk_invoices_document_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_invoices")),
+        sa.UniqueConstraint(
+            "document_id", "slip_index", name=op.f("uq_invoices_document_id_slip_index")
+        ),
+    )
+    op.create_index("ix_invoices_creditor", "invoices", ["creditor_hash"], unique=False)
+    op.create_index(
+        "ix_invoices_due",
+        "invoices",
+        ["due_date"],
+        unique=False,
+        postgresql_where=sa.text("status IN ('open', 'failed')"),
+    )
+    op.create_index("ix_invoices_iban", "invoices", ["iban_hash"], unique=False)
+    op.create_index(
+        "ix_invoices_list",
+        "invoices",
+        ["account_id", "status", "sort_date", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "read_receipts",
         sa.Column("document_id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -433,12 +633,171 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_term_lists")),
         sa.UniqueConstraint("version", name=op.f("uq_term_lists_version")),
     )
+    op.create_table(
+        "payments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("account_id", sa.Uuid(), nullable=False),
+        sa.Column("invoice_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column("confirmed_by_id", sa.Uuid(), nullable=True),
+        sa.Column("source_type", sa.String(length=40), nullable=False),
+        sa.Column("bank_account_id", sa.Uuid(), nullable=True),
+        sa.Column("invoice_version", sa.Integer(), nullable=False),
+        sa.Column("creditor_name", sa.LargeBinary(), nullable=False),
+        sa.Column("creditor_address", sa.LargeBinary(), nullable=False),
+        sa.Column("iban", sa.LargeBinary(), nullable=False),
+        sa.Column("reference", sa.LargeBinary(), nullable=True),
+        sa.Column("message", sa.LargeBinary(), nullable=True),
+        sa.Column("amount", sa.Numeric(precision=12, scale=2), nullable=False),
+        sa.Column("currency", sa.String(length=40), nullable=False),
+        sa.Column("execution_date", sa.Date(), nullable=False),
+        sa.Column("status", sa.String(length=40), nullable=False),
+        sa.Column("bank_message", sa.LargeBinary(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("submission_attempted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("submission_attempt_count", sa.Integer(), nullable=False),
+        sa.Column("accepted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("settled_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("next_poll_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_reconciled", sa.Boolean(), nullable=False),
+        sa.CheckConstraint(
+            "(source_type = 'bank') = (bank_account_id IS NOT NULL)",
+            name=op.f("ck_payments_source_consistent"),
+        ),
+        sa.CheckConstraint("amount > 0", name=op.f("ck_payments_amount_positive")),
+        sa.ForeignKeyConstraint(
+            ["account_id"], ["accounts.id"], name=op.f("fk_payments_account_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["bank_account_id"], ["bank_accounts.id"], name=op.f("fk_payments_bank_account_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["confirmed_by_id"],
+            ["users.id"],
+            name=op.f("fk_payments_confirmed_by_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["invoice_id"], ["invoices.id"], name=op.f("fk_payments_invoice_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_payments")),
+        sa.UniqueConstraint(
+            "account_id", "client_id", name=op.f("uq_payments_account_id_client_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_payments_bank_account_id"), "payments", ["bank_account_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_payments_confirmed_by_id"), "payments", ["confirmed_by_id"], unique=False
+    )
+    op.create_index(
+        "ix_payments_due",
+        "payments",
+        ["next_poll_at"],
+        unique=False,
+        postgresql_where=sa.text("next_poll_at IS NOT NULL"),
+    )
+    op.create_index(op.f("ix_payments_invoice_id"), "payments", ["invoice_id"], unique=False)
+    op.create_index(
+        "ix_payments_reconciliation",
+        "payments",
+        ["amount"],
+        unique=False,
+        postgresql_where=sa.text("source_type = 'transaction'"),
+    )
+    op.create_index(
+        "uq_payments_effective_invoice",
+        "payments",
+        ["invoice_id"],
+        unique=True,
+        postgresql_where=sa.text("status IN ('pending', 'sent', 'executed')"),
+    )
+    op.create_table(
+        "transaction_movements",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("account_id", sa.Uuid(), nullable=False),
+        sa.Column("kind", sa.String(length=40), nullable=False),
+        sa.Column("amount", sa.Numeric(precision=12, scale=2), nullable=False),
+        sa.Column("booking_date", sa.Date(), nullable=False),
+        sa.Column("sequence_number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("reference", sa.LargeBinary(), nullable=True),
+        sa.Column("creditor_name", sa.LargeBinary(), nullable=True),
+        sa.Column("payment_id", sa.Uuid(), nullable=True),
+        sa.Column("invoice_id", sa.Uuid(), nullable=True),
+        sa.Column("deduplication_key", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["account_id"],
+            ["accounts.id"],
+            name=op.f("fk_transaction_movements_account_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["invoice_id"], ["invoices.id"], name=op.f("fk_transaction_movements_invoice_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["payment_id"], ["payments.id"], name=op.f("fk_transaction_movements_payment_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_transaction_movements")),
+        sa.UniqueConstraint(
+            "deduplication_key", name=op.f("uq_transaction_movements_deduplication_key")
+        ),
+        sa.UniqueConstraint(
+            "payment_id", "kind", name=op.f("uq_transaction_movements_payment_id_kind")
+        ),
+    )
+    op.create_index(
+        op.f("ix_transaction_movements_invoice_id"),
+        "transaction_movements",
+        ["invoice_id"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_transaction_movements_list",
+        "transaction_movements",
+        ["account_id", "booking_date", "sequence_number"],
+        unique=False,
+    )
 
 
 def downgrade() -> None:
+    op.drop_index("ix_transaction_movements_list", table_name="transaction_movements")
+    op.drop_index(op.f("ix_transaction_movements_invoice_id"), table_name="transaction_movements")
+    op.drop_table("transaction_movements")
+    op.drop_index(
+        "uq_payments_effective_invoice",
+        table_name="payments",
+        postgresql_where=sa.text("status IN ('pending', 'sent', 'executed')"),
+    )
+    op.drop_index(
+        "ix_payments_reconciliation",
+        table_name="payments",
+        postgresql_where=sa.text("source_type = 'transaction'"),
+    )
+    op.drop_index(op.f("ix_payments_invoice_id"), table_name="payments")
+    op.drop_index(
+        "ix_payments_due",
+        table_name="payments",
+        postgresql_where=sa.text("next_poll_at IS NOT NULL"),
+    )
+    op.drop_index(op.f("ix_payments_confirmed_by_id"), table_name="payments")
+    op.drop_index(op.f("ix_payments_bank_account_id"), table_name="payments")
+    op.drop_table("payments")
     op.drop_table("term_lists")
     op.drop_index(op.f("ix_read_receipts_user_id"), table_name="read_receipts")
     op.drop_table("read_receipts")
+    op.drop_index("ix_invoices_list", table_name="invoices")
+    op.drop_index("ix_invoices_iban", table_name="invoices")
+    op.drop_index(
+        "ix_invoices_due",
+        table_name="invoices",
+        postgresql_where=sa.text("status IN ('open', 'failed')"),
+    )
+    op.drop_index("ix_invoices_creditor", table_name="invoices")
+    op.drop_table("invoices")
+    op.drop_table("extraction_jobs")
     op.drop_index(op.f("ix_document_tags_tag_id"), table_name="document_tags")
     op.drop_table("document_tags")
     op.drop_index(op.f("ix_document_events_document_id"), table_name="document_events")
@@ -480,9 +839,15 @@ def downgrade() -> None:
     op.drop_table("documents")
     op.drop_index(op.f("ix_user_sessions_user_id"), table_name="user_sessions")
     op.drop_table("user_sessions")
+    op.drop_table("top_up_references")
     op.drop_table("tags")
+    op.drop_index(op.f("ix_sent_reminders_account_id"), table_name="sent_reminders")
+    op.drop_table("sent_reminders")
     op.drop_index(op.f("ix_recent_searches_user_id"), table_name="recent_searches")
     op.drop_table("recent_searches")
+    op.drop_index(op.f("ix_pending_consents_user_id"), table_name="pending_consents")
+    op.drop_index(op.f("ix_pending_consents_account_id"), table_name="pending_consents")
+    op.drop_table("pending_consents")
     op.drop_index("ix_partners_account_id", table_name="partners")
     op.drop_table("partners")
     op.drop_table("outbox_mails")
@@ -501,7 +866,16 @@ def downgrade() -> None:
     op.drop_table("memberships")
     op.drop_index(op.f("ix_challenges_user_id"), table_name="challenges")
     op.drop_table("challenges")
+    op.drop_index(op.f("ix_bank_accounts_consent_expires_at"), table_name="bank_accounts")
+    op.drop_table("bank_accounts")
     op.drop_table("address_letters")
     op.drop_table("users")
+    op.drop_index(
+        "ix_statement_transactions_review",
+        table_name="statement_transactions",
+        postgresql_where=sa.text("review_reason IS NOT NULL"),
+    )
+    op.drop_index(op.f("ix_statement_transactions_entry_id"), table_name="statement_transactions")
+    op.drop_table("statement_transactions")
     op.drop_table("issued_postbox_addresses")
     op.drop_table("accounts")
