@@ -1,4 +1,4 @@
-import { TextInput } from 'react-native';
+import { Appearance, TextInput } from 'react-native';
 
 import { App } from '../App';
 import './phoneScreen.css';
@@ -8,6 +8,9 @@ import { createBrowserServices } from './services/createBrowserServices';
 Object.assign(TextInput.State, {
   currentlyFocusedInput: () => TextInput.State.currentlyFocusedField(),
 });
+
+// This restyles the keyboard and system dialogs, which the preview does not have.
+Object.assign(Appearance, { setColorScheme() {} });
 
 export async function createPhoneScreen() {
   return <App services={await createBrowserServices()} />;

@@ -27,9 +27,10 @@ export function createMemoryFileStore() {
     getUri: path => `file:///${path}`,
     hasFile: async path => contents.has(path),
     listFiles: async directory =>
-      listPaths(directory)
-        .filter(path => path.lastIndexOf('/') === directory.length)
-        .map(path => ({ path, sizeBytes: readBytes(path).length })),
+      listPaths(directory).filter(
+        path => path.lastIndexOf('/') === directory.length,
+      ),
+    getSizeBytes: async path => readBytes(path).length,
     readText: async path => readBytes(path).toString(),
     readBase64: async path => readBytes(path).toString('base64'),
     async writeBytes(path, bytes) {

@@ -15,9 +15,10 @@ export const files: FileStore = {
   getUri: getBlobUri,
   hasFile: async path => listBlobPaths(path).includes(path),
   listFiles: async directory =>
-    listBlobPaths(directory)
-      .filter(path => getParentDirectory(path) === directory)
-      .map(path => ({ path, sizeBytes: readBlob(path).size })),
+    listBlobPaths(directory).filter(
+      path => getParentDirectory(path) === directory,
+    ),
+  getSizeBytes: async path => readBlob(path).size,
   readText: async path => readBlob(path).text(),
   readBase64: async path =>
     encodeToBase64(new Uint8Array(await readBlob(path).arrayBuffer())),

@@ -10,10 +10,7 @@ export function getExtension(fileName: string): string {
   return /\.[a-z][a-z0-9]{1,4}$/i.exec(fileName)?.[0] ?? '';
 }
 
-/**
- * Replaces the characters that are special in a path or a URI, because the
- * native libraries disagree on whether a `file://` URI is percent-encoded.
- */
+/** Shortens `fileName` and replaces the characters that are special in a path or a URI. */
 function sanitizeFileName(fileName: string): string {
   const extension = getExtension(fileName);
   const stem = fileName

@@ -52,7 +52,8 @@ export interface FileStore {
   getUri(path: FilePath): string;
   hasFile(path: FilePath): Promise<boolean>;
   /** Lists the files directly inside `directory`, which need not exist. */
-  listFiles(directory: FilePath): Promise<StoredFile[]>;
+  listFiles(directory: FilePath): Promise<FilePath[]>;
+  getSizeBytes(path: FilePath): Promise<number>;
   readText(path: FilePath): Promise<string>;
   readBase64(path: FilePath): Promise<string>;
   writeBytes(path: FilePath, bytes: Uint8Array): Promise<void>;

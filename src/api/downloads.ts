@@ -1,0 +1,67 @@
+import { onlineManager } from '@tanstack/react-query';
+import { v4 as createUuid } from 'uuid';
+
+import type { DownloadRequest, FilePath, FileStore } from '../services/types';
+import { ApiError, convertErrorResponse } from './ApiError';
+import type { ApiClient } from './client';
+import { runWithStallTimeout } from './stallTimeout';
+
+interface ApiDownload extends Pick<DownloadRequest, 'destination' | 'signal'> {
+  accountId: string;
+  apiPath: string;
+  onProgress?: DownloadRequest['onProgress'];
+}
+
+async function readErrorResponse(
+  files: FileStore,
+  status: number,
+  bodyPath: FilePath,
+): Promise<ApiError> {
+  // The error page of a proxy is not JSON.
+  const body: unknown = await files
+    .readText(bodyPath)
+    .then(JSON.parse)
+    .catch(() => null);
+  return convertErrorResponse(status, body);
+}
+
+/**
+ * Downloads `apiPath` and resolves to its size in bytes. `destination` is written only after a
+ * complete, successful response. Rejects with an `ApiError`.
+ */
+export async function downloadApiFile(
+  api: ApiClient,
+  files: FileStore,
+  { accountId, apiPath, destination, signal, onProgress }: ApiDownload,
+): Promise<number> {
+  if (!onlineManager.isOnline()) {
+    throw new ApiError('offline');
+  }
+  const partialPath: FilePath = `temporary/${createUuid()}`;
+  try {
+    const { status } = await runWithStallTimeout(signal, transfer =>
+      files
+        .downloadFile({
+          ...api.createRequestTarget(apiPath, accountId),
+          destination: partialPath,
+          signal: transfer.signal,
+          onProgress(receivedBytes, totalBytes) {
+            transfer.restartTimeout();
+            onProgress?.(receivedBytes, totalBytes);
+          },
+        })
+        .catch(() => Promise.reject(new ApiError('offline'))),
+    );
+    if (status !== 200) {
+      throw await readErrorResponse(files, status, partialPath);
+    }
+  } catch (error) {
+    if (error instanceof ApiError) {
+      api.reportError(error);
+    }
+    await files.deletePath(partialPath);
+    throw error;
+  }
+  await files.moveFile(partialPath, destination);
+  return files.getSizeBytes(destination);
+}

@@ -1,0 +1,42 @@
+import type { FileStore, NamedFile } from '../services/types';
+import type { QueuedUpload } from '../store/uploadQueueSlice';
+import type { ApiClient } from './client';
+import { runWithStallTimeout } from './stallTimeout';
+
+interface UploadRequest {
+  upload: QueuedUpload;
+  file: NamedFile;
+  signal: AbortSignal;
+  onProgress(percent: number): void;
+}
+
+/** Sends `file` to the account that `upload` was saved in, whichever account is active. */
+export function postDocument(
+  api: ApiClient,
+  files: FileStore,
+  { upload, file, signal, onProgress }: UploadRequest,
+) {
+  const form = new FormData();
+  form.append('clientId', upload.clientId);
+  form.append('source', upload.content.source);
+  // React Native percent-encodes the name of a file part.
+  form.append('fileName', file.fileName);
+  if (upload.content.source === 'scan') {
+    form.append('title', upload.name);
+  }
+  files.appendToForm(form, 'file', file);
+
+  return runWithStallTimeout(signal, transfer =>
+    api.post('/documents', {
+      accountId: upload.accountId,
+      body: form,
+      signal: transfer.signal,
+      // On Android, `timeout` limits the duration of the whole transfer.
+      timeout: 0,
+      onUploadProgress({ progress = 0 }) {
+        transfer.restartTimeout();
+        onProgress(Math.floor(progress * 100));
+      },
+    }),
+  );
+}

@@ -1,0 +1,96 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useActiveAccount } from '../../context/ActiveAccountContext';
+import type { PickerKind } from '../../screens/scan/useFileSelection';
+import { isStarterAllowanceUsed } from '../../sync/uploadQuota';
+import { spacing } from '../../theme/tokens';
+import { AppText } from '../ui/AppText';
+import { BottomSheet, type SheetProps } from '../ui/BottomSheet';
+import { IconTile } from '../ui/IconTile';
+import { OptionCard } from '../ui/OptionCard';
+import { AllowanceMessage } from './AllowanceMessage';
+import { StarterMeter } from './StarterMeter';
+
+const ICON_TILE_SIZE = 48;
+
+export function AddSheet({ isOpen, onClose }: SheetProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const account = useActiveAccount();
+  const { starterUploadsUsed: used, starterUploadLimit: total } = account;
+
+  function openScan() {
+    onClose();
+    navigation.navigate('Scan');
+  }
+
+  function openUpload(picker: PickerKind) {
+    onClose();
+    navigation.navigate('Upload', { picker });
+  }
+
+  if (isStarterAllowanceUsed(account)) {
+    return (
+      <BottomSheet
+        isOpen={isOpen}
+        onClose={onClose}
+        title={t('scan.add.title')}
+        isHeaderHidden
+      >
+        <AllowanceMessage onClose={onClose} />
+      </BottomSheet>
+    );
+  }
+
+  return (
+    <BottomSheet isOpen={isOpen} onClose={onClose} title={t('scan.add.title')}>
+      <View style={styles.options}>
+        <OptionCard
+          title={t('scan.title')}
+          subtitle={t('scan.add.scanHint')}
+          leading={
+            <IconTile icon="scan-outline" size={ICON_TILE_SIZE} isSolid />
+          }
+          onPress={openScan}
+        />
+        <OptionCard
+          title={t('scan.add.photos')}
+          subtitle={t('scan.add.photosHint')}
+          leading={<IconTile icon="images-outline" size={ICON_TILE_SIZE} />}
+          onPress={() => openUpload('photos')}
+        />
+        <OptionCard
+          title={t('scan.add.files')}
+          subtitle={t('scan.add.filesHint')}
+          leading={
+            <IconTile icon="folder-open-outline" size={ICON_TILE_SIZE} />
+          }
+          onPress={() => openUpload('files')}
+        />
+      </View>
+      {account.plan === 'starter' && (
+        <View style={styles.meter}>
+          <StarterMeter>
+            <AppText variant="caption" weight="semibold">
+              {t('scan.add.starterUsage', {
+                used,
+                total,
+                remaining: total - used,
+              })}
+            </AppText>
+            <AppText variant="caption" color="tertiary">
+              {t('scan.add.sizeLimit')}
+            </AppText>
+          </StarterMeter>
+        </View>
+      )}
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  options: { gap: spacing.sm },
+  meter: { paddingHorizontal: spacing.xs },
+});

@@ -1,0 +1,88 @@
+import { useTranslation } from 'react-i18next';
+
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useAppSelector } from '../../store/hooks';
+import { selectUploadPercent } from '../../store/uploadProgressSlice';
+import { AppText } from '../ui/AppText';
+import { Card } from '../ui/Card';
+import { ProgressBar } from '../ui/ProgressBar';
+import { joinLabels } from '../ui/RowText';
+import { StatusPill } from '../ui/StatusPill';
+import {
+  FailedUploadCard,
+  type FailedUploadCardProps,
+} from './FailedUploadCard';
+import { UploadSummary } from './UploadSummary';
+
+interface UploadListItemProps extends FailedUploadCardProps {
+  onOpenMenu(): void;
+}
+
+export function UploadListItem({
+  upload,
+  onOpenMenu,
+  onShare,
+  onRemove,
+}: UploadListItemProps) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const percent = useAppSelector(state =>
+    selectUploadPercent(state, upload.clientId),
+  );
+
+  if (percent !== null) {
+    const progressText = t('scan.queue.uploading', { percent });
+    return (
+      <Card
+        variant="listItem"
+        aria-label={joinLabels(upload.name, progressText)}
+        onPress={onOpenMenu}
+      >
+        <UploadSummary
+          icon="cloud-upload-outline"
+          tone="accent"
+          name={upload.name}
+          status={
+            <AppText variant="caption" weight="semibold" color="accent">
+              {progressText}
+            </AppText>
+          }
+        >
+          <ProgressBar progress={percent / 100} label={upload.name} />
+        </UploadSummary>
+      </Card>
+    );
+  }
+
+  const isWaitingForConnection = !isOnline || upload.errorCode === 'offline';
+  if (
+    upload.nextAttemptAt === null ||
+    (upload.errorCode !== null && !isWaitingForConnection)
+  ) {
+    return (
+      <FailedUploadCard upload={upload} onShare={onShare} onRemove={onRemove} />
+    );
+  }
+
+  const hint = isWaitingForConnection
+    ? t('scan.queue.waitingForConnection')
+    : t('scan.queue.waitingInQueue');
+  return (
+    <Card
+      variant="listItem"
+      aria-label={joinLabels(upload.name, t('scan.queue.queued'), hint)}
+      onPress={onOpenMenu}
+    >
+      <UploadSummary
+        icon="time-outline"
+        tone="warning"
+        name={upload.name}
+        status={<StatusPill tone="warning" label={t('scan.queue.queued')} />}
+      >
+        <AppText variant="caption" color="tertiary">
+          {hint}
+        </AppText>
+      </UploadSummary>
+    </Card>
+  );
+}

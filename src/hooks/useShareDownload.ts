@@ -1,0 +1,66 @@
+import { useCallback, useEffect, useRef, useState } from 'react';
+
+import { hasErrorCode } from '../api/ApiError';
+import { downloadApiFile } from '../api/downloads';
+import { useActiveAccountId } from '../context/ActiveAccountContext';
+import { useApi } from '../context/ApiContext';
+import { useServices } from '../context/ServicesContext';
+import { createTemporaryPath } from '../services/filePaths';
+
+export interface DownloadProgress {
+  receivedBytes: number;
+  totalBytes: number | null;
+}
+
+interface SharedDownload {
+  apiPath: string;
+  fileName: string;
+  mimeType: string;
+}
+
+/** Downloads a file of the active account into the share sheet. Unmounting cancels the download. */
+export function useShareDownload() {
+  const api = useApi();
+  const { files, sharing } = useServices();
+  const accountId = useActiveAccountId();
+  const controllerRef = useRef<AbortController>(null);
+  const [progress, setProgress] = useState<DownloadProgress | null>(null);
+
+  const cancelDownload = useCallback(() => controllerRef.current?.abort(), []);
+  useEffect(() => cancelDownload, [cancelDownload]);
+
+  async function shareDownload({
+    apiPath,
+    fileName,
+    mimeType,
+  }: SharedDownload) {
+    const destination = createTemporaryPath(fileName);
+    controllerRef.current = new AbortController();
+    setProgress({ receivedBytes: 0, totalBytes: null });
+    try {
+      await downloadApiFile(api, files, {
+        accountId,
+        apiPath,
+        destination,
+        signal: controllerRef.current.signal,
+        onProgress: (receivedBytes, totalBytes) =>
+          setProgress({ receivedBytes, totalBytes }),
+      });
+    } catch (error) {
+      if (hasErrorCode(error, 'aborted')) {
+        return;
+      }
+      throw error;
+    } finally {
+      setProgress(null);
+    }
+    await sharing.shareFile(destination, mimeType);
+  }
+
+  return {
+    shareDownload,
+    cancelDownload,
+    progress,
+    isPending: progress !== null,
+  };
+}

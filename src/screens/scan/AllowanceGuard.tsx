@@ -1,0 +1,37 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+
+import { AppBar } from '../../components/ui/AppBar';
+import { Screen } from '../../components/ui/Screen';
+import { ScrollContent } from '../../components/ui/ScrollContent';
+import { AllowanceMessage } from '../../components/uploads/AllowanceMessage';
+import { useActiveAccount } from '../../context/ActiveAccountContext';
+import { isStarterAllowanceUsed } from '../../sync/uploadQuota';
+
+/**
+ * Shows the allowance message in place of `children` if the allowance was already used on
+ * mount. An allowance that runs out later must not discard the pages captured so far.
+ */
+export function AllowanceGuard({
+  title,
+  children,
+}: {
+  title: string;
+  children: ReactNode;
+}) {
+  const navigation = useNavigation();
+  const isUsed = isStarterAllowanceUsed(useActiveAccount());
+  const [wasUsedOnMount] = useState(isUsed);
+
+  if (!isUsed || !wasUsedOnMount) {
+    return children;
+  }
+  return (
+    <Screen>
+      <AppBar title={title} />
+      <ScrollContent>
+        <AllowanceMessage onClose={navigation.goBack} />
+      </ScrollContent>
+    </Screen>
+  );
+}

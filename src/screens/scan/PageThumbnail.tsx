@@ -1,0 +1,37 @@
+import { Image } from 'react-native';
+
+import { useServices } from '../../context/ServicesContext';
+import { createThemedStyles } from '../../theme/createThemedStyles';
+import { PHOTO_ASPECT_RATIO, type ScanPage } from './scanPages';
+
+/** A page on its side is scaled down, so that it keeps within `width`. */
+export function PageThumbnail({
+  page,
+  width,
+}: {
+  page: ScanPage;
+  width: number;
+}) {
+  const styles = useStyles();
+  const { files } = useServices();
+  const scale = page.rotation % 180 === 0 ? 1 : PHOTO_ASPECT_RATIO;
+
+  return (
+    <Image
+      source={{ uri: files.getUri(page.path) }}
+      accessibilityIgnoresInvertColors
+      style={[
+        styles.image,
+        {
+          width,
+          height: width / PHOTO_ASPECT_RATIO,
+          transform: [{ rotate: `${page.rotation}deg` }, { scale }],
+        },
+      ]}
+    />
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, radii }) => ({
+  image: { borderRadius: radii.xs, backgroundColor: colors.border },
+}));

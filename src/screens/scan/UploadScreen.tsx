@@ -1,0 +1,144 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActionBar } from '../../components/ui/ActionBar';
+import { AppBar } from '../../components/ui/AppBar';
+import { AppText } from '../../components/ui/AppText';
+import { Button } from '../../components/ui/Button';
+import { Screen } from '../../components/ui/Screen';
+import { ScrollContent } from '../../components/ui/ScrollContent';
+import { Section } from '../../components/ui/Section';
+import { StateMessage } from '../../components/ui/StateMessage';
+import { useServices } from '../../context/ServicesContext';
+import { useDeviceAction } from '../../hooks/useDeviceAction';
+import type { RootScreenProps } from '../../navigation/types';
+import type { PickedFile } from '../../services/types';
+import type { UploadDraft } from '../../sync/uploadHooks';
+import { AllowanceGuard } from './AllowanceGuard';
+import { getMimeType } from './fileValidation';
+import { SelectedFileRow } from './SelectedFileRow';
+import {
+  describeFile,
+  useFileSelection,
+  type PickerKind,
+} from './useFileSelection';
+import { useSaveToPostbox } from './useSaveToPostbox';
+
+function createDraft(file: PickedFile): UploadDraft {
+  return {
+    name: file.fileName,
+    content: { source: 'upload', mimeType: getMimeType(file) },
+    parts: [file],
+  };
+}
+
+export function UploadScreen({ route }: RootScreenProps<'Upload'>) {
+  const { t } = useTranslation();
+  return (
+    <AllowanceGuard title={t('scan.upload.title')}>
+      <FileSelection picker={route.params.picker} />
+    </AllowanceGuard>
+  );
+}
+
+function FileSelection({ picker }: { picker: PickerKind }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { files } = useServices();
+  const { acceptedFiles, refusedFiles, addFromPicker, removeFile } =
+    useFileSelection();
+  const isEmpty = acceptedFiles.length + refusedFiles.length === 0;
+  const { saveDrafts, isSaving } = useSaveToPostbox(
+    acceptedFiles.map(createDraft),
+    {
+      title: t('scan.upload.discardTitle'),
+      body: t('scan.upload.discardBody', { count: acceptedFiles.length }),
+    },
+  );
+
+  const { runAction: openPicker, isPending: isPicking } = useDeviceAction(
+    async (onCancel?: () => void) => {
+      if (!(await addFromPicker(picker))) {
+        onCancel?.();
+      }
+    },
+    t('scan.upload.pickerFailed'),
+  );
+
+  const openInitialPicker = useEffectEvent(() => openPicker(navigation.goBack));
+  useEffect(() => {
+    openInitialPicker();
+  }, []);
+
+  return (
+    <Screen>
+      <AppBar title={t('scan.upload.title')} />
+      <ScrollContent>
+        {isEmpty && (
+          <StateMessage
+            title={t('scan.upload.emptyTitle')}
+            body={t('scan.upload.emptyBody')}
+          />
+        )}
+        {acceptedFiles.length > 0 && (
+          <Section title={t('scan.upload.accepted')}>
+            {acceptedFiles.map(file => (
+              <SelectedFileRow
+                key={file.path}
+                fileName={file.fileName}
+                description={describeFile(file)}
+                imageUri={
+                  getMimeType(file).startsWith('image/')
+                    ? files.getUri(file.path)
+                    : undefined
+                }
+                onRemove={() => removeFile(file)}
+              />
+            ))}
+          </Section>
+        )}
+        {refusedFiles.length > 0 && (
+          <Section title={t('scan.upload.refused')}>
+            {refusedFiles.map(file => (
+              <SelectedFileRow
+                key={file.id}
+                fileName={file.fileName}
+                description={file.description}
+                error={t(`scan.upload.reasons.${file.reason}`)}
+                onRemove={() => removeFile(file)}
+              />
+            ))}
+          </Section>
+        )}
+        <Button
+          variant="tinted"
+          size="small"
+          icon="add"
+          label={
+            isEmpty
+              ? t(`scan.upload.choose.${picker}`)
+              : t(`scan.upload.chooseMore.${picker}`)
+          }
+          isPending={isPicking}
+          onPress={openPicker}
+        />
+        <AppText variant="caption" color="tertiary" align="center">
+          {t('scan.upload.limits')}
+        </AppText>
+      </ScrollContent>
+      <ActionBar>
+        <Button
+          label={
+            acceptedFiles.length > 0
+              ? t('scan.upload.save', { count: acceptedFiles.length })
+              : t('common.save')
+          }
+          disabled={acceptedFiles.length === 0 || isPicking}
+          isPending={isSaving}
+          onPress={saveDrafts}
+        />
+      </ActionBar>
+    </Screen>
+  );
+}

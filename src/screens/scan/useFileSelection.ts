@@ -1,0 +1,69 @@
+import { useState } from 'react';
+import { v4 as createUuid } from 'uuid';
+
+import { useServices } from '../../context/ServicesContext';
+import type { PickedFile } from '../../services/types';
+import { formatFileSize } from '../../utils/fileSize';
+import {
+  getRefusalReason,
+  getTypeLabel,
+  type RefusalReason,
+} from './fileValidation';
+
+export type PickerKind = 'photos' | 'files';
+
+export interface RefusedFile {
+  id: string;
+  fileName: string;
+  description?: string;
+  reason: RefusalReason;
+}
+
+export function describeFile(file: PickedFile): string {
+  return [getTypeLabel(file), formatFileSize(file.sizeBytes)]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+/** Holds the picked files, divided into those that can be uploaded and those that cannot. */
+export function useFileSelection() {
+  const { pickers, files } = useServices();
+  const [acceptedFiles, setAcceptedFiles] = useState<PickedFile[]>([]);
+  const [refusedFiles, setRefusedFiles] = useState<RefusedFile[]>([]);
+
+  function refuseFile(file: Omit<RefusedFile, 'id'>) {
+    const id = createUuid();
+    setRefusedFiles(current => [...current, { ...file, id }]);
+  }
+
+  /** Opens the picker and resolves to false if the user cancels it. */
+  async function addFromPicker(kind: PickerKind): Promise<boolean> {
+    const result = await (kind === 'photos'
+      ? pickers.pickPhotos()
+      : pickers.pickFiles());
+    for (const file of result.files) {
+      const reason = getRefusalReason(file);
+      if (reason) {
+        refuseFile({
+          fileName: file.fileName,
+          description: describeFile(file),
+          reason,
+        });
+        await files.deletePath(file.path);
+      } else {
+        setAcceptedFiles(current => [...current, file]);
+      }
+    }
+    result.unreadableFileNames.forEach(fileName =>
+      refuseFile({ fileName, reason: 'unreadable' }),
+    );
+    return result.files.length + result.unreadableFileNames.length > 0;
+  }
+
+  function removeFile(file: PickedFile | RefusedFile) {
+    setAcceptedFiles(current => current.filter(other => other !== file));
+    setRefusedFiles(current => current.filter(other => other !== file));
+  }
+
+  return { acceptedFiles, refusedFiles, addFromPicker, removeFile };
+}

@@ -1,0 +1,86 @@
+import { focusManager } from '@tanstack/react-query';
+import {
+  useEffect,
+  useImperativeHandle,
+  useState,
+  useSyncExternalStore,
+} from 'react';
+import {
+  Camera,
+  useCameraDevice,
+  usePhotoOutput,
+} from 'react-native-vision-camera';
+
+import { useServices } from '../../context/ServicesContext';
+import { createTemporaryPath } from '../filePaths';
+import type { CameraViewProps } from '../types';
+import { prepareDestination } from './files';
+
+export function CameraView({
+  ref,
+  isTorchOn,
+  style,
+  onReady,
+  onUnavailable,
+}: CameraViewProps) {
+  const { crashReporter } = useServices();
+  const photoOutput = usePhotoOutput({ containerFormat: 'jpeg' });
+  const hasTorch = useCameraDevice('back')?.hasTorch ?? false;
+  const isInForeground = useSyncExternalStore(focusManager.subscribe, () =>
+    focusManager.isFocused(),
+  );
+  const [sessionState, setSessionState] = useState<
+    'starting' | 'running' | 'stopped'
+  >('starting');
+  const torchMode = isTorchOn ? 'on' : 'off';
+
+  useEffect(() => {
+    if (sessionState === 'running') {
+      onReady({ hasTorch });
+    }
+  }, [sessionState, hasTorch, onReady]);
+
+  useImperativeHandle(ref, () => ({
+    async capturePhoto() {
+      const photo = await photoOutput.capturePhoto({ flashMode: 'off' }, {});
+      const path = createTemporaryPath('photo.jpg');
+      try {
+        await photo.saveToFileAsync(await prepareDestination(path));
+      } finally {
+        photo.dispose();
+      }
+      return path;
+    },
+  }));
+
+  function handleError(error: Error) {
+    if (sessionState === 'starting') {
+      onUnavailable();
+    } else {
+      crashReporter.recordError(error);
+    }
+  }
+
+  return (
+    <Camera
+      // With a position, a missing camera reaches `onError`. `useCameraDevice` returns undefined
+      // both for a missing camera and while it loads.
+      device="back"
+      isActive={isInForeground}
+      outputs={[photoOutput]}
+      // The device orientation is arbitrary while the phone is held flat above a letter.
+      orientationSource="interface"
+      torchMode={hasTorch && sessionState === 'running' ? torchMode : undefined}
+      // Android's default SurfaceView ignores the screen's fade transition.
+      implementationMode="compatible"
+      resizeMode="cover"
+      enableNativeTapToFocusGesture
+      onStarted={() => setSessionState('running')}
+      onStopped={() =>
+        setSessionState(state => (state === 'running' ? 'stopped' : state))
+      }
+      onError={handleError}
+      style={style}
+    />
+  );
+}

@@ -1,0 +1,110 @@
+import type { DeviceServices, FilePath, StoredFile } from './types';
+
+type Storage = Pick<DeviceServices, 'files' | 'keyValueStore'>;
+
+export type OfflineFileExtension = 'pdf' | 'jpg' | 'png' | 'webp';
+
+interface Partition {
+  indexKey: string;
+  maxFileCount: number;
+  maxSizeBytes: number;
+}
+
+const MEGABYTE = 1024 * 1024;
+
+// Separate limits keep a scroll through thumbnails from evicting opened documents.
+const DOCUMENTS: Partition = {
+  indexKey: 'offlineDocuments',
+  maxFileCount: 100,
+  maxSizeBytes: 200 * MEGABYTE,
+};
+const IMAGES: Partition = {
+  indexKey: 'offlineImages',
+  maxFileCount: 300,
+  maxSizeBytes: 20 * MEGABYTE,
+};
+
+/** Returns the files of `partition`, most recently used first. */
+function readIndex(
+  { keyValueStore }: Storage,
+  partition: Partition,
+): StoredFile[] {
+  return JSON.parse(keyValueStore.getItem(partition.indexKey) ?? '[]');
+}
+
+async function recordUseAndEvict(
+  storage: Storage,
+  partition: Partition,
+  usedFile: StoredFile,
+) {
+  const otherFiles = readIndex(storage, partition).filter(
+    ({ path }) => path !== usedFile.path,
+  );
+  const retainedFiles = [usedFile];
+  const evictedFiles = [];
+  let totalBytes = usedFile.sizeBytes;
+  for (const file of otherFiles) {
+    totalBytes += file.sizeBytes;
+    if (
+      totalBytes <= partition.maxSizeBytes &&
+      retainedFiles.length < partition.maxFileCount
+    ) {
+      retainedFiles.push(file);
+    } else {
+      evictedFiles.push(file);
+    }
+  }
+  storage.keyValueStore.setItem(
+    partition.indexKey,
+    JSON.stringify(retainedFiles),
+  );
+  await Promise.all(
+    evictedFiles.map(({ path }) => storage.files.deletePath(path)),
+  );
+}
+
+export function getOfflinePath(
+  accountId: string,
+  apiPath: string,
+  extension: OfflineFileExtension,
+): FilePath {
+  return `offline/${accountId}/${apiPath.replace(/[^\w-]/g, '_')}.${extension}`;
+}
+
+/**
+ * Makes sure that the cache holds `path`, and evicts the least recently used files.
+ * On a cache miss, `download` must write the file and resolve to its size in bytes.
+ */
+export async function cacheOfflineFile(
+  storage: Storage,
+  path: FilePath,
+  download: () => Promise<number>,
+) {
+  const partition = path.endsWith('.pdf') ? DOCUMENTS : IMAGES;
+  const indexedFile = readIndex(storage, partition).find(
+    file => file.path === path,
+  );
+  const isCached = indexedFile && (await storage.files.hasFile(path));
+  const usedFile = isCached
+    ? indexedFile
+    : { path, sizeBytes: await download() };
+  await recordUseAndEvict(storage, partition, usedFile);
+}
+
+/** Erases the cached files of `accountId`, or all cached and temporary files if it is omitted. */
+export async function eraseOfflineFiles(storage: Storage, accountId?: string) {
+  const directory: FilePath = accountId ? `offline/${accountId}` : 'offline';
+  for (const partition of [DOCUMENTS, IMAGES]) {
+    const otherFiles = readIndex(storage, partition).filter(
+      ({ path }) => !path.startsWith(`${directory}/`),
+    );
+    storage.keyValueStore.setItem(
+      partition.indexKey,
+      JSON.stringify(otherFiles),
+    );
+  }
+  await storage.files.deletePath(directory);
+  if (!accountId) {
+    await storage.files.deletePath('temporary');
+  }
+}
