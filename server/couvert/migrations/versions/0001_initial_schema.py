@@ -38,6 +38,11 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("address_hash", name=op.f("pk_issued_postbox_addresses")),
     )
     op.create_table(
+        "pending_file_purges",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_pending_file_purges")),
+    )
+    op.create_table(
         "statement_transactions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("deduplication_key", sa.Text(), nullable=False),
@@ -301,6 +306,43 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_sent_reminders_account_id"), "sent_reminders", ["account_id"], unique=False
+    )
+    op.create_table(
+        "subscription_bills",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("account_id", sa.Uuid(), nullable=False),
+        sa.Column("number", sa.Integer(), sa.Identity(always=False, start=10001), nullable=False),
+        sa.Column("plan", sa.String(length=40), nullable=False),
+        sa.Column("price_chf", sa.Numeric(precision=12, scale=2), nullable=False),
+        sa.Column("credit_chf", sa.Numeric(precision=12, scale=2), nullable=False),
+        sa.Column("period_start", sa.Date(), nullable=False),
+        sa.Column("period_end", sa.Date(), nullable=False),
+        sa.Column("issue_date", sa.Date(), nullable=False),
+        sa.Column("is_delivered", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["account_id"],
+            ["accounts.id"],
+            name=op.f("fk_subscription_bills_account_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_subscription_bills")),
+        sa.UniqueConstraint("number", name=op.f("uq_subscription_bills_number")),
+    )
+    op.create_index(
+        op.f("ix_subscription_bills_account_id"), "subscription_bills", ["account_id"], unique=False
+    )
+    op.create_table(
+        "subscriptions",
+        sa.Column("account_id", sa.Uuid(), nullable=False),
+        sa.Column("period_end", sa.Date(), nullable=False),
+        sa.Column("is_cancelled", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["account_id"],
+            ["accounts.id"],
+            name=op.f("fk_subscriptions_account_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("account_id", name=op.f("pk_subscriptions")),
     )
     op.create_table(
         "tags",
@@ -841,6 +883,9 @@ def downgrade() -> None:
     op.drop_table("user_sessions")
     op.drop_table("top_up_references")
     op.drop_table("tags")
+    op.drop_table("subscriptions")
+    op.drop_index(op.f("ix_subscription_bills_account_id"), table_name="subscription_bills")
+    op.drop_table("subscription_bills")
     op.drop_index(op.f("ix_sent_reminders_account_id"), table_name="sent_reminders")
     op.drop_table("sent_reminders")
     op.drop_index(op.f("ix_recent_searches_user_id"), table_name="recent_searches")
@@ -877,5 +922,6 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_statement_transactions_entry_id"), table_name="statement_transactions")
     op.drop_table("statement_transactions")
+    op.drop_table("pending_file_purges")
     op.drop_table("issued_postbox_addresses")
     op.drop_table("accounts")
