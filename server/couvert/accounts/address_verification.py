@@ -9,8 +9,9 @@ from sqlalchemy import delete, select
 from couvert.accounts.creation import create_private_account
 from couvert.accounts.errors import LetterLimitReachedError
 from couvert.accounts.events import AccountEvent, emit_account_event
-from couvert.accounts.models import AccountType, AddressLetter, Membership
-from couvert.accounts.queries import list_owned_accounts
+from couvert.accounts.models import Account, AccountType, AddressLetter, Membership, RedirectStatus
+from couvert.accounts.queries import list_owned_accounts, lock_account
+from couvert.accounts.redirecting import stop_redirecting
 from couvert.auth.codes import verify_code
 from couvert.auth.models import User
 from couvert.auth.postal_address import PostalAddress
@@ -34,19 +35,25 @@ def add_private_account(user: User, birth_date: date, address: PostalAddress) ->
 
 
 def change_private_address(user: User, address: PostalAddress) -> None:
-    """Replace the address, which is unverified until the code of a new letter is entered."""
-    _lock_user_with_address(user)
+    """Replace the address, which is unverified until the code of a new letter is entered.
+
+    A pending redirect request is withdrawn, since it would now name an unverified address.
+    Active redirecting continues for the previous address.
+    """
+    account = lock_account(_lock_private_address(user).id)
     if address == user.private_address:
         return
     user.private_address = address
     user.address_verified = False
     _queue_letter(user)
-    _emit_private_account_changed(user)
+    if account.redirect_status == RedirectStatus.REQUESTED:
+        stop_redirecting(account.id)
+    emit_account_event(account.id, AccountEvent.ACCOUNT_CHANGED)
 
 
 def request_new_letter(user: User) -> None:
     """Send another letter. The code of the previous one stops working."""
-    _lock_user_with_address(user)
+    _lock_private_address(user)
     if user.address_verified:
         raise ConflictError(f"The address of user {user.id} is already verified")
     _queue_letter(user)
@@ -54,14 +61,14 @@ def request_new_letter(user: User) -> None:
 
 def verify_address(user: User, code: str) -> None:
     """Mark the address as verified if `code` is the one in the latest letter."""
-    _lock_user_with_address(user)
+    account = _lock_private_address(user)
     letter = find_letter(user.id)
     if letter is None:
         return
     verify_code(letter, code, LETTER_CODE_LIFETIME)
     db.session.delete(letter)
     user.address_verified = True
-    _emit_private_account_changed(user)
+    emit_account_event(account.id, AccountEvent.ACCOUNT_CHANGED)
 
 
 def find_letter(user_id: UUID) -> AddressLetter | None:
@@ -79,13 +86,10 @@ def _queue_letter(user: User) -> None:
     enqueue_after_commit("couvert.accounts.tasks.send_address_letter", letter.id)
 
 
-def _lock_user_with_address(user: User) -> None:
+def _lock_private_address(user: User) -> Account:
+    """Lock `user` against a concurrent address change and return their private account."""
     lock_user(user)
-    if user.private_address is None:
-        raise ConflictError(f"User {user.id} has no private account")
-
-
-def _emit_private_account_changed(user: User) -> None:
     for account in list_owned_accounts(user.id):
         if account.type == AccountType.PRIVATE:
-            emit_account_event(account.id, AccountEvent.ACCOUNT_CHANGED)
+            return account
+    raise ConflictError(f"User {user.id} has no private account")

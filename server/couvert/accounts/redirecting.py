@@ -12,7 +12,7 @@ from couvert.accounts.mails import queue_operator_mail, queue_owner_mail
 from couvert.accounts.models import Account, Membership, RedirectStatus
 from couvert.accounts.permissions import require_verified_address
 from couvert.accounts.plans import PLAN_LIMITS
-from couvert.accounts.queries import get_membership, get_owner, lock_account
+from couvert.accounts.queries import lock_account
 from couvert.core.database import db
 from couvert.core.errors import ConflictError
 
@@ -43,12 +43,10 @@ def activate_redirecting(account_id: UUID) -> None:
 
     Raises:
         ConflictError: If the status is not `requested`.
-        AddressNotVerifiedError: If the private address was changed after the request.
     """
     account = lock_account(account_id)
     if account.redirect_status != RedirectStatus.REQUESTED:
         raise ConflictError(f"Redirecting is {account.redirect_status}, expected requested")
-    require_verified_address(get_membership(get_owner(account_id).id, account_id))
     _set_redirect_status(account, RedirectStatus.ACTIVE)
     queue_owner_mail(account, "redirecting_active", get_open_app_page_url())
 

@@ -2,13 +2,14 @@
 
 from uuid import UUID
 
+from flask.typing import ResponseReturnValue
 from flask_login import LoginManager, UserMixin, current_user
 
 from couvert.auth.models import User, UserSession
 from couvert.auth.sessions import resume_session
 
 login_manager = LoginManager()
-login_manager.login_view = "web.sign_in.enter_password"
+login_manager.login_view = "web.sign_in.show_password_form"
 login_manager.login_message = None
 
 
@@ -35,3 +36,8 @@ def get_signed_in_user() -> User:
 
 def find_signed_in_user() -> User | None:
     return get_signed_in_user() if current_user.is_authenticated else None
+
+
+def require_login() -> ResponseReturnValue | None:
+    """Redirect a visitor who is not signed in. Register it with `before_request`."""
+    return None if current_user.is_authenticated else login_manager.unauthorized()

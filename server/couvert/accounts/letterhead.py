@@ -1,0 +1,31 @@
+"""Renders letters on Couvert's letterhead as print-ready A4 PDFs."""
+
+from functools import partial
+
+from jinja2 import Environment, PackageLoader, StrictUndefined
+from weasyprint import HTML
+
+from couvert.accounts.formats import format_chf, format_date
+from couvert.core.config import get_settings
+from couvert.core.translations import Language, translate
+
+_environment = Environment(
+    loader=PackageLoader("couvert", "."), autoescape=True, undefined=StrictUndefined
+)
+_environment.filters.update(chf=format_chf, date=format_date)
+
+
+def render_letter(feature: str, template_name: str, language: Language, **values: object) -> bytes:
+    """Render `template_name` from the package `feature`, with that package's texts as `t`.
+
+    The template extends `letterhead.html`, which needs `recipient_name`, `address` and
+    `letter_date` in `values`.
+    """
+    html = _environment.get_template(f"{feature}/templates/{template_name}").render(
+        t=partial(translate, f"couvert.{feature}", language),
+        language=language,
+        settings=get_settings(),
+        **values,
+    )
+    pdf: bytes = HTML(string=html).write_pdf()
+    return pdf

@@ -1,0 +1,45 @@
+"""Removes a user's personal details and login."""
+
+from uuid import UUID
+
+from sqlalchemy import delete
+
+from couvert.accounts.events import AccountEvent, emit_account_event
+from couvert.accounts.mails import build_account_mail
+from couvert.accounts.models import AddressLetter, Role
+from couvert.accounts.queries import list_memberships, list_owned_accounts
+from couvert.auth.models import User
+from couvert.core.clock import get_now
+from couvert.core.database import db
+from couvert.core.mail import queue_mail
+
+
+def erase_private_details(user: User) -> None:
+    """Erase what only the purged private account of `user` needed.
+
+    That includes the login, unless a business account that stays still needs it.
+    """
+    user.iso_birth_date = None
+    user.private_address = None
+    user.address_verified = False
+    db.session.execute(delete(AddressLetter).where(AddressLetter.user_id == user.id))
+
+    due_at = get_now()
+    for membership in list_memberships(user.id):
+        if membership.role != Role.OWNER or membership.account.deletion_due_at is None:
+            return
+        due_at = max(due_at, membership.account.deletion_due_at)
+    user.deletion_due_at = due_at
+
+
+def purge_login(user_id: UUID) -> None:
+    """Delete the user if the deletion is due and they no longer own an account."""
+    user = db.session.get(User, user_id, with_for_update=True, populate_existing=True)
+    if user is None or user.deletion_due_at is None or user.deletion_due_at > get_now():
+        return
+    if list_owned_accounts(user_id):
+        return
+    for membership in list_memberships(user_id):
+        emit_account_event(membership.account_id, AccountEvent.MEMBER_CHANGED, membership.id)
+    queue_mail(build_account_mail(user.email, user.language, "login_deleted", None))
+    db.session.delete(user)

@@ -1,0 +1,94 @@
+"""Renders a subscription's QR-bill and delivers it to the account's postbox."""
+
+from datetime import timedelta
+from uuid import UUID
+
+from couvert.accounts.letterhead import render_letter
+from couvert.accounts.models import Account
+from couvert.accounts.queries import get_owner, get_postal_address
+from couvert.auth.postal_address import PostalAddress
+from couvert.core.config import get_settings
+from couvert.core.database import db
+from couvert.core.translations import Language, translate
+from couvert.documents.models import DocumentSource
+from couvert.ingestion.intake import IncomingDocument, ingest_document
+from couvert.subscriptions.models import SubscriptionBill
+from couvert.swiss_payments.iban import is_qr_iban
+from couvert.swiss_payments.qr_bill_image import (
+    QrBillContent,
+    QrBillParty,
+    render_payment_part_svg,
+)
+from couvert.swiss_payments.references import create_creditor_reference, create_qr_reference
+
+PAYMENT_TERM = timedelta(days=30)
+
+
+def get_bill_reference(bill: SubscriptionBill) -> str:
+    """Return the bill's number as the kind of reference that `BILLING_IBAN` requires."""
+    if is_qr_iban(get_settings().billing_iban):
+        return create_qr_reference(str(bill.number))
+    return create_creditor_reference(str(bill.number))
+
+
+def deliver_bill(bill_id: UUID) -> None:
+    """Put the bill `bill_id` into its account's postbox, unless that is done."""
+    bill = db.session.get(SubscriptionBill, bill_id, with_for_update={"skip_locked": True})
+    if bill is None or bill.is_delivered:
+        return
+    account = db.session.get_one(Account, bill.account_id)
+    language = get_owner(account.id).language
+    title = translate(
+        "couvert.subscriptions",
+        language,
+        "bill.document_title",
+        plan=bill.plan.title(),
+        year=bill.period_start.year,
+    )
+    document = IncomingDocument(
+        content=_render_bill(bill, account, language),
+        file_name=f"couvert-{bill.number}.pdf",
+        source=DocumentSource.EMAIL,
+        title=title,
+        sender_name=get_settings().operator_name,
+        client_id=bill.id,
+        is_exempt_from_limits=True,
+    )
+    ingest_document(account.id, document)
+    bill.is_delivered = True
+
+
+def _render_bill(bill: SubscriptionBill, account: Account, language: Language) -> bytes:
+    address = get_postal_address(account)
+    content = _build_qr_bill_content(bill, account.name, address)
+    return render_letter(
+        "subscriptions",
+        "bill.html",
+        language,
+        recipient_name=account.name,
+        address=address,
+        letter_date=bill.issue_date,
+        due_date=bill.issue_date + PAYMENT_TERM,
+        bill=bill,
+        payment_part_svg=render_payment_part_svg(content, language),
+    )
+
+
+def _build_qr_bill_content(
+    bill: SubscriptionBill, debtor_name: str, address: PostalAddress
+) -> QrBillContent:
+    settings = get_settings()
+    return QrBillContent(
+        iban=settings.billing_iban,
+        creditor=QrBillParty(
+            settings.operator_name,
+            settings.operator_postal_code,
+            settings.operator_town,
+            settings.operator_street,
+            settings.operator_building_number,
+        ),
+        amount=bill.amount_chf,
+        reference=get_bill_reference(bill),
+        message=f"Couvert {bill.plan.title()}",
+        debtor=QrBillParty(debtor_name, address.postcode, address.town, address.street),
+    )

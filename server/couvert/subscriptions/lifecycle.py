@@ -1,0 +1,78 @@
+"""Upgrading, renewing, cancelling and ending a subscription. Each step locks the account."""
+
+from uuid import UUID
+
+from sqlalchemy import delete
+
+from couvert.accounts.events import AccountEvent, emit_account_event
+from couvert.accounts.models import Plan
+from couvert.accounts.plans import INITIAL_PLANS, PLAN_LIMITS
+from couvert.accounts.queries import lock_account
+from couvert.accounts.redirecting import stop_redirecting
+from couvert.core.clock import get_today
+from couvert.core.database import db
+from couvert.core.errors import ConflictError
+from couvert.core.task_queue import enqueue_after_commit
+from couvert.subscriptions.models import Subscription, SubscriptionBill
+from couvert.subscriptions.pricing import UPGRADES, build_bill, build_upgrade_bill
+
+
+def upgrade_plan(account_id: UUID, plan: Plan) -> None:
+    """Apply `plan` at once and bill its first year.
+
+    Raises:
+        ConflictError: If `plan` is not above the current plan, as when a form is sent twice.
+    """
+    account = lock_account(account_id)
+    if plan not in UPGRADES[account.plan]:
+        raise ConflictError(f"{plan} is not an upgrade from {account.plan}")
+    bill = build_upgrade_bill(account, plan)
+    set_plan(account_id, plan)
+    db.session.add(Subscription(account_id=account_id, period_end=bill.period_end))
+    _issue_bill(bill)
+
+
+def set_plan(account_id: UUID, plan: Plan) -> None:
+    """Apply `plan` without a bill, and end the current subscription."""
+    lock_account(account_id).plan = plan
+    db.session.execute(delete(Subscription).filter_by(account_id=account_id))
+    if not PLAN_LIMITS[plan].allows_redirecting:
+        stop_redirecting(account_id)
+    emit_account_event(account_id, AccountEvent.ACCOUNT_CHANGED)
+
+
+def find_subscription(account_id: UUID) -> Subscription | None:
+    return db.session.get(Subscription, account_id)
+
+
+def set_cancellation(account_id: UUID, is_cancelled: bool) -> Subscription | None:
+    """Stop or resume the renewal, and return the subscription if the account has one.
+
+    A cancelled plan lasts until the end of its billed year.
+    """
+    lock_account(account_id)
+    subscription = find_subscription(account_id)
+    if subscription is not None:
+        subscription.is_cancelled = is_cancelled
+    return subscription
+
+
+def close_period(account_id: UUID) -> None:
+    """After the billed year, bill the next one, or return a cancelled account to its first plan."""
+    account = lock_account(account_id)
+    subscription = find_subscription(account_id)
+    if subscription is None or subscription.period_end >= get_today():
+        return
+    if subscription.is_cancelled:
+        set_plan(account_id, INITIAL_PLANS[account.type])
+    # An account that awaits deletion is billed only if its owner cancels the deletion.
+    elif account.deletion_due_at is None:
+        bill = build_bill(account, account.plan, subscription.renewal_date)
+        subscription.period_end = bill.period_end
+        _issue_bill(bill)
+
+
+def _issue_bill(bill: SubscriptionBill) -> None:
+    db.session.add(bill)
+    db.session.flush()
+    enqueue_after_commit("couvert.subscriptions.tasks.deliver_bill", bill.id)

@@ -1,0 +1,54 @@
+"""The page's language, and the values that every template can use."""
+
+from functools import partial
+
+from flask import request, session
+
+from couvert.accounts.formats import format_chf, format_date
+from couvert.accounts.plans import BYTES_PER_GIGABYTE, PLAN_LIMITS
+from couvert.core.config import get_settings
+from couvert.core.translations import Language, translate
+from couvert.subscriptions.pricing import get_yearly_price
+from couvert.web.login import find_signed_in_user
+
+BYTES_PER_MEGABYTE = 1000**2
+
+
+def store_language_choice() -> None:
+    if language := request.args.get("language", type=Language):
+        session["language"] = language.value
+
+
+def get_page_language() -> Language:
+    """Return the language chosen in the footer, else the user's, else the browser's."""
+    if "language" in session:
+        return Language(session["language"])
+    if user := find_signed_in_user():
+        return user.language
+    return Language(request.accept_languages.best_match(list(Language), default=Language.EN))
+
+
+def format_size(language: Language, size_bytes: int) -> str:
+    if size_bytes < BYTES_PER_GIGABYTE:
+        unit, count = "megabytes", size_bytes / BYTES_PER_MEGABYTE
+    else:
+        unit, count = "gigabytes", size_bytes / BYTES_PER_GIGABYTE
+    return translate("couvert.web", language, f"size.{unit}", count=f"{round(count, 1):g}")
+
+
+def get_page_context() -> dict[str, object]:
+    language = get_page_language()
+    return {
+        "t": partial(translate, "couvert.web", language),
+        "language": language,
+        "language_names": {
+            option: translate("couvert.web", option, "layout.language_name") for option in Language
+        },
+        "user": find_signed_in_user(),
+        "app_url": get_settings().app_link_base_url,
+        "plan_limits": PLAN_LIMITS,
+        "get_yearly_price": get_yearly_price,
+        "format_chf": format_chf,
+        "format_date": format_date,
+        "format_size": partial(format_size, language),
+    }

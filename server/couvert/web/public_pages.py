@@ -1,0 +1,29 @@
+"""The pages that need no sign-in: the start page, and the targets of links in e-mails."""
+
+from flask import Blueprint, redirect, render_template, url_for
+from flask.typing import ResponseReturnValue
+
+from couvert.accounts.invitations import get_invitation
+from couvert.accounts.queries import list_memberships
+from couvert.web.login import find_signed_in_user
+
+blueprint = Blueprint("public_pages", __name__)
+
+
+@blueprint.get("/")
+def show_home() -> ResponseReturnValue:
+    user = find_signed_in_user()
+    memberships = list_memberships(user.id) if user else []
+    if memberships:
+        return redirect(url_for("web.plans.show_plans", account_id=memberships[0].account_id))
+    return render_template("web/home.html")
+
+
+@blueprint.get("/invitation/<token>")
+def show_invitation(token: str) -> str:
+    return render_template("web/invitation.html", invitation=get_invitation(token), token=token)
+
+
+@blueprint.get("/open")
+def show_app_link() -> str:
+    return render_template("web/open_app.html")
