@@ -1,0 +1,1 @@
+"""Documents with their comments, tags, history and search queries."""

@@ -1,0 +1,17 @@
+"""Live updates about documents."""
+
+from collections.abc import Sequence
+from uuid import UUID
+
+from couvert.accounts.events import AccountEvent, emit_account_event
+from couvert.documents.models import Document
+
+
+def emit_document_changed(document: Document) -> None:
+    emit_documents_changed(document.account_id, [document])
+
+
+def emit_documents_changed(account_id: UUID, documents: Sequence[Document]) -> None:
+    """Emit one event, which names no document if several changed."""
+    document_id = documents[0].id if len(documents) == 1 else None
+    emit_account_event(account_id, AccountEvent.DOCUMENT_CHANGED, document_id)

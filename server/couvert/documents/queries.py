@@ -1,0 +1,131 @@
+"""Reading single documents and the pages of the postbox, the archive and the trash."""
+
+from collections.abc import Collection
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Select, exists, func, select
+from sqlalchemy.orm import joinedload, selectinload, undefer_group, with_expression
+
+from couvert.auth.models import User
+from couvert.core.database import db
+from couvert.core.pagination import Page, paginate
+from couvert.documents.errors import DocumentInTrashError, DocumentNotFoundError
+from couvert.documents.models import Comment, Document, ReadReceipt
+from couvert.partners.models import Partner
+
+
+class DocumentView(StrEnum):
+    POSTBOX = "postbox"
+    ARCHIVE = "archive"
+    TRASH = "trash"
+
+
+IS_NOT_IN_TRASH = Document.deleted_at.is_(None)
+_VIEW_CONDITIONS = {
+    DocumentView.POSTBOX: IS_NOT_IN_TRASH & Document.archived_at.is_(None),
+    DocumentView.ARCHIVE: IS_NOT_IN_TRASH & Document.archived_at.is_not(None),
+    DocumentView.TRASH: Document.deleted_at.is_not(None),
+}
+_VIEW_ORDER_COLUMNS = {
+    DocumentView.POSTBOX: Document.received_at,
+    DocumentView.ARCHIVE: Document.archived_at,
+    DocumentView.TRASH: Document.deleted_at,
+}
+
+
+def get_document(account_id: UUID, document_id: UUID, *, for_update: bool = False) -> Document:
+    """Return the document `document_id`, also from the trash. `for_update` locks its row.
+
+    Raises:
+        DocumentNotFoundError: If `account_id` has no such document.
+    """
+    if for_update:
+        return lock_documents(account_id, [document_id])[0]
+    return _fetch_all(select(Document).filter_by(account_id=account_id), [document_id])[0]
+
+
+def lock_documents(account_id: UUID, document_ids: Collection[UUID]) -> list[Document]:
+    """Return the current state of `document_ids`, locked until the transaction ends.
+
+    Raises:
+        DocumentNotFoundError: If one of them is not a document of `account_id`.
+    """
+    statement = (
+        select(Document)
+        .filter_by(account_id=account_id)
+        # A fixed order keeps concurrent bulk actions from deadlocking.
+        .order_by(Document.id)
+        .with_for_update(key_share=True)
+    )
+    return _fetch_all(statement, document_ids)
+
+
+def lock_editable_document(account_id: UUID, document_id: UUID) -> Document:
+    """Return the locked document `document_id`.
+
+    Raises:
+        DocumentNotFoundError: If `account_id` has no such document.
+        DocumentInTrashError: If it is in the trash.
+    """
+    document = get_document(account_id, document_id, for_update=True)
+    check_not_in_trash(document)
+    return document
+
+
+def check_not_in_trash(document: Document) -> None:
+    if document.deleted_at is not None:
+        raise DocumentInTrashError(f"Document {document.id} is in the trash")
+
+
+def select_documents(account_id: UUID, user_id: UUID) -> Select[Document]:
+    """Select the documents of `account_id` with everything that a list shows to `user_id`."""
+    comment_count = select(func.count()).where(Comment.document_id == Document.id).scalar_subquery()
+    return (
+        select(Document)
+        .where(Document.account_id == account_id)
+        .options(
+            joinedload(Document.sender_partner).load_only(Partner.name),
+            joinedload(Document.assignee).load_only(User.name),
+            selectinload(Document.tags),
+            with_expression(Document.comment_count, comment_count),
+            with_expression(Document.is_unread, _is_unread_by(user_id)),
+        )
+        .execution_options(populate_existing=True)
+    )
+
+
+def get_document_for_user(account_id: UUID, user_id: UUID, document_id: UUID) -> Document:
+    """Return `document_id` as `select_documents` loads it, with its mail columns."""
+    statement = select_documents(account_id, user_id).options(undefer_group("mail"))
+    return _fetch_all(statement, [document_id])[0]
+
+
+def list_documents(
+    account_id: UUID, user_id: UUID, view: DocumentView, cursor: str | None, limit: int
+) -> Page[Document]:
+    """Return a page of `view`, starting with the document that entered it last."""
+    statement = select_documents(account_id, user_id).where(_VIEW_CONDITIONS[view])
+    order_columns = (_VIEW_ORDER_COLUMNS[view], Document.id)
+    return paginate(statement, order_columns, cursor, limit, descending=True)
+
+
+def count_unread_documents(account_id: UUID, user_id: UUID) -> int:
+    statement = select(func.count()).where(
+        Document.account_id == account_id,
+        _VIEW_CONDITIONS[DocumentView.POSTBOX],
+        _is_unread_by(user_id),
+    )
+    return db.session.scalars(statement).one()
+
+
+def _is_unread_by(user_id: UUID) -> ColumnElement[bool]:
+    return ~exists().where(ReadReceipt.document_id == Document.id, ReadReceipt.user_id == user_id)
+
+
+def _fetch_all(statement: Select[Document], document_ids: Collection[UUID]) -> list[Document]:
+    statement = statement.where(Document.id.in_(document_ids))
+    documents = list(db.session.scalars(statement.execution_options(populate_existing=True)))
+    if missing_ids := set(document_ids) - {document.id for document in documents}:
+        raise DocumentNotFoundError(f"Document {min(missing_ids)} does not exist in this account")
+    return documents

@@ -1,0 +1,105 @@
+"""Full-text search: SQL applies the filters, and the decrypted term lists are tested in memory."""
+
+from dataclasses import dataclass
+from uuid import UUID
+
+from sqlalchemy import ARRAY, BigInteger, ColumnElement, any_, func, literal, select
+from sqlalchemy.orm import undefer, with_expression
+
+from couvert.core.database import db
+from couvert.core.encrypted_types import EncryptedText
+from couvert.core.pagination import Page, apply_cursor, paginate
+from couvert.documents.models import Comment, Document
+from couvert.documents.queries import select_documents
+from couvert.documents.search_criteria import SearchCriteria, build_conditions
+from couvert.documents.term_lists import load_term_sets
+from couvert.search_terms.snippets import (
+    TextSegment,
+    compile_query_pattern,
+    create_snippet,
+    highlight_matches,
+)
+from couvert.search_terms.term_sets import find_matching_keys
+
+ORDER_COLUMNS = (Document.received_at, Document.id)
+# The newest documents fill a page for most words, so the others are read only when they do not.
+FIRST_BATCH_SIZE = 500
+
+
+@dataclass(frozen=True)
+class SearchResult:
+    document: Document
+    title: list[TextSegment]
+    sender: list[TextSegment]
+    snippet: list[TextSegment]
+
+
+def search_documents(
+    account_id: UUID, user_id: UUID, criteria: SearchCriteria, cursor: str | None, limit: int
+) -> Page[SearchResult]:
+    """Return a page of the documents that meet `criteria`, newest first, with highlights."""
+    conditions = resolve_criteria(account_id, criteria, cursor, max_count=limit + 1)
+    statement = select_documents(account_id, user_id).where(*conditions)
+    pattern = compile_query_pattern(criteria.query)
+    if pattern:
+        comment_texts = select(Comment.text).where(Comment.document_id == Document.id)
+        statement = statement.options(
+            undefer(Document.text_content),
+            undefer(Document.mail_body),
+            with_expression(
+                Document.comment_texts,
+                func.array(comment_texts.scalar_subquery(), type_=ARRAY(EncryptedText)),
+            ),
+        )
+    page = paginate(statement, ORDER_COLUMNS, cursor, limit, descending=True)
+    results = [
+        SearchResult(
+            document,
+            title=highlight_matches(document.title, pattern),
+            sender=highlight_matches(document.sender_display_name or "", pattern),
+            snippet=create_snippet(_list_snippet_sources(document), pattern) if pattern else [],
+        )
+        for document in page.items
+    ]
+    return Page(results, page.next_cursor)
+
+
+def resolve_criteria(
+    account_id: UUID,
+    criteria: SearchCriteria,
+    cursor: str | None = None,
+    max_count: int | None = None,
+) -> list[ColumnElement[bool]]:
+    """Return SQL conditions for the documents that meet `criteria`.
+
+    With a query, they cover only the newest `max_count` matches that follow `cursor`.
+    """
+    conditions = build_conditions(account_id, criteria.filters)
+    if not criteria.query.strip():
+        return conditions
+    candidates = _list_candidate_versions(conditions, cursor)
+    matches = _filter_versions(candidates[:FIRST_BATCH_SIZE], criteria.query)
+    if max_count is None or len(matches) < max_count:
+        matches += _filter_versions(candidates[FIRST_BATCH_SIZE:], criteria.query)
+    versions = literal(matches[:max_count], ARRAY(BigInteger))
+    return [*conditions, Document.term_list_version == any_(versions)]
+
+
+def _list_candidate_versions(
+    conditions: list[ColumnElement[bool]], cursor: str | None
+) -> list[int]:
+    statement = select(Document.term_list_version).where(*conditions)
+    ordered = apply_cursor(statement, ORDER_COLUMNS, cursor, descending=True)
+    # One array is read several times faster than one row per document.
+    versions = func.array(ordered.scalar_subquery())
+    candidates: list[int] = db.session.scalars(select(versions)).one()
+    return candidates
+
+
+def _filter_versions(versions: list[int], query: str) -> list[int]:
+    matching_versions = find_matching_keys(query, load_term_sets(versions))
+    return [version for version in versions if version in matching_versions]
+
+
+def _list_snippet_sources(document: Document) -> list[str]:
+    return [document.text_content, *(document.comment_texts or ()), document.mail_body or ""]

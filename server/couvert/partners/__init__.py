@@ -1,0 +1,1 @@
+"""Contacts and companies of an account."""
