@@ -1,0 +1,1 @@
+"""Intake of uploads, mail and redirected letters, and the tasks that extract their content."""

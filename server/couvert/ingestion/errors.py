@@ -1,0 +1,25 @@
+from couvert.core.errors import InvalidInputError, NotFoundError, TooLargeError
+
+
+class EmptyFileError(InvalidInputError):
+    code = "empty_file"
+
+
+class FileTooLargeError(TooLargeError):
+    code = "file_too_large"
+
+
+class ImageTooLargeError(TooLargeError):
+    code = "image_too_large"
+
+
+class UnpackedFileTooLargeError(TooLargeError):
+    code = "unpacked_too_large"
+
+
+class TooManyScanPagesError(TooLargeError):
+    code = "too_many_scan_pages"
+
+
+class UnknownRedirectCodeError(NotFoundError):
+    code = "unknown_redirect_code"

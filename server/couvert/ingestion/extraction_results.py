@@ -1,0 +1,50 @@
+"""Stores what extraction has read: renditions, text, invoices and the sender."""
+
+from collections.abc import Sequence
+
+from couvert.accounts.events import AccountEvent, emit_account_event
+from couvert.core.file_storage import store_file
+from couvert.documents.models import Document
+from couvert.documents.queries import lock_documents
+from couvert.documents.senders import set_sender_name
+from couvert.documents.term_lists import index_document
+from couvert.extraction.naming import choose_sender
+from couvert.extraction.results import DocumentContent, Extraction, PaymentSlip
+from couvert.invoices.slips import save_slips
+from couvert.partners.matching import find_partner_by_iban, get_or_create_creditor
+from couvert.partners.models import Partner
+
+
+def save_renditions(document: Document, extraction: Extraction) -> None:
+    """Store the thumbnail and the viewer PDF, unless an earlier run has. Sets both keys or none."""
+    if document.thumbnail_file_key:
+        return
+    account_id = document.account_id
+    viewer_pdf = extraction.viewer_pdf
+    viewer_file_key = store_file(account_id, viewer_pdf) if viewer_pdf else document.file_key
+    document.thumbnail_file_key = store_file(account_id, extraction.thumbnail)
+    document.viewer_file_key = viewer_file_key
+    document.viewer_size_bytes = len(viewer_pdf) if viewer_pdf else document.size_bytes
+    document.page_count = extraction.page_count
+    document.is_truncated = extraction.is_truncated
+
+
+def save_content(document: Document, content: DocumentContent) -> None:
+    # Locking reloads the row, which a user may have edited during the extraction.
+    lock_documents(document.account_id, [document.id])
+    document.text_content = content.text
+    save_slips(document, content.slips)
+    set_sender_name(document, choose_sender(content.slips, document.sender_name))
+    if not document.is_partner_set_by_user and (partner := _get_creditor(document, content.slips)):
+        document.sender_partner = partner
+        emit_account_event(document.account_id, AccountEvent.PARTNER_CHANGED, partner.id)
+    index_document(document)
+
+
+def _get_creditor(document: Document, slips: Sequence[PaymentSlip]) -> Partner | None:
+    for slip in slips:
+        if slip.creditor_name:
+            return get_or_create_creditor(
+                document.account_id, slip.creditor_name, slip.iban, document.mail_sender_address
+            )
+    return find_partner_by_iban(document.account_id, slips[0].iban) if slips else None

@@ -1,0 +1,61 @@
+"""Turns a received e-mail into documents."""
+
+import hashlib
+import re
+from email.parser import BytesHeaderParser
+from uuid import UUID
+
+from couvert.core.encryption import compute_keyed_hash
+from couvert.documents.models import Document, DocumentSource
+from couvert.extraction.mail.message import parse_message
+from couvert.extraction.naming import MAX_NAME_LENGTH
+from couvert.ingestion.intake import IncomingDocument, MailDetails, ingest_documents
+
+# Each of up to 100 attachments stores a copy of the body.
+MAX_BODY_LENGTH = 50_000
+
+_IDENTIFYING_HEADERS = ("Message-ID", "Date", "From", "Subject")
+_HEADER_END = re.compile(rb"\r?\n\r?\n")
+
+
+def deliver_message(account_id: UUID, raw_message: bytes) -> list[Document]:
+    """Store the documents of `raw_message`, once however often it arrives. The caller commits.
+
+    Raises:
+        InputRefusedError: If `raw_message` exceeds a limit on messages.
+        PlanLimitError: If its documents exceed a limit of the plan.
+    """
+    message = parse_message(raw_message)
+    sender = message.original_sender
+    mail = MailDetails(
+        sender_address=sender.address if sender else None,
+        subject=message.subject,
+        body=message.body_text[:MAX_BODY_LENGTH],
+        skipped_attachment_names=[attachment.file_name for attachment in message.skipped],
+    )
+    digest = _compute_message_digest(raw_message)
+    batch = [
+        IncomingDocument(
+            file.content,
+            file.file_name,
+            DocumentSource.EMAIL,
+            sender_name=sender.display_name[:MAX_NAME_LENGTH] if sender else None,
+            client_id=UUID(bytes=compute_keyed_hash("mail", account_id, digest, str(index))[:16]),
+            file_type=file.file_type,
+            mail=mail,
+        )
+        for index, file in enumerate(message.files)
+    ]
+    return ingest_documents(account_id, batch)
+
+
+def _compute_message_digest(raw_message: bytes) -> str:
+    """Hash the body and the author's headers. Relays add other headers on each attempt."""
+    header_end = _HEADER_END.search(raw_message)
+    body_offset = header_end.end() if header_end else 0
+    headers = BytesHeaderParser().parsebytes(raw_message[:body_offset])
+    header_values = [str(headers.get(name, "")) for name in _IDENTIFYING_HEADERS]
+    digest = hashlib.sha256(ascii(header_values).encode())
+    # Without any of these headers, the first paragraph may be text rather than a header block.
+    digest.update(memoryview(raw_message)[body_offset if any(header_values) else 0 :])
+    return digest.hexdigest()

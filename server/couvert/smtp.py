@@ -1,0 +1,8 @@
+"""The entry point of the SMTP process: `python -m couvert.smtp`."""
+
+from couvert.core.config import SmtpSettings, load_settings
+from couvert.ingestion.smtp_server import run_smtp_server
+from couvert.production import create_production_app
+
+if __name__ == "__main__":
+    run_smtp_server(create_production_app(), load_settings(SmtpSettings))
