@@ -1,0 +1,43 @@
+"""Receiving uploads in memory and streaming downloads."""
+
+from collections.abc import Iterable
+from urllib.parse import quote
+
+from flask import Response, request
+from werkzeug.exceptions import RequestEntityTooLarge
+
+from couvert.api.blueprint import ApiBlueprint
+from couvert.api.errors import handle_application_error
+from couvert.extraction.errors import InputRefusedError, RefusalReason
+from couvert.extraction.limits import MAX_FILE_BYTES, MEGABYTE
+from couvert.ingestion.errors import FileTooLargeError
+
+BINARY_SCHEMA = {"type": "string", "format": "binary"}
+# One megabyte is left for the other form fields and the multipart framing.
+MAX_UPLOAD_REQUEST_BYTES = MAX_FILE_BYTES + MEGABYTE
+
+
+def accept_uploads(blueprint: ApiBlueprint) -> None:
+    """Raise the request size limit for the routes of `blueprint` to that of one file."""
+    blueprint.before_request(_raise_size_limit)
+    blueprint.register_error_handler(RequestEntityTooLarge, _refuse_large_upload)
+
+
+def create_download_response(
+    chunks: Iterable[bytes], mime_type: str, size_bytes: int | None, file_name: str | None = None
+) -> Response:
+    response = Response(chunks, content_type=mime_type)
+    if size_bytes is not None:
+        response.content_length = size_bytes
+    if file_name is not None:
+        response.headers["Content-Disposition"] = f"attachment; filename*=UTF-8''{quote(file_name)}"
+    return response
+
+
+def _raise_size_limit() -> None:
+    request.max_content_length = MAX_UPLOAD_REQUEST_BYTES
+
+
+def _refuse_large_upload(error: RequestEntityTooLarge) -> Response:
+    message = str(InputRefusedError(RefusalReason.FILE_TOO_LARGE))
+    return handle_application_error(FileTooLargeError(message))

@@ -1,0 +1,38 @@
+from uuid import UUID
+
+from couvert.api.access import get_current_membership, get_current_user, require_membership
+from couvert.api.blueprint import ApiBlueprint
+from couvert.api.schemas.forwarding import (
+    EmailForwarding,
+    EmailForwardingSchema,
+    MemberForwarding,
+    MemberForwardingSchema,
+)
+from couvert.core.rate_limits import limiter
+from couvert.documents import forwarding
+from couvert.documents.queries import lock_editable_document
+
+EMAIL_RATE_LIMIT_PER_USER = "20/hour;100/day"
+
+blueprint = ApiBlueprint("forwarding", __name__)
+
+
+@blueprint.post("/documents/<uuid:document_id>/forward-by-email")
+@require_membership()
+@limiter.limit(EMAIL_RATE_LIMIT_PER_USER, key_func=lambda: str(get_current_user().id))
+@blueprint.arguments(EmailForwardingSchema)
+@blueprint.response(204)
+def forward_by_email(body: EmailForwarding, document_id: UUID) -> None:
+    """Send the original as an attachment. Rate-limited per user."""
+    document = lock_editable_document(get_current_membership().account_id, document_id)
+    forwarding.forward_by_email(document, get_current_user(), body["email"], body["message"])
+
+
+@blueprint.post("/documents/<uuid:document_id>/forward-to-member")
+@require_membership()
+@blueprint.arguments(MemberForwardingSchema)
+@blueprint.response(204)
+def forward_to_member(body: MemberForwarding, document_id: UUID) -> None:
+    """Assign the document to a member, mark it unread for them and notify them."""
+    document = lock_editable_document(get_current_membership().account_id, document_id)
+    forwarding.forward_to_member(document, get_current_user().id, body["user_id"], body["message"])

@@ -1,0 +1,70 @@
+from collections.abc import Sequence
+from uuid import UUID
+
+from couvert.api.access import get_current_membership, require_membership
+from couvert.api.blueprint import ApiBlueprint
+from couvert.api.schemas.partners import (
+    PartnerInput,
+    PartnerInputSchema,
+    PartnerListSchema,
+    PartnerSchema,
+    describe_partner,
+)
+from couvert.documents import senders
+from couvert.partners import directory
+from couvert.partners.directory import PartnerDetails
+from couvert.partners.models import Partner
+
+blueprint = ApiBlueprint("partners", __name__)
+
+
+@blueprint.get("/partners")
+@require_membership()
+@blueprint.response(200, PartnerListSchema)
+def list_partners() -> dict[str, object]:
+    """List every partner, in alphabetical order."""
+    partners = directory.list_partners(get_current_membership().account_id)
+    return {"items": _describe_partners(partners)}
+
+
+@blueprint.post("/partners")
+@require_membership()
+@blueprint.arguments(PartnerInputSchema)
+@blueprint.response(201, PartnerSchema)
+def create_partner(body: PartnerInput) -> dict[str, object]:
+    """Add a partner. Later documents are linked to it by IBAN or e-mail address."""
+    partner = directory.create_partner(get_current_membership().account_id, PartnerDetails(**body))
+    return describe_partner(partner, document_count=0)
+
+
+@blueprint.get("/partners/<uuid:partner_id>")
+@require_membership()
+@blueprint.response(200, PartnerSchema)
+def get_partner(partner_id: UUID) -> dict[str, object]:
+    """Return a partner. A search with the partnerId filter lists its documents."""
+    partner = directory.get_partner(get_current_membership().account_id, partner_id)
+    return _describe_partners([partner])[0]
+
+
+@blueprint.put("/partners/<uuid:partner_id>")
+@require_membership()
+@blueprint.arguments(PartnerInputSchema)
+@blueprint.response(200, PartnerSchema)
+def update_partner(body: PartnerInput, partner_id: UUID) -> dict[str, object]:
+    """Replace a partner's details."""
+    partner = directory.get_partner(get_current_membership().account_id, partner_id)
+    senders.update_partner(partner, PartnerDetails(**body))
+    return _describe_partners([partner])[0]
+
+
+@blueprint.delete("/partners/<uuid:partner_id>")
+@require_membership()
+@blueprint.response(204)
+def delete_partner(partner_id: UUID) -> None:
+    """Delete a partner. Its documents stay."""
+    senders.delete_partner(directory.get_partner(get_current_membership().account_id, partner_id))
+
+
+def _describe_partners(partners: Sequence[Partner]) -> list[dict[str, object]]:
+    counts = senders.count_documents_by_partner(get_current_membership().account_id)
+    return [describe_partner(partner, counts.get(partner.id, 0)) for partner in partners]

@@ -1,0 +1,10 @@
+from marshmallow import fields
+
+from couvert.api.schemas.base import ResponseSchema
+
+
+class ExportSchema(ResponseSchema):
+    download_path = fields.String()
+    file_name = fields.String()
+    document_count = fields.Integer()
+    size_bytes = fields.Integer()

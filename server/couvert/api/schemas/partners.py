@@ -1,0 +1,55 @@
+from typing import TypedDict
+
+from marshmallow import ValidationError, fields
+
+from couvert.api.schemas.base import EnumField, RequestSchema, ResponseSchema, Text
+from couvert.api.schemas.personal_details import EmailAddress, SingleLineText
+from couvert.extraction.naming import MAX_NAME_LENGTH
+from couvert.invoices.errors import InvoiceFieldError
+from couvert.partners.models import Partner, PartnerKind
+from couvert.swiss_payments.iban import is_valid_iban
+
+MAX_TYPED_IBAN_LENGTH = 60
+
+
+def validate_iban(iban: str) -> None:
+    if not is_valid_iban(iban):
+        raise ValidationError(InvoiceFieldError.INVALID_IBAN)
+
+
+class PartnerInput(TypedDict):
+    name: str
+    kind: PartnerKind
+    iban: str | None
+    email: str | None
+
+
+class PartnerInputSchema(RequestSchema):
+    name = SingleLineText(max_length=MAX_NAME_LENGTH, required=True)
+    kind = EnumField(PartnerKind, required=True)
+    iban = Text(max_length=MAX_TYPED_IBAN_LENGTH, load_default=None, validate=validate_iban)
+    email = EmailAddress(load_default=None)
+
+
+class PartnerSchema(ResponseSchema):
+    id = fields.UUID()
+    name = fields.String()
+    kind = EnumField(PartnerKind)
+    iban = fields.String(allow_none=True)
+    email = fields.String(allow_none=True)
+    document_count = fields.Integer()
+
+
+class PartnerListSchema(ResponseSchema):
+    items = fields.List(fields.Nested(PartnerSchema))
+
+
+def describe_partner(partner: Partner, document_count: int) -> dict[str, object]:
+    return {
+        "id": partner.id,
+        "name": partner.name,
+        "kind": partner.kind,
+        "iban": partner.iban,
+        "email": partner.email,
+        "document_count": document_count,
+    }

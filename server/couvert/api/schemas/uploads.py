@@ -1,0 +1,60 @@
+"""The multipart requests of the app and of the scanning centre."""
+
+from typing import TypedDict
+from uuid import UUID
+
+from flask_smorest.fields import Upload
+from marshmallow import fields, validate
+from werkzeug.datastructures import FileStorage
+
+from couvert.api.schemas.base import RequestSchema, ResponseSchema, Text
+from couvert.api.schemas.personal_details import SingleLineText
+from couvert.documents.models import DocumentSource
+from couvert.extraction.naming import MAX_NAME_LENGTH
+
+UPLOAD_SOURCES = (DocumentSource.SCAN.value, DocumentSource.UPLOAD.value)
+
+
+class UploadFiles(TypedDict):
+    file: FileStorage
+
+
+class UploadFilesSchema(RequestSchema):
+    file = Upload(required=True)
+
+
+class UploadForm(TypedDict):
+    client_id: UUID
+    source: str
+    title: str | None
+    file_name: str | None
+
+
+class UploadFormSchema(RequestSchema):
+    client_id = fields.UUID(required=True, metadata={"description": "A retry repeats this id."})
+    source = fields.String(required=True, validate=validate.OneOf(UPLOAD_SOURCES))
+    # These two are cleaned and shortened, not validated: a queued scan cannot be corrected.
+    title = fields.String(load_default=None)
+    file_name = fields.String(
+        load_default=None, metadata={"description": "Replaces the name of the file part."}
+    )
+
+
+class LetterForm(TypedDict):
+    redirect_code: str
+    letter_id: str
+    sender_name: str | None
+    title: str | None
+
+
+class LetterFormSchema(RequestSchema):
+    redirect_code = SingleLineText(max_length=40, required=True)
+    letter_id = Text(
+        max_length=200, required=True, metadata={"description": "A retry repeats this id."}
+    )
+    sender_name = SingleLineText(max_length=MAX_NAME_LENGTH, load_default=None)
+    title = SingleLineText(max_length=MAX_NAME_LENGTH, load_default=None)
+
+
+class DeliveredLetterSchema(ResponseSchema):
+    document_id = fields.UUID(attribute="id")

@@ -1,0 +1,91 @@
+"""The trash, which keeps deleted documents for 30 days."""
+
+from collections.abc import Collection, Sequence
+from datetime import datetime, timedelta
+from functools import partial
+from uuid import UUID
+
+from sqlalchemy import select
+
+from couvert.accounts.events import AccountEvent, emit_account_event
+from couvert.accounts.plans import release_storage
+from couvert.core.clock import get_now
+from couvert.core.database import db, run_after_commit
+from couvert.core.file_storage import delete_file
+from couvert.documents.errors import DocumentHasScheduledPaymentError
+from couvert.documents.events import emit_document_changed, emit_documents_changed
+from couvert.documents.history import record_event
+from couvert.documents.models import Document, DocumentEventKind
+from couvert.documents.queries import lock_documents
+from couvert.invoices.queries import has_scheduled_payment
+from couvert.payments.retention import delete_document_invoices
+
+TRASH_RETENTION = timedelta(days=30)
+
+
+def move_to_trash(account_id: UUID, actor_id: UUID, document_ids: Collection[UUID]) -> None:
+    """Move all of `document_ids` to the trash, or none.
+
+    Raises:
+        DocumentNotFoundError: If one of them is not a document of `account_id`.
+        DocumentHasScheduledPaymentError: If one of them has a scheduled payment.
+    """
+    documents = lock_documents(account_id, document_ids)
+    for document in documents:
+        if has_scheduled_payment(document.id):
+            raise DocumentHasScheduledPaymentError(
+                f"Document {document.id} has a scheduled payment"
+            )
+        if document.deleted_at is None:
+            document.deleted_at = get_now()
+            record_event(document.id, DocumentEventKind.DELETED, actor_id)
+    _emit_visibility_changed(account_id, documents)
+
+
+def restore_from_trash(account_id: UUID, actor_id: UUID, document_ids: Collection[UUID]) -> None:
+    """Return `document_ids` to the postbox or the archive, wherever each was before."""
+    documents = lock_documents(account_id, document_ids)
+    for document in documents:
+        if document.deleted_at is not None:
+            document.deleted_at = None
+            record_event(document.id, DocumentEventKind.RESTORED, actor_id)
+    _emit_visibility_changed(account_id, documents)
+
+
+def get_purge_time(document: Document) -> datetime | None:
+    return document.deleted_at + TRASH_RETENTION if document.deleted_at else None
+
+
+def purge_expired_documents() -> None:
+    """Delete the rows and files of documents that have been in the trash for `TRASH_RETENTION`.
+
+    Each document is committed by itself, so that no account stays locked for long.
+    """
+    next_expired = (
+        select(Document)
+        .where(Document.deleted_at <= get_now() - TRASH_RETENTION)
+        .limit(1)
+        .with_for_update(skip_locked=True)
+    )
+    while document := db.session.scalar(next_expired):
+        _purge_document(document)
+        db.session.commit()
+
+
+def _purge_document(document: Document) -> None:
+    delete_document_invoices(document.id)
+    release_storage(document.account_id, document.size_bytes)
+    db.session.delete(document)
+    file_keys = {document.file_key, document.viewer_file_key, document.thumbnail_file_key}
+    for file_key in filter(None, file_keys):
+        run_after_commit(partial(delete_file, file_key))
+    emit_document_changed(document)
+
+
+def _emit_visibility_changed(account_id: UUID, documents: Sequence[Document]) -> None:
+    """Invoice lists, tag counts and partner counts all leave out the documents in the trash."""
+    emit_documents_changed(account_id, documents)
+    emit_account_event(account_id, AccountEvent.TAG_CHANGED)
+    emit_account_event(account_id, AccountEvent.PARTNER_CHANGED)
+    if any(document.is_invoice for document in documents):
+        emit_account_event(account_id, AccountEvent.INVOICE_CHANGED)

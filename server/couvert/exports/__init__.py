@@ -1,0 +1,1 @@
+"""ZIP export of a search result."""
