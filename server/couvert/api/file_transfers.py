@@ -3,7 +3,9 @@
 from collections.abc import Iterable
 from urllib.parse import quote
 
-from flask import Response, request
+from flask import Request, Response, request
+from marshmallow import Schema
+from webargs.flaskparser import FlaskParser
 from werkzeug.exceptions import RequestEntityTooLarge
 
 from couvert.api.blueprint import ApiBlueprint
@@ -17,8 +19,16 @@ BINARY_SCHEMA = {"type": "string", "format": "binary"}
 MAX_UPLOAD_REQUEST_BYTES = MAX_FILE_BYTES + MEGABYTE
 
 
+class _MultipartParser(FlaskParser):
+    """Reads the form fields with the files, since flask-smorest documents one schema per body."""
+
+    def load_files(self, req: Request, schema: Schema) -> object:
+        return req.form.to_dict() | req.files.to_dict()
+
+
 def accept_uploads(blueprint: ApiBlueprint) -> None:
-    """Raise the request size limit for the routes of `blueprint` to that of one file."""
+    """Let the routes of `blueprint` receive a file and its form fields at the location "files"."""
+    blueprint.ARGUMENTS_PARSER = _MultipartParser()
     blueprint.before_request(_raise_size_limit)
     blueprint.register_error_handler(RequestEntityTooLarge, _refuse_large_upload)
 

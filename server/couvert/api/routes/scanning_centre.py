@@ -8,8 +8,6 @@ from couvert.api.schemas.uploads import (
     DeliveredLetterSchema,
     LetterForm,
     LetterFormSchema,
-    UploadFiles,
-    UploadFilesSchema,
 )
 from couvert.core.config import get_settings
 from couvert.core.errors import UnauthenticatedError
@@ -30,10 +28,11 @@ def authenticate_scanning_centre() -> None:
 
 @blueprint.post("/scanning-centre/letters")
 @blueprint.doc(security=[{"scanningCentreToken": []}])
-@blueprint.arguments(LetterFormSchema, location="form")
-@blueprint.arguments(UploadFilesSchema, location="files")
+@blueprint.arguments(LetterFormSchema, location="files")
 @blueprint.response(201, DeliveredLetterSchema)
-def deliver_scanned_letter(form: LetterForm, files: UploadFiles) -> Document:
+def deliver_scanned_letter(form: LetterForm) -> Document:
     """Deliver a redirected letter. A retry with the same letterId returns the same document."""
-    file = files["file"]
-    return deliver_letter(ScannedLetter(**form), file.read(), file.filename or "")
+    letter = ScannedLetter(
+        form["redirect_code"], form["letter_id"], form["sender_name"], form["title"]
+    )
+    return deliver_letter(letter, form["file"].read(), form["file"].filename or "")

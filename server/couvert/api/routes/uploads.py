@@ -2,7 +2,7 @@ from couvert.api.access import get_current_membership, get_current_user, require
 from couvert.api.blueprint import ApiBlueprint
 from couvert.api.file_transfers import accept_uploads
 from couvert.api.schemas.documents import DocumentSummarySchema, describe_documents
-from couvert.api.schemas.uploads import UploadFiles, UploadFilesSchema, UploadForm, UploadFormSchema
+from couvert.api.schemas.uploads import UploadForm, UploadFormSchema
 from couvert.documents.models import DocumentSource
 from couvert.documents.queries import get_document_for_user
 from couvert.ingestion.intake import IncomingDocument, ingest_document
@@ -13,15 +13,14 @@ accept_uploads(blueprint)
 
 @blueprint.post("/documents")
 @require_membership()
-@blueprint.arguments(UploadFormSchema, location="form")
-@blueprint.arguments(UploadFilesSchema, location="files")
+@blueprint.arguments(UploadFormSchema, location="files")
 @blueprint.response(201, DocumentSummarySchema)
-def upload_document(form: UploadForm, files: UploadFiles) -> dict[str, object]:
+def upload_document(form: UploadForm) -> dict[str, object]:
     """Store a scan or a file. A retry with the same clientId returns the same document."""
     account_id, user_id = get_current_membership().account_id, get_current_user().id
     incoming = IncomingDocument(
-        files["file"].read(),
-        form["file_name"] or files["file"].filename or "",
+        form["file"].read(),
+        form["file_name"] or form["file"].filename or "",
         DocumentSource(form["source"]),
         title=form["title"],
         client_id=form["client_id"],

@@ -4,7 +4,7 @@ from typing import TypedDict
 from uuid import UUID
 
 from flask_smorest.fields import Upload
-from marshmallow import fields, validate
+from marshmallow import ValidationError, fields, validate
 from werkzeug.datastructures import FileStorage
 
 from couvert.api.schemas.base import RequestSchema, ResponseSchema, Text
@@ -15,22 +15,27 @@ from couvert.extraction.naming import MAX_NAME_LENGTH
 UPLOAD_SOURCES = (DocumentSource.SCAN.value, DocumentSource.UPLOAD.value)
 
 
-class UploadFiles(TypedDict):
+def validate_file_part(value: object) -> None:
+    if not isinstance(value, FileStorage):
+        raise ValidationError("Must be a file part.")
+
+
+class FileForm(TypedDict):
     file: FileStorage
 
 
-class UploadFilesSchema(RequestSchema):
-    file = Upload(required=True)
+class FileFormSchema(RequestSchema):
+    file = Upload(required=True, validate=validate_file_part)
 
 
-class UploadForm(TypedDict):
+class UploadForm(FileForm):
     client_id: UUID
     source: str
     title: str | None
     file_name: str | None
 
 
-class UploadFormSchema(RequestSchema):
+class UploadFormSchema(FileFormSchema):
     client_id = fields.UUID(required=True, metadata={"description": "A retry repeats this id."})
     source = fields.String(required=True, validate=validate.OneOf(UPLOAD_SOURCES))
     # These two are cleaned and shortened, not validated: a queued scan cannot be corrected.
@@ -40,14 +45,14 @@ class UploadFormSchema(RequestSchema):
     )
 
 
-class LetterForm(TypedDict):
+class LetterForm(FileForm):
     redirect_code: str
     letter_id: str
     sender_name: str | None
     title: str | None
 
 
-class LetterFormSchema(RequestSchema):
+class LetterFormSchema(FileFormSchema):
     redirect_code = SingleLineText(max_length=40, required=True)
     letter_id = Text(
         max_length=200, required=True, metadata={"description": "A retry repeats this id."}
