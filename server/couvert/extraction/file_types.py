@@ -37,7 +37,8 @@ class FileType(StrEnum):
         return f".{self.name.lower()}"
 
 
-IMAGE_TYPES = frozenset({FileType.JPG, FileType.PNG, FileType.HEIC, FileType.TIFF})
+_FILE_IMAGE_FORMATS = ("JPEG", "PNG", "TIFF", "HEIF")
+EMBEDDED_IMAGE_FORMATS = (*_FILE_IMAGE_FORMATS, "GIF", "BMP", "WEBP")
 COMPOUND_FILE_SIGNATURE = b"\xd0\xcf\x11\xe0\xa1\xb1\x1a\xe1"
 
 # Pillow's plugins and libheif have no common exception class for malformed data.
@@ -51,6 +52,7 @@ IMAGE_DECODE_ERRORS = (
     ArithmeticError,
     RuntimeError,
     struct.error,
+    Image.DecompressionBombError,
 )
 
 _IMAGE_SIGNATURES = {
@@ -100,18 +102,25 @@ def check_file(content: bytes, file_name: str | None = None) -> FileType:
     raise InputRefusedError(RefusalReason.UNSUPPORTED_TYPE)
 
 
-def open_image(content: bytes) -> Image.Image:
-    """Parse the header of `content`, with the decoders of the supported image types only."""
-    return Image.open(BytesIO(content), formats=("JPEG", "PNG", "TIFF", "HEIF"))
+def open_image(content: bytes, formats: tuple[str, ...] = _FILE_IMAGE_FORMATS) -> Image.Image:
+    """Parse the header of `content` with the Pillow plugins named in `formats`.
+
+    Raises:
+        Image.DecompressionBombError: If the image has more than `MAX_IMAGE_PIXELS` pixels.
+    """
+    image = Image.open(BytesIO(content), formats=formats)
+    frames = ImageSequence.Iterator(image) if image.format == "TIFF" else [image]
+    first_frame_index = image.tell()
+    for frame in islice(frames, limits.MAX_EXTRACTED_PAGES):
+        if frame.width * frame.height > limits.MAX_IMAGE_PIXELS:
+            raise Image.DecompressionBombError(f"Image size {frame.size} exceeds the pixel limit")
+    image.seek(first_frame_index)
+    return image
 
 
 def _check_pixel_count(content: bytes) -> None:
     try:
-        image = open_image(content)
-        frames = ImageSequence.Iterator(image) if image.format == "TIFF" else [image]
-        for frame in islice(frames, limits.MAX_EXTRACTED_PAGES):
-            if frame.width * frame.height > limits.MAX_IMAGE_PIXELS:
-                raise InputRefusedError(RefusalReason.IMAGE_TOO_LARGE)
+        open_image(content)
     except Image.DecompressionBombError as error:
         raise InputRefusedError(RefusalReason.IMAGE_TOO_LARGE) from error
     except IMAGE_DECODE_ERRORS:

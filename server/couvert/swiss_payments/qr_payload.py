@@ -28,6 +28,7 @@ class QrBill:
     """The values of a payload. Check digits are not verified.
 
     Attributes:
+        amount: None if the payer chooses it. 0.00 marks a notice that must not be paid.
         is_well_formed: False if lines are shifted or missing, or the amount is not a number.
     """
 
@@ -40,11 +41,6 @@ class QrBill:
     message: str | None
     billing_information: BillingInformation
     is_well_formed: bool
-
-    @property
-    def is_notice(self) -> bool:
-        """Whether the amount is 0.00, which marks a bill that must not be paid."""
-        return self.amount == 0
 
 
 def parse_qr_payload(payload: str) -> QrBill | None:

@@ -1,0 +1,60 @@
+"""The creditor of a bill that has no payment part."""
+
+import re
+from collections.abc import Iterator, Sequence
+from itertools import islice
+
+from couvert.extraction.bills.passages import SearchablePage, find_mentions
+from couvert.extraction.wording import compile_wording, fold_text
+from couvert.swiss_payments.address import Address, is_town_line, parse_address_lines
+
+_LABELLED_NAME = compile_wording(
+    r"{creditor_labels}[\s:]{1,3}(?P<name>[a-z][^\t\n,;(·|]{2,69}?)"
+    r"(?=[\t\n,;(·|]|$|(?<=\w{3})\.(?:\s|$)|(?<= [a-z]{2})\.(?:\n|$)| iban| - )"
+)
+_COMPANY_NAME = compile_wording(r"(?:\S+ ){1,6}{legal_forms}")
+_NOT_A_NAME = compile_wording(r"{invoice_titles}|{reminder_titles}|[0-9@:]")
+_LOGO_INITIAL = re.compile(r"^\S (?=[A-Z])")
+_SEPARATOR = re.compile(r"\s*[,·•|]\s*| [-\u2013] ")
+_MAX_NAME_WORDS = 7
+
+
+def find_creditor_name(pages: Sequence[SearchablePage]) -> str | None:
+    """Return the account holder, else the first company, else the first name in the letterhead."""
+    for mention in find_mentions(pages, _LABELLED_NAME):
+        name = mention.get_printed_text("name")
+        if name[0].isupper():
+            company = _COMPANY_NAME.match(fold_text(name))
+            return name[: company.end() if company else None].strip()
+    names = [
+        name
+        for cell in pages[0].page_text.cells
+        if (name := _LOGO_INITIAL.sub("", _SEPARATOR.split(cell.text)[0]))[:1].isupper()
+        and 0 < name.count(" ") < _MAX_NAME_WORDS
+        and not _NOT_A_NAME.search(fold_text(name))
+    ]
+    # Further down, a company is more likely the recipient or the bank.
+    companies = [name for name in names[:2] if _COMPANY_NAME.fullmatch(fold_text(name))]
+    return next(iter(companies or names), None)
+
+
+def find_creditor_address(
+    pages: Sequence[SearchablePage], creditor_name: str, country: str | None
+) -> Address:
+    """Return the address that follows `creditor_name` on its line or on the lines below."""
+    addresses = [
+        parse_address_lines(lines[index - 1] if index else "", line, country)
+        for lines in _iterate_lines_after(pages, creditor_name)
+        for index, line in enumerate(lines)
+        if is_town_line(line)
+    ]
+    return max(addresses, key=lambda address: bool(address.building_number), default=Address())
+
+
+def _iterate_lines_after(pages: Sequence[SearchablePage], name: str) -> Iterator[list[str]]:
+    for page in pages:
+        for cell in page.page_text.cells:
+            if name in cell.text:
+                below = (other.text for other in islice(page.page_text.iterate_column(cell), 2))
+                texts = [cell.text.partition(name)[2], *below]
+                yield [line for text in texts for line in _SEPARATOR.split(text) if line][:2]

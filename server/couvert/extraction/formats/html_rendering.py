@@ -1,0 +1,80 @@
+"""Renders the formats that have no pages of their own, through WeasyPrint."""
+
+import base64
+import logging
+from collections.abc import Iterable, Iterator
+from dataclasses import replace
+from io import BytesIO
+
+from weasyprint import CSS, HTML
+from weasyprint.urls import URLFetcher
+
+from couvert.extraction.file_types import EMBEDDED_IMAGE_FORMATS, IMAGE_DECODE_ERRORS, open_image
+from couvert.extraction.formats.image import decode_frame
+from couvert.extraction.formats.parsed_file import ParsedFile
+from couvert.extraction.formats.pdf import merge_pdfs, parse_pdf
+
+# WeasyPrint's messages quote the URLs and styles of the document, which must stay out of logs.
+logging.getLogger("weasyprint").propagate = False
+logging.getLogger("fontTools").setLevel(logging.ERROR)
+
+_SECTION_LENGTH = 60_000
+_STYLESHEET = """
+@page { size: A4; margin: 18mm }
+body { margin: 0; font: 10pt/1.35 Helvetica, Arial, sans-serif; overflow-wrap: break-word }
+pre { margin: 0; font: 9pt/12pt monospace; white-space: pre-wrap }
+img { max-width: 100%; max-height: 250mm }
+table { max-width: 100% }
+table.grid { border-collapse: collapse; margin: 6pt 0 }
+table.grid td { border: 0.5pt solid #ccc; padding: 2pt 7pt; vertical-align: top }
+"""
+
+
+def render_sections(sections: Iterable[str]) -> ParsedFile:
+    """Render HTML `sections`, each from a new page, until `MAX_EXTRACTED_PAGES` is reached.
+
+    WeasyPrint holds the layout of one section in memory. It loads `data:` URLs only.
+    """
+    pdf, is_truncated = merge_pdfs(_render_pdfs(iter(sections)))
+    return replace(parse_pdf(pdf), is_truncated=is_truncated, create_viewer_pdf=lambda: pdf)
+
+
+def group_blocks(blocks: Iterable[str]) -> Iterator[str]:
+    """Join HTML `blocks` into sections of about 20 pages. Image data does not count."""
+    section: list[str] = []
+    section_length = 0
+    for block in blocks:
+        section.append(block)
+        section_length += sum(
+            len(part) for part in block.split('"') if not part.startswith("data:")
+        )
+        if section_length >= _SECTION_LENGTH:
+            yield "".join(section)
+            section, section_length = [], 0
+    if section:
+        yield "".join(section)
+
+
+def create_image_url(content: bytes) -> str | None:
+    """Return a `data:` URL of `content` at a bounded size, or None if it is no raster image."""
+    output = BytesIO()
+    try:
+        image = open_image(content, EMBEDDED_IMAGE_FORMATS)
+        output_format = "jpeg" if image.format in ("JPEG", "MPO", "HEIF") else "png"
+        decode_frame(image).save(output, output_format, quality=85, compress_level=1)
+    except IMAGE_DECODE_ERRORS:
+        return None
+    return f"data:image/{output_format};base64,{base64.b64encode(output.getvalue()).decode()}"
+
+
+def _render_pdfs(sections: Iterator[str]) -> Iterator[bytes]:
+    yield _render_pdf(next(sections, ""))  # An empty file still has one page.
+    yield from map(_render_pdf, sections)
+
+
+def _render_pdf(section: str) -> bytes:
+    document = HTML(string=section, url_fetcher=URLFetcher(allowed_protocols={"data"}))
+    pdf: bytes = document.write_pdf(
+        stylesheets=[CSS(string=_STYLESHEET)], presentational_hints=True
+    )
+    return pdf

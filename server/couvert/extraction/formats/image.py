@@ -1,0 +1,79 @@
+"""JPG, PNG, HEIC and TIFF files."""
+
+import math
+from collections.abc import Iterator
+from contextlib import contextmanager
+from functools import lru_cache
+from io import BytesIO
+
+from PIL import Image, ImageOps, TiffImagePlugin
+
+from couvert.extraction import limits
+from couvert.extraction.errors import FailureCause, UnreadableFileError
+from couvert.extraction.file_types import IMAGE_DECODE_ERRORS, open_image
+from couvert.extraction.formats.parsed_file import MAX_PAGE_PIXELS, Page, ParsedFile
+from couvert.extraction.formats.pdf import merge_pdfs
+from couvert.extraction.layout import PageText
+
+_A4_WIDTH_INCHES = 8.27
+
+
+def parse_image(content: bytes) -> ParsedFile:
+    """Open the image `content`. Only a TIFF has several pages; other extra frames are previews.
+
+    Raises:
+        UnreadableFileError: If it is damaged. Iterating the pages raises too.
+    """
+    with _report_damage():
+        image = open_image(content)
+        page_count = image.n_frames if isinstance(image, TiffImagePlugin.TiffImageFile) else 1
+    page_indexes = range(min(page_count, limits.MAX_EXTRACTED_PAGES))
+
+    @lru_cache(maxsize=1)
+    def decode_page(page_index: int) -> Image.Image:
+        with _report_damage():
+            if page_count > 1:
+                image.seek(page_index)
+            return decode_frame(image)
+
+    return ParsedFile(
+        page_count=page_count,
+        is_truncated=page_count > limits.MAX_EXTRACTED_PAGES,
+        pages=(Page(decode_page(index), PageText(), needs_ocr=True) for index in page_indexes),
+        create_viewer_pdf=lambda: merge_pdfs(map(_encode_pdf, map(decode_page, page_indexes)))[0],
+    )
+
+
+def decode_frame(image: Image.Image) -> Image.Image:
+    """Return the current frame upright, opaque, in mode 1, L or RGB and of a bounded size."""
+    scale = min(1, math.sqrt(MAX_PAGE_PIXELS / (image.width * image.height)))
+    size = (math.ceil(image.width * scale), math.ceil(image.height * scale))
+    image.draft(None, size)
+    if image.mode.startswith("I;16"):
+        # `convert` clips 16-bit samples instead of scaling them.
+        image = image.convert("I").point(lambda sample: sample / 257).convert("L")
+    if image.has_transparency_data:
+        image = image if image.mode == "RGBA" else image.convert("RGBA")
+    elif image.mode == "1" and image.size != size:
+        image = image.convert("L")
+    elif image.mode not in ("1", "L", "RGB"):
+        image = image.convert("RGB")
+    ImageOps.exif_transpose(image, in_place=True)
+    image = ImageOps.contain(image, (max(size), max(size)), Image.Resampling.HAMMING)
+    if image.mode != "RGBA":
+        return image
+    return Image.alpha_composite(Image.new("RGBA", image.size, "white"), image).convert("RGB")
+
+
+def _encode_pdf(image: Image.Image) -> bytes:
+    output = BytesIO()
+    image.save(output, "PDF", resolution=min(image.size) / _A4_WIDTH_INCHES)
+    return output.getvalue()
+
+
+@contextmanager
+def _report_damage() -> Iterator[None]:
+    try:
+        yield
+    except IMAGE_DECODE_ERRORS as error:
+        raise UnreadableFileError(FailureCause.DAMAGED) from error

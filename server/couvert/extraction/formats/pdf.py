@@ -1,0 +1,128 @@
+"""PDF files."""
+
+import math
+from collections.abc import Iterable, Iterator
+from contextlib import closing
+from io import BytesIO
+
+import pypdfium2 as pdfium
+import pypdfium2.raw as pdfium_raw
+
+from couvert.extraction import limits
+from couvert.extraction.errors import FailureCause, UnreadableFileError
+from couvert.extraction.formats.parsed_file import MAX_PAGE_PIXELS, Page, ParsedFile
+from couvert.extraction.formats.pdf_text_layer import is_garbage, read_text_layer
+from couvert.extraction.layout import PageText
+
+_TEXT_PAGE_SCALE = 150 / 72
+_MIN_SCAN_PIXELS = 1653 * 2339  # An A4 page at 200 dpi.
+
+_MAX_STAMP_LENGTH = 400
+_MAX_PAGE_NUMBER_LENGTH = 50
+_MIN_SCAN_COVERAGE = 0.25
+_MIN_CLIPPING_COVERAGE = 0.05
+_MIN_OUTLINED_TEXT_SEGMENTS = 1000
+_PASSWORD_ERROR_CODES = (pdfium_raw.FPDF_ERR_PASSWORD, pdfium_raw.FPDF_ERR_SECURITY)
+
+
+def parse_pdf(content: bytes) -> ParsedFile:
+    """Open the PDF `content`.
+
+    Raises:
+        UnreadableFileError: If it needs a password or is damaged. Iterating the pages raises too.
+    """
+    try:
+        document = pdfium.PdfDocument(content)
+        document.init_forms()
+    except pdfium.PdfiumError as error:
+        if error.err_code in _PASSWORD_ERROR_CODES:
+            raise UnreadableFileError(FailureCause.PASSWORD_PROTECTED) from error
+        raise UnreadableFileError(FailureCause.DAMAGED) from error
+    return ParsedFile(
+        page_count=len(document),
+        is_truncated=len(document) > limits.MAX_EXTRACTED_PAGES,
+        pages=_iterate_pages(document),
+        create_viewer_pdf=lambda: None,
+    )
+
+
+def merge_pdfs(contents: Iterable[bytes]) -> tuple[bytes, bool]:
+    """Return the first `MAX_EXTRACTED_PAGES` pages of `contents`, and whether there are more."""
+    is_truncated = False
+    with closing(pdfium.PdfDocument.new()) as merged:
+        for content in contents:
+            with closing(pdfium.PdfDocument(content)) as document:
+                merged.import_pages(document)
+            is_truncated = len(merged) > limits.MAX_EXTRACTED_PAGES
+            if is_truncated:
+                break
+        while len(merged) > limits.MAX_EXTRACTED_PAGES:
+            merged.del_page(limits.MAX_EXTRACTED_PAGES)
+        output = BytesIO()
+        merged.save(output)
+    return output.getvalue(), is_truncated
+
+
+def _iterate_pages(document: pdfium.PdfDocument) -> Iterator[Page]:
+    with closing(document):
+        for page_index in range(min(len(document), limits.MAX_EXTRACTED_PAGES)):
+            try:
+                with closing(_load_flattened_page(document, page_index)) as pdf_page:
+                    page = _read_page(pdf_page)
+            except pdfium.PdfiumError as error:
+                raise UnreadableFileError(FailureCause.DAMAGED) from error
+            yield page
+
+
+def _load_flattened_page(document: pdfium.PdfDocument, page_index: int) -> pdfium.PdfPage:
+    """Load a page with its form values and annotations merged into the text layer."""
+    page = document[page_index]
+    result = pdfium_raw.FPDFPage_Flatten(page, pdfium_raw.FLAT_NORMALDISPLAY)
+    if result != pdfium_raw.FLATTEN_SUCCESS:
+        return page
+    page.close()
+    return document[page_index]
+
+
+def _read_page(page: pdfium.PdfPage) -> Page:
+    text_layer = read_text_layer(page)
+    if is_garbage(text_layer.text):
+        text_layer, needs_ocr = PageText(), True
+    else:
+        needs_ocr = _has_text_in_graphics(page, len(text_layer.text))
+
+    page_area = math.prod(page.get_size())
+    if needs_ocr:
+        image_pixels = sum(math.prod(image.get_px_size()) for image in _get_images(page))
+        pixel_count = max(image_pixels, _MIN_SCAN_PIXELS)
+    else:
+        pixel_count = page_area * _TEXT_PAGE_SCALE**2
+    scale = math.sqrt(min(pixel_count, MAX_PAGE_PIXELS) / page_area)
+    image = page.render(scale=scale, rev_byteorder=True).to_pil()
+    return Page(image, text_layer, needs_ocr)
+
+
+def _has_text_in_graphics(page: pdfium.PdfPage, text_length: int) -> bool:
+    """Return whether `page` has little text beside a large image or outlined glyphs."""
+    if text_length > _MAX_STAMP_LENGTH:
+        return False
+    coverage = sum(map(_get_area_on_page, _get_images(page))) / float(math.prod(page.get_size()))
+    if text_length > _MAX_PAGE_NUMBER_LENGTH:
+        return coverage >= _MIN_SCAN_COVERAGE
+    paths = page.get_objects(filter=[pdfium_raw.FPDF_PAGEOBJ_PATH])
+    segment_count: int = sum(map(pdfium_raw.FPDFPath_CountSegments, paths))
+    return coverage >= _MIN_CLIPPING_COVERAGE or segment_count >= _MIN_OUTLINED_TEXT_SEGMENTS
+
+
+def _get_images(page: pdfium.PdfPage) -> list[pdfium.PdfImage]:
+    return list(page.get_objects(filter=[pdfium_raw.FPDF_PAGEOBJ_IMAGE]))
+
+
+def _get_area_on_page(image: pdfium.PdfImage) -> float:
+    bounds = image.get_bounds()
+    container = image.container
+    while container:
+        bounds = container.get_matrix().on_rect(*bounds)
+        container = container.container
+    left, bottom, right, top = bounds
+    return float((right - left) * (top - bottom))

@@ -1,0 +1,116 @@
+"""XLSX files. The rendition shows the values of each visible sheet as a table."""
+
+import re
+from collections.abc import Iterator
+from contextlib import closing
+from datetime import date, datetime, time
+from html import escape
+from io import BytesIO
+from itertools import islice
+from zipfile import ZipFile
+
+import openpyxl
+from openpyxl.worksheet._read_only import ReadOnlyWorksheet
+
+from couvert.extraction.formats.html_rendering import create_image_url, render_sections
+from couvert.extraction.formats.office import open_package
+from couvert.extraction.formats.parsed_file import ParsedFile
+
+_ROWS_PER_SECTION = 200
+_COLUMNS_PER_SECTION = 25
+_MAX_COLUMN_CHARACTERS = 40
+_CHARACTER_WIDTH_MM = 2
+_CELL_PADDING_MM = 5
+_PAGE_MARGINS_MM = 36
+_A4_WIDTH_MM = 210
+_CURRENCY_IN_FORMAT = re.compile(r"CHF|EUR|Fr\.|€")
+_DECIMALS_IN_FORMAT = re.compile(r"0\.(0+)")
+
+# The text of each cell that is not empty, by column index.
+_Row = dict[int, str]
+
+
+def parse_spreadsheet(content: bytes) -> ParsedFile:
+    """Render the XLSX `content`. A formula shows the value that was saved with it.
+
+    Raises:
+        UnreadableFileError: If it is encrypted or damaged.
+    """
+    return render_sections(_convert_workbook(content))
+
+
+def _convert_workbook(content: bytes) -> Iterator[str]:
+    with open_package(content) as stream:
+        with closing(openpyxl.load_workbook(stream, read_only=True, data_only=True)) as workbook:
+            for sheet in workbook:
+                if isinstance(sheet, ReadOnlyWorksheet) and sheet.sheet_state == "visible":
+                    yield from _convert_sheet(sheet)
+        if images := "".join(_convert_images(stream)):
+            yield images
+
+
+def _convert_sheet(sheet: ReadOnlyWorksheet) -> Iterator[str]:
+    remaining_rows = _read_rows(sheet)
+    while rows := list(islice(remaining_rows, _ROWS_PER_SECTION)):
+        remaining_columns = iter(sorted({index for row in rows for index in row}))
+        while column_indexes := list(islice(remaining_columns, _COLUMNS_PER_SECTION)):
+            table = [[row.get(index, "") for index in column_indexes] for row in rows]
+            yield _convert_table(sheet.title, table)
+
+
+def _read_rows(sheet: ReadOnlyWorksheet) -> Iterator[_Row]:
+    sheet.reset_dimensions()  # Some writers declare a range that omits cells.
+    for cells in sheet.iter_rows():
+        row = {
+            index: _format_value(cell.value, cell.number_format or "")
+            for index, cell in enumerate(cells)
+            if cell.value is not None
+        }
+        if any(row.values()):
+            yield row
+
+
+def _convert_table(title: str, table: list[list[str]]) -> str:
+    """Return a section whose page is as wide as `table` needs."""
+    table_width = sum(
+        min(max(map(len, column)), _MAX_COLUMN_CHARACTERS) * _CHARACTER_WIDTH_MM + _CELL_PADDING_MM
+        for column in zip(*table, strict=True)
+    )
+    page_width = max(_A4_WIDTH_MM, table_width + _PAGE_MARGINS_MM)
+    rows = ("<tr>" + "".join(f"<td>{escape(text)}</td>" for text in row) + "</tr>" for row in table)
+    return (
+        f"<style>@page {{ size: {page_width}mm 297mm }} td {{ white-space: pre-line }}</style>"
+        f'<small>{escape(title)}</small><table class="grid">{"".join(rows)}</table>'
+    )
+
+
+def _convert_images(stream: BytesIO) -> Iterator[str]:
+    """Yield the workbook's images, one of which can be a QR code. Read-only mode omits them."""
+    archive = ZipFile(stream)
+    for name in archive.namelist():
+        if name.startswith("xl/media/") and (url := create_image_url(archive.read(name))):
+            yield f'<p><img src="{url}"></p>'
+
+
+def _format_value(value: object, number_format: str) -> str:
+    match value:
+        case datetime() if value.time() != time.min:
+            return f"{value:%d.%m.%Y %H:%M}"
+        case date():
+            return f"{value:%d.%m.%Y}"
+        case bool():
+            return str(value).upper()
+        case int() | float():
+            return _format_number(value, number_format)
+        case _:
+            return str(value).strip()
+
+
+def _format_number(value: float, number_format: str) -> str:
+    decimals = _DECIMALS_IN_FORMAT.search(number_format)
+    precision = f".{len(decimals[1])}f" if decimals else ".15g"
+    if "%" in number_format:
+        return f"{value * 100:{precision}}%"
+    if currency := _CURRENCY_IN_FORMAT.search(number_format):
+        return f"{currency[0]} {value:{precision}}"
+    return f"{value:{precision}}"

@@ -1,0 +1,98 @@
+"""Turns a scan or photo into dark text on white, at the size that Tesseract reads best."""
+
+from collections.abc import Sequence
+
+import cv2
+import numpy as np
+from cv2.typing import MatLike
+
+from couvert.extraction.imaging.filters import (
+    WHITE,
+    apply_morphology,
+    create_dark_mask,
+    find_outlines,
+    get_scale_for_area,
+    remove_shadows,
+    scale_image,
+)
+from couvert.extraction.imaging.page_geometry import crop_to_sheet
+from couvert.extraction.imaging.qr_decoding import QrCode
+
+# An A4 page at 200 dpi. The sizes below are pixels at that resolution, about 8 a millimetre.
+_OCR_PIXELS = 1654 * 2339
+_MAX_UPSCALE = 2
+_MAX_STROKE_WIDTH = 28
+_MIN_BANNER_WIDTH = 150
+_MIN_BANNER_HEIGHT = 28
+_MAX_BANNER_HEIGHT = 280
+_MIN_RULE_LENGTH = 101
+
+_MAX_BANNER_BRIGHTNESS = 170
+_MIN_BANNER_FILL = 0.65
+_MAX_RULE_BRIGHTNESS = 200
+_MIN_CONTRAST = 60
+
+
+def clean_page(page: MatLike, codes: Sequence[QrCode]) -> MatLike:
+    """Return the sheet in `page` without `codes`, shadows and light-on-dark text."""
+    sheet = crop_to_sheet(_erase_codes(page, codes))
+    sheet = scale_image(sheet, min(_MAX_UPSCALE, round(get_scale_for_area(sheet, _OCR_PIXELS), 2)))
+    return _stretch_contrast(remove_shadows(_invert_banners(sheet), _MAX_STROKE_WIDTH))
+
+
+def erase_rules(page: MatLike) -> MatLike:
+    """Remove table borders and feeder streaks, which Tesseract merges with nearby letters."""
+    dark_mask = cv2.threshold(page, _MAX_RULE_BRIGHTNESS, WHITE, cv2.THRESH_BINARY_INV)[1]
+    horizontal = apply_morphology(dark_mask, cv2.MORPH_OPEN, _MIN_RULE_LENGTH, 1)
+    vertical = apply_morphology(dark_mask, cv2.MORPH_OPEN, 1, _MIN_RULE_LENGTH)
+    return cv2.max(page, apply_morphology(cv2.max(horizontal, vertical), cv2.MORPH_DILATE, 3, 3))
+
+
+def _erase_codes(page: MatLike, codes: Sequence[QrCode]) -> MatLike:
+    page = page.copy()
+    for code in codes:
+        corners = np.array(code.corners)
+        center = corners.mean(axis=0)
+        outline = (center + 1.04 * (corners - center)).clip(0).astype(np.int32)
+        left, top, width, height = cv2.boundingRect(outline)
+        paper_brightness = _get_percentile(page[top : top + height, left : left + width], 85)
+        cv2.fillConvexPoly(page, outline, [paper_brightness])
+    return page
+
+
+def _invert_banners(page: MatLike) -> MatLike:
+    """Invert dark bars, such as table headings with white text."""
+    page = remove_shadows(page, _MAX_BANNER_HEIGHT)
+    dark_mask = cv2.threshold(page, _MAX_BANNER_BRIGHTNESS, WHITE, cv2.THRESH_BINARY_INV)[1]
+    dark_mask = apply_morphology(dark_mask, cv2.MORPH_OPEN, 5, 5)
+    for outline in find_outlines(dark_mask):
+        short_side, long_side = sorted(cv2.minAreaRect(outline)[1])
+        if short_side < _MIN_BANNER_HEIGHT or long_side < _MIN_BANNER_WIDTH:
+            continue
+        left, top, width, height = cv2.boundingRect(outline)
+        region = np.s_[top : top + height, left : left + width]
+        hull = cv2.convexHull(outline) - (left, top)
+        inside = cv2.fillConvexPoly(np.zeros((height, width), np.uint8), hull, [1]) > 0
+        if np.count_nonzero(dark_mask[region][inside]) >= _MIN_BANNER_FILL * short_side * long_side:
+            gain = WHITE / max(1, WHITE - _get_percentile(page[region][inside], 50))
+            page[region][inside] = ((WHITE - page[region][inside]) * gain).clip(0, WHITE)
+            cv2.polylines(
+                page, [cv2.convexHull(outline)], isClosed=True, color=[WHITE], thickness=7
+            )
+    return page
+
+
+def _stretch_contrast(page: MatLike) -> MatLike:
+    """Map the print to black, and the paper with its noise to white."""
+    sample = np.ascontiguousarray(page[::3, ::3])
+    is_dark = create_dark_mask(sample) > 0
+    if is_dark.all() or not is_dark.any():
+        return np.full_like(page, WHITE)
+    white_point = _get_percentile(sample[~is_dark], 10)
+    black_point = min(_get_percentile(sample[is_dark], 5), white_point - _MIN_CONTRAST)
+    levels = np.interp(np.arange(WHITE + 1), (black_point, white_point), (0, WHITE))
+    return cv2.LUT(page, levels.astype(np.uint8))
+
+
+def _get_percentile(pixels: MatLike, percent: int) -> float:
+    return float(np.percentile(np.asarray(pixels, np.uint8), percent))

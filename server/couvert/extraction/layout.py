@@ -1,0 +1,137 @@
+"""The text of a page with its geometry, from a text layer or from OCR."""
+
+import unicodedata
+from bisect import bisect_left, bisect_right
+from collections.abc import Iterable, Iterator
+from dataclasses import dataclass
+
+# Distances in line heights.
+_MAX_WORD_GAP = 0.9
+_MAX_LINE_OFFSET = 0.6
+_MAX_LINE_DISTANCE = 3.5
+
+# Bounds the neighbour search on a page with thousands of overlapping cells.
+_MAX_NEIGHBOUR_COUNT = 200
+
+
+@dataclass(frozen=True, slots=True)
+class TextBox:
+    """Text on one line. The y axis points down; the unit is the same throughout a page."""
+
+    text: str
+    left: float
+    top: float
+    right: float
+    bottom: float
+
+    @property
+    def height(self) -> float:
+        return self.bottom - self.top
+
+    @property
+    def center_y(self) -> float:
+        return (self.top + self.bottom) / 2
+
+
+class PageText:
+    """The text of one page.
+
+    Attributes:
+        text: The text in reading order.
+        cells: Runs of words without a wide gap, such as a table cell or a line, top to bottom.
+    """
+
+    def __init__(self, text: str = "", words: Iterable[TextBox] = ()) -> None:
+        self.text = text
+        self.cells = sorted(_merge_words(words), key=lambda cell: (cell.center_y, cell.left))
+        self._centers = [cell.center_y for cell in self.cells]
+
+    @classmethod
+    def from_plain_text(cls, text: str) -> "PageText":
+        """Lay `text` out on a character grid, where two spaces separate cells."""
+        words = []
+        for line_index, line in enumerate(text.expandtabs().splitlines()):
+            left, top = 0, line_index * 2.5
+            for word in line.split(" "):
+                words.append(TextBox(word, left, top, left + len(word), top + 2))
+                left += len(word) + 1
+        return cls(text, words)
+
+    def get_row(self, cell: TextBox) -> list[TextBox]:
+        """Return the cells on the line of `cell`, including it, from left to right."""
+        offset = _MAX_LINE_OFFSET * cell.height
+        row = self._get_cells_between(cell.center_y - offset, cell.center_y + offset)
+        return sorted(row, key=lambda other: other.left)
+
+    def get_cells_to_right(self, cell: TextBox) -> list[TextBox]:
+        return [other for other in self.get_row(cell) if other.left > cell.left]
+
+    def find_cell_below(self, cell: TextBox) -> TextBox | None:
+        candidates = self._get_cells_between(
+            cell.center_y + _MAX_LINE_OFFSET * cell.height,
+            cell.center_y + _MAX_LINE_DISTANCE * cell.height,
+        )
+        return _find_closest_in_column(cell, candidates)
+
+    def find_cell_above(self, cell: TextBox) -> TextBox | None:
+        candidates = self._get_cells_between(
+            cell.center_y - _MAX_LINE_DISTANCE * cell.height,
+            cell.center_y - _MAX_LINE_OFFSET * cell.height,
+        )
+        return _find_closest_in_column(cell, candidates[::-1])
+
+    def iterate_column(self, heading: TextBox) -> Iterator[TextBox]:
+        """Yield the cells below `heading`, until a gap of several lines."""
+        cell = self.find_cell_below(heading)
+        while cell:
+            yield cell
+            cell = self.find_cell_below(cell)
+
+    def _get_cells_between(self, top: float, bottom: float) -> list[TextBox]:
+        start, end = bisect_left(self._centers, top), bisect_right(self._centers, bottom)
+        return self.cells[start : min(end, start + _MAX_NEIGHBOUR_COUNT)]
+
+
+def _find_closest_in_column(cell: TextBox, candidates: list[TextBox]) -> TextBox | None:
+    """Return the cell with the widest overlap on the first line of `candidates` that has one."""
+
+    def get_overlap(other: TextBox) -> float:
+        return min(cell.right, other.right) - max(cell.left, other.left)
+
+    column = [other for other in candidates if get_overlap(other) > 0]
+    first_line = [other for other in column if _is_on_same_line(column[0], other)]
+    return max(first_line, key=get_overlap, default=None)
+
+
+def _is_on_same_line(first: TextBox, second: TextBox) -> bool:
+    line_height = max(first.height, second.height)
+    return abs(first.center_y - second.center_y) <= _MAX_LINE_OFFSET * line_height
+
+
+def _merge_words(words: Iterable[TextBox]) -> Iterator[TextBox]:
+    run: list[TextBox] = []
+    for word in words:
+        if not word.text or word.height <= 0:
+            continue
+        if run and not _is_adjacent(run[-1], word):
+            yield _join_words(run)
+            run = []
+        run.append(word)
+    if run:
+        yield _join_words(run)
+
+
+def _is_adjacent(previous: TextBox, word: TextBox) -> bool:
+    max_left = previous.right + _MAX_WORD_GAP * max(previous.height, word.height)
+    return _is_on_same_line(previous, word) and previous.left <= word.left <= max_left
+
+
+def _join_words(words: list[TextBox]) -> TextBox:
+    # The mean keeps the height of a slightly skewed line close to its font size.
+    return TextBox(
+        text=unicodedata.normalize("NFKC", " ".join(word.text for word in words)),
+        left=words[0].left,
+        top=sum(word.top for word in words) / len(words),
+        right=words[-1].right,
+        bottom=sum(word.bottom for word in words) / len(words),
+    )

@@ -1,0 +1,56 @@
+"""The sender of a message, and the author of a message that was forwarded inline."""
+
+import re
+from dataclasses import dataclass
+
+from couvert.extraction.naming import FORWARD_PREFIXES, MAX_NAME_LENGTH
+from couvert.extraction.text_cleanup import clean_line
+from couvert.extraction.wording import compile_wording, fold_text
+
+_ADDRESS = re.compile(r"[\w.+=%&-][\w.+=%&'-]{0,63}@[\w-]+(?:\.[\w-]+)+")
+_ADDRESS_WITH_BRACKETS = re.compile(rf"[<\[(]? ?(?:mailto:)?{_ADDRESS.pattern} ?[>\])]*")
+_FORWARD_SUBJECT = re.compile(rf"(?:^|[\]:] ?)(?:{'|'.join(FORWARD_PREFIXES)}) ?:", re.IGNORECASE)
+_FORWARD_MARKER = compile_wording("{forward_markers}")
+_QUOTED_FROM = compile_wording(r"(?m)^[> *]*{from_headers} ?:[* ]*(?P<value>.+)")
+_QUOTED_SUBJECT = compile_wording(r"(?m)^[> *]*{subject_headers} ?:[* ]*(?P<value>.*)")
+_MAX_SEARCH_LENGTH = 20_000
+
+
+@dataclass(frozen=True)
+class MailSender:
+    """At least one of `name` and `address` is set. `address` is in lower case."""
+
+    name: str | None
+    address: str | None
+
+    @property
+    def display_name(self) -> str:
+        return self.name or self.address or ""
+
+
+def parse_sender(value: str) -> MailSender | None:
+    """Parse a From header, also in the forms that mail programs quote in a forwarded body."""
+    line = clean_line(value)
+    addresses = _ADDRESS.findall(line)
+    name = _ADDRESS_WITH_BRACKETS.sub("", line).replace("\\", "").strip(" \"'<>*,;")
+    name = re.sub(r"^\((.*)\)$", r"\1", name)
+    if not name and not addresses:
+        return None
+    return MailSender(name[:MAX_NAME_LENGTH] or None, addresses[-1].lower() if addresses else None)
+
+
+def find_forwarded_sender(subject: str, body_text: str) -> MailSender | None:
+    """Return the author of the innermost message that `body_text` quotes as forwarded."""
+    text = body_text[:_MAX_SEARCH_LENGTH]
+    folded_text = fold_text(text)
+    marker = _FORWARD_MARKER.search(folded_text)
+    if not marker and not _FORWARD_SUBJECT.search(subject):
+        return None
+    sender = None
+    for from_line in _QUOTED_FROM.finditer(folded_text, marker.end() if marker else 0):
+        sender = parse_sender(text[from_line.start("value") : from_line.end()])
+        subject_line = _QUOTED_SUBJECT.search(folded_text, from_line.end())
+        # Below a message that is no forward, From lines belong to quoted replies.
+        if not subject_line or not _FORWARD_SUBJECT.search(subject_line["value"]):
+            break
+    return sender
