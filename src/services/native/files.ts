@@ -50,8 +50,7 @@ export const files: FileStore = {
       : [];
     return fileNames.map((fileName): FilePath => `${directory}/${fileName}`);
   },
-  // Android returns `size` as a string, whatever the library's types say.
-  getSizeBytes: async path => Number((await fs.stat(resolvePath(path))).size),
+  getSizeBytes: async path => (await fs.stat(resolvePath(path))).size,
   readText: path => fs.readFile(resolvePath(path), 'utf8'),
   readBase64: path => fs.readFile(resolvePath(path), 'base64'),
   async writeBytes(path, bytes) {

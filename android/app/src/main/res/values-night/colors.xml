@@ -1,0 +1,3 @@
+<resources>
+    <color name="background">#11141D</color>
+</resources>
