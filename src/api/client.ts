@@ -112,6 +112,8 @@ export function createApiClient({ baseUrl, token, onError }: ApiClientOptions) {
       url: http.getUri({ url: urlPath }),
       headers: createHeaders(accountId),
     }),
+    /** Handles the error of such a download like that of any other request. */
+    reportError: onError,
   };
 }
 

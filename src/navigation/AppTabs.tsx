@@ -8,7 +8,6 @@ import { ArchiveScreen } from '../screens/archive/ArchiveScreen';
 import { InvoicesScreen } from '../screens/invoices/InvoicesScreen';
 import { PostboxScreen } from '../screens/postbox/PostboxScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
-import { useUploadProcessor } from '../sync/uploadHooks';
 import { AppTabBar } from './AppTabBar';
 import type { TabParamList } from './types';
 
@@ -23,8 +22,6 @@ function renderScreenLayout({ children }: { children: ReactNode }) {
 }
 
 export function AppTabs() {
-  useUploadProcessor();
-
   return (
     <Tab.Navigator
       backBehavior="firstRoute"

@@ -3,12 +3,14 @@ import type { KeyValueStore } from '../services/types';
 import { activeAccountSlice } from './activeAccountSlice';
 import { pendingLinkSlice } from './pendingLinkSlice';
 import { preferencesSlice } from './preferencesSlice';
+import { uploadProgressSlice } from './uploadProgressSlice';
 import { uploadQueueSlice } from './uploadQueueSlice';
 
 const rootReducer = combineSlices(
   activeAccountSlice,
   pendingLinkSlice,
   preferencesSlice,
+  uploadProgressSlice,
   uploadQueueSlice,
 );
 

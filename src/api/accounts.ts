@@ -1,0 +1,94 @@
+import {
+  type QueryClient,
+  useMutation,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
+import { useActiveAccountId } from '../context/ActiveAccountContext';
+import { useApi } from '../context/ApiContext';
+import { useSession } from '../context/SessionContext';
+import { ACCOUNTS_KEY, PROFILE_KEY } from './queryKeys';
+import type { Schemas } from './types';
+
+export type Account = Schemas['Account'];
+
+export function getCachedAccounts(queryClient: QueryClient): Account[] {
+  return queryClient.getQueryData<Account[]>(ACCOUNTS_KEY) ?? [];
+}
+
+/** Returns a function that inserts or replaces one account in the cached list. */
+export function useCacheAccount() {
+  const queryClient = useQueryClient();
+
+  return async (account: Account) => {
+    // A list request that is in flight can predate `account`.
+    await queryClient.cancelQueries({ queryKey: ACCOUNTS_KEY });
+    const accounts = getCachedAccounts(queryClient);
+    queryClient.setQueryData(
+      ACCOUNTS_KEY,
+      accounts.some(({ id }) => id === account.id)
+        ? accounts.map(cached => (cached.id === account.id ? account : cached))
+        : [...accounts, account],
+    );
+  };
+}
+
+export function useAccounts() {
+  const api = useApi();
+  const { session } = useSession();
+
+  return useQuery({
+    queryKey: ACCOUNTS_KEY,
+    queryFn: async ({ signal }) =>
+      (await api.get('/accounts', { signal })).items,
+    enabled: session !== null,
+    // The user may be returning from an upgrade in the web app.
+    refetchOnWindowFocus: 'always',
+  });
+}
+
+export function useCreateBusinessAccount() {
+  const api = useApi();
+
+  return useMutation({
+    mutationFn: (body: Schemas['NewBusinessAccount']) =>
+      api.post('/accounts', { body }),
+    onSuccess: useCacheAccount(),
+  });
+}
+
+export function useCreatePrivateAccount() {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  const cacheAccount = useCacheAccount();
+
+  return useMutation({
+    mutationFn: (body: Schemas['NewPrivateAccount']) =>
+      api.post('/me/private-account', { body }),
+    onSuccess: account =>
+      Promise.all([
+        cacheAccount(account),
+        queryClient.invalidateQueries({ queryKey: PROFILE_KEY }),
+      ]),
+  });
+}
+
+export function useRequestRedirecting() {
+  const api = useApi();
+  const accountId = useActiveAccountId();
+
+  return useMutation({
+    mutationFn: () => api.post('/account/redirecting', { accountId }),
+    onSuccess: useCacheAccount(),
+  });
+}
+
+export function useStopRedirecting() {
+  const api = useApi();
+  const accountId = useActiveAccountId();
+
+  return useMutation({
+    mutationFn: () => api.delete('/account/redirecting', { accountId }),
+    onSuccess: useCacheAccount(),
+  });
+}

@@ -1,0 +1,33 @@
+import { useMutation } from '@tanstack/react-query';
+import { useApi } from '../context/ApiContext';
+import { useCacheAccount } from './accounts';
+import { useCacheProfile } from './profile';
+import type { Schemas } from './types';
+
+/** Requests the deletion of the account `accountId`, or of the user's login if it is null. */
+export function useRequestDeletion(accountId: string | null) {
+  const api = useApi();
+  const cacheAccount = useCacheAccount();
+  const cacheProfile = useCacheProfile();
+
+  return useMutation({
+    mutationFn: (body: Schemas['PasswordConfirmation']) =>
+      accountId === null
+        ? api.post('/me/deletion', { body }).then(cacheProfile)
+        : api.post('/account/deletion', { accountId, body }).then(cacheAccount),
+  });
+}
+
+/** Cancels the deletion of the account `accountId`, or of the user's login if it is null. */
+export function useCancelDeletion(accountId: string | null) {
+  const api = useApi();
+  const cacheAccount = useCacheAccount();
+  const cacheProfile = useCacheProfile();
+
+  return useMutation({
+    mutationFn: () =>
+      accountId === null
+        ? api.delete('/me/deletion').then(cacheProfile)
+        : api.delete('/account/deletion', { accountId }).then(cacheAccount),
+  });
+}

@@ -1,0 +1,39 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { useApi } from '../context/ApiContext';
+import { useCacheAccount } from './accounts';
+import type { Schemas } from './types';
+
+export type Invitation = Schemas['Invitation'];
+
+export function useInvitation(token: string) {
+  const api = useApi();
+
+  return useQuery({
+    queryKey: ['invitation', token],
+    queryFn: ({ signal }) =>
+      api.post('/invitations/preview', { body: { token }, signal }),
+    gcTime: 0,
+    meta: { persist: false },
+  });
+}
+
+/** Creates a login for an invitee who has none. */
+export function useJoinWithNewLogin() {
+  const api = useApi();
+
+  return useMutation({
+    mutationFn: (body: Schemas['InvitationJoin']) =>
+      api.post('/invitations/join', { body }),
+  });
+}
+
+/** Adds the signed-in user to the inviting account. */
+export function useAcceptInvitation() {
+  const api = useApi();
+
+  return useMutation({
+    mutationFn: (token: string) =>
+      api.post('/invitations/accept', { body: { token } }),
+    onSuccess: useCacheAccount(),
+  });
+}

@@ -1,0 +1,74 @@
+import {
+  useMutation,
+  useMutationState,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
+import { useApi } from '../context/ApiContext';
+import { PROFILE_KEY } from './queryKeys';
+import type { Schemas } from './types';
+
+export type Profile = Schemas['Profile'];
+
+type NotificationChange = Schemas['NotificationChange'];
+
+const NOTIFICATION_MUTATION_KEY = ['notifications'];
+
+export function useCacheProfile() {
+  const queryClient = useQueryClient();
+
+  return async (profile: Profile) => {
+    await queryClient.cancelQueries({ queryKey: PROFILE_KEY });
+    queryClient.setQueryData(PROFILE_KEY, profile);
+  };
+}
+
+export function useProfile() {
+  const api = useApi();
+
+  return useQuery({
+    queryKey: PROFILE_KEY,
+    queryFn: ({ signal }) => api.get('/me', { signal }),
+  });
+}
+
+export function useUpdateProfile() {
+  const api = useApi();
+
+  return useMutation({
+    mutationFn: (body: Schemas['ProfileChange']) => api.patch('/me', { body }),
+    onSuccess: useCacheProfile(),
+  });
+}
+
+export function useUpdateNotifications(onError: (error: unknown) => void) {
+  const api = useApi();
+
+  return useMutation({
+    mutationKey: NOTIFICATION_MUTATION_KEY,
+    // Changes run in sequence, so that the last response contains all of them.
+    scope: { id: 'notifications' },
+    mutationFn: (body: NotificationChange) =>
+      api.patch('/me/notifications', { body }),
+    onSuccess: useCacheProfile(),
+    onError,
+  });
+}
+
+/** Returns the merged notification changes that the server has not yet confirmed. */
+export function usePendingNotificationChange(): NotificationChange {
+  const changes = useMutationState({
+    filters: { mutationKey: NOTIFICATION_MUTATION_KEY, status: 'pending' },
+    select: mutation => mutation.state.variables,
+  });
+  return Object.assign({}, ...changes);
+}
+
+export function useChangePassword() {
+  const api = useApi();
+
+  return useMutation({
+    mutationFn: (body: Schemas['PasswordChange']) =>
+      api.put('/me/password', { body }),
+  });
+}

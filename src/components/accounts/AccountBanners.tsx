@@ -1,0 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { useProfile } from '../../api/profile';
+import { useActiveAccount } from '../../context/ActiveAccountContext';
+import { spacing } from '../../theme/tokens';
+import { InlineAlert } from '../ui/InlineAlert';
+import { DeletionBanner } from './DeletionBanner';
+
+/** Announces a pending deletion and an unverified address. Renders nothing if there is neither. */
+export function AccountBanners({ style }: { style?: StyleProp<ViewStyle> }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const account = useActiveAccount();
+  const loginDeletionDueAt = useProfile().data?.deletionDueAt;
+
+  if (
+    !account.needsAddressVerification &&
+    !account.deletionDueAt &&
+    !loginDeletionDueAt
+  ) {
+    return null;
+  }
+  return (
+    <View style={[styles.banners, style]}>
+      {loginDeletionDueAt && (
+        <DeletionBanner accountId={null} dueAt={loginDeletionDueAt} canCancel />
+      )}
+      {account.deletionDueAt && (
+        <DeletionBanner
+          accountId={account.id}
+          dueAt={account.deletionDueAt}
+          canCancel={account.permissions.includes('delete_account')}
+        />
+      )}
+      {account.needsAddressVerification && (
+        <InlineAlert
+          icon="home"
+          title={t('accounts.verification.title')}
+          message={t('accounts.verification.bannerMessage')}
+          onPress={() => navigation.navigate('AddressVerification')}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banners: { gap: spacing.sm },
+});

@@ -1,0 +1,68 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useActiveAccount } from '../../context/ActiveAccountContext';
+import { useDisclosure } from '../../hooks/useDisclosure';
+import { createThemedStyles } from '../../theme/createThemedStyles';
+import { maxFontScales } from '../../theme/tokens';
+import { AppText } from '../ui/AppText';
+import { Icon } from '../ui/Icon';
+import { Touchable } from '../ui/Touchable';
+import { AccountAvatar } from './AccountAvatar';
+import { AccountSheet } from './AccountSheet';
+
+/** Names the active account in the bar of a tab and opens the account sheet. */
+export function AccountSwitcher() {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const account = useActiveAccount();
+  const sheet = useDisclosure();
+  const name =
+    account.type === 'private' ? t('accounts.types.private') : account.name;
+
+  return (
+    <>
+      <Touchable
+        aria-label={t('accounts.switcher.label', { name })}
+        onPress={sheet.open}
+        style={styles.target}
+      >
+        <View style={styles.pill}>
+          <AccountAvatar account={account} size={28} />
+          <AppText
+            variant="label"
+            weight="semibold"
+            numberOfLines={1}
+            maxFontSizeMultiplier={maxFontScales.bar}
+            style={styles.name}
+          >
+            {name}
+          </AppText>
+          <Icon name="chevron-down" size={16} color="tertiary" />
+        </View>
+      </Touchable>
+      <AccountSheet isOpen={sheet.isOpen} onClose={sheet.close} />
+    </>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, radii, sizes, spacing }) => ({
+  target: {
+    minHeight: sizes.touchTarget,
+    maxWidth: 220,
+    flexShrink: 1,
+    justifyContent: 'center',
+  },
+  pill: {
+    minHeight: 40,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingLeft: 6,
+    paddingRight: 10,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radii.full,
+    backgroundColor: colors.background,
+  },
+  name: { flexShrink: 1 },
+}));

@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+import { useCancelDeletion } from '../../api/deletion';
+import { formatDate } from '../../utils/dates';
+import { InlineAlert } from '../ui/InlineAlert';
+import { useToast } from '../ui/ToastProvider';
+
+interface DeletionBannerProps {
+  /** Null stands for the user's login. */
+  accountId: string | null;
+  dueAt: string;
+  canCancel: boolean;
+}
+
+export function DeletionBanner({
+  accountId,
+  dueAt,
+  canCancel,
+}: DeletionBannerProps) {
+  const { t } = useTranslation();
+  const { showToast, showErrorToast } = useToast();
+  const cancellation = useCancelDeletion(accountId);
+  const subject = accountId === null ? 'login' : 'account';
+
+  function cancelDeletion() {
+    cancellation
+      .mutateAsync()
+      .then(() => showToast(t('accounts.deletion.cancelled')), showErrorToast);
+  }
+
+  return (
+    <InlineAlert
+      tone="warning"
+      icon="trash"
+      title={t(`accounts.deletion.dueDate.${subject}`, {
+        date: formatDate(dueAt),
+      })}
+      message={canCancel ? undefined : t('accounts.deletion.ownerOnly')}
+      action={
+        canCancel
+          ? { label: t('accounts.deletion.cancel'), onPress: cancelDeletion }
+          : undefined
+      }
+    />
+  );
+}

@@ -1,0 +1,121 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { Trans, useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { z } from 'zod';
+import type { Account } from '../../api/accounts';
+import { useRequestDeletion } from '../../api/deletion';
+import { useFormSubmission } from '../../hooks/useFormSubmission';
+import { useSheetCompletion } from '../../hooks/useSheetCompletion';
+import { spacing } from '../../theme/tokens';
+import { addCalendarDays, formatDate, getToday } from '../../utils/dates';
+import { AppText } from '../ui/AppText';
+import { BottomSheet, type SheetProps } from '../ui/BottomSheet';
+import { Button } from '../ui/Button';
+import { FormPasswordField } from '../ui/FormFields';
+import { IconTile } from '../ui/IconTile';
+import { type Fact, FactList } from './FactList';
+import { currentPasswordSchema } from './fieldSchemas';
+import { SubmitButton } from './SubmitButton';
+
+const GRACE_PERIOD_DAYS = 30;
+
+const ACCOUNT_FACTS: Fact[] = [
+  { icon: 'documents-outline', textKey: 'accounts.deletion.scope.documents' },
+  { icon: 'receipt-outline', textKey: 'accounts.deletion.scope.invoices' },
+  { icon: 'people-outline', textKey: 'accounts.deletion.scope.partners' },
+];
+
+const LOGIN_FACTS: Fact[] = [
+  { icon: 'person-outline', textKey: 'accounts.deletion.scope.profile' },
+  { icon: 'briefcase-outline', textKey: 'accounts.deletion.scope.memberships' },
+];
+
+const formSchema = z.object({ password: currentPasswordSchema });
+
+type DeletionSheetProps = SheetProps & {
+  /** Null deletes the user's login. */
+  account: Account | null;
+};
+
+export function DeletionSheet({
+  isOpen,
+  onClose,
+  account,
+}: DeletionSheetProps) {
+  const { t } = useTranslation();
+  const subject = account?.type ?? 'login';
+  const title = t(`accounts.deletion.title.${subject}`);
+
+  return (
+    <BottomSheet isOpen={isOpen} onClose={onClose} title={title} isHeaderHidden>
+      <View style={styles.header}>
+        <IconTile icon="trash-outline" tone="danger" shape="circle" size={64} />
+        <AppText role="heading" variant="heading" align="center">
+          {title}
+        </AppText>
+        <AppText color="tertiary" align="center">
+          <Trans
+            i18nKey={`accounts.deletion.body.${subject}`}
+            values={{
+              date: formatDate(addCalendarDays(getToday(), GRACE_PERIOD_DAYS)),
+            }}
+            components={{ bold: <AppText weight="semibold" /> }}
+          />
+        </AppText>
+      </View>
+      <FactList facts={account ? ACCOUNT_FACTS : LOGIN_FACTS} />
+      <DeletionForm accountId={account?.id ?? null} onClose={onClose} />
+    </BottomSheet>
+  );
+}
+
+function DeletionForm({
+  accountId,
+  onClose,
+}: {
+  accountId: string | null;
+  onClose: () => void;
+}) {
+  const { t } = useTranslation();
+  const completeSheet = useSheetCompletion(
+    onClose,
+    t('accounts.deletion.requested'),
+  );
+  const request = useRequestDeletion(accountId);
+  const form = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: { password: '' },
+  });
+  const submission = useFormSubmission(form, values =>
+    request.mutateAsync(values).then(completeSheet),
+  );
+
+  return (
+    <>
+      <FormPasswordField
+        control={form.control}
+        name="password"
+        label={t('accounts.deletion.password')}
+        returnKeyType="done"
+      />
+      <View style={styles.buttons}>
+        <SubmitButton
+          label={t('accounts.deletion.submit')}
+          variant="destructive"
+          submission={submission}
+        />
+        <Button
+          label={t('accounts.deletion.keep')}
+          variant="outlined"
+          onPress={onClose}
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { alignItems: 'center', gap: spacing.sm, paddingTop: spacing.md },
+  buttons: { gap: spacing.sm },
+});

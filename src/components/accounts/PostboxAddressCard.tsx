@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useActiveAccount } from '../../context/ActiveAccountContext';
+import { useCopyToClipboard } from '../../hooks/useCopyToClipboard';
+import { spacing } from '../../theme/tokens';
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+
+export function PostboxAddressCard() {
+  const { t } = useTranslation();
+  const { postboxEmail } = useActiveAccount();
+  const copyToClipboard = useCopyToClipboard();
+
+  return (
+    <Card style={styles.card}>
+      <AppText
+        variant="caption"
+        weight="medium"
+        color="tertiary"
+        align="center"
+      >
+        {t('accounts.postboxAddress.title')}
+      </AppText>
+      <AppText weight="semibold" align="center" selectable>
+        {postboxEmail}
+      </AppText>
+      <Button
+        label={t('accounts.postboxAddress.copy')}
+        icon="copy-outline"
+        variant="tinted"
+        size="small"
+        onPress={() => copyToClipboard(postboxEmail)}
+        style={styles.button}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.xs },
+  button: { marginTop: spacing.sm },
+});

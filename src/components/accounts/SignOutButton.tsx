@@ -1,0 +1,55 @@
+import { useTranslation } from 'react-i18next';
+import { useRevokeSession } from '../../api/auth';
+import { useServices } from '../../context/ServicesContext';
+import { useSession } from '../../context/SessionContext';
+import { useDisclosure } from '../../hooks/useDisclosure';
+import {
+  useDiscardUnsentUploads,
+  useUnsentUploadCount,
+} from '../../sync/uploadHooks';
+import { Button, type ButtonProps } from '../ui/Button';
+import { ConfirmSheet } from '../ui/ConfirmSheet';
+
+/** Signs out, after a warning if that would delete unsent scans or files. */
+export function SignOutButton({ variant }: Pick<ButtonProps, 'variant'>) {
+  const { t } = useTranslation();
+  const { crashReporter } = useServices();
+  const { endSession } = useSession();
+  const revocation = useRevokeSession();
+  const unsentCount = useUnsentUploadCount();
+  const discardUnsentUploads = useDiscardUnsentUploads();
+  const warning = useDisclosure();
+
+  // The last upload can finish while the warning is open.
+  if (warning.isOpen && unsentCount === 0) {
+    warning.close();
+  }
+
+  async function signOut() {
+    await discardUnsentUploads().catch(crashReporter.recordError);
+    // Not awaited: the phone deletes its token and data even if the server is unreachable.
+    revocation.mutate();
+    endSession();
+  }
+
+  return (
+    <>
+      <Button
+        label={t('accounts.signOut.action')}
+        icon="log-out-outline"
+        variant={variant}
+        onPress={unsentCount > 0 ? warning.open : signOut}
+      />
+      <ConfirmSheet
+        isOpen={warning.isOpen}
+        onClose={warning.close}
+        icon="cloud-upload-outline"
+        title={t('accounts.signOut.title')}
+        body={t('accounts.signOut.unsentWarning', { count: unsentCount })}
+        confirmLabel={t('accounts.signOut.confirm')}
+        cancelLabel={t('accounts.signOut.cancel')}
+        onConfirm={signOut}
+      />
+    </>
+  );
+}

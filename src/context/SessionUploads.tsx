@@ -1,0 +1,12 @@
+import { useUploadProcessor } from '../sync/uploadHooks';
+import { useSession } from './SessionContext';
+
+function UploadProcessor() {
+  useUploadProcessor();
+  return null;
+}
+
+/** Sends queued uploads for the whole session, so that an account switch interrupts no transfer. */
+export function SessionUploads() {
+  return useSession().session && <UploadProcessor />;
+}

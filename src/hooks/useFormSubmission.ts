@@ -1,0 +1,37 @@
+import { useState } from 'react';
+import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import { setServerFieldErrors } from '../api/fieldErrors';
+
+/**
+ * Validates `form` and passes its values to `onSubmit`. If `onSubmit` rejects, the server's field
+ * errors appear on their fields, and any other failure is returned as `error`.
+ */
+export function useFormSubmission<Values extends FieldValues, Output>(
+  form: UseFormReturn<Values, unknown, Output>,
+  onSubmit: (values: Output) => Promise<unknown>,
+) {
+  const [error, setError] = useState<unknown>(null);
+  const { isSubmitting } = form.formState;
+
+  async function submitValues(values: Output) {
+    try {
+      await onSubmit(values);
+    } catch (submitError) {
+      if (!setServerFieldErrors(submitError, form)) {
+        setError(submitError);
+      }
+    }
+  }
+
+  function submitForm() {
+    // The keyboard's return key still works while the submit button is disabled.
+    if (!isSubmitting) {
+      setError(null);
+      form.handleSubmit(submitValues)();
+    }
+  }
+
+  return { submitForm, isSubmitting, error };
+}
+
+export type FormSubmission = ReturnType<typeof useFormSubmission>;

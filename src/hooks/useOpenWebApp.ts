@@ -1,0 +1,14 @@
+import { useToast } from '../components/ui/ToastProvider';
+import { useActiveAccount } from '../context/ActiveAccountContext';
+import { useServices } from '../context/ServicesContext';
+
+/** Returns a function that opens the active account's plan page in the system browser. */
+export function useOpenWebApp(): () => void {
+  const { links } = useServices();
+  const { webAppUrl } = useActiveAccount();
+  const { showErrorToast } = useToast();
+
+  return () => {
+    links.openInBrowser(webAppUrl).catch(showErrorToast);
+  };
+}

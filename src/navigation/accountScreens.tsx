@@ -1,0 +1,46 @@
+import { BusinessAccountScreen } from '../screens/business/BusinessAccountScreen';
+import { CreateBusinessAccountScreen } from '../screens/business/CreateBusinessAccountScreen';
+import { AddPrivateAccountScreen } from '../screens/settings/AddPrivateAccountScreen';
+import { AddressVerificationScreen } from '../screens/settings/AddressVerificationScreen';
+import { ChangeAddressScreen } from '../screens/settings/ChangeAddressScreen';
+import { ChangePasswordScreen } from '../screens/settings/ChangePasswordScreen';
+import { NotificationsScreen } from '../screens/settings/NotificationsScreen';
+import type { PostalAddress } from '../api/addressVerification';
+import { Stack } from './stack';
+
+export type AccountParamList = {
+  AddPrivateAccount: undefined;
+  AddressVerification: undefined;
+  ChangeAddress: { address: PostalAddress };
+  CreateBusinessAccount: undefined;
+  BusinessAccount: undefined;
+  ChangePassword: undefined;
+  Notifications: undefined;
+};
+
+/** These screens need no active account, so the Account Picker can open them too. */
+export const userScreens = (
+  <Stack.Group>
+    <Stack.Screen
+      name="AddPrivateAccount"
+      component={AddPrivateAccountScreen}
+    />
+    <Stack.Screen
+      name="AddressVerification"
+      component={AddressVerificationScreen}
+    />
+    <Stack.Screen name="ChangeAddress" component={ChangeAddressScreen} />
+    <Stack.Screen
+      name="CreateBusinessAccount"
+      component={CreateBusinessAccountScreen}
+    />
+  </Stack.Group>
+);
+
+export const settingsScreens = (
+  <Stack.Group>
+    <Stack.Screen name="BusinessAccount" component={BusinessAccountScreen} />
+    <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
+    <Stack.Screen name="Notifications" component={NotificationsScreen} />
+  </Stack.Group>
+);

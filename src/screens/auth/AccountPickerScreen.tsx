@@ -1,0 +1,102 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAccounts } from '../../api/accounts';
+import { useProfile } from '../../api/profile';
+import { Logo } from '../../assets/Logo';
+import { DeletionBanner } from '../../components/accounts/DeletionBanner';
+import { DeletionSheet } from '../../components/accounts/DeletionSheet';
+import { SignOutButton } from '../../components/accounts/SignOutButton';
+import { AppText } from '../../components/ui/AppText';
+import { Button } from '../../components/ui/Button';
+import { ListPlaceholder } from '../../components/ui/ListPlaceholder';
+import { OfflineIndicator } from '../../components/ui/OfflineIndicator';
+import { QueryError } from '../../components/ui/QueryError';
+import { Screen } from '../../components/ui/Screen';
+import { ScrollContent } from '../../components/ui/ScrollContent';
+import { useDisclosure } from '../../hooks/useDisclosure';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { spacing } from '../../theme/tokens';
+import { AccountSections } from './AccountSections';
+
+export function AccountPickerScreen() {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const isOnline = useIsOnline();
+  const { data: accounts, error, refetch } = useAccounts();
+  const { data: profile } = useProfile();
+  const deletionSheet = useDisclosure();
+  const hasNoAccount = accounts?.length === 0;
+
+  return (
+    <Screen>
+      {isOnline ? (
+        <View style={{ height: insets.top }} />
+      ) : (
+        <OfflineIndicator />
+      )}
+      <ScrollContent onRefresh={refetch} contentContainerStyle={styles.content}>
+        <Logo shape="square" size={48} />
+        <View style={styles.greeting}>
+          <AppText role="heading" variant="display">
+            {profile
+              ? t('accounts.picker.greetingWithName', {
+                  name: profile.name.split(' ')[0],
+                })
+              : t('accounts.picker.greeting')}
+          </AppText>
+          <AppText color="tertiary">
+            {t(
+              hasNoAccount
+                ? 'accounts.picker.empty'
+                : 'accounts.picker.instruction',
+            )}
+          </AppText>
+        </View>
+        {profile?.deletionDueAt && (
+          <DeletionBanner
+            accountId={null}
+            dueAt={profile.deletionDueAt}
+            canCancel
+          />
+        )}
+        {accounts && <AccountSections accounts={accounts} />}
+        {!accounts && error && (
+          <QueryError error={error} onRetry={() => refetch()} />
+        )}
+        {!accounts && !error && (
+          <View style={styles.placeholder}>
+            <ListPlaceholder
+              rowCount={2}
+              rowHeight={74}
+              leadingSize={{ width: 48, height: 48 }}
+            />
+          </View>
+        )}
+        <View style={styles.footer}>
+          {hasNoAccount && !profile?.deletionDueAt && (
+            <Button
+              label={t('settings.data.deleteLogin')}
+              variant="destructiveText"
+              onPress={deletionSheet.open}
+            />
+          )}
+          <SignOutButton variant="text" />
+        </View>
+      </ScrollContent>
+      <DeletionSheet
+        isOpen={deletionSheet.isOpen}
+        onClose={deletionSheet.close}
+        account={null}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.lg, paddingTop: spacing.lg },
+  greeting: { gap: spacing.sm },
+  // The placeholder brings its own screen margin.
+  placeholder: { flexGrow: 1, minHeight: 188, margin: -spacing.md },
+  footer: { flexGrow: 1, justifyContent: 'flex-end' },
+});

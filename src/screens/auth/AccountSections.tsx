@@ -1,0 +1,93 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { Account } from '../../api/accounts';
+import { AccountAvatar } from '../../components/accounts/AccountAvatar';
+import { describeAccount } from '../../components/accounts/describeAccount';
+import { AppText } from '../../components/ui/AppText';
+import { Card } from '../../components/ui/Card';
+import { IconTile } from '../../components/ui/IconTile';
+import { OptionCard } from '../../components/ui/OptionCard';
+import { Section } from '../../components/ui/Section';
+import { accountSelected } from '../../store/activeAccountSlice';
+import { useAppDispatch } from '../../store/hooks';
+import { spacing } from '../../theme/tokens';
+
+const AVATAR_SIZE = 48;
+
+/** The private and the business section of the Account Picker. */
+export function AccountSections({ accounts }: { accounts: Account[] }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const privateAccount = accounts.find(({ type }) => type === 'private');
+  const businessAccounts = accounts.filter(({ type }) => type === 'business');
+
+  return (
+    <>
+      <Section title={t('accounts.types.private')}>
+        {privateAccount ? (
+          <AccountCard account={privateAccount} />
+        ) : (
+          <NewAccountCard
+            label={t('accounts.addPrivate.action')}
+            onPress={() => navigation.navigate('AddPrivateAccount')}
+          />
+        )}
+      </Section>
+      <Section title={t('accounts.types.business')}>
+        {businessAccounts.map(account => (
+          <AccountCard key={account.id} account={account} />
+        ))}
+        <NewAccountCard
+          label={t('business.create.action')}
+          onPress={() => navigation.navigate('CreateBusinessAccount')}
+        />
+      </Section>
+    </>
+  );
+}
+
+function AccountCard({ account }: { account: Account }) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+
+  return (
+    <OptionCard
+      title={account.name}
+      subtitle={describeAccount(account, t)}
+      leading={<AccountAvatar account={account} size={AVATAR_SIZE} />}
+      onPress={() => dispatch(accountSelected(account.id))}
+    />
+  );
+}
+
+function NewAccountCard({
+  label,
+  onPress,
+}: {
+  label: string;
+  onPress: () => void;
+}) {
+  return (
+    <Card
+      variant="dashed"
+      aria-label={label}
+      onPress={onPress}
+      style={styles.newAccountCard}
+    >
+      <IconTile icon="add" size={AVATAR_SIZE} />
+      <AppText weight="semibold" color="accent" style={styles.label}>
+        {label}
+      </AppText>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  newAccountCard: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.row,
+  },
+  label: { flex: 1 },
+});

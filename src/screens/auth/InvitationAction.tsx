@@ -1,0 +1,89 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type Invitation, useAcceptInvitation } from '../../api/invitations';
+import { useProfile } from '../../api/profile';
+import { SignOutButton } from '../../components/accounts/SignOutButton';
+import { AppText } from '../../components/ui/AppText';
+import { Button } from '../../components/ui/Button';
+import { Card } from '../../components/ui/Card';
+import { ErrorAlert } from '../../components/ui/ErrorAlert';
+import { useSession } from '../../context/SessionContext';
+import { accountSelected } from '../../store/activeAccountSlice';
+import { useAppDispatch } from '../../store/hooks';
+import { linkHandled } from '../../store/pendingLinkSlice';
+import { NewLoginForm } from './NewLoginForm';
+
+interface InvitationActionProps {
+  token: string;
+  invitation: Invitation;
+}
+
+/** The step that accepts `invitation`, which depends on who is signed in and who has a login. */
+export function InvitationAction({ token, invitation }: InvitationActionProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { session } = useSession();
+
+  if (session) {
+    return <SignedInAction token={token} invitation={invitation} />;
+  }
+  if (!invitation.hasLogin) {
+    return <NewLoginForm token={token} />;
+  }
+  return (
+    <ActionCard text={t('errors.codes.invitation_requires_sign_in')}>
+      <Button
+        label={t('auth.invitation.signIn')}
+        onPress={() =>
+          navigation.navigate('SignIn', { email: invitation.email })
+        }
+      />
+    </ActionCard>
+  );
+}
+
+function SignedInAction({ token, invitation }: InvitationActionProps) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const acceptance = useAcceptInvitation();
+  const email = useProfile().data?.email;
+
+  function acceptInvitation() {
+    acceptance.mutate(token, {
+      onSuccess: account => {
+        dispatch(linkHandled());
+        dispatch(accountSelected(account.id));
+      },
+    });
+  }
+
+  if (email !== undefined && email !== invitation.email) {
+    return (
+      <ActionCard text={t('auth.invitation.otherUser', { email })}>
+        <SignOutButton variant="tinted" />
+      </ActionCard>
+    );
+  }
+  return (
+    <ActionCard text={t('auth.invitation.existingLogin')}>
+      <ErrorAlert error={acceptance.error} />
+      <Button
+        label={t('auth.invitation.submit')}
+        isPending={acceptance.isPending}
+        onPress={acceptInvitation}
+      />
+    </ActionCard>
+  );
+}
+
+function ActionCard({ text, children }: { text: string; children: ReactNode }) {
+  return (
+    <Card variant="form">
+      <AppText color="secondary" align="center">
+        {text}
+      </AppText>
+      {children}
+    </Card>
+  );
+}

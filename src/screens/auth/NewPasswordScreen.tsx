@@ -1,0 +1,91 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { useConfirmPasswordReset } from '../../api/auth';
+import {
+  codeSchema,
+  newPasswordSchema,
+} from '../../components/accounts/fieldSchemas';
+import {
+  FormIntro,
+  INTRO_MARK_SIZE,
+} from '../../components/accounts/FormIntro';
+import {
+  createSubmitKeyProps,
+  NEW_PASSWORD_INPUT_PROPS,
+} from '../../components/accounts/inputProps';
+import { SubmitButton } from '../../components/accounts/SubmitButton';
+import { AppBar } from '../../components/ui/AppBar';
+import { Card } from '../../components/ui/Card';
+import { FormContent } from '../../components/ui/FormContent';
+import {
+  FormCodeField,
+  FormPasswordField,
+} from '../../components/ui/FormFields';
+import { IconTile } from '../../components/ui/IconTile';
+import { Screen } from '../../components/ui/Screen';
+import { useFormSubmission } from '../../hooks/useFormSubmission';
+import type { RootScreenProps } from '../../navigation/types';
+import { ResendCodeLink } from './ResendCodeLink';
+
+const formSchema = z.object({
+  code: codeSchema,
+  newPassword: newPasswordSchema,
+});
+
+export function NewPasswordScreen({ route }: RootScreenProps<'NewPassword'>) {
+  const { email, challenge } = route.params;
+  const { t } = useTranslation();
+  const confirmation = useConfirmPasswordReset();
+  const form = useForm({
+    resolver: zodResolver(formSchema),
+    mode: 'onTouched',
+    defaultValues: { code: '', newPassword: '' },
+  });
+  const submission = useFormSubmission(form, values =>
+    confirmation.mutateAsync({ challengeId: challenge.challengeId, ...values }),
+  );
+
+  return (
+    <Screen>
+      <AppBar variant="plain" />
+      <FormContent>
+        <FormIntro
+          mark={
+            <IconTile
+              icon="lock-open-outline"
+              shape="circle"
+              size={INTRO_MARK_SIZE}
+            />
+          }
+          title={t('auth.newPassword.title')}
+          subtitle={t('auth.newPassword.sentTo')}
+          emphasis={email}
+        />
+        <Card variant="form">
+          <FormCodeField
+            control={form.control}
+            name="code"
+            label={t('auth.code.label')}
+            autoFocus
+            onComplete={() => form.setFocus('newPassword')}
+          />
+          <FormPasswordField
+            control={form.control}
+            name="newPassword"
+            label={t('accounts.fields.newPassword')}
+            hint={t('accounts.fields.passwordHint')}
+            {...NEW_PASSWORD_INPUT_PROPS}
+            {...createSubmitKeyProps(submission.submitForm)}
+          />
+          <SubmitButton
+            label={t('auth.newPassword.submit')}
+            submission={submission}
+          />
+          <ResendCodeLink challenge={challenge} />
+        </Card>
+      </FormContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,74 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { useRequestPasswordReset } from '../../api/auth';
+import { emailSchema } from '../../components/accounts/fieldSchemas';
+import {
+  FormIntro,
+  INTRO_MARK_SIZE,
+} from '../../components/accounts/FormIntro';
+import {
+  createSubmitKeyProps,
+  EMAIL_INPUT_PROPS,
+} from '../../components/accounts/inputProps';
+import { SubmitButton } from '../../components/accounts/SubmitButton';
+import { AppBar } from '../../components/ui/AppBar';
+import { Card } from '../../components/ui/Card';
+import { FormContent } from '../../components/ui/FormContent';
+import { FormTextField } from '../../components/ui/FormFields';
+import { IconTile } from '../../components/ui/IconTile';
+import { Screen } from '../../components/ui/Screen';
+import { useFormSubmission } from '../../hooks/useFormSubmission';
+import type { RootScreenProps } from '../../navigation/types';
+
+const formSchema = z.object({ email: emailSchema });
+
+export function PasswordResetScreen({
+  navigation,
+  route,
+}: RootScreenProps<'PasswordReset'>) {
+  const { t } = useTranslation();
+  const resetRequest = useRequestPasswordReset();
+  const form = useForm({
+    resolver: zodResolver(formSchema),
+    mode: 'onTouched',
+    defaultValues: route.params,
+  });
+  const submission = useFormSubmission(form, async ({ email }) => {
+    const challenge = await resetRequest.mutateAsync(email);
+    navigation.navigate('NewPassword', { email, challenge });
+  });
+
+  return (
+    <Screen>
+      <AppBar variant="plain" />
+      <FormContent>
+        <FormIntro
+          mark={
+            <IconTile
+              icon="key-outline"
+              shape="circle"
+              size={INTRO_MARK_SIZE}
+            />
+          }
+          title={t('auth.passwordReset.title')}
+          subtitle={t('auth.passwordReset.subtitle')}
+        />
+        <Card variant="form">
+          <FormTextField
+            control={form.control}
+            name="email"
+            label={t('accounts.fields.email')}
+            {...EMAIL_INPUT_PROPS}
+            {...createSubmitKeyProps(submission.submitForm)}
+          />
+          <SubmitButton
+            label={t('auth.passwordReset.submit')}
+            submission={submission}
+          />
+        </Card>
+      </FormContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+import { useConfirmCode } from '../../api/auth';
+import { CodeForm } from '../../components/accounts/CodeForm';
+import {
+  FormIntro,
+  INTRO_MARK_SIZE,
+} from '../../components/accounts/FormIntro';
+import { AppBar } from '../../components/ui/AppBar';
+import { FormContent } from '../../components/ui/FormContent';
+import { IconTile } from '../../components/ui/IconTile';
+import { Screen } from '../../components/ui/Screen';
+import type { RootScreenProps } from '../../navigation/types';
+import { ResendCodeLink } from './ResendCodeLink';
+
+export function SignInCodeScreen({ route }: RootScreenProps<'SignInCode'>) {
+  const { purpose, email, challenge } = route.params;
+  const { t } = useTranslation();
+  const confirmation = useConfirmCode(purpose);
+
+  return (
+    <Screen>
+      <AppBar variant="plain" />
+      <FormContent>
+        <FormIntro
+          mark={
+            <IconTile
+              icon="mail-unread-outline"
+              shape="circle"
+              size={INTRO_MARK_SIZE}
+            />
+          }
+          title={t('auth.code.title')}
+          subtitle={t('auth.code.sentTo')}
+          emphasis={email}
+        />
+        <CodeForm
+          autoFocus
+          onSubmit={code =>
+            confirmation.mutateAsync({
+              challengeId: challenge.challengeId,
+              code,
+            })
+          }
+        >
+          <ResendCodeLink challenge={challenge} />
+        </CodeForm>
+      </FormContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,125 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useInvalidateAfterEvent } from '../../api/invalidation';
+import { useMembers } from '../../api/members';
+import { AccountAvatar } from '../../components/accounts/AccountAvatar';
+import { ActionBar } from '../../components/ui/ActionBar';
+import { AppBar } from '../../components/ui/AppBar';
+import { AppText } from '../../components/ui/AppText';
+import { Button } from '../../components/ui/Button';
+import { Card } from '../../components/ui/Card';
+import { InlineAlert } from '../../components/ui/InlineAlert';
+import { ListGroup } from '../../components/ui/ListGroup';
+import { ListPlaceholder } from '../../components/ui/ListPlaceholder';
+import { QueryState } from '../../components/ui/QueryState';
+import { Screen } from '../../components/ui/Screen';
+import { ScrollContent } from '../../components/ui/ScrollContent';
+import { Section } from '../../components/ui/Section';
+import { useActiveAccount } from '../../context/ActiveAccountContext';
+import { useDisclosure } from '../../hooks/useDisclosure';
+import { spacing } from '../../theme/tokens';
+import { BusinessBankAccounts } from './BusinessBankAccounts';
+import { InviteSheet } from './InviteSheet';
+import { MemberRow } from './MemberRow';
+import { MemberSheet } from './MemberSheet';
+
+export function BusinessAccountScreen() {
+  const { t } = useTranslation();
+  const canManageMembers =
+    useActiveAccount().permissions.includes('manage_members');
+  const membersQuery = useMembers();
+  const invalidateAfterEvent = useInvalidateAfterEvent();
+  const inviteSheet = useDisclosure();
+  const [selectedMemberId, setSelectedMemberId] = useState<string | null>(null);
+  const selectedMember = membersQuery.data?.find(
+    ({ id, canManage }) => canManage && id === selectedMemberId,
+  );
+
+  return (
+    <Screen>
+      <AppBar title={t('business.title')} />
+      <QueryState
+        query={membersQuery}
+        placeholder={
+          <ListPlaceholder
+            rowCount={5}
+            rowHeight={70}
+            leadingSize={{ width: 40, height: 40 }}
+          />
+        }
+      >
+        {members => (
+          <>
+            <ScrollContent
+              onRefresh={() =>
+                invalidateAfterEvent('member_changed', 'bank_account_changed')
+              }
+            >
+              <BusinessCard />
+              {!canManageMembers && (
+                <InlineAlert message={t('business.readOnly')} />
+              )}
+              <Section title={t('business.members.title')}>
+                <ListGroup>
+                  {members.map(member => (
+                    <MemberRow
+                      key={member.id}
+                      member={member}
+                      onPress={
+                        member.canManage
+                          ? () => setSelectedMemberId(member.id)
+                          : undefined
+                      }
+                    />
+                  ))}
+                </ListGroup>
+              </Section>
+              <BusinessBankAccounts />
+            </ScrollContent>
+            {canManageMembers && (
+              <ActionBar>
+                <Button
+                  label={t('business.invite.title')}
+                  icon="person-add-outline"
+                  onPress={inviteSheet.open}
+                />
+              </ActionBar>
+            )}
+          </>
+        )}
+      </QueryState>
+      <InviteSheet isOpen={inviteSheet.isOpen} onClose={inviteSheet.close} />
+      {selectedMember && (
+        <MemberSheet
+          member={selectedMember}
+          onClose={() => setSelectedMemberId(null)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+function BusinessCard() {
+  const { t } = useTranslation();
+  const account = useActiveAccount();
+
+  return (
+    <Card style={styles.card}>
+      <AccountAvatar account={account} size={56} />
+      <View style={styles.texts}>
+        <AppText variant="heading">{account.name}</AppText>
+        <AppText variant="label" color="tertiary">
+          {t(`business.summary.${account.role}`, {
+            plan: t(`common.plans.${account.plan}`),
+          })}
+        </AppText>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.row },
+  texts: { flex: 1 },
+});

@@ -1,0 +1,72 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { useInviteMember } from '../../api/members';
+import { emailSchema } from '../../components/accounts/fieldSchemas';
+import { EMAIL_INPUT_PROPS } from '../../components/accounts/inputProps';
+import { SubmitButton } from '../../components/accounts/SubmitButton';
+import { BottomSheet, type SheetProps } from '../../components/ui/BottomSheet';
+import { FormTextField } from '../../components/ui/FormFields';
+import { useFormSubmission } from '../../hooks/useFormSubmission';
+import { useSheetCompletion } from '../../hooks/useSheetCompletion';
+import { useSheetDiscardGuard } from '../../hooks/useSheetDiscardGuard';
+import { type MemberRights, RightsFields } from './RightsFields';
+
+const formSchema = z.object({ email: emailSchema });
+
+export function InviteSheet({ isOpen, onClose }: SheetProps) {
+  const { t } = useTranslation();
+
+  return (
+    <BottomSheet
+      isOpen={isOpen}
+      onClose={onClose}
+      title={t('business.invite.title')}
+      subtitle={t('business.invite.subtitle')}
+    >
+      <InviteForm onClose={onClose} />
+    </BottomSheet>
+  );
+}
+
+function InviteForm({ onClose }: { onClose: () => void }) {
+  const { t } = useTranslation();
+  const invitation = useInviteMember();
+  const completeSheet = useSheetCompletion(onClose, t('business.invite.sent'));
+  const [rights, setRights] = useState<MemberRights>({
+    role: 'member',
+    mayPayInvoices: true,
+  });
+  const form = useForm({
+    resolver: zodResolver(formSchema),
+    mode: 'onTouched',
+    defaultValues: { email: '' },
+  });
+  const submission = useFormSubmission(form, ({ email }) =>
+    invitation.mutateAsync({ email, ...rights }).then(completeSheet),
+  );
+
+  useSheetDiscardGuard(form.formState.isDirty);
+
+  return (
+    <>
+      <FormTextField
+        control={form.control}
+        name="email"
+        label={t('accounts.fields.email')}
+        {...EMAIL_INPUT_PROPS}
+        // Autofill would suggest the user's own address.
+        autoComplete="off"
+        returnKeyType="done"
+      />
+      <RightsFields rights={rights} onChange={setRights} />
+      <SubmitButton
+        label={t('business.invite.submit')}
+        icon="paper-plane-outline"
+        submission={submission}
+      />
+    </>
+  );
+}

@@ -1,0 +1,66 @@
+import { useTranslation } from 'react-i18next';
+import type { Member } from '../../api/members';
+import { Avatar } from '../../components/ui/Avatar';
+import { IconTile } from '../../components/ui/IconTile';
+import { ListRow } from '../../components/ui/ListRow';
+import { StatusPill } from '../../components/ui/StatusPill';
+import { formatDate } from '../../utils/dates';
+
+const ROLE_TONES = {
+  owner: 'accent',
+  admin: 'info',
+  member: 'neutral',
+} as const;
+
+interface MemberRowProps {
+  member: Member;
+  onPress?: () => void;
+}
+
+export function MemberRow({ member, onPress }: MemberRowProps) {
+  const { t } = useTranslation();
+  const name = member.name ?? member.email;
+  const rowProps = {
+    subtitleVariant: 'caption',
+    numberOfLines: 1,
+    onPress,
+  } as const;
+
+  if (member.status === 'invited') {
+    return (
+      <ListRow
+        {...rowProps}
+        leading={<IconTile icon="mail-outline" tone="neutral" shape="circle" />}
+        title={member.email}
+        subtitle={t('business.members.invitedOn', {
+          date: formatDate(member.invitedAt),
+        })}
+        trailing={
+          member.isInvitationExpired ? (
+            <StatusPill tone="danger" label={t('business.members.expired')} />
+          ) : (
+            <StatusPill tone="warning" label={t('business.members.invited')} />
+          )
+        }
+      />
+    );
+  }
+  return (
+    <ListRow
+      {...rowProps}
+      leading={<Avatar name={name} isSolid={member.isCurrentUser} />}
+      title={
+        member.isCurrentUser
+          ? t('business.members.currentUser', { name })
+          : name
+      }
+      subtitle={member.email}
+      trailing={
+        <StatusPill
+          tone={ROLE_TONES[member.role]}
+          label={t(`common.roles.${member.role}`)}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,121 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import {
+  type Member,
+  useResendInvitation,
+  useUpdateMember,
+} from '../../api/members';
+import { BottomSheet } from '../../components/ui/BottomSheet';
+import { Button } from '../../components/ui/Button';
+import { ErrorAlert } from '../../components/ui/ErrorAlert';
+import { useDisclosure } from '../../hooks/useDisclosure';
+import { useSheetCompletion } from '../../hooks/useSheetCompletion';
+import { useSheetDiscardGuard } from '../../hooks/useSheetDiscardGuard';
+import { spacing } from '../../theme/tokens';
+import { formatDate } from '../../utils/dates';
+import { RevokeSheet } from './RevokeSheet';
+import { type MemberRights, RightsFields } from './RightsFields';
+
+interface MemberSheetProps {
+  member: Member;
+  onClose: () => void;
+}
+
+export function MemberSheet({ member, onClose }: MemberSheetProps) {
+  const { t } = useTranslation();
+  const revokeSheet = useDisclosure();
+
+  if (revokeSheet.isOpen) {
+    return <RevokeSheet member={member} onClose={onClose} />;
+  }
+  return (
+    <BottomSheet
+      isOpen
+      onClose={onClose}
+      title={member.name ?? member.email}
+      subtitle={
+        member.status === 'invited'
+          ? t('business.members.invitedOn', {
+              date: formatDate(member.invitedAt),
+            })
+          : member.email
+      }
+    >
+      <MemberActions
+        member={member}
+        onClose={onClose}
+        onRevoke={revokeSheet.open}
+      />
+    </BottomSheet>
+  );
+}
+
+function MemberActions({
+  member,
+  onClose,
+  onRevoke,
+}: MemberSheetProps & { onRevoke: () => void }) {
+  const { t } = useTranslation();
+  const update = useUpdateMember(member.id);
+  const resend = useResendInvitation(member.id);
+  const completeUpdate = useSheetCompletion(
+    onClose,
+    t('business.rights.saved'),
+  );
+  const completeResend = useSheetCompletion(onClose, t('business.invite.sent'));
+  const [rights, setRights] = useState<MemberRights>({
+    role: member.role === 'admin' ? 'admin' : 'member',
+    mayPayInvoices: member.mayPayInvoices,
+  });
+  const isPayingChanged = rights.mayPayInvoices !== member.mayPayInvoices;
+  const hasChanges = isPayingChanged || rights.role !== member.role;
+  const isInvited = member.status === 'invited';
+
+  useSheetDiscardGuard(hasChanges);
+
+  return (
+    <>
+      <RightsFields rights={rights} onChange={setRights} />
+      <View style={styles.buttons}>
+        <ErrorAlert error={update.error ?? resend.error} />
+        <Button
+          label={t(
+            isPayingChanged
+              ? 'business.rights.saveChanges'
+              : 'business.rights.changeRole',
+          )}
+          disabled={!hasChanges}
+          isPending={update.isPending}
+          onPress={() => update.mutate(rights, { onSuccess: completeUpdate })}
+        />
+        {isInvited && (
+          <Button
+            label={t('business.invite.resend')}
+            icon="paper-plane-outline"
+            variant="tinted"
+            disabled={hasChanges}
+            isPending={resend.isPending}
+            onPress={() =>
+              resend.mutate(undefined, { onSuccess: completeResend })
+            }
+          />
+        )}
+        <Button
+          label={t(
+            isInvited
+              ? 'business.revoke.invitation.action'
+              : 'business.revoke.access.action',
+          )}
+          icon="person-remove-outline"
+          variant="destructiveTinted"
+          onPress={onRevoke}
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { gap: spacing.sm },
+});

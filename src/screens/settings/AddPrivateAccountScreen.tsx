@@ -1,0 +1,65 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { FormProvider, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { useCreatePrivateAccount } from '../../api/accounts';
+import {
+  addressSchema,
+  birthDateSchema,
+  EMPTY_ADDRESS,
+} from '../../components/accounts/fieldSchemas';
+import { createSubmitKeyProps } from '../../components/accounts/inputProps';
+import { PersonalDetailFields } from '../../components/accounts/PersonalDetailFields';
+import { SubmitBar } from '../../components/accounts/SubmitBar';
+import { AppBar } from '../../components/ui/AppBar';
+import { FormContent } from '../../components/ui/FormContent';
+import { InlineAlert } from '../../components/ui/InlineAlert';
+import { Screen } from '../../components/ui/Screen';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useFormSubmission } from '../../hooks/useFormSubmission';
+import { accountSelected } from '../../store/activeAccountSlice';
+import { useAppDispatch } from '../../store/hooks';
+
+const formSchema = z.object({
+  birthDate: birthDateSchema,
+  address: addressSchema,
+});
+
+export function AddPrivateAccountScreen() {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const creation = useCreatePrivateAccount();
+  const form = useForm({
+    resolver: zodResolver(formSchema),
+    mode: 'onTouched',
+    defaultValues: { birthDate: '', address: EMPTY_ADDRESS },
+  });
+  const submission = useFormSubmission(form, async values => {
+    const account = await creation.mutateAsync(values);
+    dispatch(accountSelected(account.id));
+  });
+
+  useDiscardGuard(form.formState.isDirty);
+
+  return (
+    <Screen>
+      <AppBar title={t('accounts.addPrivate.title')} />
+      <FormContent>
+        <FormProvider {...form}>
+          <PersonalDetailFields
+            returnKeyProps={createSubmitKeyProps(submission.submitForm)}
+          />
+        </FormProvider>
+        <InlineAlert
+          icon="lock-closed"
+          message={t('accounts.addPrivate.intro')}
+        />
+      </FormContent>
+      <SubmitBar
+        label={t('auth.register.submit')}
+        note={t('accounts.verification.nextStep')}
+        submission={submission}
+      />
+    </Screen>
+  );
+}

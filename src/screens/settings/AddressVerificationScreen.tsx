@@ -1,0 +1,143 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import {
+  type PostalAddress,
+  useRequestLetter,
+  useVerifyAddress,
+} from '../../api/addressVerification';
+import { useProfile } from '../../api/profile';
+import { CodeForm } from '../../components/accounts/CodeForm';
+import {
+  FormIntro,
+  INTRO_MARK_SIZE,
+} from '../../components/accounts/FormIntro';
+import { FormPlaceholder } from '../../components/accounts/FormPlaceholder';
+import { AppBar } from '../../components/ui/AppBar';
+import { Button } from '../../components/ui/Button';
+import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
+import { FormContent } from '../../components/ui/FormContent';
+import { IconTile } from '../../components/ui/IconTile';
+import { ListGroup } from '../../components/ui/ListGroup';
+import { ListRow } from '../../components/ui/ListRow';
+import { QueryState } from '../../components/ui/QueryState';
+import { Screen } from '../../components/ui/Screen';
+import { Section } from '../../components/ui/Section';
+import { TextLink } from '../../components/ui/TextLink';
+import { useDisclosure } from '../../hooks/useDisclosure';
+import { useSheetCompletion } from '../../hooks/useSheetCompletion';
+import type { RootScreenProps } from '../../navigation/types';
+import { formatDate } from '../../utils/dates';
+
+export function AddressVerificationScreen({
+  navigation,
+}: RootScreenProps<'AddressVerification'>) {
+  const { t } = useTranslation();
+  const profileQuery = useProfile();
+
+  return (
+    <Screen>
+      <AppBar variant="plain" />
+      <QueryState query={profileQuery} placeholder={<FormPlaceholder />}>
+        {({ addressVerified, letterSentAt, privateAddress }) => (
+          <FormContent>
+            {addressVerified && (
+              <FormIntro
+                mark={
+                  <IconTile
+                    icon="shield-checkmark-outline"
+                    tone="success"
+                    shape="circle"
+                    size={INTRO_MARK_SIZE}
+                  />
+                }
+                title={t('accounts.verification.verifiedTitle')}
+                subtitle={t('accounts.verification.verifiedSubtitle')}
+              />
+            )}
+            {letterSentAt && <LetterCodeEntry letterSentAt={letterSentAt} />}
+            {privateAddress && <AddressSection address={privateAddress} />}
+            {addressVerified && (
+              <Button label={t('common.done')} onPress={navigation.goBack} />
+            )}
+          </FormContent>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}
+
+function LetterCodeEntry({ letterSentAt }: { letterSentAt: string }) {
+  const { t } = useTranslation();
+  const verification = useVerifyAddress();
+  const letterSheet = useDisclosure();
+
+  return (
+    <>
+      <FormIntro
+        mark={
+          <IconTile icon="home-outline" shape="circle" size={INTRO_MARK_SIZE} />
+        }
+        title={t('accounts.verification.title')}
+        subtitle={t('accounts.verification.instruction')}
+        emphasis={formatDate(letterSentAt)}
+      />
+      <CodeForm
+        key={letterSentAt}
+        onSubmit={code => verification.mutateAsync(code)}
+      >
+        <TextLink
+          label={t('accounts.verification.newLetter.action')}
+          onPress={letterSheet.open}
+        />
+      </CodeForm>
+      {letterSheet.isOpen && <NewLetterSheet onClose={letterSheet.close} />}
+    </>
+  );
+}
+
+function NewLetterSheet({ onClose }: { onClose: () => void }) {
+  const { t } = useTranslation();
+  const request = useRequestLetter();
+  const onSuccess = useSheetCompletion(
+    onClose,
+    t('accounts.verification.newLetter.sent'),
+  );
+
+  return (
+    <ConfirmSheet
+      isOpen
+      onClose={onClose}
+      tone="accent"
+      icon="mail-outline"
+      title={t('accounts.verification.newLetter.title')}
+      body={t('accounts.verification.newLetter.body')}
+      confirmLabel={t('accounts.verification.newLetter.confirm')}
+      onConfirm={() => request.mutate(undefined, { onSuccess })}
+      isPending={request.isPending}
+      error={request.error}
+    />
+  );
+}
+
+function AddressSection({ address }: { address: PostalAddress }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  return (
+    <Section
+      title={t('settings.data.privateAddress')}
+      action={{
+        label: t('accounts.changeAddress.action'),
+        onPress: () => navigation.navigate('ChangeAddress', { address }),
+      }}
+    >
+      <ListGroup>
+        <ListRow
+          icon="location-outline"
+          title={address.street}
+          subtitle={`${address.postcode} ${address.town}`}
+        />
+      </ListGroup>
+    </Section>
+  );
+}

@@ -1,0 +1,61 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { FormProvider, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { useChangeAddress } from '../../api/addressVerification';
+import { AddressFields } from '../../components/accounts/AddressFields';
+import { addressSchema } from '../../components/accounts/fieldSchemas';
+import { SubmitBar } from '../../components/accounts/SubmitBar';
+import { AppBar } from '../../components/ui/AppBar';
+import { FormContent } from '../../components/ui/FormContent';
+import { InlineAlert } from '../../components/ui/InlineAlert';
+import { Screen } from '../../components/ui/Screen';
+import { useToast } from '../../components/ui/ToastProvider';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useFormSubmission } from '../../hooks/useFormSubmission';
+import type { RootScreenProps } from '../../navigation/types';
+
+const formSchema = z.object({ address: addressSchema });
+
+export function ChangeAddressScreen({
+  navigation,
+  route,
+}: RootScreenProps<'ChangeAddress'>) {
+  const { t } = useTranslation();
+  const { showToast } = useToast();
+  const addressChange = useChangeAddress();
+  const form = useForm({
+    resolver: zodResolver(formSchema),
+    mode: 'onTouched',
+    defaultValues: route.params,
+  });
+  const { isDirty } = form.formState;
+  const allowLeave = useDiscardGuard(isDirty);
+  const submission = useFormSubmission(form, async ({ address }) => {
+    await addressChange.mutateAsync(address);
+    showToast(t('accounts.changeAddress.saved'));
+    allowLeave();
+    navigation.goBack();
+  });
+
+  return (
+    <Screen>
+      <AppBar title={t('accounts.changeAddress.title')} />
+      <FormContent>
+        <FormProvider {...form}>
+          <AddressFields
+            streetLabel={t('accounts.fields.privateAddress')}
+            returnKeyProps={{ returnKeyType: 'done' }}
+          />
+        </FormProvider>
+        <InlineAlert message={t('accounts.changeAddress.consequence')} />
+      </FormContent>
+      <SubmitBar
+        label={t('common.save')}
+        note={t('accounts.verification.nextStep')}
+        disabled={!isDirty}
+        submission={submission}
+      />
+    </Screen>
+  );
+}

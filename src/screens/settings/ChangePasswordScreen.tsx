@@ -1,0 +1,75 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { useChangePassword } from '../../api/profile';
+import {
+  currentPasswordSchema,
+  newPasswordSchema,
+} from '../../components/accounts/fieldSchemas';
+import {
+  createNextKeyProps,
+  createSubmitKeyProps,
+  NEW_PASSWORD_INPUT_PROPS,
+} from '../../components/accounts/inputProps';
+import { SubmitBar } from '../../components/accounts/SubmitBar';
+import { AppBar } from '../../components/ui/AppBar';
+import { FormContent } from '../../components/ui/FormContent';
+import { FormPasswordField } from '../../components/ui/FormFields';
+import { Screen } from '../../components/ui/Screen';
+import { useToast } from '../../components/ui/ToastProvider';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useFormSubmission } from '../../hooks/useFormSubmission';
+import type { RootScreenProps } from '../../navigation/types';
+
+const formSchema = z.object({
+  currentPassword: currentPasswordSchema,
+  newPassword: newPasswordSchema,
+});
+
+export function ChangePasswordScreen({
+  navigation,
+}: RootScreenProps<'ChangePassword'>) {
+  const { t } = useTranslation();
+  const { showToast } = useToast();
+  const passwordChange = useChangePassword();
+  const form = useForm({
+    resolver: zodResolver(formSchema),
+    mode: 'onTouched',
+    defaultValues: { currentPassword: '', newPassword: '' },
+  });
+  const allowLeave = useDiscardGuard(form.formState.isDirty);
+  const submission = useFormSubmission(form, async values => {
+    await passwordChange.mutateAsync(values);
+    showToast(t('settings.password.changed'));
+    allowLeave();
+    navigation.goBack();
+  });
+
+  return (
+    <Screen>
+      <AppBar title={t('settings.password.title')} />
+      <FormContent>
+        <FormPasswordField
+          control={form.control}
+          name="currentPassword"
+          label={t('settings.password.current')}
+          {...createNextKeyProps(() => form.setFocus('newPassword'))}
+        />
+        <FormPasswordField
+          control={form.control}
+          name="newPassword"
+          label={t('accounts.fields.newPassword')}
+          hint={t('accounts.fields.passwordHint')}
+          {...NEW_PASSWORD_INPUT_PROPS}
+          {...createSubmitKeyProps(submission.submitForm)}
+        />
+      </FormContent>
+      <SubmitBar
+        label={t('common.save')}
+        note={t('settings.password.otherDevices')}
+        submission={submission}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,88 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useAccounts } from '../../api/accounts';
+import { useProfile } from '../../api/profile';
+import { DeletionSheet } from '../../components/accounts/DeletionSheet';
+import { ListGroup } from '../../components/ui/ListGroup';
+import { ListRow } from '../../components/ui/ListRow';
+import { Section } from '../../components/ui/Section';
+import { StatusPill } from '../../components/ui/StatusPill';
+import { useActiveAccount } from '../../context/ActiveAccountContext';
+import { useDisclosure } from '../../hooks/useDisclosure';
+
+export function DataSection() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const account = useActiveAccount();
+  const { data: profile } = useProfile();
+  const privateAccount = useAccounts().data?.find(
+    ({ type }) => type === 'private',
+  );
+  const accountDeletion = useDisclosure();
+  const loginDeletion = useDisclosure();
+
+  return (
+    <Section title={t('settings.data.title')}>
+      <ListGroup>
+        {privateAccount ? (
+          <ListRow
+            icon="home-outline"
+            title={t('settings.data.privateAddress')}
+            trailing={
+              privateAccount.needsAddressVerification ? (
+                <StatusPill
+                  tone="warning"
+                  label={t('settings.data.unverified')}
+                />
+              ) : (
+                <StatusPill
+                  tone="success"
+                  label={t('settings.data.verified')}
+                />
+              )
+            }
+            onPress={() => navigation.navigate('AddressVerification')}
+          />
+        ) : (
+          <ListRow
+            icon="home-outline"
+            title={t('accounts.addPrivate.action')}
+            onPress={() => navigation.navigate('AddPrivateAccount')}
+          />
+        )}
+        <ListRow
+          icon="key-outline"
+          title={t('settings.password.title')}
+          onPress={() => navigation.navigate('ChangePassword')}
+        />
+        {account.permissions.includes('delete_account') &&
+          !account.deletionDueAt && (
+            <ListRow
+              icon="trash-outline"
+              title={t(`settings.data.deleteAccount.${account.type}`)}
+              isDestructive
+              onPress={accountDeletion.open}
+            />
+          )}
+        {!privateAccount && !profile?.deletionDueAt && (
+          <ListRow
+            icon="person-remove-outline"
+            title={t('settings.data.deleteLogin')}
+            isDestructive
+            onPress={loginDeletion.open}
+          />
+        )}
+      </ListGroup>
+      <DeletionSheet
+        isOpen={accountDeletion.isOpen}
+        onClose={accountDeletion.close}
+        account={account}
+      />
+      <DeletionSheet
+        isOpen={loginDeletion.isOpen}
+        onClose={loginDeletion.close}
+        account={null}
+      />
+    </Section>
+  );
+}

@@ -1,0 +1,81 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useBankAccounts } from '../../api/bankAccounts';
+import { usePartners } from '../../api/partners';
+import { useTags } from '../../api/tags';
+import { ListGroup } from '../../components/ui/ListGroup';
+import { ListRow } from '../../components/ui/ListRow';
+import { Section } from '../../components/ui/Section';
+import { StatusPill } from '../../components/ui/StatusPill';
+import { useActiveAccount } from '../../context/ActiveAccountContext';
+import { formatMoney } from '../../utils/money';
+
+export function ManagementSections() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const account = useActiveAccount();
+  const { data: bankAccounts = [] } = useBankAccounts();
+  const { data: partners } = usePartners();
+  const { data: tags } = useTags();
+  const expiredCount = bankAccounts.filter(
+    ({ status }) => status === 'expired',
+  ).length;
+
+  return (
+    <>
+      {account.type === 'business' && (
+        <Section title={t('accounts.types.business')}>
+          <ListGroup>
+            <ListRow
+              icon="briefcase-outline"
+              title={t('settings.manage.businessAccount')}
+              onPress={() => navigation.navigate('BusinessAccount')}
+            />
+          </ListGroup>
+        </Section>
+      )}
+      <Section title={t('settings.manage.title')}>
+        <ListGroup>
+          <ListRow
+            icon="business-outline"
+            title={t('settings.manage.bankAccounts')}
+            trailing={
+              expiredCount > 0 && (
+                <StatusPill
+                  tone="warning"
+                  label={t('settings.manage.expiredCount', {
+                    count: expiredCount,
+                  })}
+                />
+              )
+            }
+            onPress={() => navigation.navigate('BankAccounts')}
+          />
+          <ListRow
+            icon="wallet-outline"
+            title={t('settings.manage.transactionAccount')}
+            value={formatMoney(account.balanceChf, 'CHF')}
+            onPress={() => navigation.navigate('TransactionAccount')}
+          />
+          <ListRow
+            icon="people-outline"
+            title={t('settings.manage.partners')}
+            value={partners?.length.toString()}
+            onPress={() => navigation.navigate('Partners')}
+          />
+          <ListRow
+            icon="pricetags-outline"
+            title={t('settings.manage.tags')}
+            value={tags?.length.toString()}
+            onPress={() => navigation.navigate('Tags')}
+          />
+          <ListRow
+            icon="trash-bin-outline"
+            title={t('settings.manage.trash')}
+            onPress={() => navigation.navigate('Trash')}
+          />
+        </ListGroup>
+      </Section>
+    </>
+  );
+}

@@ -1,0 +1,89 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/ui/AppText';
+import { ListGroup } from '../../components/ui/ListGroup';
+import { ListRow } from '../../components/ui/ListRow';
+import { QuotaMeter } from '../../components/ui/QuotaMeter';
+import { Section } from '../../components/ui/Section';
+import { useActiveAccount } from '../../context/ActiveAccountContext';
+import { useOpenWebApp } from '../../hooks/useOpenWebApp';
+import { spacing } from '../../theme/tokens';
+import { formatFileSize } from '../../utils/fileSize';
+import { RedirectingRow } from './RedirectingRow';
+
+export function PlanSection() {
+  const { t } = useTranslation();
+  const account = useActiveAccount();
+  const openWebApp = useOpenWebApp();
+
+  return (
+    <Section title={t('settings.plan.title')}>
+      <ListGroup>
+        {account.plan === 'starter' ? (
+          <StarterAllowance
+            used={account.starterUploadsUsed}
+            total={account.starterUploadLimit}
+          />
+        ) : (
+          <ListRow
+            icon="ribbon-outline"
+            title={t(`common.plans.${account.plan}`)}
+            subtitle={t('settings.plan.managedInWebApp')}
+            onPress={
+              account.permissions.includes('manage_plan')
+                ? openWebApp
+                : undefined
+            }
+          />
+        )}
+        <ListRow
+          icon="server-outline"
+          title={t('settings.plan.storage')}
+          value={t('settings.plan.storageUsage', {
+            used: formatFileSize(account.storageUsedBytes),
+            total: formatFileSize(account.storageLimitBytes),
+          })}
+        />
+        <RedirectingRow />
+      </ListGroup>
+    </Section>
+  );
+}
+
+function StarterAllowance({ used, total }: { used: number; total: number }) {
+  const { t } = useTranslation();
+  const remainingCount = total - used;
+  const remainingText = t('settings.plan.uploadsLeft', {
+    count: remainingCount,
+  });
+
+  return (
+    <View style={styles.allowance}>
+      <View style={styles.allowanceHeader}>
+        <AppText weight="semibold">{t('common.plans.starter')}</AppText>
+        <AppText
+          variant="label"
+          weight="semibold"
+          color={remainingCount > 0 ? 'secondary' : 'warning'}
+        >
+          {remainingText}
+        </AppText>
+      </View>
+      <QuotaMeter used={used} total={total} label={remainingText} />
+      <AppText variant="caption" color="tertiary">
+        {t('settings.plan.starterUsage', { used, total })}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  allowance: { gap: spacing.sm, padding: spacing.md },
+  allowanceHeader: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+});

@@ -1,0 +1,122 @@
+import type { Account } from '../../src/api/accounts';
+import type { Challenge } from '../../src/api/auth';
+import type { Invitation } from '../../src/api/invitations';
+import type { Member } from '../../src/api/members';
+import type { Profile } from '../../src/api/profile';
+
+export const USER_ID = 'user-1';
+export const ACCOUNT_ID = 'account-1';
+export const BUSINESS_ACCOUNT_ID = 'account-2';
+export const SESSION = { token: 'session-token', userId: USER_ID };
+export const CHALLENGE: Challenge = {
+  challengeId: 'challenge-1',
+  resendAfterSeconds: 30,
+};
+
+/** A private account on the free plan, with a verified address. */
+export function buildAccount(overrides: Partial<Account> = {}): Account {
+  return {
+    id: ACCOUNT_ID,
+    type: 'private',
+    name: 'Lena Brändli',
+    postboxEmail: 'lena.braendli.k7m2x9@couvert.example',
+    role: 'owner',
+    permissions: [
+      'delete_account',
+      'manage_bank_accounts',
+      'manage_plan',
+      'manage_redirecting',
+      'pay_invoices',
+    ],
+    needsAddressVerification: false,
+    plan: 'free',
+    starterUploadsUsed: 0,
+    starterUploadLimit: 25,
+    storageUsedBytes: 0,
+    storageLimitBytes: 1_000_000_000,
+    planAllowsRedirecting: false,
+    redirectStatus: 'off',
+    redirectCode: 'K7M2X9QF',
+    balanceChf: '0.00',
+    deletionDueAt: null,
+    webAppUrl: 'https://couvert.example/web/accounts/account-1',
+    ...overrides,
+  };
+}
+
+/** A business account in which the user is an admin. */
+export function buildBusinessAccount(
+  overrides: Partial<Account> = {},
+): Account {
+  return buildAccount({
+    id: BUSINESS_ACCOUNT_ID,
+    type: 'business',
+    name: 'Atelier Lindhorn GmbH',
+    postboxEmail: 'atelier.lindhorn.p4t8w3@couvert.example',
+    role: 'admin',
+    permissions: [
+      'manage_bank_accounts',
+      'manage_members',
+      'manage_plan',
+      'manage_redirecting',
+      'pay_invoices',
+    ],
+    plan: 'starter',
+    ...overrides,
+  });
+}
+
+export function buildProfile(overrides: Partial<Profile> = {}): Profile {
+  return {
+    id: USER_ID,
+    name: 'Lena Brändli',
+    email: 'lena@braendli.example',
+    language: 'en',
+    birthDate: '1988-03-14',
+    privateAddress: {
+      street: 'Lindmattweg 12',
+      postcode: '8045',
+      town: 'Zürich',
+    },
+    addressVerified: true,
+    letterSentAt: null,
+    notifications: {
+      newMail: true,
+      documentForwarded: true,
+      invoiceDue: true,
+      paymentFailed: true,
+      consentExpiring: true,
+    },
+    deletionDueAt: null,
+    ...overrides,
+  };
+}
+
+export function buildMember(overrides: Partial<Member> = {}): Member {
+  return {
+    id: 'member-2',
+    userId: 'user-2',
+    name: 'Nadia Caflisch',
+    email: 'nadia@lindhorn.example',
+    role: 'member',
+    status: 'active',
+    mayPayInvoices: true,
+    invitedAt: '2027-01-07T09:00:00Z',
+    isInvitationExpired: false,
+    isCurrentUser: false,
+    canManage: true,
+    ...overrides,
+  };
+}
+
+export function buildInvitation(
+  overrides: Partial<Invitation> = {},
+): Invitation {
+  return {
+    accountName: 'Atelier Lindhorn GmbH',
+    email: 'nadia@lindhorn.example',
+    role: 'member',
+    hasLogin: false,
+    ...overrides,
+  };
+}
