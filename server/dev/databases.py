@@ -17,7 +17,7 @@ def build_database_url(database_name: str) -> str:
 
 
 def create_database_if_missing(database_name: str) -> None:
-    with _connect_to_server() as connection:
+    with connect_to_server() as connection:
         query = "SELECT 1 FROM pg_database WHERE datname = %s"
         if connection.execute(query, [database_name]).fetchone() is None:
             connection.execute(sql.SQL("CREATE DATABASE {}").format(sql.Identifier(database_name)))
@@ -25,7 +25,7 @@ def create_database_if_missing(database_name: str) -> None:
 
 def drop_database(database_name: str) -> None:
     statement = sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)")
-    with _connect_to_server() as connection:
+    with connect_to_server() as connection:
         connection.execute(statement.format(sql.Identifier(database_name)))
 
 
@@ -40,5 +40,5 @@ def create_temporary_database() -> Iterator[str]:
         drop_database(database_name)
 
 
-def _connect_to_server() -> psycopg.Connection:
+def connect_to_server() -> psycopg.Connection:
     return psycopg.connect(build_database_url("postgres"), autocommit=True, connect_timeout=5)

@@ -14,7 +14,9 @@ from dev.settings import create_settings, get_database_url
 def main() -> None:
     with TemporaryDirectory() as directory_name:
         directory = Path(directory_name)
-        settings = create_settings(get_database_url(), directory, public_base_url="http://localhost")
+        settings = create_settings(
+            get_database_url(), directory, public_base_url="http://localhost"
+        )
         bank = FakeBankGateway(directory / "bank.sqlite", settings.public_base_url, timedelta(0))
         outbox = DirectoryOutbox(directory)
         app = create_app(settings, Gateways(bank, mail_sender=outbox, letter_sender=outbox))

@@ -9,6 +9,8 @@ from email.parser import BytesParser
 from pathlib import Path
 from urllib.parse import quote, unquote
 
+from flask import current_app
+
 from couvert.core.atomic_files import write_atomically
 from couvert.core.clock import ZURICH
 from couvert.core.letters import Letter
@@ -19,6 +21,10 @@ class SentMail:
     name: str
     sent_at: datetime
     message: EmailMessage
+
+    def get_body(self, subtype: str = "plain") -> str:
+        body = self.message.get_body((subtype,))
+        return "" if body is None else str(body.get_content())
 
 
 @dataclass(frozen=True)
@@ -60,6 +66,11 @@ class DirectoryOutbox:
     def _list_paths(self, recipient: str | None, extension: str) -> list[Path]:
         recipient_pattern = "*" if recipient is None else _encode_recipient(recipient)
         return sorted(self.directory.glob(f"* {recipient_pattern}.{extension}"), reverse=True)
+
+
+def get_outbox() -> DirectoryOutbox:
+    outbox: DirectoryOutbox = current_app.extensions["mail_sender"]
+    return outbox
 
 
 def _encode_recipient(recipient: str) -> str:

@@ -4,9 +4,8 @@ import base64
 import os
 from pathlib import Path
 
-from stdnum import iban
-
 from couvert.core.config import Settings
+from couvert.swiss_payments.iban import create_iban
 
 DEFAULT_DATABASE_URL = "postgresql:///couvert_dev"
 DEFAULT_REDIS_URL = "redis://127.0.0.1:6379/0"
@@ -18,11 +17,6 @@ def get_database_url() -> str:
 
 def get_redis_url() -> str:
     return os.environ.get("REDIS_URL", DEFAULT_REDIS_URL)
-
-
-def create_swiss_iban(bank_code: str, account_number: str) -> str:
-    basic_number = bank_code + account_number.zfill(12)
-    return f"CH{iban.calc_check_digits('CH00' + basic_number)}{basic_number}"
 
 
 FIXED_VALUES: dict[str, object] = {
@@ -40,7 +34,7 @@ FIXED_VALUES: dict[str, object] = {
     "operator_town": "Bern",
     "collection_iban": "CH6307990000471100815",
     "collection_qr_iban": "CH0331990000471100815",
-    "billing_iban": create_swiss_iban("31990", "471100900"),
+    "billing_iban": create_iban("CH", "31990000471100900"),
 }
 
 

@@ -10,6 +10,7 @@ from werkzeug.utils import find_modules
 
 from couvert.api.access import SECURITY_SCHEMES, init_access
 from couvert.api.errors import register_error_handlers
+from couvert.api.schemas.accounts import AccountEventSchema
 from couvert.api.sockets import register_socket_handlers
 from couvert.core.errors import ApplicationError, FieldErrorCode
 
@@ -49,6 +50,7 @@ def init_api(app: Flask) -> None:
     components.schema("ErrorCode", {"type": "string", "enum": error_codes})
     components.schema("FieldErrorCode", {"type": "string", "enum": field_codes})
     components.schema("Error", ERROR_SCHEMA)
+    components.schema("AccountEvent", schema=AccountEventSchema)
     for name, scheme in SECURITY_SCHEMES.items():
         components.security_scheme(name, scheme)
 

@@ -1,0 +1,47 @@
+"""The application with the fake gateways and the dev console."""
+
+import logging
+from datetime import timedelta
+
+from flask import Flask
+from flask_cors import CORS
+
+from couvert.app import Gateways, create_app
+from dev import environment
+from dev.console import page
+from dev.databases import build_database_url
+from dev.e2e_api import accounts, bank, commands, mail
+from dev.fake_bank import consent_page
+from dev.fake_bank.gateway import FakeBankGateway
+from dev.outbox import DirectoryOutbox
+from dev.settings import create_settings
+
+CONFIRMATION_DELAY = timedelta(seconds=10)
+
+
+def create_dev_app() -> Flask:
+    logging.basicConfig(level=logging.WARNING, format="%(levelname)s %(name)s: %(message)s")
+    logging.getLogger("werkzeug").setLevel(logging.ERROR)
+    for directory in (environment.STORAGE_DIRECTORY, environment.OUTBOX_DIRECTORY):
+        directory.mkdir(parents=True, exist_ok=True)
+
+    settings = create_settings(
+        build_database_url(environment.DATABASE_NAME),
+        environment.STORAGE_DIRECTORY,
+        redis_key_prefix=environment.DATABASE_NAME,
+        public_base_url=environment.PUBLIC_BASE_URL,
+        app_link_base_url=environment.APP_LINK_BASE_URL,
+        # Every developer's and every end-to-end test's sign-in comes from the same address.
+        auth_rate_limit_per_client="1000/minute",
+    )
+    bank_state_path = environment.DATA_DIRECTORY / "bank.sqlite"
+    fake_bank = FakeBankGateway(bank_state_path, settings.public_base_url, CONFIRMATION_DELAY)
+    outbox = DirectoryOutbox(environment.OUTBOX_DIRECTORY)
+
+    app = create_app(settings, Gateways(fake_bank, mail_sender=outbox, letter_sender=outbox))
+    app.register_blueprint(consent_page.blueprint)
+    app.register_blueprint(page.blueprint)
+    for module in (accounts, bank, commands, mail):
+        app.register_blueprint(module.blueprint, url_prefix="/dev/api")
+    CORS(app, origins=[r"http://(localhost|127\.0\.0\.1):\d+$"], max_age=600)
+    return app

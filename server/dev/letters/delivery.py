@@ -1,0 +1,59 @@
+"""Puts a sample letter into a postbox through the real ingestion."""
+
+import time
+from datetime import timedelta
+
+from slugify import slugify
+from sqlalchemy import update
+
+from couvert.accounts.models import Account
+from couvert.accounts.queries import get_postal_address
+from couvert.core.clock import get_today
+from couvert.core.database import db
+from couvert.documents.models import Document, DocumentEvent, DocumentSource, ExtractionStatus
+from couvert.ingestion.intake import IncomingDocument, ingest_document
+from couvert.ingestion.mail_intake import deliver_message
+from couvert.ingestion.tasks import extract_text_layer
+from couvert.swiss_payments.qr_bill_image import QrBillParty
+from dev.letters.catalog import SampleLetter
+from dev.letters.rendering import insert_years, pdf_lock, render_letter_mail, render_letter_pdf
+
+EXTRACTION_TIMEOUT_SECONDS = 60
+
+
+def deliver_sample_letter(
+    account: Account,
+    letter: SampleLetter,
+    source: DocumentSource = DocumentSource.EMAIL,
+    days_ago: int = 0,
+) -> Document:
+    """Ingest `letter` as if it had arrived `days_ago`, and commit."""
+    issue_date = get_today() - timedelta(days=days_ago)
+    address = get_postal_address(account)
+    recipient = QrBillParty(account.name, address.postcode, address.town, address.street)
+    if source is DocumentSource.EMAIL:
+        [document] = deliver_message(account.id, render_letter_mail(letter, recipient, issue_date))
+    else:
+        title = insert_years(letter.subject, issue_date)
+        pdf = render_letter_pdf(letter, recipient, issue_date)
+        incoming = IncomingDocument(pdf, f"{slugify(title)}.pdf", source, title, letter.sender.name)
+        document = ingest_document(account.id, incoming)
+
+    document.received_at -= timedelta(days=days_ago)
+    events = update(DocumentEvent).filter_by(document_id=document.id)
+    db.session.execute(events.values(created_at=document.received_at))
+    db.session.commit()
+    return document
+
+
+def complete_extraction(document: Document) -> None:
+    """Run the extraction in this process or, if a worker has taken the job, wait for its end."""
+    with pdf_lock:
+        extract_text_layer(document.id)
+    deadline = time.monotonic() + EXTRACTION_TIMEOUT_SECONDS
+    while time.monotonic() < deadline:
+        db.session.refresh(document)
+        if document.extraction_status is not ExtractionStatus.PENDING:
+            return
+        time.sleep(0.05)
+    raise TimeoutError(f"Document {document.id} is pending after {EXTRACTION_TIMEOUT_SECONDS} s")

@@ -1,0 +1,63 @@
+"""The test logins of dev/README.md."""
+
+from decimal import Decimal
+
+from sqlalchemy import delete
+
+from couvert.accounts.creation import add_member
+from couvert.accounts.invitations import invite_member
+from couvert.accounts.models import Plan, Role
+from couvert.auth.models import User
+from couvert.core.database import db
+from couvert.core.models import OutboxMail
+from couvert.documents.recent_searches import record_search
+from couvert.documents.search_criteria import SearchCriteria
+from couvert.partners.directory import PartnerDetails, create_partner
+from couvert.partners.models import PartnerKind
+from dev.fake_bank.scenarios import expire_consent, link_bank_account
+from dev.seed.accounts import AccountState, seed_business_account, seed_private_account, seed_user
+from dev.seed.postboxes import fill_postbox
+
+CONTACTS = (
+    PartnerDetails("Flurina Cadalbert", PartnerKind.PERSON, email="flurina@cadalbert.example"),
+    PartnerDetails("Gian Perrottet", PartnerKind.PERSON, email="gian@perrottet.example"),
+)
+
+
+def seed_logins() -> None:
+    lena = _seed_private_user()
+    _seed_business(admin=lena)
+    _seed_starter_user()
+    db.session.commit()
+
+
+def _seed_private_user() -> User:
+    user = seed_user("lena@braendli.example", "Lena Brändli")
+    membership = seed_private_account(user, AccountState(balance_chf=Decimal("50.00")))
+    fill_postbox(membership)
+    expire_consent(link_bank_account(membership, "lindtal"))
+    for contact in CONTACTS:
+        create_partner(membership.account_id, contact)
+    for query in ("Garantie E-Bike", "Seeholm", "versicherung"):
+        record_search(membership.account_id, user.id, SearchCriteria(query))
+    return user
+
+
+def _seed_business(admin: User) -> None:
+    owner = seed_user("reto@lindhorn.example", "Reto Zumbühl")
+    seed_private_account(owner, AccountState())
+    state = AccountState(plan=Plan.STANDARD, bank_ids=("firnbank",))
+    ownership = seed_business_account(owner, "Atelier Lindhorn GmbH", state)
+    add_member(ownership.account, admin, Role.ADMIN)
+    add_member(
+        ownership.account, seed_user("nadia@lindhorn.example", "Nadia Caflisch"), Role.MEMBER
+    )
+    fill_postbox(ownership)
+    # The notifications about the seeded letters would hide the invitation in the dev console.
+    db.session.execute(delete(OutboxMail))
+    invite_member(ownership, "eva@lindhorn.example", Role.MEMBER, may_pay_invoices=True)
+
+
+def _seed_starter_user() -> None:
+    user = seed_user("marco@delmenico.example", "Marco Delmenico")
+    seed_private_account(user, AccountState(plan=Plan.STARTER, starter_uploads_used=24))
