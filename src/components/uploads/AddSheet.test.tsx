@@ -1,0 +1,64 @@
+import { screen } from '@testing-library/react-native';
+
+import { renderApp } from '../../../test/renderApp';
+import type { Account } from '../../api/accounts';
+
+async function openAddSheet(account: Partial<Account>) {
+  const app = await renderApp({ account });
+  await app.user.press(screen.getByRole('button', { name: 'Add' }));
+  return app;
+}
+
+it('shows the starter meter', async () => {
+  await openAddSheet({ plan: 'starter', starterUploadsUsed: 18 });
+
+  expect(
+    await screen.findByText('Starter: 18 of 25 used · 7 left'),
+  ).toBeOnTheScreen();
+});
+
+it('ignores the starter counter on another plan', async () => {
+  await openAddSheet({ plan: 'standard', starterUploadsUsed: 25 });
+
+  expect(
+    await screen.findByText('Paper letters, up to 30 pages'),
+  ).toBeOnTheScreen();
+  expect(screen.queryByText(/Starter/)).not.toBeOnTheScreen();
+});
+
+it('opens the photo library from Photos', async () => {
+  const { user, services } = await openAddSheet({});
+
+  await user.press(await screen.findByRole('button', { name: /^Photos/ }));
+
+  expect(services.pickers.pickPhotos).toHaveBeenCalledTimes(1);
+});
+
+it('leads to the web app when the allowance is used', async () => {
+  const { user, services } = await openAddSheet({
+    plan: 'starter',
+    starterUploadsUsed: 25,
+    webAppUrl: 'https://couvert.example/web',
+  });
+
+  await user.press(
+    await screen.findByRole('button', { name: 'Upgrade in the web app' }),
+  );
+
+  expect(services.links.openInBrowser).toHaveBeenCalledWith(
+    expect.stringContaining('https://couvert.example/web'),
+  );
+});
+
+it('offers no upgrade to a member who cannot change the plan', async () => {
+  await openAddSheet({
+    plan: 'starter',
+    starterUploadsUsed: 25,
+    permissions: [],
+  });
+
+  expect(await screen.findByText('25 of 25 uploads used')).toBeOnTheScreen();
+  expect(
+    screen.queryByRole('button', { name: 'Upgrade in the web app' }),
+  ).not.toBeOnTheScreen();
+});

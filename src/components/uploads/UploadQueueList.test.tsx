@@ -1,0 +1,116 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+
+import { createTestServices } from '../../../test/createTestServices';
+import { ACCOUNT_ID, buildAccount } from '../../../test/factories/accounts';
+import { storeQueuedScan } from '../../../test/factories/uploads';
+import { createMockServer, type MockServer } from '../../../test/mockServer';
+import { renderApp } from '../../../test/renderApp';
+import type { QueuedUpload } from '../../store/uploadQueueSlice';
+
+let server: MockServer;
+
+async function renderQueuedScan(overrides?: Partial<QueuedUpload>) {
+  const services = createTestServices();
+  await storeQueuedScan(services, overrides);
+  return renderApp({
+    server,
+    services,
+    account: { plan: 'starter', starterUploadsUsed: 25 },
+  });
+}
+
+async function renderRefusedScan() {
+  server.fail('post', '/documents', 403, 'starter_allowance_used');
+  const app = await renderQueuedScan();
+  await screen.findByText('Starter allowance used — upgrade in the web app');
+  server.respond('post', '/documents');
+  return app;
+}
+
+beforeEach(() => {
+  server = createMockServer();
+  server.respond('get', '/documents', { items: [], nextCursor: null });
+});
+
+it('shows the progress of the transfer', async () => {
+  server.respond('post', '/documents', (_request, { onUploadProgress }) => {
+    onUploadProgress?.({
+      progress: 0.64,
+      loaded: 64,
+      bytes: 64,
+      lengthComputable: true,
+    });
+    return new Promise(() => {});
+  });
+
+  await renderQueuedScan();
+
+  expect(await screen.findByText('Uploading 64%')).toBeOnTheScreen();
+});
+
+it('shows a failed scan as queued while offline', async () => {
+  server.fail('post', '/documents', 503, 'unavailable');
+  const { services } = await renderQueuedScan();
+  await screen.findByText('Failed');
+
+  act(() => services.connectivity.setConnected(false));
+
+  expect(
+    await screen.findByText('Uploads when you are back online'),
+  ).toBeOnTheScreen();
+});
+
+it('sends a refused scan on Retry', async () => {
+  const { user } = await renderRefusedScan();
+
+  await user.press(screen.getByRole('button', { name: 'Retry' }));
+
+  await waitFor(() =>
+    expect(screen.queryByText('Household policy')).not.toBeOnTheScreen(),
+  );
+});
+
+it('sends a refused scan by itself after an upgrade', async () => {
+  await renderRefusedScan();
+  server.respond('get', '/accounts', {
+    items: [buildAccount({ plan: 'standard' })],
+  });
+
+  await server.emitAccountEvent({
+    type: 'account_changed',
+    accountId: ACCOUNT_ID,
+  });
+
+  await waitFor(() =>
+    expect(screen.queryByText('Household policy')).not.toBeOnTheScreen(),
+  );
+});
+
+it('shares a refused scan as a PDF', async () => {
+  const { user, services } = await renderRefusedScan();
+
+  await user.press(screen.getByRole('button', { name: 'Share' }));
+
+  expect(services.sharing.shareFile).toHaveBeenCalledWith(
+    expect.stringMatching(/^temporary\/.+\/Household policy\.pdf$/),
+    'application/pdf',
+  );
+});
+
+it('removes a scan and its files after a confirmation', async () => {
+  const { user, services } = await renderRefusedScan();
+  await user.press(screen.getByRole('button', { name: 'Remove' }));
+  await screen.findByText(/exists only on this phone/);
+
+  await user.press(screen.getByRole('button', { name: 'Remove' }));
+
+  expect(services.files.listPaths('uploads')).toEqual([]);
+});
+
+it('still shows a scan for an account that the user has lost access to', async () => {
+  await renderQueuedScan({ accountId: 'revoked-account' });
+
+  expect(
+    await screen.findByText(/You no longer have access to the account/),
+  ).toBeOnTheScreen();
+});

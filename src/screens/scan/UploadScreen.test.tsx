@@ -1,0 +1,112 @@
+import { screen, waitFor, within } from '@testing-library/react-native';
+
+import { createTestServices } from '../../../test/createTestServices';
+import {
+  createPickedFile,
+  getUploadRequests,
+} from '../../../test/factories/uploads';
+import { renderApp } from '../../../test/renderApp';
+
+async function pickFiles(
+  sizesByName: Record<string, number>,
+  unreadableFileNames: string[] = [],
+) {
+  const services = createTestServices();
+  const files = await Promise.all(
+    Object.entries(sizesByName).map(([fileName, sizeBytes]) =>
+      createPickedFile(services, fileName, sizeBytes),
+    ),
+  );
+  services.pickers.pickFiles.mockResolvedValueOnce({
+    files,
+    unreadableFileNames,
+  });
+  return renderApp({ services, route: ['Upload', { picker: 'files' }] });
+}
+
+it("shows each file's type and size", async () => {
+  await pickFiles({ 'Salary.pdf': 1_258_291 });
+
+  expect(await screen.findByText('PDF · 1.2 MB')).toBeOnTheScreen();
+});
+
+it.each([
+  ['Plan.tiff', 'Larger than 50 MB'],
+  ['Receipts.zip', 'This file type is not supported'],
+  ['Cloud.pdf', 'Could not be read. Download it to this phone first.'],
+])('refuses %s by name', async (fileName, expectedReason) => {
+  await pickFiles({ 'Plan.tiff': 76_000_000, 'Receipts.zip': 1000 }, [
+    'Cloud.pdf',
+  ]);
+
+  expect(
+    within(await screen.findByLabelText(fileName)).getByText(expectedReason),
+  ).toBeOnTheScreen();
+});
+
+it('uploads the accepted files unchanged, and no refused one', async () => {
+  const { user, server } = await pickFiles({
+    'Zürich 1.pdf': 1000,
+    'Receipts.zip': 1000,
+    'Dentist.jpg': 1000,
+  });
+  server.respond('post', '/documents');
+
+  await user.press(await screen.findByRole('button', { name: 'Save 2 files' }));
+
+  await waitFor(() =>
+    expect(getUploadRequests(server)).toMatchObject([
+      { source: 'upload', fileName: 'Zürich 1.pdf' },
+      {
+        source: 'upload',
+        fileName: 'Dentist.jpg',
+        file: btoa('content of Dentist.jpg'),
+      },
+    ]),
+  );
+});
+
+it('adds further files to the selection', async () => {
+  const { user, services } = await pickFiles({ 'Salary.pdf': 1000 });
+  services.pickers.pickFiles.mockResolvedValueOnce({
+    files: [await createPickedFile(services, 'Notes.txt')],
+    unreadableFileNames: [],
+  });
+
+  await user.press(
+    await screen.findByRole('button', { name: 'Choose more files' }),
+  );
+
+  expect(
+    await screen.findByRole('button', { name: 'Save 2 files' }),
+  ).toBeEnabled();
+});
+
+it('disables Save when the only file is removed', async () => {
+  const { user } = await pickFiles({ 'Salary.pdf': 1000 });
+
+  await user.press(
+    await screen.findByRole('button', { name: 'Remove Salary.pdf' }),
+  );
+
+  expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+});
+
+it('returns to the Postbox when the picker is cancelled', async () => {
+  await pickFiles({});
+
+  expect(
+    await screen.findByRole('heading', { name: 'Postbox' }),
+  ).toBeOnTheScreen();
+});
+
+it('asks before leaving with unsaved files', async () => {
+  const { user } = await pickFiles({ 'Salary.pdf': 1000 });
+  await screen.findByText('Salary.pdf');
+
+  await user.press(screen.getByRole('button', { name: 'Back' }));
+
+  expect(
+    await screen.findByRole('heading', { name: 'Discard your selection?' }),
+  ).toBeOnTheScreen();
+});

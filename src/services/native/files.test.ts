@@ -1,0 +1,58 @@
+import { Buffer } from 'buffer';
+import BlobUtil from 'react-native-blob-util';
+
+import { files, importFile, initializeFiles } from './files';
+
+jest.mock('react-native-blob-util', () => ({
+  ios: { excludeFromBackupKey: jest.fn() },
+  fs: {
+    dirs: { DocumentDir: '/Documents', CacheDir: '/Caches' },
+    exists: async () => false,
+    mkdir: () => Promise.reject(Object.assign(new Error(), { code: 'EEXIST' })),
+    appendFile: jest.fn(),
+    mv: jest.fn(),
+    stat: async () => ({ size: 1 }),
+  },
+}));
+
+it('keeps uploads outside the cache directory', () => {
+  expect(files.getUri('uploads/page')).toBe(
+    'file:///Documents/couvert/uploads/page',
+  );
+});
+
+it('excludes the permanent directory from backups', async () => {
+  await initializeFiles();
+
+  expect(BlobUtil.ios.excludeFromBackupKey).toHaveBeenCalledWith(
+    '/Documents/couvert',
+  );
+});
+
+it('percent-encodes a URI', () => {
+  expect(files.getUri('temporary/Zürich 1.pdf')).toBe(
+    'file:///Caches/couvert/temporary/Z%C3%BCrich%201.pdf',
+  );
+});
+
+it('decodes the URI of an imported file', async () => {
+  await importFile('file:///tmp/Z%C3%BCrich%201.pdf', 'Bill.pdf');
+
+  expect(BlobUtil.fs.mv).toHaveBeenCalledWith(
+    '/tmp/Zürich 1.pdf',
+    expect.stringMatching(/\/Bill\.pdf$/),
+  );
+});
+
+it('writes chunks that join to the original bytes', async () => {
+  const bytes = Buffer.from(
+    Array.from({ length: 120_001 }, (_, index) => index % 251),
+  );
+
+  await files.writeBytes('temporary/scan.pdf', bytes);
+
+  const chunks = jest
+    .mocked(BlobUtil.fs.appendFile)
+    .mock.calls.map(([, data]) => Buffer.from(String(data), 'base64'));
+  expect(Buffer.concat(chunks).equals(bytes)).toBe(true);
+});

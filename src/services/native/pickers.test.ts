@@ -1,0 +1,72 @@
+import {
+  keepLocalCopy,
+  pick,
+  type DocumentPickerResponse,
+} from '@react-native-documents/picker';
+import { launchImageLibrary } from 'react-native-image-picker';
+
+import { initializeI18n } from '../../i18n/initializeI18n';
+import { pickers } from './pickers';
+
+jest.mock('@react-native-documents/picker', () => ({
+  errorCodes: { OPERATION_CANCELED: 'OPERATION_CANCELED' },
+  types: {},
+  pick: jest.fn(),
+  keepLocalCopy: jest.fn(async () => [
+    { status: 'success', localUri: 'file:///cache/document' },
+  ]),
+}));
+jest.mock('react-native-image-picker', () => ({
+  launchImageLibrary: jest.fn(),
+}));
+jest.mock('./files', () => ({
+  importFile: async () => ({ path: 'temporary/file', sizeBytes: 1 }),
+}));
+
+beforeAll(() => initializeI18n('en'));
+afterEach(() => jest.useRealTimers());
+
+it('returns an empty result when the user cancels', async () => {
+  jest
+    .mocked(pick)
+    .mockRejectedValue(
+      Object.assign(new Error(), { code: 'OPERATION_CANCELED' }),
+    );
+
+  expect(await pickers.pickFiles()).toEqual({
+    files: [],
+    unreadableFileNames: [],
+  });
+});
+
+it('names a file that cannot be copied and returns the others', async () => {
+  const documents = [{ name: 'Cloud.pdf' }, { name: 'Local.pdf' }];
+  jest
+    .mocked(pick)
+    .mockResolvedValue(
+      documents as [DocumentPickerResponse, DocumentPickerResponse],
+    );
+  jest
+    .mocked(keepLocalCopy)
+    .mockResolvedValueOnce([
+      { status: 'error', sourceUri: '', copyError: 'Offline' },
+    ]);
+
+  expect(await pickers.pickFiles()).toMatchObject({
+    files: [{ fileName: 'Local.pdf' }],
+    unreadableFileNames: ['Cloud.pdf'],
+  });
+});
+
+it('names photos by date and number', async () => {
+  jest.useFakeTimers({ now: new Date('2027-01-09T12:00:00Z') });
+  jest
+    .mocked(launchImageLibrary)
+    .mockResolvedValue({
+      assets: [{ uri: 'file:///tmp/8F3A.png', fileName: '8F3A.png' }],
+    });
+
+  expect((await pickers.pickPhotos()).files).toMatchObject([
+    { fileName: 'Photo 09.01.2027 (1).png' },
+  ]);
+});

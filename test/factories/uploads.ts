@@ -1,0 +1,55 @@
+import { Buffer } from 'buffer';
+
+import type { PickedFile } from '../../src/services/types';
+import { createAppStore } from '../../src/store/store';
+import {
+  addUploads,
+  INITIAL_RETRY_STATE,
+  type QueuedUpload,
+} from '../../src/store/uploadQueueSlice';
+import { storeUploadParts } from '../../src/sync/uploadFiles';
+import { JPEG_BYTES, type TestServices } from '../createTestServices';
+import type { MockServer } from '../mockServer';
+import { ACCOUNT_ID, USER_ID } from './accounts';
+
+/** Leaves a one-page scan on the device, as Save does in an earlier run of the app. */
+export async function storeQueuedScan(
+  { files, keyValueStore }: TestServices,
+  overrides: Partial<QueuedUpload> = {},
+) {
+  const upload: QueuedUpload = {
+    clientId: 'client-1',
+    userId: USER_ID,
+    accountId: ACCOUNT_ID,
+    name: 'Household policy',
+    sizeBytes: 1000,
+    content: { source: 'scan', pageRotations: [0] },
+    ...INITIAL_RETRY_STATE,
+    ...overrides,
+  };
+  await files.writeBytes('temporary/page.jpg', JPEG_BYTES);
+  await storeUploadParts(files, upload, ['temporary/page.jpg']);
+  createAppStore(keyValueStore).dispatch(addUploads([upload]));
+}
+
+export async function createPickedFile(
+  { files }: TestServices,
+  fileName: string,
+  sizeBytes = 1000,
+): Promise<PickedFile> {
+  const path = `temporary/${fileName}` as const;
+  await files.writeBytes(path, Buffer.from(`content of ${fileName}`));
+  return { path, fileName, sizeBytes, mimeType: null };
+}
+
+/** Returns the account id and the form fields of each upload request. `file` is in base64. */
+export function getUploadRequests(
+  server: MockServer,
+): Record<string, string>[] {
+  return server
+    .getRequests('post', '/documents')
+    .map(({ accountId = '', body }) => ({
+      accountId,
+      ...Object.fromEntries(body as Iterable<[string, string]>),
+    }));
+}
