@@ -1,5 +1,31 @@
+import { TagsScreen } from '../screens/archive/TagsScreen';
+import { TrashScreen } from '../screens/archive/TrashScreen';
+import { PartnerDetailScreen } from '../screens/partners/PartnerDetailScreen';
+import { PartnersScreen } from '../screens/partners/PartnersScreen';
+import { DocumentDetailScreen } from '../screens/postbox/DocumentDetailScreen';
+import { DocumentViewerScreen } from '../screens/postbox/DocumentViewerScreen';
 import { Stack } from './stack';
 
-export type DocumentParamList = {};
+export type DocumentParamList = {
+  DocumentDetail: { documentId: string };
+  DocumentViewer: { documentId: string; pageNumber?: number };
+  Trash: undefined;
+  Tags: undefined;
+  Partners: undefined;
+  PartnerDetail: { partnerId: string };
+};
 
-export const documentScreens = <Stack.Group>{null}</Stack.Group>;
+export const documentScreens = (
+  <Stack.Group>
+    <Stack.Screen name="DocumentDetail" component={DocumentDetailScreen} />
+    <Stack.Screen
+      name="DocumentViewer"
+      component={DocumentViewerScreen}
+      options={{ animation: 'fade' }}
+    />
+    <Stack.Screen name="Trash" component={TrashScreen} />
+    <Stack.Screen name="Tags" component={TagsScreen} />
+    <Stack.Screen name="Partners" component={PartnersScreen} />
+    <Stack.Screen name="PartnerDetail" component={PartnerDetailScreen} />
+  </Stack.Group>
+);

@@ -1,0 +1,86 @@
+import {
+  useInfiniteQuery,
+  useQuery,
+  type InfiniteData,
+} from '@tanstack/react-query';
+
+import { useActiveAccountId } from '../context/ActiveAccountContext';
+import { useApi } from '../context/ApiContext';
+import { createAccountKey } from './queryKeys';
+import type { ResponseBody } from './types';
+
+export type DocumentPage = ResponseBody<'get', '/documents'>;
+export type DocumentSummary = DocumentPage['items'][number];
+export type DocumentDetail = ResponseBody<'get', '/documents/{document_id}'>;
+export type DocumentStatus = DocumentSummary['status'];
+
+export const DOCUMENT_VIEWS = ['postbox', 'archive', 'trash'] as const;
+
+export type DocumentView = (typeof DOCUMENT_VIEWS)[number];
+
+export function createDocumentListKey(accountId: string, view: DocumentView) {
+  return createAccountKey(accountId, 'documents', 'list', view);
+}
+
+export function createDocumentKey(accountId: string, documentId: string) {
+  return createAccountKey(accountId, 'documents', 'detail', documentId);
+}
+
+/** Returns the API path of a document's original (`file`), viewer PDF or thumbnail. */
+export function getDocumentFilePath(
+  documentId: string,
+  rendition: 'file' | 'pdf' | 'thumbnail',
+): string {
+  return `/documents/${documentId}/${rendition}`;
+}
+
+export function flattenPages<Item>(
+  data: InfiniteData<{ items: Item[] }, unknown>,
+): Item[] {
+  return data.pages.flatMap(page => page.items);
+}
+
+export function useDocuments(view: DocumentView) {
+  const api = useApi();
+  const accountId = useActiveAccountId();
+
+  return useInfiniteQuery({
+    queryKey: createDocumentListKey(accountId, view),
+    queryFn: ({ pageParam, signal }) =>
+      api.get('/documents', {
+        accountId,
+        query: { view, cursor: pageParam },
+        signal,
+      }),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: page => page.nextCursor,
+    select: flattenPages,
+  });
+}
+
+export function useDocument(documentId: string) {
+  const api = useApi();
+  const accountId = useActiveAccountId();
+
+  return useQuery({
+    queryKey: createDocumentKey(accountId, documentId),
+    queryFn: ({ signal }) =>
+      api.get('/documents/{document_id}', {
+        accountId,
+        path: { document_id: documentId },
+        signal,
+      }),
+  });
+}
+
+export function useUnreadCount(): number {
+  const api = useApi();
+  const accountId = useActiveAccountId();
+  const { data } = useQuery({
+    queryKey: createAccountKey(accountId, 'documents', 'unreadCount'),
+    queryFn: ({ signal }) =>
+      api.get('/documents/unread-count', { accountId, signal }),
+  });
+
+  return data?.count ?? 0;
+}

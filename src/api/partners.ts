@@ -1,0 +1,91 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+
+import { useActiveAccountId } from '../context/ActiveAccountContext';
+import { useApi } from '../context/ApiContext';
+import { useInvalidateAfterEvent } from './invalidation';
+import { createAccountKey } from './queryKeys';
+import type { RequestBody, ResponseBody } from './types';
+
+export type Partner = ResponseBody<'get', '/partners/{partner_id}'>;
+export type PartnerInput = RequestBody<'post', '/partners'>;
+export type Sender = ResponseBody<'get', '/senders'>['items'][number];
+
+export function usePartners() {
+  const api = useApi();
+  const accountId = useActiveAccountId();
+
+  return useQuery({
+    queryKey: createAccountKey(accountId, 'partners', 'list'),
+    queryFn: async ({ signal }) =>
+      (await api.get('/partners', { accountId, signal })).items,
+  });
+}
+
+/** Starts from the partner's row in the cached list, so that it also opens offline. */
+export function usePartner(partnerId: string) {
+  const api = useApi();
+  const accountId = useActiveAccountId();
+  const partnersQuery = usePartners();
+
+  return useQuery({
+    queryKey: createAccountKey(accountId, 'partners', 'detail', partnerId),
+    queryFn: ({ signal }) =>
+      api.get('/partners/{partner_id}', {
+        accountId,
+        path: { partner_id: partnerId },
+        signal,
+      }),
+    initialData: () =>
+      partnersQuery.data?.find(partner => partner.id === partnerId),
+    initialDataUpdatedAt: partnersQuery.dataUpdatedAt,
+  });
+}
+
+/** Queries the senders that are not linked to a partner. */
+export function useSenders() {
+  const api = useApi();
+  const accountId = useActiveAccountId();
+
+  return useQuery({
+    queryKey: createAccountKey(accountId, 'partners', 'senders'),
+    queryFn: async ({ signal }) =>
+      (await api.get('/senders', { accountId, signal })).items,
+  });
+}
+
+/** Updates the partner `partnerId`, or creates a partner if it is undefined. */
+export function useSavePartner(partnerId: string | undefined) {
+  const api = useApi();
+  const accountId = useActiveAccountId();
+  const invalidateAfterEvent = useInvalidateAfterEvent();
+
+  return useMutation({
+    mutationFn: (body: PartnerInput) =>
+      partnerId
+        ? api.put('/partners/{partner_id}', {
+            accountId,
+            path: { partner_id: partnerId },
+            body,
+          })
+        : api.post('/partners', { accountId, body }),
+    onSuccess: () => invalidateAfterEvent('partner_changed'),
+  });
+}
+
+export function useDeletePartner(partnerId: string) {
+  const api = useApi();
+  const accountId = useActiveAccountId();
+  const invalidateAfterEvent = useInvalidateAfterEvent();
+
+  return useMutation({
+    mutationFn: () =>
+      api.delete('/partners/{partner_id}', {
+        accountId,
+        path: { partner_id: partnerId },
+      }),
+    // Not awaited: the partner's screen must close before its refetch answers 404.
+    onSuccess: () => {
+      invalidateAfterEvent('partner_changed');
+    },
+  });
+}

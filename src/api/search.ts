@@ -1,0 +1,70 @@
+import {
+  infiniteQueryOptions,
+  keepPreviousData,
+  useInfiniteQuery,
+  useQuery,
+} from '@tanstack/react-query';
+
+import { useActiveAccountId } from '../context/ActiveAccountContext';
+import { useApi } from '../context/ApiContext';
+import { flattenPages } from './documents';
+import { createAccountKey } from './queryKeys';
+import type { RequestBody, ResponseBody } from './types';
+
+/** Every pause in typing creates a query, so unused results are released early. */
+const UNUSED_RESULT_LIFETIME_MS = 60_000;
+
+export type SearchFilters = NonNullable<
+  RequestBody<'post', '/search'>['filters']
+>;
+export type SearchCriteria = { query: string; filters: SearchFilters };
+export type SearchHit = ResponseBody<'post', '/search'>['items'][number];
+export type TextSegment = SearchHit['snippet'][number];
+
+function useSearchOptions(criteria: SearchCriteria) {
+  const api = useApi();
+  const accountId = useActiveAccountId();
+
+  return infiniteQueryOptions({
+    queryKey: createAccountKey(accountId, 'search', criteria),
+    queryFn: ({ pageParam, signal }) =>
+      api.post('/search', {
+        accountId,
+        body: { ...criteria, cursor: pageParam },
+        signal,
+      }),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: page => page.nextCursor,
+    select: flattenPages,
+  });
+}
+
+/** Keeps the previous hits on screen while the hits for changed `criteria` load. */
+export function useSearch(criteria: SearchCriteria) {
+  return useInfiniteQuery({
+    ...useSearchOptions(criteria),
+    placeholderData: keepPreviousData,
+    gcTime: UNUSED_RESULT_LIFETIME_MS,
+    meta: { persist: false },
+  });
+}
+
+export function usePartnerDocuments(partnerId: string) {
+  return useInfiniteQuery(
+    useSearchOptions({ query: '', filters: { partnerId } }),
+  );
+}
+
+/** Queries the size, name and short-lived download path of a ZIP archive of all hits. */
+export function useExportSummary(criteria: SearchCriteria) {
+  const api = useApi();
+  const accountId = useActiveAccountId();
+
+  return useQuery({
+    queryKey: createAccountKey(accountId, 'search', 'export', criteria),
+    queryFn: ({ signal }) =>
+      api.post('/exports', { accountId, body: criteria, signal }),
+    gcTime: 0,
+    meta: { persist: false },
+  });
+}

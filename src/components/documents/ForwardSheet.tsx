@@ -1,0 +1,153 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { useForwardDocument } from '../../api/documentMutations';
+import type { DocumentSummary } from '../../api/documents';
+import { useActiveAccount } from '../../context/ActiveAccountContext';
+import { useFormSubmission } from '../../hooks/useFormSubmission';
+import { useSheetDiscardGuard } from '../../hooks/useSheetDiscardGuard';
+import { createValidationMessage } from '../../i18n/validationMessage';
+import { emailSchema } from '../accounts/fieldSchemas';
+import { createNextKeyProps, EMAIL_INPUT_PROPS } from '../accounts/inputProps';
+import { SubmitButton } from '../accounts/SubmitButton';
+import { BottomSheet, type SheetProps } from '../ui/BottomSheet';
+import { FormTextField } from '../ui/FormFields';
+import { SegmentedControl } from '../ui/SegmentedControl';
+import { useToast } from '../ui/ToastProvider';
+import { MAX_COMMENT_LENGTH } from './inputLimits';
+import { MemberPicker } from './MemberPicker';
+
+const forwardingSchema = z.discriminatedUnion('channel', [
+  z.object({
+    channel: z.literal('email'),
+    email: emailSchema,
+    message: z.string().trim(),
+  }),
+  z.object({
+    channel: z.literal('member'),
+    member: z.object(
+      { userId: z.string(), name: z.string() },
+      createValidationMessage('postbox.forward.chooseMember'),
+    ),
+    message: z.string().trim(),
+  }),
+]);
+
+type ForwardSheetProps = SheetProps & { document: DocumentSummary };
+
+export function ForwardSheet({ document, ...sheetProps }: ForwardSheetProps) {
+  const { t } = useTranslation();
+
+  return (
+    <BottomSheet
+      {...sheetProps}
+      title={t('postbox.actions.forward')}
+      subtitle={document.title}
+    >
+      <ForwardForm documentId={document.id} onSent={sheetProps.onClose} />
+    </BottomSheet>
+  );
+}
+
+function ForwardForm({
+  documentId,
+  onSent,
+}: {
+  documentId: string;
+  onSent: () => void;
+}) {
+  const { t } = useTranslation();
+  const { showToast } = useToast();
+  const isBusiness = useActiveAccount().type === 'business';
+  const forwardDocument = useForwardDocument(documentId);
+  const form = useForm({
+    resolver: zodResolver(forwardingSchema),
+    mode: 'onTouched',
+    defaultValues: {
+      channel: isBusiness ? 'member' : 'email',
+      email: '',
+      message: '',
+    },
+  });
+  const { control, formState } = form;
+  const { field: channel } = useController({ control, name: 'channel' });
+  const { field: member, fieldState: memberState } = useController({
+    control,
+    name: 'member',
+  });
+  useSheetDiscardGuard(
+    'email' in formState.dirtyFields || 'message' in formState.dirtyFields,
+  );
+
+  const submission = useFormSubmission(form, async values => {
+    const isEmail = values.channel === 'email';
+    const target = isEmail
+      ? { email: values.email }
+      : { userId: values.member.userId };
+    await forwardDocument.mutateAsync({
+      ...target,
+      message: values.message || undefined,
+    });
+    onSent();
+    showToast(
+      t('postbox.forward.sent', {
+        recipient: isEmail ? values.email : values.member.name,
+      }),
+    );
+  });
+
+  return (
+    <>
+      {isBusiness && (
+        <SegmentedControl
+          label={t('postbox.forward.recipient')}
+          options={[
+            {
+              value: 'member',
+              label: t('postbox.forward.toMember'),
+              icon: 'people-outline',
+            },
+            { value: 'email', label: t('postbox.forward.byEmail'), icon: 'at' },
+          ]}
+          value={channel.value}
+          onChange={channel.onChange}
+        />
+      )}
+      {channel.value === 'member' ? (
+        <MemberPicker
+          selectedUserId={member.value?.userId}
+          error={memberState.error?.message}
+          onSelect={member.onChange}
+        />
+      ) : (
+        <FormTextField
+          control={control}
+          name="email"
+          label={t('partners.fields.email')}
+          hint={t('postbox.forward.emailHint')}
+          {...EMAIL_INPUT_PROPS}
+          {...createNextKeyProps(() => form.setFocus('message'))}
+        />
+      )}
+      <FormTextField
+        control={control}
+        name="message"
+        label={t('postbox.forward.message')}
+        maxLength={MAX_COMMENT_LENGTH}
+        autoComplete="off"
+        multiline
+      />
+      <SubmitButton
+        submission={submission}
+        icon="arrow-redo-outline"
+        label={
+          channel.value === 'member' && member.value
+            ? t('postbox.forward.submitTo', { name: member.value.name })
+            : t('postbox.actions.forward')
+        }
+      />
+    </>
+  );
+}

@@ -1,0 +1,101 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { DocumentSummary } from '../../api/documents';
+import type { TagReference } from '../../api/tags';
+import { spacing } from '../../theme/tokens';
+import { BottomSheet, type SheetProps } from '../ui/BottomSheet';
+import { Button } from '../ui/Button';
+import { diffTags, findCommonTags } from './documentChanges';
+import { TagPicker } from './TagPicker';
+import { useDocumentActions } from './useDocumentActions';
+
+type TagSheetProps = SheetProps & {
+  /** `archive` also moves the documents to the archive. */
+  mode: 'archive' | 'edit';
+  documents: DocumentSummary[];
+  suggestedTags?: TagReference[];
+  onSubmitted?: () => void;
+};
+
+/** Edits the tags that all `documents` share. Tags that only some of them have are kept. */
+export function TagSheet(props: TagSheetProps) {
+  const { t } = useTranslation();
+
+  return (
+    <BottomSheet
+      isOpen={props.isOpen}
+      onClose={props.onClose}
+      title={
+        props.mode === 'archive'
+          ? t('postbox.tagSheet.archiveTitle')
+          : t('archive.tags.title')
+      }
+      subtitle={t('postbox.tagSheet.subtitle')}
+    >
+      <TagForm {...props} />
+    </BottomSheet>
+  );
+}
+
+function TagForm({
+  mode,
+  documents,
+  suggestedTags = [],
+  onClose,
+  onSubmitted,
+}: TagSheetProps) {
+  const { t } = useTranslation();
+  const { changeDocuments } = useDocumentActions();
+  const [initialTags] = useState(() => findCommonTags(documents));
+  const [selectedTags, setSelectedTags] = useState(initialTags);
+  const hasSelection = selectedTags.length > 0;
+
+  function submitTags(tags: TagReference[]) {
+    onClose();
+    changeDocuments(documents, {
+      ...diffTags(initialTags, tags),
+      status: mode === 'archive' ? 'archived' : undefined,
+    });
+    onSubmitted?.();
+  }
+
+  return (
+    <>
+      <TagPicker
+        selectedTags={selectedTags}
+        suggestedTags={suggestedTags}
+        onChange={setSelectedTags}
+      />
+      {mode === 'edit' ? (
+        <Button
+          label={t('common.save')}
+          onPress={() => submitTags(selectedTags)}
+        />
+      ) : (
+        <View style={styles.buttons}>
+          {hasSelection && (
+            <Button
+              icon="archive-outline"
+              label={t('postbox.tagSheet.archiveWithTags', {
+                count: selectedTags.length,
+              })}
+              onPress={() => submitTags(selectedTags)}
+            />
+          )}
+          <Button
+            variant={hasSelection ? 'text' : 'filled'}
+            icon={hasSelection ? undefined : 'archive-outline'}
+            label={t('postbox.tagSheet.archiveWithoutTags')}
+            onPress={() => submitTags([])}
+          />
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { gap: spacing.sm },
+});

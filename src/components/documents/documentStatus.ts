@@ -1,0 +1,98 @@
+import type { TFunction } from 'i18next';
+
+import type { DocumentSummary } from '../../api/documents';
+import type { Tone } from '../../theme/themes';
+import { formatMoney } from '../../utils/money';
+import type { IconName } from '../ui/Icon';
+
+const SOURCE_ICONS = {
+  email: 'at',
+  scan: 'scan-outline',
+  upload: 'cloud-upload-outline',
+  redirect: 'mail-outline',
+} as const satisfies Record<DocumentSummary['source'], IconName>;
+
+const INVOICE_TONES = {
+  open: 'accent',
+  scheduled: 'info',
+  paid: 'success',
+  failed: 'danger',
+} as const satisfies Record<string, Tone>;
+
+export const EXTRACTION_ICONS = {
+  pending: 'hourglass-outline',
+  completed: 'document-text-outline',
+  password_protected: 'lock-closed-outline',
+  damaged: 'warning-outline',
+  failed: 'warning-outline',
+} as const satisfies Record<DocumentSummary['extractionStatus'], IconName>;
+
+/** A pill if it has a `tone`, and otherwise plain metadata. */
+export type StatusLabel = { label: string; icon: IconName; tone?: Tone };
+
+export function joinDetails(...details: (string | null | undefined)[]): string {
+  return details.filter(Boolean).join(' · ');
+}
+
+export function formatPageCount(
+  t: TFunction,
+  pageCount: number | null,
+): string | null {
+  return pageCount ? t('postbox.pageCount', { count: pageCount }) : null;
+}
+
+/** Returns the third line of a postbox row: its pills, or else its source and page count. */
+export function getStatusLabels(
+  t: TFunction,
+  document: DocumentSummary,
+): StatusLabel[] {
+  const { extractionStatus, assignee, source, invoice } = document;
+  const labels = invoice ? [getInvoiceLabel(t, invoice)] : [];
+
+  if (extractionStatus !== 'completed' && labels.length === 0) {
+    labels.push({
+      label: t(`postbox.extraction.labels.${extractionStatus}`),
+      icon: EXTRACTION_ICONS[extractionStatus],
+      tone: extractionStatus === 'pending' ? 'neutral' : 'warning',
+    });
+  }
+  if (document.status === 'processed') {
+    labels.push({
+      label: t('postbox.processed'),
+      icon: 'checkmark',
+      tone: 'success',
+    });
+  } else if (assignee) {
+    labels.push({
+      label: t('postbox.assignedTo', { name: assignee.name }),
+      icon: 'person-outline',
+      tone: 'neutral',
+    });
+  }
+  if (labels.length === 0) {
+    labels.push({
+      label: joinDetails(
+        t(`postbox.sources.${source}`),
+        formatPageCount(t, document.pageCount),
+      ),
+      icon: SOURCE_ICONS[source],
+    });
+  }
+  return labels;
+}
+
+function getInvoiceLabel(
+  t: TFunction,
+  invoice: NonNullable<DocumentSummary['invoice']>,
+): StatusLabel {
+  const { status, amount, currency, invoiceCount } = invoice;
+  // Several slips can be alternatives, such as instalments and their total, so they are not summed.
+  const label =
+    invoiceCount > 1
+      ? t('postbox.invoiceCount', { count: invoiceCount })
+      : joinDetails(
+          t(`postbox.invoiceChip.${status}`),
+          amount && currency && formatMoney(amount, currency),
+        );
+  return { label, icon: 'receipt-outline', tone: INVOICE_TONES[status] };
+}

@@ -1,0 +1,121 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  useChangeDocuments,
+  useRestoreDocuments,
+  useTrashDocuments,
+} from '../../api/documentMutations';
+import type { DocumentSummary } from '../../api/documents';
+import { useToast } from '../ui/ToastProvider';
+import { applyChange, type DocumentChange } from './documentChanges';
+
+/**
+ * Returns the actions that move documents between postbox, archive and trash. Each updates the
+ * screen at once and then shows a toast, also if the calling screen has closed in the meantime.
+ * The functions are referentially stable, so memoised rows can take them as props.
+ */
+export function useDocumentActions() {
+  const { t } = useTranslation();
+  const { showToast, showErrorToast } = useToast();
+  const { mutateAsync: sendChanges } = useChangeDocuments();
+  const { mutateAsync: sendToTrash } = useTrashDocuments();
+  const { mutateAsync: sendRestore } = useRestoreDocuments();
+
+  return useMemo(() => {
+    function offerUndo(message: string, undoAction: () => Promise<unknown>) {
+      showToast(message, {
+        label: t('common.undo'),
+        onPress: () => undoAction().catch(showErrorToast),
+      });
+    }
+
+    function changeDocuments(
+      documents: DocumentSummary[],
+      change: DocumentChange,
+    ) {
+      const changedDocuments = documents.map(document =>
+        applyChange(document, change),
+      );
+      const changes = documents.map(document => ({
+        documentId: document.id,
+        status: change.status,
+        addTagIds: change.addedTags?.map(tag => tag.id),
+        removeTagIds: change.removedTags?.map(tag => tag.id),
+      }));
+      const message = t(`postbox.toasts.${classifyChange(documents, change)}`, {
+        count: documents.length,
+      });
+
+      sendChanges({
+        body: { changes },
+        previous: documents,
+        expected: changedDocuments,
+      }).then(
+        ({ undoChanges }) =>
+          offerUndo(message, () =>
+            sendChanges({
+              body: { changes: undoChanges },
+              previous: changedDocuments,
+              expected: documents,
+            }),
+          ),
+        showErrorToast,
+      );
+    }
+
+    function deleteDocuments(documents: DocumentSummary[]) {
+      const body = { documentIds: documents.map(document => document.id) };
+      const deletedAt = new Date().toISOString();
+      const deletedDocuments = documents.map(document => ({
+        ...document,
+        deletedAt,
+      }));
+
+      sendToTrash({
+        body,
+        previous: documents,
+        expected: deletedDocuments,
+      }).then(
+        () =>
+          offerUndo(
+            t('postbox.toasts.deleted', { count: documents.length }),
+            () =>
+              sendRestore({
+                body,
+                previous: deletedDocuments,
+                expected: documents,
+              }),
+          ),
+        showErrorToast,
+      );
+    }
+
+    function restoreDocument(document: DocumentSummary) {
+      const message =
+        document.status === 'archived'
+          ? t('postbox.toasts.restoredToArchive')
+          : t('postbox.toasts.restoredToPostbox');
+
+      sendRestore({
+        body: { documentIds: [document.id] },
+        previous: [document],
+        expected: [{ ...document, deletedAt: null, purgeAt: null }],
+      }).then(() => showToast(message), showErrorToast);
+    }
+
+    return { changeDocuments, deleteDocuments, restoreDocument };
+  }, [t, showToast, showErrorToast, sendChanges, sendToTrash, sendRestore]);
+}
+
+function classifyChange(
+  documents: DocumentSummary[],
+  { status }: DocumentChange,
+) {
+  if (!status) {
+    return 'tagged';
+  }
+  return documents.every(document => document.status === 'archived')
+    ? 'movedToPostbox'
+    : status;
+}

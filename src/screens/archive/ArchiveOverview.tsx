@@ -1,0 +1,111 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useDocuments } from '../../api/documents';
+import type { SearchCriteria } from '../../api/search';
+import { DocumentCard } from '../../components/documents/DocumentCard';
+import { DocumentListPlaceholder } from '../../components/documents/DocumentListPlaceholder';
+import { useMatchingTags } from '../../components/documents/tagSearch';
+import { useOpenDocument } from '../../components/documents/useOpenDocument';
+import { Button } from '../../components/ui/Button';
+import { Chip } from '../../components/ui/Chip';
+import { ChipGroup } from '../../components/ui/ChipGroup';
+import { PagedList } from '../../components/ui/PagedList';
+import { QueryState } from '../../components/ui/QueryState';
+import { Section } from '../../components/ui/Section';
+import { SectionHeader } from '../../components/ui/SectionHeader';
+import { StateMessage } from '../../components/ui/StateMessage';
+import { spacing } from '../../theme/tokens';
+import { RecentSearches } from './RecentSearches';
+
+const MAX_VISIBLE_TAGS = 6;
+
+type SearchShortcutProps = { onSearch: (criteria: SearchCriteria) => void };
+
+/** The Archive tab without a search: recent searches, the most used tags and the archived documents. */
+export function ArchiveOverview({ onSearch }: SearchShortcutProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const query = useDocuments('archive');
+  const openDocument = useOpenDocument();
+
+  return (
+    <QueryState query={query} placeholder={<DocumentListPlaceholder />}>
+      {documents => (
+        <PagedList
+          query={query}
+          data={documents}
+          keyExtractor={document => document.id}
+          renderItem={({ item }) => (
+            <DocumentCard document={item} onOpen={openDocument} />
+          )}
+          ListHeaderComponent={
+            <View style={styles.header}>
+              <RecentSearches onSearch={onSearch} />
+              <TagShortcuts onSearch={onSearch} />
+              <SectionHeader
+                title={t('archive.recentlyArchived')}
+                action={{
+                  label: t('archive.trash.title'),
+                  onPress: () => navigation.navigate('Trash'),
+                }}
+              />
+            </View>
+          }
+          ListEmptyComponent={
+            <StateMessage
+              badge={{ icon: 'archive-outline', tone: 'accent' }}
+              title={t('archive.empty.title')}
+              body={t('archive.empty.body')}
+            >
+              <Button
+                variant="tinted"
+                label={t('archive.empty.action')}
+                onPress={() =>
+                  navigation.navigate('Tabs', { screen: 'Postbox' })
+                }
+              />
+            </StateMessage>
+          }
+        />
+      )}
+    </QueryState>
+  );
+}
+
+function TagShortcuts({ onSearch }: SearchShortcutProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const tags = useMatchingTags('').slice(0, MAX_VISIBLE_TAGS);
+
+  if (tags.length === 0) {
+    return null;
+  }
+  return (
+    <Section
+      title={t('archive.tags.title')}
+      action={{
+        label: t('archive.tags.manage'),
+        onPress: () => navigation.navigate('Tags'),
+      }}
+    >
+      <ChipGroup>
+        {tags.map(tag => (
+          <Chip
+            key={tag.id}
+            label={tag.name}
+            count={tag.documentCount}
+            onPress={() =>
+              onSearch({ query: '', filters: { tagIds: [tag.id] } })
+            }
+          />
+        ))}
+      </ChipGroup>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.md, paddingBottom: spacing.sm },
+});

@@ -1,0 +1,99 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { SearchCriteria } from '../../api/search';
+import { AppText } from '../../components/ui/AppText';
+import { BottomSheet, type SheetProps } from '../../components/ui/BottomSheet';
+import { Button } from '../../components/ui/Button';
+import { ErrorAlert } from '../../components/ui/ErrorAlert';
+import { IconTile } from '../../components/ui/IconTile';
+import { ListGroup } from '../../components/ui/ListGroup';
+import { ListRow } from '../../components/ui/ListRow';
+import { ProgressBar } from '../../components/ui/ProgressBar';
+import { spacing } from '../../theme/tokens';
+import { formatFileSize } from '../../utils/fileSize';
+import { useExport } from './useExport';
+
+export function ExportSheet({
+  criteria,
+  ...sheetProps
+}: SheetProps & { criteria: SearchCriteria }) {
+  const { t } = useTranslation();
+
+  return (
+    <BottomSheet
+      {...sheetProps}
+      title={t('archive.export.title')}
+      subtitle={t('archive.export.subtitle')}
+    >
+      <ExportContent criteria={criteria} onClose={sheetProps.onClose} />
+    </BottomSheet>
+  );
+}
+
+function ExportContent({
+  criteria,
+  onClose,
+}: {
+  criteria: SearchCriteria;
+  onClose: () => void;
+}) {
+  const { t } = useTranslation();
+  const { summary, progress, error, isPending, startExport, cancelExport } =
+    useExport(criteria, onClose);
+
+  return (
+    <>
+      <ListGroup>
+        <ListRow
+          leading={<IconTile icon="documents-outline" />}
+          title={
+            summary
+              ? t('archive.documentCount', { count: summary.documentCount })
+              : t('archive.export.documents')
+          }
+          subtitle={t('archive.export.originals')}
+          value={summary && formatFileSize(summary.sizeBytes)}
+        />
+        <ListRow
+          leading={<IconTile icon="grid-outline" tone="success" />}
+          title={t('archive.export.index')}
+          subtitle={t('archive.export.indexDescription')}
+        />
+      </ListGroup>
+      <ErrorAlert error={error} />
+      {progress && summary ? (
+        <>
+          <View style={styles.progress}>
+            <ProgressBar
+              label={t('archive.export.title')}
+              progress={progress.receivedBytes / summary.sizeBytes}
+            />
+            <AppText variant="caption" color="tertiary">
+              {t('archive.export.progress', {
+                received: formatFileSize(progress.receivedBytes),
+                total: formatFileSize(summary.sizeBytes),
+              })}
+            </AppText>
+          </View>
+          <Button
+            variant="outlined"
+            label={t('common.cancel')}
+            onPress={cancelExport}
+          />
+        </>
+      ) : (
+        <Button
+          icon="share-outline"
+          label={t('archive.export.submit')}
+          isPending={isPending}
+          onPress={startExport}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  progress: { gap: spacing.sm },
+});

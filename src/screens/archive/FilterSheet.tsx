@@ -1,0 +1,94 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { FormProvider, useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { SearchFilters } from '../../api/search';
+import { BottomSheet, type SheetProps } from '../../components/ui/BottomSheet';
+import { Button } from '../../components/ui/Button';
+import { Field } from '../../components/ui/Field';
+import { SegmentedControl } from '../../components/ui/SegmentedControl';
+import { spacing } from '../../theme/tokens';
+import { DateRangeFilter } from './DateRangeFilter';
+import { filterSchema, toFormValues, TYPE_CHOICES } from './filterForm';
+import { SenderFilter } from './SenderFilter';
+import { TagFilter } from './TagFilter';
+
+type FilterSheetProps = SheetProps & {
+  filters: SearchFilters;
+  onApply: (filters: SearchFilters) => void;
+};
+
+export function FilterSheet(props: FilterSheetProps) {
+  const { t } = useTranslation();
+
+  return (
+    <BottomSheet
+      isOpen={props.isOpen}
+      onClose={props.onClose}
+      title={t('archive.filter.title')}
+    >
+      <FilterForm {...props} />
+    </BottomSheet>
+  );
+}
+
+function FilterForm({ filters, onApply, onClose }: FilterSheetProps) {
+  const { t } = useTranslation();
+  const form = useForm({
+    resolver: zodResolver(filterSchema),
+    mode: 'onTouched',
+    defaultValues: toFormValues(filters),
+  });
+  const { field: tagIds } = useController({
+    control: form.control,
+    name: 'tagIds',
+  });
+  const { field: type } = useController({
+    control: form.control,
+    name: 'type',
+  });
+
+  const applyFilters = form.handleSubmit(values => {
+    onClose();
+    onApply(values);
+  });
+
+  return (
+    <FormProvider {...form}>
+      <TagFilter selectedIds={tagIds.value} onChange={tagIds.onChange} />
+      <SenderFilter />
+      <DateRangeFilter />
+      <Field label={t('archive.filter.type')}>
+        <SegmentedControl
+          label={t('archive.filter.type')}
+          options={TYPE_CHOICES.map(value => ({
+            value,
+            label: t(`archive.filter.types.${value}`),
+          }))}
+          value={type.value}
+          onChange={type.onChange}
+        />
+      </Field>
+      <View style={styles.buttons}>
+        <Button
+          variant="outlined"
+          label={t('archive.filter.reset')}
+          onPress={() => form.reset(toFormValues({}))}
+          style={styles.resetButton}
+        />
+        <Button
+          label={t('archive.filter.submit')}
+          onPress={applyFilters}
+          style={styles.submitButton}
+        />
+      </View>
+    </FormProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  resetButton: { flexGrow: 1 },
+  submitButton: { flexGrow: 3 },
+});

@@ -1,0 +1,142 @@
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { useSearch, type SearchCriteria } from '../../api/search';
+import { DocumentCard } from '../../components/documents/DocumentCard';
+import { DocumentListPlaceholder } from '../../components/documents/DocumentListPlaceholder';
+import { useOpenDocument } from '../../components/documents/useOpenDocument';
+import { Button } from '../../components/ui/Button';
+import { PagedList } from '../../components/ui/PagedList';
+import { QueryState } from '../../components/ui/QueryState';
+import { ScrollContent } from '../../components/ui/ScrollContent';
+import { SectionHeader } from '../../components/ui/SectionHeader';
+import { StateMessage } from '../../components/ui/StateMessage';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { useDisclosure } from '../../hooks/useDisclosure';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { spacing } from '../../theme/tokens';
+import { ExportSheet } from './ExportSheet';
+
+const TYPING_DEBOUNCE_MS = 200;
+
+type SearchResultsProps = {
+  criteria: SearchCriteria;
+  /** Called when the user opens or exports a result. */
+  onResultUsed: () => void;
+  onReset: () => void;
+};
+
+export function SearchResults({
+  criteria,
+  onResultUsed,
+  onReset,
+}: SearchResultsProps) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const openDocument = useOpenDocument();
+  const exportSheet = useDisclosure();
+  const debouncedCriteria = {
+    ...criteria,
+    query: useDebouncedValue(criteria.query.trim(), TYPING_DEBOUNCE_MS),
+  };
+  const search = useSearch(debouncedCriteria);
+
+  const openResult = useCallback(
+    (documentId: string) => {
+      onResultUsed();
+      openDocument(documentId);
+    },
+    [onResultUsed, openDocument],
+  );
+
+  function startExport() {
+    onResultUsed();
+    exportSheet.open();
+  }
+
+  if (!isOnline) {
+    return <NoResults reason="offline" onReset={onReset} />;
+  }
+  return (
+    <>
+      <QueryState query={search} placeholder={<DocumentListPlaceholder />}>
+        {hits =>
+          hits.length === 0 ? (
+            <NoResults reason="noMatches" onReset={onReset} />
+          ) : (
+            <PagedList
+              // A new search starts at the top.
+              key={JSON.stringify(debouncedCriteria)}
+              query={search}
+              data={hits}
+              keyExtractor={hit => hit.document.id}
+              renderItem={({ item: { document, ...highlights } }) => (
+                <DocumentCard
+                  document={document}
+                  highlights={highlights}
+                  onOpen={openResult}
+                />
+              )}
+              maintainVisibleContentPosition={{ disabled: true }}
+              ListHeaderComponent={
+                <SectionHeader
+                  title={
+                    search.hasNextPage
+                      ? t('archive.search.minimumResultCount', {
+                          minimum: hits.length,
+                        })
+                      : t('archive.search.resultCount', { count: hits.length })
+                  }
+                  action={{
+                    label: t('archive.export.action'),
+                    onPress: startExport,
+                  }}
+                  style={styles.header}
+                />
+              }
+            />
+          )
+        }
+      </QueryState>
+      <ExportSheet
+        isOpen={exportSheet.isOpen}
+        onClose={exportSheet.close}
+        criteria={debouncedCriteria}
+      />
+    </>
+  );
+}
+
+type NoResultsProps = { reason: 'offline' | 'noMatches'; onReset: () => void };
+
+function NoResults({ reason, onReset }: NoResultsProps) {
+  const { t } = useTranslation();
+  const isOffline = reason === 'offline';
+
+  return (
+    <ScrollContent keyboardDismissMode="on-drag">
+      <StateMessage
+        badge={
+          isOffline
+            ? { icon: 'cloud-offline-outline', tone: 'danger' }
+            : { icon: 'search-outline', tone: 'accent' }
+        }
+        title={
+          isOffline ? t('common.offline') : t('archive.search.noMatches.title')
+        }
+        body={t(`archive.search.${reason}.body`)}
+      >
+        <Button
+          variant="tinted"
+          label={t(`archive.search.${reason}.action`)}
+          onPress={onReset}
+        />
+      </StateMessage>
+    </ScrollContent>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingBottom: spacing.sm },
+});

@@ -1,0 +1,163 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  useCreateTag,
+  useDeleteTag,
+  useRenameTag,
+  useTags,
+  type Tag,
+} from '../../api/tags';
+import { MAX_TAG_NAME_LENGTH } from '../../components/documents/inputLimits';
+import { NameSheet } from '../../components/documents/NameSheet';
+import { AppBar } from '../../components/ui/AppBar';
+import { Button } from '../../components/ui/Button';
+import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
+import { Icon } from '../../components/ui/Icon';
+import { IconButton } from '../../components/ui/IconButton';
+import { ListGroupItem } from '../../components/ui/ListGroupItem';
+import { ListRow } from '../../components/ui/ListRow';
+import { QueryState } from '../../components/ui/QueryState';
+import { RefreshableList } from '../../components/ui/RefreshableList';
+import { Screen } from '../../components/ui/Screen';
+import { StateMessage } from '../../components/ui/StateMessage';
+import { useToast } from '../../components/ui/ToastProvider';
+
+type OpenSheet = { name: 'create' } | { name: 'rename' | 'delete'; tag: Tag };
+
+export function TagsScreen() {
+  const { t } = useTranslation();
+  const query = useTags();
+  const createTag = useCreateTag();
+  const renameTag = useRenameTag();
+  const [sheet, setSheet] = useState<OpenSheet | null>(null);
+  const openCreateSheet = () => setSheet({ name: 'create' });
+  const closeSheet = () => setSheet(null);
+
+  return (
+    <Screen>
+      <AppBar
+        title={t('archive.tags.title')}
+        actions={
+          <IconButton
+            icon="add"
+            color="accent"
+            label={t('archive.tags.new')}
+            onPress={openCreateSheet}
+          />
+        }
+      />
+      <QueryState query={query}>
+        {tags => (
+          <RefreshableList
+            data={tags}
+            onRefresh={query.refetch}
+            keyExtractor={tag => tag.id}
+            ItemSeparatorComponent={null}
+            renderItem={({ item, index }) => (
+              <ListGroupItem
+                isFirst={index === 0}
+                isLast={index === tags.length - 1}
+              >
+                <TagRow tag={item} onOpenSheet={setSheet} />
+              </ListGroupItem>
+            )}
+            ListEmptyComponent={
+              <StateMessage
+                badge={{ icon: 'pricetag-outline', tone: 'accent' }}
+                title={t('archive.tags.empty.title')}
+                body={t('archive.tags.empty.body')}
+              >
+                <Button
+                  variant="tinted"
+                  icon="add"
+                  label={t('archive.tags.empty.action')}
+                  onPress={openCreateSheet}
+                />
+              </StateMessage>
+            }
+          />
+        )}
+      </QueryState>
+      {sheet?.name === 'create' && (
+        <NameSheet
+          isOpen
+          onClose={closeSheet}
+          title={t('archive.tags.new')}
+          initialName=""
+          maxLength={MAX_TAG_NAME_LENGTH}
+          onSave={createTag.mutateAsync}
+        />
+      )}
+      {sheet?.name === 'rename' && (
+        <NameSheet
+          isOpen
+          onClose={closeSheet}
+          title={t('archive.tags.rename')}
+          initialName={sheet.tag.name}
+          maxLength={MAX_TAG_NAME_LENGTH}
+          onSave={name => renameTag.mutateAsync({ id: sheet.tag.id, name })}
+        />
+      )}
+      {sheet?.name === 'delete' && (
+        <DeleteTagSheet tag={sheet.tag} onClose={closeSheet} />
+      )}
+    </Screen>
+  );
+}
+
+function TagRow({
+  tag,
+  onOpenSheet,
+}: {
+  tag: Tag;
+  onOpenSheet: (sheet: OpenSheet) => void;
+}) {
+  const { t } = useTranslation();
+
+  return (
+    <ListRow
+      icon="pricetag-outline"
+      title={tag.name}
+      subtitle={t('archive.documentCount', { count: tag.documentCount })}
+      accessibilityHint={t('archive.tags.rename')}
+      hasChevron={false}
+      trailing={<Icon name="create-outline" size={20} color="tertiary" />}
+      onPress={() => onOpenSheet({ name: 'rename', tag })}
+      action={
+        <IconButton
+          icon="trash-outline"
+          iconSize={20}
+          color="tertiary"
+          label={t('archive.tags.deleteNamed', { name: tag.name })}
+          onPress={() => onOpenSheet({ name: 'delete', tag })}
+        />
+      }
+    />
+  );
+}
+
+function DeleteTagSheet({ tag, onClose }: { tag: Tag; onClose: () => void }) {
+  const { t } = useTranslation();
+  const { showToast } = useToast();
+  const deleteTag = useDeleteTag();
+
+  function handleDeleted() {
+    onClose();
+    showToast(t('archive.tags.deleted'));
+  }
+
+  return (
+    <ConfirmSheet
+      isOpen
+      onClose={onClose}
+      icon="trash-outline"
+      title={t('archive.tags.deleteTitle', { name: tag.name })}
+      body={t('archive.tags.deleteBody')}
+      confirmLabel={t('common.delete')}
+      isPending={deleteTag.isPending}
+      error={deleteTag.error}
+      onConfirm={() => deleteTag.mutate(tag.id, { onSuccess: handleDeleted })}
+    />
+  );
+}

@@ -1,0 +1,48 @@
+import { z } from 'zod';
+
+import type { SearchFilters } from '../../api/search';
+import { createValidationMessage } from '../../i18n/validationMessage';
+
+export const TYPE_CHOICES = ['all', 'invoice', 'other'] as const;
+
+const optionalDateSchema = z
+  .string()
+  .transform(text => text.trim() || null)
+  .pipe(
+    z.iso
+      .date(createValidationMessage('archive.filter.invalidDate'))
+      .nullable(),
+  );
+
+export const filterSchema = z
+  .object({
+    tagIds: z.array(z.string()),
+    partnerId: z.string().nullable(),
+    senderKey: z.string().nullable(),
+    dateFrom: optionalDateSchema,
+    dateTo: optionalDateSchema,
+    type: z
+      .enum(TYPE_CHOICES)
+      .transform(type => (type === 'all' ? null : type)),
+  })
+  .refine(
+    ({ dateFrom, dateTo }) => !dateFrom || !dateTo || dateFrom <= dateTo,
+    {
+      path: ['dateTo'],
+      when: payload => payload.issues.length === 0,
+      ...createValidationMessage('archive.filter.invalidRange'),
+    },
+  );
+
+export type FilterFormValues = z.input<typeof filterSchema>;
+
+export function toFormValues(filters: SearchFilters): FilterFormValues {
+  return {
+    tagIds: filters.tagIds ?? [],
+    partnerId: filters.partnerId ?? null,
+    senderKey: filters.senderKey ?? null,
+    dateFrom: filters.dateFrom ?? '',
+    dateTo: filters.dateTo ?? '',
+    type: filters.type ?? 'all',
+  };
+}

@@ -1,0 +1,98 @@
+import { useTranslation } from 'react-i18next';
+
+import { useDeletePartner, usePartner, type Partner } from '../../api/partners';
+import { PartnerFormSheet } from '../../components/documents/PartnerFormSheet';
+import { AppBar } from '../../components/ui/AppBar';
+import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
+import { IconButton } from '../../components/ui/IconButton';
+import { QueryState } from '../../components/ui/QueryState';
+import { Screen } from '../../components/ui/Screen';
+import { useToast } from '../../components/ui/ToastProvider';
+import { useDisclosure } from '../../hooks/useDisclosure';
+import type { RootScreenProps } from '../../navigation/types';
+import { PartnerDocuments } from './PartnerDocuments';
+
+export function PartnerDetailScreen({
+  route,
+  navigation,
+}: RootScreenProps<'PartnerDetail'>) {
+  const { t } = useTranslation();
+  const query = usePartner(route.params.partnerId);
+
+  return (
+    <Screen>
+      <AppBar
+        title={t('partners.detail.title')}
+        actions={
+          query.data && (
+            <PartnerActions
+              partner={query.data}
+              onDeleted={navigation.goBack}
+            />
+          )
+        }
+      />
+      <QueryState query={query}>
+        {partner => <PartnerDocuments partner={partner} />}
+      </QueryState>
+    </Screen>
+  );
+}
+
+function PartnerActions({
+  partner,
+  onDeleted,
+}: {
+  partner: Partner;
+  onDeleted: () => void;
+}) {
+  const { t } = useTranslation();
+  const { showToast } = useToast();
+  const formSheet = useDisclosure();
+  const deleteSheet = useDisclosure();
+  const deletePartner = useDeletePartner(partner.id);
+
+  function openDeleteSheet() {
+    deletePartner.reset();
+    deleteSheet.open();
+  }
+
+  function handleDeleted() {
+    deleteSheet.close();
+    onDeleted();
+    showToast(t('partners.deletion.done'));
+  }
+
+  return (
+    <>
+      <IconButton
+        icon="create-outline"
+        label={t('partners.edit')}
+        onPress={formSheet.open}
+      />
+      <IconButton
+        icon="trash-outline"
+        label={t('partners.delete')}
+        onPress={openDeleteSheet}
+      />
+      <PartnerFormSheet
+        isOpen={formSheet.isOpen}
+        onClose={formSheet.close}
+        partner={partner}
+      />
+      <ConfirmSheet
+        isOpen={deleteSheet.isOpen}
+        onClose={deleteSheet.close}
+        icon="trash-outline"
+        title={t('partners.deletion.title', { name: partner.name })}
+        body={t('partners.deletion.body')}
+        confirmLabel={t('partners.delete')}
+        isPending={deletePartner.isPending}
+        error={deletePartner.error}
+        onConfirm={() =>
+          deletePartner.mutate(undefined, { onSuccess: handleDeleted })
+        }
+      />
+    </>
+  );
+}

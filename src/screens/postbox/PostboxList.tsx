@@ -1,0 +1,93 @@
+import type { ListRenderItemInfo } from '@shopify/flash-list';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { DocumentSummary, useDocuments } from '../../api/documents';
+import { AccountBanners } from '../../components/accounts/AccountBanners';
+import { useDocumentActions } from '../../components/documents/useDocumentActions';
+import { useOpenDocument } from '../../components/documents/useOpenDocument';
+import { PagedList } from '../../components/ui/PagedList';
+import { SectionHeader } from '../../components/ui/SectionHeader';
+import { UploadQueueList } from '../../components/uploads/UploadQueueList';
+import { useLanguage } from '../../hooks/useLanguage';
+import { spacing } from '../../theme/tokens';
+import { formatShortTimestamp, getToday } from '../../utils/dates';
+import { groupByDate, type PostboxEntry } from './dateGroups';
+import { PostboxRow } from './PostboxRow';
+import type { useSelection } from './useSelection';
+
+type PostboxListProps = {
+  query: ReturnType<typeof useDocuments>;
+  documents: DocumentSummary[];
+  selection: ReturnType<typeof useSelection>;
+};
+
+export function PostboxList({ query, documents, selection }: PostboxListProps) {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const openDocument = useOpenDocument();
+  const { changeDocuments } = useDocumentActions();
+  const { selectedIds, startSelection, toggleSelection } = selection;
+  const today = getToday();
+  const entries = useMemo(
+    () => groupByDate(documents, { today, t, language }),
+    [documents, today, t, language],
+  );
+
+  function renderEntry({ item, index }: ListRenderItemInfo<PostboxEntry>) {
+    if (item.type === 'header') {
+      const selectAction = {
+        label: t('postbox.selection.start'),
+        onPress: startSelection,
+      };
+      return (
+        <SectionHeader
+          title={item.title}
+          action={index === 0 && !selectedIds ? selectAction : undefined}
+          style={styles.groupHeader}
+        />
+      );
+    }
+    return (
+      <View style={styles.row}>
+        <PostboxRow
+          document={item.document}
+          receivedLabel={formatShortTimestamp(item.document.receivedAt)}
+          isSelected={selectedIds?.includes(item.document.id)}
+          onOpen={openDocument}
+          onToggleSelection={toggleSelection}
+          onChange={changeDocuments}
+        />
+      </View>
+    );
+  }
+
+  return (
+    <PagedList
+      query={query}
+      data={entries}
+      renderItem={renderEntry}
+      keyExtractor={entry => entry.key}
+      getItemType={entry => entry.type}
+      ItemSeparatorComponent={null}
+      ListHeaderComponent={PostboxNotices}
+    />
+  );
+}
+
+function PostboxNotices() {
+  return (
+    <View style={styles.notices}>
+      <AccountBanners />
+      <UploadQueueList />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notices: { gap: spacing.sm },
+  // The padding contains the 44 pt target of the header's link.
+  groupHeader: { paddingVertical: spacing.row },
+  row: { paddingBottom: spacing.sm },
+});

@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+
+import { useDocuments } from '../../api/documents';
+import { AccountSwitcher } from '../../components/accounts/AccountSwitcher';
+import { DocumentListPlaceholder } from '../../components/documents/DocumentListPlaceholder';
+import { AppBar } from '../../components/ui/AppBar';
+import { QueryState } from '../../components/ui/QueryState';
+import { Screen } from '../../components/ui/Screen';
+import { useAccountUploads } from '../../sync/uploadHooks';
+import { EmptyPostbox } from './EmptyPostbox';
+import { PostboxList } from './PostboxList';
+import { SelectionBar } from './SelectionBar';
+import { useSelection } from './useSelection';
+
+export function PostboxScreen() {
+  const { t } = useTranslation();
+  const query = useDocuments('postbox');
+  const selection = useSelection();
+  const hasUploads = useAccountUploads().length > 0;
+  const { selectedIds } = selection;
+  // Queued uploads stay visible even if the list has never been loaded.
+  const data = query.data ?? (hasUploads && query.error ? [] : undefined);
+
+  return (
+    <Screen>
+      {selectedIds ? (
+        <SelectionBar
+          documents={
+            data?.filter(document => selectedIds.includes(document.id)) ?? []
+          }
+          onClose={selection.endSelection}
+        />
+      ) : (
+        <AppBar
+          variant="tab"
+          title={t('common.tabs.postbox')}
+          actions={<AccountSwitcher />}
+        />
+      )}
+      <QueryState
+        query={{ data, error: query.error, refetch: query.refetch }}
+        placeholder={<DocumentListPlaceholder />}
+      >
+        {documents =>
+          documents.length > 0 || hasUploads || query.hasNextPage ? (
+            <PostboxList
+              query={query}
+              documents={documents}
+              selection={selection}
+            />
+          ) : (
+            <EmptyPostbox onRefresh={query.refetch} />
+          )
+        }
+      </QueryState>
+    </Screen>
+  );
+}

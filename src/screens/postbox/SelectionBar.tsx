@@ -1,0 +1,67 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { DocumentSummary } from '../../api/documents';
+import { DeleteDocumentsSheet } from '../../components/documents/DeleteDocumentsSheet';
+import { TagSheet } from '../../components/documents/TagSheet';
+import { AppBar } from '../../components/ui/AppBar';
+import { IconButton } from '../../components/ui/IconButton';
+
+const BULK_ACTIONS = [
+  {
+    sheet: 'archive',
+    icon: 'archive-outline',
+    labelKey: 'postbox.actions.archive',
+  },
+  {
+    sheet: 'edit',
+    icon: 'pricetag-outline',
+    labelKey: 'postbox.actions.editTags',
+  },
+  { sheet: 'delete', icon: 'trash-outline', labelKey: 'common.delete' },
+] as const;
+
+type SheetName = (typeof BULK_ACTIONS)[number]['sheet'];
+
+type SelectionBarProps = { documents: DocumentSummary[]; onClose: () => void };
+
+/** Replaces the postbox's app bar in selection mode. */
+export function SelectionBar({ documents, onClose }: SelectionBarProps) {
+  const { t } = useTranslation();
+  const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
+  const closeSheet = () => setOpenSheet(null);
+
+  return (
+    <>
+      <AppBar
+        title={t('postbox.selection.count', { count: documents.length })}
+        backIcon="close"
+        onBack={onClose}
+        actions={BULK_ACTIONS.map(({ sheet, icon, labelKey }) => (
+          <IconButton
+            key={sheet}
+            icon={icon}
+            label={t(labelKey)}
+            disabled={documents.length === 0}
+            onPress={() => setOpenSheet(sheet)}
+          />
+        ))}
+      />
+      {(openSheet === 'archive' || openSheet === 'edit') && (
+        <TagSheet
+          isOpen
+          onClose={closeSheet}
+          mode={openSheet}
+          documents={documents}
+          onSubmitted={onClose}
+        />
+      )}
+      <DeleteDocumentsSheet
+        isOpen={openSheet === 'delete'}
+        onClose={closeSheet}
+        documents={documents}
+        onConfirmed={onClose}
+      />
+    </>
+  );
+}

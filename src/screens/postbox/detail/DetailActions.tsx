@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+
+import type { DocumentDetail } from '../../../api/documents';
+import { useShareOriginal } from '../../../components/documents/useShareOriginal';
+import { IconButton } from '../../../components/ui/IconButton';
+
+type DetailActionsProps = { document: DocumentDetail; onOpenMenu?: () => void };
+
+/** The app bar actions of a document. */
+export function DetailActions({ document, onOpenMenu }: DetailActionsProps) {
+  const { t } = useTranslation();
+  const { shareOriginal, isPending } = useShareOriginal(document);
+
+  return (
+    <>
+      <IconButton
+        icon="share-outline"
+        label={t('postbox.actions.share')}
+        isPending={isPending}
+        onPress={shareOriginal}
+      />
+      {onOpenMenu && !document.deletedAt && (
+        <IconButton
+          icon="ellipsis-horizontal"
+          label={t('postbox.actions.more')}
+          onPress={onOpenMenu}
+        />
+      )}
+    </>
+  );
+}

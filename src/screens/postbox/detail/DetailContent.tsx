@@ -1,0 +1,113 @@
+import { useNavigation } from '@react-navigation/native';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type TextInput } from 'react-native';
+
+import type { DocumentDetail } from '../../../api/documents';
+import { PageViewer } from '../../../components/documents/PageViewer';
+import { DocumentInvoices } from '../../../components/invoices/DocumentInvoices';
+import { Button } from '../../../components/ui/Button';
+import { FormContent } from '../../../components/ui/FormContent';
+import type { RefreshHandler } from '../../../components/ui/useRefreshControl';
+import { spacing, typography } from '../../../theme/tokens';
+import { CommentSection } from './CommentSection';
+import { DetailHeading } from './DetailHeading';
+import { DetailNotices } from './DetailNotices';
+import type { DetailSheetName } from './DetailSheets';
+import { DetailToolbar } from './DetailToolbar';
+import { HistorySection } from './HistorySection';
+import { MailSection } from './MailSection';
+import { PreviewFrame } from './PreviewFrame';
+import { PropertySection } from './PropertySection';
+import { useMarkReadOnOpen } from './useMarkReadOnOpen';
+
+/** From the bottom of the preview to the bottom of the title's first line. */
+const TITLE_OFFSET = spacing.md + typography.heading.lineHeight;
+
+type DetailContentProps = {
+  document: DocumentDetail;
+  onOpenSheet: (sheet: DetailSheetName) => void;
+  onRefresh: RefreshHandler;
+  /** Reports whether the title has scrolled out of view. */
+  onTitleHiddenChange: (isHidden: boolean) => void;
+};
+
+export function DetailContent({
+  document,
+  onOpenSheet,
+  onRefresh,
+  onTitleHiddenChange,
+}: DetailContentProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const commentInputRef = useRef<TextInput>(null);
+  const previewHeight = useRef(0);
+  const isEditable = document.deletedAt === null;
+  useMarkReadOnOpen(document);
+
+  return (
+    <>
+      <FormContent
+        onRefresh={onRefresh}
+        onScroll={({ nativeEvent }) =>
+          onTitleHiddenChange(
+            nativeEvent.contentOffset.y > previewHeight.current + TITLE_OFFSET,
+          )
+        }
+        contentContainerStyle={styles.content}
+      >
+        <PreviewFrame
+          isCompact={
+            !document.hasViewerPdf && document.extractionStatus !== 'pending'
+          }
+          onLayout={({ nativeEvent }) => {
+            previewHeight.current = nativeEvent.layout.height;
+          }}
+        >
+          <PageViewer
+            document={document}
+            onExpand={pageNumber =>
+              navigation.navigate('DocumentViewer', {
+                documentId: document.id,
+                pageNumber,
+              })
+            }
+          />
+        </PreviewFrame>
+        <View style={styles.sections}>
+          <DetailHeading
+            document={document}
+            onEditTags={isEditable ? () => onOpenSheet('tags') : undefined}
+          />
+          <DetailNotices document={document} />
+          {isEditable && <DocumentInvoices documentId={document.id} />}
+          <PropertySection
+            document={document}
+            onOpenSheet={isEditable ? onOpenSheet : undefined}
+          />
+          {document.mail && <MailSection mail={document.mail} />}
+          <CommentSection document={document} inputRef={commentInputRef} />
+          <HistorySection events={document.history} />
+          {isEditable && (
+            <Button
+              variant="destructiveText"
+              icon="trash-outline"
+              label={t('common.delete')}
+              onPress={() => onOpenSheet('delete')}
+            />
+          )}
+        </View>
+      </FormContent>
+      <DetailToolbar
+        document={document}
+        onOpenSheet={onOpenSheet}
+        onComment={() => commentInputRef.current?.focus()}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingTop: 0, paddingHorizontal: 0 },
+  sections: { gap: spacing.md, paddingHorizontal: spacing.md },
+});

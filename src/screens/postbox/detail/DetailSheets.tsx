@@ -1,0 +1,147 @@
+import { useTranslation } from 'react-i18next';
+
+import {
+  useEditDocument,
+  type DocumentEdit,
+} from '../../../api/documentMutations';
+import type { DocumentDetail } from '../../../api/documents';
+import { usePartners, type Partner } from '../../../api/partners';
+import { DeleteDocumentsSheet } from '../../../components/documents/DeleteDocumentsSheet';
+import { ForwardSheet } from '../../../components/documents/ForwardSheet';
+import { MAX_TITLE_LENGTH } from '../../../components/documents/inputLimits';
+import { NameSheet } from '../../../components/documents/NameSheet';
+import { PartnerFormSheet } from '../../../components/documents/PartnerFormSheet';
+import { SenderSheet } from '../../../components/documents/SenderSheet';
+import { TagSheet } from '../../../components/documents/TagSheet';
+import { ActionSheet } from '../../../components/ui/ActionSheet';
+import { Button } from '../../../components/ui/Button';
+import { useToast } from '../../../components/ui/ToastProvider';
+
+export type DetailSheetName =
+  | 'menu'
+  | 'archive'
+  | 'tags'
+  | 'forward'
+  | 'rename'
+  | 'partner'
+  | 'newPartner'
+  | 'delete';
+
+type DetailSheetsProps = {
+  document: DocumentDetail;
+  openSheet: DetailSheetName | null;
+  onOpenSheet: (sheet: DetailSheetName | null) => void;
+  /** Called when the document is archived or deleted. */
+  onRemoved: () => void;
+};
+
+export function DetailSheets({
+  document,
+  openSheet,
+  onOpenSheet,
+  onRemoved,
+}: DetailSheetsProps) {
+  const { t } = useTranslation();
+  const { showErrorToast } = useToast();
+  const { data: partners = [] } = usePartners();
+  const editDocument = useEditDocument(document.id);
+  const tagSheetProps = {
+    documents: [document],
+    suggestedTags: document.suggestedTags,
+  };
+
+  function getSheetProps(sheet: DetailSheetName) {
+    return { isOpen: openSheet === sheet, onClose: () => onOpenSheet(null) };
+  }
+
+  function saveEdit(body: DocumentEdit, senderName = document.senderName) {
+    return editDocument.mutateAsync({
+      body,
+      previous: [document],
+      expected: [{ ...document, ...body, senderName }],
+    });
+  }
+
+  function linkPartner(partner: Partner | null) {
+    saveEdit({ senderPartnerId: partner?.id ?? null }, partner?.name).catch(
+      showErrorToast,
+    );
+  }
+
+  return (
+    <>
+      <ActionSheet
+        {...getSheetProps('menu')}
+        title={document.title}
+        actions={[
+          {
+            icon: 'text-outline',
+            label: t('postbox.actions.rename'),
+            onPress: () => onOpenSheet('rename'),
+          },
+          {
+            icon: 'pricetag-outline',
+            label: t('postbox.actions.editTags'),
+            onPress: () => onOpenSheet('tags'),
+          },
+          {
+            icon: 'people-outline',
+            label: t('postbox.actions.changePartner'),
+            onPress: () => onOpenSheet('partner'),
+          },
+          {
+            icon: 'trash-outline',
+            label: t('common.delete'),
+            isDestructive: true,
+            onPress: () => onOpenSheet('delete'),
+          },
+        ]}
+      />
+      <TagSheet
+        {...getSheetProps('archive')}
+        {...tagSheetProps}
+        mode="archive"
+        onSubmitted={onRemoved}
+      />
+      <TagSheet {...getSheetProps('tags')} {...tagSheetProps} mode="edit" />
+      <ForwardSheet {...getSheetProps('forward')} document={document} />
+      <NameSheet
+        {...getSheetProps('rename')}
+        title={t('postbox.actions.rename')}
+        initialName={document.title}
+        maxLength={MAX_TITLE_LENGTH}
+        onSave={title => saveEdit({ title })}
+      />
+      <SenderSheet
+        {...getSheetProps('partner')}
+        title={t('postbox.actions.changePartner')}
+        options={partners}
+        selectedId={document.senderPartnerId}
+        emptyLabel={t('partners.picker.none')}
+        onSelect={linkPartner}
+      >
+        <Button
+          variant="tinted"
+          size="small"
+          icon="add"
+          label={t('partners.add')}
+          onPress={() => onOpenSheet('newPartner')}
+        />
+      </SenderSheet>
+      <PartnerFormSheet
+        {...getSheetProps('newPartner')}
+        partner={
+          document.senderPartnerId
+            ? undefined
+            : { name: document.senderName ?? undefined }
+        }
+        onSaved={linkPartner}
+      />
+      <DeleteDocumentsSheet
+        {...getSheetProps('delete')}
+        documents={[document]}
+        onConfirmed={onRemoved}
+      />
+    </>
+  );
+}

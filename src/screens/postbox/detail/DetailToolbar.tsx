@@ -1,0 +1,148 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import type { DocumentDetail } from '../../../api/documents';
+import { useDocumentActions } from '../../../components/documents/useDocumentActions';
+import { ActionBar } from '../../../components/ui/ActionBar';
+import type { SheetAction } from '../../../components/ui/ActionSheet';
+import { AppText } from '../../../components/ui/AppText';
+import { Button } from '../../../components/ui/Button';
+import { Icon } from '../../../components/ui/Icon';
+import { IconButton } from '../../../components/ui/IconButton';
+import { Touchable } from '../../../components/ui/Touchable';
+import type { TextColor } from '../../../theme/themes';
+import { sizes, spacing } from '../../../theme/tokens';
+import { formatDate } from '../../../utils/dates';
+import type { DetailSheetName } from './DetailSheets';
+
+/** The window width, at a font scale of 1, from which the main button has room for its label. */
+const MIN_WIDTH_FOR_LABEL = 375;
+
+type DetailToolbarProps = {
+  document: DocumentDetail;
+  onOpenSheet: (sheet: DetailSheetName) => void;
+  onComment: () => void;
+};
+
+export function DetailToolbar({
+  document,
+  onOpenSheet,
+  onComment,
+}: DetailToolbarProps) {
+  const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
+  const { changeDocuments } = useDocumentActions();
+  const markNew = () => changeDocuments([document], { status: 'new' });
+
+  if (document.deletedAt) {
+    return <RestoreBar document={document} />;
+  }
+  const mainAction: SheetAction =
+    document.status === 'archived'
+      ? {
+          label: t('postbox.actions.moveToPostbox'),
+          icon: 'mail-open-outline',
+          onPress: markNew,
+        }
+      : {
+          label: t('postbox.actions.archive'),
+          icon: 'archive-outline',
+          onPress: () => onOpenSheet('archive'),
+        };
+
+  return (
+    <ActionBar>
+      <View style={styles.toolbar}>
+        {document.status === 'new' && (
+          <ToolbarButton
+            icon="checkmark-circle-outline"
+            label={t('postbox.actions.markProcessed')}
+            onPress={() => changeDocuments([document], { status: 'processed' })}
+          />
+        )}
+        {document.status === 'processed' && (
+          <ToolbarButton
+            icon="checkmark-circle"
+            color="success"
+            label={t('postbox.actions.markNew')}
+            onPress={markNew}
+          />
+        )}
+        <ToolbarButton
+          icon="arrow-redo-outline"
+          label={t('postbox.actions.forward')}
+          onPress={() => onOpenSheet('forward')}
+        />
+        <ToolbarButton
+          icon="chatbubble-outline"
+          label={t('postbox.actions.comment')}
+          onPress={onComment}
+        />
+        {width / fontScale >= MIN_WIDTH_FOR_LABEL ? (
+          <Button {...mainAction} style={styles.mainButton} />
+        ) : (
+          <IconButton
+            {...mainAction}
+            variant="filled"
+            shape="square"
+            size={sizes.button}
+          />
+        )}
+      </View>
+    </ActionBar>
+  );
+}
+
+function ToolbarButton({
+  icon,
+  label,
+  color = 'secondary',
+  onPress,
+}: SheetAction & { color?: TextColor }) {
+  return (
+    <Touchable
+      aria-label={label}
+      onPress={onPress}
+      style={styles.toolbarButton}
+    >
+      <Icon name={icon} size={24} color={color} />
+      <AppText variant="micro" weight="semibold" color={color} align="center">
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+function RestoreBar({ document }: { document: DocumentDetail }) {
+  const { t } = useTranslation();
+  const { restoreDocument } = useDocumentActions();
+
+  return (
+    <ActionBar>
+      {document.purgeAt && (
+        <AppText variant="label" color="danger" align="center">
+          {t('archive.trash.purgeDate', { date: formatDate(document.purgeAt) })}
+        </AppText>
+      )}
+      <Button
+        icon="arrow-undo-outline"
+        label={t('archive.trash.restore')}
+        onPress={() => restoreDocument(document)}
+      />
+    </ActionBar>
+  );
+}
+
+const styles = StyleSheet.create({
+  toolbar: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  toolbarButton: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.button,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xxs,
+  },
+  mainButton: { paddingHorizontal: spacing.row },
+});

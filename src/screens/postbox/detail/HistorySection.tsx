@@ -1,0 +1,88 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { DocumentDetail } from '../../../api/documents';
+import { joinDetails } from '../../../components/documents/documentStatus';
+import { AppText } from '../../../components/ui/AppText';
+import { Card } from '../../../components/ui/Card';
+import type { IconName } from '../../../components/ui/Icon';
+import { IconTile } from '../../../components/ui/IconTile';
+import { Section } from '../../../components/ui/Section';
+import { createThemedStyles } from '../../../theme/createThemedStyles';
+import { formatDateTime } from '../../../utils/dates';
+import { useCollapse } from './useCollapse';
+
+const COLLAPSED_EVENT_COUNT = 4;
+
+type DocumentEvent = DocumentDetail['history'][number];
+
+const EVENT_ICONS: Record<DocumentEvent['kind'], IconName> = {
+  received: 'mail-outline',
+  renamed: 'text-outline',
+  forwarded: 'arrow-redo-outline',
+  edited: 'create-outline',
+  paid: 'card-outline',
+  processed: 'checkmark',
+  archived: 'archive-outline',
+  moved_to_postbox: 'mail-open-outline',
+  marked_new: 'arrow-undo-outline',
+  deleted: 'trash-outline',
+  restored: 'refresh-outline',
+};
+
+/** Shows `events`, which arrive oldest first, as a timeline with the newest on top. */
+export function HistorySection({ events }: { events: DocumentEvent[] }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { isCollapsed, toggleAction } = useCollapse(
+    events.length > COLLAPSED_EVENT_COUNT,
+  );
+  const visibleEvents = events
+    .slice(isCollapsed ? -COLLAPSED_EVENT_COUNT : 0)
+    .reverse();
+
+  return (
+    <Section title={t('postbox.history.title')} action={toggleAction}>
+      <Card style={styles.card}>
+        {visibleEvents.map(event => (
+          <View key={event.id} accessible style={styles.event}>
+            <View style={styles.track}>
+              <IconTile
+                icon={EVENT_ICONS[event.kind]}
+                tone={event.kind === 'paid' ? 'success' : 'neutral'}
+                shape="circle"
+                size={32}
+              />
+              {event !== visibleEvents.at(-1) && (
+                <View style={styles.connector} />
+              )}
+            </View>
+            <View style={styles.texts}>
+              <AppText variant="label" weight="medium">
+                {t(`postbox.history.events.${event.kind}`, {
+                  detail: event.detail,
+                })}
+              </AppText>
+              <AppText variant="caption" color="tertiary">
+                {joinDetails(event.actorName, formatDateTime(event.createdAt))}
+              </AppText>
+            </View>
+          </View>
+        ))}
+      </Card>
+    </Section>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, spacing, radii }) => ({
+  card: { gap: 0, paddingBottom: 0, borderRadius: radii.md },
+  event: { flexDirection: 'row', gap: spacing.row },
+  track: { alignItems: 'center' },
+  connector: {
+    flex: 1,
+    width: 2,
+    marginVertical: spacing.xxs,
+    backgroundColor: colors.border,
+  },
+  texts: { flex: 1, paddingBottom: spacing.md },
+}));

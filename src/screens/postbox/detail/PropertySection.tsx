@@ -1,0 +1,83 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import type { DocumentDetail } from '../../../api/documents';
+import {
+  formatPageCount,
+  joinDetails,
+} from '../../../components/documents/documentStatus';
+import { ListGroup } from '../../../components/ui/ListGroup';
+import { PropertyRow } from '../../../components/ui/PropertyRow';
+import { Section } from '../../../components/ui/Section';
+import { formatDateTime } from '../../../utils/dates';
+import { formatFileSize } from '../../../utils/fileSize';
+import type { DetailSheetName } from './DetailSheets';
+
+type PropertySectionProps = {
+  document: DocumentDetail;
+  /** Undefined if the document is read-only. */
+  onOpenSheet: ((sheet: DetailSheetName) => void) | undefined;
+};
+
+export function PropertySection({
+  document,
+  onOpenSheet,
+}: PropertySectionProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { senderPartnerId: partnerId, archivedAt, assignee } = document;
+  const fileType = /\.(\w+)$/.exec(document.fileName)?.[1]?.toUpperCase();
+  const chooseSender = onOpenSheet && (() => onOpenSheet('partner'));
+
+  return (
+    <Section
+      title={t('postbox.detail.details')}
+      action={
+        onOpenSheet && {
+          label: t('postbox.actions.rename'),
+          onPress: () => onOpenSheet('rename'),
+        }
+      }
+    >
+      <ListGroup>
+        <PropertyRow
+          label={t('postbox.detail.sender')}
+          value={document.senderName ?? t('postbox.detail.unknownSender')}
+          onPress={
+            partnerId
+              ? () => navigation.navigate('PartnerDetail', { partnerId })
+              : chooseSender
+          }
+        />
+        <PropertyRow
+          label={t('postbox.detail.received')}
+          value={formatDateTime(document.receivedAt)}
+        />
+        {archivedAt && (
+          <PropertyRow
+            label={t('postbox.archived')}
+            value={formatDateTime(archivedAt)}
+          />
+        )}
+        {assignee && (
+          <PropertyRow
+            label={t('postbox.detail.assignee')}
+            value={assignee.name}
+          />
+        )}
+        <PropertyRow
+          label={t('postbox.detail.source')}
+          value={t(`postbox.sources.${document.source}`)}
+        />
+        <PropertyRow
+          label={t('postbox.detail.file')}
+          value={joinDetails(
+            fileType,
+            formatPageCount(t, document.pageCount),
+            formatFileSize(document.sizeBytes),
+          )}
+        />
+      </ListGroup>
+    </Section>
+  );
+}

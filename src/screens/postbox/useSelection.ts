@@ -1,0 +1,25 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+
+import { useHardwareBack } from '../../hooks/useHardwareBack';
+
+/** Holds the multi-selection of a list. `selectedIds` is null outside selection mode. */
+export function useSelection() {
+  const [selectedIds, setSelectedIds] = useState<readonly string[] | null>(
+    null,
+  );
+  const startSelection = useCallback(() => setSelectedIds([]), []);
+  const endSelection = useCallback(() => setSelectedIds(null), []);
+  const toggleSelection = useCallback(
+    (id: string) =>
+      setSelectedIds(ids =>
+        ids?.includes(id)
+          ? ids.filter(otherId => otherId !== id)
+          : [...(ids ?? []), id],
+      ),
+    [],
+  );
+  useHardwareBack(useIsFocused() && selectedIds !== null, endSelection);
+
+  return { selectedIds, startSelection, endSelection, toggleSelection };
+}
