@@ -1,0 +1,21 @@
+import type { Page } from '@playwright/test';
+import {
+  getSwitchKey,
+  type SwitchName,
+  type SwitchValue,
+} from '../../dev/deviceSwitches';
+
+/** Changes the state of the simulated phone. The value survives `page.reload()`. */
+export async function setDeviceSwitch<Name extends SwitchName>(
+  page: Page,
+  name: Name,
+  value: SwitchValue<Name>,
+) {
+  await page.evaluate(
+    ([key, storedValue]) => {
+      localStorage.setItem(key, storedValue);
+      window.dispatchEvent(new StorageEvent('storage'));
+    },
+    [getSwitchKey(name), value],
+  );
+}
