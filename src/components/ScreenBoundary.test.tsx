@@ -1,0 +1,48 @@
+import { screen } from '@testing-library/react-native';
+import { Text } from 'react-native';
+import { renderComponent } from '../../test/renderComponent';
+import { ScreenBoundary } from './ScreenBoundary';
+
+const RENDER_ERROR = new TypeError('render failed');
+
+async function renderFailingScreen() {
+  const Content = jest.fn().mockImplementation(() => {
+    throw RENDER_ERROR;
+  });
+  const context = await renderComponent(
+    <>
+      <ScreenBoundary>
+        <Content />
+      </ScreenBoundary>
+      <Text>Tab bar</Text>
+    </>,
+  );
+  return { ...context, Content };
+}
+
+// React logs each error that a boundary catches.
+beforeEach(() => jest.spyOn(console, 'error').mockImplementation());
+
+it('replaces only the failing screen', async () => {
+  await renderFailingScreen();
+
+  expect(screen.getByText('This screen could not be shown')).toBeOnTheScreen();
+  expect(screen.getByText('Tab bar')).toBeOnTheScreen();
+});
+
+it('passes the error to the crash reporter', async () => {
+  const { services } = await renderFailingScreen();
+
+  expect(services.crashReporter.recordError.mock.calls).toEqual([
+    [RENDER_ERROR],
+  ]);
+});
+
+it('renders the screen again on retry', async () => {
+  const { user, Content } = await renderFailingScreen();
+  Content.mockImplementation(() => <Text>Recovered</Text>);
+
+  await user.press(screen.getByRole('button', { name: 'Try again' }));
+
+  expect(screen.getByText('Recovered')).toBeOnTheScreen();
+});

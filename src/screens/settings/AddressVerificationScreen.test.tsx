@@ -1,0 +1,97 @@
+import { screen } from '@testing-library/react-native';
+import {
+  buildAccount,
+  buildBusinessAccount,
+  buildProfile,
+} from '../../../test/factories/accounts';
+import { fillFields, pressButton } from '../../../test/formActions';
+import { renderApp } from '../../../test/renderApp';
+
+const UNVERIFIED = {
+  addressVerified: false,
+  letterSentAt: '2027-01-05T09:00:00Z',
+};
+
+async function openFromBanner() {
+  const context = await renderApp({
+    account: { needsAddressVerification: true },
+    profile: UNVERIFIED,
+    route: ['Tabs', { screen: 'Settings' }],
+  });
+  await pressButton(/Verify your address/);
+  return context;
+}
+
+it("removes the banner after the letter's code", async () => {
+  const { server } = await openFromBanner();
+  server.respond('post', '/me/address/verification', buildProfile());
+  server.respond('get', '/accounts', { items: [buildAccount()] });
+
+  await fillFields({ '6-digit code': '482719' });
+  await pressButton('Done');
+
+  expect(await screen.findByText('Verified')).toBeOnTheScreen();
+  expect(screen.queryByText('Verify your address')).toBeNull();
+});
+
+it('shows the date of a new letter', async () => {
+  const { server } = await openFromBanner();
+  server.respond(
+    'post',
+    '/me/address/letter',
+    buildProfile({ ...UNVERIFIED, letterSentAt: '2027-01-12T09:00:00Z' }),
+  );
+
+  await pressButton('Send a new letter');
+  await pressButton('Send letter');
+
+  expect(await screen.findByText('12.01.2027')).toBeOnTheScreen();
+});
+
+it('explains the letter limit', async () => {
+  const { server } = await openFromBanner();
+  server.fail('post', '/me/address/letter', 429, 'letter_limit_reached');
+
+  await pressButton('Send a new letter');
+  await pressButton('Send letter');
+
+  expect(
+    await screen.findByText(/A letter is already on its way/),
+  ).toBeOnTheScreen();
+});
+
+it('asks for a code again after an address change', async () => {
+  const { server } = await renderApp({ route: ['AddressVerification'] });
+  server.respond('put', '/me/address', buildProfile(UNVERIFIED));
+
+  await pressButton('Change');
+  await fillFields({ 'Private address in Switzerland': 'Seeweg 3' });
+  await pressButton('Save');
+
+  expect(await screen.findByLabelText('6-digit code')).toBeOnTheScreen();
+  expect(server.getRequests('put', '/me/address')[0].body).toEqual({
+    street: 'Seeweg 3',
+    postcode: '8045',
+    town: 'Zürich',
+  });
+});
+
+it('opens the private account that an employee adds', async () => {
+  const { server } = await renderApp({
+    accounts: [buildBusinessAccount()],
+    route: ['AddPrivateAccount'],
+  });
+  server.respond('post', '/me/private-account', buildAccount());
+
+  await fillFields({
+    'Date of birth': '02.11.1995',
+    'Private address in Switzerland': 'Via Maistra 4',
+    Postcode: '7000',
+    Town: 'Chur',
+  });
+  await pressButton('Create account');
+
+  expect(
+    await screen.findByLabelText('Switch account, current: Private'),
+  ).toBeOnTheScreen();
+});

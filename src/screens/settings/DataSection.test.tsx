@@ -1,0 +1,88 @@
+import { screen } from '@testing-library/react-native';
+import {
+  buildAccount,
+  buildBusinessAccount,
+  buildProfile,
+} from '../../../test/factories/accounts';
+import { fillFields, pressButton } from '../../../test/formActions';
+import type { AppOptions } from '../../../test/prepareApp';
+import { renderComponent } from '../../../test/renderComponent';
+import { AccountBanners } from '../../components/accounts/AccountBanners';
+import { DataSection } from './DataSection';
+
+const deletionDueAt = '2027-02-08T10:00:00Z';
+const ACCOUNT_BANNER = 'This account will be deleted on 08.02.2027';
+
+function renderSection(options?: AppOptions) {
+  return renderComponent(
+    <>
+      <AccountBanners />
+      <DataSection />
+    </>,
+    options,
+  );
+}
+
+async function requestDeletion(rowName: RegExp) {
+  await pressButton(rowName);
+  await fillFields({ 'Confirm with your password': 'long password' });
+  await pressButton('Request deletion');
+}
+
+it('shows the deletion date after a request', async () => {
+  const { server } = await renderSection();
+  server.respond('post', '/account/deletion', buildAccount({ deletionDueAt }));
+
+  await requestDeletion(/Delete my data/);
+
+  expect(await screen.findByText(ACCOUNT_BANNER)).toBeOnTheScreen();
+});
+
+it('shows a wrong password on its field', async () => {
+  const { server } = await renderSection();
+  server.fail('post', '/account/deletion', 422, 'wrong_password', {
+    password: 'wrong_password',
+  });
+
+  await requestDeletion(/Delete my data/);
+
+  expect(
+    await screen.findByText('The password is not correct'),
+  ).toBeOnTheScreen();
+});
+
+it('removes the banner when the owner cancels', async () => {
+  const { server } = await renderSection({ account: { deletionDueAt } });
+  server.respond('delete', '/account/deletion', buildAccount());
+
+  await pressButton('Cancel deletion');
+
+  await screen.findByText('Deletion cancelled');
+  expect(screen.queryByText(ACCOUNT_BANNER)).toBeNull();
+});
+
+it('shows an admin the banner without Cancel', async () => {
+  await renderSection({ accounts: [buildBusinessAccount({ deletionDueAt })] });
+
+  expect(screen.getByText(ACCOUNT_BANNER)).toBeOnTheScreen();
+  expect(screen.queryByText('Cancel deletion')).toBeNull();
+});
+
+it('offers an admin no deletion of the business account', async () => {
+  await renderSection({ accounts: [buildBusinessAccount(), buildAccount()] });
+
+  expect(screen.queryByText(/^Delete/)).toBeNull();
+});
+
+it('lets an employee without a private account delete the login', async () => {
+  const { server } = await renderSection({
+    accounts: [buildBusinessAccount()],
+  });
+  server.respond('post', '/me/deletion', buildProfile({ deletionDueAt }));
+
+  await requestDeletion(/Delete my login/);
+
+  expect(
+    await screen.findByText('Your login will be deleted on 08.02.2027'),
+  ).toBeOnTheScreen();
+});
