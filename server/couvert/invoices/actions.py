@@ -2,19 +2,20 @@
 
 from uuid import UUID
 
-from couvert.accounts.events import AccountEvent, emit_account_event
 from couvert.accounts.models import Membership
 from couvert.core.clock import get_today
 from couvert.documents.actions import archive_document
+from couvert.documents.events import emit_document_changed
 from couvert.documents.history import record_event
 from couvert.documents.models import Document, DocumentEventKind
 from couvert.documents.queries import get_document
+from couvert.extraction.bills.text_slip import guess_slip
 from couvert.invoices.changes import InvoiceDetails, publish_change, set_details, set_status
 from couvert.invoices.errors import InvoiceInTrashError, InvoiceStatusError
 from couvert.invoices.locks import lock_document_invoices, lock_invoice, lock_unpaid_invoice
 from couvert.invoices.models import Invoice, InvoiceStatus
 from couvert.invoices.queries import list_document_invoices
-from couvert.invoices.slips import add_empty_invoice
+from couvert.invoices.slips import save_slips
 
 
 def edit_invoice(
@@ -61,13 +62,13 @@ def dismiss_invoice(membership: Membership, invoice_id: UUID, *, should_archive:
 
 
 def declare_invoice(membership: Membership, document_id: UUID) -> None:
-    """Restore the document's dismissed invoices, or add an empty one if it has never had any."""
+    """Restore the document's dismissed invoices, or create one from its text if it has none."""
     document = get_document(membership.account_id, document_id)
     invoices = lock_document_invoices(document.id)
     if document.deleted_at is not None:
         raise InvoiceInTrashError(f"Document {document_id} is in the trash")
     if not invoices:
-        publish_change(add_empty_invoice(document, slip_index=0))
+        save_slips(document, [guess_slip(document.text_content)])
     for invoice in invoices:
         if invoice.is_dismissed:
             invoice.is_dismissed = False
@@ -77,12 +78,12 @@ def declare_invoice(membership: Membership, document_id: UUID) -> None:
 
 def record_invoice_event(invoice: Invoice, kind: DocumentEventKind, actor_id: UUID | None) -> None:
     """Add an entry to the history of the invoice's document, unless that has been purged."""
-    if invoice.document_id is not None:
-        record_event(invoice.document_id, kind, actor_id)
-        emit_account_event(invoice.account_id, AccountEvent.DOCUMENT_CHANGED, invoice.document_id)
+    if invoice.document is not None:
+        record_event(invoice.document.id, kind, actor_id)
+        emit_document_changed(invoice.document)
 
 
 def _update_invoice_flag(document: Document, membership: Membership) -> None:
     document.is_invoice = bool(list_document_invoices(document.account_id, document.id))
     record_event(document.id, DocumentEventKind.EDITED, membership.user_id)
-    emit_account_event(document.account_id, AccountEvent.DOCUMENT_CHANGED, document.id)
+    emit_document_changed(document)

@@ -19,13 +19,13 @@ def save_slips(document: Document, slips: Sequence[PaymentSlip]) -> None:
         return
     invoices = {invoice.slip_index: invoice for invoice in lock_document_invoices(document.id)}
     for slip_index, slip in enumerate(slips):
-        invoice = invoices.get(slip_index) or add_empty_invoice(document, slip_index)
+        invoice = invoices.get(slip_index) or _add_empty_invoice(document, slip_index)
         if invoice.status is InvoiceStatus.OPEN:
             _apply_slip(invoice, slip)
     db.session.flush()
 
 
-def add_empty_invoice(document: Document, slip_index: int) -> Invoice:
+def _add_empty_invoice(document: Document, slip_index: int) -> Invoice:
     invoice = Invoice(account_id=document.account_id, document=document, slip_index=slip_index)
     document.is_invoice = True
     db.session.add(invoice)

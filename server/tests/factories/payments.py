@@ -5,12 +5,15 @@ from decimal import Decimal
 from itertools import count
 from uuid import uuid4
 
+from couvert.core.clock import get_today
 from couvert.core.database import db
 from couvert.extraction.results import PaymentSlip
 from couvert.invoices.queries import list_document_invoices
 from couvert.invoices.slips import save_slips
 from couvert.ledger.movements import credit_top_up
+from couvert.ledger.statement_import import import_transactions
 from couvert.swiss_payments.address import Address
+from couvert.swiss_payments.camt.parser import parse_camt
 from couvert.swiss_payments.currency import Currency
 from couvert.swiss_payments.references import create_qr_reference
 from dev.fake_bank import scenarios
@@ -85,3 +88,25 @@ def create_paid_invoice(account, **slip_values):
     payment = create_accepted_payment(account, invoice, create_bank_account(account))
     scenarios.execute_payment(payment)
     return invoice
+
+
+def build_pay_body(invoice, bank_account=None, **values):
+    """Return the JSON body of a valid Pay request; `values` overrides its fields."""
+    return {
+        "clientId": str(uuid4()),
+        "invoiceVersion": invoice.version,
+        "sourceType": "bank" if bank_account else "transaction",
+        "bankAccountId": str(bank_account.id) if bank_account else None,
+        "executionDate": get_today().isoformat(),
+    } | values
+
+
+def post_payment(client, invoice, bank_account=None, **values):
+    body = build_pay_body(invoice, bank_account, **values)
+    return client.post(f"/invoices/{invoice.id}/payments", json=body)
+
+
+def import_camt(content):
+    outcome_counts = import_transactions(parse_camt(content))
+    db.session.commit()
+    return outcome_counts

@@ -98,7 +98,7 @@ def list_document_invoices(document_id: UUID) -> dict[str, Sequence[Invoice]]:
 @require_membership()
 @blueprint.response(200, InvoiceListSchema)
 def declare_invoice(document_id: UUID) -> dict[str, Sequence[Invoice]]:
-    """Restore a document's dismissed invoices or add an empty one: "This is an invoice"."""
+    """Restore a document's dismissed invoices or create one: "This is an invoice"."""
     membership = get_current_membership()
     actions.declare_invoice(membership, document_id)
     return {"items": queries.list_document_invoices(membership.account_id, document_id)}

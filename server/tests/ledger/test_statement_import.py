@@ -1,0 +1,121 @@
+from decimal import Decimal
+
+import pytest
+from sqlalchemy import select
+
+from couvert.core.database import db
+from couvert.core.errors import ConflictError
+from couvert.ledger.models import StatementTransaction
+from couvert.ledger.review import book_transaction, list_unmatched_transactions
+from couvert.ledger.top_up_instructions import get_top_up_reference
+from tests.factories.camt import build_camt, build_details, build_entry
+from tests.factories.payments import REGULAR_IBAN, create_payment, import_camt
+from tests.support.concurrency import run_concurrently
+
+
+@pytest.fixture
+def reference(account):
+    reference = get_top_up_reference(account.id)
+    db.session.commit()
+    return reference
+
+
+def get_result(account):
+    """Return the balance of `account`, and the reasons of the transactions under review."""
+    reasons = [transaction.review_reason for transaction in list_unmatched_transactions()]
+    return str(account.balance_chf), reasons
+
+
+def test_credit_with_the_personal_reference_raises_the_balance(account, reference):
+    import_camt(build_camt(build_entry(build_details(reference))))
+
+    assert get_result(account) == ("180.00", [])
+
+
+def test_equal_transfers_with_different_ids_are_both_credited(account, reference):
+    import_camt(build_camt(build_entry(build_details(reference, transaction_id="T1"))))
+    import_camt(build_camt(build_entry(build_details(reference, transaction_id="T2"))))
+
+    assert get_result(account) == ("260.00", [])
+
+
+def test_simultaneous_imports_credit_once(app, account, reference):
+    def import_file():
+        with app.app_context():
+            import_camt(build_camt(build_entry(build_details(reference))))
+
+    run_concurrently([import_file] * 5)
+
+    assert get_result(account) == ("180.00", [])
+
+
+def test_statement_of_another_bank_account_credits_nothing(account, reference):
+    content = build_camt(build_entry(build_details(reference)), iban=REGULAR_IBAN)
+
+    assert import_camt(content) == {"not on COLLECTION_IBAN": 1}
+
+
+def test_credit_in_euros_is_queued(account, reference):
+    import_camt(build_camt(build_entry(currency="EUR", text=reference)))
+
+    assert get_result(account) == ("100.00", ["not_chf"])
+
+
+def test_details_that_differ_from_the_entry_amount_are_queued(account, reference):
+    import_camt(build_camt(build_entry(build_details(reference, "800.00"), amount="80.00")))
+
+    assert get_result(account) == ("100.00", ["sum_mismatch"])
+
+
+def test_batch_without_details_is_queued(account, reference):
+    import_camt(build_camt(build_entry(batch_size=2, text=reference)))
+
+    assert get_result(account) == ("100.00", ["batch_without_details"])
+
+
+@pytest.mark.parametrize("step", [1, -1])
+def test_batch_total_is_closed_by_its_details_in_either_order(account, reference, step):
+    details = [build_details(reference, transaction_id=name) for name in ("T1", "T2")]
+    entries = [build_entry(amount="160", batch_size=2), build_entry(*details, amount="160")]
+
+    for entry in entries[::step]:
+        import_camt(build_camt(entry))
+
+    assert get_result(account) == ("260.00", [])
+
+
+@pytest.mark.parametrize("values", [{"batch_size": 2}, {"currency": "EUR"}])
+def test_batch_total_or_euro_credit_cannot_be_booked(account, values):
+    import_camt(build_camt(build_entry(**values)))
+
+    with pytest.raises(ConflictError):
+        book_transaction(list_unmatched_transactions()[0], account.id)
+
+
+def test_entry_that_arrives_with_and_without_details_is_credited_once(account, reference):
+    import_camt(build_camt(build_entry(build_details(reference))))
+
+    import_camt(build_camt(build_entry(text=reference)))
+
+    assert get_result(account) == ("180.00", ["possible_duplicate"])
+
+
+def test_reversal_above_the_balance_is_queued(account, reference):
+    create_payment(account)
+
+    import_camt(build_camt(build_entry(direction="DBIT", is_reversal=True, text=reference)))
+
+    assert get_result(account) == ("20.00", ["reversal_not_covered"])
+
+
+def test_debit_that_is_no_reversal_is_queued(account, reference):
+    import_camt(build_camt(build_entry(direction="DBIT", text=f"Rückbuchung {reference}")))
+
+    assert get_result(account) == ("100.00", ["unexplained_debit"])
+
+
+def test_booked_transaction_keeps_nothing_about_its_payer(reference):
+    import_camt(build_camt(build_entry(build_details(reference), text="Anna Keller")))
+
+    row = db.session.scalars(select(StatementTransaction)).one()
+    assert (row.amount, row.reference, row.description) == (Decimal("80.00"), None, None)

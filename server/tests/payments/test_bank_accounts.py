@@ -1,0 +1,168 @@
+from datetime import timedelta
+from urllib.parse import parse_qsl, urlsplit
+
+from sqlalchemy import select
+
+from couvert.accounts.models import Role
+from couvert.core.clock import get_now
+from couvert.core.database import db
+from couvert.payments.models import PendingConsent
+from couvert.payments.tasks import delete_expired_consent_states
+from dev.fake_bank.banks import BANKS
+from dev.fake_bank.gateway import get_fake_bank
+from dev.fake_bank.scenarios import expire_consent
+from tests.factories.accounts import (
+    create_account,
+    create_business_account,
+    create_client,
+    create_member,
+)
+from tests.factories.payments import create_paid_invoice, create_payment
+
+CURRENT_IBAN, SAVINGS_IBAN = BANKS["aarhorn"].ibans
+
+
+def visit_consent_page(client, decision="allow", iban=CURRENT_IBAN):
+    """Return the parameters of the link by which the bank returns to the app."""
+    url = client.post("/bank-consents", json={"bankId": "aarhorn"}).json["authorizationUrl"]
+    query = dict(parse_qsl(urlsplit(url).query))
+    if decision != "allow":
+        return {"state": query["state"]}
+    code = get_fake_bank().approve_consent(
+        "aarhorn", iban, query["code_challenge"], query["redirect_uri"]
+    )
+    return {"state": query["state"], "code": code}
+
+
+def post_completion(client, parameters):
+    return client.post("/bank-consents/complete", json=parameters)
+
+
+def list_bank_accounts(client):
+    items = client.get("/bank-accounts").json["items"]
+    return [(item["bankName"], item["ibanMasked"], item["status"]) for item in items]
+
+
+def test_supported_banks_are_listed(owner_client):
+    assert {"id": "firnbank", "name": "Firnbank"} in owner_client.get("/banks").json["items"]
+
+
+def test_allowed_consent_links_the_bank_account(owner_client):
+    post_completion(owner_client, visit_consent_page(owner_client))
+
+    assert list_bank_accounts(owner_client) == [("Bank Aarhorn", "CH•• •••• 4821", "active")]
+
+
+def test_declined_consent_links_nothing(account, owner_client):
+    response = post_completion(owner_client, visit_consent_page(owner_client, "decline"))
+
+    assert response.json == {"accountId": str(account.id), "bankAccount": None}
+
+
+def test_state_is_single_use(owner_client):
+    parameters = visit_consent_page(owner_client)
+    post_completion(owner_client, {"state": parameters["state"]})
+
+    assert post_completion(owner_client, parameters).json["code"] == "consent_invalid"
+
+
+def test_state_expires_after_30_minutes(owner_client, time_machine):
+    parameters = visit_consent_page(owner_client)
+    time_machine.move_to(get_now() + timedelta(minutes=30))
+
+    assert post_completion(owner_client, parameters).json["code"] == "consent_invalid"
+
+
+def test_expired_states_are_deleted(owner_client, time_machine):
+    visit_consent_page(owner_client)
+    time_machine.move_to(get_now() + timedelta(minutes=30))
+
+    delete_expired_consent_states()
+
+    assert db.session.scalars(select(PendingConsent)).all() == []
+
+
+def test_state_of_another_user_is_refused(owner_client):
+    parameters = visit_consent_page(create_client(create_account()))
+
+    assert post_completion(owner_client, parameters).json["code"] == "consent_invalid"
+
+
+def test_code_of_another_consent_fails_the_pkce_check(owner_client):
+    foreign_code = visit_consent_page(create_client(create_account()))["code"]
+
+    parameters = visit_consent_page(owner_client) | {"code": foreign_code}
+
+    assert post_completion(owner_client, parameters).json["code"] == "consent_invalid"
+
+
+def test_admin_who_was_demoted_meanwhile_cannot_complete_the_consent():
+    admin = create_member(create_business_account(), Role.ADMIN)
+    client = create_client(admin.account, admin.user)
+    parameters = visit_consent_page(client)
+    admin.role = Role.MEMBER
+    db.session.commit()
+
+    assert post_completion(client, parameters).status_code == 403
+
+
+def test_unknown_bank_is_refused(owner_client):
+    response = owner_client.post("/bank-consents", json={"bankId": "absent"})
+
+    assert response.json["fields"] == {"bankId": "invalid"}
+
+
+def test_linking_needs_a_verified_address():
+    client = create_client(create_account(address_verified=False))
+
+    response = client.post("/bank-consents", json={"bankId": "aarhorn"})
+
+    assert response.json["code"] == "address_not_verified"
+
+
+def test_bank_account_expires_with_its_consent(account, bank_account, time_machine):
+    time_machine.move_to(bank_account.consent_expires_at + timedelta(seconds=1))
+
+    assert list_bank_accounts(create_client(account))[0][2] == "expired"
+
+
+def test_reconnecting_renews_the_same_bank_account(owner_client, bank_account):
+    expire_consent(bank_account)
+
+    renewed = post_completion(owner_client, visit_consent_page(owner_client)).json["bankAccount"]
+
+    assert (renewed["id"], renewed["status"]) == (str(bank_account.id), "active")
+
+
+def test_consent_for_another_iban_adds_a_bank_account(owner_client, bank_account):
+    expire_consent(bank_account)
+
+    post_completion(owner_client, visit_consent_page(owner_client, iban=SAVINGS_IBAN))
+
+    assert list_bank_accounts(owner_client) == [
+        ("Bank Aarhorn", "CH•• •••• 4821", "expired"),
+        ("Bank Aarhorn", "CH•• •••• 5590", "active"),
+    ]
+
+
+def test_removal_unlists_the_bank_account_and_erases_its_token(owner_client, bank_account):
+    owner_client.delete(f"/bank-accounts/{bank_account.id}")
+
+    assert (list_bank_accounts(owner_client), bank_account.consent_token) == ([], "")
+
+
+def test_bank_account_with_a_pending_payment_cannot_be_removed(account, owner_client, bank_account):
+    create_payment(account, bank_account=bank_account)
+
+    response = owner_client.delete(f"/bank-accounts/{bank_account.id}")
+
+    assert (response.status_code, response.json["code"]) == (409, "bank_account_in_use")
+
+
+def test_payment_still_names_its_removed_bank_account(account, owner_client, bank_account):
+    invoice = create_paid_invoice(account)
+
+    owner_client.delete(f"/bank-accounts/{bank_account.id}")
+
+    source = owner_client.get(f"/invoices/{invoice.id}").json["payment"]["bankAccount"]
+    assert (source["bankName"], source["status"]) == ("Bank Aarhorn", "removed")

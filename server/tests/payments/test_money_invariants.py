@@ -1,0 +1,156 @@
+"""Random sequences of user, bank and worker actions keep every money invariant."""
+
+from collections import Counter
+from contextlib import suppress
+from decimal import Decimal
+
+from hypothesis import seed, settings
+from hypothesis import strategies as st
+from hypothesis.stateful import (
+    Bundle,
+    RuleBasedStateMachine,
+    initialize,
+    invariant,
+    multiple,
+    rule,
+    run_state_machine_as_test,
+)
+from sqlalchemy import select
+
+from couvert.core.clock import get_now, get_today
+from couvert.core.database import db
+from couvert.invoices.errors import InvoiceStatusError
+from couvert.ledger.errors import InsufficientBalanceError
+from couvert.ledger.movements import credit_top_up, find_unbalanced_account_ids
+from couvert.payments.cancellation import cancel_payment
+from couvert.payments.confirmation import PaymentRequest, confirm_payment
+from couvert.payments.errors import (
+    BankUnavailableError,
+    ConsentExpiredError,
+    PaymentNotCancellableError,
+)
+from couvert.payments.models import Payment
+from dev.fake_bank.gateway import get_fake_bank
+from dev.fake_bank.records import Behavior
+from dev.fake_bank.scenarios import poll_payment
+from tests.factories.accounts import get_owner_membership
+from tests.factories.payments import (
+    create_bank_account,
+    create_funded_account,
+    create_invoice,
+    create_payment,
+)
+
+EFFECTIVE_STATUSES = ("pending", "sent", "executed")
+TOP_UP_AMOUNTS = [Decimal("0.05"), Decimal("45.50"), Decimal("120.00")]
+
+
+class PaymentMachine(RuleBasedStateMachine):
+    payments = Bundle("payments")
+
+    def __init__(self):
+        super().__init__()
+        self.bank = get_fake_bank()
+        self.bank.controls.clear_state()
+        self.account = create_funded_account("100.00")
+        self.bank_account = create_bank_account(self.account)
+        self.invoices = [create_invoice(self.account, amount=value) for value in ("80", "20", "65")]
+        self.credited_amounts = {Decimal("100.00")}
+
+    @initialize(target=payments, is_from_bank=st.booleans())
+    def pay_first_invoice(self, is_from_bank):
+        return self.pay_invoice(index=0, is_from_bank=is_from_bank)
+
+    @rule(target=payments, index=st.integers(0, 2), is_from_bank=st.booleans())
+    def pay_invoice(self, index, is_from_bank):
+        source = self.bank_account if is_from_bank else None
+        try:
+            return create_payment(self.account, self.invoices[index], source)
+        except (InvoiceStatusError, InsufficientBalanceError, ConsentExpiredError):
+            db.session.rollback()
+            return multiple()
+
+    @rule(payment=payments)
+    def retry_pay_request(self, payment):
+        request = PaymentRequest(
+            payment.client_id,
+            payment.invoice_version,
+            payment.source_type,
+            get_today(),
+            payment.bank_account_id,
+        )
+        membership = get_owner_membership(self.account)
+        assert confirm_payment(membership, payment.invoice_id, request) is payment
+        db.session.commit()
+
+    @rule(payment=payments)
+    def request_cancellation(self, payment):
+        with suppress(PaymentNotCancellableError, BankUnavailableError, ConsentExpiredError):
+            cancel_payment(self.account.id, payment.id)
+        db.session.rollback()
+
+    @rule(
+        payment=payments,
+        behavior=st.none() | st.sampled_from(Behavior),
+        control_name=st.sampled_from([None, "send_payment", "release_payment", "reject_payment"]),
+    )
+    def run_task_then_bank(self, payment, behavior, control_name):
+        if behavior:
+            self.bank.controls.set_next_behavior(behavior)
+        poll_payment(payment)
+        if control_name and payment.id in self.get_bank_statuses():
+            getattr(self.bank.controls, control_name)(payment.id)
+
+    @rule(amount=st.sampled_from(TOP_UP_AMOUNTS))
+    def import_top_up(self, amount):
+        """Each amount stands for one bank transfer, which can be imported repeatedly."""
+        credit_top_up(self.account.id, amount, deduplication_key=f"{self.account.id}:{amount}")
+        db.session.commit()
+        self.credited_amounts.add(amount)
+
+    @rule(should_reconnect=st.booleans())
+    def expire_consent(self, should_reconnect):
+        self.bank.controls.expire_consent(self.bank_account.consent_token)
+        if should_reconnect:
+            create_bank_account(self.account)
+
+    @invariant()
+    def check_balance(self):
+        spent_amount = sum(
+            payment.amount
+            for payment in self.list_payments(*EFFECTIVE_STATUSES)
+            if payment.source_type == "transaction"
+        )
+        db.session.refresh(self.account)
+        assert self.account.balance_chf == sum(self.credited_amounts) - spent_amount >= 0
+        assert find_unbalanced_account_ids() == []
+
+    @invariant()
+    def check_one_payment_per_scheduled_or_paid_invoice(self):
+        payments = self.list_payments(*EFFECTIVE_STATUSES)
+        assert Counter(payment.invoice_id for payment in payments) == Counter(
+            invoice.id for invoice in self.invoices if not invoice.is_unpaid
+        )
+
+    @invariant()
+    def check_final_statuses_against_the_bank(self):
+        bank_statuses = self.get_bank_statuses()
+        for payment in self.list_payments("executed"):
+            assert bank_statuses[payment.id] == "executed"
+        for payment in self.list_payments("rejected", "cancelled"):
+            assert bank_statuses.get(payment.id) in (None, payment.status)
+
+    def list_payments(self, *statuses):
+        statement = select(Payment).filter_by(account_id=self.account.id)
+        return db.session.scalars(statement.where(Payment.status.in_(statuses))).all()
+
+    def get_bank_statuses(self):
+        return {record.payment_id: record.status for record in self.bank.controls.list_payments()}
+
+
+def test_random_actions_keep_every_money_invariant(time_machine):
+    time_machine.move_to(get_now(), tick=False)
+
+    run_state_machine_as_test(
+        seed(20270109)(PaymentMachine), settings=settings(max_examples=25, stateful_step_count=25)
+    )
