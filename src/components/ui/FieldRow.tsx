@@ -16,9 +16,15 @@ export function FieldRow({ weights = [], children }: FieldRowProps) {
 
   return (
     <View style={isStacked ? styles.column : styles.row}>
-      {Children.map(children, (field, index) => (
-        <View style={!isStacked && { flex: weights[index] ?? 1 }}>{field}</View>
-      ))}
+      {Children.map(
+        children,
+        (field, index) =>
+          field && (
+            <View style={!isStacked && { flex: weights[index] ?? 1 }}>
+              {field}
+            </View>
+          ),
+      )}
     </View>
   );
 }

@@ -1,0 +1,93 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+
+import { useActiveAccountId } from '../context/ActiveAccountContext';
+import { useApi } from '../context/ApiContext';
+import { useInvalidateAfterEvent, type AccountEventType } from './invalidation';
+import { createInvoiceDetailKey, type InvoiceDetail } from './invoices';
+import type { Schemas } from './types';
+
+export type InvoiceEdit = Schemas['InvoiceEdit'];
+
+/**
+ * A mutation that returns the changed invoice. A failure refreshes the invoice too, because a
+ * conflict or a timeout means that the cached copy can be outdated.
+ */
+export function useInvoiceMutation<Variables>(
+  sendRequest: (
+    variables: Variables,
+    accountId: string,
+  ) => Promise<InvoiceDetail>,
+  otherEventTypes: AccountEventType[] = [],
+) {
+  const queryClient = useQueryClient();
+  const accountId = useActiveAccountId();
+  const invalidate = useInvalidateAfterEvent();
+  return useMutation({
+    mutationFn: (variables: Variables) => sendRequest(variables, accountId),
+    onSuccess: detail => {
+      queryClient.setQueryData(
+        createInvoiceDetailKey(accountId, detail.invoice.id),
+        detail,
+      );
+    },
+    onSettled: () => {
+      invalidate('invoice_changed', ...otherEventTypes);
+    },
+  });
+}
+
+export function useEditInvoice(invoiceId: string) {
+  const api = useApi();
+  return useInvoiceMutation((body: InvoiceEdit, accountId) =>
+    api.patch('/invoices/{invoice_id}', {
+      accountId,
+      path: { invoice_id: invoiceId },
+      body,
+    }),
+  );
+}
+
+export function useSetMarkedPaid(invoiceId: string) {
+  const api = useApi();
+  return useInvoiceMutation((isMarkedPaid: boolean, accountId) =>
+    api.post(
+      isMarkedPaid
+        ? '/invoices/{invoice_id}/mark-paid'
+        : '/invoices/{invoice_id}/mark-unpaid',
+      { accountId, path: { invoice_id: invoiceId } },
+    ),
+  );
+}
+
+export function useDismissInvoice(invoiceId: string) {
+  const api = useApi();
+  const accountId = useActiveAccountId();
+  const invalidate = useInvalidateAfterEvent();
+  return useMutation({
+    mutationFn: (body: Schemas['InvoiceDismissal']) =>
+      api.post('/invoices/{invoice_id}/dismiss', {
+        accountId,
+        path: { invoice_id: invoiceId },
+        body,
+      }),
+    // Not awaited: the detail screen has to close before its refetch answers 404.
+    onSettled: () => {
+      invalidate('invoice_changed');
+    },
+  });
+}
+
+/** Restores the dismissed invoices of a document, or adds an empty one. */
+export function useDeclareInvoice() {
+  const api = useApi();
+  const accountId = useActiveAccountId();
+  const invalidate = useInvalidateAfterEvent();
+  return useMutation({
+    mutationFn: (documentId: string) =>
+      api.post('/documents/{document_id}/invoices', {
+        accountId,
+        path: { document_id: documentId },
+      }),
+    onSuccess: () => invalidate('invoice_changed'),
+  });
+}

@@ -1,0 +1,85 @@
+import {
+  useInfiniteQuery,
+  useQuery,
+  type InfiniteData,
+} from '@tanstack/react-query';
+
+import { useActiveAccountId } from '../context/ActiveAccountContext';
+import { useApi } from '../context/ApiContext';
+import { createAccountKey } from './queryKeys';
+import type { Schemas } from './types';
+
+export type Invoice = Schemas['Invoice'];
+export type InvoiceStatus = Invoice['status'];
+export type InvoiceDetail = Schemas['InvoiceDetail'];
+export type InvoiceSummary = Schemas['InvoiceSummary'];
+export type InvoiceWarning = Schemas['InvoiceWarning'];
+
+export function createInvoiceDetailKey(accountId: string, invoiceId: string) {
+  return createAccountKey(accountId, 'invoices', 'detail', invoiceId);
+}
+
+function flattenPages(data: InfiniteData<Schemas['InvoicePage']>): Invoice[] {
+  return data.pages.flatMap(page => page.items);
+}
+
+export function useInvoices(status: InvoiceStatus) {
+  const api = useApi();
+  const accountId = useActiveAccountId();
+  return useInfiniteQuery({
+    queryKey: createAccountKey(accountId, 'invoices', 'list', status),
+    queryFn: ({ pageParam, signal }) =>
+      api.get('/invoices', {
+        accountId,
+        query: { status, cursor: pageParam },
+        signal,
+      }),
+    initialPageParam: null as string | null,
+    getNextPageParam: page => page.nextCursor,
+    select: flattenPages,
+  });
+}
+
+export function useInvoiceSummary() {
+  const api = useApi();
+  const accountId = useActiveAccountId();
+  return useQuery({
+    queryKey: createAccountKey(accountId, 'invoices', 'summary'),
+    queryFn: ({ signal }) =>
+      api.get('/invoices/summary', { accountId, signal }),
+  });
+}
+
+export function useOverdueCount(): number {
+  return useInvoiceSummary().data?.overdueCount ?? 0;
+}
+
+export function useInvoiceDetail(invoiceId: string) {
+  const api = useApi();
+  const accountId = useActiveAccountId();
+  return useQuery({
+    queryKey: createInvoiceDetailKey(accountId, invoiceId),
+    queryFn: ({ signal }) =>
+      api.get('/invoices/{invoice_id}', {
+        accountId,
+        path: { invoice_id: invoiceId },
+        signal,
+      }),
+    staleTime: 0,
+  });
+}
+
+export function useDocumentInvoices(documentId: string) {
+  const api = useApi();
+  const accountId = useActiveAccountId();
+  return useQuery({
+    queryKey: createAccountKey(accountId, 'invoices', 'document', documentId),
+    queryFn: ({ signal }) =>
+      api.get('/documents/{document_id}/invoices', {
+        accountId,
+        path: { document_id: documentId },
+        signal,
+      }),
+    select: list => list.items,
+  });
+}

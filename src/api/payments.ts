@@ -1,0 +1,46 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { useActiveAccountId } from '../context/ActiveAccountContext';
+import { useApi } from '../context/ApiContext';
+import { useInvoiceMutation } from './invoiceMutations';
+import { createAccountKey } from './queryKeys';
+import type { Schemas } from './types';
+
+export type Payment = Schemas['Payment'];
+export type PaymentRequest = Schemas['PaymentRequest'];
+
+export function usePayInvoice(invoiceId: string) {
+  const api = useApi();
+  return useInvoiceMutation(
+    (body: PaymentRequest, accountId) =>
+      api.post('/invoices/{invoice_id}/payments', {
+        accountId,
+        path: { invoice_id: invoiceId },
+        body,
+      }),
+    ['balance_changed', 'bank_account_changed'],
+  );
+}
+
+export function useCancelPayment() {
+  const api = useApi();
+  return useInvoiceMutation(
+    (paymentId: string, accountId) =>
+      api.post('/payments/{payment_id}/cancel', {
+        accountId,
+        path: { payment_id: paymentId },
+      }),
+    ['balance_changed'],
+  );
+}
+
+export function useBusinessDay(date: string) {
+  const api = useApi();
+  const accountId = useActiveAccountId();
+  return useQuery({
+    queryKey: createAccountKey(accountId, 'banks', 'businessDay', date),
+    queryFn: ({ signal }) =>
+      api.get('/business-day', { accountId, query: { date }, signal }),
+    meta: { persist: false },
+  });
+}

@@ -1,0 +1,46 @@
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+
+import { useActiveAccountId } from '../context/ActiveAccountContext';
+import { useApi } from '../context/ApiContext';
+import { createAccountKey } from './queryKeys';
+import type { ApiPath, Schemas } from './types';
+
+export type Movement = Schemas['Movement'];
+export type TopUpInstructions = Schemas['TopUpInstructions'];
+
+export const TOP_UP_SLIP_PATH: ApiPath<'get'> =
+  '/transaction-account/top-up-slip';
+
+export function useMovements() {
+  const api = useApi();
+  const accountId = useActiveAccountId();
+  return useInfiniteQuery({
+    queryKey: createAccountKey(accountId, 'transactionAccount', 'movements'),
+    queryFn: ({ pageParam, signal }) =>
+      api.get('/transaction-account/movements', {
+        accountId,
+        query: { cursor: pageParam },
+        signal,
+      }),
+    initialPageParam: null as string | null,
+    getNextPageParam: page => page.nextCursor,
+    select: data => data.pages.flatMap(page => page.items),
+  });
+}
+
+export function useTopUpInstructions() {
+  const api = useApi();
+  const accountId = useActiveAccountId();
+  return useQuery({
+    queryKey: createAccountKey(
+      accountId,
+      'transactionAccount',
+      'topUpInstructions',
+    ),
+    queryFn: ({ signal }) =>
+      api.get('/transaction-account/top-up-instructions', {
+        accountId,
+        signal,
+      }),
+  });
+}

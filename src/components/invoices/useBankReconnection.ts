@@ -1,0 +1,16 @@
+import { useStartBankConsent, type BankAccount } from '../../api/bankAccounts';
+import { useToast } from '../ui/ToastProvider';
+
+export function useBankReconnection(bankAccount: BankAccount) {
+  const { showErrorToast } = useToast();
+  const consent = useStartBankConsent();
+
+  function reconnectBank() {
+    consent.mutate(
+      { bankId: bankAccount.bankId, bankAccountId: bankAccount.id },
+      { onError: showErrorToast },
+    );
+  }
+
+  return { reconnectBank, isPending: consent.isPending };
+}

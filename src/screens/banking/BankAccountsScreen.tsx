@@ -1,0 +1,85 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { useBankAccounts } from '../../api/bankAccounts';
+import { useCanManageBanks } from '../../components/invoices/useCanManageBanks';
+import { ActionBar } from '../../components/ui/ActionBar';
+import { AppBar } from '../../components/ui/AppBar';
+import { Button } from '../../components/ui/Button';
+import { Footnote } from '../../components/ui/Footnote';
+import { IconTile } from '../../components/ui/IconTile';
+import { InlineAlert } from '../../components/ui/InlineAlert';
+import { ListGroup } from '../../components/ui/ListGroup';
+import { ListRow } from '../../components/ui/ListRow';
+import { QueryState } from '../../components/ui/QueryState';
+import { Screen } from '../../components/ui/Screen';
+import { ScrollContent } from '../../components/ui/ScrollContent';
+import { StateMessage } from '../../components/ui/StateMessage';
+import { ListPlaceholder } from '../../components/ui/ListPlaceholder';
+import { useActiveAccount } from '../../context/ActiveAccountContext';
+import { formatMoney } from '../../utils/money';
+import { BankAccountCard } from './BankAccountCard';
+
+export function BankAccountsScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { balanceChf } = useActiveAccount();
+  const canManageBanks = useCanManageBanks();
+  const bankAccountsQuery = useBankAccounts();
+
+  return (
+    <Screen>
+      <AppBar title={t('banking.accounts.title')} />
+      <QueryState
+        query={bankAccountsQuery}
+        placeholder={<ListPlaceholder rowCount={2} rowHeight={128} />}
+      >
+        {bankAccounts => (
+          <>
+            <ScrollContent onRefresh={bankAccountsQuery.refetch}>
+              {!canManageBanks && (
+                <InlineAlert message={t('banking.accounts.readOnly')} />
+              )}
+              {bankAccounts.length === 0 && (
+                <StateMessage
+                  badge={{ icon: 'business-outline', tone: 'accent' }}
+                  title={t('banking.accounts.emptyTitle')}
+                  body={t('banking.accounts.emptyBody')}
+                />
+              )}
+              {bankAccounts.map(bankAccount => (
+                <BankAccountCard
+                  key={bankAccount.id}
+                  bankAccount={bankAccount}
+                />
+              ))}
+              <ListGroup>
+                <ListRow
+                  title={t('banking.transactionAccount.title')}
+                  subtitle={t('banking.transactionAccount.balance', {
+                    amount: formatMoney(balanceChf, 'CHF'),
+                  })}
+                  leading={<IconTile icon="wallet-outline" />}
+                  onPress={() => navigation.navigate('TransactionAccount')}
+                />
+              </ListGroup>
+              <Footnote
+                icon="shield-checkmark-outline"
+                text={t('banking.accounts.privacy')}
+              />
+            </ScrollContent>
+            {canManageBanks && (
+              <ActionBar>
+                <Button
+                  icon="add"
+                  label={t('banking.addBank.title')}
+                  onPress={() => navigation.navigate('AddBank')}
+                />
+              </ActionBar>
+            )}
+          </>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}

@@ -1,0 +1,76 @@
+import type { ListRenderItemInfo } from '@shopify/flash-list';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useInvalidateAfterEvent } from '../../api/invalidation';
+import { useMovements } from '../../api/transactionAccount';
+import { TopUpSheet } from '../../components/invoices/TopUpSheet';
+import { AppBar } from '../../components/ui/AppBar';
+import {
+  LoadingPlaceholder,
+  PlaceholderBlock,
+} from '../../components/ui/LoadingPlaceholder';
+import { PagedList } from '../../components/ui/PagedList';
+import { QueryState } from '../../components/ui/QueryState';
+import { Screen } from '../../components/ui/Screen';
+import { StateMessage } from '../../components/ui/StateMessage';
+import { useDisclosure } from '../../hooks/useDisclosure';
+import { radii, spacing } from '../../theme/tokens';
+import { BalanceCard } from './BalanceCard';
+import { MovementListItem } from './MovementListItem';
+import { groupMovementsByMonth, type GroupedMovement } from './movementGroups';
+
+function renderMovement({ item }: ListRenderItemInfo<GroupedMovement>) {
+  return <MovementListItem {...item} />;
+}
+
+export function TransactionAccountScreen() {
+  const { t } = useTranslation();
+  const invalidate = useInvalidateAfterEvent();
+  const topUpSheet = useDisclosure();
+  const movementsQuery = useMovements();
+  const rows = useMemo(
+    () => groupMovementsByMonth(movementsQuery.data ?? []),
+    [movementsQuery.data],
+  );
+
+  return (
+    <Screen>
+      <AppBar title={t('banking.transactionAccount.title')} />
+      <QueryState
+        query={movementsQuery}
+        placeholder={<TransactionAccountPlaceholder />}
+      >
+        {() => (
+          <PagedList
+            query={movementsQuery}
+            data={rows}
+            renderItem={renderMovement}
+            keyExtractor={row => row.movement.id}
+            onRefresh={() => invalidate('balance_changed')}
+            ItemSeparatorComponent={null}
+            ListHeaderComponent={<BalanceCard onTopUp={topUpSheet.open} />}
+            ListEmptyComponent={
+              <StateMessage
+                badge={{ icon: 'wallet-outline', tone: 'accent' }}
+                title={t('banking.transactionAccount.emptyTitle')}
+                body={t('banking.transactionAccount.emptyBody')}
+              />
+            }
+          />
+        )}
+      </QueryState>
+      <TopUpSheet isOpen={topUpSheet.isOpen} onClose={topUpSheet.close} />
+    </Screen>
+  );
+}
+
+function TransactionAccountPlaceholder() {
+  return (
+    <LoadingPlaceholder style={{ gap: spacing.md }}>
+      <PlaceholderBlock height={152} radius={radii.lg} />
+      <PlaceholderBlock width={96} height={12} />
+      <PlaceholderBlock height={188} radius={radii.md} />
+    </LoadingPlaceholder>
+  );
+}

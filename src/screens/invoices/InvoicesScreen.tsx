@@ -1,0 +1,84 @@
+import type { ListRenderItemInfo } from '@shopify/flash-list';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  useInvoices,
+  useInvoiceSummary,
+  type Invoice,
+  type InvoiceStatus,
+} from '../../api/invoices';
+import { AccountSwitcher } from '../../components/accounts/AccountSwitcher';
+import { InvoiceListItem } from '../../components/invoices/InvoiceListItem';
+import { AppBar } from '../../components/ui/AppBar';
+import { PagedList } from '../../components/ui/PagedList';
+import { QueryError } from '../../components/ui/QueryError';
+import { QueryState } from '../../components/ui/QueryState';
+import { Screen } from '../../components/ui/Screen';
+import { EmptySegmentMessage } from './list/EmptySegmentMessage';
+import { InvoiceListHeader } from './list/InvoiceListHeader';
+import {
+  InvoiceRowsPlaceholder,
+  InvoicesPlaceholder,
+} from './list/InvoicesPlaceholder';
+
+function renderInvoice({ item }: ListRenderItemInfo<Invoice>) {
+  return <InvoiceListItem invoice={item} />;
+}
+
+export function InvoicesScreen() {
+  const { t } = useTranslation();
+  const [status, setStatus] = useState<InvoiceStatus>('open');
+  const summaryQuery = useInvoiceSummary();
+  const invoicesQuery = useInvoices(status);
+
+  const screenQuery = {
+    data: summaryQuery.data,
+    // A segment without cached rows shows its error below the segmented control instead.
+    error:
+      summaryQuery.error ?? (invoicesQuery.data ? invoicesQuery.error : null),
+    refetch: () =>
+      Promise.all([summaryQuery.refetch(), invoicesQuery.refetch()]),
+  };
+
+  function renderEmptyList() {
+    if (invoicesQuery.data) {
+      return <EmptySegmentMessage status={status} />;
+    }
+    if (invoicesQuery.error) {
+      return (
+        <QueryError error={invoicesQuery.error} onRetry={screenQuery.refetch} />
+      );
+    }
+    return <InvoiceRowsPlaceholder />;
+  }
+
+  return (
+    <Screen>
+      <AppBar
+        variant="tab"
+        title={t('common.tabs.invoices')}
+        actions={<AccountSwitcher />}
+      />
+      <QueryState query={screenQuery} placeholder={<InvoicesPlaceholder />}>
+        {summary => (
+          <PagedList
+            query={invoicesQuery}
+            data={invoicesQuery.data ?? []}
+            renderItem={renderInvoice}
+            keyExtractor={invoice => invoice.id}
+            onRefresh={screenQuery.refetch}
+            ListHeaderComponent={
+              <InvoiceListHeader
+                summary={summary}
+                status={status}
+                onStatusChange={setStatus}
+              />
+            }
+            ListEmptyComponent={renderEmptyList()}
+          />
+        )}
+      </QueryState>
+    </Screen>
+  );
+}

@@ -1,0 +1,66 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import type { Invoice } from '../../../api/invoices';
+import { InvoiceAmount } from '../../../components/invoices/InvoiceAmount';
+import {
+  describeInvoiceDate,
+  getCreditorName,
+  getOverduePill,
+  getStatusPill,
+} from '../../../components/invoices/invoiceTexts';
+import { AppText } from '../../../components/ui/AppText';
+import { Card } from '../../../components/ui/Card';
+import { StatusPill } from '../../../components/ui/StatusPill';
+import { spacing } from '../../../theme/tokens';
+import { OriginalThumbnail } from './OriginalThumbnail';
+
+/** Below this width, a six-digit amount in the display size does not fit beside the thumbnail. */
+const MIN_REGULAR_WIDTH = 380;
+const REGULAR_THUMBNAIL_WIDTH = 68;
+
+export function InvoiceHeaderCard({ invoice }: { invoice: Invoice }) {
+  const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
+  const isCompact = width / fontScale < MIN_REGULAR_WIDTH;
+  const pill =
+    invoice.status === 'open' && invoice.isOverdue
+      ? getOverduePill(t)
+      : getStatusPill(invoice.status, t);
+
+  return (
+    <Card testID="invoice-header" style={styles.card}>
+      <View accessible style={styles.summary}>
+        <AppText weight="semibold" color="secondary">
+          {getCreditorName(invoice, t)}
+        </AppText>
+        <InvoiceAmount
+          invoice={invoice}
+          variant={isCompact ? 'title' : 'display'}
+        />
+        <View style={styles.status}>
+          <StatusPill {...pill} />
+          <AppText variant="label" color="tertiary">
+            {describeInvoiceDate(invoice, t)}
+          </AppText>
+        </View>
+      </View>
+      <OriginalThumbnail
+        invoice={invoice}
+        width={isCompact ? undefined : REGULAR_THUMBNAIL_WIDTH}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
+  summary: { flex: 1, gap: spacing.xs },
+  status: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
+});

@@ -1,0 +1,103 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { InvoiceDetail } from '../../../api/invoices';
+import { ActionBar } from '../../../components/ui/ActionBar';
+import { Button } from '../../../components/ui/Button';
+import { InvoiceForm, type InvoiceFormMode } from '../form/InvoiceForm';
+import { PaymentConfirmationSheet } from '../payment/PaymentConfirmationSheet';
+import { createPaymentOrder, type PaymentOrder } from '../payment/paymentOrder';
+import { PaymentView } from '../payment/PaymentView';
+import { usePaymentDraft } from '../payment/usePaymentDraft';
+import { InvoiceStatusView } from '../status/InvoiceStatusView';
+
+type Step = 'failure' | 'payment' | InvoiceFormMode;
+
+/** Leads an open or failed invoice through its details and its payment source to the confirmation. */
+export function UnpaidInvoiceFlow({ detail }: { detail: InvoiceDetail }) {
+  const { t } = useTranslation();
+  const { invoice } = detail;
+  const [requestedStep, setRequestedStep] = useState<Step>(() =>
+    getInitialStep(detail),
+  );
+  const [order, setOrder] = useState<PaymentOrder | null>(null);
+  const draft = usePaymentDraft();
+  const step =
+    requestedStep === 'payment' && invoice.needsCheck ? 'check' : requestedStep;
+
+  function openConfirmation(confirmedDetail: InvoiceDetail) {
+    const options = draft.resolveOptions(confirmedDetail.invoice);
+    setOrder(createPaymentOrder(confirmedDetail, options));
+  }
+
+  function handlePay() {
+    if (Object.keys(detail.fieldErrors).length > 0) {
+      setRequestedStep('correct');
+    } else {
+      openConfirmation(detail);
+    }
+  }
+
+  function handlePayFromForm(savedDetail: InvoiceDetail) {
+    setRequestedStep('payment');
+    if (savedDetail.warnings.length === 0) {
+      openConfirmation(savedDetail);
+    }
+  }
+
+  if (step === 'failure') {
+    return (
+      <>
+        <InvoiceStatusView detail={detail} />
+        <ActionBar>
+          {detail.canPay && (
+            <Button
+              icon="refresh-outline"
+              label={t('invoices.failure.payAgain')}
+              onPress={() => setRequestedStep('payment')}
+            />
+          )}
+          <Button
+            variant="text"
+            label={t('invoices.failure.editDetails')}
+            onPress={() => setRequestedStep('edit')}
+          />
+        </ActionBar>
+      </>
+    );
+  }
+  if (step === 'payment') {
+    return (
+      <>
+        <PaymentView
+          detail={detail}
+          draft={draft}
+          onEdit={() => setRequestedStep('edit')}
+          onPay={handlePay}
+        />
+        {order && (
+          <PaymentConfirmationSheet
+            order={order}
+            onClose={() => setOrder(null)}
+          />
+        )}
+      </>
+    );
+  }
+  return (
+    <InvoiceForm
+      key={step}
+      detail={detail}
+      mode={step}
+      onClose={() => setRequestedStep('payment')}
+      onPay={handlePayFromForm}
+    />
+  );
+}
+
+function getInitialStep({ invoice }: InvoiceDetail): Step {
+  if (invoice.status === 'failed') {
+    return 'failure';
+  }
+  return invoice.needsCheck || invoice.amount === null ? 'check' : 'payment';
+}

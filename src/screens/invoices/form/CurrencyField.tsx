@@ -1,0 +1,54 @@
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import type { Invoice } from '../../../api/invoices';
+import { BottomSheet } from '../../../components/ui/BottomSheet';
+import { ListGroup } from '../../../components/ui/ListGroup';
+import { RadioRow } from '../../../components/ui/RadioRow';
+import { SelectField } from '../../../components/ui/SelectField';
+import { useDisclosure } from '../../../hooks/useDisclosure';
+import type { Currency } from '../../../utils/money';
+import type { InvoiceFormValues } from './invoiceFormValues';
+import { useCheckWarning } from './InvoiceTextField';
+
+const CURRENCIES: Currency[] = ['CHF', 'EUR'];
+
+export function CurrencyField({ invoice }: { invoice: Invoice }) {
+  const { t } = useTranslation();
+  const { field, fieldState } = useController<InvoiceFormValues, 'currency'>({
+    name: 'currency',
+  });
+  const warning = useCheckWarning(invoice, 'currency');
+  const sheet = useDisclosure();
+  const label = t('invoices.fields.currency');
+
+  function selectCurrency(currency: Currency) {
+    field.onChange(currency);
+    sheet.close();
+  }
+
+  return (
+    <>
+      <SelectField
+        label={label}
+        value={field.value}
+        warning={warning && t('invoices.form.checkCurrency')}
+        error={fieldState.error?.message}
+        onPress={sheet.open}
+      />
+      <BottomSheet isOpen={sheet.isOpen} onClose={sheet.close} title={label}>
+        <ListGroup role="radiogroup" aria-label={label}>
+          {CURRENCIES.map(currency => (
+            <RadioRow
+              key={currency}
+              title={currency}
+              subtitle={t(`invoices.currencies.${currency}`)}
+              isSelected={currency === field.value}
+              onPress={() => selectCurrency(currency)}
+            />
+          ))}
+        </ListGroup>
+      </BottomSheet>
+    </>
+  );
+}

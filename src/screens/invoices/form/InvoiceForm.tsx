@@ -1,0 +1,151 @@
+import { useEffect } from 'react';
+import { FormProvider } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import type { InvoiceDetail } from '../../../api/invoices';
+import { getPayLabel } from '../../../components/invoices/invoiceTexts';
+import { ActionBar } from '../../../components/ui/ActionBar';
+import { Button } from '../../../components/ui/Button';
+import { FieldRow } from '../../../components/ui/FieldRow';
+import { FormContent } from '../../../components/ui/FormContent';
+import { InlineAlert } from '../../../components/ui/InlineAlert';
+import { useSheetHost } from '../../../components/ui/sheetContexts';
+import { useToast } from '../../../components/ui/ToastProvider';
+import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
+import { spacing } from '../../../theme/tokens';
+import { OriginalThumbnail } from '../detail/OriginalThumbnail';
+import { useOpenOriginal } from '../detail/useOpenOriginal';
+import { CreditorAddressFields } from './CreditorAddressFields';
+import { parseMoney } from './invoiceFormValues';
+import { InvoiceTextField } from './InvoiceTextField';
+import { PaymentFields } from './PaymentFields';
+import { useInvoiceForm } from './useInvoiceForm';
+
+/**
+ * `edit`: the user chose Edit. `check`: the extracted values are uncertain or incomplete.
+ * `correct`: Pay found invalid values, whose errors show at once.
+ */
+export type InvoiceFormMode = 'edit' | 'check' | 'correct';
+
+type InvoiceFormProps = {
+  detail: InvoiceDetail;
+  mode: InvoiceFormMode;
+  onClose: () => void;
+  onPay: (savedDetail: InvoiceDetail) => void;
+};
+
+export function InvoiceForm({
+  detail,
+  mode,
+  onClose,
+  onPay,
+}: InvoiceFormProps) {
+  const { t } = useTranslation();
+  const { invoice } = detail;
+  const { showToast } = useToast();
+  const { confirmDiscard } = useSheetHost();
+  const openOriginal = useOpenOriginal(invoice);
+  const { form, saveChanges, saveForPayment, isSaving } =
+    useInvoiceForm(detail);
+  const {
+    handleSubmit,
+    formState: { isDirty },
+  } = form;
+  const [amount, currency] = form.watch(['amount', 'currency']);
+  const leadsToPayment = mode !== 'edit' && detail.canPay;
+  useDiscardGuard(isDirty);
+
+  useEffect(() => {
+    if (mode === 'correct') {
+      // Unlike `trigger`, a submission makes each error disappear as soon as its value is corrected.
+      handleSubmit(() => {})();
+    }
+  }, [mode, handleSubmit]);
+
+  function saveAndClose() {
+    saveChanges(() => {
+      showToast(t('invoices.form.saved'));
+      onClose();
+    });
+  }
+
+  function cancelEditing() {
+    if (isDirty) {
+      confirmDiscard({ onDiscard: onClose });
+    } else {
+      onClose();
+    }
+  }
+
+  return (
+    <FormProvider {...form}>
+      <FormContent contentContainerStyle={styles.content}>
+        {mode !== 'edit' && (
+          <InlineAlert
+            tone="warning"
+            title={t('invoices.form.checkTitle')}
+            message={t(
+              invoice.needsCheck
+                ? 'invoices.form.uncertainBody'
+                : 'invoices.form.incompleteBody',
+            )}
+            trailing={<OriginalThumbnail invoice={invoice} />}
+          />
+        )}
+        <PaymentFields invoice={invoice} />
+        {openOriginal && (
+          <Button
+            variant="tinted"
+            size="small"
+            icon="document-text-outline"
+            label={t('invoices.actions.viewOriginal')}
+            onPress={openOriginal}
+          />
+        )}
+        <InvoiceTextField
+          invoice={invoice}
+          name="message"
+          nextName="creditorStreet"
+        />
+        <CreditorAddressFields invoice={invoice} />
+        {leadsToPayment && (
+          <Button
+            variant="outlined"
+            label={t('invoices.form.saveWithoutPaying')}
+            disabled={isSaving}
+            onPress={saveAndClose}
+          />
+        )}
+      </FormContent>
+      <ActionBar>
+        {leadsToPayment ? (
+          <Button
+            label={getPayLabel(parseMoney({ amount, currency }), t)}
+            isPending={isSaving}
+            onPress={() => saveForPayment(onPay)}
+          />
+        ) : (
+          <FieldRow>
+            {mode === 'edit' && (
+              <Button
+                variant="outlined"
+                label={t('common.cancel')}
+                onPress={cancelEditing}
+              />
+            )}
+            <Button
+              label={t('common.save')}
+              isPending={isSaving}
+              onPress={saveAndClose}
+            />
+          </FieldRow>
+        )}
+      </ActionBar>
+    </FormProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.row },
+});

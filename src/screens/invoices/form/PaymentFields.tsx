@@ -1,0 +1,66 @@
+import { useFormContext } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import type { Invoice } from '../../../api/invoices';
+import { FieldRow } from '../../../components/ui/FieldRow';
+import { FormDateField } from '../../../components/ui/FormFields';
+import { formatIban, formatReference } from '../../../utils/iban';
+import { formatAmount } from '../../../utils/money';
+import { CurrencyField } from './CurrencyField';
+import { parseMoney, type InvoiceFormValues } from './invoiceFormValues';
+import { InvoiceTextField, useCheckWarning } from './InvoiceTextField';
+
+export function PaymentFields({ invoice }: { invoice: Invoice }) {
+  const { t } = useTranslation();
+  const { control, getValues } = useFormContext<InvoiceFormValues>();
+  const dueDateWarning = useCheckWarning(invoice, 'dueDate');
+
+  function formatTypedAmount(text: string) {
+    const { amount } = parseMoney({
+      amount: text,
+      currency: getValues('currency'),
+    });
+    return amount === null ? text : formatAmount(amount);
+  }
+
+  return (
+    <>
+      <InvoiceTextField
+        invoice={invoice}
+        name="creditorName"
+        nextName="iban"
+        autoCapitalize="words"
+      />
+      <InvoiceTextField
+        invoice={invoice}
+        name="iban"
+        nextName="reference"
+        autoCapitalize="characters"
+        formatOnBlur={formatIban}
+      />
+      <InvoiceTextField
+        invoice={invoice}
+        name="reference"
+        nextName="amount"
+        autoCapitalize="none"
+        formatOnBlur={formatReference}
+      />
+      <FieldRow weights={[2, 1]}>
+        <InvoiceTextField
+          invoice={invoice}
+          name="amount"
+          nextName="dueDate"
+          inputMode="decimal"
+          formatOnBlur={formatTypedAmount}
+        />
+        <CurrencyField invoice={invoice} />
+      </FieldRow>
+      <FormDateField
+        control={control}
+        name="dueDate"
+        label={t('invoices.fields.dueDate')}
+        warning={dueDateWarning}
+      />
+    </>
+  );
+}

@@ -1,0 +1,63 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { InvoiceSummary } from '../../../api/invoices';
+import { AppText } from '../../../components/ui/AppText';
+import { Card } from '../../../components/ui/Card';
+import { spacing, typography } from '../../../theme/tokens';
+import { formatMoney, toCents } from '../../../utils/money';
+import { DueByWeekChart } from './DueByWeekChart';
+
+export function InvoiceSummaryCard({ summary }: { summary: InvoiceSummary }) {
+  const { t } = useTranslation();
+  const hasOverdueChf = toCents(summary.overdueChf) > 0;
+  const hasOverdueEur = toCents(summary.overdueEur) > 0;
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.totals}>
+        <View accessible style={styles.total}>
+          <AppText variant="label" weight="medium" color="tertiary">
+            {t('invoices.summary.open', { count: summary.openCount })}
+          </AppText>
+          <AppText variant="title">
+            {formatMoney(summary.openChf, 'CHF')}
+          </AppText>
+          {toCents(summary.openEur) > 0 && (
+            <AppText weight="semibold" color="secondary">
+              {formatMoney(summary.openEur, 'EUR')}
+            </AppText>
+          )}
+        </View>
+        {(hasOverdueChf || hasOverdueEur) && (
+          <View accessible style={[styles.total, styles.overdue]}>
+            <AppText variant="label" weight="medium" color="tertiary">
+              {t('invoices.overdue')}
+            </AppText>
+            {hasOverdueChf && (
+              <AppText weight="bold" color="danger" style={styles.overdueChf}>
+                {formatMoney(summary.overdueChf, 'CHF')}
+              </AppText>
+            )}
+            {hasOverdueEur && (
+              <AppText weight="bold" color="danger">
+                {formatMoney(summary.overdueEur, 'EUR')}
+              </AppText>
+            )}
+          </View>
+        )}
+      </View>
+      {toCents(summary.openChf) > 0 && (
+        <DueByWeekChart periodTotals={summary.periodTotals} />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm },
+  totals: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  total: { maxWidth: '100%' },
+  overdue: { alignItems: 'flex-end', marginLeft: 'auto' },
+  overdueChf: { lineHeight: typography.title.lineHeight },
+});

@@ -1,0 +1,64 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import type { BankAccount } from '../../../api/bankAccounts';
+import { useBankReconnection } from '../../../components/invoices/useBankReconnection';
+import { useCanManageBanks } from '../../../components/invoices/useCanManageBanks';
+import { AppText } from '../../../components/ui/AppText';
+import { Card } from '../../../components/ui/Card';
+import { IconTile } from '../../../components/ui/IconTile';
+import { RowText } from '../../../components/ui/RowText';
+import { spacing } from '../../../theme/tokens';
+
+export function ExpiredSourceCard({
+  bankAccount,
+}: {
+  bankAccount: BankAccount;
+}) {
+  const { t } = useTranslation();
+  const canManageBanks = useCanManageBanks();
+  const { reconnectBank, isPending } = useBankReconnection(bankAccount);
+
+  return (
+    <Card
+      variant="listItem"
+      onPress={canManageBanks ? reconnectBank : undefined}
+      disabled={isPending}
+      style={styles.card}
+    >
+      <IconTile icon="business-outline" tone="neutral" />
+      <RowText
+        title={bankAccount.bankName}
+        titleWeight="semibold"
+        subtitle={t(
+          canManageBanks
+            ? 'invoices.source.expired'
+            : 'invoices.source.expiredAskAdmin',
+        )}
+        subtitleColor="warning"
+      />
+      {canManageBanks && (
+        <AppText
+          variant="label"
+          weight="semibold"
+          color={isPending ? 'tertiary' : 'accent'}
+          align="right"
+          style={styles.action}
+        >
+          {t('banking.accounts.reconnect')}
+        </AppText>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    minHeight: 66,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.row,
+    paddingVertical: spacing.sm,
+  },
+  action: { maxWidth: '35%' },
+});

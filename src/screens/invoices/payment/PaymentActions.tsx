@@ -1,0 +1,74 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { InvoiceDetail } from '../../../api/invoices';
+import { getPayLabel } from '../../../components/invoices/invoiceTexts';
+import { ActionBar } from '../../../components/ui/ActionBar';
+import { Button } from '../../../components/ui/Button';
+import { Checkbox } from '../../../components/ui/Checkbox';
+import { useInvoiceActions } from '../detail/useInvoiceActions';
+import { PaymentBlockerHint } from './PaymentBlockerHint';
+import type { PaymentBlocker } from './paymentOptions';
+
+type PaymentActionsProps = {
+  detail: InvoiceDetail;
+  blocker: PaymentBlocker | null;
+  onPay: () => void;
+};
+
+export function PaymentActions({
+  detail,
+  blocker,
+  onPay,
+}: PaymentActionsProps) {
+  const { t } = useTranslation();
+  const { invoice, warnings, fieldErrors } = detail;
+  const { archiveWithoutPaying, isPending } = useInvoiceActions(invoice);
+  // Holds the IBAN rather than a flag, so that a concurrent edit withdraws the confirmation.
+  const [checkedIban, setCheckedIban] = useState<string | null>(null);
+  const isIbanChecked = checkedIban === invoice.iban;
+  const hasNewIban = warnings.some(warning => warning.kind === 'new_iban');
+  const isDuplicate = warnings.some(
+    warning => warning.kind === 'possible_duplicate',
+  );
+
+  // Pay reveals invalid details even before there is an account to pay from.
+  const hasFieldErrors = Object.keys(fieldErrors).length > 0;
+  const isBlocked = hasFieldErrors
+    ? blocker === 'balanceTooLow'
+    : blocker !== null;
+  const isPayDisabled = isBlocked || (hasNewIban && !isIbanChecked);
+
+  return (
+    <ActionBar>
+      {blocker && <PaymentBlockerHint blocker={blocker} />}
+      {hasNewIban && (
+        <Checkbox
+          label={t('invoices.newIban.confirm')}
+          isChecked={isIbanChecked}
+          onChange={isChecked =>
+            setCheckedIban(isChecked ? invoice.iban : null)
+          }
+        />
+      )}
+      {isDuplicate && (
+        <Button
+          icon="archive-outline"
+          label={t('invoices.duplicate.archive')}
+          isPending={isPending}
+          onPress={archiveWithoutPaying}
+        />
+      )}
+      <Button
+        variant={isDuplicate ? 'text' : 'filled'}
+        label={
+          isDuplicate
+            ? t('invoices.duplicate.payAnyway')
+            : getPayLabel(invoice, t)
+        }
+        disabled={isPayDisabled}
+        onPress={onPay}
+      />
+    </ActionBar>
+  );
+}

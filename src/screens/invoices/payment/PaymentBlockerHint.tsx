@@ -1,0 +1,69 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { useBankAccounts } from '../../../api/bankAccounts';
+import { TopUpSheet } from '../../../components/invoices/TopUpSheet';
+import { useCanManageBanks } from '../../../components/invoices/useCanManageBanks';
+import { InlineAlert } from '../../../components/ui/InlineAlert';
+import { useDisclosure } from '../../../hooks/useDisclosure';
+import type { PaymentBlocker } from './paymentOptions';
+
+/** Says why Pay is disabled, and leads to the remedy. */
+export function PaymentBlockerHint({ blocker }: { blocker: PaymentBlocker }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const topUpSheet = useDisclosure();
+
+  switch (blocker) {
+    case 'addressUnverified':
+      return (
+        <InlineAlert
+          tone="warning"
+          title={t('invoices.blockers.verifyAddress')}
+          onPress={() => navigation.navigate('AddressVerification')}
+        />
+      );
+    case 'noSource':
+      return <MissingSourceHint />;
+    case 'balanceTooLow':
+      return (
+        <>
+          <InlineAlert
+            tone="danger"
+            title={t('errors.codes.insufficient_balance')}
+            onPress={topUpSheet.open}
+          />
+          <TopUpSheet isOpen={topUpSheet.isOpen} onClose={topUpSheet.close} />
+        </>
+      );
+  }
+}
+
+function MissingSourceHint() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const canManageBanks = useCanManageBanks();
+  const { data: bankAccounts } = useBankAccounts();
+
+  if (bankAccounts === undefined) {
+    return null;
+  }
+  if (bankAccounts.some(bankAccount => bankAccount.status === 'active')) {
+    return <InlineAlert title={t('invoices.blockers.chooseSource')} />;
+  }
+  if (!canManageBanks) {
+    return <InlineAlert title={t('invoices.blockers.askAdmin')} />;
+  }
+  return bankAccounts.length === 0 ? (
+    <InlineAlert
+      title={t('invoices.blockers.linkBank')}
+      onPress={() => navigation.navigate('AddBank')}
+    />
+  ) : (
+    <InlineAlert
+      tone="warning"
+      title={t('invoices.blockers.renewConsent')}
+      onPress={() => navigation.navigate('BankAccounts')}
+    />
+  );
+}

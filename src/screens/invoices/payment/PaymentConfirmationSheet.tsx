@@ -1,0 +1,106 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { isRetryable } from '../../../api/retryableErrors';
+import {
+  describeAmount,
+  describeSource,
+  getCreditorName,
+} from '../../../components/invoices/invoiceTexts';
+import { AppText } from '../../../components/ui/AppText';
+import { Avatar } from '../../../components/ui/Avatar';
+import { BottomSheet } from '../../../components/ui/BottomSheet';
+import { Button } from '../../../components/ui/Button';
+import { ErrorAlert } from '../../../components/ui/ErrorAlert';
+import { Footnote } from '../../../components/ui/Footnote';
+import { InlineAlert } from '../../../components/ui/InlineAlert';
+import { ListGroup } from '../../../components/ui/ListGroup';
+import { PropertyRow } from '../../../components/ui/PropertyRow';
+import { useLanguage } from '../../../hooks/useLanguage';
+import { maxFontScales, spacing } from '../../../theme/tokens';
+import { formatWeekdayAndDate } from '../../../utils/dates';
+import { listPaymentProperties } from '../detail/paymentProperties';
+import type { PaymentOrder } from './paymentOrder';
+import { usePaymentSubmission } from './usePaymentSubmission';
+
+type PaymentConfirmationSheetProps = {
+  order: PaymentOrder;
+  onClose: () => void;
+};
+
+export function PaymentConfirmationSheet({
+  order,
+  onClose,
+}: PaymentConfirmationSheetProps) {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const { submitPayment, isPending, error } = usePaymentSubmission(order);
+  const { invoice, bankAccount, request } = order;
+  const creditorName = getCreditorName(invoice, t);
+  const properties = [
+    ...listPaymentProperties(invoice, t),
+    {
+      label: t('invoices.properties.source'),
+      value: describeSource(bankAccount, t),
+    },
+    {
+      label: t('invoices.executionDate.label'),
+      value: formatWeekdayAndDate(request.executionDate, language),
+    },
+  ];
+
+  return (
+    <BottomSheet
+      isOpen
+      onClose={onClose}
+      title={t('invoices.confirmation.title')}
+    >
+      <View accessible style={styles.summary}>
+        <Avatar name={creditorName} shape="square" size={56} />
+        <AppText
+          variant="display"
+          align="center"
+          maxFontSizeMultiplier={maxFontScales.bar}
+          style={styles.amount}
+        >
+          {describeAmount(invoice, t)}
+        </AppText>
+        <AppText color="tertiary" align="center">
+          {t('invoices.confirmation.recipient', { creditorName })}
+        </AppText>
+      </View>
+      <ListGroup>
+        {properties.map(property => (
+          <PropertyRow key={property.label} layout="stacked" {...property} />
+        ))}
+      </ListGroup>
+      {error === null && (
+        <Footnote text={t('invoices.confirmation.cancellable')} />
+      )}
+      {error?.code === 'timeout' ? (
+        <InlineAlert
+          tone="danger"
+          message={t('invoices.confirmation.timeout')}
+        />
+      ) : (
+        <ErrorAlert error={error} />
+      )}
+      <View style={styles.buttons}>
+        <Button
+          icon="lock-closed"
+          label={t('invoices.confirmation.confirm')}
+          isPending={isPending}
+          disabled={error !== null && !isRetryable(error)}
+          onPress={submitPayment}
+        />
+        <Button variant="text" label={t('common.back')} onPress={onClose} />
+      </View>
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { alignItems: 'center' },
+  amount: { marginTop: spacing.row },
+  buttons: { gap: spacing.xs },
+});

@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Invoice } from '../../../api/invoices';
+import { AppText } from '../../../components/ui/AppText';
+import { Card } from '../../../components/ui/Card';
+import { TextLink } from '../../../components/ui/TextLink';
+import { radii, spacing } from '../../../theme/tokens';
+import { formatIban, formatReference } from '../../../utils/iban';
+
+type PaymentDetailsCardProps = {
+  invoice: Invoice;
+  onEdit: () => void;
+};
+
+export function PaymentDetailsCard({
+  invoice,
+  onEdit,
+}: PaymentDetailsCardProps) {
+  const { t } = useTranslation();
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.details}>
+        <AppText variant="label" weight="medium" selectable>
+          {invoice.iban
+            ? formatIban(invoice.iban)
+            : t('invoices.properties.noIban')}
+        </AppText>
+        <AppText variant="caption" color="tertiary" selectable>
+          {invoice.reference
+            ? t('invoices.properties.shortReference', {
+                reference: formatReference(invoice.reference),
+              })
+            : t('invoices.properties.noReference')}
+        </AppText>
+      </View>
+      <TextLink label={t('common.edit')} onPress={onEdit} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.row,
+    paddingVertical: 10,
+    borderRadius: radii.md,
+  },
+  details: { flex: 1 },
+});

@@ -1,0 +1,136 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useBankAccounts } from '../../../api/bankAccounts';
+import type { Invoice } from '../../../api/invoices';
+import { useCanManageBanks } from '../../../components/invoices/useCanManageBanks';
+import { IconTile } from '../../../components/ui/IconTile';
+import { InlineAlert } from '../../../components/ui/InlineAlert';
+import { PlaceholderBlock } from '../../../components/ui/LoadingPlaceholder';
+import { RadioCard } from '../../../components/ui/RadioCard';
+import { Section } from '../../../components/ui/Section';
+import { useActiveAccount } from '../../../context/ActiveAccountContext';
+import { radii } from '../../../theme/tokens';
+import { formatMoney } from '../../../utils/money';
+import { ExpiredSourceCard } from './ExpiredSourceCard';
+import { TRANSACTION_SOURCE_ID } from './paymentOptions';
+
+type PaymentSourcePickerProps = {
+  currency: Invoice['currency'];
+  selectedId: string | null;
+  onSelect: (sourceId: string) => void;
+  /** Shows only the selected source until the user asks to change it. */
+  isCollapsible: boolean;
+};
+
+export function PaymentSourcePicker({
+  currency,
+  selectedId,
+  onSelect,
+  isCollapsible,
+}: PaymentSourcePickerProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const canManageBanks = useCanManageBanks();
+  const {
+    data: bankAccounts,
+    isPending,
+    isLoadingError,
+    refetch,
+  } = useBankAccounts();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const isCollapsed = isCollapsible && !isExpanded && selectedId !== null;
+  const isVisible = (sourceId: string) =>
+    !isCollapsed || sourceId === selectedId;
+
+  const changeAction = {
+    label: t('invoices.source.change'),
+    onPress: () => setIsExpanded(true),
+  };
+  const addBankAction = canManageBanks
+    ? {
+        label: t('banking.addBank.title'),
+        onPress: () => navigation.navigate('AddBank'),
+      }
+    : undefined;
+
+  return (
+    <Section
+      title={t('invoices.source.title')}
+      action={isCollapsed ? changeAction : addBankAction}
+    >
+      {isPending && <PlaceholderBlock height={66} radius={radii.md} />}
+      {isLoadingError && (
+        <InlineAlert
+          tone="warning"
+          message={t('invoices.source.loadFailed')}
+          action={{ label: t('common.tryAgain'), onPress: refetch }}
+        />
+      )}
+      {bankAccounts
+        ?.filter(bankAccount => isVisible(bankAccount.id))
+        .map(bankAccount =>
+          bankAccount.status === 'active' ? (
+            <RadioCard
+              key={bankAccount.id}
+              title={bankAccount.bankName}
+              subtitle={bankAccount.ibanMasked}
+              leading={
+                <IconTile
+                  icon="business-outline"
+                  isSolid={bankAccount.id === selectedId}
+                />
+              }
+              isSelected={bankAccount.id === selectedId}
+              onPress={() => onSelect(bankAccount.id)}
+            />
+          ) : (
+            <ExpiredSourceCard key={bankAccount.id} bankAccount={bankAccount} />
+          ),
+        )}
+      {isVisible(TRANSACTION_SOURCE_ID) && (
+        <TransactionSourceCard
+          isSelected={selectedId === TRANSACTION_SOURCE_ID}
+          disabled={currency === 'EUR'}
+          onPress={() => onSelect(TRANSACTION_SOURCE_ID)}
+        />
+      )}
+    </Section>
+  );
+}
+
+type TransactionSourceCardProps = {
+  isSelected: boolean;
+  disabled: boolean;
+  onPress: () => void;
+};
+
+function TransactionSourceCard({
+  isSelected,
+  disabled,
+  onPress,
+}: TransactionSourceCardProps) {
+  const { t } = useTranslation();
+  const { balanceChf } = useActiveAccount();
+  const balanceText = t('banking.transactionAccount.balance', {
+    amount: formatMoney(balanceChf, 'CHF'),
+  });
+
+  return (
+    <RadioCard
+      title={t('banking.transactionAccount.title')}
+      subtitle={disabled ? t('invoices.source.chfOnly') : balanceText}
+      leading={
+        <IconTile
+          icon="wallet-outline"
+          tone={disabled ? 'neutral' : 'accent'}
+          isSolid={isSelected}
+        />
+      }
+      isSelected={isSelected}
+      disabled={disabled}
+      onPress={onPress}
+    />
+  );
+}

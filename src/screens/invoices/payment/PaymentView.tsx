@@ -1,0 +1,105 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useInvalidateAfterEvent } from '../../../api/invalidation';
+import type { InvoiceDetail } from '../../../api/invoices';
+import { InlineAlert } from '../../../components/ui/InlineAlert';
+import { ScrollContent } from '../../../components/ui/ScrollContent';
+import { spacing } from '../../../theme/tokens';
+import { InvoiceHeaderCard } from '../detail/InvoiceHeaderCard';
+import { SiblingInvoices } from '../detail/SiblingInvoices';
+import { DuplicateWarning } from './DuplicateWarning';
+import { ExecutionDateField } from './ExecutionDateField';
+import { NewIbanWarning } from './NewIbanWarning';
+import { PaymentActions } from './PaymentActions';
+import { PaymentDetailsCard } from './PaymentDetailsCard';
+import { PaymentSourcePicker } from './PaymentSourcePicker';
+import type { PaymentDraft } from './usePaymentDraft';
+
+type PaymentViewProps = {
+  detail: InvoiceDetail;
+  draft: PaymentDraft;
+  onEdit: () => void;
+  onPay: () => void;
+};
+
+export function PaymentView({
+  detail,
+  draft,
+  onEdit,
+  onPay,
+}: PaymentViewProps) {
+  const { t } = useTranslation();
+  const invalidate = useInvalidateAfterEvent();
+  const { invoice, warnings, canPay } = detail;
+  const { sourceId, executionDate, blocker } = draft.resolveOptions(invoice);
+
+  return (
+    <>
+      <ScrollContent
+        onRefresh={() =>
+          invalidate(
+            'invoice_changed',
+            'bank_account_changed',
+            'balance_changed',
+          )
+        }
+      >
+        <View style={styles.summary}>
+          <InvoiceHeaderCard invoice={invoice} />
+          {warnings.map(warning =>
+            warning.kind === 'possible_duplicate' ? (
+              <DuplicateWarning
+                key={warning.kind}
+                invoice={invoice}
+                warning={warning}
+              />
+            ) : (
+              <NewIbanWarning
+                key={warning.kind}
+                invoice={invoice}
+                warning={warning}
+              />
+            ),
+          )}
+          <PaymentDetailsCard invoice={invoice} onEdit={onEdit} />
+          {invoice.slipCount > 1 && (
+            <InlineAlert
+              icon="layers"
+              title={t('invoices.slips.title', {
+                number: invoice.slipNumber,
+                total: invoice.slipCount,
+              })}
+              message={t('invoices.slips.explanation')}
+            />
+          )}
+        </View>
+        {canPay ? (
+          <>
+            <PaymentSourcePicker
+              currency={invoice.currency}
+              selectedId={sourceId}
+              onSelect={draft.setSourceId}
+              isCollapsible={warnings.length > 0}
+            />
+            <ExecutionDateField
+              value={executionDate}
+              dueDate={invoice.dueDate}
+              onChange={draft.setExecutionDate}
+            />
+          </>
+        ) : (
+          <InlineAlert message={t('invoices.pay.notPermitted')} />
+        )}
+        <SiblingInvoices invoices={detail.siblingInvoices} />
+      </ScrollContent>
+      {canPay && (
+        <PaymentActions detail={detail} blocker={blocker} onPay={onPay} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: spacing.sm },
+});

@@ -1,0 +1,70 @@
+import { useTranslation } from 'react-i18next';
+
+import { useInvalidateAfterEvent } from '../../../api/invalidation';
+import type { InvoiceDetail } from '../../../api/invoices';
+import { describeSource } from '../../../components/invoices/invoiceTexts';
+import { InlineAlert } from '../../../components/ui/InlineAlert';
+import { ListGroup } from '../../../components/ui/ListGroup';
+import { PropertyRow } from '../../../components/ui/PropertyRow';
+import { ScrollContent } from '../../../components/ui/ScrollContent';
+import { Section } from '../../../components/ui/Section';
+import { InvoiceHeaderCard } from '../detail/InvoiceHeaderCard';
+import { listPaymentProperties } from '../detail/paymentProperties';
+import { SiblingInvoices } from '../detail/SiblingInvoices';
+import { ExpiredConsentAlert } from './ExpiredConsentAlert';
+import { PaymentTimeline } from './PaymentTimeline';
+import { RejectionAlert } from './RejectionAlert';
+
+export function InvoiceStatusView({ detail }: { detail: InvoiceDetail }) {
+  const { t } = useTranslation();
+  const invalidate = useInvalidateAfterEvent();
+  const { invoice, payment } = detail;
+  const properties = listPaymentProperties(invoice, t);
+
+  return (
+    <ScrollContent onRefresh={() => invalidate('invoice_changed')}>
+      <InvoiceHeaderCard invoice={invoice} />
+      {invoice.isInTrash && (
+        <InlineAlert
+          tone="warning"
+          icon="trash"
+          message={t('invoices.inTrash')}
+        />
+      )}
+      {invoice.isMarkedPaid && (
+        <InlineAlert tone="success" message={t('invoices.markedPaidNote')} />
+      )}
+      {payment?.status === 'rejected' && <RejectionAlert payment={payment} />}
+      {invoice.status === 'scheduled' &&
+        payment?.bankAccount?.status === 'expired' && (
+          <ExpiredConsentAlert bankAccount={payment.bankAccount} />
+        )}
+      {payment && (
+        <Section title={t('invoices.timeline.title')}>
+          <PaymentTimeline payment={payment} canCancel={detail.canCancel} />
+        </Section>
+      )}
+      {properties.length > 0 && (
+        <Section title={t('invoices.properties.title')}>
+          <ListGroup>
+            {payment && (
+              <PropertyRow
+                layout="stacked"
+                label={t('invoices.properties.source')}
+                value={describeSource(payment.bankAccount, t)}
+              />
+            )}
+            {properties.map(property => (
+              <PropertyRow
+                key={property.label}
+                layout="stacked"
+                {...property}
+              />
+            ))}
+          </ListGroup>
+        </Section>
+      )}
+      <SiblingInvoices invoices={detail.siblingInvoices} />
+    </ScrollContent>
+  );
+}

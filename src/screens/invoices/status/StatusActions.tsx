@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next';
+
+import type { InvoiceDetail } from '../../../api/invoices';
+import { ActionBar } from '../../../components/ui/ActionBar';
+import { Button } from '../../../components/ui/Button';
+import { useDisclosure } from '../../../hooks/useDisclosure';
+import { useInvoiceActions } from '../detail/useInvoiceActions';
+import { CancelPaymentSheet } from './CancelPaymentSheet';
+
+/** The footer of a scheduled or paid invoice. */
+export function StatusActions({ detail }: { detail: InvoiceDetail }) {
+  const { t } = useTranslation();
+  const { invoice, payment, canCancel } = detail;
+  const { markUnpaid, isPending } = useInvoiceActions(invoice);
+  const cancellationSheet = useDisclosure();
+
+  if (invoice.isMarkedPaid) {
+    return (
+      <ActionBar>
+        <Button
+          variant="outlined"
+          label={t('invoices.actions.markUnpaid')}
+          isPending={isPending}
+          onPress={markUnpaid}
+        />
+      </ActionBar>
+    );
+  }
+  if (!payment || !canCancel) {
+    return null;
+  }
+  return (
+    <ActionBar>
+      <Button
+        variant="destructiveTinted"
+        label={t('invoices.cancellation.action')}
+        onPress={cancellationSheet.open}
+      />
+      <CancelPaymentSheet
+        payment={payment}
+        isOpen={cancellationSheet.isOpen}
+        onClose={cancellationSheet.close}
+      />
+    </ActionBar>
+  );
+}

@@ -1,0 +1,110 @@
+import type { TFunction } from 'i18next';
+
+import type { Payment } from '../../../api/payments';
+import type { IconName } from '../../../components/ui/Icon';
+import { formatDate, formatDateTime } from '../../../utils/dates';
+
+export type TimelineStep = {
+  title: string;
+  subtitle: string;
+  icon: IconName;
+  state: 'done' | 'current' | 'upcoming' | 'failed';
+};
+
+type Viewer = { userId: string; canCancel: boolean };
+
+function createDoneStep(title: string, timestamp: string): TimelineStep {
+  return {
+    title,
+    subtitle: formatDateTime(timestamp),
+    icon: 'checkmark',
+    state: 'done',
+  };
+}
+
+function getConfirmationTitle(
+  { confirmedBy }: Payment,
+  userId: string,
+  t: TFunction,
+): string {
+  if (confirmedBy === null) {
+    return t('invoices.timeline.confirmed');
+  }
+  return confirmedBy.id === userId
+    ? t('invoices.timeline.confirmedByYou')
+    : t('invoices.timeline.confirmedBy', { name: confirmedBy.name });
+}
+
+function createPendingSteps(
+  payment: Payment,
+  canCancel: boolean,
+  t: TFunction,
+): TimelineStep[] {
+  return [
+    {
+      title: t('invoices.timeline.scheduled'),
+      subtitle: t(
+        canCancel
+          ? 'invoices.timeline.cancellable'
+          : 'invoices.timeline.notSentYet',
+      ),
+      icon: 'time-outline',
+      state: 'current',
+    },
+    {
+      title: t(`invoices.timeline.sent.${payment.sourceType}`),
+      subtitle: t('invoices.timeline.expectedOn', {
+        date: formatDate(payment.executionDate),
+      }),
+      icon: 'paper-plane-outline',
+      state: 'upcoming',
+    },
+  ];
+}
+
+function createOutcomeStep(
+  { status, settledAt }: Payment,
+  t: TFunction,
+): TimelineStep {
+  if (settledAt === null) {
+    return {
+      title: t('invoices.timeline.paid'),
+      subtitle: t('invoices.timeline.awaitingBank'),
+      icon: 'checkmark-done-outline',
+      state: 'upcoming',
+    };
+  }
+  if (status === 'executed') {
+    return createDoneStep(t('invoices.timeline.paid'), settledAt);
+  }
+  return {
+    title: t('invoices.timeline.rejected'),
+    subtitle: formatDateTime(settledAt),
+    icon: 'close',
+    state: 'failed',
+  };
+}
+
+export function buildTimelineSteps(
+  payment: Payment,
+  viewer: Viewer,
+  t: TFunction,
+): TimelineStep[] {
+  const steps = [
+    createDoneStep(
+      getConfirmationTitle(payment, viewer.userId, t),
+      payment.createdAt,
+    ),
+  ];
+  if (payment.status === 'pending') {
+    steps.push(...createPendingSteps(payment, viewer.canCancel, t));
+  } else if (payment.sentAt !== null) {
+    steps.push(
+      createDoneStep(
+        t(`invoices.timeline.sent.${payment.sourceType}`),
+        payment.sentAt,
+      ),
+    );
+  }
+  return [...steps, createOutcomeStep(payment, t)];
+}

@@ -1,0 +1,12 @@
+import { getInitials } from './initials';
+
+it.each([
+  ['Aarlicht Energie AG', 'AE'],
+  ['Firnbank', 'F'],
+  ['école Übersee', 'ÉÜ'],
+  ['Keller & Söhne', 'KS'],
+  ['«Die Post»', 'DP'],
+  ['', ''],
+])('abbreviates %j to %j', (name, expected) => {
+  expect(getInitials(name)).toBe(expected);
+});
