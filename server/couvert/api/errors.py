@@ -54,8 +54,8 @@ def handle_application_error(error: ApplicationError) -> Response:
 
 def handle_http_exception(exception: HTTPException) -> Response:
     """Convert the exceptions of Flask and its extensions, unhandled errors included."""
-    # webargs attaches the ValidationError of a request schema as `data["exc"]`.
-    cause = getattr(exception, "data", {}).get("exc")
+    # webargs attaches the ValidationError of a request schema as `exc`.
+    cause = getattr(exception, "exc", None)
     if isinstance(cause, ValidationError):
         return handle_application_error(_convert_validation_error(cause))
 

@@ -57,7 +57,7 @@ class KeyRing:
             return self._ciphers[header].decrypt(
                 nonce, ciphertext[DATA_OFFSET:], header + associated_data
             )
-        except InvalidTag as error:
+        except (InvalidTag, ValueError) as error:
             raise DecryptionError("ciphertext or associated_data failed authentication") from error
 
 

@@ -12,7 +12,7 @@ from itertools import count
 from pathlib import Path
 from uuid import UUID, uuid4
 
-from couvert.core.atomic_files import sync_directory, write_atomically
+from couvert.core.atomic_files import TEMPORARY_SUFFIX, sync_directory, write_atomically
 from couvert.core.config import get_settings
 from couvert.core.encryption import CIPHERTEXT_OVERHEAD, KeyRing, get_key_ring
 
@@ -59,6 +59,14 @@ def delete_account_files(account_id: UUID) -> None:
     account_directory = get_settings().storage_directory / str(account_id)
     if account_directory.exists():
         shutil.rmtree(account_directory)
+
+
+def list_file_keys(include_temporary: bool = False) -> Iterator[str]:
+    """Yield the key of every stored file. A temporary file is a write in progress, or crashed."""
+    directory = get_settings().storage_directory
+    for path in directory.glob("????????-????-????-????-????????????/*"):
+        if include_temporary or path.suffix != TEMPORARY_SUFFIX:
+            yield path.relative_to(directory).as_posix()
 
 
 def get_file_path(file_key: str) -> Path:

@@ -21,7 +21,7 @@ def render_mail(mail: OutgoingMail, mail_id: UUID) -> EmailMessage:
     message = EmailMessage()
     message["From"] = sender
     message["To"] = mail.recipient
-    message["Subject"] = _collapse_whitespace(mail.subject)
+    message["Subject"] = _sanitize_header(mail.subject)
     message["Date"] = format_datetime(get_now())
     message["Message-ID"] = f"<{mail_id}@{sender.domain}>"
     message["Auto-Submitted"] = "auto-generated"
@@ -39,10 +39,11 @@ def render_mail(mail: OutgoingMail, mail_id: UUID) -> EmailMessage:
             read_file(mail.attachment.file_key),
             maintype=maintype,
             subtype=subtype,
-            filename=_collapse_whitespace(mail.attachment.file_name),
+            filename=_sanitize_header(mail.attachment.file_name),
         )
     return message
 
 
-def _collapse_whitespace(header_value: str) -> str:
-    return " ".join(header_value.split())
+def _sanitize_header(header_value: str) -> str:
+    """Remove line breaks, and break up encoded words, which `EmailMessage` would decode."""
+    return " ".join(header_value.split()).replace("=?", "= ?")

@@ -53,6 +53,10 @@ def init_task_queue(app: Flask, settings: Settings) -> None:
         },
         broker_connection_max_retries=None,
         task_default_queue=Queue.DEFAULT.value,
+        task_routes={
+            "couvert.ingestion.tasks.recognize_text": {"queue": Queue.OCR.value},
+            "couvert.payments.tasks.*": {"queue": Queue.PAYMENTS.value},
+        },
         task_ignore_result=True,
         task_time_limit=DEFAULT_TIME_LIMIT_SECONDS,
         # Only these three together redeliver the task of a killed pool process.

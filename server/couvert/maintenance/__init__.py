@@ -1,0 +1,1 @@
+"""Operator work on the stored data: key rotation and storage checks."""

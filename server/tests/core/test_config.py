@@ -1,0 +1,66 @@
+import json
+
+import pytest
+
+from couvert.core.config import ProductionSettings, load_settings
+from dev.settings import FIXED_VALUES
+
+
+@pytest.fixture(autouse=True)
+def production_environment(monkeypatch, tmp_path):
+    values = {
+        **FIXED_VALUES,
+        "encryption_keys": json.dumps(FIXED_VALUES["encryption_keys"]),
+        "database_url": "postgresql:///couvert",
+        "redis_url": "redis://localhost",
+        "storage_directory": str(tmp_path),
+        "letter_spool_directory": str(tmp_path),
+        "public_base_url": "https://couvert.example",
+        "bank_gateway": "bank_adapter:create_gateway",
+        "mail_relay_host": "localhost",
+    }
+    for name, value in values.items():
+        monkeypatch.setenv(name.upper(), value)
+
+
+def test_keys_are_decoded_from_base64():
+    settings = load_settings(ProductionSettings)
+
+    assert settings.encryption_keys == {1: b"development-only encryption key."}
+
+
+@pytest.mark.parametrize("name", ["ENCRYPTION_KEYS", "LOOKUP_KEY", "SECRET_KEY", "BANK_GATEWAY"])
+def test_missing_variable_stops_the_start_and_is_named(monkeypatch, name):
+    monkeypatch.delenv(name)
+
+    with pytest.raises(SystemExit, match=f"{name}: Field required"):
+        load_settings(ProductionSettings)
+
+
+@pytest.mark.parametrize(
+    ("name", "value"),
+    [
+        ("LOOKUP_KEY", "c2hvcnQ="),
+        ("ENCRYPTION_KEYS", "not JSON"),
+        ("ENCRYPTION_KEY_VERSION", "2"),
+        ("PUBLIC_BASE_URL", "http://couvert.example"),
+        ("STORAGE_DIRECTORY", "/missing/directory"),
+        ("COLLECTION_IBAN", "CH6307990000471100816"),
+        ("BILLING_IBAN", "CH6307990000471100815"),
+        ("AUTH_RATE_LIMIT_PER_CLIENT", "often"),
+    ],
+)
+def test_invalid_variable_stops_the_start_and_is_named(monkeypatch, name, value):
+    monkeypatch.setenv(name, value)
+
+    with pytest.raises(SystemExit, match=f"(?i){name}"):
+        load_settings(ProductionSettings)
+
+
+def test_error_does_not_print_the_value(monkeypatch):
+    monkeypatch.setenv("SECRET_KEY", "short-secret")
+
+    with pytest.raises(SystemExit) as error:
+        load_settings(ProductionSettings)
+
+    assert "short-secret" not in str(error.value)

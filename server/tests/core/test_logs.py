@@ -1,0 +1,59 @@
+import json
+import logging
+
+import pytest
+
+from couvert.core.logs import configure_logging
+from couvert.core.task_queue import celery
+
+CONTENT = "Krankenkasse"
+
+
+@celery.task
+def raise_content():
+    raise ValueError(CONTENT)
+
+
+@pytest.fixture(autouse=True)
+def restore_root_logger(monkeypatch):
+    monkeypatch.setattr(logging.root, "handlers", [])
+    yield
+    logging.root.setLevel(logging.WARNING)
+
+
+def test_request_is_logged_as_json_with_its_id(client, capsys):
+    configure_logging()
+
+    response = client.get("/health")
+
+    line = json.loads(capsys.readouterr().err)
+    assert (line["message"], line["request_id"]) == (
+        "GET /health",
+        response.headers["X-Request-Id"],
+    )
+
+
+def test_token_in_a_path_is_not_logged(client, capsys):
+    configure_logging()
+
+    client.get("/web/invitation/secret-token")
+
+    assert json.loads(capsys.readouterr().err)["message"] == "GET /web/invitation/<token>"
+
+
+def test_exception_is_logged_without_its_message(capsys):
+    configure_logging()
+
+    logging.error("Extraction failed", exc_info=ValueError(CONTENT))
+
+    assert json.loads(capsys.readouterr().err)["exc_info"] == "builtins.ValueError"
+
+
+def test_failed_task_is_logged_without_the_exception_message(capsys):
+    configure_logging()
+
+    raise_content.apply()
+
+    output = capsys.readouterr().err
+    assert "ValueError" in output
+    assert CONTENT not in output
