@@ -56,7 +56,8 @@ def rename_tag(account_id: UUID, tag_id: UUID, name: str) -> Tag:
             "Another tag has this name", fields={"name": TagFieldError.TAG_NAME_TAKEN}
         ) from error
     emit_account_event(account_id, AccountEvent.TAG_CHANGED, tag_id)
-    return tag
+    # The flush has discarded `document_count`.
+    return _get_tag(account_id, tag_id)
 
 
 def delete_tag(account_id: UUID, tag_id: UUID) -> None:

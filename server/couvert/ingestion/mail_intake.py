@@ -7,7 +7,7 @@ from uuid import UUID
 
 from couvert.core.encryption import compute_keyed_hash
 from couvert.documents.models import Document, DocumentSource
-from couvert.extraction.mail.message import parse_message
+from couvert.extraction.mail.message import MailFile, ParsedMessage, parse_message
 from couvert.extraction.naming import MAX_NAME_LENGTH
 from couvert.ingestion.intake import IncomingDocument, MailDetails, ingest_documents
 
@@ -26,27 +26,30 @@ def deliver_message(account_id: UUID, raw_message: bytes) -> list[Document]:
         PlanLimitError: If its documents exceed a limit of the plan.
     """
     message = parse_message(raw_message)
-    sender = message.original_sender
-    mail = MailDetails(
-        sender_address=sender.address if sender else None,
-        subject=message.subject,
-        body=message.body_text[:MAX_BODY_LENGTH],
-        skipped_attachment_names=[attachment.file_name for attachment in message.skipped],
-    )
     digest = _compute_message_digest(raw_message)
-    batch = [
-        IncomingDocument(
-            file.content,
-            file.file_name,
-            DocumentSource.EMAIL,
-            sender_name=sender.display_name[:MAX_NAME_LENGTH] if sender else None,
-            client_id=UUID(bytes=compute_keyed_hash("mail", account_id, digest, str(index))[:16]),
-            file_type=file.file_type,
-            mail=mail,
-        )
-        for index, file in enumerate(message.files)
-    ]
+    batch = []
+    for index, file in enumerate(message.files):
+        client_id = UUID(bytes=compute_keyed_hash("mail", account_id, digest, str(index))[:16])
+        batch.append(_describe_file(message, file, client_id))
     return ingest_documents(account_id, batch)
+
+
+def _describe_file(message: ParsedMessage, file: MailFile, client_id: UUID) -> IncomingDocument:
+    sender = file.original_sender
+    return IncomingDocument(
+        file.content,
+        file.file_name,
+        DocumentSource.EMAIL,
+        sender_name=sender.display_name[:MAX_NAME_LENGTH] if sender else None,
+        client_id=client_id,
+        file_type=file.file_type,
+        mail=MailDetails(
+            sender_address=sender.address if sender else None,
+            subject=message.subject,
+            body=message.body_text[:MAX_BODY_LENGTH],
+            skipped_attachment_names=[attachment.file_name for attachment in message.skipped],
+        ),
+    )
 
 
 def _compute_message_digest(raw_message: bytes) -> str:

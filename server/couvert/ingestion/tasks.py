@@ -1,25 +1,41 @@
+"""Every process imports this module, but only workers load the parsers, which takes seconds."""
+
+from importlib import import_module
 from uuid import UUID
 
+from celery.signals import worker_init
+
 from couvert.core.task_queue import Queue, celery
-from couvert.ingestion.job_runner import run_stage
 from couvert.ingestion.jobs import enqueue_stale_jobs
 from couvert.ingestion.models import ExtractionStage
 
 
+@worker_init.connect
+def preload_parsers(**_: object) -> None:
+    """Load the parsers before the pool forks, so that no document waits for them."""
+    import_module("couvert.ingestion.job_runner")
+
+
 @celery.task(soft_time_limit=9 * 60, time_limit=10 * 60)
 def extract_text_layer(document_id: UUID) -> None:
-    run_stage(document_id, ExtractionStage.TEXT_LAYER)
+    _run_stage(document_id, ExtractionStage.TEXT_LAYER)
 
 
 # The limits allow for 500 pages at several seconds each.
 @celery.task(queue=Queue.OCR, soft_time_limit=59 * 60, time_limit=60 * 60)
 def recognize_text(document_id: UUID) -> None:
-    run_stage(document_id, ExtractionStage.OCR)
+    _run_stage(document_id, ExtractionStage.OCR)
 
 
 @celery.task
 def recover_stale_jobs() -> None:
     enqueue_stale_jobs()
+
+
+def _run_stage(document_id: UUID, stage: ExtractionStage) -> None:
+    from couvert.ingestion.job_runner import run_stage
+
+    run_stage(document_id, stage)
 
 
 celery.add_periodic_task(30, recover_stale_jobs.s(), name="recover-stale-extraction-jobs")

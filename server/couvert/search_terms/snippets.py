@@ -86,7 +86,9 @@ def _extract_context(match: re.Match[str]) -> str:
 
 def _unfold_term(term: str) -> str:
     separator = _LETTER_SEPARATOR if term.isalpha() else _DIGIT_SEPARATOR
-    return separator.join(map(_unfold_unit, _TERM_UNIT.findall(term)))
+    pattern = separator.join(map(_unfold_unit, _TERM_UNIT.findall(term)))
+    # "konto" must not take the first letter of "eröffnung" for part of an umlaut.
+    return pattern if term.endswith("e") else pattern.removesuffix("e?")
 
 
 def _unfold_unit(unit: str) -> str:

@@ -1,0 +1,137 @@
+import csv
+import tracemalloc
+from datetime import UTC, date, datetime
+from io import BytesIO
+from zipfile import ZipFile
+
+import pytest
+
+from couvert.core.translations import Language
+from tests.factories.accounts import create_account, create_client, create_user
+from tests.factories.documents import create_document, create_export_token, create_tag
+from tests.factories.payments import create_invoice, create_invoices, create_slip
+
+RECEIVED_AT = datetime(2025, 12, 31, 23, 30, tzinfo=UTC)
+MEGABYTE = 1024 * 1024
+
+
+def download_archive(client, **criteria):
+    download_path = client.post("/exports", json=criteria).json["downloadPath"]
+    return ZipFile(BytesIO(client.get(download_path).data))
+
+
+def read_index(archive):
+    lines = archive.read("index.csv").decode("utf-8-sig").splitlines()
+    return list(csv.DictReader(lines, delimiter=";"))
+
+
+def test_export_holds_the_originals_of_the_search_result(account, client):
+    tag = create_tag(account)
+    create_document(account, b"%PDF-1", title="Premium", tags=[tag], received_at=RECEIVED_AT)
+    create_document(account, title="Premium")
+    create_document(account, title="Lease", tags=[tag])
+
+    archive = download_archive(client, query="premium", filters={"tagIds": [tag.id]})
+
+    assert archive.namelist() == ["index.csv", "2026-01-01 Premium.pdf"]
+    assert archive.read("2026-01-01 Premium.pdf") == b"%PDF-1"
+
+
+def test_export_is_not_limited_to_one_page(account, client):
+    for _ in range(35):
+        create_document(account, title="Premium")
+
+    assert len(read_index(download_archive(client, query="premium"))) == 35
+
+
+def test_size_is_known_before_the_download(account, client):
+    create_document(account)
+
+    export = client.post("/exports", json={}).json
+    response = client.get(export["downloadPath"])
+
+    assert export["sizeBytes"] == response.content_length == len(response.data)
+
+
+def test_index_has_the_format_of_a_swiss_excel():
+    account = create_account(create_user(language=Language.DE))
+    document = create_document(
+        account,
+        title="Prämie; Januar",
+        sender_name="Alvetta",
+        tags=[create_tag(account, "Steuern"), create_tag(account, "Ärzte")],
+        received_at=RECEIVED_AT,
+    )
+    create_invoice(account, document, amount="1234.50", due_date=date(2026, 1, 31))
+
+    index = download_archive(create_client(account)).read("index.csv")
+
+    assert index.decode() == (
+        "\ufeffDatei;Erhalten;Titel;Absender;Tags;Betrag;Währung;Fällig am;Rechnungsstatus\r\n"
+        '"2026-01-01 Alvetta - Prämie; Januar.pdf";01.01.2026;"Prämie; Januar";Alvetta;'
+        "Steuern, Ärzte;1234.50;CHF;31.01.2026;Offen\r\n"
+    )
+
+
+def test_index_has_a_row_for_each_invoice_of_a_document(account, client):
+    create_invoices(create_document(account), [create_slip("100.00"), create_slip("200.00")])
+
+    assert [row["Amount"] for row in read_index(download_archive(client))] == ["100.00", "200.00"]
+
+
+@pytest.mark.parametrize("formula", ["=1+1", "+1", "-1", "@SUM(A1)"])
+def test_cell_that_looks_like_a_formula_stays_text(account, client, formula):
+    tag = create_tag(account, formula)
+    create_document(account, title=formula, sender_name=f"\t{formula}", tags=[tag])
+
+    [row] = read_index(download_archive(client))
+
+    assert row["Title"] == row["Sender"] == row["Tags"] == f"'{formula}"
+
+
+@pytest.mark.parametrize(
+    ("title", "expected_name"),
+    [
+        ("../../etc/passwd", "2026-01-01 .._.._etc_passwd.pdf"),
+        ('C:\\a*b?"<c>|', "2026-01-01 C__a_b___c__.pdf"),
+        ("ä" * 200, f"2026-01-01 {'ä' * 69}.pdf"),
+    ],
+)
+def test_file_name_is_safe(account, client, title, expected_name):
+    create_document(account, title=title, received_at=RECEIVED_AT)
+
+    assert download_archive(client).namelist()[1] == expected_name
+
+
+def test_file_names_are_distinct_ignoring_case(account, client):
+    for second, title in enumerate(["Bill", "BILL", "Bill (2)"]):
+        create_document(account, title=title, received_at=RECEIVED_AT.replace(second=second))
+
+    assert download_archive(client).namelist()[1:] == [
+        "2026-01-01 Bill.pdf",
+        "2026-01-01 BILL (2).pdf",
+        "2026-01-01 Bill (2) (2).pdf",
+    ]
+
+
+def test_export_of_100_mb_is_streamed_in_under_10_mb(account, client):
+    for _ in range(5):
+        create_document(account, bytes(20 * MEGABYTE))
+    download_path = client.post("/exports", json={}).json["downloadPath"]
+
+    tracemalloc.start()
+    downloaded_bytes = sum(map(len, client.get(download_path).response))
+    _, peak_bytes = tracemalloc.get_traced_memory()
+    tracemalloc.stop()
+
+    assert downloaded_bytes > 100 * MEGABYTE
+    assert peak_bytes < 10 * MEGABYTE
+
+
+def test_token_of_another_account_is_not_found(client):
+    assert client.get(f"/exports/{create_export_token(create_account())}").status_code == 404
+
+
+@pytest.mark.parametrize("token", ["x", "AQAB", "ä"])
+def test_malformed_token_is_not_found(client, token):
+    assert client.get(f"/exports/{token}").status_code == 404

@@ -1,0 +1,72 @@
+from tests.factories.accounts import create_account, create_business_account, create_client
+from tests.factories.incoming import create_message, render_letter
+from tests.support.documents import get_detail, list_items, list_titles, receive_message
+
+
+def test_each_attachment_becomes_a_document(account, client):
+    receive_message(account, create_message({"policy.pdf": render_letter(), "note.txt": b"Note"}))
+
+    assert [item["mimeType"] for item in list_items(client)] == ["text/plain", "application/pdf"]
+
+
+def test_document_carries_sender_subject_and_body(account, client):
+    message = create_message({"policy.pdf": render_letter()}, subject="WG: Police", body="Grüezi")
+
+    detail = get_detail(client, receive_message(account, message).id)
+
+    assert (detail["title"], detail["senderName"]) == ("Police", "Firnova Versicherungen")
+    assert detail["mail"] == {
+        "senderAddress": "service@firnova.example",
+        "subject": "WG: Police",
+        "body": "Grüezi",
+    }
+
+
+def test_attachment_that_was_not_imported_is_named(account, client):
+    message = create_message({"setup.exe": b"MZ\x90\x00\x03\x00\x00\x00"})
+
+    detail = get_detail(client, receive_message(account, message).id)
+
+    assert detail["skippedAttachmentNames"] == ["setup.exe"]
+
+
+def test_message_without_attachment_is_shown_as_a_pdf(account, client):
+    document = receive_message(account, create_message())
+
+    assert client.get(f"/documents/{document.id}/pdf").data.startswith(b"%PDF-")
+
+
+def test_message_delivered_again_by_another_relay_is_stored_and_counted_once():
+    account = create_business_account()
+    message = create_message({"first.txt": b"First", "second.txt": b"Second"})
+
+    receive_message(account, b"Received: from mx1.example\r\n" + message)
+    receive_message(account, b"Received: from mx2.example\r\n" + message)
+
+    assert len(list_items(create_client(account))) == 2
+    assert account.starter_uploads_used == 2
+
+
+def test_new_message_with_the_same_text_is_stored(account, client):
+    receive_message(account, create_message(subject="Reminder"))
+    receive_message(account, create_message(subject="Reminder"))
+
+    assert list_titles(client) == ["Reminder", "Reminder"]
+
+
+def test_same_message_is_stored_in_each_account(account, client):
+    message = create_message(subject="Circular")
+
+    receive_message(create_account(), message)
+    receive_message(account, message)
+
+    assert list_titles(client) == ["Circular"]
+
+
+def test_members_are_notified_once_per_message(account, mail_sender):
+    message = create_message({"first.txt": b"First", "second.txt": b"Second"})
+
+    receive_message(account, message)
+    receive_message(account, message)
+
+    assert len(mail_sender.messages) == 1

@@ -1,0 +1,92 @@
+import pytest
+
+from tests.factories.accounts import create_account
+from tests.factories.documents import create_document, create_partner
+from tests.support.documents import get_error, list_items, search_titles
+from tests.support.tasks import run_queued_tasks
+
+PARTNER = {"name": "Garage Rietwyl", "kind": "company"}
+
+
+def test_iban_is_stored_as_if_typed_cleanly(client):
+    response = client.post("/partners", json=PARTNER | {"iban": " ch93 0076 2011 6238 5295 7"})
+
+    assert (response.status_code, response.json["iban"]) == (201, "CH9300762011623852957")
+
+
+def test_blank_optional_fields_are_empty(client):
+    partner = client.post("/partners", json=PARTNER | {"iban": "", "email": " "}).json
+
+    assert (partner["iban"], partner["email"]) == (None, None)
+
+
+@pytest.mark.parametrize(
+    ("field", "value", "expected_code"),
+    [
+        ("name", " ", "required"),
+        ("iban", "CH9400762011623852957", "invalid_iban"),
+        ("email", "garage@", "invalid_email"),
+    ],
+)
+def test_invalid_field_is_named(client, field, value, expected_code):
+    response = client.post("/partners", json=PARTNER | {field: value})
+
+    assert response.json["fields"] == {field: expected_code}
+
+
+def test_partners_are_listed_alphabetically_with_document_counts(account, client):
+    create_partner(account, "Zahnarzt Frei")
+    create_document(account, sender_partner=create_partner(account, "Ärztezentrum"))
+
+    partners = client.get("/partners").json["items"]
+
+    assert [(partner["name"], partner["documentCount"]) for partner in partners] == [
+        ("Ärztezentrum", 1),
+        ("Zahnarzt Frei", 0),
+    ]
+
+
+def test_document_is_found_under_the_partner_that_the_user_chose(account, client):
+    document = create_document(account, title="Scan")
+    partner = create_partner(account, "Seeholm")
+
+    response = client.patch(f"/documents/{document.id}", json={"senderPartnerId": partner.id})
+
+    assert response.json["senderName"] == "Seeholm"
+    assert search_titles(client, "seeholm") == ["Scan"]
+
+
+def test_user_can_unlink_the_partner(account, client):
+    document = create_document(account, sender_partner=create_partner(account))
+
+    response = client.patch(f"/documents/{document.id}", json={"senderPartnerId": None})
+
+    assert response.json["senderPartnerId"] is None
+
+
+def test_partner_of_another_account_cannot_be_linked(account, client):
+    body = {"senderPartnerId": create_partner(create_account()).id}
+
+    response = client.patch(f"/documents/{create_document(account).id}", json=body)
+
+    assert get_error(response) == (404, "partner_not_found")
+
+
+def test_search_follows_a_renamed_partner(account, client):
+    partner = create_partner(account, "Seeholm")
+    create_document(account, title="Scan", sender_partner=partner)
+
+    client.put(f"/partners/{partner.id}", json=PARTNER)
+    run_queued_tasks()
+
+    assert (search_titles(client, "rietwyl"), search_titles(client, "seeholm")) == (["Scan"], [])
+
+
+def test_deleting_a_partner_keeps_its_documents_and_their_sender(account, client):
+    partner = create_partner(account, "Seeholm")
+    create_document(account, sender_partner=partner)
+
+    client.delete(f"/partners/{partner.id}")
+
+    [item] = list_items(client)
+    assert (item["senderName"], item["senderPartnerId"]) == ("Seeholm", None)

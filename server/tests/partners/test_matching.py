@@ -1,0 +1,90 @@
+from concurrent.futures import ThreadPoolExecutor
+from threading import Barrier
+
+from couvert.core.database import db
+from couvert.partners.directory import list_partners
+from couvert.partners.matching import get_or_create_creditor
+from couvert.partners.models import PartnerKind
+from tests.factories.accounts import create_account
+from tests.factories.documents import create_partner
+from tests.factories.incoming import create_message, render_bill
+from tests.factories.payments import QR_IBAN, REGULAR_IBAN
+from tests.support.documents import get_detail, receive_message, upload_file
+from tests.support.tasks import run_queued_tasks
+
+
+def receive_bill(account, sender="billing@aarlicht.example"):
+    return receive_message(account, create_message({"bill.pdf": render_bill()}, sender=sender))
+
+
+def test_new_creditor_becomes_one_partner(account):
+    documents = [receive_bill(account), receive_bill(account)]
+
+    [partner] = list_partners(account.id)
+    assert (partner.name, partner.iban) == ("Aarlicht Energie AG", "CH9300762011623852957")
+    assert [document.sender_partner for document in documents] == [partner, partner]
+
+
+def test_bill_is_linked_by_iban(account):
+    partner = create_partner(account, "Electricity", iban=REGULAR_IBAN)
+
+    assert receive_bill(account).sender_partner == partner
+
+
+def test_mail_is_linked_by_its_sender_address_in_any_case(account):
+    partner = create_partner(account, email="Service@Firnova.example")
+
+    assert receive_message(account, create_message()).sender_partner == partner
+
+
+def test_bill_is_linked_to_the_company_that_mailed_it(account):
+    partner = create_partner(account, "Electricity", email="billing@aarlicht.example")
+
+    assert receive_bill(account).sender_partner == partner
+
+
+def test_bill_that_a_person_mailed_is_linked_to_its_creditor(account):
+    create_partner(account, "Flurina", PartnerKind.PERSON, email="flurina@example.ch")
+
+    document = receive_bill(account, sender="flurina@example.ch")
+
+    assert document.sender_partner.name == "Aarlicht Energie AG"
+
+
+def test_bill_with_a_new_iban_does_not_change_the_partner(account):
+    partner = create_partner(account, "AARLICHT Energie AG", iban=QR_IBAN)
+
+    assert receive_bill(account).sender_partner == partner
+    assert partner.iban == "CH4431999123000889012"
+
+
+def test_partner_of_another_account_is_never_linked(account):
+    create_partner(create_account(), email="service@firnova.example")
+
+    assert receive_message(account, create_message()).sender_partner is None
+
+
+def test_extraction_keeps_the_partner_that_the_user_chose(account, client):
+    partner = create_partner(account, "Landlord")
+    document_id = upload_file(client, render_bill()).json["id"]
+    client.patch(f"/documents/{document_id}", json={"senderPartnerId": partner.id})
+
+    run_queued_tasks()
+
+    assert get_detail(client, document_id)["senderName"] == "Landlord"
+
+
+def test_concurrent_workers_create_a_creditor_once(app, account):
+    account_id, barrier = account.id, Barrier(5)
+
+    def link_creditor(_index):
+        with app.app_context():
+            db.session.connection()
+            barrier.wait()
+            get_or_create_creditor(account_id, "Aarlicht Energie AG", REGULAR_IBAN, None)
+            db.session.commit()
+
+    with ThreadPoolExecutor(5) as executor:
+        list(executor.map(link_creditor, range(5)))
+
+    assert len(list_partners(account_id)) == 1
