@@ -60,11 +60,9 @@ it('names a file that cannot be copied and returns the others', async () => {
 
 it('names photos by date and number', async () => {
   jest.useFakeTimers({ now: new Date('2027-01-09T12:00:00Z') });
-  jest
-    .mocked(launchImageLibrary)
-    .mockResolvedValue({
-      assets: [{ uri: 'file:///tmp/8F3A.png', fileName: '8F3A.png' }],
-    });
+  jest.mocked(launchImageLibrary).mockResolvedValue({
+    assets: [{ uri: 'file:///tmp/8F3A.png', fileName: '8F3A.png' }],
+  });
 
   expect((await pickers.pickPhotos()).files).toMatchObject([
     { fileName: 'Photo 09.01.2027 (1).png' },

@@ -1,0 +1,53 @@
+import { expect, test, type Page } from '@playwright/test';
+import { listDocuments } from '../actions/scan';
+import { createUser, openSignedIn } from '../support/accounts';
+
+async function pickFiles(page: Page, contentsByName: Record<string, string>) {
+  await page.getByRole('button', { name: 'Add', exact: true }).click();
+  const fileChooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: /^Files,/ }).click();
+  await (
+    await fileChooser
+  ).setFiles(
+    Object.entries(contentsByName).map(([name, content]) => ({
+      name,
+      mimeType: '',
+      buffer: Buffer.from(content),
+    })),
+  );
+}
+
+test('an unsupported file is refused by name and the others are uploaded', async ({
+  page,
+}) => {
+  const user = await createUser();
+  await openSignedIn(page, user);
+
+  await pickFiles(page, {
+    'Kündigung Zürich.txt': 'Sehr geehrte Damen und Herren',
+    'Receipts.zip': 'PK',
+  });
+  await expect(page.getByRole('group', { name: 'Receipts.zip' })).toContainText(
+    'This file type is not supported',
+  );
+  await page.getByRole('button', { name: 'Save 1 file' }).click();
+
+  await expect
+    .poll(() => listDocuments(user))
+    .toMatchObject([{ title: 'Kündigung Zürich', source: 'upload' }]);
+});
+
+test('a file whose content the server refuses stays in the Postbox with the reason', async ({
+  page,
+}) => {
+  await openSignedIn(page, await createUser());
+
+  await pickFiles(page, {
+    'Animation.pdf': 'GIF89a\x01\x00\x01\x00\x00\x00\x00;',
+  });
+  await page.getByRole('button', { name: 'Save 1 file' }).click();
+
+  await expect(
+    page.getByRole('group', { name: 'Animation.pdf' }),
+  ).toContainText('This file type is not supported');
+});

@@ -1,0 +1,64 @@
+import { expect, test, type Page } from '@playwright/test';
+import { setDeviceSwitch } from '../actions/device';
+import { capturePages, listDocuments, saveScan } from '../actions/scan';
+import { createUser, openSignedIn } from '../support/accounts';
+import { API_URL } from '../support/addresses';
+import { deliverLetter } from '../support/incomingMail';
+
+/** Restarts the app once its throttled cache write has stored `cachedText`. */
+async function restartApp(page: Page, cachedText: string) {
+  await page.waitForFunction(
+    text => JSON.stringify(localStorage).includes(text),
+    cachedText,
+  );
+  await page.reload();
+}
+
+test('a QR-bill scanned offline survives a restart and becomes one document and one invoice', async ({
+  page,
+}) => {
+  const user = await createUser();
+  await openSignedIn(page, user);
+  await expect(page.getByText(user.postboxEmail)).toBeVisible();
+  await setDeviceSwitch(page, 'connectivity', 'offline');
+  await capturePages(page, 2);
+  await saveScan(page, 'Phone bill');
+
+  await restartApp(page, user.postboxEmail);
+  await expect(
+    page.getByRole('button', { name: 'Phone bill, Queued' }),
+  ).toBeVisible();
+  await setDeviceSwitch(page, 'connectivity', 'online');
+
+  await expect
+    .poll(() => listDocuments(user))
+    .toMatchObject([
+      {
+        title: 'Phone bill',
+        pageCount: 2,
+        invoices: [{ status: 'open', amount: '113.80' }],
+      },
+    ]);
+  await page.getByRole('tab', { name: 'Invoices' }).click();
+  await expect(
+    page.getByRole('button', { name: /Telvora Schweiz AG.*CHF.113\.80/ }),
+  ).toHaveCount(1);
+});
+
+test('an opened document stays readable after a restart without a server', async ({
+  page,
+}) => {
+  const user = await createUser();
+  await deliverLetter(user, { subject: 'Household policy' });
+  await openSignedIn(page, user);
+  const row = page.getByRole('button', { name: /Household policy/ });
+  const firstPage = page.getByAltText('PDF page 1');
+  await row.click();
+  await expect(firstPage).toBeVisible();
+
+  await page.route(`${API_URL}/**`, route => route.abort());
+  await restartApp(page, 'hasViewerPdf\\":true');
+  await row.click();
+
+  await expect(firstPage).toBeVisible();
+});

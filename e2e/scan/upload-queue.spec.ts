@@ -1,0 +1,56 @@
+import { expect, test } from '@playwright/test';
+import { setDeviceSwitch } from '../actions/device';
+import { listDocuments, queueScan } from '../actions/scan';
+import {
+  createUser,
+  openSignedIn,
+  runOperatorCommand,
+} from '../support/accounts';
+import { API_URL } from '../support/addresses';
+import { deliverLetter } from '../support/incomingMail';
+
+test('a scan whose response is lost is stored once, even as the last starter upload', async ({
+  page,
+}) => {
+  const user = await createUser({ plan: 'starter', starterUploadsUsed: 24 });
+  await openSignedIn(page, user);
+  await queueScan(page, 'Tax letter');
+  await page.route(
+    `${API_URL}/documents`,
+    async route => {
+      await route.fetch();
+      await route.abort();
+    },
+    { times: 1 },
+  );
+
+  const retryResponse = page.waitForResponse(`${API_URL}/documents`);
+  await setDeviceSwitch(page, 'connectivity', 'online');
+
+  expect((await retryResponse).status()).toBe(201);
+  expect(await listDocuments(user)).toMatchObject([{ title: 'Tax letter' }]);
+});
+
+test('a scan that the allowance refuses is kept and sent after an upgrade', async ({
+  page,
+}) => {
+  const user = await createUser({ plan: 'starter', starterUploadsUsed: 24 });
+  await openSignedIn(page, user);
+  await queueScan(page, 'Tax letter');
+  await deliverLetter(user, { subject: 'Last free upload' });
+  await setDeviceSwitch(page, 'connectivity', 'online');
+  await expect(page.getByRole('group', { name: 'Tax letter' })).toContainText(
+    'Starter allowance used — upgrade in the web app',
+  );
+
+  await runOperatorCommand(
+    'subscriptions',
+    'set-plan',
+    user.accountId,
+    'standard',
+  );
+
+  await expect
+    .poll(() => listDocuments(user))
+    .toMatchObject([{ title: 'Tax letter' }, { title: 'Last free upload' }]);
+});

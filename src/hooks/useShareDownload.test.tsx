@@ -1,0 +1,66 @@
+import { screen } from '@testing-library/react-native';
+import { Button, Text } from 'react-native';
+
+import { renderComponent } from '../../test/renderComponent';
+import { useShareDownload } from './useShareDownload';
+
+const EXPORT = {
+  apiPath: '/exports/1',
+  fileName: 'Tax 2026.zip',
+  mimeType: 'application/zip',
+};
+
+function ExportControls() {
+  const { shareDownload, cancelDownload, progress } = useShareDownload();
+  return (
+    <>
+      <Button title="Export" onPress={() => shareDownload(EXPORT)} />
+      <Button title="Cancel" onPress={cancelDownload} />
+      <Text>
+        {progress
+          ? `${progress.receivedBytes} of ${progress.totalBytes}`
+          : 'Idle'}
+      </Text>
+    </>
+  );
+}
+
+async function startPendingDownload() {
+  const app = await renderComponent(<ExportControls />);
+  app.services.files.downloadFile.mockImplementation(
+    ({ signal, onProgress }) => {
+      onProgress(40, 100);
+      return new Promise((_resolve, reject) =>
+        signal.addEventListener('abort', reject),
+      );
+    },
+  );
+  await app.user.press(screen.getByText('Export'));
+  return app;
+}
+
+it('shares the downloaded file under its name', async () => {
+  const { user, services } = await renderComponent(<ExportControls />);
+
+  await user.press(screen.getByText('Export'));
+
+  expect(services.sharing.shareFile).toHaveBeenCalledWith(
+    expect.stringMatching(/\/Tax 2026\.zip$/),
+    'application/zip',
+  );
+});
+
+it('reports the progress of the download', async () => {
+  await startPendingDownload();
+
+  expect(screen.getByText('40 of 100')).toBeOnTheScreen();
+});
+
+it('shares nothing after a cancellation', async () => {
+  const { user, services } = await startPendingDownload();
+
+  await user.press(screen.getByText('Cancel'));
+
+  expect(await screen.findByText('Idle')).toBeOnTheScreen();
+  expect(services.sharing.shareFile).not.toHaveBeenCalled();
+});
