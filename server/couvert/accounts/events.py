@@ -63,6 +63,6 @@ def _emit_after_commit(
         rooms = [get_socket_room(session_id) for session_id in db.session.scalars(session_ids)]
         # Flask-SocketIO treats an empty list of rooms as a broadcast.
         if rooms:
-            socketio.emit(SOCKET_EVENT_NAME, payload, to=rooms)
+            socketio.emit(SOCKET_EVENT_NAME, payload, to=rooms)  # type: ignore[arg-type]  # The stubs omit lists.
 
     run_after_commit(emit_event)

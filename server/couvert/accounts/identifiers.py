@@ -17,7 +17,7 @@ UNAMBIGUOUS_ALPHABET = "abcdefghjkmnpqrstuvwxyz23456789"
 POSTBOX_SUFFIX_LENGTH = 6
 MAX_POSTBOX_NAME_LENGTH = 32
 REDIRECT_CODE_LENGTH = 8
-UMLAUT_REPLACEMENTS = [("ä", "ae"), ("ö", "oe"), ("ü", "ue")]
+NAME_REPLACEMENTS = [("ä", "ae"), ("ö", "oe"), ("ü", "ue"), ("’", " ")]
 
 
 def hash_postbox_email(postbox_email: str) -> bytes:
@@ -30,7 +30,7 @@ def issue_postbox_email(account_name: str) -> str:
         account_name.lower(),
         separator=".",
         max_length=MAX_POSTBOX_NAME_LENGTH,
-        replacements=UMLAUT_REPLACEMENTS,
+        replacements=NAME_REPLACEMENTS,
     )
     while True:
         suffix = generate_token(POSTBOX_SUFFIX_LENGTH, UNAMBIGUOUS_ALPHABET)

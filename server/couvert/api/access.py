@@ -20,7 +20,11 @@ from couvert.auth.models import User, UserSession
 from couvert.auth.sessions import resume_session
 from couvert.core.errors import UnauthenticatedError
 
-SECURITY_SCHEMES = {"sessionToken": {"type": "http", "scheme": "bearer", "bearerFormat": "JWT"}}
+MAX_HOST_CLOCK_SKEW_SECONDS = 60
+SECURITY_SCHEMES = {
+    "sessionToken": {"type": "http", "scheme": "bearer", "bearerFormat": "JWT"},
+    "scanningCentreToken": {"type": "http", "scheme": "bearer"},
+}
 
 
 class AccountHeaderSchema(RequestSchema):
@@ -36,6 +40,7 @@ _parse_account_header = ApiBlueprint("access", __name__).arguments(
 def init_access(app: Flask) -> None:
     # A token only names its session; the session's row decides whether it is still valid.
     app.config["JWT_ACCESS_TOKEN_EXPIRES"] = False
+    app.config["JWT_DECODE_LEEWAY"] = MAX_HOST_CLOCK_SKEW_SECONDS
     JWTManager(app)
 
 

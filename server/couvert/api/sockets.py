@@ -1,7 +1,9 @@
 """Authenticates Socket.IO connections. Clients only listen; see `couvert.accounts.events`."""
 
-from flask_socketio import ConnectionRefusedError as SocketRefusedError
-from flask_socketio import join_room
+from flask_socketio import (  # type: ignore[attr-defined]  # The stubs omit the error class.
+    ConnectionRefusedError,
+    join_room,
+)
 
 from couvert.accounts.events import get_socket_room
 from couvert.api.access import find_session_by_token
@@ -18,5 +20,5 @@ def authenticate_socket(auth: object = None) -> None:
     token = auth.get("token") if isinstance(auth, dict) else None
     session = find_session_by_token(token) if isinstance(token, str) else None
     if session is None:
-        raise SocketRefusedError(UnauthenticatedError.code)
+        raise ConnectionRefusedError(UnauthenticatedError.code)
     join_room(get_socket_room(session.id))

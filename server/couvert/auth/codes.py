@@ -7,7 +7,6 @@ from typing import Protocol
 from uuid import UUID
 
 from authlib.common.security import generate_token
-from sqlalchemy.orm import Mapped
 
 from couvert.auth.errors import (
     AuthFieldError,
@@ -24,10 +23,10 @@ MAX_CODE_ATTEMPTS = 5
 
 
 class CodeRow(Protocol):
-    id: Mapped[UUID]
-    code_hash: Mapped[bytes | None]
-    attempt_count: Mapped[int]
-    sent_at: Mapped[datetime]
+    id: UUID
+    code_hash: bytes | None
+    attempt_count: int
+    sent_at: datetime
 
 
 def assign_code(row: CodeRow) -> str:

@@ -12,6 +12,7 @@ from couvert.core.database import db
 from couvert.core.translations import Language, translate
 from couvert.documents.models import DocumentSource
 from couvert.ingestion.intake import IncomingDocument, ingest_document
+from couvert.ledger.top_up_instructions import get_operator_party
 from couvert.subscriptions.models import SubscriptionBill
 from couvert.swiss_payments.iban import is_qr_iban
 from couvert.swiss_payments.qr_bill_image import (
@@ -77,16 +78,9 @@ def _render_bill(bill: SubscriptionBill, account: Account, language: Language) -
 def _build_qr_bill_content(
     bill: SubscriptionBill, debtor_name: str, address: PostalAddress
 ) -> QrBillContent:
-    settings = get_settings()
     return QrBillContent(
-        iban=settings.billing_iban,
-        creditor=QrBillParty(
-            settings.operator_name,
-            settings.operator_postal_code,
-            settings.operator_town,
-            settings.operator_street,
-            settings.operator_building_number,
-        ),
+        iban=get_settings().billing_iban,
+        creditor=get_operator_party(),
         amount=bill.amount_chf,
         reference=get_bill_reference(bill),
         message=f"Couvert {bill.plan.title()}",

@@ -1,0 +1,188 @@
+"""Every operation of the API: who may call it, its status for them, and a valid request."""
+
+import re
+from collections.abc import Callable
+from dataclasses import dataclass
+from enum import Enum
+from io import BytesIO
+from uuid import uuid4
+
+from couvert.core.clock import get_today
+from couvert.core.database import db
+from tests.access.scenario import ADDRESS, Scenario
+from tests.factories.accounts import PASSWORD
+
+Audience = Enum("Audience", "ANYONE USERS MEMBERS PAYERS ADMINS OWNER INITIATOR SCANNING_CENTRE")
+ANYONE, USERS, MEMBERS, PAYERS, ADMINS, OWNER, INITIATOR, SCANNING_CENTRE = Audience
+
+
+@dataclass(frozen=True)
+class Route:
+    """Each path parameter is the `Scenario` attribute of the same name."""
+
+    operation: str
+    audience: Audience
+    success_status: int
+    body: dict | Callable[[Scenario], dict] | None = None
+    query: str = ""
+    arrange: Callable[[Scenario], None] | None = None
+
+    def send_request(self, client, scenario):
+        if self.arrange:
+            self.arrange(scenario)
+        method, path_template = self.operation.split()
+        path = re.sub(r"{(\w+)}", lambda match: str(getattr(scenario, match[1])), path_template)
+        body = self.body(scenario) if callable(self.body) else self.body
+        encoding = "data" if body and "file" in body else "json"
+        db.session.commit()
+        return client.open(path, method=method, query_string=self.query, **{encoding: body})
+
+
+def build_credentials(scenario):
+    return {"email": scenario.user.email, "password": PASSWORD}
+
+
+def build_upload(_scenario):
+    return {"file": (BytesIO(b"A letter"), "letter.txt"), "clientId": uuid4(), "source": "upload"}
+
+
+def build_scanned_letter(scenario):
+    return build_upload(scenario) | {
+        "redirectCode": scenario.account.redirect_code,
+        "letterId": "1",
+    }
+
+
+def build_document_ids(scenario):
+    return {"documentIds": [scenario.document_id]}
+
+
+def build_document_changes(scenario):
+    return {"changes": [{"documentId": scenario.document_id, "addTagIds": [scenario.tag_id]}]}
+
+
+def build_sender_change(scenario):
+    return {"senderPartnerId": scenario.partner_id}
+
+
+def build_assignment(scenario):
+    return {"userId": scenario.colleague_user_id}
+
+
+def build_reconnection(scenario):
+    return {"bankId": "aarhorn", "bankAccountId": scenario.bank_account_id}
+
+
+def build_payment(scenario):
+    return {
+        "clientId": uuid4(),
+        "invoiceVersion": 1,
+        "executionDate": get_today().isoformat(),
+        "sourceType": "bank",
+        "bankAccountId": scenario.bank_account_id,
+    }
+
+
+PASSWORDS = {"password": PASSWORD, "currentPassword": PASSWORD, "newPassword": PASSWORD}
+RECIPIENT = {"email": "eva@example.ch"}
+COMMENT = {"clientId": uuid4(), "text": "Checked"}
+PARTNER = {"name": "Firnova", "kind": "company"}
+BUSINESS = {"name": "Velowerk AG", "address": ADDRESS}
+
+ROUTES = [
+    Route("GET /health", ANYONE, 204),
+    Route("GET /ready", ANYONE, 204),
+    Route("POST /auth/register", ANYONE, 202, Scenario.get_registration_form),
+    Route("POST /auth/register/confirm", ANYONE, 201, Scenario.request_registration_code),
+    Route("POST /auth/sign-in", ANYONE, 202, build_credentials),
+    Route("POST /auth/sign-in/confirm", ANYONE, 201, Scenario.request_sign_in_code),
+    Route("POST /auth/resend-code", ANYONE, 202, Scenario.request_sign_in_code),
+    Route("POST /auth/password-reset", ANYONE, 202, build_credentials),
+    Route("POST /auth/password-reset/confirm", ANYONE, 201, Scenario.request_reset_code),
+    Route("POST /auth/sign-out", USERS, 204),
+    Route("POST /invitations/preview", ANYONE, 200, Scenario.invite_user),
+    Route("POST /invitations/join", ANYONE, 201, Scenario.invite_new_address),
+    Route("POST /invitations/accept", USERS, 200, Scenario.invite_user),
+    # The signed-in user
+    Route("GET /me", USERS, 200),
+    Route("PATCH /me", USERS, 200, {"language": "de"}),
+    Route("PATCH /me/notifications", USERS, 200, {"newMail": False}),
+    Route("PUT /me/password", USERS, 204, PASSWORDS),
+    Route("POST /me/private-account", USERS, 201, Scenario.get_registration_form),
+    Route("PUT /me/address", USERS, 200, ADDRESS, arrange=Scenario.add_verified_address),
+    Route("POST /me/address/letter", USERS, 200, arrange=Scenario.add_unverified_address),
+    Route("POST /me/address/verification", USERS, 200, Scenario.request_letter_code),
+    Route("POST /me/deletion", USERS, 200, PASSWORDS, arrange=Scenario.schedule_account_deletions),
+    Route("DELETE /me/deletion", USERS, 200),
+    # Accounts and members
+    Route("GET /accounts", USERS, 200),
+    Route("POST /accounts", USERS, 201, BUSINESS, arrange=Scenario.add_verified_address),
+    Route("POST /account/redirecting", ADMINS, 200),
+    Route("DELETE /account/redirecting", ADMINS, 200),
+    Route("POST /account/deletion", OWNER, 200, PASSWORDS),
+    Route("DELETE /account/deletion", OWNER, 200),
+    Route("GET /members", MEMBERS, 200),
+    Route("POST /members", ADMINS, 201, RECIPIENT | {"role": "member"}),
+    Route("PATCH /members/{member_id}", ADMINS, 200, {"role": "admin"}),
+    Route("DELETE /members/{member_id}", ADMINS, 204),
+    Route("POST /members/{member_id}/resend-invitation", ADMINS, 200),
+    # Documents
+    Route("POST /scanning-centre/letters", SCANNING_CENTRE, 201, build_scanned_letter),
+    Route("POST /documents", MEMBERS, 201, build_upload),
+    Route("GET /documents", MEMBERS, 200),
+    Route("PATCH /documents", MEMBERS, 200, build_document_changes),
+    Route("GET /documents/unread-count", MEMBERS, 200),
+    Route("GET /documents/{document_id}", MEMBERS, 200),
+    Route("PATCH /documents/{document_id}", MEMBERS, 200, build_sender_change),
+    Route("DELETE /documents/{document_id}", MEMBERS, 204),
+    Route("GET /documents/{document_id}/file", MEMBERS, 200),
+    Route("GET /documents/{document_id}/pdf", MEMBERS, 200),
+    Route("GET /documents/{document_id}/thumbnail", MEMBERS, 200),
+    Route("POST /documents/{document_id}/read", MEMBERS, 204),
+    Route("POST /documents/{document_id}/comments", MEMBERS, 201, COMMENT),
+    Route("POST /documents/{document_id}/forward-by-email", MEMBERS, 204, RECIPIENT),
+    Route("POST /documents/{document_id}/forward-to-member", MEMBERS, 204, build_assignment),
+    Route("POST /trash", MEMBERS, 204, build_document_ids),
+    Route("POST /trash/restore", MEMBERS, 204, build_document_ids),
+    # Archive and partners
+    Route("POST /search", MEMBERS, 200, {"query": "policy"}),
+    Route("GET /senders", MEMBERS, 200),
+    Route("GET /recent-searches", MEMBERS, 200),
+    Route("POST /recent-searches", MEMBERS, 204, {"query": "policy"}),
+    Route("DELETE /recent-searches", MEMBERS, 204),
+    Route("DELETE /recent-searches/{search_id}", MEMBERS, 204),
+    Route("POST /exports", MEMBERS, 201, {}),
+    Route("GET /exports/{token}", MEMBERS, 200),
+    Route("GET /tags", MEMBERS, 200),
+    Route("POST /tags", MEMBERS, 201, {"name": "Tax"}),
+    Route("PATCH /tags/{tag_id}", MEMBERS, 200, {"name": "Tax"}),
+    Route("DELETE /tags/{tag_id}", MEMBERS, 204),
+    Route("GET /partners", MEMBERS, 200),
+    Route("POST /partners", MEMBERS, 201, PARTNER),
+    Route("GET /partners/{partner_id}", MEMBERS, 200),
+    Route("PUT /partners/{partner_id}", MEMBERS, 200, PARTNER),
+    Route("DELETE /partners/{partner_id}", MEMBERS, 204),
+    # Invoices and payments
+    Route("GET /documents/{document_id}/invoices", MEMBERS, 200),
+    Route("POST /documents/{document_id}/invoices", MEMBERS, 200),
+    Route("GET /invoices", MEMBERS, 200, query="status=open"),
+    Route("GET /invoices/summary", MEMBERS, 200),
+    Route("GET /invoices/{invoice_id}", MEMBERS, 200),
+    Route("PATCH /invoices/{invoice_id}", MEMBERS, 200, {"version": 1, "amount": "90.00"}),
+    Route("POST /invoices/{invoice_id}/dismiss", MEMBERS, 204, {"archiveDocument": False}),
+    Route("POST /invoices/{invoice_id}/mark-paid", MEMBERS, 200),
+    Route("POST /invoices/{invoice_id}/mark-unpaid", MEMBERS, 200, arrange=Scenario.mark_paid),
+    Route("POST /invoices/{invoice_id}/payments", PAYERS, 201, build_payment),
+    Route("POST /payments/{payment_id}/cancel", PAYERS, 200),
+    Route("GET /business-day", MEMBERS, 200, query="date=2027-01-09"),
+    # Banking
+    Route("GET /banks", MEMBERS, 200),
+    Route("GET /bank-accounts", MEMBERS, 200),
+    Route("DELETE /bank-accounts/{bank_account_id}", ADMINS, 204),
+    Route("POST /bank-consents", ADMINS, 201, build_reconnection),
+    Route("POST /bank-consents/complete", INITIATOR, 200, Scenario.start_bank_consent),
+    Route("GET /transaction-account", MEMBERS, 200),
+    Route("GET /transaction-account/movements", MEMBERS, 200),
+    Route("GET /transaction-account/top-up-instructions", MEMBERS, 200),
+    Route("GET /transaction-account/top-up-slip", MEMBERS, 200),
+]

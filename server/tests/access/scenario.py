@@ -1,0 +1,136 @@
+"""The data that the route table's requests refer to, created on first use."""
+
+from datetime import date
+from functools import cached_property
+from urllib.parse import parse_qs, urlsplit
+
+from couvert.accounts.address_verification import add_private_account
+from couvert.accounts.invitations import invite_member
+from couvert.accounts.models import Role
+from couvert.accounts.queries import list_owned_accounts
+from couvert.accounts.registration import start_registration
+from couvert.api.schemas.auth import RegistrationSchema
+from couvert.auth.challenges import RESEND_DELAY
+from couvert.auth.password_changes import start_password_reset
+from couvert.auth.sign_in import start_sign_in
+from couvert.core.database import db
+from couvert.deletion.scheduling import request_account_deletion
+from couvert.invoices.models import Invoice, InvoiceStatus
+from couvert.payments.consents import start_consent
+from tests.factories import accounts, documents, payments
+from tests.support.mailbox import read_invitation_token, read_letter_code, read_mail_code
+
+ADDRESS = {"street": "Rue du Lac 3", "postcode": "1800", "town": "Vevey"}
+
+
+class Scenario:
+    """Resources of `account`, for a request by `user`. Per-member ones belong to `membership`."""
+
+    def __init__(self, account, user, membership=None):
+        self.account = account
+        self.user = user
+        self.owner = accounts.get_owner_membership(account)
+        self.membership = membership or self.owner
+        self.new_email = f"new.{user.email}"
+
+    @cached_property
+    def document_id(self):
+        return documents.create_document(self.account).id
+
+    @cached_property
+    def tag_id(self):
+        return documents.create_tag(self.account).id
+
+    @cached_property
+    def partner_id(self):
+        return documents.create_partner(self.account).id
+
+    @cached_property
+    def search_id(self):
+        return documents.create_recent_search(self.membership).id
+
+    @cached_property
+    def token(self):
+        return documents.create_export_token(self.account)
+
+    @cached_property
+    def invoice_id(self):
+        return payments.create_invoice(self.account).id
+
+    @cached_property
+    def bank_account_id(self):
+        return payments.create_bank_account(self.account).id
+
+    @cached_property
+    def payment_id(self):
+        payments.create_top_up(self.account, "80.00")
+        return payments.create_payment(self.account).id
+
+    @cached_property
+    def member_id(self):
+        return invite_member(self.owner, self.new_email, Role.MEMBER, may_pay_invoices=True).id
+
+    @cached_property
+    def colleague_user_id(self):
+        return accounts.create_member(self.account).user_id
+
+    def get_registration_form(self):
+        return {
+            "name": "Eva Graf",
+            "birthDate": "1988-03-14",
+            "address": ADDRESS,
+            "email": self.new_email,
+            "password": accounts.PASSWORD,
+            "language": "en",
+        }
+
+    def request_registration_code(self):
+        registration = RegistrationSchema().load(self.get_registration_form())
+        return _read_confirmation(start_registration(registration))
+
+    def request_sign_in_code(self):
+        challenge = start_sign_in(self.user.email, accounts.PASSWORD)
+        challenge.sent_at -= RESEND_DELAY
+        return _read_confirmation(challenge)
+
+    def request_reset_code(self):
+        confirmation = _read_confirmation(start_password_reset(self.user.email))
+        return confirmation | {"newPassword": accounts.PASSWORD}
+
+    def invite_user(self):
+        return self._invite_to_other_business(self.user.email)
+
+    def invite_new_address(self):
+        return self._invite_to_other_business(self.new_email) | self.get_registration_form()
+
+    def start_bank_consent(self):
+        """Start a consent as the owner, who is the only user who may complete it."""
+        url = start_consent(self.owner, "aarhorn", self.user.language)
+        return {"state": parse_qs(urlsplit(url).query)["state"][0]}
+
+    def add_verified_address(self):
+        accounts.create_account(self.user)
+
+    def add_unverified_address(self):
+        self.user.address_verified = False
+        add_private_account(self.user, date(1988, 3, 14), accounts.PRIVATE_ADDRESS)
+
+    def request_letter_code(self):
+        self.add_unverified_address()
+        return {"code": read_letter_code()}
+
+    def schedule_account_deletions(self):
+        for account in list_owned_accounts(self.user.id):
+            request_account_deletion(account.id, self.user, accounts.PASSWORD)
+
+    def mark_paid(self):
+        db.session.get_one(Invoice, self.invoice_id).status = InvoiceStatus.PAID
+
+    def _invite_to_other_business(self, email):
+        inviter = accounts.get_owner_membership(accounts.create_business_account())
+        invite_member(inviter, email, Role.MEMBER, may_pay_invoices=True)
+        return {"token": read_invitation_token(email)}
+
+
+def _read_confirmation(challenge):
+    return {"challengeId": challenge.id, "code": read_mail_code(challenge.email)}

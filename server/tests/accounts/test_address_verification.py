@@ -1,0 +1,162 @@
+from datetime import timedelta
+
+import pypdfium2
+import pytest
+
+from couvert.accounts.models import Plan, RedirectStatus
+from couvert.accounts.tasks import enqueue_unprinted_letters
+from couvert.core.clock import get_now
+from couvert.core.translations import Language
+from tests.factories.accounts import create_account, create_client, create_user, create_user_client
+from tests.support.mailbox import get_wrong_code, list_letters, read_last_letter, read_letter_code
+from tests.support.tasks import pop_queued_tasks
+
+ADDRESS = {"street": "Lindmattweg 12", "postcode": "8049", "town": "Zürich"}
+NEW_ADDRESS = {"street": "Rue du Lac 3", "postcode": "1800", "town": "Vevey"}
+
+
+def add_private_account(client):
+    return client.post("/me/private-account", json={"birthDate": "1988-03-14", "address": ADDRESS})
+
+
+def create_unverified_client(**user_values):
+    client = create_user_client(create_user(**user_values))
+    add_private_account(client)
+    return client
+
+
+def enter_code(client, code):
+    return client.post("/me/address/verification", json={"code": code})
+
+
+def test_new_private_account_needs_verification():
+    response = add_private_account(create_user_client(create_user()))
+
+    assert response.json["needsAddressVerification"] is True
+
+
+def test_second_private_account_is_refused():
+    assert add_private_account(create_unverified_client()).status_code == 409
+
+
+def test_code_of_the_letter_verifies_the_address():
+    client = create_unverified_client()
+
+    assert enter_code(client, read_letter_code()).json["addressVerified"] is True
+
+
+def test_five_wrong_codes_invalidate_the_letter():
+    client = create_unverified_client()
+    code = read_letter_code()
+    for _ in range(5):
+        enter_code(client, get_wrong_code(code))
+
+    assert enter_code(client, code).json["code"] == "code_attempts_exceeded"
+
+
+def test_code_expires_after_thirty_days(time_machine):
+    user = create_user()
+    add_private_account(create_user_client(user))
+    code = read_letter_code()
+
+    time_machine.move_to(get_now() + timedelta(days=30))
+
+    assert enter_code(create_user_client(user), code).json["code"] == "code_expired"
+
+
+def test_new_letter_invalidates_the_previous_code():
+    client = create_unverified_client()
+    previous_code = read_letter_code()
+
+    client.post("/me/address/letter")
+
+    assert enter_code(client, previous_code).json["code"] == "wrong_code"
+
+
+def test_fourth_letter_in_a_week_is_refused():
+    client = create_unverified_client()
+
+    statuses = [client.post("/me/address/letter").status_code for _ in range(3)]
+
+    assert statuses == [200, 200, 429]
+
+
+def test_changed_address_is_unverified():
+    response = create_client(create_account()).put("/me/address", json=NEW_ADDRESS)
+
+    assert response.json["addressVerified"] is False
+
+
+def test_changed_address_gets_a_letter():
+    create_client(create_account()).put("/me/address", json=NEW_ADDRESS)
+
+    assert "Anna Keller\r\nRue du Lac 3\r\n1800 Vevey" in read_last_letter()
+
+
+def test_code_sent_to_the_previous_address_does_not_verify_the_new_one():
+    client = create_unverified_client()
+    previous_code = read_letter_code()
+
+    client.put("/me/address", json=NEW_ADDRESS)
+
+    assert enter_code(client, previous_code).json["code"] == "wrong_code"
+
+
+def test_unchanged_address_stays_verified():
+    response = create_client(create_account()).put("/me/address", json=ADDRESS)
+
+    assert response.json["addressVerified"] is True
+
+
+def test_changed_address_withdraws_a_redirect_request():
+    account = create_account(plan=Plan.STANDARD, redirect_status=RedirectStatus.REQUESTED)
+
+    create_client(account).put("/me/address", json=NEW_ADDRESS)
+
+    assert account.redirect_status == "off"
+
+
+@pytest.mark.parametrize(
+    ("language", "expected_title"),
+    [
+        (Language.DE, "Bestätigen Sie Ihre Adresse"),
+        (Language.FR, "Confirmez votre adresse"),
+        (Language.IT, "Confermi il suo indirizzo"),
+        (Language.EN, "Confirm your address"),
+    ],
+)
+def test_letter_is_in_the_language_of_the_user(language, expected_title):
+    create_unverified_client(language=language)
+
+    assert expected_title in read_last_letter()
+
+
+def test_letter_is_one_a4_page_with_the_longest_name():
+    create_unverified_client(name="W" * 70, language=Language.DE)
+
+    [page] = pypdfium2.PdfDocument(list_letters()[0].pdf)
+
+    assert [round(points) for points in page.get_size()] == [595, 842]
+
+
+def test_markup_in_the_name_is_printed_as_text():
+    create_unverified_client(name="<b>Anna</b> {name}")
+
+    assert "Dear <b>Anna</b> {name}" in read_last_letter()
+
+
+def test_periodic_task_sends_a_letter_whose_task_was_lost():
+    create_unverified_client()
+    pop_queued_tasks()
+
+    enqueue_unprinted_letters()
+
+    assert len(list_letters()) == 1
+
+
+def test_repeated_task_sends_one_letter():
+    create_unverified_client()
+
+    enqueue_unprinted_letters()
+
+    assert len(list_letters()) == 1

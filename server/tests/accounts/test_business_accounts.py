@@ -1,0 +1,72 @@
+import pytest
+
+from couvert.accounts.models import Role
+from tests.factories.accounts import (
+    create_account,
+    create_business_account,
+    create_client,
+    create_member,
+)
+
+ADDRESS = {"street": "Werkgasse 4", "postcode": "3018", "town": "Bern"}
+
+
+def post_business_account(client, name="Atelier Lindhorn GmbH"):
+    return client.post("/accounts", json={"name": name, "address": ADDRESS})
+
+
+def test_creator_owns_the_new_account_on_the_starter_plan():
+    account = post_business_account(create_client(create_account())).json
+
+    assert (account["type"], account["plan"], account["role"]) == ("business", "starter", "owner")
+
+
+def test_creation_needs_a_verified_address():
+    response = post_business_account(create_client(create_account(address_verified=False)))
+
+    assert (response.status_code, response.json["code"]) == (403, "address_not_verified")
+
+
+def test_repeated_creation_is_refused():
+    client = create_client(create_account())
+    post_business_account(client)
+
+    assert post_business_account(client).json["fields"] == {"name": "business_name_taken"}
+
+
+def test_list_has_the_private_account_first_and_then_businesses_by_name():
+    client = create_client(create_account())
+    post_business_account(client, "Velowerk AG")
+    post_business_account(client, "aare design")
+
+    names = [account["name"] for account in client.get("/accounts").json["items"]]
+
+    assert names == ["Anna Keller", "aare design", "Velowerk AG"]
+
+
+def test_business_membership_needs_no_address_verification():
+    account = create_business_account()
+    client = create_client(account, create_member(account).user)
+
+    assert client.get("/accounts").json["items"][0]["needsAddressVerification"] is False
+
+
+@pytest.mark.parametrize(
+    ("role", "may_pay_invoices", "expected_permissions"),
+    [
+        (Role.MEMBER, True, ["pay_invoices"]),
+        (Role.MEMBER, False, []),
+        (
+            Role.ADMIN,
+            False,
+            ["manage_bank_accounts", "manage_members", "manage_plan", "manage_redirecting"],
+        ),
+    ],
+)
+def test_account_lists_the_permissions_of_the_member(role, may_pay_invoices, expected_permissions):
+    account = create_business_account()
+    member = create_member(account, role, may_pay_invoices=may_pay_invoices)
+
+    response = create_client(account, member.user).get("/accounts")
+
+    assert response.json["items"][0]["permissions"] == expected_permissions

@@ -1,0 +1,78 @@
+from datetime import UTC, date, datetime
+from decimal import Decimal
+
+import pytest
+from sqlalchemy import select
+
+from couvert.accounts.models import Plan
+from couvert.core.database import db
+from couvert.core.translations import Language
+from couvert.documents.models import Document
+from couvert.invoices.models import Invoice
+from couvert.subscriptions.lifecycle import upgrade_plan
+from couvert.subscriptions.tasks import enqueue_undelivered_bills
+from couvert.swiss_payments.references import is_valid_creditor_reference
+from tests.factories.accounts import create_account, create_business_account, create_user
+from tests.support.tasks import pop_queued_tasks, run_queued_tasks
+
+
+@pytest.fixture(autouse=True)
+def set_issue_date(time_machine):
+    time_machine.move_to(datetime(2027, 1, 9, 12, tzinfo=UTC))
+
+
+def upgrade_and_get_invoice(account):
+    upgrade_plan(account.id, Plan.STANDARD)
+    run_queued_tasks()
+    return db.session.scalars(select(Invoice)).one()
+
+
+def list_document_titles():
+    return db.session.scalars(select(Document.title)).all()
+
+
+@pytest.mark.parametrize("language", Language)
+def test_bill_arrives_as_an_invoice_with_its_payment_details(language):
+    invoice = upgrade_and_get_invoice(create_account(create_user(language=language)))
+
+    assert invoice.creditor_name == "Couvert AG"
+    assert (invoice.amount, invoice.due_date) == (Decimal("119.00"), date(2027, 2, 8))
+
+
+def test_bill_is_delivered_to_a_full_account():
+    upgrade_and_get_invoice(create_account(storage_used_bytes=20_000_000_000))
+
+    assert list_document_titles() == ["Couvert Standard, yearly invoice 2027"]
+
+
+def test_bill_for_a_name_with_markup_and_other_scripts_has_a_valid_qr_code():
+    invoice = upgrade_and_get_invoice(create_business_account(name="<L’Atelier> & 李 🚲"))
+
+    assert invoice.extraction_confidence == 1.0
+
+
+def test_regular_billing_iban_gets_a_creditor_reference(settings, monkeypatch):
+    monkeypatch.setattr(settings, "billing_iban", "CH9300762011623852957")
+
+    assert is_valid_creditor_reference(upgrade_and_get_invoice(create_account()).reference)
+
+
+def test_periodic_task_delivers_a_bill_whose_task_was_lost():
+    upgrade_plan(create_account().id, Plan.PREMIUM)
+    db.session.commit()
+    pop_queued_tasks()
+
+    enqueue_undelivered_bills()
+    enqueue_undelivered_bills()
+    run_queued_tasks()
+
+    assert list_document_titles() == ["Couvert Premium, yearly invoice 2027"]
+
+
+def test_operator_lists_the_reference_that_the_customer_pays_with(app):
+    account = create_account()
+    invoice = upgrade_and_get_invoice(account)
+
+    result = app.test_cli_runner().invoke(args="subscriptions list-bills")
+
+    assert result.output == f"2027-01-09\t{invoice.reference}\t119.00\t{account.id}\n"
