@@ -33,7 +33,9 @@ def prepare_database(reset: bool, seed: bool) -> None:
 def run_api() -> None:
     """Serve the API, the sockets, the web app and the dev console."""
     app = create_dev_app()
-    socketio.run(app, host="127.0.0.1", port=environment.API_PORT, allow_unsafe_werkzeug=True)
+    socketio.run(
+        app, host=environment.API_HOST, port=environment.API_PORT, allow_unsafe_werkzeug=True
+    )
 
 
 @main.command("worker")

@@ -11,6 +11,7 @@ from dev.settings import get_database_url
 DATABASE_NAME = (
     os.environ.get("DATABASE_NAME") or make_url(get_database_url()).database or "couvert"
 )
+API_HOST = os.environ.get("API_HOST", "127.0.0.1")
 API_PORT = int(os.environ.get("API_PORT", "8000"))
 SMTP_PORT = int(os.environ.get("SMTP_PORT", "2525"))
 PREVIEW_URL = f"http://localhost:{os.environ.get('PREVIEW_PORT', '5173')}/"

@@ -20,7 +20,7 @@ from tests.support.client import IsolatedClient
 from tests.support.senders import RecordingLetterSender, RecordingMailSender
 
 PUBLIC_BASE_URL = "http://localhost"
-DIRECTORIES_WITHOUT_APP = {"extraction", "search_terms", "swiss_payments"}
+DIRECTORIES_WITHOUT_APP = {"deployment", "extraction", "faults", "search_terms", "swiss_payments"}
 
 hypothesis_settings.register_profile(
     "seeded", derandomize=True, deadline=None, suppress_health_check=[HealthCheck.too_slow]

@@ -3,6 +3,7 @@
 import logging
 import traceback
 from contextvars import ContextVar
+from logging.config import dictConfig
 from types import TracebackType
 
 from pythonjsonlogger.json import JsonFormatter
@@ -10,8 +11,17 @@ from pythonjsonlogger.json import JsonFormatter
 # The id of the current HTTP request, SMTP message or Celery task.
 request_id: ContextVar[str | None] = ContextVar("request_id", default=None)
 
-# These libraries quote the documents that they process.
-SILENCED_LOGGERS = ("weasyprint", "fontTools", "tnefparse", "mail.log", "charset_normalizer", "PIL")
+# These loggers quote documents, messages or URLs; Alembic's only lists its plugins.
+SILENCED_LOGGERS = (
+    "weasyprint",
+    "fontTools",
+    "tnefparse",
+    "mail.log",
+    "charset_normalizer",
+    "PIL",
+    "gunicorn.access",
+    "alembic.runtime.plugins",
+)
 
 ExceptionInfo = (
     tuple[type[BaseException], BaseException, TracebackType | None] | tuple[None, None, None]
@@ -41,11 +51,24 @@ def _prepare_record(record: logging.LogRecord) -> bool:
     return True
 
 
-def configure_logging(level: int = logging.INFO) -> None:
-    """Send every logger's records of at least `level` to standard error, as JSON lines."""
-    handler = logging.StreamHandler()
-    handler.addFilter(_prepare_record)
-    handler.setFormatter(ContentFreeFormatter("%(levelname)s %(name)s %(message)s", timestamp=True))
-    logging.basicConfig(level=level, handlers=[handler], force=True)
-    for name in SILENCED_LOGGERS:
-        logging.getLogger(name).setLevel(logging.CRITICAL)
+def build_logging_config() -> dict[str, object]:
+    """Return the `dictConfig` that writes JSON lines to standard error."""
+    formatter = {
+        "()": ContentFreeFormatter,
+        "fmt": "%(levelname)s %(name)s %(message)s",
+        "timestamp": True,
+    }
+    handler = {"class": "logging.StreamHandler", "formatter": "json", "filters": [_prepare_record]}
+    return {
+        "version": 1,
+        "disable_existing_loggers": False,
+        "formatters": {"json": formatter},
+        "handlers": {"stderr": handler},
+        "root": {"level": "INFO", "handlers": ["stderr"]},
+        "loggers": {name: {"level": "CRITICAL"} for name in SILENCED_LOGGERS},
+    }
+
+
+def configure_logging() -> None:
+    dictConfig(build_logging_config())
+    logging.captureWarnings(True)

@@ -18,6 +18,8 @@ VISIBILITY_TIMEOUT_SECONDS = 2 * 3600
 
 class Queue(StrEnum):
     DEFAULT = "default"
+    # Outgoing mail has its own queue, so that a sign-in code never waits for a large PDF.
+    MAIL = "mail"
     OCR = "ocr"
     PAYMENTS = "payments"
 
@@ -54,6 +56,7 @@ def init_task_queue(app: Flask, settings: Settings) -> None:
         broker_connection_max_retries=None,
         task_default_queue=Queue.DEFAULT.value,
         task_routes={
+            "couvert.core.tasks.*": {"queue": Queue.MAIL.value},
             "couvert.ingestion.tasks.recognize_text": {"queue": Queue.OCR.value},
             "couvert.payments.tasks.*": {"queue": Queue.PAYMENTS.value},
         },

@@ -2,11 +2,12 @@
 
 import re
 from functools import cache
+from pathlib import Path
 
 from pypdfium2 import PdfDocument
 
 from dev.letters.rendering import pdf_lock
-from dev.outbox import SentLetter, SentMail
+from dev.outbox import SentMail
 
 CODE_LINE = re.compile(r"^\s*((?:\d\s*){6})$", re.MULTILINE)
 URL = re.compile(r"\w+://\S+")
@@ -22,8 +23,8 @@ def find_mail_url(mail: SentMail) -> str | None:
 
 
 @cache
-def find_letter_code(letter: SentLetter) -> str | None:
-    with pdf_lock, PdfDocument(letter.path) as pdf:
+def find_letter_code(pdf_path: Path) -> str | None:
+    with pdf_lock, PdfDocument(pdf_path) as pdf:
         return _find_code(pdf[0].get_textpage().get_text_range())
 
 

@@ -85,4 +85,4 @@ def list_sent_mails() -> list[dict[str, object]]:
 @blueprint.get("/sent-letters")
 def list_sent_letters() -> list[dict[str, object]]:
     letters = get_outbox().list_letters(request.args["recipientName"])
-    return [{"code": find_letter_code(letter)} for letter in letters]
+    return [{"code": find_letter_code(letter.path)} for letter in letters]

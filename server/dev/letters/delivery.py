@@ -1,10 +1,9 @@
 """Puts a sample letter into a postbox through the real ingestion."""
 
-import time
 from datetime import timedelta
 
 from slugify import slugify
-from sqlalchemy import update
+from sqlalchemy import select, update
 
 from couvert.accounts.models import Account
 from couvert.accounts.queries import get_postal_address
@@ -15,10 +14,9 @@ from couvert.ingestion.intake import IncomingDocument, ingest_document
 from couvert.ingestion.mail_intake import deliver_message
 from couvert.ingestion.tasks import extract_text_layer
 from couvert.swiss_payments.qr_bill_image import QrBillParty
+from dev.deployment.processes import wait_until
 from dev.letters.catalog import SampleLetter
 from dev.letters.rendering import insert_years, pdf_lock, render_letter_mail, render_letter_pdf
-
-EXTRACTION_TIMEOUT_SECONDS = 60
 
 
 def deliver_sample_letter(
@@ -50,10 +48,6 @@ def complete_extraction(document: Document) -> None:
     """Run the extraction in this process or, if a worker has taken the job, wait for its end."""
     with pdf_lock:
         extract_text_layer(document.id)
-    deadline = time.monotonic() + EXTRACTION_TIMEOUT_SECONDS
-    while time.monotonic() < deadline:
-        db.session.refresh(document)
-        if document.extraction_status is not ExtractionStatus.PENDING:
-            return
-        time.sleep(0.05)
-    raise TimeoutError(f"Document {document.id} is pending after {EXTRACTION_TIMEOUT_SECONDS} s")
+    status = select(Document.extraction_status).filter_by(id=document.id)
+    wait_until(lambda: db.session.scalar(status) is not ExtractionStatus.PENDING)
+    db.session.refresh(document)

@@ -12,10 +12,11 @@ from jinja2 import Template
 from slugify import slugify
 from weasyprint import HTML
 
+from couvert.core.clock import get_today
 from couvert.core.translations import translate
 from couvert.swiss_payments.iban import format_iban
 from couvert.swiss_payments.qr_bill_image import QrBillContent, QrBillParty, render_payment_part_svg
-from dev.letters.catalog import DIRECTORY, SampleLetter
+from dev.letters.catalog import DIRECTORY, SampleLetter, load_letter
 
 TEMPLATE = Template((DIRECTORY / "letter.html").read_text(encoding="utf-8"), autoescape=True)
 DEFAULT_RECIPIENT = QrBillParty("Lena Brändli", "8049", "Zürich", "Lindmattweg 12")
@@ -45,6 +46,11 @@ def render_letter_pdf(letter: SampleLetter, recipient: QrBillParty, issue_date: 
     with pdf_lock:
         pdf: bytes = HTML(string=html).write_pdf()
     return pdf
+
+
+def render_sample_bill(key: str = "electricity") -> bytes:
+    """Return the letter `key`, dated today. The default is a QR-bill over CHF 248.65."""
+    return render_letter_pdf(load_letter(key), DEFAULT_RECIPIENT, get_today())
 
 
 def render_letter_mail(letter: SampleLetter, recipient: QrBillParty, issue_date: date) -> bytes:

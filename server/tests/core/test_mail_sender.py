@@ -8,7 +8,7 @@ import trustme
 from aiosmtpd.controller import Controller
 
 from couvert.core.mail_sender import RelayMailSender
-from tests.support.network import find_free_port
+from dev.deployment.processes import find_free_port
 
 
 class RecordingHandler:

@@ -15,7 +15,7 @@
           <a href="{{ url_for('.show_letter', name=letter.path.name) }}">Letter to {{ letter.recipient_name }}</a>
           <small>{{ letter.sent_at.strftime("%d.%m. %H:%M:%S") }}</small>
         </p>
-        <code>{{ find_letter_code(letter) }}</code>
+        <code>{{ find_letter_code(letter.path) }}</code>
       </div>
     {% endfor %}
 

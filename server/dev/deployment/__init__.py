@@ -1,0 +1,1 @@
+"""The production processes on loopback, for the deployment tests, fault tests and benchmarks."""

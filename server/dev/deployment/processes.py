@@ -1,0 +1,84 @@
+"""A child process that can be killed and started again."""
+
+import os
+import signal
+import socket
+import subprocess
+import time
+from collections.abc import Callable, Mapping, Sequence
+from contextlib import suppress
+from pathlib import Path
+from typing import TypeVar
+
+ResultT = TypeVar("ResultT")
+
+START_TIMEOUT_SECONDS = 180
+
+
+class ManagedProcess:
+    """Runs `arguments` in its own process group, with its output appended to `log_path`."""
+
+    def __init__(
+        self,
+        arguments: Sequence[str],
+        log_path: Path,
+        environment: Mapping[str, str] | None = None,
+    ) -> None:
+        self.arguments = arguments
+        self.log_path = log_path
+        self.environment = {**os.environ, **(environment or {})}
+        self._process = self._spawn_process()
+
+    @property
+    def pid(self) -> int:
+        return self._process.pid
+
+    def wait_until_ready(self, is_ready: Callable[[], object]) -> None:
+        wait_until(lambda: self._process.poll() is not None or is_ready(), START_TIMEOUT_SECONDS)
+        if self._process.returncode is not None:
+            raise RuntimeError(f"{self.arguments} exited:\n{self.log_path.read_text()}")
+
+    def kill_group(self) -> None:
+        with suppress(ProcessLookupError):
+            os.killpg(self.pid, signal.SIGKILL)
+        self._process.wait()
+
+    def kill_and_restart(self) -> None:
+        self.kill_group()
+        self._process = self._spawn_process()
+
+    def _spawn_process(self) -> subprocess.Popen[bytes]:
+        with self.log_path.open("ab") as log_file:
+            return subprocess.Popen(
+                self.arguments,
+                cwd=self.log_path.parent,
+                env=self.environment,
+                stdout=log_file,
+                stderr=subprocess.STDOUT,
+                start_new_session=True,
+            )
+
+
+def wait_until(get_result: Callable[[], ResultT | None], timeout_seconds: float = 60) -> ResultT:
+    """Return the first truthy value of `get_result`.
+
+    Raises:
+        TimeoutError: If there is none within `timeout_seconds`.
+    """
+    deadline = time.monotonic() + timeout_seconds
+    while time.monotonic() < deadline:
+        if result := get_result():
+            return result
+        time.sleep(0.1)
+    raise TimeoutError(f"{get_result.__qualname__} stayed falsy for {timeout_seconds} s")
+
+
+def find_free_port() -> int:
+    with socket.create_server(("127.0.0.1", 0)) as server:
+        port: int = server.getsockname()[1]
+        return port
+
+
+def is_port_open(port: int) -> bool:
+    with socket.socket() as connection:
+        return connection.connect_ex(("127.0.0.1", port)) == 0

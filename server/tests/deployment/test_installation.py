@@ -1,0 +1,46 @@
+"""Installs the server outside the checkout. These tests download its dependencies."""
+
+import subprocess
+import sys
+from pathlib import Path
+
+from couvert.core.task_queue import Queue
+from dev.databases import create_temporary_database
+from dev.deployment.stack import ProductionStack, Topology
+from tests.support.main_job import run_main_job
+
+SERVER_DIRECTORY = Path(__file__).parents[2]
+
+
+def run_main_job_after_installing(requirement, directory):
+    subprocess.run([sys.executable, "-m", "venv", directory / "venv"], check=True)
+    python_path = str(directory / "venv/bin/python")
+    subprocess.run([python_path, "-m", "pip", "install", "--quiet", requirement], check=True)
+    topology = Topology(
+        gunicorn_worker_count=1,
+        worker_queues=(Queue.MAIL, Queue.DEFAULT, Queue.PAYMENTS),
+        python_path=python_path,
+    )
+    with (
+        create_temporary_database() as database_url,
+        ProductionStack(directory / "stack", database_url, topology) as stack,
+    ):
+        return run_main_job(stack)
+
+
+def test_installed_wheel_runs_the_main_job(tmp_path):
+    options = ["--quiet", "--no-deps", f"--wheel-dir={tmp_path}"]
+    subprocess.run([sys.executable, "-m", "pip", "wheel", *options, SERVER_DIRECTORY], check=True)
+    [wheel_path] = tmp_path.glob("couvert-*.whl")
+
+    paid_invoice = run_main_job_after_installing(wheel_path, tmp_path)
+
+    assert paid_invoice["amount"] == "248.65"
+
+
+def test_installation_from_a_git_url_runs_the_main_job(tmp_path):
+    git_url = f"git+{SERVER_DIRECTORY.parent.as_uri()}#subdirectory=server"
+
+    paid_invoice = run_main_job_after_installing(git_url, tmp_path)
+
+    assert paid_invoice["amount"] == "248.65"

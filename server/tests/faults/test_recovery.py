@@ -1,0 +1,98 @@
+"""One workload of 500 documents and 100 payments under faults; each test checks one invariant."""
+
+from collections import Counter
+from decimal import Decimal
+
+import pytest
+
+from couvert.core.task_queue import Queue
+from dev.databases import create_temporary_database
+from dev.deployment.client import register_user
+from dev.deployment.processes import wait_until
+from dev.deployment.stack import ProductionStack, Topology
+from tests.factories.camt import build_camt, build_details, build_entry
+from tests.faults.workload import RECOVERY_TIMEOUT_SECONDS, Workload
+
+TOPOLOGY = Topology(
+    api_process_count=2,
+    gunicorn_worker_count=1,
+    worker_queues=(Queue.MAIL, Queue.DEFAULT, Queue.DEFAULT, Queue.PAYMENTS, Queue.PAYMENTS),
+)
+
+
+def import_top_up(user, amount):
+    reference = user.get_json("/transaction-account/top-up-instructions")["reference"]
+    path = user.stack.directory / "camt.xml"
+    path.write_bytes(build_camt(build_entry(build_details(reference, amount), amount=amount)))
+    user.stack.run_command("ledger", "import", str(path))
+
+
+def list_documents(user):
+    return list(user.list_items("/documents", view="postbox"))
+
+
+def is_work_finished(user):
+    statuses = {document["extractionStatus"] for document in list_documents(user)}
+    return "pending" not in statuses and not user.get_json("/invoices", status="scheduled")["items"]
+
+
+@pytest.fixture(scope="module")
+def workload(tmp_path_factory):
+    with (
+        create_temporary_database() as database_url,
+        ProductionStack(tmp_path_factory.mktemp("stack"), database_url, TOPOLOGY) as stack,
+    ):
+        user = register_user(stack)
+        import_top_up(user, "20000.00")
+        workload = Workload(stack, user)
+        workload.run_with_faults()
+        wait_until(lambda: is_work_finished(user), RECOVERY_TIMEOUT_SECONDS)
+        yield workload
+
+
+def test_faults_interrupted_requests(workload):
+    assert workload.retry_count > 0
+
+
+def test_every_acknowledged_document_exists_once(workload):
+    titles = [document["title"] for document in list_documents(workload.user)]
+
+    assert sorted(titles) == sorted(workload.content_by_title)
+
+
+def test_every_document_opens_byte_for_byte(workload):
+    user = workload.user
+
+    content_by_title = {
+        document["title"]: user.send_request("GET", f"/documents/{document['id']}/file").content
+        for document in list_documents(user)
+    }
+
+    assert content_by_title == workload.content_by_title
+
+
+def test_every_document_has_one_invoice(workload):
+    chips = [document["invoice"] for document in list_documents(workload.user)]
+
+    assert Counter(chip and chip["invoiceCount"] for chip in chips) == {1: 500}
+
+
+def test_every_confirmed_invoice_is_paid(workload):
+    paid_invoices = workload.user.list_items("/invoices", status="paid")
+
+    assert {invoice["id"] for invoice in paid_invoices} == workload.paid_invoice_ids
+
+
+def test_every_payment_reached_the_bank_once(workload):
+    bank_payments = workload.stack.bank.controls.list_payments()
+
+    assert Counter(payment.status for payment in bank_payments) == {"executed": 100}
+
+
+def test_balance_equals_its_movements(workload):
+    movements = workload.user.list_items("/transaction-account/movements")
+
+    movement_sum = sum(Decimal(movement["amount"]) for movement in movements)
+
+    # CHF 20,000.00, less 50 payments of CHF 248.65.
+    assert Decimal(workload.user.get_account()["balanceChf"]) == movement_sum == Decimal("7567.50")
