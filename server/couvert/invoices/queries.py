@@ -14,10 +14,14 @@ from couvert.core.pagination import Page, paginate
 from couvert.documents.models import Document
 from couvert.invoices.models import UNPAID_STATUSES, Invoice, InvoiceStatus
 
-# An invoice that the user still has to pay. The statement must outer-join its document.
-IS_PAYABLE = (
-    Invoice.status.in_(UNPAID_STATUSES) & ~Invoice.is_dismissed & Document.deleted_at.is_(None)
+# With the account id, PostgreSQL reads the small index of the trash instead of every document.
+_IS_IN_TRASH = (
+    exists()
+    .where(Document.id == Invoice.document_id, Document.account_id == Invoice.account_id)
+    .where(Document.deleted_at.is_not(None))
+    .correlate(Invoice)
 )
+IS_PAYABLE = Invoice.status.in_(UNPAID_STATUSES) & ~Invoice.is_dismissed & ~_IS_IN_TRASH
 
 _siblings = Invoice.__table__.alias("siblings").c
 _sibling_count = select(func.count()).where(

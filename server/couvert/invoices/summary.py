@@ -93,7 +93,6 @@ def _group_unpaid_invoices(account_id: UUID, today: date) -> list[_Group]:
     ).label("period")
     rows = db.session.execute(
         select(Invoice.status, Invoice.currency, period, func.count(), func.sum(Invoice.amount))
-        .outerjoin(Invoice.document)
         .where(Invoice.account_id == account_id, IS_PAYABLE)
         .group_by(Invoice.status, Invoice.currency, period)
     )

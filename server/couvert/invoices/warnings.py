@@ -56,15 +56,19 @@ def _find_duplicate(invoice: Invoice) -> Invoice | None:
 
 
 def _find_payment_to_other_iban(invoice: Invoice) -> Invoice | None:
-    """Return the creditor's last paid invoice, unless it was ever paid to this invoice's IBAN."""
+    """Return the creditor's last invoice paid to another IBAN, unless this IBAN is known too.
+
+    "Mark as paid" makes no IBAN known, since it asks for no confirmation of this warning.
+    """
     if invoice.creditor_hash is None:
         return None
     is_paid_to_creditor = (Invoice.creditor_hash == invoice.creditor_hash) & (
         Invoice.status == InvoiceStatus.PAID
     )
-    if _find_latest_invoice(invoice, is_paid_to_creditor, Invoice.iban_hash == invoice.iban_hash):
+    has_same_iban = Invoice.iban_hash == invoice.iban_hash
+    if _find_latest_invoice(invoice, is_paid_to_creditor, has_same_iban, ~Invoice.is_marked_paid):
         return None
-    return _find_latest_invoice(invoice, is_paid_to_creditor, Invoice.iban_hash.is_not(None))
+    return _find_latest_invoice(invoice, is_paid_to_creditor, ~has_same_iban)
 
 
 def _find_latest_invoice(invoice: Invoice, *conditions: ColumnElement[bool]) -> Invoice | None:

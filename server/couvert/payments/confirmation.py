@@ -85,7 +85,13 @@ def _find_retried_payment(
     payment = db.session.scalar(statement)
     if payment is None:
         return None
-    if payment.invoice_id != invoice_id or payment.invoice_version != request.invoice_version:
+    is_same_confirmation = (
+        payment.invoice_id == invoice_id
+        and payment.invoice_version == request.invoice_version
+        and payment.bank_account_id == request.bank_account_id
+        and payment.execution_date == request.execution_date
+    )
+    if not is_same_confirmation:
         raise ConflictError(f"clientId {request.client_id} belongs to another confirmation")
     return payment
 

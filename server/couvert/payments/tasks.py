@@ -7,7 +7,7 @@ from sqlalchemy import select, update
 
 from couvert.core.clock import get_now
 from couvert.core.database import db
-from couvert.core.task_queue import Queue, celery, enqueue_after_commit
+from couvert.core.task_queue import celery, enqueue_after_commit
 from couvert.payments.consents import delete_expired_states
 from couvert.payments.models import Payment
 from couvert.payments.submission import advance_payment
@@ -18,13 +18,13 @@ DISPATCH_INTERVAL_SECONDS = 2
 DISPATCH_BATCH_SIZE = 200
 
 
-@celery.task(queue=Queue.PAYMENTS)
+@celery.task
 def process_payment(payment_id: UUID) -> None:
     if payment := db.session.get(Payment, payment_id):
         advance_payment(payment)
 
 
-@celery.task(queue=Queue.PAYMENTS)
+@celery.task
 def enqueue_due_payments() -> None:
     due_ids = db.session.scalars(
         select(Payment.id)

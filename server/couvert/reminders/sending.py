@@ -24,9 +24,9 @@ def remind_of_due_invoices() -> None:
     today = get_today()
     _notify_once(
         NotificationKind.INVOICE_DUE,
-        select(Invoice.account_id, Invoice.id, cast(Invoice.due_date, Date))
-        .outerjoin(Invoice.document)
-        .where(IS_PAYABLE, Invoice.due_date.between(today, today + DUE_NOTICE_PERIOD)),
+        select(Invoice.account_id, Invoice.id, cast(Invoice.due_date, Date)).where(
+            IS_PAYABLE, Invoice.due_date.between(today, today + DUE_NOTICE_PERIOD)
+        ),
     )
 
 

@@ -62,7 +62,8 @@ class PaymentRecord(Record):
         if self.is_cancelled:
             return PaymentStatus.CANCELLED
         if self.settles_at is not None and self.settles_at <= now:
-            return PaymentStatus.REJECTED if self.rejection_message else PaymentStatus.EXECUTED
+            is_rejected = self.rejection_message is not None
+            return PaymentStatus.REJECTED if is_rejected else PaymentStatus.EXECUTED
         if self.sends_at is not None and self.sends_at <= now:
             return PaymentStatus.SENT
         return PaymentStatus.PENDING

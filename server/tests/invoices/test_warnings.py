@@ -118,6 +118,22 @@ def test_rejected_payment_does_not_make_an_iban_known(account):
     assert get_warning_kinds(invoice) == ["new_iban"]
 
 
+def test_mark_as_paid_does_not_make_an_iban_known(account, owner_client):
+    create_paid_invoice(account, **WITHOUT_REFERENCE)
+
+    owner_client.post(f"/invoices/{create_invoice(account, iban=QR_IBAN).id}/mark-paid")
+
+    assert get_warning_kinds(create_invoice(account, iban=QR_IBAN)) == ["new_iban"]
+
+
+def test_copy_of_an_invoice_marked_as_paid_is_only_a_duplicate(account, owner_client, invoice):
+    owner_client.post(f"/invoices/{invoice.id}/mark-paid")
+
+    copy = create_invoice(account, reference=invoice.reference)
+
+    assert get_warning_kinds(copy) == ["possible_duplicate"]
+
+
 def test_edited_iban_shows_the_one_paid_before(account, owner_client, invoice):
     create_paid_invoice(account, iban=QR_IBAN)
 

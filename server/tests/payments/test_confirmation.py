@@ -132,6 +132,20 @@ def test_client_id_of_another_invoice_is_refused(account, owner_client, invoice,
     assert (response.status_code, response.json["code"]) == (409, "conflict")
 
 
+def test_client_id_with_another_source_is_refused(owner_client, invoice, bank_account):
+    values = {"clientId": str(uuid4()), "invoiceVersion": 1}
+    post_payment(owner_client, invoice, bank_account, **values)
+
+    assert post_payment(owner_client, invoice, **values).status_code == 409
+
+
+def test_closed_execution_date_gets_the_business_day_before(owner_client):
+    assert owner_client.get("/business-day?date=2099-12-25").json == {
+        "isBusinessDay": False,
+        "earlierBusinessDay": "2099-12-24",
+    }
+
+
 def test_second_confirmation_of_a_scheduled_invoice_is_refused(owner_client, invoice, bank_account):
     post_payment(owner_client, invoice, bank_account)
 

@@ -17,7 +17,7 @@ from hypothesis.stateful import (
 )
 from sqlalchemy import select
 
-from couvert.core.clock import get_now, get_today
+from couvert.core.clock import get_now
 from couvert.core.database import db
 from couvert.invoices.errors import InvoiceStatusError
 from couvert.ledger.errors import InsufficientBalanceError
@@ -76,7 +76,7 @@ class PaymentMachine(RuleBasedStateMachine):
             payment.client_id,
             payment.invoice_version,
             payment.source_type,
-            get_today(),
+            payment.execution_date,
             payment.bank_account_id,
         )
         membership = get_owner_membership(self.account)
