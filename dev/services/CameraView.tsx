@@ -9,7 +9,7 @@ import sampleLettersUrl from './sampleLetters.pdf?url';
 
 const PHOTO_WIDTH = 2250;
 const PHOTO_HEIGHT = 3000;
-const LETTER_WIDTH = 1720;
+const LETTER_WIDTH = 1780;
 const LETTER_ANGLE_RADIANS = -0.02;
 const CANVAS_STYLE = {
   width: '100%',

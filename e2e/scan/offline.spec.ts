@@ -36,7 +36,7 @@ test('a QR-bill scanned offline survives a restart and becomes one document and 
       {
         title: 'Phone bill',
         pageCount: 2,
-        invoices: [{ status: 'open', amount: '113.80' }],
+        invoice: { status: 'open', amount: '113.80' },
       },
     ]);
   await page.getByRole('tab', { name: 'Invoices' }).click();

@@ -20,7 +20,9 @@ const test = base.extend<ScanFixtures>({
     provide(name => page.getByRole('button', { name, exact: true })),
   captureState: ({ page, captureScreen }, provide) =>
     provide(async (name, visibleText) => {
-      await page.getByText(visibleText).last().hover({ trial: true });
+      const text = page.getByText(visibleText).last();
+      await expect(text).toBeInViewport({ ratio: 1 });
+      await text.hover({ trial: true });
       await captureScreen(`scan-${name}`);
     }),
 });

@@ -1,11 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
+import { pressButton } from '../../../test/formActions';
 import { renderApp } from '../../../test/renderApp';
 import type { Account } from '../../api/accounts';
 
 async function openAddSheet(account: Partial<Account>) {
   const app = await renderApp({ account });
-  await app.user.press(screen.getByRole('button', { name: 'Add' }));
+  await pressButton('Add');
   return app;
 }
 
@@ -27,23 +28,21 @@ it('ignores the starter counter on another plan', async () => {
 });
 
 it('opens the photo library from Photos', async () => {
-  const { user, services } = await openAddSheet({});
+  const { services } = await openAddSheet({});
 
-  await user.press(await screen.findByRole('button', { name: /^Photos/ }));
+  await pressButton(/^Photos/);
 
   expect(services.pickers.pickPhotos).toHaveBeenCalledTimes(1);
 });
 
 it('leads to the web app when the allowance is used', async () => {
-  const { user, services } = await openAddSheet({
+  const { services } = await openAddSheet({
     plan: 'starter',
     starterUploadsUsed: 25,
     webAppUrl: 'https://couvert.example/web',
   });
 
-  await user.press(
-    await screen.findByRole('button', { name: 'Upgrade in the web app' }),
-  );
+  await pressButton('Upgrade in the web app');
 
   expect(services.links.openInBrowser).toHaveBeenCalledWith(
     expect.stringContaining('https://couvert.example/web'),

@@ -3,6 +3,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { createTestServices } from '../../../test/createTestServices';
 import { ACCOUNT_ID, buildAccount } from '../../../test/factories/accounts';
 import { storeQueuedScan } from '../../../test/factories/uploads';
+import { pressButton } from '../../../test/formActions';
 import { createMockServer, type MockServer } from '../../../test/mockServer';
 import { renderApp } from '../../../test/renderApp';
 import type { QueuedUpload } from '../../store/uploadQueueSlice';
@@ -61,9 +62,9 @@ it('shows a failed scan as queued while offline', async () => {
 });
 
 it('sends a refused scan on Retry', async () => {
-  const { user } = await renderRefusedScan();
+  await renderRefusedScan();
 
-  await user.press(screen.getByRole('button', { name: 'Retry' }));
+  await pressButton('Retry');
 
   await waitFor(() =>
     expect(screen.queryByText('Household policy')).not.toBeOnTheScreen(),
@@ -87,9 +88,9 @@ it('sends a refused scan by itself after an upgrade', async () => {
 });
 
 it('shares a refused scan as a PDF', async () => {
-  const { user, services } = await renderRefusedScan();
+  const { services } = await renderRefusedScan();
 
-  await user.press(screen.getByRole('button', { name: 'Share' }));
+  await pressButton('Share');
 
   expect(services.sharing.shareFile).toHaveBeenCalledWith(
     expect.stringMatching(/^temporary\/.+\/Household policy\.pdf$/),
@@ -98,11 +99,11 @@ it('shares a refused scan as a PDF', async () => {
 });
 
 it('removes a scan and its files after a confirmation', async () => {
-  const { user, services } = await renderRefusedScan();
-  await user.press(screen.getByRole('button', { name: 'Remove' }));
+  const { services } = await renderRefusedScan();
+  await pressButton('Remove');
   await screen.findByText(/exists only on this phone/);
 
-  await user.press(screen.getByRole('button', { name: 'Remove' }));
+  await pressButton('Remove');
 
   expect(services.files.listPaths('uploads')).toEqual([]);
 });

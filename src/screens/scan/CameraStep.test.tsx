@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createTestServices } from '../../../test/createTestServices';
+import { pressButton } from '../../../test/formActions';
 import { renderApp } from '../../../test/renderApp';
 import type { CameraPermissionStatus } from '../../services/types';
 
@@ -18,9 +19,9 @@ it('explains the use of the camera before the system asks', async () => {
 });
 
 it('opens the camera when the user allows it', async () => {
-  const { user } = await renderScan('undetermined');
+  await renderScan('undetermined');
 
-  await user.press(screen.getByRole('button', { name: 'Continue' }));
+  await pressButton('Continue');
 
   expect(
     await screen.findByRole('button', { name: 'Capture page' }),
@@ -28,19 +29,17 @@ it('opens the camera when the user allows it', async () => {
 });
 
 it('links to the system settings when access is denied', async () => {
-  const { user, services } = await renderScan('denied');
+  const { services } = await renderScan('denied');
 
-  await user.press(screen.getByRole('button', { name: 'Open settings' }));
+  await pressButton('Open settings');
 
   expect(services.links.openSystemSettings).toHaveBeenCalledTimes(1);
 });
 
 it('still offers Upload when access is denied', async () => {
-  const { user, services } = await renderScan('denied');
+  const { services } = await renderScan('denied');
 
-  await user.press(
-    screen.getByRole('button', { name: 'Upload a file instead' }),
-  );
+  await pressButton('Upload a file instead');
 
   expect(services.pickers.pickFiles).toHaveBeenCalledTimes(1);
 });
@@ -67,11 +66,11 @@ it('says so when the phone has no camera', async () => {
 });
 
 it('keeps captured pages reachable when access is withdrawn', async () => {
-  const { user, services } = await renderScan('granted');
-  await user.press(screen.getByRole('button', { name: 'Capture page' }));
+  const { services } = await renderScan('granted');
+  await pressButton('Capture page');
 
   act(() => services.cameraPermission.setStatus('denied'));
-  await user.press(screen.getByRole('button', { name: 'Review pages' }));
+  await pressButton('Review pages');
 
   expect(await screen.findByText('1 of 30')).toBeOnTheScreen();
 });

@@ -87,7 +87,7 @@ export function CaptureControls({
 const useStyles = createThemedStyles(
   ({ colors, tones, spacing, radii, sizes }) => ({
     controls: {
-      flexGrow: 0.1,
+      flexGrow: 0.06,
       flexDirection: 'row',
       alignItems: 'center',
       gap: spacing.sm,

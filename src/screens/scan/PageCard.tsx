@@ -24,6 +24,7 @@ import {
 
 const DRAG_ROTATION_DEGREES = 3;
 const BORDER_WIDTH = 1;
+const THUMBNAIL_WIDTH_FRACTION = 0.74;
 
 export interface PageCardHandlers {
   dispatch: Dispatch<PageAction>;
@@ -38,7 +39,7 @@ interface PageCardProps extends PageCardHandlers {
 }
 
 function getThumbnailWidth(cardWidth: number): number {
-  return cardWidth - 2 * (spacing.md + BORDER_WIDTH);
+  return Math.round(cardWidth * THUMBNAIL_WIDTH_FRACTION);
 }
 
 export function getPageCardHeight(cardWidth: number): number {

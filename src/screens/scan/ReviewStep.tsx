@@ -81,6 +81,7 @@ export function ReviewStep({
           maxLength={MAX_NAME_LENGTH}
           autoComplete="off"
           returnKeyType="done"
+          leadingIcon="create-outline"
           onChangeText={onChangeName}
         />
         <PageGrid

@@ -3,16 +3,13 @@ import { PDFDocument } from 'pdf-lib';
 
 import { ACCOUNT_ID, buildAccount } from '../../../test/factories/accounts';
 import { getUploadRequests } from '../../../test/factories/uploads';
+import { pressButton } from '../../../test/formActions';
 import type { AppOptions } from '../../../test/prepareApp';
 import { renderApp } from '../../../test/renderApp';
 
 async function capturePages(pageCount: number, options: AppOptions = {}) {
   const app = await renderApp({ ...options, route: ['Scan'] });
   app.server.hold('post', '/documents');
-  const pressButton = async (name: string) =>
-    app.user.press(
-      await screen.findByRole('button', { name, disabled: false }),
-    );
   for (let index = 0; index < pageCount; index++) {
     await pressButton('Capture page');
   }
@@ -28,7 +25,7 @@ async function capturePages(pageCount: number, options: AppOptions = {}) {
     };
   }
 
-  return { ...app, pressButton, saveScan };
+  return { ...app, saveScan };
 }
 
 async function reviewPages(pageCount: number, options?: AppOptions) {
@@ -44,7 +41,7 @@ it('is ready for the next page after a capture', async () => {
 });
 
 it('turns the torch on', async () => {
-  const { pressButton } = await capturePages(0);
+  await capturePages(0);
 
   await pressButton('Turn the torch on');
 
@@ -54,7 +51,7 @@ it('turns the torch on', async () => {
 });
 
 it('says so when a capture fails', async () => {
-  const { pressButton, services } = await capturePages(0);
+  const { services } = await capturePages(0);
   services.imageCompressor.compressImage.mockRejectedValueOnce(
     new Error('Out of memory'),
   );
@@ -91,7 +88,7 @@ it('names a scan by its date when no name is typed', async () => {
 });
 
 it('saves a rotated page at the index that it was moved to', async () => {
-  const { pressButton, saveScan } = await reviewPages(3);
+  const { saveScan } = await reviewPages(3);
   await pressButton('Rotate page 1');
 
   fireEvent(
@@ -106,7 +103,7 @@ it('saves a rotated page at the index that it was moved to', async () => {
 });
 
 it('omits a deleted page', async () => {
-  const { pressButton, saveScan } = await reviewPages(2);
+  const { saveScan } = await reviewPages(2);
   await pressButton('Rotate page 2');
 
   await pressButton('Delete page 1');
@@ -115,7 +112,7 @@ it('omits a deleted page', async () => {
 });
 
 it('restores a deleted page on Undo', async () => {
-  const { pressButton, saveScan } = await reviewPages(2);
+  const { saveScan } = await reviewPages(2);
   await pressButton('Rotate page 1');
   await pressButton('Delete page 1');
 
@@ -125,7 +122,7 @@ it('restores a deleted page on Undo', async () => {
 });
 
 it('disables Save when the last page is deleted', async () => {
-  const { pressButton } = await reviewPages(1);
+  await reviewPages(1);
 
   await pressButton('Delete page 1');
 
@@ -133,7 +130,7 @@ it('disables Save when the last page is deleted', async () => {
 });
 
 it('asks before leaving with unsaved pages', async () => {
-  const { pressButton } = await capturePages(2);
+  await capturePages(2);
 
   await pressButton('Close');
 
@@ -143,7 +140,7 @@ it('asks before leaving with unsaved pages', async () => {
 });
 
 it('keeps the pages when saving fails', async () => {
-  const { pressButton, saveScan, services } = await reviewPages(2);
+  const { saveScan, services } = await reviewPages(2);
   jest
     .spyOn(services.files, 'copyFile')
     .mockRejectedValueOnce(new Error('No space left on device'));

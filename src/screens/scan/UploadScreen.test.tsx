@@ -5,6 +5,7 @@ import {
   createPickedFile,
   getUploadRequests,
 } from '../../../test/factories/uploads';
+import { pressButton } from '../../../test/formActions';
 import { renderApp } from '../../../test/renderApp';
 
 async function pickFiles(
@@ -45,14 +46,14 @@ it.each([
 });
 
 it('uploads the accepted files unchanged, and no refused one', async () => {
-  const { user, server } = await pickFiles({
+  const { server } = await pickFiles({
     'Zürich 1.pdf': 1000,
     'Receipts.zip': 1000,
     'Dentist.jpg': 1000,
   });
   server.respond('post', '/documents');
 
-  await user.press(await screen.findByRole('button', { name: 'Save 2 files' }));
+  await pressButton('Save 2 files');
 
   await waitFor(() =>
     expect(getUploadRequests(server)).toMatchObject([
@@ -67,15 +68,13 @@ it('uploads the accepted files unchanged, and no refused one', async () => {
 });
 
 it('adds further files to the selection', async () => {
-  const { user, services } = await pickFiles({ 'Salary.pdf': 1000 });
+  const { services } = await pickFiles({ 'Salary.pdf': 1000 });
   services.pickers.pickFiles.mockResolvedValueOnce({
     files: [await createPickedFile(services, 'Notes.txt')],
     unreadableFileNames: [],
   });
 
-  await user.press(
-    await screen.findByRole('button', { name: 'Choose more files' }),
-  );
+  await pressButton('Choose more files');
 
   expect(
     await screen.findByRole('button', { name: 'Save 2 files' }),
@@ -83,11 +82,9 @@ it('adds further files to the selection', async () => {
 });
 
 it('disables Save when the only file is removed', async () => {
-  const { user } = await pickFiles({ 'Salary.pdf': 1000 });
+  await pickFiles({ 'Salary.pdf': 1000 });
 
-  await user.press(
-    await screen.findByRole('button', { name: 'Remove Salary.pdf' }),
-  );
+  await pressButton('Remove Salary.pdf');
 
   expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
 });
@@ -101,10 +98,10 @@ it('returns to the Postbox when the picker is cancelled', async () => {
 });
 
 it('asks before leaving with unsaved files', async () => {
-  const { user } = await pickFiles({ 'Salary.pdf': 1000 });
+  await pickFiles({ 'Salary.pdf': 1000 });
   await screen.findByText('Salary.pdf');
 
-  await user.press(screen.getByRole('button', { name: 'Back' }));
+  await pressButton('Back');
 
   expect(
     await screen.findByRole('heading', { name: 'Discard your selection?' }),
