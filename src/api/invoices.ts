@@ -1,11 +1,8 @@
-import {
-  useInfiniteQuery,
-  useQuery,
-  type InfiniteData,
-} from '@tanstack/react-query';
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 
 import { useActiveAccountId } from '../context/ActiveAccountContext';
 import { useApi } from '../context/ApiContext';
+import { flattenPages } from './documents';
 import { createAccountKey } from './queryKeys';
 import type { Schemas } from './types';
 
@@ -17,10 +14,6 @@ export type InvoiceWarning = Schemas['InvoiceWarning'];
 
 export function createInvoiceDetailKey(accountId: string, invoiceId: string) {
   return createAccountKey(accountId, 'invoices', 'detail', invoiceId);
-}
-
-function flattenPages(data: InfiniteData<Schemas['InvoicePage']>): Invoice[] {
-  return data.pages.flatMap(page => page.items);
 }
 
 export function useInvoices(status: InvoiceStatus) {

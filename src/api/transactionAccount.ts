@@ -2,6 +2,7 @@ import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 
 import { useActiveAccountId } from '../context/ActiveAccountContext';
 import { useApi } from '../context/ApiContext';
+import { flattenPages } from './documents';
 import { createAccountKey } from './queryKeys';
 import type { ApiPath, Schemas } from './types';
 
@@ -24,7 +25,7 @@ export function useMovements() {
       }),
     initialPageParam: null as string | null,
     getNextPageParam: page => page.nextCursor,
-    select: data => data.pages.flatMap(page => page.items),
+    select: flattenPages,
   });
 }
 

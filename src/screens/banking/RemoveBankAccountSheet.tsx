@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useRemoveBankAccount, type BankAccount } from '../../api/bankAccounts';
 import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
-import { useToast } from '../../components/ui/ToastProvider';
+import { useSheetCompletion } from '../../hooks/useSheetCompletion';
 
 type RemoveBankAccountSheetProps = {
   bankAccount: BankAccount;
@@ -14,13 +14,8 @@ export function RemoveBankAccountSheet({
   onClose,
 }: RemoveBankAccountSheetProps) {
   const { t } = useTranslation();
-  const { showToast } = useToast();
   const removal = useRemoveBankAccount(bankAccount.id);
-
-  function handleRemoved() {
-    onClose();
-    showToast(t('banking.removal.done'));
-  }
+  const handleRemoved = useSheetCompletion(onClose, t('banking.removal.done'));
 
   return (
     <ConfirmSheet

@@ -1,6 +1,7 @@
 import type { ListRenderItemInfo } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { useInvalidateAfterEvent } from '../../api/invalidation';
 import { useMovements } from '../../api/transactionAccount';
@@ -67,10 +68,14 @@ export function TransactionAccountScreen() {
 
 function TransactionAccountPlaceholder() {
   return (
-    <LoadingPlaceholder style={{ gap: spacing.md }}>
+    <LoadingPlaceholder style={styles.placeholder}>
       <PlaceholderBlock height={152} radius={radii.lg} />
       <PlaceholderBlock width={96} height={12} />
       <PlaceholderBlock height={188} radius={radii.md} />
     </LoadingPlaceholder>
   );
 }
+
+const styles = StyleSheet.create({
+  placeholder: { gap: spacing.md },
+});

@@ -1,13 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { useBankAccounts } from '../../../api/bankAccounts';
 import type { Invoice } from '../../../api/invoices';
 import { useCanManageBanks } from '../../../components/invoices/useCanManageBanks';
 import { IconTile } from '../../../components/ui/IconTile';
 import { InlineAlert } from '../../../components/ui/InlineAlert';
-import { PlaceholderBlock } from '../../../components/ui/LoadingPlaceholder';
+import {
+  LoadingPlaceholder,
+  PlaceholderBlock,
+} from '../../../components/ui/LoadingPlaceholder';
 import { RadioCard } from '../../../components/ui/RadioCard';
 import { Section } from '../../../components/ui/Section';
 import { useActiveAccount } from '../../../context/ActiveAccountContext';
@@ -60,7 +64,11 @@ export function PaymentSourcePicker({
       title={t('invoices.source.title')}
       action={isCollapsed ? changeAction : addBankAction}
     >
-      {isPending && <PlaceholderBlock height={66} radius={radii.md} />}
+      {isPending && (
+        <LoadingPlaceholder style={styles.placeholder}>
+          <PlaceholderBlock height={66} radius={radii.md} />
+        </LoadingPlaceholder>
+      )}
       {isLoadingError && (
         <InlineAlert
           tone="warning"
@@ -134,3 +142,7 @@ function TransactionSourceCard({
     />
   );
 }
+
+const styles = StyleSheet.create({
+  placeholder: { padding: 0 },
+});

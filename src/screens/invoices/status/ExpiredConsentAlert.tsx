@@ -5,7 +5,7 @@ import { useBankReconnection } from '../../../components/invoices/useBankReconne
 import { useCanManageBanks } from '../../../components/invoices/useCanManageBanks';
 import { InlineAlert } from '../../../components/ui/InlineAlert';
 
-/** Explains that a scheduled payment waits for a new consent. */
+/** Explains that a scheduled or rejected payment needs a new consent. */
 export function ExpiredConsentAlert({
   bankAccount,
 }: {

@@ -35,7 +35,7 @@ export function InvoiceStatusView({ detail }: { detail: InvoiceDetail }) {
         <InlineAlert tone="success" message={t('invoices.markedPaidNote')} />
       )}
       {payment?.status === 'rejected' && <RejectionAlert payment={payment} />}
-      {invoice.status === 'scheduled' &&
+      {invoice.status !== 'paid' &&
         payment?.bankAccount?.status === 'expired' && (
           <ExpiredConsentAlert bankAccount={payment.bankAccount} />
         )}

@@ -1,0 +1,65 @@
+import { expect, type Locator, type Page } from '@playwright/test';
+
+import { createUser, openSignedIn } from '../support/accounts';
+import { deliverLetter, type DeliveryOptions } from '../support/incomingMail';
+
+export const CREDITOR_NAME = 'Aarlicht Energie AG';
+export const ORDINARY_IBAN = 'CH9300762011623852957';
+
+/** Opens the first invoice of the current segment whose row contains `rowText`. */
+export async function openInvoice(page: Page, rowText = CREDITOR_NAME) {
+  await page.getByRole('tab', { name: 'Invoices' }).click();
+  await page.getByRole('button', { name: rowText }).first().click();
+}
+
+/** Creates a user with one bill, signs in and opens the bill's invoice. */
+export async function openNewInvoice(
+  page: Page,
+  userOptions: Parameters<typeof createUser>[0],
+  letterOptions: DeliveryOptions = {},
+) {
+  const user = await createUser(userOptions);
+  const letter = await deliverLetter(user, {
+    senderName: CREDITOR_NAME,
+    ...letterOptions,
+  });
+  await openSignedIn(page, user);
+  await openInvoice(page);
+  return { user, ...letter };
+}
+
+export async function openSettingsEntry(page: Page, name: string) {
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await page.getByRole('button', { name }).click();
+}
+
+export function getPayButton(page: Page) {
+  return page.getByRole('button', { name: /^Pay (CHF|EUR)/ });
+}
+
+export async function confirmPayment(page: Page) {
+  await page.getByRole('button', { name: 'Confirm and pay' }).click();
+}
+
+export async function payInvoice(page: Page) {
+  await getPayButton(page).click();
+  await confirmPayment(page);
+}
+
+export async function expectInvoiceStatus(page: Page, status: string) {
+  const header = page.getByTestId('invoice-header').filter({ visible: true });
+  await expect(header.getByText(status, { exact: true })).toBeVisible({
+    timeout: 40_000,
+  });
+}
+
+/** Clicks `trigger`, and answers the consent page that it opens. */
+export async function answerConsentPage(
+  trigger: Locator,
+  decision: 'allow' | 'decline',
+) {
+  const popupPromise = trigger.page().waitForEvent('popup');
+  await trigger.click();
+  const consentPage = await popupPromise;
+  await consentPage.locator(`button[value="${decision}"]`).click();
+}

@@ -1,0 +1,147 @@
+import { screen } from '@testing-library/react-native';
+
+import {
+  buildInvoiceDetail,
+  buildInvoiceWarning,
+  buildScheduledDetail,
+} from '../../../../test/factories/payments';
+import { pressButton } from '../../../../test/formActions';
+import { renderInvoiceDetail } from '../../../../test/renderInvoiceDetail';
+
+const PAYMENTS_PATH = '/invoices/{invoice_id}/payments';
+
+async function openConfirmation(
+  options: Parameters<typeof renderInvoiceDetail>[0] = {},
+) {
+  const context = await renderInvoiceDetail(options);
+  context.server.respond('post', PAYMENTS_PATH, () =>
+    context.storeDetail(buildScheduledDetail()),
+  );
+  await pressButton(/^Pay (CHF|anyway)/);
+  const getPaymentBodies = () =>
+    context.server
+      .getRequests('post', PAYMENTS_PATH)
+      .map(request => request.body);
+  return { ...context, getPaymentBodies };
+}
+
+it('shows everything that is sent to the bank', async () => {
+  await openConfirmation({
+    detail: buildInvoiceDetail({ message: 'Contract 7712' }),
+  });
+
+  for (const text of [
+    'CHF 80.00',
+    'to Aarlicht Energie AG',
+    'CH44 3199 9123 0008 8901 2',
+    '21 00000 00003 13947 14300 09017',
+    'Contract 7712',
+    'Werkstrasse 4, 5000 Aarau, CH',
+    'Bank Aarhorn · 4821',
+    'Thursday, 15.01.2099',
+  ]) {
+    expect(await screen.findByText(text)).toBeOnTheScreen();
+  }
+});
+
+it('schedules the payment from the bank account for the due date', async () => {
+  const { getPaymentBodies } = await openConfirmation();
+
+  await pressButton('Confirm and pay');
+
+  expect(await screen.findByText('Payment scheduled')).toBeOnTheScreen();
+  expect(getPaymentBodies()).toEqual([
+    {
+      clientId: expect.any(String),
+      invoiceVersion: 1,
+      sourceType: 'bank',
+      bankAccountId: 'bank-account-1',
+      executionDate: '2099-01-15',
+      confirmedWarnings: [],
+    },
+  ]);
+});
+
+it('pays from the transaction account without a bank account id', async () => {
+  const { getPaymentBodies } = await openConfirmation({
+    bankAccounts: [],
+    account: { balanceChf: '80.00' },
+  });
+
+  await pressButton('Confirm and pay');
+
+  expect(getPaymentBodies()).toMatchObject([
+    { sourceType: 'transaction', bankAccountId: null },
+  ]);
+});
+
+it('confirms the duplicate warning after "Pay anyway"', async () => {
+  const warnings = [buildInvoiceWarning('possible_duplicate')];
+  const { getPaymentBodies } = await openConfirmation({
+    detail: buildInvoiceDetail({}, { warnings }),
+  });
+
+  await pressButton('Confirm and pay');
+
+  expect(getPaymentBodies()).toMatchObject([
+    { confirmedWarnings: ['possible_duplicate'] },
+  ]);
+});
+
+it('sends nothing when device authentication is cancelled', async () => {
+  const { services, getPaymentBodies } = await openConfirmation();
+  services.deviceAuthentication.authenticateUser.mockResolvedValue(false);
+
+  await pressButton('Confirm and pay');
+
+  expect(services.deviceAuthentication.authenticateUser).toHaveBeenCalledWith({
+    title: 'Pay CHF 80.00',
+    cancelLabel: 'Cancel',
+  });
+  expect(getPaymentBodies()).toEqual([]);
+});
+
+it('repeats the same request after a timeout', async () => {
+  const { server, getPaymentBodies } = await openConfirmation();
+  server.timeOut('post', PAYMENTS_PATH);
+  await pressButton('Confirm and pay');
+  await screen.findByText(/will not be paid twice/);
+
+  await pressButton('Confirm and pay');
+
+  const [firstBody, secondBody] = getPaymentBodies();
+  expect(secondBody).toEqual(firstBody);
+});
+
+it('confirms neither a version nor a warning that arrives while it is open', async () => {
+  const { emitChange, getPaymentBodies } = await openConfirmation();
+  await emitChange(
+    buildInvoiceDetail(
+      { version: 2 },
+      { warnings: [buildInvoiceWarning('new_iban')] },
+    ),
+  );
+  await screen.findByText('New IBAN for this creditor', {
+    includeHiddenElements: true,
+  });
+
+  await pressButton('Confirm and pay');
+
+  expect(getPaymentBodies()).toMatchObject([
+    { invoiceVersion: 1, confirmedWarnings: [] },
+  ]);
+});
+
+it('cannot be confirmed again after the server has refused it', async () => {
+  const { server } = await openConfirmation();
+  server.fail('post', PAYMENTS_PATH, 409, 'consent_expired');
+
+  await pressButton('Confirm and pay');
+
+  expect(
+    await screen.findByText(/connection to your bank has expired/),
+  ).toBeOnTheScreen();
+  expect(
+    screen.getByRole('button', { name: 'Confirm and pay' }),
+  ).toBeDisabled();
+});

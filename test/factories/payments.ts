@@ -1,0 +1,174 @@
+import type { BankAccount } from '../../src/api/bankAccounts';
+import type {
+  Invoice,
+  InvoiceDetail,
+  InvoiceSummary,
+  InvoiceWarning,
+} from '../../src/api/invoices';
+import type { Payment } from '../../src/api/payments';
+import type {
+  Movement,
+  TopUpInstructions,
+} from '../../src/api/transactionAccount';
+import { USER_ID } from './accounts';
+
+export const TOP_UP_INSTRUCTIONS: TopUpInstructions = {
+  recipient: {
+    name: 'Couvert AG',
+    street: 'Postweg',
+    buildingNumber: '1',
+    postalCode: '8049',
+    town: 'Zürich',
+  },
+  iban: 'CH1130997000100200884',
+  reference: '900000000000000042718003516',
+  qrCodeSvg: '<svg viewBox="0 0 1 1"><rect width="1" height="1"/></svg>',
+};
+
+/** An open invoice over CHF 80, read from a valid QR code. */
+export function buildInvoice(overrides: Partial<Invoice> = {}): Invoice {
+  return {
+    id: 'invoice-1',
+    version: 1,
+    status: 'open',
+    statusDate: null,
+    documentId: 'document-1',
+    document: { id: 'document-1', title: 'Electricity', hasThumbnail: false },
+    slipNumber: 1,
+    slipCount: 1,
+    creditorName: 'Aarlicht Energie AG',
+    creditorStreet: 'Werkstrasse',
+    creditorBuildingNumber: '4',
+    creditorPostalCode: '5000',
+    creditorTown: 'Aarau',
+    creditorCountry: 'CH',
+    iban: 'CH4431999123000889012',
+    reference: '210000000003139471430009017',
+    message: null,
+    amount: '80.00',
+    currency: 'CHF',
+    dueDate: '2099-01-15',
+    defaultExecutionDate: '2099-01-15',
+    extractionConfidence: 1,
+    needsCheck: false,
+    fieldsToCheck: [],
+    isOverdue: false,
+    isMarkedPaid: false,
+    isInTrash: false,
+    canEdit: true,
+    ...overrides,
+  };
+}
+
+export function buildInvoiceDetail(
+  invoice: Partial<Invoice> = {},
+  overrides: Partial<InvoiceDetail> = {},
+): InvoiceDetail {
+  return {
+    invoice: buildInvoice(invoice),
+    siblingInvoices: [],
+    fieldErrors: {},
+    warnings: [],
+    payment: null,
+    canPay: true,
+    canCancel: false,
+    ...overrides,
+  };
+}
+
+export function buildScheduledDetail(
+  overrides: Partial<InvoiceDetail> = {},
+): InvoiceDetail {
+  return buildInvoiceDetail(
+    {
+      version: 2,
+      status: 'scheduled',
+      statusDate: '2099-01-15',
+      canEdit: false,
+    },
+    { payment: buildPayment(), canPay: false, canCancel: true, ...overrides },
+  );
+}
+
+export function buildInvoiceSummary(
+  overrides: Partial<InvoiceSummary> = {},
+): InvoiceSummary {
+  return {
+    openCount: 0,
+    failedCount: 0,
+    overdueCount: 0,
+    openChf: '0.00',
+    overdueChf: '0.00',
+    openEur: '0.00',
+    overdueEur: '0.00',
+    periodTotals: [],
+    ...overrides,
+  };
+}
+
+export function buildInvoiceWarning(
+  kind: InvoiceWarning['kind'],
+): InvoiceWarning {
+  return {
+    kind,
+    earlierInvoice: {
+      id: 'invoice-0',
+      status: 'paid',
+      statusDate: '2026-12-18',
+      iban: 'CH9300762011623852957',
+      amount: '80.00',
+      currency: 'CHF',
+    },
+    earlierPayment: buildPayment({ id: 'payment-0', status: 'executed' }),
+  };
+}
+
+export function buildBankAccount(
+  overrides: Partial<BankAccount> = {},
+): BankAccount {
+  return {
+    id: 'bank-account-1',
+    bankId: 'aarhorn',
+    bankName: 'Bank Aarhorn',
+    ibanMasked: 'CH•• •••• 4821',
+    consentExpiresAt: '2027-04-04T10:00:00Z',
+    status: 'active',
+    ...overrides,
+  };
+}
+
+export function buildPayment(overrides: Partial<Payment> = {}): Payment {
+  return {
+    id: 'payment-1',
+    invoiceId: 'invoice-1',
+    status: 'pending',
+    sourceType: 'bank',
+    bankAccount: buildBankAccount(),
+    creditorName: 'Aarlicht Energie AG',
+    iban: 'CH4431999123000889012',
+    reference: '210000000003139471430009017',
+    amount: '80.00',
+    currency: 'CHF',
+    executionDate: '2099-01-15',
+    bankMessage: null,
+    confirmedBy: { id: USER_ID, name: 'Lena Brändli' },
+    createdAt: '2027-01-09T08:41:00Z',
+    acceptedAt: null,
+    sentAt: null,
+    settledAt: null,
+    ...overrides,
+  };
+}
+
+export function buildMovement(overrides: Partial<Movement> = {}): Movement {
+  return {
+    id: 'movement-1',
+    kind: 'topup',
+    amount: '300.00',
+    date: '2026-12-02',
+    reference: null,
+    creditorName: null,
+    invoiceId: null,
+    ...overrides,
+  };
+}

@@ -1,0 +1,47 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import type { BankAccount } from '../src/api/bankAccounts';
+import type { InvoiceDetail } from '../src/api/invoices';
+import { ACCOUNT_ID } from './factories/accounts';
+import { buildBankAccount, buildInvoiceDetail } from './factories/payments';
+import { createMockServer } from './mockServer';
+import type { AppOptions } from './prepareApp';
+import { renderApp } from './renderApp';
+
+interface InvoiceDetailOptions extends AppOptions {
+  detail?: InvoiceDetail;
+  bankAccounts?: BankAccount[];
+}
+
+/** Opens Invoice Detail in the whole app and waits until it has loaded. */
+export async function renderInvoiceDetail({
+  detail = buildInvoiceDetail(),
+  bankAccounts = [buildBankAccount()],
+  server = createMockServer(),
+  ...options
+}: InvoiceDetailOptions = {}) {
+  /** Serves `nextDetail` from now on, and returns it as the response of a mutation. */
+  function storeDetail(nextDetail: InvoiceDetail) {
+    server.respond('get', '/invoices/{invoice_id}', nextDetail);
+    return nextDetail;
+  }
+
+  async function emitChange(nextDetail: InvoiceDetail) {
+    storeDetail(nextDetail);
+    await server.emitAccountEvent({
+      type: 'invoice_changed',
+      accountId: ACCOUNT_ID,
+    });
+  }
+
+  storeDetail(detail);
+  server.respond('get', '/bank-accounts', { items: bankAccounts });
+  const context = await renderApp({
+    ...options,
+    server,
+    route: ['InvoiceDetail', { invoiceId: detail.invoice.id }],
+  });
+  await screen.findByRole('button', { name: 'More actions' });
+  await waitFor(() => expect(screen.queryByLabelText('Loading')).toBeNull());
+  return { ...context, storeDetail, emitChange };
+}
