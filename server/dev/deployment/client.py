@@ -91,7 +91,7 @@ class UserClient:
         )
 
     def connect_socket(self) -> socketio.SimpleClient:
-        socket = socketio.SimpleClient()
+        socket = socketio.SimpleClient(reconnection=False)
         url = f"http://127.0.0.1:{self.stack.socket_port}"
         socket.connect(url, auth={"token": self.token}, transports=["websocket"], wait_timeout=30)
         return socket

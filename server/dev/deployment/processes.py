@@ -38,9 +38,12 @@ class ManagedProcess:
         if self._process.returncode is not None:
             raise RuntimeError(f"{self.arguments} exited:\n{self.log_path.read_text()}")
 
+    def signal_group(self, signal_number: signal.Signals) -> None:
+        os.killpg(self.pid, signal_number)
+
     def kill_group(self) -> None:
         with suppress(ProcessLookupError):
-            os.killpg(self.pid, signal.SIGKILL)
+            self.signal_group(signal.SIGKILL)
         self._process.wait()
 
     def kill_and_restart(self) -> None:

@@ -4,11 +4,12 @@ import json
 import os
 import subprocess
 import sys
-from collections.abc import Sequence
-from contextlib import ExitStack
+from collections.abc import Iterator, Sequence
+from contextlib import ExitStack, contextmanager
 from dataclasses import dataclass
 from functools import partial
 from pathlib import Path
+from tempfile import TemporaryDirectory
 from typing import Self
 
 import requests
@@ -16,6 +17,7 @@ import trustme
 
 import dev
 from couvert.core.task_queue import Queue
+from dev.databases import create_temporary_database
 from dev.deployment.bank_adapter import open_fake_bank
 from dev.deployment.mail_relay import start_mail_relay
 from dev.deployment.processes import ManagedProcess, find_free_port, is_port_open
@@ -158,6 +160,17 @@ class ProductionStack:
     def _create_directory(self, name: str) -> Path:
         (self.directory / name).mkdir(parents=True, exist_ok=True)
         return self.directory / name
+
+
+@contextmanager
+def start_temporary_stack(topology: Topology) -> Iterator[ProductionStack]:
+    """Run a stack on a new database and directory, and delete both afterwards."""
+    with (
+        TemporaryDirectory() as directory,
+        create_temporary_database() as database_url,
+        ProductionStack(Path(directory), database_url, topology) as stack,
+    ):
+        yield stack
 
 
 def _build_gunicorn_command(port: int) -> list[str]:

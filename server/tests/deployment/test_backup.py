@@ -5,7 +5,7 @@ import subprocess
 from couvert.core.task_queue import Queue
 from dev.databases import create_temporary_database
 from dev.deployment.client import UserClient, register_user
-from dev.deployment.stack import ProductionStack, Topology
+from dev.deployment.stack import ProductionStack, Topology, start_temporary_stack
 from dev.letters.rendering import render_sample_bill
 
 TOPOLOGY = Topology(gunicorn_worker_count=1, worker_queues=(Queue.MAIL, Queue.DEFAULT))
@@ -31,10 +31,7 @@ def restore_backup(backup_directory, stack):
 
 def test_every_document_opens_after_a_restore(tmp_path):
     originals = [render_sample_bill(key) for key in ("electricity", "rent", "household_policy")]
-    with (
-        create_temporary_database() as database_url,
-        ProductionStack(tmp_path / "original", database_url, TOPOLOGY) as stack,
-    ):
+    with start_temporary_stack(TOPOLOGY) as stack:
         user = register_user(stack)
         paths = [f"/documents/{user.upload_file(pdf)['id']}/file" for pdf in originals]
         create_backup(stack, tmp_path / "backup")

@@ -5,8 +5,7 @@ import sys
 from pathlib import Path
 
 from couvert.core.task_queue import Queue
-from dev.databases import create_temporary_database
-from dev.deployment.stack import ProductionStack, Topology
+from dev.deployment.stack import Topology, start_temporary_stack
 from tests.support.main_job import run_main_job
 
 SERVER_DIRECTORY = Path(__file__).parents[2]
@@ -21,10 +20,7 @@ def run_main_job_after_installing(requirement, directory):
         worker_queues=(Queue.MAIL, Queue.DEFAULT, Queue.PAYMENTS),
         python_path=python_path,
     )
-    with (
-        create_temporary_database() as database_url,
-        ProductionStack(directory / "stack", database_url, topology) as stack,
-    ):
+    with start_temporary_stack(topology) as stack:
         return run_main_job(stack)
 
 

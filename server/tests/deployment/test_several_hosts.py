@@ -6,9 +6,8 @@ import pytest
 import requests
 
 from couvert.core.task_queue import Queue
-from dev.databases import create_temporary_database
 from dev.deployment.client import register_user
-from dev.deployment.stack import ProductionStack, Topology
+from dev.deployment.stack import Topology, start_temporary_stack
 from dev.letters.rendering import render_sample_bill
 from tests.support.main_job import run_main_job
 
@@ -20,11 +19,8 @@ TOPOLOGY = Topology(
 
 
 @pytest.fixture(scope="module")
-def stack(tmp_path_factory):
-    with (
-        create_temporary_database() as database_url,
-        ProductionStack(tmp_path_factory.mktemp("stack"), database_url, TOPOLOGY) as stack,
-    ):
+def stack():
+    with start_temporary_stack(TOPOLOGY) as stack:
         yield stack
 
 

@@ -6,10 +6,9 @@ from decimal import Decimal
 import pytest
 
 from couvert.core.task_queue import Queue
-from dev.databases import create_temporary_database
 from dev.deployment.client import register_user
 from dev.deployment.processes import wait_until
-from dev.deployment.stack import ProductionStack, Topology
+from dev.deployment.stack import Topology, start_temporary_stack
 from tests.factories.camt import build_camt, build_details, build_entry
 from tests.faults.workload import RECOVERY_TIMEOUT_SECONDS, Workload
 
@@ -37,11 +36,8 @@ def is_work_finished(user):
 
 
 @pytest.fixture(scope="module")
-def workload(tmp_path_factory):
-    with (
-        create_temporary_database() as database_url,
-        ProductionStack(tmp_path_factory.mktemp("stack"), database_url, TOPOLOGY) as stack,
-    ):
+def workload():
+    with start_temporary_stack(TOPOLOGY) as stack:
         user = register_user(stack)
         import_top_up(user, "20000.00")
         workload = Workload(stack, user)
