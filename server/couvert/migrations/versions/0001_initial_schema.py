@@ -454,6 +454,13 @@ def upgrade() -> None:
         postgresql_where=sa.text("is_term_list_outdated"),
     )
     op.create_index(
+        "ix_documents_partner",
+        "documents",
+        ["account_id", "sender_partner_id"],
+        unique=False,
+        postgresql_where=sa.text("deleted_at IS NULL"),
+    )
+    op.create_index(
         "ix_documents_postbox",
         "documents",
         ["account_id", "received_at", "id"],
@@ -568,7 +575,9 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("document_id", "tag_id", name=op.f("pk_document_tags")),
     )
-    op.create_index(op.f("ix_document_tags_tag_id"), "document_tags", ["tag_id"], unique=False)
+    op.create_index(
+        "ix_document_tags_tag", "document_tags", ["tag_id", "document_id"], unique=False
+    )
     op.create_table(
         "extraction_jobs",
         sa.Column("document_id", sa.Uuid(), nullable=False),
@@ -840,7 +849,7 @@ def downgrade() -> None:
     op.drop_index("ix_invoices_creditor", table_name="invoices")
     op.drop_table("invoices")
     op.drop_table("extraction_jobs")
-    op.drop_index(op.f("ix_document_tags_tag_id"), table_name="document_tags")
+    op.drop_index("ix_document_tags_tag", table_name="document_tags")
     op.drop_table("document_tags")
     op.drop_index(op.f("ix_document_events_document_id"), table_name="document_events")
     op.drop_index(op.f("ix_document_events_actor_id"), table_name="document_events")
@@ -866,6 +875,11 @@ def downgrade() -> None:
         "ix_documents_postbox",
         table_name="documents",
         postgresql_where=sa.text("deleted_at IS NULL AND archived_at IS NULL"),
+    )
+    op.drop_index(
+        "ix_documents_partner",
+        table_name="documents",
+        postgresql_where=sa.text("deleted_at IS NULL"),
     )
     op.drop_index(
         "ix_documents_outdated",
