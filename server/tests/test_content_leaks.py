@@ -98,7 +98,7 @@ def test_redis_receives_no_content(redis_traffic):
     traffic = "".join(redis_traffic)
     encoded_bodies = re.findall(r'"body": "([^"]+)"', traffic)
     task_bodies = "".join(base64.b64decode(body).decode() for body in encoded_bodies)
-    assert document_id in task_bodies
+    assert document_id.replace("-", "") in task_bodies
     assert find_secrets(traffic + task_bodies) == []
 
 

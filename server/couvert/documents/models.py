@@ -102,6 +102,12 @@ class Document(Base):
             postgresql_include=["term_list_version"],
             postgresql_where=text("deleted_at IS NULL"),
         ),
+        Index(
+            "ix_documents_partner",
+            "account_id",
+            "sender_partner_id",
+            postgresql_where=text("deleted_at IS NULL"),
+        ),
         Index("ix_documents_sender", "account_id", "sender_hash"),
         Index("ix_documents_outdated", "id", postgresql_where=text("is_term_list_outdated")),
     )
@@ -168,10 +174,11 @@ class Document(Base):
 
 class DocumentTag(Base):
     __tablename__ = "document_tags"
+    __table_args__ = (Index("ix_document_tags_tag", "tag_id", "document_id"),)
 
     document_id: Mapped[DocumentId] = mapped_column(primary_key=True)
     tag_id: Mapped[UUID] = mapped_column(
-        ForeignKey("tags.id", ondelete="CASCADE"), primary_key=True, index=True
+        ForeignKey("tags.id", ondelete="CASCADE"), primary_key=True
     )
     sequence_number: Mapped[SequenceNumber]
 

@@ -32,6 +32,15 @@ _VIEW_ORDER_COLUMNS = {
     DocumentView.ARCHIVE: Document.archived_at,
     DocumentView.TRASH: Document.deleted_at,
 }
+_LIST_OPTIONS = (
+    joinedload(Document.sender_partner).load_only(Partner.name),
+    joinedload(Document.assignee).load_only(User.name),
+    selectinload(Document.tags),
+    with_expression(
+        Document.comment_count,
+        select(func.count()).where(Comment.document_id == Document.id).scalar_subquery(),
+    ),
+)
 
 
 def get_document(account_id: UUID, document_id: UUID, *, for_update: bool = False) -> Document:
@@ -80,17 +89,10 @@ def check_not_in_trash(document: Document) -> None:
 
 def select_documents(account_id: UUID, user_id: UUID) -> Select[Document]:
     """Select the documents of `account_id` with everything that a list shows to `user_id`."""
-    comment_count = select(func.count()).where(Comment.document_id == Document.id).scalar_subquery()
     return (
         select(Document)
         .where(Document.account_id == account_id)
-        .options(
-            joinedload(Document.sender_partner).load_only(Partner.name),
-            joinedload(Document.assignee).load_only(User.name),
-            selectinload(Document.tags),
-            with_expression(Document.comment_count, comment_count),
-            with_expression(Document.is_unread, _is_unread_by(user_id)),
-        )
+        .options(*_LIST_OPTIONS, with_expression(Document.is_unread, _is_unread_by(user_id)))
         .execution_options(populate_existing=True)
     )
 

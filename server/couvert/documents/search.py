@@ -1,29 +1,33 @@
 """Full-text search: SQL applies the filters, and the decrypted term lists are tested in memory."""
 
 from dataclasses import dataclass
+from itertools import islice
 from uuid import UUID
 
 from sqlalchemy import ARRAY, BigInteger, ColumnElement, any_, func, literal, select
 from sqlalchemy.orm import undefer, with_expression
 
-from couvert.core.database import db
 from couvert.core.encrypted_types import EncryptedText
 from couvert.core.pagination import Page, apply_cursor, paginate
 from couvert.documents.models import Comment, Document
 from couvert.documents.queries import select_documents
 from couvert.documents.search_criteria import SearchCriteria, build_conditions
-from couvert.documents.term_lists import load_term_sets
+from couvert.documents.term_cache import load_term_table
 from couvert.search_terms.snippets import (
     TextSegment,
     compile_query_pattern,
     create_snippet,
     highlight_matches,
 )
-from couvert.search_terms.term_sets import find_matching_keys
 
 ORDER_COLUMNS = (Document.received_at, Document.id)
-# The newest documents fill a page for most words, so the others are read only when they do not.
-FIRST_BATCH_SIZE = 500
+
+_COMMENT_TEXTS = select(Comment.text).where(Comment.document_id == Document.id).scalar_subquery()
+_SNIPPET_OPTIONS = (
+    undefer(Document.text_content),
+    undefer(Document.mail_body),
+    with_expression(Document.comment_texts, func.array(_COMMENT_TEXTS, type_=ARRAY(EncryptedText))),
+)
 
 
 @dataclass(frozen=True)
@@ -42,15 +46,7 @@ def search_documents(
     statement = select_documents(account_id, user_id).where(*conditions)
     pattern = compile_query_pattern(criteria.query)
     if pattern:
-        comment_texts = select(Comment.text).where(Comment.document_id == Document.id)
-        statement = statement.options(
-            undefer(Document.text_content),
-            undefer(Document.mail_body),
-            with_expression(
-                Document.comment_texts,
-                func.array(comment_texts.scalar_subquery(), type_=ARRAY(EncryptedText)),
-            ),
-        )
+        statement = statement.options(*_SNIPPET_OPTIONS)
     page = paginate(statement, ORDER_COLUMNS, cursor, limit, descending=True)
     results = [
         SearchResult(
@@ -77,28 +73,15 @@ def resolve_criteria(
     conditions = build_conditions(account_id, criteria.filters)
     if not criteria.query.strip():
         return conditions
-    candidates = _list_candidate_versions(conditions, cursor)
-    matches = _filter_versions(candidates[:FIRST_BATCH_SIZE], criteria.query)
-    if max_count is None or len(matches) < max_count:
-        matches += _filter_versions(candidates[FIRST_BATCH_SIZE:], criteria.query)
-    versions = literal(matches[:max_count], ARRAY(BigInteger))
+    version_query = apply_cursor(
+        select(Document.term_list_version).where(*conditions),
+        ORDER_COLUMNS,
+        cursor,
+        descending=True,
+    )
+    matches = load_term_table(account_id, version_query).find_matching_keys(criteria.query)
+    versions = literal(list(islice(matches, max_count)), ARRAY(BigInteger))
     return [*conditions, Document.term_list_version == any_(versions)]
-
-
-def _list_candidate_versions(
-    conditions: list[ColumnElement[bool]], cursor: str | None
-) -> list[int]:
-    statement = select(Document.term_list_version).where(*conditions)
-    ordered = apply_cursor(statement, ORDER_COLUMNS, cursor, descending=True)
-    # One array is read several times faster than one row per document.
-    versions = func.array(ordered.scalar_subquery())
-    candidates: list[int] = db.session.scalars(select(versions)).one()
-    return candidates
-
-
-def _filter_versions(versions: list[int], query: str) -> list[int]:
-    matching_versions = find_matching_keys(query, load_term_sets(versions))
-    return [version for version in versions if version in matching_versions]
 
 
 def _list_snippet_sources(document: Document) -> list[str]:

@@ -76,6 +76,21 @@ def change_partner(document: Document, actor_id: UUID, partner_id: UUID | None) 
     emit_account_event(document.account_id, AccountEvent.PARTNER_CHANGED)
 
 
+def link_documents_by_name(partner: Partner) -> None:
+    """Link the earlier documents whose sender has the name of `partner`."""
+    unlinked_ids = (
+        select(Document.id)
+        .filter_by(account_id=partner.account_id, sender_hash=partner.name_hash)
+        .filter_by(sender_partner_id=None, is_partner_set_by_user=False)
+        # Two workers that each hold one of these documents would otherwise deadlock.
+        .with_for_update(key_share=True, skip_locked=True)
+    )
+    db.session.execute(
+        update(Document).where(Document.id.in_(unlinked_ids)).values(sender_partner_id=partner.id)
+    )
+    emit_account_event(partner.account_id, AccountEvent.PARTNER_CHANGED, partner.id)
+
+
 def update_partner(partner: Partner, details: PartnerDetails) -> None:
     """Change `partner`. Its documents are then found under the new name."""
     if details.name != partner.name:

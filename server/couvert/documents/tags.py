@@ -123,10 +123,11 @@ def _get_tag(account_id: UUID, tag_id: UUID) -> Tag:
 
 
 def _select_tags(account_id: UUID) -> Select[Tag]:
+    # Excluding the few documents in the trash is much faster than joining all the others.
+    trashed_ids = select(Document.id).where(Document.account_id == account_id, ~IS_NOT_IN_TRASH)
     document_count = (
         select(func.count())
-        .join_from(DocumentTag, Document)
-        .where(DocumentTag.tag_id == Tag.id, IS_NOT_IN_TRASH)
+        .where(DocumentTag.tag_id == Tag.id, DocumentTag.document_id.not_in(trashed_ids))
         .scalar_subquery()
     )
     return (

@@ -2,11 +2,10 @@
 
 from collections.abc import Sequence
 
-from couvert.accounts.events import AccountEvent, emit_account_event
 from couvert.core.file_storage import store_file
 from couvert.documents.models import Document
 from couvert.documents.queries import lock_documents
-from couvert.documents.senders import set_sender_name
+from couvert.documents.senders import link_documents_by_name, set_sender_name
 from couvert.documents.term_lists import index_document
 from couvert.extraction.naming import choose_sender
 from couvert.extraction.results import DocumentContent, Extraction, PaymentSlip
@@ -37,7 +36,7 @@ def save_content(document: Document, content: DocumentContent) -> None:
     set_sender_name(document, choose_sender(content.slips, document.sender_name))
     if not document.is_partner_set_by_user and (partner := _get_creditor(document, content.slips)):
         document.sender_partner = partner
-        emit_account_event(document.account_id, AccountEvent.PARTNER_CHANGED, partner.id)
+        link_documents_by_name(partner)
     index_document(document)
 
 

@@ -25,7 +25,7 @@ from couvert.extraction.naming import MAX_NAME_LENGTH, choose_title
 from couvert.extraction.text_cleanup import clean_line
 from couvert.ingestion.file_checks import check_incoming_file
 from couvert.ingestion.jobs import create_job
-from couvert.partners.matching import find_partner_by_email
+from couvert.partners.matching import find_sender
 
 
 @dataclass(frozen=True)
@@ -116,7 +116,7 @@ def _store_document(account_id: UUID, incoming: IncomingDocument, file_type: Fil
         source=incoming.source,
         title=title,
         received_at=get_now(),
-        sender_partner=find_partner_by_email(account_id, mail.sender_address),
+        sender_partner=find_sender(account_id, mail.sender_address, incoming.sender_name),
         file_name=clean_line(incoming.file_name)[:MAX_NAME_LENGTH] or title + file_type.extension,
         mime_type=file_type.value,
         size_bytes=len(incoming.content),

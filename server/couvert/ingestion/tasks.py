@@ -5,7 +5,7 @@ from uuid import UUID
 
 from celery.signals import worker_init
 
-from couvert.core.task_queue import Queue, celery
+from couvert.core.task_queue import celery
 from couvert.ingestion.jobs import enqueue_stale_jobs
 from couvert.ingestion.models import ExtractionStage
 
@@ -22,7 +22,7 @@ def extract_text_layer(document_id: UUID) -> None:
 
 
 # The limits allow for 500 pages at several seconds each.
-@celery.task(queue=Queue.OCR, soft_time_limit=59 * 60, time_limit=60 * 60)
+@celery.task(soft_time_limit=59 * 60, time_limit=60 * 60)
 def recognize_text(document_id: UUID) -> None:
     _run_stage(document_id, ExtractionStage.OCR)
 

@@ -16,10 +16,9 @@ from couvert.partners.models import Partner, PartnerKind
 from couvert.swiss_payments.iban import is_valid_iban
 
 
-def find_partner_by_email(account_id: UUID, email: str | None) -> Partner | None:
-    if not email:
-        return None
-    return _find_partner(account_id, Partner.email_hash == hash_address(account_id, email))
+def find_sender(account_id: UUID, email: str | None, name: str | None) -> Partner | None:
+    """Return the partner with `email`, else the one with `name`."""
+    return _find_by_email(account_id, email) or _find_by_name(account_id, name)
 
 
 def find_partner_by_iban(account_id: UUID, iban: str | None) -> Partner | None:
@@ -43,7 +42,7 @@ def get_or_create_creditor(
     valid_iban = iban if iban and is_valid_iban(iban) else None
     return (
         find_partner_by_iban(account_id, iban)
-        or _find_partner(account_id, Partner.name_hash == hash_sender_name(account_id, name))
+        or _find_by_name(account_id, name)
         or _find_company_by_email(account_id, sender_address)
         or create_partner(account_id, PartnerDetails(name, PartnerKind.COMPANY, valid_iban))
     )
@@ -51,8 +50,20 @@ def get_or_create_creditor(
 
 def _find_company_by_email(account_id: UUID, email: str | None) -> Partner | None:
     """A person who mails another creditor's bill has only forwarded it."""
-    partner = find_partner_by_email(account_id, email)
+    partner = _find_by_email(account_id, email)
     return partner if partner and partner.kind is PartnerKind.COMPANY else None
+
+
+def _find_by_email(account_id: UUID, email: str | None) -> Partner | None:
+    if not email:
+        return None
+    return _find_partner(account_id, Partner.email_hash == hash_address(account_id, email))
+
+
+def _find_by_name(account_id: UUID, name: str | None) -> Partner | None:
+    if not name:
+        return None
+    return _find_partner(account_id, Partner.name_hash == hash_sender_name(account_id, name))
 
 
 def _find_partner(account_id: UUID, condition: ColumnElement[bool]) -> Partner | None:

@@ -1,12 +1,11 @@
 """Marks a query's matches in original text.
 
-Folding changes offsets, so the query is instead unfolded into a pattern for the original text.
+Folding changes offsets. The text is therefore only simplified, character by character, and the
+query is unfolded into a pattern for the spellings that remain.
 """
 
 import re
-import string
 import unicodedata
-from collections import defaultdict
 from collections.abc import Sequence
 from dataclasses import dataclass
 
@@ -16,11 +15,32 @@ CONTEXT_BEFORE_LENGTH = 30
 CONTEXT_AFTER_LENGTH = 90
 ELLIPSIS = "…"
 
-_LATIN_CODE_POINTS = (*range(0xC0, 0x250), *range(0x1E00, 0x1F00))
+# Character classes beyond Latin-1 are slow to compile, so these rarer characters are replaced.
+_EXTENDED_LATIN_LETTERS = map(chr, [*range(0x100, 0x250), *range(0x1E00, 0x1F00)])
+_REPLACEMENTS = {
+    **{letter: fold_letters(letter)[0] for letter in _EXTENDED_LATIN_LETTERS},
+    **dict.fromkeys(APOSTROPHES, "'"),
+    **dict.fromkeys("–—", "-"),
+}
+_REPLACED_CHARACTER = re.compile(f"[{''.join(_REPLACEMENTS)}]")
+
 _TERM_UNIT = re.compile(r"ss|[aou]e|\.00$|.")
-_UNIT_PATTERNS = {".": "[.,]", ".00": r"[.,](?:00|[-\u2013\u2014]+)", "ss": "(?:ss|ß)"}
+_UNIT_PATTERNS = {
+    **dict.fromkeys(["a", "ae"], "[aàáâãäåæ]e?"),
+    **dict.fromkeys(["o", "oe"], "[oòóôõöø]e?"),
+    **dict.fromkeys(["u", "ue"], "[uùúûü]e?"),
+    "c": "[cç]",
+    "e": "[eèéêë]",
+    "i": "[iìíîï]",
+    "n": "[nñ]",
+    "s": "[sß]",
+    "ss": "(?:ss|ß)",
+    "y": "[yýÿ]",
+    ".": "[.,]",
+    ".00": "[.,](?:00|-+)",
+}
 _LETTER_SEPARATOR = r"(?:-\s?)?"
-_DIGIT_SEPARATOR = rf"[-/.,\s{APOSTROPHES}]?"
+_DIGIT_SEPARATOR = r"[-/.,'\s]?"
 
 
 @dataclass(frozen=True)
@@ -29,71 +49,52 @@ class TextSegment:
     is_match: bool
 
 
-def _list_spellings() -> dict[str, str]:
-    """Map each ASCII letter to the Latin letters whose folded form starts with it."""
-    spellings = defaultdict(str, {letter: letter for letter in string.ascii_lowercase})
-    for character in map(chr, _LATIN_CODE_POINTS):
-        if character.islower():
-            spellings[fold_letters(character)[0]] += character
-    return dict(spellings)
-
-
-_SPELLINGS = _list_spellings()
-
-
 def compile_query_pattern(query: str) -> re.Pattern[str] | None:
-    """Return a pattern for any term of `query` in unfolded text, or None if it has no term."""
+    """Return a pattern for any term of `query` in simplified text, or None if it has no term."""
     variants = {variant for term in split_query(query) for variant in get_variants(term)}
-    if not variants:
-        return None
     patterns = dict.fromkeys(map(_unfold_term, sorted(variants, key=len, reverse=True)))
-    return re.compile("|".join(patterns), re.IGNORECASE)
+    return re.compile("|".join(patterns)) if patterns else None
 
 
 def highlight_matches(text: str, pattern: re.Pattern[str] | None) -> list[TextSegment]:
     """Split `text` into the segments that match `pattern` and those between them."""
     segments = []
     position = 0
-    for match in pattern.finditer(text) if pattern else ():
-        segments += [
-            TextSegment(text[position : match.start()], False),
-            TextSegment(match[0], True),
-        ]
+    for match in pattern.finditer(_simplify_text(text)) if pattern else ():
+        segments.append(TextSegment(text[position : match.start()], is_match=False))
+        segments.append(TextSegment(text[match.start() : match.end()], is_match=True))
         position = match.end()
-    segments.append(TextSegment(text[position:], False))
+    segments.append(TextSegment(text[position:], is_match=False))
     return [segment for segment in segments if segment.text]
 
 
 def create_snippet(texts: Sequence[str], pattern: re.Pattern[str]) -> list[TextSegment]:
     """Return one highlighted line around the first match in `texts`. Without one it is empty."""
     for text in texts:
-        if match := pattern.search(unicodedata.normalize("NFKC", text)):
-            return highlight_matches(_extract_context(match), pattern)
+        composed_text = unicodedata.normalize("NFKC", text)
+        if match := pattern.search(_simplify_text(composed_text)):
+            return highlight_matches(_extract_context(composed_text, *match.span()), pattern)
     return []
 
 
-def _extract_context(match: re.Match[str]) -> str:
-    text = match.string
-    start = max(match.start() - CONTEXT_BEFORE_LENGTH, 0)
-    end = match.end() + CONTEXT_AFTER_LENGTH
-    before, after = text[start : match.start()], text[match.end() : end]
+def _simplify_text(text: str) -> str:
+    """Return `text` in lower case and with `_REPLACEMENTS` applied. Offsets stay the same."""
+    return _REPLACED_CHARACTER.sub(lambda match: _REPLACEMENTS[match[0]], text).lower()
+
+
+def _extract_context(text: str, match_start: int, match_end: int) -> str:
+    start = max(match_start - CONTEXT_BEFORE_LENGTH, 0)
+    end = match_end + CONTEXT_AFTER_LENGTH
+    before, after = text[start:match_start], text[match_end:end]
     if start > 0:
         before = ELLIPSIS + re.sub(r"^\S+(?=\s)", "", before)
     if end < len(text):
         after = re.sub(r"(?<=\s)\S+$", "", after) + ELLIPSIS
-    return " ".join(f"{before}{match[0]}{after}".split())
+    return " ".join(f"{before}{text[match_start:match_end]}{after}".split())
 
 
 def _unfold_term(term: str) -> str:
     separator = _LETTER_SEPARATOR if term.isalpha() else _DIGIT_SEPARATOR
-    pattern = separator.join(map(_unfold_unit, _TERM_UNIT.findall(term)))
+    pattern = separator.join(_UNIT_PATTERNS.get(unit, unit) for unit in _TERM_UNIT.findall(term))
     # "konto" must not take the first letter of "eröffnung" for part of an umlaut.
     return pattern if term.endswith("e") else pattern.removesuffix("e?")
-
-
-def _unfold_unit(unit: str) -> str:
-    if unit in _UNIT_PATTERNS:
-        return _UNIT_PATTERNS[unit]
-    letter = unit[0]
-    spellings = f"[{_SPELLINGS.get(letter, letter)}]"
-    return f"{spellings}e?" if letter in "aou" else spellings

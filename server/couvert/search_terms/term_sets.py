@@ -1,64 +1,71 @@
-"""The stored form of a document's terms, and the test of a query against it.
+"""The stored form of a document's terms, and the test of a query against many documents.
 
-A serialized term set is a signature followed by the terms, separated by spaces. The signature is
-a Bloom filter of the terms' byte trigrams. One integer operation on it rules out most documents,
-so that a search scans the terms of the others only.
+A term set is a signature followed by the terms, separated by spaces. The signature is a Bloom
+filter of the terms' byte n-grams. It rules out most documents, so that a search scans the terms
+of the others only.
 """
 
 import zlib
-from collections.abc import Iterable
-from typing import NamedTuple
+from collections.abc import Iterable, Iterator, Mapping
+
+import numpy as np
+from numpy.typing import NDArray
 
 from couvert.search_terms.folding import extract_terms, get_variants, split_query
 
-SIGNATURE_BYTES = 512
-_GRAM_LENGTH = 3
+SIGNATURE_BYTES = 1024
+# Short terms need the trigrams. Alone, they let through 50 times as many documents.
+_GRAM_LENGTHS = (3, 5)
 
 
-class TermSet(NamedTuple):
-    signature: int
-    terms: bytes
-
-
-def serialize_terms(text: str) -> bytes:
+def create_term_set(text: str) -> bytes:
     terms = sorted(term.encode() for term in extract_terms(text))
-    return _compute_signature(terms).to_bytes(SIGNATURE_BYTES) + b" ".join(terms)
+    return _compute_signature(terms) + b" ".join(terms)
 
 
-def deserialize_terms(data: bytes) -> TermSet:
-    return TermSet(int.from_bytes(data[:SIGNATURE_BYTES]), data[SIGNATURE_BYTES:])
+class TermTable:
+    """Term sets by key, with their signatures as the rows of one matrix."""
+
+    def __init__(self, term_sets: Mapping[int, bytes]) -> None:
+        self._keys = list(term_sets)
+        self._term_sets = list(term_sets.values())
+        signatures = b"".join(term_set[:SIGNATURE_BYTES] for term_set in self._term_sets)
+        self._signatures = np.frombuffer(signatures, np.uint8).reshape(-1, SIGNATURE_BYTES)
+
+    def find_matching_keys(self, query: str) -> Iterator[int]:
+        """Yield, in order, the keys of the term sets that contain every term of `query`.
+
+        A `query` without letters and digits matches nothing.
+        """
+        terms = [[text.encode() for text in get_variants(term)] for term in split_query(query)]
+        row_indexes = np.arange(len(self._keys) if terms else 0)
+        for variants in terms:
+            candidates = [self._filter_by_signature(row_indexes, variant) for variant in variants]
+            row_indexes = row_indexes[np.isin(row_indexes, np.concatenate(candidates))]
+        for index in row_indexes.tolist():
+            if all(_contains_any(self._term_sets[index], variants) for variants in terms):
+                yield self._keys[index]
+
+    def _filter_by_signature(self, row_indexes: NDArray[np.intp], term: bytes) -> NDArray[np.intp]:
+        """Keep the rows whose signature has every bit of the signature of `term`."""
+        signature = np.frombuffer(_compute_signature([term]), np.uint8)
+        for column_index in np.flatnonzero(signature):
+            bits = signature[column_index]
+            row_indexes = row_indexes[self._signatures[row_indexes, column_index] & bits == bits]
+        return row_indexes
 
 
-def find_matching_keys(query: str, term_sets: dict[int, TermSet]) -> set[int]:
-    """Return the keys of the `term_sets` that contain every term of `query`.
-
-    A `query` without letters and digits matches nothing.
-    """
-    candidates = term_sets
-    matches: dict[int, TermSet] = {}
-    # The longest term is the most selective one.
-    for term in sorted(split_query(query), key=len, reverse=True):
-        matches = {}
-        for variant in get_variants(term):
-            matches |= _filter_by_substring(candidates, variant.encode())
-        candidates = matches
-    return set(matches)
+def _contains_any(term_set: bytes, substrings: Iterable[bytes]) -> bool:
+    return any(term_set.find(substring, SIGNATURE_BYTES) >= 0 for substring in substrings)
 
 
-def _filter_by_substring(term_sets: dict[int, TermSet], substring: bytes) -> dict[int, TermSet]:
-    required_bits = _compute_signature([substring])
-    return {
-        key: term_set
-        for key, term_set in term_sets.items()
-        if term_set.signature & required_bits == required_bits and substring in term_set.terms
-    }
-
-
-def _compute_signature(terms: Iterable[bytes]) -> int:
+def _compute_signature(terms: Iterable[bytes]) -> bytes:
     grams = {
-        term[start : start + _GRAM_LENGTH]
+        term[start : start + length]
         for term in terms
-        for start in range(len(term) - _GRAM_LENGTH + 1)
+        for length in _GRAM_LENGTHS
+        for start in range(len(term) - length + 1)
     }
-    bit_indexes = {zlib.crc32(gram) % (SIGNATURE_BYTES * 8) for gram in grams}
-    return sum(1 << index for index in bit_indexes)
+    bits = np.zeros(SIGNATURE_BYTES * 8, np.bool_)
+    bits[[zlib.crc32(gram) % bits.size for gram in grams]] = True
+    return np.packbits(bits).tobytes()

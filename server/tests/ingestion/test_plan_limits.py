@@ -1,21 +1,16 @@
-from concurrent.futures import ThreadPoolExecutor
-from threading import Barrier
+from functools import partial
 from uuid import uuid4
 
 from tests.factories.accounts import create_account, create_business_account, create_client
+from tests.support.concurrency import run_concurrently
 from tests.support.documents import get_error, list_items, upload_file
 
 
 def upload_simultaneously(account, client_ids):
-    clients = [create_client(account) for _ in client_ids]
-    barrier = Barrier(len(client_ids))
-
-    def upload_after_barrier(client, client_id):
-        barrier.wait()
-        return upload_file(client, clientId=client_id).status_code
-
-    with ThreadPoolExecutor(len(client_ids)) as executor:
-        return list(executor.map(upload_after_barrier, clients, client_ids))
+    uploads = [
+        partial(upload_file, create_client(account), clientId=client_id) for client_id in client_ids
+    ]
+    return [response.status_code for response in run_concurrently(uploads)]
 
 
 def test_upload_after_the_25th_is_refused():

@@ -1,5 +1,4 @@
 import smtplib
-import socket
 import ssl
 
 import pytest
@@ -9,6 +8,7 @@ import trustme
 from couvert.core.config import SmtpSettings
 from couvert.core.database import CallbackSession
 from couvert.ingestion.smtp_server import start_smtp_server
+from dev.deployment.processes import find_free_port
 from tests.factories.accounts import create_account, create_business_account, create_client
 from tests.factories.incoming import create_message
 from tests.support.documents import get_detail, list_items, list_titles
@@ -23,8 +23,7 @@ CERTIFICATE_AUTHORITY = trustme.CA()
 def smtp_port(shared_app, tmp_path_factory):
     pem_file = tmp_path_factory.mktemp("tls") / "server.pem"
     CERTIFICATE_AUTHORITY.issue_cert(HOST).private_key_and_cert_chain_pem.write_to_path(pem_file)
-    with socket.create_server((HOST, 0)) as probe:
-        port = probe.getsockname()[1]
+    port = find_free_port()
     settings = SmtpSettings(
         smtp_host=HOST,
         smtp_port=port,

@@ -46,6 +46,13 @@ def test_partners_are_listed_alphabetically_with_document_counts(account, client
     ]
 
 
+def test_added_partner_gets_the_documents_with_its_name(account, client):
+    create_document(account, sender_name="GARAGE RIETWYL")
+    create_document(account, sender_name="Garage Rietwyl", is_partner_set_by_user=True)
+
+    assert client.post("/partners", json=PARTNER).json["documentCount"] == 1
+
+
 def test_document_is_found_under_the_partner_that_the_user_chose(account, client):
     document = create_document(account, title="Scan")
     partner = create_partner(account, "Seeholm")

@@ -1,14 +1,12 @@
-from concurrent.futures import ThreadPoolExecutor
-from threading import Barrier
-
 from couvert.core.database import db
 from couvert.partners.directory import list_partners
 from couvert.partners.matching import get_or_create_creditor
 from couvert.partners.models import PartnerKind
 from tests.factories.accounts import create_account
-from tests.factories.documents import create_partner
+from tests.factories.documents import create_document, create_partner
 from tests.factories.incoming import create_message, render_bill
 from tests.factories.payments import QR_IBAN, REGULAR_IBAN
+from tests.support.concurrency import run_concurrently
 from tests.support.documents import get_detail, receive_message, upload_file
 from tests.support.tasks import run_queued_tasks
 
@@ -32,9 +30,23 @@ def test_bill_is_linked_by_iban(account):
 
 
 def test_mail_is_linked_by_its_sender_address_in_any_case(account):
-    partner = create_partner(account, email="Service@Firnova.example")
+    partner = create_partner(account, "Insurer", email="Service@Firnova.example")
 
     assert receive_message(account, create_message()).sender_partner == partner
+
+
+def test_mail_is_linked_by_its_sender_name(account):
+    partner = create_partner(account, "Firnova Versicherungen")
+
+    assert receive_message(account, create_message()).sender_partner == partner
+
+
+def test_new_creditor_gets_the_earlier_documents_with_its_name(account):
+    letter = create_document(account, sender_name="Aarlicht Energie AG")
+
+    receive_bill(account)
+
+    assert letter.sender_partner.iban == "CH9300762011623852957"
 
 
 def test_bill_is_linked_to_the_company_that_mailed_it(account):
@@ -75,16 +87,13 @@ def test_extraction_keeps_the_partner_that_the_user_chose(account, client):
 
 
 def test_concurrent_workers_create_a_creditor_once(app, account):
-    account_id, barrier = account.id, Barrier(5)
+    account_id = account.id
 
-    def link_creditor(_index):
+    def link_creditor():
         with app.app_context():
-            db.session.connection()
-            barrier.wait()
             get_or_create_creditor(account_id, "Aarlicht Energie AG", REGULAR_IBAN, None)
             db.session.commit()
 
-    with ThreadPoolExecutor(5) as executor:
-        list(executor.map(link_creditor, range(5)))
+    run_concurrently([link_creditor] * 5)
 
     assert len(list_partners(account_id)) == 1

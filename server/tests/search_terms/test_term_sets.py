@@ -3,11 +3,18 @@ from hypothesis import given
 from hypothesis import strategies as st
 
 from couvert.search_terms.folding import extract_terms, get_variants, split_query
-from couvert.search_terms.term_sets import deserialize_terms, find_matching_keys, serialize_terms
+from couvert.search_terms.term_sets import TermTable, create_term_set
 
 
 def is_match(query, text):
-    return find_matching_keys(query, {1: deserialize_terms(serialize_terms(text))}) == {1}
+    return list(TermTable({1: create_term_set(text)}).find_matching_keys(query)) == [1]
+
+
+def test_matching_keys_keep_the_order_of_the_table():
+    texts = {7: "Herr Mueller", 3: "Frau Meier", 5: "Frau Müller"}
+    table = TermTable({key: create_term_set(text) for key, text in texts.items()})
+
+    assert list(table.find_matching_keys("mueller")) == [7, 5]
 
 
 @pytest.mark.parametrize("query", ["muller", "Mueller", "MÜLLER", "Mu\u0308ller"])

@@ -32,9 +32,10 @@ def list_partners() -> dict[str, object]:
 @blueprint.arguments(PartnerInputSchema)
 @blueprint.response(201, PartnerSchema)
 def create_partner(body: PartnerInput) -> dict[str, object]:
-    """Add a partner. Later documents are linked to it by IBAN or e-mail address."""
+    """Add a partner. Documents are linked to it by IBAN, e-mail address or name."""
     partner = directory.create_partner(get_current_membership().account_id, PartnerDetails(**body))
-    return describe_partner(partner, document_count=0)
+    senders.link_documents_by_name(partner)
+    return _describe_partners([partner])[0]
 
 
 @blueprint.get("/partners/<uuid:partner_id>")
