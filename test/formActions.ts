@@ -1,4 +1,8 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import {
+  fireEventAsync,
+  screen,
+  userEvent,
+} from '@testing-library/react-native';
 
 /** Replaces the text of each field, found by its label, and leaves the field. */
 export async function fillFields(
@@ -7,6 +11,14 @@ export async function fillFields(
   for (const [label, value] of Object.entries(valuesByLabel)) {
     await userEvent.paste(await screen.findByLabelText(label), value);
   }
+}
+
+/** Enters `code` without leaving the field, which the automatic submission can unmount. */
+export async function enterCode(code: string): Promise<void> {
+  await fireEventAsync.changeText(
+    await screen.findByLabelText('6-digit code'),
+    code,
+  );
 }
 
 export async function pressButton(name: string | RegExp): Promise<void> {

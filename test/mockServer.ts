@@ -164,7 +164,7 @@ export function createMockServer() {
         .map(describeRequest);
     },
 
-    async emitAccountEvent(event: AccountEvent) {
+    async emitAccountEvent(event: AccountEvent & { resourceId?: string }) {
       await act(async () => emitSocketEvent('account_event', event));
     },
   };

@@ -24,13 +24,13 @@ jest.mock('socket.io-client', () => ({
   io: jest.requireActual('./mockSocket').createMockSocket,
 }));
 
-/** Development-only warnings from @gorhom/bottom-sheet, which targets Reanimated 3. */
-const BOTTOM_SHEET_WARNINGS =
-  /Dependencies should only be used on the web|scrollable node handle/i;
+/** Development-only warnings: the sheet targets Reanimated 3, and scroll views have no native tag. */
+const LIBRARY_WARNINGS =
+  /Dependencies should only be used on the web|scrollable node handle|animatedRef is not initialized in useScrollOffset/i;
 
 const logWarning = console.warn;
 console.warn = (message, ...details) => {
-  if (!BOTTOM_SHEET_WARNINGS.test(String(message))) {
+  if (!LIBRARY_WARNINGS.test(String(message))) {
     logWarning(message, ...details);
   }
 };

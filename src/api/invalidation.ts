@@ -6,8 +6,16 @@ import {
   ACCOUNTS_KEY,
   createAccountKey,
 } from './queryKeys';
+import type { Schemas } from './types';
 
-const RESOURCES_BY_EVENT_TYPE = {
+export type AccountEvent = Pick<Schemas['AccountEvent'], 'type' | 'accountId'>;
+
+export type AccountEventType = AccountEvent['type'];
+
+const RESOURCES_BY_EVENT_TYPE: Record<
+  AccountEventType,
+  (AccountResource | 'accounts')[]
+> = {
   document_changed: [
     'documents',
     'search',
@@ -24,19 +32,11 @@ const RESOURCES_BY_EVENT_TYPE = {
   member_changed: ['members', 'accounts'],
   account_changed: ['accounts'],
   membership_revoked: ['accounts'],
-} satisfies Record<string, (AccountResource | 'accounts')[]>;
-
-export type AccountEventType = keyof typeof RESOURCES_BY_EVENT_TYPE;
+};
 
 export const ACCOUNT_EVENT_TYPES = Object.keys(
   RESOURCES_BY_EVENT_TYPE,
 ) as AccountEventType[];
-
-export interface AccountEvent {
-  type: AccountEventType;
-  accountId: string;
-  resourceId?: string | null;
-}
 
 /** Invalidates, once each, the queries of `accountId` that `eventTypes` make stale. */
 export async function invalidateAfterEvent(

@@ -33,7 +33,7 @@ export function buildAccount(overrides: Partial<Account> = {}): Account {
     starterUploadsUsed: 0,
     starterUploadLimit: 25,
     storageUsedBytes: 0,
-    storageLimitBytes: 1_000_000_000,
+    storageLimitBytes: 1024 ** 3,
     planAllowsRedirecting: false,
     redirectStatus: 'off',
     redirectCode: 'K7M2X9QF',

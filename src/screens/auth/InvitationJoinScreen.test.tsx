@@ -7,7 +7,7 @@ import {
   CHALLENGE,
   SESSION,
 } from '../../../test/factories/accounts';
-import { fillFields, pressButton } from '../../../test/formActions';
+import { enterCode, fillFields, pressButton } from '../../../test/formActions';
 import { createMockServer } from '../../../test/mockServer';
 import { renderApp, type RenderAppOptions } from '../../../test/renderApp';
 import type { Invitation } from '../../api/invitations';
@@ -76,7 +76,7 @@ it('reopens after an invitee with a login has signed in', async () => {
   await pressButton('Sign in to accept');
   await fillFields({ Password: 'long password' });
   await pressButton('Sign in');
-  await fillFields({ '6-digit code': '482719' });
+  await enterCode('482719');
 
   expect(
     await screen.findByText(/Your password stays the same/),

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { CHALLENGE, SESSION } from '../../../test/factories/accounts';
-import { fillFields, pressButton } from '../../../test/formActions';
+import { enterCode, fillFields, pressButton } from '../../../test/formActions';
 import { renderApp } from '../../../test/renderApp';
 
 function renderSignIn() {
@@ -67,7 +67,7 @@ describe('code step', () => {
     const { server } = await renderCodeStep();
     server.respond('post', '/auth/sign-in/confirm', SESSION);
 
-    await fillFields({ '6-digit code': '482 719' });
+    await enterCode('482 719');
 
     expect(await screen.findByText('Hello, Lena')).toBeOnTheScreen();
     expect(server.getRequests('post', '/auth/sign-in/confirm')[0].body).toEqual(
@@ -79,7 +79,7 @@ describe('code step', () => {
     const { server, services } = await renderCodeStep();
     server.respond('post', '/auth/sign-in/confirm', SESSION);
 
-    await fillFields({ '6-digit code': '482719' });
+    await enterCode('482719');
 
     await screen.findByText('Hello, Lena');
     expect(await services.secureStore.getItem('session.token')).toBe(
@@ -93,7 +93,7 @@ describe('code step', () => {
       code: 'wrong_code',
     });
 
-    await fillFields({ '6-digit code': '000000' });
+    await enterCode('000000');
 
     await screen.findByText('This code is not correct');
     expect(screen.getByLabelText('6-digit code')).toHaveDisplayValue('');

@@ -66,6 +66,9 @@ export function BusinessAccountScreen() {
                     <MemberRow
                       key={member.id}
                       member={member}
+                      reservesChevronSpace={members.some(
+                        ({ canManage }) => canManage,
+                      )}
                       onPress={
                         member.canManage
                           ? () => setSelectedMemberId(member.id)

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import type { Member } from '../../api/members';
 import { Avatar } from '../../components/ui/Avatar';
 import { IconTile } from '../../components/ui/IconTile';
@@ -14,10 +15,16 @@ const ROLE_TONES = {
 
 interface MemberRowProps {
   member: Member;
+  /** Aligns the pill of a row without a chevron with the pills of rows that have one. */
+  reservesChevronSpace: boolean;
   onPress?: () => void;
 }
 
-export function MemberRow({ member, onPress }: MemberRowProps) {
+export function MemberRow({
+  member,
+  reservesChevronSpace,
+  onPress,
+}: MemberRowProps) {
   const { t } = useTranslation();
   const name = member.name ?? member.email;
   const rowProps = {
@@ -56,11 +63,17 @@ export function MemberRow({ member, onPress }: MemberRowProps) {
       }
       subtitle={member.email}
       trailing={
-        <StatusPill
-          tone={ROLE_TONES[member.role]}
-          label={t(`common.roles.${member.role}`)}
-        />
+        <View style={reservesChevronSpace && !onPress && styles.chevronSpace}>
+          <StatusPill
+            tone={ROLE_TONES[member.role]}
+            label={t(`common.roles.${member.role}`)}
+          />
+        </View>
       }
     />
   );
 }
+
+const styles = StyleSheet.create({
+  chevronSpace: { marginRight: 26 },
+});

@@ -4,7 +4,7 @@ import {
   buildBusinessAccount,
   buildProfile,
 } from '../../../test/factories/accounts';
-import { fillFields, pressButton } from '../../../test/formActions';
+import { enterCode, fillFields, pressButton } from '../../../test/formActions';
 import { renderApp } from '../../../test/renderApp';
 
 const UNVERIFIED = {
@@ -27,7 +27,7 @@ it("removes the banner after the letter's code", async () => {
   server.respond('post', '/me/address/verification', buildProfile());
   server.respond('get', '/accounts', { items: [buildAccount()] });
 
-  await fillFields({ '6-digit code': '482719' });
+  await enterCode('482719');
   await pressButton('Done');
 
   expect(await screen.findByText('Verified')).toBeOnTheScreen();

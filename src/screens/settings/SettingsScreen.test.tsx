@@ -34,7 +34,7 @@ it.each([
 );
 
 it('shows the used storage', async () => {
-  await renderSettings({ account: { storageUsedBytes: 1_200_000 } });
+  await renderSettings({ account: { storageUsedBytes: 1_258_291 } });
 
   expect(screen.getByText('1.2 MB of 1 GB')).toBeOnTheScreen();
 });

@@ -1,0 +1,46 @@
+import { expect, test } from '@playwright/test';
+import {
+  BUSINESS_NAME,
+  createBusiness,
+  createEmailAddress,
+  expectActiveAccount,
+  fillFields,
+  getButton,
+  NEW_PASSWORD,
+  openSettingsRow,
+  waitForInvitationUrl,
+} from '../actions/accounts';
+import { addMember, createUser, openSignedIn } from '../support/accounts';
+import { deliverLetter } from '../support/incomingMail';
+
+test('an invitee sets a password and sees the business postbox without an address step', async ({
+  page,
+  browser,
+}) => {
+  const { business } = await createBusiness();
+  const admin = await createUser();
+  await addMember(business, admin, { role: 'admin' });
+  const letter = await deliverLetter(business);
+  const email = createEmailAddress('eva');
+
+  await openSignedIn(page, admin, business);
+  await openSettingsRow(page, 'Business Account Management');
+  await getButton(page, 'Invite by e-mail').click();
+  await fillFields(page, { 'E-mail': email });
+  await getButton(page, 'Send invitation').click();
+
+  const inviteePage = await browser.newPage();
+  await inviteePage.goto(await waitForInvitationUrl(email));
+  await inviteePage.getByRole('link', { name: 'Open the Couvert app' }).click();
+  await expect(inviteePage.getByText('Role: Member')).toBeVisible();
+  await fillFields(inviteePage, {
+    'Full name': 'Eva Tschudi',
+    'Choose a password': NEW_PASSWORD,
+  });
+  await getButton(inviteePage, 'Join business account').click();
+
+  await expectActiveAccount(inviteePage, BUSINESS_NAME);
+  await expect(inviteePage.getByText(letter.title)).toBeVisible();
+  await expect(page.getByText('Eva Tschudi')).toBeVisible();
+  await inviteePage.close();
+});

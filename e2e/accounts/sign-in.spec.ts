@@ -1,0 +1,102 @@
+import { expect, test } from '@playwright/test';
+import {
+  expectActiveAccount,
+  fillFields,
+  getButton,
+  NEW_PASSWORD,
+  openSettingsRow,
+  pressRow,
+  submitSignIn,
+} from '../actions/accounts';
+import {
+  createApiClient,
+  createUser,
+  openSignedIn,
+  type TestUser,
+} from '../support/accounts';
+import { API_URL } from '../support/addresses';
+import { waitForMailCode } from '../support/outgoingMail';
+
+async function getSessionStatus(user: TestUser) {
+  return (await createApiClient(user).get('/me', { validateStatus: null }))
+    .status;
+}
+
+test('an e-mail address signs in with capitals and outer spaces', async ({
+  page,
+}) => {
+  const user = await createUser({ name: 'Lena Brändli' });
+  await page.goto('/');
+  await getButton(page, 'Sign in').click();
+
+  await submitSignIn(page, { ...user, email: ` ${user.email.toUpperCase()} ` });
+
+  await expect(page.getByText('Hello, Lena')).toBeVisible();
+});
+
+test('a password reset signs out the other phone', async ({
+  page,
+  browser,
+}) => {
+  const user = await createUser();
+  const otherPhone = await browser.newPage();
+  await openSignedIn(otherPhone, user);
+  await expectActiveAccount(otherPhone, 'Private');
+
+  await page.goto('/');
+  await getButton(page, 'Sign in').click();
+  await getButton(page, 'Forgot your password?').click();
+  await fillFields(page, { 'E-mail': user.email });
+  await getButton(page, 'Send code').click();
+  await fillFields(page, {
+    '6-digit code': await waitForMailCode(user.email),
+    'New password': NEW_PASSWORD,
+  });
+  await getButton(page, 'Save and sign in').click();
+  await pressRow(page, user.name);
+
+  await otherPhone.reload();
+  await expect(getButton(otherPhone, 'Register')).toBeVisible();
+  await otherPhone.close();
+});
+
+test('a changed password works at the next sign-in', async ({ page }) => {
+  const user = await createUser({ name: 'Lena Brändli' });
+  await openSignedIn(page, user);
+
+  await openSettingsRow(page, 'Change password');
+  await fillFields(page, {
+    'Current password': user.password,
+    'New password': NEW_PASSWORD,
+  });
+  await getButton(page, 'Save').click();
+  await getButton(page, 'Sign out').click();
+  await getButton(page, 'Sign in').click();
+  await submitSignIn(page, { ...user, password: NEW_PASSWORD });
+
+  await expect(page.getByText('Hello, Lena')).toBeVisible();
+});
+
+test('sign-out revokes the session on the server', async ({ page }) => {
+  const user = await createUser();
+  await openSignedIn(page, user);
+
+  await openSettingsRow(page, 'Sign out');
+
+  await expect.poll(() => getSessionStatus(user)).toBe(401);
+});
+
+test('an unreachable server counts as offline until it answers again', async ({
+  page,
+}) => {
+  await page.route(`${API_URL}/**`, route => route.abort('connectionrefused'));
+  await openSignedIn(page, await createUser());
+  await expect(
+    page.getByRole('heading', { name: "You're offline" }),
+  ).toBeVisible();
+
+  await page.unrouteAll();
+
+  await expectActiveAccount(page, 'Private');
+  await expect(page.getByText("You're offline")).toHaveCount(0);
+});

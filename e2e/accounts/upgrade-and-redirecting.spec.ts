@@ -1,0 +1,66 @@
+import { expect, test } from '@playwright/test';
+import {
+  fillFields,
+  getButton,
+  openSettingsRow,
+  openTab,
+} from '../actions/accounts';
+import {
+  createUser,
+  openSignedIn,
+  runOperatorCommand,
+} from '../support/accounts';
+import {
+  renderLetterPdf,
+  sendFromScanningCentre,
+} from '../support/incomingMail';
+import { waitForMailCode } from '../support/outgoingMail';
+
+test('after an upgrade and the activation of redirecting, a paper letter arrives', async ({
+  page,
+}) => {
+  const user = await createUser();
+  const redirectingRow = page.getByRole('button', { name: 'Mail redirecting' });
+  await openSignedIn(page, user);
+
+  await test.step('upgrade in the web app', async () => {
+    const popup = page.waitForEvent('popup');
+    await openSettingsRow(page, 'Upgrade in the web app');
+    const webApp = await popup;
+    await fillFields(webApp, { 'E-mail': user.email, Password: user.password });
+    await getButton(webApp, 'Sign in').click();
+    await fillFields(webApp, {
+      'Sign-in code': await waitForMailCode(user.email),
+    });
+    await getButton(webApp, 'Confirm').click();
+    await webApp.getByRole('link', { name: 'Upgrade to Standard' }).click();
+    await webApp.getByRole('button', { name: 'Upgrade for CHF' }).click();
+    await expect(webApp.getByText('Your new plan is active.')).toBeVisible();
+    await webApp.close();
+  });
+
+  await test.step('activate redirecting on the phone', async () => {
+    await expect(page.getByText('Standard', { exact: true })).toBeVisible();
+    await getButton(page, 'Activate').click();
+    await getButton(page, 'Activate redirecting').click();
+    await expect(redirectingRow).toContainText('Requested');
+    await runOperatorCommand(
+      'accounts',
+      'activate-redirecting',
+      user.accountId,
+    );
+    await expect(redirectingRow).toContainText('Active');
+  });
+
+  await test.step('receive a letter from the scanning centre', async () => {
+    await openTab(page, 'Postbox');
+    await sendFromScanningCentre(
+      user.redirectCode,
+      await renderLetterPdf({ letter: 'tax_return' }),
+      { title: 'Steuererklärung' },
+    );
+    await expect(
+      page.getByRole('button', { name: 'Steuererklärung' }),
+    ).toBeVisible();
+  });
+});
