@@ -10,7 +10,7 @@ from couvert.accounts.events import AccountEvent, emit_account_event
 from couvert.accounts.models import Account, AccountType, Plan
 from couvert.core.database import db
 
-BYTES_PER_GIGABYTE = 1000**3
+BYTES_PER_GIGABYTE = 1024**3
 STARTER_UPLOAD_LIMIT = 25
 
 

@@ -11,7 +11,7 @@ from couvert.core.translations import Language, translate
 from couvert.subscriptions.pricing import get_yearly_price
 from couvert.web.login import find_signed_in_user
 
-BYTES_PER_MEGABYTE = 1000**2
+BYTES_PER_MEGABYTE = 1024**2
 
 
 def store_language_choice() -> None:

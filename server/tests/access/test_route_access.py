@@ -4,11 +4,9 @@ from pathlib import Path
 
 import pytest
 from flask import current_app
-from sqlalchemy import event
 
 from couvert.accounts.models import MembershipStatus, Plan, Role
 from couvert.accounts.queries import get_owner
-from couvert.core.database import db
 from tests.access.route_table import ROUTES, Audience
 from tests.access.scenario import Scenario
 from tests.factories.accounts import (
@@ -19,6 +17,7 @@ from tests.factories.accounts import (
     create_user,
     create_user_client,
 )
+from tests.support.statements import record_statements
 
 OPENAPI_PATH = Path(__file__).parents[2] / "openapi.json"
 OK = "the route's success status"
@@ -115,13 +114,8 @@ def test_missing_account_header_is_named():
 
 def test_session_and_membership_check_take_two_statements():
     client = create_client(create_account())
-    statements = []
 
-    def record_statement(statement, **_arguments):
-        statements.append(statement)
-
-    event.listen(db.engine, "before_cursor_execute", record_statement, named=True)
-    client.get("/business-day?date=2027-01-09")
-    event.remove(db.engine, "before_cursor_execute", record_statement)
+    with record_statements() as statements:
+        client.get("/business-day?date=2027-01-09")
 
     assert len(statements) == 2

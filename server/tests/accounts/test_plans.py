@@ -1,6 +1,3 @@
-from concurrent.futures import ThreadPoolExecutor
-from threading import Barrier
-
 import pytest
 
 from couvert.accounts.errors import StarterAllowanceUsedError, StorageLimitReachedError
@@ -8,12 +5,14 @@ from couvert.accounts.models import Plan
 from couvert.accounts.plans import add_storage, release_storage, reserve_quota
 from couvert.core.database import db
 from tests.factories.accounts import create_account
+from tests.support.concurrency import run_concurrently
 
+GIGABYTE = 1024**3
 STORAGE_LIMITS = [
-    (Plan.FREE, 1_000_000_000),
-    (Plan.STARTER, 2_000_000_000),
-    (Plan.STANDARD, 20_000_000_000),
-    (Plan.PREMIUM, 100_000_000_000),
+    (Plan.FREE, GIGABYTE),
+    (Plan.STARTER, 2 * GIGABYTE),
+    (Plan.STANDARD, 20 * GIGABYTE),
+    (Plan.PREMIUM, 100 * GIGABYTE),
 ]
 
 
@@ -52,11 +51,11 @@ def test_storage_is_accepted_up_to_the_limit_of_the_plan(plan, limit_bytes):
 
 
 def test_exempt_document_passes_the_storage_limit():
-    account = create_account(storage_used_bytes=1_000_000_000)
+    account = create_account(storage_used_bytes=GIGABYTE)
 
     add_storage(account.id, size_bytes=1000)
 
-    assert account.storage_used_bytes == 1_000_001_000
+    assert account.storage_used_bytes == GIGABYTE + 1000
 
 
 def test_deletion_frees_storage_but_no_upload():
@@ -69,16 +68,14 @@ def test_deletion_frees_storage_but_no_upload():
 
 def test_one_of_ten_concurrent_reservations_gets_the_last_upload(app):
     account_id = create_account(plan=Plan.STARTER, starter_uploads_used=24).id
-    barrier = Barrier(10)
 
     def reserve_upload():
         with app.app_context():
-            barrier.wait()
-            reserve_quota(account_id, size_bytes=1000)
+            try:
+                reserve_quota(account_id, size_bytes=1000)
+            except StarterAllowanceUsedError:
+                return "refused"
             db.session.commit()
+            return "accepted"
 
-    with ThreadPoolExecutor(10) as executor:
-        futures = [executor.submit(reserve_upload) for _ in range(10)]
-
-    errors = [type(future.exception()) for future in futures if future.exception()]
-    assert errors == [StarterAllowanceUsedError] * 9
+    assert sorted(run_concurrently([reserve_upload] * 10)) == ["accepted"] + ["refused"] * 9

@@ -5,6 +5,7 @@ import pytest
 from couvert.core.clock import get_now
 from couvert.core.translations import Language
 from tests.factories.accounts import PASSWORD, create_user
+from tests.support.concurrency import run_concurrently
 from tests.support.mailbox import get_wrong_code, list_subjects, read_mail_code
 
 EMAIL = "anna@example.ch"
@@ -97,6 +98,15 @@ def test_code_allows_five_attempts(client, challenge_id, wrong_count, expected_s
         confirm_code(client, challenge_id, get_wrong_code(code))
 
     assert confirm_code(client, challenge_id, code).status_code == expected_status
+
+
+def test_concurrent_attempts_share_the_limit_of_five(app, challenge_id):
+    wrong_code = get_wrong_code(read_mail_code(EMAIL))
+
+    def enter_wrong_code():
+        return confirm_code(app.test_client(), challenge_id, wrong_code).json["code"]
+
+    assert run_concurrently([enter_wrong_code] * 10).count("wrong_code") == 5
 
 
 def test_resent_code_works_after_the_first_has_expired(client, challenge_id, time_machine):

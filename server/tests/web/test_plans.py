@@ -18,7 +18,7 @@ from tests.support.events import capture_events
 @pytest.fixture
 def account(app, time_machine):
     time_machine.move_to(datetime(2027, 1, 9, 12, tzinfo=UTC))
-    return create_business_account(starter_uploads_used=18, storage_used_bytes=48_200_000)
+    return create_business_account(starter_uploads_used=18, storage_used_bytes=48 * 1024**2)
 
 
 def open_plan_page(browser, account, user=None):
@@ -44,7 +44,7 @@ def post_with_csrf_token(browser, path):
 def test_page_shows_the_usage_of_the_plan(browser, account):
     open_plan_page(browser, account)
 
-    assert "Starter uploads 18 of 25 used Storage 48.2 MB of 2 GB used" in browser.text
+    assert "Starter uploads 18 of 25 used Storage 48 MB of 2 GB used" in browser.text
 
 
 def test_upgrade_changes_the_plan_in_the_app(browser, account):
