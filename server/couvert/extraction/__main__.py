@@ -8,7 +8,7 @@ from pathlib import Path
 from couvert.extraction.errors import InputRefusedError, UnreadableFileError
 from couvert.extraction.file_types import FileType, check_file
 from couvert.extraction.mail.message import parse_message
-from couvert.extraction.pipeline import extract_document, recognize_document
+from couvert.extraction.pipeline import read_document
 from couvert.extraction.results import PaymentSlip
 
 JsonObject = dict[str, object]
@@ -38,14 +38,13 @@ def describe_file(path: Path) -> JsonObject:
 
 def _describe_document(content: bytes, file_type: FileType) -> JsonObject:
     try:
-        extraction = extract_document(content, file_type)
-        result = recognize_document(content, file_type) if extraction.needs_ocr else extraction
+        extraction = read_document(content, file_type)
     except UnreadableFileError as error:
         return {"pageCount": None, "text": "", "invoices": [], "failure": error.cause}
     return {
         "pageCount": extraction.page_count,
-        "text": result.text,
-        "invoices": [_describe_slip(slip) for slip in result.slips],
+        "text": extraction.text,
+        "invoices": [_describe_slip(slip) for slip in extraction.slips],
     }
 
 

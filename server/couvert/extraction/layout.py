@@ -43,7 +43,7 @@ class PageText:
 
     def __init__(self, text: str = "", words: Iterable[TextBox] = ()) -> None:
         self.text = text
-        self.cells = sorted(_merge_words(words), key=lambda cell: (cell.center_y, cell.left))
+        self.cells = sorted(merge_words(words), key=lambda cell: (cell.center_y, cell.left))
         self._centers = [cell.center_y for cell in self.cells]
 
     @classmethod
@@ -92,6 +92,16 @@ class PageText:
         return self.cells[start : min(end, start + _MAX_NEIGHBOUR_COUNT)]
 
 
+def group_into_rows(boxes: Iterable[TextBox]) -> list[list[TextBox]]:
+    """Return `boxes` as rows from top to bottom, each from left to right."""
+    rows: list[list[TextBox]] = []
+    for box in sorted(boxes, key=lambda box: box.center_y):
+        if not rows or not _is_on_same_line(rows[-1][0], box):
+            rows.append([])
+        rows[-1].append(box)
+    return [sorted(row, key=lambda box: box.left) for row in rows]
+
+
 def _find_closest_in_column(cell: TextBox, candidates: list[TextBox]) -> TextBox | None:
     """Return the cell with the widest overlap on the first line of `candidates` that has one."""
 
@@ -108,7 +118,8 @@ def _is_on_same_line(first: TextBox, second: TextBox) -> bool:
     return abs(first.center_y - second.center_y) <= _MAX_LINE_OFFSET * line_height
 
 
-def _merge_words(words: Iterable[TextBox]) -> Iterator[TextBox]:
+def merge_words(words: Iterable[TextBox]) -> Iterator[TextBox]:
+    """Join each run of consecutive `words` that has no wide gap into one box."""
     run: list[TextBox] = []
     for word in words:
         if not word.text or word.height <= 0:
@@ -122,8 +133,8 @@ def _merge_words(words: Iterable[TextBox]) -> Iterator[TextBox]:
 
 
 def _is_adjacent(previous: TextBox, word: TextBox) -> bool:
-    max_left = previous.right + _MAX_WORD_GAP * max(previous.height, word.height)
-    return _is_on_same_line(previous, word) and previous.left <= word.left <= max_left
+    max_gap = _MAX_WORD_GAP * max(previous.height, word.height)
+    return _is_on_same_line(previous, word) and abs(word.left - previous.right) <= max_gap
 
 
 def _join_words(words: list[TextBox]) -> TextBox:

@@ -1,9 +1,9 @@
 """The two stages in which a worker reads a document. Neither is thread-safe."""
 
 from collections.abc import Callable, Sequence
+from dataclasses import replace
 from io import BytesIO
 
-import numpy as np
 from PIL import Image
 
 from couvert.extraction.bills.slips import PageContent, find_slips
@@ -43,7 +43,7 @@ def extract_document(content: bytes, file_type: FileType) -> Extraction:
     thumbnail = b""
     pages = []
     for page in parsed_file.pages:
-        thumbnail = thumbnail or _create_thumbnail(page.image)
+        thumbnail = thumbnail or _encode_thumbnail(page.render_thumbnail())
         pages.append(_read_page(page, use_ocr=False))
     needs_ocr = any(page.needs_ocr for page in pages)
     return Extraction(
@@ -71,12 +71,20 @@ def recognize_document(content: bytes, file_type: FileType) -> DocumentContent:
     return DocumentContent(_join_text(pages), find_slips(pages, is_text_complete=True))
 
 
+def read_document(content: bytes, file_type: FileType) -> Extraction:
+    """Run both stages in one call. A worker runs them as separate tasks."""
+    extraction = extract_document(content, file_type)
+    if not extraction.needs_ocr:
+        return extraction
+    recognized = recognize_document(content, file_type)
+    return replace(extraction, text=recognized.text, slips=recognized.slips)
+
+
 def _read_page(page: Page, *, use_ocr: bool) -> PageContent:
-    pixels = np.asarray(page.image.convert("L"))
-    codes = find_qr_codes(pixels)
+    codes = find_qr_codes(page.pixels, has_raster_content=page.has_raster_content)
     page_text = page.text_layer
     if use_ocr:
-        recognized_text = read_page_image(pixels, codes)
+        recognized_text = read_page_image(page.pixels, codes)
         # The text layer is exact, so it stays unless the image holds more.
         if len(recognized_text.text.split()) > len(page_text.text.split()):
             page_text = recognized_text
@@ -87,9 +95,7 @@ def _join_text(pages: Sequence[PageContent]) -> str:
     return "\n\n".join(page.page_text.text for page in pages).strip()
 
 
-def _create_thumbnail(page_image: Image.Image) -> bytes:
-    image = page_image.convert("L" if page_image.mode == "1" else None)
-    image.thumbnail(_THUMBNAIL_SIZE, reducing_gap=1)
+def _encode_thumbnail(image: Image.Image) -> bytes:
     output = BytesIO()
     image.save(output, "JPEG", quality=80)
     return output.getvalue()

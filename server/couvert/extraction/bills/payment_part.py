@@ -30,13 +30,14 @@ _MAX_CREDITOR_LINES = 5
 _MAX_MESSAGE_LINES = 3
 
 
-def read_payment_parts(page: SearchablePage) -> list[SlipDraft]:
-    """Return a draft for each payment part of `page` that has a legible IBAN."""
+def read_payment_parts(page: SearchablePage, decoded_count: int) -> list[SlipDraft]:
+    """Return each part with a legible IBAN, unless `decoded_count` codes account for all parts."""
     if not _ACCOUNT_HEADING.search(page.folded_text):
         return []
-    return [
-        _read_part(part, ibans) for part in _split_into_parts(page) if (ibans := find_ibans([part]))
-    ]
+    parts = list(_split_into_parts(page))
+    if len(parts) <= decoded_count:
+        return []
+    return [_read_part(part, ibans) for part in parts if (ibans := find_ibans([part]))]
 
 
 def _split_into_parts(page: SearchablePage) -> Iterator[SearchablePage]:

@@ -78,7 +78,7 @@ def _read_undecoded_parts(
     page: SearchablePage, decoded_count: int, known_drafts: list[SlipDraft]
 ) -> list[SlipDraft]:
     """Return the payment parts of `page` that neither a code nor an earlier page has supplied."""
-    parts = read_payment_parts(page)
+    parts = read_payment_parts(page, decoded_count)
     known_keys = [_get_identity(draft) for draft in known_drafts]
     new_parts = {key: part for part in parts if (key := _get_identity(part)) not in known_keys}
     return list(new_parts.values())[: max(0, len(parts) - decoded_count)]

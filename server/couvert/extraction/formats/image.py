@@ -6,12 +6,18 @@ from contextlib import contextmanager
 from functools import lru_cache
 from io import BytesIO
 
+import numpy as np
 from PIL import Image, ImageOps, TiffImagePlugin
 
 from couvert.extraction import limits
 from couvert.extraction.errors import FailureCause, UnreadableFileError
 from couvert.extraction.file_types import IMAGE_DECODE_ERRORS, open_image
-from couvert.extraction.formats.parsed_file import MAX_PAGE_PIXELS, Page, ParsedFile
+from couvert.extraction.formats.parsed_file import (
+    MAX_PAGE_PIXELS,
+    THUMBNAIL_LONG_EDGE,
+    Page,
+    ParsedFile,
+)
 from couvert.extraction.formats.pdf import merge_pdfs
 from couvert.extraction.layout import PageText
 
@@ -39,7 +45,7 @@ def parse_image(content: bytes) -> ParsedFile:
     return ParsedFile(
         page_count=page_count,
         is_truncated=page_count > limits.MAX_EXTRACTED_PAGES,
-        pages=(Page(decode_page(index), PageText(), needs_ocr=True) for index in page_indexes),
+        pages=(_create_page(decode_page(index)) for index in page_indexes),
         create_viewer_pdf=lambda: merge_pdfs(map(_encode_pdf, map(decode_page, page_indexes)))[0],
     )
 
@@ -63,6 +69,19 @@ def decode_frame(image: Image.Image) -> Image.Image:
     if image.mode != "RGBA":
         return image
     return Image.alpha_composite(Image.new("RGBA", image.size, "white"), image).convert("RGB")
+
+
+def _create_page(image: Image.Image) -> Page:
+    grayscale = image.convert("L")
+
+    def render_thumbnail() -> Image.Image:
+        thumbnail = (image if image.mode == "RGB" else grayscale).copy()
+        thumbnail.thumbnail((THUMBNAIL_LONG_EDGE, THUMBNAIL_LONG_EDGE))
+        return thumbnail
+
+    return Page(
+        np.asarray(grayscale), render_thumbnail, PageText(), has_raster_content=True, needs_ocr=True
+    )
 
 
 def _encode_pdf(image: Image.Image) -> bytes:

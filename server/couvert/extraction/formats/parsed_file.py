@@ -3,20 +3,29 @@
 from collections.abc import Callable, Iterable
 from dataclasses import dataclass
 
+from cv2.typing import MatLike
 from PIL import Image
 
 from couvert.extraction.layout import PageText
 
 # An A4 page at 300 dpi.
 MAX_PAGE_PIXELS = 2481 * 3508
+THUMBNAIL_LONG_EDGE = 500
 
 
 @dataclass(frozen=True)
 class Page:
-    """One page. `image` has the mode 1, L or RGB and about `MAX_PAGE_PIXELS` pixels at most."""
+    """One page.
 
-    image: Image.Image
+    Attributes:
+        pixels: The page in 8-bit grayscale, with about `MAX_PAGE_PIXELS` pixels at most.
+        render_thumbnail: Returns an L or RGB image. Valid only until the next page is read.
+    """
+
+    pixels: MatLike
+    render_thumbnail: Callable[[], Image.Image]
     text_layer: PageText
+    has_raster_content: bool
     needs_ocr: bool
 
 

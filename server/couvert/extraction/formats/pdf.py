@@ -3,14 +3,21 @@
 import math
 from collections.abc import Iterable, Iterator
 from contextlib import closing
+from functools import partial
 from io import BytesIO
 
 import pypdfium2 as pdfium
 import pypdfium2.raw as pdfium_raw
+from PIL import Image
 
 from couvert.extraction import limits
 from couvert.extraction.errors import FailureCause, UnreadableFileError
-from couvert.extraction.formats.parsed_file import MAX_PAGE_PIXELS, Page, ParsedFile
+from couvert.extraction.formats.parsed_file import (
+    MAX_PAGE_PIXELS,
+    THUMBNAIL_LONG_EDGE,
+    Page,
+    ParsedFile,
+)
 from couvert.extraction.formats.pdf_text_layer import is_garbage, read_text_layer
 from couvert.extraction.layout import PageText
 
@@ -67,11 +74,10 @@ def _iterate_pages(document: pdfium.PdfDocument) -> Iterator[Page]:
     with closing(document):
         for page_index in range(min(len(document), limits.MAX_EXTRACTED_PAGES)):
             try:
-                with closing(_load_flattened_page(document, page_index)) as pdf_page:
-                    page = _read_page(pdf_page)
+                with closing(_load_flattened_page(document, page_index)) as page:
+                    yield _read_page(page)
             except pdfium.PdfiumError as error:
                 raise UnreadableFileError(FailureCause.DAMAGED) from error
-            yield page
 
 
 def _load_flattened_page(document: pdfium.PdfDocument, page_index: int) -> pdfium.PdfPage:
@@ -86,36 +92,40 @@ def _load_flattened_page(document: pdfium.PdfDocument, page_index: int) -> pdfiu
 
 def _read_page(page: pdfium.PdfPage) -> Page:
     text_layer = read_text_layer(page)
+    images = list(page.get_objects(filter=[pdfium_raw.FPDF_PAGEOBJ_IMAGE]))
     if is_garbage(text_layer.text):
         text_layer, needs_ocr = PageText(), True
     else:
-        needs_ocr = _has_text_in_graphics(page, len(text_layer.text))
+        needs_ocr = _has_text_in_graphics(page, images, len(text_layer.text))
 
     page_area = math.prod(page.get_size())
     if needs_ocr:
-        image_pixels = sum(math.prod(image.get_px_size()) for image in _get_images(page))
+        image_pixels = sum(math.prod(image.get_px_size()) for image in images)
         pixel_count = max(image_pixels, _MIN_SCAN_PIXELS)
     else:
         pixel_count = page_area * _TEXT_PAGE_SCALE**2
     scale = math.sqrt(min(pixel_count, MAX_PAGE_PIXELS) / page_area)
-    image = page.render(scale=scale, rev_byteorder=True).to_pil()
-    return Page(image, text_layer, needs_ocr)
+    pixels = page.render(scale=scale, grayscale=True).to_numpy()
+    return Page(pixels, partial(_render_thumbnail, page), text_layer, bool(images), needs_ocr)
 
 
-def _has_text_in_graphics(page: pdfium.PdfPage, text_length: int) -> bool:
+def _render_thumbnail(page: pdfium.PdfPage) -> Image.Image:
+    thumbnail: Image.Image = page.render(scale=THUMBNAIL_LONG_EDGE / max(page.get_size())).to_pil()
+    return thumbnail
+
+
+def _has_text_in_graphics(
+    page: pdfium.PdfPage, images: list[pdfium.PdfImage], text_length: int
+) -> bool:
     """Return whether `page` has little text beside a large image or outlined glyphs."""
     if text_length > _MAX_STAMP_LENGTH:
         return False
-    coverage = sum(map(_get_area_on_page, _get_images(page))) / float(math.prod(page.get_size()))
+    coverage = sum(map(_get_area_on_page, images)) / float(math.prod(page.get_size()))
     if text_length > _MAX_PAGE_NUMBER_LENGTH:
         return coverage >= _MIN_SCAN_COVERAGE
     paths = page.get_objects(filter=[pdfium_raw.FPDF_PAGEOBJ_PATH])
     segment_count: int = sum(map(pdfium_raw.FPDFPath_CountSegments, paths))
     return coverage >= _MIN_CLIPPING_COVERAGE or segment_count >= _MIN_OUTLINED_TEXT_SEGMENTS
-
-
-def _get_images(page: pdfium.PdfPage) -> list[pdfium.PdfImage]:
-    return list(page.get_objects(filter=[pdfium_raw.FPDF_PAGEOBJ_IMAGE]))
 
 
 def _get_area_on_page(image: pdfium.PdfImage) -> float:

@@ -18,6 +18,18 @@ def scale_image(image: MatLike, scale: float) -> MatLike:
     return cv2.resize(image, size, interpolation=cv2.INTER_AREA if scale < 1 else cv2.INTER_CUBIC)
 
 
+def reduce_image(image: MatLike, factor: int) -> MatLike:
+    """Average blocks of `factor` pixels a side, which is several times faster than scaling."""
+    extra_rows, extra_columns = (-length % factor for length in image.shape)
+    padded = cv2.copyMakeBorder(image, 0, extra_rows, 0, extra_columns, cv2.BORDER_REPLICATE)
+    return scale_image(padded, 1 / factor)
+
+
+def get_reduction_for_area(image: MatLike, pixel_count: int) -> int:
+    """Return the factor for `reduce_image` that leaves about `pixel_count` pixels."""
+    return max(1, round(1 / get_scale_for_area(image, pixel_count)))
+
+
 def get_scale_for_area(image: MatLike, pixel_count: int) -> float:
     """Return the scale at which `image` has `pixel_count` pixels."""
     return math.sqrt(pixel_count / image.size)
@@ -28,10 +40,14 @@ def apply_morphology(image: MatLike, operation: int, width: int, height: int) ->
     return cv2.morphologyEx(image, operation, kernel)
 
 
+def sharpen_image(image: MatLike, radius: float, amount: float) -> MatLike:
+    return cv2.addWeighted(image, 1 + amount, cv2.GaussianBlur(image, (0, 0), radius), -amount, 0)
+
+
 def remove_shadows(image: MatLike, feature_size: int) -> MatLike:
     """Divide `image` by its background: every dark area wider than `feature_size` pixels."""
     kernel_size = feature_size // _BACKGROUND_REDUCTION | 1
-    reduced = scale_image(image, 1 / _BACKGROUND_REDUCTION)
+    reduced = reduce_image(image, _BACKGROUND_REDUCTION)
     background = apply_morphology(reduced, cv2.MORPH_CLOSE, kernel_size, kernel_size)
     return cv2.divide(image, cv2.resize(background, image.shape[::-1]), scale=WHITE)
 

@@ -1,63 +1,82 @@
 """Reads the text of a scanned or photographed page in any orientation."""
 
-import statistics
-from collections.abc import Sequence
+from collections.abc import Iterator, Sequence
+from dataclasses import replace
 
-import cv2
 import numpy as np
 from cv2.typing import MatLike
 
-from couvert.extraction.imaging.filters import (
-    WHITE,
-    apply_morphology,
-    create_dark_mask,
-    find_outlines,
-)
-from couvert.extraction.imaging.page_cleanup import clean_page, erase_rules
+from couvert.extraction.imaging.page_cleanup import clean_page, erase_rules, erase_speckles
 from couvert.extraction.imaging.page_geometry import remove_skew
 from couvert.extraction.imaging.qr_decoding import QrCode
-from couvert.extraction.imaging.tesseract import measure_line_confidence, recognize_text
-from couvert.extraction.layout import PageText
+from couvert.extraction.imaging.tesseract import Word, recognize_lines
+from couvert.extraction.imaging.text_blocks import find_text_blocks
+from couvert.extraction.layout import PageText, TextBox, group_into_rows, merge_words
 
-# Sizes are pixels at 200 dpi.
-_MAX_WORD_GAP = 15
-_LINE_HEIGHTS = range(10, 120)
-_MIN_LINE_ASPECT_RATIO = 4
-_SAMPLE_ASPECT_RATIO = 10
-_SAMPLE_LINE_COUNT = 3
-_UPRIGHT_CONFIDENCE = 75
+_MAX_NOISE_CONFIDENCE = 20
+# A line box of a PDF text layer is this much taller than the glyphs that Tesseract measures.
+_LINE_BOX_FACTOR = 1.25
+
+# A sample is a line of body text of about this size, in pixels and with its margin.
+_SAMPLE_WIDTH = 330
+_SAMPLE_HEIGHT = 42
+_SAMPLE_COUNT = 5
+_MIN_LEGIBLE_CONFIDENCE = 70
+_MIN_LEGIBLE_SHARE = 0.6
+_MIN_LEGIBLE_LENGTH = 15
 
 
 def read_page_image(page: MatLike, codes: Sequence[QrCode]) -> PageText:
-    """Return the text of the grayscale `page`, whose decoded QR codes are `codes`."""
+    """Return the text of the grayscale `page` row by row. `codes` are its decoded QR codes."""
     likely_turns = codes[-1].quarter_turns if codes else 0
-    return recognize_text(_turn_upright(clean_page(page, codes), likely_turns))
+    upright_page = _turn_upright(clean_page(page, codes), likely_turns)
+    rows = group_into_rows(
+        cell
+        for block in find_text_blocks(upright_page)
+        for line in recognize_lines(block)
+        if max(word.confidence for word in line) > _MAX_NOISE_CONFIDENCE
+        for cell in merge_words(_equalize_heights(line))
+    )
+    text = "\n".join("  ".join(cell.text for cell in merge_words(row)) for row in rows)
+    return PageText(text, (cell for row in rows for cell in row))
+
+
+def _equalize_heights(line: list[Word]) -> Iterator[TextBox]:
+    """Give a word without ascenders, or a dash, the height that is usual on its line."""
+    usual_height = sorted(word.box.height for word in line)[len(line) // 2]
+    for word in line:
+        offset = _LINE_BOX_FACTOR * max(word.box.height, usual_height) / 2
+        yield replace(word.box, top=word.box.center_y - offset, bottom=word.box.center_y + offset)
 
 
 def _turn_upright(page: MatLike, likely_turns: int) -> MatLike:
     """Return `page` in the orientation in which a few sample lines are most legible.
 
-    The samples cost a fraction of Tesseract's orientation detection or of a misoriented pass.
+    The samples cost a fraction of a pass over a misoriented page.
     """
     candidates = []
     for extra_turns in (0, 2, 1, 3):
         turned_page = np.ascontiguousarray(np.rot90(page, likely_turns + extra_turns))
-        candidate = erase_rules(remove_skew(turned_page))
-        confidences = [measure_line_confidence(line) for line in _crop_sample_lines(candidate)]
-        confidence = statistics.fmean(confidences or [0])
-        if confidence >= _UPRIGHT_CONFIDENCE:
+        candidate = erase_speckles(erase_rules(remove_skew(turned_page)))
+        words = list(_recognize_samples(candidate))
+        total_length = sum(len(word.box.text) for word in words)
+        legible_length = sum(len(word.box.text) for word in words if _is_legible(word))
+        if legible_length >= max(_MIN_LEGIBLE_LENGTH, _MIN_LEGIBLE_SHARE * total_length):
             return candidate
-        candidates.append((confidence, candidate))
+        candidates.append((legible_length, candidate))
     return max(candidates, key=lambda entry: entry[0])[1]
 
 
-def _crop_sample_lines(page: MatLike) -> list[MatLike]:
-    """Return the beginnings of the longest horizontal text lines of `page`."""
-    line_mask = apply_morphology(create_dark_mask(page), cv2.MORPH_CLOSE, _MAX_WORD_GAP, 1)
-    boxes = sorted(map(cv2.boundingRect, find_outlines(line_mask)), key=lambda box: -box[2])
-    lines = [
-        page[top : top + height, left : left + min(width, _SAMPLE_ASPECT_RATIO * height)]
-        for left, top, width, height in boxes
-        if height in _LINE_HEIGHTS and width >= _MIN_LINE_ASPECT_RATIO * height
-    ]
-    return [np.pad(line, 8, constant_values=WHITE) for line in lines[:_SAMPLE_LINE_COUNT]]
+def _recognize_samples(page: MatLike) -> Iterator[Word]:
+    blocks = find_text_blocks(page, max_line_gap=1)
+    long_lines = [block for block in blocks if block.pixels.shape[1] >= _SAMPLE_WIDTH / 2]
+    long_lines.sort(key=lambda block: abs(len(block.pixels) - _SAMPLE_HEIGHT))
+    for block in long_lines[:_SAMPLE_COUNT]:
+        sample = replace(block, pixels=block.pixels[: 3 * _SAMPLE_HEIGHT, :_SAMPLE_WIDTH])
+        for line in recognize_lines(sample):
+            yield from line
+
+
+def _is_legible(word: Word) -> bool:
+    # Noise is read as very short words with a high confidence.
+    return word.confidence >= _MIN_LEGIBLE_CONFIDENCE and len(word.box.text) > 2

@@ -25,7 +25,12 @@ _MAX_STROKE_WIDTH = 28
 _MIN_BANNER_WIDTH = 150
 _MIN_BANNER_HEIGHT = 28
 _MAX_BANNER_HEIGHT = 280
-_MIN_RULE_LENGTH = 101
+_MIN_RULE_LENGTH = 81
+_MAX_RULE_THICKNESS = 7
+_MAX_DASH_GAP = 9
+_MIN_ROW_HEIGHT = 31
+_MIN_LETTER_HEIGHT = 8
+_MIN_LETTER_AREA = 24
 
 _MAX_BANNER_BRIGHTNESS = 170
 _MIN_BANNER_FILL = 0.65
@@ -43,9 +48,33 @@ def clean_page(page: MatLike, codes: Sequence[QrCode]) -> MatLike:
 def erase_rules(page: MatLike) -> MatLike:
     """Remove table borders and feeder streaks, which Tesseract merges with nearby letters."""
     dark_mask = cv2.threshold(page, _MAX_RULE_BRIGHTNESS, WHITE, cv2.THRESH_BINARY_INV)[1]
-    horizontal = apply_morphology(dark_mask, cv2.MORPH_OPEN, _MIN_RULE_LENGTH, 1)
-    vertical = apply_morphology(dark_mask, cv2.MORPH_OPEN, 1, _MIN_RULE_LENGTH)
-    return cv2.max(page, apply_morphology(cv2.max(horizontal, vertical), cv2.MORPH_DILATE, 3, 3))
+    without_dashes = apply_morphology(dark_mask, cv2.MORPH_CLOSE, _MAX_DASH_GAP, 1)
+    horizontal = _find_horizontal_strokes(without_dashes, _MIN_RULE_LENGTH)
+    vertical = cv2.transpose(_find_horizontal_strokes(cv2.transpose(dark_mask), _MIN_ROW_HEIGHT))
+    # The stem of a large letter is as tall as a cell border, but is not part of a long outline.
+    strokes = apply_morphology(cv2.max(horizontal, vertical), cv2.MORPH_DILATE, 3, 3)
+    for outline in find_outlines(apply_morphology(strokes, cv2.MORPH_DILATE, 7, 7)):
+        if max(cv2.boundingRect(outline)[2:]) < _MIN_RULE_LENGTH:
+            cv2.fillPoly(strokes, [outline], [0])
+    return cv2.max(page, strokes)
+
+
+def erase_speckles(page: MatLike) -> MatLike:
+    """Remove dust and dithering. Points and accents stay, since they are beside a letter."""
+    dark_mask = cv2.threshold(page, _MAX_RULE_BRIGHTNESS, WHITE, cv2.THRESH_BINARY_INV)[1]
+    _, labels, statistics, _ = cv2.connectedComponentsWithStats(dark_mask)
+    is_letter = (statistics[:, cv2.CC_STAT_HEIGHT] >= _MIN_LETTER_HEIGHT) & (
+        statistics[:, cv2.CC_STAT_AREA] >= _MIN_LETTER_AREA
+    )
+    is_letter[0] = False  # The background.
+    text_mask = apply_morphology(is_letter.astype(np.uint8)[labels], cv2.MORPH_DILATE, 27, 15)
+    return np.where(text_mask, page, WHITE)
+
+
+def _find_horizontal_strokes(mask: MatLike, min_length: int) -> MatLike:
+    # A blurred line of text is as long as a rule, but thicker.
+    thin_mask = apply_morphology(mask, cv2.MORPH_TOPHAT, _MAX_RULE_THICKNESS, _MAX_RULE_THICKNESS)
+    return apply_morphology(thin_mask, cv2.MORPH_OPEN, min_length, 1)
 
 
 def _erase_codes(page: MatLike, codes: Sequence[QrCode]) -> MatLike:
@@ -89,7 +118,7 @@ def _stretch_contrast(page: MatLike) -> MatLike:
     if is_dark.all() or not is_dark.any():
         return np.full_like(page, WHITE)
     white_point = _get_percentile(sample[~is_dark], 10)
-    black_point = min(_get_percentile(sample[is_dark], 5), white_point - _MIN_CONTRAST)
+    black_point = min(_get_percentile(sample[is_dark], 1), white_point - _MIN_CONTRAST)
     levels = np.interp(np.arange(WHITE + 1), (black_point, white_point), (0, WHITE))
     return cv2.LUT(page, levels.astype(np.uint8))
 

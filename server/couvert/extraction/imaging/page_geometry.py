@@ -10,13 +10,13 @@ from couvert.extraction.imaging.filters import (
     WHITE,
     apply_morphology,
     create_dark_mask,
-    get_scale_for_area,
-    scale_image,
+    get_reduction_for_area,
+    reduce_image,
 )
 
 _OVERVIEW_PIXELS = 250_000
 _MIN_SHEET_SHARE = 0.25
-_MAX_OUTSIDE_PRINT_SHARE = 0.03
+_MAX_OUTSIDE_PRINT_SHARE = 0.002
 _MIN_PRINT_CONTRAST = 40
 _MAX_SKEW_DEGREES = 20
 _MIN_SKEW_DEGREES = 0.15
@@ -25,8 +25,8 @@ _MAX_SAMPLE_COUNT = 20_000
 
 def crop_to_sheet(photo: MatLike) -> MatLike:
     """Return the sheet of paper in `photo` as a rectangle, or `photo` if it shows no outline."""
-    reduction = max(1, round(1 / get_scale_for_area(photo, _OVERVIEW_PIXELS)))
-    overview_corners = _find_sheet_corners(scale_image(photo, 1 / reduction))
+    reduction = get_reduction_for_area(photo, _OVERVIEW_PIXELS)
+    overview_corners = _find_sheet_corners(reduce_image(photo, reduction))
     if overview_corners is None:
         return photo
     corners = overview_corners.astype(np.float32) * reduction
@@ -39,7 +39,7 @@ def crop_to_sheet(photo: MatLike) -> MatLike:
 
 def measure_skew(page: MatLike) -> float:
     """Return the clockwise angle, in degrees, at which the rows of `page` are most distinct."""
-    y, x = np.nonzero(create_dark_mask(scale_image(page, 0.5)))
+    y, x = np.nonzero(create_dark_mask(reduce_image(page, 2)))
     if not len(x):
         return 0
     step = math.ceil(len(x) / _MAX_SAMPLE_COUNT)

@@ -3,11 +3,13 @@
 import math
 from dataclasses import dataclass
 
+import numpy as np
 import zxingcpp
-from numpy.typing import ArrayLike
-from PIL import Image
+from numpy.typing import NDArray
 
 Point = tuple[float, float]
+
+_MIN_DOWNSCALE_PIXELS = 3_000_000
 
 
 @dataclass(frozen=True)
@@ -30,13 +32,14 @@ class QrCode:
         return (y, -x, -y, x)[self.quarter_turns]
 
 
-def decode_qr_codes(image: Image.Image | ArrayLike) -> list[QrCode]:
+def decode_qr_codes(image: NDArray[np.number]) -> list[QrCode]:
     """Return the QR codes in the grayscale `image`."""
     barcodes = zxingcpp.read_barcodes(
         image,
         formats=zxingcpp.BarcodeFormats(zxingcpp.BarcodeFormat.QRCodeModel2),
         text_mode=zxingcpp.TextMode.Plain,
         try_invert=False,
+        try_downscale=image.size >= _MIN_DOWNSCALE_PIXELS,
     )
     return [QrCode(barcode.text, _get_corners(barcode.position)) for barcode in barcodes]
 

@@ -5,6 +5,8 @@ from dataclasses import dataclass
 from pathlib import PureWindowsPath
 from urllib.parse import unquote
 
+import numpy as np
+
 from couvert.extraction import limits
 from couvert.extraction.errors import InputRefusedError, RefusalReason
 from couvert.extraction.file_types import (
@@ -128,7 +130,7 @@ def _is_logo(attachment: Attachment, *, is_embedded: bool) -> bool:
         image = open_image(attachment.content, EMBEDDED_IMAGE_FORMATS)
         if image.width * image.height > max_pixels:
             return False
-        codes = decode_qr_codes(image.convert("L"))
+        codes = decode_qr_codes(np.asarray(image.convert("L")))
     except IMAGE_DECODE_ERRORS:
         return False
     # A pasted screenshot of a payment part is as small as a banner.

@@ -20,6 +20,8 @@ TABLES = {
 }
 
 _PLACEHOLDER = re.compile(r"\{([a-z_]+)\}")
+_LONG_WORD = re.compile(r"[a-z]{5,}")
+_NON_ASCII = re.compile(r"[^\x00-\x7f]")
 _REPLACEMENTS = {
     "ß": "s",
     **dict.fromkeys("\u2018\u2019\u02bc`", "'"),
@@ -29,7 +31,7 @@ _REPLACEMENTS = {
 
 def fold_text(text: str) -> str:
     """Return `text` in lower case and without accents. Every character keeps its index."""
-    return "".join(map(_fold_character, text))
+    return _NON_ASCII.sub(lambda match: _fold_character(match[0]), text).lower()
 
 
 def compile_wording(template: str) -> re.Pattern[str]:
@@ -43,7 +45,6 @@ def find_number(key: str, word: str) -> int | None:
     return next((number for number, pattern in patterns if pattern.fullmatch(word)), None)
 
 
-@cache
 def _fold_character(character: str) -> str:
     return _REPLACEMENTS.get(character) or unicodedata.normalize("NFKD", character.lower())[0]
 
@@ -63,4 +64,6 @@ def _get_entries(key: str) -> list[str]:
 
 def _join(entries: Iterable[str]) -> str:
     alternatives = "|".join(sorted(dict.fromkeys(entries), key=len, reverse=True))
+    # OCR confuses "i", "l" and "1", as in "Zahibar".
+    alternatives = _LONG_WORD.sub(lambda word: re.sub("[il]", "[il1]", word[0]), alternatives)
     return "(?:(?<![a-z])(?:" + alternatives.replace(" ", r"\s") + ")(?:(?![a-z])|(?<![a-z])))"
