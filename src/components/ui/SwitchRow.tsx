@@ -1,7 +1,15 @@
-import { StyleSheet, Switch, View } from 'react-native';
+import { View } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  withTiming,
+} from 'react-native-reanimated';
 
-import { useTheme } from '../../theme/ThemeProvider';
+import { createThemedStyles } from '../../theme/createThemedStyles';
 import { ListRow, type ListRowProps } from './ListRow';
+
+const THUMB_SIZE = 26;
+const THUMB_TRAVEL = 20;
+const TOGGLE_DURATION_MS = 150;
 
 type SwitchRowProps = Pick<
   ListRowProps,
@@ -11,13 +19,22 @@ type SwitchRowProps = Pick<
   onValueChange: (value: boolean) => void;
 };
 
-/** The whole row is the control, because the platform switch is smaller than a touch target. */
+/** The whole row is the control, because a switch alone is smaller than a touch target. */
 export function SwitchRow({
   value,
   onValueChange,
   ...rowProps
 }: SwitchRowProps) {
-  const { colors } = useTheme();
+  const styles = useStyles();
+  const thumbPosition = useAnimatedStyle(() => ({
+    transform: [
+      {
+        translateX: withTiming(value ? THUMB_TRAVEL : 0, {
+          duration: TOGGLE_DURATION_MS,
+        }),
+      },
+    ],
+  }));
 
   return (
     <ListRow
@@ -28,16 +45,8 @@ export function SwitchRow({
       onPress={() => onValueChange(!value)}
       hasChevron={false}
       trailing={
-        <View aria-hidden style={styles.indicator}>
-          <Switch
-            value={value}
-            disabled={rowProps.disabled}
-            thumbColor={colors.onFill}
-            trackColor={{
-              false: colors.borderStrong,
-              true: colors.accentGraphic,
-            }}
-          />
+        <View style={[styles.track, value && styles.checked]}>
+          <Animated.View style={[styles.thumb, thumbPosition]} />
         </View>
       }
       {...rowProps}
@@ -45,6 +54,19 @@ export function SwitchRow({
   );
 }
 
-const styles = StyleSheet.create({
-  indicator: { pointerEvents: 'none' },
-});
+const useStyles = createThemedStyles(({ colors, spacing, radii, shadows }) => ({
+  track: {
+    width: THUMB_SIZE + THUMB_TRAVEL + 2 * spacing.xxs,
+    padding: spacing.xxs,
+    borderRadius: radii.full,
+    backgroundColor: colors.borderStrong,
+  },
+  checked: { backgroundColor: colors.accentGraphic },
+  thumb: {
+    width: THUMB_SIZE,
+    height: THUMB_SIZE,
+    borderRadius: radii.full,
+    backgroundColor: colors.onFill,
+    boxShadow: shadows.segment,
+  },
+}));
