@@ -39,6 +39,8 @@ export const test = base.extend<ScreenshotFixtures>({
       if (!usesExtremeData) {
         const { violations } = await new AxeBuilder({ page })
           .setLegacyMode()
+          // React Native's autofill hints are not HTML's tokens.
+          .disableRules('autocomplete-valid')
           .analyze();
         const findings = violations
           .filter(({ impact }) => BLOCKING_IMPACTS.includes(impact!))

@@ -65,8 +65,6 @@ class Money(fields.Field[Decimal]):
 
     def __init__(self, **options: Any) -> None:
         metadata = {"type": "string", "pattern": MONEY_PATTERN, **options.pop("metadata", {})}
-        if options.get("allow_none"):
-            metadata["type"] = ["string", "null"]
         super().__init__(metadata=metadata, **options)
 
     def _serialize(self, value: Decimal | None, attr: str | None, obj: Any, **kwargs: Any) -> Any:
