@@ -1,5 +1,6 @@
 """Renders a subscription's QR-bill and delivers it to the account's postbox."""
 
+import re
 from datetime import timedelta
 from uuid import UUID
 
@@ -23,6 +24,8 @@ from couvert.swiss_payments.qr_bill_image import (
 from couvert.swiss_payments.references import create_creditor_reference, create_qr_reference
 
 PAYMENT_TERM = timedelta(days=30)
+# Banks refuse a Swiss QR code with characters outside its Latin character set.
+UNPERMITTED_CHARACTER = re.compile(r"[^\u0020-\u007e\u00a0-\u017f\u0218-\u021b€]")
 
 
 def get_bill_reference(bill: SubscriptionBill) -> str:
@@ -84,5 +87,14 @@ def _build_qr_bill_content(
         amount=bill.amount_chf,
         reference=get_bill_reference(bill),
         message=f"Couvert {bill.plan.title()}",
-        debtor=QrBillParty(debtor_name, address.postcode, address.town, address.street),
+        debtor=QrBillParty(
+            _restrict_characters(debtor_name),
+            address.postcode,
+            _restrict_characters(address.town),
+            _restrict_characters(address.street),
+        ),
     )
+
+
+def _restrict_characters(text: str) -> str:
+    return UNPERMITTED_CHARACTER.sub(".", text.replace("’", "'"))

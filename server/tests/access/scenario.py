@@ -7,7 +7,7 @@ from urllib.parse import parse_qs, urlsplit
 from couvert.accounts.address_verification import add_private_account
 from couvert.accounts.invitations import invite_member
 from couvert.accounts.models import Role
-from couvert.accounts.queries import list_owned_accounts
+from couvert.accounts.queries import list_owned_accounts, lock_account
 from couvert.accounts.registration import start_registration
 from couvert.api.schemas.auth import RegistrationSchema
 from couvert.auth.challenges import RESEND_DELAY
@@ -15,7 +15,8 @@ from couvert.auth.password_changes import start_password_reset
 from couvert.auth.sign_in import start_sign_in
 from couvert.core.database import db
 from couvert.deletion.scheduling import request_account_deletion
-from couvert.invoices.models import Invoice, InvoiceStatus
+from couvert.invoices.actions import mark_invoice_paid
+from couvert.invoices.models import Invoice
 from couvert.payments.consents import start_consent
 from tests.factories import accounts, documents, payments
 from tests.support.mailbox import read_invitation_token, read_letter_code, read_mail_code
@@ -124,7 +125,8 @@ class Scenario:
             request_account_deletion(account.id, self.user, accounts.PASSWORD)
 
     def mark_paid(self):
-        db.session.get_one(Invoice, self.invoice_id).status = InvoiceStatus.PAID
+        account = lock_account(db.session.get_one(Invoice, self.invoice_id).account_id)
+        mark_invoice_paid(accounts.get_owner_membership(account), self.invoice_id)
 
     def _invite_to_other_business(self, email):
         inviter = accounts.get_owner_membership(accounts.create_business_account())

@@ -44,7 +44,7 @@ def test_member_is_notified_in_their_own_language(account):
 
     notify_members(account.id, NotificationKind.NEW_MAIL)
 
-    assert list_subjects(MEMBER_EMAIL) == ["Nuova posta nella sua bucalettere"]
+    assert list_subjects(MEMBER_EMAIL) == ["Nuova posta nella sua casella"]
 
 
 def test_changed_language_applies_to_the_next_mail(account):
@@ -52,7 +52,7 @@ def test_changed_language_applies_to_the_next_mail(account):
 
     notify_members(account.id, NotificationKind.NEW_MAIL)
 
-    assert list_subjects(OWNER_EMAIL) == ["Neue Post in Ihrem Briefkasten"]
+    assert list_subjects(OWNER_EMAIL) == ["Neue Post in Ihrem Postfach"]
 
 
 def test_notification_for_one_member_skips_the_others(account):

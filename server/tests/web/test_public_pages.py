@@ -47,7 +47,7 @@ def test_page_uses_the_language_of_the_signed_in_user(browser):
 
     browser.sign_in("anna@example.ch")
 
-    assert browser.heading == "Votre abonnement"
+    assert browser.heading == "Abonnement"
 
 
 def test_language_choice_applies_to_later_pages(browser):

@@ -10,7 +10,7 @@
     {{ render_csrf_field() }}
     <label class="field">
       {{ t("code.label") }}
-      <input class="code-input" name="code" inputmode="numeric" autocomplete="one-time-code"
+      <input class="code-input" name="code" inputmode="numeric" autocomplete="one-time-code" placeholder="······"
              aria-invalid="{{ (error_code == 'wrong_code') | lower }}" required autofocus>
     </label>
     <button class="button">{{ t("code.confirm") }}</button>

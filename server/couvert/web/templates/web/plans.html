@@ -6,14 +6,14 @@
 {% block main %}
   <div class="row">
     <h1>{{ self.title() }}</h1>
-    <a class="button small tinted" href="{{ app_url }}">{{ render_icon("phone") }}{{ t("layout.open_app") }}</a>
+    <a class="button small tinted" href="{{ app_url }}">{{ render_icon("phone") }}{{ t("account.open_app") }}</a>
   </div>
   {% if memberships | length > 1 %}
     <nav class="account-tabs" aria-label="{{ t('account.accounts') }}">
       {% for option in memberships | map(attribute="account") %}
         <a class="account-tab cluster" href="{{ url_for('web.plans.show_plans', account_id=option.id) }}"
            {% if option.id == account.id %}aria-current="page"{% endif %}>
-          {{ render_account_avatar(option, "small") }}{{ option.name }}
+          {{ render_account_avatar(option, "small") }}<span class="account-name">{{ option.name }}</span>
         </a>
       {% endfor %}
     </nav>
