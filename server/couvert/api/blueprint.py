@@ -12,7 +12,7 @@ ViewT = TypeVar("ViewT", bound=Callable[..., object])
 class ApiBlueprint(Blueprint):
     def route(self, rule: str, **options: object) -> Callable[[ViewT], ViewT]:
         """Register a view at `rule`. Its name, in camelCase, becomes the operation id."""
-        register_view = super().route(rule, **options)
+        register_view = Blueprint.route(self, rule, **options)
 
         def decorate_view(view: ViewT) -> ViewT:
             register_view(self.doc(operationId=to_camel(view.__name__))(view))

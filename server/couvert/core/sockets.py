@@ -9,7 +9,7 @@ socketio = SocketIO()
 
 
 def init_sockets(app: Flask, settings: Settings) -> None:
-    socketio.init_app(
+    socketio.init_app(  # type: ignore[call-arg]  # The stubs omit Engine.IO's `transports`.
         app,
         async_mode=settings.socket_async_mode,
         message_queue=settings.redis_url,
