@@ -3,6 +3,7 @@ import type { TFunction } from 'i18next';
 import type { DocumentSummary } from '../../api/documents';
 import type { Tone } from '../../theme/themes';
 import { formatMoney } from '../../utils/money';
+import { getStatusPill } from '../invoices/invoiceTexts';
 import type { IconName } from '../ui/Icon';
 
 const SOURCE_ICONS = {
@@ -11,13 +12,6 @@ const SOURCE_ICONS = {
   upload: 'cloud-upload-outline',
   redirect: 'mail-outline',
 } as const satisfies Record<DocumentSummary['source'], IconName>;
-
-const INVOICE_TONES = {
-  open: 'accent',
-  scheduled: 'info',
-  paid: 'success',
-  failed: 'danger',
-} as const satisfies Record<string, Tone>;
 
 export const EXTRACTION_ICONS = {
   pending: 'hourglass-outline',
@@ -86,13 +80,14 @@ function getInvoiceLabel(
   invoice: NonNullable<DocumentSummary['invoice']>,
 ): StatusLabel {
   const { status, amount, currency, invoiceCount } = invoice;
+  const statusPill = getStatusPill(status, t);
   // Several slips can be alternatives, such as instalments and their total, so they are not summed.
   const label =
     invoiceCount > 1
       ? t('postbox.invoiceCount', { count: invoiceCount })
       : joinDetails(
-          t(`postbox.invoiceChip.${status}`),
+          status === 'open' ? t('postbox.invoice') : statusPill.label,
           amount && currency && formatMoney(amount, currency),
         );
-  return { label, icon: 'receipt-outline', tone: INVOICE_TONES[status] };
+  return { label, icon: 'receipt-outline', tone: statusPill.tone };
 }

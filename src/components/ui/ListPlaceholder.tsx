@@ -53,7 +53,7 @@ function getLineWidth(index: number) {
 }
 
 const styles = StyleSheet.create({
-  sectionHeader: { padding: spacing.xs },
+  sectionHeader: { padding: spacing.xs, paddingBottom: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.row },
   lines: { flex: 1, gap: 10 },
 });

@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { createContext, useContext } from 'react';
-import type { ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '../../theme/tokens';
@@ -27,7 +27,11 @@ export function useContentBottomPadding(): number {
 }
 
 /** Returns the content container style of a screen's scroll view. */
-export function useContentStyle(): ViewStyle {
+export function useContentStyle(): StyleProp<ViewStyle> {
   const paddingBottom = useContentBottomPadding();
-  return { flexGrow: 1, gap: spacing.md, padding: spacing.md, paddingBottom };
+  return [styles.content, { paddingBottom }];
 }
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: spacing.md, padding: spacing.md },
+});

@@ -11,7 +11,7 @@ import { SearchField } from '../../components/ui/SearchField';
 import { spacing } from '../../theme/tokens';
 
 /** Selected tags are shown in addition. */
-const MAX_VISIBLE_TAGS = 7;
+const MAX_VISIBLE_TAGS = 6;
 
 type TagFilterProps = {
   selectedIds: string[];

@@ -21,7 +21,7 @@ import { QueryState } from '../../components/ui/QueryState';
 import { RefreshableList } from '../../components/ui/RefreshableList';
 import { Screen } from '../../components/ui/Screen';
 import { StateMessage } from '../../components/ui/StateMessage';
-import { useToast } from '../../components/ui/ToastProvider';
+import { useSheetCompletion } from '../../hooks/useSheetCompletion';
 
 type OpenSheet = { name: 'create' } | { name: 'rename' | 'delete'; tag: Tag };
 
@@ -139,13 +139,8 @@ function TagRow({
 
 function DeleteTagSheet({ tag, onClose }: { tag: Tag; onClose: () => void }) {
   const { t } = useTranslation();
-  const { showToast } = useToast();
   const deleteTag = useDeleteTag();
-
-  function handleDeleted() {
-    onClose();
-    showToast(t('archive.tags.deleted'));
-  }
+  const handleDeleted = useSheetCompletion(onClose, t('archive.tags.deleted'));
 
   return (
     <ConfirmSheet

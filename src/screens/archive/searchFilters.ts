@@ -16,13 +16,15 @@ export interface FilterOptions {
   tags: TagReference[];
   partners: Partner[];
   senders: Sender[];
+  /** Whether all three lists have loaded. */
+  isComplete: boolean;
 }
 
 /** Describes each condition of `filters`. The date range is one condition. */
 export function listActiveFilters(
   t: TFunction,
   filters: SearchFilters,
-  { tags, partners, senders }: FilterOptions,
+  { tags, partners, senders, isComplete }: FilterOptions,
 ): ActiveFilter[] {
   const { tagIds = [], partnerId, senderKey, type } = filters;
   const activeFilters: ActiveFilter[] = [];
@@ -34,7 +36,7 @@ export function listActiveFilters(
   ) {
     activeFilters.push({
       key,
-      label: label ?? t('archive.filter.deletedValue'),
+      label: label ?? (isComplete ? t('archive.filter.deletedValue') : '…'),
       remainingFilters: { ...filters, ...reset },
     });
   }

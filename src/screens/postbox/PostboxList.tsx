@@ -11,6 +11,7 @@ import { PagedList } from '../../components/ui/PagedList';
 import { SectionHeader } from '../../components/ui/SectionHeader';
 import { UploadQueueList } from '../../components/uploads/UploadQueueList';
 import { useLanguage } from '../../hooks/useLanguage';
+import { useAccountUploads } from '../../sync/uploadHooks';
 import { spacing } from '../../theme/tokens';
 import { formatShortTimestamp, getToday } from '../../utils/dates';
 import { groupByDate, type PostboxEntry } from './dateGroups';
@@ -45,7 +46,7 @@ export function PostboxList({ query, documents, selection }: PostboxListProps) {
         <SectionHeader
           title={item.title}
           action={index === 0 && !selectedIds ? selectAction : undefined}
-          style={styles.groupHeader}
+          style={index === 0 ? styles.firstGroupHeader : styles.groupHeader}
         />
       );
     }
@@ -72,22 +73,31 @@ export function PostboxList({ query, documents, selection }: PostboxListProps) {
       getItemType={entry => entry.type}
       ItemSeparatorComponent={null}
       ListHeaderComponent={PostboxNotices}
+      contentContainerStyle={styles.content}
     />
   );
 }
 
 function PostboxNotices() {
+  const hasUploads = useAccountUploads().length > 0;
+
   return (
-    <View style={styles.notices}>
-      <AccountBanners />
-      <UploadQueueList />
-    </View>
+    <>
+      <AccountBanners style={styles.notice} />
+      {hasUploads && (
+        <View style={styles.notice}>
+          <UploadQueueList />
+        </View>
+      )}
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  notices: { gap: spacing.sm },
+  content: { paddingTop: spacing.xs },
+  notice: { marginTop: spacing.row },
+  groupHeader: { paddingVertical: spacing.sm },
   // The padding contains the 44 pt target of the header's link.
-  groupHeader: { paddingVertical: spacing.row },
+  firstGroupHeader: { paddingVertical: spacing.row },
   row: { paddingBottom: spacing.sm },
 });

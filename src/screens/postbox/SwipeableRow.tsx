@@ -9,6 +9,7 @@ import { AppText } from '../../components/ui/AppText';
 import { Icon, type IconName } from '../../components/ui/Icon';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { maxFontScales } from '../../theme/tokens';
+import { usePressCancellation } from './usePressCancellation';
 
 const ACTION_WIDTH = 88;
 
@@ -37,12 +38,12 @@ export function SwipeableRow({
 }: SwipeableRowProps) {
   const styles = useStyles();
   const swipeableRef = useRef<SwipeableMethods>(null);
-  const [swipedRowId, setSwipedRowId] = useState<string | null>(null);
-  const isSwiping = swipedRowId === rowId;
+  const [isSwiping, setIsSwiping] = useState(false);
+  const { cancelPress, responderProps } = usePressCancellation();
 
   useLayoutEffect(() => {
     swipeableRef.current?.reset();
-    setSwipedRowId(null);
+    setIsSwiping(false);
   }, [rowId]);
 
   function triggerAction(direction: SwipeDirection) {
@@ -64,13 +65,16 @@ export function SwipeableRow({
       renderRightActions={() => (
         <ActionPanel action={leftSwipe} side="right" isVisible={isSwiping} />
       )}
-      onSwipeableOpenStartDrag={() => setSwipedRowId(rowId)}
+      onSwipeableOpenStartDrag={() => {
+        cancelPress();
+        setIsSwiping(true);
+      }}
       onSwipeableWillOpen={triggerAction}
-      onSwipeableClose={() => setSwipedRowId(null)}
+      onSwipeableClose={() => setIsSwiping(false)}
       containerStyle={styles.container}
       childrenContainerStyle={styles.content}
     >
-      {children}
+      <View {...responderProps}>{children}</View>
     </Swipeable>
   );
 }

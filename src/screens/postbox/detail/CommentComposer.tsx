@@ -76,7 +76,6 @@ export function CommentComposer({ document, inputRef }: CommentComposerProps) {
         multiline
         numberOfLines={draft === '' ? 1 : undefined}
         containerStyle={styles.field}
-        style={draft === '' && styles.emptyInput}
       />
       <IconButton
         icon="arrow-up"
@@ -94,6 +93,5 @@ export function CommentComposer({ document, inputRef }: CommentComposerProps) {
 const styles = StyleSheet.create({
   composer: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
   field: { flex: 1 },
-  emptyInput: { minHeight: sizes.touchTarget },
   sendButton: { height: sizes.field },
 });

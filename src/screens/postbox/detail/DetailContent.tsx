@@ -80,7 +80,9 @@ export function DetailContent({
             onEditTags={isEditable ? () => onOpenSheet('tags') : undefined}
           />
           <DetailNotices document={document} />
-          {isEditable && <DocumentInvoices documentId={document.id} />}
+          {isEditable && document.isInvoice && (
+            <DocumentInvoices documentId={document.id} />
+          )}
           <PropertySection
             document={document}
             onOpenSheet={isEditable ? onOpenSheet : undefined}

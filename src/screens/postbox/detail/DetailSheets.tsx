@@ -13,6 +13,7 @@ import { NameSheet } from '../../../components/documents/NameSheet';
 import { PartnerFormSheet } from '../../../components/documents/PartnerFormSheet';
 import { SenderSheet } from '../../../components/documents/SenderSheet';
 import { TagSheet } from '../../../components/documents/TagSheet';
+import { useDeclareInvoiceAction } from '../../../components/invoices/useDeclareInvoiceAction';
 import { ActionSheet } from '../../../components/ui/ActionSheet';
 import { Button } from '../../../components/ui/Button';
 import { useToast } from '../../../components/ui/ToastProvider';
@@ -45,6 +46,7 @@ export function DetailSheets({
   const { showErrorToast } = useToast();
   const { data: partners = [] } = usePartners();
   const editDocument = useEditDocument(document.id);
+  const declareInvoiceAction = useDeclareInvoiceAction(document.id);
   const tagSheetProps = {
     documents: [document],
     suggestedTags: document.suggestedTags,
@@ -89,6 +91,7 @@ export function DetailSheets({
             label: t('postbox.actions.changePartner'),
             onPress: () => onOpenSheet('partner'),
           },
+          ...(document.isInvoice ? [] : [declareInvoiceAction]),
           {
             icon: 'trash-outline',
             label: t('common.delete'),

@@ -1,0 +1,51 @@
+import { expect, type Page } from '@playwright/test';
+
+/** Locates the open sheet. Sheets below it and closing sheets are hidden from role queries. */
+export function getSheet(page: Page) {
+  return page.getByRole('dialog');
+}
+
+/** Locates the button whose whole accessible name is `name`. */
+export function getButton(page: Page, name: string) {
+  return page.getByRole('button', { name, exact: true });
+}
+
+/** Locates the list row whose accessible name contains `text`. */
+export function getRow(page: Page, text: string) {
+  return page.getByRole('button', { name: text }).first();
+}
+
+export async function searchArchive(page: Page, query: string) {
+  await page.getByRole('tab', { name: 'Archive' }).click();
+  await page.getByRole('searchbox').fill(query);
+}
+
+/** Creates and selects a tag in the open tag sheet. */
+export async function createTag(page: Page, name: string) {
+  await getSheet(page).getByRole('searchbox').fill(name);
+  await getButton(page, `Create “${name}”`).click();
+  await expect(page.getByRole('checkbox', { name })).toBeChecked();
+}
+
+export async function chooseDocumentMenuItem(page: Page, name: string) {
+  await getButton(page, 'More actions').click();
+  await getSheet(page).getByRole('button', { name }).click();
+}
+
+/** Drags the row `text` horizontally by `distance` and keeps the pointer pressed. */
+export async function dragRow(page: Page, text: string, distance: number) {
+  const row = getRow(page, text);
+  await row.hover();
+  const { x, y, width, height } = (await row.boundingBox())!;
+  await page.mouse.down();
+  await page.mouse.move(x + width / 2 + distance, y + height / 2, { steps: 8 });
+}
+
+export async function swipeRow(
+  page: Page,
+  text: string,
+  direction: 'left' | 'right',
+) {
+  await dragRow(page, text, direction === 'right' ? 140 : -140);
+  await page.mouse.up();
+}

@@ -1,0 +1,82 @@
+import { readFile } from 'node:fs/promises';
+import { expect, test } from '@playwright/test';
+import {
+  chooseDocumentMenuItem,
+  getButton,
+  getRow,
+  getSheet,
+  searchArchive,
+} from '../actions/documents';
+import { createUser, openSignedIn } from '../support/accounts';
+import { deliverLetter } from '../support/incomingMail';
+
+test.beforeEach(async ({ page }) => {
+  const user = await createUser();
+  await deliverLetter(user, { letter: 'bike_warranty', subject: 'Warranty' });
+  await deliverLetter(user, {
+    letter: 'dentist',
+    subject: 'Dental bill',
+    senderName: 'Praxis Müller',
+  });
+  await openSignedIn(page, user);
+});
+
+test('search finds a document by its new title', async ({ page }) => {
+  await getRow(page, 'Warranty').click();
+  await chooseDocumentMenuItem(page, 'Rename');
+  await page.getByRole('textbox', { name: 'Name' }).fill('Tandem receipt');
+  await getButton(page, 'Save').click();
+  await expect(getSheet(page)).toBeHidden();
+  await getButton(page, 'Back').click();
+
+  await searchArchive(page, 'tandem');
+
+  await expect(getRow(page, 'Tandem receipt')).toBeVisible();
+});
+
+test('search finds a document by a new comment', async ({ page }) => {
+  await getRow(page, 'Warranty').click();
+  await page
+    .getByRole('textbox', { name: 'Write a comment' })
+    .fill('The spare key is in the cellar');
+  await getButton(page, 'Send comment').click();
+  await expect(getButton(page, 'Send comment')).toHaveAttribute(
+    'aria-busy',
+    'false',
+  );
+  await getButton(page, 'Back').click();
+
+  await searchArchive(page, 'cellar');
+
+  await expect(getRow(page, 'Warranty')).toContainText('in the cellar');
+});
+
+test('a recent search runs again after a restart', async ({ page }) => {
+  await searchArchive(page, 'mueller');
+  await page.getByRole('searchbox').press('Enter');
+  await page.getByRole('searchbox').clear();
+  await expect(getButton(page, 'mueller')).toBeVisible();
+  await page.reload();
+
+  await page.getByRole('tab', { name: 'Archive' }).click();
+  await getButton(page, 'mueller').click();
+
+  await expect(getRow(page, 'Dental bill')).toBeVisible();
+});
+
+test('the export contains the originals of the result and an index', async ({
+  page,
+}) => {
+  await searchArchive(page, 'muller');
+  await getButton(page, 'Export').click();
+  await expect(getSheet(page)).toContainText('1 document');
+
+  const download = page.waitForEvent('download');
+  await getButton(page, 'Export and share').click();
+
+  // A ZIP archive stores its entry names uncompressed.
+  const archive = await readFile(await (await download).path(), 'utf8');
+  expect(archive).toContain('Dental bill.pdf');
+  expect(archive).toMatch(/index\.csv/i);
+  expect(archive).not.toContain('Warranty.pdf');
+});

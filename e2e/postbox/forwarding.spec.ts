@@ -1,0 +1,57 @@
+import { expect, test } from '@playwright/test';
+import { getButton, getRow, getSheet } from '../actions/documents';
+import {
+  addMember,
+  createBusinessAccount,
+  createUser,
+  openSignedIn,
+} from '../support/accounts';
+import { deliverLetter } from '../support/incomingMail';
+import { waitForMail } from '../support/outgoingMail';
+
+const POLICY = { letter: 'household_policy', subject: 'Household policy' };
+
+test('forwarding by e-mail sends the original with the message', async ({
+  page,
+}) => {
+  const user = await createUser();
+  const recipient = `trustee-${user.userId}@mail.example`;
+  await deliverLetter(user, POLICY);
+  await openSignedIn(page, user);
+
+  await getRow(page, POLICY.subject).click();
+  await getButton(page, 'Forward').click();
+  await page.getByRole('textbox', { name: 'E-mail' }).fill(recipient);
+  await page
+    .getByRole('textbox', { name: 'Message' })
+    .fill('For my tax return');
+  await getSheet(page).getByRole('button', { name: 'Forward' }).click();
+
+  await expect(page.getByText(`Forwarded to ${recipient}`)).toBeVisible();
+  expect(await waitForMail(recipient)).toMatchObject({
+    text: expect.stringContaining('For my tax return'),
+    attachmentNames: ['Household policy.pdf'],
+  });
+});
+
+test('forwarding to a member assigns the document to them as unread', async ({
+  page,
+}) => {
+  const owner = await createUser();
+  const member = await createUser({ name: 'Nadia Caflisch' });
+  const business = await createBusinessAccount(owner);
+  await addMember(business, member);
+  await deliverLetter(business, POLICY);
+  await openSignedIn(page, owner, business);
+
+  await getRow(page, POLICY.subject).click();
+  await getButton(page, 'Forward').click();
+  await page.getByRole('radio', { name: 'Nadia Caflisch' }).click();
+  await getButton(page, 'Forward to Nadia Caflisch').click();
+  await expect(page.getByRole('alert')).toContainText('Sent to Nadia Caflisch');
+
+  await openSignedIn(page, member, business);
+  await expect(getRow(page, POLICY.subject)).toHaveAccessibleName(
+    /^Unread.*For Nadia Caflisch/,
+  );
+});

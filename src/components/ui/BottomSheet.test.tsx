@@ -1,0 +1,79 @@
+import { act, screen } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
+
+import { pressButton } from '../../../test/formActions';
+import { renderComponent } from '../../../test/renderComponent';
+import { useDisclosure } from '../../hooks/useDisclosure';
+import { useSheetDiscardGuard } from '../../hooks/useSheetDiscardGuard';
+import { AppText } from './AppText';
+import { BottomSheet } from './BottomSheet';
+import { Button } from './Button';
+
+function Content({ isDirty }: { isDirty: boolean }) {
+  useSheetDiscardGuard(isDirty);
+  return <AppText>Sheet content</AppText>;
+}
+
+function Example({ isDirty }: { isDirty: boolean }) {
+  const sheet = useDisclosure();
+  return (
+    <>
+      <Button label="Open" onPress={sheet.open} />
+      <BottomSheet isOpen={sheet.isOpen} onClose={sheet.close} title="Example">
+        <Content isDirty={isDirty} />
+      </BottomSheet>
+    </>
+  );
+}
+
+async function openSheet({ isDirty = false } = {}) {
+  await renderComponent(<Example isDirty={isDirty} />);
+  await pressButton('Open');
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+it('hides the screen behind it from screen readers', async () => {
+  await openSheet();
+
+  expect(screen.getByText('Sheet content')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Open' })).toBeNull();
+});
+
+it('closes with its close button', async () => {
+  await openSheet();
+
+  await pressButton('Close');
+
+  expect(screen.queryByText('Sheet content')).toBeNull();
+});
+
+it('closes with the Android back button', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  await openSheet();
+
+  await act(async () =>
+    addListener.mock.lastCall![1]({ type: 'hardwareBackPress', timeStamp: 0 }),
+  );
+
+  expect(screen.queryByText('Sheet content')).toBeNull();
+});
+
+it('stays open when the user keeps unsaved changes', async () => {
+  await openSheet({ isDirty: true });
+
+  await pressButton('Close');
+  await pressButton('Keep editing');
+
+  expect(screen.getByText('Sheet content')).toBeOnTheScreen();
+});
+
+it('closes when the user discards unsaved changes', async () => {
+  await openSheet({ isDirty: true });
+
+  await pressButton('Close');
+  await pressButton('Discard');
+
+  expect(screen.getByRole('button', { name: 'Open' })).toBeOnTheScreen();
+});

@@ -1,0 +1,52 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+
+import { initializeI18n } from '../../i18n/initializeI18n';
+import { Button } from './Button';
+import { ToastProvider, useToast } from './ToastProvider';
+
+function Example({ onUndo }: { onUndo: () => void }) {
+  const { showToast } = useToast();
+  return (
+    <Button
+      label="Archive"
+      onPress={() => showToast('Archived', { label: 'Undo', onPress: onUndo })}
+    />
+  );
+}
+
+function showExampleToast(onUndo = jest.fn()) {
+  render(<Example onUndo={onUndo} />, { wrapper: ToastProvider });
+  fireEvent.press(screen.getByRole('button', { name: 'Archive' }));
+}
+
+jest.useFakeTimers();
+
+beforeAll(() => initializeI18n('en'));
+
+it('announces its message to screen readers', () => {
+  showExampleToast();
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    'Archived',
+  );
+});
+
+it('disappears after four seconds', () => {
+  showExampleToast();
+
+  act(() => jest.advanceTimersByTime(3999));
+  expect(screen.getByText('Archived')).toBeOnTheScreen();
+  act(() => jest.advanceTimersByTime(1));
+  expect(screen.queryByText('Archived')).toBeNull();
+});
+
+it('runs its action and disappears', () => {
+  const onUndo = jest.fn();
+  showExampleToast(onUndo);
+
+  fireEvent.press(screen.getByRole('button', { name: 'Undo' }));
+
+  expect(onUndo).toHaveBeenCalledTimes(1);
+  expect(screen.queryByText('Archived')).toBeNull();
+});

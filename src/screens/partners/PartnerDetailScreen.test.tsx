@@ -1,0 +1,51 @@
+import { screen } from '@testing-library/react-native';
+
+import { createDocumentServer } from '../../../test/documentServer';
+import { buildDocument, buildPartner } from '../../../test/factories/documents';
+import { pressButton } from '../../../test/formActions';
+import { renderApp } from '../../../test/renderApp';
+
+const partner = buildPartner({
+  iban: 'CH9300762011623852957',
+  documentCount: 1,
+});
+
+function renderPartner(
+  server = createDocumentServer({
+    partners: [partner],
+    documents: [buildDocument()],
+  }),
+) {
+  return renderApp({
+    server,
+    route: ['PartnerDetail', { partnerId: partner.id }],
+  });
+}
+
+it('lists each linked document with its location', async () => {
+  await renderPartner();
+
+  expect(await screen.findByText('In postbox · 09.01.2026')).toBeOnTheScreen();
+});
+
+it('copies the IBAN without spaces', async () => {
+  const { services } = await renderPartner();
+
+  await pressButton('Copy IBAN');
+
+  expect(services.clipboard.copyText).toHaveBeenCalledWith(
+    'CH9300762011623852957',
+  );
+});
+
+it('keeps the contact data visible when the documents fail to load', async () => {
+  const server = createDocumentServer({ partners: [partner] });
+  server.timeOut('post', '/search');
+
+  await renderPartner(server);
+
+  expect(
+    await screen.findByRole('button', { name: 'Try again' }),
+  ).toBeOnTheScreen();
+  expect(screen.getByText('CH93 0076 2011 6238 5295 7')).toBeOnTheScreen();
+});

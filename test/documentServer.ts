@@ -1,0 +1,43 @@
+import { getDocumentView } from '../src/api/documentCache';
+import type { DocumentDetail } from '../src/api/documents';
+import type { Partner } from '../src/api/partners';
+import type { Tag } from '../src/api/tags';
+import { buildSearchHit } from './factories/documents';
+import { createMockServer } from './mockServer';
+
+interface AccountContent {
+  documents?: DocumentDetail[];
+  tags?: Tag[];
+  partners?: Partner[];
+}
+
+/** Creates a mock server that answers every read of the postbox, archive and partner screens. */
+export function createDocumentServer({
+  documents = [],
+  tags = [],
+  partners = [],
+}: AccountContent = {}) {
+  const server = createMockServer();
+
+  server.respond('get', '/documents', ({ query }) => ({
+    items: documents.filter(
+      document => getDocumentView(document) === query.view,
+    ),
+    nextCursor: null,
+  }));
+  server.respond('get', '/documents/{document_id}', ({ path }) =>
+    documents.find(({ id }) => path.endsWith(id))!,
+  );
+  server.respond('post', '/search', {
+    items: documents.map(document => buildSearchHit(document)),
+    nextCursor: null,
+  });
+  server.respond('get', '/tags', { items: tags });
+  server.respond('get', '/partners', { items: partners });
+  server.respond('get', '/partners/{partner_id}', ({ path }) =>
+    partners.find(({ id }) => path.endsWith(id))!,
+  );
+  server.respond('get', '/senders', { items: [] });
+  server.respond('get', '/recent-searches', { items: [] });
+  return server;
+}
