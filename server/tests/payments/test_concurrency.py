@@ -8,6 +8,7 @@ from uuid import uuid4
 import pytest
 from sqlalchemy import func, select
 
+from couvert.core.clock import get_now
 from couvert.core.database import db
 from couvert.deletion.trash import move_to_trash
 from couvert.invoices.actions import edit_invoice
@@ -16,9 +17,7 @@ from couvert.ledger.movements import credit_top_up
 from couvert.payments.bank_accounts import remove_bank_account
 from couvert.payments.models import Payment
 from couvert.payments.state_machine import lock_payment, mark_cancelled
-from couvert.payments.submission import advance_payment
 from couvert.payments.tasks import process_payment
-from dev.fake_bank.records import Behavior
 from tests.factories.accounts import create_client, get_owner_membership
 from tests.factories.payments import (
     QR_REFERENCE,
@@ -130,10 +129,10 @@ def test_submission_during_cancellation_sends_nothing(account, bank):
 
 
 def test_cancellation_during_submission_does_not_cancel_an_executed_payment(account, bank):
-    bank.controls.set_next_behavior(Behavior.TIME_OUT_AFTER_ACCEPTING)
     payment = create_payment(account)
     send_cancellation = prepare_cancellation(account, payment)
-    advance_payment(payment)
+    payment.submission_attempted_at = get_now()
+    bank.create_payment(None, payment.order)
     bank.controls.release_payment(payment.id)
 
     response = run_before_commit(send_cancellation)

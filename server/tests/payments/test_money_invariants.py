@@ -44,6 +44,8 @@ from tests.factories.payments import (
 EFFECTIVE_STATUSES = ("pending", "sent", "executed")
 TOP_UP_AMOUNTS = [Decimal("0.05"), Decimal("45.50"), Decimal("120.00")]
 
+behaviors = st.sampled_from([*Behavior, None])
+
 
 class PaymentMachine(RuleBasedStateMachine):
     payments = Bundle("payments")
@@ -57,18 +59,23 @@ class PaymentMachine(RuleBasedStateMachine):
         self.invoices = [create_invoice(self.account, amount=value) for value in ("80", "20", "65")]
         self.credited_amounts = {Decimal("100.00")}
 
-    @initialize(target=payments, is_from_bank=st.booleans())
-    def pay_first_invoice(self, is_from_bank):
-        return self.pay_invoice(index=0, is_from_bank=is_from_bank)
+    @initialize(target=payments, is_from_bank=st.booleans(), behavior=behaviors)
+    def pay_first_invoice(self, is_from_bank, behavior):
+        return self.pay_invoice(index=0, is_from_bank=is_from_bank, behavior=behavior)
 
-    @rule(target=payments, index=st.integers(0, 2), is_from_bank=st.booleans())
-    def pay_invoice(self, index, is_from_bank):
+    @rule(target=payments, index=st.integers(0, 2), is_from_bank=st.booleans(), behavior=behaviors)
+    def pay_invoice(self, index, is_from_bank, behavior):
+        """Without a `behavior` for its first submission, the payment stays unsubmitted."""
         source = self.bank_account if is_from_bank else None
         try:
-            return create_payment(self.account, self.invoices[index], source)
+            payment = create_payment(self.account, self.invoices[index], source)
         except (InvoiceStatusError, InsufficientBalanceError, ConsentExpiredError):
             db.session.rollback()
             return multiple()
+        if behavior:
+            self.bank.controls.set_next_behavior(behavior)
+            poll_payment(payment)
+        return payment
 
     @rule(payment=payments)
     def retry_pay_request(self, payment):
@@ -89,17 +96,20 @@ class PaymentMachine(RuleBasedStateMachine):
             cancel_payment(self.account.id, payment.id)
         db.session.rollback()
 
+    @rule(payment=payments)
+    def run_task(self, payment):
+        poll_payment(payment)
+
     @rule(
         payment=payments,
-        behavior=st.none() | st.sampled_from(Behavior),
-        control_name=st.sampled_from([None, "send_payment", "release_payment", "reject_payment"]),
+        control_name=st.sampled_from(["reject_payment", "release_payment", "send_payment"]),
+        is_poll_delayed=st.booleans(),
     )
-    def run_task_then_bank(self, payment, behavior, control_name):
-        if behavior:
-            self.bank.controls.set_next_behavior(behavior)
-        poll_payment(payment)
-        if control_name and payment.id in self.get_bank_statuses():
+    def change_status_at_bank(self, payment, control_name, is_poll_delayed):
+        if payment.id in self.get_bank_statuses():
             getattr(self.bank.controls, control_name)(payment.id)
+        if not is_poll_delayed:
+            poll_payment(payment)
 
     @rule(amount=st.sampled_from(TOP_UP_AMOUNTS))
     def import_top_up(self, amount):
@@ -152,5 +162,5 @@ def test_random_actions_keep_every_money_invariant(time_machine):
     time_machine.move_to(get_now(), tick=False)
 
     run_state_machine_as_test(
-        seed(20270109)(PaymentMachine), settings=settings(max_examples=25, stateful_step_count=25)
+        seed(20270109)(PaymentMachine), settings=settings(max_examples=60, stateful_step_count=12)
     )

@@ -32,7 +32,7 @@ def run_reminders(mail_sender):
     def run_task():
         db.session.commit()
         run_concurrently([send_reminders, send_reminders])
-        run_queued_tasks([Queue.DEFAULT])
+        run_queued_tasks([Queue.MAIL])
         return [message["Subject"] for message in mail_sender.messages]
 
     return run_task
