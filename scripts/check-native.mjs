@@ -17,8 +17,13 @@ const DEVELOPMENT_ONLY_PATH =
   /^(dev|test|e2e|server|node_modules\/(react-native-web|react-dom|pdfjs-dist))\/|\.test\.tsx?$/;
 
 async function runCommand(command, commandArguments) {
-  const { stdout } = await promisify(execFile)(command, commandArguments);
-  return stdout;
+  try {
+    return (await promisify(execFile)(command, commandArguments)).stdout;
+  } catch (error) {
+    // The message has the command line and its standard error.
+    console.error(error.message);
+    process.exit(1);
+  }
 }
 
 function readJson(path) {

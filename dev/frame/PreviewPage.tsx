@@ -12,8 +12,6 @@ import { consumeLocationLink } from '../services/links';
 import logoUrl from './logo.svg';
 import './previewPage.css';
 
-const PHONE_HEIGHT_WITH_MARGINS = 908;
-
 const VALUE_LABELS: Record<SwitchValue<SwitchName>, string> = {
   online: 'Online',
   offline: 'Offline',
@@ -27,15 +25,6 @@ const VALUE_LABELS: Record<SwitchValue<SwitchName>, string> = {
 };
 
 const phoneUrl = consumeLocationLink() ?? '/';
-
-function subscribeToResize(listener: () => void) {
-  window.addEventListener('resize', listener);
-  return () => window.removeEventListener('resize', listener);
-}
-
-function getPhoneScale() {
-  return Math.min(1, window.innerHeight / PHONE_HEIGHT_WITH_MARGINS);
-}
 
 function DeviceSwitch({ name, label }: { name: SwitchName; label: string }) {
   const selectedValue = useSyncExternalStore(subscribeToSwitches, () =>
@@ -63,10 +52,9 @@ function DeviceSwitch({ name, label }: { name: SwitchName; label: string }) {
 
 /** The app runs in an iframe, so that its window has the dimensions of a phone. */
 export function PreviewPage() {
-  const scale = useSyncExternalStore(subscribeToResize, getPhoneScale);
   return (
     <main className="preview">
-      <div className="phone" style={{ scale }}>
+      <div className="phone">
         <iframe title="Couvert" src={phoneUrl} allow="clipboard-write" />
       </div>
       <aside>

@@ -12,10 +12,12 @@
   line-height: 20px;
 
   .phone {
+    --screen-radius: 52px;
+
     position: relative;
     flex: none;
     padding: 8px;
-    border-radius: 60px;
+    border-radius: calc(var(--screen-radius) + 8px);
     background: light-dark(#0f1117, #2f3541);
     box-shadow: 0 24px 60px #0f172a40;
 
@@ -27,14 +29,23 @@
       border-radius: 16px;
       background: #000;
     }
+
+    /* The screen is then at most 700px high, which stands for a phone with a home button. */
+    @media (max-height: 740px) {
+      --screen-radius: 12px;
+
+      &::after {
+        display: none;
+      }
+    }
   }
 
   iframe {
     display: block;
     width: 390px;
-    height: 844px;
+    height: min(844px, 100vh - 40px);
     border: 0;
-    border-radius: 52px;
+    border-radius: var(--screen-radius);
     background: light-dark(#fff, #11141d);
   }
 

@@ -19,8 +19,14 @@ jest.mock('@react-native-documents/picker', () => ({
 jest.mock('react-native-image-picker', () => ({
   launchImageLibrary: jest.fn(),
 }));
-jest.mock('./files', () => ({
-  importFile: async () => ({ path: 'temporary/file', sizeBytes: 1 }),
+jest.mock('react-native-blob-util', () => ({
+  fs: {
+    dirs: {},
+    exists: async () => false,
+    mkdir: jest.fn(),
+    mv: jest.fn(),
+    stat: async () => ({ size: 1 }),
+  },
 }));
 
 beforeAll(() => initializeI18n('en'));
