@@ -1,11 +1,13 @@
 """Receiving uploads in memory and streaming downloads."""
 
 from collections.abc import Iterable
+from io import BytesIO
 from urllib.parse import quote
 
 from flask import Request, Response, request
 from marshmallow import Schema
 from webargs.flaskparser import FlaskParser
+from werkzeug.datastructures import FileStorage
 from werkzeug.exceptions import RequestEntityTooLarge
 
 from couvert.api.blueprint import ApiBlueprint
@@ -31,6 +33,12 @@ def accept_uploads(blueprint: ApiBlueprint) -> None:
     blueprint.ARGUMENTS_PARSER = _MultipartParser()
     blueprint.before_request(_raise_size_limit)
     blueprint.register_error_handler(RequestEntityTooLarge, _refuse_large_upload)
+
+
+def read_upload(file: FileStorage) -> bytes:
+    """Return the content of `file`. Unlike `read`, `getvalue` does not copy the buffer."""
+    assert isinstance(file.stream, BytesIO)
+    return file.stream.getvalue()
 
 
 def create_download_response(

@@ -89,10 +89,12 @@ def check_not_in_trash(document: Document) -> None:
 
 def select_documents(account_id: UUID, user_id: UUID) -> Select[Document]:
     """Select the documents of `account_id` with everything that a list shows to `user_id`."""
+    # For NOT EXISTS, PostgreSQL would hash all of the user's receipts to fill one page.
+    receipt_count = select(func.count()).where(_is_receipt_of(user_id)).scalar_subquery()
     return (
         select(Document)
         .where(Document.account_id == account_id)
-        .options(*_LIST_OPTIONS, with_expression(Document.is_unread, _is_unread_by(user_id)))
+        .options(*_LIST_OPTIONS, with_expression(Document.is_unread, receipt_count == 0))
         .execution_options(populate_existing=True)
     )
 
@@ -116,13 +118,13 @@ def count_unread_documents(account_id: UUID, user_id: UUID) -> int:
     statement = select(func.count()).where(
         Document.account_id == account_id,
         _VIEW_CONDITIONS[DocumentView.POSTBOX],
-        _is_unread_by(user_id),
+        ~exists().where(_is_receipt_of(user_id)),
     )
     return db.session.scalars(statement).one()
 
 
-def _is_unread_by(user_id: UUID) -> ColumnElement[bool]:
-    return ~exists().where(ReadReceipt.document_id == Document.id, ReadReceipt.user_id == user_id)
+def _is_receipt_of(user_id: UUID) -> ColumnElement[bool]:
+    return (ReadReceipt.document_id == Document.id) & (ReadReceipt.user_id == user_id)
 
 
 def _fetch_all(statement: Select[Document], document_ids: Collection[UUID]) -> list[Document]:

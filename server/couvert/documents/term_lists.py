@@ -19,6 +19,8 @@ def index_document(document: Document) -> None:
         document.sender_name,
         document.sender_display_name,
         document.mail_sender_address,
+        # The attachments of a message share its subject as their title.
+        document.file_name if document.mail_subject else None,
         document.text_content,
         document.mail_body,
         *comment_texts,

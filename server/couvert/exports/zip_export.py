@@ -7,7 +7,7 @@ from itertools import count
 from uuid import UUID
 
 from sqlalchemy import select
-from sqlalchemy.orm import joinedload, selectinload
+from sqlalchemy.orm import load_only, selectinload
 from zipstream import ZipStream
 
 from couvert.core.clock import ZURICH, get_today
@@ -23,6 +23,20 @@ from couvert.extraction.file_types import FileType
 from couvert.invoices.models import Invoice
 
 INDEX_FILE_NAME = "index.csv"
+
+# An export can cover a whole account, so only the columns that it uses are held in memory.
+_DOCUMENT_COLUMNS = load_only(
+    Document.title,
+    Document.sender_name,
+    Document.sender_partner_id,
+    Document.received_at,
+    Document.mime_type,
+    Document.size_bytes,
+    Document.file_key,
+)
+_INVOICE_COLUMNS = load_only(
+    Invoice.document_id, Invoice.status, Invoice.amount, Invoice.currency, Invoice.due_date
+)
 
 
 @dataclass(frozen=True)
@@ -49,15 +63,22 @@ def create_export(account_id: UUID, criteria: SearchCriteria, language: Language
 def _list_entries(account_id: UUID, criteria: SearchCriteria) -> list[ExportEntry]:
     conditions = resolve_criteria(account_id, criteria)
     invoices_by_document = defaultdict(list)
-    invoices = select(Invoice).join(Document).where(*conditions, ~Invoice.is_dismissed)
-    for invoice in db.session.scalars(invoices.order_by(Invoice.slip_index)):
+    invoices = db.session.scalars(
+        select(Invoice)
+        .join(Document)
+        .where(*conditions, ~Invoice.is_dismissed)
+        .order_by(Invoice.slip_index)
+        .options(_INVOICE_COLUMNS)
+    )
+    for invoice in invoices:
         invoices_by_document[invoice.document_id].append(invoice)
 
     documents = db.session.scalars(
         select(Document)
         .where(*conditions)
         .order_by(*ORDER_COLUMNS)
-        .options(joinedload(Document.sender_partner), selectinload(Document.tags))
+        .options(_DOCUMENT_COLUMNS)
+        .options(selectinload(Document.sender_partner), selectinload(Document.tags))
     )
     used_names: set[str] = set()
     return [

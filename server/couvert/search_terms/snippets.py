@@ -24,7 +24,7 @@ _REPLACEMENTS = {
 }
 _REPLACED_CHARACTER = re.compile(f"[{''.join(_REPLACEMENTS)}]")
 
-_TERM_UNIT = re.compile(r"ss|[aou]e|\.00$|.")
+_TERM_UNIT = re.compile(r"ss|[aou]e|.")
 _UNIT_PATTERNS = {
     **dict.fromkeys(["a", "ae"], "[aàáâãäåæ]e?"),
     **dict.fromkeys(["o", "oe"], "[oòóôõöø]e?"),
@@ -36,8 +36,6 @@ _UNIT_PATTERNS = {
     "s": "[sß]",
     "ss": "(?:ss|ß)",
     "y": "[yýÿ]",
-    ".": "[.,]",
-    ".00": "[.,](?:00|-+)",
 }
 _LETTER_SEPARATOR = r"(?:-\s?)?"
 _DIGIT_SEPARATOR = r"[-/.,'\s]?"
@@ -94,7 +92,15 @@ def _extract_context(text: str, match_start: int, match_end: int) -> str:
 
 
 def _unfold_term(term: str) -> str:
-    separator = _LETTER_SEPARATOR if term.isalpha() else _DIGIT_SEPARATOR
-    pattern = separator.join(_UNIT_PATTERNS.get(unit, unit) for unit in _TERM_UNIT.findall(term))
+    # No optional separator may adjoin a point: the ambiguity would make matching exponential.
+    parts = [_unfold_part(part) for part in term.split(".")]
+    if term.endswith(".00"):
+        parts[-1] = "(?:00|-+)"
+    pattern = "[.,]".join(parts)
     # "konto" must not take the first letter of "eröffnung" for part of an umlaut.
     return pattern if term.endswith("e") else pattern.removesuffix("e?")
+
+
+def _unfold_part(part: str) -> str:
+    separator = _LETTER_SEPARATOR if part.isalpha() else _DIGIT_SEPARATOR
+    return separator.join(_UNIT_PATTERNS.get(unit, unit) for unit in _TERM_UNIT.findall(part))

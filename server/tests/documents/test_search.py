@@ -56,6 +56,12 @@ def test_search_covers_each_text(account, client, column):
     assert len(search_items(client, "seeholm")) == 1
 
 
+def test_search_covers_the_name_of_an_attachment(account, client):
+    create_document(account, title="Mail", mail_subject="Mail", file_name="Lohnausweis.pdf")
+
+    assert search_titles(client, "lohnausweis") == ["Mail"]
+
+
 def test_search_covers_postbox_and_archive_but_not_the_trash(account, client):
     create_document(account, title="Old lease", status=DocumentStatus.ARCHIVED)
     create_document(account, title="New lease")

@@ -20,6 +20,7 @@ def render_snippet(query, *texts):
         ("eröffnung", "Kontoeröffnung", "Konto[eröffnung]"),
         ("konto", "Kontoeröffnung", "[Konto]eröffnung"),
         ("strasse", "Seestraße 4", "See[straße] 4"),
+        ("petrovic", "İ. PETROVIĆ", "İ. [PETROVIĆ]"),
         ("soeur", "ma sœur", "ma [sœur]"),
         ("1234.50", "CHF 1’234.50", "CHF [1’234.50]"),
         ("1234.50", "EUR 1.234,50", "EUR [1.234,50]"),
@@ -47,6 +48,10 @@ def test_snippet_comes_from_the_first_text_with_a_match():
 
 def test_snippet_is_empty_without_a_match():
     assert render_snippet("bike", "Policy") == ""
+
+
+def test_repeated_points_cause_no_exponential_backtracking():
+    assert render_snippet("1." * 80 + "2", "1.." * 200) == ""
 
 
 @given(query=st.text(), text=st.text())

@@ -3,7 +3,7 @@ import hmac
 from flask import request
 
 from couvert.api.blueprint import ApiBlueprint
-from couvert.api.file_transfers import accept_uploads
+from couvert.api.file_transfers import accept_uploads, read_upload
 from couvert.api.schemas.uploads import (
     DeliveredLetterSchema,
     LetterForm,
@@ -35,4 +35,4 @@ def deliver_scanned_letter(form: LetterForm) -> Document:
     letter = ScannedLetter(
         form["redirect_code"], form["letter_id"], form["sender_name"], form["title"]
     )
-    return deliver_letter(letter, form["file"].read(), form["file"].filename or "")
+    return deliver_letter(letter, read_upload(form["file"]), form["file"].filename or "")

@@ -1,6 +1,6 @@
 from couvert.api.access import get_current_membership, get_current_user, require_membership
 from couvert.api.blueprint import ApiBlueprint
-from couvert.api.file_transfers import accept_uploads
+from couvert.api.file_transfers import accept_uploads, read_upload
 from couvert.api.schemas.documents import DocumentSummarySchema, describe_documents
 from couvert.api.schemas.uploads import UploadForm, UploadFormSchema
 from couvert.documents.models import DocumentSource
@@ -19,7 +19,7 @@ def upload_document(form: UploadForm) -> dict[str, object]:
     """Store a scan or a file. A retry with the same clientId returns the same document."""
     account_id, user_id = get_current_membership().account_id, get_current_user().id
     incoming = IncomingDocument(
-        form["file"].read(),
+        read_upload(form["file"]),
         form["file_name"] or form["file"].filename or "",
         DocumentSource(form["source"]),
         title=form["title"],
