@@ -56,7 +56,7 @@ def test_deleting_gives_no_upload_back():
 
 
 def test_upload_beyond_the_storage_limit_is_refused():
-    client = create_client(create_account(storage_used_bytes=999_999_995))
+    client = create_client(create_account(storage_used_bytes=1024**3 - 5))
 
     assert get_error(upload_file(client, b"123456")) == (403, "storage_limit_reached")
 

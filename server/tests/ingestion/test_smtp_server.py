@@ -93,7 +93,7 @@ def test_message_over_the_allowance_is_refused_whole(smtp):
 
 
 def test_owner_is_told_about_refusals_once_a_day(smtp, mail_sender):
-    account = create_account(storage_used_bytes=10**9)
+    account = create_account(storage_used_bytes=1024**3)
 
     for time in ("2027-03-01 08:00Z", "2027-03-01 20:00Z", "2027-03-02 08:01Z"):
         with time_machine.travel(time):
