@@ -2,14 +2,16 @@
 
 import tomllib
 from datetime import timedelta
+from decimal import Decimal
 from pathlib import Path
 from typing import Literal
 from uuid import UUID, uuid4
 
 from pydantic import BaseModel, TypeAdapter
+from sqlalchemy import update
 
 from couvert.accounts.models import AccountType, Membership
-from couvert.core.clock import ZURICH
+from couvert.core.clock import ZURICH, get_today
 from couvert.core.database import db
 from couvert.documents.actions import DocumentChange, apply_changes
 from couvert.documents.comments import add_comment
@@ -19,6 +21,7 @@ from couvert.documents.tags import get_or_create_tag
 from couvert.invoices.changes import set_details
 from couvert.invoices.models import Invoice, InvoiceField
 from couvert.invoices.queries import list_document_invoices
+from couvert.ledger.models import TransactionMovement
 from couvert.ledger.movements import credit_top_up
 from couvert.payments.models import BankAccount
 from dev.fake_bank import scenarios
@@ -39,6 +42,7 @@ class PostboxEntry(BaseModel):
     tags: list[str] = []
     comments: list[str] = []
     details: dict[InvoiceField, str] = {}
+    top_up_chf: Decimal | None = None
     payment: PaymentOutcome | None = None
 
 
@@ -53,29 +57,28 @@ def fill_postbox(membership: Membership) -> None:
     account = membership.account
     bank_account = scenarios.link_bank_account(membership)
     for entry in ENTRIES_BY_ACCOUNT_TYPE[account.type]:
+        if entry.top_up_chf:
+            value_date = get_today() - timedelta(days=entry.days_ago)
+            credit_top_up(account.id, entry.top_up_chf, uuid4().hex, value_date)
         letter = load_letter(entry.letter)
         document = deliver_sample_letter(account, letter, entry.source, entry.days_ago)
         complete_extraction(document)
         for invoice in list_document_invoices(account.id, document.id):
             set_details(invoice, entry.details)
             if entry.payment:
-                settle_invoice(membership, invoice, bank_account, entry.payment)
+                _settle_invoice(membership, invoice, bank_account, entry.payment)
         _process_document(document, entry, membership.user_id)
         db.session.commit()
 
 
-def settle_invoice(
+def _settle_invoice(
     membership: Membership, invoice: Invoice, bank_account: BankAccount, outcome: PaymentOutcome
 ) -> None:
     """Pay `invoice` through the fake bank, which ends the payment with `outcome`."""
-    assert invoice.amount is not None
     assert invoice.document is not None
     paid_at = invoice.document.received_at + PROCESSING_DELAY
     paid_on = paid_at.astimezone(ZURICH).date()
-    uses_balance = outcome == "paid_from_balance"
-    if uses_balance:
-        credit_top_up(invoice.account_id, invoice.amount, uuid4().hex, value_date=paid_on)
-    source = None if uses_balance else bank_account
+    source = None if outcome == "paid_from_balance" else bank_account
     payment = scenarios.schedule_held_payment(membership, invoice, source)
     if outcome == "scheduled":
         return
@@ -87,6 +90,8 @@ def settle_invoice(
     if paid_at < payment.created_at:
         payment.created_at = payment.accepted_at = payment.sent_at = payment.settled_at = paid_at
         invoice.status_date = payment.execution_date = paid_on
+        movements = update(TransactionMovement).filter_by(payment_id=payment.id)
+        db.session.execute(movements.values(booking_date=paid_on))
 
 
 def _process_document(document: Document, entry: PostboxEntry, user_id: UUID) -> None:
