@@ -18,6 +18,7 @@ test('a swipe to the right archives a document, and Undo brings it back', async 
 }) => {
   await swipeRow(page, 'Household policy', 'right');
   await expect(getRow(page, 'Household policy')).toBeHidden();
+  await expect(getRow(page, 'Tax return')).toBeVisible();
 
   const undoResponse = page.waitForResponse(
     response => response.request().postData()?.includes('"new"') ?? false,

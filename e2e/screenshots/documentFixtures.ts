@@ -37,6 +37,7 @@ function deliverExtremeBill(account: TestAccount) {
     senderName: LONG_SENDER,
     subject: LONG_TITLE,
     amount: '999999.99',
+    accountNumber: '990099',
   });
 }
 

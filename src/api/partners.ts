@@ -37,7 +37,8 @@ export function usePartner(partnerId: string) {
       }),
     initialData: () =>
       partnersQuery.data?.find(partner => partner.id === partnerId),
-    initialDataUpdatedAt: partnersQuery.dataUpdatedAt,
+    // The list may be waiting for a refetch, so its row counts as stale.
+    initialDataUpdatedAt: 0,
   });
 }
 

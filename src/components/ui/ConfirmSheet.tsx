@@ -4,12 +4,12 @@ import { StyleSheet, View } from 'react-native';
 
 import type { SolidTone } from '../../theme/themes';
 import { spacing } from '../../theme/tokens';
-import { AppText } from './AppText';
 import { BottomSheet, type SheetProps } from './BottomSheet';
 import { Button } from './Button';
 import { ErrorAlert } from './ErrorAlert';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
+import { MessageText } from './StateMessage';
 
 type ConfirmSheetProps = SheetProps & {
   title: string;
@@ -45,14 +45,7 @@ export function ConfirmSheet({
     <BottomSheet isOpen={isOpen} onClose={onClose} title={title} isHeaderHidden>
       <View style={styles.message}>
         {icon && <IconTile icon={icon} tone={tone} shape="circle" size={64} />}
-        <AppText role="heading" variant="heading" align="center">
-          {title}
-        </AppText>
-        {body ? (
-          <AppText color="tertiary" align="center">
-            {body}
-          </AppText>
-        ) : null}
+        <MessageText title={title} body={body} />
       </View>
       {children}
       <ErrorAlert error={error} />

@@ -10,10 +10,9 @@ type DiscardSheetProps = {
 };
 
 // Each render of an open sheet updates SheetProvider, the parent. `memo` breaks that cycle.
-export const DiscardSheet = memo(function DiscardSheet({
-  request,
-  onChange,
-}: DiscardSheetProps) {
+export const DiscardSheet = memo(DiscardSheetContent);
+
+function DiscardSheetContent({ request, onChange }: DiscardSheetProps) {
   const { t } = useTranslation();
 
   return (
@@ -31,4 +30,4 @@ export const DiscardSheet = memo(function DiscardSheet({
       }}
     />
   );
-});
+}

@@ -10,19 +10,24 @@ import { spacing } from '../../theme/tokens';
 import { useContentBottomPadding } from './screenLayout';
 import { useRefreshControl, type RefreshHandler } from './useRefreshControl';
 
-/** Within this distance of the top, the list scrolls up to reveal a row that arrives live. */
-const SCROLL_ANCHORING = { autoscrollToTopThreshold: spacing.xxl };
+/**
+ * FlashList keeps the first visible key in place when rows are inserted above it. With a constant
+ * key for index 0, a list at the top shows a new first row, and a scrolled list does not move.
+ */
+const FIRST_ROW_KEY = 'first-row';
 
 export type RefreshableListProps<Item> = Omit<
   FlashListProps<Item>,
   'onRefresh'
 > & {
+  keyExtractor: (item: Item, index: number) => string;
   onRefresh?: RefreshHandler;
   ref?: Ref<FlashListRef<Item>>;
 };
 
 /** A virtualised list with the screen's padding and pull to refresh. */
 export function RefreshableList<Item>({
+  keyExtractor,
   onRefresh,
   contentContainerStyle,
   ...listProps
@@ -36,7 +41,9 @@ export function RefreshableList<Item>({
       ItemSeparatorComponent={RowGap}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
+      keyExtractor={(item, index) =>
+        index === 0 ? FIRST_ROW_KEY : keyExtractor(item, index)
+      }
       refreshControl={refreshControl}
       contentContainerStyle={[
         styles.content,

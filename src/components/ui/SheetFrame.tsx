@@ -16,6 +16,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { spacing } from '../../theme/tokens';
@@ -83,6 +84,7 @@ export function SheetFrame({
     }
   }
 
+  useAnnouncement(title);
   useHardwareBack(isOnTop, requestClose);
   useLayoutEffect(() => Keyboard.dismiss(), [isOpen]);
   useEffect(() => {

@@ -26,17 +26,29 @@ export function StateMessage({
   return (
     <View style={styles.container}>
       <Illustration name={illustration} badge={badge} />
-      <View style={styles.texts}>
-        <AppText role="heading" variant="heading" align="center">
-          {title}
-        </AppText>
-        {body ? (
-          <AppText color="tertiary" align="center">
-            {body}
-          </AppText>
-        ) : null}
-      </View>
+      <MessageText title={title} body={body} />
       {children ? <View style={styles.actions}>{children}</View> : null}
+    </View>
+  );
+}
+
+export function MessageText({
+  title,
+  body,
+}: {
+  title: string;
+  body: ReactNode;
+}) {
+  return (
+    <View style={styles.texts}>
+      <AppText role="heading" variant="heading" align="center">
+        {title}
+      </AppText>
+      {body ? (
+        <AppText color="tertiary" align="center">
+          {body}
+        </AppText>
+      ) : null}
     </View>
   );
 }

@@ -10,6 +10,7 @@ import {
 import type { MockServer } from '../../../test/mockServer';
 import { fillFields, pressButton } from '../../../test/formActions';
 import { renderComponent } from '../../../test/renderComponent';
+import { lightTheme } from '../../theme/themes';
 import { ArchiveScreen } from './ArchiveScreen';
 
 const policy = buildDocument({
@@ -68,7 +69,7 @@ describe('search', () => {
     await user.paste(getSearchField(), 'prem');
 
     expect(await screen.findByText('premium')).toHaveStyle({
-      backgroundColor: '#FDE9A8',
+      backgroundColor: lightTheme.colors.highlight,
     });
   });
 

@@ -55,25 +55,26 @@ function PostboxRowContent({
       isEnabled={!isSelecting}
       rightSwipe={archiveAction}
       leftSwipe={statusAction}
+      onPress={isSelecting ? selectAction.onTrigger : () => onOpen(document.id)}
     >
-      <DocumentListItem
-        document={document}
-        receivedLabel={receivedLabel}
-        isSelected={isSelected}
-        onPress={
-          isSelecting ? selectAction.onTrigger : () => onOpen(document.id)
-        }
-        onLongPress={selectAction.onTrigger}
-        accessibilityActions={actions.map(({ label }) => ({
-          name: label,
-          label,
-        }))}
-        onAccessibilityAction={({ nativeEvent }) =>
-          actions
-            .find(({ label }) => label === nativeEvent.actionName)
-            ?.onTrigger()
-        }
-      />
+      {onPress => (
+        <DocumentListItem
+          document={document}
+          receivedLabel={receivedLabel}
+          isSelected={isSelected}
+          onPress={onPress}
+          onLongPress={selectAction.onTrigger}
+          accessibilityActions={actions.map(({ label }) => ({
+            name: label,
+            label,
+          }))}
+          onAccessibilityAction={({ nativeEvent }) =>
+            actions
+              .find(({ label }) => label === nativeEvent.actionName)
+              ?.onTrigger()
+          }
+        />
+      )}
     </SwipeableRow>
   );
 }

@@ -9,7 +9,6 @@ import { AppText } from '../../components/ui/AppText';
 import { Icon, type IconName } from '../../components/ui/Icon';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { maxFontScales } from '../../theme/tokens';
-import { usePressCancellation } from './usePressCancellation';
 
 const ACTION_WIDTH = 88;
 
@@ -25,7 +24,9 @@ type SwipeableRowProps = {
   isEnabled: boolean;
   rightSwipe: SwipeAction;
   leftSwipe: SwipeAction;
-  children: ReactNode;
+  onPress: () => void;
+  /** Receives a press handler that ignores the release of a swipe. */
+  children: (onPress: () => void) => ReactNode;
 };
 
 /** Reveals an action while the row is dragged and triggers it on release. */
@@ -34,17 +35,34 @@ export function SwipeableRow({
   isEnabled,
   rightSwipe,
   leftSwipe,
+  onPress,
   children,
 }: SwipeableRowProps) {
   const styles = useStyles();
   const swipeableRef = useRef<SwipeableMethods>(null);
   const [isSwiping, setIsSwiping] = useState(false);
-  const { cancelPress, responderProps } = usePressCancellation();
+  const hasTouchSwiped = useRef(false);
 
   useLayoutEffect(() => {
     swipeableRef.current?.reset();
     setIsSwiping(false);
   }, [rowId]);
+
+  function updateSwipeState(isActive: boolean) {
+    hasTouchSwiped.current = isActive;
+    setIsSwiping(isActive);
+  }
+
+  function handleTouchStart() {
+    hasTouchSwiped.current = false;
+    return false;
+  }
+
+  function handlePress() {
+    if (!hasTouchSwiped.current) {
+      onPress();
+    }
+  }
 
   function triggerAction(direction: SwipeDirection) {
     swipeableRef.current?.close();
@@ -65,16 +83,19 @@ export function SwipeableRow({
       renderRightActions={() => (
         <ActionPanel action={leftSwipe} side="right" isVisible={isSwiping} />
       )}
-      onSwipeableOpenStartDrag={() => {
-        cancelPress();
-        setIsSwiping(true);
-      }}
+      onSwipeableOpenStartDrag={() => updateSwipeState(true)}
       onSwipeableWillOpen={triggerAction}
-      onSwipeableClose={() => setIsSwiping(false)}
+      onSwipeableClose={() => updateSwipeState(false)}
       containerStyle={styles.container}
       childrenContainerStyle={styles.content}
     >
-      <View {...responderProps}>{children}</View>
+      {/* The swipe is recognised outside the responder system. Capturing its touch ends the row's press. */}
+      <View
+        onStartShouldSetResponderCapture={handleTouchStart}
+        onMoveShouldSetResponderCapture={() => hasTouchSwiped.current}
+      >
+        {children(handlePress)}
+      </View>
     </Swipeable>
   );
 }

@@ -80,7 +80,7 @@ export function DetailContent({
             onEditTags={isEditable ? () => onOpenSheet('tags') : undefined}
           />
           <DetailNotices document={document} />
-          {isEditable && document.isInvoice && (
+          {isEditable && document.invoice && (
             <DocumentInvoices documentId={document.id} />
           )}
           <PropertySection
