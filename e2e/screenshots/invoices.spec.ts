@@ -1,4 +1,7 @@
+import { readFile } from 'node:fs/promises';
+
 import { createUser, openSignedIn } from '../support/accounts';
+import { sendMail } from '../support/incomingMail';
 import { test } from './paymentFixtures';
 
 test('segments, statuses and warnings', async ({
@@ -20,7 +23,8 @@ test('segments, statuses and warnings', async ({
   );
 
   await clickTab(t('common.tabs.invoices'));
-  await captureWithText('invoices-open', t('invoices.dueInDays', { count: 3 }));
+  await page.getByText(t('invoices.checkDetails')).last().waitFor();
+  await captureWithText('invoices-open', t('invoices.periods.later'));
   await captureInvoice(/89\.00/, 'duplicate', t('invoices.duplicate.title'));
   await captureInvoice(/1’234\.50/, 'check', t('invoices.form.checkTitle'));
   await captureInvoice(/EUR 354/, 'euro', t('invoices.source.chfOnly'));
@@ -45,4 +49,27 @@ test('segments, statuses and warnings', async ({
   await clickTab(t('invoices.segments.failed'));
   await captureWithText('invoices-failed', '2’450.00');
   await captureInvoice(/2’450\.00/, 'failed', t('invoices.failure.title.bank'));
+});
+
+test('instalments of one document, before the address is verified', async ({
+  page,
+  t,
+  clickButton,
+  clickTab,
+  captureWithText,
+}) => {
+  const user = await createUser({ isAddressVerified: false });
+  const content = await readFile('e2e/fixtures/three-instalments.pdf');
+  await sendMail({
+    to: user.postboxEmail,
+    subject: 'Steuerrechnung',
+    attachments: [{ filename: 'Steuerrechnung.pdf', content }],
+  });
+  await openSignedIn(page, user);
+
+  await clickTab(t('common.tabs.invoices'));
+  await captureWithText('invoices-slips', '31.12.2027');
+  await clickButton(/3’117\.30/);
+  await captureWithText('invoice-slip', t('invoices.slips.explanation'));
+  await captureWithText('invoice-other-slips', '31.12.2027');
 });

@@ -79,6 +79,7 @@ export function useDismissInvoice(invoiceId: string) {
 
 /** Restores the dismissed invoices of a document, or adds an empty one. */
 export function useDeclareInvoice() {
+  const queryClient = useQueryClient();
   const api = useApi();
   const accountId = useActiveAccountId();
   const invalidate = useInvalidateAfterEvent();
@@ -88,6 +89,14 @@ export function useDeclareInvoice() {
         accountId,
         path: { document_id: documentId },
       }),
-    onSuccess: () => invalidate('invoice_changed'),
+    onSuccess: ({ items }) => {
+      // The detail query of a dismissed invoice still holds its 404 error.
+      items.forEach(invoice =>
+        queryClient.resetQueries({
+          queryKey: createInvoiceDetailKey(accountId, invoice.id),
+        }),
+      );
+      return invalidate('invoice_changed');
+    },
   });
 }

@@ -3,7 +3,8 @@ import { getInitials } from './initials';
 it.each([
   ['Aarlicht Energie AG', 'AE'],
   ['Firnbank', 'F'],
-  ['école Übersee', 'ÉÜ'],
+  ['école übersee', 'ÉÜ'],
+  ['Banque du Lac Vert', 'BL'],
   ['Keller & Söhne', 'KS'],
   ['«Die Post»', 'DP'],
   ['', ''],

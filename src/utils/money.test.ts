@@ -81,16 +81,19 @@ describe('formatAmount', () => {
   });
 });
 
-it('formats money with the currency first', () => {
-  expect(formatMoney('1234.5', 'CHF')).toBe('CHF 1’234.50');
+it('formats money with the currency first and no line break after it', () => {
+  expect(formatMoney('1234.5', 'CHF')).toBe('CHF\u00A01’234.50');
 });
 
 it('formats a credit with a plus sign', () => {
   expect(formatSignedAmount('300.00')).toBe('+300.00');
 });
 
-it('rounds a chart label to whole francs', () => {
-  expect(formatRoundedAmount('1646.80')).toBe('1’647');
+it.each([
+  ['1646.80', '1’647'],
+  ['999999.99', '1.0M'],
+])('rounds %s to the chart label %s', (amount, expected) => {
+  expect(formatRoundedAmount(amount)).toBe(expected);
 });
 
 it('converts to cents without a floating-point error', () => {

@@ -1,5 +1,7 @@
 const THOUSANDS_SEPARATOR = '’';
 const MINUS_SIGN = '−';
+const NO_BREAK_SPACE = '\u00A0';
+const MILLION = 1_000_000;
 
 const CURRENCY_SYMBOL_PATTERNS = {
   CHF: /^(?:CHF|S?Fr\.?)|(?:CHF|S?Fr\.?)$/i,
@@ -42,12 +44,16 @@ export function formatSignedAmount(amount: string): string {
   return (toCents(amount) > 0 ? '+' : '') + formatAmount(amount);
 }
 
+/** Returns at most seven characters, for a chart label. */
 export function formatRoundedAmount(amount: string): string {
-  return groupThousands(Math.round(Number(amount)).toString());
+  const francs = Math.round(Number(amount));
+  return francs < MILLION
+    ? groupThousands(francs.toString())
+    : `${(francs / MILLION).toFixed(1)}M`;
 }
 
 export function formatMoney(amount: string, currency: string): string {
-  return `${currency} ${formatAmount(amount)}`;
+  return currency + NO_BREAK_SPACE + formatAmount(amount);
 }
 
 function removeCurrencySymbol(text: string, currency: Currency): string {

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { Invoice } from '../../api/invoices';
 import { typography } from '../../theme/tokens';
@@ -23,13 +24,21 @@ export function InvoiceAmount({ invoice, variant }: InvoiceAmountProps) {
 
   if (invoice.amount === null) {
     return (
-      <AppText variant={isCompact ? 'label' : 'heading'} color="tertiary">
+      <AppText
+        variant={isCompact ? 'label' : 'heading'}
+        color="tertiary"
+        style={styles.amount}
+      >
         {t('invoices.noAmount')}
       </AppText>
     );
   }
   return (
-    <AppText variant={variant} weight={isCompact ? 'semibold' : 'bold'}>
+    <AppText
+      variant={variant}
+      weight={isCompact ? 'semibold' : 'bold'}
+      style={styles.amount}
+    >
       {invoice.currency && (
         <AppText
           variant={CURRENCY_VARIANTS[variant]}
@@ -44,3 +53,7 @@ export function InvoiceAmount({ invoice, variant }: InvoiceAmountProps) {
     </AppText>
   );
 }
+
+const styles = StyleSheet.create({
+  amount: { flexShrink: 0 },
+});

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Invoice } from '../../api/invoices';
 import { spacing } from '../../theme/tokens';
 import { useHasLargeText } from '../../theme/useHasLargeText';
+import { formatDate } from '../../utils/dates';
 import { AppText } from '../ui/AppText';
 import { Avatar } from '../ui/Avatar';
 import { Card } from '../ui/Card';
@@ -25,7 +26,9 @@ function InvoiceRow({ invoice }: { invoice: Invoice }) {
   const openInvoice = useOpenInvoice();
   const hasLargeText = useHasLargeText();
   const creditorName = getCreditorName(invoice, t);
-  const dateText = describeInvoiceDate(invoice, t);
+  const dateText = invoice.statusDate
+    ? formatDate(invoice.statusDate)
+    : describeInvoiceDate(invoice, t);
   const pill = getListPill(invoice, t);
   const slipText =
     invoice.slipCount > 1

@@ -18,7 +18,8 @@ import { PropertyRow } from '../ui/PropertyRow';
 import { useToast } from '../ui/ToastProvider';
 
 export const QR_FRAME_SIZE = 200;
-const QR_CODE_SIZE = 168;
+/** Includes the quiet zone, which is part of the SVG. */
+const QR_CODE_SIZE = 188;
 
 export function TopUpDetails({
   instructions,

@@ -17,7 +17,7 @@ export function BalanceCard({ onTopUp }: { onTopUp: () => void }) {
   return (
     <View style={styles.card}>
       <View style={styles.logo}>
-        <Logo size={34} shape="bare" />
+        <Logo size={30} shape="bare" />
       </View>
       <AppText variant="label" weight="medium" color="onFill">
         {t('banking.transactionAccount.availableBalance')}

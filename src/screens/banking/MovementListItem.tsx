@@ -10,6 +10,7 @@ import { ListRow } from '../../components/ui/ListRow';
 import { SectionHeader } from '../../components/ui/SectionHeader';
 import { useLanguage } from '../../hooks/useLanguage';
 import { spacing } from '../../theme/tokens';
+import { useIsNarrowLayout } from '../../theme/useIsNarrowLayout';
 import { formatDate, formatMonth } from '../../utils/dates';
 import { formatSignedAmount, toCents } from '../../utils/money';
 import type { GroupedMovement } from './movementGroups';
@@ -28,6 +29,7 @@ function MovementRow({
   isLastInMonth,
 }: GroupedMovement) {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowLayout();
   const language = useLanguage();
   const openInvoice = useOpenInvoice();
   const { amount, date, invoiceId } = movement;
@@ -52,7 +54,9 @@ function MovementRow({
           }
           subtitle={`${t(`banking.movementKind.${kind}`)} · ${formatDate(date)}`}
           numberOfLines={2}
-          leading={<IconTile shape="circle" {...KIND_APPEARANCES[kind]} />}
+          leading={
+            !isNarrow && <IconTile shape="circle" {...KIND_APPEARANCES[kind]} />
+          }
           trailing={
             <AppText weight="semibold" color={isCredit ? 'success' : 'primary'}>
               {formatSignedAmount(amount)}

@@ -6,6 +6,7 @@ import {
   LoadingPlaceholder,
   PlaceholderBlock,
 } from '../../components/ui/LoadingPlaceholder';
+import { isAccessError } from '../../components/ui/QueryError';
 import { QueryState } from '../../components/ui/QueryState';
 import { Screen } from '../../components/ui/Screen';
 import type { RootScreenProps } from '../../navigation/types';
@@ -20,15 +21,16 @@ export function InvoiceDetailScreen({
 }: RootScreenProps<'InvoiceDetail'>) {
   const { t } = useTranslation();
   const detailQuery = useInvoiceDetail(route.params.invoiceId);
+  const { data, error } = detailQuery;
+  const isInaccessible = error !== null && isAccessError(error);
 
   return (
     <Screen>
       <AppBar
         title={t('invoices.detailTitle')}
         actions={
-          detailQuery.data && (
-            <InvoiceBarActions invoice={detailQuery.data.invoice} />
-          )
+          data &&
+          !isInaccessible && <InvoiceBarActions invoice={data.invoice} />
         }
       />
       <QueryState

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Invoice } from '../../../api/invoices';
 import { InvoiceAmount } from '../../../components/invoices/InvoiceAmount';
@@ -13,16 +13,14 @@ import { AppText } from '../../../components/ui/AppText';
 import { Card } from '../../../components/ui/Card';
 import { StatusPill } from '../../../components/ui/StatusPill';
 import { spacing } from '../../../theme/tokens';
+import { useIsNarrowLayout } from '../../../theme/useIsNarrowLayout';
 import { OriginalThumbnail } from './OriginalThumbnail';
 
-/** Below this width, a six-digit amount in the display size does not fit beside the thumbnail. */
-const MIN_REGULAR_WIDTH = 380;
 const REGULAR_THUMBNAIL_WIDTH = 68;
 
 export function InvoiceHeaderCard({ invoice }: { invoice: Invoice }) {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
-  const isCompact = width / fontScale < MIN_REGULAR_WIDTH;
+  const isNarrow = useIsNarrowLayout();
   const pill =
     invoice.status === 'open' && invoice.isOverdue
       ? getOverduePill(t)
@@ -36,7 +34,7 @@ export function InvoiceHeaderCard({ invoice }: { invoice: Invoice }) {
         </AppText>
         <InvoiceAmount
           invoice={invoice}
-          variant={isCompact ? 'title' : 'display'}
+          variant={isNarrow ? 'title' : 'display'}
         />
         <View style={styles.status}>
           <StatusPill {...pill} />
@@ -47,7 +45,7 @@ export function InvoiceHeaderCard({ invoice }: { invoice: Invoice }) {
       </View>
       <OriginalThumbnail
         invoice={invoice}
-        width={isCompact ? undefined : REGULAR_THUMBNAIL_WIDTH}
+        width={isNarrow ? undefined : REGULAR_THUMBNAIL_WIDTH}
       />
     </Card>
   );

@@ -14,6 +14,7 @@ import { useSheetHost } from '../../../components/ui/sheetContexts';
 import { useToast } from '../../../components/ui/ToastProvider';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { spacing } from '../../../theme/tokens';
+import { useIsNarrowLayout } from '../../../theme/useIsNarrowLayout';
 import { OriginalThumbnail } from '../detail/OriginalThumbnail';
 import { useOpenOriginal } from '../detail/useOpenOriginal';
 import { CreditorAddressFields } from './CreditorAddressFields';
@@ -42,6 +43,7 @@ export function InvoiceForm({
   onPay,
 }: InvoiceFormProps) {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowLayout();
   const { invoice } = detail;
   const { showToast } = useToast();
   const { confirmDiscard } = useSheetHost();
@@ -90,7 +92,7 @@ export function InvoiceForm({
                 ? 'invoices.form.uncertainBody'
                 : 'invoices.form.incompleteBody',
             )}
-            trailing={<OriginalThumbnail invoice={invoice} />}
+            trailing={!isNarrow && <OriginalThumbnail invoice={invoice} />}
           />
         )}
         <PaymentFields invoice={invoice} />

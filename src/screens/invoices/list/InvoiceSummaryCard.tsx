@@ -5,11 +5,13 @@ import type { InvoiceSummary } from '../../../api/invoices';
 import { AppText } from '../../../components/ui/AppText';
 import { Card } from '../../../components/ui/Card';
 import { spacing, typography } from '../../../theme/tokens';
+import { useIsNarrowLayout } from '../../../theme/useIsNarrowLayout';
 import { formatMoney, toCents } from '../../../utils/money';
 import { DueByWeekChart } from './DueByWeekChart';
 
 export function InvoiceSummaryCard({ summary }: { summary: InvoiceSummary }) {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowLayout();
   const hasOverdueChf = toCents(summary.overdueChf) > 0;
   const hasOverdueEur = toCents(summary.overdueEur) > 0;
 
@@ -30,7 +32,10 @@ export function InvoiceSummaryCard({ summary }: { summary: InvoiceSummary }) {
           )}
         </View>
         {(hasOverdueChf || hasOverdueEur) && (
-          <View accessible style={[styles.total, styles.overdue]}>
+          <View
+            accessible
+            style={isNarrow ? styles.overdueLine : styles.overdue}
+          >
             <AppText variant="label" weight="medium" color="tertiary">
               {t('invoices.overdue')}
             </AppText>
@@ -59,5 +64,12 @@ const styles = StyleSheet.create({
   totals: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   total: { maxWidth: '100%' },
   overdue: { alignItems: 'flex-end', marginLeft: 'auto' },
+  overdueLine: {
+    width: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
   overdueChf: { lineHeight: typography.title.lineHeight },
 });

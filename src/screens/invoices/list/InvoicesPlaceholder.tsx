@@ -11,6 +11,7 @@ export function InvoicesPlaceholder() {
       <Card style={styles.summary}>
         <PlaceholderBlock width="35%" height={12} />
         <PlaceholderBlock width="50%" height={24} />
+        <PlaceholderBlock height={84} radius={radii.sm} />
       </Card>
       <PlaceholderBlock height={sizes.touchTarget} radius={radii.md} />
       <InvoiceRowsPlaceholder />

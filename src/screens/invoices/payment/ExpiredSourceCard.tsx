@@ -9,6 +9,9 @@ import { Card } from '../../../components/ui/Card';
 import { IconTile } from '../../../components/ui/IconTile';
 import { RowText } from '../../../components/ui/RowText';
 import { spacing } from '../../../theme/tokens';
+import { useIsNarrowLayout } from '../../../theme/useIsNarrowLayout';
+
+const TILE_SIZE = 40;
 
 export function ExpiredSourceCard({
   bankAccount,
@@ -16,6 +19,7 @@ export function ExpiredSourceCard({
   bankAccount: BankAccount;
 }) {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowLayout();
   const canManageBanks = useCanManageBanks();
   const { reconnectBank, isPending } = useBankReconnection(bankAccount);
 
@@ -26,7 +30,7 @@ export function ExpiredSourceCard({
       disabled={isPending}
       style={styles.card}
     >
-      <IconTile icon="business-outline" tone="neutral" />
+      <IconTile icon="business-outline" tone="neutral" size={TILE_SIZE} />
       <RowText
         title={bankAccount.bankName}
         titleWeight="semibold"
@@ -42,8 +46,7 @@ export function ExpiredSourceCard({
           variant="label"
           weight="semibold"
           color={isPending ? 'tertiary' : 'accent'}
-          align="right"
-          style={styles.action}
+          style={isNarrow && styles.actionLine}
         >
           {t('banking.accounts.reconnect')}
         </AppText>
@@ -57,8 +60,10 @@ const styles = StyleSheet.create({
     minHeight: 66,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.row,
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    columnGap: spacing.row,
     paddingVertical: spacing.sm,
   },
-  action: { maxWidth: '35%' },
+  actionLine: { width: '100%', paddingLeft: TILE_SIZE + spacing.row },
 });

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import {
   buildInvoiceDetail,
@@ -7,6 +7,7 @@ import {
 } from '../../../../test/factories/payments';
 import { pressButton } from '../../../../test/formActions';
 import { renderInvoiceDetail } from '../../../../test/renderInvoiceDetail';
+import { ApiError } from '../../../api/ApiError';
 
 const PAYMENTS_PATH = '/invoices/{invoice_id}/payments';
 
@@ -95,7 +96,7 @@ it('sends nothing when device authentication is cancelled', async () => {
   await pressButton('Confirm and pay');
 
   expect(services.deviceAuthentication.authenticateUser).toHaveBeenCalledWith({
-    title: 'Pay CHF 80.00',
+    title: 'Pay CHF\u00A080.00',
     cancelLabel: 'Cancel',
   });
   expect(getPaymentBodies()).toEqual([]);
@@ -144,4 +145,25 @@ it('cannot be confirmed again after the server has refused it', async () => {
   expect(
     screen.getByRole('button', { name: 'Confirm and pay' }),
   ).toBeDisabled();
+});
+
+it('reports a failure that arrives after it was closed', async () => {
+  const { server } = await openConfirmation();
+  let rejectRequest = (_error: ApiError) => {};
+  server.respond(
+    'post',
+    PAYMENTS_PATH,
+    () =>
+      new Promise((_resolve, reject) => {
+        rejectRequest = reject;
+      }),
+  );
+  await pressButton('Confirm and pay');
+  await pressButton('Back');
+
+  await act(async () => rejectRequest(new ApiError('timeout')));
+
+  expect(
+    await screen.findByText(/taking too long to answer/),
+  ).toBeOnTheScreen();
 });

@@ -4,8 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import type { Invoice } from '../../../api/invoices';
 import { AppText } from '../../../components/ui/AppText';
 import { Card } from '../../../components/ui/Card';
+import { IconButton } from '../../../components/ui/IconButton';
 import { TextLink } from '../../../components/ui/TextLink';
 import { radii, spacing } from '../../../theme/tokens';
+import { useIsNarrowLayout } from '../../../theme/useIsNarrowLayout';
 import { formatIban, formatReference } from '../../../utils/iban';
 
 type PaymentDetailsCardProps = {
@@ -18,6 +20,7 @@ export function PaymentDetailsCard({
   onEdit,
 }: PaymentDetailsCardProps) {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowLayout();
 
   return (
     <Card style={styles.card}>
@@ -35,7 +38,18 @@ export function PaymentDetailsCard({
             : t('invoices.properties.noReference')}
         </AppText>
       </View>
-      <TextLink label={t('common.edit')} onPress={onEdit} />
+      {isNarrow ? (
+        <IconButton
+          icon="create-outline"
+          iconSize={22}
+          color="accent"
+          label={t('common.edit')}
+          onPress={onEdit}
+          style={styles.editIcon}
+        />
+      ) : (
+        <TextLink label={t('common.edit')} onPress={onEdit} />
+      )}
     </Card>
   );
 }
@@ -49,4 +63,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.md,
   },
   details: { flex: 1 },
+  editIcon: { marginHorizontal: -spacing.row },
 });
