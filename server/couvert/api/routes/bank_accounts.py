@@ -25,7 +25,7 @@ from couvert.payments.models import BankAccount
 blueprint = ApiBlueprint("bank_accounts", __name__)
 
 
-@blueprint.route("/banks")
+@blueprint.get("/banks")
 @require_membership()
 @blueprint.response(200, BankListSchema)
 def list_banks() -> dict[str, Sequence[Bank]]:
@@ -33,7 +33,7 @@ def list_banks() -> dict[str, Sequence[Bank]]:
     return {"items": get_bank_gateway().list_banks()}
 
 
-@blueprint.route("/bank-accounts")
+@blueprint.get("/bank-accounts")
 @require_membership()
 @blueprint.response(200, BankAccountListSchema)
 def list_bank_accounts() -> dict[str, Sequence[BankAccount]]:
@@ -41,7 +41,7 @@ def list_bank_accounts() -> dict[str, Sequence[BankAccount]]:
     return {"items": bank_accounts.list_bank_accounts(get_current_membership().account_id)}
 
 
-@blueprint.route("/bank-accounts/<uuid:bank_account_id>", methods=["DELETE"])
+@blueprint.delete("/bank-accounts/<uuid:bank_account_id>")
 @require_membership(Permission.MANAGE_BANK_ACCOUNTS)
 @blueprint.response(204)
 def remove_bank_account(bank_account_id: UUID) -> None:
@@ -49,7 +49,7 @@ def remove_bank_account(bank_account_id: UUID) -> None:
     bank_accounts.remove_bank_account(get_current_membership().account_id, bank_account_id)
 
 
-@blueprint.route("/bank-consents", methods=["POST"])
+@blueprint.post("/bank-consents")
 @require_membership(Permission.MANAGE_BANK_ACCOUNTS)
 @blueprint.arguments(ConsentStartSchema, as_kwargs=True)
 @blueprint.response(201, ConsentPageSchema)
@@ -60,7 +60,7 @@ def start_bank_consent(bank_id: str, bank_account_id: UUID | None = None) -> dic
     return {"authorization_url": url}
 
 
-@blueprint.route("/bank-consents/complete", methods=["POST"])
+@blueprint.post("/bank-consents/complete")
 @require_user
 @blueprint.arguments(ConsentCompletionSchema, as_kwargs=True)
 @blueprint.response(200, ConsentResultSchema)

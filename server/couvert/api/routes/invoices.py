@@ -22,7 +22,7 @@ from couvert.payments.invoice_detail import InvoiceDetail, get_invoice_detail
 blueprint = ApiBlueprint("invoices", __name__)
 
 
-@blueprint.route("/invoices")
+@blueprint.get("/invoices")
 @require_membership()
 @blueprint.arguments(InvoicePageQuerySchema, location="query", as_kwargs=True)
 @blueprint.response(200, InvoicePageSchema)
@@ -31,7 +31,7 @@ def list_invoices(status: InvoiceStatus, cursor: str | None, limit: int) -> Page
     return queries.list_invoices(get_current_membership().account_id, status, cursor, limit)
 
 
-@blueprint.route("/invoices/summary")
+@blueprint.get("/invoices/summary")
 @require_membership()
 @blueprint.response(200, InvoiceSummarySchema)
 def get_invoice_summary() -> InvoiceSummary:
@@ -39,7 +39,7 @@ def get_invoice_summary() -> InvoiceSummary:
     return summarize_invoices(get_current_membership().account_id)
 
 
-@blueprint.route("/invoices/<uuid:invoice_id>")
+@blueprint.get("/invoices/<uuid:invoice_id>")
 @require_membership()
 @blueprint.response(200, InvoiceDetailSchema)
 def get_invoice(invoice_id: UUID) -> InvoiceDetail:
@@ -47,7 +47,7 @@ def get_invoice(invoice_id: UUID) -> InvoiceDetail:
     return get_invoice_detail(get_current_membership(), invoice_id)
 
 
-@blueprint.route("/invoices/<uuid:invoice_id>", methods=["PATCH"])
+@blueprint.patch("/invoices/<uuid:invoice_id>")
 @require_membership()
 @blueprint.arguments(InvoiceEditSchema, as_kwargs=True)
 @blueprint.response(200, InvoiceDetailSchema)
@@ -58,7 +58,7 @@ def edit_invoice(invoice_id: UUID, version: int, **values: object) -> InvoiceDet
     return get_invoice_detail(get_current_membership(), invoice_id)
 
 
-@blueprint.route("/invoices/<uuid:invoice_id>/mark-paid", methods=["POST"])
+@blueprint.post("/invoices/<uuid:invoice_id>/mark-paid")
 @require_membership()
 @blueprint.response(200, InvoiceDetailSchema)
 def mark_invoice_paid(invoice_id: UUID) -> InvoiceDetail:
@@ -67,7 +67,7 @@ def mark_invoice_paid(invoice_id: UUID) -> InvoiceDetail:
     return get_invoice_detail(get_current_membership(), invoice_id)
 
 
-@blueprint.route("/invoices/<uuid:invoice_id>/mark-unpaid", methods=["POST"])
+@blueprint.post("/invoices/<uuid:invoice_id>/mark-unpaid")
 @require_membership()
 @blueprint.response(200, InvoiceDetailSchema)
 def mark_invoice_unpaid(invoice_id: UUID) -> InvoiceDetail:
@@ -76,7 +76,7 @@ def mark_invoice_unpaid(invoice_id: UUID) -> InvoiceDetail:
     return get_invoice_detail(get_current_membership(), invoice_id)
 
 
-@blueprint.route("/invoices/<uuid:invoice_id>/dismiss", methods=["POST"])
+@blueprint.post("/invoices/<uuid:invoice_id>/dismiss")
 @require_membership()
 @blueprint.arguments(InvoiceDismissalSchema, as_kwargs=True)
 @blueprint.response(204)
@@ -85,7 +85,7 @@ def dismiss_invoice(invoice_id: UUID, archive_document: bool) -> None:
     actions.dismiss_invoice(get_current_membership(), invoice_id, should_archive=archive_document)
 
 
-@blueprint.route("/documents/<uuid:document_id>/invoices")
+@blueprint.get("/documents/<uuid:document_id>/invoices")
 @require_membership()
 @blueprint.response(200, InvoiceListSchema)
 def list_document_invoices(document_id: UUID) -> dict[str, Sequence[Invoice]]:
@@ -94,7 +94,7 @@ def list_document_invoices(document_id: UUID) -> dict[str, Sequence[Invoice]]:
     return {"items": queries.list_document_invoices(document.account_id, document.id)}
 
 
-@blueprint.route("/documents/<uuid:document_id>/invoices", methods=["POST"])
+@blueprint.post("/documents/<uuid:document_id>/invoices")
 @require_membership()
 @blueprint.response(200, InvoiceListSchema)
 def declare_invoice(document_id: UUID) -> dict[str, Sequence[Invoice]]:

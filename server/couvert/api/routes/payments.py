@@ -20,7 +20,7 @@ from couvert.swiss_payments.business_days import find_earlier_business_day, is_b
 blueprint = ApiBlueprint("payments", __name__)
 
 
-@blueprint.route("/invoices/<uuid:invoice_id>/payments", methods=["POST"])
+@blueprint.post("/invoices/<uuid:invoice_id>/payments")
 @require_membership(Permission.PAY_INVOICES)
 @blueprint.arguments(PaymentRequestSchema, as_kwargs=True)
 @blueprint.response(201, InvoiceDetailSchema)
@@ -30,7 +30,7 @@ def pay_invoice(invoice_id: UUID, **values: Any) -> InvoiceDetail:  # Any: the s
     return get_invoice_detail(get_current_membership(), invoice_id)
 
 
-@blueprint.route("/payments/<uuid:payment_id>/cancel", methods=["POST"])
+@blueprint.post("/payments/<uuid:payment_id>/cancel")
 @require_membership(Permission.PAY_INVOICES)
 @blueprint.response(200, InvoiceDetailSchema)
 def cancel_payment(payment_id: UUID) -> InvoiceDetail:
@@ -39,7 +39,7 @@ def cancel_payment(payment_id: UUID) -> InvoiceDetail:
     return get_invoice_detail(get_current_membership(), payment.invoice_id)
 
 
-@blueprint.route("/business-day")
+@blueprint.get("/business-day")
 @require_membership()
 @blueprint.arguments(BusinessDayQuerySchema, location="query", as_kwargs=True)
 @blueprint.response(200, BusinessDaySchema)

@@ -22,7 +22,7 @@ PDF_MIME_TYPE = "application/pdf"
 blueprint = ApiBlueprint("transaction_account", __name__)
 
 
-@blueprint.route("/transaction-account")
+@blueprint.get("/transaction-account")
 @require_membership()
 @blueprint.response(200, TransactionAccountSchema)
 def get_transaction_account() -> Account:
@@ -30,7 +30,7 @@ def get_transaction_account() -> Account:
     return get_current_membership().account
 
 
-@blueprint.route("/transaction-account/movements")
+@blueprint.get("/transaction-account/movements")
 @require_membership()
 @blueprint.arguments(PageQuerySchema, location="query", as_kwargs=True)
 @blueprint.response(200, MovementPageSchema)
@@ -39,7 +39,7 @@ def list_movements(cursor: str | None, limit: int) -> Page[TransactionMovement]:
     return movements.list_movements(get_current_membership().account_id, cursor, limit)
 
 
-@blueprint.route("/transaction-account/top-up-instructions")
+@blueprint.get("/transaction-account/top-up-instructions")
 @require_membership()
 @blueprint.response(200, TopUpInstructionsSchema)
 def get_top_up_instructions() -> QrBillContent:
@@ -47,7 +47,7 @@ def get_top_up_instructions() -> QrBillContent:
     return get_top_up_bill(get_current_membership())
 
 
-@blueprint.route("/transaction-account/top-up-slip")
+@blueprint.get("/transaction-account/top-up-slip")
 @require_membership()
 @blueprint.response(200, {"type": "string", "format": "binary"}, content_type=PDF_MIME_TYPE)
 def get_top_up_slip() -> Response:
