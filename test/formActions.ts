@@ -1,8 +1,4 @@
-import {
-  fireEventAsync,
-  screen,
-  userEvent,
-} from '@testing-library/react-native';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 /** Replaces the text of each field, found by its label, and leaves the field. */
 export async function fillFields(
@@ -15,10 +11,7 @@ export async function fillFields(
 
 /** Enters `code` without leaving the field, which the automatic submission can unmount. */
 export async function enterCode(code: string): Promise<void> {
-  await fireEventAsync.changeText(
-    await screen.findByLabelText('6-digit code'),
-    code,
-  );
+  fireEvent.changeText(await screen.findByLabelText('6-digit code'), code);
 }
 
 export async function pressButton(name: string | RegExp): Promise<void> {

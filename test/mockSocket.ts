@@ -7,6 +7,7 @@ export function createMockSocket() {
   const emitter = new EventEmitter();
   openSockets.add(emitter);
   return {
+    active: true,
     on: emitter.on.bind(emitter),
     off: () => emitter.removeAllListeners(),
     disconnect: () => openSockets.delete(emitter),

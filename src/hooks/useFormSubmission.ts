@@ -1,6 +1,8 @@
 import { useState } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import { ApiError } from '../api/ApiError';
 import { setServerFieldErrors } from '../api/fieldErrors';
+import { useServices } from '../context/ServicesContext';
 
 /**
  * Validates `form` and passes its values to `onSubmit`. If `onSubmit` rejects, the server's field
@@ -10,6 +12,7 @@ export function useFormSubmission<Values extends FieldValues, Output>(
   form: UseFormReturn<Values, unknown, Output>,
   onSubmit: (values: Output) => Promise<unknown>,
 ) {
+  const { crashReporter } = useServices();
   const [error, setError] = useState<unknown>(null);
   const { isSubmitting } = form.formState;
 
@@ -17,6 +20,9 @@ export function useFormSubmission<Values extends FieldValues, Output>(
     try {
       await onSubmit(values);
     } catch (submitError) {
+      if (!(submitError instanceof ApiError)) {
+        crashReporter.recordError(submitError);
+      }
       if (!setServerFieldErrors(submitError, form)) {
         setError(submitError);
       }

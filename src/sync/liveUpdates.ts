@@ -11,6 +11,7 @@ import { ACCOUNTS_KEY } from '../api/queryKeys';
 
 /** One incoming bill causes several events. Those within this window share their refetches. */
 const BATCH_WINDOW_MS = 150;
+const RECONNECT_DELAY_MS = 5000;
 
 /**
  * Collects events and refetches for them in batches. A batch starts only after the previous one
@@ -62,6 +63,20 @@ export function connectLiveUpdates(
     forceNew: true,
   });
 
+  let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function handleConnectionLoss() {
+    // This request reveals the cause: a revoked session or an unreachable server.
+    queryClient.invalidateQueries(
+      { queryKey: ACCOUNTS_KEY },
+      { cancelRefetch: false },
+    );
+    // Socket.IO reconnects by itself, except after the server has refused or closed the socket.
+    if (!socket.active) {
+      reconnectTimer = setTimeout(() => socket.connect(), RECONNECT_DELAY_MS);
+    }
+  }
+
   socket.on('account_event', batcher.addEvent);
   socket.on('connect', () => {
     // The server does not replay the events that it emitted while the socket was closed.
@@ -71,12 +86,11 @@ export function connectLiveUpdates(
       );
     }
   });
-  socket.on('disconnect', () => {
-    // This request reveals the cause: a revoked session or an unreachable server.
-    queryClient.invalidateQueries({ queryKey: ACCOUNTS_KEY });
-  });
+  socket.on('disconnect', handleConnectionLoss);
+  socket.on('connect_error', handleConnectionLoss);
 
   return () => {
+    clearTimeout(reconnectTimer);
     socket.off();
     socket.disconnect();
     batcher.discardEvents();

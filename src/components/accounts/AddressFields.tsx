@@ -1,19 +1,15 @@
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { TextInputProps } from 'react-native';
 import type { PostalAddress } from '../../api/addressVerification';
 import { FieldRow } from '../ui/FieldRow';
 import { FormTextField } from '../ui/FormFields';
-import { createNextKeyProps } from './inputProps';
+import { createNextKeyProps, type ReturnKeyProps } from './inputProps';
 
 interface AddressFieldsProps {
   streetLabel: string;
   streetHint?: string;
   /** The return key of the town, which is the last field. */
-  returnKeyProps: Pick<
-    TextInputProps,
-    'returnKeyType' | 'submitBehavior' | 'onSubmitEditing'
-  >;
+  returnKeyProps: ReturnKeyProps;
 }
 
 /** The fields of the `address` value in the enclosing `FormProvider`. */

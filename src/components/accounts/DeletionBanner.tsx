@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useCancelDeletion } from '../../api/deletion';
-import { formatDate } from '../../utils/dates';
+import { countDaysUntil, formatDate, toZurichDate } from '../../utils/dates';
 import { InlineAlert } from '../ui/InlineAlert';
 import { useToast } from '../ui/ToastProvider';
 
@@ -21,6 +21,9 @@ export function DeletionBanner({
   const cancellation = useCancelDeletion(accountId);
   const subject = accountId === null ? 'login' : 'account';
 
+  // The purge is postponed while a payment is unsettled or a balance remains.
+  const isPostponed = countDaysUntil(toZurichDate(dueAt)) < 0;
+
   function cancelDeletion() {
     cancellation
       .mutateAsync()
@@ -31,9 +34,13 @@ export function DeletionBanner({
     <InlineAlert
       tone="warning"
       icon="trash"
-      title={t(`accounts.deletion.dueDate.${subject}`, {
-        date: formatDate(dueAt),
-      })}
+      title={
+        isPostponed
+          ? t('accounts.deletion.postponed')
+          : t(`accounts.deletion.dueDate.${subject}`, {
+              date: formatDate(dueAt),
+            })
+      }
       message={canCancel ? undefined : t('accounts.deletion.ownerOnly')}
       action={
         canCancel

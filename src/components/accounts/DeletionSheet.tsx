@@ -9,11 +9,13 @@ import { useFormSubmission } from '../../hooks/useFormSubmission';
 import { useSheetCompletion } from '../../hooks/useSheetCompletion';
 import { spacing } from '../../theme/tokens';
 import { addCalendarDays, formatDate, getToday } from '../../utils/dates';
+import { formatMoney, toCents } from '../../utils/money';
 import { AppText } from '../ui/AppText';
 import { BottomSheet, type SheetProps } from '../ui/BottomSheet';
 import { Button } from '../ui/Button';
 import { FormPasswordField } from '../ui/FormFields';
 import { IconTile } from '../ui/IconTile';
+import { InlineAlert } from '../ui/InlineAlert';
 import { type Fact, FactList } from './FactList';
 import { currentPasswordSchema } from './fieldSchemas';
 import { SubmitButton } from './SubmitButton';
@@ -65,6 +67,14 @@ export function DeletionSheet({
         </AppText>
       </View>
       <FactList facts={account ? ACCOUNT_FACTS : LOGIN_FACTS} />
+      {account && toCents(account.balanceChf) > 0 && (
+        <InlineAlert
+          icon="wallet"
+          message={t('accounts.deletion.balance', {
+            amount: formatMoney(account.balanceChf, 'CHF'),
+          })}
+        />
+      )}
       <DeletionForm accountId={account?.id ?? null} onClose={onClose} />
     </BottomSheet>
   );

@@ -10,15 +10,13 @@ import {
 import {
   createNextKeyProps,
   createSubmitKeyProps,
-  NAME_INPUT_PROPS,
-  NEW_PASSWORD_INPUT_PROPS,
 } from '../../components/accounts/inputProps';
+import {
+  FullNameField,
+  NewPasswordField,
+} from '../../components/accounts/LoginFields';
 import { SubmitButton } from '../../components/accounts/SubmitButton';
 import { Card } from '../../components/ui/Card';
-import {
-  FormPasswordField,
-  FormTextField,
-} from '../../components/ui/FormFields';
 import { useSession } from '../../context/SessionContext';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
 import { useLanguage } from '../../hooks/useLanguage';
@@ -51,19 +49,15 @@ export function NewLoginForm({ token }: { token: string }) {
 
   return (
     <Card variant="form">
-      <FormTextField
+      <FullNameField
         control={form.control}
         name="name"
-        label={t('accounts.fields.name')}
-        {...NAME_INPUT_PROPS}
         {...createNextKeyProps(() => form.setFocus('password'))}
       />
-      <FormPasswordField
+      <NewPasswordField
         control={form.control}
         name="password"
         label={t('auth.invitation.password')}
-        hint={t('accounts.fields.passwordHint')}
-        {...NEW_PASSWORD_INPUT_PROPS}
         {...createSubmitKeyProps(submission.submitForm)}
       />
       <SubmitButton

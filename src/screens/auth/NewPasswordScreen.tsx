@@ -11,18 +11,13 @@ import {
   FormIntro,
   INTRO_MARK_SIZE,
 } from '../../components/accounts/FormIntro';
-import {
-  createSubmitKeyProps,
-  NEW_PASSWORD_INPUT_PROPS,
-} from '../../components/accounts/inputProps';
+import { createSubmitKeyProps } from '../../components/accounts/inputProps';
+import { NewPasswordField } from '../../components/accounts/LoginFields';
 import { SubmitButton } from '../../components/accounts/SubmitButton';
 import { AppBar } from '../../components/ui/AppBar';
 import { Card } from '../../components/ui/Card';
 import { FormContent } from '../../components/ui/FormContent';
-import {
-  FormCodeField,
-  FormPasswordField,
-} from '../../components/ui/FormFields';
+import { FormCodeField } from '../../components/ui/FormFields';
 import { IconTile } from '../../components/ui/IconTile';
 import { Screen } from '../../components/ui/Screen';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
@@ -71,12 +66,9 @@ export function NewPasswordScreen({ route }: RootScreenProps<'NewPassword'>) {
             autoFocus
             onComplete={() => form.setFocus('newPassword')}
           />
-          <FormPasswordField
+          <NewPasswordField
             control={form.control}
             name="newPassword"
-            label={t('accounts.fields.newPassword')}
-            hint={t('accounts.fields.passwordHint')}
-            {...NEW_PASSWORD_INPUT_PROPS}
             {...createSubmitKeyProps(submission.submitForm)}
           />
           <SubmitButton

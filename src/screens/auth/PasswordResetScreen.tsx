@@ -8,15 +8,12 @@ import {
   FormIntro,
   INTRO_MARK_SIZE,
 } from '../../components/accounts/FormIntro';
-import {
-  createSubmitKeyProps,
-  EMAIL_INPUT_PROPS,
-} from '../../components/accounts/inputProps';
+import { createSubmitKeyProps } from '../../components/accounts/inputProps';
+import { EmailField } from '../../components/accounts/LoginFields';
 import { SubmitButton } from '../../components/accounts/SubmitButton';
 import { AppBar } from '../../components/ui/AppBar';
 import { Card } from '../../components/ui/Card';
 import { FormContent } from '../../components/ui/FormContent';
-import { FormTextField } from '../../components/ui/FormFields';
 import { IconTile } from '../../components/ui/IconTile';
 import { Screen } from '../../components/ui/Screen';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
@@ -56,11 +53,9 @@ export function PasswordResetScreen({
           subtitle={t('auth.passwordReset.subtitle')}
         />
         <Card variant="form">
-          <FormTextField
+          <EmailField
             control={form.control}
             name="email"
-            label={t('accounts.fields.email')}
-            {...EMAIL_INPUT_PROPS}
             {...createSubmitKeyProps(submission.submitForm)}
           />
           <SubmitButton

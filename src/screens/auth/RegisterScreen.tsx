@@ -14,18 +14,16 @@ import {
 import {
   createNextKeyProps,
   createSubmitKeyProps,
-  EMAIL_INPUT_PROPS,
-  NAME_INPUT_PROPS,
-  NEW_PASSWORD_INPUT_PROPS,
 } from '../../components/accounts/inputProps';
+import {
+  EmailField,
+  FullNameField,
+  NewPasswordField,
+} from '../../components/accounts/LoginFields';
 import { PersonalDetailFields } from '../../components/accounts/PersonalDetailFields';
 import { SubmitBar } from '../../components/accounts/SubmitBar';
 import { AppBar } from '../../components/ui/AppBar';
 import { FormContent } from '../../components/ui/FormContent';
-import {
-  FormPasswordField,
-  FormTextField,
-} from '../../components/ui/FormFields';
 import { Screen } from '../../components/ui/Screen';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
@@ -70,11 +68,9 @@ export function RegisterScreen({ navigation }: RootScreenProps<'Register'>) {
     <Screen>
       <AppBar title={t('auth.register.title')} />
       <FormContent>
-        <FormTextField
+        <FullNameField
           control={form.control}
           name="name"
-          label={t('accounts.fields.name')}
-          {...NAME_INPUT_PROPS}
           {...createNextKeyProps(() => form.setFocus('birthDate'))}
         />
         <FormProvider {...form}>
@@ -82,20 +78,16 @@ export function RegisterScreen({ navigation }: RootScreenProps<'Register'>) {
             returnKeyProps={createNextKeyProps(() => form.setFocus('email'))}
           />
         </FormProvider>
-        <FormTextField
+        <EmailField
           control={form.control}
           name="email"
-          label={t('accounts.fields.email')}
           textContentType="username"
-          {...EMAIL_INPUT_PROPS}
           {...createNextKeyProps(() => form.setFocus('password'))}
         />
-        <FormPasswordField
+        <NewPasswordField
           control={form.control}
           name="password"
           label={t('accounts.fields.password')}
-          hint={t('accounts.fields.passwordHint')}
-          {...NEW_PASSWORD_INPUT_PROPS}
           {...createSubmitKeyProps(submission.submitForm)}
         />
       </FormContent>

@@ -16,17 +16,14 @@ import {
 import {
   createNextKeyProps,
   createSubmitKeyProps,
-  EMAIL_INPUT_PROPS,
 } from '../../components/accounts/inputProps';
+import { EmailField } from '../../components/accounts/LoginFields';
 import { SubmitButton } from '../../components/accounts/SubmitButton';
 import { AppBar } from '../../components/ui/AppBar';
 import { AppText } from '../../components/ui/AppText';
 import { Card } from '../../components/ui/Card';
 import { FormContent } from '../../components/ui/FormContent';
-import {
-  FormPasswordField,
-  FormTextField,
-} from '../../components/ui/FormFields';
+import { FormPasswordField } from '../../components/ui/FormFields';
 import { Screen } from '../../components/ui/Screen';
 import { TextLink } from '../../components/ui/TextLink';
 import { useDisclosure } from '../../hooks/useDisclosure';
@@ -68,12 +65,10 @@ export function SignInScreen({ navigation, route }: RootScreenProps<'SignIn'>) {
           subtitle={t('auth.signIn.subtitle')}
         />
         <Card variant="form">
-          <FormTextField
+          <EmailField
             control={form.control}
             name="email"
-            label={t('accounts.fields.email')}
             textContentType="username"
-            {...EMAIL_INPUT_PROPS}
             {...createNextKeyProps(() => form.setFocus('password'))}
           />
           <FormPasswordField

@@ -6,6 +6,7 @@ import {
   View,
   type ViewStyle,
 } from 'react-native';
+import { WelcomeEnvelope } from '../../assets/WelcomeEnvelope';
 import { AppText } from '../../components/ui/AppText';
 import type { IconName } from '../../components/ui/Icon';
 import { IconTile } from '../../components/ui/IconTile';
@@ -13,7 +14,6 @@ import { ThemeProvider } from '../../theme/ThemeProvider';
 import { lightTheme, type Tone } from '../../theme/themes';
 import { radii, shadows, spacing } from '../../theme/tokens';
 import { formatMoney } from '../../utils/money';
-import { WelcomeEnvelope } from './WelcomeEnvelope';
 
 const CANVAS_SIZE = { width: 390, height: 360 };
 

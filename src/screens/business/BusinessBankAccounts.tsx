@@ -1,14 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useBankAccounts } from '../../api/bankAccounts';
+import { RetryAlert } from '../../components/accounts/RetryAlert';
 import { BankAccountRow } from '../../components/invoices/BankAccountRow';
-import { InlineAlert } from '../../components/ui/InlineAlert';
 import { ListGroup } from '../../components/ui/ListGroup';
 import { ListRow } from '../../components/ui/ListRow';
 import { PlaceholderBlock } from '../../components/ui/LoadingPlaceholder';
 import { Section } from '../../components/ui/Section';
 import { useActiveAccount } from '../../context/ActiveAccountContext';
-import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { radii } from '../../theme/tokens';
 
 export function BusinessBankAccounts() {
@@ -34,7 +33,6 @@ export function BusinessBankAccounts() {
 
 function BankAccountList() {
   const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
   const { data: bankAccounts, error, refetch } = useBankAccounts();
 
   if (bankAccounts) {
@@ -53,13 +51,7 @@ function BankAccountList() {
     );
   }
   if (error) {
-    return (
-      <InlineAlert
-        tone="warning"
-        message={getErrorMessage(error)}
-        action={{ label: t('common.tryAgain'), onPress: refetch }}
-      />
-    );
+    return <RetryAlert error={error} onRetry={refetch} />;
   }
   return <PlaceholderBlock height={62} radius={radii.md} />;
 }

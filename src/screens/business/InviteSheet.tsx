@@ -5,10 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useInviteMember } from '../../api/members';
 import { emailSchema } from '../../components/accounts/fieldSchemas';
-import { EMAIL_INPUT_PROPS } from '../../components/accounts/inputProps';
+import { EmailField } from '../../components/accounts/LoginFields';
 import { SubmitButton } from '../../components/accounts/SubmitButton';
 import { BottomSheet, type SheetProps } from '../../components/ui/BottomSheet';
-import { FormTextField } from '../../components/ui/FormFields';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
 import { useSheetCompletion } from '../../hooks/useSheetCompletion';
 import { useSheetDiscardGuard } from '../../hooks/useSheetDiscardGuard';
@@ -52,11 +51,9 @@ function InviteForm({ onClose }: { onClose: () => void }) {
 
   return (
     <>
-      <FormTextField
+      <EmailField
         control={form.control}
         name="email"
-        label={t('accounts.fields.email')}
-        {...EMAIL_INPUT_PROPS}
         // Autofill would suggest the user's own address.
         autoComplete="off"
         returnKeyType="done"

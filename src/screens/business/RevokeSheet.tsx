@@ -1,8 +1,6 @@
-import { noop } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { type Member, useRevokeMember } from '../../api/members';
-import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
-import { useSheetCompletion } from '../../hooks/useSheetCompletion';
+import { MutationSheet } from '../../components/accounts/MutationSheet';
 
 interface RevokeSheetProps {
   member: Member;
@@ -13,19 +11,9 @@ export function RevokeSheet({ member, onClose }: RevokeSheetProps) {
   const { t } = useTranslation();
   const subject = member.status === 'invited' ? 'invitation' : 'access';
   const revocation = useRevokeMember(member.id);
-  const completeSheet = useSheetCompletion(
-    onClose,
-    t(`business.revoke.${subject}.done`),
-  );
-
-  // The refetched list unmounts this sheet, which would drop an `onSuccess` option of `mutate`.
-  function revokeMember() {
-    revocation.mutateAsync().then(completeSheet, noop);
-  }
 
   return (
-    <ConfirmSheet
-      isOpen
+    <MutationSheet
       onClose={onClose}
       icon="person-remove-outline"
       title={t(`business.revoke.${subject}.title`)}
@@ -33,9 +21,8 @@ export function RevokeSheet({ member, onClose }: RevokeSheetProps) {
         name: member.name ?? member.email,
       })}
       confirmLabel={t(`business.revoke.${subject}.action`)}
-      onConfirm={revokeMember}
-      isPending={revocation.isPending}
-      error={revocation.error}
+      mutation={revocation}
+      successMessage={t(`business.revoke.${subject}.done`)}
     />
   );
 }

@@ -12,9 +12,9 @@ import {
   INTRO_MARK_SIZE,
 } from '../../components/accounts/FormIntro';
 import { FormPlaceholder } from '../../components/accounts/FormPlaceholder';
+import { MutationSheet } from '../../components/accounts/MutationSheet';
 import { AppBar } from '../../components/ui/AppBar';
 import { Button } from '../../components/ui/Button';
-import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
 import { FormContent } from '../../components/ui/FormContent';
 import { IconTile } from '../../components/ui/IconTile';
 import { ListGroup } from '../../components/ui/ListGroup';
@@ -24,7 +24,6 @@ import { Screen } from '../../components/ui/Screen';
 import { Section } from '../../components/ui/Section';
 import { TextLink } from '../../components/ui/TextLink';
 import { useDisclosure } from '../../hooks/useDisclosure';
-import { useSheetCompletion } from '../../hooks/useSheetCompletion';
 import type { RootScreenProps } from '../../navigation/types';
 import { formatDate } from '../../utils/dates';
 
@@ -98,23 +97,17 @@ function LetterCodeEntry({ letterSentAt }: { letterSentAt: string }) {
 function NewLetterSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
   const request = useRequestLetter();
-  const onSuccess = useSheetCompletion(
-    onClose,
-    t('accounts.verification.newLetter.sent'),
-  );
 
   return (
-    <ConfirmSheet
-      isOpen
+    <MutationSheet
       onClose={onClose}
       tone="accent"
       icon="mail-outline"
       title={t('accounts.verification.newLetter.title')}
       body={t('accounts.verification.newLetter.body')}
       confirmLabel={t('accounts.verification.newLetter.confirm')}
-      onConfirm={() => request.mutate(undefined, { onSuccess })}
-      isPending={request.isPending}
-      error={request.error}
+      mutation={request}
+      successMessage={t('accounts.verification.newLetter.sent')}
     />
   );
 }

@@ -10,8 +10,8 @@ import {
 import {
   createNextKeyProps,
   createSubmitKeyProps,
-  NEW_PASSWORD_INPUT_PROPS,
 } from '../../components/accounts/inputProps';
+import { NewPasswordField } from '../../components/accounts/LoginFields';
 import { SubmitBar } from '../../components/accounts/SubmitBar';
 import { AppBar } from '../../components/ui/AppBar';
 import { FormContent } from '../../components/ui/FormContent';
@@ -56,12 +56,9 @@ export function ChangePasswordScreen({
           label={t('settings.password.current')}
           {...createNextKeyProps(() => form.setFocus('newPassword'))}
         />
-        <FormPasswordField
+        <NewPasswordField
           control={form.control}
           name="newPassword"
-          label={t('accounts.fields.newPassword')}
-          hint={t('accounts.fields.passwordHint')}
-          {...NEW_PASSWORD_INPUT_PROPS}
           {...createSubmitKeyProps(submission.submitForm)}
         />
       </FormContent>

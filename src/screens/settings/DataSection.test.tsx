@@ -10,8 +10,8 @@ import { renderComponent } from '../../../test/renderComponent';
 import { AccountBanners } from '../../components/accounts/AccountBanners';
 import { DataSection } from './DataSection';
 
-const deletionDueAt = '2027-02-08T10:00:00Z';
-const ACCOUNT_BANNER = 'This account will be deleted on 08.02.2027';
+const deletionDueAt = '2099-02-08T10:00:00Z';
+const ACCOUNT_BANNER = 'This account will be deleted on 08.02.2099';
 
 function renderSection(options?: AppOptions) {
   return renderComponent(
@@ -51,6 +51,20 @@ it('shows a wrong password on its field', async () => {
   ).toBeOnTheScreen();
 });
 
+it('says that a remaining balance is paid back', async () => {
+  await renderSection({ account: { balanceChf: '50.00' } });
+
+  await pressButton(/Delete my data/);
+
+  expect(await screen.findByText(/balance of CHF\s50.00/)).toBeOnTheScreen();
+});
+
+it('explains a deletion that is past its date', async () => {
+  await renderSection({ account: { deletionDueAt: '2020-02-08T10:00:00Z' } });
+
+  expect(screen.getByText(/once its payments are settled/)).toBeOnTheScreen();
+});
+
 it('removes the banner when the owner cancels', async () => {
   const { server } = await renderSection({ account: { deletionDueAt } });
   server.respond('delete', '/account/deletion', buildAccount());
@@ -83,6 +97,6 @@ it('lets an employee without a private account delete the login', async () => {
   await requestDeletion(/Delete my login/);
 
   expect(
-    await screen.findByText('Your login will be deleted on 08.02.2027'),
+    await screen.findByText('Your login will be deleted on 08.02.2099'),
   ).toBeOnTheScreen();
 });

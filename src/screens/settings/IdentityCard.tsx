@@ -1,15 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useProfile } from '../../api/profile';
+import { RetryAlert } from '../../components/accounts/RetryAlert';
 import { AppText } from '../../components/ui/AppText';
 import { Avatar } from '../../components/ui/Avatar';
 import { Card } from '../../components/ui/Card';
 import { CopyButton } from '../../components/ui/CopyButton';
 import { Divider } from '../../components/ui/Divider';
-import { InlineAlert } from '../../components/ui/InlineAlert';
 import { PlaceholderBlock } from '../../components/ui/LoadingPlaceholder';
 import { useActiveAccount } from '../../context/ActiveAccountContext';
-import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { radii, spacing } from '../../theme/tokens';
 
 const AVATAR_SIZE = 56;
@@ -41,8 +40,6 @@ export function IdentityCard() {
 }
 
 function UserSummary() {
-  const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
   const { data: profile, error, refetch } = useProfile();
 
   if (profile) {
@@ -59,13 +56,7 @@ function UserSummary() {
     );
   }
   if (error) {
-    return (
-      <InlineAlert
-        tone="warning"
-        message={getErrorMessage(error)}
-        action={{ label: t('common.tryAgain'), onPress: refetch }}
-      />
-    );
+    return <RetryAlert error={error} onRetry={refetch} />;
   }
   return (
     <View style={styles.userRow}>

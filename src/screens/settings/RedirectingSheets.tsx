@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { useRequestRedirecting, useStopRedirecting } from '../../api/accounts';
 import { type Fact, FactList } from '../../components/accounts/FactList';
-import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
+import { MutationSheet } from '../../components/accounts/MutationSheet';
 import { ListGroup } from '../../components/ui/ListGroup';
 import { PropertyRow } from '../../components/ui/PropertyRow';
 import { useActiveAccount } from '../../context/ActiveAccountContext';
-import { useSheetCompletion } from '../../hooks/useSheetCompletion';
 
 const REDIRECTING_FACTS: Fact[] = [
   {
@@ -22,26 +21,20 @@ const REDIRECTING_FACTS: Fact[] = [
 export function RequestRedirectingSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
   const request = useRequestRedirecting();
-  const onSuccess = useSheetCompletion(
-    onClose,
-    t('settings.redirecting.request.done'),
-  );
 
   return (
-    <ConfirmSheet
-      isOpen
+    <MutationSheet
       onClose={onClose}
       tone="accent"
       icon="mail-outline"
       title={t('settings.redirecting.request.title')}
       body={t('settings.redirecting.request.body')}
       confirmLabel={t('settings.redirecting.request.confirm')}
-      onConfirm={() => request.mutate(undefined, { onSuccess })}
-      isPending={request.isPending}
-      error={request.error}
+      mutation={request}
+      successMessage={t('settings.redirecting.request.done')}
     >
       <FactList facts={REDIRECTING_FACTS} />
-    </ConfirmSheet>
+    </MutationSheet>
   );
 }
 
@@ -49,23 +42,17 @@ export function StopRedirectingSheet({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation();
   const { redirectCode } = useActiveAccount();
   const stop = useStopRedirecting();
-  const onSuccess = useSheetCompletion(
-    onClose,
-    t('settings.redirecting.stop.done'),
-  );
 
   return (
-    <ConfirmSheet
-      isOpen
+    <MutationSheet
       onClose={onClose}
       icon="swap-horizontal-outline"
       title={t('settings.redirecting.stop.title')}
       body={t('settings.redirecting.stop.body')}
       confirmLabel={t('settings.redirecting.stop.confirm')}
       cancelLabel={t('settings.redirecting.stop.cancel')}
-      onConfirm={() => stop.mutate(undefined, { onSuccess })}
-      isPending={stop.isPending}
-      error={stop.error}
+      mutation={stop}
+      successMessage={t('settings.redirecting.stop.done')}
     >
       <ListGroup>
         <PropertyRow
@@ -73,6 +60,6 @@ export function StopRedirectingSheet({ onClose }: { onClose: () => void }) {
           value={redirectCode}
         />
       </ListGroup>
-    </ConfirmSheet>
+    </MutationSheet>
   );
 }
