@@ -3,6 +3,7 @@
 import codecs
 import re
 import struct
+import warnings
 import zipfile
 from enum import StrEnum
 from io import BytesIO
@@ -16,6 +17,8 @@ from couvert.extraction.errors import InputRefusedError, RefusalReason
 
 pillow_heif.register_heif_opener(thumbnails=False, depth_images=False, aux_images=False)
 Image.MAX_IMAGE_PIXELS = limits.MAX_IMAGE_PIXELS
+# Pillow only warns between its limit and twice its limit. `open_image` raises instead.
+warnings.simplefilter("ignore", Image.DecompressionBombWarning)
 
 
 class FileType(StrEnum):

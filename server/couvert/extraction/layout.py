@@ -66,6 +66,9 @@ class PageText:
     def get_cells_to_right(self, cell: TextBox) -> list[TextBox]:
         return [other for other in self.get_row(cell) if other.left > cell.left]
 
+    def find_cell_to_left(self, cell: TextBox) -> TextBox | None:
+        return next((other for other in self.get_row(cell)[::-1] if other.left < cell.left), None)
+
     def find_cell_below(self, cell: TextBox) -> TextBox | None:
         candidates = self._get_cells_between(
             cell.center_y + _MAX_LINE_OFFSET * cell.height,

@@ -19,13 +19,13 @@ _CURRENCIES_BY_SYMBOL = {
 _SYMBOL = rf"(?<![a-z])(?:{'|'.join(map(re.escape, _CURRENCIES_BY_SYMBOL))})(?![a-z])"
 _AMOUNT = re.compile(
     rf"(?:(?P<prefix>{_SYMBOL})[\s:.]{{0,2}}|(?<![\w.,'/-]))(?P<sign>-)?"
-    r"(?P<units>[0-9]{1,3}(?:[' .,][0-9]{3}){1,2}|[0-9]{1,9})"
+    r"(?P<units>[0-9]{1,3}(?:[' .,°*\"][0-9]{3}){1,2}|[0-9]{1,9})"
     # OCR can drop the decimal point, or put a space beside it.
     r"(?:(?:[.,]|(?: [.,]?|[.,] )(?=[0-9]{2}(?:$|[\t\n])))(?P<cents>[0-9]{1,2}|-{1,2}))?"
     r"(?![0-9]|[.,/'-][0-9]| ?%)"
     rf"(?:(?=\s?(?P<suffix>{_SYMBOL})(?!\s?-?[0-9])))?"
 )
-_AMOUNT_DUE_LABEL = compile_wording("{amount_due_labels}")
+_AMOUNT_DUE_LABEL = compile_wording("{amount_due_labels}|{balance_labels}")
 _PAYMENT_REQUEST = compile_wording("{payment_requests}")
 _TOTAL_LABEL = compile_wording("{grand_total_labels}|{total_labels}")
 _GRAND_TOTAL_LABEL = compile_wording("{grand_total_labels}")

@@ -4,7 +4,7 @@ import re
 from collections.abc import Iterator, Sequence
 from itertools import islice
 
-from couvert.extraction.bills.passages import SearchablePage, find_mentions
+from couvert.extraction.bills.passages import Mention, SearchablePage, find_mentions
 from couvert.extraction.wording import compile_wording, fold_text
 from couvert.swiss_payments.address import Address, is_town_line, parse_address_lines
 
@@ -22,7 +22,7 @@ _MAX_NAME_WORDS = 7
 def find_creditor_name(pages: Sequence[SearchablePage]) -> str | None:
     """Return the account holder, else the first company, else the first name in the letterhead."""
     for mention in find_mentions(pages, _LABELLED_NAME):
-        name = mention.get_printed_text("name")
+        name = _read_labelled_name(mention)
         if name[0].isupper():
             company = _COMPANY_NAME.match(fold_text(name))
             return name[: company.end() if company else None].strip()
@@ -49,6 +49,16 @@ def find_creditor_address(
         if is_town_line(line)
     ]
     return max(addresses, key=lambda address: bool(address.building_number), default=Address())
+
+
+def _read_labelled_name(mention: Mention) -> str:
+    page_text, label = mention.page.page_text, mention.passage.cell
+    is_inner_cell = "\t" in mention.match[0] and page_text.find_cell_to_left(label)
+    below = page_text.find_cell_below(label)
+    # In a row of headings, the cell to the right is the next heading.
+    if is_inner_cell and below and not label.text.endswith(":"):
+        return below.text
+    return mention.get_printed_text("name")
 
 
 def _iterate_lines_after(pages: Sequence[SearchablePage], name: str) -> Iterator[list[str]]:

@@ -12,11 +12,15 @@ from couvert.extraction.layout import PageText, TextBox
 from couvert.extraction.wording import compile_wording, find_number, fold_text
 
 # A single letter is what OCR leaves of a short word or of a table border.
-_GAP = r"(?:[\s:.,'\[]|{date_fillers}|{deadline_prepositions}|\([^)]{0,25}\)|\b[b-df-z]\b){0,14}"
+_GAP = r"(?:[\s:.,'\[]++|{date_fillers}|{deadline_prepositions}|\([^)]{0,25}\)|\b[b-df-z]\b){0,14}"
 _LABELLED_DATE = compile_wording("{due_date_labels}" + _GAP + DATE)
 _DEADLINE_DATE = compile_wording("{deadline_prepositions}" + _GAP + DATE)
 _INSTALMENT_DATE = compile_wording(r"{instalment_words}(?: [0-9]{1,2}(?=[\s:]))?" + _GAP + DATE)
-_PERIOD_START = compile_wording(rf"(?:{DATE}|[0-9]\.)\s$")
+_BEFORE_PERIOD_BOUND = compile_wording(
+    rf"(?:(?:{DATE}|[0-9]\.) ?(?:-|{{period_end_words}})?|{{period_start_words}}) ?$"
+)
+_AFTER_PERIOD_START = compile_wording(r" ?(?:-|{period_end_words}) ?" + DATE)
+_MAX_LIKELY_TERM = timedelta(days=120)
 _DATE = compile_wording(DATE)
 
 _DURATION = (
@@ -24,8 +28,9 @@ _DURATION = (
     r"(?:{day_words}|(?P<weeks>{week_words}))"
 )
 _EXPLICIT_TERMS = [
-    compile_wording(r"{term_labels}[\s:]{1,3}(?:[a-z]+ ){0,3}?" + _DURATION),
+    compile_wording(r"(?:{term_labels}|{payment_words})[\s:.]{1,40}(?:[a-z]+ ){0,3}?" + _DURATION),
     compile_wording(_DURATION + r"[\s.,]{1,2}(?:{date_fillers} )?{net_words}"),
+    compile_wording(_DURATION + r"\.?\s{term_starts}"),
     compile_wording(r"{net_words}\s" + _DURATION),
     compile_wording(r"{net_words} (?P<count>[0-9]{1,3})(?![0-9%]|[.,' ][0-9%-])"),
 ]
@@ -33,8 +38,15 @@ _TERM_IN_SENTENCE = compile_wording(r"{term_prepositions}[\s:]{1,3}" + _DURATION
 _IMMEDIATE_TERM = compile_wording("{immediate_words}")
 _MONTH_END = compile_wording("{month_end_terms}")
 
-_PAYMENT_WORD = compile_wording("{payment_words}|{term_labels}")
+_PAYMENT_WORD = compile_wording(r"{payment_words}|{term_labels} ?[:\t]")
+_PAYMENT_LABEL = compile_wording(
+    r"(?:(?:[a-z']+ ){0,6}{payment_words}(?: [a-z]+){0,3}|{term_labels}) ?:?"
+)
+_BILL_WORD = compile_wording(
+    r"^(?:\w+[ '])?(?:{invoice_titles}|{amount_labels}|{grand_total_labels})"
+)
 _OTHER_DEADLINE_WORD = compile_wording("{other_deadline_words}")
+_OTHER_BILL_WORD = compile_wording("{later_bill_words}")
 _DISCOUNT_WORD = compile_wording("{discount_words}")
 _NET_WORD = compile_wording("{net_words}")
 
@@ -67,7 +79,7 @@ def find_printed_due_dates(
         *(
             mention
             for mention in find_mentions(pages, _DEADLINE_DATE)
-            if _concerns_payment(mention) and not _PERIOD_START.search(mention.text_before)
+            if _concerns_payment(mention) and not _is_period_bound(mention)
         ),
     ]
     mentions.sort(key=lambda mention: (mention.page.index, mention.passage.cell.top))
@@ -78,12 +90,30 @@ def find_printed_due_dates(
     ]
 
 
+def find_likely_due_dates(
+    pages: Sequence[SearchablePage], issue_date: date, amount: Decimal | None
+) -> list[date]:
+    """Return the dates soon after `issue_date` whose sentence names a payment or `amount`.
+
+    This needs no particular phrase, and so covers wording that the tables lack.
+    """
+    return [
+        value
+        for mention in find_mentions(pages, _DATE)
+        if (value := parse_date(mention.match["date"], issue_date))
+        and issue_date < value <= issue_date + _MAX_LIKELY_TERM
+        and not _is_period_bound(mention)
+        and _is_net_payment_deadline(mention)
+        and (_concerns_payment(mention) or _is_deadline_for_amount(mention, amount))
+    ]
+
+
 def find_payment_term(pages: Sequence[SearchablePage]) -> PaymentTerm | None:
     """Return the net term of the first page that states one. Later pages hold general terms."""
     for page in pages:
         mentions = [
             *(mention for pattern in _EXPLICIT_TERMS for mention in find_mentions([page], pattern)),
-            *filter(_concerns_payment, find_mentions([page], _TERM_IN_SENTENCE)),
+            *filter(_is_term_for_bill, find_mentions([page], _TERM_IN_SENTENCE)),
             *filter(_concerns_payment, find_mentions([page], _IMMEDIATE_TERM)),
         ]
         if terms := [_read_term(mention) for mention in filter(_is_net_payment_deadline, mentions)]:
@@ -95,10 +125,30 @@ def _concerns_payment(mention: Mention) -> bool:
     """Return whether the sentence of `mention`, or the label of its cell, is about payment."""
     if _PAYMENT_WORD.search(mention.sentence):
         return True
+    # A label belongs to a value, not to a paragraph.
+    if mention.text_before.count(" ") > 1:
+        return False
     page_text, cell = mention.page.page_text, mention.passage.cell
-    cells_to_left = [other for other in page_text.get_row(cell) if other.left < cell.left]
-    labels = filter(None, [*cells_to_left[-1:], page_text.find_cell_above(cell)])
-    return any(_PAYMENT_WORD.fullmatch(fold_text(label.text).strip(" :")) for label in labels)
+    labels = filter(None, (page_text.find_cell_to_left(cell), page_text.find_cell_above(cell)))
+    return any(
+        _PAYMENT_LABEL.fullmatch(text) and not _OTHER_DEADLINE_WORD.search(text)
+        for text in (fold_text(label.text) for label in labels)
+    )
+
+
+def _is_term_for_bill(mention: Mention) -> bool:
+    return _concerns_payment(mention) or bool(_BILL_WORD.search(mention.sentence))
+
+
+def _is_deadline_for_amount(mention: Mention, amount: Decimal | None) -> bool:
+    has_amount = any(printed.value == amount for printed in find_amounts(mention.sentence))
+    is_about_bill = has_amount or bool(_BILL_WORD.search(mention.sentence))
+    return is_about_bill and bool(_DEADLINE_DATE.search(mention.sentence))
+
+
+def _is_period_bound(mention: Mention) -> bool:
+    before, after = mention.text_before, mention.text_after
+    return bool(_BEFORE_PERIOD_BOUND.search(before) or _AFTER_PERIOD_START.match(after))
 
 
 def _is_numbered_instalment(mention: Mention) -> bool:
@@ -111,22 +161,30 @@ def _is_numbered_instalment(mention: Mention) -> bool:
 def _is_net_payment_deadline(mention: Mention) -> bool:
     clause = mention.clause
     is_discount = _DISCOUNT_WORD.search(clause) and not _NET_WORD.search(clause)
-    return not is_discount and not _OTHER_DEADLINE_WORD.search(clause)
+    concerns_other_bill = _OTHER_BILL_WORD.search(mention.text_before)
+    return not (is_discount or concerns_other_bill or _OTHER_DEADLINE_WORD.search(clause))
 
 
 def _read_due_dates(mention: Mention, issue_date: date | None) -> Iterator[PrintedDueDate]:
     """Yield the date of `mention`, or all dates of the column whose heading it is."""
-    page_text, cell = mention.page.page_text, mention.passage.cell
-    date_offset = mention.match.start("date") - mention.passage.cell_range.stop
-    if date_offset != 1 or "\t" in mention.match[0]:
-        if value := parse_date(mention.match["date"], issue_date):
-            yield PrintedDueDate(value, _find_row_amounts(page_text, cell))
-        return
-    for date_cell in page_text.iterate_column(cell):
-        match = _DATE.match(fold_text(date_cell.text))
-        if not match or not (value := parse_date(match["date"], issue_date)):
-            return
-        yield PrintedDueDate(value, _find_row_amounts(page_text, date_cell))
+    column = _read_date_column(mention) or [(mention.match["date"], mention.passage.cell)]
+    for text, cell in column:
+        if value := parse_date(text, issue_date):
+            yield PrintedDueDate(value, _find_row_amounts(mention.page.page_text, cell))
+
+
+def _read_date_column(heading: Mention) -> list[tuple[str, TextBox]]:
+    """Return the run of cells below `heading` that start with a date, from its own date on."""
+    column: list[tuple[str, TextBox]] = []
+    if heading.match.start("date") in heading.passage.cell_range or "\t" in heading.match[0]:
+        return column
+    for cell in heading.page.page_text.iterate_column(heading.passage.cell):
+        match = _DATE.match(fold_text(cell.text))
+        if match and (column or match["date"] == heading.match["date"]):
+            column.append((match["date"], cell))
+        elif column:
+            break
+    return column
 
 
 def _find_row_amounts(page_text: PageText, cell: TextBox) -> tuple[Decimal, ...]:

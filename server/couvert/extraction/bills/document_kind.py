@@ -28,9 +28,12 @@ _ACCOUNT_HEADING = compile_wording("{account_headings}")
 
 _PAYMENT_REQUEST = compile_wording("{payment_requests}")
 _PAID_STATEMENT = compile_wording("{paid_statements}")
+_PAID_STAMP = compile_wording(r"(?:[a-z ]+: ?)?\W*{paid_stamps}\W*")
 _REFUND_STATEMENT = compile_wording("{refund_statements}")
 _DIRECT_DEBIT_STATEMENT = compile_wording("{direct_debit_statements}")
 _DO_NOT_PAY_STATEMENT = compile_wording("{do_not_pay_statements}")
+_SETTLEMENT_HINT = compile_wording("{settlement_hints}")
+_LATER_BILL_WORD = compile_wording("{later_bill_words}")
 _CONDITION = compile_wording(r"{condition_words}|\?")
 
 
@@ -52,6 +55,7 @@ def requests_payment(pages: Sequence[SearchablePage]) -> bool:
     return any(
         not _DO_NOT_PAY_STATEMENT.search(request.sentence)
         and not _CONDITION.search(request.text_before)
+        and not _LATER_BILL_WORD.search(request.sentence)
         for request in find_mentions(pages, _PAYMENT_REQUEST)
     )
 
@@ -64,7 +68,7 @@ def count_settlement_signals(pages: Sequence[SearchablePage]) -> int:
     is_open = is_requested or (amount_due is not None and amount_due.value > 0)
     paid_statements = _find_statements(pages, _PAID_STATEMENT)
     signals = (
-        find_title_kind(pages[0]) is TitleKind.SETTLED,
+        find_title_kind(pages[0]) is TitleKind.SETTLED or _has_paid_stamp(pages[0].page_text),
         amount_due is not None and amount_due.value <= 0,
         not is_requested and any(not is_open or _is_final(paid) for paid in paid_statements),
         not is_open and _find_statements(pages, _REFUND_STATEMENT),
@@ -74,9 +78,25 @@ def count_settlement_signals(pages: Sequence[SearchablePage]) -> int:
     return sum(map(bool, signals))
 
 
+def hints_at_settlement(pages: Sequence[SearchablePage]) -> bool:
+    """Return whether a word such as "cash" or "debited" occurs, in whatever phrase."""
+    hints = _find_statements(pages, _SETTLEMENT_HINT)
+    return any(map(_is_final, hints)) if find_amount_due(pages) else bool(hints)
+
+
 def _find_statements(pages: Sequence[SearchablePage], pattern: re.Pattern[str]) -> list[Mention]:
     mentions = find_mentions(pages, pattern)
     return [mention for mention in mentions if not _CONDITION.search(mention.sentence)]
+
+
+def _has_paid_stamp(page_text: PageText) -> bool:
+    """Return whether "paid" stands alone, rather than as the label of a row or a column."""
+    for cell in page_text.cells:
+        if cell.text != cell.text.lower() and _PAID_STAMP.fullmatch(fold_text(cell.text)):
+            values = [*page_text.get_cells_to_right(cell), page_text.find_cell_below(cell)]
+            if not any(find_amounts(fold_text(value.text)) for value in values if value):
+                return True
+    return False
 
 
 def _is_final(paid_statement: Mention) -> bool:

@@ -7,11 +7,12 @@ from datetime import date
 from couvert.extraction.bills.deadlines import (
     PaymentTerm,
     PrintedDueDate,
+    find_likely_due_dates,
     find_payment_term,
     find_printed_due_dates,
 )
 from couvert.extraction.bills.document_kind import TitleKind, find_title_kind
-from couvert.extraction.bills.issue_date import find_issue_date
+from couvert.extraction.bills.issue_date import find_issue_date, find_issue_month
 from couvert.extraction.bills.passages import SearchablePage
 from couvert.extraction.bills.slip_draft import SlipDraft
 from couvert.extraction.layout import PageText
@@ -24,7 +25,8 @@ class _BillDates:
         self.pages = pages
         self.is_reminder = find_title_kind(pages[0]) is TitleKind.REMINDER
         self.issue_date = find_issue_date(pages, is_reminder=self.is_reminder)
-        self.all_due_dates = find_printed_due_dates(pages, self.issue_date)
+        self.earliest_date = self.issue_date or find_issue_month(pages[0])
+        self.all_due_dates = find_printed_due_dates(pages, self.earliest_date)
         # A date before the bill's own is the due date of an earlier bill.
         self.due_dates = [
             printed
@@ -108,8 +110,16 @@ def _choose_due_date(draft: SlipDraft, bill: _BillDates) -> SlipDraft:
         return replace(draft, due_date=dates[0], is_due_date_ambiguous=len(dates) > 1)
     if due_date := _compute_due_date(draft, bill):
         return replace(draft, due_date=due_date)
-    past_date = max(_get_distinct_dates(bill.all_due_dates), default=None)
-    return replace(draft, due_date=past_date, is_due_date_ambiguous=past_date is not None)
+    guessed_date = _guess_due_date(draft, bill)
+    return replace(draft, due_date=guessed_date, is_due_date_ambiguous=guessed_date is not None)
+
+
+def _guess_due_date(draft: SlipDraft, bill: _BillDates) -> date | None:
+    """Return a date in a sentence about payment, else a due date before the bill's own date."""
+    dates = _get_distinct_dates(bill.all_due_dates)
+    if bill.earliest_date:
+        dates += find_likely_due_dates(bill.pages, bill.earliest_date, draft.amount)[:1]
+    return max(dates, default=None)
 
 
 def _compute_due_date(draft: SlipDraft, bill: _BillDates) -> date | None:

@@ -5,9 +5,10 @@ from datetime import date
 
 from couvert.extraction.bills.dates import DATE, parse_date
 from couvert.extraction.bills.passages import Mention, SearchablePage, find_mentions
+from couvert.extraction.layout import TextBox
 from couvert.extraction.wording import compile_wording, fold_text
 
-_GAP = r"(?:[\s:.,']|{date_fillers}){0,8}"
+_GAP = r"(?:[\s:.,'/-]++|{number_labels}|{date_fillers}){0,8}"
 _REMINDER_DATE = compile_wording("{reminder_date_labels}" + _GAP + DATE)
 _INVOICE_DATE = compile_wording("{invoice_date_labels}" + _GAP + DATE)
 _GENERIC_DATE = compile_wording(r"(?<![a-z] ){generic_date_labels}" + _GAP + DATE)
@@ -24,6 +25,7 @@ _DATELINE = compile_wording(
 _NOT_A_TOWN = compile_wording(
     "{due_date_labels}|{deadline_prepositions}|{payment_words}|{instalment_words}|^{date_fillers}$"
 )
+_MONTH_DATELINE = compile_wording(r"(?m)(?:^|, )(?:[a-z]{2,3} )?(?P<month>{months} 20[0-9]{2})$")
 _LONE_DATE = compile_wording(DATE)
 
 
@@ -40,6 +42,12 @@ def find_issue_date(pages: Sequence[SearchablePage], *, is_reminder: bool) -> da
     if is_reminder or not dates:
         dates += _find_lone_dates(pages[0])[:1]
     return max(dates, default=None) if is_reminder else next(iter(dates), None)
+
+
+def find_issue_month(page: SearchablePage) -> date | None:
+    """Return the first day of the month of a letter that is dated like "Bern, im Januar 2027"."""
+    match = _MONTH_DATELINE.search(page.folded_text)
+    return parse_date(f"1 {match['month']}") if match else None
 
 
 def _parse_dates(mentions: Iterable[Mention]) -> list[date]:
@@ -65,12 +73,18 @@ def _is_column_heading(mention: Mention) -> bool:
     return "\n" in mention.match[0]
 
 
+def _is_label(cell: TextBox | None) -> bool:
+    """Tell a label from an address line, which has a house number or a postal code."""
+    return cell is not None and not any(map(str.isdigit, cell.text))
+
+
 def _find_lone_dates(page: SearchablePage) -> list[date]:
-    """Return the dates that fill a line of `page` by themselves."""
+    """Return the dates that fill a cell of `page` and have no label."""
     return [
         value
         for cell in page.page_text.cells
         if (match := _LONE_DATE.fullmatch(fold_text(cell.text)))
-        and len(page.page_text.get_row(cell)) == 1
+        and not page.page_text.get_cells_to_right(cell)
+        and not _is_label(page.page_text.find_cell_to_left(cell))
         and (value := parse_date(match["date"]))
     ]

@@ -8,11 +8,13 @@ import re
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
 from functools import cached_property
+from itertools import islice
 
 from couvert.extraction.layout import PageText, TextBox
 from couvert.extraction.wording import compile_wording, fold_text
 
 _MAX_ROW_CELLS = 7
+_MAX_CONTEXT_LINES = 2
 _MIN_WRAPPED_LINE_LENGTH = 55
 # A point after a day, an ordinal or a short abbreviation does not end a sentence.
 _SENTENCE_END = re.compile(r"(?:(?<=\S{4})(?<!inkl)(?<!incl)|(?<= [a-z]{3}))[.!?] (?=[A-ZÀ-Ý])|\n")
@@ -43,18 +45,34 @@ class SearchablePage:
         return [passage for cell in self.page_text.cells for passage in self._create_passages(cell)]
 
     def _create_passages(self, cell: TextBox) -> Iterator[Passage]:
-        above = self.page_text.find_cell_above(cell)
-        below = self.page_text.find_cell_below(cell)
-        prefix = f"{above.text} " if above and _is_wrapped(above, cell) else ""
+        prefix = "".join(f"{line.text} " for line in self._get_wrapped_lines_above(cell))
         suffixes = []
         if row := self.page_text.get_cells_to_right(cell)[:_MAX_ROW_CELLS]:
             suffixes.append("".join(f"\t{other.text}" for other in row))
-        if below:
-            suffixes.append((" " if _is_wrapped(cell, below) else "\n") + below.text)
+        if text_below := self._get_text_below(cell):
+            suffixes.append(text_below)
         cell_range = range(len(prefix), len(prefix) + len(cell.text))
         for suffix in suffixes or [""]:
             text = prefix + cell.text + suffix
             yield Passage(cell, text, fold_text(text), cell_range)
+
+    def _get_wrapped_lines_above(self, cell: TextBox) -> list[TextBox]:
+        lines = [cell]
+        while len(lines) <= _MAX_CONTEXT_LINES:
+            above = self.page_text.find_cell_above(lines[0])
+            if not above or not _is_wrapped(above, lines[0]):
+                break
+            lines.insert(0, above)
+        return lines[:-1]
+
+    def _get_text_below(self, cell: TextBox) -> str:
+        """Return the lines that continue `cell`, then a line break and the cell below them."""
+        text = ""
+        for below in islice(self.page_text.iterate_column(cell), _MAX_CONTEXT_LINES):
+            if not _is_wrapped(cell, below):
+                return f"{text}\n{below.text}"
+            text, cell = f"{text} {below.text}", below
+        return text
 
 
 @dataclass(frozen=True)
@@ -110,7 +128,7 @@ def find_mentions(pages: Sequence[SearchablePage], pattern: re.Pattern[str]) -> 
 
 def _is_wrapped(line: TextBox, next_line: TextBox) -> bool:
     """Return whether `next_line` continues the paragraph of `line`."""
-    is_aligned = abs(line.left - next_line.left) <= line.height
+    is_aligned = abs(line.left - next_line.left) <= line.height or next_line.text[0].islower()
     is_close = next_line.top - line.bottom <= line.height
     continues_sentence = len(line.text) >= _MIN_WRAPPED_LINE_LENGTH or next_line.text[0].islower()
     return is_aligned and is_close and (continues_sentence or line.text.split(" ")[-1].islower())

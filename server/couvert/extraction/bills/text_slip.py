@@ -1,14 +1,16 @@
 """The payment details of a bill that gives its IBAN in the text."""
 
 from collections.abc import Sequence
+from datetime import date
 
-from couvert.extraction.bills.amounts import find_amount_due, find_currency, find_payable_amount
+from couvert.extraction.bills.amounts import find_currency, find_payable_amount
 from couvert.extraction.bills.creditor import find_creditor_address, find_creditor_name
 from couvert.extraction.bills.deadlines import find_payment_term, find_printed_due_dates
 from couvert.extraction.bills.document_kind import (
     TitleKind,
     count_settlement_signals,
     find_title_kind,
+    hints_at_settlement,
     requests_payment,
 )
 from couvert.extraction.bills.due_dates import assign_due_dates
@@ -24,6 +26,7 @@ from couvert.swiss_payments.iban import is_qr_iban, is_valid_iban
 
 _DEBTOR_ACCOUNT = compile_wording(r"{debtor_account_labels}(?:\W+\w+)?\W*$")
 _PAYMENT_WORD = compile_wording("{payment_words}|{creditor_labels}")
+_BILL_LABEL = compile_wording("{amount_due_labels}|{invoice_words}[ -]?(?:{number_labels}|#)")
 _MESSAGE = compile_wording(r"{message_labels} ?[:\t]\s?(?P<message>[^\t\n]+)")
 _INVOICE_NUMBER = compile_wording(
     r"{invoice_words}[ -]?{number_labels}?[ \t.:°#]{1,4}[a-z]{0,4}-?[0-9][\w/-]{2,24}"
@@ -38,11 +41,8 @@ def read_text_bill(pages: Sequence[SearchablePage]) -> SlipDraft | None:
     amount = find_payable_amount(pages)
     if (amount and amount.value <= 0) or count_settlement_signals(pages):
         return None
-    title_kind = find_title_kind(pages[0])
-    if title_kind in (TitleKind.INVOICE, TitleKind.REMINDER):
-        return _read_details(pages)
-    is_payable = requests_payment(pages) or (title_kind is None and _states_obligation(pages))
-    return _read_details(pages) if amount and is_payable else None
+    draft = _read_details(pages)
+    return draft if _is_bill(draft, pages) else None
 
 
 def guess_slip(text: str) -> PaymentSlip:
@@ -51,10 +51,21 @@ def guess_slip(text: str) -> PaymentSlip:
     return create_slip(assign_due_dates([_read_details(pages)], pages)[0])
 
 
-def _states_obligation(pages: Sequence[SearchablePage]) -> bool:
-    return bool(
-        find_amount_due(pages) or find_printed_due_dates(pages, None) or find_payment_term(pages)
-    )
+def _is_bill(draft: SlipDraft, pages: Sequence[SearchablePage]) -> bool:
+    title_kind = find_title_kind(pages[0])
+    has_bill_title = title_kind in (TitleKind.INVOICE, TitleKind.REMINDER)
+    if not has_bill_title and draft.amount is None:
+        return False
+    if requests_payment(pages):
+        return True
+    if title_kind is TitleKind.OTHER:
+        return False
+    if find_printed_due_dates(pages, date.min):
+        return True
+    if not has_bill_title and not any(find_mentions(pages, _BILL_LABEL)):
+        return False  # An offer states payment terms too.
+    # With neither a request nor a deadline, one word about a settlement decides.
+    return bool(find_payment_term(pages)) or not hints_at_settlement(pages)
 
 
 def _read_details(pages: Sequence[SearchablePage]) -> SlipDraft:

@@ -9,6 +9,7 @@ from io import BytesIO
 from weasyprint import CSS, HTML
 from weasyprint.urls import URLFetcher
 
+from couvert.extraction.errors import FailureCause, UnreadableFileError
 from couvert.extraction.file_types import EMBEDDED_IMAGE_FORMATS, IMAGE_DECODE_ERRORS, open_image
 from couvert.extraction.formats.image import decode_frame
 from couvert.extraction.formats.parsed_file import ParsedFile
@@ -18,6 +19,8 @@ from couvert.extraction.formats.pdf import merge_pdfs, parse_pdf
 logging.getLogger("weasyprint").propagate = False
 logging.getLogger("fontTools").setLevel(logging.ERROR)
 
+# WeasyPrint raises these for infinite lengths and for very deep nesting.
+_LAYOUT_ERRORS = (ArithmeticError, AssertionError, RecursionError, TypeError, ValueError)
 _SECTION_LENGTH = 60_000
 _STYLESHEET = """
 @page { size: A4; margin: 18mm }
@@ -34,9 +37,14 @@ def render_sections(sections: Iterable[str]) -> ParsedFile:
     """Render HTML `sections`, each from a new page, until `MAX_EXTRACTED_PAGES` is reached.
 
     WeasyPrint holds the layout of one section in memory. It loads `data:` URLs only.
+
+    Raises:
+        UnreadableFileError: If a section cannot be laid out.
     """
     pdf, is_truncated = merge_pdfs(_render_pdfs(iter(sections)))
-    return replace(parse_pdf(pdf), is_truncated=is_truncated, create_viewer_pdf=lambda: pdf)
+    return replace(
+        parse_pdf(pdf, is_rendition=True), is_truncated=is_truncated, create_viewer_pdf=lambda: pdf
+    )
 
 
 def group_blocks(blocks: Iterable[str]) -> Iterator[str]:
@@ -73,8 +81,9 @@ def _render_pdfs(sections: Iterator[str]) -> Iterator[bytes]:
 
 
 def _render_pdf(section: str) -> bytes:
-    document = HTML(string=section, url_fetcher=URLFetcher(allowed_protocols={"data"}))
-    pdf: bytes = document.write_pdf(
-        stylesheets=[CSS(string=_STYLESHEET)], presentational_hints=True
-    )
-    return pdf
+    try:
+        document = HTML(string=section, url_fetcher=URLFetcher(allowed_protocols={"data"}))
+        stylesheets = [CSS(string=_STYLESHEET)]
+        return bytes(document.write_pdf(stylesheets=stylesheets, presentational_hints=True))
+    except _LAYOUT_ERRORS as error:
+        raise UnreadableFileError(FailureCause.DAMAGED) from error

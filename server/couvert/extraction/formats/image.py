@@ -22,6 +22,7 @@ from couvert.extraction.formats.pdf import merge_pdfs
 from couvert.extraction.layout import PageText
 
 _A4_WIDTH_INCHES = 8.27
+_MAX_PDF_PAGE_INCHES = 200
 
 
 def parse_image(content: bytes) -> ParsedFile:
@@ -52,32 +53,44 @@ def parse_image(content: bytes) -> ParsedFile:
 
 def decode_frame(image: Image.Image) -> Image.Image:
     """Return the current frame upright, opaque, in mode 1, L or RGB and of a bounded size."""
-    scale = min(1, math.sqrt(MAX_PAGE_PIXELS / (image.width * image.height)))
-    size = (math.ceil(image.width * scale), math.ceil(image.height * scale))
-    image.draft(None, size)
+    image.draft(None, _get_page_size(image))
+    ImageOps.exif_transpose(image, in_place=True)
+    size = _get_page_size(image)
     if image.mode.startswith("I;16"):
         # `convert` clips 16-bit samples instead of scaling them.
-        image = image.convert("I").point(lambda sample: sample / 257).convert("L")
+        image = Image.fromarray((np.asarray(image) >> 8).astype(np.uint8))
     if image.has_transparency_data:
         image = image if image.mode == "RGBA" else image.convert("RGBA")
     elif image.mode == "1" and image.size != size:
         image = image.convert("L")
     elif image.mode not in ("1", "L", "RGB"):
         image = image.convert("RGB")
-    ImageOps.exif_transpose(image, in_place=True)
-    image = ImageOps.contain(image, (max(size), max(size)), Image.Resampling.HAMMING)
+    image = image.resize(size, Image.Resampling.HAMMING)
     if image.mode != "RGBA":
         return image
     return Image.alpha_composite(Image.new("RGBA", image.size, "white"), image).convert("RGB")
+
+
+def _get_page_size(image: Image.Image) -> tuple[int, int]:
+    """Return the size of `image` within `MAX_PAGE_PIXELS`, with square pixels."""
+    x_dpi, y_dpi = image.info.get("dpi", (1, 1))
+    # A standard fax has half the resolution vertically.
+    height = image.height * (2 if math.isclose(x_dpi, 2 * y_dpi, rel_tol=0.1) and x_dpi else 1)
+    return _scale_size((image.width, height), math.sqrt(MAX_PAGE_PIXELS / (image.width * height)))
+
+
+def _scale_size(size: tuple[int, int], scale: float) -> tuple[int, int]:
+    """Return `size` reduced by `scale`: never enlarged, and at least one pixel a side."""
+    width, height = (max(1, round(length * min(1, scale))) for length in size)
+    return width, height
 
 
 def _create_page(image: Image.Image) -> Page:
     grayscale = image.convert("L")
 
     def render_thumbnail() -> Image.Image:
-        thumbnail = (image if image.mode == "RGB" else grayscale).copy()
-        thumbnail.thumbnail((THUMBNAIL_LONG_EDGE, THUMBNAIL_LONG_EDGE))
-        return thumbnail
+        size = _scale_size(image.size, THUMBNAIL_LONG_EDGE / max(image.size))
+        return (image if image.mode == "RGB" else grayscale).resize(size, reducing_gap=2)
 
     return Page(
         np.asarray(grayscale), render_thumbnail, PageText(), has_raster_content=True, needs_ocr=True
@@ -86,7 +99,8 @@ def _create_page(image: Image.Image) -> Page:
 
 def _encode_pdf(image: Image.Image) -> bytes:
     output = BytesIO()
-    image.save(output, "PDF", resolution=min(image.size) / _A4_WIDTH_INCHES)
+    resolution = max(min(image.size) / _A4_WIDTH_INCHES, max(image.size) / _MAX_PDF_PAGE_INCHES)
+    image.save(output, "PDF", resolution=resolution)
     return output.getvalue()
 
 

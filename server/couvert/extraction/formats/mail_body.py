@@ -3,11 +3,13 @@
 import base64
 import binascii
 from collections.abc import Iterator
+from dataclasses import replace
 from html import escape
 from urllib.parse import unquote
 
 import nh3
 
+from couvert.extraction.errors import UnreadableFileError
 from couvert.extraction.formats.html_rendering import create_image_url, render_sections
 from couvert.extraction.formats.parsed_file import ParsedFile
 from couvert.extraction.formats.plain_text import convert_text_to_sections
@@ -41,8 +43,16 @@ _HTML_STYLE = "<style>td + td, th + th, th + td { padding-left: 12pt }</style>"
 
 
 def parse_mail_body(content: bytes) -> ParsedFile:
-    """Render the subject, the sender and the bodies of the message `content`."""
-    return render_sections(_convert_message(unpack_message(content)))
+    """Render the subject, the sender and the bodies of the message `content`.
+
+    HTML that cannot be laid out is shown as plain text.
+    """
+    message = unpack_message(content)
+    try:
+        return render_sections(_convert_message(message))
+    except UnreadableFileError:
+        message.bodies = [replace(body, html=None) for body in message.bodies]
+        return render_sections(_convert_message(message))
 
 
 def _convert_message(message: UnpackedMessage) -> Iterator[str]:

@@ -32,8 +32,8 @@ _MIN_OUTLINED_TEXT_SEGMENTS = 1000
 _PASSWORD_ERROR_CODES = (pdfium_raw.FPDF_ERR_PASSWORD, pdfium_raw.FPDF_ERR_SECURITY)
 
 
-def parse_pdf(content: bytes) -> ParsedFile:
-    """Open the PDF `content`.
+def parse_pdf(content: bytes, *, is_rendition: bool = False) -> ParsedFile:
+    """Open the PDF `content`. The text layer of a rendition is never taken for garbage.
 
     Raises:
         UnreadableFileError: If it needs a password or is damaged. Iterating the pages raises too.
@@ -48,7 +48,7 @@ def parse_pdf(content: bytes) -> ParsedFile:
     return ParsedFile(
         page_count=len(document),
         is_truncated=len(document) > limits.MAX_EXTRACTED_PAGES,
-        pages=_iterate_pages(document),
+        pages=_iterate_pages(document, is_rendition),
         create_viewer_pdf=lambda: None,
     )
 
@@ -70,12 +70,12 @@ def merge_pdfs(contents: Iterable[bytes]) -> tuple[bytes, bool]:
     return output.getvalue(), is_truncated
 
 
-def _iterate_pages(document: pdfium.PdfDocument) -> Iterator[Page]:
+def _iterate_pages(document: pdfium.PdfDocument, is_rendition: bool) -> Iterator[Page]:
     with closing(document):
         for page_index in range(min(len(document), limits.MAX_EXTRACTED_PAGES)):
             try:
                 with closing(_load_flattened_page(document, page_index)) as page:
-                    yield _read_page(page)
+                    yield _read_page(page, is_rendition)
             except pdfium.PdfiumError as error:
                 raise UnreadableFileError(FailureCause.DAMAGED) from error
 
@@ -90,10 +90,10 @@ def _load_flattened_page(document: pdfium.PdfDocument, page_index: int) -> pdfiu
     return document[page_index]
 
 
-def _read_page(page: pdfium.PdfPage) -> Page:
+def _read_page(page: pdfium.PdfPage, is_rendition: bool) -> Page:
     text_layer = read_text_layer(page)
     images = list(page.get_objects(filter=[pdfium_raw.FPDF_PAGEOBJ_IMAGE]))
-    if is_garbage(text_layer.text):
+    if not is_rendition and is_garbage(text_layer.text):
         text_layer, needs_ocr = PageText(), True
     else:
         needs_ocr = _has_text_in_graphics(page, images, len(text_layer.text))

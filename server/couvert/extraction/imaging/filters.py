@@ -60,5 +60,7 @@ def create_dark_mask(image: MatLike) -> MatLike:
 def find_outlines(mask: MatLike) -> list[MatLike]:
     """Return the outer contour of each region of `mask`, including regions inside a hole."""
     contours, hierarchy = cv2.findContours(mask, cv2.RETR_CCOMP, cv2.CHAIN_APPROX_SIMPLE)
-    parent_indexes = hierarchy.reshape(-1, 4)[:, 3] if contours else []
+    if not contours:
+        return []
+    parent_indexes = hierarchy.reshape(-1, 4)[:, 3]
     return [contour for contour, parent in zip(contours, parent_indexes, strict=True) if parent < 0]

@@ -1,7 +1,9 @@
 """Reads the text of a scanned or photographed page in any orientation."""
 
+import statistics
 from collections.abc import Iterator, Sequence
 from dataclasses import replace
+from itertools import zip_longest
 
 import numpy as np
 from cv2.typing import MatLike
@@ -35,18 +37,20 @@ def read_page_image(page: MatLike, codes: Sequence[QrCode]) -> PageText:
         for block in find_text_blocks(upright_page)
         for line in recognize_lines(block)
         if max(word.confidence for word in line) > _MAX_NOISE_CONFIDENCE
-        for cell in merge_words(_equalize_heights(line))
+        for cell in merge_words(_correct_boxes(line))
     )
     text = "\n".join("  ".join(cell.text for cell in merge_words(row)) for row in rows)
     return PageText(text, (cell for row in rows for cell in row))
 
 
-def _equalize_heights(line: list[Word]) -> Iterator[TextBox]:
-    """Give a word without ascenders, or a dash, the height that is usual on its line."""
-    usual_height = sorted(word.box.height for word in line)[len(line) // 2]
-    for word in line:
-        offset = _LINE_BOX_FACTOR * max(word.box.height, usual_height) / 2
-        yield replace(word.box, top=word.box.center_y - offset, bottom=word.box.center_y + offset)
+def _correct_boxes(line: list[Word]) -> Iterator[TextBox]:
+    """Give low words the usual height of `line`, and end each box before the next one starts."""
+    boxes = [word.box for word in line]
+    usual_height = statistics.median_high(box.height for box in boxes)
+    for box, next_box in zip_longest(boxes, boxes[1:]):
+        offset = _LINE_BOX_FACTOR * max(box.height, usual_height) / 2
+        right = min(box.right, next_box.left) if next_box else box.right
+        yield TextBox(box.text, box.left, box.center_y - offset, right, box.center_y + offset)
 
 
 def _turn_upright(page: MatLike, likely_turns: int) -> MatLike:

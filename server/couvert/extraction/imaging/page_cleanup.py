@@ -12,6 +12,7 @@ from couvert.extraction.imaging.filters import (
     create_dark_mask,
     find_outlines,
     get_scale_for_area,
+    reduce_image,
     remove_shadows,
     scale_image,
 )
@@ -42,6 +43,8 @@ def clean_page(page: MatLike, codes: Sequence[QrCode]) -> MatLike:
     """Return the sheet in `page` without `codes`, shadows and light-on-dark text."""
     sheet = crop_to_sheet(_erase_codes(page, codes))
     sheet = scale_image(sheet, min(_MAX_UPSCALE, round(get_scale_for_area(sheet, _OCR_PIXELS), 2)))
+    if _has_light_text(sheet):
+        sheet = cv2.bitwise_not(sheet)
     return _stretch_contrast(remove_shadows(_invert_banners(sheet), _MAX_STROKE_WIDTH))
 
 
@@ -67,7 +70,8 @@ def erase_speckles(page: MatLike) -> MatLike:
         statistics[:, cv2.CC_STAT_AREA] >= _MIN_LETTER_AREA
     )
     is_letter[0] = False  # The background.
-    text_mask = apply_morphology(is_letter.astype(np.uint8)[labels], cv2.MORPH_DILATE, 27, 15)
+    letter_mask = is_letter.astype(np.uint8)[np.asarray(labels, np.int32)]
+    text_mask = apply_morphology(letter_mask, cv2.MORPH_DILATE, 27, 15)
     return np.where(text_mask, page, WHITE)
 
 
@@ -87,6 +91,13 @@ def _erase_codes(page: MatLike, codes: Sequence[QrCode]) -> MatLike:
         paper_brightness = _get_percentile(page[top : top + height, left : left + width], 85)
         cv2.fillConvexPoly(page, outline, [paper_brightness])
     return page
+
+
+def _has_light_text(page: MatLike) -> bool:
+    """Return whether most marks are lighter than their surroundings, as in dark mode."""
+    reduced = reduce_image(page, 4)
+    deviation = cv2.subtract(reduced, cv2.medianBlur(reduced, 21), dtype=cv2.CV_32F)
+    return cv2.mean(cv2.pow(deviation, 3))[0] > 0
 
 
 def _invert_banners(page: MatLike) -> MatLike:

@@ -18,6 +18,7 @@ _OVERVIEW_PIXELS = 250_000
 _MIN_SHEET_SHARE = 0.25
 _MAX_OUTSIDE_PRINT_SHARE = 0.002
 _MIN_PRINT_CONTRAST = 40
+_MAX_CORNER_DEVIATION_DEGREES = 18
 _MAX_SKEW_DEGREES = 20
 _MIN_SKEW_DEGREES = 0.15
 _MAX_SAMPLE_COUNT = 20_000
@@ -76,14 +77,22 @@ def _find_sheet_corners(overview: MatLike) -> MatLike | None:
     edges = apply_morphology(edges, cv2.MORPH_DILATE, 3, 3)
     print_mask = _create_print_mask(overview)
     contours, _ = cv2.findContours(edges, cv2.RETR_LIST, cv2.CHAIN_APPROX_SIMPLE)
-    for hull in sorted(map(cv2.convexHull, contours), key=cv2.contourArea):
+    for hull in sorted(map(cv2.convexHull, contours), key=cv2.contourArea, reverse=True):
         if cv2.contourArea(hull) < _MIN_SHEET_SHARE * overview.size:
-            continue
+            break
         tolerance = 0.02 * cv2.arcLength(hull, closed=True)
         corners = cv2.approxPolyDP(hull, tolerance, closed=True).reshape(-1, 2)
-        if len(corners) == 4 and _encloses_print(corners, print_mask):
+        if _is_nearly_rectangular(corners) and _encloses_print(corners, print_mask):
             return np.roll(corners, -corners.sum(axis=1).argmin(), axis=0)
     return None
+
+
+def _is_nearly_rectangular(corners: MatLike) -> bool:
+    """Tell a sheet in perspective from the part of it that a diagonal shadow leaves lit."""
+    sides = np.diff(corners, axis=0, append=corners[:1])
+    directions = np.degrees(np.arctan2(sides[:, 1], sides[:, 0]))
+    turns = np.diff(directions, append=directions[0]) % 360
+    return len(corners) == 4 and bool(np.abs(turns - 90).max() <= _MAX_CORNER_DEVIATION_DEGREES)
 
 
 def _create_print_mask(overview: MatLike) -> MatLike:

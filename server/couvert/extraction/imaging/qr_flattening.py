@@ -14,16 +14,19 @@ from couvert.extraction.imaging.filters import reduce_image
 # The number of modules that fit across a crop, which includes a margin around the code.
 _MIN_MODULE_COUNT = 45
 _MAX_MODULE_COUNT = 170
-_WINDOW_MODULES = 4
+_SPECTRUM_BLUR = 5
 _PHASE_REDUCTION = 4
 _INVERSION_STEPS = 4
 
 
-def flatten_code(crop: MatLike) -> MatLike:
-    """Return `crop` resampled so that the modules of the code at its center are evenly spaced."""
-    positions = np.dstack(np.indices(crop.shape, np.float32)[::-1])
+def flatten_code(crop: MatLike, window_modules: int) -> MatLike:
+    """Return `crop` resampled so that the modules of the code at its center are evenly spaced.
+
+    A small `window_modules` follows sharp creases; a large one tolerates noise.
+    """
+    positions = np.dstack(list(np.indices(crop.shape, np.float32))[::-1])
     frequencies, phases = zip(
-        *(_measure_grid(crop, positions, axis) for axis in (0, 1)), strict=True
+        *(_measure_grid(crop, positions, axis, window_modules) for axis in (0, 1)), strict=True
     )
     displacements = (np.dstack(phases) @ np.linalg.pinv(frequencies).T).astype(np.float32)
     sources = positions
@@ -33,13 +36,13 @@ def flatten_code(crop: MatLike) -> MatLike:
 
 
 def _measure_grid(
-    crop: MatLike, positions: NDArray[np.float32], axis: int
+    crop: MatLike, positions: NDArray[np.float32], axis: int, window_modules: int
 ) -> tuple[NDArray[np.float32], NDArray[np.float32]]:
-    """Return the edge frequency along `axis` (0 is x) in cycles a pixel, and its phase in cycles."""
+    """Return the edge frequency along `axis` (0 is x) and its local phase, both in cycles."""
     edges = np.abs(cv2.Sobel(crop, cv2.CV_32F, dx=1 - axis, dy=axis))
     frequency = _find_module_frequency(edges, axis)
     carrier = 2 * np.pi * (positions @ frequency)
-    window = _WINDOW_MODULES / float(np.hypot(*frequency)) / _PHASE_REDUCTION
+    window = window_modules / float(np.hypot(*frequency)) / _PHASE_REDUCTION
     real, imaginary = (
         cv2.GaussianBlur(reduce_image(edges * wave(-carrier), _PHASE_REDUCTION), (0, 0), window)
         for wave in (np.cos, np.sin)
@@ -54,7 +57,7 @@ def _find_module_frequency(edges: NDArray[np.float32], axis: int) -> NDArray[np.
     module_counts = np.linalg.norm(frequencies, axis=2) * max(edges.shape)
     is_along_axis = frequencies[..., axis] > np.abs(frequencies[..., 1 - axis])
     is_plausible = (module_counts >= _MIN_MODULE_COUNT) & (module_counts <= _MAX_MODULE_COUNT)
-    power = cv2.GaussianBlur(np.abs(np.fft.fft2(edges, shape)) ** 2, (0, 0), 2)
+    power = cv2.GaussianBlur(np.abs(np.fft.fft2(edges, shape)) ** 2, (0, 0), _SPECTRUM_BLUR)
     peak_index = np.argmax(np.where(is_along_axis & is_plausible, power, -1))
     return np.asarray(frequencies.reshape(-1, 2)[peak_index], np.float32)
 

@@ -102,4 +102,5 @@ def _iterate_repairs(crop: MatLike) -> Iterator[MatLike]:
         yield apply_morphology(code, cv2.MORPH_DILATE, 3, 3)  # Toner spread.
         yield apply_morphology(code, cv2.MORPH_ERODE, 3, 3)  # Faded print.
         yield cv2.medianBlur(code, 5)  # Feeder streaks.
-    yield flatten_code(scale_image(crop, _REPAIR_SIZES[0] / max(crop.shape)))
+    for window_modules in (2, 4):
+        yield flatten_code(scale_image(crop, _REPAIR_SIZES[0] / max(crop.shape)), window_modules)

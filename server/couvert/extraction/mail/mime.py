@@ -3,12 +3,14 @@
 from email.feedparser import BytesFeedParser
 from email.headerregistry import HeaderRegistry
 from email.message import Message
-from email.policy import EmailPolicy
+from email.policy import EmailPolicy, Policy
 from functools import lru_cache
 from itertools import count
+from typing import cast
 
 from couvert.extraction import limits
 from couvert.extraction.errors import InputRefusedError, RefusalReason
+from couvert.extraction.text_cleanup import decode_text
 
 # Bodies, containers and logos are parts too, so this is well above the attachment limit.
 _MAX_PART_COUNT = 10 * limits.MAX_ATTACHMENT_COUNT
@@ -70,7 +72,7 @@ def parse_mime(content: bytes, level: int) -> MimePart:
     check_nesting_level(level)
     part_numbers = count()
 
-    def create_part(policy: "EmailPolicy[MimePart]") -> MimePart:
+    def create_part(policy: "Policy[Message]") -> MimePart:
         if next(part_numbers) > _MAX_PART_COUNT:
             raise InputRefusedError(RefusalReason.TOO_MANY_ATTACHMENTS)
         part = MimePart(policy)
@@ -83,11 +85,14 @@ def parse_mime(content: bytes, level: int) -> MimePart:
     # Feeding the whole message at once would hold it in a buffer of four bytes a character.
     for start in range(0, len(content), limits.MEGABYTE):
         parser.feed(content[start : start + limits.MEGABYTE])
-    return parser.close()
+    return cast(MimePart, parser.close())
 
 
 def _decode_header(name: str, value: str) -> str:
+    value = value[:_MAX_HEADER_LENGTH]
+    if not value.isascii():
+        value = decode_text(value.encode(errors="surrogateescape"))
     try:
-        return str(_UNSTRUCTURED_HEADERS(name, value[:_MAX_HEADER_LENGTH])).strip()
+        return str(_UNSTRUCTURED_HEADERS(name, value)).strip()
     except ValueError:  # An encoded word that decodes to a lone surrogate.
         return ""

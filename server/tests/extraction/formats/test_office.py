@@ -1,0 +1,124 @@
+from datetime import date
+from decimal import Decimal
+from io import BytesIO
+
+import docx
+import openpyxl
+import pytest
+from docx.oxml import OxmlElement
+
+from benchmarks.extraction_capture import encode_image
+from couvert.extraction.errors import UnreadableFileError
+from couvert.extraction.file_types import COMPOUND_FILE_SIGNATURE
+from tests.extraction.builders import (
+    create_docx,
+    create_qr_image,
+    create_xlsx,
+    create_zip,
+    extract_file,
+    save_office_file,
+)
+from tests.swiss_payments.payloads import create_payload
+
+CODE_PNG = encode_image(create_qr_image(create_payload()), "PNG")
+
+
+def test_docx_text_includes_header_table_and_footer():
+    document = docx.Document()
+    document.sections[0].header.add_paragraph("Kopfzeile")
+    document.add_paragraph("Absatz")
+    document.add_table(rows=1, cols=1).cell(0, 0).text = "Zelle"
+    document.sections[0].footer.add_paragraph("Fusszeile")
+
+    text = extract_file(save_office_file(document)).text
+
+    assert text.split() == ["Kopfzeile", "Absatz", "Zelle", "Fusszeile"]
+
+
+@pytest.mark.parametrize(("tag", "expected"), [("w:ins", "Zusatz"), ("w:del", "")])
+def test_docx_tracked_change_is_applied(tag, expected):
+    document = docx.Document()
+    run_element = document.add_paragraph().add_run("Zusatz").element
+    change = OxmlElement(tag)
+    run_element.addprevious(change)
+    change.append(run_element)
+
+    assert extract_file(save_office_file(document)).text == expected
+
+
+def test_qr_code_in_docx_is_read():
+    document = docx.Document()
+    document.add_picture(BytesIO(CODE_PNG), width=docx.shared.Mm(50))
+
+    assert extract_file(save_office_file(document)).slips[0].amount == Decimal("1949.75")
+
+
+def test_qr_code_in_xlsx_is_read():
+    workbook = openpyxl.Workbook()
+    workbook.active.add_image(openpyxl.drawing.image.Image(BytesIO(CODE_PNG)))
+
+    assert extract_file(save_office_file(workbook)).slips[0].amount == Decimal("1949.75")
+
+
+def test_markup_in_docx_stays_text():
+    assert extract_file(create_docx("<b>A &amp; B</b>")).text == "<b>A &amp; B</b>"
+
+
+def test_markup_in_xlsx_stays_text():
+    assert extract_file(create_xlsx(["<b>A &amp; B</b>"])).text == "Sheet\n<b>A &amp; B</b>"
+
+
+def test_each_visible_sheet_is_a_page():
+    workbook = openpyxl.Workbook()
+    for title in ("Januar", "Februar", "Intern"):
+        workbook.create_sheet(title).append(["Miete"])
+    workbook["Intern"].sheet_state = "hidden"
+
+    assert extract_file(save_office_file(workbook)).text == "Januar\nMiete\n\nFebruar\nMiete"
+
+
+@pytest.mark.parametrize(
+    ("value", "number_format", "expected"),
+    [
+        (1234.5, "#,##0.00", "1234.50"),
+        (1234.5, '"CHF" 0.00', "CHF 1234.50"),
+        (0.081, "0.0%", "8.1%"),
+        (0.1 + 0.2, "General", "0.3"),
+        (date(2027, 2, 3), "mm-dd-yy", "03.02.2027"),
+    ],
+)
+def test_cell_value_is_formatted(value, number_format, expected):
+    workbook = openpyxl.Workbook()
+    workbook.active.cell(1, 1, value).number_format = number_format
+
+    assert extract_file(save_office_file(workbook)).text == f"Sheet\n{expected}"
+
+
+def test_wide_sheet_keeps_every_column():
+    headings = [f"Kostenstelle{index}" for index in range(60)]
+
+    assert set(headings) <= set(extract_file(create_xlsx(headings)).text.split())
+
+
+def test_bill_in_xlsx_is_read():
+    content = create_xlsx(
+        ["Rechnung"],
+        ["Total CHF", 1200.5],
+        ["Zahlbar bis", date(2027, 2, 3)],
+        ["IBAN", "CH93 0076 2011 6238 5295 7"],
+    )
+
+    (slip,) = extract_file(content).slips
+
+    assert (slip.amount, slip.due_date) == (Decimal("1200.50"), date(2027, 2, 3))
+
+
+@pytest.mark.parametrize("main_part", ["word/document.xml", "xl/workbook.xml"])
+def test_incomplete_package_is_reported_as_damaged(main_part):
+    with pytest.raises(UnreadableFileError, match="damaged"):
+        extract_file(create_zip({main_part: "<"}))
+
+
+def test_encrypted_package_is_reported():
+    with pytest.raises(UnreadableFileError, match="password_protected"):
+        extract_file(COMPOUND_FILE_SIGNATURE + "EncryptedPackage".encode("utf-16-le"))

@@ -1,0 +1,137 @@
+import base64
+
+import pytest
+
+from benchmarks.extraction_capture import encode_image
+from couvert.extraction.errors import RefusalReason
+from couvert.extraction.file_types import FileType
+from couvert.extraction.mail.message import SkippedAttachment, parse_message
+from tests.extraction.builders import (
+    create_html_message,
+    create_image,
+    create_message,
+    create_qr_image,
+    create_zip,
+    read_fixture,
+)
+from tests.swiss_payments.payloads import create_payload
+
+PDF = read_fixture("pdf-filled-form.pdf")
+
+
+def get_file_types(message):
+    return [file.file_type for file in parse_message(bytes(message)).files]
+
+
+def test_attachments_are_typed_by_content_in_order():
+    message = create_message({"a.jpg": PDF, "b.pdf": create_image()})
+
+    assert get_file_types(message) == [FileType.PDF, FileType.PNG]
+
+
+def test_attachment_is_kept_byte_for_byte():
+    assert parse_message(bytes(create_message({"a.pdf": PDF}))).files[0].content == PDF
+
+
+@pytest.mark.parametrize(
+    ("content", "reason"),
+    [
+        pytest.param(create_zip({"a.txt": "a"}), RefusalReason.UNSUPPORTED_TYPE, id="ZIP"),
+        pytest.param(b"\x78\x9f\x3e\x22\x00", RefusalReason.UNSUPPORTED_TYPE, id="damaged TNEF"),
+        pytest.param(b"", RefusalReason.EMPTY_FILE, id="empty"),
+    ],
+)
+def test_refused_attachment_is_named(content, reason):
+    message = create_message({"a.pdf": PDF, "Beilage": content})
+
+    assert parse_message(bytes(message)).skipped == (SkippedAttachment("Beilage", reason),)
+
+
+def test_message_without_supported_attachment_is_the_document():
+    content = bytes(create_message({"a.gif": create_image("GIF")}))
+
+    (file,) = parse_message(content).files
+
+    assert (file.file_type, file.content) == (FileType.EML, content)
+
+
+@pytest.mark.parametrize(
+    "name",
+    ["apple-mail-inline-pdf", "smime-detached-signature", "smime-opaque-signature", "winmail-dat"],
+)
+def test_container_yields_only_its_pdf(name):
+    message = parse_message(read_fixture(f"{name}.eml"))
+
+    assert ([file.file_type for file in message.files], message.skipped) == ([FileType.PDF], ())
+
+
+@pytest.mark.parametrize(
+    ("name", "expected"),
+    [
+        ("filename-rfc2231.eml", "Prämienübersicht für Zürich 2027.pdf"),
+        ("filename-rfc2047-uppercase.eml", "Relevé de décembre 2026.PDF"),
+        ("winmail-dat.eml", "Bericht November 2026.pdf"),
+    ],
+)
+def test_file_name_is_decoded(name, expected):
+    assert parse_message(read_fixture(name)).files[0].file_name == expected
+
+
+def test_file_name_loses_its_directory():
+    message = create_message({"../../Police.pdf": PDF})
+
+    assert parse_message(bytes(message)).files[0].file_name == "Police.pdf"
+
+
+def test_attached_message_is_unpacked():
+    message = create_message()
+    message.add_attachment(create_message({"a.pdf": PDF}))
+
+    assert get_file_types(message) == [FileType.PDF]
+
+
+def test_message_attached_as_binary_file_is_unpacked():
+    message = create_message({"Rechnung.eml": bytes(create_message({"a.pdf": PDF}))})
+
+    assert get_file_types(message) == [FileType.PDF]
+
+
+def test_base64_encoded_message_part_is_unpacked():
+    headers = b"Content-Type: message/rfc822\nContent-Transfer-Encoding: base64\n\n"
+    content = base64.encodebytes(bytes(create_message({"a.pdf": PDF})))
+
+    assert get_file_types(headers + content) == [FileType.PDF]
+
+
+@pytest.mark.parametrize("declared_type", [b"text/plain", b"text/calendar"])
+def test_unnamed_pdf_with_wrong_declared_type_is_a_document(declared_type):
+    headers = b"Content-Type: %s\nContent-Transfer-Encoding: base64\n\n" % declared_type
+
+    assert get_file_types(headers + base64.encodebytes(PDF)) == [FileType.PDF]
+
+
+@pytest.mark.parametrize(
+    "content", [b"BEGIN:VCALENDAR\n", b"BEGIN:VCARD\n", b"-----BEGIN PGP SIGNATURE-----\n"]
+)
+def test_calendar_vcard_and_signature_are_ignored(content):
+    message = parse_message(bytes(create_message({"a.pdf": PDF, "extra": content})))
+
+    assert (len(message.files), message.skipped) == (1, ())
+
+
+@pytest.mark.parametrize(
+    ("image", "expected"),
+    [
+        pytest.param(create_image(size=(600, 200)), FileType.EML, id="logo"),
+        pytest.param(create_image(size=(900, 1200)), FileType.PNG, id="photo"),
+        pytest.param(
+            encode_image(create_qr_image(create_payload()), "PNG"), FileType.PNG, id="slip"
+        ),
+    ],
+)
+def test_embedded_image_is_a_document_unless_it_is_a_logo(image, expected):
+    assert get_file_types(create_html_message('<img src="cid:image">', image)) == [expected]
+
+
+def test_small_attached_image_is_a_document():
+    assert get_file_types(create_message({"Beleg.png": create_image()})) == [FileType.PNG]

@@ -1,0 +1,57 @@
+import json
+
+import pytest
+
+from benchmarks.extraction_samples import create_bill_pdf
+from couvert.extraction.__main__ import main
+from tests.extraction.builders import create_message, read_fixture
+
+
+@pytest.fixture
+def run_command(tmp_path, capsys):
+    def run_on_file(file_name, content):
+        (tmp_path / file_name).write_bytes(content)
+        main([str(tmp_path / file_name)])
+        return json.loads(capsys.readouterr().out)
+
+    return run_on_file
+
+
+def test_bill_is_printed_with_its_invoice(run_command):
+    assert run_command("bill.pdf", create_bill_pdf())["documents"][0]["invoices"] == [
+        {
+            "creditorName": "Sanitär Brunner AG",
+            "iban": "CH4431999123000889012",
+            "reference": "210000000003139471430009017",
+            "amount": "1949.75",
+            "currency": "CHF",
+            "dueDate": "2027-02-08",
+            "extractionConfidence": 1.0,
+            "fieldsToCheck": [],
+        }
+    ]
+
+
+def test_message_is_printed_with_a_document_per_attachment(run_command):
+    result = run_command("mail.EML", bytes(create_message({"a.txt": b"Eins", "b.txt": b"Zwei"})))
+
+    assert [document["text"] for document in result["documents"]] == ["Eins", "Zwei"]
+
+
+def test_refused_file_is_printed_with_its_error(run_command):
+    result = run_command("empty.pdf", b"")
+
+    assert (result["accepted"], result["error"]) == (False, "The file is empty")
+
+
+def test_unreadable_file_is_printed_with_its_cause(run_command):
+    result = run_command("locked.pdf", read_fixture("pdf-user-password.pdf"))
+
+    assert result["documents"][0]["failure"] == "password_protected"
+
+
+def test_missing_file_is_named(capsys):
+    with pytest.raises(SystemExit):
+        main(["missing.pdf"])
+
+    assert "not a file: missing.pdf" in capsys.readouterr().err
