@@ -47,7 +47,7 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("deduplication_key", sa.Text(), nullable=False),
         sa.Column("entry_id", sa.Text(), nullable=True),
-        sa.Column("has_transaction_id", sa.Boolean(), nullable=False),
+        sa.Column("detail_level", sa.String(length=40), nullable=False),
         sa.Column("is_batch_total", sa.Boolean(), nullable=False),
         sa.Column("amount", sa.Numeric(precision=12, scale=2), nullable=False),
         sa.Column("currency", sa.Text(), nullable=False),
