@@ -34,6 +34,11 @@ body,
   scrollbar-width: none;
 }
 
+/* Native text breaks a word that is wider than its parent. */
+:where([dir='auto']) {
+  max-width: 100%;
+}
+
 /* Native text inputs have no focus ring; the fields draw their own border. */
 input,
 textarea {

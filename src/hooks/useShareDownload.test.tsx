@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import { Button, Text } from 'react-native';
+import { Text } from 'react-native';
 
 import { renderComponent } from '../../test/renderComponent';
+import { Button } from '../components/ui/Button';
 import { useShareDownload } from './useShareDownload';
 
 const EXPORT = {
@@ -14,8 +15,8 @@ function ExportControls() {
   const { shareDownload, cancelDownload, progress } = useShareDownload();
   return (
     <>
-      <Button title="Export" onPress={() => shareDownload(EXPORT)} />
-      <Button title="Cancel" onPress={cancelDownload} />
+      <Button label="Export" onPress={() => shareDownload(EXPORT)} />
+      <Button label="Cancel" onPress={cancelDownload} />
       <Text>
         {progress
           ? `${progress.receivedBytes} of ${progress.totalBytes}`

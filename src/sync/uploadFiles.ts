@@ -26,8 +26,13 @@ export async function storeUploadParts(
   upload: QueuedUpload,
   sourcePaths: FilePath[],
 ) {
-  for (const [index, sourcePath] of sourcePaths.entries()) {
-    await files.copyFile(sourcePath, getPartPath(upload, index));
+  try {
+    for (const [index, sourcePath] of sourcePaths.entries()) {
+      await files.copyFile(sourcePath, getPartPath(upload, index));
+    }
+  } catch (error) {
+    await deleteUploadFiles(files, upload);
+    throw error;
   }
 }
 

@@ -24,7 +24,7 @@ interface UploadProcessorOptions {
   api: ApiClient;
   userId: string;
   store: AppStore;
-  services: Pick<DeviceServices, 'files' | 'crashReporter'>;
+  services: Pick<DeviceServices, 'files' | 'connectivity' | 'crashReporter'>;
   /** Awaited before `upload` leaves the queue, so that its row gives way to its document. */
   onUploaded(upload: QueuedUpload): Promise<void>;
 }
@@ -71,7 +71,7 @@ async function attemptUpload(
 export function startUploadProcessor(
   options: UploadProcessorOptions,
 ): Unsubscribe {
-  const { store, userId } = options;
+  const { store, userId, services } = options;
   let activeAttempt: { clientId: string; controller: AbortController } | null =
     null;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
@@ -121,7 +121,9 @@ export function startUploadProcessor(
 
   const subscriptions = [
     store.subscribe(processQueue),
-    onlineManager.subscribe(resumeIfActive),
+    // A failed upload itself makes the app go offline and back, so that keeps the backoff.
+    onlineManager.subscribe(processQueue),
+    services.connectivity.subscribe(resumeIfActive),
     focusManager.subscribe(resumeIfActive),
   ];
   store.dispatch(resetBackoff());

@@ -54,19 +54,16 @@ export function UploadListItem({
     );
   }
 
-  const isWaitingForConnection = !isOnline || upload.errorCode === 'offline';
-  if (
-    upload.nextAttemptAt === null ||
-    (upload.errorCode !== null && !isWaitingForConnection)
-  ) {
+  const hasError = upload.errorCode !== null && upload.errorCode !== 'offline';
+  if (upload.nextAttemptAt === null || (hasError && isOnline)) {
     return (
       <FailedUploadCard upload={upload} onShare={onShare} onRemove={onRemove} />
     );
   }
 
-  const hint = isWaitingForConnection
-    ? t('scan.queue.waitingForConnection')
-    : t('scan.queue.waitingInQueue');
+  const hint = isOnline
+    ? t('scan.queue.waitingInQueue')
+    : t('scan.queue.waitingForConnection');
   return (
     <Card
       variant="listItem"

@@ -37,7 +37,7 @@ export function UploadSummary({
           >
             {name}
           </AppText>
-          {status}
+          <View style={styles.status}>{status}</View>
         </View>
         {children}
       </View>
@@ -55,4 +55,5 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
   },
   name: { flexShrink: 1 },
+  status: { flexShrink: 0 },
 });

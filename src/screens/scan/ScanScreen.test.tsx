@@ -30,7 +30,7 @@ async function capturePages(pageCount: number, options: AppOptions = {}) {
 
 async function reviewPages(pageCount: number, options?: AppOptions) {
   const scan = await capturePages(pageCount, options);
-  await scan.pressButton('Review');
+  await pressButton('Review');
   return scan;
 }
 
