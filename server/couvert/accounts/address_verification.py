@@ -13,6 +13,7 @@ from couvert.accounts.models import Account, AccountType, AddressLetter, Members
 from couvert.accounts.queries import list_owned_accounts, lock_account
 from couvert.accounts.redirecting import stop_redirecting
 from couvert.auth.codes import verify_code
+from couvert.auth.errors import CodeExpiredError
 from couvert.auth.models import User
 from couvert.auth.postal_address import PostalAddress
 from couvert.auth.users import lock_user
@@ -62,9 +63,11 @@ def request_new_letter(user: User) -> None:
 def verify_address(user: User, code: str) -> None:
     """Mark the address as verified if `code` is the one in the latest letter."""
     account = _lock_private_address(user)
+    if user.address_verified:
+        return
     letter = find_letter(user.id)
     if letter is None:
-        return
+        raise CodeExpiredError(f"User {user.id} has no verification letter")
     verify_code(letter, code, LETTER_CODE_LIFETIME)
     db.session.delete(letter)
     user.address_verified = True

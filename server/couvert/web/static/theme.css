@@ -80,27 +80,63 @@
   --on-tint: var(--foreground-secondary);
 }
 
-* { box-sizing: border-box; margin: 0; }
+* {
+  box-sizing: border-box;
+  margin: 0;
+}
 
 body {
   background: var(--background);
   color: var(--foreground-secondary);
-  font: 1rem/1.4 -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, Inter, sans-serif;
+  font:
+    1rem/1.4 -apple-system,
+    BlinkMacSystemFont,
+    'Segoe UI',
+    Roboto,
+    Inter,
+    sans-serif;
   overflow-wrap: anywhere;
 }
 
-h1, h2, h3, strong { color: var(--foreground); }
+h1,
+h2,
+h3,
+strong {
+  color: var(--foreground);
+}
 
-h1 { font-size: 2rem; line-height: 1.2; letter-spacing: -0.02em; }
+h1 {
+  font-size: 2rem;
+  line-height: 1.2;
+  letter-spacing: -0.02em;
+}
 
-h2, h3 { font-size: 1.25rem; line-height: 1.3; }
+h2,
+h3 {
+  font-size: 1.25rem;
+  line-height: 1.3;
+}
 
-strong { font-weight: 600; }
+strong {
+  font-weight: 600;
+}
 
-a { color: var(--accent-on-tint); text-decoration: none; }
+a {
+  color: var(--accent-on-tint);
+  text-decoration: none;
+}
 
-ul { padding: 0; list-style: none; }
+ul {
+  padding: 0;
+  list-style: none;
+}
 
-:focus-visible { outline: 2px solid var(--accent-graphic); outline-offset: 2px; }
+:focus-visible {
+  outline: 2px solid var(--accent-graphic);
+  outline-offset: 2px;
+}
 
-.muted { color: var(--foreground-tertiary); font-size: 0.875rem; }
+.muted {
+  color: var(--foreground-tertiary);
+  font-size: 0.875rem;
+}
