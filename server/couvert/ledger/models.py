@@ -8,6 +8,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from couvert.core.database import AccountId, Base, CreatedAt, PrimaryKey
 from couvert.core.encrypted_types import EncryptedText
+from couvert.swiss_payments.camt.transactions import DetailLevel
 
 
 class MovementKind(StrEnum):
@@ -81,7 +82,7 @@ class StatementTransaction(Base):
     id: Mapped[PrimaryKey]
     deduplication_key: Mapped[str] = mapped_column(unique=True)
     entry_id: Mapped[str | None] = mapped_column(index=True)
-    has_transaction_id: Mapped[bool]
+    detail_level: Mapped[DetailLevel]
     is_batch_total: Mapped[bool]
     # Negative for a debit.
     amount: Mapped[Decimal]

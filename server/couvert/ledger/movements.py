@@ -70,9 +70,11 @@ def debit_payment(
 
 def refund_payment(account_id: UUID, payment_id: UUID) -> None:
     """Give back what `debit_payment` subtracted for `payment_id`, if anything, at most once."""
-    account = lock_account(account_id)
     debit = _find_movement(payment_id=payment_id, kind=MovementKind.PAYMENT)
-    if debit is None or _find_movement(payment_id=payment_id, kind=MovementKind.REFUND):
+    if debit is None:
+        return
+    account = lock_account(account_id)
+    if _find_movement(payment_id=payment_id, kind=MovementKind.REFUND):
         return
     movement = TransactionMovement(
         kind=MovementKind.REFUND,

@@ -1,15 +1,24 @@
 """The bookings on the collection account that wait for the operator's decision."""
 
 from collections.abc import Sequence
+from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import ColumnElement, func, select
 
 from couvert.core.database import db
 from couvert.core.errors import ConflictError, NotFoundError
 from couvert.ledger.models import ReviewReason, StatementTransaction
 from couvert.ledger.movements import credit_top_up
+from couvert.swiss_payments.camt.transactions import DetailLevel
 from couvert.swiss_payments.currency import Currency
+
+# A bank need not mark a batch, and a batch can consist of one transaction.
+AWAITS_DETAILS = (
+    StatementTransaction.review_reason.is_not(None)
+    & (StatementTransaction.detail_level == DetailLevel.ENTRY_ONLY)
+    & (StatementTransaction.is_batch_total | StatementTransaction.reference.is_(None))
+)
 
 
 def list_unmatched_transactions(*reasons: ReviewReason) -> Sequence[StatementTransaction]:
@@ -30,6 +39,13 @@ def lock_unmatched_transaction(transaction_id: UUID) -> StatementTransaction:
     return transaction
 
 
+def require_bookable(transaction: StatementTransaction) -> None:
+    if transaction.is_batch_total:
+        raise ConflictError(f"Transaction {transaction.id} is a batch total; import its camt.054")
+    if transaction.currency != Currency.CHF:
+        raise ConflictError(f"Transaction {transaction.id} is in {transaction.currency}, not CHF")
+
+
 def book_transaction(transaction: StatementTransaction, account_id: UUID) -> None:
     """Book `transaction` as a top-up of `account_id`, or as its reversal if it is a debit.
 
@@ -37,10 +53,7 @@ def book_transaction(transaction: StatementTransaction, account_id: UUID) -> Non
         ConflictError: If it is the total of a batch, or not in CHF.
         InsufficientBalanceError: If the balance does not cover a debit.
     """
-    if transaction.is_batch_total:
-        raise ConflictError(f"Transaction {transaction.id} is a batch total; import its camt.054")
-    if transaction.currency != Currency.CHF:
-        raise ConflictError(f"Transaction {transaction.id} is in {transaction.currency}, not CHF")
+    require_bookable(transaction)
     credit_top_up(
         account_id,
         transaction.amount,
@@ -60,11 +73,20 @@ def close_review(transaction: StatementTransaction) -> None:
     db.session.flush()
 
 
-def close_itemized_batches() -> None:
-    """Close each batch total whose transactions have arrived in another file."""
-    for batch in list_unmatched_transactions(ReviewReason.BATCH_WITHOUT_DETAILS):
-        itemized_amount = select(func.sum(StatementTransaction.amount)).where(
-            StatementTransaction.entry_id == batch.entry_id, ~StatementTransaction.is_batch_total
-        )
-        if batch.entry_id is not None and db.session.scalar(itemized_amount) == batch.amount:
-            close_review(batch)
+def close_itemized_entries() -> None:
+    """Close each entry without details whose transactions have arrived in another file."""
+    is_itemized = StatementTransaction.detail_level != DetailLevel.ENTRY_ONLY
+    has_entry_id = StatementTransaction.entry_id.is_not(None)
+    entries = db.session.scalars(select(StatementTransaction).where(AWAITS_DETAILS, has_entry_id))
+    itemized_entries = [
+        entry
+        for entry in entries.all()
+        if _sum_amounts(entry.entry_id, AWAITS_DETAILS) == _sum_amounts(entry.entry_id, is_itemized)
+    ]
+    for entry in itemized_entries:
+        close_review(entry)
+
+
+def _sum_amounts(entry_id: str | None, condition: ColumnElement[bool]) -> Decimal | None:
+    total = select(func.sum(StatementTransaction.amount))
+    return db.session.scalar(total.where(StatementTransaction.entry_id == entry_id, condition))

@@ -1,10 +1,10 @@
 """Books the top-ups of a camt file, and queues every other booking for review."""
 
 from collections import Counter
-from collections.abc import Sequence
+from collections.abc import Container, Sequence
 from enum import StrEnum
 
-from sqlalchemy import exists, func, select
+from sqlalchemy import func, select
 from sqlalchemy.dialects.postgresql import insert
 
 from couvert.core.clock import get_today
@@ -13,7 +13,7 @@ from couvert.core.database import db
 from couvert.core.encryption import compute_keyed_hash
 from couvert.ledger.errors import InsufficientBalanceError
 from couvert.ledger.models import ReviewReason, StatementTransaction
-from couvert.ledger.review import book_transaction, close_itemized_batches
+from couvert.ledger.review import AWAITS_DETAILS, book_transaction, close_itemized_entries
 from couvert.ledger.top_up_instructions import find_account_id
 from couvert.swiss_payments.camt.transactions import (
     CamtTransaction,
@@ -37,19 +37,25 @@ def import_transactions(transactions: Sequence[CamtTransaction]) -> Counter[Impo
     # Concurrent imports would lock accounts in different orders, and miss each other's entries.
     db.session.execute(select(func.pg_advisory_xact_lock(func.hashtext("statement-import"))))
     outcomes = [ImportOutcome.PENDING for transaction in transactions if not transaction.is_booked]
-    for key, transaction in iterate_booked_transactions(transactions):
-        outcomes.append(_import_transaction(key, transaction))
-    close_itemized_batches()
+    transactions_by_key = {
+        compute_keyed_hash("statement-transaction", key).hex(): transaction
+        for key, transaction in iterate_booked_transactions(transactions)
+    }
+    for key, transaction in transactions_by_key.items():
+        outcomes.append(_import_transaction(key, transaction, keys_in_file=transactions_by_key))
+    close_itemized_entries()
     return Counter(outcomes)
 
 
-def _import_transaction(key: str, transaction: CamtTransaction) -> ImportOutcome:
+def _import_transaction(
+    key: str, transaction: CamtTransaction, keys_in_file: Container[str]
+) -> ImportOutcome:
     if transaction.account_iban != get_settings().collection_iban:
         return ImportOutcome.OTHER_ACCOUNT
     row = _insert_transaction(key, transaction)
     if row is None:
         return ImportOutcome.ALREADY_IMPORTED
-    row.review_reason = _find_review_reason(transaction, row) or _book_by_reference(row)
+    row.review_reason = _find_review_reason(transaction, keys_in_file) or _book_by_reference(row)
     if row.review_reason:
         return ImportOutcome.UNMATCHED
     return ImportOutcome.REVERSED if transaction.is_reversal else ImportOutcome.CREDITED
@@ -58,9 +64,9 @@ def _import_transaction(key: str, transaction: CamtTransaction) -> ImportOutcome
 def _insert_transaction(key: str, transaction: CamtTransaction) -> StatementTransaction | None:
     """Return the new row, or None if a row with `key` exists."""
     statement = insert(StatementTransaction).values(
-        deduplication_key=compute_keyed_hash("statement-transaction", key).hex(),
+        deduplication_key=key,
         entry_id=transaction.entry_id,
-        has_transaction_id=transaction.transaction_id is not None,
+        detail_level=transaction.detail_level,
         is_batch_total=transaction.is_batch_total,
         amount=transaction.signed_amount,
         currency=transaction.currency,
@@ -73,7 +79,7 @@ def _insert_transaction(key: str, transaction: CamtTransaction) -> StatementTran
 
 
 def _find_review_reason(
-    transaction: CamtTransaction, row: StatementTransaction
+    transaction: CamtTransaction, keys_in_file: Container[str]
 ) -> ReviewReason | None:
     """Return why `transaction` is neither a plain top-up nor the reversal of one."""
     is_credit = transaction.direction is Direction.CREDIT
@@ -81,21 +87,26 @@ def _find_review_reason(
         ReviewReason.BATCH_WITHOUT_DETAILS: transaction.is_batch_total,
         ReviewReason.NOT_CHF: transaction.currency != Currency.CHF,
         ReviewReason.SUM_MISMATCH: transaction.has_sum_mismatch,
-        ReviewReason.POSSIBLE_DUPLICATE: _is_imported_under_other_key(row),
+        ReviewReason.POSSIBLE_DUPLICATE: _is_imported_under_other_key(transaction, keys_in_file),
         ReviewReason.UNMATCHED_RETURN: is_credit and transaction.is_reversal,
         ReviewReason.UNEXPLAINED_DEBIT: not is_credit and not transaction.is_reversal,
     }
     return next((reason for reason, applies in conditions.items() if applies), None)
 
 
-def _is_imported_under_other_key(row: StatementTransaction) -> bool:
-    """An entry has two keys if one file has its transaction details and another does not."""
-    has_counterpart = exists().where(
-        StatementTransaction.entry_id == row.entry_id,
-        StatementTransaction.amount == row.amount,
-        StatementTransaction.has_transaction_id != row.has_transaction_id,
+def _is_imported_under_other_key(
+    transaction: CamtTransaction, keys_in_file: Container[str]
+) -> bool:
+    """A transaction has two keys if two files state it at different detail levels."""
+    if transaction.entry_id is None:
+        return False
+    counterpart_keys = select(StatementTransaction.deduplication_key).where(
+        StatementTransaction.entry_id == transaction.entry_id,
+        StatementTransaction.amount == transaction.signed_amount,
+        StatementTransaction.detail_level != transaction.detail_level,
+        ~AWAITS_DETAILS,
     )
-    return row.entry_id is not None and db.session.scalars(select(has_counterpart)).one()
+    return any(key not in keys_in_file for key in db.session.scalars(counterpart_keys))
 
 
 def _book_by_reference(row: StatementTransaction) -> ReviewReason | None:

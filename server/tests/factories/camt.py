@@ -38,12 +38,20 @@ def build_entry(
 
 
 def build_details(
-    reference="", amount="80.00", currency="CHF", transaction_id="T1", end_to_end_id="NOTPROVIDED"
+    reference="",
+    amount="80.00",
+    currency="CHF",
+    transaction_id="T1",
+    uetr="",
+    end_to_end_id="NOTPROVIDED",
+    counter_value_chf="",
 ):
     return f"""<TxDtls>
       <Refs>
         <AcctSvcrRef>{transaction_id}</AcctSvcrRef><EndToEndId>{end_to_end_id}</EndToEndId>
+        <UETR>{uetr}</UETR>
       </Refs>
       <Amt Ccy="{currency}">{amount}</Amt>
+      <AmtDtls><CntrValAmt><Amt Ccy="CHF">{counter_value_chf}</Amt></CntrValAmt></AmtDtls>
       <RmtInf><Strd><CdtrRefInf><Ref>{reference}</Ref></CdtrRefInf></Strd></RmtInf>
     </TxDtls>"""

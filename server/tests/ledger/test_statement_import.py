@@ -61,6 +61,22 @@ def test_credit_in_euros_is_queued(account, reference):
     assert get_result(account) == ("100.00", ["not_chf"])
 
 
+def test_converted_transfer_is_credited_with_its_booked_amount(account, reference):
+    details = build_details(reference, "100.00", currency="EUR")
+
+    import_camt(build_camt(build_entry(details, amount="93.10")))
+
+    assert get_result(account) == ("193.10", [])
+
+
+def test_converted_transfer_in_a_batch_is_credited_with_its_counter_value(account, reference):
+    converted = build_details(reference, "100.00", "EUR", "T2", counter_value_chf="93.10")
+
+    import_camt(build_camt(build_entry(build_details(reference), converted, amount="173.10")))
+
+    assert get_result(account) == ("273.10", [])
+
+
 def test_details_that_differ_from_the_entry_amount_are_queued(account, reference):
     import_camt(build_camt(build_entry(build_details(reference, "800.00"), amount="80.00")))
 
@@ -74,14 +90,54 @@ def test_batch_without_details_is_queued(account, reference):
 
 
 @pytest.mark.parametrize("step", [1, -1])
-def test_batch_total_is_closed_by_its_details_in_either_order(account, reference, step):
+@pytest.mark.parametrize(
+    "total",
+    [
+        build_entry(amount="160", batch_size=2),
+        build_entry(amount="160", batch_size=""),
+        build_entry(build_details(amount="160", transaction_id="B1"), amount="160", batch_size=2),
+    ],
+    ids=["with_batch_size", "without_batch_size", "with_summary_details"],
+)
+def test_batch_total_is_closed_by_its_details_in_either_order(account, reference, total, step):
     details = [build_details(reference, transaction_id=name) for name in ("T1", "T2")]
-    entries = [build_entry(amount="160", batch_size=2), build_entry(*details, amount="160")]
 
-    for entry in entries[::step]:
+    for entry in [total, build_entry(*details, amount="160")][::step]:
         import_camt(build_camt(entry))
 
     assert get_result(account) == ("260.00", [])
+
+
+@pytest.mark.parametrize("step", [1, -1])
+def test_batch_of_one_transfer_is_credited_in_either_order(account, reference, step):
+    for entry in [build_entry(), build_entry(build_details(reference))][::step]:
+        import_camt(build_camt(entry))
+
+    assert get_result(account) == ("180.00", [])
+
+
+def test_details_of_one_entry_do_not_close_two_with_the_same_id(account, reference):
+    import_camt(build_camt(build_entry(), build_entry()))
+
+    import_camt(build_camt(build_entry(build_details(reference))))
+
+    assert get_result(account) == ("180.00", ["unknown_reference", "unknown_reference"])
+
+
+def test_equal_transfers_of_one_batch_are_credited_if_only_one_has_an_id(account, reference):
+    details = [build_details(reference, transaction_id=name) for name in ("T1", "")]
+
+    import_camt(build_camt(build_entry(*details, amount="160")))
+
+    assert get_result(account) == ("260.00", [])
+
+
+def test_transfer_that_arrives_under_two_kinds_of_id_is_credited_once(account, reference):
+    import_camt(build_camt(build_entry(build_details(reference, transaction_id="T1", uetr="U1"))))
+
+    import_camt(build_camt(build_entry(build_details(reference, transaction_id="", uetr="U1"))))
+
+    assert get_result(account) == ("180.00", ["possible_duplicate"])
 
 
 @pytest.mark.parametrize("values", [{"batch_size": 2}, {"currency": "EUR"}])

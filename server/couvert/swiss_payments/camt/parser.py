@@ -9,13 +9,14 @@ from xml.etree.ElementTree import Element, ParseError
 from defusedxml.ElementTree import fromstring
 
 from couvert.swiss_payments.camt.free_text import find_reference_in_text
-from couvert.swiss_payments.camt.transactions import CamtTransaction, Direction
+from couvert.swiss_payments.camt.transactions import CamtTransaction, DetailLevel, Direction
 from couvert.swiss_payments.iban import normalize_iban
 from couvert.swiss_payments.separators import remove_separators
 
 _ROOT_TAG = re.compile(r"\{urn:iso:std:iso:20022:tech:xsd:camt\.05[34]\.001\.\d\d\}Document")
 _AMOUNT = re.compile(r"\+?(\d{1,10}(\.\d{0,2}0{0,3})?|\.\d{1,2}0{0,3})", re.ASCII)
 _CURRENCY = re.compile(r"[A-Z]{3}")
+_DETAIL_AMOUNT_PATHS = ("Amt", "AmtDtls/TxAmt/Amt", "AmtDtls/CntrValAmt/Amt")
 _ANY_NAMESPACE = {"": "*"}
 _CENT = Decimal("0.01")
 
@@ -63,6 +64,7 @@ def _parse_entry(entry: Element, account_iban: str) -> list[CamtTransaction]:
         value_date=_parse_value_date(entry),
         entry_id=_find_text(entry, "AcctSvcrRef"),
         transaction_id=None,
+        detail_level=DetailLevel.ENTRY_ONLY,
         end_to_end_id=None,
         description=booking_text,
         is_batch_total=batch_sizes not in ([], ["1"]),
@@ -71,24 +73,32 @@ def _parse_entry(entry: Element, account_iban: str) -> list[CamtTransaction]:
     all_details = _find_elements(entry, "NtryDtls/TxDtls")
     if not all_details:
         return [total]
-    if len(all_details) > 1:
-        # A reference in the text of a batch cannot be attributed to one of its transactions.
-        total = replace(total, reference=None)
+    if len(all_details) == 1:
+        return [_parse_only_details(all_details[0], total)]
 
+    # A reference in the text of a batch cannot be attributed to one of its transactions.
+    total = replace(total, reference=None)
     transactions = [_parse_details(details, total) for details in all_details]
     details_sum = sum(transaction.signed_amount for transaction in transactions)
     has_sum_mismatch = details_sum != total.signed_amount
     return [replace(transaction, has_sum_mismatch=has_sum_mismatch) for transaction in transactions]
 
 
+def _parse_only_details(details: Element, total: CamtTransaction) -> CamtTransaction:
+    transaction = _parse_details(details, total)
+    repeats_total = (transaction.amount, transaction.reference) == (total.amount, total.reference)
+    if total.is_batch_total and repeats_total:
+        # Another file itemizes this batch.
+        return total
+    if not total.is_batch_total and transaction.currency != total.currency:
+        # The bank has converted the transfer, and the entry holds the amount that it booked.
+        return replace(transaction, amount=total.amount, currency=total.currency)
+    return replace(transaction, has_sum_mismatch=transaction.signed_amount != total.signed_amount)
+
+
 def _parse_details(details: Element, total: CamtTransaction) -> CamtTransaction:
     """Return the transaction of `details`. A value that it omits is the one of its entry."""
-    amount, currency = total.amount, total.currency
-    if _find_text(details, "Amt"):
-        amount, currency = _parse_amount(details, "Amt")
-    elif _find_text(details, "AmtDtls/TxAmt/Amt"):
-        amount, currency = _parse_amount(details, "AmtDtls/TxAmt/Amt")
-
+    amount, currency = _parse_detail_amount(details, total)
     structured_reference = _find_text(details, "RmtInf/Strd/CdtrRefInf/Ref") or ""
     message = " ".join(_find_texts(details, "RmtInf/Ustrd", "RmtInf/Strd/AddtlRmtInf"))
     booking_text = _find_text(details, "AddtlTxInf") or ""
@@ -103,10 +113,27 @@ def _parse_details(details: Element, total: CamtTransaction) -> CamtTransaction:
         or find_reference_in_text(booking_text)
         or total.reference,
         transaction_id=_find_text(details, "Refs/AcctSvcrRef", "Refs/UETR"),
+        detail_level=_get_detail_level(details),
         end_to_end_id=_find_text(details, "Refs/EndToEndId"),
         description="; ".join(filter(None, [*party_names, message, total.description])),
         is_batch_total=False,
     )
+
+
+def _get_detail_level(details: Element) -> DetailLevel:
+    if _find_text(details, "Refs/AcctSvcrRef"):
+        return DetailLevel.BANK_REFERENCE
+    return DetailLevel.UETR if _find_text(details, "Refs/UETR") else DetailLevel.WITHOUT_ID
+
+
+def _parse_detail_amount(details: Element, total: CamtTransaction) -> tuple[Decimal, str]:
+    """A converted transfer states several amounts. The one in the entry's currency was booked."""
+    paths = [path for path in _DETAIL_AMOUNT_PATHS if _find_text(details, path)]
+    for path in paths:
+        amount, currency = _parse_amount(details, path)
+        if currency == total.currency:
+            return amount, currency
+    return _parse_amount(details, paths[0]) if paths else (total.amount, total.currency)
 
 
 def _parse_amount(parent: Element, path: str) -> tuple[Decimal, str]:

@@ -15,9 +15,18 @@ class Direction(StrEnum):
     DEBIT = "DBIT"
 
 
+class DetailLevel(StrEnum):
+    """What a file states to identify a transaction. Its de-duplication key depends on this."""
+
+    ENTRY_ONLY = "entry_only"
+    WITHOUT_ID = "without_id"
+    UETR = "uetr"
+    BANK_REFERENCE = "bank_reference"
+
+
 @dataclass(frozen=True)
 class CamtTransaction:
-    """One `TxDtls` element, or an `Ntry` that has none.
+    """One `TxDtls` element, or an `Ntry` that is not itemized.
 
     Attributes:
         reference: The structured reference, else one in the free text; upper case, no spaces.
@@ -38,6 +47,7 @@ class CamtTransaction:
     value_date: date | None
     entry_id: str | None
     transaction_id: str | None
+    detail_level: DetailLevel
     end_to_end_id: str | None
     description: str
     is_batch_total: bool
