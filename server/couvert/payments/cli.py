@@ -8,7 +8,8 @@ from uuid import UUID
 import click
 from flask.cli import AppGroup
 
-from couvert.accounts.queries import find_account_by_postbox_email
+from couvert.accounts.cli import get_account_by_identifier
+from couvert.accounts.queries import get_owner
 from couvert.core.database import db
 from couvert.core.errors import ApplicationError
 from couvert.ledger.movements import find_unbalanced_account_ids
@@ -19,7 +20,11 @@ from couvert.ledger.review import (
 )
 from couvert.ledger.statement_import import import_transactions
 from couvert.ledger.top_up_instructions import find_account_id
+from couvert.payments.gateway import PaymentStatus, StatusReport
+from couvert.payments.manual_settlement import list_blocked_payments, settle_blocked_payment
+from couvert.payments.models import UNSETTLED_STATUSES
 from couvert.payments.reconciliation import (
+    assign_return,
     assign_transaction,
     reconcile_debits,
     refund_returned_payments,
@@ -28,7 +33,9 @@ from couvert.swiss_payments.camt.parser import InvalidCamtError, parse_camt
 from couvert.swiss_payments.camt.transactions import CamtTransaction
 from couvert.swiss_payments.references import normalize_reference
 
-cli = AppGroup("ledger", help="Import the collection account's statements and review them.")
+FINAL_STATUSES = [status for status in PaymentStatus if status not in UNSETTLED_STATUSES]
+
+cli = AppGroup("ledger", help="Import and review bank statements, and settle blocked payments.")
 
 
 @cli.command("import")
@@ -52,7 +59,7 @@ def print_unmatched_transactions() -> None:
     """List the transactions to review: id, date, amount, reason, reference and description."""
     transactions = list_unmatched_transactions()
     for transaction in transactions:
-        columns = (
+        _print_row(
             transaction.id,
             transaction.value_date,
             f"{transaction.currency} {transaction.amount}",
@@ -60,23 +67,31 @@ def print_unmatched_transactions() -> None:
             transaction.reference or "-",
             transaction.description or "-",
         )
-        click.echo("\t".join(map(str, columns)))
     if not transactions:
         click.echo("No transactions to review.", err=True)
 
 
 @cli.command("assign")
 @click.argument("transaction_id", type=click.UUID)
-@click.argument("account_key", metavar="ACCOUNT")
-def assign_to_account(transaction_id: UUID, account_key: str) -> None:
-    """Book an unmatched transaction on ACCOUNT, a postbox address or a top-up reference."""
-    account = find_account_by_postbox_email(account_key)
-    account_id = account.id if account else find_account_id(normalize_reference(account_key))
-    if account_id is None:
-        raise click.ClickException(f"{account_key!r} is no postbox address or top-up reference")
+@click.argument("identifier", metavar="ACCOUNT")
+def assign_to_account(transaction_id: UUID, identifier: str) -> None:
+    """Book an unmatched transaction on ACCOUNT, which can also be a top-up reference."""
+    account_id = (
+        find_account_id(normalize_reference(identifier)) or get_account_by_identifier(identifier).id
+    )
     with _commit_or_report_error():
         assign_transaction(transaction_id, account_id)
     click.echo(f"Booked transaction {transaction_id} on account {account_id}.")
+
+
+@cli.command("assign-return")
+@click.argument("transaction_id", type=click.UUID)
+@click.argument("payment_id", type=click.UUID)
+def assign_to_payment(transaction_id: UUID, payment_id: UUID) -> None:
+    """Book an unmatched credit as the return of a payment, which fails and is refunded."""
+    with _commit_or_report_error():
+        assign_return(transaction_id, payment_id)
+    click.echo(f"Booked transaction {transaction_id} as the return of payment {payment_id}.")
 
 
 @cli.command("dismiss")
@@ -94,6 +109,34 @@ def verify_balances() -> None:
     if account_ids := find_unbalanced_account_ids():
         raise click.ClickException(f"Unbalanced accounts: {', '.join(map(str, account_ids))}")
     click.echo("Every balance equals the sum of its movements.")
+
+
+@cli.command("list-blocked-payments")
+def print_blocked_payments() -> None:
+    """List unsettled payments with an expired consent: id, date, amount, status, account, owner."""
+    for payment in list_blocked_payments():
+        _print_row(
+            payment.id,
+            payment.execution_date,
+            f"{payment.currency} {payment.amount}",
+            payment.status,
+            payment.account_id,
+            get_owner(payment.account_id).email,
+        )
+
+
+@cli.command("settle-payment")
+@click.argument("payment_id", type=click.UUID)
+@click.argument("status", type=click.Choice(FINAL_STATUSES, case_sensitive=False))
+def settle_payment(payment_id: UUID, status: PaymentStatus) -> None:
+    """Record the final status that a blocked payment has at its bank. The bank is not called."""
+    with _commit_or_report_error():
+        settle_blocked_payment(payment_id, StatusReport(status))
+    click.echo(f"Payment {payment_id} is {status}.")
+
+
+def _print_row(*columns: object) -> None:
+    click.echo("\t".join(map(str, columns)))
 
 
 def _parse_file(path: Path) -> list[CamtTransaction]:

@@ -31,14 +31,6 @@ SAMPLE_REFERENCES = [
 
 
 @pytest.fixture
-def run_ledger(app):
-    def run_command(*arguments):
-        return app.test_cli_runner().invoke(args=["ledger", *map(str, arguments)])
-
-    return run_command
-
-
-@pytest.fixture
 def sample_accounts():
     """One account per top-up reference of the sample files."""
     accounts = [create_account() for _ in SAMPLE_REFERENCES]
@@ -139,6 +131,24 @@ def test_account_can_be_named_by_its_reference(run_ledger, sample_accounts, unma
     assert get_balances(sample_accounts) == ["0.00", "0.00", "0.00", "40.00"]
 
 
+def test_account_can_be_named_by_its_id(run_ledger, account, unmatched_credit):
+    run_ledger("assign", unmatched_credit.id, account.id)
+
+    assert get_balances([account]) == ["140.00"]
+
+
+@pytest.mark.parametrize(("amount", "expected"), [("40.00", "rejected"), ("39.00", "executed")])
+def test_credit_can_be_the_return_of_a_payment_that_covers_it(
+    run_ledger, account, unmatched_credit, amount, expected
+):
+    payment = create_accepted_payment(account, create_invoice(account, amount=amount))
+    execute_payment(payment)
+
+    run_ledger("assign-return", unmatched_credit.id, payment.id)
+
+    assert payment.status == expected
+
+
 def test_credit_cannot_be_assigned_twice(run_ledger, account, unmatched_credit):
     run_ledger("assign", unmatched_credit.id, create_account().postbox_email)
 
@@ -150,7 +160,9 @@ def test_credit_cannot_be_assigned_twice(run_ledger, account, unmatched_credit):
 def test_unknown_account_is_named_in_the_error(run_ledger):
     result = run_ledger("assign", uuid4(), "absent@example.ch")
 
-    assert result.output == "Error: 'absent@example.ch' is no postbox address or top-up reference\n"
+    assert result.output == (
+        "Error: No account has the id, postbox address or redirect code 'absent@example.ch'\n"
+    )
 
 
 def test_dismissed_transaction_leaves_the_list(run_ledger, unmatched_credit):
