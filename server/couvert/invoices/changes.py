@@ -1,14 +1,14 @@
 """The two ways in which an invoice changes: its details and its status. Callers hold its lock."""
 
+import re
 from collections.abc import Callable, Mapping
 from datetime import date
-
-from slugify import slugify
 
 from couvert.accounts.events import AccountEvent, emit_account_event
 from couvert.core.database import db
 from couvert.core.encryption import compute_keyed_hash
 from couvert.invoices.models import Invoice, InvoiceField, InvoiceStatus
+from couvert.search_terms.folding import collapse_umlauts, fold_letters
 from couvert.swiss_payments.iban import normalize_iban
 from couvert.swiss_payments.references import normalize_reference
 from couvert.swiss_payments.separators import remove_separators
@@ -20,8 +20,8 @@ NORMALIZERS: dict[InvoiceField, Callable[[str], str]] = {
     InvoiceField.REFERENCE: normalize_reference,
     InvoiceField.CREDITOR_COUNTRY: str.upper,
 }
-LEGAL_FORMS = ("ag", "sa", "gmbh", "sarl", "sagl", "ltd", "llc", "inc")
-NAME_REPLACEMENTS = (("ä", "ae"), ("ö", "oe"), ("ü", "ue"), (".", ""))
+LEGAL_FORMS = {"ag", "sa", "gmbh", "sarl", "sagl", "ltd", "llc", "inc"}
+COUNTRY_NAMES = {"schweiz", "suisse", "svizzera", "switzerland"}
 
 
 def set_details(invoice: Invoice, details: InvoiceDetails) -> set[InvoiceField]:
@@ -69,7 +69,6 @@ def _update_lookup_hashes(invoice: Invoice) -> None:
 
 
 def _fold_creditor_name(name: str) -> str:
-    """Drop case, accents, punctuation and the legal form: "Müller S.A." equals "MUELLER AG"."""
-    return slugify(
-        name.casefold(), separator="", stopwords=LEGAL_FORMS, replacements=NAME_REPLACEMENTS
-    )
+    """Return a key that is equal for "Hans Müller S.A." and "MUELLER HANS (Schweiz) AG"."""
+    words = re.findall(r"\w+", collapse_umlauts(fold_letters(name)).replace(".", ""))
+    return " ".join(sorted(set(words) - LEGAL_FORMS - COUNTRY_NAMES))

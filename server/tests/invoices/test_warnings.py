@@ -85,7 +85,17 @@ def test_without_a_reference_the_amount_counts_for_60_days(
     assert get_warning_kinds(create_invoice(account, **WITHOUT_REFERENCE, **values)) == expected
 
 
-@pytest.mark.parametrize("name", ["Müller Bau AG", "MUELLER BAU", "Müller-Bau S.A."])
+@pytest.mark.parametrize(
+    "name",
+    [
+        "Müller Bau AG",
+        "MUELLER BAU",
+        "Muller Bau AG",
+        "Müller-Bau S.A.",
+        "Bau Müller",
+        "Müller Bau (Schweiz) AG",
+    ],
+)
 def test_other_iban_of_a_paid_creditor_is_new(account, name):
     create_paid_invoice(account, creditor_name="Müller Bau AG", iban=QR_IBAN)
 
