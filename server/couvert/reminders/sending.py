@@ -1,9 +1,10 @@
 """Finds what members need a reminder of, and sends each reminder once."""
 
+from collections.abc import Sequence
 from datetime import date, timedelta
 from uuid import UUID
 
-from sqlalchemy import Date, Select, cast, literal, select
+from sqlalchemy import Date, Select, Subquery, cast, exists, literal, select, union_all
 from sqlalchemy.dialects.postgresql import insert
 
 from couvert.accounts.models import NotificationKind
@@ -20,47 +21,62 @@ DUE_NOTICE_PERIOD = timedelta(days=3)
 CONSENT_NOTICE_PERIOD = timedelta(days=7)
 
 
-def remind_of_due_invoices() -> None:
-    today = get_today()
-    _notify_once(
-        NotificationKind.INVOICE_DUE,
-        select(Invoice.account_id, Invoice.id, cast(Invoice.due_date, Date)).where(
-            IS_PAYABLE, Invoice.due_date.between(today, today + DUE_NOTICE_PERIOD)
-        ),
+def list_account_ids_to_remind() -> Sequence[UUID]:
+    account_id, subject_id, event_date, kind = _select_reminders().c
+    is_sent = exists().where(
+        SentReminder.kind == kind,
+        SentReminder.subject_id == subject_id,
+        SentReminder.event_date == event_date,
     )
+    return db.session.scalars(select(account_id).where(~is_sent).distinct()).all()
 
 
-def remind_of_failed_payments() -> None:
-    _notify_once(
-        NotificationKind.PAYMENT_FAILED,
-        select(Payment.account_id, Payment.id, Payment.execution_date)
-        .join(Invoice, Invoice.id == Payment.invoice_id)
-        .where(Payment.status == PaymentStatus.REJECTED, Invoice.status == InvoiceStatus.FAILED),
-    )
-
-
-def remind_of_expiring_consents() -> None:
-    _notify_once(
-        NotificationKind.CONSENT_EXPIRING,
-        select(BankAccount.account_id, BankAccount.id, cast(BankAccount.consent_expires_at, Date))
-        .where(BankAccount.consent_expires_at <= get_now() + CONSENT_NOTICE_PERIOD)
-        .where(~BankAccount.is_removed),
-    )
-
-
-def _notify_once(kind: NotificationKind, subjects: Select[UUID, UUID, date]) -> None:
-    """Send one e-mail per account that has new `subjects`: account id, subject id, event date.
+def send_reminders(account_id: UUID) -> None:
+    """Send one e-mail for each kind of which `account_id` has unsent reminders.
 
     The `SentReminder` rows and the outbox rows share a transaction.
     """
-    account_ids = db.session.scalars(
+    reminders = select(_select_reminders()).filter_by(account_id=account_id)
+    kinds = db.session.scalars(
         insert(SentReminder)
-        .from_select(
-            ["account_id", "subject_id", "event_date", "kind"],
-            subjects.add_columns(literal(kind.value)),
-        )
+        .from_select(["account_id", "subject_id", "event_date", "kind"], reminders)
         .on_conflict_do_nothing()
-        .returning(SentReminder.account_id)
+        .returning(SentReminder.kind)
     )
-    for account_id in set(account_ids):
+    for kind in set(kinds):
         notify_members(account_id, kind)
+
+
+def _select_reminders() -> Subquery:
+    """Select the account id, subject id, event date and kind of each reminder, sent or not."""
+    subjects_by_kind = {
+        NotificationKind.INVOICE_DUE: _select_due_invoices(),
+        NotificationKind.PAYMENT_FAILED: _select_failed_payments(),
+        NotificationKind.CONSENT_EXPIRING: _select_expiring_consents(),
+    }
+    return union_all(
+        *(subjects.add_columns(literal(kind.value)) for kind, subjects in subjects_by_kind.items())
+    ).subquery()
+
+
+def _select_due_invoices() -> Select[UUID, UUID, date]:
+    today = get_today()
+    return select(Invoice.account_id, Invoice.id, cast(Invoice.due_date, Date)).where(
+        IS_PAYABLE, Invoice.due_date.between(today, today + DUE_NOTICE_PERIOD)
+    )
+
+
+def _select_failed_payments() -> Select[UUID, UUID, date]:
+    return (
+        select(Payment.account_id, Payment.id, Payment.execution_date)
+        .join(Invoice, Invoice.id == Payment.invoice_id)
+        .where(Payment.status == PaymentStatus.REJECTED, Invoice.status == InvoiceStatus.FAILED)
+    )
+
+
+def _select_expiring_consents() -> Select[UUID, UUID, date]:
+    return (
+        select(BankAccount.account_id, BankAccount.id, cast(BankAccount.consent_expires_at, Date))
+        .where(BankAccount.consent_expires_at <= get_now() + CONSENT_NOTICE_PERIOD)
+        .where(~BankAccount.is_removed)
+    )

@@ -1,16 +1,20 @@
-from couvert.core.task_queue import celery
-from couvert.reminders.sending import (
-    remind_of_due_invoices,
-    remind_of_expiring_consents,
-    remind_of_failed_payments,
-)
+"""Each account has its own task, so that one account's failure delays no other."""
+
+from uuid import UUID
+
+from couvert.core.task_queue import celery, enqueue_after_commit
+from couvert.reminders import sending
 
 
 @celery.task
-def send_reminders() -> None:
-    remind_of_due_invoices()
-    remind_of_failed_payments()
-    remind_of_expiring_consents()
+def send_reminders(account_id: UUID) -> None:
+    sending.send_reminders(account_id)
 
 
-celery.add_periodic_task(60, send_reminders.s(), name="send-reminders")
+@celery.task
+def enqueue_due_reminders() -> None:
+    for account_id in sending.list_account_ids_to_remind():
+        enqueue_after_commit(send_reminders.name, account_id)
+
+
+celery.add_periodic_task(60, enqueue_due_reminders.s(), name="enqueue-due-reminders")

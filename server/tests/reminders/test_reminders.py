@@ -1,15 +1,19 @@
+from contextlib import suppress
 from datetime import timedelta
+from functools import partial
 
 import pytest
+from sqlalchemy import text
 
 from couvert.accounts.models import NotificationKind
 from couvert.accounts.notifications import set_notification_switches
 from couvert.core.clock import get_today
 from couvert.core.database import db
-from couvert.core.task_queue import Queue
-from couvert.reminders.tasks import send_reminders
+from couvert.core.encryption import DecryptionError
+from couvert.core.task_queue import Queue, celery
+from couvert.reminders.tasks import enqueue_due_reminders, send_reminders
 from dev.fake_bank.scenarios import expire_consent, reject_payment
-from tests.factories.accounts import get_owner_membership
+from tests.factories.accounts import create_account, get_owner_membership
 from tests.factories.payments import (
     create_accepted_payment,
     create_bank_account,
@@ -18,7 +22,7 @@ from tests.factories.payments import (
 )
 from tests.support.concurrency import run_concurrently
 from tests.support.senders import get_mail_body
-from tests.support.tasks import run_queued_tasks
+from tests.support.tasks import pop_queued_tasks, run_queued_tasks
 
 DUE_SUBJECT = "An invoice is due soon"
 FAILED_SUBJECT = "A payment failed"
@@ -31,8 +35,9 @@ def run_reminders(mail_sender):
 
     def run_task():
         db.session.commit()
-        run_concurrently([send_reminders, send_reminders])
-        run_queued_tasks([Queue.MAIL])
+        enqueue_due_reminders()
+        enqueue_due_reminders()
+        run_queued_tasks([Queue.DEFAULT, Queue.MAIL])
         return [message["Subject"] for message in mail_sender.messages]
 
     return run_task
@@ -61,6 +66,23 @@ def test_reminder_is_not_repeated_on_the_next_day(account, run_reminders, time_m
     time_machine.shift(timedelta(days=1))
 
     assert run_reminders() == [DUE_SUBJECT]
+
+
+def test_simultaneous_tasks_send_one_reminder(account, run_reminders):
+    create_due_invoice(account)
+
+    run_concurrently([partial(send_reminders, account.id)] * 2)
+
+    assert run_reminders() == [DUE_SUBJECT]
+
+
+def test_account_without_an_unsent_reminder_gets_no_task(account, run_reminders):
+    create_due_invoice(account)
+    run_reminders()
+
+    enqueue_due_reminders()
+
+    assert pop_queued_tasks() == []
 
 
 def test_invoices_of_one_account_share_an_e_mail(account, run_reminders):
@@ -132,3 +154,18 @@ def test_removed_bank_account_gets_no_reminder(owner_client, bank_account, run_r
     owner_client.delete(f"/bank-accounts/{bank_account.id}")
 
     assert run_reminders() == []
+
+
+def test_damaged_account_does_not_stop_the_reminders_of_another(account, mail_sender):
+    create_due_invoice(account)
+    create_due_invoice(create_account())
+    db.session.execute(text("UPDATE accounts SET name = '' WHERE id = :id"), {"id": account.id})
+    db.session.commit()
+
+    enqueue_due_reminders()
+    for task_name, arguments in pop_queued_tasks([Queue.DEFAULT]):
+        with suppress(DecryptionError):
+            celery.tasks[task_name](*arguments)
+    run_queued_tasks([Queue.MAIL])
+
+    assert [message["Subject"] for message in mail_sender.messages] == [DUE_SUBJECT]
