@@ -38,6 +38,7 @@ Secret = Annotated[str, Field(min_length=32, repr=False)]
 Iban = Annotated[str, AfterValidator(lambda value: iban.validate(value))]
 QrIban = Annotated[Iban, Field(pattern=r"^(CH|LI)\d\d3[01]")]
 EmailAddress = Annotated[str, Field(pattern=r"^[^@\s]+@[^@\s]+$")]
+RequiredText = Annotated[str, Field(pattern=r"\S")]
 Price = Annotated[Decimal, Field(gt=0, decimal_places=2)]
 
 
@@ -66,11 +67,11 @@ class Settings(BaseSettings):
 
     mail_from: EmailAddress
     operator_email: EmailAddress
-    operator_name: str
+    operator_name: RequiredText
     operator_street: str
     operator_building_number: str
-    operator_postal_code: str
-    operator_town: str
+    operator_postal_code: RequiredText
+    operator_town: RequiredText
 
     # The collection account holds the users' top-ups. Statements name it by its regular IBAN;
     # payers use its QR-IBAN. Subscription bills are paid to the operator's own QR-IBAN.
@@ -90,6 +91,13 @@ class Settings(BaseSettings):
             raise ValueError(
                 f"ENCRYPTION_KEY_VERSION {self.encryption_key_version} is not in ENCRYPTION_KEYS"
             )
+        return self
+
+    @model_validator(mode="after")
+    def check_price_order(self) -> Self:
+        # The bill for an upgrade is the premium price less the unused part of the standard price.
+        if self.premium_price_chf <= self.standard_price_chf:
+            raise ValueError("PREMIUM_PRICE_CHF must exceed STANDARD_PRICE_CHF")
         return self
 
 

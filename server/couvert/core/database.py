@@ -64,6 +64,7 @@ class CallbackSession(Session):
                 # The data is committed, so the caller must report success even when Redis is
                 # down. Beat re-enqueues lost tasks, and the app refetches when it reconnects.
                 logger.exception("After-commit callback failed")
+                self.rollback()
 
     def rollback(self) -> None:
         self.info.pop(CALLBACKS_KEY, None)

@@ -11,7 +11,7 @@ from werkzeug.middleware.proxy_fix import ProxyFix
 
 from couvert.core.config import Settings, get_settings
 from couvert.core.database import db
-from couvert.core.logs import request_id
+from couvert.core.logs import ExceptionInfo, request_id
 
 logger = logging.getLogger(__name__)
 
@@ -37,6 +37,7 @@ def init_http(app: Flask, settings: Settings) -> None:
     app.wsgi_app = ProxyFix(  # type: ignore[method-assign]  # Flask's way to add middleware.
         app.wsgi_app, x_for=proxy_count, x_proto=proxy_count
     )
+    app.log_exception = log_exception  # type: ignore[method-assign]  # Flask's logs the URL.
     app.before_request(start_request)
     # Flask calls these in reverse order.
     app.after_request(log_request)
@@ -83,3 +84,7 @@ def log_request(response: Response) -> Response:
         },
     )
     return response
+
+
+def log_exception(exc_info: ExceptionInfo) -> None:
+    logger.error("%s %s failed", request.method, request.url_rule, exc_info=exc_info)

@@ -5,6 +5,7 @@ from email.message import EmailMessage
 from email.utils import format_datetime
 from uuid import UUID
 
+import idna
 from flask import render_template
 
 from couvert.core.clock import get_now
@@ -20,13 +21,13 @@ def render_mail(mail: OutgoingMail, mail_id: UUID) -> EmailMessage:
     sender = Address("Couvert", addr_spec=settings.mail_from)
     message = EmailMessage()
     message["From"] = sender
-    message["To"] = mail.recipient
+    message["To"] = _encode_domain(mail.recipient)
     message["Subject"] = _sanitize_header(mail.subject)
     message["Date"] = format_datetime(get_now())
     message["Message-ID"] = f"<{mail_id}@{sender.domain}>"
     message["Auto-Submitted"] = "auto-generated"
     if mail.reply_to:
-        message["Reply-To"] = mail.reply_to
+        message["Reply-To"] = _encode_domain(mail.reply_to)
 
     footer = translate("couvert.core", mail.language, "mail.footer")
     context = {"mail": mail, "footer": footer, "settings": settings}
@@ -42,6 +43,12 @@ def render_mail(mail: OutgoingMail, mail_id: UUID) -> EmailMessage:
             filename=_sanitize_header(mail.attachment.file_name),
         )
     return message
+
+
+def _encode_domain(address: str) -> str:
+    """Return `address` with its domain in ASCII, which relays without SMTPUTF8 require."""
+    local_part, _, domain = address.rpartition("@")
+    return f"{local_part}@{idna.encode(domain, uts46=True).decode()}"
 
 
 def _sanitize_header(header_value: str) -> str:

@@ -3,9 +3,9 @@
 import base64
 from collections.abc import Sequence
 from dataclasses import dataclass
-from typing import Any, Generic, TypeAlias, TypeVar
+from typing import Annotated, Any, Generic, TypeAlias, TypeVar
 
-from pydantic import TypeAdapter
+from pydantic import Field, TypeAdapter
 from pydantic_core import to_json
 from sqlalchemy import Select, tuple_
 from sqlalchemy.orm import InstrumentedAttribute
@@ -16,6 +16,7 @@ from couvert.core.errors import CommonFieldError, InvalidInputError
 
 ItemT = TypeVar("ItemT")
 OrderColumn: TypeAlias = ColumnElement[Any] | InstrumentedAttribute[Any]  # Any: types differ.
+BigInt = Annotated[int, Field(ge=-(2**63), lt=2**63)]
 
 
 @dataclass(frozen=True)
@@ -68,10 +69,14 @@ def decode_cursor(cursor: str, order_columns: Sequence[OrderColumn]) -> tuple[ob
     try:
         values = TypeAdapter(list[str | int]).validate_json(base64.urlsafe_b64decode(cursor))
         return tuple(
-            TypeAdapter(column.type.python_type).validate_python(value)
+            _parse_sort_value(value, column.type.python_type)
             for column, value in zip(order_columns, values, strict=True)
         )
     except ValueError as error:
         raise InvalidInputError(
             "cursor is not a nextCursor of this list", fields={"cursor": CommonFieldError.INVALID}
         ) from error
+
+
+def _parse_sort_value(value: str | int, python_type: type) -> object:
+    return TypeAdapter(BigInt if python_type is int else python_type).validate_python(value)

@@ -5,8 +5,14 @@ from flask_limiter import Limiter
 from flask_limiter.util import get_remote_address
 
 from couvert.core.config import Settings
+from couvert.core.encryption import compute_keyed_hash
 
-limiter = Limiter(key_func=get_remote_address)
+
+def _hash_client_address() -> str:
+    return compute_keyed_hash("client_address", get_remote_address()).hex()
+
+
+limiter = Limiter(key_func=_hash_client_address)
 
 
 def init_rate_limits(app: Flask, settings: Settings) -> None:

@@ -25,12 +25,14 @@ MAX_ATTEMPT_COUNT = 13
 def deliver_mail(mail_id: UUID) -> None:
     """Send the outbox row `mail_id` and delete it, or schedule its next attempt."""
     row = db.session.get(OutboxMail, mail_id, with_for_update={"skip_locked": True})
-    if row is None:
+    # A backlog holds several tasks for one row, which must not use up its attempts at once.
+    if row is None or (row.attempt_count > 0 and row.next_attempt_at > get_now()):
         return
     try:
         message = render_mail(MAIL_SERIALIZER.validate_json(row.content_json), row.id)
         get_mail_sender().send_message(message)
-    except OSError:
+    except Exception:
+        # Every failure counts as an attempt, or beat would enqueue this row without end.
         row.next_attempt_at = get_now() + FIRST_RETRY_DELAY * 2**row.attempt_count
         row.attempt_count += 1
         logger.exception("Mail %s failed at attempt %d", mail_id, row.attempt_count)

@@ -2,6 +2,7 @@ from io import StringIO
 from unittest.mock import Mock
 
 from alembic import command
+from sqlalchemy import text
 
 from couvert.core.database import db, run_after_commit
 from couvert.core.migration import create_alembic_config
@@ -35,6 +36,14 @@ def test_failed_callback_does_not_stop_the_next_one():
     db.session.commit()
 
     next_callback.assert_called_once()
+
+
+def test_failed_query_of_a_callback_leaves_the_session_usable():
+    run_after_commit(lambda: db.session.execute(text("SELECT 1 / 0")))
+
+    db.session.commit()
+
+    assert db.session.scalar(text("SELECT 1")) == 1
 
 
 def test_migrated_empty_database_equals_the_models(settings):

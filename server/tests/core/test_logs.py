@@ -1,5 +1,6 @@
 import json
 import logging
+from unittest.mock import patch
 
 import pytest
 
@@ -39,6 +40,17 @@ def test_token_in_a_path_is_not_logged(client, capsys):
     client.get("/web/invitation/secret-token")
 
     assert json.loads(capsys.readouterr().err)["message"] == "GET /web/invitation/<token>"
+
+
+def test_token_in_the_path_of_a_failed_request_is_not_logged(client, capsys):
+    configure_logging()
+
+    with patch("couvert.web.public_pages.get_invitation", side_effect=ValueError):
+        client.get("/web/invitation/secret-token")
+
+    output = capsys.readouterr().err
+    assert "ValueError" in output
+    assert "secret-token" not in output
 
 
 def test_exception_is_logged_without_its_message(capsys):

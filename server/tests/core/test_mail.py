@@ -4,11 +4,13 @@ from unittest.mock import patch
 from uuid import uuid4
 
 import time_machine
+from sqlalchemy import select
 
 from couvert.core.clock import get_now
 from couvert.core.database import db
-from couvert.core.file_storage import store_file
+from couvert.core.file_storage import get_file_path, store_file
 from couvert.core.mail import MailAttachment, OutgoingMail, queue_mail
+from couvert.core.models import OutboxMail
 from couvert.core.tasks import enqueue_due_mails
 from couvert.core.translations import Language
 from tests.support.senders import get_mail_body
@@ -57,6 +59,38 @@ def test_mail_is_retried_after_a_relay_failure(mail_sender):
         run_queued_tasks()
 
     assert len(mail_sender.messages) == 1
+
+
+def test_repeated_task_does_not_retry_before_the_delay(mail_sender):
+    queue_mail(MAIL)
+    db.session.commit()
+    enqueue_due_mails()
+
+    with patch.object(mail_sender, "send_message", side_effect=TimeoutError) as send_message:
+        run_queued_tasks()
+
+    assert send_message.call_count == 1
+
+
+def test_mail_with_a_damaged_attachment_counts_its_attempt():
+    file_key = store_file(uuid4(), b"%PDF-1.7")
+    get_file_path(file_key).write_bytes(b"damaged")
+    queue_mail(replace(MAIL, attachment=MailAttachment(file_key, "Police.pdf", "application/pdf")))
+
+    run_queued_tasks()
+
+    assert db.session.scalar(select(OutboxMail.attempt_count)) == 1
+
+
+def test_domain_with_an_umlaut_is_sent_as_ascii(mail_sender):
+    queue_mail(replace(MAIL, recipient="lena@müller.example", reply_to="reto@müller.example"))
+
+    run_queued_tasks()
+
+    assert (mail_sender.messages[0]["To"], mail_sender.messages[0]["Reply-To"]) == (
+        "lena@xn--mller-kva.example",
+        "reto@xn--mller-kva.example",
+    )
 
 
 def test_line_break_in_the_subject_adds_no_header(mail_sender):

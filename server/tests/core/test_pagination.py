@@ -5,6 +5,7 @@ from couvert.core.clock import get_now
 from couvert.core.errors import InvalidInputError
 from couvert.core.pagination import encode_cursor, paginate
 from couvert.documents.models import Document
+from couvert.ledger.movements import list_movements
 from tests.factories.accounts import create_account
 from tests.factories.documents import create_document
 
@@ -37,3 +38,8 @@ def test_full_last_page_has_no_cursor():
 def test_malformed_cursor_is_invalid_input(cursor):
     with pytest.raises(InvalidInputError):
         get_page(cursor)
+
+
+def test_cursor_with_an_integer_beyond_bigint_is_invalid_input():
+    with pytest.raises(InvalidInputError):
+        list_movements(create_account().id, encode_cursor(["2027-01-05", 2**63]), limit=2)
