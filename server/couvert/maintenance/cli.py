@@ -14,6 +14,10 @@ def run_key_rotation() -> None:
     """Re-encrypt every row and file under the key of ENCRYPTION_KEY_VERSION."""
     result = rotate_keys()
     click.echo(f"Re-encrypted {result.row_count} rows and {result.file_count} files.")
+    for item in result.undecryptable_items:
+        click.echo(f"Cannot decrypt {item}")
+    if result.undecryptable_items:
+        raise click.ClickException("Their key is not in ENCRYPTION_KEYS, or they are damaged.")
     if result.remaining_row_count:
         raise click.ClickException(
             f"{result.remaining_row_count} rows still use an earlier key. Run the command again."

@@ -5,7 +5,7 @@ interrupted rotation therefore leaves everything readable, and the next run does
 """
 
 from collections.abc import Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 
 from sqlalchemy import (
     ColumnElement,
@@ -22,31 +22,35 @@ from sqlalchemy import (
 
 from couvert.core.database import Base, db
 from couvert.core.encrypted_types import EncryptedJson, EncryptedText, RowCiphertext
-from couvert.core.encryption import HEADER, get_key_ring
+from couvert.core.encryption import HEADER, DecryptionError, get_key_ring
 from couvert.core.file_storage import get_file_path, list_file_keys, stream_file, write_segments
 
 BATCH_SIZE = 200
 ENCRYPTED_TYPES = (EncryptedJson, EncryptedText, RowCiphertext)
 
 
-@dataclass(frozen=True)
+@dataclass
 class RotationResult:
-    row_count: int
-    file_count: int
-    # Rows that other transactions had locked, and that still use an earlier key.
-    remaining_row_count: int
+    row_count: int = 0
+    file_count: int = 0
+    # Rows that still use an earlier key: other transactions had locked them, or they are damaged.
+    remaining_row_count: int = 0
+    # One description for each row and file that failed to decrypt.
+    undecryptable_items: list[str] = field(default_factory=list)
 
 
 def rotate_keys() -> RotationResult:
+    result = RotationResult()
     tables = [table for table in Base.metadata.sorted_tables if _list_encrypted_names(table)]
-    return RotationResult(
-        row_count=sum(map(_rotate_table, tables)),
-        file_count=sum(map(_rotate_file, list_file_keys())),
-        remaining_row_count=sum(map(_count_outdated_rows, tables)),
-    )
+    for table in tables:
+        _rotate_table(table, result)
+    for file_key in list_file_keys():
+        _rotate_file(file_key, result)
+    result.remaining_row_count = sum(map(_count_outdated_rows, tables))
+    return result
 
 
-def _rotate_table(table: Table) -> int:
+def _rotate_table(table: Table, result: RotationResult) -> None:
     key_columns = list(table.primary_key)
     ciphertexts = [type_coerce(table.c[name], LargeBinary) for name in _list_encrypted_names(table)]
     # Skipping locked rows, rather than waiting for them, rules out deadlocks with requests.
@@ -58,15 +62,16 @@ def _rotate_table(table: Table) -> int:
         .with_for_update(key_share=True, skip_locked=True)
     )
     batch = first_batch
-    row_count = 0
     while rows := db.session.execute(batch).mappings().all():
         for row in rows:
-            _rotate_row(table, row)
+            row_key = tuple(row[column.name] for column in key_columns)
+            try:
+                _rotate_row(table, row)
+                result.row_count += 1
+            except DecryptionError:
+                result.undecryptable_items.append(f"{table.name} row {' '.join(map(str, row_key))}")
         db.session.commit()
-        row_count += len(rows)
-        last_key = tuple(rows[-1][column.name] for column in key_columns)
-        batch = first_batch.where(tuple_(*key_columns) > last_key)
-    return row_count
+        batch = first_batch.where(tuple_(*key_columns) > row_key)
 
 
 def _rotate_row(table: Table, row: RowMapping) -> None:
@@ -82,17 +87,17 @@ def _rotate_row(table: Table, row: RowMapping) -> None:
     db.session.execute(update(table).where(*has_row_key).values(values))
 
 
-def _rotate_file(file_key: str) -> bool:
-    """Re-encrypt the file unless it uses the active key, and return whether it was rewritten."""
+def _rotate_file(file_key: str, result: RotationResult) -> None:
     try:
         with get_file_path(file_key).open("rb") as file:
             if file.read(HEADER.size) == get_key_ring().active_header:
-                return False
+                return
         write_segments(file_key, stream_file(file_key))
+        result.file_count += 1
+    except DecryptionError:
+        result.undecryptable_items.append(f"file {file_key}")
     except FileNotFoundError:
-        # A purge has deleted the file since the listing.
-        return False
-    return True
+        pass  # A purge has deleted the file since the listing.
 
 
 def _count_outdated_rows(table: Table) -> int:

@@ -27,13 +27,11 @@ def find_unreadable_documents() -> set[UUID]:
 
 def delete_orphaned_files() -> int:
     """Delete the files of ingestions that never committed, and return their count."""
-    cutoff_timestamp = (get_now() - MIN_ORPHAN_AGE).timestamp()
     referenced_keys = {file_key for _document_id, file_key in _list_document_files()}
     orphaned_keys = [
         file_key
         for file_key in list_file_keys(include_temporary=True)
-        if file_key not in referenced_keys
-        and get_file_path(file_key).stat().st_mtime < cutoff_timestamp
+        if file_key not in referenced_keys and _has_orphan_age(file_key)
     ]
     for file_key in orphaned_keys:
         delete_file(file_key)
@@ -46,6 +44,14 @@ def _list_document_files() -> Iterator[tuple[UUID, str]]:
     )
     for document_id, *file_keys in db.session.execute(statement.execution_options(yield_per=1000)):
         yield from ((document_id, file_key) for file_key in set(file_keys) if file_key)
+
+
+def _has_orphan_age(file_key: str) -> bool:
+    try:
+        return get_file_path(file_key).stat().st_mtime < (get_now() - MIN_ORPHAN_AGE).timestamp()
+    except FileNotFoundError:
+        # A temporary file has been renamed since the listing.
+        return False
 
 
 def _is_readable(file_key: str) -> bool:

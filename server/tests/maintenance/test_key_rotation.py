@@ -1,8 +1,9 @@
 import pytest
-from sqlalchemy import select
+from sqlalchemy import select, text
 
 from couvert.core.database import db
 from couvert.core.encryption import KeyRing
+from couvert.core.file_storage import get_file_path, read_file
 from couvert.documents.models import Document
 from couvert.maintenance.key_rotation import RotationResult, rotate_keys
 from tests.factories.accounts import create_account, create_client
@@ -92,3 +93,24 @@ def test_command_fails_while_a_locked_row_keeps_the_old_key(app, both_keys):
 
     assert result.exit_code == 1
     assert "1 rows still use an earlier key" in result.output
+
+
+def test_command_names_a_damaged_file_and_rotates_the_others(app, document, both_keys):
+    get_file_path(document.thumbnail_file_key).write_bytes(b"damaged")
+
+    result = app.test_cli_runner().invoke(args=["storage", "rotate-keys"])
+    remove_old_key(app)
+
+    assert f"Cannot decrypt file {document.thumbnail_file_key}" in result.output
+    assert (result.exit_code, read_file(document.file_key)) == (1, b"%PDF-1.7")
+
+
+def test_command_names_a_damaged_row_and_rotates_the_others(app, account, document, both_keys):
+    db.session.execute(text("UPDATE accounts SET name = 'damaged'"))
+    db.session.commit()
+
+    result = app.test_cli_runner().invoke(args=["storage", "rotate-keys"])
+    remove_old_key(app)
+
+    assert f"Cannot decrypt accounts row {account.id}" in result.output
+    assert (result.exit_code, db.session.scalar(select(Document.title))) == (1, "Police")

@@ -1,4 +1,5 @@
 from datetime import timedelta
+from unittest.mock import patch
 
 import time_machine
 
@@ -54,3 +55,8 @@ def test_old_file_of_a_document_is_kept():
         delete_orphaned_files()
 
     assert read_file(document.file_key) == b"%PDF-1.7"
+
+
+def test_file_renamed_after_the_listing_is_skipped():
+    with patch("couvert.maintenance.storage_checks.list_file_keys", return_value=["renamed.tmp"]):
+        assert delete_orphaned_files() == 0
