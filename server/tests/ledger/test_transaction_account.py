@@ -21,10 +21,6 @@ def get_reference(client):
     return client.get(INSTRUCTIONS_PATH).json["reference"]
 
 
-def test_balance_is_a_decimal_string(owner_client):
-    assert owner_client.get("/transaction-account").json == {"balanceChf": "100.00"}
-
-
 def test_movements_are_signed_and_ordered_latest_first(account, owner_client):
     cancel_payment(account.id, create_payment(account).id)
 

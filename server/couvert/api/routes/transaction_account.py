@@ -2,15 +2,10 @@ from io import BytesIO
 
 from flask import Response, send_file
 
-from couvert.accounts.models import Account
 from couvert.api.access import get_current_membership, get_current_user, require_membership
 from couvert.api.blueprint import ApiBlueprint
 from couvert.api.schemas.base import PageQuerySchema
-from couvert.api.schemas.transaction_account import (
-    MovementPageSchema,
-    TopUpInstructionsSchema,
-    TransactionAccountSchema,
-)
+from couvert.api.schemas.transaction_account import MovementPageSchema, TopUpInstructionsSchema
 from couvert.core.pagination import Page
 from couvert.ledger import movements
 from couvert.ledger.models import TransactionMovement
@@ -20,14 +15,6 @@ from couvert.swiss_payments.qr_bill_image import QrBillContent
 PDF_MIME_TYPE = "application/pdf"
 
 blueprint = ApiBlueprint("transaction_account", __name__)
-
-
-@blueprint.get("/transaction-account")
-@require_membership()
-@blueprint.response(200, TransactionAccountSchema)
-def get_transaction_account() -> Account:
-    """Return the balance."""
-    return get_current_membership().account
 
 
 @blueprint.get("/transaction-account/movements")

@@ -5,10 +5,6 @@ from couvert.ledger.models import MovementKind
 from couvert.swiss_payments.qr_bill_image import render_qr_code_svg
 
 
-class TransactionAccountSchema(ResponseSchema):
-    balance_chf = Money()
-
-
 class MovementSchema(ResponseSchema):
     id = fields.UUID()
     kind = EnumField(MovementKind)
