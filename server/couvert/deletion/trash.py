@@ -1,16 +1,19 @@
 """The trash, which keeps deleted documents for 30 days."""
 
+import logging
 from collections.abc import Collection, Sequence
 from datetime import datetime, timedelta
 from functools import partial
 from uuid import UUID
 
 from sqlalchemy import select
+from sqlalchemy.exc import DBAPIError
 
 from couvert.accounts.events import AccountEvent, emit_account_event
 from couvert.accounts.plans import release_storage
 from couvert.core.clock import get_now
 from couvert.core.database import db, run_after_commit
+from couvert.core.encryption import DecryptionError
 from couvert.core.file_storage import delete_file
 from couvert.documents.errors import DocumentHasScheduledPaymentError
 from couvert.documents.events import emit_document_changed, emit_documents_changed
@@ -19,6 +22,8 @@ from couvert.documents.models import Document, DocumentEventKind
 from couvert.documents.queries import lock_documents
 from couvert.invoices.queries import has_scheduled_payment
 from couvert.payments.retention import delete_document_invoices
+
+logger = logging.getLogger(__name__)
 
 TRASH_RETENTION = timedelta(days=30)
 
@@ -59,17 +64,19 @@ def get_purge_time(document: Document) -> datetime | None:
 def purge_expired_documents() -> None:
     """Delete the rows and files of documents that have been in the trash for `TRASH_RETENTION`.
 
-    Each document is committed by itself, so that no account stays locked for long.
+    Each document has its own transaction, so that one that fails blocks no other.
     """
-    next_expired = (
-        select(Document)
-        .where(Document.deleted_at <= get_now() - TRASH_RETENTION)
-        .limit(1)
-        .with_for_update(skip_locked=True)
-    )
-    while document := db.session.scalar(next_expired):
-        _purge_document(document)
-        db.session.commit()
+    is_expired = Document.deleted_at <= get_now() - TRASH_RETENTION
+    for document_id in db.session.scalars(select(Document.id).where(is_expired)).all():
+        # The condition is repeated, since a user may have restored the document meanwhile.
+        statement = select(Document).where(Document.id == document_id, is_expired)
+        try:
+            if document := db.session.scalar(statement.with_for_update(skip_locked=True)):
+                _purge_document(document)
+            db.session.commit()
+        except (DecryptionError, DBAPIError):
+            db.session.rollback()
+            logger.exception("Purging document %s failed", document_id)
 
 
 def _purge_document(document: Document) -> None:

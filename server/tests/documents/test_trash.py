@@ -1,8 +1,10 @@
 from datetime import timedelta
 
 import time_machine
+from sqlalchemy import text
 
 from couvert.core.clock import get_now
+from couvert.core.database import db
 from couvert.deletion.trash import purge_expired_documents
 from couvert.documents.models import DocumentStatus
 from dev.fake_bank.scenarios import execute_payment
@@ -79,6 +81,17 @@ def test_purge_frees_the_row_the_files_and_the_storage(account, client, settings
     assert client.get(f"/documents/{document_id}").status_code == 404
     assert list(settings.storage_directory.glob("*/*")) == []
     assert account.storage_used_bytes == 0
+
+
+def test_damaged_row_does_not_block_the_purge_of_others(account, client):
+    damaged_id, intact_id = create_document(account).id, create_document(account).id
+    client.post("/trash", json={"documentIds": [damaged_id, intact_id]})
+    db.session.execute(text("UPDATE documents SET title = '' WHERE id = :id"), {"id": damaged_id})
+    db.session.commit()
+
+    purge_after(days=30)
+
+    assert client.get(f"/documents/{intact_id}").status_code == 404
 
 
 def test_purge_keeps_documents_outside_the_trash(account, client):

@@ -35,7 +35,7 @@ def download_original(document_id: UUID) -> Response:
 def download_viewer_pdf(document_id: UUID) -> Response:
     """Download the PDF for the page viewer."""
     document = get_document(get_current_membership().account_id, document_id)
-    if document.viewer_file_key is None:
+    if document.viewer_file_key is None or document.viewer_size_bytes is None:
         raise NotFoundError(f"Document {document_id} has no viewer PDF")
     chunks = stream_file(document.viewer_file_key)
     return create_download_response(chunks, FileType.PDF.value, document.viewer_size_bytes)
