@@ -181,7 +181,6 @@ ROUTES = [
     Route("DELETE /bank-accounts/{bank_account_id}", ADMINS, 204),
     Route("POST /bank-consents", ADMINS, 201, build_reconnection),
     Route("POST /bank-consents/complete", INITIATOR, 200, Scenario.start_bank_consent),
-    Route("GET /transaction-account", MEMBERS, 200),
     Route("GET /transaction-account/movements", MEMBERS, 200),
     Route("GET /transaction-account/top-up-instructions", MEMBERS, 200),
     Route("GET /transaction-account/top-up-slip", MEMBERS, 200),
