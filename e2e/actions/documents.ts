@@ -1,13 +1,9 @@
 import { expect, type Page } from '@playwright/test';
+import { getButton } from './accounts';
 
 /** Locates the open sheet. Sheets below it and closing sheets are hidden from role queries. */
 export function getSheet(page: Page) {
   return page.getByRole('dialog');
-}
-
-/** Locates the button whose whole accessible name is `name`. */
-export function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
 }
 
 /** Locates the list row whose accessible name contains `text`. */

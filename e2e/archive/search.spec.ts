@@ -1,8 +1,8 @@
 import { readFile } from 'node:fs/promises';
 import { expect, test } from '@playwright/test';
+import { getButton } from '../actions/accounts';
 import {
   chooseDocumentMenuItem,
-  getButton,
   getRow,
   getSheet,
   searchArchive,

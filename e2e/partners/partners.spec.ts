@@ -1,10 +1,6 @@
 import { expect, test, type Page } from '@playwright/test';
-import {
-  chooseDocumentMenuItem,
-  getButton,
-  getRow,
-  getSheet,
-} from '../actions/documents';
+import { getButton } from '../actions/accounts';
+import { chooseDocumentMenuItem, getRow, getSheet } from '../actions/documents';
 import { createUser, openSignedIn, type TestUser } from '../support/accounts';
 import { deliverLetter, sendMail } from '../support/incomingMail';
 

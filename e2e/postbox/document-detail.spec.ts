@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { expect, test, type Page } from '@playwright/test';
-import { getButton, getRow } from '../actions/documents';
+import { getButton } from '../actions/accounts';
+import { getRow, getSheet } from '../actions/documents';
 import { createUser, openSignedIn } from '../support/accounts';
 import { renderLetterPdf, sendMail } from '../support/incomingMail';
 
@@ -65,4 +66,16 @@ test('a damaged file stays in the postbox with its cause', async ({ page }) => {
 
   await expect(page.getByText('This file is damaged')).toBeVisible();
   await expect(getButton(page, 'Open original')).toBeVisible();
+});
+
+test('a swipe to the bottom closes a sheet', async ({ page }) => {
+  await openMailedDocument(page, []);
+  await getButton(page, 'More actions').click();
+
+  await getSheet(page).getByRole('heading').hover();
+  await page.mouse.down();
+  await page.mouse.move(150, 830, { steps: 10 });
+  await page.mouse.up();
+
+  await expect(getSheet(page)).toBeHidden();
 });

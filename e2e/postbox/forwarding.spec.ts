@@ -1,5 +1,6 @@
 import { expect, test } from '@playwright/test';
-import { getButton, getRow, getSheet } from '../actions/documents';
+import { getButton } from '../actions/accounts';
+import { getRow, getSheet } from '../actions/documents';
 import {
   addMember,
   createBusinessAccount,
@@ -47,7 +48,7 @@ test('forwarding to a member assigns the document to them as unread', async ({
   await getRow(page, POLICY.subject).click();
   await getButton(page, 'Forward').click();
   await page.getByRole('radio', { name: 'Nadia Caflisch' }).click();
-  await getButton(page, 'Forward to Nadia Caflisch').click();
+  await getButton(page, 'Forward to Nadia').click();
   await expect(page.getByRole('alert')).toContainText('Sent to Nadia Caflisch');
 
   await openSignedIn(page, member, business);

@@ -1,5 +1,6 @@
 import { expect, test } from '@playwright/test';
-import { createTag, getButton, getRow, swipeRow } from '../actions/documents';
+import { getButton } from '../actions/accounts';
+import { createTag, getRow, swipeRow } from '../actions/documents';
 import { createUser, openSignedIn } from '../support/accounts';
 import { deliverLetter } from '../support/incomingMail';
 

@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import { setDeviceSwitch } from '../actions/device';
-import { getButton, getRow } from '../actions/documents';
+import { getButton } from '../actions/accounts';
+import { getRow } from '../actions/documents';
 import { createApiClient, openSignedIn } from '../support/accounts';
 import { deliverLetter } from '../support/incomingMail';
 import {

@@ -1,7 +1,8 @@
 import { expect, type Page, type Route } from '@playwright/test';
 import type { TFunction } from 'i18next';
 import { setDeviceSwitch } from '../actions/device';
-import { getButton, getRow } from '../actions/documents';
+import { getButton } from '../actions/accounts';
+import { getRow } from '../actions/documents';
 import { createUser, openSignedIn } from '../support/accounts';
 import { deliverLetter } from '../support/incomingMail';
 import { interceptApi, test } from './documentFixtures';

@@ -1,6 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 import { setDeviceSwitch } from '../actions/device';
-import { dragRow, getButton, getRow, getSheet } from '../actions/documents';
+import { getButton } from '../actions/accounts';
+import { dragRow, getRow, getSheet } from '../actions/documents';
 import {
   addMember,
   createBusinessAccount,

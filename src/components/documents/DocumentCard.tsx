@@ -106,7 +106,7 @@ function SenderAndDate({
           document.senderName
         )}
       </AppText>
-      <AppText variant="caption" color="tertiary">
+      <AppText variant="caption" color="tertiary" style={styles.date}>
         {document.senderName ? ' · ' : ''}
         {formatDate(document.receivedAt)}
       </AppText>
@@ -119,6 +119,7 @@ const styles = StyleSheet.create({
   texts: { flex: 1, alignSelf: 'center' },
   captionRow: { flexDirection: 'row' },
   sender: { flexShrink: 1 },
+  date: { flexShrink: 0 },
   snippet: { marginTop: spacing.xs },
   tags: {
     flexDirection: 'row',

@@ -55,12 +55,18 @@ export function DocumentListItem({
       style={[styles.card, isSelected && styles.selectedCard]}
       {...cardProps}
     >
-      {isSelected !== undefined && <CheckboxIndicator isChecked={isSelected} />}
-      <DocumentThumbnail
-        documentId={document.id}
-        hasThumbnail={document.hasThumbnail}
-        fallbackIcon={EXTRACTION_ICONS[document.extractionStatus]}
-      />
+      <View>
+        <DocumentThumbnail
+          documentId={document.id}
+          hasThumbnail={document.hasThumbnail}
+          fallbackIcon={EXTRACTION_ICONS[document.extractionStatus]}
+        />
+        {isSelected !== undefined && (
+          <View style={styles.checkbox}>
+            <CheckboxIndicator isChecked={isSelected} />
+          </View>
+        )}
+      </View>
       <View style={styles.flexible}>
         <View style={styles.line}>
           {isUnread && <View style={styles.unreadDot} />}
@@ -119,6 +125,13 @@ const useStyles = createThemedStyles(({ colors, tones, spacing, radii }) => ({
   selectedCard: {
     borderColor: colors.accentGraphic,
     backgroundColor: tones.accent.tint,
+  },
+  checkbox: {
+    position: 'absolute',
+    top: -spacing.xs,
+    left: -spacing.xs,
+    borderRadius: radii.sm,
+    backgroundColor: colors.background,
   },
   flexible: { flex: 1 },
   line: { flexDirection: 'row', alignItems: 'center', gap: 6 },

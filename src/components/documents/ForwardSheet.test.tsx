@@ -65,7 +65,7 @@ it('forwards to the chosen member with the message', async () => {
 
   await user.press(await screen.findByRole('radio'));
   await fillFields({ 'Message (optional)': 'Please check' });
-  await pressButton('Forward to Nadia Caflisch');
+  await pressButton('Forward to Nadia');
 
   await screen.findByText('Sent to Nadia Caflisch');
   expect(server.getRequests('post', MEMBER_PATH)[0]?.body).toEqual({

@@ -144,7 +144,9 @@ function ForwardForm({
         icon="arrow-redo-outline"
         label={
           channel.value === 'member' && member.value
-            ? t('postbox.forward.submitTo', { name: member.value.name })
+            ? t('postbox.forward.submitTo', {
+                name: member.value.name.split(' ')[0],
+              })
             : t('postbox.actions.forward')
         }
       />

@@ -127,7 +127,10 @@ export function SheetFrame({
         onChange={handleSettle}
         onClose={handleExit}
       >
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <BottomSheetScrollView
+          keyboardShouldPersistTaps="handled"
+          persistentScrollbar
+        >
           <View
             style={[
               styles.content,

@@ -55,7 +55,7 @@ export function MessageText({
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, justifyContent: 'center', gap: spacing.md },
-  texts: { gap: spacing.sm },
+  texts: { alignSelf: 'stretch', gap: spacing.sm },
   actions: {
     alignSelf: 'center',
     minWidth: 180,

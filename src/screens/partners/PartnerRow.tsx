@@ -10,7 +10,6 @@ import { ListRow } from '../../components/ui/ListRow';
 import { joinLabels } from '../../components/ui/RowText';
 import { SectionHeader } from '../../components/ui/SectionHeader';
 import { spacing } from '../../theme/tokens';
-import { useHasLargeText } from '../../theme/useHasLargeText';
 import { formatIban } from '../../utils/iban';
 import type { PartnerEntry } from './partnerGroups';
 
@@ -24,7 +23,6 @@ function PartnerRowContent({
 }: PartnerEntry) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const hasLargeText = useHasLargeText();
   const contact = partner.iban ? formatIban(partner.iban) : partner.email;
 
   return (
@@ -41,7 +39,7 @@ function PartnerRowContent({
           title={partner.name}
           subtitle={contact ?? undefined}
           subtitleVariant="caption"
-          numberOfLines={hasLargeText ? 3 : 1}
+          numberOfLines={2}
           trailing={
             <IconLabel
               icon="document-text-outline"
