@@ -3,7 +3,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, select
+from sqlalchemy import ColumnElement, delete, select, update
 
 from couvert.auth.models import User, UserSession
 from couvert.core.clock import get_now
@@ -32,7 +32,10 @@ def resume_session(session_id: UUID) -> UserSession | None:
         select(UserSession).where(UserSession.id == session_id, is_session_live())
     )
     if session and get_now() - session.last_used_at > LAST_USE_RESOLUTION:
-        session.last_used_at = get_now()
+        # Unlike an ORM flush, a statement tolerates a concurrent revocation of the row.
+        db.session.execute(
+            update(UserSession).filter_by(id=session_id).values(last_used_at=get_now())
+        )
         # Without the commit, the row lock would block the session's other requests.
         db.session.commit()
     return session

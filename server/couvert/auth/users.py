@@ -1,5 +1,7 @@
 """Creating users and finding them by e-mail address."""
 
+import unicodedata
+
 from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 
@@ -11,7 +13,7 @@ from couvert.core.translations import Language
 
 
 def normalize_email(email: str) -> str:
-    return email.strip().lower()
+    return unicodedata.normalize("NFC", email).strip().lower()
 
 
 def hash_email(email: str) -> bytes:
@@ -48,6 +50,6 @@ def create_user(email: str, name: str, password_hash: str, language: Language) -
 
 
 def lock_user(user: User) -> None:
-    """Reload `user` and hold its row lock until the transaction ends."""
+    """Reload and lock `user`. A transaction that also locks an account locks the user first."""
     db.session.flush()
     db.session.refresh(user, with_for_update={"key_share": True})

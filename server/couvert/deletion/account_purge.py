@@ -9,6 +9,7 @@ from couvert.accounts.mails import build_account_mail, queue_operator_mail, queu
 from couvert.accounts.models import Account, AccountType
 from couvert.accounts.queries import get_owner, select_member_users
 from couvert.accounts.redirecting import stop_redirecting
+from couvert.auth.users import lock_user
 from couvert.core.clock import get_now
 from couvert.core.config import get_settings
 from couvert.core.database import db
@@ -28,7 +29,10 @@ class DelayReason(StrEnum):
 
 
 OPERATOR_INSTRUCTIONS = {
-    DelayReason.UNSETTLED_PAYMENT: "A payment is not settled. The purge follows once it is.",
+    DelayReason.UNSETTLED_PAYMENT: (
+        "A payment is not settled, and the purge follows once it is. If the command "
+        "'ledger list-blocked-payments' lists it, record its outcome with 'ledger settle-payment'."
+    ),
     DelayReason.REMAINING_BALANCE: (
         "The balance is above zero. Transfer it back to the owner, then record the transfer "
         "with the command 'deletion record-payout'."
@@ -46,6 +50,10 @@ def find_delay_reason(account: Account) -> DelayReason | None:
 
 def purge_account(account_id: UUID) -> None:
     """Delete the account if its deletion is due, or report what delays it."""
+    if db.session.get(Account, account_id) is None:
+        return
+    owner = get_owner(account_id)
+    lock_user(owner)
     # FOR UPDATE also blocks the insertion of payments and top-ups until the purge commits.
     account = db.session.get(Account, account_id, with_for_update=True, populate_existing=True)
     if account is None or account.deletion_due_at is None or account.deletion_due_at > get_now():
@@ -54,7 +62,6 @@ def purge_account(account_id: UUID) -> None:
         _report_delay(account, reason)
         return
 
-    owner = get_owner(account_id)
     stop_redirecting(account_id)
     for user in db.session.scalars(select_member_users(account_id)):
         emit_membership_revoked(account_id, user.id)

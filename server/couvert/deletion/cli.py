@@ -1,5 +1,8 @@
 """`flask deletion …`"""
 
+import re
+from decimal import Decimal
+
 import click
 from flask.cli import AppGroup
 from sqlalchemy import select
@@ -15,6 +18,12 @@ from couvert.ledger.movements import pay_out_balance
 cli = AppGroup("deletion", help="Resolve account deletions that are delayed.")
 
 
+def parse_amount(text: str) -> Decimal:
+    if not re.fullmatch(r"[0-9]+(\.[0-9]{1,2})?", text):
+        raise ValueError(f"expected an amount such as 1234.50, got {text!r}")
+    return Decimal(text)
+
+
 @cli.command("list-delayed")
 def list_delayed_deletions() -> None:
     """List the account id, owner, reason and balance in CHF of each delayed deletion."""
@@ -27,14 +36,14 @@ def list_delayed_deletions() -> None:
 
 @cli.command("record-payout")
 @click.argument("identifier", metavar="ACCOUNT")
-@click.argument("amount", type=click.FloatRange(min=0.01))
-def record_payout(identifier: str, amount: float) -> None:
+@click.argument("amount", type=parse_amount)
+def record_payout(identifier: str, amount: Decimal) -> None:
     """Record that the whole balance of ACCOUNT, AMOUNT in CHF, was transferred to its owner."""
     account = lock_account(get_account_by_identifier(identifier).id)
     if account.deletion_due_at is None:
         raise click.ClickException(f"Account {account.id} has no deletion request")
     # A top-up or refund can arrive between the operator's transfer and this command.
-    if f"{amount:.2f}" != f"{account.balance_chf:.2f}":
+    if amount != account.balance_chf:
         raise click.ClickException(
             f"AMOUNT is {amount:.2f}, but the balance is {account.balance_chf}"
         )

@@ -32,6 +32,7 @@ def request_account_deletion(account_id: UUID, owner: User, password: str) -> No
 
 def cancel_account_deletion(account_id: UUID, owner: User) -> None:
     """Keep the account, and therefore the login of its `owner`."""
+    lock_user(owner)
     account = lock_account(account_id)
     account.deletion_due_at = None
     account.deletion_delay_notified_at = None

@@ -15,13 +15,12 @@ from couvert.documents.models import DocumentSource
 from couvert.ingestion.intake import IncomingDocument, ingest_document
 from couvert.ledger.top_up_instructions import get_operator_party
 from couvert.subscriptions.models import SubscriptionBill
-from couvert.swiss_payments.iban import is_qr_iban
 from couvert.swiss_payments.qr_bill_image import (
     QrBillContent,
     QrBillParty,
     render_payment_part_svg,
 )
-from couvert.swiss_payments.references import create_creditor_reference, create_qr_reference
+from couvert.swiss_payments.references import create_qr_reference
 
 PAYMENT_TERM = timedelta(days=30)
 # Banks refuse a Swiss QR code with characters outside its Latin character set.
@@ -29,10 +28,7 @@ UNPERMITTED_CHARACTER = re.compile(r"[^\u0020-\u007e\u00a0-\u017f\u0218-\u021bâ‚
 
 
 def get_bill_reference(bill: SubscriptionBill) -> str:
-    """Return the bill's number as the kind of reference that `BILLING_IBAN` requires."""
-    if is_qr_iban(get_settings().billing_iban):
-        return create_qr_reference(str(bill.number))
-    return create_creditor_reference(str(bill.number))
+    return create_qr_reference(str(bill.number))
 
 
 def deliver_bill(bill_id: UUID) -> None:

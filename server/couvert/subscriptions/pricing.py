@@ -4,6 +4,7 @@ from datetime import date, timedelta
 from decimal import Decimal
 
 from dateutil.relativedelta import relativedelta
+from sqlalchemy import select
 
 from couvert.accounts.models import Account, Plan
 from couvert.core.clock import get_today
@@ -13,6 +14,7 @@ from couvert.subscriptions.models import Subscription, SubscriptionBill
 
 DAYS_PER_YEAR = 365
 NO_CHARGE = Decimal("0.00")
+MIN_BILL_AMOUNT = Decimal("0.01")
 UPGRADES = {
     Plan.FREE: (Plan.STANDARD, Plan.PREMIUM),
     Plan.STARTER: (Plan.STANDARD, Plan.PREMIUM),
@@ -44,8 +46,16 @@ def build_bill(
 
 def build_upgrade_bill(account: Account, plan: Plan) -> SubscriptionBill:
     """Return an unsaved bill from today, less the days of the current plan that were billed."""
+    max_credit = get_yearly_price(plan) - MIN_BILL_AMOUNT
+    return build_bill(account, plan, get_today(), min(_compute_credit(account), max_credit))
+
+
+def _compute_credit(account: Account) -> Decimal:
     subscription = db.session.get(Subscription, account.id)
-    unused_days = (subscription.renewal_date - get_today()).days if subscription else 0
+    if subscription is None:
+        return NO_CHARGE
+    bills = select(SubscriptionBill).filter_by(account_id=account.id)
+    latest_bill = db.session.scalars(bills.order_by(SubscriptionBill.number.desc()).limit(1)).one()
+    unused_days = (subscription.renewal_date - get_today()).days
     credited_days = max(0, min(unused_days, DAYS_PER_YEAR))
-    credit = get_yearly_price(account.plan) * credited_days / DAYS_PER_YEAR
-    return build_bill(account, plan, get_today(), round(credit, 2))
+    return round(latest_bill.price_chf * credited_days / DAYS_PER_YEAR, 2)

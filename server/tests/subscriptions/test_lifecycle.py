@@ -67,6 +67,15 @@ def test_upgrade_to_premium_credits_the_unused_days(time_machine):
     assert list_bills()[1] == (date(2027, 10, 28), date(2028, 10, 27), Decimal("215.20"))
 
 
+def test_credit_uses_the_billed_price_after_a_price_change(settings, monkeypatch):
+    account = subscribe_account(create_account())
+    monkeypatch.setattr(settings, "standard_price_chf", Decimal("149.00"))
+
+    upgrade_plan(account.id, Plan.PREMIUM)
+
+    assert list_bills()[1] == (date(2027, 1, 9), date(2028, 1, 8), Decimal("120.00"))
+
+
 @pytest.mark.parametrize("plan", [Plan.FREE, Plan.STARTER, Plan.STANDARD])
 def test_only_a_higher_plan_is_sold(plan):
     account = create_account(plan=Plan.STANDARD)

@@ -36,6 +36,15 @@ def test_password_and_code_open_the_plan_page(browser):
     assert browser.heading == "Your plan"
 
 
+def test_address_matches_in_either_unicode_form(browser):
+    create_user("anna@z\u00fcrich.example")
+    browser.open_url("/web/sign-in")
+
+    browser.submit_form("Sign in", email="anna@zu\u0308rich.example", password=PASSWORD)
+
+    assert browser.heading == "Enter your sign-in code"
+
+
 def test_password_alone_does_not_sign_in(browser, plan_path):
     submit_password(browser)
 
