@@ -70,6 +70,7 @@ _PDF_HEADER_SEARCH_BYTES = 1024
 _OFFICE_MAIN_PARTS = {FileType.DOCX: "word/document", FileType.XLSX: "xl/workbook"}
 _ENCRYPTED_PACKAGE_NAME = "EncryptedPackage".encode("utf-16-le")
 _TEXT_SAMPLE_BYTES = 64 * 1024
+_MAX_BINARY_SHARE = 0.01
 _BINARY_CHARACTER = re.compile(r"[\x00-\x08\x0e-\x19\x1c-\x1f]")
 _OTHER_TEXT_FORMAT = re.compile(
     r"\s*(?:<(?:\?xml|!doctype|!--|html|head|body|svg|script)|\{\\rtf|%!PS|#!/"
@@ -168,4 +169,5 @@ def _is_pdf(content: bytes) -> bool:
 def _is_plain_text(content: bytes) -> bool:
     is_utf16 = content.startswith((codecs.BOM_UTF16_LE, codecs.BOM_UTF16_BE))
     sample = content[:_TEXT_SAMPLE_BYTES].decode("utf-16" if is_utf16 else "utf-8-sig", "replace")
-    return not _BINARY_CHARACTER.search(sample) and not _OTHER_TEXT_FORMAT.match(sample)
+    is_binary = len(_BINARY_CHARACTER.findall(sample)) > _MAX_BINARY_SHARE * len(sample)
+    return not is_binary and not _OTHER_TEXT_FORMAT.match(sample)

@@ -19,7 +19,6 @@ from couvert.extraction.imaging.ocr import read_page_image
 from couvert.extraction.imaging.qr_search import find_qr_codes
 from couvert.extraction.results import DocumentContent, Extraction
 
-_THUMBNAIL_SIZE = (500, 500)
 _PARSERS: dict[FileType, Callable[[bytes], ParsedFile]] = {
     FileType.PDF: parse_pdf,
     FileType.JPG: parse_image,

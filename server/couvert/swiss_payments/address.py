@@ -5,7 +5,8 @@ from dataclasses import dataclass
 
 _STREET_LINE = re.compile(r"(?P<street>.*[^\s,])[\s,]+(?P<number>\d[\w/.-]{0,9}(?: [A-Za-z])?)")
 _TOWN_LINE = re.compile(
-    r"(?:(?P<country>[A-Z]{1,2})\s?[-\u2013 ]\s?)?(?P<postal_code>\d{4,5})\s+(?P<town>[^\W\d].*)"
+    r"(?:(?P<country>[A-Z]{1,2})\s?[-\u2013 ]\s?)?"
+    r"(?P<postal_code>\d{4,5}(?: [A-Z]{2}(?= [A-Z][a-z]))?)\s+(?P<town>[^\W\d].*)"
 )
 _COUNTRIES_BY_POSTAL_PREFIX = {"A": "AT", "D": "DE", "F": "FR", "FL": "LI", "I": "IT"}
 

@@ -35,6 +35,7 @@ ACCEPTED_FILES = {
     "truncated DOCX": (create_docx()[:-200], FileType.DOCX),
     "XLSX": (create_xlsx(), FileType.XLSX),
     "UTF-16 text": ("Grüezi".encode("utf-16"), FileType.TXT),
+    "text with a stray NUL": (b"Hallo " * 50 + b"\x00", FileType.TXT),
     "text about PDF": (b"A PDF starts with %PDF-1.7.", FileType.TXT),
 }
 UNSUPPORTED_FILES = {

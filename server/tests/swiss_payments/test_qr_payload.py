@@ -67,6 +67,7 @@ def test_invalid_amount_makes_payload_malformed(amount):
     [
         ("Rue du Lac 3b", "1800 Vevey", Address("Rue du Lac", "3b", "1800", "Vevey", "CH")),
         ("Postfach", "FL-9490 Vaduz", Address("Postfach", None, "9490", "Vaduz", "LI")),
+        ("", "NL-3511 KC Utrecht", Address(None, None, "3511 KC", "Utrecht", "NL")),
         ("", "Schweiz", Address(country="CH")),
     ],
 )

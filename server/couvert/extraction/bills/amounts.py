@@ -5,6 +5,7 @@ import statistics
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
 from decimal import Decimal
+from itertools import islice
 
 from couvert.extraction.bills.passages import Mention, SearchablePage, find_mentions
 from couvert.extraction.wording import compile_wording, fold_text
@@ -18,7 +19,7 @@ _CURRENCIES_BY_SYMBOL = {
 }
 _SYMBOL = rf"(?<![a-z])(?:{'|'.join(map(re.escape, _CURRENCIES_BY_SYMBOL))})(?![a-z])"
 _AMOUNT = re.compile(
-    rf"(?:(?P<prefix>{_SYMBOL})[\s:.]{{0,2}}|(?<![\w.,'/-]))(?P<sign>-)?"
+    rf"(?:(?P<prefix>{_SYMBOL})[\s:.,;]{{0,2}}|(?<![\w.,'/-]))(?P<sign>-)?"
     r"(?P<units>[0-9]{1,3}(?:[' .,°*\"][0-9]{3}){1,2}|[0-9]{1,9})"
     # OCR can drop the decimal point, or put a space beside it.
     r"(?:(?:[.,]|(?: [.,]?|[.,] )(?=[0-9]{2}(?:$|[\t\n])))(?P<cents>[0-9]{1,2}|-{1,2}))?"
@@ -92,16 +93,20 @@ def _find_labelled_amount(
 
 
 def _read_labelled_amount(label: Mention) -> PrintedAmount | None:
+    """Return the last amount to the right of `label`, else the one after, left of or below it."""
     rest_of_cell, _, rest_of_row = label.text_after.partition("\t")
     if _PARTIAL_AMOUNT_WORD.search(label.text_before + label.match[0] + rest_of_cell):
         return None
-    amounts = (
-        find_amounts(rest_of_row)[-1:]
-        or find_amounts(rest_of_cell)
-        or _find_lone_amount(rest_of_row.rpartition("\t")[2])
-    )
-    if not amounts and (below := label.page.page_text.find_cell_below(label.passage.cell)):
-        amounts = _find_lone_amount(fold_text(below.text))
+    if amounts := find_amounts(rest_of_row)[-1:] or find_amounts(rest_of_cell):
+        return amounts[0]
+    if amounts := _find_lone_amount(label.text_before):
+        return amounts[0]
+    page_text, cell = label.page.page_text, label.passage.cell
+    # The line between a heading and its value can hold a unit.
+    candidates = [*page_text.get_row(cell)[::-1], *islice(page_text.iterate_column(cell), 2)]
+    amounts = [
+        amount for other in candidates for amount in _find_lone_amount(fold_text(other.text))
+    ]
     return amounts[0] if amounts else None
 
 

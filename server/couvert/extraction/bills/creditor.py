@@ -9,29 +9,34 @@ from couvert.extraction.wording import compile_wording, fold_text
 from couvert.swiss_payments.address import Address, is_town_line, parse_address_lines
 
 _LABELLED_NAME = compile_wording(
-    r"{creditor_labels}[\s:]{1,3}(?P<name>[a-z][^\t\n,;(·|]{2,69}?)"
-    r"(?=[\t\n,;(·|]|$|(?<=\w{3})\.(?:\s|$)|(?<= [a-z]{2})\.(?:\n|$)| iban| - )"
+    r"{creditor_labels}[\s:;,\"]{1,4}(?P<name>[^\W\d][^\t\n,;(·|\"]{2,69}?)"
+    r"(?=[\t\n,;(·|\"]|$|(?<=\w{3})\.(?:\s|$)|(?<= [a-z]{2})\.(?:\n|$)| iban| - )"
 )
 _COMPANY_NAME = compile_wording(r"(?:\S+ ){1,6}{legal_forms}")
-_NOT_A_NAME = compile_wording(r"{invoice_titles}|{reminder_titles}|[0-9@:]")
+_LABEL = compile_wording(
+    "{invoice_titles}|{reminder_titles}|{creditor_labels}|{due_date_labels}|{invoice_date_labels}"
+    "|{generic_date_labels}|{amount_due_labels}|{total_labels}|{amount_labels}"
+)
 _LOGO_INITIAL = re.compile(r"^\S (?=[A-Z])")
 _SEPARATOR = re.compile(r"\s*[,·•|]\s*| [-\u2013] ")
 _MAX_NAME_WORDS = 7
+_MAX_LETTERHEAD_CELLS = 5
 
 
 def find_creditor_name(pages: Sequence[SearchablePage]) -> str | None:
     """Return the account holder, else the first company, else the first name in the letterhead."""
     for mention in find_mentions(pages, _LABELLED_NAME):
         name = _read_labelled_name(mention)
-        if name[0].isupper():
+        if not name[0].islower() and not _LABEL.match(fold_text(name)):
             company = _COMPANY_NAME.match(fold_text(name))
             return name[: company.end() if company else None].strip()
     names = [
         name
-        for cell in pages[0].page_text.cells
+        for cell in pages[0].page_text.cells[:_MAX_LETTERHEAD_CELLS]
         if (name := _LOGO_INITIAL.sub("", _SEPARATOR.split(cell.text)[0]))[:1].isupper()
         and 0 < name.count(" ") < _MAX_NAME_WORDS
-        and not _NOT_A_NAME.search(fold_text(name))
+        and not re.search("[0-9@:]", name)
+        and not _LABEL.search(fold_text(name))
     ]
     # Further down, a company is more likely the recipient or the bank.
     companies = [name for name in names[:2] if _COMPANY_NAME.fullmatch(fold_text(name))]

@@ -10,7 +10,8 @@ _NAMED_MONTH = r"(?P<month>{months})\.?"
 _OPTIONAL_YEAR = r"(?:[\s,-]{0,2}(?P<year>20[0-9]{2}))?"
 _FORMATS = (
     r"(?P<year>20[0-9]{2})[-/.](?P<month>[01][0-9])[-/.](?P<day>[0-3][0-9])",
-    # OCR reads some points as commas.
+    # OCR drops some points and reads others as commas.
+    r"(?<![.,])(?P<day>[0-3][0-9]) (?P<month>[01][0-9])[. ](?P<year>20[0-9]{2})",
     r"(?P<day>[0-3]?[0-9])\s?[-/.,]\s?(?P<month>[0-3]?[0-9])\s?[-/., ]\s?(?P<year>20[0-9]{2})",
     r"(?P<day>[0-3]?[0-9])[-/.](?P<month>[01]?[0-9])[-/.](?P<year>[0-9]{2})(?![-/.][0-9])",
     rf"{_DAY}[\s.-]{{0,2}}(?:of\s)?{_NAMED_MONTH}{_OPTIONAL_YEAR}",

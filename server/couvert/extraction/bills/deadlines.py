@@ -12,7 +12,9 @@ from couvert.extraction.layout import PageText, TextBox
 from couvert.extraction.wording import compile_wording, find_number, fold_text
 
 # A single letter is what OCR leaves of a short word or of a table border.
-_GAP = r"(?:[\s:.,'\[]++|{date_fillers}|{deadline_prepositions}|\([^)]{0,25}\)|\b[b-df-z]\b){0,14}"
+_GAP = (
+    r"(?:[\s:;.,'\"\[]++|{date_fillers}|{deadline_prepositions}|\([^)]{0,25}\)|\b[b-df-z]\b){0,14}"
+)
 _LABELLED_DATE = compile_wording("{due_date_labels}" + _GAP + DATE)
 _DEADLINE_DATE = compile_wording("{deadline_prepositions}" + _GAP + DATE)
 _INSTALMENT_DATE = compile_wording(r"{instalment_words}(?: [0-9]{1,2}(?=[\s:]))?" + _GAP + DATE)

@@ -40,7 +40,9 @@ _CONDITION = compile_wording(r"{condition_words}|\?")
 def find_title_kind(page: SearchablePage) -> TitleKind | None:
     """Return the kind of the largest title. Among equals, a field such as "Offer no." is last."""
     kinds_by_cell = {
-        cell: kind for cell in page.page_text.cells if (kind := _classify(page.page_text, cell))
+        cell: kind
+        for cell in page.page_text.cells
+        if (kind := _classify_title(page.page_text, cell))
     }
     if not kinds_by_cell:
         return None
@@ -109,7 +111,7 @@ def _is_final(paid_statement: Mention) -> bool:
     )
 
 
-def _classify(page_text: PageText, cell: TextBox) -> TitleKind | None:
+def _classify_title(page_text: PageText, cell: TextBox) -> TitleKind | None:
     if cell.text.count(" ") >= _MAX_TITLE_WORDS or cell.text[0].islower():
         return None
     folded_text = fold_text(cell.text)

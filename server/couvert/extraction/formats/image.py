@@ -13,10 +13,10 @@ from couvert.extraction import limits
 from couvert.extraction.errors import FailureCause, UnreadableFileError
 from couvert.extraction.file_types import IMAGE_DECODE_ERRORS, open_image
 from couvert.extraction.formats.parsed_file import (
-    MAX_PAGE_PIXELS,
     THUMBNAIL_LONG_EDGE,
     Page,
     ParsedFile,
+    get_max_scale,
 )
 from couvert.extraction.formats.pdf import merge_pdfs
 from couvert.extraction.layout import PageText
@@ -76,7 +76,7 @@ def _get_page_size(image: Image.Image) -> tuple[int, int]:
     x_dpi, y_dpi = image.info.get("dpi", (1, 1))
     # A standard fax has half the resolution vertically.
     height = image.height * (2 if math.isclose(x_dpi, 2 * y_dpi, rel_tol=0.1) and x_dpi else 1)
-    return _scale_size((image.width, height), math.sqrt(MAX_PAGE_PIXELS / (image.width * height)))
+    return _scale_size((image.width, height), get_max_scale(image.width, height))
 
 
 def _scale_size(size: tuple[int, int], scale: float) -> tuple[int, int]:

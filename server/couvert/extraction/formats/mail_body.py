@@ -39,6 +39,8 @@ _STYLE_PROPERTIES = {
         for side in ("", "-top", "-right", "-bottom", "-left")
     ),
 }
+# HTML is laid out in one piece, so a longer body is shown as plain text.
+_MAX_TAG_COUNT = 10_000
 _HTML_STYLE = "<style>td + td, th + th, th + td { padding-left: 12pt }</style>"
 
 
@@ -70,7 +72,7 @@ def _convert_message(message: UnpackedMessage) -> Iterator[str]:
 def _convert_bodies(message: UnpackedMessage) -> Iterator[str]:
     images_by_id = {part.content_id: part.content for part in message.attachments}
     for body in message.bodies:
-        if body.html is None:
+        if body.html is None or body.html.count("<") > _MAX_TAG_COUNT:
             yield from convert_text_to_sections(body.text)
         else:
             yield _HTML_STYLE + _sanitize_html(body.html, images_by_id)

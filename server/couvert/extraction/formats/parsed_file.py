@@ -1,5 +1,6 @@
 """What every format module returns."""
 
+import math
 from collections.abc import Callable, Iterable
 from dataclasses import dataclass
 
@@ -11,6 +12,14 @@ from couvert.extraction.layout import PageText
 # An A4 page at 300 dpi.
 MAX_PAGE_PIXELS = 2481 * 3508
 THUMBNAIL_LONG_EDGE = 500
+# OpenCV warps images of up to 32,767 pixels a side, and OCR can double the size.
+_MAX_PAGE_LONG_EDGE = 16_000
+
+
+def get_max_scale(width: float, height: float) -> float:
+    """Return the largest scale at which a page of `width` by `height` may be rasterised."""
+    area_scale = math.sqrt(MAX_PAGE_PIXELS / (width * height))
+    return min(area_scale, _MAX_PAGE_LONG_EDGE / max(width, height))
 
 
 @dataclass(frozen=True)

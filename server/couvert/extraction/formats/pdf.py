@@ -13,10 +13,10 @@ from PIL import Image
 from couvert.extraction import limits
 from couvert.extraction.errors import FailureCause, UnreadableFileError
 from couvert.extraction.formats.parsed_file import (
-    MAX_PAGE_PIXELS,
     THUMBNAIL_LONG_EDGE,
     Page,
     ParsedFile,
+    get_max_scale,
 )
 from couvert.extraction.formats.pdf_text_layer import is_garbage, read_text_layer
 from couvert.extraction.layout import PageText
@@ -98,15 +98,16 @@ def _read_page(page: pdfium.PdfPage, is_rendition: bool) -> Page:
     else:
         needs_ocr = _has_text_in_graphics(page, images, len(text_layer.text))
 
-    page_area = math.prod(page.get_size())
-    if needs_ocr:
-        image_pixels = sum(math.prod(image.get_px_size()) for image in images)
-        pixel_count = max(image_pixels, _MIN_SCAN_PIXELS)
-    else:
-        pixel_count = page_area * _TEXT_PAGE_SCALE**2
-    scale = math.sqrt(min(pixel_count, MAX_PAGE_PIXELS) / page_area)
+    scale = _get_scan_scale(page, images) if needs_ocr else _TEXT_PAGE_SCALE
+    scale = min(scale, get_max_scale(*page.get_size()))
     pixels = page.render(scale=scale, grayscale=True).to_numpy()
     return Page(pixels, partial(_render_thumbnail, page), text_layer, bool(images), needs_ocr)
+
+
+def _get_scan_scale(page: pdfium.PdfPage, images: list[pdfium.PdfImage]) -> float:
+    """Return the scale that keeps the resolution of `images`, whatever size `page` declares."""
+    pixel_count = sum(math.prod(image.get_px_size()) for image in images)
+    return math.sqrt(max(pixel_count, _MIN_SCAN_PIXELS) / math.prod(page.get_size()))
 
 
 def _render_thumbnail(page: pdfium.PdfPage) -> Image.Image:

@@ -23,6 +23,6 @@ def parse_plain_text(content: bytes) -> ParsedFile:
 
 def convert_text_to_sections(text: str) -> Iterator[str]:
     """Yield HTML sections that show `text` with its line breaks and column alignment."""
-    lines = (clean_text(match[0]) for match in _LINE.finditer(text.rstrip()))
+    lines = (clean_text(match[0]).expandtabs() for match in _LINE.finditer(text.rstrip()))
     while section_lines := list(islice(lines, _LINES_PER_SECTION)):
         yield "".join(f"<pre>{escape(line) or ' '}</pre>" for line in section_lines)

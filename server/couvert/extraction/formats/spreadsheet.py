@@ -15,14 +15,20 @@ from openpyxl.worksheet._read_only import ReadOnlyWorksheet
 from couvert.extraction.formats.html_rendering import create_image_url, render_sections
 from couvert.extraction.formats.office import open_package
 from couvert.extraction.formats.parsed_file import ParsedFile
+from couvert.extraction.text_cleanup import clean_line
 
 _ROWS_PER_SECTION = 200
 _COLUMNS_PER_SECTION = 25
 _MAX_COLUMN_CHARACTERS = 40
-_CHARACTER_WIDTH_MM = 2
-_CELL_PADDING_MM = 5
+_CHARACTER_WIDTH_MM = 2.2
+_CELL_PADDING_MM = 8
 _PAGE_MARGINS_MM = 36
 _A4_WIDTH_MM = 210
+_STYLE = """
+table { table-layout: fixed; border-spacing: 0; margin-top: 4pt }
+tr:nth-child(odd) { background: #f3f3f3 }
+td { padding: 2pt 11pt 2pt 2pt; vertical-align: top; white-space: pre-line }
+"""
 _CURRENCY_IN_FORMAT = re.compile(r"CHF|EUR|Fr\.|€")
 _DECIMALS_IN_FORMAT = re.compile(r"0\.(0+)")
 
@@ -51,11 +57,13 @@ def _convert_workbook(content: bytes) -> Iterator[str]:
 
 def _convert_sheet(sheet: ReadOnlyWorksheet) -> Iterator[str]:
     remaining_rows = _read_rows(sheet)
+    is_long = False
     while rows := list(islice(remaining_rows, _ROWS_PER_SECTION)):
+        is_long = is_long or len(rows) == _ROWS_PER_SECTION
         remaining_columns = iter(sorted({index for row in rows for index in row}))
         while column_indexes := list(islice(remaining_columns, _COLUMNS_PER_SECTION)):
             table = [[row.get(index, "") for index in column_indexes] for row in rows]
-            yield _convert_table(sheet.title, table)
+            yield _convert_table(sheet.title, table, is_long=is_long)
 
 
 def _read_rows(sheet: ReadOnlyWorksheet) -> Iterator[_Row]:
@@ -70,18 +78,28 @@ def _read_rows(sheet: ReadOnlyWorksheet) -> Iterator[_Row]:
             yield row
 
 
-def _convert_table(title: str, table: list[list[str]]) -> str:
+def _convert_table(title: str, table: list[list[str]], *, is_long: bool) -> str:
     """Return a section whose page is as wide as `table` needs."""
-    table_width = sum(
-        min(max(map(len, column)), _MAX_COLUMN_CHARACTERS) * _CHARACTER_WIDTH_MM + _CELL_PADDING_MM
-        for column in zip(*table, strict=True)
-    )
-    page_width = max(_A4_WIDTH_MM, table_width + _PAGE_MARGINS_MM)
+    lengths = [
+        min(max(map(len, column)), _MAX_COLUMN_CHARACTERS) for column in zip(*table, strict=True)
+    ]
+    widths = [length * _CHARACTER_WIDTH_MM + _CELL_PADDING_MM for length in lengths]
+    page_width = max(_A4_WIDTH_MM, sum(widths) + _PAGE_MARGINS_MM)
+    style = f"<style>@page {{ size: {page_width}mm 297mm }} {_STYLE}</style>"
+    # WeasyPrint needs as long for a table cell as for a whole line of text.
+    content = _format_listing(table, lengths) if is_long else _format_grid(table, widths)
+    return f"{style}<small>{escape(title)}</small>{content}"
+
+
+def _format_grid(table: list[list[str]], widths: list[float]) -> str:
+    columns = "".join(f'<col style="width: {width}mm">' for width in widths)
     rows = ("<tr>" + "".join(f"<td>{escape(text)}</td>" for text in row) + "</tr>" for row in table)
-    return (
-        f"<style>@page {{ size: {page_width}mm 297mm }} td {{ white-space: pre-line }}</style>"
-        f'<small>{escape(title)}</small><table class="grid">{"".join(rows)}</table>'
-    )
+    return f'<table style="width: {sum(widths)}mm">{columns}{"".join(rows)}</table>'
+
+
+def _format_listing(table: list[list[str]], lengths: list[int]) -> str:
+    lines = ("   ".join(map(str.ljust, map(clean_line, row), lengths)) for row in table)
+    return "".join(f"<pre>{escape(line)}</pre>" for line in lines)
 
 
 def _convert_images(stream: BytesIO) -> Iterator[str]:

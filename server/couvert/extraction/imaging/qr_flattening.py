@@ -31,8 +31,8 @@ def flatten_code(crop: MatLike, window_modules: int) -> MatLike:
     displacements = (np.dstack(phases) @ np.linalg.pinv(frequencies).T).astype(np.float32)
     sources = positions
     for _ in range(_INVERSION_STEPS):
-        sources = positions - _sample(displacements, sources).astype(np.float32)
-    return _sample(crop, sources)
+        sources = positions - _sample_image(displacements, sources).astype(np.float32)
+    return _sample_image(crop, sources)
 
 
 def _measure_grid(
@@ -71,6 +71,6 @@ def _unwrap_from_center(phase: NDArray[np.float32]) -> NDArray[np.float32]:
     return np.asarray(unwrapped, np.float32)
 
 
-def _sample(image: MatLike, positions: NDArray[np.float32]) -> MatLike:
+def _sample_image(image: MatLike, positions: NDArray[np.float32]) -> MatLike:
     x, y = positions[..., 0], positions[..., 1]
     return cv2.remap(image, x, y, cv2.INTER_LINEAR, borderMode=cv2.BORDER_REPLICATE)

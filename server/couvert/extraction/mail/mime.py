@@ -4,6 +4,7 @@ from email.feedparser import BytesFeedParser
 from email.headerregistry import HeaderRegistry
 from email.message import Message
 from email.policy import EmailPolicy, Policy
+from email.utils import collapse_rfc2231_value
 from functools import lru_cache
 from itertools import count
 from typing import cast
@@ -39,12 +40,22 @@ class MimePart(Message):
         children = self.get_payload() if self.is_multipart() else []
         return [child for child in children if isinstance(child, MimePart)]
 
-    def get_file_name(self) -> str:
-        """Return the file name, or "" if it is absent or its RFC 2231 encoding is malformed."""
+    def get_param(  # type: ignore[override]  # Narrows the result to decoded text.
+        self,
+        param: str,
+        failobj: object = None,
+        header: str = "content-type",
+        unquote: bool = True,
+    ) -> object:
+        """Return a parameter, or `failobj` if it is absent or its RFC 2231 form is malformed.
+
+        The file name, the charset and the boundary are all read through this method.
+        """
         try:
-            return self.get_filename("")
+            value = super().get_param(param, None, header, unquote)
+            return failobj if value is None else collapse_rfc2231_value(value)
         except (ValueError, TypeError):
-            return ""
+            return failobj
 
     def decode_content(self) -> bytes:
         content = self.get_payload(decode=True)

@@ -103,7 +103,7 @@ def _is_body(part: MimePart) -> bool:
     # A multipart whose boundary is missing is a leaf that holds the text.
     if part.get_content_type() not in _BODY_TYPES and part.get_content_maintype() != "multipart":
         return False
-    if file_name := part.get_file_name():
+    if file_name := part.get_filename(""):
         return bool(_BODY_FRAGMENT_NAME.fullmatch(file_name))
     return part.get_content_disposition() != "attachment" and not _has_binary_file(part)
 
@@ -149,7 +149,7 @@ def _decode_attachment(part: MimePart) -> Attachment:
     content_id = part.get("Content-ID", "").strip("<> ")
     disposition = part.get_content_disposition()
     is_inline = disposition == "inline" or (disposition is None and bool(content_id))
-    return Attachment(part.get_file_name(), part.decode_content(), content_id, is_inline)
+    return Attachment(part.get_filename(""), part.decode_content(), content_id, is_inline)
 
 
 def _add_body(message: UnpackedMessage, body: Body) -> None:

@@ -36,7 +36,9 @@ def fold_text(text: str) -> str:
 
 def compile_wording(template: str) -> re.Pattern[str]:
     """Compile `template`, in which `{key}` stands for any entry of `key` in any language."""
-    return re.compile(_PLACEHOLDER.sub(lambda match: _join(_get_entries(match[1])), template))
+    return re.compile(
+        _PLACEHOLDER.sub(lambda match: _join_entries(_get_entries(match[1])), template)
+    )
 
 
 def find_number(key: str, word: str) -> int | None:
@@ -55,14 +57,16 @@ def _compile_numbers(key: str) -> dict[int, re.Pattern[str]]:
     for table in TABLES.values():
         for entry, number in table[key].items():
             entries_by_number[number].append(entry)
-    return {number: re.compile(_join(entries)) for number, entries in entries_by_number.items()}
+    return {
+        number: re.compile(_join_entries(entries)) for number, entries in entries_by_number.items()
+    }
 
 
 def _get_entries(key: str) -> list[str]:
     return [entry for table in TABLES.values() for entry in table[key]]
 
 
-def _join(entries: Iterable[str]) -> str:
+def _join_entries(entries: Iterable[str]) -> str:
     alternatives = "|".join(sorted(dict.fromkeys(entries), key=len, reverse=True))
     # OCR confuses "i", "l" and "1", as in "Zahibar".
     alternatives = _LONG_WORD.sub(lambda word: re.sub("[il]", "[il1]", word[0]), alternatives)

@@ -25,7 +25,7 @@ def get_due_dates(slips):
     dates,
     st.sampled_from(DATE_FORMATS),
     st.sampled_from(["Zahlbar bis", "Fälligkeit:", "Échéance", "Pagabile entro il", "DUE DATE"]),
-    st.sampled_from([" ", "      ", "\n"]),
+    st.sampled_from([" ", "      ", "\n", ";"]),
 )
 def test_labelled_date_is_read_in_any_format_and_layout(due_date, date_format, label, separator):
     assert read_due_date(f"{label}{separator}{due_date:{date_format}}") == due_date
@@ -52,6 +52,7 @@ def test_term_counts_calendar_days_from_invoice_date(invoice_date, day_count, te
         ("Payable à 30 jours fin de mois.", date(2027, 2, 28)),
         ("Payable jusqu’au 1er mars", date(2027, 3, 1)),
         ("Zahibar bis 03,02.2027", date(2027, 2, 3)),
+        ("Fällig am 03 02 2027", date(2027, 2, 3)),
         ("Due date: 01/31/2027", date(2027, 1, 31)),
     ],
 )

@@ -35,6 +35,9 @@ def test_amount_is_read_in_any_notation(amount, separators):
         "Merci de verser 960 francs.",
         "Datum       Rechnungsbetrag\n04.01.2027  CHF 960.00",
         "Total à payer  CHF 960 00",
+        "Betrag\n900\n\n\nTotal CHF  960  geprüft",
+        "960  Total CHF",
+        "Total\nCHF\n960",
     ],
 )
 def test_payable_amount_is_chosen(body):
@@ -58,6 +61,15 @@ def test_creditor_is_read_from_letterhead():
 
 def test_account_holder_takes_precedence_over_letterhead():
     assert read_letter(footer=f"{IBAN_LINE}, lautend auf Urs Egli.")[0].creditor_name == "Urs Egli"
+
+
+@pytest.mark.parametrize("line", ["Kontoinhaber;Urs Egli", '"Kontoinhaber","Urs Egli"'])
+def test_account_holder_is_read_from_delimited_text(line):
+    assert read_letter(footer=f"{line}\n{IBAN_LINE}")[0].creditor_name == "Urs Egli"
+
+
+def test_label_is_never_the_creditor():
+    assert guess_slip("Kontoinhaber\nFällig am\nTotal CHF").creditor_name is None
 
 
 def test_invoice_number_is_the_message_and_no_reference():

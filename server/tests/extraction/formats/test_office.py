@@ -100,6 +100,12 @@ def test_wide_sheet_keeps_every_column():
     assert set(headings) <= set(extract_file(create_xlsx(headings)).text.split())
 
 
+def test_long_sheet_keeps_every_row():
+    content = create_xlsx(*(["Miete", "<A>"] for _ in range(250)))
+
+    assert " ".join(extract_file(content).text.split()).count("Miete <A>") == 250
+
+
 def test_bill_in_xlsx_is_read():
     content = create_xlsx(
         ["Rechnung"],

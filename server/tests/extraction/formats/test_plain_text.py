@@ -15,6 +15,10 @@ def test_line_breaks_are_kept(line_break):
     assert extract_file(f"Eins{line_break}Zwei".encode()).text == "Eins\nZwei"
 
 
+def test_tab_at_a_tab_stop_separates_words():
+    assert extract_file(b"Rechnung\tJanuar").text == "Rechnung Januar"
+
+
 def test_markup_stays_text():
     assert extract_file(b"a </pre><b> &amp;").text == "a </pre><b> &amp;"
 

@@ -55,7 +55,7 @@ def test_only_pages_without_text_layer_get_ocr(letter_page):
     assert read_with_ocr(pdf).text.splitlines() == ["Ωmega", "", *LINES]
 
 
-@pytest.mark.parametrize("size", [(1, 1), (3, 9000), (800, 1100)])
+@pytest.mark.parametrize("size", [(1, 1), (3, 70_000), (800, 1100)])
 def test_blank_image_has_no_text(size):
     assert read_with_ocr(create_image(size=size)).text == ""
 

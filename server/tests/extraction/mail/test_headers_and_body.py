@@ -70,6 +70,13 @@ def test_windows_1252_body_is_decoded_whatever_charset_is_declared(charset):
     assert parse_message(content).body_text == "Grüsse, 20 €"
 
 
+@pytest.mark.parametrize("content_type", [b"text/plain", b"multipart/mixed"])
+def test_body_is_read_despite_malformed_parameters(content_type):
+    content = b"Content-Type: %s; name*0*=a; name*=b\r\n\r\nHallo" % content_type
+
+    assert parse_message(content).body_text == "Hallo"
+
+
 def test_html_body_becomes_lines_of_text():
     message = create_html_message("<p>Gr&uuml;ezi<br>Frau\nKeller</p><table><td>A<td>&lt;B&gt;")
 
