@@ -11,7 +11,7 @@ import { createNativeServices } from './src/services/native/createNativeServices
 
 let servicesPromise;
 
-/** `apiUrl` is the COUVERT_API_URL build setting, passed by AppDelegate and MainActivity. */
+/** `apiUrl` is the COUVERT_API_URL build setting, passed by SceneDelegate and MainActivity. */
 function NativeApp({ apiUrl }) {
   servicesPromise ??= createNativeServices(resolveApiUrl(apiUrl, __DEV__));
   return <App services={use(servicesPromise)} />;
