@@ -103,7 +103,8 @@ export interface Locale {
 export interface DeviceAuthentication {
   /**
    * Asks for biometrics or the device passcode. Resolves to false when the user
-   * cancels or fails, and to true without a prompt on a phone that has neither.
+   * cancels, and to true without a prompt on a phone that has no screen lock.
+   * Rejects on any other failure, such as a lockout.
    */
   authenticateUser(prompt: {
     title: string;

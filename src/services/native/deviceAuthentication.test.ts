@@ -1,56 +1,74 @@
 import {
-  getGenericPassword,
-  isPasscodeAuthAvailable,
-  setGenericPassword,
-} from 'react-native-keychain';
+  authenticateWithOptions,
+  isSensorAvailable,
+} from '@sbaiahmed1/react-native-biometrics';
 
 import { deviceAuthentication } from './deviceAuthentication';
 
-jest.mock('react-native-keychain', () => ({
-  ACCESS_CONTROL: {
-    BIOMETRY_ANY_OR_DEVICE_PASSCODE: 'BiometryAnyOrDevicePasscode',
-  },
-  ACCESSIBLE: {},
-  STORAGE_TYPE: {},
-  isPasscodeAuthAvailable: jest.fn(async () => true),
-  getSupportedBiometryType: async () => null,
-  getGenericPassword: jest.fn(async () => ({ password: 'userPresence' })),
-  setGenericPassword: jest.fn(),
-  resetGenericPassword: jest.fn(),
+jest.mock('@sbaiahmed1/react-native-biometrics', () => ({
+  isSensorAvailable: jest.fn(async () => ({
+    available: true,
+    isDeviceSecure: true,
+  })),
+  authenticateWithOptions: jest.fn(async () => ({ success: true })),
 }));
 
 const PROMPT = { title: 'Confirm payment', cancelLabel: 'Cancel' };
 
+function rejectPrompt(code: string) {
+  jest
+    .mocked(authenticateWithOptions)
+    .mockRejectedValueOnce(Object.assign(new Error(), { code }));
+}
+
 beforeEach(() => jest.clearAllMocks());
 
-it('succeeds by reading an item that requires biometrics or the passcode', async () => {
+it('succeeds when the user passes the prompt', async () => {
   expect(await deviceAuthentication.authenticateUser(PROMPT)).toBe(true);
-  expect(getGenericPassword).toHaveBeenCalledWith({
-    service: 'ch.couvert.app.userPresence',
-    accessControl: 'BiometryAnyOrDevicePasscode',
-    authenticationPrompt: { title: 'Confirm payment', cancel: 'Cancel' },
+  expect(authenticateWithOptions).toHaveBeenCalledTimes(1);
+});
+
+it('asks for the passcode on a phone without biometrics', async () => {
+  jest
+    .mocked(isSensorAvailable)
+    .mockResolvedValueOnce({ available: false, isDeviceSecure: true });
+
+  await deviceAuthentication.authenticateUser(PROMPT);
+
+  expect(authenticateWithOptions).toHaveBeenCalledWith({
+    title: 'Confirm payment',
+    subtitle: '',
+    cancelLabel: 'Cancel',
+    allowDeviceCredentials: true,
   });
 });
 
-it.each([
-  ['the read, as on iOS', getGenericPassword],
-  ['the write, as on Android', setGenericPassword],
-])(
-  'fails when the user cancels the prompt of %s',
-  async (_step, keychainFunction) => {
-    jest
-      .mocked(keychainFunction)
-      .mockRejectedValueOnce(
-        Object.assign(new Error(), { code: 'E_AUTH_CANCELED' }),
-      );
+it.each(['USER_CANCEL', 'SYSTEM_CANCEL', 'USER_CANCELED', 'SYSTEM_CANCELED'])(
+  'resolves to false after the cancellation %s',
+  async code => {
+    rejectPrompt(code);
 
     expect(await deviceAuthentication.authenticateUser(PROMPT)).toBe(false);
   },
 );
 
+it.each([
+  'BIOMETRIC_LOCKOUT',
+  'BIOMETRIC_UNAVAILABLE',
+  'AUTHENTICATION_FAILED',
+])('rejects after the failure %s', async code => {
+  rejectPrompt(code);
+
+  await expect(
+    deviceAuthentication.authenticateUser(PROMPT),
+  ).rejects.toMatchObject({ code });
+});
+
 it('succeeds without a prompt on a phone without a screen lock', async () => {
-  jest.mocked(isPasscodeAuthAvailable).mockResolvedValueOnce(false);
+  jest
+    .mocked(isSensorAvailable)
+    .mockResolvedValueOnce({ available: false, isDeviceSecure: false });
 
   expect(await deviceAuthentication.authenticateUser(PROMPT)).toBe(true);
-  expect(setGenericPassword).not.toHaveBeenCalled();
+  expect(authenticateWithOptions).not.toHaveBeenCalled();
 });

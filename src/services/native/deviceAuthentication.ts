@@ -1,53 +1,37 @@
 import {
-  ACCESS_CONTROL,
-  ACCESSIBLE,
-  getGenericPassword,
-  getSupportedBiometryType,
-  isPasscodeAuthAvailable,
-  resetGenericPassword,
-  setGenericPassword,
-  STORAGE_TYPE,
-} from 'react-native-keychain';
+  authenticateWithOptions,
+  isSensorAvailable,
+} from '@sbaiahmed1/react-native-biometrics';
 
 import type { DeviceAuthentication } from '../types';
 import { getErrorCode } from './errorCodes';
-import { getKeychainService } from './secureStore';
 
-const ITEM_NAME = 'userPresence';
-const FAILED_AUTHENTICATION_CODE = /^E_(AUTH|BIOMETRIC)_/;
+const CANCELLATION_CODES = [
+  // iOS
+  'USER_CANCEL',
+  'SYSTEM_CANCEL',
+  // Android
+  'USER_CANCELED',
+  'SYSTEM_CANCELED',
+];
 
-async function canAuthenticate(): Promise<boolean> {
-  return (
-    (await isPasscodeAuthAvailable()) ||
-    (await getSupportedBiometryType()) !== null
-  );
-}
-
-/**
- * Writes and reads a protected keychain item. Android prompts on the write and iOS on the read.
- * The item is created anew each time, because a change of biometrics or passcode invalidates it.
- */
 export const deviceAuthentication: DeviceAuthentication = {
   async authenticateUser({ title, cancelLabel }) {
-    if (!(await canAuthenticate())) {
+    const { isDeviceSecure } = await isSensorAvailable();
+    if (!isDeviceSecure) {
       return true;
     }
-    const service = getKeychainService(ITEM_NAME);
-    const options = {
-      service,
-      accessControl: ACCESS_CONTROL.BIOMETRY_ANY_OR_DEVICE_PASSCODE,
-      authenticationPrompt: { title, cancel: cancelLabel },
-    };
-    await resetGenericPassword({ service });
     try {
-      await setGenericPassword(ITEM_NAME, ITEM_NAME, {
-        ...options,
-        accessible: ACCESSIBLE.WHEN_PASSCODE_SET_THIS_DEVICE_ONLY,
-        storage: STORAGE_TYPE.AES_GCM,
+      const { success } = await authenticateWithOptions({
+        title,
+        // Android's default subtitle is in English.
+        subtitle: '',
+        cancelLabel,
+        allowDeviceCredentials: true,
       });
-      return (await getGenericPassword(options)) !== false;
+      return success;
     } catch (error) {
-      if (FAILED_AUTHENTICATION_CODE.test(getErrorCode(error))) {
+      if (CANCELLATION_CODES.includes(getErrorCode(error))) {
         return false;
       }
       throw error;

@@ -8,7 +8,7 @@ import {
 
 import type { SecureStore } from '../types';
 
-export function getKeychainService(key: string): string {
+function getKeychainService(key: string): string {
   return `ch.couvert.app.${key}`;
 }
 
