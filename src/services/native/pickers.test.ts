@@ -67,10 +67,27 @@ it('names a file that cannot be copied and returns the others', async () => {
 it('names photos by date and number', async () => {
   jest.useFakeTimers({ now: new Date('2027-01-09T12:00:00Z') });
   jest.mocked(launchImageLibrary).mockResolvedValue({
-    assets: [{ uri: 'file:///tmp/8F3A.png', fileName: '8F3A.png' }],
+    assets: [
+      { uri: 'file:///tmp/8F3A.png', fileName: '8F3A.png', fileSize: 1 },
+    ],
   });
 
   expect((await pickers.pickPhotos()).files).toMatchObject([
     { fileName: 'Photo 09.01.2027 (1).png' },
   ]);
+});
+
+it('names a photo that failed to load and returns the others', async () => {
+  jest.useFakeTimers({ now: new Date('2027-01-09T12:00:00Z') });
+  jest.mocked(launchImageLibrary).mockResolvedValue({
+    assets: [
+      { uri: 'file:///tmp/1C2D.jpg', fileName: '1C2D.jpg' },
+      { uri: 'file:///tmp/8F3A.png', fileName: '8F3A.png', fileSize: 1 },
+    ],
+  });
+
+  expect(await pickers.pickPhotos()).toMatchObject({
+    files: [{ fileName: 'Photo 09.01.2027 (2).png' }],
+    unreadableFileNames: ['Photo 09.01.2027 (1).jpg'],
+  });
 });

@@ -67,9 +67,10 @@ export const pickers: Pickers = {
     }
     const date = formatDate(getToday());
     return importSelections(
-      // The library names a photo with a UUID on iOS, which would become the document's title.
-      assets.map(({ uri, fileName = '', type = null }, index) => ({
-        localUri: uri,
+      assets.map(({ uri, fileSize, fileName = '', type = null }, index) => ({
+        // A photo that failed to load, such as an iCloud photo while offline, has a `uri` but no file.
+        localUri: fileSize ? uri : undefined,
+        // The library names a photo with a UUID on iOS, which would become the document's title.
         fileName:
           i18next.t('scan.upload.photoName', { date, number: index + 1 }) +
           getExtension(fileName),
