@@ -26,13 +26,8 @@ export async function storeUploadParts(
   upload: QueuedUpload,
   sourcePaths: FilePath[],
 ) {
-  try {
-    for (const [index, sourcePath] of sourcePaths.entries()) {
-      await files.copyFile(sourcePath, getPartPath(upload, index));
-    }
-  } catch (error) {
-    await deleteUploadFiles(files, upload);
-    throw error;
+  for (const [index, sourcePath] of sourcePaths.entries()) {
+    await files.copyFile(sourcePath, getPartPath(upload, index));
   }
 }
 

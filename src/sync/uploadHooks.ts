@@ -20,7 +20,11 @@ import {
   selectUserUploads,
   type QueuedUpload,
 } from '../store/uploadQueueSlice';
-import { deleteUnreferencedFiles, storeUploadParts } from './uploadFiles';
+import {
+  deleteUnreferencedFiles,
+  deleteUploadFiles,
+  storeUploadParts,
+} from './uploadFiles';
 import { startUploadProcessor } from './uploadProcessor';
 import { hasQuotaForUpload, isRefusedByPlanLimit } from './uploadQuota';
 
@@ -61,7 +65,10 @@ export function useUploadProcessor(): void {
   }, [accounts, store, userId]);
 }
 
-/** Returns a function that queues `drafts` for the active account. Once it resolves, they are on disk. */
+/**
+ * Returns a function that queues `drafts` for the active account. If it resolves,
+ * all of them are on disk. If it rejects, none is.
+ */
 export function useEnqueueUploads(): (drafts: UploadDraft[]) => Promise<void> {
   const { files } = useServices();
   const userId = useUserId();
@@ -70,23 +77,30 @@ export function useEnqueueUploads(): (drafts: UploadDraft[]) => Promise<void> {
 
   return async drafts => {
     const uploads: QueuedUpload[] = [];
-    for (const { name, content, parts } of drafts) {
-      const sizeBytes = parts.reduce((sum, part) => sum + part.sizeBytes, 0);
-      const upload = {
-        clientId: createUuid(),
-        userId,
-        accountId,
-        name,
-        sizeBytes,
-        content,
-        ...INITIAL_RETRY_STATE,
-      };
-      await storeUploadParts(
-        files,
-        upload,
-        parts.map(({ path }) => path),
+    try {
+      for (const { name, content, parts } of drafts) {
+        const sizeBytes = parts.reduce((sum, part) => sum + part.sizeBytes, 0);
+        const upload = {
+          clientId: createUuid(),
+          userId,
+          accountId,
+          name,
+          sizeBytes,
+          content,
+          ...INITIAL_RETRY_STATE,
+        };
+        uploads.push(upload);
+        await storeUploadParts(
+          files,
+          upload,
+          parts.map(({ path }) => path),
+        );
+      }
+    } catch (error) {
+      await Promise.all(
+        uploads.map(upload => deleteUploadFiles(files, upload)),
       );
-      uploads.push(upload);
+      throw error;
     }
     dispatch(addUploads(uploads));
   };

@@ -67,6 +67,23 @@ it('uploads the accepted files unchanged, and no refused one', async () => {
   );
 });
 
+it('deletes the copies of the other files when one cannot be saved', async () => {
+  const { services } = await pickFiles({
+    'Salary.pdf': 1000,
+    'Dentist.jpg': 1000,
+  });
+  const { copyFile } = services.files;
+  jest
+    .spyOn(services.files, 'copyFile')
+    .mockImplementationOnce(copyFile)
+    .mockRejectedValueOnce(new Error('No space left on device'));
+
+  await pressButton('Save 2 files');
+
+  expect(await screen.findByText(/Saving failed/)).toBeOnTheScreen();
+  expect(services.files.listPaths('uploads')).toEqual([]);
+});
+
 it('adds further files to the selection', async () => {
   const { services } = await pickFiles({ 'Salary.pdf': 1000 });
   services.pickers.pickFiles.mockResolvedValueOnce({
