@@ -1,8 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 
+import { ACCOUNT_ID } from '../../test/factories/accounts';
 import { renderComponent } from '../../test/renderComponent';
 import { Button } from '../components/ui/Button';
+import { eraseOfflineFiles } from '../services/offlineFiles';
 import { useShareDownload } from './useShareDownload';
 
 const EXPORT = {
@@ -49,6 +51,18 @@ it('shares the downloaded file under its name', async () => {
     expect.stringMatching(/\/Tax 2026\.zip$/),
     'application/zip',
   );
+});
+
+it.each([
+  ['deletes the shared file when its account is erased', ACCOUNT_ID, 0],
+  ['keeps the shared file when another account is erased', 'other-account', 1],
+])('%s', async (_description, accountId, expectedFileCount) => {
+  const { user, services } = await renderComponent(<ExportControls />);
+  await user.press(screen.getByText('Export'));
+
+  await eraseOfflineFiles(services, accountId);
+
+  expect(services.files.listPaths('temporary')).toHaveLength(expectedFileCount);
 });
 
 it('reports the progress of the download', async () => {

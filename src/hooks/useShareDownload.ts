@@ -34,7 +34,7 @@ export function useShareDownload() {
     fileName,
     mimeType,
   }: SharedDownload) {
-    const destination = createTemporaryPath(fileName);
+    const destination = createTemporaryPath(fileName, accountId);
     controllerRef.current = new AbortController();
     setProgress({ receivedBytes: 0, totalBytes: null });
     try {

@@ -1,6 +1,6 @@
 import { v4 as createUuid } from 'uuid';
 
-import type { FilePath } from './types';
+import type { FileArea, FilePath } from './types';
 
 /** 80 UTF-16 code units stay below the file systems' limit of 255 UTF-8 bytes. */
 const MAX_FILE_NAME_LENGTH = 80;
@@ -22,9 +22,20 @@ function sanitizeFileName(fileName: string): string {
   return `${stem || '_'}${extension}`;
 }
 
-/** Returns a path that ends in `fileName`, in a new temporary directory. */
-export function createTemporaryPath(fileName: string): FilePath {
-  return `temporary/${createUuid()}/${sanitizeFileName(fileName)}`;
+/** Returns the directory of `accountId` in `area`, or `area` itself if it is omitted. */
+export function getDirectory(area: FileArea, accountId?: string): FilePath {
+  return accountId ? `${area}/${accountId}` : area;
+}
+
+/**
+ * Returns a path that ends in `fileName`, in a new temporary directory.
+ * With `accountId`, the file is erased together with that account's cached files.
+ */
+export function createTemporaryPath(
+  fileName: string,
+  accountId?: string,
+): FilePath {
+  return `${getDirectory('temporary', accountId)}/${createUuid()}/${sanitizeFileName(fileName)}`;
 }
 
 export function getBaseName(path: string): string {

@@ -1,3 +1,4 @@
+import { getDirectory } from './filePaths';
 import type { DeviceServices, FilePath, StoredFile } from './types';
 
 type Storage = Pick<DeviceServices, 'files' | 'keyValueStore'>;
@@ -91,9 +92,9 @@ export async function cacheOfflineFile(
   await recordUseAndEvict(storage, partition, usedFile);
 }
 
-/** Erases the cached files of `accountId`, or all cached and temporary files if it is omitted. */
+/** Erases the cached and temporary files of `accountId`, or all of them if it is omitted. */
 export async function eraseOfflineFiles(storage: Storage, accountId?: string) {
-  const directory: FilePath = accountId ? `offline/${accountId}` : 'offline';
+  const directory = getDirectory('offline', accountId);
   for (const partition of [DOCUMENTS, IMAGES]) {
     const otherFiles = readIndex(storage, partition).filter(
       ({ path }) => !path.startsWith(`${directory}/`),
@@ -104,7 +105,5 @@ export async function eraseOfflineFiles(storage: Storage, accountId?: string) {
     );
   }
   await storage.files.deletePath(directory);
-  if (!accountId) {
-    await storage.files.deletePath('temporary');
-  }
+  await storage.files.deletePath(getDirectory('temporary', accountId));
 }
