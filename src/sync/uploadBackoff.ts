@@ -1,17 +1,18 @@
+import { HttpStatusCode } from 'axios';
+
 import { ApiError } from '../api/ApiError';
+import { isRetryable } from '../api/retryableErrors';
 
 const INITIAL_DELAY_MS = 2_000;
 const MAX_DELAY_MS = 300_000;
 
 /** 401 is transient here: the upload continues after the next sign-in. */
-const TRANSIENT_CLIENT_STATUSES = [401, 408, 429];
-
 function isTransientError(error: unknown): boolean {
   return (
     error instanceof ApiError &&
-    (error.status === null ||
-      error.status >= 500 ||
-      TRANSIENT_CLIENT_STATUSES.includes(error.status))
+    (isRetryable(error) ||
+      error.status === HttpStatusCode.Unauthorized ||
+      error.status === HttpStatusCode.RequestTimeout)
   );
 }
 

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, type ScrollView } from 'react-native';
 import { useAnimatedRef } from 'react-native-reanimated';
 
+import { MAX_TITLE_LENGTH } from '../../components/documents/inputLimits';
 import { ActionBar } from '../../components/ui/ActionBar';
 import { AppBar } from '../../components/ui/AppBar';
 import { AppText } from '../../components/ui/AppText';
@@ -16,8 +17,6 @@ import { maxFontScales, spacing } from '../../theme/tokens';
 import { PageGrid } from './PageGrid';
 import { PageSheet } from './PageSheet';
 import { MAX_PAGE_COUNT, type PageAction, type ScanPage } from './scanPages';
-
-const MAX_NAME_LENGTH = 200;
 
 interface ReviewStepProps {
   pages: ScanPage[];
@@ -78,7 +77,7 @@ export function ReviewStep({
           label={t('scan.review.name')}
           value={name}
           placeholder={defaultName}
-          maxLength={MAX_NAME_LENGTH}
+          maxLength={MAX_TITLE_LENGTH}
           autoComplete="off"
           returnKeyType="done"
           leadingIcon="create-outline"

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { v4 as createUuid } from 'uuid';
 
+import { joinDetails } from '../../components/documents/documentStatus';
 import { useServices } from '../../context/ServicesContext';
 import type { PickedFile } from '../../services/types';
 import { formatFileSize } from '../../utils/fileSize';
@@ -20,9 +21,7 @@ export interface RefusedFile {
 }
 
 export function describeFile(file: PickedFile): string {
-  return [getTypeLabel(file), formatFileSize(file.sizeBytes)]
-    .filter(Boolean)
-    .join(' · ');
+  return joinDetails(getTypeLabel(file), formatFileSize(file.sizeBytes));
 }
 
 /** Holds the picked files, divided into those that can be uploaded and those that cannot. */

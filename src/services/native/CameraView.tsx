@@ -1,10 +1,4 @@
-import { focusManager } from '@tanstack/react-query';
-import {
-  useEffect,
-  useImperativeHandle,
-  useState,
-  useSyncExternalStore,
-} from 'react';
+import { useEffect, useImperativeHandle, useState } from 'react';
 import {
   Camera,
   useCameraDevice,
@@ -12,6 +6,7 @@ import {
 } from 'react-native-vision-camera';
 
 import { useServices } from '../../context/ServicesContext';
+import { useIsInForeground } from '../../hooks/useIsInForeground';
 import { createTemporaryPath } from '../filePaths';
 import type { CameraViewProps } from '../types';
 import { prepareDestination } from './files';
@@ -26,9 +21,7 @@ export function CameraView({
   const { crashReporter } = useServices();
   const photoOutput = usePhotoOutput({ containerFormat: 'jpeg' });
   const hasTorch = useCameraDevice('back')?.hasTorch ?? false;
-  const isInForeground = useSyncExternalStore(focusManager.subscribe, () =>
-    focusManager.isFocused(),
-  );
+  const isInForeground = useIsInForeground();
   const [sessionState, setSessionState] = useState<
     'starting' | 'running' | 'stopped'
   >('starting');
