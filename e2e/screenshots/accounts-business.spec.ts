@@ -13,6 +13,7 @@ import {
   type TestAccount,
   type TestUser,
 } from '../support/accounts';
+import { API_URL } from '../support/addresses';
 import { test as base } from './accountsFixtures';
 
 interface BusinessFixtures {
@@ -107,4 +108,18 @@ test('Business Account Management states', async ({
   await captureRequestStates('business', '/members', () =>
     openManagement(team.admin),
   );
+});
+
+test('a screen that fails to render', async ({
+  page,
+  t,
+  team,
+  openManagement,
+  captureState,
+}) => {
+  await page.route(`${API_URL}/members`, route =>
+    route.fulfill({ json: { items: [null] } }),
+  );
+  await openManagement(team.admin);
+  await captureState('screen-error', t('common.screenError.title'));
 });

@@ -28,7 +28,7 @@ test('settings of a private account', async ({
   await expireConsent(user, 'aarhorn');
   await openSignedIn(page, user);
   await openTab(page, t('common.tabs.settings'));
-  await captureState('settings', user.email);
+  await captureState('settings', user.name);
   await captureState('settings-manage', t('settings.manage.trash'));
   await captureState('settings-end', t('accounts.signOut.action'));
 
@@ -134,4 +134,31 @@ test('address verification', async ({
   await pressButton('common.cancel');
   await pressButton('accounts.changeAddress.action');
   await captureState('change-address', t('accounts.changeAddress.consequence'));
+});
+
+test('sign-out with an unsent file', async ({
+  page,
+  t,
+  person,
+  pressButton,
+  captureState,
+}) => {
+  await openSignedIn(page, await createUser(person));
+  const fileChooser = page.waitForEvent('filechooser');
+  await pressButton('scan.upload.title');
+  await (
+    await fileChooser
+  ).setFiles({
+    name: 'Notes.txt',
+    mimeType: 'text/plain',
+    buffer: Buffer.from('Notes'),
+  });
+  await setDeviceSwitch(page, 'connectivity', 'offline');
+  await page
+    .getByRole('button', { name: t('scan.upload.save', { count: 1 }) })
+    .click();
+
+  await openTab(page, t('common.tabs.settings'));
+  await pressButton('accounts.signOut.action');
+  await captureState('sign-out-warning', t('accounts.signOut.title'));
 });

@@ -52,14 +52,20 @@ export function convertErrorResponse(status: number, body: unknown): ApiError {
   );
 }
 
-export function convertAxiosError({ code, response }: AxiosError): ApiError {
+/** Converts the error of a request that failed `elapsedMs` after it was sent. */
+export function convertAxiosError(
+  { code, config, response }: AxiosError,
+  elapsedMs: number,
+): ApiError {
   if (code === AxiosError.ERR_CANCELED) {
     return new ApiError('aborted');
   }
-  if (code === AxiosError.ECONNABORTED) {
-    return new ApiError('timeout');
+  if (response) {
+    return convertErrorResponse(response.status, response.data);
   }
-  return response
-    ? convertErrorResponse(response.status, response.data)
-    : new ApiError('offline');
+  // Android reports an exceeded `timeout` as a plain network error. A `timeout` of 0 is unlimited.
+  const hasTimedOut =
+    code === AxiosError.ECONNABORTED ||
+    elapsedMs >= (config?.timeout || Infinity);
+  return new ApiError(hasTimedOut ? 'timeout' : 'offline');
 }

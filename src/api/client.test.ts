@@ -1,4 +1,5 @@
 import { onlineManager } from '@tanstack/react-query';
+import { AxiosError } from 'axios';
 import { buildMember, buildProfile } from '../../test/factories/accounts';
 import { createMockServer } from '../../test/mockServer';
 import { convertErrorResponse } from './ApiError';
@@ -21,6 +22,8 @@ async function captureRequestConfig(token: string | null) {
   await api.get('/me');
   return respond.mock.calls[0][1];
 }
+
+afterEach(() => jest.restoreAllMocks());
 
 it('sends the session token as a bearer header', async () => {
   expect((await captureRequestConfig('secret')).headers.Authorization).toBe(
@@ -86,6 +89,25 @@ it('reports a network error as offline', async () => {
 
   await expect(api.get('/me')).rejects.toMatchObject({ code: 'offline' });
 });
+
+it.each([
+  [15_000, 'timeout'],
+  [0, 'offline'],
+])(
+  'reports a network error after 15 s with a limit of %i ms as %s',
+  async (timeout, code) => {
+    const { server, api } = createClient();
+    server.respond('get', '/me', (_, config) => {
+      jest.spyOn(Date, 'now').mockReturnValue(new Date().getTime() + 15_000);
+      throw Object.assign(
+        new AxiosError('Network Error', AxiosError.ERR_NETWORK),
+        { config },
+      );
+    });
+
+    await expect(api.get('/me', { timeout })).rejects.toMatchObject({ code });
+  },
+);
 
 it('reports a cancelled request as aborted', async () => {
   const { server, api } = createClient();

@@ -69,6 +69,7 @@ export function createApiClient({ baseUrl, token, onError }: ApiClientOptions) {
     if (!onlineManager.isOnline()) {
       throw new ApiError('offline');
     }
+    const startedAt = Date.now();
     try {
       const response = await http.request<Result>({
         method,
@@ -83,7 +84,7 @@ export function createApiClient({ baseUrl, token, onError }: ApiClientOptions) {
       if (!isAxiosError(error)) {
         throw error;
       }
-      const apiError = convertAxiosError(error);
+      const apiError = convertAxiosError(error, Date.now() - startedAt);
       onError(apiError);
       throw apiError;
     }

@@ -40,11 +40,6 @@ export type RequestBody<
   Path extends ApiPath<Method>,
 > = Content<Operation<Method, Path>['requestBody']>;
 
-export type QueryParameters<
-  Method extends HttpMethod,
-  Path extends ApiPath<Method>,
-> = NonNullable<OperationParameters<Method, Path>['query']>;
-
 type BodyInput<Body> = undefined extends Body
   ? { body?: Body }
   : { body: Body };

@@ -1,6 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
+import { buildMember } from '../../test/factories/accounts';
+import { createMockServer } from '../../test/mockServer';
 import { renderComponent } from '../../test/renderComponent';
+import { useMembers } from '../api/members';
 import { ScreenBoundary } from './ScreenBoundary';
 
 const RENDER_ERROR = new TypeError('render failed');
@@ -45,4 +48,24 @@ it('renders the screen again on retry', async () => {
   await user.press(screen.getByRole('button', { name: 'Try again' }));
 
   expect(screen.getByText('Recovered')).toBeOnTheScreen();
+});
+
+it('reloads the cached data that the screen failed on', async () => {
+  function FirstMemberName() {
+    return <Text>{useMembers().data?.[0].name}</Text>;
+  }
+  const server = createMockServer();
+  server.respond('get', '/members', { items: [] });
+  const { user } = await renderComponent(
+    <ScreenBoundary>
+      <FirstMemberName />
+    </ScreenBoundary>,
+    { server },
+  );
+  const retryButton = await screen.findByRole('button', { name: 'Try again' });
+  server.respond('get', '/members', { items: [buildMember()] });
+
+  await user.press(retryButton);
+
+  expect(await screen.findByText('Nadia Caflisch')).toBeOnTheScreen();
 });

@@ -1,3 +1,4 @@
+import { onlineManager, useQueryClient } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
@@ -20,6 +21,14 @@ export function ScreenBoundary({
 }: ScreenBoundaryProps) {
   const { t } = useTranslation();
   const { crashReporter } = useServices();
+  const queryClient = useQueryClient();
+
+  // A screen that fails on cached data never mounts, so it would never refetch that data.
+  function removeUnusedQueries() {
+    if (onlineManager.isOnline()) {
+      queryClient.removeQueries({ type: 'inactive' });
+    }
+  }
 
   function renderFallback({ resetErrorBoundary }: FallbackProps) {
     return (
@@ -46,6 +55,7 @@ export function ScreenBoundary({
   return (
     <ErrorBoundary
       fallbackRender={renderFallback}
+      onReset={removeUnusedQueries}
       onError={error => crashReporter.recordError(error)}
     >
       {children}

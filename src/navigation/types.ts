@@ -1,8 +1,4 @@
-import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import type {
-  CompositeScreenProps,
-  NavigatorScreenParams,
-} from '@react-navigation/native';
+import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { AccountParamList } from './accountScreens';
 import type { AuthParamList } from './authScreens';
@@ -27,12 +23,6 @@ export type RootStackParamList = {
 
 export type RootScreenProps<Name extends keyof RootStackParamList> =
   NativeStackScreenProps<RootStackParamList, Name>;
-
-export type TabScreenProps<Name extends keyof TabParamList> =
-  CompositeScreenProps<
-    BottomTabScreenProps<TabParamList, Name>,
-    NativeStackScreenProps<RootStackParamList>
-  >;
 
 declare global {
   namespace ReactNavigation {

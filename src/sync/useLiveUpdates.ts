@@ -1,7 +1,8 @@
-import { focusManager, useQueryClient } from '@tanstack/react-query';
-import { useEffect, useSyncExternalStore } from 'react';
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { useServices } from '../context/ServicesContext';
 import { useSession } from '../context/SessionContext';
+import { useIsInForeground } from '../hooks/useIsInForeground';
 import { useIsOnline } from '../hooks/useIsOnline';
 import { connectLiveUpdates } from './liveUpdates';
 
@@ -11,9 +12,7 @@ export function useLiveUpdates(): void {
   const token = useSession().session?.token;
   const queryClient = useQueryClient();
   const isOnline = useIsOnline();
-  const isInForeground = useSyncExternalStore(focusManager.subscribe, () =>
-    focusManager.isFocused(),
-  );
+  const isInForeground = useIsInForeground();
 
   useEffect(() => {
     if (token && isOnline && isInForeground) {

@@ -10,7 +10,7 @@ import { BottomSheet, type SheetProps } from '../ui/BottomSheet';
 import { Button } from '../ui/Button';
 import { RadioCard } from '../ui/RadioCard';
 import { AccountAvatar } from './AccountAvatar';
-import { describeAccount } from './describeAccount';
+import { describeAccount } from './accountTexts';
 
 export function AccountSheet({ isOpen, onClose }: SheetProps) {
   const { t } = useTranslation();

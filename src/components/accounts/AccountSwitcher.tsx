@@ -9,6 +9,7 @@ import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
 import { AccountAvatar } from './AccountAvatar';
 import { AccountSheet } from './AccountSheet';
+import { removeLegalForm } from './accountTexts';
 
 /** Names the active account in the bar of a tab and opens the account sheet. */
 export function AccountSwitcher() {
@@ -35,7 +36,7 @@ export function AccountSwitcher() {
             maxFontSizeMultiplier={maxFontScales.bar}
             style={styles.name}
           >
-            {name}
+            {removeLegalForm(name)}
           </AppText>
           <Icon name="chevron-down" size={16} color="tertiary" />
         </View>

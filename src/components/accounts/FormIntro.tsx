@@ -2,8 +2,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
+import { allowBreakBeforeDomain } from './accountTexts';
 
 export const INTRO_MARK_SIZE = 80;
+
+const LONG_TITLE_LENGTH = 40;
 
 interface FormIntroProps {
   mark: ReactNode;
@@ -27,7 +30,7 @@ export function FormIntro({
       {mark}
       <AppText
         role="heading"
-        variant="title"
+        variant={title.length > LONG_TITLE_LENGTH ? 'heading' : 'title'}
         align="center"
         style={styles.title}
       >
@@ -45,7 +48,7 @@ export function FormIntro({
             variant="label"
             weight="semibold"
             color="secondary"
-          >{` ${emphasis}`}</AppText>
+          >{` ${allowBreakBeforeDomain(emphasis)}`}</AppText>
         )}
       </AppText>
       {children}

@@ -3,14 +3,19 @@ import { StyleSheet } from 'react-native';
 import { useActiveAccount } from '../../context/ActiveAccountContext';
 import { useCopyToClipboard } from '../../hooks/useCopyToClipboard';
 import { spacing } from '../../theme/tokens';
+import { useIsNarrowLayout } from '../../theme/useIsNarrowLayout';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
+
+const LONG_ADDRESS_LENGTH = 38;
 
 export function PostboxAddressCard() {
   const { t } = useTranslation();
   const { postboxEmail } = useActiveAccount();
   const copyToClipboard = useCopyToClipboard();
+  const isCompact =
+    useIsNarrowLayout() || postboxEmail.length > LONG_ADDRESS_LENGTH;
 
   return (
     <Card style={styles.card}>
@@ -22,7 +27,12 @@ export function PostboxAddressCard() {
       >
         {t('accounts.postboxAddress.title')}
       </AppText>
-      <AppText weight="semibold" align="center" selectable>
+      <AppText
+        variant={isCompact ? 'label' : 'body'}
+        weight="semibold"
+        align="center"
+        selectable
+      >
         {postboxEmail}
       </AppText>
       <Button

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { createValidationMessage } from '../../i18n/validationMessage';
 import { getToday } from '../../utils/dates';
+import { requiredTextSchema } from '../documents/inputLimits';
 
 export const EARLIEST_BIRTH_DATE = '1900-01-01';
 export const CODE_LENGTH = 6;
@@ -13,7 +14,7 @@ const INVALID_BIRTH_DATE = createValidationMessage(
 );
 
 function createTextSchema(maxLength: number) {
-  return z.string().trim().min(1, REQUIRED).max(maxLength, TOO_LONG);
+  return requiredTextSchema.max(maxLength, TOO_LONG);
 }
 
 export const nameSchema = createTextSchema(70);

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Account } from '../../api/accounts';
 import { AccountAvatar } from '../../components/accounts/AccountAvatar';
-import { describeAccount } from '../../components/accounts/describeAccount';
+import { describeAccount } from '../../components/accounts/accountTexts';
 import { AppText } from '../../components/ui/AppText';
 import { Card } from '../../components/ui/Card';
 import { IconTile } from '../../components/ui/IconTile';

@@ -1,12 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { useInvalidateAfterEvent } from '../../api/invalidation';
 import { useMembers } from '../../api/members';
 import { AccountAvatar } from '../../components/accounts/AccountAvatar';
+import {
+  NAME_BLOCK_AVATAR_SIZE,
+  NameBlock,
+} from '../../components/accounts/NameBlock';
 import { ActionBar } from '../../components/ui/ActionBar';
 import { AppBar } from '../../components/ui/AppBar';
-import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { InlineAlert } from '../../components/ui/InlineAlert';
@@ -18,7 +20,6 @@ import { ScrollContent } from '../../components/ui/ScrollContent';
 import { Section } from '../../components/ui/Section';
 import { useActiveAccount } from '../../context/ActiveAccountContext';
 import { useDisclosure } from '../../hooks/useDisclosure';
-import { spacing } from '../../theme/tokens';
 import { BusinessBankAccounts } from './BusinessBankAccounts';
 import { InviteSheet } from './InviteSheet';
 import { MemberRow } from './MemberRow';
@@ -108,21 +109,16 @@ function BusinessCard() {
   const account = useActiveAccount();
 
   return (
-    <Card style={styles.card}>
-      <AccountAvatar account={account} size={56} />
-      <View style={styles.texts}>
-        <AppText variant="heading">{account.name}</AppText>
-        <AppText variant="label" color="tertiary">
-          {t(`business.summary.${account.role}`, {
-            plan: t(`common.plans.${account.plan}`),
-          })}
-        </AppText>
-      </View>
+    <Card>
+      <NameBlock
+        avatar={
+          <AccountAvatar account={account} size={NAME_BLOCK_AVATAR_SIZE} />
+        }
+        name={account.name}
+        detail={t(`business.summary.${account.role}`, {
+          plan: t(`common.plans.${account.plan}`),
+        })}
+      />
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.row },
-  texts: { flex: 1 },
-});

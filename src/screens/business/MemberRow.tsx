@@ -5,6 +5,7 @@ import { Avatar } from '../../components/ui/Avatar';
 import { IconTile } from '../../components/ui/IconTile';
 import { ListRow } from '../../components/ui/ListRow';
 import { StatusPill } from '../../components/ui/StatusPill';
+import { useIsNarrowLayout } from '../../theme/useIsNarrowLayout';
 import { formatDate } from '../../utils/dates';
 
 const ROLE_TONES = {
@@ -26,6 +27,7 @@ export function MemberRow({
   onPress,
 }: MemberRowProps) {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowLayout();
   const name = member.name ?? member.email;
   const rowProps = {
     subtitleVariant: 'caption',
@@ -37,7 +39,11 @@ export function MemberRow({
     return (
       <ListRow
         {...rowProps}
-        leading={<IconTile icon="mail-outline" tone="neutral" shape="circle" />}
+        leading={
+          !isNarrow && (
+            <IconTile icon="mail-outline" tone="neutral" shape="circle" />
+          )
+        }
         title={member.email}
         subtitle={t('business.members.invitedOn', {
           date: formatDate(member.invitedAt),
@@ -55,7 +61,9 @@ export function MemberRow({
   return (
     <ListRow
       {...rowProps}
-      leading={<Avatar name={name} isSolid={member.isCurrentUser} />}
+      leading={
+        !isNarrow && <Avatar name={name} isSolid={member.isCurrentUser} />
+      }
       title={
         member.isCurrentUser
           ? t('business.members.currentUser', { name })

@@ -6,6 +6,7 @@ import {
   useResendInvitation,
   useUpdateMember,
 } from '../../api/members';
+import { allowBreakBeforeDomain } from '../../components/accounts/accountTexts';
 import { BottomSheet } from '../../components/ui/BottomSheet';
 import { Button } from '../../components/ui/Button';
 import { ErrorAlert } from '../../components/ui/ErrorAlert';
@@ -33,7 +34,7 @@ export function MemberSheet({ member, onClose }: MemberSheetProps) {
     <BottomSheet
       isOpen
       onClose={onClose}
-      title={member.name ?? member.email}
+      title={member.name ?? allowBreakBeforeDomain(member.email)}
       subtitle={
         member.status === 'invited'
           ? t('business.members.invitedOn', {

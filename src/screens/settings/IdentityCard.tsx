@@ -1,6 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useProfile } from '../../api/profile';
+import { allowBreakBeforeDomain } from '../../components/accounts/accountTexts';
+import {
+  NAME_BLOCK_AVATAR_SIZE,
+  NameBlock,
+} from '../../components/accounts/NameBlock';
 import { RetryAlert } from '../../components/accounts/RetryAlert';
 import { AppText } from '../../components/ui/AppText';
 import { Avatar } from '../../components/ui/Avatar';
@@ -11,11 +16,10 @@ import { PlaceholderBlock } from '../../components/ui/LoadingPlaceholder';
 import { useActiveAccount } from '../../context/ActiveAccountContext';
 import { radii, spacing } from '../../theme/tokens';
 
-const AVATAR_SIZE = 56;
-
 export function IdentityCard() {
   const { t } = useTranslation();
   const { postboxEmail } = useActiveAccount();
+  const [localPart, domain] = postboxEmail.split('@');
 
   return (
     <Card style={styles.card}>
@@ -26,9 +30,22 @@ export function IdentityCard() {
           <AppText variant="caption" color="tertiary">
             {t('settings.postboxAddress')}
           </AppText>
-          <AppText variant="label" weight="semibold" selectable>
-            {postboxEmail}
-          </AppText>
+          <View accessible style={styles.address}>
+            <AppText
+              variant="label"
+              weight="semibold"
+              style={styles.addressPart}
+            >
+              {localPart}
+            </AppText>
+            <AppText
+              variant="label"
+              weight="semibold"
+              style={styles.addressPart}
+            >
+              @{domain}
+            </AppText>
+          </View>
         </View>
         <CopyButton
           value={postboxEmail}
@@ -44,25 +61,23 @@ function UserSummary() {
 
   if (profile) {
     return (
-      <View style={styles.userRow}>
-        <Avatar name={profile.name} size={AVATAR_SIZE} isSolid />
-        <View style={styles.texts}>
-          <AppText variant="heading">{profile.name}</AppText>
-          <AppText variant="label" color="tertiary">
-            {profile.email}
-          </AppText>
-        </View>
-      </View>
+      <NameBlock
+        avatar={
+          <Avatar name={profile.name} size={NAME_BLOCK_AVATAR_SIZE} isSolid />
+        }
+        name={profile.name}
+        detail={allowBreakBeforeDomain(profile.email)}
+      />
     );
   }
   if (error) {
     return <RetryAlert error={error} onRetry={refetch} />;
   }
   return (
-    <View style={styles.userRow}>
+    <View style={styles.placeholder}>
       <PlaceholderBlock
-        width={AVATAR_SIZE}
-        height={AVATAR_SIZE}
+        width={NAME_BLOCK_AVATAR_SIZE}
+        height={NAME_BLOCK_AVATAR_SIZE}
         radius={radii.full}
       />
       <PlaceholderBlock width="50%" height={20} />
@@ -71,17 +86,20 @@ function UserSummary() {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.sm, paddingBottom: spacing.sm },
-  userRow: {
+  card: { gap: spacing.row, paddingBottom: spacing.sm },
+  placeholder: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.row,
-    marginBottom: spacing.xs,
   },
   addressRow: {
     flexDirection: 'row',
     alignItems: 'center',
+    marginTop: -spacing.xs,
     marginRight: -spacing.sm,
   },
+  // A long address wraps before its domain.
+  address: { flexDirection: 'row', flexWrap: 'wrap' },
+  addressPart: { maxWidth: '100%' },
   texts: { flex: 1, gap: spacing.xxs },
 });

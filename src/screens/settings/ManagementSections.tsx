@@ -8,7 +8,10 @@ import { ListRow } from '../../components/ui/ListRow';
 import { Section } from '../../components/ui/Section';
 import { StatusPill } from '../../components/ui/StatusPill';
 import { useActiveAccount } from '../../context/ActiveAccountContext';
+import { useIsNarrowLayout } from '../../theme/useIsNarrowLayout';
 import { formatMoney } from '../../utils/money';
+
+const MAX_INLINE_BALANCE_LENGTH = 'CHF 9’999.99'.length;
 
 export function ManagementSections() {
   const { t } = useTranslation();
@@ -20,6 +23,9 @@ export function ManagementSections() {
   const expiredCount = bankAccounts.filter(
     ({ status }) => status === 'expired',
   ).length;
+  const balance = formatMoney(account.balanceChf, 'CHF');
+  const isBalanceBelowTitle =
+    useIsNarrowLayout() || balance.length > MAX_INLINE_BALANCE_LENGTH;
 
   return (
     <>
@@ -54,7 +60,9 @@ export function ManagementSections() {
           <ListRow
             icon="wallet-outline"
             title={t('settings.manage.transactionAccount')}
-            value={formatMoney(account.balanceChf, 'CHF')}
+            {...(isBalanceBelowTitle
+              ? { subtitle: balance }
+              : { value: balance })}
             onPress={() => navigation.navigate('TransactionAccount')}
           />
           <ListRow

@@ -4,6 +4,7 @@ import {
   useProfile,
   useUpdateNotifications,
 } from '../../api/profile';
+import { allowBreakBeforeDomain } from '../../components/accounts/accountTexts';
 import { AppBar } from '../../components/ui/AppBar';
 import { AppText } from '../../components/ui/AppText';
 import { Footnote } from '../../components/ui/Footnote';
@@ -36,7 +37,9 @@ export function NotificationsScreen() {
         {profile => (
           <ScrollContent>
             <AppText color="secondary">
-              {t('settings.notifications.intro', { email: profile.email })}
+              {t('settings.notifications.intro', {
+                email: allowBreakBeforeDomain(profile.email),
+              })}
             </AppText>
             <ListGroup>
               {NOTIFICATIONS.map(({ kind, icon }) => (

@@ -1,6 +1,9 @@
 import type { TFunction } from 'i18next';
 import type { Account } from '../../api/accounts';
 
+const LEGAL_FORM_SUFFIX = / (AG|SA|GmbH|Sàrl|Sagl)$/i;
+const ZERO_WIDTH_SPACE = '\u200B';
+
 /** Returns the subtitle of an account in a list: "Private · Starter" or "Business · Admin". */
 export function describeAccount(
   { type, plan, role }: Account,
@@ -9,4 +12,13 @@ export function describeAccount(
   const detail =
     type === 'private' ? t(`common.plans.${plan}`) : t(`common.roles.${role}`);
   return `${t(`accounts.types.${type}`)} · ${detail}`;
+}
+
+export function removeLegalForm(businessName: string): string {
+  return businessName.replace(LEGAL_FORM_SUFFIX, '');
+}
+
+/** Lets `email` wrap before its domain. The result is for display only, never for copying. */
+export function allowBreakBeforeDomain(email: string): string {
+  return email.replace('@', `${ZERO_WIDTH_SPACE}@`);
 }
