@@ -43,8 +43,12 @@ test('segments, statuses and warnings', async ({
   await clickButton(t('common.back'));
 
   await clickTab(t('invoices.segments.paid'));
-  await captureWithText('invoices-paid', '88.20');
-  await captureInvoice(/88\.20/, 'paid', t('invoices.timeline.confirmedByYou'));
+  await captureWithText('invoices-paid', '111.00');
+  await captureInvoice(
+    /111\.00/,
+    'paid',
+    t('invoices.timeline.confirmedByYou'),
+  );
 
   await clickTab(t('invoices.segments.failed'));
   await captureWithText('invoices-failed', '2’450.00');

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Invoice } from '../../api/invoices';
 import { spacing } from '../../theme/tokens';
 import { useHasLargeText } from '../../theme/useHasLargeText';
+import { useIsNarrowLayout } from '../../theme/useIsNarrowLayout';
 import { formatDate } from '../../utils/dates';
 import { AppText } from '../ui/AppText';
 import { Avatar } from '../ui/Avatar';
@@ -25,6 +26,7 @@ function InvoiceRow({ invoice }: { invoice: Invoice }) {
   const { t } = useTranslation();
   const openInvoice = useOpenInvoice();
   const hasLargeText = useHasLargeText();
+  const isNarrow = useIsNarrowLayout();
   const creditorName = getCreditorName(invoice, t);
   const dateText = invoice.statusDate
     ? formatDate(invoice.statusDate)
@@ -52,7 +54,7 @@ function InvoiceRow({ invoice }: { invoice: Invoice }) {
       onPress={() => openInvoice(invoice.id)}
       style={styles.card}
     >
-      <Avatar name={creditorName} shape="square" />
+      {!isNarrow && <Avatar name={creditorName} shape="square" />}
       <View style={styles.lines}>
         <View style={!hasLargeText && styles.line}>
           <AppText weight="semibold" numberOfLines={1} style={styles.truncated}>

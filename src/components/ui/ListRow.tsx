@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type AccessibilityProps } from 'react-native';
 
 import { spacing } from '../../theme/tokens';
+import { useHasLargeText } from '../../theme/useHasLargeText';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { RowText, type RowTextProps } from './RowText';
@@ -41,9 +42,11 @@ export function ListRow({
   disabled,
   ...accessibilityProps
 }: ListRowProps) {
+  const hasLargeText = useHasLargeText();
   const contentStyle = [
     styles.content,
     Boolean(subtitle || leading) && styles.tall,
+    hasLargeText && styles.wrapping,
   ];
   const content = (
     <>
@@ -55,6 +58,7 @@ export function ListRow({
         subtitle={subtitle}
         subtitleVariant={subtitleVariant}
         numberOfLines={numberOfLines}
+        style={hasLargeText && styles.wideText}
       />
       {value ? (
         <AppText
@@ -108,6 +112,13 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   tall: { minHeight: 62 },
+  // A wide value or pill moves to a second line instead of squeezing the title.
+  wrapping: {
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    justifyContent: 'flex-end',
+  },
+  wideText: { minWidth: '50%' },
   value: { maxWidth: '50%' },
   chevron: { marginLeft: -spacing.xs },
   action: { marginLeft: -spacing.sm, paddingRight: spacing.row },

@@ -78,7 +78,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
   },
-  inlineValue: { flex: 1, textAlign: 'right' },
+  inlineValue: { flex: 1, minWidth: 0, textAlign: 'right' },
   stacked: { minHeight: 52, justifyContent: 'center' },
   trailing: { marginLeft: -spacing.md, paddingRight: spacing.xs },
 });

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { TextColor } from '../../theme/themes';
 import type { FontWeight } from '../../theme/tokens';
@@ -12,6 +12,7 @@ export type RowTextProps = {
   subtitleVariant?: 'label' | 'caption';
   subtitleColor?: TextColor;
   numberOfLines?: number;
+  style?: StyleProp<ViewStyle>;
 };
 
 /** Joins the texts of a row to its accessible name. */
@@ -28,9 +29,10 @@ export function RowText({
   subtitleVariant = 'label',
   subtitleColor = 'tertiary',
   numberOfLines,
+  style,
 }: RowTextProps) {
   return (
-    <View style={styles.column}>
+    <View style={[styles.column, style]}>
       <AppText
         weight={titleWeight}
         color={titleColor}

@@ -95,10 +95,7 @@ export function BankConsentScreen({
             badge={{ icon: 'business-outline', tone: 'accent' }}
             title={t('banking.consent.pending')}
           >
-            <ActivityIndicator
-              aria-label={t('ui.loading')}
-              color={colors.accentGraphic}
-            />
+            <ActivityIndicator aria-hidden color={colors.accentGraphic} />
           </StateMessage>
         )}
       </ScrollContent>

@@ -1,6 +1,5 @@
 import type { Movement } from '../../api/transactionAccount';
-
-const ISO_MONTH_LENGTH = 'yyyy-MM'.length;
+import { getMonthKey } from '../../utils/dates';
 
 export type GroupedMovement = {
   movement: Movement;
@@ -12,9 +11,7 @@ export type GroupedMovement = {
 export function groupMovementsByMonth(
   movements: Movement[],
 ): GroupedMovement[] {
-  const months = movements.map(movement =>
-    movement.date.slice(0, ISO_MONTH_LENGTH),
-  );
+  const months = movements.map(movement => getMonthKey(movement.date));
   return movements.map((movement, index) => ({
     movement,
     isFirstInMonth: months[index] !== months[index - 1],

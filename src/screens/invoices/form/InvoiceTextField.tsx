@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { TextInputProps } from 'react-native';
 
 import type { Invoice } from '../../../api/invoices';
+import { createNextKeyProps } from '../../../components/accounts/inputProps';
 import { FormTextField } from '../../../components/ui/FormFields';
 import {
   toFormValues,
@@ -57,9 +58,8 @@ export function InvoiceTextField({
       warning={warning}
       autoComplete="off"
       autoCorrect={false}
-      returnKeyType={nextName ? 'next' : 'done'}
-      submitBehavior={nextName ? 'submit' : 'blurAndSubmit'}
-      onSubmitEditing={() => nextName && setFocus(nextName)}
+      returnKeyType="done"
+      {...(nextName && createNextKeyProps(() => setFocus(nextName)))}
       {...fieldProps}
     />
   );

@@ -2,6 +2,7 @@ import i18next from 'i18next';
 import { z } from 'zod';
 
 import type { InvoiceDetail } from '../../../api/invoices';
+import { requiredTextSchema } from '../../../components/documents/inputLimits';
 import { translateFieldError } from '../../../i18n/errorMessages';
 import type { TranslationKey } from '../../../i18n/types';
 import { createValidationMessage } from '../../../i18n/validationMessage';
@@ -15,17 +16,14 @@ import {
 
 const MAX_AMOUNT_CENTS = 99_999_999;
 
-const requiredMessage = createValidationMessage('errors.fields.required');
-const requiredText = z.string().trim().min(1, requiredMessage);
-
 const fieldsSchema = z.object({
-  creditorName: requiredText,
-  iban: requiredText.refine(
+  creditorName: requiredTextSchema,
+  iban: requiredTextSchema.refine(
     isValidIban,
     createValidationMessage('errors.fields.invalid_iban'),
   ),
   reference: z.string(),
-  amount: requiredText,
+  amount: requiredTextSchema,
   currency: z
     .enum(['CHF', 'EUR', ''])
     .refine(
@@ -42,8 +40,8 @@ const fieldsSchema = z.object({
   creditorStreet: z.string(),
   creditorBuildingNumber: z.string(),
   creditorPostalCode: z.string(),
-  creditorTown: requiredText,
-  creditorCountry: requiredText,
+  creditorTown: requiredTextSchema,
+  creditorCountry: requiredTextSchema,
 });
 
 export const INVOICE_FIELD_NAMES = fieldsSchema.keyof().options;

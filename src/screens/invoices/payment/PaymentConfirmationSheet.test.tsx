@@ -163,7 +163,16 @@ it('reports a failure that arrives after it was closed', async () => {
 
   await act(async () => rejectRequest(new ApiError('timeout')));
 
-  expect(
-    await screen.findByText(/taking too long to answer/),
-  ).toBeOnTheScreen();
+  expect(await screen.findByText(/payment may be scheduled/)).toBeOnTheScreen();
+});
+
+it('does not claim that nothing was paid after the connection dropped', async () => {
+  const { server, services } = await openConfirmation();
+  server.disconnect('post', PAYMENTS_PATH);
+  await pressButton('Confirm and pay');
+  act(() => services.connectivity.setConnected(false));
+
+  await pressButton('Confirm and pay');
+
+  expect(await screen.findByText(/payment may be scheduled/)).toBeOnTheScreen();
 });

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { isRetryable } from '../../../api/retryableErrors';
 import {
   describeAmount,
   describeSource,
@@ -11,7 +10,6 @@ import { AppText } from '../../../components/ui/AppText';
 import { Avatar } from '../../../components/ui/Avatar';
 import { BottomSheet } from '../../../components/ui/BottomSheet';
 import { Button } from '../../../components/ui/Button';
-import { ErrorAlert } from '../../../components/ui/ErrorAlert';
 import { Footnote } from '../../../components/ui/Footnote';
 import { InlineAlert } from '../../../components/ui/InlineAlert';
 import { ListGroup } from '../../../components/ui/ListGroup';
@@ -34,7 +32,7 @@ export function PaymentConfirmationSheet({
 }: PaymentConfirmationSheetProps) {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { submitPayment, isPending, error } = usePaymentSubmission(order);
+  const { submitPayment, isPending, failure } = usePaymentSubmission(order);
   const { invoice, bankAccount, request } = order;
   const creditorName = getCreditorName(invoice, t);
   const properties = [
@@ -74,23 +72,17 @@ export function PaymentConfirmationSheet({
           <PropertyRow key={property.label} layout="stacked" {...property} />
         ))}
       </ListGroup>
-      {error === null && (
-        <Footnote text={t('invoices.confirmation.cancellable')} />
-      )}
-      {error?.code === 'timeout' ? (
-        <InlineAlert
-          tone="danger"
-          message={t('invoices.confirmation.timeout')}
-        />
+      {failure ? (
+        <InlineAlert tone="danger" message={failure.message} />
       ) : (
-        <ErrorAlert error={error} />
+        <Footnote text={t('invoices.confirmation.cancellable')} />
       )}
       <View style={styles.buttons}>
         <Button
           icon="lock-closed"
           label={t('invoices.confirmation.confirm')}
           isPending={isPending}
-          disabled={error !== null && !isRetryable(error)}
+          disabled={failure?.canRetry === false}
           onPress={submitPayment}
         />
         <Button variant="text" label={t('common.back')} onPress={onClose} />

@@ -5,9 +5,9 @@ import { StyleSheet } from 'react-native';
 
 import { useBankAccounts } from '../../../api/bankAccounts';
 import type { Invoice } from '../../../api/invoices';
+import { RetryAlert } from '../../../components/accounts/RetryAlert';
 import { useCanManageBanks } from '../../../components/invoices/useCanManageBanks';
 import { IconTile } from '../../../components/ui/IconTile';
-import { InlineAlert } from '../../../components/ui/InlineAlert';
 import {
   LoadingPlaceholder,
   PlaceholderBlock,
@@ -41,6 +41,7 @@ export function PaymentSourcePicker({
     data: bankAccounts,
     isPending,
     isLoadingError,
+    error,
     refetch,
   } = useBankAccounts();
   const [isExpanded, setIsExpanded] = useState(false);
@@ -69,13 +70,7 @@ export function PaymentSourcePicker({
           <PlaceholderBlock height={66} radius={radii.md} />
         </LoadingPlaceholder>
       )}
-      {isLoadingError && (
-        <InlineAlert
-          tone="warning"
-          message={t('invoices.source.loadFailed')}
-          action={{ label: t('common.tryAgain'), onPress: refetch }}
-        />
-      )}
+      {isLoadingError && <RetryAlert error={error} onRetry={refetch} />}
       {bankAccounts
         ?.filter(bankAccount => isVisible(bankAccount.id))
         .map(bankAccount =>

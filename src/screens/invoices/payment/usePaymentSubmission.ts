@@ -1,12 +1,18 @@
-import { useEffect, useRef } from 'react';
+import { onlineManager } from '@tanstack/react-query';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { ApiError } from '../../../api/ApiError';
 import { usePayInvoice } from '../../../api/payments';
+import { isRetryable } from '../../../api/retryableErrors';
 import { getPayLabel } from '../../../components/invoices/invoiceTexts';
 import { useToast } from '../../../components/ui/ToastProvider';
 import { useServices } from '../../../context/ServicesContext';
 import { useDeviceAction } from '../../../hooks/useDeviceAction';
+import { translateError } from '../../../i18n/errorMessages';
 import type { PaymentOrder } from './paymentOrder';
+
+type Failure = { message: string; canRetry: boolean };
 
 /** Sends `order` once the user has passed biometrics or the device passcode. */
 export function usePaymentSubmission({ invoice, request }: PaymentOrder) {
@@ -14,6 +20,8 @@ export function usePaymentSubmission({ invoice, request }: PaymentOrder) {
   const { showToast, showErrorToast } = useToast();
   const { deviceAuthentication } = useServices();
   const payment = usePayInvoice(invoice.id);
+  const [failure, setFailure] = useState<Failure | null>(null);
+  const hasSentRequestRef = useRef(false);
   const isSheetOpenRef = useRef(false);
 
   useEffect(() => {
@@ -23,10 +31,17 @@ export function usePaymentSubmission({ invoice, request }: PaymentOrder) {
     };
   }, []);
 
-  // The sheet shows the error itself, unless the user has closed it during the request.
-  function reportFailure(error: unknown) {
-    if (!isSheetOpenRef.current) {
-      showErrorToast(error);
+  function reportFailure(error: ApiError) {
+    const canRetry = isRetryable(error);
+    // Once a request has left the phone, "You're offline" would wrongly imply that nothing was paid.
+    const isOutcomeUnknown = canRetry && hasSentRequestRef.current;
+    const message = isOutcomeUnknown
+      ? t('invoices.confirmation.outcomeUnknown')
+      : translateError(error);
+    if (isSheetOpenRef.current) {
+      setFailure({ message, canRetry });
+    } else {
+      showErrorToast(message);
     }
   }
 
@@ -36,15 +51,12 @@ export function usePaymentSubmission({ invoice, request }: PaymentOrder) {
       cancelLabel: t('common.cancel'),
     });
     if (isAuthenticated) {
+      hasSentRequestRef.current ||= onlineManager.isOnline();
       await payment
         .mutateAsync(request)
         .then(() => showToast(t('invoices.confirmation.done')), reportFailure);
     }
   }, t('invoices.confirmation.authenticationFailed'));
 
-  return {
-    submitPayment: runAction,
-    isPending,
-    error: payment.error,
-  };
+  return { submitPayment: runAction, isPending, failure };
 }
