@@ -65,7 +65,10 @@ def build_logging_config() -> dict[str, object]:
         "formatters": {"json": formatter},
         "handlers": {"stderr": handler},
         "root": {"level": "INFO", "handlers": ["stderr"]},
-        "loggers": {name: {"level": "CRITICAL"} for name in SILENCED_LOGGERS},
+        "loggers": {
+            "gunicorn.error": {"handlers": [], "propagate": True},
+            **{name: {"level": "CRITICAL"} for name in SILENCED_LOGGERS},
+        },
     }
 
 
