@@ -87,6 +87,11 @@ export function formatShortTimestamp(timestamp: string): string {
     : formatDate(date);
 }
 
+/** Returns the year and month of `isoDate`, such as "2027-01". */
+export function getMonthKey(isoDate: string): string {
+  return isoDate.slice(0, 'yyyy-MM'.length);
+}
+
 export function getYear(isoDate: string): number {
   return parseISO(isoDate).getFullYear();
 }

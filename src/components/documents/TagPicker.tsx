@@ -1,14 +1,8 @@
-import {
-  useRef,
-  useState,
-  type Dispatch,
-  type ReactNode,
-  type SetStateAction,
-} from 'react';
+import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 
-import { useCreateTag, type TagReference } from '../../api/tags';
+import type { TagReference } from '../../api/tags';
 import { Chip } from '../ui/Chip';
 import { ChipGroup } from '../ui/ChipGroup';
 import { ErrorAlert } from '../ui/ErrorAlert';
@@ -16,49 +10,28 @@ import { SearchField } from '../ui/SearchField';
 import { Section } from '../ui/Section';
 import { containsTag, excludeTags } from './documentChanges';
 import { MAX_TAG_NAME_LENGTH } from './inputLimits';
-import { findTagByName, useMatchingTags } from './tagSearch';
+import type { TagSelection } from './useTagSelection';
 
 /** Further tags are reached through the search field. */
 const MAX_VISIBLE_TAGS = 12;
 
 type TagPickerProps = {
-  selectedTags: TagReference[];
+  selection: TagSelection;
   suggestedTags: TagReference[];
-  onChange: Dispatch<SetStateAction<TagReference[]>>;
 };
 
-export function TagPicker({
-  selectedTags,
-  suggestedTags,
-  onChange,
-}: TagPickerProps) {
+export function TagPicker({ selection, suggestedTags }: TagPickerProps) {
   const { t } = useTranslation();
   const inputRef = useRef<TextInput>(null);
-  const [query, setQuery] = useState('');
-  const matchingTags = useMatchingTags(query);
-  const createTag = useCreateTag();
+  const { selectedTags, query, matchingTags, hasExactMatch } = selection;
+  const selectTypedName = () => selection.selectTypedName();
 
   const typedName = query.trim();
-  const exactMatch = findTagByName(matchingTags, typedName);
   const suggestions = typedName ? [] : excludeTags(suggestedTags, selectedTags);
   const otherTags = excludeTags(matchingTags, [
     ...selectedTags,
     ...suggestions,
   ]).slice(0, MAX_VISIBLE_TAGS);
-
-  function selectTag({ id, name }: TagReference) {
-    onChange(tags => [...tags, ...excludeTags([{ id, name }], tags)]);
-    // The user may have typed on while the tag was being created.
-    setQuery(currentQuery => (currentQuery === query ? '' : currentQuery));
-  }
-
-  function selectTypedName() {
-    if (exactMatch) {
-      selectTag(exactMatch);
-    } else if (typedName) {
-      createTag.mutate(typedName, { onSuccess: selectTag });
-    }
-  }
 
   function renderChip(tag: TagReference) {
     const isSelected = containsTag(selectedTags, tag);
@@ -68,9 +41,7 @@ export function TagPicker({
         label={tag.name}
         isSelected={isSelected}
         onPress={() =>
-          isSelected
-            ? onChange(excludeTags(selectedTags, [tag]))
-            : selectTag(tag)
+          isSelected ? selection.deselectTag(tag) : selection.selectTag(tag)
         }
       />
     );
@@ -81,14 +52,14 @@ export function TagPicker({
       <SearchField
         ref={inputRef}
         value={query}
-        onChangeText={setQuery}
+        onChangeText={selection.setQuery}
         placeholder={t('postbox.tagSheet.search')}
         maxLength={MAX_TAG_NAME_LENGTH}
         autoCapitalize="sentences"
         returnKeyType="done"
         onSubmitEditing={selectTypedName}
       />
-      <ErrorAlert error={createTag.error} />
+      <ErrorAlert error={selection.creationError} />
       {selectedTags.length > 0 && (
         <ChipSection title={t('postbox.tagSheet.selected')}>
           {selectedTags.map(renderChip)}
@@ -99,10 +70,10 @@ export function TagPicker({
           {suggestions.map(renderChip)}
         </ChipSection>
       )}
-      {(otherTags.length > 0 || !exactMatch) && (
+      {(otherTags.length > 0 || !hasExactMatch) && (
         <ChipSection title={t('postbox.tagSheet.yourTags')}>
           {otherTags.map(renderChip)}
-          {!exactMatch && (
+          {!hasExactMatch && (
             <Chip
               variant="tinted"
               icon="add"

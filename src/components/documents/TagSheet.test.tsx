@@ -84,3 +84,24 @@ it('archives with the added tags', async () => {
     }),
   );
 });
+
+it('archives with a typed name that was not confirmed', async () => {
+  const { server } = await renderTagSheet('Receipts');
+  server.respond('post', '/tags', buildTag('Receipts'));
+
+  await pressButton('Archive with 2 tags');
+
+  await waitFor(() =>
+    expect(server.getRequests('patch', '/documents')[0]?.body).toMatchObject({
+      changes: [{ addTagIds: ['receipts'] }],
+    }),
+  );
+});
+
+it('asks before a typed name is discarded', async () => {
+  await renderTagSheet('Receipts');
+
+  await pressButton('Close');
+
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});

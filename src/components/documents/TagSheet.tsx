@@ -4,12 +4,14 @@ import { StyleSheet, View } from 'react-native';
 
 import type { DocumentSummary } from '../../api/documents';
 import type { TagReference } from '../../api/tags';
+import { useSheetDiscardGuard } from '../../hooks/useSheetDiscardGuard';
 import { spacing } from '../../theme/tokens';
 import { BottomSheet, type SheetProps } from '../ui/BottomSheet';
 import { Button } from '../ui/Button';
 import { diffTags, findCommonTags } from './documentChanges';
 import { TagPicker } from './TagPicker';
 import { useDocumentActions } from './useDocumentActions';
+import { useTagSelection } from './useTagSelection';
 
 type TagSheetProps = SheetProps & {
   /** `archive` also moves the documents to the archive. */
@@ -49,8 +51,12 @@ function TagForm({
   const { t } = useTranslation();
   const { changeDocuments } = useDocumentActions();
   const [initialTags] = useState(() => findCommonTags(documents));
-  const [selectedTags, setSelectedTags] = useState(initialTags);
-  const hasSelection = selectedTags.length > 0;
+  const selection = useTagSelection(initialTags);
+  const hasSelection = selection.tagCount > 0;
+  const submitSelection = () => selection.selectTypedName(submitTags);
+  useSheetDiscardGuard(
+    selection.query.trim() !== '' || selection.selectedTags !== initialTags,
+  );
 
   function submitTags(tags: TagReference[]) {
     onClose();
@@ -63,15 +69,12 @@ function TagForm({
 
   return (
     <>
-      <TagPicker
-        selectedTags={selectedTags}
-        suggestedTags={suggestedTags}
-        onChange={setSelectedTags}
-      />
+      <TagPicker selection={selection} suggestedTags={suggestedTags} />
       {mode === 'edit' ? (
         <Button
           label={t('common.save')}
-          onPress={() => submitTags(selectedTags)}
+          isPending={selection.isCreating}
+          onPress={submitSelection}
         />
       ) : (
         <View style={styles.buttons}>
@@ -79,9 +82,10 @@ function TagForm({
             <Button
               icon="archive-outline"
               label={t('postbox.tagSheet.archiveWithTags', {
-                count: selectedTags.length,
+                count: selection.tagCount,
               })}
-              onPress={() => submitTags(selectedTags)}
+              isPending={selection.isCreating}
+              onPress={submitSelection}
             />
           )}
           <Button

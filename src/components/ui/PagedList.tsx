@@ -50,10 +50,9 @@ function NextPageFooter({ isFetching, onLoad }: NextPageFooterProps) {
   return (
     <View style={styles.footer}>
       {isFetching ? (
-        <ActivityIndicator
-          aria-label={t('ui.loading')}
-          color={colors.foregroundTertiary}
-        />
+        <View accessible role="progressbar" aria-label={t('ui.loading')}>
+          <ActivityIndicator aria-hidden color={colors.foregroundTertiary} />
+        </View>
       ) : (
         <Button variant="text" label={t('ui.loadMore')} onPress={onLoad} />
       )}

@@ -26,6 +26,7 @@ import {
   type SheetContent,
 } from './sheetContexts';
 import { SheetHeader } from './SheetHeader';
+import { useToast } from './ToastProvider';
 
 const MAX_HEIGHT_RATIO = 0.9;
 const SLIDE_ANIMATION = { duration: 250 };
@@ -54,6 +55,7 @@ export function SheetFrame({
   const { height: windowHeight } = useWindowDimensions();
   const isMotionReduced = useReducedMotion();
   const { confirmDiscard } = useSheetHost();
+  const { hideToast } = useToast();
   const [hasUnsavedChanges, setHasUnsavedChanges] = useState(false);
   const sheetRef = useRef<DraggableSheet>(null);
   // The index runs from -1 (closed) to 0 (open).
@@ -86,6 +88,8 @@ export function SheetFrame({
 
   useAnnouncement(title);
   useHardwareBack(isOnTop, requestClose);
+  // An earlier toast would cover the sheet's buttons.
+  useLayoutEffect(() => hideToast(), [hideToast]);
   useLayoutEffect(() => Keyboard.dismiss(), [isOpen]);
   useEffect(() => {
     if (!isOpen) {

@@ -11,17 +11,16 @@ import { spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Icon } from './Icon';
+import type { LabeledAction } from './TextLink';
 
 const VISIBLE_DURATION_MS = 4000;
 const TAB_BAR_HEIGHT = 56;
-
-export type ToastAction = { label: string; onPress: () => void };
 
 export type ToastContent = {
   /** A text, or an error whose translated message is shown. */
   message: unknown;
   isError?: boolean;
-  action?: ToastAction;
+  action?: LabeledAction;
 };
 
 type ToastProps = {

@@ -7,12 +7,14 @@ import {
   type ReactNode,
 } from 'react';
 
-import { Toast, type ToastAction, type ToastContent } from './Toast';
+import type { LabeledAction } from './TextLink';
+import { Toast, type ToastContent } from './Toast';
 
 type ToastControls = {
-  showToast: (message: string, action?: ToastAction) => void;
+  showToast: (message: string, action?: LabeledAction) => void;
   /** Shows `error` itself if it is a string, and otherwise its translated message. */
   showErrorToast: (error: unknown) => void;
+  hideToast: () => void;
   /** Keeps toasts above a bottom bar of `height` until the returned function is called. */
   registerBottomBar: (height: number) => () => void;
 };
@@ -29,13 +31,14 @@ export function ToastProvider({ children }: { children: ReactNode }) {
     () => ({
       showToast: (message, action) => setContent({ message, action }),
       showErrorToast: error => setContent({ message: error, isError: true }),
+      hideToast,
       registerBottomBar: height => {
         const bar = { height };
         setBottomBars(bars => [...bars, bar]);
         return () => setBottomBars(bars => bars.filter(other => other !== bar));
       },
     }),
-    [],
+    [hideToast],
   );
 
   return (

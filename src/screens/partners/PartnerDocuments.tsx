@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { DocumentSummary } from '../../api/documents';
 import type { Partner } from '../../api/partners';
 import { usePartnerDocuments } from '../../api/search';
+import { RetryAlert } from '../../components/accounts/RetryAlert';
 import { DocumentCard } from '../../components/documents/DocumentCard';
 import { DOCUMENT_ROW_HEIGHT } from '../../components/documents/DocumentListItem';
 import { joinDetails } from '../../components/documents/documentStatus';
@@ -16,7 +17,6 @@ import {
 } from '../../components/ui/LoadingPlaceholder';
 import { PagedList } from '../../components/ui/PagedList';
 import { SectionHeader } from '../../components/ui/SectionHeader';
-import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { radii, spacing } from '../../theme/tokens';
 import { formatDate } from '../../utils/dates';
 import { PartnerProfile } from './PartnerProfile';
@@ -63,16 +63,9 @@ function EmptyListState({
   query: ReturnType<typeof usePartnerDocuments>;
 }) {
   const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
 
   if (query.error) {
-    return (
-      <InlineAlert
-        tone="warning"
-        message={getErrorMessage(query.error)}
-        action={{ label: t('common.tryAgain'), onPress: query.refetch }}
-      />
-    );
+    return <RetryAlert error={query.error} onRetry={query.refetch} />;
   }
   if (query.isPending) {
     return (

@@ -3,7 +3,12 @@ import { parseISO } from 'date-fns/parseISO';
 import type { TFunction } from 'i18next';
 
 import type { DocumentSummary } from '../../api/documents';
-import { addCalendarDays, formatMonth, toZurichDate } from '../../utils/dates';
+import {
+  addCalendarDays,
+  formatMonth,
+  getMonthKey,
+  toZurichDate,
+} from '../../utils/dates';
 
 export type PostboxEntry =
   | { type: 'header'; key: string; title: string }
@@ -56,8 +61,4 @@ function findRelativeGroup(date: string, today: string) {
     return 'thisWeek';
   }
   return getMonthKey(date) === getMonthKey(today) ? 'thisMonth' : null;
-}
-
-function getMonthKey(isoDate: string): string {
-  return isoDate.slice(0, 'yyyy-MM'.length);
 }

@@ -9,6 +9,7 @@ import {
 import { ListGroup } from '../../../components/ui/ListGroup';
 import { PropertyRow } from '../../../components/ui/PropertyRow';
 import { Section } from '../../../components/ui/Section';
+import { getExtension } from '../../../services/filePaths';
 import { formatDateTime } from '../../../utils/dates';
 import { formatFileSize } from '../../../utils/fileSize';
 import type { DetailSheetName } from './DetailSheets';
@@ -26,7 +27,7 @@ export function PropertySection({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { senderPartnerId: partnerId, archivedAt, assignee } = document;
-  const fileType = /\.(\w+)$/.exec(document.fileName)?.[1]?.toUpperCase();
+  const fileType = getExtension(document.fileName).slice(1).toUpperCase();
   const chooseSender = onOpenSheet && (() => onOpenSheet('partner'));
 
   return (
