@@ -14,8 +14,8 @@ export function PostboxAddressCard() {
   const { t } = useTranslation();
   const { postboxEmail } = useActiveAccount();
   const copyToClipboard = useCopyToClipboard();
-  const isCompact =
-    useIsNarrowLayout() || postboxEmail.length > LONG_ADDRESS_LENGTH;
+  const isNarrow = useIsNarrowLayout();
+  const isCompact = isNarrow || postboxEmail.length > LONG_ADDRESS_LENGTH;
 
   return (
     <Card style={styles.card}>
@@ -31,9 +31,8 @@ export function PostboxAddressCard() {
         variant={isCompact ? 'label' : 'body'}
         weight="semibold"
         align="center"
-        selectable
       >
-        {postboxEmail}
+        {isNarrow ? postboxEmail.replace('@', '\n@') : postboxEmail}
       </AppText>
       <Button
         label={t('accounts.postboxAddress.copy')}

@@ -4,7 +4,6 @@ import {
   useProfile,
   useUpdateNotifications,
 } from '../../api/profile';
-import { allowBreakBeforeDomain } from '../../components/accounts/accountTexts';
 import { AppBar } from '../../components/ui/AppBar';
 import { AppText } from '../../components/ui/AppText';
 import { Footnote } from '../../components/ui/Footnote';
@@ -38,7 +37,7 @@ export function NotificationsScreen() {
           <ScrollContent>
             <AppText color="secondary">
               {t('settings.notifications.intro', {
-                email: allowBreakBeforeDomain(profile.email),
+                email: profile.email,
               })}
             </AppText>
             <ListGroup>
