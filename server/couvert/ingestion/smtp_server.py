@@ -1,36 +1,31 @@
 """The SMTP listener that receives the postboxes' mail."""
 
+import asyncio
 import signal
 import ssl
 from collections.abc import Iterator
 from contextlib import contextmanager
+from functools import cached_property
 from threading import Event
 
 from aiosmtpd.controller import Controller
-from aiosmtpd.smtp import SMTP
 from flask import Flask
 
 from couvert.core.config import SmtpSettings, get_settings
-from couvert.extraction.errors import InputRefusedError, RefusalReason
 from couvert.extraction.limits import MAX_MESSAGE_BYTES
-from couvert.ingestion.smtp_handler import PostboxHandler, format_refusal
-
-_MESSAGE_TOO_LARGE = format_refusal(InputRefusedError(RefusalReason.MESSAGE_TOO_LARGE))
-
-
-class _PostboxProtocol(SMTP):
-    # Real senders exceed the 1,000 bytes of RFC 5321, for example with unwrapped HTML or base64.
-    line_length_limit = MAX_MESSAGE_BYTES
-
-    async def push(self, status: str | bytes) -> None:
-        """Send a reply. aiosmtpd's own replies about the message size do not name the limit."""
-        reply = status.decode() if isinstance(status, bytes) else status
-        await super().push(_MESSAGE_TOO_LARGE if reply.startswith("552 Error") else reply)
+from couvert.ingestion.smtp_handler import PostboxHandler
+from couvert.ingestion.smtp_protocol import MAX_CONCURRENT_LARGE_MESSAGES, PostboxProtocol
 
 
 class _PostboxController(Controller):
-    def factory(self) -> SMTP:
-        return _PostboxProtocol(self.handler, **self.SMTP_kwargs)
+    @cached_property
+    def _large_message_semaphore(self) -> asyncio.Semaphore:
+        return asyncio.Semaphore(MAX_CONCURRENT_LARGE_MESSAGES)
+
+    def factory(self) -> PostboxProtocol:
+        protocol = PostboxProtocol(self.handler, **self.SMTP_kwargs)
+        protocol.large_message_semaphore = self._large_message_semaphore
+        return protocol
 
 
 @contextmanager

@@ -1,5 +1,7 @@
 import smtplib
 import ssl
+from concurrent.futures import ThreadPoolExecutor, wait
+from threading import Event, Semaphore
 
 import pytest
 import time_machine
@@ -7,6 +9,7 @@ import trustme
 
 from couvert.core.config import SmtpSettings
 from couvert.core.database import CallbackSession
+from couvert.ingestion import smtp_handler
 from couvert.ingestion.smtp_server import start_smtp_server
 from dev.deployment.processes import find_free_port
 from tests.factories.accounts import create_account, create_business_account, create_client
@@ -17,6 +20,7 @@ from tests.support.tasks import run_queued_tasks
 HOST = "127.0.0.1"
 SENDER = "service@firnova.example"
 CERTIFICATE_AUTHORITY = trustme.CA()
+LARGE_MESSAGE = create_message({"log.txt": b"x" * 4_000_000})
 
 
 @pytest.fixture(scope="module")
@@ -48,6 +52,44 @@ def send_message(smtp, recipient, raw_message):
     return smtp.data(raw_message)
 
 
+def start_tls(smtp):
+    context = ssl.create_default_context()
+    CERTIFICATE_AUTHORITY.configure_trust(context)
+    smtp.starttls(context=context)
+
+
+@pytest.fixture
+def start_delivery(smtp_port, account):
+    """Yield a function that sends a message on its own connection and returns a future."""
+
+    def deliver_message(raw_message):
+        with smtplib.SMTP(HOST, smtp_port, local_hostname="localhost", timeout=30) as smtp:
+            start_tls(smtp)
+            smtp.ehlo()
+            return send_message(smtp, account.postbox_email, raw_message)[0]
+
+    with ThreadPoolExecutor() as executor:
+        yield lambda raw_message: executor.submit(deliver_message, raw_message)
+
+
+@pytest.fixture
+def finish_large_deliveries(start_delivery, monkeypatch):
+    """Block two large deliveries in the handler, and yield the function that unblocks them."""
+    has_started, may_finish, blocking_count = Semaphore(0), Event(), Semaphore(2)
+
+    def block_first_deliveries(_account_id, _raw_message):
+        if blocking_count.acquire(blocking=False):
+            has_started.release()
+            may_finish.wait(timeout=30)
+
+    monkeypatch.setattr(smtp_handler, "deliver_message", block_first_deliveries)
+    for _ in range(2):
+        start_delivery(LARGE_MESSAGE)
+        assert has_started.acquire(timeout=30)
+    yield may_finish.set
+    may_finish.set()
+
+
 def test_message_is_routed_by_the_envelope_recipient_in_any_case(smtp, account, client):
     code, _ = send_message(smtp, account.postbox_email.upper(), create_message())
 
@@ -56,9 +98,7 @@ def test_message_is_routed_by_the_envelope_recipient_in_any_case(smtp, account, 
 
 
 def test_message_is_received_over_starttls(smtp, account, client):
-    context = ssl.create_default_context()
-    CERTIFICATE_AUTHORITY.configure_trust(context)
-    smtp.starttls(context=context)
+    start_tls(smtp)
 
     smtp.sendmail(SENDER, account.postbox_email, create_message())
 
@@ -128,6 +168,26 @@ def test_attachment_of_50_mb_arrives(smtp, account, client):
 
     [item] = list_items(client)
     assert get_detail(client, item["id"])["sizeBytes"] == 52_428_800
+
+
+def test_third_large_message_waits_for_an_earlier_one(start_delivery, finish_large_deliveries):
+    delivery = start_delivery(LARGE_MESSAGE)
+    finished_deliveries, _ = wait([delivery], timeout=1)
+
+    finish_large_deliveries()
+
+    assert (finished_deliveries, delivery.result()) == (set(), 250)
+
+
+@pytest.mark.usefixtures("finish_large_deliveries")
+def test_small_message_does_not_wait_for_large_ones(start_delivery):
+    assert start_delivery(create_message()).result(timeout=10) == 250
+
+
+def test_open_connection_holds_no_slot_after_its_large_message(smtp, account):
+    codes = [send_message(smtp, account.postbox_email, LARGE_MESSAGE)[0] for _ in range(3)]
+
+    assert codes == [250, 250, 250]
 
 
 def test_announced_size_over_75_mb_is_refused_with_the_limit(smtp):
