@@ -15,6 +15,7 @@ import { SubmitButton } from '../accounts/SubmitButton';
 import { BottomSheet, type SheetProps } from '../ui/BottomSheet';
 import { FormTextField } from '../ui/FormFields';
 import { SegmentedControl } from '../ui/SegmentedControl';
+import { SheetFooter } from '../ui/SheetFooter';
 import { useToast } from '../ui/ToastProvider';
 import { MAX_COMMENT_LENGTH } from './inputLimits';
 import { MemberPicker } from './MemberPicker';
@@ -139,17 +140,19 @@ function ForwardForm({
         autoComplete="off"
         multiline
       />
-      <SubmitButton
-        submission={submission}
-        icon="arrow-redo-outline"
-        label={
-          channel.value === 'member' && member.value
-            ? t('postbox.forward.submitTo', {
-                name: member.value.name.split(' ')[0],
-              })
-            : t('postbox.actions.forward')
-        }
-      />
+      <SheetFooter>
+        <SubmitButton
+          submission={submission}
+          icon="arrow-redo-outline"
+          label={
+            channel.value === 'member' && member.value
+              ? t('postbox.forward.submitTo', {
+                  name: member.value.name.split(' ')[0],
+                })
+              : t('postbox.actions.forward')
+          }
+        />
+      </SheetFooter>
     </>
   );
 }

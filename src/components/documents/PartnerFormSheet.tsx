@@ -18,6 +18,7 @@ import { SubmitButton } from '../accounts/SubmitButton';
 import { BottomSheet, type SheetProps } from '../ui/BottomSheet';
 import { FormTextField } from '../ui/FormFields';
 import { SegmentedControl } from '../ui/SegmentedControl';
+import { SheetFooter } from '../ui/SheetFooter';
 import { useToast } from '../ui/ToastProvider';
 import { MAX_PARTNER_NAME_LENGTH, requiredTextSchema } from './inputLimits';
 
@@ -134,7 +135,9 @@ function PartnerForm({
         {...EMAIL_INPUT_PROPS}
         {...createSubmitKeyProps(submission.submitForm)}
       />
-      <SubmitButton submission={submission} label={t('common.save')} />
+      <SheetFooter>
+        <SubmitButton submission={submission} label={t('common.save')} />
+      </SheetFooter>
     </>
   );
 }

@@ -1,13 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import type { DocumentSummary } from '../../api/documents';
 import type { TagReference } from '../../api/tags';
 import { useSheetDiscardGuard } from '../../hooks/useSheetDiscardGuard';
-import { spacing } from '../../theme/tokens';
 import { BottomSheet, type SheetProps } from '../ui/BottomSheet';
 import { Button } from '../ui/Button';
+import { SheetFooter } from '../ui/SheetFooter';
 import { diffTags, findCommonTags } from './documentChanges';
 import { TagPicker } from './TagPicker';
 import { useDocumentActions } from './useDocumentActions';
@@ -70,36 +69,34 @@ function TagForm({
   return (
     <>
       <TagPicker selection={selection} suggestedTags={suggestedTags} />
-      {mode === 'edit' ? (
-        <Button
-          label={t('common.save')}
-          isPending={selection.isCreating}
-          onPress={submitSelection}
-        />
-      ) : (
-        <View style={styles.buttons}>
-          {hasSelection && (
-            <Button
-              icon="archive-outline"
-              label={t('postbox.tagSheet.archiveWithTags', {
-                count: selection.tagCount,
-              })}
-              isPending={selection.isCreating}
-              onPress={submitSelection}
-            />
-          )}
+      <SheetFooter>
+        {mode === 'edit' ? (
           <Button
-            variant={hasSelection ? 'text' : 'filled'}
-            icon={hasSelection ? undefined : 'archive-outline'}
-            label={t('postbox.tagSheet.archiveWithoutTags')}
-            onPress={() => submitTags([])}
+            label={t('common.save')}
+            isPending={selection.isCreating}
+            onPress={submitSelection}
           />
-        </View>
-      )}
+        ) : (
+          <>
+            {hasSelection && (
+              <Button
+                icon="archive-outline"
+                label={t('postbox.tagSheet.archiveWithTags', {
+                  count: selection.tagCount,
+                })}
+                isPending={selection.isCreating}
+                onPress={submitSelection}
+              />
+            )}
+            <Button
+              variant={hasSelection ? 'text' : 'filled'}
+              icon={hasSelection ? undefined : 'archive-outline'}
+              label={t('postbox.tagSheet.archiveWithoutTags')}
+              onPress={() => submitTags([])}
+            />
+          </>
+        )}
+      </SheetFooter>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: { gap: spacing.sm },
-});

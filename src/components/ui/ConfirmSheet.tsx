@@ -9,6 +9,7 @@ import { Button } from './Button';
 import { ErrorAlert } from './ErrorAlert';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
+import { SheetFooter } from './SheetFooter';
 import { MessageText } from './StateMessage';
 
 type ConfirmSheetProps = SheetProps & {
@@ -48,8 +49,8 @@ export function ConfirmSheet({
         <MessageText title={title} body={body} />
       </View>
       {children}
-      <ErrorAlert error={error} />
-      <View style={styles.buttons}>
+      <SheetFooter>
+        <ErrorAlert error={error} />
         <Button
           label={confirmLabel}
           variant={tone === 'danger' ? 'destructive' : 'filled'}
@@ -61,12 +62,11 @@ export function ConfirmSheet({
           variant="outlined"
           onPress={onClose}
         />
-      </View>
+      </SheetFooter>
     </BottomSheet>
   );
 }
 
 const styles = StyleSheet.create({
   message: { alignItems: 'center', gap: spacing.sm, paddingTop: spacing.md },
-  buttons: { gap: spacing.sm },
 });

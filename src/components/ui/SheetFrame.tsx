@@ -1,4 +1,4 @@
-import DraggableSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import DraggableSheet from '@gorhom/bottom-sheet';
 import { useEffect, useLayoutEffect, useRef, useState } from 'react';
 import {
   Keyboard,
@@ -19,7 +19,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { createThemedStyles } from '../../theme/createThemedStyles';
-import { spacing } from '../../theme/tokens';
+import { SheetBody } from './SheetBody';
 import {
   UnsavedChangesContext,
   useSheetHost,
@@ -29,6 +29,7 @@ import { SheetHeader } from './SheetHeader';
 import { useToast } from './ToastProvider';
 
 const MAX_HEIGHT_RATIO = 0.9;
+const HANDLE_AREA_HEIGHT = 20;
 const SLIDE_ANIMATION = { duration: 250 };
 const FADE_ANIMATION = FadeIn.duration(150).reduceMotion(ReduceMotion.Never);
 
@@ -39,7 +40,7 @@ type SheetFrameProps = SheetContent & {
   onExited: () => void;
 };
 
-/** The scrim, handle, header and scroll view of one sheet in `SheetProvider`. */
+/** The scrim, handle, header and body of one sheet in `SheetProvider`. */
 export function SheetFrame({
   title,
   subtitle,
@@ -52,7 +53,7 @@ export function SheetFrame({
 }: SheetFrameProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { height: windowHeight } = useWindowDimensions();
+  const maxHeight = useWindowDimensions().height * MAX_HEIGHT_RATIO;
   const isMotionReduced = useReducedMotion();
   const { confirmDiscard } = useSheetHost();
   const { hideToast } = useToast();
@@ -124,35 +125,28 @@ export function SheetFrame({
         backgroundComponent={SheetBackground}
         handleComponent={SheetHandle}
         enablePanDownToClose={!hasUnsavedChanges}
+        // Over-drag and its padding would lift a pinned footer off the bottom edge.
+        enableOverDrag={false}
+        overDragResistanceFactor={0}
         enableBlurKeyboardOnGesture
         keyboardBlurBehavior="restore"
-        maxDynamicContentSize={windowHeight * MAX_HEIGHT_RATIO}
+        maxDynamicContentSize={maxHeight}
         topInset={insets.top}
         onChange={handleSettle}
         onClose={handleExit}
       >
-        <BottomSheetScrollView
-          keyboardShouldPersistTaps="handled"
-          persistentScrollbar
-        >
-          <View
-            style={[
-              styles.content,
-              { paddingBottom: Math.max(insets.bottom, spacing.md) },
-            ]}
-          >
-            {!isHeaderHidden && (
-              <SheetHeader
-                title={title}
-                subtitle={subtitle}
-                onClose={requestClose}
-              />
-            )}
-            <UnsavedChangesContext value={setHasUnsavedChanges}>
-              {children}
-            </UnsavedChangesContext>
-          </View>
-        </BottomSheetScrollView>
+        <SheetBody maxHeight={maxHeight - HANDLE_AREA_HEIGHT}>
+          {!isHeaderHidden && (
+            <SheetHeader
+              title={title}
+              subtitle={subtitle}
+              onClose={requestClose}
+            />
+          )}
+          <UnsavedChangesContext value={setHasUnsavedChanges}>
+            {children}
+          </UnsavedChangesContext>
+        </SheetBody>
       </DraggableSheet>
     </Animated.View>
   );
@@ -164,7 +158,13 @@ function SheetBackground() {
 }
 
 function SheetHandle() {
-  return <View style={useStyles().handle} />;
+  const styles = useStyles();
+
+  return (
+    <View style={styles.handleArea}>
+      <View style={styles.handle} />
+    </View>
+  );
 }
 
 const useStyles = createThemedStyles(({ colors, radii }) => ({
@@ -174,16 +174,19 @@ const useStyles = createThemedStyles(({ colors, radii }) => ({
     backgroundColor: colors.background,
     borderTopLeftRadius: radii.xl,
     borderTopRightRadius: radii.xl,
-    boxShadow: `0 -1px 0 ${colors.surfaceRaised}`,
+    // The second shadow covers the bottom of the screen while the sheet resizes.
+    boxShadow: `0 -1px 0 ${colors.surfaceRaised}, 0 100px 0 ${colors.background}`,
+  },
+  handleArea: {
+    height: HANDLE_AREA_HEIGHT,
+    alignItems: 'center',
+    justifyContent: 'center',
   },
   handle: {
-    alignSelf: 'center',
     width: 36,
     height: 4,
-    marginVertical: spacing.sm,
     borderRadius: radii.full,
     backgroundColor: colors.borderStrong,
     opacity: 0.5,
   },
-  content: { gap: spacing.md, paddingHorizontal: spacing.md },
 }));

@@ -27,6 +27,11 @@ export const UnsavedChangesContext = createContext<
   ((hasUnsavedChanges: boolean) => void) | null
 >(null);
 
+/** Lets `SheetFooter` set the pinned footer of its `SheetBody`. */
+export const SheetFooterContext = createContext<
+  ((footer: ReactNode) => void) | null
+>(null);
+
 export function useSheetHost(): SheetHost {
   const host = useContext(SheetHostContext);
   if (!host) {

@@ -10,7 +10,8 @@ import { AppText } from '../ui/AppText';
 import { BottomSheet, type SheetProps } from '../ui/BottomSheet';
 import { IconTile } from '../ui/IconTile';
 import { OptionCard } from '../ui/OptionCard';
-import { AllowanceMessage } from './AllowanceMessage';
+import { SheetFooter } from '../ui/SheetFooter';
+import { AllowanceButtons, AllowanceMessage } from './AllowanceMessage';
 import { StarterMeter } from './StarterMeter';
 
 const ICON_TILE_SIZE = 48;
@@ -39,7 +40,10 @@ export function AddSheet({ isOpen, onClose }: SheetProps) {
         title={t('scan.add.title')}
         isHeaderHidden
       >
-        <AllowanceMessage onClose={onClose} />
+        <AllowanceMessage />
+        <SheetFooter>
+          <AllowanceButtons onClose={onClose} />
+        </SheetFooter>
       </BottomSheet>
     );
   }

@@ -1,20 +1,16 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { useActiveAccount } from '../../context/ActiveAccountContext';
 import { useOpenWebApp } from '../../hooks/useOpenWebApp';
-import { spacing } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { StateMessage } from '../ui/StateMessage';
 import { StarterMeter } from './StarterMeter';
 
-export function AllowanceMessage({ onClose }: { onClose(): void }) {
+export function AllowanceMessage() {
   const { t } = useTranslation();
-  const { starterUploadsUsed, starterUploadLimit, permissions } =
-    useActiveAccount();
-  const openWebApp = useOpenWebApp();
+  const { starterUploadsUsed, starterUploadLimit } = useActiveAccount();
 
   return (
     <>
@@ -36,20 +32,25 @@ export function AllowanceMessage({ onClose }: { onClose(): void }) {
           </AppText>
         </StarterMeter>
       </Card>
-      <View style={styles.buttons}>
-        {permissions.includes('manage_plan') && (
-          <Button
-            icon="open-outline"
-            label={t('common.upgradeInWebApp')}
-            onPress={openWebApp}
-          />
-        )}
-        <Button variant="tinted" label={t('common.close')} onPress={onClose} />
-      </View>
     </>
   );
 }
 
-const styles = StyleSheet.create({
-  buttons: { gap: spacing.sm },
-});
+export function AllowanceButtons({ onClose }: { onClose(): void }) {
+  const { t } = useTranslation();
+  const { permissions } = useActiveAccount();
+  const openWebApp = useOpenWebApp();
+
+  return (
+    <>
+      {permissions.includes('manage_plan') && (
+        <Button
+          icon="open-outline"
+          label={t('common.upgradeInWebApp')}
+          onPress={openWebApp}
+        />
+      )}
+      <Button variant="tinted" label={t('common.close')} onPress={onClose} />
+    </>
+  );
+}

@@ -8,6 +8,7 @@ import { BottomSheet, type SheetProps } from '../../components/ui/BottomSheet';
 import { Button } from '../../components/ui/Button';
 import { Field } from '../../components/ui/Field';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
+import { SheetFooter } from '../../components/ui/SheetFooter';
 import { spacing } from '../../theme/tokens';
 import { DateRangeFilter } from './DateRangeFilter';
 import { filterSchema, toFormValues, TYPE_CHOICES } from './filterForm';
@@ -70,19 +71,21 @@ function FilterForm({ filters, onApply, onClose }: FilterSheetProps) {
           onChange={type.onChange}
         />
       </Field>
-      <View style={styles.buttons}>
-        <Button
-          variant="outlined"
-          label={t('archive.filter.reset')}
-          onPress={() => form.reset(toFormValues({}))}
-          style={styles.resetButton}
-        />
-        <Button
-          label={t('archive.filter.submit')}
-          onPress={applyFilters}
-          style={styles.submitButton}
-        />
-      </View>
+      <SheetFooter>
+        <View style={styles.buttons}>
+          <Button
+            variant="outlined"
+            label={t('archive.filter.reset')}
+            onPress={() => form.reset(toFormValues({}))}
+            style={styles.resetButton}
+          />
+          <Button
+            label={t('archive.filter.submit')}
+            onPress={applyFilters}
+            style={styles.submitButton}
+          />
+        </View>
+      </SheetFooter>
     </FormProvider>
   );
 }

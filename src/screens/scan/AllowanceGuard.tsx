@@ -1,10 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 
+import { ActionBar } from '../../components/ui/ActionBar';
 import { AppBar } from '../../components/ui/AppBar';
 import { Screen } from '../../components/ui/Screen';
 import { ScrollContent } from '../../components/ui/ScrollContent';
-import { AllowanceMessage } from '../../components/uploads/AllowanceMessage';
+import {
+  AllowanceButtons,
+  AllowanceMessage,
+} from '../../components/uploads/AllowanceMessage';
 import { useActiveAccount } from '../../context/ActiveAccountContext';
 import { isStarterAllowanceUsed } from '../../sync/uploadQuota';
 
@@ -30,8 +34,11 @@ export function AllowanceGuard({
     <Screen>
       <AppBar title={title} />
       <ScrollContent>
-        <AllowanceMessage onClose={navigation.goBack} />
+        <AllowanceMessage />
       </ScrollContent>
+      <ActionBar>
+        <AllowanceButtons onClose={navigation.goBack} />
+      </ActionBar>
     </Screen>
   );
 }
