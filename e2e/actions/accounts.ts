@@ -17,7 +17,7 @@ export function createEmailAddress(name: string) {
   return `${name}.${randomUUID().slice(0, 6)}@mail.example`;
 }
 
-export function getButton(page: Page, name: string) {
+export function getButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true });
 }
 

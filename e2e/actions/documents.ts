@@ -1,5 +1,5 @@
 import { expect, type Page } from '@playwright/test';
-import { getButton } from './accounts';
+import { getButton, openTab } from './accounts';
 
 /** Locates the open sheet. Sheets below it and closing sheets are hidden from role queries. */
 export function getSheet(page: Page) {
@@ -12,7 +12,7 @@ export function getRow(page: Page, text: string) {
 }
 
 export async function searchArchive(page: Page, query: string) {
-  await page.getByRole('tab', { name: 'Archive' }).click();
+  await openTab(page, 'Archive');
   await page.getByRole('searchbox').fill(query);
 }
 

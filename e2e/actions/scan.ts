@@ -5,11 +5,12 @@ import {
   type TestAccount,
   type TestUser,
 } from '../support/accounts';
+import { getButton, getField } from './accounts';
 import { setDeviceSwitch } from './device';
 
 export async function openScan(page: Page) {
-  await page.getByRole('button', { name: 'Add', exact: true }).click();
-  await page.getByRole('button', { name: /^Scan, Paper letters/ }).click();
+  await getButton(page, 'Add').click();
+  await getButton(page, /^Scan, Paper letters/).click();
 }
 
 /** Ends on the page review. The camera's first two pages are a QR-bill from Telvora Schweiz AG. */
@@ -17,17 +18,17 @@ export async function capturePages(page: Page, pageCount: number) {
   await setDeviceSwitch(page, 'cameraPermission', 'granted');
   await openScan(page);
   for (let number = 1; number <= pageCount; number++) {
-    await page.getByRole('button', { name: 'Capture page' }).click();
+    await getButton(page, 'Capture page').click();
     await expect(
       page.getByRole('heading', { name: `Page ${number + 1}` }),
     ).toBeVisible();
   }
-  await page.getByRole('button', { name: 'Review' }).click();
+  await getButton(page, 'Review').click();
 }
 
 export async function saveScan(page: Page, name: string) {
-  await page.getByRole('textbox', { name: 'Name' }).fill(name);
-  await page.getByRole('button', { name: 'Save' }).click();
+  await getField(page, 'Name').fill(name);
+  await getButton(page, 'Save').click();
   await expect(page.getByText('Document saved')).toBeVisible();
 }
 

@@ -1,14 +1,14 @@
 import type { TranslationKey } from '../../src/i18n/types';
 import { createEmailAddress, getButton, getField } from '../actions/accounts';
 import { API_URL } from '../support/addresses';
-import { test as base } from '../support/screenshots';
+import { ROUTE_HANDLERS, test as base } from './commonFixtures';
 
 interface AccountFixtures {
   person: { name: string; email: string };
   businessName: string;
   pressButton(key: TranslationKey): Promise<void>;
   fillField(key: TranslationKey, value: string): Promise<void>;
-  /** Captures the screen once `visibleText` has stopped moving. */
+  /** `captureWithText` with the prefix `accounts-` before `name`. */
   captureState(name: string, visibleText: string): Promise<void>;
   /** Captures the loading, error and timeout states that `openScreen` shows for `apiPath`. */
   captureRequestStates(
@@ -38,28 +38,15 @@ export const test = base.extend<AccountFixtures>({
     provide(key => getButton(page, t(key)).click()),
   fillField: ({ page, t }, provide) =>
     provide((key, value) => getField(page, t(key)).fill(value)),
-  captureState: ({ page, captureScreen }, provide) =>
-    provide(async (name, visibleText) => {
-      await page
-        .getByText(visibleText)
-        .filter({ visible: true })
-        .last()
-        .hover({ trial: true });
-      await captureScreen(`accounts-${name}`);
-    }),
-  captureRequestStates: ({ page, t, captureScreen, captureState }, provide) =>
+  captureState: ({ captureWithText }, provide) =>
+    provide((name, text) => captureWithText(`accounts-${name}`, text)),
+  captureRequestStates: ({ page, captureRequestState }, provide) =>
     provide(async (name, apiPath, openScreen) => {
-      const url = API_URL + apiPath;
-      await page.route(url, route =>
-        route.fulfill({ status: 500, json: { code: 'internal_error' } }),
-      );
-      await openScreen();
-      await captureState(`${name}-error`, t('ui.errorTitles.failed'));
-
-      await page.route(url, () => {});
-      await openScreen();
-      await page.getByLabel(t('ui.loading')).last().waitFor();
-      await captureScreen(`accounts-${name}-loading`);
-      await captureState(`${name}-timeout`, t('ui.errorTitles.timeout'));
+      for (const state of ['failed', 'loading'] as const) {
+        await page.route(API_URL + apiPath, ROUTE_HANDLERS[state]);
+        await openScreen();
+        await captureRequestState(`accounts-${name}`, state);
+      }
+      await captureRequestState(`accounts-${name}`, 'timeout');
     }),
 });

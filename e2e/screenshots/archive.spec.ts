@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { setDeviceSwitch } from '../actions/device';
-import { getButton } from '../actions/accounts';
+import { getButton, openTab } from '../actions/accounts';
 import { getRow } from '../actions/documents';
 import { createApiClient, openSignedIn } from '../support/accounts';
 import { deliverLetter } from '../support/incomingMail';
@@ -28,7 +28,7 @@ test('archive, tags, trash and partners', async ({
   await api.post('/recent-searches', { query: 'Seeholm' });
   await openSignedIn(page, user);
 
-  await page.getByRole('tab', { name: t('common.tabs.settings') }).click();
+  await openTab(page, t('common.tabs.settings'));
   await getRow(page, t('partners.title')).click();
   await captureLoaded('partners-filled');
   await getRow(page, usesExtremeData ? LONG_SENDER : 'Alvetta').click();
@@ -40,7 +40,7 @@ test('archive, tags, trash and partners', async ({
   await captureLoaded('partners-delete-sheet');
   await page.reload();
 
-  await page.getByRole('tab', { name: t('common.tabs.archive') }).click();
+  await openTab(page, t('common.tabs.archive'));
   await captureLoaded('archive-filled');
   await getButton(page, t('archive.tags.manage')).click();
   await captureLoaded('tags-filled');
@@ -64,6 +64,9 @@ test('archive, tags, trash and partners', async ({
   await page
     .getByRole('checkbox', { name: t('archive.filter.last30Days') })
     .click();
+  await expect(getButton(page, t('archive.filter.submit'))).toBeInViewport({
+    ratio: 1,
+  });
   await captureLoaded('archive-filter-sheet');
   await closeSheet(page, t('archive.filter.submit'));
   await captureLoaded('archive-results');

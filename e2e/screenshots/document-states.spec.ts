@@ -1,24 +1,15 @@
-import { expect, type Page, type Route } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 import { setDeviceSwitch } from '../actions/device';
-import { getButton } from '../actions/accounts';
+import { getButton, openTab } from '../actions/accounts';
 import { getRow } from '../actions/documents';
 import { createUser, openSignedIn } from '../support/accounts';
 import { deliverLetter } from '../support/incomingMail';
+import { ROUTE_HANDLERS } from './commonFixtures';
 import { interceptApi, test } from './documentFixtures';
 
 const LIST_PATHS = /^\/(documents|tags|partners)$/;
 const DETAIL_PATH = /^\/documents\/[\da-f-]{36}$/;
-
-const RESPONSES = {
-  loading: () => {},
-  failed: (route: Route) => route.fulfill({ status: 500 }),
-  forbidden: (route: Route) =>
-    route.fulfill({
-      status: 403,
-      json: { code: 'role_forbidden', message: '', fields: {} },
-    }),
-};
 
 async function visitLists(
   page: Page,
@@ -26,9 +17,9 @@ async function visitLists(
   onVisit: (listName: string) => Promise<void>,
 ) {
   await onVisit('postbox');
-  await page.getByRole('tab', { name: t('common.tabs.archive') }).click();
+  await openTab(page, t('common.tabs.archive'));
   await onVisit('archive');
-  await page.getByRole('tab', { name: t('common.tabs.settings') }).click();
+  await openTab(page, t('common.tabs.settings'));
   const rowTitles = {
     partners: t('partners.title'),
     tags: t('archive.tags.title'),
@@ -41,18 +32,6 @@ async function visitLists(
   }
 }
 
-function waitForState(
-  page: Page,
-  t: TFunction,
-  state: keyof typeof RESPONSES | 'timeout' | 'offline',
-) {
-  const marker =
-    state === 'loading'
-      ? page.getByRole('progressbar', { name: t('ui.loading') })
-      : page.getByRole('heading', { name: t(`ui.errorTitles.${state}`) });
-  return expect(marker).toBeVisible({ timeout: 30_000 });
-}
-
 test('empty lists', async ({ page, t, captureLoaded }) => {
   await openSignedIn(page, await createUser({ name: 'Lena Brändli' }));
 
@@ -60,32 +39,31 @@ test('empty lists', async ({ page, t, captureLoaded }) => {
 });
 
 for (const state of ['loading', 'failed', 'forbidden'] as const) {
-  test(`${state} lists`, async ({ page, t, captureScreen }) => {
-    await interceptApi(page, LIST_PATHS, RESPONSES[state]);
+  test(`${state} lists`, async ({ page, t, captureRequestState }) => {
+    await interceptApi(page, LIST_PATHS, ROUTE_HANDLERS[state]);
     await openSignedIn(page, await createUser());
     await page.getByRole('tablist').waitFor();
 
-    await visitLists(page, t, async listName => {
-      await waitForState(page, t, state);
-      await captureScreen(`${listName}-${state}`);
-    });
+    await visitLists(page, t, listName => captureRequestState(listName, state));
   });
 }
 
-test('document that does not load', async ({ page, t, captureScreen }) => {
+test('document that does not load', async ({
+  page,
+  t,
+  captureRequestState,
+}) => {
   const user = await createUser();
   const { title } = await deliverLetter(user);
-  await interceptApi(page, DETAIL_PATH, RESPONSES.loading);
+  await interceptApi(page, DETAIL_PATH, ROUTE_HANDLERS.loading);
   await openSignedIn(page, user);
 
   await getRow(page, title).click();
-  await captureScreen('document-loading');
-  await waitForState(page, t, 'timeout');
-  await captureScreen('document-timeout');
+  await captureRequestState('document', 'loading');
+  await captureRequestState('document', 'timeout');
   await setDeviceSwitch(page, 'connectivity', 'offline');
   await getButton(page, t('common.tryAgain')).click();
-  await waitForState(page, t, 'offline');
-  await captureScreen('document-offline');
+  await captureRequestState('document', 'offline');
 });
 
 test('document without pages', async ({ page, captureLoaded }) => {

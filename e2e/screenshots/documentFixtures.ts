@@ -3,7 +3,7 @@ import { getSheet } from '../actions/documents';
 import { createUser, type TestAccount } from '../support/accounts';
 import { API_URL } from '../support/addresses';
 import { deliverLetter } from '../support/incomingMail';
-import { test as base } from '../support/screenshots';
+import { test as base } from './commonFixtures';
 
 export const LONG_TITLE =
   'Krankenversicherungsprämienabrechnung Januar bis Dezember';

@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 import { setDeviceSwitch } from '../actions/device';
-import { getButton } from '../actions/accounts';
+import { getButton, openTab } from '../actions/accounts';
 import { dragRow, getRow, getSheet } from '../actions/documents';
 import {
   addMember,
@@ -102,6 +102,6 @@ test('forward sheet', async ({ page, t, captureLoaded, usesExtremeData }) => {
   await getButton(page, t('postbox.actions.forward')).click();
   await page.getByRole('radio', { name: recipientName }).click();
   await captureLoaded('document-forward-member');
-  await page.getByRole('tab', { name: t('postbox.forward.byEmail') }).click();
+  await openTab(page, t('postbox.forward.byEmail'));
   await captureLoaded('document-forward-email');
 });
