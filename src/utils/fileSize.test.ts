@@ -8,5 +8,9 @@ it.each([
   [1_258_291, '1.2 MB'],
   [2_147_483_648, '2 GB'],
 ])('formats %d bytes as %s', (sizeBytes, expected) => {
-  expect(formatFileSize(sizeBytes)).toBe(expected);
+  expect(formatFileSize(sizeBytes, 'en')).toBe(expected);
+});
+
+it('uses French units in French', () => {
+  expect(formatFileSize(1_258_291, 'fr')).toBe('1.2 Mo');
 });

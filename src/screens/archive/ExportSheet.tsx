@@ -10,6 +10,7 @@ import { IconTile } from '../../components/ui/IconTile';
 import { ListGroup } from '../../components/ui/ListGroup';
 import { ListRow } from '../../components/ui/ListRow';
 import { ProgressBar } from '../../components/ui/ProgressBar';
+import { useLanguage } from '../../hooks/useLanguage';
 import { spacing } from '../../theme/tokens';
 import { formatFileSize } from '../../utils/fileSize';
 import { useExport } from './useExport';
@@ -39,6 +40,7 @@ function ExportContent({
   onClose: () => void;
 }) {
   const { t } = useTranslation();
+  const language = useLanguage();
   const { summary, progress, error, isPending, startExport, cancelExport } =
     useExport(criteria, onClose);
 
@@ -53,7 +55,7 @@ function ExportContent({
               : t('archive.export.documents')
           }
           subtitle={t('archive.export.originals')}
-          value={summary && formatFileSize(summary.sizeBytes)}
+          value={summary && formatFileSize(summary.sizeBytes, language)}
         />
         <ListRow
           leading={<IconTile icon="grid-outline" tone="success" />}
@@ -71,8 +73,8 @@ function ExportContent({
             />
             <AppText variant="caption" color="tertiary">
               {t('archive.export.progress', {
-                received: formatFileSize(progress.receivedBytes),
-                total: formatFileSize(summary.sizeBytes),
+                received: formatFileSize(progress.receivedBytes, language),
+                total: formatFileSize(summary.sizeBytes, language),
               })}
             </AppText>
           </View>

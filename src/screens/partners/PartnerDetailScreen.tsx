@@ -84,8 +84,8 @@ function PartnerActions({
         isOpen={deleteSheet.isOpen}
         onClose={deleteSheet.close}
         icon="trash-outline"
-        title={t('partners.deletion.title', { name: partner.name })}
-        body={t('partners.deletion.body')}
+        title={t('partners.deletion.title')}
+        body={t('partners.deletion.body', { name: partner.name })}
         confirmLabel={t('partners.delete')}
         isPending={deletePartner.isPending}
         error={deletePartner.error}

@@ -12,6 +12,7 @@ import { Section } from '../../components/ui/Section';
 import { StateMessage } from '../../components/ui/StateMessage';
 import { useServices } from '../../context/ServicesContext';
 import { useDeviceAction } from '../../hooks/useDeviceAction';
+import { useLanguage } from '../../hooks/useLanguage';
 import type { RootScreenProps } from '../../navigation/types';
 import type { PickedFile } from '../../services/types';
 import type { UploadDraft } from '../../sync/uploadHooks';
@@ -44,6 +45,7 @@ export function UploadScreen({ route }: RootScreenProps<'Upload'>) {
 
 function FileSelection({ picker }: { picker: PickerKind }) {
   const { t } = useTranslation();
+  const language = useLanguage();
   const navigation = useNavigation();
   const { files } = useServices();
   const { acceptedFiles, refusedFiles, addFromPicker, removeFile } =
@@ -87,7 +89,7 @@ function FileSelection({ picker }: { picker: PickerKind }) {
               <SelectedFileRow
                 key={file.path}
                 fileName={file.fileName}
-                description={describeFile(file)}
+                description={describeFile(file, language)}
                 imageUri={
                   getMimeType(file).startsWith('image/')
                     ? files.getUri(file.path)

@@ -3,6 +3,8 @@ import { v4 as createUuid } from 'uuid';
 
 import { joinDetails } from '../../components/documents/documentStatus';
 import { useServices } from '../../context/ServicesContext';
+import { useLanguage } from '../../hooks/useLanguage';
+import type { Language } from '../../i18n/languages';
 import type { PickedFile } from '../../services/types';
 import { formatFileSize } from '../../utils/fileSize';
 import {
@@ -20,13 +22,17 @@ export interface RefusedFile {
   reason: RefusalReason;
 }
 
-export function describeFile(file: PickedFile): string {
-  return joinDetails(getTypeLabel(file), formatFileSize(file.sizeBytes));
+export function describeFile(file: PickedFile, language: Language): string {
+  return joinDetails(
+    getTypeLabel(file),
+    formatFileSize(file.sizeBytes, language),
+  );
 }
 
 /** Holds the picked files, divided into those that can be uploaded and those that cannot. */
 export function useFileSelection() {
   const { pickers, files } = useServices();
+  const language = useLanguage();
   const [acceptedFiles, setAcceptedFiles] = useState<PickedFile[]>([]);
   const [refusedFiles, setRefusedFiles] = useState<RefusedFile[]>([]);
 
@@ -45,7 +51,7 @@ export function useFileSelection() {
       if (reason) {
         refuseFile({
           fileName: file.fileName,
-          description: describeFile(file),
+          description: describeFile(file, language),
           reason,
         });
         await files.deletePath(file.path);

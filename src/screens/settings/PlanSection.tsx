@@ -6,6 +6,7 @@ import { ListRow } from '../../components/ui/ListRow';
 import { QuotaMeter } from '../../components/ui/QuotaMeter';
 import { Section } from '../../components/ui/Section';
 import { useActiveAccount } from '../../context/ActiveAccountContext';
+import { useLanguage } from '../../hooks/useLanguage';
 import { useOpenWebApp } from '../../hooks/useOpenWebApp';
 import { spacing } from '../../theme/tokens';
 import { formatFileSize } from '../../utils/fileSize';
@@ -13,6 +14,7 @@ import { RedirectingRow } from './RedirectingRow';
 
 export function PlanSection() {
   const { t } = useTranslation();
+  const language = useLanguage();
   const account = useActiveAccount();
   const openWebApp = useOpenWebApp();
 
@@ -40,8 +42,8 @@ export function PlanSection() {
           icon="server-outline"
           title={t('settings.plan.storage')}
           value={t('settings.plan.storageUsage', {
-            used: formatFileSize(account.storageUsedBytes),
-            total: formatFileSize(account.storageLimitBytes),
+            used: formatFileSize(account.storageUsedBytes, language),
+            total: formatFileSize(account.storageLimitBytes, language),
           })}
         />
         <RedirectingRow />

@@ -9,10 +9,13 @@ import {
 import { ListGroup } from '../../../components/ui/ListGroup';
 import { PropertyRow } from '../../../components/ui/PropertyRow';
 import { Section } from '../../../components/ui/Section';
+import { useLanguage } from '../../../hooks/useLanguage';
 import { getExtension } from '../../../services/filePaths';
 import { formatDateTime } from '../../../utils/dates';
 import { formatFileSize } from '../../../utils/fileSize';
 import type { DetailSheetName } from './DetailSheets';
+
+const MAX_INLINE_SENDER_LENGTH = 32;
 
 type PropertySectionProps = {
   document: DocumentDetail;
@@ -25,8 +28,10 @@ export function PropertySection({
   onOpenSheet,
 }: PropertySectionProps) {
   const { t } = useTranslation();
+  const language = useLanguage();
   const navigation = useNavigation();
   const { senderPartnerId: partnerId, archivedAt, assignee } = document;
+  const senderName = document.senderName ?? t('postbox.detail.unknownSender');
   const fileType = getExtension(document.fileName).slice(1).toUpperCase();
   const chooseSender = onOpenSheet && (() => onOpenSheet('partner'));
 
@@ -43,7 +48,10 @@ export function PropertySection({
       <ListGroup>
         <PropertyRow
           label={t('postbox.detail.sender')}
-          value={document.senderName ?? t('postbox.detail.unknownSender')}
+          value={senderName}
+          layout={
+            senderName.length > MAX_INLINE_SENDER_LENGTH ? 'stacked' : 'inline'
+          }
           onPress={
             partnerId
               ? () => navigation.navigate('PartnerDetail', { partnerId })
@@ -75,7 +83,7 @@ export function PropertySection({
           value={joinDetails(
             fileType,
             formatPageCount(t, document.pageCount),
-            formatFileSize(document.sizeBytes),
+            formatFileSize(document.sizeBytes, language),
           )}
         />
       </ListGroup>
