@@ -1,6 +1,5 @@
 """The type check for uploads and attachments. It reads headers only and decodes no pixels."""
 
-import codecs
 import re
 import struct
 import warnings
@@ -14,6 +13,7 @@ from PIL import Image, ImageSequence
 
 from couvert.extraction import limits
 from couvert.extraction.errors import InputRefusedError, RefusalReason
+from couvert.extraction.text_cleanup import decode_text
 
 pillow_heif.register_heif_opener(thumbnails=False, depth_images=False, aux_images=False)
 Image.MAX_IMAGE_PIXELS = limits.MAX_IMAGE_PIXELS
@@ -167,7 +167,6 @@ def _is_pdf(content: bytes) -> bool:
 
 
 def _is_plain_text(content: bytes) -> bool:
-    is_utf16 = content.startswith((codecs.BOM_UTF16_LE, codecs.BOM_UTF16_BE))
-    sample = content[:_TEXT_SAMPLE_BYTES].decode("utf-16" if is_utf16 else "utf-8-sig", "replace")
+    sample = decode_text(content[:_TEXT_SAMPLE_BYTES])
     is_binary = len(_BINARY_CHARACTER.findall(sample)) > _MAX_BINARY_SHARE * len(sample)
     return not is_binary and not _OTHER_TEXT_FORMAT.match(sample)

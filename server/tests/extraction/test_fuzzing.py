@@ -99,6 +99,14 @@ def test_mutated_message_gives_a_document_and_storable_text(name, data):
     )
 
 
+@given(mutate_bytes(bytes(builders.create_html_message("Prämie", b"GIF89a")), MAIL_TOKENS))
+def test_mutated_attached_message_gives_a_document(content):
+    part = b"--part\r\nContent-Type: message/rfc822\r\n\r\n" + content + b"\r\n"
+    header = b"Content-Type: multipart/mixed; boundary=part\r\n\r\n"
+
+    assert parse_message(header + 2 * part).files
+
+
 @pytest.mark.parametrize("name", ["winmail-dat.eml", "smime-opaque-signature.eml"])
 @given(data=st.data())
 def test_message_with_mutated_container_gives_a_document(name, data):

@@ -3,32 +3,19 @@
 import re
 from dataclasses import dataclass
 from pathlib import PureWindowsPath
-from urllib.parse import unquote
-
-import numpy as np
 
 from couvert.extraction import limits
 from couvert.extraction.errors import InputRefusedError, RefusalReason
-from couvert.extraction.file_types import (
-    EMBEDDED_IMAGE_FORMATS,
-    IMAGE_DECODE_ERRORS,
-    FileType,
-    check_file,
-    open_image,
-)
-from couvert.extraction.imaging.qr_decoding import decode_qr_codes
+from couvert.extraction.file_types import FileType, check_file
+from couvert.extraction.mail.embedded_images import ImageRole, classify_image, find_display_widths
 from couvert.extraction.mail.mime import check_attachment_count
 from couvert.extraction.mail.parts import Attachment
 from couvert.extraction.mail.senders import MailSender
 from couvert.extraction.mail.unpacking import UnpackedMessage, unpack_message
 from couvert.extraction.naming import MAX_NAME_LENGTH
 from couvert.extraction.text_cleanup import clean_line
-from couvert.swiss_payments.qr_payload import parse_qr_payload
 
 _BODY_FILE_NAME = "E-Mail.eml"
-_MAX_EMBEDDED_LOGO_PIXELS = 500_000
-_MAX_UNREFERENCED_LOGO_PIXELS = 70_000
-_CONTENT_ID_URL = re.compile(r"cid:([^\s\"'<>)]+)", re.IGNORECASE)
 _IGNORED_CONTENT = re.compile(
     rb"(?:\xef\xbb\xbf)?\s*(?:BEGIN:V(?:CALENDAR|CARD)|-----BEGIN PGP (?:SIGNATURE|PUBLIC KEY))",
     re.IGNORECASE,
@@ -51,8 +38,10 @@ class MailFile:
 
 @dataclass(frozen=True)
 class SkippedAttachment:
+    """`reason` is None for an illustration of a body that does not become a document."""
+
     file_name: str
-    reason: RefusalReason
+    reason: RefusalReason | None
 
 
 @dataclass(frozen=True)
@@ -81,13 +70,47 @@ def parse_message(content: bytes) -> ParsedMessage:
     if len(content) > limits.MAX_MESSAGE_BYTES:
         raise InputRefusedError(RefusalReason.MESSAGE_TOO_LARGE)
     message = unpack_message(content)
-    original_sender = message.original_sender
+    files, skipped = _check_attachments(message)
+    # A single forwarded message is shown in one document with the text that forwards it.
+    if files or len(message.attached_messages) > 1:
+        for attached in filter(_has_only_body, message.attached_messages):
+            if attached_content := attached.root.serialize():
+                files.append(_create_body_file(attached, attached_content))
+            else:
+                skipped.append(SkippedAttachment(_BODY_FILE_NAME, RefusalReason.UNSUPPORTED_TYPE))
+    check_attachment_count(len(files))
+    if not files:
+        files = [_create_body_file(message, content)]
+        skipped = [attachment for attachment in skipped if attachment.reason]
+    return ParsedMessage(
+        subject=message.subject,
+        body_text=message.body_text,
+        sender=message.sender,
+        original_sender=message.original_sender,
+        files=tuple(files),
+        skipped=tuple(skipped),
+    )
+
+
+def _has_only_body(message: UnpackedMessage) -> bool:
+    files, _ = _check_attachments(message)
+    return not files
+
+
+def _create_body_file(message: UnpackedMessage, content: bytes) -> MailFile:
+    return MailFile(_BODY_FILE_NAME, content, FileType.EML, message.original_sender)
+
+
+def _check_attachments(message: UnpackedMessage) -> tuple[list[MailFile], list[SkippedAttachment]]:
     attachments = _select_attachments(message)
     check_attachment_count(len(attachments))
-
+    original_sender = message.original_sender
     files, skipped = [], []
-    for number, attachment in enumerate(attachments, start=1):
+    for number, (attachment, role) in enumerate(attachments, start=1):
         file_name = PureWindowsPath(clean_line(attachment.file_name)).name[-MAX_NAME_LENGTH:]
+        if role is ImageRole.ILLUSTRATION:
+            skipped.append(SkippedAttachment(file_name or f"#{number}", None))
+            continue
         try:
             file_type = check_file(attachment.content, file_name)
         except InputRefusedError as error:
@@ -96,42 +119,16 @@ def parse_message(content: bytes) -> ParsedMessage:
             file_name = file_name or f"{file_type.name} {number}{file_type.extension}"
             file_sender = attachment.sender or original_sender
             files.append(MailFile(file_name, attachment.content, file_type, file_sender))
-    return ParsedMessage(
-        subject=message.subject,
-        body_text=message.body_text,
-        sender=message.sender,
-        original_sender=original_sender,
-        files=tuple(files or [MailFile(_BODY_FILE_NAME, content, FileType.EML, original_sender)]),
-        skipped=tuple(skipped),
-    )
+    return files, skipped
 
 
-def _select_attachments(message: UnpackedMessage) -> list[Attachment]:
+def _select_attachments(message: UnpackedMessage) -> list[tuple[Attachment, ImageRole]]:
     """Return the attachments without logos, signatures, calendar entries and vCards."""
-    embedded_ids = {
-        unquote(content_id)
-        for body in message.bodies
-        for content_id in _CONTENT_ID_URL.findall(body.html or "")
-    }
+    display_widths = find_display_widths(message.bodies)
     return [
-        attachment
+        (attachment, role)
         for attachment in message.attachments
         if not _IGNORED_CONTENT.match(attachment.content)
         and attachment.file_name.lower() != "smime.p7s"
-        and not _is_logo(attachment, is_embedded=attachment.content_id in embedded_ids)
+        and (role := classify_image(attachment, display_widths)) is not ImageRole.LOGO
     ]
-
-
-def _is_logo(attachment: Attachment, *, is_embedded: bool) -> bool:
-    if not is_embedded and not attachment.is_inline:
-        return False
-    max_pixels = _MAX_EMBEDDED_LOGO_PIXELS if is_embedded else _MAX_UNREFERENCED_LOGO_PIXELS
-    try:
-        image = open_image(attachment.content, EMBEDDED_IMAGE_FORMATS)
-        if image.width * image.height > max_pixels:
-            return False
-        codes = decode_qr_codes(np.asarray(image.convert("L")))
-    except IMAGE_DECODE_ERRORS:
-        return False
-    # A pasted screenshot of a payment part is as small as a banner.
-    return not any(parse_qr_payload(code.payload) for code in codes)

@@ -1,9 +1,10 @@
 """Parses MIME structure within the limits, without decoding any part."""
 
+from email.errors import MessageError
 from email.feedparser import BytesFeedParser
 from email.headerregistry import HeaderRegistry
 from email.message import Message
-from email.policy import EmailPolicy, Policy
+from email.policy import EmailPolicy, Policy, compat32
 from email.utils import collapse_rfc2231_value
 from functools import lru_cache
 from itertools import count
@@ -60,6 +61,13 @@ class MimePart(Message):
     def decode_content(self) -> bytes:
         content = self.get_payload(decode=True)
         return content if isinstance(content, bytes) else b""
+
+    def serialize(self) -> bytes | None:
+        """Return the part as a message of its own, or None if it is too malformed to write."""
+        try:
+            return self.as_bytes(policy=compat32)
+        except (ValueError, MessageError):
+            return None
 
 
 def check_nesting_level(level: int) -> None:

@@ -70,6 +70,19 @@ def test_windows_1252_body_is_decoded_whatever_charset_is_declared(charset):
     assert parse_message(content).body_text == "Grüsse, 20 €"
 
 
+@pytest.mark.parametrize(
+    ("charset", "encoding"), [(b"iso-8859-15", "iso-8859-15"), (b"iso-8859-1", "utf-8")]
+)
+def test_body_in_another_encoding_is_decoded(charset, encoding):
+    header = b"Content-Type: text/plain; charset=%s\r\n\r\n" % charset
+
+    assert parse_message(header + "Grüsse, 20 €".encode(encoding)).body_text == "Grüsse, 20 €"
+
+
+def test_empty_body_has_no_text():
+    assert parse_message(b"Subject: Police\r\n\r\n").body_text == ""
+
+
 @pytest.mark.parametrize("content_type", [b"text/plain", b"multipart/mixed"])
 def test_body_is_read_despite_malformed_parameters(content_type):
     content = b"Content-Type: %s; name*0*=a; name*=b\r\n\r\nHallo" % content_type
