@@ -1,6 +1,8 @@
+import re
 from datetime import date
 from decimal import Decimal
 from io import BytesIO
+from zipfile import ZipFile
 
 import docx
 import openpyxl
@@ -21,6 +23,34 @@ from tests.extraction.builders import (
 from tests.swiss_payments.payloads import create_payload
 
 CODE_PNG = encode_image(create_qr_image(create_payload()), "PNG")
+
+
+def replace_in_parts(content, pattern, replacement):
+    package = ZipFile(BytesIO(content))
+    return create_zip(
+        {name: re.sub(pattern, replacement, package.read(name)) for name in package.namelist()}
+    )
+
+
+@pytest.mark.parametrize(
+    "content", [create_docx("Miete"), create_xlsx(["Miete"])], ids=["DOCX", "XLSX"]
+)
+def test_strict_open_xml_is_read(content):
+    namespace = rb"schemas\.openxmlformats\.org/(officeDocument|\w+ml)/2006/"
+
+    strict_content = replace_in_parts(content, namespace, rb"purl.oclc.org/ooxml/\1/")
+
+    assert "Miete" in extract_file(strict_content).text
+
+
+def test_macro_enabled_document_is_read():
+    content = replace_in_parts(
+        create_docx("Miete"),
+        rb"openxmlformats-officedocument\.wordprocessingml\.document\.main",
+        b"ms-word.document.macroEnabled.main",
+    )
+
+    assert extract_file(content).text == "Miete"
 
 
 def test_docx_text_includes_header_table_and_footer():
