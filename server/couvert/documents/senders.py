@@ -96,6 +96,7 @@ def update_partner(partner: Partner, details: PartnerDetails) -> None:
     if details.name != partner.name:
         _schedule_term_list_refresh(partner)
     set_partner_details(partner, details)
+    link_documents_by_name(partner)
 
 
 def delete_partner(partner: Partner) -> None:

@@ -49,6 +49,15 @@ def test_new_creditor_gets_the_earlier_documents_with_its_name(account):
     assert letter.sender_partner.iban == "CH9300762011623852957"
 
 
+def test_renamed_partner_gets_the_documents_with_its_new_name(account, client):
+    letter = create_document(account, sender_name="Aarlicht Energie AG")
+    partner = create_partner(account, "Arlicht")
+
+    client.put(f"/partners/{partner.id}", json={"name": "Aarlicht Energie AG", "kind": "company"})
+
+    assert get_detail(client, letter.id)["senderPartnerId"] == str(partner.id)
+
+
 def test_bill_is_linked_to_the_company_that_mailed_it(account):
     partner = create_partner(account, "Electricity", email="billing@aarlicht.example")
 
