@@ -2,6 +2,7 @@
 
 import base64
 import binascii
+import re
 from collections.abc import Iterator
 from dataclasses import replace
 from html import escape
@@ -17,15 +18,14 @@ from couvert.extraction.mail.html_text import INVISIBLE_TAGS
 from couvert.extraction.mail.unpacking import UnpackedMessage, unpack_message
 
 _ATTRIBUTES = {
-    "*": {"style", "align", "valign", "width", "bgcolor", "colspan", "rowspan", "cellpadding"},
+    "*": {"style", "align", "valign", "width", "colspan", "rowspan", "cellpadding"},
     "a": {"href"},
     "img": {"src", "alt"},
 }
-# Positions, heights and overflow are left out: on paper they hide text.
+# Positions, heights and overflow are left out: on paper they hide text. So do colours, since the
+# background of light text is often a remote image.
 _STYLE_PROPERTIES = {
-    "background-color",
     "border-collapse",
-    "color",
     "font-size",
     "font-style",
     "font-weight",
@@ -41,6 +41,7 @@ _STYLE_PROPERTIES = {
 }
 # HTML is laid out in one piece, so a longer body is shown as plain text.
 _MAX_TAG_COUNT = 10_000
+_TAG_OR_LONG_WORD = re.compile(r'<(?:"[^"]*"|[^">])*+>|(?P<word>(?:&\w+;|[^\s<&]){40})')
 _HTML_STYLE = "<style>td + td, th + th, th + td { padding-left: 12pt }</style>"
 
 
@@ -75,7 +76,7 @@ def _convert_bodies(message: UnpackedMessage) -> Iterator[str]:
         if body.html is None or body.html.count("<") > _MAX_TAG_COUNT:
             yield from convert_text_to_sections(body.text)
         else:
-            yield _HTML_STYLE + _sanitize_html(body.html, images_by_id)
+            yield _HTML_STYLE + _break_long_words(_sanitize_html(body.html, images_by_id))
 
 
 def _sanitize_html(html: str, images_by_id: dict[str, bytes]) -> str:
@@ -91,6 +92,11 @@ def _sanitize_html(html: str, images_by_id: dict[str, bytes]) -> str:
         url_schemes={"cid", "data", "http", "https", "mailto", "tel"},
         filter_style_properties=_STYLE_PROPERTIES,
     )
+
+
+def _break_long_words(html: str) -> str:
+    """Insert zero-width spaces, so that a long URL pushes no table column off the page."""
+    return _TAG_OR_LONG_WORD.sub(lambda match: match[0] + ("\u200b" if match["word"] else ""), html)
 
 
 def _resolve_image(url: str, images_by_id: dict[str, bytes]) -> str | None:

@@ -2,6 +2,7 @@ import urllib.request
 from decimal import Decimal
 from unittest.mock import Mock
 
+import pypdfium2
 import pytest
 
 from benchmarks.extraction_capture import encode_image
@@ -14,6 +15,10 @@ from tests.swiss_payments.payloads import create_payload
 
 def extract_message(message):
     return extract_document(bytes(message), FileType.EML)
+
+
+def open_viewer_page(html):
+    return pypdfium2.PdfDocument(extract_message(create_html_message(html)).viewer_pdf)[0]
 
 
 def test_rendition_shows_subject_sender_and_body():
@@ -37,6 +42,19 @@ def test_bill_in_html_table_is_read():
     )
 
     assert extract_message(message).slips[0].amount == Decimal("59.90")
+
+
+def test_long_url_pushes_no_column_off_the_page():
+    page = open_viewer_page(f"<table><tr><td>example.com/{'a1' * 100}<td>CHF 59.90</table>")
+
+    assert "59.90" in page.get_textpage().get_text_bounded()
+
+
+def test_white_text_is_rendered_like_any_other():
+    white_page = open_viewer_page('<p style="color: #fff">Total</p>')
+    plain_page = open_viewer_page("<p>Total</p>")
+
+    assert white_page.render().to_pil() == plain_page.render().to_pil()
 
 
 def test_qr_code_in_data_url_is_read():
