@@ -7,7 +7,7 @@ from stdnum.ch import esr
 from stdnum.iso7064 import mod_97_10
 
 from couvert.swiss_payments.iban import is_qr_iban
-from couvert.swiss_payments.separators import group_characters, remove_separators
+from couvert.swiss_payments.separators import remove_separators
 
 _QR_REFERENCE = re.compile(r"[0-9]{27}")
 _CREDITOR_REFERENCE_PREFIX = re.compile(r"RF[0-9]{2}")
@@ -93,13 +93,3 @@ def create_creditor_reference(body: str) -> str:
     if not re.fullmatch(r"[A-Z0-9]{1,21}", body):
         raise ValueError(f"body must be 1 to 21 upper-case letters or digits, got {body!r}")
     return f"RF{mod_97_10.calc_check_digits(body + 'RF')}{body}"
-
-
-def format_reference(value: str) -> str:
-    """Return `value` grouped as on a payment part. Free text is only trimmed."""
-    reference = normalize_reference(value)
-    if _QR_REFERENCE.fullmatch(reference):
-        return f"{reference[:2]} {group_characters(reference[2:], 5)}"
-    if _CREDITOR_REFERENCE_PREFIX.match(reference):
-        return group_characters(reference, 4)
-    return reference

@@ -27,7 +27,7 @@ class MailFile:
     """A file that becomes a document.
 
     Attributes:
-        original_sender: Differs from that of the message if several messages are attached.
+        original_sender: The author of the forwarded message that has the file, else the sender.
     """
 
     file_name: str
@@ -49,14 +49,11 @@ class ParsedMessage:
     """The documents of a message.
 
     Attributes:
-        original_sender: The author of the forwarded message, else `sender`.
         files: Never empty. Without a supported attachment, it is the message as `FileType.EML`.
     """
 
     subject: str
     body_text: str
-    sender: MailSender | None
-    original_sender: MailSender | None
     files: tuple[MailFile, ...]
     skipped: tuple[SkippedAttachment, ...]
 
@@ -85,8 +82,6 @@ def parse_message(content: bytes) -> ParsedMessage:
     return ParsedMessage(
         subject=message.subject,
         body_text=message.body_text,
-        sender=message.sender,
-        original_sender=message.original_sender,
         files=tuple(files),
         skipped=tuple(skipped),
     )

@@ -8,7 +8,7 @@ UTILITY = "Energie Seetal <rechnung@seetal.example>"
 
 
 def get_original_sender(**fields):
-    return parse_message(bytes(create_message(**fields))).original_sender
+    return parse_message(bytes(create_message(**fields))).files[0].original_sender
 
 
 @pytest.mark.parametrize(

@@ -7,7 +7,8 @@ from hypothesis import strategies as st
 
 from couvert.swiss_payments.camt.free_text import find_reference_in_text
 from couvert.swiss_payments.camt.parser import InvalidCamtError, parse_camt
-from couvert.swiss_payments.references import create_qr_reference, format_reference
+from couvert.swiss_payments.references import create_qr_reference
+from couvert.swiss_payments.separators import group_characters
 from tests.factories.camt import CAMT_DIRECTORY, build_camt, build_entry
 
 samples = st.sampled_from(sorted(CAMT_DIRECTORY.glob("*.xml"))).map(lambda path: path.read_bytes())
@@ -61,5 +62,6 @@ def test_amount_is_read_exactly(amount):
 @given(st.integers(min_value=1, max_value=10**26 - 1))
 def test_formatted_qr_reference_is_found_in_a_message(number):
     reference = create_qr_reference(str(number))
+    printed_reference = f"{reference[:2]} {group_characters(reference[2:], 5)}"
 
-    assert find_reference_in_text(f"Top-up {format_reference(reference)}, thanks") == reference
+    assert find_reference_in_text(f"Top-up {printed_reference}, thanks") == reference
