@@ -64,7 +64,7 @@ class Extraction(DocumentContent):
     """Everything that is available without OCR.
 
     Attributes:
-        viewer_pdf: None if the original is a PDF, which the viewer shows as it is.
+        viewer_pdf: None if the original is a PDF that the viewer shows as it is.
         needs_ocr: Whether `recognize_document` has pages to read.
         is_truncated: Whether content beyond `MAX_EXTRACTED_PAGES` pages was left unread.
     """

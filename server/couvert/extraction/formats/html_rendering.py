@@ -3,7 +3,6 @@
 import base64
 import logging
 from collections.abc import Iterable, Iterator
-from dataclasses import replace
 from io import BytesIO
 
 from weasyprint import CSS, HTML
@@ -13,7 +12,7 @@ from couvert.extraction.errors import FailureCause, UnreadableFileError
 from couvert.extraction.file_types import EMBEDDED_IMAGE_FORMATS, IMAGE_DECODE_ERRORS, open_image
 from couvert.extraction.formats.image import decode_frame
 from couvert.extraction.formats.parsed_file import ParsedFile
-from couvert.extraction.formats.pdf import merge_pdfs, parse_pdf
+from couvert.extraction.formats.pdf import parse_pdfs
 
 # WeasyPrint's messages quote the URLs and styles of the document, which must stay out of logs.
 logging.getLogger("weasyprint").propagate = False
@@ -41,10 +40,7 @@ def render_sections(sections: Iterable[str]) -> ParsedFile:
     Raises:
         UnreadableFileError: If a section cannot be laid out.
     """
-    pdf, is_truncated = merge_pdfs(_render_pdfs(iter(sections)))
-    return replace(
-        parse_pdf(pdf, is_rendition=True), is_truncated=is_truncated, create_viewer_pdf=lambda: pdf
-    )
+    return parse_pdfs(_render_pdfs(iter(sections)), is_rendition=True)
 
 
 def group_blocks(blocks: Iterable[str]) -> Iterator[str]:

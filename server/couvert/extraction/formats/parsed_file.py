@@ -44,7 +44,7 @@ class ParsedFile:
 
     Attributes:
         pages: At most `MAX_EXTRACTED_PAGES` pages, decoded one at a time. Iterate only once.
-        create_viewer_pdf: Returns None if the original is a PDF.
+        create_viewer_pdf: Returns None if the viewer shows the original.
     """
 
     page_count: int

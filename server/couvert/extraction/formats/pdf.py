@@ -2,9 +2,11 @@
 
 import math
 from collections.abc import Iterable, Iterator
-from contextlib import closing
+from contextlib import closing, suppress
+from dataclasses import replace
 from functools import partial
 from io import BytesIO
+from itertools import chain
 
 import pypdfium2 as pdfium
 import pypdfium2.raw as pdfium_raw
@@ -45,12 +47,23 @@ def parse_pdf(content: bytes, *, is_rendition: bool = False) -> ParsedFile:
         if error.err_code in _PASSWORD_ERROR_CODES:
             raise UnreadableFileError(FailureCause.PASSWORD_PROTECTED) from error
         raise UnreadableFileError(FailureCause.DAMAGED) from error
+    # A portfolio is a cover page with embedded PDFs, which the phone's viewer would not show.
+    if len(document) == 1 and (attachments := _find_pdf_attachments(document)):
+        with suppress(pdfium.PdfiumError):  # With an unreadable attachment, only the cover is read.
+            return parse_pdfs(chain([content], (bytes(file.get_data()) for file in attachments)))
     return ParsedFile(
         page_count=len(document),
         is_truncated=len(document) > limits.MAX_EXTRACTED_PAGES,
         pages=_iterate_pages(document, is_rendition),
         create_viewer_pdf=lambda: None,
     )
+
+
+def parse_pdfs(contents: Iterable[bytes], *, is_rendition: bool = False) -> ParsedFile:
+    """Open the PDFs `contents` as one file, which is also its viewer PDF."""
+    pdf, is_truncated = merge_pdfs(contents)
+    parsed_file = parse_pdf(pdf, is_rendition=is_rendition)
+    return replace(parsed_file, is_truncated=is_truncated, create_viewer_pdf=lambda: pdf)
 
 
 def merge_pdfs(contents: Iterable[bytes]) -> tuple[bytes, bool]:
@@ -68,6 +81,16 @@ def merge_pdfs(contents: Iterable[bytes]) -> tuple[bytes, bool]:
         output = BytesIO()
         merged.save(output)
     return output.getvalue(), is_truncated
+
+
+def _find_pdf_attachments(document: pdfium.PdfDocument) -> list[pdfium.PdfAttachment]:
+    attachments = []
+    for index in range(document.count_attachments()):
+        with suppress(pdfium.PdfiumError, UnicodeDecodeError):  # A malformed entry or name.
+            attachment = document.get_attachment(index)
+            if attachment.get_name().lower().endswith(".pdf"):
+                attachments.append(attachment)
+    return attachments
 
 
 def _iterate_pages(document: pdfium.PdfDocument, is_rendition: bool) -> Iterator[Page]:

@@ -4,6 +4,7 @@ from io import BytesIO
 import pypdfium2 as pdfium
 import pytest
 from PIL import Image
+from weasyprint import HTML, Attachment
 
 from benchmarks.extraction_samples import create_bill_pdf, render_pages
 from couvert.extraction import limits
@@ -102,3 +103,18 @@ def test_shifted_glyph_codes_are_garbage():
 
 def test_table_with_leaders_is_no_garbage():
     assert not is_garbage("Miete ........................ CHF 1'890.00\n" * 10)
+
+
+def create_portfolio(embedded_content):
+    attachment = Attachment(string=embedded_content, name="Rechnung.pdf")
+    return HTML(string="Deckblatt").write_pdf(attachments=[attachment])
+
+
+def test_files_of_a_portfolio_follow_its_cover():
+    portfolio = create_portfolio(HTML(string="Rechnung").write_pdf())
+
+    assert extract_file(portfolio).text.split() == ["Deckblatt", "Rechnung"]
+
+
+def test_portfolio_with_a_damaged_file_keeps_its_cover():
+    assert extract_file(create_portfolio(b"%PDF-1.7")).text == "Deckblatt"
