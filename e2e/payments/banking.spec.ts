@@ -1,11 +1,11 @@
 import { expect, test, type Page } from '@playwright/test';
 
+import { openSettingsRow } from '../actions/accounts';
 import {
   answerConsentPage,
   expectInvoiceStatus,
   getPayButton,
   openNewInvoice,
-  openSettingsEntry,
   payInvoice,
 } from '../actions/payments';
 import { createUser, openSignedIn } from '../support/accounts';
@@ -33,7 +33,7 @@ test('linking a bank from an invoice returns to it with the bank selected', asyn
 
 test('a declined consent is explained', async ({ page }) => {
   await openSignedIn(page, await createUser());
-  await openSettingsEntry(page, 'Bank Accounts');
+  await openSettingsRow(page, 'Bank Accounts');
 
   await addFirnbank(page, 'decline');
 
@@ -58,7 +58,7 @@ test('an expired bank account pays again after Reconnect', async ({ page }) => {
 
 test('a bank account can be removed', async ({ page }) => {
   await openSignedIn(page, await createUser({ bankIds: ['aarhorn'] }));
-  await openSettingsEntry(page, 'Bank Accounts');
+  await openSettingsRow(page, 'Bank Accounts');
 
   await page.getByRole('button', { name: 'Actions for Bank Aarhorn' }).click();
   await page.getByRole('button', { name: 'Remove' }).click();
@@ -72,7 +72,7 @@ test('a top-up appears in the movements without a refresh', async ({
 }) => {
   const user = await createUser();
   await openSignedIn(page, user);
-  await openSettingsEntry(page, 'Transaction Account');
+  await openSettingsRow(page, 'Transaction Account');
   await expect(page.getByText('No movements yet')).toBeVisible();
 
   await creditTopUp(user, '1300.00');
@@ -82,7 +82,7 @@ test('a top-up appears in the movements without a refresh', async ({
 
 test('the top-up instructions are shared as a PDF', async ({ page }) => {
   await openSignedIn(page, await createUser());
-  await openSettingsEntry(page, 'Transaction Account');
+  await openSettingsRow(page, 'Transaction Account');
   await page.getByRole('button', { name: 'Top up by bank transfer' }).click();
   const downloadPromise = page.waitForEvent('download');
 

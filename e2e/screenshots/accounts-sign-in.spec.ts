@@ -156,10 +156,7 @@ test('usable invitations', async ({
   await page.goto(existingLogin.linkPath);
   await captureState('invitation-signed-in', t('auth.invitation.submit'));
   await page.goto(newLogin.linkPath);
-  await captureState(
-    'invitation-other-user',
-    t('auth.invitation.otherUser', { email: user.email }),
-  );
+  await captureState('invitation-other-user', t('accounts.signOut.action'));
 
   await createApiClient(owner, business).delete(
     `/members/${newLogin.memberId}`,
@@ -182,8 +179,8 @@ test('unusable invitations', async ({
   await page.goto('/');
   await pressButton('auth.signIn.submit');
   await pressButton('auth.invitationLink.title');
-  await fillField('auth.invitationLink.label', 'couvert://invitation/unknown');
   await captureState('invitation-link', t('auth.invitationLink.subtitle'));
+  await fillField('auth.invitationLink.label', 'couvert://invitation/unknown');
   await pressButton('common.continue');
   await captureState(
     'invitation-not-found',

@@ -76,7 +76,7 @@ test('a new account with an unverified address', async ({
   await clickButton(t('banking.addBank.title'));
   await captureWithText(
     'banking-address-required',
-    t('banking.addressRequired.title'),
+    t('banking.addressRequired'),
   );
   await clickButton(t('common.back'));
   await clickButton(new RegExp(t('banking.transactionAccount.title')));

@@ -57,7 +57,7 @@ test('source, confirmation and form', async ({
     t('errors.codes.offline'),
   );
   await setDeviceSwitch(page, 'connectivity', 'online');
-  await clickButton(t('common.back'));
+  await clickButton(t('common.close'));
 
   await clickButton(t('common.edit'));
   await captureWithText('invoice-edit', t('invoices.fields.iban'));

@@ -1,11 +1,10 @@
 import { View } from 'react-native';
-import { AppText } from '../components/ui/AppText';
 import { Badge } from '../components/ui/Badge';
+import { FittedText } from '../components/ui/FittedText';
 import { Icon, type IconName } from '../components/ui/Icon';
 import { joinLabels } from '../components/ui/RowText';
 import { Touchable } from '../components/ui/Touchable';
 import { createThemedStyles } from '../theme/createThemedStyles';
-import { maxFontScales } from '../theme/tokens';
 
 export interface TabBadge {
   count: number;
@@ -46,16 +45,9 @@ export function TabBarItem({
           <Badge count={badge.count} tone={badge.tone} style={styles.badge} />
         )}
       </View>
-      <AppText
-        variant="micro"
-        weight="semibold"
-        color={color}
-        numberOfLines={1}
-        adjustsFontSizeToFit
-        maxFontSizeMultiplier={maxFontScales.bar}
-      >
+      <FittedText variant="micro" weight="semibold" color={color}>
         {label}
-      </AppText>
+      </FittedText>
     </Touchable>
   );
 }

@@ -6,6 +6,7 @@ import { useActiveAccountId } from '../../context/ActiveAccountContext';
 import { accountSelected } from '../../store/activeAccountSlice';
 import { useAppDispatch } from '../../store/hooks';
 import { spacing } from '../../theme/tokens';
+import { useIsNarrowLayout } from '../../theme/useIsNarrowLayout';
 import { BottomSheet, type SheetProps } from '../ui/BottomSheet';
 import { Button } from '../ui/Button';
 import { RadioCard } from '../ui/RadioCard';
@@ -14,6 +15,7 @@ import { describeAccount } from './accountTexts';
 
 export function AccountSheet({ isOpen, onClose }: SheetProps) {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowLayout();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const activeAccountId = useActiveAccountId();
@@ -41,7 +43,7 @@ export function AccountSheet({ isOpen, onClose }: SheetProps) {
             key={account.id}
             title={account.name}
             subtitle={describeAccount(account, t)}
-            leading={<AccountAvatar account={account} size={48} />}
+            leading={!isNarrow && <AccountAvatar account={account} size={48} />}
             isSelected={account.id === activeAccountId}
             onPress={() => selectAccount(account.id)}
           />

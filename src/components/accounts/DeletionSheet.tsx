@@ -8,6 +8,7 @@ import { useRequestDeletion } from '../../api/deletion';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
 import { useSheetCompletion } from '../../hooks/useSheetCompletion';
 import { spacing } from '../../theme/tokens';
+import { useIsNarrowLayout } from '../../theme/useIsNarrowLayout';
 import { addCalendarDays, formatDate, getToday } from '../../utils/dates';
 import { formatMoney, toCents } from '../../utils/money';
 import { AppText } from '../ui/AppText';
@@ -16,6 +17,7 @@ import { Button } from '../ui/Button';
 import { FormPasswordField } from '../ui/FormFields';
 import { IconTile } from '../ui/IconTile';
 import { InlineAlert } from '../ui/InlineAlert';
+import { SheetFooter } from '../ui/SheetFooter';
 import { type Fact, FactList } from './FactList';
 import { currentPasswordSchema } from './fieldSchemas';
 import { SubmitButton } from './SubmitButton';
@@ -46,13 +48,21 @@ export function DeletionSheet({
   account,
 }: DeletionSheetProps) {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowLayout();
   const subject = account?.type ?? 'login';
   const title = t(`accounts.deletion.title.${subject}`);
 
   return (
     <BottomSheet isOpen={isOpen} onClose={onClose} title={title} isHeaderHidden>
       <View style={styles.header}>
-        <IconTile icon="trash-outline" tone="danger" shape="circle" size={64} />
+        {!isNarrow && (
+          <IconTile
+            icon="trash-outline"
+            tone="danger"
+            shape="circle"
+            size={64}
+          />
+        )}
         <AppText role="heading" variant="heading" align="center">
           {title}
         </AppText>
@@ -109,7 +119,7 @@ function DeletionForm({
         label={t('accounts.deletion.password')}
         returnKeyType="done"
       />
-      <View style={styles.buttons}>
+      <SheetFooter>
         <SubmitButton
           label={t('accounts.deletion.submit')}
           variant="destructive"
@@ -120,12 +130,11 @@ function DeletionForm({
           variant="outlined"
           onPress={onClose}
         />
-      </View>
+      </SheetFooter>
     </>
   );
 }
 
 const styles = StyleSheet.create({
   header: { alignItems: 'center', gap: spacing.sm, paddingTop: spacing.md },
-  buttons: { gap: spacing.sm },
 });

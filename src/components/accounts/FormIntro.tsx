@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme/tokens';
+import { useHasLargeText } from '../../theme/useHasLargeText';
 import { AppText } from '../ui/AppText';
-import { allowBreakBeforeDomain } from './accountTexts';
-
-export const INTRO_MARK_SIZE = 80;
+import { allowEmailWrapping } from './accountTexts';
 
 const LONG_TITLE_LENGTH = 40;
 
@@ -25,12 +24,14 @@ export function FormIntro({
   emphasis,
   children,
 }: FormIntroProps) {
+  const isTitleCompact = useHasLargeText() || title.length > LONG_TITLE_LENGTH;
+
   return (
     <View style={styles.intro}>
       {mark}
       <AppText
         role="heading"
-        variant={title.length > LONG_TITLE_LENGTH ? 'heading' : 'title'}
+        variant={isTitleCompact ? 'heading' : 'title'}
         align="center"
         style={styles.title}
       >
@@ -48,7 +49,7 @@ export function FormIntro({
             variant="label"
             weight="semibold"
             color="secondary"
-          >{` ${allowBreakBeforeDomain(emphasis)}`}</AppText>
+          >{` ${allowEmailWrapping(emphasis)}`}</AppText>
         )}
       </AppText>
       {children}

@@ -1,16 +1,18 @@
 import { StyleSheet, View } from 'react-native';
 import { radii, spacing } from '../../theme/tokens';
 import { LoadingPlaceholder, PlaceholderBlock } from '../ui/LoadingPlaceholder';
-import { INTRO_MARK_SIZE } from './FormIntro';
+import { useIntroMarkSize } from './IntroIcon';
 
 /** The loading state of a `FormIntro` above a form card. */
 export function FormPlaceholder() {
+  const markSize = useIntroMarkSize();
+
   return (
     <LoadingPlaceholder>
       <View style={styles.intro}>
         <PlaceholderBlock
-          width={INTRO_MARK_SIZE}
-          height={INTRO_MARK_SIZE}
+          width={markSize}
+          height={markSize}
           radius={radii.lg}
         />
         <PlaceholderBlock width="70%" height={24} />

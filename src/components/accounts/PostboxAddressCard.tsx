@@ -7,6 +7,7 @@ import { useIsNarrowLayout } from '../../theme/useIsNarrowLayout';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
+import { allowEmailWrapping } from './accountTexts';
 
 const LONG_ADDRESS_LENGTH = 38;
 
@@ -32,7 +33,7 @@ export function PostboxAddressCard() {
         weight="semibold"
         align="center"
       >
-        {isNarrow ? postboxEmail.replace('@', '\n@') : postboxEmail}
+        {isNarrow ? allowEmailWrapping(postboxEmail) : postboxEmail}
       </AppText>
       <Button
         label={t('accounts.postboxAddress.copy')}

@@ -21,11 +21,11 @@ export function AddressRequiredMessage({
     <StateMessage
       illustration="mail"
       badge={{ icon: 'lock-closed', tone: 'warning' }}
-      title={t('banking.addressRequired.title')}
-      body={t('banking.addressRequired.body')}
+      title={t('accounts.verification.required')}
+      body={t('banking.addressRequired')}
     >
       <Button
-        label={t('banking.addressRequired.action')}
+        label={t('accounts.verification.enterCode')}
         onPress={openVerification}
       />
     </StateMessage>

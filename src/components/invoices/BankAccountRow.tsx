@@ -1,14 +1,19 @@
 import type { BankAccount } from '../../api/bankAccounts';
+import { useIsNarrowLayout } from '../../theme/useIsNarrowLayout';
 import { Avatar } from '../ui/Avatar';
 import { ListRow } from '../ui/ListRow';
 import { BankAccountStatusPill } from './BankAccountStatusPill';
 
 export function BankAccountRow({ bankAccount }: { bankAccount: BankAccount }) {
+  const isNarrow = useIsNarrowLayout();
+
   return (
     <ListRow
       title={bankAccount.bankName}
       subtitle={bankAccount.ibanMasked}
-      leading={<Avatar name={bankAccount.bankName} shape="square" />}
+      leading={
+        !isNarrow && <Avatar name={bankAccount.bankName} shape="square" />
+      }
       trailing={<BankAccountStatusPill status={bankAccount.status} />}
     />
   );

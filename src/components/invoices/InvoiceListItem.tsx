@@ -57,7 +57,11 @@ function InvoiceRow({ invoice }: { invoice: Invoice }) {
       {!isNarrow && <Avatar name={creditorName} shape="square" />}
       <View style={styles.lines}>
         <View style={!hasLargeText && styles.line}>
-          <AppText weight="semibold" numberOfLines={1} style={styles.truncated}>
+          <AppText
+            weight="semibold"
+            numberOfLines={hasLargeText ? 2 : 1}
+            style={styles.truncated}
+          >
             {creditorName}
           </AppText>
           <InvoiceAmount invoice={invoice} variant="body" />

@@ -15,6 +15,7 @@ import { CopyButton } from '../ui/CopyButton';
 import { InlineAlert } from '../ui/InlineAlert';
 import { ListGroup } from '../ui/ListGroup';
 import { PropertyRow } from '../ui/PropertyRow';
+import { SheetFooter } from '../ui/SheetFooter';
 import { useToast } from '../ui/ToastProvider';
 
 export const QR_FRAME_SIZE = 200;
@@ -89,12 +90,14 @@ export function TopUpDetails({
         />
       </ListGroup>
       <InlineAlert message={t('banking.topUp.referenceHint')} />
-      <Button
-        icon="share-outline"
-        label={t('banking.topUp.share')}
-        isPending={isPending}
-        onPress={shareSlip}
-      />
+      <SheetFooter>
+        <Button
+          icon="share-outline"
+          label={t('banking.topUp.share')}
+          isPending={isPending}
+          onPress={shareSlip}
+        />
+      </SheetFooter>
     </>
   );
 }

@@ -29,6 +29,7 @@ export function AppText({
 
   return (
     <Text
+      android_hyphenationFrequency="normal"
       maxFontSizeMultiplier={
         variant === 'micro' ? maxFontScales.bar : maxFontScales.content
       }

@@ -18,6 +18,8 @@ export type ListRowProps = AccessibilityProps &
     value?: string;
     /** Static content inside the pressable area. */
     trailing?: ReactNode;
+    /** A small mark at the end of the row. Unlike `trailing`, it never moves below the text. */
+    indicator?: ReactNode;
     /** A separate control beside the pressable area. */
     action?: ReactNode;
     onPress?: () => void;
@@ -35,6 +37,7 @@ export function ListRow({
   leading,
   value,
   trailing,
+  indicator,
   action,
   onPress,
   hasChevron = onPress !== undefined,
@@ -46,31 +49,33 @@ export function ListRow({
   const contentStyle = [
     styles.content,
     Boolean(subtitle || leading) && styles.tall,
-    hasLargeText && styles.wrapping,
+    !hasLargeText && styles.flexible,
   ];
   const content = (
     <>
       {icon && <Icon name={icon} color={isDestructive ? 'danger' : 'accent'} />}
       {leading}
-      <RowText
-        title={title}
-        titleColor={isDestructive ? 'danger' : 'primary'}
-        subtitle={subtitle}
-        subtitleVariant={subtitleVariant}
-        numberOfLines={numberOfLines}
-        style={hasLargeText && styles.wideText}
-      />
-      {value ? (
-        <AppText
-          variant="label"
-          color="tertiary"
-          align="right"
-          style={styles.value}
-        >
-          {value}
-        </AppText>
-      ) : null}
-      {trailing}
+      <View style={[styles.body, hasLargeText && styles.wrapping]}>
+        <RowText
+          title={title}
+          titleColor={isDestructive ? 'danger' : 'primary'}
+          subtitle={subtitle}
+          subtitleVariant={subtitleVariant}
+          numberOfLines={numberOfLines}
+          style={hasLargeText && styles.intrinsicWidth}
+        />
+        {value ? (
+          <AppText
+            variant="label"
+            color="tertiary"
+            style={!hasLargeText && styles.value}
+          >
+            {value}
+          </AppText>
+        ) : null}
+        {trailing}
+      </View>
+      {indicator}
       {hasChevron && (
         <View style={styles.chevron}>
           <Icon name="chevron-forward" size={18} color="tertiary" />
@@ -80,7 +85,7 @@ export function ListRow({
   );
 
   return (
-    <View style={styles.row}>
+    <View style={!hasLargeText && styles.row}>
       {onPress ? (
         <Touchable
           onPress={() => onPress()}
@@ -95,7 +100,11 @@ export function ListRow({
           {content}
         </View>
       )}
-      {action ? <View style={styles.action}>{action}</View> : null}
+      {action ? (
+        <View style={hasLargeText ? styles.stackedAction : styles.action}>
+          {action}
+        </View>
+      ) : null}
     </View>
   );
 }
@@ -103,7 +112,6 @@ export function ListRow({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   content: {
-    flex: 1,
     minHeight: 52,
     flexDirection: 'row',
     alignItems: 'center',
@@ -112,14 +120,18 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   tall: { minHeight: 62 },
-  // A wide value or pill moves to a second line instead of squeezing the title.
-  wrapping: {
-    flexWrap: 'wrap',
-    alignContent: 'center',
-    justifyContent: 'flex-end',
+  flexible: { flex: 1 },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    columnGap: spacing.row,
   },
-  wideText: { minWidth: '50%' },
-  value: { maxWidth: '50%' },
+  // A value or pill that does not fit beside the text moves below it.
+  wrapping: { flexWrap: 'wrap', rowGap: spacing.xs },
+  intrinsicWidth: { flexBasis: 'auto' },
+  value: { maxWidth: '60%', textAlign: 'right' },
   chevron: { marginLeft: -spacing.xs },
   action: { marginLeft: -spacing.sm, paddingRight: spacing.row },
+  stackedAction: { padding: spacing.md, paddingTop: 0 },
 });

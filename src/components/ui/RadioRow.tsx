@@ -16,8 +16,9 @@ export function RadioRow({ isSelected, ...rowProps }: RadioRowProps) {
       role="radio"
       aria-checked={isSelected}
       aria-label={joinLabels(rowProps.title, rowProps.subtitle)}
+      numberOfLines={2}
       hasChevron={false}
-      trailing={<RadioIndicator isSelected={isSelected} />}
+      indicator={<RadioIndicator isSelected={isSelected} />}
       {...rowProps}
     />
   );

@@ -54,5 +54,5 @@ export function RowText({
 }
 
 const styles = StyleSheet.create({
-  column: { flex: 1 },
+  column: { flexGrow: 1, flexShrink: 1, flexBasis: 0 },
 });

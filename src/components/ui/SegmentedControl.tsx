@@ -89,7 +89,7 @@ const useStyles = createThemedStyles(
       flexDirection: 'row',
       alignItems: 'center',
       justifyContent: 'center',
-      gap: 6,
+      gap: spacing.xs,
       paddingHorizontal: spacing.xs,
       borderRadius: radii.sm,
     },

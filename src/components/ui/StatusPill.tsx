@@ -4,6 +4,7 @@ import { createThemedStyles } from '../../theme/createThemedStyles';
 import { useTheme } from '../../theme/ThemeProvider';
 import { getToneAppearance } from '../../theme/toneAppearance';
 import type { Tone } from '../../theme/themes';
+import { useHasLargeText } from '../../theme/useHasLargeText';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 
@@ -21,6 +22,7 @@ export function StatusPill({
   isSolid = false,
 }: StatusPillProps) {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const { containerStyle, textColor } = getToneAppearance(
     useTheme(),
     tone,
@@ -36,7 +38,7 @@ export function StatusPill({
           variant="caption"
           weight="semibold"
           color={textColor}
-          numberOfLines={1}
+          numberOfLines={hasLargeText ? 2 : 1}
           style={styles.label}
         >
           {label}
@@ -55,7 +57,7 @@ const useStyles = createThemedStyles(({ spacing, radii }) => ({
     alignItems: 'center',
     gap: spacing.xs,
     paddingHorizontal: spacing.sm,
-    borderRadius: radii.full,
+    borderRadius: radii.lg,
   },
   label: { flexShrink: 1 },
 }));

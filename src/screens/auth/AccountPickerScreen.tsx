@@ -17,16 +17,19 @@ import { ScrollContent } from '../../components/ui/ScrollContent';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { spacing } from '../../theme/tokens';
+import { useIsNarrowLayout } from '../../theme/useIsNarrowLayout';
 import { AccountSections } from './AccountSections';
 
 export function AccountPickerScreen() {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowLayout();
   const insets = useSafeAreaInsets();
   const isOnline = useIsOnline();
   const { data: accounts, error, refetch } = useAccounts();
   const { data: profile } = useProfile();
   const deletionSheet = useDisclosure();
   const hasNoAccount = accounts?.length === 0;
+  const loadingError = accounts ? null : error;
 
   return (
     <Screen>
@@ -35,23 +38,28 @@ export function AccountPickerScreen() {
       ) : (
         <OfflineIndicator />
       )}
-      <ScrollContent onRefresh={refetch} contentContainerStyle={styles.content}>
+      <ScrollContent
+        onRefresh={refetch}
+        contentContainerStyle={!isNarrow && styles.spacious}
+      >
         <Logo shape="square" size={48} />
         <View style={styles.greeting}>
-          <AppText role="heading" variant="display">
+          <AppText role="heading" variant={isNarrow ? 'title' : 'display'}>
             {profile
               ? t('accounts.picker.greetingWithName', {
                   name: profile.name.split(' ')[0],
                 })
               : t('accounts.picker.greeting')}
           </AppText>
-          <AppText color="tertiary">
-            {t(
-              hasNoAccount
-                ? 'accounts.picker.empty'
-                : 'accounts.picker.instruction',
-            )}
-          </AppText>
+          {!loadingError && (
+            <AppText color="tertiary">
+              {t(
+                hasNoAccount
+                  ? 'accounts.picker.empty'
+                  : 'accounts.picker.instruction',
+              )}
+            </AppText>
+          )}
         </View>
         {profile?.deletionDueAt && (
           <DeletionBanner
@@ -61,8 +69,8 @@ export function AccountPickerScreen() {
           />
         )}
         {accounts && <AccountSections accounts={accounts} />}
-        {!accounts && error && (
-          <QueryError error={error} onRetry={() => refetch()} />
+        {loadingError && (
+          <QueryError error={loadingError} onRetry={() => refetch()} />
         )}
         {!accounts && !error && (
           <View style={styles.placeholder}>
@@ -94,7 +102,7 @@ export function AccountPickerScreen() {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.lg, paddingTop: spacing.lg },
+  spacious: { gap: spacing.lg, paddingTop: spacing.lg },
   greeting: { gap: spacing.sm },
   // The placeholder brings its own screen margin.
   placeholder: { flexGrow: 1, minHeight: 188, margin: -spacing.md },

@@ -6,12 +6,14 @@ import { AccountAvatar } from '../../components/accounts/AccountAvatar';
 import { describeAccount } from '../../components/accounts/accountTexts';
 import { AppText } from '../../components/ui/AppText';
 import { Card } from '../../components/ui/Card';
+import { Icon } from '../../components/ui/Icon';
 import { IconTile } from '../../components/ui/IconTile';
 import { OptionCard } from '../../components/ui/OptionCard';
 import { Section } from '../../components/ui/Section';
 import { accountSelected } from '../../store/activeAccountSlice';
 import { useAppDispatch } from '../../store/hooks';
 import { spacing } from '../../theme/tokens';
+import { useIsNarrowLayout } from '../../theme/useIsNarrowLayout';
 
 const AVATAR_SIZE = 48;
 
@@ -50,12 +52,15 @@ export function AccountSections({ accounts }: { accounts: Account[] }) {
 function AccountCard({ account }: { account: Account }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const isNarrow = useIsNarrowLayout();
 
   return (
     <OptionCard
       title={account.name}
       subtitle={describeAccount(account, t)}
-      leading={<AccountAvatar account={account} size={AVATAR_SIZE} />}
+      leading={
+        !isNarrow && <AccountAvatar account={account} size={AVATAR_SIZE} />
+      }
       onPress={() => dispatch(accountSelected(account.id))}
     />
   );
@@ -68,6 +73,8 @@ function NewAccountCard({
   label: string;
   onPress: () => void;
 }) {
+  const isNarrow = useIsNarrowLayout();
+
   return (
     <Card
       variant="dashed"
@@ -75,7 +82,11 @@ function NewAccountCard({
       onPress={onPress}
       style={styles.newAccountCard}
     >
-      <IconTile icon="add" size={AVATAR_SIZE} />
+      {isNarrow ? (
+        <Icon name="add" color="accent" />
+      ) : (
+        <IconTile icon="add" size={AVATAR_SIZE} />
+      )}
       <AppText weight="semibold" color="accent" style={styles.label}>
         {label}
       </AppText>

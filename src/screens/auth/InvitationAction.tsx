@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type Invitation, useAcceptInvitation } from '../../api/invitations';
 import { useProfile } from '../../api/profile';
+import { allowEmailWrapping } from '../../components/accounts/accountTexts';
 import { SignOutButton } from '../../components/accounts/SignOutButton';
 import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
@@ -12,6 +13,7 @@ import { useSession } from '../../context/SessionContext';
 import { accountSelected } from '../../store/activeAccountSlice';
 import { useAppDispatch } from '../../store/hooks';
 import { linkHandled } from '../../store/pendingLinkSlice';
+import { useIsNarrowLayout } from '../../theme/useIsNarrowLayout';
 import { NewLoginForm } from './NewLoginForm';
 
 interface InvitationActionProps {
@@ -60,7 +62,11 @@ function SignedInAction({ token, invitation }: InvitationActionProps) {
 
   if (email !== undefined && email !== invitation.email) {
     return (
-      <ActionCard text={t('auth.invitation.otherUser', { email })}>
+      <ActionCard
+        text={t('auth.invitation.otherUser', {
+          email: allowEmailWrapping(email),
+        })}
+      >
         <SignOutButton variant="tinted" />
       </ActionCard>
     );
@@ -78,9 +84,15 @@ function SignedInAction({ token, invitation }: InvitationActionProps) {
 }
 
 function ActionCard({ text, children }: { text: string; children: ReactNode }) {
+  const isNarrow = useIsNarrowLayout();
+
   return (
     <Card variant="form">
-      <AppText color="secondary" align="center">
+      <AppText
+        variant={isNarrow ? 'label' : 'body'}
+        color="secondary"
+        align="center"
+      >
         {text}
       </AppText>
       {children}

@@ -2,11 +2,9 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { type Invitation, useInvitation } from '../../api/invitations';
-import {
-  FormIntro,
-  INTRO_MARK_SIZE,
-} from '../../components/accounts/FormIntro';
+import { FormIntro } from '../../components/accounts/FormIntro';
 import { FormPlaceholder } from '../../components/accounts/FormPlaceholder';
+import { useIntroMarkSize } from '../../components/accounts/IntroIcon';
 import { AppBar } from '../../components/ui/AppBar';
 import { Avatar } from '../../components/ui/Avatar';
 import { Button } from '../../components/ui/Button';
@@ -92,15 +90,12 @@ export function InvitationJoinScreen({
 
 function InvitationIntro({ invitation }: { invitation: Invitation }) {
   const { t } = useTranslation();
+  const markSize = useIntroMarkSize();
 
   return (
     <FormIntro
       mark={
-        <Avatar
-          name={invitation.accountName}
-          shape="square"
-          size={INTRO_MARK_SIZE}
-        />
+        <Avatar name={invitation.accountName} shape="square" size={markSize} />
       }
       title={t('auth.invitation.title', { name: invitation.accountName })}
       subtitle={t('auth.invitation.subtitle')}

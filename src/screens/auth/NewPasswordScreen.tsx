@@ -7,18 +7,15 @@ import {
   codeSchema,
   newPasswordSchema,
 } from '../../components/accounts/fieldSchemas';
-import {
-  FormIntro,
-  INTRO_MARK_SIZE,
-} from '../../components/accounts/FormIntro';
+import { FormIntro } from '../../components/accounts/FormIntro';
 import { createSubmitKeyProps } from '../../components/accounts/inputProps';
+import { IntroIcon } from '../../components/accounts/IntroIcon';
 import { NewPasswordField } from '../../components/accounts/LoginFields';
 import { SubmitButton } from '../../components/accounts/SubmitButton';
 import { AppBar } from '../../components/ui/AppBar';
 import { Card } from '../../components/ui/Card';
 import { FormContent } from '../../components/ui/FormContent';
 import { FormCodeField } from '../../components/ui/FormFields';
-import { IconTile } from '../../components/ui/IconTile';
 import { Screen } from '../../components/ui/Screen';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
 import type { RootScreenProps } from '../../navigation/types';
@@ -47,13 +44,7 @@ export function NewPasswordScreen({ route }: RootScreenProps<'NewPassword'>) {
       <AppBar variant="plain" />
       <FormContent>
         <FormIntro
-          mark={
-            <IconTile
-              icon="lock-open-outline"
-              shape="circle"
-              size={INTRO_MARK_SIZE}
-            />
-          }
+          mark={<IntroIcon icon="lock-open-outline" />}
           title={t('auth.newPassword.title')}
           subtitle={t('auth.newPassword.sentTo')}
           emphasis={email}

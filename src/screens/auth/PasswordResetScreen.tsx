@@ -4,17 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useRequestPasswordReset } from '../../api/auth';
 import { emailSchema } from '../../components/accounts/fieldSchemas';
-import {
-  FormIntro,
-  INTRO_MARK_SIZE,
-} from '../../components/accounts/FormIntro';
+import { FormIntro } from '../../components/accounts/FormIntro';
 import { createSubmitKeyProps } from '../../components/accounts/inputProps';
+import { IntroIcon } from '../../components/accounts/IntroIcon';
 import { EmailField } from '../../components/accounts/LoginFields';
 import { SubmitButton } from '../../components/accounts/SubmitButton';
 import { AppBar } from '../../components/ui/AppBar';
 import { Card } from '../../components/ui/Card';
 import { FormContent } from '../../components/ui/FormContent';
-import { IconTile } from '../../components/ui/IconTile';
 import { Screen } from '../../components/ui/Screen';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
 import type { RootScreenProps } from '../../navigation/types';
@@ -42,13 +39,7 @@ export function PasswordResetScreen({
       <AppBar variant="plain" />
       <FormContent>
         <FormIntro
-          mark={
-            <IconTile
-              icon="key-outline"
-              shape="circle"
-              size={INTRO_MARK_SIZE}
-            />
-          }
+          mark={<IntroIcon icon="key-outline" />}
           title={t('auth.passwordReset.title')}
           subtitle={t('auth.passwordReset.subtitle')}
         />

@@ -1,13 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { useConfirmCode } from '../../api/auth';
 import { CodeForm } from '../../components/accounts/CodeForm';
-import {
-  FormIntro,
-  INTRO_MARK_SIZE,
-} from '../../components/accounts/FormIntro';
+import { FormIntro } from '../../components/accounts/FormIntro';
+import { IntroIcon } from '../../components/accounts/IntroIcon';
 import { AppBar } from '../../components/ui/AppBar';
 import { FormContent } from '../../components/ui/FormContent';
-import { IconTile } from '../../components/ui/IconTile';
 import { Screen } from '../../components/ui/Screen';
 import type { RootScreenProps } from '../../navigation/types';
 import { ResendCodeLink } from './ResendCodeLink';
@@ -22,13 +19,7 @@ export function SignInCodeScreen({ route }: RootScreenProps<'SignInCode'>) {
       <AppBar variant="plain" />
       <FormContent>
         <FormIntro
-          mark={
-            <IconTile
-              icon="mail-unread-outline"
-              shape="circle"
-              size={INTRO_MARK_SIZE}
-            />
-          }
+          mark={<IntroIcon icon="mail-unread-outline" />}
           title={t('auth.code.title')}
           subtitle={t('auth.code.sentTo')}
           emphasis={email}

@@ -9,14 +9,12 @@ import {
   currentPasswordSchema,
   emailSchema,
 } from '../../components/accounts/fieldSchemas';
-import {
-  FormIntro,
-  INTRO_MARK_SIZE,
-} from '../../components/accounts/FormIntro';
+import { FormIntro } from '../../components/accounts/FormIntro';
 import {
   createNextKeyProps,
   createSubmitKeyProps,
 } from '../../components/accounts/inputProps';
+import { useIntroMarkSize } from '../../components/accounts/IntroIcon';
 import { EmailField } from '../../components/accounts/LoginFields';
 import { SubmitButton } from '../../components/accounts/SubmitButton';
 import { AppBar } from '../../components/ui/AppBar';
@@ -39,6 +37,7 @@ const formSchema = z.object({
 
 export function SignInScreen({ navigation, route }: RootScreenProps<'SignIn'>) {
   const { t } = useTranslation();
+  const markSize = useIntroMarkSize();
   const signIn = useSignIn();
   const invitationSheet = useDisclosure();
   const form = useForm({
@@ -60,7 +59,7 @@ export function SignInScreen({ navigation, route }: RootScreenProps<'SignIn'>) {
       <AppBar variant="plain" />
       <FormContent>
         <FormIntro
-          mark={<Logo shape="circle" size={INTRO_MARK_SIZE} />}
+          mark={<Logo shape="circle" size={markSize} />}
           title={t('auth.signIn.title')}
           subtitle={t('auth.signIn.subtitle')}
         />

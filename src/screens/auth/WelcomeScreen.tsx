@@ -10,6 +10,7 @@ import { Screen } from '../../components/ui/Screen';
 import type { RootScreenProps } from '../../navigation/types';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { maxFontScales, spacing } from '../../theme/tokens';
+import { useHasLargeText } from '../../theme/useHasLargeText';
 import { WelcomeArtwork } from './WelcomeArtwork';
 
 const COMPACT_WINDOW_HEIGHT = 640;
@@ -19,6 +20,7 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
+  const hasLargeText = useHasLargeText();
   const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
 
   return (
@@ -47,7 +49,10 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>) {
           ]}
         >
           <View style={styles.group}>
-            <AppText role="heading" variant={isCompact ? 'title' : 'display'}>
+            <AppText
+              role="heading"
+              variant={isCompact || hasLargeText ? 'title' : 'display'}
+            >
               {t('auth.welcome.title')}
             </AppText>
             <AppText variant={isCompact ? 'label' : 'body'} color="tertiary">

@@ -14,6 +14,11 @@ import { Button } from '../../components/ui/Button';
 import { FormContent } from '../../components/ui/FormContent';
 import { InlineAlert } from '../../components/ui/InlineAlert';
 import { ListGroup } from '../../components/ui/ListGroup';
+import { ListGroupPlaceholder } from '../../components/ui/ListGroupPlaceholder';
+import {
+  LoadingPlaceholder,
+  PlaceholderBlock,
+} from '../../components/ui/LoadingPlaceholder';
 import { QueryState } from '../../components/ui/QueryState';
 import { RadioRow } from '../../components/ui/RadioRow';
 import { Screen } from '../../components/ui/Screen';
@@ -24,6 +29,7 @@ import { StateMessage } from '../../components/ui/StateMessage';
 import { useToast } from '../../components/ui/ToastProvider';
 import { useActiveAccount } from '../../context/ActiveAccountContext';
 import { useFuzzySearch } from '../../hooks/useFuzzySearch';
+import { radii, sizes } from '../../theme/tokens';
 
 const SEARCH_KEYS = ['name'];
 
@@ -40,7 +46,7 @@ export function AddBankScreen() {
           <AddressRequiredMessage />
         </ScrollContent>
       ) : (
-        <QueryState query={banksQuery}>
+        <QueryState query={banksQuery} placeholder={<BankPickerPlaceholder />}>
           {banks => <BankPicker banks={banks} />}
         </QueryState>
       )}
@@ -118,5 +124,14 @@ function BankPicker({ banks }: { banks: Bank[] }) {
         />
       </ActionBar>
     </>
+  );
+}
+
+function BankPickerPlaceholder() {
+  return (
+    <LoadingPlaceholder>
+      <PlaceholderBlock height={sizes.field} radius={radii.sm} />
+      <ListGroupPlaceholder rowCount={6} />
+    </LoadingPlaceholder>
   );
 }

@@ -4,10 +4,13 @@ import { View } from 'react-native';
 import { Logo } from '../../assets/Logo';
 import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
+import { FittedText } from '../../components/ui/FittedText';
 import { useActiveAccount } from '../../context/ActiveAccountContext';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { maxFontScales } from '../../theme/tokens';
 import { formatMoney } from '../../utils/money';
+
+const LOGO_SIZE = 30;
 
 export function BalanceCard({ onTopUp }: { onTopUp: () => void }) {
   const { t } = useTranslation();
@@ -17,18 +20,23 @@ export function BalanceCard({ onTopUp }: { onTopUp: () => void }) {
   return (
     <View style={styles.card}>
       <View style={styles.logo}>
-        <Logo size={30} shape="bare" />
+        <Logo size={LOGO_SIZE} shape="bare" />
       </View>
-      <AppText variant="label" weight="medium" color="onFill">
+      <AppText
+        variant="label"
+        weight="medium"
+        color="onFill"
+        style={styles.label}
+      >
         {t('banking.transactionAccount.availableBalance')}
       </AppText>
-      <AppText
+      <FittedText
         variant="display"
         color="onFill"
         maxFontSizeMultiplier={maxFontScales.bar}
       >
         {formatMoney(balanceChf, 'CHF')}
-      </AppText>
+      </FittedText>
       <Button
         variant="inverse"
         size="small"
@@ -49,5 +57,6 @@ const useStyles = createThemedStyles(({ tones, spacing, radii }) => ({
     backgroundColor: tones.accent.fill,
   },
   logo: { position: 'absolute', top: spacing.row, right: spacing.md },
+  label: { marginRight: LOGO_SIZE + spacing.sm },
   button: { marginTop: spacing.row },
 }));

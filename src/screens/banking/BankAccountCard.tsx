@@ -52,8 +52,8 @@ export function BankAccountCard({ bankAccount }: { bankAccount: BankAccount }) {
         )}
       </View>
       <Divider />
-      <View style={styles.row}>
-        <AppText variant="label" color="tertiary" style={styles.expiry}>
+      <View style={styles.expiry}>
+        <AppText variant="label" color="tertiary">
           {t(
             isExpired
               ? 'banking.accounts.expiredOn'
@@ -113,5 +113,11 @@ const styles = StyleSheet.create({
   card: { gap: spacing.row },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.row },
   menuButton: { marginRight: -spacing.sm },
-  expiry: { flex: 1 },
+  expiry: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
 });

@@ -53,6 +53,7 @@ function MovementRow({
             t('banking.transactionAccount.bankTransfer')
           }
           subtitle={`${t(`banking.movementKind.${kind}`)} · ${formatDate(date)}`}
+          subtitleVariant={isNarrow ? 'caption' : 'label'}
           numberOfLines={2}
           leading={
             !isNarrow && <IconTile shape="circle" {...KIND_APPEARANCES[kind]} />

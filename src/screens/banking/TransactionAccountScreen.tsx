@@ -1,12 +1,12 @@
 import type { ListRenderItemInfo } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { useInvalidateAfterEvent } from '../../api/invalidation';
 import { useMovements } from '../../api/transactionAccount';
 import { TopUpSheet } from '../../components/invoices/TopUpSheet';
 import { AppBar } from '../../components/ui/AppBar';
+import { ListGroupPlaceholder } from '../../components/ui/ListGroupPlaceholder';
 import {
   LoadingPlaceholder,
   PlaceholderBlock,
@@ -16,7 +16,7 @@ import { QueryState } from '../../components/ui/QueryState';
 import { Screen } from '../../components/ui/Screen';
 import { StateMessage } from '../../components/ui/StateMessage';
 import { useDisclosure } from '../../hooks/useDisclosure';
-import { radii, spacing } from '../../theme/tokens';
+import { radii } from '../../theme/tokens';
 import { BalanceCard } from './BalanceCard';
 import { MovementListItem } from './MovementListItem';
 import { groupMovementsByMonth, type GroupedMovement } from './movementGroups';
@@ -68,14 +68,9 @@ export function TransactionAccountScreen() {
 
 function TransactionAccountPlaceholder() {
   return (
-    <LoadingPlaceholder style={styles.placeholder}>
-      <PlaceholderBlock height={152} radius={radii.lg} />
-      <PlaceholderBlock width={96} height={12} />
-      <PlaceholderBlock height={188} radius={radii.md} />
+    <LoadingPlaceholder>
+      <PlaceholderBlock height={154} radius={radii.lg} />
+      <ListGroupPlaceholder rowCount={3} />
     </LoadingPlaceholder>
   );
 }
-
-const styles = StyleSheet.create({
-  placeholder: { gap: spacing.md },
-});

@@ -179,6 +179,16 @@ describe('an invitation', () => {
     expect(await screen.findByText('Invitation sent')).toBeOnTheScreen();
   });
 
+  it('offers to save a changed role in place of resending', async () => {
+    const { user } = await renderBusiness(INVITEE);
+
+    await pressButton(/eva@lindhorn.example/);
+    await user.press(await screen.findByRole('radio', { name: /Admin/ }));
+
+    expect(screen.getByRole('button', { name: 'Change role' })).toBeEnabled();
+    expect(screen.queryByText('Resend invitation')).toBeNull();
+  });
+
   it('can be withdrawn', async () => {
     const { server } = await renderBusiness(INVITEE);
     server.respond('delete', '/members/{member_id}');

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useInvalidateAfterEvent } from '../../api/invalidation';
 import { useMembers } from '../../api/members';
 import { AccountAvatar } from '../../components/accounts/AccountAvatar';
@@ -13,13 +14,18 @@ import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { InlineAlert } from '../../components/ui/InlineAlert';
 import { ListGroup } from '../../components/ui/ListGroup';
-import { ListPlaceholder } from '../../components/ui/ListPlaceholder';
+import { ListGroupPlaceholder } from '../../components/ui/ListGroupPlaceholder';
+import {
+  LoadingPlaceholder,
+  PlaceholderBlock,
+} from '../../components/ui/LoadingPlaceholder';
 import { QueryState } from '../../components/ui/QueryState';
 import { Screen } from '../../components/ui/Screen';
 import { ScrollContent } from '../../components/ui/ScrollContent';
 import { Section } from '../../components/ui/Section';
 import { useActiveAccount } from '../../context/ActiveAccountContext';
 import { useDisclosure } from '../../hooks/useDisclosure';
+import { spacing } from '../../theme/tokens';
 import { BusinessBankAccounts } from './BusinessBankAccounts';
 import { InviteSheet } from './InviteSheet';
 import { MemberRow } from './MemberRow';
@@ -42,13 +48,7 @@ export function BusinessAccountScreen() {
       <AppBar title={t('business.title')} />
       <QueryState
         query={membersQuery}
-        placeholder={
-          <ListPlaceholder
-            rowCount={5}
-            rowHeight={70}
-            leadingSize={{ width: 40, height: 40 }}
-          />
-        }
+        placeholder={<BusinessAccountPlaceholder />}
       >
         {members => (
           <>
@@ -122,3 +122,20 @@ function BusinessCard() {
     </Card>
   );
 }
+
+function BusinessAccountPlaceholder() {
+  return (
+    <LoadingPlaceholder>
+      <Card style={styles.placeholderCard}>
+        <PlaceholderBlock width="70%" height={28} />
+        <PlaceholderBlock width="50%" height={16} />
+      </Card>
+      <ListGroupPlaceholder rowCount={3} />
+      <ListGroupPlaceholder rowCount={1} />
+    </LoadingPlaceholder>
+  );
+}
+
+const styles = StyleSheet.create({
+  placeholderCard: { gap: spacing.row },
+});

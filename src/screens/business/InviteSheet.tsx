@@ -8,6 +8,7 @@ import { emailSchema } from '../../components/accounts/fieldSchemas';
 import { EmailField } from '../../components/accounts/LoginFields';
 import { SubmitButton } from '../../components/accounts/SubmitButton';
 import { BottomSheet, type SheetProps } from '../../components/ui/BottomSheet';
+import { SheetFooter } from '../../components/ui/SheetFooter';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
 import { useSheetCompletion } from '../../hooks/useSheetCompletion';
 import { useSheetDiscardGuard } from '../../hooks/useSheetDiscardGuard';
@@ -59,11 +60,13 @@ function InviteForm({ onClose }: { onClose: () => void }) {
         returnKeyType="done"
       />
       <RightsFields rights={rights} onChange={setRights} />
-      <SubmitButton
-        label={t('business.invite.submit')}
-        icon="paper-plane-outline"
-        submission={submission}
-      />
+      <SheetFooter>
+        <SubmitButton
+          label={t('business.invite.submit')}
+          icon="paper-plane-outline"
+          submission={submission}
+        />
+      </SheetFooter>
     </>
   );
 }

@@ -1,20 +1,18 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import {
   type Member,
   useResendInvitation,
   useUpdateMember,
 } from '../../api/members';
-import { allowBreakBeforeDomain } from '../../components/accounts/accountTexts';
+import { allowEmailWrapping } from '../../components/accounts/accountTexts';
 import { BottomSheet } from '../../components/ui/BottomSheet';
 import { Button } from '../../components/ui/Button';
 import { ErrorAlert } from '../../components/ui/ErrorAlert';
+import { SheetFooter } from '../../components/ui/SheetFooter';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useSheetCompletion } from '../../hooks/useSheetCompletion';
 import { useSheetDiscardGuard } from '../../hooks/useSheetDiscardGuard';
-import { spacing } from '../../theme/tokens';
-import { formatDate } from '../../utils/dates';
 import { RevokeSheet } from './RevokeSheet';
 import { type MemberRights, RightsFields } from './RightsFields';
 
@@ -34,14 +32,8 @@ export function MemberSheet({ member, onClose }: MemberSheetProps) {
     <BottomSheet
       isOpen
       onClose={onClose}
-      title={member.name ?? allowBreakBeforeDomain(member.email)}
-      subtitle={
-        member.status === 'invited'
-          ? t('business.members.invitedOn', {
-              date: formatDate(member.invitedAt),
-            })
-          : member.email
-      }
+      title={member.name ?? t('business.members.invitation')}
+      subtitle={allowEmailWrapping(member.email)}
     >
       <MemberActions
         member={member}
@@ -78,28 +70,28 @@ function MemberActions({
   return (
     <>
       <RightsFields rights={rights} onChange={setRights} />
-      <View style={styles.buttons}>
+      <SheetFooter>
         <ErrorAlert error={update.error ?? resend.error} />
-        <Button
-          label={t(
-            isPayingChanged
-              ? 'business.rights.saveChanges'
-              : 'business.rights.changeRole',
-          )}
-          disabled={!hasChanges}
-          isPending={update.isPending}
-          onPress={() => update.mutate(rights, { onSuccess: completeUpdate })}
-        />
-        {isInvited && (
+        {isInvited && !hasChanges ? (
           <Button
             label={t('business.invite.resend')}
             icon="paper-plane-outline"
             variant="tinted"
-            disabled={hasChanges}
             isPending={resend.isPending}
             onPress={() =>
               resend.mutate(undefined, { onSuccess: completeResend })
             }
+          />
+        ) : (
+          <Button
+            label={t(
+              isPayingChanged
+                ? 'business.rights.saveChanges'
+                : 'business.rights.changeRole',
+            )}
+            disabled={!hasChanges}
+            isPending={update.isPending}
+            onPress={() => update.mutate(rights, { onSuccess: completeUpdate })}
           />
         )}
         <Button
@@ -112,11 +104,7 @@ function MemberActions({
           variant="destructiveTinted"
           onPress={onRevoke}
         />
-      </View>
+      </SheetFooter>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: { gap: spacing.sm },
-});

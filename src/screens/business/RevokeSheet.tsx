@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { type Member, useRevokeMember } from '../../api/members';
+import { allowEmailWrapping } from '../../components/accounts/accountTexts';
 import { MutationSheet } from '../../components/accounts/MutationSheet';
 
 interface RevokeSheetProps {
@@ -18,7 +19,7 @@ export function RevokeSheet({ member, onClose }: RevokeSheetProps) {
       icon="person-remove-outline"
       title={t(`business.revoke.${subject}.title`)}
       body={t(`business.revoke.${subject}.body`, {
-        name: member.name ?? member.email,
+        name: member.name ?? allowEmailWrapping(member.email),
       })}
       confirmLabel={t(`business.revoke.${subject}.action`)}
       mutation={revocation}

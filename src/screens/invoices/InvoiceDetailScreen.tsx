@@ -1,7 +1,10 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { useInvoiceDetail } from '../../api/invoices';
 import { AppBar } from '../../components/ui/AppBar';
+import { Card } from '../../components/ui/Card';
+import { ListGroupPlaceholder } from '../../components/ui/ListGroupPlaceholder';
 import {
   LoadingPlaceholder,
   PlaceholderBlock,
@@ -10,7 +13,7 @@ import { isAccessError } from '../../components/ui/QueryError';
 import { QueryState } from '../../components/ui/QueryState';
 import { Screen } from '../../components/ui/Screen';
 import type { RootScreenProps } from '../../navigation/types';
-import { radii } from '../../theme/tokens';
+import { radii, spacing } from '../../theme/tokens';
 import { InvoiceBarActions } from './detail/InvoiceBarActions';
 import { UnpaidInvoiceFlow } from './detail/UnpaidInvoiceFlow';
 import { InvoiceStatusView } from './status/InvoiceStatusView';
@@ -55,11 +58,17 @@ export function InvoiceDetailScreen({
 function InvoiceDetailPlaceholder() {
   return (
     <LoadingPlaceholder>
-      <PlaceholderBlock height={126} radius={radii.lg} />
-      <PlaceholderBlock height={58} radius={radii.md} />
-      <PlaceholderBlock width={72} height={28} />
-      <PlaceholderBlock height={66} radius={radii.md} />
-      <PlaceholderBlock height={66} radius={radii.md} />
+      <Card style={styles.placeholderCard}>
+        <PlaceholderBlock width="45%" height={18} />
+        <PlaceholderBlock width="60%" height={32} />
+        <PlaceholderBlock width="50%" height={16} />
+      </Card>
+      <PlaceholderBlock height={60} radius={radii.md} />
+      <ListGroupPlaceholder rowCount={2} />
     </LoadingPlaceholder>
   );
 }
+
+const styles = StyleSheet.create({
+  placeholderCard: { gap: spacing.row },
+});

@@ -7,16 +7,13 @@ import {
 } from '../../api/addressVerification';
 import { useProfile } from '../../api/profile';
 import { CodeForm } from '../../components/accounts/CodeForm';
-import {
-  FormIntro,
-  INTRO_MARK_SIZE,
-} from '../../components/accounts/FormIntro';
+import { FormIntro } from '../../components/accounts/FormIntro';
 import { FormPlaceholder } from '../../components/accounts/FormPlaceholder';
+import { IntroIcon } from '../../components/accounts/IntroIcon';
 import { MutationSheet } from '../../components/accounts/MutationSheet';
 import { AppBar } from '../../components/ui/AppBar';
 import { Button } from '../../components/ui/Button';
 import { FormContent } from '../../components/ui/FormContent';
-import { IconTile } from '../../components/ui/IconTile';
 import { ListGroup } from '../../components/ui/ListGroup';
 import { ListRow } from '../../components/ui/ListRow';
 import { QueryState } from '../../components/ui/QueryState';
@@ -42,12 +39,7 @@ export function AddressVerificationScreen({
             {addressVerified && (
               <FormIntro
                 mark={
-                  <IconTile
-                    icon="shield-checkmark-outline"
-                    tone="success"
-                    shape="circle"
-                    size={INTRO_MARK_SIZE}
-                  />
+                  <IntroIcon icon="shield-checkmark-outline" tone="success" />
                 }
                 title={t('accounts.verification.verifiedTitle')}
                 subtitle={t('accounts.verification.verifiedSubtitle')}
@@ -73,9 +65,7 @@ function LetterCodeEntry({ letterSentAt }: { letterSentAt: string }) {
   return (
     <>
       <FormIntro
-        mark={
-          <IconTile icon="home-outline" shape="circle" size={INTRO_MARK_SIZE} />
-        }
+        mark={<IntroIcon icon="home-outline" />}
         title={t('accounts.verification.title')}
         subtitle={t('accounts.verification.instruction')}
         emphasis={formatDate(letterSentAt)}

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useProfile } from '../../api/profile';
-import { allowBreakBeforeDomain } from '../../components/accounts/accountTexts';
+import { allowEmailWrapping } from '../../components/accounts/accountTexts';
 import {
   NAME_BLOCK_AVATAR_SIZE,
   NameBlock,
@@ -19,7 +19,6 @@ import { radii, spacing } from '../../theme/tokens';
 export function IdentityCard() {
   const { t } = useTranslation();
   const { postboxEmail } = useActiveAccount();
-  const [localPart, domain] = postboxEmail.split('@');
 
   return (
     <Card style={styles.card}>
@@ -30,22 +29,9 @@ export function IdentityCard() {
           <AppText variant="caption" color="tertiary">
             {t('settings.postboxAddress')}
           </AppText>
-          <View accessible style={styles.address}>
-            <AppText
-              variant="label"
-              weight="semibold"
-              style={styles.addressPart}
-            >
-              {localPart}
-            </AppText>
-            <AppText
-              variant="label"
-              weight="semibold"
-              style={styles.addressPart}
-            >
-              @{domain}
-            </AppText>
-          </View>
+          <AppText variant="label" weight="semibold">
+            {allowEmailWrapping(postboxEmail)}
+          </AppText>
         </View>
         <CopyButton
           value={postboxEmail}
@@ -66,7 +52,7 @@ function UserSummary() {
           <Avatar name={profile.name} size={NAME_BLOCK_AVATAR_SIZE} isSolid />
         }
         name={profile.name}
-        detail={allowBreakBeforeDomain(profile.email)}
+        detail={allowEmailWrapping(profile.email)}
       />
     );
   }
@@ -98,8 +84,5 @@ const styles = StyleSheet.create({
     marginTop: -spacing.xs,
     marginRight: -spacing.sm,
   },
-  // A long address wraps before its domain.
-  address: { flexDirection: 'row', flexWrap: 'wrap' },
-  addressPart: { maxWidth: '100%' },
   texts: { flex: 1, gap: spacing.xxs },
 });

@@ -4,6 +4,7 @@ import {
   useProfile,
   useUpdateNotifications,
 } from '../../api/profile';
+import { allowEmailWrapping } from '../../components/accounts/accountTexts';
 import { AppBar } from '../../components/ui/AppBar';
 import { AppText } from '../../components/ui/AppText';
 import { Footnote } from '../../components/ui/Footnote';
@@ -13,6 +14,7 @@ import { Screen } from '../../components/ui/Screen';
 import { ScrollContent } from '../../components/ui/ScrollContent';
 import { SwitchRow } from '../../components/ui/SwitchRow';
 import { useToast } from '../../components/ui/ToastProvider';
+import { useIsNarrowLayout } from '../../theme/useIsNarrowLayout';
 
 const NOTIFICATIONS = [
   { kind: 'newMail', icon: 'mail-unread-outline' },
@@ -24,6 +26,7 @@ const NOTIFICATIONS = [
 
 export function NotificationsScreen() {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowLayout();
   const { showErrorToast } = useToast();
   const profileQuery = useProfile();
   const update = useUpdateNotifications(showErrorToast);
@@ -37,14 +40,14 @@ export function NotificationsScreen() {
           <ScrollContent>
             <AppText color="secondary">
               {t('settings.notifications.intro', {
-                email: profile.email,
+                email: allowEmailWrapping(profile.email),
               })}
             </AppText>
             <ListGroup>
               {NOTIFICATIONS.map(({ kind, icon }) => (
                 <SwitchRow
                   key={kind}
-                  icon={icon}
+                  icon={isNarrow ? undefined : icon}
                   title={t(`settings.notifications.kinds.${kind}.title`)}
                   subtitle={t(`settings.notifications.kinds.${kind}.subtitle`)}
                   value={pendingChange[kind] ?? profile.notifications[kind]}

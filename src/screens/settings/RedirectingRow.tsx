@@ -6,6 +6,7 @@ import { StatusPill } from '../../components/ui/StatusPill';
 import { useActiveAccount } from '../../context/ActiveAccountContext';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useOpenWebApp } from '../../hooks/useOpenWebApp';
+import { useIsNarrowLayout } from '../../theme/useIsNarrowLayout';
 import {
   RequestRedirectingSheet,
   StopRedirectingSheet,
@@ -19,6 +20,7 @@ const STATUS_TONES = {
 
 export function RedirectingRow() {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowLayout();
   const navigation = useNavigation();
   const account = useActiveAccount();
   const openWebApp = useOpenWebApp();
@@ -28,7 +30,9 @@ export function RedirectingRow() {
   function getStateProps(): Partial<ListRowProps> {
     const status = account.redirectStatus;
     const statusLabel = t(`settings.redirecting.status.${status}`);
-    const lockedPill = <StatusPill icon="lock-closed" label={statusLabel} />;
+    const lockedPill = !isNarrow && (
+      <StatusPill icon="lock-closed" label={statusLabel} />
+    );
     const statusPill = (
       <StatusPill tone={STATUS_TONES[status]} label={statusLabel} />
     );

@@ -16,7 +16,7 @@ import { spacing } from '../../../theme/tokens';
 import { useIsNarrowLayout } from '../../../theme/useIsNarrowLayout';
 import { OriginalThumbnail } from './OriginalThumbnail';
 
-const REGULAR_THUMBNAIL_WIDTH = 68;
+const THUMBNAIL_WIDTH = 68;
 
 export function InvoiceHeaderCard({ invoice }: { invoice: Invoice }) {
   const { t } = useTranslation();
@@ -43,10 +43,9 @@ export function InvoiceHeaderCard({ invoice }: { invoice: Invoice }) {
           </AppText>
         </View>
       </View>
-      <OriginalThumbnail
-        invoice={invoice}
-        width={isNarrow ? undefined : REGULAR_THUMBNAIL_WIDTH}
-      />
+      {!isNarrow && (
+        <OriginalThumbnail invoice={invoice} width={THUMBNAIL_WIDTH} />
+      )}
     </Card>
   );
 }

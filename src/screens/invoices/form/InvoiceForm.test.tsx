@@ -40,7 +40,7 @@ describe('an uncertain invoice', () => {
 
     expect(screen.getByText('Please check the details')).toBeOnTheScreen();
     expect(
-      screen.getByHintText('Hard to read. Is this correct?'),
+      screen.getByHintText('Compare with the original'),
     ).toHaveDisplayValue('80.00');
   });
 

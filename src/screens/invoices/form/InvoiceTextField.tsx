@@ -13,7 +13,7 @@ import {
 
 type InvoiceTextFieldProps = Pick<
   TextInputProps,
-  'autoCapitalize' | 'inputMode'
+  'autoCapitalize' | 'inputMode' | 'style'
 > & {
   invoice: Invoice;
   name: InvoiceFieldName;
@@ -36,7 +36,9 @@ export function useCheckWarning(
     return undefined;
   }
   return t(
-    value === '' ? 'invoices.form.notFound' : 'invoices.form.hardToRead',
+    value === ''
+      ? 'invoices.form.notFound'
+      : 'invoices.form.compareWithOriginal',
   );
 }
 

@@ -1,9 +1,12 @@
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { Invoice } from '../../../api/invoices';
 import { FieldRow } from '../../../components/ui/FieldRow';
 import { FormDateField } from '../../../components/ui/FormFields';
+import { typography } from '../../../theme/tokens';
+import { useIsNarrowLayout } from '../../../theme/useIsNarrowLayout';
 import { formatIban, formatReference } from '../../../utils/iban';
 import { formatAmount } from '../../../utils/money';
 import { CurrencyField } from './CurrencyField';
@@ -12,6 +15,7 @@ import { InvoiceTextField, useCheckWarning } from './InvoiceTextField';
 
 export function PaymentFields({ invoice }: { invoice: Invoice }) {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowLayout();
   const { control, getValues } = useFormContext<InvoiceFormValues>();
   const dueDateWarning = useCheckWarning(invoice, 'dueDate');
 
@@ -44,6 +48,7 @@ export function PaymentFields({ invoice }: { invoice: Invoice }) {
         nextName="amount"
         autoCapitalize="none"
         formatOnBlur={formatReference}
+        style={isNarrow && styles.compactReference}
       />
       <FieldRow weights={[2, 1]}>
         <InvoiceTextField
@@ -64,3 +69,8 @@ export function PaymentFields({ invoice }: { invoice: Invoice }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // At the regular size, a 320 pt screen clips the last of the 27 digits.
+  compactReference: { fontSize: typography.label.fontSize },
+});

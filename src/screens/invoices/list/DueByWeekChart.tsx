@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { InvoiceSummary } from '../../../api/invoices';
-import { AppText } from '../../../components/ui/AppText';
 import { Divider } from '../../../components/ui/Divider';
+import { FittedText } from '../../../components/ui/FittedText';
 import { joinLabels } from '../../../components/ui/RowText';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import {
@@ -43,15 +43,13 @@ export function DueByWeekChart({
           );
           return (
             <View key={period} style={styles.column}>
-              <AppText
+              <FittedText
                 variant="micro"
                 weight="semibold"
                 color={isOverdue ? 'danger' : 'secondary'}
-                numberOfLines={1}
-                adjustsFontSizeToFit
               >
                 {formatRoundedAmount(amountChf)}
-              </AppText>
+              </FittedText>
               <View
                 style={[
                   styles.bar,
@@ -67,18 +65,27 @@ export function DueByWeekChart({
       <Divider />
       <View style={styles.row}>
         {periodTotals.map(({ period }) => (
-          <AppText
-            key={period}
-            variant="micro"
-            color="tertiary"
-            align="center"
-            style={styles.axisLabel}
-          >
-            {t(`invoices.periods.${period}`)}
-          </AppText>
+          <AxisLabel key={period} text={t(`invoices.periods.${period}`)} />
         ))}
       </View>
     </View>
+  );
+}
+
+/** Wraps between words only. A single word shrinks to fit. */
+function AxisLabel({ text }: { text: string }) {
+  const styles = useStyles();
+
+  return (
+    <FittedText
+      variant="micro"
+      color="tertiary"
+      align="center"
+      numberOfLines={text.includes(' ') ? 2 : 1}
+      style={styles.axisLabel}
+    >
+      {text}
+    </FittedText>
   );
 }
 

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { InvoiceSummary } from '../../../api/invoices';
 import { AppText } from '../../../components/ui/AppText';
 import { Card } from '../../../components/ui/Card';
+import { FittedText } from '../../../components/ui/FittedText';
 import { spacing, typography } from '../../../theme/tokens';
 import { useIsNarrowLayout } from '../../../theme/useIsNarrowLayout';
 import { formatMoney, toCents } from '../../../utils/money';
@@ -22,9 +23,9 @@ export function InvoiceSummaryCard({ summary }: { summary: InvoiceSummary }) {
           <AppText variant="label" weight="medium" color="tertiary">
             {t('invoices.summary.open', { count: summary.openCount })}
           </AppText>
-          <AppText variant="title">
+          <FittedText variant="title">
             {formatMoney(summary.openChf, 'CHF')}
-          </AppText>
+          </FittedText>
           {toCents(summary.openEur) > 0 && (
             <AppText weight="semibold" color="secondary">
               {formatMoney(summary.openEur, 'EUR')}

@@ -10,12 +10,15 @@ import { AppText } from '../../../components/ui/AppText';
 import { Avatar } from '../../../components/ui/Avatar';
 import { BottomSheet } from '../../../components/ui/BottomSheet';
 import { Button } from '../../../components/ui/Button';
+import { FittedText } from '../../../components/ui/FittedText';
 import { Footnote } from '../../../components/ui/Footnote';
 import { InlineAlert } from '../../../components/ui/InlineAlert';
 import { ListGroup } from '../../../components/ui/ListGroup';
 import { PropertyRow } from '../../../components/ui/PropertyRow';
+import { SheetFooter } from '../../../components/ui/SheetFooter';
 import { useLanguage } from '../../../hooks/useLanguage';
 import { maxFontScales, spacing } from '../../../theme/tokens';
+import { useIsNarrowLayout } from '../../../theme/useIsNarrowLayout';
 import { formatWeekdayAndDate } from '../../../utils/dates';
 import { listPaymentProperties } from '../detail/paymentProperties';
 import type { PaymentOrder } from './paymentOrder';
@@ -31,6 +34,7 @@ export function PaymentConfirmationSheet({
   onClose,
 }: PaymentConfirmationSheetProps) {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowLayout();
   const language = useLanguage();
   const { submitPayment, isPending, failure } = usePaymentSubmission(order);
   const { invoice, bankAccount, request } = order;
@@ -54,16 +58,19 @@ export function PaymentConfirmationSheet({
       title={t('invoices.confirmation.title')}
     >
       <View accessible style={styles.summary}>
-        <Avatar name={creditorName} shape="square" size={56} />
-        <AppText
+        {!isNarrow && <Avatar name={creditorName} shape="square" size={56} />}
+        <FittedText
           variant="display"
-          align="center"
           maxFontSizeMultiplier={maxFontScales.bar}
-          style={styles.amount}
+          style={!isNarrow && styles.belowAvatar}
         >
           {describeAmount(invoice, t)}
-        </AppText>
-        <AppText color="tertiary" align="center">
+        </FittedText>
+        <AppText
+          variant={isNarrow ? 'label' : 'body'}
+          color="tertiary"
+          align="center"
+        >
           {t('invoices.confirmation.recipient', { creditorName })}
         </AppText>
       </View>
@@ -72,12 +79,9 @@ export function PaymentConfirmationSheet({
           <PropertyRow key={property.label} layout="stacked" {...property} />
         ))}
       </ListGroup>
-      {failure ? (
-        <InlineAlert tone="danger" message={failure.message} />
-      ) : (
-        <Footnote text={t('invoices.confirmation.cancellable')} />
-      )}
-      <View style={styles.buttons}>
+      {!failure && <Footnote text={t('invoices.confirmation.cancellable')} />}
+      <SheetFooter>
+        {failure && <InlineAlert tone="danger" message={failure.message} />}
         <Button
           icon="lock-closed"
           label={t('invoices.confirmation.confirm')}
@@ -85,14 +89,15 @@ export function PaymentConfirmationSheet({
           disabled={failure?.canRetry === false}
           onPress={submitPayment}
         />
-        <Button variant="text" label={t('common.back')} onPress={onClose} />
-      </View>
+        {!isNarrow && (
+          <Button variant="text" label={t('common.back')} onPress={onClose} />
+        )}
+      </SheetFooter>
     </BottomSheet>
   );
 }
 
 const styles = StyleSheet.create({
   summary: { alignItems: 'center' },
-  amount: { marginTop: spacing.row },
-  buttons: { gap: spacing.xs },
+  belowAvatar: { marginTop: spacing.row },
 });

@@ -25,7 +25,12 @@ export function PaymentDetailsCard({
   return (
     <Card style={styles.card}>
       <View style={styles.details}>
-        <AppText variant="label" weight="medium" selectable>
+        <AppText
+          variant="label"
+          weight="medium"
+          selectable
+          style={isNarrow && styles.besideEditIcon}
+        >
           {invoice.iban
             ? formatIban(invoice.iban)
             : t('invoices.properties.noIban')}
@@ -41,7 +46,7 @@ export function PaymentDetailsCard({
       {isNarrow ? (
         <IconButton
           icon="create-outline"
-          iconSize={22}
+          iconSize={20}
           color="accent"
           label={t('common.edit')}
           onPress={onEdit}
@@ -62,6 +67,8 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
     borderRadius: radii.md,
   },
-  details: { flex: 1 },
-  editIcon: { marginHorizontal: -spacing.row },
+  details: { flex: 1, gap: spacing.xxs },
+  // The icon shares the line of the IBAN, so that a QR reference has the full width.
+  editIcon: { position: 'absolute', top: -spacing.xs, right: 0 },
+  besideEditIcon: { marginRight: spacing.lg },
 });
