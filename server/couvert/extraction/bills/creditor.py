@@ -15,7 +15,7 @@ _LABELLED_NAME = compile_wording(
 _COMPANY_NAME = compile_wording(r"(?:\S+ ){1,6}{legal_forms}")
 _LABEL = compile_wording(
     "{invoice_titles}|{reminder_titles}|{creditor_labels}|{due_date_labels}|{invoice_date_labels}"
-    "|{generic_date_labels}|{amount_due_labels}|{total_labels}|{amount_labels}"
+    "|{generic_date_labels}|{amount_due_labels}|{total_labels}|{amount_words}|{amount_labels}"
 )
 _LOGO_INITIAL = re.compile(r"^\S (?=[A-Z])")
 _SEPARATOR = re.compile(r"\s*[,·•|]\s*| [-\u2013] ")

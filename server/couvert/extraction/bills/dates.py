@@ -14,6 +14,8 @@ _FORMATS = (
     r"(?<![.,])(?P<day>[0-3][0-9]) (?P<month>[01][0-9])[. ](?P<year>20[0-9]{2})",
     r"(?P<day>[0-3]?[0-9])\s?[-/.,]\s?(?P<month>[0-3]?[0-9])\s?[-/., ]\s?(?P<year>20[0-9]{2})",
     r"(?P<day>[0-3]?[0-9])[-/.](?P<month>[01]?[0-9])[-/.](?P<year>[0-9]{2})(?![-/.][0-9])",
+    r"(?<![.,'])(?<!chf )(?<!fr\. )(?P<day>[0-3]?[0-9])\.(?P<month>[01]?[0-9])\.(?! ?[0-9-])",
+    rf"{_DAY}-{_NAMED_MONTH}-(?P<year>[0-9]{{2}})",
     rf"{_DAY}[\s.-]{{0,2}}(?:of\s)?{_NAMED_MONTH}{_OPTIONAL_YEAR}",
     rf"{_NAMED_MONTH}\s{_DAY}(?![0-9]){_OPTIONAL_YEAR}",
     rf"{{end_of_month_words}}\s{_NAMED_MONTH}{_OPTIONAL_YEAR}",
@@ -40,12 +42,19 @@ def parse_date(folded_text: str, earliest_date: date | None = None) -> date | No
     day = int(match["day"]) if "day" in match.groupdict() else None
     if day and month > 12 and "/" in folded_text:
         day, month = month, day
-    if match["year"]:
+    if match.groupdict().get("year"):
         return _create_date(2000 + int(match["year"]) % 100, month, day)
     if earliest_date is None:
         return None
     candidates = (_create_date(earliest_date.year + offset, month, day) for offset in (0, 1))
     return next((value for value in candidates if value and value >= earliest_date), None)
+
+
+def add_months(value: date, month_count: int) -> date:
+    """Return the same day `month_count` months later, or the last day of a shorter month."""
+    year, month_index = divmod(value.year * 12 + value.month - 1 + month_count, 12)
+    month_end = get_month_end(date(year, month_index + 1, 1))
+    return month_end.replace(day=min(value.day, month_end.day))
 
 
 def get_month_end(value: date) -> date:

@@ -2,20 +2,23 @@
 
 from collections.abc import Iterable, Sequence
 from dataclasses import replace
-from datetime import date
+from datetime import date, timedelta
+from decimal import Decimal
 
 from couvert.extraction.bills.deadlines import (
-    PaymentTerm,
     PrintedDueDate,
     find_likely_due_dates,
-    find_payment_term,
     find_printed_due_dates,
 )
 from couvert.extraction.bills.document_kind import TitleKind, find_title_kind
 from couvert.extraction.bills.issue_date import find_issue_date, find_issue_month
 from couvert.extraction.bills.passages import SearchablePage
+from couvert.extraction.bills.payment_terms import PaymentTerm, find_grace_period, find_payment_term
 from couvert.extraction.bills.slip_draft import SlipDraft
 from couvert.extraction.layout import PageText
+
+_MAX_USUAL_TERM = timedelta(days=62)
+_MAX_POSSIBLE_TERM = timedelta(days=300)
 
 
 class _BillDates:
@@ -49,6 +52,16 @@ def assign_due_dates(
     return [
         draft if draft.due_date else _apply_bill_dates(draft, drafts, document) for draft in drafts
     ]
+
+
+def states_deadline(pages: Sequence[SearchablePage], amount: Decimal | None) -> bool:
+    """Return whether `pages` have a due date or a payment term for a bill of `amount`."""
+    earliest_date = _BillDates(pages).earliest_date
+    return bool(
+        find_printed_due_dates(pages, earliest_date or date.min)
+        or find_payment_term(pages)
+        or (earliest_date and find_likely_due_dates(pages, earliest_date, amount))
+    )
 
 
 def _create_message_page(draft: SlipDraft) -> SearchablePage:
@@ -106,20 +119,47 @@ def _choose_due_date(draft: SlipDraft, bill: _BillDates) -> SlipDraft:
     if bill.is_reminder and bill.due_dates:
         return replace(draft, due_date=max(_get_distinct_dates(bill.due_dates)))
     dates_with_amount = [printed for printed in bill.due_dates if draft.amount in printed.amounts]
-    if dates := _get_distinct_dates(dates_with_amount or bill.due_dates):
-        return replace(draft, due_date=dates[0], is_due_date_ambiguous=len(dates) > 1)
-    if due_date := _compute_due_date(draft, bill):
+    if candidates := dates_with_amount or bill.due_dates:
+        return _choose_printed_date(draft, candidates, bill)
+    due_date = _compute_due_date(draft, bill)
+    if due_date and not bill.is_reminder:
         return replace(draft, due_date=due_date)
-    guessed_date = _guess_due_date(draft, bill)
+    likely_date = _find_likely_date(draft, bill)
+    # A reminder can repeat the term of the original bill beside an earlier new deadline.
+    if due_date and not (likely_date and likely_date < due_date):
+        return replace(draft, due_date=due_date)
+    guessed_date = likely_date or max(_get_distinct_dates(bill.all_due_dates), default=None)
     return replace(draft, due_date=guessed_date, is_due_date_ambiguous=guessed_date is not None)
 
 
-def _guess_due_date(draft: SlipDraft, bill: _BillDates) -> date | None:
-    """Return a date in a sentence about payment, else a due date before the bill's own date."""
-    dates = _get_distinct_dates(bill.all_due_dates)
-    if bill.earliest_date:
-        dates += find_likely_due_dates(bill.pages, bill.earliest_date, draft.amount)[:1]
-    return max(dates, default=None)
+def _choose_printed_date(
+    draft: SlipDraft, candidates: list[PrintedDueDate], bill: _BillDates
+) -> SlipDraft:
+    # Taxes and premiums fall due on one day, and are payable by a later one.
+    first_date = candidates[0].value
+    last_days = (
+        printed.value
+        for printed in candidates
+        if printed.is_last_day and first_date <= printed.value <= first_date + _MAX_USUAL_TERM
+    )
+    due_date = next(last_days, first_date)
+    is_ambiguous = len(_get_distinct_dates(candidates)) > 1
+
+    # A distant date that contradicts the term can be the end of a contract or of an offer.
+    distance = due_date - (bill.issue_date or due_date)
+    if distance > _MAX_USUAL_TERM and (term_date := _compute_due_date(draft, bill)):
+        is_ambiguous = is_ambiguous or term_date != due_date
+        due_date = term_date if distance > _MAX_POSSIBLE_TERM else due_date
+    return replace(draft, due_date=due_date, is_due_date_ambiguous=is_ambiguous)
+
+
+def _find_likely_date(draft: SlipDraft, bill: _BillDates) -> date | None:
+    if bill.earliest_date is None:
+        return None
+    dates = find_likely_due_dates(
+        bill.pages, bill.earliest_date, draft.amount, is_reminder=bill.is_reminder
+    )
+    return next(iter(dates), None)
 
 
 def _compute_due_date(draft: SlipDraft, bill: _BillDates) -> date | None:
@@ -127,9 +167,10 @@ def _compute_due_date(draft: SlipDraft, bill: _BillDates) -> date | None:
     # The Swico data of a reminder can be that of the original invoice.
     if swico.due_date and not bill.is_reminder:
         return swico.due_date
-    term = find_payment_term([*bill.pages, _create_message_page(draft)])
+    grace_period = find_grace_period(bill.pages[0]) if bill.is_reminder else None
+    term = grace_period or find_payment_term([*bill.pages, _create_message_page(draft)])
     if term is None and swico.net_term_days is not None and swico.invoice_date is None:
-        term = PaymentTerm(swico.net_term_days)
+        term = PaymentTerm(day_count=swico.net_term_days)
     issue_date = bill.issue_date or swico.invoice_date
     return term.get_due_date(issue_date) if term and issue_date else swico.due_date
 

@@ -5,6 +5,7 @@ from collections.abc import Callable, Iterator, Sequence
 from dataclasses import dataclass
 
 from couvert.extraction.bills.passages import Mention, SearchablePage, find_mentions
+from couvert.extraction.wording import compile_wording
 from couvert.swiss_payments.iban import is_qr_iban, is_swiss_iban, is_valid_iban
 from couvert.swiss_payments.references import is_valid_creditor_reference, is_valid_qr_reference
 
@@ -16,12 +17,17 @@ _QR_REFERENCE = re.compile(r"(?<![0-9] )\b(?=([0-9o](?:\s?[0-9oilsb]){26})(?![0-
 _OCR_CONFUSIONS = str.maketrans("OILSB", "01158")
 _SWISS_IBAN_SHAPE = re.compile(r"(?:CH|LI)[0-9]{7}[A-Z0-9]{12}")
 _NUMERIC_CREDITOR_REFERENCE = re.compile(r"RF[0-9]{4,23}")
+_PAYMENT_WORD = compile_wording("{payment_verbs}|{payment_words}|{creditor_labels}")
 
 
 @dataclass(frozen=True)
 class PrintedIban:
     value: str
     mention: Mention
+
+    @property
+    def is_in_payment_instruction(self) -> bool:
+        return bool(_PAYMENT_WORD.search(self.mention.sentence))
 
 
 def find_ibans(pages: Sequence[SearchablePage]) -> list[PrintedIban]:

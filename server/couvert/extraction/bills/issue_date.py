@@ -1,17 +1,21 @@
 """The date of a bill, from which its payment term runs."""
 
-from collections.abc import Iterable, Sequence
+import re
+from collections.abc import Iterable, Iterator, Sequence
 from datetime import date
+from itertools import filterfalse, islice
 
+from couvert.extraction.bills.amounts import find_amounts
 from couvert.extraction.bills.dates import DATE, parse_date
 from couvert.extraction.bills.passages import Mention, SearchablePage, find_mentions
-from couvert.extraction.layout import TextBox
 from couvert.extraction.wording import compile_wording, fold_text
 
-_GAP = r"(?:[\s:.,'/-]++|{number_labels}|{date_fillers}){0,8}"
+# A number can precede the date, as in "Nummer/Datum 90012 / 04.01.2027".
+_GAP = r"(?:[\s:.,'/-]++|{number_labels}|{date_fillers}|[\w-]+ ?/ ){0,8}"
 _REMINDER_DATE = compile_wording("{reminder_date_labels}" + _GAP + DATE)
 _INVOICE_DATE = compile_wording("{invoice_date_labels}" + _GAP + DATE)
-_GENERIC_DATE = compile_wording(r"(?<![a-z] ){generic_date_labels}" + _GAP + DATE)
+_GENERIC_DATE = compile_wording("{generic_date_labels}" + _GAP + DATE)
+_TITLE = compile_wording("{invoice_titles}|{reminder_titles}")
 _TITLE_DATE = compile_wording(
     r"(?:{invoice_titles}|{reminder_titles})(?: \S+){0,3}? {dated_words}" + _GAP + DATE
 )
@@ -22,32 +26,44 @@ _DATELINE = compile_wording(
     + DATE
     + r"(?! ?[a-z0-9])"
 )
-_NOT_A_TOWN = compile_wording(
-    "{due_date_labels}|{deadline_prepositions}|{payment_words}|{instalment_words}|^{date_fillers}$"
+_OTHER_DATE_CUE = compile_wording(
+    "{due_date_labels}|{deadline_prepositions}|{payment_verbs}|{payment_words}|{instalment_words}"
+    "|{event_words}|{other_deadline_words}|^{date_fillers}$"
 )
 _MONTH_DATELINE = compile_wording(r"(?m)(?:^|, )(?:[a-z]{2,3} )?(?P<month>{months} 20[0-9]{2})$")
-_LONE_DATE = compile_wording(DATE)
+# A date that ends a short cell, or a part of it, as in "No. 12 | 04.01.2027".
+_UNLABELLED_DATE = compile_wording(DATE + r"(?=$|[\t\n]| ?[/|·•])")
+_DATE = compile_wording(DATE)
+_REFERENCE_TO_DATE = compile_wording(
+    DATE + r"|(?:{period_start_words}|{period_end_words}|{date_fillers}|[0-9]\. ?-)$"
+)
+_PART_SEPARATOR = re.compile(r"[|·•]| / ")
+_MAX_WORDS_BEFORE_DATE = 5
 
 
 def find_issue_date(pages: Sequence[SearchablePage], *, is_reminder: bool) -> date | None:
     """Return the date of the bill. For a reminder, that is its own date, not the invoice's."""
-    groups = [
-        _parse_dates(find_mentions(pages, _REMINDER_DATE)),
-        _parse_dates(find_mentions(pages, _INVOICE_DATE)),
-        _parse_dates(filter(_is_dateline, find_mentions(pages, _DATELINE))),
-        _parse_dates(filter(_is_title, find_mentions(pages, _TITLE_DATE))),
-        _parse_dates(sorted(find_mentions(pages, _GENERIC_DATE), key=_is_column_heading)),
-    ]
-    dates = [group[0] for group in groups if group]
-    if is_reminder or not dates:
-        dates += _find_lone_dates(pages[0])[:1]
-    return max(dates, default=None) if is_reminder else next(iter(dates), None)
+    groups = map(_parse_dates, _iterate_candidates(pages))
+    dates = (group[0] for group in groups if group)
+    return max(dates, default=None) if is_reminder else next(dates, None)
 
 
 def find_issue_month(page: SearchablePage) -> date | None:
     """Return the first day of the month of a letter that is dated like "Bern, im Januar 2027"."""
     match = _MONTH_DATELINE.search(page.folded_text)
     return parse_date(f"1 {match['month']}") if match else None
+
+
+def _iterate_candidates(pages: Sequence[SearchablePage]) -> Iterator[Iterable[Mention]]:
+    """Yield groups of possible dates, from the strongest evidence to the weakest."""
+    yield find_mentions(pages, _REMINDER_DATE)
+    yield find_mentions(pages, _INVOICE_DATE)
+    yield filter(_is_dateline, find_mentions(pages, _DATELINE))
+    yield filter(_is_title, find_mentions(pages, _TITLE_DATE))
+    generic_dates = list(filter(_starts_phrase, find_mentions(pages, _GENERIC_DATE)))
+    yield filterfalse(_is_column_heading, generic_dates)
+    yield filter(_has_no_other_meaning, find_mentions(pages[:1], _UNLABELLED_DATE))
+    yield filterfalse(_heads_several_dates, generic_dates)
 
 
 def _parse_dates(mentions: Iterable[Mention]) -> list[date]:
@@ -60,7 +76,7 @@ def _is_dateline(mention: Mention) -> bool:
         mention.starts_cell
         and last_word[0].isupper()
         and ("," in mention.match[0] or " le " in mention.match[0])
-        and not _NOT_A_TOWN.search(mention.match["town"])
+        and not _OTHER_DATE_CUE.search(mention.match["town"])
     )
 
 
@@ -69,22 +85,33 @@ def _is_title(mention: Mention) -> bool:
     return mention.starts_cell and "\t" not in mention.text_after
 
 
+def _starts_phrase(mention: Mention) -> bool:
+    """Tell "Date" from the end of a longer label, such as "Delivery date"."""
+    if mention.starts_cell and mention.passage.cell.text[0].isupper():
+        return True
+    return not re.search("[a-z] $", mention.text_before)
+
+
 def _is_column_heading(mention: Mention) -> bool:
     return "\n" in mention.match[0]
 
 
-def _is_label(cell: TextBox | None) -> bool:
-    """Tell a label from an address line, which has a house number or a postal code."""
-    return cell is not None and not any(map(str.isdigit, cell.text))
+def _heads_several_dates(heading: Mention) -> bool:
+    """Return whether `heading` belongs to a list of services rather than to the bill."""
+    second_cell = islice(heading.page.page_text.iterate_column(heading.passage.cell), 1, 2)
+    return any(_DATE.match(fold_text(cell.text)) for cell in second_cell)
 
 
-def _find_lone_dates(page: SearchablePage) -> list[date]:
-    """Return the dates that fill a cell of `page` and have no label."""
-    return [
-        value
-        for cell in page.page_text.cells
-        if (match := _LONE_DATE.fullmatch(fold_text(cell.text)))
-        and not page.page_text.get_cells_to_right(cell)
-        and not _is_label(page.page_text.find_cell_to_left(cell))
-        and (value := parse_date(match["date"]))
-    ]
+def _has_no_other_meaning(mention: Mention) -> bool:
+    """Return whether a date is outside sentences, periods and lists, and has no other cue."""
+    prefix = _PART_SEPARATOR.split(mention.text_before)[-1].strip()
+    labels = [prefix] if prefix else mention.labels
+    row = mention.page.page_text.get_row(mention.passage.cell)
+    above = mention.page.page_text.find_cell_above(mention.passage.cell)
+    return not (
+        len(prefix.split()) > _MAX_WORDS_BEFORE_DATE
+        or _REFERENCE_TO_DATE.search(prefix)
+        or any(_OTHER_DATE_CUE.search(_TITLE.sub("", label)) for label in labels)
+        or any(find_amounts(fold_text(cell.text)) for cell in row)
+        or (above and _DATE.fullmatch(fold_text(above.text)))
+    )

@@ -3,10 +3,10 @@
 from collections.abc import Sequence
 from dataclasses import dataclass, replace
 
-from couvert.extraction.bills.document_kind import count_settlement_signals
-from couvert.extraction.bills.due_dates import assign_due_dates
+from couvert.extraction.bills.due_dates import assign_due_dates, states_deadline
 from couvert.extraction.bills.passages import SearchablePage
 from couvert.extraction.bills.payment_part import read_payment_parts
+from couvert.extraction.bills.settlement import SettlementSignal, find_settlement_signals
 from couvert.extraction.bills.slip_draft import SlipDraft, SlipSource, create_slip
 from couvert.extraction.bills.text_slip import read_text_bill
 from couvert.extraction.layout import PageText
@@ -110,7 +110,16 @@ def _select_payable(
     # The first page says nothing about the other bills of a merged file.
     if len({draft.iban for draft in drafts}) != 1:
         return drafts
-    signal_count = count_settlement_signals([first_page])
-    if can_drop and len(drafts) == 1 and signal_count >= _SIGNALS_TO_OVERRULE_SLIP:
+    signals = find_settlement_signals([first_page], drafts[0].amount)
+    if can_drop and len(drafts) == 1 and _is_overruled(drafts[0], first_page, signals):
         return []
-    return [replace(draft, is_contradicted=signal_count > 0) for draft in drafts]
+    return [replace(draft, is_contradicted=bool(signals)) for draft in drafts]
+
+
+def _is_overruled(draft: SlipDraft, page: SearchablePage, signals: set[SettlementSignal]) -> bool:
+    if len(signals) < _SIGNALS_TO_OVERRULE_SLIP:
+        return False
+    if signals & {SettlementSignal.ZERO_BALANCE, SettlementSignal.DIRECT_DEBIT}:
+        return True
+    # Beside a deadline, the other signals can concern another bill, such as one an insurer paid.
+    return not states_deadline([page], draft.amount)

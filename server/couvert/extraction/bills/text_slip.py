@@ -1,21 +1,14 @@
 """The payment details of a bill that gives its IBAN in the text."""
 
 from collections.abc import Sequence
-from datetime import date
 
-from couvert.extraction.bills.amounts import find_currency, find_payable_amount
+from couvert.extraction.bills.amounts import find_currency
+from couvert.extraction.bills.bill_evidence import is_bill
 from couvert.extraction.bills.creditor import find_creditor_address, find_creditor_name
-from couvert.extraction.bills.deadlines import find_payment_term, find_printed_due_dates
-from couvert.extraction.bills.document_kind import (
-    TitleKind,
-    count_settlement_signals,
-    find_title_kind,
-    hints_at_settlement,
-    requests_payment,
-)
 from couvert.extraction.bills.due_dates import assign_due_dates
 from couvert.extraction.bills.identifiers import PrintedIban, find_ibans, find_reference
-from couvert.extraction.bills.passages import SearchablePage, find_mentions
+from couvert.extraction.bills.passages import Mention, SearchablePage, find_mentions
+from couvert.extraction.bills.payable_amount import find_payable_amount
 from couvert.extraction.bills.slip_draft import SlipDraft, SlipSource, create_slip
 from couvert.extraction.layout import PageText
 from couvert.extraction.results import PaymentSlip
@@ -25,8 +18,9 @@ from couvert.swiss_payments.currency import Currency
 from couvert.swiss_payments.iban import is_qr_iban, is_valid_iban
 
 _DEBTOR_ACCOUNT = compile_wording(r"{debtor_account_labels}(?:\W+\w+)?\W*$")
-_PAYMENT_WORD = compile_wording("{payment_words}|{creditor_labels}")
-_BILL_LABEL = compile_wording("{amount_due_labels}|{invoice_words}[ -]?(?:{number_labels}|#)")
+_REFUND_STATEMENT = compile_wording("{refund_statements}")
+_ACCOUNT_MOVEMENT = compile_wording("{debtor_account_movements}")
+_PAYMENT_VERB = compile_wording("{payment_verbs}")
 _MESSAGE = compile_wording(r"{message_labels} ?[:\t]\s?(?P<message>[^\t\n]+)")
 _INVOICE_NUMBER = compile_wording(
     r"{invoice_words}[ -]?{number_labels}?[ \t.:°#]{1,4}[a-z]{0,4}-?[0-9][\w/-]{2,24}"
@@ -39,33 +33,16 @@ def read_text_bill(pages: Sequence[SearchablePage]) -> SlipDraft | None:
     if not _find_creditor_ibans(pages):
         return None
     amount = find_payable_amount(pages)
-    if (amount and amount.value <= 0) or count_settlement_signals(pages):
+    if amount and amount.value <= 0:
         return None
     draft = _read_details(pages)
-    return draft if _is_bill(draft, pages) else None
+    return draft if is_bill(pages, draft.amount) else None
 
 
 def guess_slip(text: str) -> PaymentSlip:
     """Return whatever payment details `text` has, for a document that the user calls a bill."""
     pages = [SearchablePage(0, PageText.from_plain_text(text[:_MAX_GUESS_LENGTH]))]
     return create_slip(assign_due_dates([_read_details(pages)], pages)[0])
-
-
-def _is_bill(draft: SlipDraft, pages: Sequence[SearchablePage]) -> bool:
-    title_kind = find_title_kind(pages[0])
-    has_bill_title = title_kind in (TitleKind.INVOICE, TitleKind.REMINDER)
-    if not has_bill_title and draft.amount is None:
-        return False
-    if requests_payment(pages):
-        return True
-    if title_kind is TitleKind.OTHER:
-        return False
-    if find_printed_due_dates(pages, date.min):
-        return True
-    if not has_bill_title and not any(find_mentions(pages, _BILL_LABEL)):
-        return False  # An offer states payment terms too.
-    # With neither a request nor a deadline, one word about a settlement decides.
-    return bool(find_payment_term(pages)) or not hints_at_settlement(pages)
 
 
 def _read_details(pages: Sequence[SearchablePage]) -> SlipDraft:
@@ -90,8 +67,17 @@ def _read_details(pages: Sequence[SearchablePage]) -> SlipDraft:
 
 
 def _find_creditor_ibans(pages: Sequence[SearchablePage]) -> list[PrintedIban]:
-    ibans = find_ibans(pages)
-    return [iban for iban in ibans if not _DEBTOR_ACCOUNT.search(iban.mention.text_before)]
+    return [iban for iban in find_ibans(pages) if not _is_debtor_account(iban.mention)]
+
+
+def _is_debtor_account(iban: Mention) -> bool:
+    """Return whether the words before `iban` call it the reader's, or debit or refund to it."""
+    left_cell = iban.page.page_text.find_cell_to_left(iban.passage.cell)
+    label = iban.text_before or fold_text(left_cell.text if left_cell else "")
+    is_moved_by_sender = _ACCOUNT_MOVEMENT.search(label) and not _PAYMENT_VERB.search(iban.sentence)
+    return bool(
+        is_moved_by_sender or _REFUND_STATEMENT.search(label) or _DEBTOR_ACCOUNT.search(label)
+    )
 
 
 def _choose_iban(pages: Sequence[SearchablePage], currency: Currency | None) -> PrintedIban | None:
@@ -105,7 +91,7 @@ def _choose_iban(pages: Sequence[SearchablePage], currency: Currency | None) -> 
             has_qr_reference,
             not is_qr_iban(iban.value),
             currency is not None and currency.lower() in label,
-            bool(_PAYMENT_WORD.search(iban.mention.sentence)),
+            iban.is_in_payment_instruction,
             is_valid_iban(iban.value),
         )
 

@@ -84,6 +84,21 @@ def test_conditional_payment_statement_does_not_lower_confidence():
     assert read_slips(page)[0].confidence == 1.0
 
 
+@pytest.mark.parametrize("row", ["Saldo  0.00", "Zahlung erhalten  -1949.75"])
+def test_row_of_earlier_bill_does_not_lower_confidence(row):
+    page = create_page(f"{row}\nRechnungsbetrag  1949.75", create_payload())
+
+    assert read_slips(page)[0].confidence == 1.0
+
+
+def test_code_with_deadline_is_marked_instead_of_dropped():
+    text = "Rechnung / Quittung\n\nZahlbar innert 30 Tagen\n\nBetrag dankend erhalten:"
+
+    (slip,) = read_slips(create_page(text, create_payload()))
+
+    assert slip.fields_to_check == ("amount",)
+
+
 def test_printed_payment_part_is_read_without_code():
     assert read_slips(create_page(PAYMENT_PART)) == (
         PaymentSlip(

@@ -52,6 +52,32 @@ def test_currency_is_read_and_never_assumed(total, expected):
     assert read_letter(f"Total  {total}")[0].currency == expected
 
 
+@pytest.mark.parametrize(
+    "body",
+    [
+        "Rechnungsbetrag  940.00\nMahnspesen  20.00\nTotal  960.00",
+        "Total inkl. MWST  1'460.00\nAkonto  500.00\nVerbleiben  960.00",
+        "Stimmen  900.00\nReparatur  60.00\nMacht  960.00",
+    ],
+)
+def test_result_of_rows_is_the_amount_whatever_its_label(body):
+    assert read_letter(body)[0].amount == Decimal("960.00")
+
+
+@pytest.mark.parametrize(
+    "note", ["Total Stunden  7.50", "Bitte zahlen Sie den Betrag inkl. Mahngebühr von CHF 20.00."]
+)
+def test_quantity_or_fee_is_not_the_amount(note):
+    assert read_letter(f"Total CHF  960.00\n\n{note}")[0].amount == Decimal("960.00")
+
+
+@pytest.mark.parametrize(
+    "body", ["Rechnungsbetrag  CHF 90.00-", "Solde en votre faveur  CHF 90.00"]
+)
+def test_credit_balance_creates_no_slip(body):
+    assert read_letter(body) == ()
+
+
 def test_creditor_is_read_from_letterhead():
     (slip,) = read_letter()
 
