@@ -17,7 +17,6 @@ SILENCED_LOGGERS = (
     "fontTools",
     "tnefparse",
     "mail.log",
-    "charset_normalizer",
     "PIL",
     "gunicorn.access",
     "alembic.runtime.plugins",
