@@ -27,9 +27,11 @@ from couvert.extraction.wording import compile_wording
 
 _CHARGE_HEADING = compile_wording("{charge_words}|{payment_verbs}|{due_date_labels}")
 _PREPAYMENT_WORD = compile_wording("{prepayment_words}")
-_PAYMENT_OBLIGATION = compile_wording(
-    "{payment_obligations}|{billing_verbs}"
-    "|{payment_verbs} {deadline_prepositions} (?![0-9]+ {day_words})"
+_PAYMENT_OBLIGATION = compile_wording("{payment_obligations}|{billing_verbs}")
+# "Payable by 1 February", but not the "payable within 30 days" of an offer.
+_PAYMENT_BY_DATE = compile_wording(
+    "(?!{net_words})(?:{payment_verbs}|{payment_words}) {deadline_prepositions} "
+    "(?![0-9]+ {day_words})"
 )
 _BILL_LABEL = compile_wording("{amount_due_labels}|{invoice_words}[ -]?(?:{number_labels}|#)")
 
@@ -83,8 +85,9 @@ def _is_specific(request: Mention, *, has_deadline: bool) -> bool:
 def _claims_payment(pages: Sequence[SearchablePage]) -> bool:
     """Return whether `pages` charge an amount, rather than mention a price above a footer IBAN."""
     return (
-        any(not cue.text_before for cue in find_mentions(pages, _CHARGE_HEADING))
+        any(cue.text_before.count(" ") <= 1 for cue in find_mentions(pages, _CHARGE_HEADING))
         or any(find_mentions(pages, _PAYMENT_OBLIGATION))
+        or any(find_mentions(pages, _PAYMENT_BY_DATE))
         or _directs_payment_to_iban(pages)
     )
 

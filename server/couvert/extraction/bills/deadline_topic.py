@@ -8,7 +8,7 @@ _PAYMENT_VERB = compile_wording("{payment_verbs}|{net_words}")
 _PAYMENT_CUE = compile_wording(r"{payment_verbs}|{payment_words}|{term_labels} ?(?:[:\t]|$)")
 _BILL_AS_SUBJECT = compile_wording(
     r"(?:\w+[ ']){0,2}?(?:{amount_due_labels}|{grand_total_labels}|{amount_words})"
-    r"|(?:\w+[ '])?{invoice_titles}"
+    r"|(?:\w+[ '])?{invoice_titles}|\w+[ ']{charge_words}"
 )
 _BILLING_VERB = compile_wording("{billing_verbs}")
 _DEADLINE = compile_wording(

@@ -1,5 +1,6 @@
 """Tells bills from documents that only look like bills."""
 
+import re
 from collections.abc import Sequence
 from enum import Enum
 
@@ -23,6 +24,8 @@ _TITLES = {kind: compile_wording(f"{_TITLE_START}{{{kind.value}}}") for kind in 
 _ANY_TITLE = compile_wording(
     _TITLE_START + "(?:{settled_titles}|{reminder_titles}|{invoice_titles}|{other_titles})"
 )
+_SPACED_LETTERS = re.compile(r"(?:\w ){4}")
+_SENTENCE = re.compile(r"(?:\S+ ){4,}\w{3,}\.")
 _MAX_TITLE_WORDS = 10
 _SIMILAR_HEIGHT_RATIO = 0.88
 _FIELD_LABEL = compile_wording("{generic_date_labels}|:")
@@ -80,9 +83,10 @@ def _rank_title(page_text: PageText, cell: TextBox) -> tuple[bool, bool]:
 
 
 def _classify_title(page_text: PageText, cell: TextBox) -> TitleKind | None:
-    if cell.text.count(" ") >= _MAX_TITLE_WORDS or cell.text[0].islower():
+    text = cell.text.replace(" ", "") if _SPACED_LETTERS.match(cell.text) else cell.text
+    if text.count(" ") >= _MAX_TITLE_WORDS or text[0].islower() or _SENTENCE.fullmatch(text):
         return None
-    folded_text = fold_text(cell.text)
+    folded_text = fold_text(text)
     if not _ANY_TITLE.search(folded_text):
         return None
     kind = next(kind for kind, title in _TITLES.items() if title.search(folded_text))

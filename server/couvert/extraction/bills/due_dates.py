@@ -150,6 +150,7 @@ def _choose_printed_date(
     if distance > _MAX_USUAL_TERM and (term_date := _compute_due_date(draft, bill)):
         is_ambiguous = is_ambiguous or term_date != due_date
         due_date = term_date if distance > _MAX_POSSIBLE_TERM else due_date
+    is_ambiguous = is_ambiguous or distance > _MAX_POSSIBLE_TERM
     return replace(draft, due_date=due_date, is_due_date_ambiguous=is_ambiguous)
 
 

@@ -17,6 +17,7 @@ from couvert.extraction.wording import compile_wording, fold_text
 _MAX_ROW_CELLS = 7
 _MAX_CONTEXT_LINES = 2
 _MIN_WRAPPED_LINE_LENGTH = 55
+_MAX_ROW_LABEL_LENGTH = 28
 _MAX_LABEL_WORDS = 10
 # In line heights.
 _MAX_ROW_GAP = 2
@@ -29,7 +30,7 @@ _CLAUSE_BOUNDARY = r"[,;|·•]\s| [/-] |{alternative_words}"
 # "And" separates clauses only next to a deadline. Elsewhere it joins the nouns of one subject.
 _CLAUSE_START = compile_wording(_CLAUSE_BOUNDARY + "|{conjunctions} (?=(?:{term_prepositions} )?$)")
 _CLAUSE_END = compile_wording(
-    _CLAUSE_BOUNDARY + r"|^ {conjunctions}|{conjunctions}(?= (?:\w+ ){0,2}[0-9])"
+    _CLAUSE_BOUNDARY + r"|^:|^ {conjunctions}|{conjunctions}(?= (?:\w+ ){0,2}[0-9])"
 )
 
 
@@ -188,4 +189,6 @@ def _is_wrapped(line: TextBox, next_line: TextBox) -> bool:
     is_aligned = abs(line.left - next_line.left) <= line.height or next_line.text[0].islower()
     is_close = next_line.top - line.bottom <= line.height
     continues_sentence = len(line.text) >= _MIN_WRAPPED_LINE_LENGTH or next_line.text[0].islower()
-    return is_aligned and is_close and (continues_sentence or line.text.split(" ")[-1].islower())
+    is_row_label = len(line.text) <= _MAX_ROW_LABEL_LENGTH and next_line.text[:2].istitle()
+    ends_in_sentence = line.text.split(" ")[-1].islower() and not is_row_label
+    return is_aligned and is_close and (continues_sentence or ends_in_sentence)

@@ -19,7 +19,9 @@ _DAY_COUNT = compile_wording(
     r"(?P<count>[0-9]{1,3})(?![0-9%]|[.,' ][0-9%-])"
 )
 _BEFORE_TERM = compile_wording(r"(?:{term_prepositions}|{term_labels})[\s:.]*$")
-_AFTER_TERM = compile_wording(r"[\s.,]{1,2}(?:{date_fillers} )?(?:{net_words}|{term_starts})")
+_AFTER_TERM = compile_wording(
+    r"[\s.,]{1,2}(?:{date_fillers} )?(?:{net_words}|{term_starts}|{month_end_terms})"
+)
 _BEFORE_OTHER_DURATION = compile_wording("{elapsed_time_words} $")
 _AFTER_OTHER_DURATION = compile_wording(" {other_term_starts}")
 _MONTH_END = compile_wording("{month_end_terms}")

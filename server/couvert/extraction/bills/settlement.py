@@ -34,8 +34,8 @@ _THIRD_PARTY_BILLING_WORD = compile_wording("{third_party_billing_words}")
 _COPY_WORD = compile_wording("{copy_words}")
 _SETTLEMENT_HINT = compile_wording("{settlement_hints}|{payment_means}")
 
-# A question or a line to fill in states nothing.
-_RESERVATION = compile_wording(r"{condition_words}|{side_topic_words}|\?|___")
+# A question, a line to fill in or a row of checkboxes states nothing.
+_RESERVATION = compile_wording(r"{condition_words}|{side_topic_words}|\?|___|\[ \]|[☐□]")
 _ALTERNATIVE_WORD = compile_wording("{alternative_words}")
 _QUALIFIER = compile_wording("{qualifier_words}")
 
@@ -59,7 +59,7 @@ def find_settlement_signals(
         signals.add(SettlementSignal.TITLE_OR_STAMP)
     if amount_due and amount_due.value <= 0:
         signals.add(SettlementSignal.ZERO_BALANCE)
-    if _find_statements(pages, _DO_NOT_PAY_STATEMENT):
+    if any(_covers_amount(note, amount) for note in _find_statements(pages, _DO_NOT_PAY_STATEMENT)):
         signals.add(SettlementSignal.DO_NOT_PAY)
     if find_payment_requests(pages):
         return signals

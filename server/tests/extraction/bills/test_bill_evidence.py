@@ -40,6 +40,10 @@ def test_later_or_voluntary_payment_is_no_bill(body):
     assert count_slips(body) == 0
 
 
+def test_letter_spaced_title_is_read():
+    assert count_slips("R E C H N U N G", "Total  CHF 80.00") == 1
+
+
 def test_deposit_clause_of_offer_is_no_bill():
     terms = "30 Tage netto. Wir bitten um eine Anzahlung von 30 %."
 
@@ -73,6 +77,7 @@ def test_settlement_cue_overrules_invoice_title(note):
         "Pensez au LSV : vos factures sont débitées automatiquement.",
         "Goods remain our property until paid in full.",
         "Beilage: Rechnungskopie für Ihre Krankenkasse",
+        "☐ bar bezahlt ☒ auf Rechnung",
         "Régie du Lac",
     ],
 )

@@ -78,6 +78,12 @@ def test_value_is_read_below_heading_that_it_does_not_overlap():
     assert read_letter(table, heading="Rechnung").due_date == date(2027, 2, 3)
 
 
+def test_label_of_previous_row_is_no_cue():
+    table = "Délai de réclamation  10 jours\nÉchéance              03.02.2027"
+
+    assert read_letter(table).due_date == date(2027, 2, 3)
+
+
 def test_last_day_takes_precedence_over_day_of_maturity():
     body = "Fälligkeit   04.01.2027\nZahlbar bis  03.02.2027"
 
