@@ -1,11 +1,12 @@
 import type { TFunction } from 'i18next';
+import { Dimensions } from 'react-native';
 import type { Account } from '../../api/accounts';
 
 const LEGAL_FORM_SUFFIX = / (AG|SA|GmbH|Sàrl|Sagl)$/i;
 const ZERO_WIDTH_SPACE = '\u200B';
 const LOCAL_PART_DOT_PATTERN = /\.(?=.*@)/g;
-/** An address of this length fits on one line of a 320 pt screen. */
-const MAX_SINGLE_LINE_EMAIL_LENGTH = 28;
+/** The window width, in points, that one character needs, including its share of the margins. */
+const WIDTH_PER_CHARACTER = 11;
 
 /** Returns the subtitle of an account in a list: "Private · Starter" or "Business · Admin". */
 export function describeAccount(
@@ -23,7 +24,8 @@ export function removeLegalForm(businessName: string): string {
 
 /** Lets a long `email` wrap between its parts. The result is for display, never for copying. */
 export function allowEmailWrapping(email: string): string {
-  if (email.length <= MAX_SINGLE_LINE_EMAIL_LENGTH) {
+  const { width, fontScale } = Dimensions.get('window');
+  if (email.length * WIDTH_PER_CHARACTER * fontScale <= width) {
     return email;
   }
   return email

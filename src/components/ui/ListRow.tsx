@@ -53,7 +53,9 @@ export function ListRow({
   ];
   const content = (
     <>
-      {icon && <Icon name={icon} color={isDestructive ? 'danger' : 'accent'} />}
+      {icon && !hasLargeText && (
+        <Icon name={icon} color={isDestructive ? 'danger' : 'accent'} />
+      )}
       {leading}
       <View style={[styles.body, hasLargeText && styles.wrapping]}>
         <RowText

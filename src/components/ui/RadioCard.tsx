@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { createThemedStyles } from '../../theme/createThemedStyles';
+import { useHasLargeText } from '../../theme/useHasLargeText';
 import { Card } from './Card';
 import { RadioIndicator } from './RadioIndicator';
 import { joinLabels, RowText } from './RowText';
@@ -8,6 +9,7 @@ import { joinLabels, RowText } from './RowText';
 type RadioCardProps = {
   title: string;
   subtitle?: string;
+  /** A decoration, which is omitted at large font scales. */
   leading?: ReactNode;
   isSelected: boolean;
   onPress: () => void;
@@ -23,6 +25,7 @@ export function RadioCard({
   disabled = false,
 }: RadioCardProps) {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
 
   return (
     <Card
@@ -34,7 +37,7 @@ export function RadioCard({
       disabled={disabled}
       style={[styles.card, isSelected && styles.selected]}
     >
-      {leading}
+      {!hasLargeText && leading}
       <RowText
         title={title}
         subtitle={subtitle}

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { sizes, spacing, typography } from '../../theme/tokens';
+import { useHasLargeText } from '../../theme/useHasLargeText';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -20,13 +21,14 @@ export function TextLink({
   style,
   ...touchableProps
 }: TextLinkProps) {
+  const hasLargeText = useHasLargeText();
   const color = touchableProps.disabled ? 'tertiary' : 'accent';
 
   return (
     <Touchable
       aria-label={label}
       onPress={() => onPress()}
-      style={[styles.link, style]}
+      style={[styles.link, !hasLargeText && styles.compact, style]}
       {...touchableProps}
     >
       {icon && <Icon name={icon} size={18} color={color} />}
@@ -46,14 +48,16 @@ const styles = StyleSheet.create({
   link: {
     minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
-    // The negative margins reduce the touch target to the size of its text in the layout.
-    marginVertical: (typography.label.lineHeight - sizes.touchTarget) / 2,
     marginHorizontal: -spacing.sm,
     paddingHorizontal: spacing.sm,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
+  },
+  // The negative margin reduces the touch target to the height of its text in the layout.
+  compact: {
+    marginVertical: (typography.label.lineHeight - sizes.touchTarget) / 2,
   },
   label: { flexShrink: 1 },
 });

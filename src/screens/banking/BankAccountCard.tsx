@@ -15,11 +15,13 @@ import { IconButton } from '../../components/ui/IconButton';
 import { RowText } from '../../components/ui/RowText';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { spacing } from '../../theme/tokens';
+import { useHasLargeText } from '../../theme/useHasLargeText';
 import { formatDate } from '../../utils/dates';
 import { RemoveBankAccountSheet } from './RemoveBankAccountSheet';
 
 export function BankAccountCard({ bankAccount }: { bankAccount: BankAccount }) {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const canManageBanks = useCanManageBanks();
   const { reconnectBank, isPending } = useBankReconnection(bankAccount);
   const menu = useDisclosure();
@@ -30,12 +32,14 @@ export function BankAccountCard({ bankAccount }: { bankAccount: BankAccount }) {
   return (
     <Card style={styles.card}>
       <View style={styles.row}>
-        <Avatar
-          name={bankName}
-          shape="square"
-          size={48}
-          tone={isExpired ? 'neutral' : undefined}
-        />
+        {!hasLargeText && (
+          <Avatar
+            name={bankName}
+            shape="square"
+            size={48}
+            tone={isExpired ? 'neutral' : undefined}
+          />
+        )}
         <RowText
           title={bankName}
           subtitle={ibanMasked}

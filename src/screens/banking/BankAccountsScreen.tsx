@@ -17,11 +17,13 @@ import { ScrollContent } from '../../components/ui/ScrollContent';
 import { StateMessage } from '../../components/ui/StateMessage';
 import { ListPlaceholder } from '../../components/ui/ListPlaceholder';
 import { useActiveAccount } from '../../context/ActiveAccountContext';
+import { useHasLargeText } from '../../theme/useHasLargeText';
 import { formatMoney } from '../../utils/money';
 import { BankAccountCard } from './BankAccountCard';
 
 export function BankAccountsScreen() {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const navigation = useNavigation();
   const { balanceChf } = useActiveAccount();
   const canManageBanks = useCanManageBanks();
@@ -59,7 +61,7 @@ export function BankAccountsScreen() {
                   subtitle={t('banking.transactionAccount.balance', {
                     amount: formatMoney(balanceChf, 'CHF'),
                   })}
-                  leading={<IconTile icon="wallet-outline" />}
+                  leading={!hasLargeText && <IconTile icon="wallet-outline" />}
                   onPress={() => navigation.navigate('TransactionAccount')}
                 />
               </ListGroup>

@@ -9,6 +9,7 @@ import { Card } from '../../../components/ui/Card';
 import { IconTile } from '../../../components/ui/IconTile';
 import { RowText } from '../../../components/ui/RowText';
 import { spacing } from '../../../theme/tokens';
+import { useHasLargeText } from '../../../theme/useHasLargeText';
 import { useIsNarrowLayout } from '../../../theme/useIsNarrowLayout';
 
 const TILE_SIZE = 40;
@@ -19,6 +20,7 @@ export function ExpiredSourceCard({
   bankAccount: BankAccount;
 }) {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const isNarrow = useIsNarrowLayout();
   const canManageBanks = useCanManageBanks();
   const { reconnectBank, isPending } = useBankReconnection(bankAccount);
@@ -30,7 +32,9 @@ export function ExpiredSourceCard({
       disabled={isPending}
       style={styles.card}
     >
-      <IconTile icon="business-outline" tone="neutral" size={TILE_SIZE} />
+      {!hasLargeText && (
+        <IconTile icon="business-outline" tone="neutral" size={TILE_SIZE} />
+      )}
       <RowText
         title={bankAccount.bankName}
         titleWeight="semibold"
@@ -46,7 +50,9 @@ export function ExpiredSourceCard({
           variant="label"
           weight="semibold"
           color={isPending ? 'tertiary' : 'accent'}
-          style={isNarrow && styles.actionLine}
+          style={
+            isNarrow && [styles.actionLine, !hasLargeText && styles.indented]
+          }
         >
           {t('banking.accounts.reconnect')}
         </AppText>
@@ -65,5 +71,6 @@ const styles = StyleSheet.create({
     columnGap: spacing.row,
     paddingVertical: spacing.sm,
   },
-  actionLine: { width: '100%', paddingLeft: TILE_SIZE + spacing.row },
+  actionLine: { width: '100%' },
+  indented: { paddingLeft: TILE_SIZE + spacing.row },
 });
