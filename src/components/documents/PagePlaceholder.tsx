@@ -1,12 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
 import { LoadingPlaceholder, PlaceholderBlock } from '../ui/LoadingPlaceholder';
-
-const A4_ASPECT_RATIO = 210 / 297;
+import { A4_ASPECT_RATIO } from './PageFrame';
 
 export function PagePlaceholder() {
   return (
-    <LoadingPlaceholder>
+    <LoadingPlaceholder style={styles.placeholder}>
       <View style={styles.page}>
         <PlaceholderBlock height="100%" />
       </View>
@@ -15,6 +14,7 @@ export function PagePlaceholder() {
 }
 
 const styles = StyleSheet.create({
+  placeholder: { paddingVertical: 0 },
   page: {
     flex: 1,
     alignSelf: 'center',

@@ -1,13 +1,13 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { getDocumentFilePath, type DocumentDetail } from '../../api/documents';
 import { useServices } from '../../context/ServicesContext';
 import { useOfflineFile } from '../../hooks/useOfflineFile';
 import { createThemedStyles } from '../../theme/createThemedStyles';
-import { AppText } from '../ui/AppText';
-import { IconButton } from '../ui/IconButton';
+import { PageControls } from './PageControls';
+import { PageFrame } from './PageFrame';
 import { PagePlaceholder } from './PagePlaceholder';
 import { PageDownloadError, PagesUnavailable } from './PageViewerNotices';
 
@@ -24,8 +24,8 @@ export function PageViewer({
   initialPageNumber = 1,
   onExpand,
 }: PageViewerProps) {
-  const { t } = useTranslation();
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
   const { PdfView } = useServices();
   const pdfQuery = useOfflineFile(
     document.hasViewerPdf ? getDocumentFilePath(document.id, 'pdf') : null,
@@ -47,8 +47,9 @@ export function PageViewer({
   if (!pdfQuery.data) {
     return <PagePlaceholder />;
   }
-  return (
-    <View style={styles.viewer}>
+
+  const pages = (
+    <>
       <PdfView
         uri={pdfQuery.data}
         layout={onExpand ? 'paged' : 'zoomable'}
@@ -57,55 +58,29 @@ export function PageViewer({
         onPageChange={setPageNumber}
         onPress={expandViewer}
         onError={() => setHasRenderError(true)}
-        style={styles.viewer}
+        style={onExpand ? styles.preview : styles.fullScreen}
       />
-      <View pointerEvents="box-none" style={styles.controls}>
-        {pageCount !== null && (
-          <View pointerEvents="none" style={styles.counter}>
-            <AppText
-              accessibilityHint={t('postbox.viewer.pagePosition', {
-                pageNumber,
-                pageCount,
-              })}
-              variant="caption"
-              weight="semibold"
-              color="onFill"
-            >
-              {pageNumber} / {pageCount}
-            </AppText>
-          </View>
-        )}
-        {expandViewer && (
-          <IconButton
-            icon="expand-outline"
-            iconSize={20}
-            variant="overlay"
-            label={t('postbox.viewer.fullScreen')}
-            onPress={expandViewer}
-            style={styles.expandButton}
-          />
-        )}
-      </View>
-    </View>
+      <PageControls
+        pageNumber={pageNumber}
+        pageCount={pageCount}
+        onExpand={expandViewer}
+        style={!onExpand && { marginBottom: insets.bottom }}
+      />
+    </>
+  );
+  return onExpand ? (
+    <PageFrame
+      hasPreviousPage={pageNumber > 1}
+      hasNextPage={pageCount !== null && pageNumber < pageCount}
+    >
+      {pages}
+    </PageFrame>
+  ) : (
+    <View style={styles.fullScreen}>{pages}</View>
   );
 }
 
-const useStyles = createThemedStyles(({ colors, spacing, radii }) => ({
-  viewer: { flex: 1, backgroundColor: colors.surfaceMuted },
-  controls: {
-    position: 'absolute',
-    left: spacing.md,
-    right: spacing.md,
-    bottom: spacing.sm,
-    flexDirection: 'row',
-    alignItems: 'center',
-  },
-  counter: {
-    minHeight: 28,
-    justifyContent: 'center',
-    paddingHorizontal: spacing.row,
-    borderRadius: radii.full,
-    backgroundColor: colors.overlay,
-  },
-  expandButton: { marginLeft: 'auto' },
+const useStyles = createThemedStyles(({ colors }) => ({
+  preview: { flex: 1, backgroundColor: colors.paper },
+  fullScreen: { flex: 1, backgroundColor: colors.surfaceMuted },
 }));

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useDocument } from '../../api/documents';
+import { PagePlaceholder } from '../../components/documents/PagePlaceholder';
 import { PageViewer } from '../../components/documents/PageViewer';
 import { AppBar } from '../../components/ui/AppBar';
 import { QueryState } from '../../components/ui/QueryState';
@@ -10,14 +10,12 @@ import { Screen } from '../../components/ui/Screen';
 import type { RootScreenProps } from '../../navigation/types';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { DetailActions } from './detail/DetailActions';
-import { PagePlaceholder } from '../../components/documents/PagePlaceholder';
 
 export function DocumentViewerScreen({
   route,
 }: RootScreenProps<'DocumentViewer'>) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
   const { documentId, pageNumber } = route.params;
   const query = useDocument(documentId);
 
@@ -28,7 +26,7 @@ export function DocumentViewerScreen({
         backIcon="close"
         actions={query.data && <DetailActions document={query.data} />}
       />
-      <View style={[styles.content, { paddingBottom: insets.bottom }]}>
+      <View style={styles.content}>
         <QueryState query={query} placeholder={<PagePlaceholder />}>
           {document => (
             <PageViewer document={document} initialPageNumber={pageNumber} />

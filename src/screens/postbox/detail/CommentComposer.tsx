@@ -13,6 +13,7 @@ import { useUserId } from '../../../context/SessionContext';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useErrorMessage } from '../../../hooks/useErrorMessage';
 import { sizes, spacing } from '../../../theme/tokens';
+import { useHasLargeText } from '../../../theme/useHasLargeText';
 
 type CommentComposerProps = {
   document: DocumentDetail;
@@ -22,6 +23,7 @@ type CommentComposerProps = {
 export function CommentComposer({ document, inputRef }: CommentComposerProps) {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
+  const hasLargeText = useHasLargeText();
   const authorId = useUserId();
   const authorName = useProfile().data?.name ?? '';
   const addComment = useAddComment(document.id);
@@ -63,7 +65,11 @@ export function CommentComposer({ document, inputRef }: CommentComposerProps) {
         ref={inputRef}
         label={t('postbox.comments.placeholder')}
         isLabelHidden
-        placeholder={t('postbox.comments.placeholder')}
+        placeholder={
+          hasLargeText
+            ? t('postbox.actions.comment')
+            : t('postbox.comments.placeholder')
+        }
         value={draft}
         onChangeText={setDraft}
         error={

@@ -85,6 +85,11 @@ const useStyles = createThemedStyles(({ colors, spacing, radii }) => ({
     borderRadius: radii.md,
     backgroundColor: colors.surfaceMuted,
   },
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  author: { flex: 1 },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
+  author: { flexGrow: 1 },
 }));

@@ -48,24 +48,26 @@ export function DetailHeading({ document, onEditTags }: DetailHeadingProps) {
           <IconLabel icon="chatbubble-outline" label={String(commentCount)} />
         )}
       </View>
-      <ChipGroup>
-        {document.tags.map(tag => (
-          <Chip
-            key={tag.id}
-            variant="tinted"
-            icon="pricetag-outline"
-            label={tag.name}
-            onPress={onEditTags}
-          />
-        ))}
-        {onEditTags && (
-          <Chip
-            icon="add"
-            label={t('postbox.detail.addTag')}
-            onPress={onEditTags}
-          />
-        )}
-      </ChipGroup>
+      {(document.tags.length > 0 || onEditTags) && (
+        <ChipGroup>
+          {document.tags.map(tag => (
+            <Chip
+              key={tag.id}
+              variant="tinted"
+              icon="pricetag-outline"
+              label={tag.name}
+              onPress={onEditTags}
+            />
+          ))}
+          {onEditTags && (
+            <Chip
+              icon="add"
+              label={t('postbox.detail.addTag')}
+              onPress={onEditTags}
+            />
+          )}
+        </ChipGroup>
+      )}
     </View>
   );
 }

@@ -7,16 +7,13 @@ import { ActionBar } from '../../../components/ui/ActionBar';
 import type { SheetAction } from '../../../components/ui/ActionSheet';
 import { AppText } from '../../../components/ui/AppText';
 import { Button } from '../../../components/ui/Button';
-import { Icon } from '../../../components/ui/Icon';
-import { IconButton } from '../../../components/ui/IconButton';
-import { Touchable } from '../../../components/ui/Touchable';
-import type { TextColor } from '../../../theme/themes';
-import { sizes, spacing } from '../../../theme/tokens';
+import { spacing } from '../../../theme/tokens';
 import { formatDate } from '../../../utils/dates';
 import type { DetailSheetName } from './DetailSheets';
+import { ToolbarButton } from './ToolbarButton';
 
-/** The window width, at a font scale of 1, from which the main button has room for its label. */
-const MIN_WIDTH_FOR_LABEL = 375;
+/** The window width, at a font scale of 1, from which the main button's label fits beside its icon. */
+const MIN_WIDTH_FOR_INLINE_LABEL = 390;
 
 type DetailToolbarProps = {
   document: DocumentDetail;
@@ -63,7 +60,7 @@ export function DetailToolbar({
         {document.status === 'processed' && (
           <ToolbarButton
             icon="checkmark-circle"
-            color="success"
+            variant="success"
             label={t('postbox.actions.markNew')}
             onPress={markNew}
           />
@@ -78,38 +75,13 @@ export function DetailToolbar({
           label={t('postbox.actions.comment')}
           onPress={onComment}
         />
-        {width / fontScale >= MIN_WIDTH_FOR_LABEL ? (
+        {width / fontScale >= MIN_WIDTH_FOR_INLINE_LABEL ? (
           <Button {...mainAction} style={styles.mainButton} />
         ) : (
-          <IconButton
-            {...mainAction}
-            variant="filled"
-            shape="square"
-            size={sizes.button}
-          />
+          <ToolbarButton {...mainAction} variant="filled" />
         )}
       </View>
     </ActionBar>
-  );
-}
-
-function ToolbarButton({
-  icon,
-  label,
-  color = 'secondary',
-  onPress,
-}: SheetAction & { color?: TextColor }) {
-  return (
-    <Touchable
-      aria-label={label}
-      onPress={onPress}
-      style={styles.toolbarButton}
-    >
-      <Icon name={icon} size={24} color={color} />
-      <AppText variant="micro" weight="semibold" color={color} align="center">
-        {label}
-      </AppText>
-    </Touchable>
   );
 }
 
@@ -135,14 +107,5 @@ function RestoreBar({ document }: { document: DocumentDetail }) {
 
 const styles = StyleSheet.create({
   toolbar: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  toolbarButton: {
-    flexGrow: 1,
-    flexShrink: 1,
-    minWidth: sizes.touchTarget,
-    minHeight: sizes.button,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.xxs,
-  },
   mainButton: { paddingHorizontal: spacing.row },
 });
