@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { DocumentSummary } from '../../api/documents';
 import type { TextSegment } from '../../api/search';
 import { spacing } from '../../theme/tokens';
+import { useHasLargeText } from '../../theme/useHasLargeText';
 import { formatDate } from '../../utils/dates';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
@@ -92,8 +93,10 @@ function SenderAndDate({
   document,
   highlights,
 }: Pick<DocumentCardProps, 'document' | 'highlights'>) {
+  const isStacked = useHasLargeText();
+
   return (
-    <View style={styles.captionRow}>
+    <View style={!isStacked && styles.captionRow}>
       <AppText
         variant="caption"
         color="tertiary"
@@ -107,7 +110,7 @@ function SenderAndDate({
         )}
       </AppText>
       <AppText variant="caption" color="tertiary" style={styles.date}>
-        {document.senderName ? ' · ' : ''}
+        {document.senderName && !isStacked ? ' · ' : ''}
         {formatDate(document.receivedAt)}
       </AppText>
     </View>

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { DocumentSummary } from '../../api/documents';
 import { createThemedStyles } from '../../theme/createThemedStyles';
@@ -31,7 +31,8 @@ export function DocumentListItem({
 }: DocumentListItemProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const lineCount = useHasLargeText() ? 2 : 1;
+  const hasLargeText = useHasLargeText();
+  const lineCount = hasLargeText ? 2 : 1;
   const { isUnread, commentCount, senderName, title } = document;
   const statusLabels = getStatusLabels(t, document);
 
@@ -46,6 +47,16 @@ export function DocumentListItem({
       : null,
   );
 
+  const receivedText = (
+    <AppText
+      variant="caption"
+      weight={isUnread ? 'semibold' : 'regular'}
+      color={isUnread ? 'accent' : 'tertiary'}
+    >
+      {receivedLabel}
+    </AppText>
+  );
+
   return (
     <Card
       variant="listItem"
@@ -56,14 +67,19 @@ export function DocumentListItem({
       {...cardProps}
     >
       <View>
-        <DocumentThumbnail
-          documentId={document.id}
-          hasThumbnail={document.hasThumbnail}
-          fallbackIcon={EXTRACTION_ICONS[document.extractionStatus]}
-        />
+        <View style={isSelected !== undefined && styles.dimmed}>
+          {' '}
+          <DocumentThumbnail
+            documentId={document.id}
+            hasThumbnail={document.hasThumbnail}
+            fallbackIcon={EXTRACTION_ICONS[document.extractionStatus]}
+          />
+        </View>
         {isSelected !== undefined && (
-          <View style={styles.checkbox}>
-            <CheckboxIndicator isChecked={isSelected} />
+          <View style={styles.checkboxOverlay}>
+            <View style={styles.checkbox}>
+              <CheckboxIndicator isChecked={isSelected} />
+            </View>{' '}
           </View>
         )}
       </View>
@@ -77,13 +93,7 @@ export function DocumentListItem({
           >
             {senderName ?? title}
           </AppText>
-          <AppText
-            variant="caption"
-            weight={isUnread ? 'semibold' : 'regular'}
-            color={isUnread ? 'accent' : 'tertiary'}
-          >
-            {receivedLabel}
-          </AppText>
+          {!hasLargeText && receivedText}
         </View>
         {senderName !== null && (
           <AppText
@@ -95,6 +105,7 @@ export function DocumentListItem({
             {title}
           </AppText>
         )}
+        {hasLargeText && receivedText}
         <View style={[styles.line, styles.statusLine]}>
           <View style={styles.statusLabels}>
             {statusLabels.map(status =>
@@ -126,13 +137,13 @@ const useStyles = createThemedStyles(({ colors, tones, spacing, radii }) => ({
     borderColor: colors.accentGraphic,
     backgroundColor: tones.accent.tint,
   },
-  checkbox: {
-    position: 'absolute',
-    top: -spacing.xs,
-    left: -spacing.xs,
-    borderRadius: radii.sm,
-    backgroundColor: colors.background,
+  dimmed: { opacity: 0.3 },
+  checkboxOverlay: {
+    ...StyleSheet.absoluteFill,
+    alignItems: 'center',
+    justifyContent: 'center',
   },
+  checkbox: { borderRadius: radii.sm, backgroundColor: colors.background },
   flexible: { flex: 1 },
   line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   unreadDot: {

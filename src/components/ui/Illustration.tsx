@@ -20,7 +20,7 @@ type IllustrationProps = { name: IllustrationName; badge?: IllustrationBadge };
 
 /** Below this window height the picture shrinks, so that the text and actions stay in view. */
 const COMPACT_WINDOW_HEIGHT = 700;
-const COMPACT_SCALE = 2 / 3;
+const COMPACT_SCALE = 0.6;
 
 export function Illustration({ name, badge }: IllustrationProps) {
   const styles = useStyles();

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { radii, spacing } from '../../theme/tokens';
@@ -13,6 +14,8 @@ type ListPlaceholderProps = {
   /** The size of each row's avatar or thumbnail. */
   leadingSize?: { width: number; height: number };
   hasSectionHeader?: boolean;
+  /** Blocks for the controls above the list. */
+  children?: ReactNode;
 };
 
 export function ListPlaceholder({
@@ -20,9 +23,11 @@ export function ListPlaceholder({
   rowHeight = 70,
   leadingSize = { width: 40, height: 40 },
   hasSectionHeader = false,
+  children,
 }: ListPlaceholderProps) {
   return (
     <LoadingPlaceholder>
+      {children ? <View style={styles.controls}>{children}</View> : null}
       {hasSectionHeader && (
         <View style={styles.sectionHeader}>
           <PlaceholderBlock width={64} height={12} />
@@ -53,6 +58,7 @@ function getLineWidth(index: number) {
 }
 
 const styles = StyleSheet.create({
+  controls: { gap: spacing.sm, paddingBottom: spacing.xs },
   sectionHeader: { padding: spacing.xs, paddingBottom: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.row },
   lines: { flex: 1, gap: 10 },

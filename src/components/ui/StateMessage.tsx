@@ -55,7 +55,7 @@ export function MessageText({
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, justifyContent: 'center', gap: spacing.md },
-  texts: { alignSelf: 'stretch', gap: spacing.sm },
+  texts: { alignSelf: 'center', width: '100%', maxWidth: 336, gap: spacing.sm },
   actions: {
     alignSelf: 'center',
     minWidth: 180,

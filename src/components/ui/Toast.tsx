@@ -8,6 +8,7 @@ import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { ThemeProvider } from '../../theme/ThemeProvider';
 import { spacing } from '../../theme/tokens';
+import { useHasLargeText } from '../../theme/useHasLargeText';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Icon } from './Icon';
@@ -33,6 +34,7 @@ type ToastProps = {
 export function Toast({ content, bottomBarHeight, onHide }: ToastProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const hasLargeText = useHasLargeText();
   const getErrorMessage = useErrorMessage();
   const { message, isError, action } = content;
   const text = typeof message === 'string' ? message : getErrorMessage(message);
@@ -54,17 +56,21 @@ export function Toast({ content, bottomBarHeight, onHide }: ToastProps) {
       <Animated.View
         entering={FadeIn.duration(150)}
         pointerEvents="box-none"
-        style={styles.toast}
+        style={[styles.toast, !hasLargeText && styles.row]}
       >
         {/* The toast is dark in both themes. */}
         <ThemeProvider appearance="dark">
-          <View accessible role="alert" style={styles.message}>
+          <View
+            accessible
+            role="alert"
+            style={[styles.message, !hasLargeText && styles.flexible]}
+          >
             <Icon
               name={isError ? 'alert-circle' : 'checkmark-circle'}
               color={isError ? 'danger' : 'success'}
               size={20}
             />
-            <AppText variant="label" weight="medium" style={styles.text}>
+            <AppText variant="label" weight="medium" style={styles.flexible}>
               {text}
             </AppText>
           </View>
@@ -77,6 +83,7 @@ export function Toast({ content, bottomBarHeight, onHide }: ToastProps) {
                 onHide();
                 action.onPress();
               }}
+              style={hasLargeText && styles.stackedAction}
             />
           )}
         </ThemeProvider>
@@ -90,21 +97,20 @@ const useStyles = createThemedStyles(
     container: { position: 'absolute', left: spacing.md, right: spacing.md },
     toast: {
       minHeight: sizes.field,
-      flexDirection: 'row',
-      alignItems: 'center',
       marginBottom: spacing.row,
       borderRadius: radii.md,
       backgroundColor: isDark ? colors.surfaceRaised : colors.foreground,
       boxShadow: shadows.dragged,
     },
+    row: { flexDirection: 'row', alignItems: 'center' },
     message: {
-      flex: 1,
       flexDirection: 'row',
       alignItems: 'center',
       gap: spacing.sm,
       padding: spacing.row,
       pointerEvents: 'none',
     },
-    text: { flex: 1 },
+    flexible: { flex: 1 },
+    stackedAction: { alignSelf: 'flex-end' },
   }),
 );

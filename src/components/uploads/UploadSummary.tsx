@@ -32,7 +32,7 @@ export function UploadSummary({
           <AppText
             variant="label"
             weight="semibold"
-            numberOfLines={1}
+            numberOfLines={hasLargeText ? 2 : 1}
             style={styles.name}
           >
             {name}

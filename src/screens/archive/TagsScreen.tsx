@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import {
   useCreateTag,
@@ -122,7 +123,7 @@ function TagRow({
       subtitle={t('archive.documentCount', { count: tag.documentCount })}
       accessibilityHint={t('archive.tags.rename')}
       hasChevron={false}
-      trailing={<Icon name="create-outline" size={20} color="tertiary" />}
+      indicator={<Icon name="create-outline" size={20} color="tertiary" />}
       onPress={() => onOpenSheet({ name: 'rename', tag })}
       action={
         <IconButton
@@ -131,6 +132,7 @@ function TagRow({
           color="tertiary"
           label={t('archive.tags.deleteNamed', { name: tag.name })}
           onPress={() => onOpenSheet({ name: 'delete', tag })}
+          style={styles.deleteButton}
         />
       }
     />
@@ -156,3 +158,7 @@ function DeleteTagSheet({ tag, onClose }: { tag: Tag; onClose: () => void }) {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  deleteButton: { alignSelf: 'flex-end' },
+});

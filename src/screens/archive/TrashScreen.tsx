@@ -98,6 +98,7 @@ function TrashRowContent({ document, onRestore }: TrashRowProps) {
             variant="tinted"
             label={t('archive.trash.restoreNamed', { title: document.title })}
             onPress={() => onRestore(document)}
+            style={styles.restoreButton}
           />
         }
       />
@@ -106,5 +107,6 @@ function TrashRowContent({ document, onRestore }: TrashRowProps) {
 }
 
 const styles = StyleSheet.create({
+  restoreButton: { alignSelf: 'flex-end' },
   note: { marginBottom: spacing.md },
 });

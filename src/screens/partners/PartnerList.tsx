@@ -3,12 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Partner } from '../../api/partners';
+import { ListPlaceholder } from '../../components/ui/ListPlaceholder';
+import { PlaceholderBlock } from '../../components/ui/LoadingPlaceholder';
 import { RefreshableList } from '../../components/ui/RefreshableList';
 import { SearchField } from '../../components/ui/SearchField';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { StateMessage } from '../../components/ui/StateMessage';
 import type { RefreshHandler } from '../../components/ui/useRefreshControl';
-import { spacing } from '../../theme/tokens';
+import { radii, sizes, spacing } from '../../theme/tokens';
 import { createGroup, groupAlphabetically } from './partnerGroups';
 import { PartnerRow } from './PartnerRow';
 import { usePartnerSearch } from './usePartnerSearch';
@@ -62,6 +64,15 @@ export function PartnerList({ partners, onRefresh }: PartnerListProps) {
         contentContainerStyle={styles.list}
       />
     </>
+  );
+}
+
+export function PartnerListPlaceholder() {
+  return (
+    <ListPlaceholder hasSectionHeader>
+      <PlaceholderBlock height={sizes.field} radius={radii.sm} />
+      <PlaceholderBlock height={sizes.touchTarget} radius={radii.md} />
+    </ListPlaceholder>
   );
 }
 

@@ -11,6 +11,8 @@ import { StatusPill } from '../../components/ui/StatusPill';
 import { spacing } from '../../theme/tokens';
 import { formatIban } from '../../utils/iban';
 
+const MAX_LARGE_NAME_LENGTH = 32;
+
 export function PartnerProfile({
   partner: { name, kind, iban, email },
 }: {
@@ -24,7 +26,7 @@ export function PartnerProfile({
         <PartnerAvatar name={name} kind={kind} size={72} />
         <AppText
           role="heading"
-          variant="title"
+          variant={name.length > MAX_LARGE_NAME_LENGTH ? 'heading' : 'title'}
           align="center"
           style={styles.name}
         >

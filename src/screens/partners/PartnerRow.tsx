@@ -10,6 +10,7 @@ import { ListRow } from '../../components/ui/ListRow';
 import { joinLabels } from '../../components/ui/RowText';
 import { SectionHeader } from '../../components/ui/SectionHeader';
 import { spacing } from '../../theme/tokens';
+import { useIsNarrowLayout } from '../../theme/useIsNarrowLayout';
 import { formatIban } from '../../utils/iban';
 import type { PartnerEntry } from './partnerGroups';
 
@@ -23,6 +24,8 @@ function PartnerRowContent({
 }: PartnerEntry) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  // Without the count and the chevron, an IBAN fits on one line of a small phone.
+  const isNarrow = useIsNarrowLayout();
   const contact = partner.iban ? formatIban(partner.iban) : partner.email;
 
   return (
@@ -40,11 +43,14 @@ function PartnerRowContent({
           subtitle={contact ?? undefined}
           subtitleVariant="caption"
           numberOfLines={2}
+          hasChevron={!isNarrow}
           trailing={
-            <IconLabel
-              icon="document-text-outline"
-              label={String(partner.documentCount)}
-            />
+            !isNarrow && (
+              <IconLabel
+                icon="document-text-outline"
+                label={String(partner.documentCount)}
+              />
+            )
           }
           onPress={() =>
             navigation.navigate('PartnerDetail', { partnerId: partner.id })

@@ -10,7 +10,7 @@ import { Screen } from '../../components/ui/Screen';
 import { ScrollContent } from '../../components/ui/ScrollContent';
 import { StateMessage } from '../../components/ui/StateMessage';
 import { useDisclosure } from '../../hooks/useDisclosure';
-import { PartnerList } from './PartnerList';
+import { PartnerList, PartnerListPlaceholder } from './PartnerList';
 
 export function PartnersScreen() {
   const { t } = useTranslation();
@@ -30,7 +30,7 @@ export function PartnersScreen() {
           />
         }
       />
-      <QueryState query={query}>
+      <QueryState query={query} placeholder={<PartnerListPlaceholder />}>
         {partners =>
           partners.length > 0 ? (
             <PartnerList partners={partners} onRefresh={query.refetch} />

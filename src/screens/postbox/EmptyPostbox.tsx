@@ -1,27 +1,35 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AccountBanners } from '../../components/accounts/AccountBanners';
 import { PostboxAddressCard } from '../../components/accounts/PostboxAddressCard';
 import { ScrollContent } from '../../components/ui/ScrollContent';
-import { StateMessage } from '../../components/ui/StateMessage';
+import { MessageText, StateMessage } from '../../components/ui/StateMessage';
 import type { RefreshHandler } from '../../components/ui/useRefreshControl';
 import { AddDocumentButtons } from '../../components/uploads/AddDocumentButtons';
 import { spacing } from '../../theme/tokens';
 
+/** Below this window height the illustration would push Scan and Upload out of view. */
+const MIN_HEIGHT_FOR_ILLUSTRATION = 640;
+
 export function EmptyPostbox({ onRefresh }: { onRefresh: RefreshHandler }) {
   const { t } = useTranslation();
+  const { height } = useWindowDimensions();
+  const texts = {
+    title: t('postbox.empty.title'),
+    body: t('postbox.empty.body'),
+  };
 
   return (
     <ScrollContent onRefresh={onRefresh}>
       <AccountBanners />
       <View style={styles.centered}>
         <View>
-          <StateMessage
-            illustration="mail"
-            title={t('postbox.empty.title')}
-            body={t('postbox.empty.body')}
-          />
+          {height < MIN_HEIGHT_FOR_ILLUSTRATION ? (
+            <MessageText {...texts} />
+          ) : (
+            <StateMessage illustration="mail" {...texts} />
+          )}
         </View>
         <PostboxAddressCard />
         <AddDocumentButtons />

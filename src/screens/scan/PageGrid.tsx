@@ -7,7 +7,7 @@ import { AppText } from '../../components/ui/AppText';
 import { Card } from '../../components/ui/Card';
 import { IconTile } from '../../components/ui/IconTile';
 import { createThemedStyles } from '../../theme/createThemedStyles';
-import { spacing } from '../../theme/tokens';
+import { maxFontScales, spacing } from '../../theme/tokens';
 import { getPageCardHeight, PageCard, type PageCardHandlers } from './PageCard';
 import { MAX_PAGE_COUNT, type ScanPage } from './scanPages';
 
@@ -63,6 +63,7 @@ export function PageGrid({
             weight="semibold"
             color="accent"
             align="center"
+            maxFontSizeMultiplier={maxFontScales.bar}
           >
             {t('scan.review.addPage')}
           </AppText>

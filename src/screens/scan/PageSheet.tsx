@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { BottomSheet } from '../../components/ui/BottomSheet';
 import { Button } from '../../components/ui/Button';
+import { FieldRow } from '../../components/ui/FieldRow';
 import { IconButton } from '../../components/ui/IconButton';
 import { spacing } from '../../theme/tokens';
 import { PageThumbnail } from './PageThumbnail';
@@ -49,14 +50,13 @@ export function PageSheet({ pages, index, dispatch, onClose }: PageSheetProps) {
         />
       </View>
       {pages.length > 1 && (
-        <View style={styles.moveButtons}>
+        <FieldRow>
           <Button
             size="small"
             variant="tinted"
             label={t('scan.review.moveEarlier')}
             disabled={index === 0}
             onPress={() => dispatch({ type: 'move', path, index: index - 1 })}
-            style={styles.moveButton}
           />
           <Button
             size="small"
@@ -64,9 +64,8 @@ export function PageSheet({ pages, index, dispatch, onClose }: PageSheetProps) {
             label={t('scan.review.moveLater')}
             disabled={index === pages.length - 1}
             onPress={() => dispatch({ type: 'move', path, index: index + 1 })}
-            style={styles.moveButton}
           />
-        </View>
+        </FieldRow>
       )}
     </BottomSheet>
   );
@@ -75,6 +74,4 @@ export function PageSheet({ pages, index, dispatch, onClose }: PageSheetProps) {
 const styles = StyleSheet.create({
   image: { alignSelf: 'center' },
   rotateButton: { position: 'absolute', right: spacing.sm, bottom: spacing.sm },
-  moveButtons: { flexDirection: 'row', gap: spacing.sm },
-  moveButton: { flex: 1 },
 });
