@@ -2,14 +2,16 @@ import { expect, type Locator, type Page } from '@playwright/test';
 
 import { createUser, openSignedIn } from '../support/accounts';
 import { deliverLetter, type DeliveryOptions } from '../support/incomingMail';
+import { getButton, openTab } from './accounts';
+import { getRow } from './documents';
 
 export const CREDITOR_NAME = 'Aarlicht Energie AG';
 export const ORDINARY_IBAN = 'CH9300762011623852957';
 
 /** Opens the first invoice of the current segment whose row contains `rowText`. */
 export async function openInvoice(page: Page, rowText = CREDITOR_NAME) {
-  await page.getByRole('tab', { name: 'Invoices' }).click();
-  await page.getByRole('button', { name: rowText }).first().click();
+  await openTab(page, 'Invoices');
+  await getRow(page, rowText).click();
 }
 
 /** Creates a user with one bill, signs in and opens the bill's invoice. */
@@ -28,13 +30,8 @@ export async function openNewInvoice(
   return { user, ...letter };
 }
 
-export async function openSettingsEntry(page: Page, name: string) {
-  await page.getByRole('tab', { name: 'Settings' }).click();
-  await page.getByRole('button', { name }).click();
-}
-
 export function getPayButton(page: Page) {
-  return page.getByRole('button', { name: /^Pay (CHF|EUR)/ });
+  return getButton(page, /^Pay (CHF|EUR)/);
 }
 
 export async function confirmPayment(page: Page) {
