@@ -21,6 +21,7 @@ _REFUND_STATEMENT = compile_wording("{refund_statements}")
 _PAYMENT_VERB = compile_wording("{payment_verbs}")
 _INCLUSION_WORD = compile_wording("{inclusion_words}")
 _DEDUCTION_WORD = compile_wording("{deduction_words}|{payment_means}")
+_QUANTITY = re.compile(r"\b[0-9]{1,3}(?= ?[a-z])")
 _MAX_ADJUSTMENT_ROWS = 30
 
 
@@ -63,6 +64,17 @@ def _iterate_totals(pages: Sequence[SearchablePage]) -> Iterator[PrintedAmount |
     line_items = [amount for text, amount in rows if "\t" in text]
     if len(line_items) == 1:
         yield line_items[0]
+    yield from map(_find_product, pages)
+
+
+def _find_product(page: SearchablePage) -> PrintedAmount | None:
+    """Return the higher of two amounts if it is the lower one times a printed quantity."""
+    amounts = {amount for amount in find_amounts(page.folded_text) if amount.symbol}
+    if len(amounts) != 2:
+        return None
+    unit_price, total = sorted(amounts, key=lambda amount: amount.value)
+    quantities = map(int, _QUANTITY.findall(page.folded_text))
+    return total if any(count * unit_price.value == total.value for count in quantities) else None
 
 
 def _apply_adjustments(total: PrintedAmount, pages: Sequence[SearchablePage]) -> PrintedAmount:
