@@ -35,6 +35,20 @@ console.warn = (message, ...details) => {
   }
 };
 
+/** These library components set state from their own timers, which no test can wrap in `act`. */
+const SELF_UPDATING_COMPONENTS =
+  /^(ForwardRef\(FlashList\)|ViewHolderCollection|BottomTabView)$/;
+
+const logError = console.error;
+console.error = (message, ...details) => {
+  const isLibraryActWarning =
+    String(message).includes('not wrapped in act') &&
+    SELF_UPDATING_COMPONENTS.test(details[0]);
+  if (!isLibraryActWarning) {
+    logError(message, ...details);
+  }
+};
+
 setUpTests();
 configure({ asyncUtilTimeout: 10_000 });
 
