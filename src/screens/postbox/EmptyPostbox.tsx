@@ -24,7 +24,7 @@ export function EmptyPostbox({ onRefresh }: { onRefresh: RefreshHandler }) {
     <ScrollContent onRefresh={onRefresh}>
       <AccountBanners />
       <View style={styles.centered}>
-        <View>
+        <View style={styles.message}>
           {height < MIN_HEIGHT_FOR_ILLUSTRATION ? (
             <MessageText {...texts} />
           ) : (
@@ -40,4 +40,6 @@ export function EmptyPostbox({ onRefresh }: { onRefresh: RefreshHandler }) {
 
 const styles = StyleSheet.create({
   centered: { flexGrow: 1, justifyContent: 'center', gap: spacing.md },
+  // A larger maxWidth wraps the English body at the hyphen of "e-mails".
+  message: { alignSelf: 'center', width: '100%', maxWidth: 296 },
 });
