@@ -29,15 +29,18 @@ export function SheetBody({ maxHeight, children }: SheetBodyProps) {
       >
         <View
           onLayout={event => setContentHeight(event.nativeEvent.layout.height)}
-          // The library sizes the sheet from the scroll content, so it includes the footer's height.
-          style={[
-            styles.content,
-            {
-              paddingBottom: footer ? footerHeight + spacing.sm : bottomPadding,
-            },
-          ]}
         >
-          <SheetFooterContext value={setFooter}>{children}</SheetFooterContext>
+          <View style={styles.content}>
+            <SheetFooterContext value={setFooter}>
+              {children}
+            </SheetFooterContext>
+          </View>
+          {/* The library sizes the sheet from the scroll content, so it includes the footer's height. */}
+          <View
+            style={{
+              height: footer ? footerHeight + spacing.sm : bottomPadding,
+            }}
+          />
         </View>
       </BottomSheetScrollView>
       {footer && (
