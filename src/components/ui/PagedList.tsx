@@ -1,3 +1,4 @@
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
@@ -9,6 +10,7 @@ import { RefreshableList, type RefreshableListProps } from './RefreshableList';
 type PagedQuery = {
   hasNextPage: boolean;
   isFetching: boolean;
+  isError: boolean;
   fetchNextPage: () => Promise<unknown>;
   refetch: () => Promise<unknown>;
 };
@@ -17,23 +19,37 @@ type PagedListProps<Item> = RefreshableListProps<Item> & { query: PagedQuery };
 
 /** A `RefreshableList` that loads the next page of an infinite query near its end. */
 export function PagedList<Item>({ query, ...listProps }: PagedListProps<Item>) {
-  const { hasNextPage, isFetching } = query;
+  const { hasNextPage, isFetching, isError, fetchNextPage } = query;
+  const itemCount = listProps.data?.length ?? 0;
+  const [itemCountAtEnd, setItemCountAtEnd] = useState<number | null>(null);
 
-  function loadNextPage() {
-    // fetchNextPage would cancel a running refetch and keep its stale pages.
-    if (hasNextPage && !isFetching) {
-      query.fetchNextPage();
+  // A live update's refetch delays or cancels the next page, so the request stands until items arrive.
+  useEffect(() => {
+    if (itemCountAtEnd !== itemCount) {
+      setItemCountAtEnd(null);
+    } else if (hasNextPage && !isFetching && !isError) {
+      fetchNextPage();
     }
-  }
+  }, [
+    itemCountAtEnd,
+    itemCount,
+    hasNextPage,
+    isFetching,
+    isError,
+    fetchNextPage,
+  ]);
 
   return (
     <RefreshableList
       onRefresh={query.refetch}
-      onEndReached={loadNextPage}
+      onEndReached={() => setItemCountAtEnd(itemCount)}
       onEndReachedThreshold={1}
       ListFooterComponent={
         hasNextPage ? (
-          <NextPageFooter isFetching={isFetching} onLoad={loadNextPage} />
+          <NextPageFooter
+            isFetching={isFetching}
+            onLoad={() => fetchNextPage()}
+          />
         ) : null
       }
       {...listProps}
