@@ -61,7 +61,7 @@ export async function invalidateAfterEvent(
  * Refetches the queries under `queryKey`. `invalidateQueries` alone reuses a first load that is
  * in flight, although its response can predate the change.
  */
-async function restartQueries(
+export async function restartQueries(
   queryClient: QueryClient,
   queryKey: readonly unknown[],
 ) {

@@ -2,6 +2,7 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { useActiveAccountId } from '../context/ActiveAccountContext';
 import { useApi } from '../context/ApiContext';
+import { restartQueries } from './invalidation';
 import { createAccountKey } from './queryKeys';
 import type { SearchCriteria } from './search';
 import type { ResponseBody } from './types';
@@ -31,9 +32,7 @@ function useHistoryMutation<Input = void>(
   return useMutation({
     mutationFn: (input: Input) => sendRequest(input, accountId),
     onSuccess: () =>
-      queryClient.invalidateQueries({
-        queryKey: createAccountKey(accountId, 'searchHistory'),
-      }),
+      restartQueries(queryClient, createAccountKey(accountId, 'searchHistory')),
   });
 }
 
