@@ -25,7 +25,7 @@ class Page(Generic[ItemT]):
     next_cursor: str | None
 
 
-def paginate(
+def fetch_page(
     statement: Select[ItemT],
     order_columns: Sequence[OrderColumn],
     cursor: str | None,

@@ -9,7 +9,7 @@ from sqlalchemy.orm import joinedload, selectinload, undefer_group, with_express
 
 from couvert.auth.models import User
 from couvert.core.database import db
-from couvert.core.pagination import Page, paginate
+from couvert.core.pagination import Page, fetch_page
 from couvert.documents.errors import DocumentInTrashError, DocumentNotFoundError
 from couvert.documents.models import Comment, Document, ReadReceipt
 from couvert.partners.models import Partner
@@ -111,7 +111,7 @@ def list_documents(
     """Return a page of `view`, starting with the document that entered it last."""
     statement = select_documents(account_id, user_id).where(_VIEW_CONDITIONS[view])
     order_columns = (_VIEW_ORDER_COLUMNS[view], Document.id)
-    return paginate(statement, order_columns, cursor, limit, descending=True)
+    return fetch_page(statement, order_columns, cursor, limit, descending=True)
 
 
 def count_unread_documents(account_id: UUID, user_id: UUID) -> int:

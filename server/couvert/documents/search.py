@@ -8,7 +8,7 @@ from sqlalchemy import ARRAY, BigInteger, ColumnElement, any_, func, literal, se
 from sqlalchemy.orm import undefer, with_expression
 
 from couvert.core.encrypted_types import EncryptedText
-from couvert.core.pagination import Page, apply_cursor, paginate
+from couvert.core.pagination import Page, apply_cursor, fetch_page
 from couvert.documents.models import Comment, Document
 from couvert.documents.queries import select_documents
 from couvert.documents.search_criteria import SearchCriteria, build_conditions
@@ -47,7 +47,7 @@ def search_documents(
     pattern = compile_query_pattern(criteria.query)
     if pattern:
         statement = statement.options(*_SNIPPET_OPTIONS)
-    page = paginate(statement, ORDER_COLUMNS, cursor, limit, descending=True)
+    page = fetch_page(statement, ORDER_COLUMNS, cursor, limit, descending=True)
     results = [
         SearchResult(
             document,

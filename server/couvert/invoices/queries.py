@@ -10,7 +10,7 @@ from sqlalchemy.orm import contains_eager, load_only, with_expression
 
 from couvert.core.database import db
 from couvert.core.errors import NotFoundError
-from couvert.core.pagination import Page, paginate
+from couvert.core.pagination import Page, fetch_page
 from couvert.documents.models import Document
 from couvert.invoices.models import UNPAID_STATUSES, Invoice, InvoiceStatus
 
@@ -75,7 +75,7 @@ def list_invoices(
         statement = statement.where(Document.deleted_at.is_(None))
     order_columns = [Invoice.sort_date, Invoice.created_at, Invoice.id]
     is_settled = status in (InvoiceStatus.PAID, InvoiceStatus.FAILED)
-    return paginate(statement, order_columns, cursor, limit, descending=is_settled)
+    return fetch_page(statement, order_columns, cursor, limit, descending=is_settled)
 
 
 def list_document_invoices(account_id: UUID, document_id: UUID) -> Sequence[Invoice]:

@@ -12,7 +12,7 @@ from couvert.accounts.models import Account
 from couvert.accounts.queries import lock_account
 from couvert.core.clock import get_today
 from couvert.core.database import db
-from couvert.core.pagination import Page, paginate
+from couvert.core.pagination import Page, fetch_page
 from couvert.ledger.errors import InsufficientBalanceError
 from couvert.ledger.models import MovementKind, TransactionMovement
 
@@ -103,7 +103,7 @@ def pay_out_balance(account_id: UUID) -> Decimal:
 def list_movements(account_id: UUID, cursor: str | None, limit: int) -> Page[TransactionMovement]:
     statement = select(TransactionMovement).filter_by(account_id=account_id)
     order_columns = [TransactionMovement.booking_date, TransactionMovement.sequence_number]
-    return paginate(statement, order_columns, cursor, limit, descending=True)
+    return fetch_page(statement, order_columns, cursor, limit, descending=True)
 
 
 def find_unbalanced_account_ids() -> Sequence[UUID]:

@@ -3,7 +3,7 @@ from sqlalchemy import select
 
 from couvert.core.clock import get_now
 from couvert.core.errors import InvalidInputError
-from couvert.core.pagination import encode_cursor, paginate
+from couvert.core.pagination import encode_cursor, fetch_page
 from couvert.documents.models import Document
 from couvert.ledger.movements import list_movements
 from tests.factories.accounts import create_account
@@ -12,7 +12,7 @@ from tests.factories.documents import create_document
 
 def get_page(cursor=None):
     order_columns = [Document.received_at, Document.id]
-    return paginate(select(Document), order_columns, cursor, limit=2, descending=True)
+    return fetch_page(select(Document), order_columns, cursor, limit=2, descending=True)
 
 
 def test_rows_with_equal_timestamps_appear_once():
