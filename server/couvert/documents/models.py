@@ -148,6 +148,10 @@ class Document(Base):
     term_list_version: Mapped[int | None] = mapped_column(BigInteger, index=True)
     is_term_list_outdated: Mapped[bool] = mapped_column(default=False)
 
+    # The From header of the received message. None if it has none, or was received by 1.0.0.
+    mail_from_address: Mapped[str | None] = mapped_column(EncryptedText, deferred_group="mail")
+    is_mail_from_verified: Mapped[bool] = mapped_column(default=False)
+    # The author that the message states, which a forward only quotes. It is never verified.
     mail_sender_address: Mapped[str | None] = mapped_column(EncryptedText, deferred_group="mail")
     mail_subject: Mapped[str | None] = mapped_column(EncryptedText, deferred_group="mail")
     mail_body: Mapped[str | None] = mapped_column(EncryptedText, deferred_group="mail")

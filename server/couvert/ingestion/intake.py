@@ -30,6 +30,8 @@ from couvert.partners.matching import find_sender
 
 @dataclass(frozen=True)
 class MailDetails:
+    from_address: str | None = None
+    is_from_verified: bool = False
     sender_address: str | None = None
     subject: str | None = None
     body: str | None = None
@@ -121,6 +123,8 @@ def _store_document(account_id: UUID, incoming: IncomingDocument, file_type: Fil
         mime_type=file_type.value,
         size_bytes=len(incoming.content),
         file_key=store_file(account_id, incoming.content),
+        mail_from_address=mail.from_address,
+        is_mail_from_verified=mail.is_from_verified,
         mail_sender_address=mail.sender_address,
         mail_subject=mail.subject,
         mail_body=mail.body,

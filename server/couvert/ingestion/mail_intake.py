@@ -10,6 +10,7 @@ from couvert.documents.models import Document, DocumentSource
 from couvert.extraction.mail.message import MailFile, ParsedMessage, parse_message
 from couvert.extraction.naming import MAX_NAME_LENGTH
 from couvert.ingestion.intake import IncomingDocument, MailDetails, ingest_documents
+from couvert.ingestion.mail_authentication import find_from_address
 
 # Each of up to 100 attachments stores a copy of the body.
 MAX_BODY_LENGTH = 50_000
@@ -27,14 +28,17 @@ def deliver_message(account_id: UUID, raw_message: bytes) -> list[Document]:
     """
     message = parse_message(raw_message)
     digest = _compute_message_digest(raw_message)
+    from_address = find_from_address(raw_message)
     batch = []
     for index, file in enumerate(message.files):
         client_id = UUID(bytes=compute_keyed_hash("mail", account_id, digest, str(index))[:16])
-        batch.append(_describe_file(message, file, client_id))
+        batch.append(_describe_file(message, file, from_address, client_id))
     return ingest_documents(account_id, batch)
 
 
-def _describe_file(message: ParsedMessage, file: MailFile, client_id: UUID) -> IncomingDocument:
+def _describe_file(
+    message: ParsedMessage, file: MailFile, from_address: str | None, client_id: UUID
+) -> IncomingDocument:
     sender = file.original_sender
     return IncomingDocument(
         file.content,
@@ -44,6 +48,7 @@ def _describe_file(message: ParsedMessage, file: MailFile, client_id: UUID) -> I
         client_id=client_id,
         file_type=file.file_type,
         mail=MailDetails(
+            from_address=from_address,
             sender_address=sender.address if sender else None,
             subject=message.subject,
             body=message.body_text[:MAX_BODY_LENGTH],

@@ -70,3 +70,15 @@ def test_members_are_notified_once_per_message(account, mail_sender):
     receive_message(account, message)
 
     assert len(mail_sender.messages) == 1
+
+
+def test_sender_quoted_in_the_body_is_not_stored_as_the_from_address(account):
+    message = create_message(
+        subject="Fwd: Rechnung",
+        sender="inkasso@lookalike.example (rechnung@aarlicht.example)",
+        body="From: Aarlicht Energie AG <rechnung@aarlicht.example>\n\nIhre Rechnung",
+    )
+
+    document = receive_message(account, message)
+
+    assert document.mail_from_address == "inkasso@lookalike.example"
