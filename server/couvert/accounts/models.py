@@ -3,7 +3,7 @@ from decimal import Decimal
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, text
+from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 from sqlalchemy.types import BigInteger
 
@@ -51,6 +51,12 @@ class NotificationKind(StrEnum):
     CONSENT_EXPIRING = "consent_expiring"
 
 
+class MailRefusalCause(StrEnum):
+    STARTER_ALLOWANCE = "starter_allowance"
+    STORAGE_LIMIT = "storage_limit"
+    RATE_LIMIT = "rate_limit"
+
+
 class Account(Base):
     __tablename__ = "accounts"
     __table_args__ = (CheckConstraint("balance_chf >= 0", name="balance_not_negative"),)
@@ -64,7 +70,11 @@ class Account(Base):
     plan: Mapped[Plan]
     starter_uploads_used: Mapped[int] = mapped_column(default=0)
     storage_used_bytes: Mapped[int] = mapped_column(BigInteger, default=0)
-    plan_limit_notified_at: Mapped[datetime | None]
+    # The latest incoming message that a limit refused, and the storage that was free then.
+    mail_refusal_cause: Mapped[MailRefusalCause | None]
+    mail_refusal_free_bytes: Mapped[int | None] = mapped_column(BigInteger)
+    mail_refused_at: Mapped[datetime | None]
+    mail_refusal_notified_at: Mapped[datetime | None]
     redirect_status: Mapped[RedirectStatus] = mapped_column(default=RedirectStatus.OFF)
     redirect_code: Mapped[str] = mapped_column(unique=True)
     balance_chf: Mapped[Decimal] = mapped_column(default=Decimal("0.00"))
@@ -118,6 +128,18 @@ class IssuedPostboxAddress(Base):
     address_hash: Mapped[bytes] = mapped_column(primary_key=True)
 
 
+class BlockedSender(Base):
+    """A From address whose mail goes to the trash."""
+
+    __tablename__ = "blocked_senders"
+    __table_args__ = (UniqueConstraint("account_id", "address_hash"),)
+
+    id: Mapped[PrimaryKey]
+    account_id: Mapped[AccountId]
+    address: Mapped[str] = mapped_column(EncryptedText)
+    address_hash: Mapped[bytes]
+
+
 class PendingRegistration(Base):
     """The registration form, held until the code of `challenge_id` confirms it."""
 
@@ -142,6 +164,18 @@ class AddressLetter(Base):
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), unique=True)
     code_hash: Mapped[bytes | None]
     attempt_count: Mapped[int] = mapped_column(default=0)
+    sent_at: Mapped[datetime]
+
+
+class NewMailNotification(Base):
+    """When a user was last notified of new mail in an account."""
+
+    __tablename__ = "new_mail_notifications"
+
+    account_id: Mapped[AccountId] = mapped_column(primary_key=True)
+    user_id: Mapped[UUID] = mapped_column(
+        ForeignKey("users.id", ondelete="CASCADE"), primary_key=True, index=True
+    )
     sent_at: Mapped[datetime]
 
 

@@ -35,12 +35,12 @@ def notify_members(account_id: UUID, kind: NotificationKind, user_id: UUID | Non
 
 def notify_plan_limit(account_id: UUID) -> None:
     """Tell the owner that a message was refused, at most once a day."""
-    notified_at = Account.plan_limit_notified_at
+    notified_at = Account.mail_refusal_notified_at
     is_due = or_(notified_at.is_(None), notified_at <= get_now() - PLAN_LIMIT_NOTIFICATION_INTERVAL)
     account = db.session.scalar(
         update(Account)
         .where(Account.id == account_id, is_due)
-        .values(plan_limit_notified_at=get_now())
+        .values(mail_refusal_notified_at=get_now())
         .returning(Account)
     )
     if account is not None:

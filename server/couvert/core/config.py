@@ -63,6 +63,9 @@ class Settings(BaseSettings):
     socket_async_mode: Literal["threading", "gevent"] = "threading"
     auth_rate_limit_per_address: RateLimit = "10/15 minutes;50/day"
     auth_rate_limit_per_client: RateLimit = "100/15 minutes"
+    smtp_rate_limit: RateLimit = "60/hour;300/day"
+    # Base64 makes 18 MB a message of just under 25 MB, a common limit of mail servers.
+    forwarding_limit_megabytes: int = Field(default=18, gt=0)
     search_cache_bytes: int = Field(default=256 * 1024 * 1024, gt=0)
 
     mail_from: EmailAddress

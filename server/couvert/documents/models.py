@@ -123,6 +123,8 @@ class Document(Base):
     received_at: Mapped[datetime]
     archived_at: Mapped[datetime | None]
     deleted_at: Mapped[datetime | None]
+    # Mail of a blocked sender has no invoice and is not counted against the plan until restored.
+    is_blocked: Mapped[bool] = mapped_column(server_default=text("false"))
 
     sender_name: Mapped[str | None] = mapped_column(EncryptedText)
     sender_hash: Mapped[bytes | None]
@@ -213,6 +215,26 @@ class Comment(Base):
     @property
     def author_name(self) -> str | None:
         return self.author.name if self.author else None
+
+
+class Forwarding(Base):
+    """One request to forward a document. `mail_id` is its outbox row, if it goes by e-mail."""
+
+    __tablename__ = "forwardings"
+    __table_args__ = (UniqueConstraint("document_id", "client_id"),)
+
+    id: Mapped[PrimaryKey]
+    account_id: Mapped[AccountId] = mapped_column(index=True)
+    # The row outlives its document, so that a later failure still reaches its author.
+    document_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("documents.id", ondelete="SET NULL")
+    )
+    client_id: Mapped[UUID]
+    author_id: Mapped[OptionalUserId]
+    mail_id: Mapped[UUID | None] = mapped_column(unique=True)
+    created_at: Mapped[CreatedAt]
+
+    author: Mapped[User | None] = relationship()
 
 
 class DocumentEvent(Base):
