@@ -8,5 +8,9 @@ def format_date(value: date) -> str:
     return f"{value:%d.%m.%Y}"
 
 
+def format_money(amount: Decimal, currency: str) -> str:
+    return f"{currency} {amount:,.2f}".replace(",", "\N{RIGHT SINGLE QUOTATION MARK}")
+
+
 def format_chf(amount: Decimal) -> str:
-    return f"CHF {amount:,.2f}".replace(",", "\N{RIGHT SINGLE QUOTATION MARK}")
+    return format_money(amount, "CHF")

@@ -13,11 +13,14 @@ def record_event(
     kind: DocumentEventKind,
     actor_id: UUID | None = None,
     detail: str | None = None,
-) -> None:
-    """Append to the history of `document_id`. `detail` is a new title or a recipient."""
-    db.session.add(
-        DocumentEvent(document_id=document_id, kind=kind, actor_id=actor_id, detail=detail)
-    )
+) -> DocumentEvent:
+    """Append to the history of `document_id`.
+
+    `detail` is a new title, a recipient, or the currency and amount of an invoice.
+    """
+    event = DocumentEvent(document_id=document_id, kind=kind, actor_id=actor_id, detail=detail)
+    db.session.add(event)
+    return event
 
 
 def list_events(document_id: UUID) -> list[DocumentEvent]:

@@ -12,8 +12,10 @@ from couvert.documents.queries import get_document
 from couvert.extraction.bills.text_slip import guess_slip
 from couvert.invoices.changes import InvoiceDetails, publish_change, set_details, set_status
 from couvert.invoices.errors import InvoiceInTrashError, InvoiceStatusError
+from couvert.invoices.field_changes import record_field_changes
+from couvert.invoices.history import record_invoice_event
 from couvert.invoices.locks import lock_document_invoices, lock_invoice, lock_unpaid_invoice
-from couvert.invoices.models import Invoice, InvoiceStatus
+from couvert.invoices.models import InvoiceStatus
 from couvert.invoices.queries import list_document_invoices
 from couvert.invoices.slips import save_slips
 
@@ -23,13 +25,16 @@ def edit_invoice(
 ) -> None:
     """Store `details`, valid or not. A submitted value counts as checked, also if unchanged."""
     invoice = lock_unpaid_invoice(membership.account_id, invoice_id, version)
+    previous_values = invoice.serialized_values
+    invoice.slip_values = invoice.extracted_values
     changed_fields = set_details(invoice, details)
     # A field that was and stays empty is not an edit, so text recognition can still fill it.
     filled_fields = {field for field, value in details.items() if value is not None}
     invoice.edited_fields = sorted({*invoice.edited_fields, *changed_fields, *filled_fields})
     invoice.fields_to_check = [field for field in invoice.fields_to_check if field not in details]
     if changed_fields:
-        record_invoice_event(invoice, DocumentEventKind.EDITED, membership.user_id)
+        event = record_invoice_event(invoice, DocumentEventKind.EDITED, membership.user_id)
+        record_field_changes(invoice, previous_values, membership.user_id, event)
 
 
 def mark_invoice_paid(membership: Membership, invoice_id: UUID) -> None:
@@ -37,7 +42,7 @@ def mark_invoice_paid(membership: Membership, invoice_id: UUID) -> None:
     invoice = lock_unpaid_invoice(membership.account_id, invoice_id)
     invoice.is_marked_paid = True
     set_status(invoice, InvoiceStatus.PAID, get_today())
-    record_invoice_event(invoice, DocumentEventKind.PAID, membership.user_id)
+    record_invoice_event(invoice, DocumentEventKind.MARKED_PAID, membership.user_id)
 
 
 def mark_invoice_unpaid(membership: Membership, invoice_id: UUID) -> None:
@@ -47,7 +52,7 @@ def mark_invoice_unpaid(membership: Membership, invoice_id: UUID) -> None:
         raise InvoiceStatusError(f"Invoice {invoice_id} is not marked as paid")
     invoice.is_marked_paid = False
     set_status(invoice, InvoiceStatus.OPEN)
-    record_invoice_event(invoice, DocumentEventKind.EDITED, membership.user_id)
+    record_invoice_event(invoice, DocumentEventKind.MARKED_UNPAID, membership.user_id)
 
 
 def dismiss_invoice(membership: Membership, invoice_id: UUID, *, should_archive: bool) -> None:
@@ -74,13 +79,6 @@ def declare_invoice(membership: Membership, document_id: UUID) -> None:
             invoice.is_dismissed = False
             publish_change(invoice)
     _update_invoice_flag(document, membership)
-
-
-def record_invoice_event(invoice: Invoice, kind: DocumentEventKind, actor_id: UUID | None) -> None:
-    """Add an entry to the history of the invoice's document, unless that has been purged."""
-    if invoice.document is not None:
-        record_event(invoice.document.id, kind, actor_id)
-        emit_document_changed(invoice.document)
 
 
 def _update_invoice_flag(document: Document, membership: Membership) -> None:

@@ -6,10 +6,11 @@ from uuid import UUID
 from sqlalchemy import ARRAY, Computed, ForeignKey, Index, Text, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column, query_expression, relationship
 
+from couvert.auth.models import User
 from couvert.core.clock import get_today
 from couvert.core.database import AccountId, Base, CreatedAt, PrimaryKey
-from couvert.core.encrypted_types import EncryptedText
-from couvert.documents.models import Document
+from couvert.core.encrypted_types import EncryptedJson, EncryptedText
+from couvert.documents.models import Document, DocumentEvent, OptionalUserId, SequenceNumber
 from couvert.extraction.results import CONFIDENCE_THRESHOLD
 from couvert.swiss_payments.address import Address
 from couvert.swiss_payments.currency import Currency
@@ -44,6 +45,13 @@ class InvoiceField(StrEnum):
     @property
     def attribute_name(self) -> str:
         return self.name.lower()
+
+
+def serialize_value(value: object) -> str | None:
+    """Return the value of an `InvoiceField` in the API's notation, such as "80.00"."""
+    if value is None:
+        return None
+    return f"{value:.2f}" if isinstance(value, Decimal) else str(value)
 
 
 class Invoice(Base):
@@ -99,6 +107,8 @@ class Invoice(Base):
     # Both hold `InvoiceField` values. Extraction leaves the `edited_fields` unchanged.
     fields_to_check: Mapped[list[str]] = mapped_column(ARRAY(Text), default=list)
     edited_fields: Mapped[list[str]] = mapped_column(ARRAY(Text), default=list)
+    # The serialised values that extraction read for `edited_fields`. See `extracted_values`.
+    slip_values: Mapped[dict[str, str | None] | None] = mapped_column(EncryptedJson)
 
     document: Mapped[Document | None] = relationship()
 
@@ -130,6 +140,20 @@ class Invoice(Base):
         return self.is_unpaid and is_uncertain and not is_checked
 
     @property
+    def serialized_values(self) -> dict[str, str | None]:
+        return {
+            field: serialize_value(getattr(self, field.attribute_name)) for field in InvoiceField
+        }
+
+    @property
+    def extracted_values(self) -> dict[str, str | None]:
+        """The serialised value that extraction read for each field, also for an edited one."""
+        slip_values = self.slip_values or {}
+        return self.serialized_values | {
+            field: slip_values.get(field) for field in self.edited_fields
+        }
+
+    @property
     def default_execution_date(self) -> date:
         return max(self.due_date or date.min, get_today())
 
@@ -142,3 +166,27 @@ class Invoice(Base):
             town=self.creditor_town,
             country=self.creditor_country,
         )
+
+
+class InvoiceFieldChange(Base):
+    """A user's change of one field. The values are those of `serialize_value`."""
+
+    __tablename__ = "invoice_field_changes"
+
+    id: Mapped[PrimaryKey]
+    invoice_id: Mapped[UUID] = mapped_column(
+        ForeignKey("invoices.id", ondelete="CASCADE"), index=True
+    )
+    # The entry of the document's history that shows the change. None without a document.
+    event_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("document_events.id", ondelete="SET NULL"), index=True
+    )
+    field: Mapped[InvoiceField]
+    previous_value: Mapped[str | None] = mapped_column(EncryptedText)
+    new_value: Mapped[str | None] = mapped_column(EncryptedText)
+    author_id: Mapped[OptionalUserId]
+    sequence_number: Mapped[SequenceNumber]
+    changed_at: Mapped[CreatedAt]
+
+    event: Mapped[DocumentEvent | None] = relationship()
+    author: Mapped[User | None] = relationship(lazy="joined")

@@ -10,8 +10,8 @@ from couvert.accounts.events import AccountEvent, emit_account_event
 from couvert.core.clock import get_now, get_today
 from couvert.core.database import db
 from couvert.documents.models import DocumentEventKind
-from couvert.invoices.actions import record_invoice_event
 from couvert.invoices.changes import set_status
+from couvert.invoices.history import record_invoice_event
 from couvert.invoices.locks import lock_invoice
 from couvert.invoices.models import Invoice, InvoiceStatus
 from couvert.ledger.movements import refund_payment

@@ -1,0 +1,90 @@
+"""Records which user changed which detail of an invoice, with the previous and the new value."""
+
+from collections.abc import Mapping, Sequence
+from dataclasses import dataclass
+from datetime import datetime
+from itertools import takewhile
+from uuid import UUID
+
+from sqlalchemy import select
+
+from couvert.core.database import db
+from couvert.documents.models import DocumentEvent
+from couvert.invoices.models import Invoice, InvoiceField, InvoiceFieldChange
+
+PAYMENT_FIELDS = (
+    InvoiceField.IBAN,
+    InvoiceField.REFERENCE,
+    InvoiceField.AMOUNT,
+    InvoiceField.CURRENCY,
+)
+
+
+@dataclass(frozen=True)
+class NetFieldChange:
+    """Consecutive changes of one field, with the author and time of the last.
+
+    The values are in the API's notation. `author_name` is None if that login is deleted.
+    """
+
+    field: InvoiceField
+    previous_value: str | None
+    new_value: str | None
+    author_name: str | None
+    changed_at: datetime
+
+
+def record_field_changes(
+    invoice: Invoice,
+    previous_values: Mapping[str, str | None],
+    author_id: UUID | None,
+    event: DocumentEvent | None,
+) -> None:
+    """Record each field of `invoice` that differs from `previous_values`, as part of `event`."""
+    db.session.add_all(
+        InvoiceFieldChange(
+            invoice_id=invoice.id,
+            event=event,
+            field=InvoiceField(field),
+            previous_value=previous_values[field],
+            new_value=new_value,
+            author_id=author_id,
+        )
+        for field, new_value in invoice.serialized_values.items()
+        if new_value != previous_values[field]
+    )
+
+
+def list_changes_by_other_users(invoice: Invoice, user_id: UUID | None) -> list[NetFieldChange]:
+    """Return a change for each of `PAYMENT_FIELDS` whose current value another user entered.
+
+    `previous_value` is the last value that `user_id` entered, or else the extracted one, so that
+    a second edit cannot hide it.
+    """
+    changes = db.session.scalars(
+        select(InvoiceFieldChange)
+        .where(InvoiceFieldChange.invoice_id == invoice.id)
+        .order_by(InvoiceFieldChange.sequence_number.desc())
+    ).all()
+    net_changes = (_merge_changes_by_others(changes, field, user_id) for field in PAYMENT_FIELDS)
+    current_values = invoice.serialized_values
+    return [
+        change
+        for change in net_changes
+        if change and change.previous_value != change.new_value == current_values[change.field]
+    ]
+
+
+def _merge_changes_by_others(
+    changes: Sequence[InvoiceFieldChange], field: InvoiceField, user_id: UUID | None
+) -> NetFieldChange | None:
+    """Merge the changes of `field` since the last one by `user_id`. `changes` is latest first."""
+    field_changes = (change for change in changes if change.field is field)
+    changes_by_others = list(takewhile(lambda change: change.author_id != user_id, field_changes))
+    if not changes_by_others:
+        return None
+    latest, earliest = changes_by_others[0], changes_by_others[-1]
+    author_name = latest.author.name if latest.author else None
+    return NetFieldChange(
+        field, earliest.previous_value, latest.new_value, author_name, latest.changed_at
+    )
