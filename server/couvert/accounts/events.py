@@ -9,7 +9,7 @@ from couvert.accounts.models import Membership, MembershipStatus
 from couvert.auth.models import UserSession
 from couvert.auth.sessions import is_session_live
 from couvert.core.database import db, run_after_commit
-from couvert.core.sockets import socketio
+from couvert.core.sockets import get_socket_room, socketio
 
 SOCKET_EVENT_NAME = "account_event"
 
@@ -24,11 +24,6 @@ class AccountEvent(StrEnum):
     MEMBER_CHANGED = "member_changed"
     ACCOUNT_CHANGED = "account_changed"
     MEMBERSHIP_REVOKED = "membership_revoked"
-
-
-def get_socket_room(session_id: UUID) -> str:
-    """Return the room of one session of one user. A revoked session's room gets no events."""
-    return f"session:{session_id}"
 
 
 def emit_account_event(

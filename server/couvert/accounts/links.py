@@ -1,12 +1,19 @@
 """Addresses of the web app's pages, for e-mails and the phone app."""
 
+from urllib.parse import urlsplit
 from uuid import UUID
 
 from couvert.core.config import get_settings
+from couvert.core.translations import Language
 
 
 def get_plan_page_url(account_id: UUID) -> str:
     return _get_page_url(f"accounts/{account_id}")
+
+
+def get_user_plan_page_url(account_id: UUID, user_id: UUID | None) -> str:
+    """Return the plan page for the app of `user_id`. It ends another user's web session."""
+    return f"{get_plan_page_url(account_id)}?user={user_id}"
 
 
 def get_invitation_page_url(token: str) -> str:
@@ -16,6 +23,11 @@ def get_invitation_page_url(token: str) -> str:
 def get_open_app_page_url() -> str:
     """Return the page that opens the phone app. Mail clients remove `couvert://` links."""
     return _get_page_url("open")
+
+
+def add_page_language(page_url: str, language: Language) -> str:
+    separator = "&" if urlsplit(page_url).query else "?"
+    return f"{page_url}{separator}language={language}"
 
 
 def _get_page_url(path: str) -> str:

@@ -8,11 +8,12 @@ from couvert.core.config import Settings
 from couvert.core.encryption import compute_keyed_hash
 
 
-def _hash_client_address() -> str:
+def hash_client_address() -> str:
+    """Return the rate-limit key of the current request's IP address."""
     return compute_keyed_hash("client_address", get_remote_address()).hex()
 
 
-limiter = Limiter(key_func=_hash_client_address)
+limiter = Limiter(key_func=hash_client_address)
 
 
 def init_rate_limits(app: Flask, settings: Settings) -> None:

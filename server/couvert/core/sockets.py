@@ -1,5 +1,7 @@
 """The Socket.IO instance. Every process emits through Redis."""
 
+from uuid import UUID
+
 from flask import Flask
 from flask_socketio import SocketIO
 
@@ -19,3 +21,8 @@ def init_sockets(app: Flask, settings: Settings) -> None:
         # A socket authenticates with the bearer token, never a cookie, so its origin is irrelevant.
         cors_allowed_origins="*",
     )
+
+
+def get_socket_room(session_id: UUID) -> str:
+    """Return the room of one session of one user."""
+    return f"session:{session_id}"
