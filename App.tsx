@@ -1,10 +1,14 @@
-import { AppProviders } from './src/context/AppProviders';
-import { SessionUploads } from './src/context/SessionUploads';
 import { AppNavigationContainer } from './src/navigation/AppNavigationContainer';
 import { AppStack } from './src/navigation/AppStack';
+import { AppProviders } from './src/providers/AppProviders';
+import { SessionUploads } from './src/providers/SessionUploads';
 import type { DeviceServices } from './src/services/types';
 
-export function App({ services }: { services: DeviceServices }) {
+interface AppProps {
+  services: DeviceServices;
+}
+
+export function App({ services }: AppProps) {
   return (
     <AppProviders services={services}>
       <SessionUploads />

@@ -1,7 +1,7 @@
 import { userEvent } from '@testing-library/react-native';
 import type { Account } from '../src/api/accounts';
 import type { Profile } from '../src/api/profile';
-import { saveSession } from '../src/api/sessionStorage';
+import { saveSession } from '../src/services/sessionStorage';
 import { accountSelected } from '../src/store/activeAccountSlice';
 import { createAppStore } from '../src/store/store';
 import { createTestServices, type TestServices } from './createTestServices';

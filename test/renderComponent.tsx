@@ -1,16 +1,20 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { render, waitFor } from '@testing-library/react-native';
 import type { ReactNode } from 'react';
-import { useOptionalActiveAccountId } from '../src/context/ActiveAccountContext';
-import { AppProviders } from '../src/context/AppProviders';
+import { useOptionalActiveAccountId } from '../src/context/ActiveAccountIdContext';
 import { useSession } from '../src/context/SessionContext';
 import { AppNavigationContainer } from '../src/navigation/AppNavigationContainer';
 import { navigationRef } from '../src/navigation/navigationRef';
+import { AppProviders } from '../src/providers/AppProviders';
 import { type AppOptions, prepareApp } from './prepareApp';
 
 const Stack = createNativeStackNavigator();
 
-function SingleScreen({ children }: { children: ReactNode }) {
+interface SingleScreenProps {
+  children: ReactNode;
+}
+
+function SingleScreen({ children }: SingleScreenProps) {
   const { session } = useSession();
   const accountId = useOptionalActiveAccountId();
 

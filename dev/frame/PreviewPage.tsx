@@ -26,7 +26,12 @@ const VALUE_LABELS: Record<SwitchValue<SwitchName>, string> = {
 
 const phoneUrl = consumeLocationLink() ?? '/';
 
-function DeviceSwitch({ name, label }: { name: SwitchName; label: string }) {
+interface DeviceSwitchProps {
+  name: SwitchName;
+  label: string;
+}
+
+function DeviceSwitch({ name, label }: DeviceSwitchProps) {
   const selectedValue = useSyncExternalStore(subscribeToSwitches, () =>
     getSwitch(name),
   );

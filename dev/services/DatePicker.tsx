@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { DatePickerDialog } from '../../src/services/DatePickerDialog';
+import { DatePickerDialog } from '../../src/components/ui/DatePickerDialog';
 import type { DatePickerProps } from '../../src/services/types';
 
 const INPUT_STYLE = { margin: 8, padding: 12, font: 'inherit' };

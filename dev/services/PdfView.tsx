@@ -15,13 +15,12 @@ import './pdfView.css';
 const PAGE_WIDTH_PIXELS = 1200;
 const PRERENDERED_PAGE_COUNT = 2;
 
-function PdfPage({
-  pdf,
-  pageNumber,
-}: {
+interface PdfPageProps {
   pdf: PDFDocumentProxy;
   pageNumber: number;
-}) {
+}
+
+function PdfPage({ pdf, pageNumber }: PdfPageProps) {
   const [imageUrl, setImageUrl] = useState<string>();
   useEffect(() => {
     renderPdfPage(pdf, pageNumber, PAGE_WIDTH_PIXELS).then(canvas =>

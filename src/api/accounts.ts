@@ -4,9 +4,9 @@ import {
   useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
-import { useActiveAccountId } from '../context/ActiveAccountContext';
-import { useApi } from '../context/ApiContext';
+import { useActiveAccountId } from '../context/ActiveAccountIdContext';
 import { useSession } from '../context/SessionContext';
+import { useApi } from './ApiContext';
 import { ACCOUNTS_KEY, PROFILE_KEY } from './queryKeys';
 import type { Schemas } from './types';
 

@@ -1,5 +1,5 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { useApi } from '../context/ApiContext';
+import { useApi } from './ApiContext';
 import { type Profile, useCacheProfile } from './profile';
 import { ACCOUNTS_KEY } from './queryKeys';
 import type { Schemas } from './types';

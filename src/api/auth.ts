@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
-import { useApi } from '../context/ApiContext';
 import { useSession } from '../context/SessionContext';
+import { useApi } from './ApiContext';
 import type { Schemas } from './types';
 
 /** The server's record of an e-mailed code that it awaits. */

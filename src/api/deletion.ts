@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
-import { useApi } from '../context/ApiContext';
 import { useCacheAccount } from './accounts';
+import { useApi } from './ApiContext';
 import { useCacheProfile } from './profile';
 import type { Schemas } from './types';
 

@@ -1,7 +1,7 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 
-import { useActiveAccountId } from '../context/ActiveAccountContext';
-import { useApi } from '../context/ApiContext';
+import { useActiveAccountId } from '../context/ActiveAccountIdContext';
+import { useApi } from './ApiContext';
 import { writeDocumentsToCache } from './documentCache';
 import type { DocumentSummary } from './documents';
 import { useInvalidateAfterEvent } from './invalidation';

@@ -4,8 +4,8 @@ import {
   type InfiniteData,
 } from '@tanstack/react-query';
 
-import { useActiveAccountId } from '../context/ActiveAccountContext';
-import { useApi } from '../context/ApiContext';
+import { useActiveAccountId } from '../context/ActiveAccountIdContext';
+import { useApi } from './ApiContext';
 import { createAccountKey } from './queryKeys';
 import type { ResponseBody } from './types';
 

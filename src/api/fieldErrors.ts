@@ -4,8 +4,8 @@ import {
   get,
   type UseFormReturn,
 } from 'react-hook-form';
-import { translateFieldError } from '../i18n/errorMessages';
 import { ApiError } from './ApiError';
+import { translateFieldError } from './errorMessages';
 
 /**
  * Shows the field errors of `error` on the fields of `form` that have the same name, and focuses

@@ -1,6 +1,6 @@
 import { type QueryClient, useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
-import { useActiveAccountId } from '../context/ActiveAccountContext';
+import { useActiveAccountId } from '../context/ActiveAccountIdContext';
 import {
   type AccountResource,
   ACCOUNTS_KEY,

@@ -1,6 +1,6 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { useApi } from '../context/ApiContext';
 import { useCacheAccount } from './accounts';
+import { useApi } from './ApiContext';
 import type { Schemas } from './types';
 
 export type Invitation = Schemas['Invitation'];

@@ -1,7 +1,7 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 
-import { useActiveAccountId } from '../context/ActiveAccountContext';
-import { useApi } from '../context/ApiContext';
+import { useActiveAccountId } from '../context/ActiveAccountIdContext';
+import { useApi } from './ApiContext';
 import { useInvalidateAfterEvent, type AccountEventType } from './invalidation';
 import { createInvoiceDetailKey, type InvoiceDetail } from './invoices';
 import type { Schemas } from './types';

@@ -4,7 +4,7 @@ import {
   useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
-import { useApi } from '../context/ApiContext';
+import { useApi } from './ApiContext';
 import { PROFILE_KEY } from './queryKeys';
 import type { Schemas } from './types';
 

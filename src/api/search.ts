@@ -5,8 +5,8 @@ import {
   useQuery,
 } from '@tanstack/react-query';
 
-import { useActiveAccountId } from '../context/ActiveAccountContext';
-import { useApi } from '../context/ApiContext';
+import { useActiveAccountId } from '../context/ActiveAccountIdContext';
+import { useApi } from './ApiContext';
 import { flattenPages } from './documents';
 import { createAccountKey } from './queryKeys';
 import type { RequestBody, ResponseBody } from './types';

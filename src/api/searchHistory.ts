@@ -1,7 +1,7 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { useActiveAccountId } from '../context/ActiveAccountContext';
-import { useApi } from '../context/ApiContext';
+import { useActiveAccountId } from '../context/ActiveAccountIdContext';
+import { useApi } from './ApiContext';
 import { restartQueries } from './invalidation';
 import { createAccountKey } from './queryKeys';
 import type { SearchCriteria } from './search';

@@ -1,7 +1,7 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 
-import { useActiveAccountId } from '../context/ActiveAccountContext';
-import { useApi } from '../context/ApiContext';
+import { useActiveAccountId } from '../context/ActiveAccountIdContext';
+import { useApi } from './ApiContext';
 import { useInvalidateAfterEvent } from './invalidation';
 import { createAccountKey } from './queryKeys';
 import type { ResponseBody } from './types';

@@ -1,10 +1,14 @@
 import type { FileStore, NamedFile } from '../services/types';
-import type { QueuedUpload } from '../store/uploadQueueSlice';
 import type { ApiClient } from './client';
 import { runWithStallTimeout } from './stallTimeout';
 
 interface UploadRequest {
-  upload: QueuedUpload;
+  upload: {
+    clientId: string;
+    accountId: string;
+    name: string;
+    content: { source: 'scan' | 'upload' };
+  };
   file: NamedFile;
   signal: AbortSignal;
   onProgress(percent: number): void;

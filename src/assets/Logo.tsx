@@ -2,11 +2,11 @@ import Svg, { G, Path, Rect } from 'react-native-svg';
 
 import { artworkColors } from './artworkColors';
 
-type LogoProps = {
+interface LogoProps {
   size: number;
   /** `bare` omits the blue background and crops to the mark. */
   shape?: 'square' | 'circle' | 'bare';
-};
+}
 
 export function Logo({ size, shape = 'square' }: LogoProps) {
   return (

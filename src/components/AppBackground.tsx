@@ -3,8 +3,12 @@ import { StatusBar, View } from 'react-native';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { useTheme } from '../theme/ThemeProvider';
 
+interface AppBackgroundProps {
+  children: ReactNode;
+}
+
 /** Fills the window with the theme's background, also while no screen is mounted. */
-export function AppBackground({ children }: { children: ReactNode }) {
+export function AppBackground({ children }: AppBackgroundProps) {
   const styles = useStyles();
   const { isDark } = useTheme();
 

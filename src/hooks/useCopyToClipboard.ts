@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { useToast } from '../components/ui/ToastProvider';
 import { useServices } from '../context/ServicesContext';
+import { useToast } from '../context/ToastContext';
 
 /** Returns a function that copies its argument and confirms it with a toast. */
 export function useCopyToClipboard(): (text: string) => void {

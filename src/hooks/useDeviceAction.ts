@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 
-import { useToast } from '../components/ui/ToastProvider';
 import { useServices } from '../context/ServicesContext';
+import { useToast } from '../context/ToastContext';
 
 /**
  * Wraps an `action` that uses the camera or the file system. `runAction` ignores calls while one

@@ -1,10 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useCallback, useRef } from 'react';
 
-import {
-  useSheetHost,
-  type DiscardPrompt,
-} from '../components/ui/sheetContexts';
+import { useSheetHost, type DiscardPrompt } from '../context/SheetContext';
 
 /**
  * Asks for confirmation before the screen is closed while `hasUnsavedChanges` is true.

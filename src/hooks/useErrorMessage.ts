@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { translateError } from '../i18n/errorMessages';
+import { translateError } from '../api/errorMessages';
 
 /** Returns `translateError`, and re-renders the calling component when the language changes. */
 export function useErrorMessage(): (error: unknown) => string {

@@ -1,9 +1,9 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
 
+import { useApi } from '../api/ApiContext';
 import { downloadApiFile } from '../api/downloads';
 import { createAccountKey } from '../api/queryKeys';
-import { useActiveAccountId } from '../context/ActiveAccountContext';
-import { useApi } from '../context/ApiContext';
+import { useActiveAccountId } from '../context/ActiveAccountIdContext';
 import { useServices } from '../context/ServicesContext';
 import {
   cacheOfflineFile,

@@ -1,6 +1,6 @@
-import { useToast } from '../components/ui/ToastProvider';
-import { useActiveAccount } from '../context/ActiveAccountContext';
+import { useActiveAccount } from '../api/ActiveAccountContext';
 import { useServices } from '../context/ServicesContext';
+import { useToast } from '../context/ToastContext';
 
 /** Returns a function that opens the active account's plan page in the system browser. */
 export function useOpenWebApp(): () => void {

@@ -1,9 +1,9 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 
+import { useApi } from '../api/ApiContext';
 import { hasErrorCode } from '../api/ApiError';
 import { downloadApiFile } from '../api/downloads';
-import { useActiveAccountId } from '../context/ActiveAccountContext';
-import { useApi } from '../context/ApiContext';
+import { useActiveAccountId } from '../context/ActiveAccountIdContext';
 import { useServices } from '../context/ServicesContext';
 import { createTemporaryPath } from '../services/filePaths';
 

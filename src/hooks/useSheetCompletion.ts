@@ -1,4 +1,4 @@
-import { useToast } from '../components/ui/ToastProvider';
+import { useToast } from '../context/ToastContext';
 
 /** Returns the success handler of a sheet's action: it calls `closeSheet` and shows `message`. */
 export function useSheetCompletion(

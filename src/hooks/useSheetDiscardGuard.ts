@@ -1,6 +1,6 @@
 import { useContext, useEffect } from 'react';
 
-import { UnsavedChangesContext } from '../components/ui/sheetContexts';
+import { UnsavedChangesContext } from '../context/SheetContext';
 
 /** Asks for confirmation before the enclosing sheet is dismissed while `hasUnsavedChanges` is true. */
 export function useSheetDiscardGuard(hasUnsavedChanges: boolean): void {

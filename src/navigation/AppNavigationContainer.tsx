@@ -6,14 +6,20 @@ import {
 import { type ReactNode, useMemo, useState } from 'react';
 import { ScreenBoundary } from '../components/ScreenBoundary';
 import { SheetProvider } from '../components/ui/SheetProvider';
-import { useOptionalActiveAccountId } from '../context/ActiveAccountContext';
+import { useOptionalActiveAccountId } from '../context/ActiveAccountIdContext';
 import { useTheme } from '../theme/ThemeProvider';
 import type { Theme } from '../theme/themes';
 import { navigationRef } from './navigationRef';
 import { usePendingLink } from './usePendingLink';
 
+interface AppNavigationContainerProps {
+  children: ReactNode;
+}
+
 /** Remounts all screens and sheets on an account switch, so none keeps the previous account's data. */
-export function AppNavigationContainer({ children }: { children: ReactNode }) {
+export function AppNavigationContainer({
+  children,
+}: AppNavigationContainerProps) {
   const accountId = useOptionalActiveAccountId();
   return (
     <AccountNavigationContainer key={accountId}>
@@ -22,7 +28,13 @@ export function AppNavigationContainer({ children }: { children: ReactNode }) {
   );
 }
 
-function AccountNavigationContainer({ children }: { children: ReactNode }) {
+interface AccountNavigationContainerProps {
+  children: ReactNode;
+}
+
+function AccountNavigationContainer({
+  children,
+}: AccountNavigationContainerProps) {
   const theme = useTheme();
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
   const [isReady, setIsReady] = useState(false);

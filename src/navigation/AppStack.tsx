@@ -1,7 +1,7 @@
 import type { ComponentProps } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { ScreenBoundary } from '../components/ScreenBoundary';
-import { useOptionalActiveAccountId } from '../context/ActiveAccountContext';
+import { useOptionalActiveAccountId } from '../context/ActiveAccountIdContext';
 import { useSession } from '../context/SessionContext';
 import { AccountPickerScreen } from '../screens/auth/AccountPickerScreen';
 import { InvitationJoinScreen } from '../screens/auth/InvitationJoinScreen';

@@ -4,9 +4,9 @@ import { shallowEqual } from 'react-redux';
 import { v4 as createUuid } from 'uuid';
 
 import { useAccounts } from '../api/accounts';
+import { useApi } from '../api/ApiContext';
 import { invalidateAfterEvent } from '../api/invalidation';
-import { useActiveAccountId } from '../context/ActiveAccountContext';
-import { useApi } from '../context/ApiContext';
+import { useActiveAccountId } from '../context/ActiveAccountIdContext';
 import { useServices } from '../context/ServicesContext';
 import { useUserId } from '../context/SessionContext';
 import type { StoredFile } from '../services/types';

@@ -1,9 +1,9 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import { useIsInForeground } from '../api/useIsInForeground';
+import { useIsOnline } from '../api/useIsOnline';
 import { useServices } from '../context/ServicesContext';
 import { useSession } from '../context/SessionContext';
-import { useIsInForeground } from '../hooks/useIsInForeground';
-import { useIsOnline } from '../hooks/useIsOnline';
 import { connectLiveUpdates } from './liveUpdates';
 
 /** Holds the socket open while the app is signed in, online and in the foreground. */

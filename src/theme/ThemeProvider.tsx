@@ -5,10 +5,10 @@ import { darkTheme, lightTheme, type Theme } from './themes';
 
 export type Appearance = 'light' | 'dark' | 'system';
 
-type ThemeProviderProps = {
+interface ThemeProviderProps {
   appearance: Appearance;
   children: ReactNode;
-};
+}
 
 const ThemeContext = createContext(lightTheme);
 

@@ -1,13 +1,12 @@
 import type { Account } from '../../api/accounts';
 import { Avatar } from '../ui/Avatar';
 
-export function AccountAvatar({
-  account,
-  size,
-}: {
+interface AccountAvatarProps {
   account: Account;
   size: number;
-}) {
+}
+
+export function AccountAvatar({ account, size }: AccountAvatarProps) {
   const isPrivate = account.type === 'private';
 
   return (

@@ -1,14 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { useActiveAccount } from '../../api/ActiveAccountContext';
 import { useProfile } from '../../api/profile';
-import { useActiveAccount } from '../../context/ActiveAccountContext';
 import { spacing } from '../../theme/tokens';
 import { InlineAlert } from '../ui/InlineAlert';
 import { DeletionBanner } from './DeletionBanner';
 
+interface AccountBannersProps {
+  style?: StyleProp<ViewStyle>;
+}
+
 /** Announces a pending deletion and an unverified address. Renders nothing if there is neither. */
-export function AccountBanners({ style }: { style?: StyleProp<ViewStyle> }) {
+export function AccountBanners({ style }: AccountBannersProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const account = useActiveAccount();

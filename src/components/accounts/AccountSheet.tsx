@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAccounts } from '../../api/accounts';
-import { useActiveAccountId } from '../../context/ActiveAccountContext';
+import { useActiveAccountId } from '../../context/ActiveAccountIdContext';
 import { accountSelected } from '../../store/activeAccountSlice';
 import { useAppDispatch } from '../../store/hooks';
 import { spacing } from '../../theme/tokens';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useActiveAccount } from '../../context/ActiveAccountContext';
+import { useActiveAccount } from '../../api/ActiveAccountContext';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { maxFontScales } from '../../theme/tokens';

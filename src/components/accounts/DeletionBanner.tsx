@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { useCancelDeletion } from '../../api/deletion';
+import { useToast } from '../../context/ToastContext';
 import { countDaysUntil, formatDate, toZurichDate } from '../../utils/dates';
 import { InlineAlert } from '../ui/InlineAlert';
-import { useToast } from '../ui/ToastProvider';
 
 interface DeletionBannerProps {
   /** Null stands for the user's login. */

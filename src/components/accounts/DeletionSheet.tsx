@@ -11,16 +11,16 @@ import { spacing } from '../../theme/tokens';
 import { useIsNarrowLayout } from '../../theme/useIsNarrowLayout';
 import { addCalendarDays, formatDate, getToday } from '../../utils/dates';
 import { formatMoney, toCents } from '../../utils/money';
+import { currentPasswordSchema } from '../forms/fieldSchemas';
+import { FormPasswordField } from '../forms/FormFields';
+import { SubmitButton } from '../forms/SubmitButton';
 import { AppText } from '../ui/AppText';
 import { BottomSheet, type SheetProps } from '../ui/BottomSheet';
 import { Button } from '../ui/Button';
-import { FormPasswordField } from '../ui/FormFields';
+import { type Fact, FactList } from '../ui/FactList';
 import { IconTile } from '../ui/IconTile';
 import { InlineAlert } from '../ui/InlineAlert';
 import { SheetFooter } from '../ui/SheetFooter';
-import { type Fact, FactList } from './FactList';
-import { currentPasswordSchema } from './fieldSchemas';
-import { SubmitButton } from './SubmitButton';
 
 const GRACE_PERIOD_DAYS = 30;
 
@@ -37,10 +37,10 @@ const LOGIN_FACTS: Fact[] = [
 
 const formSchema = z.object({ password: currentPasswordSchema });
 
-type DeletionSheetProps = SheetProps & {
+interface DeletionSheetProps extends SheetProps {
   /** Null deletes the user's login. */
   account: Account | null;
-};
+}
 
 export function DeletionSheet({
   isOpen,
@@ -90,13 +90,12 @@ export function DeletionSheet({
   );
 }
 
-function DeletionForm({
-  accountId,
-  onClose,
-}: {
+interface DeletionFormProps {
   accountId: string | null;
   onClose: () => void;
-}) {
+}
+
+function DeletionForm({ accountId, onClose }: DeletionFormProps) {
   const { t } = useTranslation();
   const completeSheet = useSheetCompletion(
     onClose,

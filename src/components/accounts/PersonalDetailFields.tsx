@@ -1,16 +1,14 @@
-import type { ComponentProps } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { getToday } from '../../utils/dates';
-import { FormDateField } from '../ui/FormFields';
-import { AddressFields } from './AddressFields';
-import { EARLIEST_BIRTH_DATE } from './fieldSchemas';
-import { createNextKeyProps } from './inputProps';
+import { AddressFields } from '../forms/AddressFields';
+import { EARLIEST_BIRTH_DATE } from '../forms/fieldSchemas';
+import { FormDateField } from '../forms/FormFields';
+import { createNextKeyProps, type ReturnKeyProps } from '../forms/inputProps';
 
-type PersonalDetailFieldsProps = Pick<
-  ComponentProps<typeof AddressFields>,
-  'returnKeyProps'
->;
+interface PersonalDetailFieldsProps {
+  returnKeyProps: ReturnKeyProps;
+}
 
 /** The `birthDate` and `address` fields that a private account requires. */
 export function PersonalDetailFields({

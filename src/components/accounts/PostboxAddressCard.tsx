@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useActiveAccount } from '../../context/ActiveAccountContext';
+import { useActiveAccount } from '../../api/ActiveAccountContext';
 import { useCopyToClipboard } from '../../hooks/useCopyToClipboard';
 import { spacing } from '../../theme/tokens';
 import { useIsNarrowLayout } from '../../theme/useIsNarrowLayout';
+import { allowEmailWrapping } from '../../utils/emailWrapping';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
-import { allowEmailWrapping } from './accountTexts';
 
 const LONG_ADDRESS_LENGTH = 38;
 

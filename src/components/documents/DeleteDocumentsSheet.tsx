@@ -6,10 +6,10 @@ import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { InlineAlert } from '../ui/InlineAlert';
 import { useDocumentActions } from './useDocumentActions';
 
-type DeleteDocumentsSheetProps = SheetProps & {
+interface DeleteDocumentsSheetProps extends SheetProps {
   documents: DocumentSummary[];
   onConfirmed: () => void;
-};
+}
 
 export function DeleteDocumentsSheet({
   documents,

@@ -13,7 +13,7 @@ import { StatusPill } from '../ui/StatusPill';
 import { DocumentThumbnail } from './DocumentThumbnail';
 import { HighlightedText } from './HighlightedText';
 
-type DocumentCardProps = {
+interface DocumentCardProps {
   document: DocumentSummary;
   /** Replaces the sender and date. */
   caption?: string;
@@ -23,7 +23,7 @@ type DocumentCardProps = {
     snippet: TextSegment[];
   };
   onOpen: (documentId: string) => void;
-};
+}
 
 /** A document in the archive, in search results or among a partner's documents. */
 export const DocumentCard = memo(DocumentCardContent, arePropsDeeplyEqual);

@@ -15,12 +15,12 @@ import { IconLabel } from './IconLabel';
 
 export const DOCUMENT_ROW_HEIGHT = 90;
 
-type DocumentListItemProps = CardProps & {
+interface DocumentListItemProps extends CardProps {
   document: DocumentSummary;
   receivedLabel: string;
   /** Makes the row a checkbox. */
   isSelected?: boolean;
-};
+}
 
 /** A document in the postbox. */
 export function DocumentListItem({

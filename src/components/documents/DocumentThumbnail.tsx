@@ -7,13 +7,13 @@ import { Icon, type IconName } from '../ui/Icon';
 
 export const THUMBNAIL_SIZE = { width: 44, height: 60 };
 
-type DocumentThumbnailProps = {
+interface DocumentThumbnailProps {
   documentId: string;
   hasThumbnail?: boolean;
   width?: number;
   /** Shown until the image has loaded, and for a document without one. */
   fallbackIcon?: IconName;
-};
+}
 
 export function DocumentThumbnail({
   documentId,

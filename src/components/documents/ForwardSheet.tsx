@@ -3,20 +3,20 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { useActiveAccount } from '../../api/ActiveAccountContext';
 import { useForwardDocument } from '../../api/documentMutations';
 import type { DocumentSummary } from '../../api/documents';
-import { useActiveAccount } from '../../context/ActiveAccountContext';
+import { useToast } from '../../context/ToastContext';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
 import { useSheetDiscardGuard } from '../../hooks/useSheetDiscardGuard';
 import { createValidationMessage } from '../../i18n/validationMessage';
-import { emailSchema } from '../accounts/fieldSchemas';
-import { createNextKeyProps, EMAIL_INPUT_PROPS } from '../accounts/inputProps';
-import { SubmitButton } from '../accounts/SubmitButton';
+import { emailSchema } from '../forms/fieldSchemas';
+import { FormTextField } from '../forms/FormFields';
+import { createNextKeyProps, EMAIL_INPUT_PROPS } from '../forms/inputProps';
+import { SubmitButton } from '../forms/SubmitButton';
 import { BottomSheet, type SheetProps } from '../ui/BottomSheet';
-import { FormTextField } from '../ui/FormFields';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { SheetFooter } from '../ui/SheetFooter';
-import { useToast } from '../ui/ToastProvider';
 import { MAX_COMMENT_LENGTH } from './inputLimits';
 import { MemberPicker } from './MemberPicker';
 
@@ -36,7 +36,9 @@ const forwardingSchema = z.discriminatedUnion('channel', [
   }),
 ]);
 
-type ForwardSheetProps = SheetProps & { document: DocumentSummary };
+interface ForwardSheetProps extends SheetProps {
+  document: DocumentSummary;
+}
 
 export function ForwardSheet({ document, ...sheetProps }: ForwardSheetProps) {
   const { t } = useTranslation();
@@ -52,13 +54,12 @@ export function ForwardSheet({ document, ...sheetProps }: ForwardSheetProps) {
   );
 }
 
-function ForwardForm({
-  documentId,
-  onSent,
-}: {
+interface ForwardFormProps {
   documentId: string;
   onSent: () => void;
-}) {
+}
+
+function ForwardForm({ documentId, onSent }: ForwardFormProps) {
   const { t } = useTranslation();
   const { showToast } = useToast();
   const isBusiness = useActiveAccount().type === 'business';

@@ -4,8 +4,12 @@ import type { TextSegment } from '../../api/search';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { fontWeights } from '../../theme/tokens';
 
+interface HighlightedTextProps {
+  segments: TextSegment[];
+}
+
 /** The segments of a search hit, for use inside an `AppText`. */
-export function HighlightedText({ segments }: { segments: TextSegment[] }) {
+export function HighlightedText({ segments }: HighlightedTextProps) {
   const styles = useStyles();
 
   return segments.map((segment, index) =>

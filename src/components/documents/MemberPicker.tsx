@@ -11,11 +11,11 @@ import { RadioRow } from '../ui/RadioRow';
 
 type Recipient = { userId: string; name: string; role: Member['role'] };
 
-type MemberPickerProps = {
+interface MemberPickerProps {
   selectedUserId: string | undefined;
   error?: string;
   onSelect: (recipient: Recipient) => void;
-};
+}
 
 /** Picks one of the account's other active members. */
 export function MemberPicker({

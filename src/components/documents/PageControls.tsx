@@ -6,13 +6,13 @@ import { maxFontScales } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { IconButton } from '../ui/IconButton';
 
-type PageControlsProps = {
+interface PageControlsProps {
   pageNumber: number;
   /** Null until the PDF has loaded. */
   pageCount: number | null;
   onExpand?: () => void;
   style?: StyleProp<ViewStyle>;
-};
+}
 
 /** The page counter and the full-screen button, over the bottom edge of their parent. */
 export function PageControls({

@@ -6,11 +6,11 @@ import { shadows } from '../../theme/tokens';
 
 export const A4_ASPECT_RATIO = 210 / 297;
 
-type PageFrameProps = {
+interface PageFrameProps {
   hasPreviousPage: boolean;
   hasNextPage: boolean;
   children: ReactNode;
-};
+}
 
 /**
  * Centres `children` as an A4 page. It draws the edges of the adjacent pages as a hint to swipe,

@@ -11,12 +11,12 @@ import { PageFrame } from './PageFrame';
 import { PagePlaceholder } from './PagePlaceholder';
 import { PageDownloadError, PagesUnavailable } from './PageViewerNotices';
 
-type PageViewerProps = {
+interface PageViewerProps {
   document: DocumentDetail;
   initialPageNumber?: number;
   /** Makes this a horizontal preview with a full-screen button. Without it, the pages zoom. */
   onExpand?: (pageNumber: number) => void;
-};
+}
 
 /** Fills its parent with the pages of `document`, or with the reason why there are none. */
 export function PageViewer({

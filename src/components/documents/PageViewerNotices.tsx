@@ -15,8 +15,12 @@ import { useShareOriginal } from './useShareOriginal';
 
 const SYMBOL_SIZE = 56;
 
+interface PagesUnavailableProps {
+  document: DocumentDetail;
+}
+
 /** Explains why `document` has no pages to show, and offers its original. */
-export function PagesUnavailable({ document }: { document: DocumentDetail }) {
+export function PagesUnavailable({ document }: PagesUnavailableProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { shareOriginal, isPending } = useShareOriginal(document);
@@ -58,7 +62,10 @@ export function PagesUnavailable({ document }: { document: DocumentDetail }) {
   );
 }
 
-type PageDownloadErrorProps = { error: ApiError; onRetry: () => void };
+interface PageDownloadErrorProps {
+  error: ApiError;
+  onRetry: () => void;
+}
 
 export function PageDownloadError({ error, onRetry }: PageDownloadErrorProps) {
   const { t } = useTranslation();
@@ -88,12 +95,12 @@ export function PageDownloadError({ error, onRetry }: PageDownloadErrorProps) {
   );
 }
 
-type NoticeProps = {
+interface NoticeProps {
   symbol: ReactNode;
   title: string;
   body: string;
   children: ReactNode;
-};
+}
 
 function Notice({ symbol, title, body, children }: NoticeProps) {
   return (

@@ -1,11 +1,11 @@
 import type { Partner } from '../../api/partners';
 import { Avatar } from '../ui/Avatar';
 
-type PartnerAvatarProps = {
+interface PartnerAvatarProps {
   name: string;
   kind?: Partner['kind'];
   size?: number;
-};
+}
 
 /** A sender without a partner is shown as a company. */
 export function PartnerAvatar({ name, kind, size }: PartnerAvatarProps) {

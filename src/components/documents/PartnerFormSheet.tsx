@@ -4,23 +4,24 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { useSavePartner, type Partner } from '../../api/partners';
+import { useToast } from '../../context/ToastContext';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
 import { useSheetDiscardGuard } from '../../hooks/useSheetDiscardGuard';
 import { createValidationMessage } from '../../i18n/validationMessage';
 import { formatIban, isValidIban, normalizeIban } from '../../utils/iban';
-import { emailSchema } from '../accounts/fieldSchemas';
+import { emailSchema } from '../forms/fieldSchemas';
+import { requiredTextSchema } from '../forms/fieldSchemas';
+import { FormTextField } from '../forms/FormFields';
 import {
   createNextKeyProps,
   createSubmitKeyProps,
   EMAIL_INPUT_PROPS,
-} from '../accounts/inputProps';
-import { SubmitButton } from '../accounts/SubmitButton';
+} from '../forms/inputProps';
+import { SubmitButton } from '../forms/SubmitButton';
 import { BottomSheet, type SheetProps } from '../ui/BottomSheet';
-import { FormTextField } from '../ui/FormFields';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { SheetFooter } from '../ui/SheetFooter';
-import { useToast } from '../ui/ToastProvider';
-import { MAX_PARTNER_NAME_LENGTH, requiredTextSchema } from './inputLimits';
+import { MAX_PARTNER_NAME_LENGTH } from './inputLimits';
 
 const partnerSchema = z.object({
   kind: z.enum(['company', 'person']),
@@ -38,11 +39,11 @@ const partnerSchema = z.object({
     .pipe(emailSchema.nullable()),
 });
 
-type PartnerFormSheetProps = SheetProps & {
+interface PartnerFormSheetProps extends SheetProps {
   /** The partner to edit if it has an `id`, and otherwise the initial values of a new one. */
   partner?: Partial<Partner>;
   onSaved?: (partner: Partner) => void;
-};
+}
 
 export function PartnerFormSheet(props: PartnerFormSheetProps) {
   const { t } = useTranslation();

@@ -17,7 +17,7 @@ const MAX_VISIBLE_OPTIONS = 30;
 
 export type SenderOption = { id: string; name: string; kind?: Partner['kind'] };
 
-type SenderSheetProps<Option extends SenderOption> = SheetProps & {
+interface SenderSheetProps<Option extends SenderOption> extends SheetProps {
   title: string;
   options: readonly Option[];
   selectedId: string | null;
@@ -26,7 +26,7 @@ type SenderSheetProps<Option extends SenderOption> = SheetProps & {
   onSelect: (option: Option | null) => void;
   /** Rendered between the search field and the options. */
   children?: ReactNode;
-};
+}
 
 /** Picks one partner or sender by fuzzy search, and closes on selection. */
 export function SenderSheet<Option extends SenderOption>(

@@ -15,10 +15,10 @@ import type { TagSelection } from './useTagSelection';
 /** Further tags are reached through the search field. */
 const MAX_VISIBLE_TAGS = 12;
 
-type TagPickerProps = {
+interface TagPickerProps {
   selection: TagSelection;
   suggestedTags: TagReference[];
-};
+}
 
 export function TagPicker({ selection, suggestedTags }: TagPickerProps) {
   const { t } = useTranslation();
@@ -93,13 +93,12 @@ export function TagPicker({ selection, suggestedTags }: TagPickerProps) {
   );
 }
 
-function ChipSection({
-  title,
-  children,
-}: {
+interface ChipSectionProps {
   title: string;
   children: ReactNode;
-}) {
+}
+
+function ChipSection({ title, children }: ChipSectionProps) {
   return (
     <Section title={title}>
       <ChipGroup role="group" aria-label={title}>

@@ -12,13 +12,13 @@ import { TagPicker } from './TagPicker';
 import { useDocumentActions } from './useDocumentActions';
 import { useTagSelection } from './useTagSelection';
 
-type TagSheetProps = SheetProps & {
+interface TagSheetProps extends SheetProps {
   /** `archive` also moves the documents to the archive. */
   mode: 'archive' | 'edit';
   documents: DocumentSummary[];
   suggestedTags?: TagReference[];
   onSubmitted?: () => void;
-};
+}
 
 /** Edits the tags that all `documents` share. Tags that only some of them have are kept. */
 export function TagSheet(props: TagSheetProps) {

@@ -7,7 +7,7 @@ import {
   useTrashDocuments,
 } from '../../api/documentMutations';
 import type { DocumentSummary } from '../../api/documents';
-import { useToast } from '../ui/ToastProvider';
+import { useToast } from '../../context/ToastContext';
 import { applyChange, type DocumentChange } from './documentChanges';
 
 /**

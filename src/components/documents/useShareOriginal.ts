@@ -1,6 +1,6 @@
 import { getDocumentFilePath, type DocumentDetail } from '../../api/documents';
+import { useToast } from '../../context/ToastContext';
 import { useShareDownload } from '../../hooks/useShareDownload';
-import { useToast } from '../ui/ToastProvider';
 
 /** Downloads the original file of `document` into the share sheet. */
 export function useShareOriginal({ id, fileName, mimeType }: DocumentDetail) {

@@ -4,11 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../ui/Button';
 import { StateMessage } from '../ui/StateMessage';
 
+interface AddressRequiredMessageProps {
+  onNavigate?: () => void;
+}
+
 export function AddressRequiredMessage({
   onNavigate,
-}: {
-  onNavigate?: () => void;
-}) {
+}: AddressRequiredMessageProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
 

@@ -4,7 +4,11 @@ import { Avatar } from '../ui/Avatar';
 import { ListRow } from '../ui/ListRow';
 import { BankAccountStatusPill } from './BankAccountStatusPill';
 
-export function BankAccountRow({ bankAccount }: { bankAccount: BankAccount }) {
+interface BankAccountRowProps {
+  bankAccount: BankAccount;
+}
+
+export function BankAccountRow({ bankAccount }: BankAccountRowProps) {
   const isNarrow = useIsNarrowLayout();
 
   return (

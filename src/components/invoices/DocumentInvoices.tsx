@@ -6,8 +6,12 @@ import { Footnote } from '../ui/Footnote';
 import { Section } from '../ui/Section';
 import { InvoiceListItem } from './InvoiceListItem';
 
+interface DocumentInvoicesProps {
+  documentId: string;
+}
+
 /** Lists the invoices of a document. Renders nothing for a document that has none. */
-export function DocumentInvoices({ documentId }: { documentId: string }) {
+export function DocumentInvoices({ documentId }: DocumentInvoicesProps) {
   const { t } = useTranslation();
   const { data: invoices, error } = useDocumentInvoices(documentId);
 

@@ -12,10 +12,10 @@ const CURRENCY_VARIANTS = {
   display: 'heading',
 } as const;
 
-type InvoiceAmountProps = {
+interface InvoiceAmountProps {
   invoice: Invoice;
   variant: keyof typeof CURRENCY_VARIANTS;
-};
+}
 
 /** The amount after a smaller currency code. */
 export function InvoiceAmount({ invoice, variant }: InvoiceAmountProps) {

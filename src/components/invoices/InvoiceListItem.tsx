@@ -22,7 +22,11 @@ import {
 } from './invoiceTexts';
 import { useOpenInvoice } from './useOpenInvoice';
 
-function InvoiceRow({ invoice }: { invoice: Invoice }) {
+interface InvoiceRowProps {
+  invoice: Invoice;
+}
+
+function InvoiceRow({ invoice }: InvoiceRowProps) {
   const { t } = useTranslation();
   const openInvoice = useOpenInvoice();
   const hasLargeText = useHasLargeText();

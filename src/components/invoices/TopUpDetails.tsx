@@ -6,6 +6,7 @@ import {
   TOP_UP_SLIP_PATH,
   type TopUpInstructions,
 } from '../../api/transactionAccount';
+import { useToast } from '../../context/ToastContext';
 import { useShareDownload } from '../../hooks/useShareDownload';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { formatIban, formatReference } from '../../utils/iban';
@@ -16,17 +17,16 @@ import { InlineAlert } from '../ui/InlineAlert';
 import { ListGroup } from '../ui/ListGroup';
 import { PropertyRow } from '../ui/PropertyRow';
 import { SheetFooter } from '../ui/SheetFooter';
-import { useToast } from '../ui/ToastProvider';
 
 export const QR_FRAME_SIZE = 200;
 /** Includes the quiet zone, which is part of the SVG. */
 const QR_CODE_SIZE = 188;
 
-export function TopUpDetails({
-  instructions,
-}: {
+interface TopUpDetailsProps {
   instructions: TopUpInstructions;
-}) {
+}
+
+export function TopUpDetails({ instructions }: TopUpDetailsProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { showErrorToast } = useToast();

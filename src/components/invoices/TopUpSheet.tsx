@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useActiveAccount } from '../../api/ActiveAccountContext';
 import { useTopUpInstructions } from '../../api/transactionAccount';
-import { useActiveAccount } from '../../context/ActiveAccountContext';
 import { radii, sizes, spacing } from '../../theme/tokens';
 import { BottomSheet, type SheetProps } from '../ui/BottomSheet';
 import { LoadingPlaceholder, PlaceholderBlock } from '../ui/LoadingPlaceholder';

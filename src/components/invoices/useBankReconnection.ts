@@ -1,5 +1,5 @@
 import { useStartBankConsent, type BankAccount } from '../../api/bankAccounts';
-import { useToast } from '../ui/ToastProvider';
+import { useToast } from '../../context/ToastContext';
 
 export function useBankReconnection(bankAccount: BankAccount) {
   const { showErrorToast } = useToast();

@@ -1,4 +1,4 @@
-import { useActiveAccount } from '../../context/ActiveAccountContext';
+import { useActiveAccount } from '../../api/ActiveAccountContext';
 
 export function useCanManageBanks(): boolean {
   return useActiveAccount().permissions.includes('manage_bank_accounts');

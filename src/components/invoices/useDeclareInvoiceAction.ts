@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { useDeclareInvoice } from '../../api/invoiceMutations';
+import { useToast } from '../../context/ToastContext';
 import type { SheetAction } from '../ui/ActionSheet';
-import { useToast } from '../ui/ToastProvider';
 import { useOpenInvoice } from './useOpenInvoice';
 
 /** Returns the menu entry "This is an invoice", which opens the resulting invoice. */

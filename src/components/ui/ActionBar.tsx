@@ -3,13 +3,17 @@ import { useCallback, useContext, useEffect, type ReactNode } from 'react';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useToast } from '../../context/ToastContext';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { spacing } from '../../theme/tokens';
 import { ScreenLayoutContext } from './screenLayout';
-import { useToast } from './ToastProvider';
+
+interface ActionBarProps {
+  children: ReactNode;
+}
 
 /** The fixed footer of a `Screen`. It moves up with the keyboard. */
-export function ActionBar({ children }: { children: ReactNode }) {
+export function ActionBar({ children }: ActionBarProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { registerBottomBar } = useToast();

@@ -10,11 +10,11 @@ export type SheetAction = {
   isDestructive?: boolean;
 };
 
-type ActionSheetProps = SheetProps & {
+interface ActionSheetProps extends SheetProps {
   title: string;
   subtitle?: string;
   actions: SheetAction[];
-};
+}
 
 /** A menu that closes before it runs the chosen action. */
 export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps) {

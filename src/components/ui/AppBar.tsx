@@ -4,14 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useIsOnline } from '../../hooks/useIsOnline';
+import { useIsOnline } from '../../api/useIsOnline';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { maxFontScales } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { OfflineIndicator } from './OfflineIndicator';
 
-type AppBarProps = {
+interface AppBarProps {
   title?: string;
   /** `tab` has a large title and no back button. `plain` has no fill or border. */
   variant?: 'stack' | 'tab' | 'plain';
@@ -21,7 +21,7 @@ type AppBarProps = {
   actions?: ReactNode;
   /** Rows below the title, such as a search field. */
   children?: ReactNode;
-};
+}
 
 export function AppBar({
   title,

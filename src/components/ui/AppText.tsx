@@ -10,12 +10,12 @@ import {
   type TextVariant,
 } from '../../theme/tokens';
 
-export type AppTextProps = TextProps & {
+export interface AppTextProps extends TextProps {
   variant?: TextVariant;
   weight?: FontWeight;
   color?: TextColor;
   align?: 'left' | 'center' | 'right';
-};
+}
 
 export function AppText({
   variant = 'body',

@@ -1,11 +1,13 @@
 import type { Tone } from '../../theme/themes';
 import { getInitials } from '../../utils/initials';
 import { AppText } from './AppText';
-import { Tile, type TileProps } from './Tile';
+import { Tile, type TileAppearanceProps } from './Tile';
 
 const NAME_TONES = ['accent', 'info', 'success', 'warning'] as const;
 
-type AvatarProps = Partial<TileProps> & { name: string };
+interface AvatarProps extends Partial<TileAppearanceProps> {
+  name: string;
+}
 
 function getNameTone(name: string): Tone {
   const checksum = Array.from(name).reduce(

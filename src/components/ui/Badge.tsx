@@ -8,12 +8,12 @@ import { AppText } from './AppText';
 
 const MAX_DISPLAYED_COUNT = 99;
 
-type BadgeProps = {
+interface BadgeProps {
   count: number;
   tone?: SolidTone;
   variant?: 'solid' | 'tinted';
   style?: StyleProp<ViewStyle>;
-};
+}
 
 /** Renders nothing when `count` is 0. */
 export function Badge({

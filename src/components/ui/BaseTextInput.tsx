@@ -8,7 +8,9 @@ import { TextInput, type TextInputProps } from 'react-native';
 import { useTheme } from '../../theme/ThemeProvider';
 import { maxFontScales } from '../../theme/tokens';
 
-export type BaseTextInputProps = TextInputProps & { ref?: Ref<TextInput> };
+export interface BaseTextInputProps extends TextInputProps {
+  ref?: Ref<TextInput>;
+}
 
 // BottomSheetTextInput declares gesture-handler's ref type, but forwards React Native's instance.
 const SheetTextInput =

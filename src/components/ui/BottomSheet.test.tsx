@@ -9,12 +9,20 @@ import { AppText } from './AppText';
 import { BottomSheet } from './BottomSheet';
 import { Button } from './Button';
 
-function Content({ isDirty }: { isDirty: boolean }) {
+interface ContentProps {
+  isDirty: boolean;
+}
+
+function Content({ isDirty }: ContentProps) {
   useSheetDiscardGuard(isDirty);
   return <AppText>Sheet content</AppText>;
 }
 
-function Example({ isDirty }: { isDirty: boolean }) {
+interface ExampleProps {
+  isDirty: boolean;
+}
+
+function Example({ isDirty }: ExampleProps) {
   const sheet = useDisclosure();
   return (
     <>

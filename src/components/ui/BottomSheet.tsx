@@ -1,15 +1,20 @@
 import { useId, useLayoutEffect } from 'react';
 
-import { useSheetHost, type SheetContent } from './sheetContexts';
+import { useSheetHost, type SheetContent } from '../../context/SheetContext';
 
 /** The props with which a screen controls any sheet. */
-export type SheetProps = { isOpen: boolean; onClose: () => void };
+export interface SheetProps {
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+interface BottomSheetProps extends SheetProps, SheetContent {}
 
 /**
  * A modal sheet. `SheetProvider` renders `children` above the navigator, one commit after this
  * component, so the state of a text input belongs in a child. Children remount on each opening.
  */
-export function BottomSheet({ isOpen, ...content }: SheetProps & SheetContent) {
+export function BottomSheet({ isOpen, ...content }: BottomSheetProps) {
   return isOpen ? <SheetPortal {...content} /> : null;
 }
 

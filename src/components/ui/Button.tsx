@@ -20,10 +20,10 @@ const LABEL_COLORS = {
 
 export type ButtonVariant = keyof typeof LABEL_COLORS;
 
-export type ButtonProps = Omit<
+export interface ButtonProps extends Omit<
   TouchableProps,
   'children' | 'onPress' | 'disabled'
-> & {
+> {
   label: string;
   onPress: () => void;
   variant?: ButtonVariant;
@@ -32,7 +32,7 @@ export type ButtonProps = Omit<
   disabled?: boolean;
   /** Replaces the icon with a spinner and ignores presses. */
   isPending?: boolean;
-};
+}
 
 export function Button({
   label,

@@ -3,12 +3,12 @@ import { View, type ViewProps } from 'react-native';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { Touchable } from './Touchable';
 
-export type CardProps = ViewProps & {
+export interface CardProps extends ViewProps {
   variant?: 'default' | 'form' | 'listItem' | 'dashed';
   onPress?: () => void;
   onLongPress?: () => void;
   disabled?: boolean;
-};
+}
 
 export function Card({
   variant = 'default',

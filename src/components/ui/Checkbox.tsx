@@ -5,11 +5,11 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
-type CheckboxProps = {
+interface CheckboxProps {
   label: string;
   isChecked: boolean;
   onChange: (isChecked: boolean) => void;
-};
+}
 
 export function Checkbox({ label, isChecked, onChange }: CheckboxProps) {
   const styles = useStyles();
@@ -30,7 +30,11 @@ export function Checkbox({ label, isChecked, onChange }: CheckboxProps) {
   );
 }
 
-export function CheckboxIndicator({ isChecked }: { isChecked: boolean }) {
+interface CheckboxIndicatorProps {
+  isChecked: boolean;
+}
+
+export function CheckboxIndicator({ isChecked }: CheckboxIndicatorProps) {
   const styles = useStyles();
 
   return (

@@ -6,7 +6,7 @@ import { Icon, type IconName } from './Icon';
 import { joinLabels } from './RowText';
 import { Touchable } from './Touchable';
 
-type ChipProps = {
+interface ChipProps {
   label: string;
   onPress?: () => void;
   variant?: 'outlined' | 'tinted';
@@ -17,7 +17,7 @@ type ChipProps = {
   icon?: IconName;
   count?: number;
   'aria-label'?: string;
-};
+}
 
 export function Chip({
   label,

@@ -8,7 +8,7 @@ import { BaseTextInput, type BaseTextInputProps } from './BaseTextInput';
 import { Field } from './Field';
 import { FieldFrame } from './FieldFrame';
 
-export type CodeFieldProps = BaseTextInputProps & {
+export interface CodeFieldProps extends BaseTextInputProps {
   /** The accessible name. */
   label: string;
   value: string;
@@ -17,7 +17,7 @@ export type CodeFieldProps = BaseTextInputProps & {
   onComplete?: (code: string) => void;
   error?: string;
   length?: number;
-};
+}
 
 /** One invisible input over a row of cells, so that paste and one-time-code autofill work. */
 export function CodeField({

@@ -12,7 +12,7 @@ import { IconTile } from './IconTile';
 import { SheetFooter } from './SheetFooter';
 import { MessageText } from './StateMessage';
 
-type ConfirmSheetProps = SheetProps & {
+interface ConfirmSheetProps extends SheetProps {
   title: string;
   body?: ReactNode;
   icon?: IconName;
@@ -24,7 +24,7 @@ type ConfirmSheetProps = SheetProps & {
   isPending?: boolean;
   error?: unknown;
   children?: ReactNode;
-};
+}
 
 export function ConfirmSheet({
   isOpen,

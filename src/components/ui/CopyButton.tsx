@@ -1,11 +1,11 @@
 import { useCopyToClipboard } from '../../hooks/useCopyToClipboard';
 import { IconButton } from './IconButton';
 
-type CopyButtonProps = {
+interface CopyButtonProps {
   value: string;
   /** The accessible name. */
   label: string;
-};
+}
 
 export function CopyButton({ value, label }: CopyButtonProps) {
   const copyToClipboard = useCopyToClipboard();

@@ -8,17 +8,17 @@ import { formatDate, getToday, parseTypedDate } from '../../utils/dates';
 import { IconButton } from './IconButton';
 import { TextField, type TextFieldProps } from './TextField';
 
-export type DateFieldProps = Omit<
+export interface DateFieldProps extends Omit<
   TextFieldProps,
   'value' | 'onChange' | 'onChangeText'
-> & {
+> {
   /** An ISO date, or the typed text while that is empty or no valid date. */
   value: string;
   onChange: (value: string) => void;
   /** The limits apply to the picker. The form validates typed dates. */
   minimumDate?: string;
   maximumDate?: string;
-};
+}
 
 export function DateField({
   value,

@@ -1,13 +1,13 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { DiscardRequest } from '../../context/SheetContext';
 import { ConfirmSheet } from './ConfirmSheet';
-import type { DiscardRequest } from './sheetContexts';
 
-type DiscardSheetProps = {
+interface DiscardSheetProps {
   request: DiscardRequest | null;
   onChange: (request: null) => void;
-};
+}
 
 // Each render of an open sheet updates SheetProvider, the parent. `memo` breaks that cycle.
 export const DiscardSheet = memo(DiscardSheetContent);

@@ -2,7 +2,11 @@ import { View } from 'react-native';
 
 import { createThemedStyles } from '../../theme/createThemedStyles';
 
-export function Divider({ isInset = false }: { isInset?: boolean }) {
+interface DividerProps {
+  isInset?: boolean;
+}
+
+export function Divider({ isInset = false }: DividerProps) {
   const styles = useStyles();
 
   return <View style={[styles.divider, isInset && styles.inset]} />;

@@ -1,8 +1,12 @@
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { InlineAlert } from './InlineAlert';
 
+interface ErrorAlertProps {
+  error: unknown;
+}
+
 /** Shows the translated message of a failed request, or nothing if `error` is null or undefined. */
-export function ErrorAlert({ error }: { error: unknown }) {
+export function ErrorAlert({ error }: ErrorAlertProps) {
   const getErrorMessage = useErrorMessage();
 
   return error ? (

@@ -5,11 +5,15 @@ import { spacing } from '../../theme/tokens';
 import { FieldLabel } from './FieldLabel';
 import { FieldMessage, type FieldMessageProps } from './FieldMessage';
 
-export type FieldProps = FieldMessageProps & {
+export interface LabeledControlProps extends FieldMessageProps {
   label: string;
   isLabelHidden?: boolean;
   containerStyle?: StyleProp<ViewStyle>;
-};
+}
+
+interface FieldProps extends LabeledControlProps {
+  children: ReactNode;
+}
 
 /** Places a control between its label and its message. */
 export function Field({
@@ -18,7 +22,7 @@ export function Field({
   containerStyle,
   children,
   ...messageProps
-}: FieldProps & { children: ReactNode }) {
+}: FieldProps) {
   return (
     <View style={[styles.field, containerStyle]}>
       {!isLabelHidden && <FieldLabel>{label}</FieldLabel>}

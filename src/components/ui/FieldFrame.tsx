@@ -3,13 +3,13 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { createThemedStyles } from '../../theme/createThemedStyles';
 
-type FieldFrameProps = {
+interface FieldFrameProps {
   isFocused?: boolean;
   hasWarning?: boolean;
   hasError?: boolean;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
-};
+}
 
 /** The border is a separate layer, so that a change of its width does not move the content. */
 export function FieldFrame({

@@ -1,6 +1,10 @@
 import { AppText } from './AppText';
 
-export function FieldLabel({ children }: { children: string }) {
+interface FieldLabelProps {
+  children: string;
+}
+
+export function FieldLabel({ children }: FieldLabelProps) {
   return (
     <AppText variant="label" weight="semibold">
       {children}

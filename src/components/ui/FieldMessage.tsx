@@ -5,11 +5,11 @@ import { spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
-export type FieldMessageProps = {
+export interface FieldMessageProps {
   hint?: string;
   warning?: string;
   error?: string;
-};
+}
 
 /** Shows the most severe of `error`, `warning` and `hint`. */
 export function FieldMessage({ hint, warning, error }: FieldMessageProps) {

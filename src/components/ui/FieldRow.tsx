@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme/tokens';
 import { useHasLargeText } from '../../theme/useHasLargeText';
 
-type FieldRowProps = {
+interface FieldRowProps {
   /** The relative width of each child; 1 by default. */
   weights?: readonly number[];
   children: ReactNode;
-};
+}
 
 /** Fields side by side. They stack at large font scales. */
 export function FieldRow({ weights = [], children }: FieldRowProps) {

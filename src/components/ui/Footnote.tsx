@@ -4,10 +4,10 @@ import { spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 
-type FootnoteProps = {
+interface FootnoteProps {
   icon?: IconName;
   text: string;
-};
+}
 
 export function Footnote({
   icon = 'information-circle-outline',

@@ -12,10 +12,10 @@ import { useRefreshControl, type RefreshHandler } from './useRefreshControl';
 /** Keeps the hint or error below the focused field visible. */
 const FIELD_MESSAGE_CLEARANCE = spacing.xxl;
 
-type FormContentProps = ScrollViewProps & {
+interface FormContentProps extends ScrollViewProps {
   onRefresh?: RefreshHandler;
   ref?: Ref<KeyboardAwareScrollViewRef>;
-};
+}
 
 /** Scrolling content that keeps the focused field above the keyboard and the `ActionBar`. */
 export function FormContent({

@@ -8,11 +8,11 @@ import type { TextColor } from '../../theme/themes';
 
 export type IconName = IoniconsIconName;
 
-type IconProps = {
+interface IconProps {
   name: IconName;
   size?: number;
   color?: TextColor;
-};
+}
 
 /** A decorative glyph. The enclosing control provides the accessible name. */
 export function Icon({ name, size = 22, color = 'primary' }: IconProps) {

@@ -15,10 +15,10 @@ const ICON_COLORS = {
   overlay: 'onFill',
 } as const satisfies Record<string, TextColor>;
 
-export type IconButtonProps = Omit<
+export interface IconButtonProps extends Omit<
   TouchableProps,
   'children' | 'onPress' | 'disabled'
-> & {
+> {
   icon: IconName;
   /** The accessible name. */
   label: string;
@@ -32,7 +32,7 @@ export type IconButtonProps = Omit<
   badgeCount?: number;
   disabled?: boolean;
   isPending?: boolean;
-};
+}
 
 export function IconButton({
   icon,

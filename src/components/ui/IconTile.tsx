@@ -1,7 +1,9 @@
 import { Icon, type IconName } from './Icon';
-import { Tile, type TileProps } from './Tile';
+import { Tile, type TileAppearanceProps } from './Tile';
 
-type IconTileProps = Partial<TileProps> & { icon: IconName };
+interface IconTileProps extends Partial<TileAppearanceProps> {
+  icon: IconName;
+}
 
 export function IconTile({
   icon,

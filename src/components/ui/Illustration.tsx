@@ -16,7 +16,10 @@ import { IconTile } from './IconTile';
 
 export type IllustrationBadge = { icon: IconName; tone: Tone };
 
-type IllustrationProps = { name: IllustrationName; badge?: IllustrationBadge };
+interface IllustrationProps {
+  name: IllustrationName;
+  badge?: IllustrationBadge;
+}
 
 /** Below this window height the picture shrinks, so that the text and actions stay in view. */
 const COMPACT_WINDOW_HEIGHT = 700;

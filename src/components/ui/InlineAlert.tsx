@@ -18,7 +18,7 @@ const DEFAULT_ICONS = {
   danger: 'alert-circle',
 } as const satisfies Record<string, IconName>;
 
-export type InlineAlertProps = {
+export interface InlineAlertProps {
   tone?: keyof typeof DEFAULT_ICONS;
   title?: string;
   message?: string;
@@ -30,7 +30,7 @@ export type InlineAlertProps = {
   /** Content of an inner panel, which has no padding of its own. */
   children?: ReactNode;
   style?: StyleProp<ViewStyle>;
-};
+}
 
 export function InlineAlert({
   tone = 'accent',

@@ -4,11 +4,11 @@ import { View } from 'react-native';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { Divider } from './Divider';
 
-type ListGroupItemProps = {
+interface ListGroupItemProps {
   isFirst: boolean;
   isLast: boolean;
   children: ReactNode;
-};
+}
 
 /** One row of a `ListGroup`, for virtualised lists, which render rows separately. */
 export function ListGroupItem({

@@ -4,8 +4,12 @@ import { radii, spacing } from '../../theme/tokens';
 import { ListGroup } from './ListGroup';
 import { PlaceholderBlock } from './LoadingPlaceholder';
 
+interface ListGroupPlaceholderProps {
+  rowCount: number;
+}
+
 /** The shape of a section header above a `ListGroup`, for use in a `LoadingPlaceholder`. */
-export function ListGroupPlaceholder({ rowCount }: { rowCount: number }) {
+export function ListGroupPlaceholder({ rowCount }: ListGroupPlaceholderProps) {
   return (
     <View>
       <View style={styles.header}>

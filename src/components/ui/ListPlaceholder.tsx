@@ -8,7 +8,7 @@ import { LoadingPlaceholder, PlaceholderBlock } from './LoadingPlaceholder';
 const LINE_WIDTHS = ['54%', '76%', '64%'] as const;
 const MIN_HEIGHT_FOR_THREE_LINES = 80;
 
-type ListPlaceholderProps = {
+interface ListPlaceholderProps {
   rowCount?: number;
   rowHeight?: number;
   /** The size of each row's avatar or thumbnail. */
@@ -16,7 +16,7 @@ type ListPlaceholderProps = {
   hasSectionHeader?: boolean;
   /** Blocks for the controls above the list. */
   children?: ReactNode;
-};
+}
 
 export function ListPlaceholder({
   rowCount = 7,

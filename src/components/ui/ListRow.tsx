@@ -8,25 +8,27 @@ import { Icon, type IconName } from './Icon';
 import { RowText, type RowTextProps } from './RowText';
 import { Touchable } from './Touchable';
 
-export type ListRowProps = AccessibilityProps &
-  Pick<
-    RowTextProps,
-    'title' | 'subtitle' | 'subtitleVariant' | 'numberOfLines'
-  > & {
-    icon?: IconName;
-    leading?: ReactNode;
-    value?: string;
-    /** Static content inside the pressable area. */
-    trailing?: ReactNode;
-    /** A small mark at the end of the row. Unlike `trailing`, it never moves below the text. */
-    indicator?: ReactNode;
-    /** A separate control beside the pressable area. */
-    action?: ReactNode;
-    onPress?: () => void;
-    hasChevron?: boolean;
-    isDestructive?: boolean;
-    disabled?: boolean;
-  };
+export interface ListRowProps
+  extends
+    AccessibilityProps,
+    Pick<
+      RowTextProps,
+      'title' | 'subtitle' | 'subtitleVariant' | 'numberOfLines'
+    > {
+  icon?: IconName;
+  leading?: ReactNode;
+  value?: string;
+  /** Static content inside the pressable area. */
+  trailing?: ReactNode;
+  /** A small mark at the end of the row. Unlike `trailing`, it never moves below the text. */
+  indicator?: ReactNode;
+  /** A separate control beside the pressable area. */
+  action?: ReactNode;
+  onPress?: () => void;
+  hasChevron?: boolean;
+  isDestructive?: boolean;
+  disabled?: boolean;
+}
 
 export function ListRow({
   title,

@@ -20,16 +20,16 @@ import { radii } from '../../theme/tokens';
 const PULSE_PERIOD_MS = 1600;
 const MIN_OPACITY = 0.5;
 
-type LoadingPlaceholderProps = {
+interface LoadingPlaceholderProps {
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
-};
+}
 
-type PlaceholderBlockProps = {
+interface PlaceholderBlockProps {
   width?: DimensionValue;
   height: DimensionValue;
   radius?: number;
-};
+}
 
 /** Pulses `children`, which are `PlaceholderBlock`s in the layout of the loaded content. */
 export function LoadingPlaceholder({

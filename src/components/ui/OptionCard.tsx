@@ -6,12 +6,12 @@ import { Card } from './Card';
 import { Icon } from './Icon';
 import { joinLabels, RowText } from './RowText';
 
-type OptionCardProps = {
+interface OptionCardProps {
   title: string;
   subtitle?: string;
   leading: ReactNode;
   onPress: () => void;
-};
+}
 
 export function OptionCard({
   title,

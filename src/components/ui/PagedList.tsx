@@ -15,7 +15,9 @@ type PagedQuery = {
   refetch: () => Promise<unknown>;
 };
 
-type PagedListProps<Item> = RefreshableListProps<Item> & { query: PagedQuery };
+interface PagedListProps<Item> extends RefreshableListProps<Item> {
+  query: PagedQuery;
+}
 
 /** A `RefreshableList` that loads the next page of an infinite query near its end. */
 export function PagedList<Item>({ query, ...listProps }: PagedListProps<Item>) {
@@ -57,7 +59,10 @@ export function PagedList<Item>({ query, ...listProps }: PagedListProps<Item>) {
   );
 }
 
-type NextPageFooterProps = { isFetching: boolean; onLoad: () => void };
+interface NextPageFooterProps {
+  isFetching: boolean;
+  onLoad: () => void;
+}
 
 function NextPageFooter({ isFetching, onLoad }: NextPageFooterProps) {
   const { t } = useTranslation();

@@ -2,13 +2,13 @@ import { View } from 'react-native';
 
 import { createThemedStyles } from '../../theme/createThemedStyles';
 
-type ProgressBarProps = {
+interface ProgressBarProps {
   /** From 0 to 1. */
   progress: number;
   /** The accessible name. */
   label: string;
   tone?: 'accent' | 'warning' | 'danger';
-};
+}
 
 export function ProgressBar({
   progress,

@@ -7,14 +7,14 @@ import { AppText } from './AppText';
 import { joinLabels } from './RowText';
 import { Touchable } from './Touchable';
 
-type PropertyRowProps = {
+interface PropertyRowProps {
   label: string;
   value: string;
   /** `stacked` gives the value the full width, for payment data. */
   layout?: 'inline' | 'stacked';
   onPress?: () => void;
   trailing?: ReactNode;
-};
+}
 
 export function PropertyRow({
   label,

@@ -14,7 +14,10 @@ const BADGES = {
   failed: { icon: 'alert', tone: 'danger' },
 } as const satisfies Record<string, IllustrationBadge>;
 
-type QueryErrorProps = { error: ApiError; onRetry: () => void };
+interface QueryErrorProps {
+  error: ApiError;
+  onRetry: () => void;
+}
 
 /** Explains why content could not be loaded. */
 export function QueryError({ error, onRetry }: QueryErrorProps) {

@@ -9,7 +9,7 @@ import { ListPlaceholder } from './ListPlaceholder';
 import { isAccessError, QueryError } from './QueryError';
 import { ScrollContent } from './ScrollContent';
 
-type QueryStateProps<Data> = {
+interface QueryStateProps<Data> {
   query: {
     data: Data | undefined;
     error: ApiError | null;
@@ -17,7 +17,7 @@ type QueryStateProps<Data> = {
   };
   placeholder?: ReactNode;
   children: (data: Data) => ReactNode;
-};
+}
 
 /** Renders the data of `query`, or its loading or error state. Cached data outlives a failed refetch. */
 export function QueryState<Data>({

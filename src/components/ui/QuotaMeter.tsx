@@ -2,12 +2,12 @@ import { View } from 'react-native';
 
 import { createThemedStyles } from '../../theme/createThemedStyles';
 
-type QuotaMeterProps = {
+interface QuotaMeterProps {
   used: number;
   total: number;
   /** The accessible name. */
   label: string;
-};
+}
 
 /** One segment per unit of `total`. The filled segments turn amber when the quota is exhausted. */
 export function QuotaMeter({ used, total, label }: QuotaMeterProps) {

@@ -6,7 +6,7 @@ import { Card } from './Card';
 import { RadioIndicator } from './RadioIndicator';
 import { joinLabels, RowText } from './RowText';
 
-type RadioCardProps = {
+interface RadioCardProps {
   title: string;
   subtitle?: string;
   /** A decoration, which is omitted at large font scales. */
@@ -14,7 +14,7 @@ type RadioCardProps = {
   isSelected: boolean;
   onPress: () => void;
   disabled?: boolean;
-};
+}
 
 export function RadioCard({
   title,

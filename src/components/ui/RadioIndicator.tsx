@@ -2,7 +2,11 @@ import { View } from 'react-native';
 
 import { createThemedStyles } from '../../theme/createThemedStyles';
 
-export function RadioIndicator({ isSelected }: { isSelected: boolean }) {
+interface RadioIndicatorProps {
+  isSelected: boolean;
+}
+
+export function RadioIndicator({ isSelected }: RadioIndicatorProps) {
   const styles = useStyles();
 
   return <View style={[styles.ring, isSelected && styles.selected]} />;

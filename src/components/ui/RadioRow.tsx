@@ -2,13 +2,13 @@ import { ListRow, type ListRowProps } from './ListRow';
 import { RadioIndicator } from './RadioIndicator';
 import { joinLabels } from './RowText';
 
-type RadioRowProps = Pick<
+interface RadioRowProps extends Pick<
   ListRowProps,
   'title' | 'subtitle' | 'icon' | 'leading' | 'disabled'
-> & {
+> {
   isSelected: boolean;
   onPress: () => void;
-};
+}
 
 export function RadioRow({ isSelected, ...rowProps }: RadioRowProps) {
   return (

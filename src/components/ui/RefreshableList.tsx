@@ -16,14 +16,14 @@ import { useRefreshControl, type RefreshHandler } from './useRefreshControl';
  */
 const FIRST_ROW_KEY = 'first-row';
 
-export type RefreshableListProps<Item> = Omit<
+export interface RefreshableListProps<Item> extends Omit<
   FlashListProps<Item>,
   'onRefresh'
-> & {
+> {
   keyExtractor: (item: Item, index: number) => string;
   onRefresh?: RefreshHandler;
   ref?: Ref<FlashListRef<Item>>;
-};
+}
 
 /** A virtualised list with the screen's padding and pull to refresh. */
 export function RefreshableList<Item>({

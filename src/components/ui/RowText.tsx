@@ -4,7 +4,7 @@ import type { TextColor } from '../../theme/themes';
 import type { FontWeight } from '../../theme/tokens';
 import { AppText } from './AppText';
 
-export type RowTextProps = {
+export interface RowTextProps {
   title: string;
   subtitle?: string;
   titleWeight?: FontWeight;
@@ -13,7 +13,7 @@ export type RowTextProps = {
   subtitleColor?: TextColor;
   numberOfLines?: number;
   style?: StyleProp<ViewStyle>;
-};
+}
 
 /** Joins the texts of a row to its accessible name. */
 export function joinLabels(...labels: (string | null | undefined)[]): string {

@@ -4,8 +4,12 @@ import { View } from 'react-native';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { ScreenLayoutContext } from './screenLayout';
 
+interface ScreenProps {
+  children: ReactNode;
+}
+
 /** The root of a screen: an `AppBar`, the content and an optional `ActionBar`. */
-export function Screen({ children }: { children: ReactNode }) {
+export function Screen({ children }: ScreenProps) {
   const styles = useStyles();
   const [actionBarHeight, setActionBarHeight] = useState(0);
   const layout = useMemo(

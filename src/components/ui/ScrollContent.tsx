@@ -4,10 +4,10 @@ import { ScrollView, type ScrollViewProps } from 'react-native';
 import { useContentStyle } from './screenLayout';
 import { useRefreshControl, type RefreshHandler } from './useRefreshControl';
 
-type ScrollContentProps = ScrollViewProps & {
+interface ScrollContentProps extends ScrollViewProps {
   onRefresh?: RefreshHandler;
   ref?: Ref<ScrollView>;
-};
+}
 
 export function ScrollContent({
   onRefresh,

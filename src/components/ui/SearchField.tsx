@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from './IconButton';
 import { TextField, type TextFieldProps } from './TextField';
 
-type SearchFieldProps = Omit<TextFieldProps, 'label'> & {
+interface SearchFieldProps extends Omit<TextFieldProps, 'label'> {
   value: string;
   onChangeText: (text: string) => void;
   /** Also the accessible name. */
   placeholder: string;
-};
+}
 
 export function SearchField(props: SearchFieldProps) {
   const { t } = useTranslation();

@@ -4,7 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme/tokens';
 import { SectionHeader, type SectionHeaderProps } from './SectionHeader';
 
-type SectionProps = SectionHeaderProps & { children: ReactNode };
+interface SectionProps extends SectionHeaderProps {
+  children: ReactNode;
+}
 
 export function Section({ children, style, ...headerProps }: SectionProps) {
   return (

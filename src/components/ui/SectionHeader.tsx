@@ -4,12 +4,12 @@ import { spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { TextLink, type LabeledAction } from './TextLink';
 
-export type SectionHeaderProps = {
+export interface SectionHeaderProps {
   title: string;
   action?: LabeledAction;
   trailingText?: string;
   style?: StyleProp<ViewStyle>;
-};
+}
 
 export function SectionHeader({
   title,

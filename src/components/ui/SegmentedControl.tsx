@@ -15,13 +15,13 @@ export type SegmentOption<Value extends string> = {
   badgeCount?: number;
 };
 
-type SegmentedControlProps<Value extends string> = {
+interface SegmentedControlProps<Value extends string> {
   /** The accessible name of the group. */
   label: string;
   options: readonly SegmentOption<Value>[];
   value: Value;
   onChange: (value: NoInfer<Value>) => void;
-};
+}
 
 export function SegmentedControl<Value extends string>({
   label,

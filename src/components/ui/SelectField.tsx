@@ -2,20 +2,20 @@ import { Keyboard, StyleSheet } from 'react-native';
 
 import { sizes, spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
-import { Field, type FieldProps } from './Field';
+import { Field, type LabeledControlProps } from './Field';
 import { FieldFrame } from './FieldFrame';
 import { Icon, type IconName } from './Icon';
 import { joinLabels } from './RowText';
 import { Touchable } from './Touchable';
 
-type SelectFieldProps = FieldProps & {
+interface SelectFieldProps extends LabeledControlProps {
   /** The display text of the current choice. */
   value: string;
   suffix?: string;
   onPress: () => void;
   leadingIcon?: IconName;
   trailingIcon?: IconName;
-};
+}
 
 export function SelectField({
   value,

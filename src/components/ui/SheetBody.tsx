@@ -3,15 +3,15 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { SheetFooterContext } from '../../context/SheetContext';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { spacing } from '../../theme/tokens';
-import { SheetFooterContext } from './sheetContexts';
 
-type SheetBodyProps = {
+interface SheetBodyProps {
   /** The height above which `children` scroll. */
   maxHeight: number;
   children: ReactNode;
-};
+}
 
 /** The scroll view of a sheet, and the footer that `SheetFooter` pins over its bottom edge. */
 export function SheetBody({ maxHeight, children }: SheetBodyProps) {

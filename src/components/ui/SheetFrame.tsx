@@ -16,29 +16,29 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useHardwareBack } from '../../hooks/useHardwareBack';
-import { createThemedStyles } from '../../theme/createThemedStyles';
-import { SheetBody } from './SheetBody';
 import {
   UnsavedChangesContext,
   useSheetHost,
   type SheetContent,
-} from './sheetContexts';
+} from '../../context/SheetContext';
+import { useToast } from '../../context/ToastContext';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useHardwareBack } from '../../hooks/useHardwareBack';
+import { createThemedStyles } from '../../theme/createThemedStyles';
+import { SheetBody } from './SheetBody';
 import { SheetHeader } from './SheetHeader';
-import { useToast } from './ToastProvider';
 
 const MAX_HEIGHT_RATIO = 0.9;
 const HANDLE_AREA_HEIGHT = 20;
 const SLIDE_ANIMATION = { duration: 250 };
 const FADE_ANIMATION = FadeIn.duration(150).reduceMotion(ReduceMotion.Never);
 
-type SheetFrameProps = SheetContent & {
+interface SheetFrameProps extends SheetContent {
   isOpen: boolean;
   isOnTop: boolean;
   /** Called when the sheet has left the screen. */
   onExited: () => void;
-};
+}
 
 /** The scrim, handle, header and body of one sheet in `SheetProvider`. */
 export function SheetFrame({

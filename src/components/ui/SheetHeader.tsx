@@ -5,11 +5,11 @@ import { spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
-type SheetHeaderProps = {
+interface SheetHeaderProps {
   title: string;
   subtitle?: string;
   onClose: () => void;
-};
+}
 
 export function SheetHeader({ title, subtitle, onClose }: SheetHeaderProps) {
   const { t } = useTranslation();

@@ -1,22 +1,26 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { DiscardSheet } from './DiscardSheet';
 import {
   SheetHostContext,
   type DiscardRequest,
   type SheetContent,
   type SheetHost,
-} from './sheetContexts';
+} from '../../context/SheetContext';
+import { DiscardSheet } from './DiscardSheet';
 import { SheetFrame } from './SheetFrame';
 
 type SheetEntry = { id: string; isOpen: boolean; content: SheetContent };
+
+interface SheetProviderProps {
+  children: ReactNode;
+}
 
 /**
  * Renders every `BottomSheet` above `children` and hides what lies behind the top one from screen
  * readers. A closed sheet keeps its last content until its exit animation ends.
  */
-export function SheetProvider({ children }: { children: ReactNode }) {
+export function SheetProvider({ children }: SheetProviderProps) {
   const [sheets, setSheets] = useState<SheetEntry[]>([]);
   const [discardRequest, setDiscardRequest] = useState<DiscardRequest | null>(
     null,

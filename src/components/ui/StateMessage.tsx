@@ -6,14 +6,14 @@ import { spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { Illustration, type IllustrationBadge } from './Illustration';
 
-type StateMessageProps = {
+interface StateMessageProps {
   illustration?: IllustrationName;
   badge?: IllustrationBadge;
   title: string;
   body?: string;
   /** Up to two buttons. */
   children?: ReactNode;
-};
+}
 
 /** An empty or error state, centred in the available height. */
 export function StateMessage({
@@ -32,13 +32,12 @@ export function StateMessage({
   );
 }
 
-export function MessageText({
-  title,
-  body,
-}: {
+interface MessageTextProps {
   title: string;
   body: ReactNode;
-}) {
+}
+
+export function MessageText({ title, body }: MessageTextProps) {
   return (
     <View style={styles.texts}>
       <AppText role="heading" variant="heading" align="center">

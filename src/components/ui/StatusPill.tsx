@@ -8,12 +8,12 @@ import { useHasLargeText } from '../../theme/useHasLargeText';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 
-export type StatusPillProps = {
+export interface StatusPillProps {
   label: string;
   tone?: Tone;
   icon?: IconName;
   isSolid?: boolean;
-};
+}
 
 export function StatusPill({
   label,

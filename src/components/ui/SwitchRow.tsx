@@ -11,13 +11,13 @@ const THUMB_SIZE = 26;
 const THUMB_TRAVEL = 20;
 const TOGGLE_DURATION_MS = 150;
 
-type SwitchRowProps = Pick<
+interface SwitchRowProps extends Pick<
   ListRowProps,
   'title' | 'subtitle' | 'icon' | 'disabled'
-> & {
+> {
   value: boolean;
   onValueChange: (value: boolean) => void;
-};
+}
 
 /** The whole row is the control, because a switch alone is smaller than a touch target. */
 export function SwitchRow({

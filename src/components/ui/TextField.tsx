@@ -3,15 +3,15 @@ import { View } from 'react-native';
 
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { BaseTextInput, type BaseTextInputProps } from './BaseTextInput';
-import { Field, type FieldProps } from './Field';
+import { Field, type LabeledControlProps } from './Field';
 import { FieldFrame } from './FieldFrame';
 import { Icon, type IconName } from './Icon';
 
-export type TextFieldProps = BaseTextInputProps &
-  FieldProps & {
-    leadingIcon?: IconName;
-    trailing?: ReactNode;
-  };
+export interface TextFieldProps
+  extends BaseTextInputProps, LabeledControlProps {
+  leadingIcon?: IconName;
+  trailing?: ReactNode;
+}
 
 export function TextField({
   label,

@@ -11,8 +11,10 @@ export type LabeledAction = {
   onPress: () => void;
 };
 
-type TextLinkProps = Omit<TouchableProps, 'children' | 'onPress'> &
-  LabeledAction & { icon?: IconName };
+interface TextLinkProps
+  extends Omit<TouchableProps, 'children' | 'onPress'>, LabeledAction {
+  icon?: IconName;
+}
 
 export function TextLink({
   label,

@@ -5,21 +5,19 @@ import { useTheme } from '../../theme/ThemeProvider';
 import type { TextColor, Tone } from '../../theme/themes';
 import { getToneAppearance } from '../../theme/toneAppearance';
 
-export type TileProps = {
+export interface TileAppearanceProps {
   tone: Tone;
   shape: 'circle' | 'square';
   size: number;
   isSolid: boolean;
-};
+}
+
+interface TileProps extends TileAppearanceProps {
+  children: (textColor: TextColor) => ReactNode;
+}
 
 /** The decorative shape behind `Avatar` and `IconTile`. */
-export function Tile({
-  tone,
-  shape,
-  size,
-  isSolid,
-  children,
-}: TileProps & { children: (textColor: TextColor) => ReactNode }) {
+export function Tile({ tone, shape, size, isSolid, children }: TileProps) {
   const theme = useTheme();
   const { containerStyle, textColor } = getToneAppearance(theme, tone, isSolid);
   const borderRadius =

@@ -1,11 +1,16 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
+import { useToast } from '../../context/ToastContext';
 import { initializeI18n } from '../../i18n/initializeI18n';
+import { ToastProvider } from '../../providers/ToastProvider';
 import { Button } from './Button';
-import { ToastProvider, useToast } from './ToastProvider';
 
-function Example({ onUndo }: { onUndo: () => void }) {
+interface ExampleProps {
+  onUndo: () => void;
+}
+
+function Example({ onUndo }: ExampleProps) {
   const { showToast } = useToast();
   return (
     <Button

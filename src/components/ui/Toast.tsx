@@ -4,6 +4,7 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import type { ToastAction } from '../../context/ToastContext';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { ThemeProvider } from '../../theme/ThemeProvider';
@@ -12,31 +13,36 @@ import { useHasLargeText } from '../../theme/useHasLargeText';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Icon } from './Icon';
-import type { LabeledAction } from './TextLink';
 
 const VISIBLE_DURATION_MS = 4000;
 const TAB_BAR_HEIGHT = 56;
 
+const ICONS = {
+  success: { name: 'checkmark-circle', color: 'success' },
+  info: { name: 'information-circle', color: 'secondary' },
+  error: { name: 'alert-circle', color: 'danger' },
+} as const;
+
 export type ToastContent = {
+  kind: keyof typeof ICONS;
   /** A text, or an error whose translated message is shown. */
   message: unknown;
-  isError?: boolean;
-  action?: LabeledAction;
+  action?: ToastAction;
 };
 
-type ToastProps = {
+interface ToastProps {
   content: ToastContent;
   /** Defaults to the height of the tab bar. */
   bottomBarHeight?: number;
   onHide: () => void;
-};
+}
 
 export function Toast({ content, bottomBarHeight, onHide }: ToastProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const hasLargeText = useHasLargeText();
   const getErrorMessage = useErrorMessage();
-  const { message, isError, action } = content;
+  const { kind, message, action } = content;
   const text = typeof message === 'string' ? message : getErrorMessage(message);
   const bottom =
     bottomBarHeight ?? TAB_BAR_HEIGHT + Math.max(insets.bottom, spacing.sm);
@@ -65,11 +71,7 @@ export function Toast({ content, bottomBarHeight, onHide }: ToastProps) {
             role="alert"
             style={[styles.message, !hasLargeText && styles.flexible]}
           >
-            <Icon
-              name={isError ? 'alert-circle' : 'checkmark-circle'}
-              color={isError ? 'danger' : 'success'}
-              size={20}
-            />
+            <Icon {...ICONS[kind]} size={20} />
             <AppText variant="label" weight="medium" style={styles.flexible}>
               {text}
             </AppText>

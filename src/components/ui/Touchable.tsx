@@ -10,10 +10,10 @@ import {
 
 import { PRESSED_OPACITY } from '../../theme/tokens';
 
-export type TouchableProps = Omit<PressableProps, 'style'> & {
+export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
   ref?: Ref<View>;
-};
+}
 
 /** A `Pressable` with the button role and the app's pressed state. */
 export function Touchable({ style, ...pressableProps }: TouchableProps) {

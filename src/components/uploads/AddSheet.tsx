@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useActiveAccount } from '../../context/ActiveAccountContext';
-import type { PickerKind } from '../../screens/scan/useFileSelection';
+import { useActiveAccount } from '../../api/ActiveAccountContext';
+import type { RootStackParamList } from '../../navigation/types';
 import { isStarterAllowanceUsed } from '../../sync/uploadQuota';
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
@@ -27,7 +27,7 @@ export function AddSheet({ isOpen, onClose }: SheetProps) {
     navigation.navigate('Scan');
   }
 
-  function openUpload(picker: PickerKind) {
+  function openUpload(picker: RootStackParamList['Upload']['picker']) {
     onClose();
     navigation.navigate('Upload', { picker });
   }

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useActiveAccount } from '../../context/ActiveAccountContext';
+import { useActiveAccount } from '../../api/ActiveAccountContext';
 import { useOpenWebApp } from '../../hooks/useOpenWebApp';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
@@ -36,7 +36,11 @@ export function AllowanceMessage() {
   );
 }
 
-export function AllowanceButtons({ onClose }: { onClose(): void }) {
+interface AllowanceButtonsProps {
+  onClose(): void;
+}
+
+export function AllowanceButtons({ onClose }: AllowanceButtonsProps) {
   const { t } = useTranslation();
   const { permissions } = useActiveAccount();
   const openWebApp = useOpenWebApp();

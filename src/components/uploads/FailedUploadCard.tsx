@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useActiveAccount } from '../../api/ActiveAccountContext';
 import { ApiError } from '../../api/ApiError';
-import { useActiveAccount } from '../../context/ActiveAccountContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useOpenWebApp } from '../../hooks/useOpenWebApp';

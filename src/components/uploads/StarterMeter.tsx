@@ -2,12 +2,16 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useActiveAccount } from '../../context/ActiveAccountContext';
+import { useActiveAccount } from '../../api/ActiveAccountContext';
 import { spacing } from '../../theme/tokens';
 import { QuotaMeter } from '../ui/QuotaMeter';
 
+interface StarterMeterProps {
+  children: ReactNode;
+}
+
 /** The active account's starter allowance, below a row with the captions in `children`. */
-export function StarterMeter({ children }: { children: ReactNode }) {
+export function StarterMeter({ children }: StarterMeterProps) {
   const { t } = useTranslation();
   const { starterUploadsUsed, starterUploadLimit } = useActiveAccount();
   return (

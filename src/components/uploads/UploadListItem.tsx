@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useIsOnline } from '../../hooks/useIsOnline';
+import { useIsOnline } from '../../api/useIsOnline';
 import { useAppSelector } from '../../store/hooks';
 import { selectUploadPercent } from '../../store/uploadProgressSlice';
 import { AppText } from '../ui/AppText';

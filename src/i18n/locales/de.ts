@@ -1,4 +1,3 @@
-import accountErrors from './de/accountErrors.json';
 import accounts from './de/accounts.json';
 import archive from './de/archive.json';
 import auth from './de/auth.json';
@@ -6,16 +5,13 @@ import banking from './de/banking.json';
 import business from './de/business.json';
 import common from './de/common.json';
 import controls from './de/controls.json';
-import documentErrors from './de/documentErrors.json';
+import errors from './de/errors.json';
 import invoices from './de/invoices.json';
 import partners from './de/partners.json';
-import paymentErrors from './de/paymentErrors.json';
 import postbox from './de/postbox.json';
 import scan from './de/scan.json';
 import settings from './de/settings.json';
 import ui from './de/ui.json';
-import uploadErrors from './de/uploadErrors.json';
-import { mergeErrorTexts } from './mergeErrorTexts';
 
 export const de = {
   accounts,
@@ -25,16 +21,11 @@ export const de = {
   business,
   common,
   controls,
+  errors,
   invoices,
   partners,
   postbox,
   scan,
   settings,
   ui,
-  errors: mergeErrorTexts(
-    accountErrors,
-    documentErrors,
-    paymentErrors,
-    uploadErrors,
-  ),
 };

@@ -1,4 +1,3 @@
-import accountErrors from './en/accountErrors.json';
 import accounts from './en/accounts.json';
 import archive from './en/archive.json';
 import auth from './en/auth.json';
@@ -6,16 +5,13 @@ import banking from './en/banking.json';
 import business from './en/business.json';
 import common from './en/common.json';
 import controls from './en/controls.json';
-import documentErrors from './en/documentErrors.json';
+import errors from './en/errors.json';
 import invoices from './en/invoices.json';
 import partners from './en/partners.json';
-import paymentErrors from './en/paymentErrors.json';
 import postbox from './en/postbox.json';
 import scan from './en/scan.json';
 import settings from './en/settings.json';
 import ui from './en/ui.json';
-import uploadErrors from './en/uploadErrors.json';
-import { mergeErrorTexts } from './mergeErrorTexts';
 
 export const en = {
   accounts,
@@ -25,16 +21,11 @@ export const en = {
   business,
   common,
   controls,
+  errors,
   invoices,
   partners,
   postbox,
   scan,
   settings,
   ui,
-  errors: mergeErrorTexts(
-    accountErrors,
-    documentErrors,
-    paymentErrors,
-    uploadErrors,
-  ),
 };

@@ -1,4 +1,3 @@
-import accountErrors from './fr/accountErrors.json';
 import accounts from './fr/accounts.json';
 import archive from './fr/archive.json';
 import auth from './fr/auth.json';
@@ -6,16 +5,13 @@ import banking from './fr/banking.json';
 import business from './fr/business.json';
 import common from './fr/common.json';
 import controls from './fr/controls.json';
-import documentErrors from './fr/documentErrors.json';
+import errors from './fr/errors.json';
 import invoices from './fr/invoices.json';
 import partners from './fr/partners.json';
-import paymentErrors from './fr/paymentErrors.json';
 import postbox from './fr/postbox.json';
 import scan from './fr/scan.json';
 import settings from './fr/settings.json';
 import ui from './fr/ui.json';
-import uploadErrors from './fr/uploadErrors.json';
-import { mergeErrorTexts } from './mergeErrorTexts';
 
 export const fr = {
   accounts,
@@ -25,16 +21,11 @@ export const fr = {
   business,
   common,
   controls,
+  errors,
   invoices,
   partners,
   postbox,
   scan,
   settings,
   ui,
-  errors: mergeErrorTexts(
-    accountErrors,
-    documentErrors,
-    paymentErrors,
-    uploadErrors,
-  ),
 };

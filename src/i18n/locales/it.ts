@@ -1,4 +1,3 @@
-import accountErrors from './it/accountErrors.json';
 import accounts from './it/accounts.json';
 import archive from './it/archive.json';
 import auth from './it/auth.json';
@@ -6,16 +5,13 @@ import banking from './it/banking.json';
 import business from './it/business.json';
 import common from './it/common.json';
 import controls from './it/controls.json';
-import documentErrors from './it/documentErrors.json';
+import errors from './it/errors.json';
 import invoices from './it/invoices.json';
 import partners from './it/partners.json';
-import paymentErrors from './it/paymentErrors.json';
 import postbox from './it/postbox.json';
 import scan from './it/scan.json';
 import settings from './it/settings.json';
 import ui from './it/ui.json';
-import uploadErrors from './it/uploadErrors.json';
-import { mergeErrorTexts } from './mergeErrorTexts';
 
 export const it = {
   accounts,
@@ -25,16 +21,11 @@ export const it = {
   business,
   common,
   controls,
+  errors,
   invoices,
   partners,
   postbox,
   scan,
   settings,
   ui,
-  errors: mergeErrorTexts(
-    accountErrors,
-    documentErrors,
-    paymentErrors,
-    uploadErrors,
-  ),
 };

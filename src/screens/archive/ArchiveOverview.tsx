@@ -21,7 +21,9 @@ import { RecentSearches } from './RecentSearches';
 
 const MAX_VISIBLE_TAGS = 6;
 
-type SearchShortcutProps = { onSearch: (criteria: SearchCriteria) => void };
+interface SearchShortcutProps {
+  onSearch: (criteria: SearchCriteria) => void;
+}
 
 /** The Archive tab without a search: recent searches, the most used tags and the archived documents. */
 export function ArchiveOverview({ onSearch }: SearchShortcutProps) {

@@ -3,10 +3,10 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { FormDateField } from '../../components/forms/FormFields';
 import { Chip } from '../../components/ui/Chip';
 import { ChipGroup } from '../../components/ui/ChipGroup';
 import { FieldRow } from '../../components/ui/FieldRow';
-import { FormDateField } from '../../components/ui/FormFields';
 import { spacing } from '../../theme/tokens';
 import { addCalendarDays, getToday, getYear } from '../../utils/dates';
 import type { FilterFormValues } from './filterForm';

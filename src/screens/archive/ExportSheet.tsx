@@ -11,14 +11,15 @@ import { ListGroup } from '../../components/ui/ListGroup';
 import { ListRow } from '../../components/ui/ListRow';
 import { ProgressBar } from '../../components/ui/ProgressBar';
 import { useLanguage } from '../../hooks/useLanguage';
+import { formatFileSize } from '../../i18n/fileSize';
 import { spacing } from '../../theme/tokens';
-import { formatFileSize } from '../../utils/fileSize';
 import { useExport } from './useExport';
 
-export function ExportSheet({
-  criteria,
-  ...sheetProps
-}: SheetProps & { criteria: SearchCriteria }) {
+interface ExportSheetProps extends SheetProps {
+  criteria: SearchCriteria;
+}
+
+export function ExportSheet({ criteria, ...sheetProps }: ExportSheetProps) {
   const { t } = useTranslation();
 
   return (
@@ -32,13 +33,12 @@ export function ExportSheet({
   );
 }
 
-function ExportContent({
-  criteria,
-  onClose,
-}: {
+interface ExportContentProps {
   criteria: SearchCriteria;
   onClose: () => void;
-}) {
+}
+
+function ExportContent({ criteria, onClose }: ExportContentProps) {
   const { t } = useTranslation();
   const language = useLanguage();
   const { summary, progress, error, isPending, startExport, cancelExport } =

@@ -15,10 +15,10 @@ import { filterSchema, toFormValues, TYPE_CHOICES } from './filterForm';
 import { SenderFilter } from './SenderFilter';
 import { TagFilter } from './TagFilter';
 
-type FilterSheetProps = SheetProps & {
+interface FilterSheetProps extends SheetProps {
   filters: SearchFilters;
   onApply: (filters: SearchFilters) => void;
-};
+}
 
 export function FilterSheet(props: FilterSheetProps) {
   const { t } = useTranslation();

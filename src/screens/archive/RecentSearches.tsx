@@ -16,15 +16,17 @@ import { Icon } from '../../components/ui/Icon';
 import { IconButton } from '../../components/ui/IconButton';
 import { ListGroup } from '../../components/ui/ListGroup';
 import { Section } from '../../components/ui/Section';
-import { useToast } from '../../components/ui/ToastProvider';
 import { Touchable } from '../../components/ui/Touchable';
+import { useToast } from '../../context/ToastContext';
 import { sizes, spacing } from '../../theme/tokens';
 import { listActiveFilters } from './searchFilters';
 import { useFilterOptions } from './useFilterOptions';
 
 const COLLAPSED_SEARCH_COUNT = 3;
 
-type RecentSearchesProps = { onSearch: (criteria: SearchCriteria) => void };
+interface RecentSearchesProps {
+  onSearch: (criteria: SearchCriteria) => void;
+}
 
 export function RecentSearches({ onSearch }: RecentSearchesProps) {
   const { t } = useTranslation();
@@ -69,10 +71,14 @@ export function RecentSearches({ onSearch }: RecentSearchesProps) {
   );
 }
 
+interface RecentSearchRowProps extends RecentSearchesProps {
+  search: RecentSearch;
+}
+
 function RecentSearchRow({
   search: { id, query, filters },
   onSearch,
-}: RecentSearchesProps & { search: RecentSearch }) {
+}: RecentSearchRowProps) {
   const { t } = useTranslation();
   const { showErrorToast } = useToast();
   const deleteSearch = useDeleteRecentSearch();

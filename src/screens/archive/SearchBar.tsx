@@ -9,14 +9,14 @@ import { SearchField } from '../../components/ui/SearchField';
 import { sizes, spacing } from '../../theme/tokens';
 import type { ActiveFilter } from './searchFilters';
 
-type SearchBarProps = {
+interface SearchBarProps {
   query: string;
   activeFilters: ActiveFilter[];
   onQueryChange: (query: string) => void;
   onFiltersChange: (filters: SearchFilters) => void;
   onOpenFilters: () => void;
   onSubmit: () => void;
-};
+}
 
 export function SearchBar({
   query,

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useSearch, type SearchCriteria } from '../../api/search';
+import { useIsOnline } from '../../api/useIsOnline';
 import { DocumentCard } from '../../components/documents/DocumentCard';
 import { DocumentListPlaceholder } from '../../components/documents/DocumentListPlaceholder';
 import { useOpenDocument } from '../../components/documents/useOpenDocument';
@@ -14,18 +15,17 @@ import { SectionHeader } from '../../components/ui/SectionHeader';
 import { StateMessage } from '../../components/ui/StateMessage';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useDisclosure } from '../../hooks/useDisclosure';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { spacing } from '../../theme/tokens';
 import { ExportSheet } from './ExportSheet';
 
 const TYPING_DEBOUNCE_MS = 200;
 
-type SearchResultsProps = {
+interface SearchResultsProps {
   criteria: SearchCriteria;
   /** Called when the user opens or exports a result. */
   onResultUsed: () => void;
   onReset: () => void;
-};
+}
 
 export function SearchResults({
   criteria,
@@ -108,7 +108,10 @@ export function SearchResults({
   );
 }
 
-type NoResultsProps = { reason: 'offline' | 'noMatches'; onReset: () => void };
+interface NoResultsProps {
+  reason: 'offline' | 'noMatches';
+  onReset: () => void;
+}
 
 function NoResults({ reason, onReset }: NoResultsProps) {
   const { t } = useTranslation();

@@ -13,10 +13,10 @@ import { spacing } from '../../theme/tokens';
 /** Selected tags are shown in addition. */
 const MAX_VISIBLE_TAGS = 6;
 
-type TagFilterProps = {
+interface TagFilterProps {
   selectedIds: string[];
   onChange: (tagIds: string[]) => void;
-};
+}
 
 export function TagFilter({ selectedIds, onChange }: TagFilterProps) {
   const { t } = useTranslation();

@@ -10,7 +10,7 @@ import {
   type Tag,
 } from '../../api/tags';
 import { MAX_TAG_NAME_LENGTH } from '../../components/documents/inputLimits';
-import { NameSheet } from '../../components/documents/NameSheet';
+import { NameSheet } from '../../components/forms/NameSheet';
 import { AppBar } from '../../components/ui/AppBar';
 import { Button } from '../../components/ui/Button';
 import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
@@ -107,13 +107,12 @@ export function TagsScreen() {
   );
 }
 
-function TagRow({
-  tag,
-  onOpenSheet,
-}: {
+interface TagRowProps {
   tag: Tag;
   onOpenSheet: (sheet: OpenSheet) => void;
-}) {
+}
+
+function TagRow({ tag, onOpenSheet }: TagRowProps) {
   const { t } = useTranslation();
 
   return (
@@ -139,7 +138,12 @@ function TagRow({
   );
 }
 
-function DeleteTagSheet({ tag, onClose }: { tag: Tag; onClose: () => void }) {
+interface DeleteTagSheetProps {
+  tag: Tag;
+  onClose: () => void;
+}
+
+function DeleteTagSheet({ tag, onClose }: DeleteTagSheetProps) {
   const { t } = useTranslation();
   const deleteTag = useDeleteTag();
   const handleDeleted = useSheetCompletion(onClose, t('archive.tags.deleted'));

@@ -59,10 +59,10 @@ export function TrashScreen() {
   );
 }
 
-type TrashRowProps = {
+interface TrashRowProps {
   document: DocumentSummary;
   onRestore: (document: DocumentSummary) => void;
-};
+}
 
 const TrashRow = memo(TrashRowContent);
 

@@ -17,8 +17,12 @@ import { useIsNarrowLayout } from '../../theme/useIsNarrowLayout';
 
 const AVATAR_SIZE = 48;
 
+interface AccountSectionsProps {
+  accounts: Account[];
+}
+
 /** The private and the business section of the Account Picker. */
-export function AccountSections({ accounts }: { accounts: Account[] }) {
+export function AccountSections({ accounts }: AccountSectionsProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const privateAccount = accounts.find(({ type }) => type === 'private');
@@ -49,7 +53,11 @@ export function AccountSections({ accounts }: { accounts: Account[] }) {
   );
 }
 
-function AccountCard({ account }: { account: Account }) {
+interface AccountCardProps {
+  account: Account;
+}
+
+function AccountCard({ account }: AccountCardProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const isNarrow = useIsNarrowLayout();
@@ -66,13 +74,12 @@ function AccountCard({ account }: { account: Account }) {
   );
 }
 
-function NewAccountCard({
-  label,
-  onPress,
-}: {
+interface NewAccountCardProps {
   label: string;
   onPress: () => void;
-}) {
+}
+
+function NewAccountCard({ label, onPress }: NewAccountCardProps) {
   const isNarrow = useIsNarrowLayout();
 
   return (

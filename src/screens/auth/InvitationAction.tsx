@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type Invitation, useAcceptInvitation } from '../../api/invitations';
 import { useProfile } from '../../api/profile';
-import { allowEmailWrapping } from '../../components/accounts/accountTexts';
 import { SignOutButton } from '../../components/accounts/SignOutButton';
 import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
@@ -14,6 +13,7 @@ import { accountSelected } from '../../store/activeAccountSlice';
 import { useAppDispatch } from '../../store/hooks';
 import { linkHandled } from '../../store/pendingLinkSlice';
 import { useIsNarrowLayout } from '../../theme/useIsNarrowLayout';
+import { allowEmailWrapping } from '../../utils/emailWrapping';
 import { NewLoginForm } from './NewLoginForm';
 
 interface InvitationActionProps {
@@ -83,7 +83,12 @@ function SignedInAction({ token, invitation }: InvitationActionProps) {
   );
 }
 
-function ActionCard({ text, children }: { text: string; children: ReactNode }) {
+interface ActionCardProps {
+  text: string;
+  children: ReactNode;
+}
+
+function ActionCard({ text, children }: ActionCardProps) {
   const isNarrow = useIsNarrowLayout();
 
   return (

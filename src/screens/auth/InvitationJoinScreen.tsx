@@ -2,9 +2,9 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { type Invitation, useInvitation } from '../../api/invitations';
-import { FormIntro } from '../../components/accounts/FormIntro';
-import { FormPlaceholder } from '../../components/accounts/FormPlaceholder';
-import { useIntroMarkSize } from '../../components/accounts/IntroIcon';
+import { FormIntro } from '../../components/forms/FormIntro';
+import { FormPlaceholder } from '../../components/forms/FormPlaceholder';
+import { useIntroMarkSize } from '../../components/forms/IntroIcon';
 import { AppBar } from '../../components/ui/AppBar';
 import { Avatar } from '../../components/ui/Avatar';
 import { Button } from '../../components/ui/Button';
@@ -88,7 +88,11 @@ export function InvitationJoinScreen({
   );
 }
 
-function InvitationIntro({ invitation }: { invitation: Invitation }) {
+interface InvitationIntroProps {
+  invitation: Invitation;
+}
+
+function InvitationIntro({ invitation }: InvitationIntroProps) {
   const { t } = useTranslation();
   const markSize = useIntroMarkSize();
 

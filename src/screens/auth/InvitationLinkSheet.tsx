@@ -2,10 +2,10 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { createSubmitKeyProps } from '../../components/accounts/inputProps';
+import { FormTextField } from '../../components/forms/FormFields';
+import { createSubmitKeyProps } from '../../components/forms/inputProps';
 import { BottomSheet, type SheetProps } from '../../components/ui/BottomSheet';
 import { Button } from '../../components/ui/Button';
-import { FormTextField } from '../../components/ui/FormFields';
 import { createValidationMessage } from '../../i18n/validationMessage';
 import { useAppDispatch } from '../../store/hooks';
 import { linkReceived } from '../../store/pendingLinkSlice';
@@ -39,7 +39,11 @@ export function InvitationLinkSheet({ isOpen, onClose }: SheetProps) {
   );
 }
 
-function InvitationLinkForm({ onClose }: { onClose: () => void }) {
+interface InvitationLinkFormProps {
+  onClose: () => void;
+}
+
+function InvitationLinkForm({ onClose }: InvitationLinkFormProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const form = useForm({

@@ -6,16 +6,16 @@ import { useJoinWithNewLogin } from '../../api/invitations';
 import {
   nameSchema,
   newPasswordSchema,
-} from '../../components/accounts/fieldSchemas';
+} from '../../components/forms/fieldSchemas';
 import {
   createNextKeyProps,
   createSubmitKeyProps,
-} from '../../components/accounts/inputProps';
+} from '../../components/forms/inputProps';
 import {
   FullNameField,
   NewPasswordField,
-} from '../../components/accounts/LoginFields';
-import { SubmitButton } from '../../components/accounts/SubmitButton';
+} from '../../components/forms/LoginFields';
+import { SubmitButton } from '../../components/forms/SubmitButton';
 import { Card } from '../../components/ui/Card';
 import { useSession } from '../../context/SessionContext';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
@@ -25,8 +25,12 @@ import { linkHandled } from '../../store/pendingLinkSlice';
 
 const formSchema = z.object({ name: nameSchema, password: newPasswordSchema });
 
+interface NewLoginFormProps {
+  token: string;
+}
+
 /** The invitee's short registration, which ends in the postbox of the inviting account. */
-export function NewLoginForm({ token }: { token: string }) {
+export function NewLoginForm({ token }: NewLoginFormProps) {
   const { t } = useTranslation();
   const language = useLanguage();
   const dispatch = useAppDispatch();

@@ -6,16 +6,16 @@ import { useConfirmPasswordReset } from '../../api/auth';
 import {
   codeSchema,
   newPasswordSchema,
-} from '../../components/accounts/fieldSchemas';
-import { FormIntro } from '../../components/accounts/FormIntro';
-import { createSubmitKeyProps } from '../../components/accounts/inputProps';
-import { IntroIcon } from '../../components/accounts/IntroIcon';
-import { NewPasswordField } from '../../components/accounts/LoginFields';
-import { SubmitButton } from '../../components/accounts/SubmitButton';
+} from '../../components/forms/fieldSchemas';
+import { FormCodeField } from '../../components/forms/FormFields';
+import { FormIntro } from '../../components/forms/FormIntro';
+import { createSubmitKeyProps } from '../../components/forms/inputProps';
+import { IntroIcon } from '../../components/forms/IntroIcon';
+import { NewPasswordField } from '../../components/forms/LoginFields';
+import { SubmitButton } from '../../components/forms/SubmitButton';
 import { AppBar } from '../../components/ui/AppBar';
 import { Card } from '../../components/ui/Card';
 import { FormContent } from '../../components/ui/FormContent';
-import { FormCodeField } from '../../components/ui/FormFields';
 import { Screen } from '../../components/ui/Screen';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
 import type { RootScreenProps } from '../../navigation/types';

@@ -3,6 +3,7 @@ import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useRegister } from '../../api/auth';
+import { PersonalDetailFields } from '../../components/accounts/PersonalDetailFields';
 import {
   addressSchema,
   birthDateSchema,
@@ -10,18 +11,17 @@ import {
   EMPTY_ADDRESS,
   nameSchema,
   newPasswordSchema,
-} from '../../components/accounts/fieldSchemas';
+} from '../../components/forms/fieldSchemas';
 import {
   createNextKeyProps,
   createSubmitKeyProps,
-} from '../../components/accounts/inputProps';
+} from '../../components/forms/inputProps';
 import {
   EmailField,
   FullNameField,
   NewPasswordField,
-} from '../../components/accounts/LoginFields';
-import { PersonalDetailFields } from '../../components/accounts/PersonalDetailFields';
-import { SubmitBar } from '../../components/accounts/SubmitBar';
+} from '../../components/forms/LoginFields';
+import { SubmitBar } from '../../components/forms/SubmitBar';
 import { AppBar } from '../../components/ui/AppBar';
 import { FormContent } from '../../components/ui/FormContent';
 import { Screen } from '../../components/ui/Screen';

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { type Challenge, useResendCode } from '../../api/auth';
 import { AppText } from '../../components/ui/AppText';
 import { TextLink } from '../../components/ui/TextLink';
-import { useToast } from '../../components/ui/ToastProvider';
+import { useToast } from '../../context/ToastContext';
 import { useCountdown } from '../../hooks/useCountdown';
 
 function formatMinutesAndSeconds(totalSeconds: number): string {
@@ -10,8 +10,12 @@ function formatMinutesAndSeconds(totalSeconds: number): string {
   return `${Math.floor(totalSeconds / 60)}:${seconds}`;
 }
 
+interface ResendCodeLinkProps {
+  challenge: Challenge;
+}
+
 /** Counts down the server's resend delay, then offers a new code. */
-export function ResendCodeLink({ challenge }: { challenge: Challenge }) {
+export function ResendCodeLink({ challenge }: ResendCodeLinkProps) {
   const { t } = useTranslation();
   const { showToast, showErrorToast } = useToast();
   const resend = useResendCode();

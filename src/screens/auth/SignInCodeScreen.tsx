@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { useConfirmCode } from '../../api/auth';
-import { CodeForm } from '../../components/accounts/CodeForm';
-import { FormIntro } from '../../components/accounts/FormIntro';
-import { IntroIcon } from '../../components/accounts/IntroIcon';
+import { CodeForm } from '../../components/forms/CodeForm';
+import { FormIntro } from '../../components/forms/FormIntro';
+import { IntroIcon } from '../../components/forms/IntroIcon';
 import { AppBar } from '../../components/ui/AppBar';
 import { FormContent } from '../../components/ui/FormContent';
 import { Screen } from '../../components/ui/Screen';

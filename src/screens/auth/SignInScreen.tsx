@@ -8,20 +8,20 @@ import { Logo } from '../../assets/Logo';
 import {
   currentPasswordSchema,
   emailSchema,
-} from '../../components/accounts/fieldSchemas';
-import { FormIntro } from '../../components/accounts/FormIntro';
+} from '../../components/forms/fieldSchemas';
+import { FormPasswordField } from '../../components/forms/FormFields';
+import { FormIntro } from '../../components/forms/FormIntro';
 import {
   createNextKeyProps,
   createSubmitKeyProps,
-} from '../../components/accounts/inputProps';
-import { useIntroMarkSize } from '../../components/accounts/IntroIcon';
-import { EmailField } from '../../components/accounts/LoginFields';
-import { SubmitButton } from '../../components/accounts/SubmitButton';
+} from '../../components/forms/inputProps';
+import { useIntroMarkSize } from '../../components/forms/IntroIcon';
+import { EmailField } from '../../components/forms/LoginFields';
+import { SubmitButton } from '../../components/forms/SubmitButton';
 import { AppBar } from '../../components/ui/AppBar';
 import { AppText } from '../../components/ui/AppText';
 import { Card } from '../../components/ui/Card';
 import { FormContent } from '../../components/ui/FormContent';
-import { FormPasswordField } from '../../components/ui/FormFields';
 import { Screen } from '../../components/ui/Screen';
 import { TextLink } from '../../components/ui/TextLink';
 import { useDisclosure } from '../../hooks/useDisclosure';

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useActiveAccount } from '../../api/ActiveAccountContext';
 import {
   useBanks,
   useStartBankConsent,
@@ -26,8 +27,7 @@ import { ScrollContent } from '../../components/ui/ScrollContent';
 import { SearchField } from '../../components/ui/SearchField';
 import { Section } from '../../components/ui/Section';
 import { StateMessage } from '../../components/ui/StateMessage';
-import { useToast } from '../../components/ui/ToastProvider';
-import { useActiveAccount } from '../../context/ActiveAccountContext';
+import { useToast } from '../../context/ToastContext';
 import { useFuzzySearch } from '../../hooks/useFuzzySearch';
 import { radii, sizes } from '../../theme/tokens';
 
@@ -54,7 +54,11 @@ export function AddBankScreen() {
   );
 }
 
-function BankPicker({ banks }: { banks: Bank[] }) {
+interface BankPickerProps {
+  banks: Bank[];
+}
+
+function BankPicker({ banks }: BankPickerProps) {
   const { t } = useTranslation();
   const { showErrorToast } = useToast();
   const consent = useStartBankConsent();

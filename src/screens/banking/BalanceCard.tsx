@@ -1,18 +1,22 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useActiveAccount } from '../../api/ActiveAccountContext';
 import { Logo } from '../../assets/Logo';
 import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
 import { FittedText } from '../../components/ui/FittedText';
-import { useActiveAccount } from '../../context/ActiveAccountContext';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { maxFontScales } from '../../theme/tokens';
 import { formatMoney } from '../../utils/money';
 
 const LOGO_SIZE = 30;
 
-export function BalanceCard({ onTopUp }: { onTopUp: () => void }) {
+interface BalanceCardProps {
+  onTopUp: () => void;
+}
+
+export function BalanceCard({ onTopUp }: BalanceCardProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { balanceChf } = useActiveAccount();

@@ -19,7 +19,11 @@ import { useHasLargeText } from '../../theme/useHasLargeText';
 import { formatDate } from '../../utils/dates';
 import { RemoveBankAccountSheet } from './RemoveBankAccountSheet';
 
-export function BankAccountCard({ bankAccount }: { bankAccount: BankAccount }) {
+interface BankAccountCardProps {
+  bankAccount: BankAccount;
+}
+
+export function BankAccountCard({ bankAccount }: BankAccountCardProps) {
   const { t } = useTranslation();
   const hasLargeText = useHasLargeText();
   const canManageBanks = useCanManageBanks();

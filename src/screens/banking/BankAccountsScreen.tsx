@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { useActiveAccount } from '../../api/ActiveAccountContext';
 import { useBankAccounts } from '../../api/bankAccounts';
 import { useCanManageBanks } from '../../components/invoices/useCanManageBanks';
 import { ActionBar } from '../../components/ui/ActionBar';
@@ -10,13 +11,12 @@ import { Footnote } from '../../components/ui/Footnote';
 import { IconTile } from '../../components/ui/IconTile';
 import { InlineAlert } from '../../components/ui/InlineAlert';
 import { ListGroup } from '../../components/ui/ListGroup';
+import { ListPlaceholder } from '../../components/ui/ListPlaceholder';
 import { ListRow } from '../../components/ui/ListRow';
 import { QueryState } from '../../components/ui/QueryState';
 import { Screen } from '../../components/ui/Screen';
 import { ScrollContent } from '../../components/ui/ScrollContent';
 import { StateMessage } from '../../components/ui/StateMessage';
-import { ListPlaceholder } from '../../components/ui/ListPlaceholder';
-import { useActiveAccount } from '../../context/ActiveAccountContext';
 import { useHasLargeText } from '../../theme/useHasLargeText';
 import { formatMoney } from '../../utils/money';
 import { BankAccountCard } from './BankAccountCard';

@@ -4,18 +4,18 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
 import { useCompleteBankConsent } from '../../api/bankAccounts';
+import { isRetryable } from '../../api/retryableErrors';
 import type { Schemas } from '../../api/types';
 import { AppBar } from '../../components/ui/AppBar';
 import { Button } from '../../components/ui/Button';
 import { Screen } from '../../components/ui/Screen';
 import { ScrollContent } from '../../components/ui/ScrollContent';
 import { StateMessage } from '../../components/ui/StateMessage';
-import { useToast } from '../../components/ui/ToastProvider';
-import { useActiveAccountId } from '../../context/ActiveAccountContext';
+import { useActiveAccountId } from '../../context/ActiveAccountIdContext';
+import { useToast } from '../../context/ToastContext';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import type { RootScreenProps } from '../../navigation/types';
 import { useTheme } from '../../theme/ThemeProvider';
-import { isRetryable } from '../../api/retryableErrors';
 
 /** Returns to the screen that needed the bank. After a cold start there is none. */
 function createReturnAction({ routes }: NavigationState) {

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
 import { useRemoveBankAccount, type BankAccount } from '../../api/bankAccounts';
-import { MutationSheet } from '../../components/accounts/MutationSheet';
+import { MutationSheet } from '../../components/ui/MutationSheet';
 
-type RemoveBankAccountSheetProps = {
+interface RemoveBankAccountSheetProps {
   bankAccount: BankAccount;
   onClose: () => void;
-};
+}
 
 export function RemoveBankAccountSheet({
   bankAccount,

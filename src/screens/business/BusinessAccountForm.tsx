@@ -3,19 +3,19 @@ import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useCreateBusinessAccount } from '../../api/accounts';
-import { AddressFields } from '../../components/accounts/AddressFields';
+import { AddressFields } from '../../components/forms/AddressFields';
 import {
   addressSchema,
   EMPTY_ADDRESS,
   nameSchema,
-} from '../../components/accounts/fieldSchemas';
+} from '../../components/forms/fieldSchemas';
+import { FormTextField } from '../../components/forms/FormFields';
 import {
   createNextKeyProps,
   createSubmitKeyProps,
-} from '../../components/accounts/inputProps';
-import { SubmitBar } from '../../components/accounts/SubmitBar';
+} from '../../components/forms/inputProps';
+import { SubmitBar } from '../../components/forms/SubmitBar';
 import { FormContent } from '../../components/ui/FormContent';
-import { FormTextField } from '../../components/ui/FormFields';
 import { InlineAlert } from '../../components/ui/InlineAlert';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFormSubmission } from '../../hooks/useFormSubmission';

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useActiveAccount } from '../../api/ActiveAccountContext';
 import { useInvalidateAfterEvent } from '../../api/invalidation';
 import { useMembers } from '../../api/members';
 import { AccountAvatar } from '../../components/accounts/AccountAvatar';
@@ -23,7 +24,6 @@ import { QueryState } from '../../components/ui/QueryState';
 import { Screen } from '../../components/ui/Screen';
 import { ScrollContent } from '../../components/ui/ScrollContent';
 import { Section } from '../../components/ui/Section';
-import { useActiveAccount } from '../../context/ActiveAccountContext';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { spacing } from '../../theme/tokens';
 import { BusinessBankAccounts } from './BusinessBankAccounts';

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useActiveAccount } from '../../api/ActiveAccountContext';
 import { useBankAccounts } from '../../api/bankAccounts';
-import { RetryAlert } from '../../components/accounts/RetryAlert';
 import { BankAccountRow } from '../../components/invoices/BankAccountRow';
 import { ListGroup } from '../../components/ui/ListGroup';
 import { ListRow } from '../../components/ui/ListRow';
 import { PlaceholderBlock } from '../../components/ui/LoadingPlaceholder';
+import { RetryAlert } from '../../components/ui/RetryAlert';
 import { Section } from '../../components/ui/Section';
-import { useActiveAccount } from '../../context/ActiveAccountContext';
 import { radii } from '../../theme/tokens';
 
 export function BusinessBankAccounts() {

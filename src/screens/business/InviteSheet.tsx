@@ -4,9 +4,9 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useInviteMember } from '../../api/members';
-import { emailSchema } from '../../components/accounts/fieldSchemas';
-import { EmailField } from '../../components/accounts/LoginFields';
-import { SubmitButton } from '../../components/accounts/SubmitButton';
+import { emailSchema } from '../../components/forms/fieldSchemas';
+import { EmailField } from '../../components/forms/LoginFields';
+import { SubmitButton } from '../../components/forms/SubmitButton';
 import { BottomSheet, type SheetProps } from '../../components/ui/BottomSheet';
 import { SheetFooter } from '../../components/ui/SheetFooter';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
@@ -31,7 +31,11 @@ export function InviteSheet({ isOpen, onClose }: SheetProps) {
   );
 }
 
-function InviteForm({ onClose }: { onClose: () => void }) {
+interface InviteFormProps {
+  onClose: () => void;
+}
+
+function InviteForm({ onClose }: InviteFormProps) {
   const { t } = useTranslation();
   const invitation = useInviteMember();
   const completeSheet = useSheetCompletion(onClose, t('business.invite.sent'));

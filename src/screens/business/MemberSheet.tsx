@@ -5,7 +5,6 @@ import {
   useResendInvitation,
   useUpdateMember,
 } from '../../api/members';
-import { allowEmailWrapping } from '../../components/accounts/accountTexts';
 import { BottomSheet } from '../../components/ui/BottomSheet';
 import { Button } from '../../components/ui/Button';
 import { ErrorAlert } from '../../components/ui/ErrorAlert';
@@ -13,6 +12,7 @@ import { SheetFooter } from '../../components/ui/SheetFooter';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useSheetCompletion } from '../../hooks/useSheetCompletion';
 import { useSheetDiscardGuard } from '../../hooks/useSheetDiscardGuard';
+import { allowEmailWrapping } from '../../utils/emailWrapping';
 import { RevokeSheet } from './RevokeSheet';
 import { type MemberRights, RightsFields } from './RightsFields';
 
@@ -44,11 +44,11 @@ export function MemberSheet({ member, onClose }: MemberSheetProps) {
   );
 }
 
-function MemberActions({
-  member,
-  onClose,
-  onRevoke,
-}: MemberSheetProps & { onRevoke: () => void }) {
+interface MemberActionsProps extends MemberSheetProps {
+  onRevoke: () => void;
+}
+
+function MemberActions({ member, onClose, onRevoke }: MemberActionsProps) {
   const { t } = useTranslation();
   const update = useUpdateMember(member.id);
   const resend = useResendInvitation(member.id);

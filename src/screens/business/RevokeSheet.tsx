@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { type Member, useRevokeMember } from '../../api/members';
-import { allowEmailWrapping } from '../../components/accounts/accountTexts';
-import { MutationSheet } from '../../components/accounts/MutationSheet';
+import { MutationSheet } from '../../components/ui/MutationSheet';
+import { allowEmailWrapping } from '../../utils/emailWrapping';
 
 interface RevokeSheetProps {
   member: Member;

@@ -7,7 +7,7 @@ import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
 import { IconButton } from '../../components/ui/IconButton';
 import { QueryState } from '../../components/ui/QueryState';
 import { Screen } from '../../components/ui/Screen';
-import { useToast } from '../../components/ui/ToastProvider';
+import { useToast } from '../../context/ToastContext';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import type { RootScreenProps } from '../../navigation/types';
 import { PartnerDocuments } from './PartnerDocuments';
@@ -39,13 +39,12 @@ export function PartnerDetailScreen({
   );
 }
 
-function PartnerActions({
-  partner,
-  onDeleted,
-}: {
+interface PartnerActionsProps {
   partner: Partner;
   onDeleted: () => void;
-}) {
+}
+
+function PartnerActions({ partner, onDeleted }: PartnerActionsProps) {
   const { t } = useTranslation();
   const { showToast } = useToast();
   const formSheet = useDisclosure();

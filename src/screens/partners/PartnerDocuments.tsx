@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import type { DocumentSummary } from '../../api/documents';
 import type { Partner } from '../../api/partners';
 import { usePartnerDocuments } from '../../api/search';
-import { RetryAlert } from '../../components/accounts/RetryAlert';
 import { DocumentCard } from '../../components/documents/DocumentCard';
 import { DOCUMENT_ROW_HEIGHT } from '../../components/documents/DocumentListItem';
 import { joinDetails } from '../../components/documents/documentStatus';
@@ -16,13 +15,18 @@ import {
   PlaceholderBlock,
 } from '../../components/ui/LoadingPlaceholder';
 import { PagedList } from '../../components/ui/PagedList';
+import { RetryAlert } from '../../components/ui/RetryAlert';
 import { SectionHeader } from '../../components/ui/SectionHeader';
 import { radii, spacing } from '../../theme/tokens';
 import { formatDate } from '../../utils/dates';
 import { PartnerProfile } from './PartnerProfile';
 
+interface PartnerDocumentsProps {
+  partner: Partner;
+}
+
 /** Lists a partner's documents below the contact data, which stay visible while the list loads or fails. */
-export function PartnerDocuments({ partner }: { partner: Partner }) {
+export function PartnerDocuments({ partner }: PartnerDocumentsProps) {
   const { t } = useTranslation();
   const query = usePartnerDocuments(partner.id);
   const openDocument = useOpenDocument();
@@ -57,11 +61,11 @@ export function PartnerDocuments({ partner }: { partner: Partner }) {
   );
 }
 
-function EmptyListState({
-  query,
-}: {
+interface EmptyListStateProps {
   query: ReturnType<typeof usePartnerDocuments>;
-}) {
+}
+
+function EmptyListState({ query }: EmptyListStateProps) {
   const { t } = useTranslation();
 
   if (query.error) {

@@ -17,7 +17,10 @@ import { usePartnerSearch } from './usePartnerSearch';
 
 const KIND_FILTERS = ['all', 'company', 'person'] as const;
 
-type PartnerListProps = { partners: Partner[]; onRefresh: RefreshHandler };
+interface PartnerListProps {
+  partners: Partner[];
+  onRefresh: RefreshHandler;
+}
 
 export function PartnerList({ partners, onRefresh }: PartnerListProps) {
   const { t } = useTranslation();

@@ -13,11 +13,13 @@ import { formatIban } from '../../utils/iban';
 
 const MAX_LARGE_NAME_LENGTH = 32;
 
+interface PartnerProfileProps {
+  partner: Partner;
+}
+
 export function PartnerProfile({
   partner: { name, kind, iban, email },
-}: {
-  partner: Partner;
-}) {
+}: PartnerProfileProps) {
   const { t } = useTranslation();
 
   return (

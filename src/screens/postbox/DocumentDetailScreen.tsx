@@ -5,7 +5,7 @@ import { useDocument } from '../../api/documents';
 import { AppBar } from '../../components/ui/AppBar';
 import { QueryState } from '../../components/ui/QueryState';
 import { Screen } from '../../components/ui/Screen';
-import { useToast } from '../../components/ui/ToastProvider';
+import { useToast } from '../../context/ToastContext';
 import type { RootScreenProps } from '../../navigation/types';
 import { DetailActions } from './detail/DetailActions';
 import { DetailContent } from './detail/DetailContent';

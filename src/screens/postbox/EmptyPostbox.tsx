@@ -12,7 +12,11 @@ import { spacing } from '../../theme/tokens';
 /** Below this window height the illustration would push Scan and Upload out of view. */
 const MIN_HEIGHT_FOR_ILLUSTRATION = 640;
 
-export function EmptyPostbox({ onRefresh }: { onRefresh: RefreshHandler }) {
+interface EmptyPostboxProps {
+  onRefresh: RefreshHandler;
+}
+
+export function EmptyPostbox({ onRefresh }: EmptyPostboxProps) {
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
   const texts = {

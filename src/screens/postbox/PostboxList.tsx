@@ -18,11 +18,11 @@ import { groupByDate, type PostboxEntry } from './dateGroups';
 import { PostboxRow } from './PostboxRow';
 import type { useSelection } from './useSelection';
 
-type PostboxListProps = {
+interface PostboxListProps {
   query: ReturnType<typeof useDocuments>;
   documents: DocumentSummary[];
   selection: ReturnType<typeof useSelection>;
-};
+}
 
 export function PostboxList({ query, documents, selection }: PostboxListProps) {
   const { t } = useTranslation();

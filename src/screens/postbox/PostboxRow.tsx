@@ -6,7 +6,7 @@ import type { DocumentChange } from '../../components/documents/documentChanges'
 import { DocumentListItem } from '../../components/documents/DocumentListItem';
 import { SwipeableRow, type SwipeAction } from './SwipeableRow';
 
-type PostboxRowProps = {
+interface PostboxRowProps {
   document: DocumentSummary;
   receivedLabel: string;
   /** Undefined outside selection mode. */
@@ -14,7 +14,7 @@ type PostboxRowProps = {
   onOpen: (documentId: string) => void;
   onToggleSelection: (documentId: string) => void;
   onChange: (documents: DocumentSummary[], change: DocumentChange) => void;
-};
+}
 
 export const PostboxRow = memo(PostboxRowContent);
 

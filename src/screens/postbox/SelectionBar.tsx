@@ -23,7 +23,10 @@ const BULK_ACTIONS = [
 
 type SheetName = (typeof BULK_ACTIONS)[number]['sheet'];
 
-type SelectionBarProps = { documents: DocumentSummary[]; onClose: () => void };
+interface SelectionBarProps {
+  documents: DocumentSummary[];
+  onClose: () => void;
+}
 
 /** Replaces the postbox's app bar in selection mode. */
 export function SelectionBar({ documents, onClose }: SelectionBarProps) {

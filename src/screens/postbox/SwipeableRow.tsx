@@ -18,7 +18,7 @@ export type SwipeAction = {
   onTrigger: () => void;
 };
 
-type SwipeableRowProps = {
+interface SwipeableRowProps {
   /** Identifies the content, so that a recycled row starts closed. */
   rowId: string;
   isEnabled: boolean;
@@ -27,7 +27,7 @@ type SwipeableRowProps = {
   onPress: () => void;
   /** Receives a press handler that ignores the release of a swipe. */
   children: (onPress: () => void) => ReactNode;
-};
+}
 
 /** Reveals an action while the row is dragged and triggers it on release. */
 export function SwipeableRow({
@@ -100,11 +100,11 @@ export function SwipeableRow({
   );
 }
 
-type ActionPanelProps = {
+interface ActionPanelProps {
   action: SwipeAction;
   side: 'left' | 'right';
   isVisible: boolean;
-};
+}
 
 function ActionPanel({ action, side, isVisible }: ActionPanelProps) {
   const styles = useStyles();

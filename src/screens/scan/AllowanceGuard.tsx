@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 
+import { useActiveAccount } from '../../api/ActiveAccountContext';
 import { ActionBar } from '../../components/ui/ActionBar';
 import { AppBar } from '../../components/ui/AppBar';
 import { Screen } from '../../components/ui/Screen';
@@ -9,20 +10,18 @@ import {
   AllowanceButtons,
   AllowanceMessage,
 } from '../../components/uploads/AllowanceMessage';
-import { useActiveAccount } from '../../context/ActiveAccountContext';
 import { isStarterAllowanceUsed } from '../../sync/uploadQuota';
+
+interface AllowanceGuardProps {
+  title: string;
+  children: ReactNode;
+}
 
 /**
  * Shows the allowance message in place of `children` if the allowance was already used on
  * mount. An allowance that runs out later must not discard the pages captured so far.
  */
-export function AllowanceGuard({
-  title,
-  children,
-}: {
-  title: string;
-  children: ReactNode;
-}) {
+export function AllowanceGuard({ title, children }: AllowanceGuardProps) {
   const navigation = useNavigation();
   const isUsed = isStarterAllowanceUsed(useActiveAccount());
   const [wasUsedOnMount] = useState(isUsed);

@@ -4,14 +4,13 @@ import { useServices } from '../../context/ServicesContext';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { PHOTO_ASPECT_RATIO, type ScanPage } from './scanPages';
 
-/** A page on its side is scaled down, so that it keeps within `width`. */
-export function PageThumbnail({
-  page,
-  width,
-}: {
+interface PageThumbnailProps {
   page: ScanPage;
   width: number;
-}) {
+}
+
+/** A page on its side is scaled down, so that it keeps within `width`. */
+export function PageThumbnail({ page, width }: PageThumbnailProps) {
   const styles = useStyles();
   const { files } = useServices();
   const scale = page.rotation % 180 === 0 ? 1 : PHOTO_ASPECT_RATIO;

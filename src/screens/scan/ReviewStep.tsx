@@ -11,7 +11,7 @@ import { Button } from '../../components/ui/Button';
 import { Screen } from '../../components/ui/Screen';
 import { ScrollContent } from '../../components/ui/ScrollContent';
 import { TextField } from '../../components/ui/TextField';
-import { useToast } from '../../components/ui/ToastProvider';
+import { useToast } from '../../context/ToastContext';
 import type { FilePath } from '../../services/types';
 import { maxFontScales, spacing } from '../../theme/tokens';
 import { PageGrid } from './PageGrid';

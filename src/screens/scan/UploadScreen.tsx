@@ -43,7 +43,11 @@ export function UploadScreen({ route }: RootScreenProps<'Upload'>) {
   );
 }
 
-function FileSelection({ picker }: { picker: PickerKind }) {
+interface FileSelectionProps {
+  picker: PickerKind;
+}
+
+function FileSelection({ picker }: FileSelectionProps) {
   const { t } = useTranslation();
   const language = useLanguage();
   const navigation = useNavigation();

@@ -15,11 +15,15 @@ const CORNERS_PATH = [
   'M68 496H40a12 12 0 0 1-12-12V456',
 ].join('');
 
+interface ViewfinderProps {
+  children: ReactNode;
+}
+
 /**
  * Draws the edge frame over the camera view in `children`. That view has the shape of the photo:
  * a full-screen view would crop it, and a framed page would get a third of its pixels.
  */
-export function Viewfinder({ children }: { children: ReactNode }) {
+export function Viewfinder({ children }: ViewfinderProps) {
   const { colors } = useTheme();
   const [width, setWidth] = useState(0);
 

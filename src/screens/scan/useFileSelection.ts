@@ -4,9 +4,9 @@ import { v4 as createUuid } from 'uuid';
 import { joinDetails } from '../../components/documents/documentStatus';
 import { useServices } from '../../context/ServicesContext';
 import { useLanguage } from '../../hooks/useLanguage';
+import { formatFileSize } from '../../i18n/fileSize';
 import type { Language } from '../../i18n/languages';
 import type { PickedFile } from '../../services/types';
-import { formatFileSize } from '../../utils/fileSize';
 import {
   getRefusalReason,
   getTypeLabel,

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import type { DiscardPrompt } from '../../components/ui/sheetContexts';
-import { useToast } from '../../components/ui/ToastProvider';
+import type { DiscardPrompt } from '../../context/SheetContext';
+import { useToast } from '../../context/ToastContext';
 import { useDeviceAction } from '../../hooks/useDeviceAction';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useEnqueueUploads, type UploadDraft } from '../../sync/uploadHooks';

@@ -3,14 +3,14 @@ import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useCreatePrivateAccount } from '../../api/accounts';
+import { PersonalDetailFields } from '../../components/accounts/PersonalDetailFields';
 import {
   addressSchema,
   birthDateSchema,
   EMPTY_ADDRESS,
-} from '../../components/accounts/fieldSchemas';
-import { createSubmitKeyProps } from '../../components/accounts/inputProps';
-import { PersonalDetailFields } from '../../components/accounts/PersonalDetailFields';
-import { SubmitBar } from '../../components/accounts/SubmitBar';
+} from '../../components/forms/fieldSchemas';
+import { createSubmitKeyProps } from '../../components/forms/inputProps';
+import { SubmitBar } from '../../components/forms/SubmitBar';
 import { AppBar } from '../../components/ui/AppBar';
 import { FormContent } from '../../components/ui/FormContent';
 import { InlineAlert } from '../../components/ui/InlineAlert';

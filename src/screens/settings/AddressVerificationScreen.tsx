@@ -6,16 +6,16 @@ import {
   useVerifyAddress,
 } from '../../api/addressVerification';
 import { useProfile } from '../../api/profile';
-import { CodeForm } from '../../components/accounts/CodeForm';
-import { FormIntro } from '../../components/accounts/FormIntro';
-import { FormPlaceholder } from '../../components/accounts/FormPlaceholder';
-import { IntroIcon } from '../../components/accounts/IntroIcon';
-import { MutationSheet } from '../../components/accounts/MutationSheet';
+import { CodeForm } from '../../components/forms/CodeForm';
+import { FormIntro } from '../../components/forms/FormIntro';
+import { FormPlaceholder } from '../../components/forms/FormPlaceholder';
+import { IntroIcon } from '../../components/forms/IntroIcon';
 import { AppBar } from '../../components/ui/AppBar';
 import { Button } from '../../components/ui/Button';
 import { FormContent } from '../../components/ui/FormContent';
 import { ListGroup } from '../../components/ui/ListGroup';
 import { ListRow } from '../../components/ui/ListRow';
+import { MutationSheet } from '../../components/ui/MutationSheet';
 import { QueryState } from '../../components/ui/QueryState';
 import { Screen } from '../../components/ui/Screen';
 import { Section } from '../../components/ui/Section';
@@ -57,7 +57,11 @@ export function AddressVerificationScreen({
   );
 }
 
-function LetterCodeEntry({ letterSentAt }: { letterSentAt: string }) {
+interface LetterCodeEntryProps {
+  letterSentAt: string;
+}
+
+function LetterCodeEntry({ letterSentAt }: LetterCodeEntryProps) {
   const { t } = useTranslation();
   const verification = useVerifyAddress();
   const letterSheet = useDisclosure();
@@ -84,7 +88,11 @@ function LetterCodeEntry({ letterSentAt }: { letterSentAt: string }) {
   );
 }
 
-function NewLetterSheet({ onClose }: { onClose: () => void }) {
+interface NewLetterSheetProps {
+  onClose: () => void;
+}
+
+function NewLetterSheet({ onClose }: NewLetterSheetProps) {
   const { t } = useTranslation();
   const request = useRequestLetter();
 
@@ -102,7 +110,11 @@ function NewLetterSheet({ onClose }: { onClose: () => void }) {
   );
 }
 
-function AddressSection({ address }: { address: PostalAddress }) {
+interface AddressSectionProps {
+  address: PostalAddress;
+}
+
+function AddressSection({ address }: AddressSectionProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
 

@@ -6,18 +6,18 @@ import { useChangePassword } from '../../api/profile';
 import {
   currentPasswordSchema,
   newPasswordSchema,
-} from '../../components/accounts/fieldSchemas';
+} from '../../components/forms/fieldSchemas';
+import { FormPasswordField } from '../../components/forms/FormFields';
 import {
   createNextKeyProps,
   createSubmitKeyProps,
-} from '../../components/accounts/inputProps';
-import { NewPasswordField } from '../../components/accounts/LoginFields';
-import { SubmitBar } from '../../components/accounts/SubmitBar';
+} from '../../components/forms/inputProps';
+import { NewPasswordField } from '../../components/forms/LoginFields';
+import { SubmitBar } from '../../components/forms/SubmitBar';
 import { AppBar } from '../../components/ui/AppBar';
 import { FormContent } from '../../components/ui/FormContent';
-import { FormPasswordField } from '../../components/ui/FormFields';
 import { Screen } from '../../components/ui/Screen';
-import { useToast } from '../../components/ui/ToastProvider';
+import { useToast } from '../../context/ToastContext';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
 import type { RootScreenProps } from '../../navigation/types';

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useAccounts } from '../../api/accounts';
+import { useActiveAccount } from '../../api/ActiveAccountContext';
 import { useProfile } from '../../api/profile';
 import { DeletionSheet } from '../../components/accounts/DeletionSheet';
 import { ListGroup } from '../../components/ui/ListGroup';
 import { ListRow } from '../../components/ui/ListRow';
 import { Section } from '../../components/ui/Section';
 import { StatusPill } from '../../components/ui/StatusPill';
-import { useActiveAccount } from '../../context/ActiveAccountContext';
 import { useDisclosure } from '../../hooks/useDisclosure';
 
 export function DataSection() {

@@ -1,20 +1,20 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useActiveAccount } from '../../api/ActiveAccountContext';
 import { useProfile } from '../../api/profile';
-import { allowEmailWrapping } from '../../components/accounts/accountTexts';
 import {
   NAME_BLOCK_AVATAR_SIZE,
   NameBlock,
 } from '../../components/accounts/NameBlock';
-import { RetryAlert } from '../../components/accounts/RetryAlert';
 import { AppText } from '../../components/ui/AppText';
 import { Avatar } from '../../components/ui/Avatar';
 import { Card } from '../../components/ui/Card';
 import { CopyButton } from '../../components/ui/CopyButton';
 import { Divider } from '../../components/ui/Divider';
 import { PlaceholderBlock } from '../../components/ui/LoadingPlaceholder';
-import { useActiveAccount } from '../../context/ActiveAccountContext';
+import { RetryAlert } from '../../components/ui/RetryAlert';
 import { radii, spacing } from '../../theme/tokens';
+import { allowEmailWrapping } from '../../utils/emailWrapping';
 
 export function IdentityCard() {
   const { t } = useTranslation();

@@ -3,7 +3,7 @@ import { useUpdateProfile } from '../../api/profile';
 import { BottomSheet, type SheetProps } from '../../components/ui/BottomSheet';
 import { ListGroup } from '../../components/ui/ListGroup';
 import { RadioRow } from '../../components/ui/RadioRow';
-import { useToast } from '../../components/ui/ToastProvider';
+import { useToast } from '../../context/ToastContext';
 import { useLanguage } from '../../hooks/useLanguage';
 import { type Language, LANGUAGE_NAMES, LANGUAGES } from '../../i18n/languages';
 import { useAppDispatch } from '../../store/hooks';

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useActiveAccount } from '../../api/ActiveAccountContext';
 import { useBankAccounts } from '../../api/bankAccounts';
 import { usePartners } from '../../api/partners';
 import { useTags } from '../../api/tags';
@@ -7,7 +8,6 @@ import { ListGroup } from '../../components/ui/ListGroup';
 import { ListRow } from '../../components/ui/ListRow';
 import { Section } from '../../components/ui/Section';
 import { StatusPill } from '../../components/ui/StatusPill';
-import { useActiveAccount } from '../../context/ActiveAccountContext';
 import { useIsNarrowLayout } from '../../theme/useIsNarrowLayout';
 import { formatMoney } from '../../utils/money';
 

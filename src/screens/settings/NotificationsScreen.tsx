@@ -4,7 +4,6 @@ import {
   useProfile,
   useUpdateNotifications,
 } from '../../api/profile';
-import { allowEmailWrapping } from '../../components/accounts/accountTexts';
 import { AppBar } from '../../components/ui/AppBar';
 import { AppText } from '../../components/ui/AppText';
 import { Footnote } from '../../components/ui/Footnote';
@@ -13,8 +12,9 @@ import { QueryState } from '../../components/ui/QueryState';
 import { Screen } from '../../components/ui/Screen';
 import { ScrollContent } from '../../components/ui/ScrollContent';
 import { SwitchRow } from '../../components/ui/SwitchRow';
-import { useToast } from '../../components/ui/ToastProvider';
+import { useToast } from '../../context/ToastContext';
 import { useIsNarrowLayout } from '../../theme/useIsNarrowLayout';
+import { allowEmailWrapping } from '../../utils/emailWrapping';
 
 const NOTIFICATIONS = [
   { kind: 'newMail', icon: 'mail-unread-outline' },

@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useActiveAccount } from '../../api/ActiveAccountContext';
 import { AppText } from '../../components/ui/AppText';
 import { ListGroup } from '../../components/ui/ListGroup';
 import { ListRow } from '../../components/ui/ListRow';
 import { QuotaMeter } from '../../components/ui/QuotaMeter';
 import { Section } from '../../components/ui/Section';
-import { useActiveAccount } from '../../context/ActiveAccountContext';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useOpenWebApp } from '../../hooks/useOpenWebApp';
+import { formatFileSize } from '../../i18n/fileSize';
 import { spacing } from '../../theme/tokens';
-import { formatFileSize } from '../../utils/fileSize';
 import { RedirectingRow } from './RedirectingRow';
 
 export function PlanSection() {
@@ -52,7 +52,12 @@ export function PlanSection() {
   );
 }
 
-function StarterAllowance({ used, total }: { used: number; total: number }) {
+interface StarterAllowanceProps {
+  used: number;
+  total: number;
+}
+
+function StarterAllowance({ used, total }: StarterAllowanceProps) {
   const { t } = useTranslation();
   const remainingCount = total - used;
   const remainingText = t('settings.plan.uploadsLeft', {

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useActiveAccount } from '../../api/ActiveAccountContext';
 import { Button } from '../../components/ui/Button';
 import { ListRow, type ListRowProps } from '../../components/ui/ListRow';
 import { StatusPill } from '../../components/ui/StatusPill';
-import { useActiveAccount } from '../../context/ActiveAccountContext';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useOpenWebApp } from '../../hooks/useOpenWebApp';
 import { useIsNarrowLayout } from '../../theme/useIsNarrowLayout';

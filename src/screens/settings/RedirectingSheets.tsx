@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { useRequestRedirecting, useStopRedirecting } from '../../api/accounts';
-import { type Fact, FactList } from '../../components/accounts/FactList';
-import { MutationSheet } from '../../components/accounts/MutationSheet';
+import { useActiveAccount } from '../../api/ActiveAccountContext';
+import { type Fact, FactList } from '../../components/ui/FactList';
 import { ListGroup } from '../../components/ui/ListGroup';
+import { MutationSheet } from '../../components/ui/MutationSheet';
 import { PropertyRow } from '../../components/ui/PropertyRow';
-import { useActiveAccount } from '../../context/ActiveAccountContext';
 
 const REDIRECTING_FACTS: Fact[] = [
   {
@@ -18,7 +18,13 @@ const REDIRECTING_FACTS: Fact[] = [
   },
 ];
 
-export function RequestRedirectingSheet({ onClose }: { onClose: () => void }) {
+interface RequestRedirectingSheetProps {
+  onClose: () => void;
+}
+
+export function RequestRedirectingSheet({
+  onClose,
+}: RequestRedirectingSheetProps) {
   const { t } = useTranslation();
   const request = useRequestRedirecting();
 
@@ -38,7 +44,11 @@ export function RequestRedirectingSheet({ onClose }: { onClose: () => void }) {
   );
 }
 
-export function StopRedirectingSheet({ onClose }: { onClose: () => void }) {
+interface StopRedirectingSheetProps {
+  onClose: () => void;
+}
+
+export function StopRedirectingSheet({ onClose }: StopRedirectingSheetProps) {
   const { t } = useTranslation();
   const { redirectCode } = useActiveAccount();
   const stop = useStopRedirecting();

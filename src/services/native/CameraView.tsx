@@ -5,8 +5,8 @@ import {
   usePhotoOutput,
 } from 'react-native-vision-camera';
 
+import { useIsInForeground } from '../../api/useIsInForeground';
 import { useServices } from '../../context/ServicesContext';
-import { useIsInForeground } from '../../hooks/useIsInForeground';
 import { createTemporaryPath } from '../filePaths';
 import type { CameraViewProps } from '../types';
 import { prepareDestination } from './files';

@@ -6,10 +6,10 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
+import { DatePickerDialog } from '../../components/ui/DatePickerDialog';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useTheme } from '../../theme/ThemeProvider';
 import { toIsoDate } from '../../utils/dates';
-import { DatePickerDialog } from '../DatePickerDialog';
 import type { DatePickerProps } from '../types';
 
 const MONDAY = 1;

@@ -15,7 +15,11 @@ import { useDisclosure } from '../../../hooks/useDisclosure';
 import { useInvoiceActions } from './useInvoiceActions';
 import { useOpenOriginal } from './useOpenOriginal';
 
-export function InvoiceBarActions({ invoice }: { invoice: Invoice }) {
+interface InvoiceBarActionsProps {
+  invoice: Invoice;
+}
+
+export function InvoiceBarActions({ invoice }: InvoiceBarActionsProps) {
   const { t } = useTranslation();
   const menu = useDisclosure();
   const menuActions = useMenuActions(invoice);

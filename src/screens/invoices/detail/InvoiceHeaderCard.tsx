@@ -18,7 +18,11 @@ import { OriginalThumbnail } from './OriginalThumbnail';
 
 const THUMBNAIL_WIDTH = 68;
 
-export function InvoiceHeaderCard({ invoice }: { invoice: Invoice }) {
+interface InvoiceHeaderCardProps {
+  invoice: Invoice;
+}
+
+export function InvoiceHeaderCard({ invoice }: InvoiceHeaderCardProps) {
   const { t } = useTranslation();
   const isNarrow = useIsNarrowLayout();
   const pill =

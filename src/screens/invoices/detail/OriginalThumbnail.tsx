@@ -5,10 +5,10 @@ import { DocumentThumbnail } from '../../../components/documents/DocumentThumbna
 import { Touchable } from '../../../components/ui/Touchable';
 import { useOpenOriginal } from './useOpenOriginal';
 
-type OriginalThumbnailProps = {
+interface OriginalThumbnailProps {
   invoice: Invoice;
   width?: number;
-};
+}
 
 export function OriginalThumbnail({ invoice, width }: OriginalThumbnailProps) {
   const { t } = useTranslation();

@@ -4,8 +4,12 @@ import type { Invoice } from '../../../api/invoices';
 import { InvoiceListItem } from '../../../components/invoices/InvoiceListItem';
 import { Section } from '../../../components/ui/Section';
 
+interface SiblingInvoicesProps {
+  invoices: Invoice[];
+}
+
 /** The other payment slips of the same document. */
-export function SiblingInvoices({ invoices }: { invoices: Invoice[] }) {
+export function SiblingInvoices({ invoices }: SiblingInvoicesProps) {
   const { t } = useTranslation();
 
   if (invoices.length === 0) {

@@ -13,8 +13,12 @@ import { InvoiceStatusView } from '../status/InvoiceStatusView';
 
 type Step = 'failure' | 'payment' | InvoiceFormMode;
 
+interface UnpaidInvoiceFlowProps {
+  detail: InvoiceDetail;
+}
+
 /** Leads an open or failed invoice through its details and its payment source to the confirmation. */
-export function UnpaidInvoiceFlow({ detail }: { detail: InvoiceDetail }) {
+export function UnpaidInvoiceFlow({ detail }: UnpaidInvoiceFlowProps) {
   const { t } = useTranslation();
   const { invoice } = detail;
   const [requestedStep, setRequestedStep] = useState<Step>(() =>

@@ -7,7 +7,7 @@ import {
   useSetMarkedPaid,
 } from '../../../api/invoiceMutations';
 import type { Invoice } from '../../../api/invoices';
-import { useToast } from '../../../components/ui/ToastProvider';
+import { useToast } from '../../../context/ToastContext';
 
 /** The actions that change an invoice's status without a payment. Each reports by a toast. */
 export function useInvoiceActions({ id, documentId }: Invoice) {

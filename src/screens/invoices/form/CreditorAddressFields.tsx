@@ -7,7 +7,11 @@ import { SectionHeader } from '../../../components/ui/SectionHeader';
 import { spacing } from '../../../theme/tokens';
 import { InvoiceTextField } from './InvoiceTextField';
 
-export function CreditorAddressFields({ invoice }: { invoice: Invoice }) {
+interface CreditorAddressFieldsProps {
+  invoice: Invoice;
+}
+
+export function CreditorAddressFields({ invoice }: CreditorAddressFieldsProps) {
   const { t } = useTranslation();
 
   return (

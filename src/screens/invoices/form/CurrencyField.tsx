@@ -13,7 +13,11 @@ import { useCheckWarning } from './InvoiceTextField';
 
 const CURRENCIES: Currency[] = ['CHF', 'EUR'];
 
-export function CurrencyField({ invoice }: { invoice: Invoice }) {
+interface CurrencyFieldProps {
+  invoice: Invoice;
+}
+
+export function CurrencyField({ invoice }: CurrencyFieldProps) {
   const { t } = useTranslation();
   const { field, fieldState } = useController<InvoiceFormValues, 'currency'>({
     name: 'currency',

@@ -10,8 +10,8 @@ import { Button } from '../../../components/ui/Button';
 import { FieldRow } from '../../../components/ui/FieldRow';
 import { FormContent } from '../../../components/ui/FormContent';
 import { InlineAlert } from '../../../components/ui/InlineAlert';
-import { useSheetHost } from '../../../components/ui/sheetContexts';
-import { useToast } from '../../../components/ui/ToastProvider';
+import { useSheetHost } from '../../../context/SheetContext';
+import { useToast } from '../../../context/ToastContext';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { spacing } from '../../../theme/tokens';
 import { useIsNarrowLayout } from '../../../theme/useIsNarrowLayout';
@@ -29,12 +29,12 @@ import { useInvoiceForm } from './useInvoiceForm';
  */
 export type InvoiceFormMode = 'edit' | 'check' | 'correct';
 
-type InvoiceFormProps = {
+interface InvoiceFormProps {
   detail: InvoiceDetail;
   mode: InvoiceFormMode;
   onClose: () => void;
   onPay: (savedDetail: InvoiceDetail) => void;
-};
+}
 
 export function InvoiceForm({
   detail,

@@ -3,25 +3,25 @@ import { useTranslation } from 'react-i18next';
 import type { TextInputProps } from 'react-native';
 
 import type { Invoice } from '../../../api/invoices';
-import { createNextKeyProps } from '../../../components/accounts/inputProps';
-import { FormTextField } from '../../../components/ui/FormFields';
+import { FormTextField } from '../../../components/forms/FormFields';
+import { createNextKeyProps } from '../../../components/forms/inputProps';
 import {
   toFormValues,
   type InvoiceFieldName,
   type InvoiceFormValues,
 } from './invoiceFormValues';
 
-type InvoiceTextFieldProps = Pick<
+interface InvoiceTextFieldProps extends Pick<
   TextInputProps,
   'autoCapitalize' | 'inputMode' | 'style'
-> & {
+> {
   invoice: Invoice;
   name: InvoiceFieldName;
   /** The field that the return key focuses. */
   nextName?: InvoiceFieldName;
   hint?: string;
   formatOnBlur?: (text: string) => string;
-};
+}
 
 /** Returns the warning of a field that extraction marked as uncertain, until the user edits it. */
 export function useCheckWarning(

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { Invoice } from '../../../api/invoices';
+import { FormDateField } from '../../../components/forms/FormFields';
 import { FieldRow } from '../../../components/ui/FieldRow';
-import { FormDateField } from '../../../components/ui/FormFields';
 import { typography } from '../../../theme/tokens';
 import { useIsNarrowLayout } from '../../../theme/useIsNarrowLayout';
 import { formatIban, formatReference } from '../../../utils/iban';
@@ -13,7 +13,11 @@ import { CurrencyField } from './CurrencyField';
 import { parseMoney, type InvoiceFormValues } from './invoiceFormValues';
 import { InvoiceTextField, useCheckWarning } from './InvoiceTextField';
 
-export function PaymentFields({ invoice }: { invoice: Invoice }) {
+interface PaymentFieldsProps {
+  invoice: Invoice;
+}
+
+export function PaymentFields({ invoice }: PaymentFieldsProps) {
   const { t } = useTranslation();
   const isNarrow = useIsNarrowLayout();
   const { control, getValues } = useFormContext<InvoiceFormValues>();

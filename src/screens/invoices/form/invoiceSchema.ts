@@ -1,9 +1,9 @@
 import i18next from 'i18next';
 import { z } from 'zod';
 
+import { translateFieldError } from '../../../api/errorMessages';
 import type { InvoiceDetail } from '../../../api/invoices';
-import { requiredTextSchema } from '../../../components/documents/inputLimits';
-import { translateFieldError } from '../../../i18n/errorMessages';
+import { requiredTextSchema } from '../../../components/forms/fieldSchemas';
 import type { TranslationKey } from '../../../i18n/types';
 import { createValidationMessage } from '../../../i18n/validationMessage';
 import { isValidIban } from '../../../utils/iban';

@@ -1,11 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 
+import { translateFieldError } from '../../../api/errorMessages';
 import { setServerFieldErrors } from '../../../api/fieldErrors';
 import { useEditInvoice } from '../../../api/invoiceMutations';
 import type { InvoiceDetail } from '../../../api/invoices';
-import { useToast } from '../../../components/ui/ToastProvider';
-import { translateFieldError } from '../../../i18n/errorMessages';
+import { useToast } from '../../../context/ToastContext';
 import {
   toFormValues,
   toInvoiceEdit,

@@ -72,8 +72,12 @@ export function DueByWeekChart({
   );
 }
 
+interface AxisLabelProps {
+  text: string;
+}
+
 /** Wraps between words only. A single word shrinks to fit. */
-function AxisLabel({ text }: { text: string }) {
+function AxisLabel({ text }: AxisLabelProps) {
   const styles = useStyles();
 
   return (

@@ -12,7 +12,11 @@ const BADGES = {
   failed: { icon: 'checkmark', tone: 'success' },
 } as const;
 
-export function EmptySegmentMessage({ status }: { status: InvoiceStatus }) {
+interface EmptySegmentMessageProps {
+  status: InvoiceStatus;
+}
+
+export function EmptySegmentMessage({ status }: EmptySegmentMessageProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
 

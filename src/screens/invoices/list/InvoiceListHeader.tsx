@@ -8,11 +8,11 @@ import { InvoiceSummaryCard } from './InvoiceSummaryCard';
 
 const STATUSES: InvoiceStatus[] = ['open', 'scheduled', 'paid', 'failed'];
 
-type InvoiceListHeaderProps = {
+interface InvoiceListHeaderProps {
   summary: InvoiceSummary;
   status: InvoiceStatus;
   onStatusChange: (status: InvoiceStatus) => void;
-};
+}
 
 export function InvoiceListHeader({
   summary,

@@ -10,7 +10,11 @@ import { useIsNarrowLayout } from '../../../theme/useIsNarrowLayout';
 import { formatMoney, toCents } from '../../../utils/money';
 import { DueByWeekChart } from './DueByWeekChart';
 
-export function InvoiceSummaryCard({ summary }: { summary: InvoiceSummary }) {
+interface InvoiceSummaryCardProps {
+  summary: InvoiceSummary;
+}
+
+export function InvoiceSummaryCard({ summary }: InvoiceSummaryCardProps) {
   const { t } = useTranslation();
   const isNarrow = useIsNarrowLayout();
   const hasOverdueChf = toCents(summary.overdueChf) > 0;

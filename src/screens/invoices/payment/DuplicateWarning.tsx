@@ -16,10 +16,10 @@ import { Touchable } from '../../../components/ui/Touchable';
 import { spacing } from '../../../theme/tokens';
 import { formatDate } from '../../../utils/dates';
 
-type DuplicateWarningProps = {
+interface DuplicateWarningProps {
   invoice: Invoice;
   warning: InvoiceWarning;
-};
+}
 
 export function DuplicateWarning({ invoice, warning }: DuplicateWarningProps) {
   const { t } = useTranslation();

@@ -14,11 +14,11 @@ import {
   getToday,
 } from '../../../utils/dates';
 
-type ExecutionDateFieldProps = {
+interface ExecutionDateFieldProps {
   value: string;
   dueDate: string | null;
   onChange: (date: string) => void;
-};
+}
 
 export function ExecutionDateField({
   value,

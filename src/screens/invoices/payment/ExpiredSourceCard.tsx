@@ -14,11 +14,11 @@ import { useIsNarrowLayout } from '../../../theme/useIsNarrowLayout';
 
 const TILE_SIZE = 40;
 
-export function ExpiredSourceCard({
-  bankAccount,
-}: {
+interface ExpiredSourceCardProps {
   bankAccount: BankAccount;
-}) {
+}
+
+export function ExpiredSourceCard({ bankAccount }: ExpiredSourceCardProps) {
   const { t } = useTranslation();
   const hasLargeText = useHasLargeText();
   const isNarrow = useIsNarrowLayout();

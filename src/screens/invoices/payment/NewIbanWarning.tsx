@@ -9,10 +9,10 @@ import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { formatDate } from '../../../utils/dates';
 import { formatIban } from '../../../utils/iban';
 
-type NewIbanWarningProps = {
+interface NewIbanWarningProps {
   invoice: Invoice;
   warning: InvoiceWarning;
-};
+}
 
 export function NewIbanWarning({
   invoice,

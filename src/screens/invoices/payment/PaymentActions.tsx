@@ -10,11 +10,11 @@ import { useInvoiceActions } from '../detail/useInvoiceActions';
 import { PaymentBlockerHint } from './PaymentBlockerHint';
 import type { PaymentBlocker } from './paymentOptions';
 
-type PaymentActionsProps = {
+interface PaymentActionsProps {
   detail: InvoiceDetail;
   blocker: PaymentBlocker | null;
   onPay: () => void;
-};
+}
 
 export function PaymentActions({
   detail,

@@ -8,8 +8,12 @@ import { InlineAlert } from '../../../components/ui/InlineAlert';
 import { useDisclosure } from '../../../hooks/useDisclosure';
 import type { PaymentBlocker } from './paymentOptions';
 
+interface PaymentBlockerHintProps {
+  blocker: PaymentBlocker;
+}
+
 /** Says why Pay is disabled, and leads to the remedy. */
-export function PaymentBlockerHint({ blocker }: { blocker: PaymentBlocker }) {
+export function PaymentBlockerHint({ blocker }: PaymentBlockerHintProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const topUpSheet = useDisclosure();

@@ -24,10 +24,10 @@ import { listPaymentProperties } from '../detail/paymentProperties';
 import type { PaymentOrder } from './paymentOrder';
 import { usePaymentSubmission } from './usePaymentSubmission';
 
-type PaymentConfirmationSheetProps = {
+interface PaymentConfirmationSheetProps {
   order: PaymentOrder;
   onClose: () => void;
-};
+}
 
 export function PaymentConfirmationSheet({
   order,

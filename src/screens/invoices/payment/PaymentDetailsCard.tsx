@@ -10,10 +10,10 @@ import { radii, spacing } from '../../../theme/tokens';
 import { useIsNarrowLayout } from '../../../theme/useIsNarrowLayout';
 import { formatIban, formatReference } from '../../../utils/iban';
 
-type PaymentDetailsCardProps = {
+interface PaymentDetailsCardProps {
   invoice: Invoice;
   onEdit: () => void;
-};
+}
 
 export function PaymentDetailsCard({
   invoice,

@@ -3,9 +3,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useActiveAccount } from '../../../api/ActiveAccountContext';
 import { useBankAccounts } from '../../../api/bankAccounts';
 import type { Invoice } from '../../../api/invoices';
-import { RetryAlert } from '../../../components/accounts/RetryAlert';
 import { useCanManageBanks } from '../../../components/invoices/useCanManageBanks';
 import { IconTile } from '../../../components/ui/IconTile';
 import {
@@ -13,20 +13,20 @@ import {
   PlaceholderBlock,
 } from '../../../components/ui/LoadingPlaceholder';
 import { RadioCard } from '../../../components/ui/RadioCard';
+import { RetryAlert } from '../../../components/ui/RetryAlert';
 import { Section } from '../../../components/ui/Section';
-import { useActiveAccount } from '../../../context/ActiveAccountContext';
 import { radii } from '../../../theme/tokens';
 import { formatMoney } from '../../../utils/money';
 import { ExpiredSourceCard } from './ExpiredSourceCard';
 import { TRANSACTION_SOURCE_ID } from './paymentOptions';
 
-type PaymentSourcePickerProps = {
+interface PaymentSourcePickerProps {
   currency: Invoice['currency'];
   selectedId: string | null;
   onSelect: (sourceId: string) => void;
   /** Shows only the selected source until the user asks to change it. */
   isCollapsible: boolean;
-};
+}
 
 export function PaymentSourcePicker({
   currency,
@@ -103,11 +103,11 @@ export function PaymentSourcePicker({
   );
 }
 
-type TransactionSourceCardProps = {
+interface TransactionSourceCardProps {
   isSelected: boolean;
   disabled: boolean;
   onPress: () => void;
-};
+}
 
 function TransactionSourceCard({
   isSelected,

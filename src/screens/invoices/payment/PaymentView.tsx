@@ -16,12 +16,12 @@ import { PaymentDetailsCard } from './PaymentDetailsCard';
 import { PaymentSourcePicker } from './PaymentSourcePicker';
 import type { PaymentDraft } from './usePaymentDraft';
 
-type PaymentViewProps = {
+interface PaymentViewProps {
   detail: InvoiceDetail;
   draft: PaymentDraft;
   onEdit: () => void;
   onPay: () => void;
-};
+}
 
 export function PaymentView({
   detail,

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
+import { useActiveAccount } from '../../../api/ActiveAccountContext';
 import { useBankAccounts } from '../../../api/bankAccounts';
 import type { Invoice } from '../../../api/invoices';
-import { useActiveAccount } from '../../../context/ActiveAccountContext';
 import { resolvePaymentOptions } from './paymentOptions';
 
 export type PaymentDraft = ReturnType<typeof usePaymentDraft>;

@@ -3,13 +3,13 @@ import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ApiError } from '../../../api/ApiError';
+import { translateError } from '../../../api/errorMessages';
 import { usePayInvoice } from '../../../api/payments';
 import { isRetryable } from '../../../api/retryableErrors';
 import { getPayLabel } from '../../../components/invoices/invoiceTexts';
-import { useToast } from '../../../components/ui/ToastProvider';
 import { useServices } from '../../../context/ServicesContext';
+import { useToast } from '../../../context/ToastContext';
 import { useDeviceAction } from '../../../hooks/useDeviceAction';
-import { translateError } from '../../../i18n/errorMessages';
 import type { PaymentOrder } from './paymentOrder';
 
 type Failure = { message: string; canRetry: boolean };

@@ -3,14 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { useCancelPayment, type Payment } from '../../../api/payments';
 import type { SheetProps } from '../../../components/ui/BottomSheet';
 import { ConfirmSheet } from '../../../components/ui/ConfirmSheet';
-import { useToast } from '../../../components/ui/ToastProvider';
+import { useToast } from '../../../context/ToastContext';
 import { formatMoney } from '../../../utils/money';
+
+interface CancelPaymentSheetProps extends SheetProps {
+  payment: Payment;
+}
 
 export function CancelPaymentSheet({
   payment,
   isOpen,
   onClose,
-}: SheetProps & { payment: Payment }) {
+}: CancelPaymentSheetProps) {
   const { t } = useTranslation();
   const { showToast, showErrorToast } = useToast();
   const cancellation = useCancelPayment();

@@ -5,12 +5,12 @@ import { useBankReconnection } from '../../../components/invoices/useBankReconne
 import { useCanManageBanks } from '../../../components/invoices/useCanManageBanks';
 import { InlineAlert } from '../../../components/ui/InlineAlert';
 
-/** Explains that a scheduled or rejected payment needs a new consent. */
-export function ExpiredConsentAlert({
-  bankAccount,
-}: {
+interface ExpiredConsentAlertProps {
   bankAccount: BankAccount;
-}) {
+}
+
+/** Explains that a scheduled or rejected payment needs a new consent. */
+export function ExpiredConsentAlert({ bankAccount }: ExpiredConsentAlertProps) {
   const { t } = useTranslation();
   const canManageBanks = useCanManageBanks();
   const { reconnectBank } = useBankReconnection(bankAccount);

@@ -15,7 +15,11 @@ import { ExpiredConsentAlert } from './ExpiredConsentAlert';
 import { PaymentTimeline } from './PaymentTimeline';
 import { RejectionAlert } from './RejectionAlert';
 
-export function InvoiceStatusView({ detail }: { detail: InvoiceDetail }) {
+interface InvoiceStatusViewProps {
+  detail: InvoiceDetail;
+}
+
+export function InvoiceStatusView({ detail }: InvoiceStatusViewProps) {
   const { t } = useTranslation();
   const invalidate = useInvalidateAfterEvent();
   const { invoice, payment } = detail;

@@ -18,10 +18,10 @@ const STATE_APPEARANCES = {
   failed: { tone: 'danger', isSolid: true, titleColor: 'danger' },
 } as const;
 
-type PaymentTimelineProps = {
+interface PaymentTimelineProps {
   payment: Payment;
   canCancel: boolean;
-};
+}
 
 export function PaymentTimeline({ payment, canCancel }: PaymentTimelineProps) {
   const { t } = useTranslation();

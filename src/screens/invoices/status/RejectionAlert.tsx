@@ -4,7 +4,11 @@ import type { Payment } from '../../../api/payments';
 import { InlineAlert } from '../../../components/ui/InlineAlert';
 import { PropertyRow } from '../../../components/ui/PropertyRow';
 
-export function RejectionAlert({ payment }: { payment: Payment }) {
+interface RejectionAlertProps {
+  payment: Payment;
+}
+
+export function RejectionAlert({ payment }: RejectionAlertProps) {
   const { t } = useTranslation();
   const { sourceType, bankAccount, bankMessage } = payment;
   const messageLabel = bankAccount

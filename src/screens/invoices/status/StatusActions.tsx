@@ -7,8 +7,12 @@ import { useDisclosure } from '../../../hooks/useDisclosure';
 import { useInvoiceActions } from '../detail/useInvoiceActions';
 import { CancelPaymentSheet } from './CancelPaymentSheet';
 
+interface StatusActionsProps {
+  detail: InvoiceDetail;
+}
+
 /** The footer of a scheduled or paid invoice. */
-export function StatusActions({ detail }: { detail: InvoiceDetail }) {
+export function StatusActions({ detail }: StatusActionsProps) {
   const { t } = useTranslation();
   const { invoice, payment, canCancel } = detail;
   const { markUnpaid, isPending } = useInvoiceActions(invoice);

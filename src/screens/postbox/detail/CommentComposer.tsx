@@ -15,10 +15,10 @@ import { useErrorMessage } from '../../../hooks/useErrorMessage';
 import { sizes, spacing } from '../../../theme/tokens';
 import { useHasLargeText } from '../../../theme/useHasLargeText';
 
-type CommentComposerProps = {
+interface CommentComposerProps {
   document: DocumentDetail;
   inputRef: Ref<TextInput>;
-};
+}
 
 export function CommentComposer({ document, inputRef }: CommentComposerProps) {
   const { t } = useTranslation();

@@ -11,10 +11,10 @@ import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { formatShortTimestamp } from '../../../utils/dates';
 import { CommentComposer } from './CommentComposer';
 
-type CommentSectionProps = {
+interface CommentSectionProps {
   document: DocumentDetail;
   inputRef: Ref<TextInput>;
-};
+}
 
 export function CommentSection({ document, inputRef }: CommentSectionProps) {
   const { t } = useTranslation();
@@ -41,11 +41,11 @@ export function CommentSection({ document, inputRef }: CommentSectionProps) {
   );
 }
 
-function CommentBubble({
-  comment,
-}: {
+interface CommentBubbleProps {
   comment: DocumentDetail['comments'][number];
-}) {
+}
+
+function CommentBubble({ comment }: CommentBubbleProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const isOwnComment = comment.authorId === useUserId();

@@ -4,7 +4,10 @@ import type { DocumentDetail } from '../../../api/documents';
 import { useShareOriginal } from '../../../components/documents/useShareOriginal';
 import { IconButton } from '../../../components/ui/IconButton';
 
-type DetailActionsProps = { document: DocumentDetail; onOpenMenu?: () => void };
+interface DetailActionsProps {
+  document: DocumentDetail;
+  onOpenMenu?: () => void;
+}
 
 /** The app bar actions of a document. */
 export function DetailActions({ document, onOpenMenu }: DetailActionsProps) {

@@ -24,13 +24,13 @@ import { useMarkReadOnOpen } from './useMarkReadOnOpen';
 /** From the bottom of the preview to the bottom of the title's first line. */
 const TITLE_OFFSET = spacing.md + typography.heading.lineHeight;
 
-type DetailContentProps = {
+interface DetailContentProps {
   document: DocumentDetail;
   onOpenSheet: (sheet: DetailSheetName) => void;
   onRefresh: RefreshHandler;
   /** Reports whether the title has scrolled out of view. */
   onTitleHiddenChange: (isHidden: boolean) => void;
-};
+}
 
 export function DetailContent({
   document,

@@ -13,11 +13,11 @@ import { RowText } from '../../../components/ui/RowText';
 import { spacing } from '../../../theme/tokens';
 import { formatDate } from '../../../utils/dates';
 
-type DetailHeadingProps = {
+interface DetailHeadingProps {
   document: DocumentDetail;
   /** Undefined if the tags are read-only. */
   onEditTags: (() => void) | undefined;
-};
+}
 
 /** The title, sender and tags of a document. */
 export function DetailHeading({ document, onEditTags }: DetailHeadingProps) {

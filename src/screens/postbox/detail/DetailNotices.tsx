@@ -6,8 +6,12 @@ import { AppText } from '../../../components/ui/AppText';
 import { InlineAlert } from '../../../components/ui/InlineAlert';
 import { spacing } from '../../../theme/tokens';
 
+interface DetailNoticesProps {
+  document: DocumentDetail;
+}
+
 /** Names what is missing from a document: unread text, unread pages and skipped attachments. */
-export function DetailNotices({ document }: { document: DocumentDetail }) {
+export function DetailNotices({ document }: DetailNoticesProps) {
   const { t } = useTranslation();
   const { extractionStatus, extractedPageLimit, skippedAttachmentNames } =
     document;

@@ -9,14 +9,14 @@ import { usePartners, type Partner } from '../../../api/partners';
 import { DeleteDocumentsSheet } from '../../../components/documents/DeleteDocumentsSheet';
 import { ForwardSheet } from '../../../components/documents/ForwardSheet';
 import { MAX_TITLE_LENGTH } from '../../../components/documents/inputLimits';
-import { NameSheet } from '../../../components/documents/NameSheet';
 import { PartnerFormSheet } from '../../../components/documents/PartnerFormSheet';
 import { SenderSheet } from '../../../components/documents/SenderSheet';
 import { TagSheet } from '../../../components/documents/TagSheet';
+import { NameSheet } from '../../../components/forms/NameSheet';
 import { useDeclareInvoiceAction } from '../../../components/invoices/useDeclareInvoiceAction';
 import { ActionSheet } from '../../../components/ui/ActionSheet';
 import { Button } from '../../../components/ui/Button';
-import { useToast } from '../../../components/ui/ToastProvider';
+import { useToast } from '../../../context/ToastContext';
 
 export type DetailSheetName =
   | 'menu'
@@ -28,13 +28,13 @@ export type DetailSheetName =
   | 'newPartner'
   | 'delete';
 
-type DetailSheetsProps = {
+interface DetailSheetsProps {
   document: DocumentDetail;
   openSheet: DetailSheetName | null;
   onOpenSheet: (sheet: DetailSheetName | null) => void;
   /** Called when the document is archived or deleted. */
   onRemoved: () => void;
-};
+}
 
 export function DetailSheets({
   document,

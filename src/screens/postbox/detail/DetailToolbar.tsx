@@ -15,11 +15,11 @@ import { ToolbarButton } from './ToolbarButton';
 /** The window width, at a font scale of 1, from which the main button's label fits beside its icon. */
 const MIN_WIDTH_FOR_INLINE_LABEL = 390;
 
-type DetailToolbarProps = {
+interface DetailToolbarProps {
   document: DocumentDetail;
   onOpenSheet: (sheet: DetailSheetName) => void;
   onComment: () => void;
-};
+}
 
 export function DetailToolbar({
   document,
@@ -85,7 +85,11 @@ export function DetailToolbar({
   );
 }
 
-function RestoreBar({ document }: { document: DocumentDetail }) {
+interface RestoreBarProps {
+  document: DocumentDetail;
+}
+
+function RestoreBar({ document }: RestoreBarProps) {
   const { t } = useTranslation();
   const { restoreDocument } = useDocumentActions();
 

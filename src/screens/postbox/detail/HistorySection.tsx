@@ -30,8 +30,12 @@ const EVENT_ICONS: Record<DocumentEvent['kind'], IconName> = {
   restored: 'refresh-outline',
 };
 
+interface HistorySectionProps {
+  events: DocumentEvent[];
+}
+
 /** Shows `events`, which arrive oldest first, as a timeline with the newest on top. */
-export function HistorySection({ events }: { events: DocumentEvent[] }) {
+export function HistorySection({ events }: HistorySectionProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { isCollapsed, toggleAction } = useCollapse(

@@ -12,12 +12,12 @@ import { useCollapse } from './useCollapse';
 const COLLAPSED_LINE_COUNT = 6;
 const COLLAPSED_CHARACTER_COUNT = 280;
 
-/** The e-mail that delivered a document. */
-export function MailSection({
-  mail,
-}: {
+interface MailSectionProps {
   mail: NonNullable<DocumentDetail['mail']>;
-}) {
+}
+
+/** The e-mail that delivered a document. */
+export function MailSection({ mail }: MailSectionProps) {
   const { t } = useTranslation();
   const body = mail.body?.trim() ?? '';
   const { isCollapsed, toggleAction } = useCollapse(

@@ -7,11 +7,15 @@ const HEIGHT_RATIO = 474 / 844;
 /** The height that the bars, the title and the sender need on a small phone. */
 const RESERVED_HEIGHT = 264;
 
+interface PreviewFrameProps extends ViewProps {
+  isCompact?: boolean;
+}
+
 /** The area of the page preview. `isCompact` shrinks it to its content. */
 export function PreviewFrame({
   isCompact = false,
   ...viewProps
-}: ViewProps & { isCompact?: boolean }) {
+}: PreviewFrameProps) {
   const styles = useStyles();
   const { height } = useWindowDimensions();
   const minHeight = Math.min(

@@ -10,18 +10,18 @@ import { ListGroup } from '../../../components/ui/ListGroup';
 import { PropertyRow } from '../../../components/ui/PropertyRow';
 import { Section } from '../../../components/ui/Section';
 import { useLanguage } from '../../../hooks/useLanguage';
+import { formatFileSize } from '../../../i18n/fileSize';
 import { getExtension } from '../../../services/filePaths';
 import { formatDateTime } from '../../../utils/dates';
-import { formatFileSize } from '../../../utils/fileSize';
 import type { DetailSheetName } from './DetailSheets';
 
 const MAX_INLINE_SENDER_LENGTH = 32;
 
-type PropertySectionProps = {
+interface PropertySectionProps {
   document: DocumentDetail;
   /** Undefined if the document is read-only. */
   onOpenSheet: ((sheet: DetailSheetName) => void) | undefined;
-};
+}
 
 export function PropertySection({
   document,

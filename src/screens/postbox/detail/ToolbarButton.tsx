@@ -11,7 +11,9 @@ const LABEL_COLORS = {
   filled: 'onFill',
 } as const satisfies Record<string, TextColor>;
 
-type ToolbarButtonProps = SheetAction & { variant?: keyof typeof LABEL_COLORS };
+interface ToolbarButtonProps extends SheetAction {
+  variant?: keyof typeof LABEL_COLORS;
+}
 
 /** An icon above its label. */
 export function ToolbarButton({
