@@ -8,7 +8,7 @@ from couvert.accounts.address_verification import add_private_account
 from couvert.accounts.invitations import invite_member
 from couvert.accounts.models import Role
 from couvert.accounts.queries import list_owned_accounts, lock_account
-from couvert.accounts.registration import start_registration
+from couvert.accounts.registration import Registration, start_registration
 from couvert.api.schemas.auth import RegistrationSchema
 from couvert.auth.challenges import RESEND_DELAY
 from couvert.auth.password_changes import start_password_reset
@@ -87,7 +87,7 @@ class Scenario:
 
     def request_registration_code(self):
         registration = RegistrationSchema().load(self.get_registration_form())
-        return _read_confirmation(start_registration(registration))
+        return _read_confirmation(start_registration(Registration(**registration)))
 
     def request_sign_in_code(self):
         challenge = start_sign_in(self.user.email, accounts.PASSWORD)

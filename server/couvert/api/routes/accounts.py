@@ -8,14 +8,14 @@ from couvert.api.access import (
     require_user,
 )
 from couvert.api.blueprint import ApiBlueprint
+from couvert.api.responses.accounts import describe_account
 from couvert.api.schemas.accounts import (
     AccountListSchema,
     AccountSchema,
     NewBusinessAccount,
     NewBusinessAccountSchema,
-    describe_account,
 )
-from couvert.api.schemas.profile import PasswordConfirmationSchema
+from couvert.api.schemas.profile import PasswordConfirmation, PasswordConfirmationSchema
 from couvert.deletion import scheduling
 
 blueprint = ApiBlueprint("accounts", __name__)
@@ -63,7 +63,7 @@ def stop_redirecting() -> dict[str, object]:
 @require_membership(Permission.DELETE_ACCOUNT)
 @blueprint.arguments(PasswordConfirmationSchema)
 @blueprint.response(200, AccountSchema)
-def request_account_deletion(body: dict[str, str]) -> dict[str, object]:
+def request_account_deletion(body: PasswordConfirmation) -> dict[str, object]:
     """Delete the account in 30 days."""
     membership = get_current_membership()
     scheduling.request_account_deletion(membership.account_id, get_current_user(), body["password"])

@@ -1,17 +1,19 @@
-from uuid import UUID
-
 from couvert.accounts import registration
 from couvert.api.access import get_current_session, require_user
 from couvert.api.blueprint import ApiBlueprint
 from couvert.api.schemas.auth import (
+    ChallengeReference,
     ChallengeReferenceSchema,
     ChallengeSchema,
     CodeConfirmation,
     CodeConfirmationSchema,
+    Credentials,
     CredentialsSchema,
     PasswordResetConfirmation,
     PasswordResetConfirmationSchema,
+    PasswordResetRequest,
     PasswordResetRequestSchema,
+    RegistrationInput,
     RegistrationSchema,
     SessionSchema,
 )
@@ -26,9 +28,9 @@ blueprint = ApiBlueprint("auth", __name__)
 @limit_client_attempts
 @blueprint.arguments(RegistrationSchema)
 @blueprint.response(202, ChallengeSchema)
-def start_registration(body: registration.Registration) -> Challenge:
+def start_registration(body: RegistrationInput) -> Challenge:
     """Send the code that confirms a registration."""
-    return registration.start_registration(body)
+    return registration.start_registration(registration.Registration(**body))
 
 
 @blueprint.post("/auth/register/confirm")
@@ -44,7 +46,7 @@ def confirm_registration(body: CodeConfirmation) -> UserSession:
 @limit_client_attempts
 @blueprint.arguments(CredentialsSchema)
 @blueprint.response(202, ChallengeSchema)
-def start_sign_in(body: dict[str, str]) -> Challenge:
+def start_sign_in(body: Credentials) -> Challenge:
     """Check the password and send the sign-in code."""
     return sign_in.start_sign_in(**body)
 
@@ -62,7 +64,7 @@ def confirm_sign_in(body: CodeConfirmation) -> UserSession:
 @limit_client_attempts
 @blueprint.arguments(PasswordResetRequestSchema)
 @blueprint.response(202, ChallengeSchema)
-def start_password_reset(body: dict[str, str]) -> Challenge:
+def start_password_reset(body: PasswordResetRequest) -> Challenge:
     """Send the code that allows a new password."""
     return password_changes.start_password_reset(**body)
 
@@ -80,7 +82,7 @@ def confirm_password_reset(body: PasswordResetConfirmation) -> UserSession:
 @limit_client_attempts
 @blueprint.arguments(ChallengeReferenceSchema)
 @blueprint.response(202, ChallengeSchema)
-def resend_code(body: dict[str, UUID]) -> Challenge:
+def resend_code(body: ChallengeReference) -> Challenge:
     """Send a new code for a registration, sign-in or password reset."""
     return challenges.resend_code(**body)
 

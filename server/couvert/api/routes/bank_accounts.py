@@ -12,9 +12,11 @@ from couvert.api.blueprint import ApiBlueprint
 from couvert.api.schemas.bank_accounts import (
     BankAccountListSchema,
     BankListSchema,
+    ConsentCompletion,
     ConsentCompletionSchema,
     ConsentPageSchema,
     ConsentResultSchema,
+    ConsentStart,
     ConsentStartSchema,
 )
 from couvert.payments import bank_accounts
@@ -51,19 +53,21 @@ def remove_bank_account(bank_account_id: UUID) -> None:
 
 @blueprint.post("/bank-consents")
 @require_membership(Permission.MANAGE_BANK_ACCOUNTS)
-@blueprint.arguments(ConsentStartSchema, as_kwargs=True)
+@blueprint.arguments(ConsentStartSchema)
 @blueprint.response(201, ConsentPageSchema)
-def start_bank_consent(bank_id: str, bank_account_id: UUID | None = None) -> dict[str, str]:
+def start_bank_consent(body: ConsentStart) -> dict[str, str]:
     """Return the bank's consent page, for the system browser."""
     language = get_current_user().language
-    url = start_consent(get_current_membership(), bank_id, language, bank_account_id)
+    url = start_consent(
+        get_current_membership(), body["bank_id"], language, body.get("bank_account_id")
+    )
     return {"authorization_url": url}
 
 
 @blueprint.post("/bank-consents/complete")
 @require_user
-@blueprint.arguments(ConsentCompletionSchema, as_kwargs=True)
+@blueprint.arguments(ConsentCompletionSchema)
 @blueprint.response(200, ConsentResultSchema)
-def complete_bank_consent(state: str, code: str | None = None) -> ConsentResult:
+def complete_bank_consent(body: ConsentCompletion) -> ConsentResult:
     """Complete a consent with the parameters of the link by which the bank returns to the app."""
-    return complete_consent(get_current_user().id, state, code)
+    return complete_consent(get_current_user().id, body["state"], body.get("code"))

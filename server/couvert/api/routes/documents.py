@@ -2,6 +2,7 @@ from uuid import UUID
 
 from couvert.api.access import get_current_membership, get_current_user, require_membership
 from couvert.api.blueprint import ApiBlueprint
+from couvert.api.responses.documents import describe_document_detail, describe_documents
 from couvert.api.schemas.comments import CommentSchema, NewComment, NewCommentSchema
 from couvert.api.schemas.document_changes import (
     DocumentChanges,
@@ -16,8 +17,6 @@ from couvert.api.schemas.documents import (
     DocumentListQuerySchema,
     DocumentPageSchema,
     UnreadCountSchema,
-    describe_document_detail,
-    describe_documents,
 )
 from couvert.documents import actions, comments, queries
 from couvert.documents.models import Comment

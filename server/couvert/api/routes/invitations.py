@@ -3,11 +3,13 @@
 from couvert.accounts import invitations
 from couvert.api.access import create_session_token, get_current_user, require_user
 from couvert.api.blueprint import ApiBlueprint
-from couvert.api.schemas.accounts import AccountSchema, describe_account
+from couvert.api.responses.accounts import describe_account
+from couvert.api.schemas.accounts import AccountSchema
 from couvert.api.schemas.invitations import (
     InvitationJoin,
     InvitationJoinSchema,
     InvitationSchema,
+    InvitationToken,
     InvitationTokenSchema,
     JoinedSessionSchema,
 )
@@ -20,7 +22,7 @@ blueprint = ApiBlueprint("invitations", __name__)
 @limit_client_attempts
 @blueprint.arguments(InvitationTokenSchema)
 @blueprint.response(200, InvitationSchema)
-def preview_invitation(body: dict[str, str]) -> invitations.Invitation:
+def preview_invitation(body: InvitationToken) -> invitations.Invitation:
     """Get the business and the role of an invitation."""
     return invitations.get_invitation(body["token"])
 
@@ -43,6 +45,6 @@ def join_with_new_login(body: InvitationJoin) -> dict[str, object]:
 @require_user
 @blueprint.arguments(InvitationTokenSchema)
 @blueprint.response(200, AccountSchema)
-def accept_invitation(body: dict[str, str]) -> dict[str, object]:
+def accept_invitation(body: InvitationToken) -> dict[str, object]:
     """Accept an invitation with the current login."""
     return describe_account(invitations.accept_invitation(body["token"], get_current_user()))

@@ -4,9 +4,12 @@ from uuid import UUID
 from couvert.api.access import get_current_membership, require_membership
 from couvert.api.blueprint import ApiBlueprint
 from couvert.api.schemas.invoices import (
+    InvoiceDismissal,
     InvoiceDismissalSchema,
+    InvoiceEdit,
     InvoiceEditSchema,
     InvoiceListSchema,
+    InvoicePageQuery,
     InvoicePageQuerySchema,
     InvoicePageSchema,
     InvoiceSummarySchema,
@@ -15,7 +18,7 @@ from couvert.api.schemas.payments import InvoiceDetailSchema
 from couvert.core.pagination import Page
 from couvert.documents.queries import get_document
 from couvert.invoices import actions, queries
-from couvert.invoices.models import Invoice, InvoiceField, InvoiceStatus
+from couvert.invoices.models import Invoice, InvoiceField
 from couvert.invoices.summary import InvoiceSummary, summarize_invoices
 from couvert.payments.invoice_detail import InvoiceDetail, get_invoice_detail
 
@@ -24,11 +27,11 @@ blueprint = ApiBlueprint("invoices", __name__)
 
 @blueprint.get("/invoices")
 @require_membership()
-@blueprint.arguments(InvoicePageQuerySchema, location="query", as_kwargs=True)
+@blueprint.arguments(InvoicePageQuerySchema, location="query")
 @blueprint.response(200, InvoicePageSchema)
-def list_invoices(status: InvoiceStatus, cursor: str | None, limit: int) -> Page[Invoice]:
+def list_invoices(query: InvoicePageQuery) -> Page[Invoice]:
     """List the invoices of one status."""
-    return queries.list_invoices(get_current_membership().account_id, status, cursor, limit)
+    return queries.list_invoices(get_current_membership().account_id, **query)
 
 
 @blueprint.get("/invoices/summary")
@@ -49,12 +52,14 @@ def get_invoice(invoice_id: UUID) -> InvoiceDetail:
 
 @blueprint.patch("/invoices/<uuid:invoice_id>")
 @require_membership()
-@blueprint.arguments(InvoiceEditSchema, as_kwargs=True)
+@blueprint.arguments(InvoiceEditSchema)
 @blueprint.response(200, InvoiceDetailSchema)
-def edit_invoice(invoice_id: UUID, version: int, **values: object) -> InvoiceDetail:
+def edit_invoice(body: InvoiceEdit, invoice_id: UUID) -> InvoiceDetail:
     """Change the details of an open or failed invoice. Invalid values are stored too."""
-    details = {InvoiceField[name.upper()]: value for name, value in values.items()}
-    actions.edit_invoice(get_current_membership(), invoice_id, version, details)
+    details = {
+        InvoiceField[name.upper()]: value for name, value in body.items() if name != "version"
+    }
+    actions.edit_invoice(get_current_membership(), invoice_id, body["version"], details)
     return get_invoice_detail(get_current_membership(), invoice_id)
 
 
@@ -78,11 +83,13 @@ def mark_invoice_unpaid(invoice_id: UUID) -> InvoiceDetail:
 
 @blueprint.post("/invoices/<uuid:invoice_id>/dismiss")
 @require_membership()
-@blueprint.arguments(InvoiceDismissalSchema, as_kwargs=True)
+@blueprint.arguments(InvoiceDismissalSchema)
 @blueprint.response(204)
-def dismiss_invoice(invoice_id: UUID, archive_document: bool) -> None:
+def dismiss_invoice(body: InvoiceDismissal, invoice_id: UUID) -> None:
     """Remove an invoice: "Not an invoice", or with archiveDocument "Archive without paying"."""
-    actions.dismiss_invoice(get_current_membership(), invoice_id, should_archive=archive_document)
+    actions.dismiss_invoice(
+        get_current_membership(), invoice_id, should_archive=body["archive_document"]
+    )
 
 
 @blueprint.get("/documents/<uuid:document_id>/invoices")

@@ -5,6 +5,7 @@ from couvert.accounts.models import Role
 from couvert.accounts.permissions import Permission
 from couvert.api.access import get_current_membership, require_membership
 from couvert.api.blueprint import ApiBlueprint
+from couvert.api.responses.members import describe_member
 from couvert.api.schemas.members import (
     MemberChange,
     MemberChangeSchema,
@@ -12,7 +13,6 @@ from couvert.api.schemas.members import (
     MemberSchema,
     NewInvitation,
     NewInvitationSchema,
-    describe_member,
 )
 
 blueprint = ApiBlueprint("members", __name__)

@@ -3,12 +3,12 @@ from uuid import UUID
 
 from couvert.api.access import get_current_membership, require_membership
 from couvert.api.blueprint import ApiBlueprint
+from couvert.api.responses.partners import describe_partner
 from couvert.api.schemas.partners import (
     PartnerInput,
     PartnerInputSchema,
     PartnerListSchema,
     PartnerSchema,
-    describe_partner,
 )
 from couvert.documents import senders
 from couvert.partners import directory

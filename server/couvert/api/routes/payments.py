@@ -1,14 +1,14 @@
-from datetime import date
-from typing import Any
 from uuid import UUID
 
 from couvert.accounts.permissions import Permission
 from couvert.api.access import get_current_membership, require_membership
 from couvert.api.blueprint import ApiBlueprint
 from couvert.api.schemas.payments import (
+    BusinessDayQuery,
     BusinessDayQuerySchema,
     BusinessDaySchema,
     InvoiceDetailSchema,
+    PaymentInput,
     PaymentRequestSchema,
 )
 from couvert.core.clock import get_today
@@ -22,11 +22,11 @@ blueprint = ApiBlueprint("payments", __name__)
 
 @blueprint.post("/invoices/<uuid:invoice_id>/payments")
 @require_membership(Permission.PAY_INVOICES)
-@blueprint.arguments(PaymentRequestSchema, as_kwargs=True)
+@blueprint.arguments(PaymentRequestSchema)
 @blueprint.response(201, InvoiceDetailSchema)
-def pay_invoice(invoice_id: UUID, **values: Any) -> InvoiceDetail:  # Any: the schema checks types.
+def pay_invoice(body: PaymentInput, invoice_id: UUID) -> InvoiceDetail:
     """Confirm the payment of an invoice. A retry with the same clientId creates nothing."""
-    confirm_payment(get_current_membership(), invoice_id, PaymentRequest(**values))
+    confirm_payment(get_current_membership(), invoice_id, PaymentRequest(**body))
     return get_invoice_detail(get_current_membership(), invoice_id)
 
 
@@ -41,11 +41,11 @@ def cancel_payment(payment_id: UUID) -> InvoiceDetail:
 
 @blueprint.get("/business-day")
 @require_membership()
-@blueprint.arguments(BusinessDayQuerySchema, location="query", as_kwargs=True)
+@blueprint.arguments(BusinessDayQuerySchema, location="query")
 @blueprint.response(200, BusinessDaySchema)
-def get_business_day(day: date) -> dict[str, object]:
+def get_business_day(query: BusinessDayQuery) -> dict[str, object]:
     """Return whether banks are open on a date, and else the business day before it."""
     return {
-        "is_business_day": is_business_day(day),
-        "earlier_business_day": find_earlier_business_day(day, get_today()),
+        "is_business_day": is_business_day(query["day"]),
+        "earlier_business_day": find_earlier_business_day(query["day"], get_today()),
     }

@@ -3,22 +3,26 @@ from couvert.accounts.models import NotificationKind
 from couvert.accounts.notifications import set_notification_switches
 from couvert.api.access import get_current_session, get_current_user, require_user
 from couvert.api.blueprint import ApiBlueprint
-from couvert.api.schemas.accounts import AccountSchema, describe_account
-from couvert.api.schemas.auth import CodeSchema
+from couvert.api.responses.accounts import describe_account
+from couvert.api.responses.profile import describe_profile
+from couvert.api.schemas.accounts import AccountSchema
+from couvert.api.schemas.auth import CodeInput, CodeSchema
 from couvert.api.schemas.personal_details import PostalAddressSchema
 from couvert.api.schemas.profile import (
     NewPrivateAccount,
     NewPrivateAccountSchema,
+    NotificationChange,
     NotificationChangeSchema,
+    PasswordChange,
     PasswordChangeSchema,
+    PasswordConfirmation,
     PasswordConfirmationSchema,
+    ProfileChange,
     ProfileChangeSchema,
     ProfileSchema,
-    describe_profile,
 )
 from couvert.auth import password_changes
 from couvert.auth.postal_address import PostalAddress
-from couvert.core.translations import Language
 from couvert.deletion import scheduling
 
 blueprint = ApiBlueprint("profile", __name__)
@@ -36,7 +40,7 @@ def get_profile() -> dict[str, object]:
 @require_user
 @blueprint.arguments(ProfileChangeSchema)
 @blueprint.response(200, ProfileSchema)
-def update_profile(body: dict[str, Language]) -> dict[str, object]:
+def update_profile(body: ProfileChange) -> dict[str, object]:
     """Set the language of e-mails and letters."""
     user = get_current_user()
     user.language = body["language"]
@@ -47,10 +51,10 @@ def update_profile(body: dict[str, Language]) -> dict[str, object]:
 @require_user
 @blueprint.arguments(NotificationChangeSchema)
 @blueprint.response(200, ProfileSchema)
-def update_notifications(body: dict[str, bool]) -> dict[str, object]:
+def update_notifications(body: NotificationChange) -> dict[str, object]:
     """Switch kinds of notification e-mail on or off."""
     user = get_current_user()
-    switches = {NotificationKind(name): is_enabled for name, is_enabled in body.items()}
+    switches = {NotificationKind(name): bool(is_enabled) for name, is_enabled in body.items()}
     set_notification_switches(user.id, switches)
     return describe_profile(user)
 
@@ -59,7 +63,7 @@ def update_notifications(body: dict[str, bool]) -> dict[str, object]:
 @require_user
 @blueprint.arguments(PasswordChangeSchema)
 @blueprint.response(204)
-def change_password(body: dict[str, str]) -> None:
+def change_password(body: PasswordChange) -> None:
     """Change the password and revoke the other sessions."""
     password_changes.change_password(get_current_session(), **body)
 
@@ -77,10 +81,10 @@ def add_private_account(body: NewPrivateAccount) -> dict[str, object]:
 @require_user
 @blueprint.arguments(PostalAddressSchema)
 @blueprint.response(200, ProfileSchema)
-def change_address(address: PostalAddress) -> dict[str, object]:
+def change_address(body: PostalAddress) -> dict[str, object]:
     """Change the private address and send a verification letter to it."""
     user = get_current_user()
-    address_verification.change_private_address(user, address)
+    address_verification.change_private_address(user, body)
     return describe_profile(user)
 
 
@@ -98,7 +102,7 @@ def request_address_letter() -> dict[str, object]:
 @require_user
 @blueprint.arguments(CodeSchema)
 @blueprint.response(200, ProfileSchema)
-def verify_address(body: dict[str, str]) -> dict[str, object]:
+def verify_address(body: CodeInput) -> dict[str, object]:
     """Verify the private address with the code of the letter."""
     user = get_current_user()
     address_verification.verify_address(user, body["code"])
@@ -109,7 +113,7 @@ def verify_address(body: dict[str, str]) -> dict[str, object]:
 @require_user
 @blueprint.arguments(PasswordConfirmationSchema)
 @blueprint.response(200, ProfileSchema)
-def request_login_deletion(body: dict[str, str]) -> dict[str, object]:
+def request_login_deletion(body: PasswordConfirmation) -> dict[str, object]:
     """Delete the login in 30 days."""
     user = get_current_user()
     scheduling.request_login_deletion(user, body["password"])

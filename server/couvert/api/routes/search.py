@@ -1,12 +1,12 @@
 from couvert.api.access import get_current_membership, get_current_user, require_membership
 from couvert.api.blueprint import ApiBlueprint
+from couvert.api.responses.search import describe_search_page
 from couvert.api.schemas.search import (
     SearchPageSchema,
     SearchRequest,
     SearchRequestSchema,
     SenderListSchema,
     create_criteria,
-    describe_search_page,
 )
 from couvert.documents import search, senders
 

@@ -4,7 +4,7 @@ from flask import Response, send_file
 
 from couvert.api.access import get_current_membership, get_current_user, require_membership
 from couvert.api.blueprint import ApiBlueprint
-from couvert.api.schemas.base import PageQuerySchema
+from couvert.api.schemas.base import PageQuery, PageQuerySchema
 from couvert.api.schemas.transaction_account import MovementPageSchema, TopUpInstructionsSchema
 from couvert.core.pagination import Page
 from couvert.ledger import movements
@@ -19,11 +19,11 @@ blueprint = ApiBlueprint("transaction_account", __name__)
 
 @blueprint.get("/transaction-account/movements")
 @require_membership()
-@blueprint.arguments(PageQuerySchema, location="query", as_kwargs=True)
+@blueprint.arguments(PageQuerySchema, location="query")
 @blueprint.response(200, MovementPageSchema)
-def list_movements(cursor: str | None, limit: int) -> Page[TransactionMovement]:
+def list_movements(query: PageQuery) -> Page[TransactionMovement]:
     """List the movements, latest first."""
-    return movements.list_movements(get_current_membership().account_id, cursor, limit)
+    return movements.list_movements(get_current_membership().account_id, **query)
 
 
 @blueprint.get("/transaction-account/top-up-instructions")

@@ -1,7 +1,8 @@
 from couvert.api.access import get_current_membership, get_current_user, require_membership
 from couvert.api.blueprint import ApiBlueprint
 from couvert.api.file_transfers import accept_uploads, read_upload
-from couvert.api.schemas.documents import DocumentSummarySchema, describe_documents
+from couvert.api.responses.documents import describe_documents
+from couvert.api.schemas.documents import DocumentSummarySchema
 from couvert.api.schemas.uploads import UploadForm, UploadFormSchema
 from couvert.documents.models import DocumentSource
 from couvert.documents.queries import get_document_for_user

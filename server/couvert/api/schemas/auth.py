@@ -1,9 +1,9 @@
-from typing import Any, TypedDict  # Any: marshmallow loads a dictionary of mixed values.
+from datetime import date
+from typing import TypedDict
 from uuid import UUID
 
-from marshmallow import fields, post_load
+from marshmallow import fields
 
-from couvert.accounts.registration import Registration
 from couvert.api.access import create_session_token
 from couvert.api.schemas.base import EnumField, RequestSchema, ResponseSchema, Text
 from couvert.api.schemas.personal_details import (
@@ -15,10 +15,20 @@ from couvert.api.schemas.personal_details import (
     validate_new_password,
 )
 from couvert.auth.challenges import RESEND_DELAY
+from couvert.auth.postal_address import PostalAddress
 from couvert.core.translations import Language
 
 # A pasted code can have a space between its digits.
 MAX_TYPED_CODE_LENGTH = 16
+
+
+class RegistrationInput(TypedDict):
+    name: str
+    birth_date: date
+    address: PostalAddress
+    email: str
+    password: str
+    language: Language
 
 
 class RegistrationSchema(RequestSchema):
@@ -29,9 +39,10 @@ class RegistrationSchema(RequestSchema):
     password = fields.String(required=True, validate=validate_new_password)
     language = EnumField(Language, required=True)
 
-    @post_load
-    def create_registration(self, values: dict[str, Any], **_options: object) -> Registration:
-        return Registration(**values)
+
+class Credentials(TypedDict):
+    email: str
+    password: str
 
 
 class CredentialsSchema(RequestSchema):
@@ -39,12 +50,24 @@ class CredentialsSchema(RequestSchema):
     password = fields.String(required=True)
 
 
+class PasswordResetRequest(TypedDict):
+    email: str
+
+
 class PasswordResetRequestSchema(RequestSchema):
     email = EmailAddress(required=True)
 
 
+class ChallengeReference(TypedDict):
+    challenge_id: UUID
+
+
 class ChallengeReferenceSchema(RequestSchema):
     challenge_id = fields.UUID(required=True)
+
+
+class CodeInput(TypedDict):
+    code: str
 
 
 class CodeSchema(RequestSchema):

@@ -1,3 +1,6 @@
+from typing import NotRequired, TypedDict
+from uuid import UUID
+
 from marshmallow import fields
 
 from couvert.api.schemas.base import EnumField, RequestSchema, ResponseSchema, Text
@@ -26,6 +29,11 @@ class BankAccountListSchema(ResponseSchema):
     items = fields.List(fields.Nested(BankAccountSchema))
 
 
+class ConsentStart(TypedDict):
+    bank_id: str
+    bank_account_id: NotRequired[UUID]
+
+
 class ConsentStartSchema(RequestSchema):
     bank_id = Text(max_length=100, required=True)
     bank_account_id = fields.UUID(metadata={"description": "The bank account to reconnect."})
@@ -33,6 +41,11 @@ class ConsentStartSchema(RequestSchema):
 
 class ConsentPageSchema(ResponseSchema):
     authorization_url = fields.String()
+
+
+class ConsentCompletion(TypedDict):
+    state: str
+    code: NotRequired[str | None]
 
 
 class ConsentCompletionSchema(RequestSchema):

@@ -4,7 +4,11 @@ import unicodedata
 from collections.abc import Mapping
 from decimal import Decimal
 from enum import StrEnum
-from typing import Any, TypeVar  # Any: marshmallow's own signatures take arbitrary options.
+from typing import (  # Any: marshmallow's own signatures take arbitrary options.
+    Any,
+    TypedDict,
+    TypeVar,
+)
 
 from marshmallow import EXCLUDE, Schema, ValidationError, fields, validate
 from pydantic.alias_generators import to_camel
@@ -81,6 +85,11 @@ class EnumField(fields.Enum[EnumT]):
 
     def __init__(self, enum: type[EnumT], **options: Any) -> None:
         super().__init__(enum, by_value=fields.String(), **options)
+
+
+class PageQuery(TypedDict):
+    cursor: str | None
+    limit: int
 
 
 class PageQuerySchema(RequestSchema):

@@ -14,6 +14,10 @@ from couvert.core.translations import Language
 MAX_TOKEN_LENGTH = 200
 
 
+class InvitationToken(TypedDict):
+    token: str
+
+
 class InvitationTokenSchema(RequestSchema):
     token = Text(required=True, max_length=MAX_TOKEN_LENGTH)
 

@@ -1,8 +1,13 @@
+from datetime import date
+from decimal import Decimal
+from typing import Required, TypedDict
+
 from marshmallow import fields
 
 from couvert.api.schemas.base import (
     EnumField,
     Money,
+    PageQuery,
     PageQuerySchema,
     PageSchema,
     RequestSchema,
@@ -65,6 +70,10 @@ class InvoiceSchema(ResponseSchema):
     can_edit = fields.Boolean()
 
 
+class InvoicePageQuery(PageQuery):
+    status: InvoiceStatus
+
+
 class InvoicePageQuerySchema(PageQuerySchema):
     status = EnumField(InvoiceStatus, required=True)
 
@@ -104,6 +113,22 @@ class InvoiceSummarySchema(ResponseSchema):
     period_totals = fields.List(fields.Nested(PeriodTotalSchema))
 
 
+class InvoiceEdit(TypedDict, total=False):
+    version: Required[int]
+    creditor_name: str | None
+    creditor_street: str | None
+    creditor_building_number: str | None
+    creditor_postal_code: str | None
+    creditor_town: str | None
+    creditor_country: str | None
+    iban: str | None
+    reference: str | None
+    message: str | None
+    amount: Decimal | None
+    currency: Currency | None
+    due_date: date | None
+
+
 class InvoiceEditSchema(RequestSchema):
     """An omitted field stays unchanged. Null or blank text empties it."""
 
@@ -120,6 +145,10 @@ class InvoiceEditSchema(RequestSchema):
     amount = Money(allow_none=True)
     currency = EnumField(Currency, allow_none=True)
     due_date = fields.Date(allow_none=True)
+
+
+class InvoiceDismissal(TypedDict):
+    archive_document: bool
 
 
 class InvoiceDismissalSchema(RequestSchema):

@@ -3,9 +3,7 @@ from typing import TypedDict
 
 from marshmallow import fields
 
-from couvert.accounts.invitations import is_invitation_expired
-from couvert.accounts.members import can_manage_member
-from couvert.accounts.models import Membership, MembershipStatus, Role
+from couvert.accounts.models import MembershipStatus, Role
 from couvert.api.schemas.base import EnumField, RequestSchema, ResponseSchema
 from couvert.api.schemas.personal_details import EmailAddress
 
@@ -53,20 +51,3 @@ class MemberChange(TypedDict, total=False):
 class MemberChangeSchema(RequestSchema):
     role = EnumField(AssignableRole)
     may_pay_invoices = fields.Boolean()
-
-
-def describe_member(member: Membership, viewer: Membership) -> dict[str, object]:
-    """Return the values of `MemberSchema`: `member` as the holder of `viewer` sees it."""
-    return {
-        "id": member.id,
-        "user_id": member.user_id,
-        "name": member.user.name if member.user else None,
-        "email": member.user.email if member.user else member.invited_email,
-        "role": member.role,
-        "status": member.status,
-        "may_pay_invoices": member.may_pay_invoices,
-        "invited_at": member.invited_at,
-        "is_invitation_expired": is_invitation_expired(member),
-        "is_current_user": member.id == viewer.id,
-        "can_manage": can_manage_member(viewer, member),
-    }

@@ -6,7 +6,7 @@ from couvert.api.schemas.base import EnumField, RequestSchema, ResponseSchema, T
 from couvert.api.schemas.personal_details import EmailAddress, SingleLineText
 from couvert.extraction.naming import MAX_NAME_LENGTH
 from couvert.invoices.errors import InvoiceFieldError
-from couvert.partners.models import Partner, PartnerKind
+from couvert.partners.models import PartnerKind
 from couvert.swiss_payments.iban import is_valid_iban
 
 MAX_TYPED_IBAN_LENGTH = 60
@@ -42,14 +42,3 @@ class PartnerSchema(ResponseSchema):
 
 class PartnerListSchema(ResponseSchema):
     items = fields.List(fields.Nested(PartnerSchema))
-
-
-def describe_partner(partner: Partner, document_count: int) -> dict[str, object]:
-    return {
-        "id": partner.id,
-        "name": partner.name,
-        "kind": partner.kind,
-        "iban": partner.iban,
-        "email": partner.email,
-        "document_count": document_count,
-    }

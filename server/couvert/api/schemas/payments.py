@@ -1,3 +1,7 @@
+from datetime import date
+from typing import NotRequired, TypedDict
+from uuid import UUID
+
 from marshmallow import fields
 
 from couvert.api.schemas.bank_accounts import BankAccountSchema
@@ -12,6 +16,15 @@ from couvert.payments.models import SourceType
 from couvert.swiss_payments.currency import Currency
 
 FIELD_ERROR_CODES = [code.value for code in (*CommonFieldError, *InvoiceFieldError)]
+
+
+class PaymentInput(TypedDict):
+    client_id: UUID
+    invoice_version: int
+    source_type: SourceType
+    bank_account_id: NotRequired[UUID | None]
+    execution_date: date
+    confirmed_warnings: NotRequired[list[WarningKind]]
 
 
 class PaymentRequestSchema(RequestSchema):
@@ -75,6 +88,10 @@ class InvoiceDetailSchema(ResponseSchema):
     payment = fields.Nested(PaymentSchema, allow_none=True)
     can_pay = fields.Boolean()
     can_cancel = fields.Boolean()
+
+
+class BusinessDayQuery(TypedDict):
+    day: date
 
 
 class BusinessDayQuerySchema(RequestSchema):

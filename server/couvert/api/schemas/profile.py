@@ -3,15 +3,12 @@ from typing import TypedDict
 
 from marshmallow import fields
 
-from couvert.accounts.address_verification import find_letter
-from couvert.accounts.notifications import get_notification_switches
 from couvert.api.schemas.base import EnumField, RequestSchema, ResponseSchema
 from couvert.api.schemas.personal_details import (
     PostalAddressSchema,
     validate_birth_date,
     validate_new_password,
 )
-from couvert.auth.models import User
 from couvert.auth.postal_address import PostalAddress
 from couvert.core.translations import Language
 
@@ -28,6 +25,14 @@ class NotificationFields:
 
 class NotificationSwitchesSchema(NotificationFields, ResponseSchema):
     pass
+
+
+class NotificationChange(TypedDict, total=False):
+    new_mail: bool
+    document_forwarded: bool
+    invoice_due: bool
+    payment_failed: bool
+    consent_expiring: bool
 
 
 class NotificationChangeSchema(NotificationFields, RequestSchema):
@@ -47,13 +52,26 @@ class ProfileSchema(ResponseSchema):
     deletion_due_at = fields.DateTime(allow_none=True)
 
 
+class ProfileChange(TypedDict):
+    language: Language
+
+
 class ProfileChangeSchema(RequestSchema):
     language = EnumField(Language, required=True)
+
+
+class PasswordChange(TypedDict):
+    current_password: str
+    new_password: str
 
 
 class PasswordChangeSchema(RequestSchema):
     current_password = fields.String(required=True)
     new_password = fields.String(required=True, validate=validate_new_password)
+
+
+class PasswordConfirmation(TypedDict):
+    password: str
 
 
 class PasswordConfirmationSchema(RequestSchema):
@@ -68,20 +86,3 @@ class NewPrivateAccount(TypedDict):
 class NewPrivateAccountSchema(RequestSchema):
     birth_date = fields.Date(required=True, validate=validate_birth_date)
     address = fields.Nested(PostalAddressSchema, required=True)
-
-
-def describe_profile(user: User) -> dict[str, object]:
-    """Return the values of `ProfileSchema` for `user`."""
-    letter = find_letter(user.id)
-    return {
-        "id": user.id,
-        "name": user.name,
-        "email": user.email,
-        "language": user.language,
-        "birth_date": user.iso_birth_date,
-        "private_address": user.private_address,
-        "address_verified": user.address_verified,
-        "letter_sent_at": letter.sent_at if letter else None,
-        "notifications": get_notification_switches(user.id),
-        "deletion_due_at": user.deletion_due_at,
-    }

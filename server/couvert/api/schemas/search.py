@@ -4,15 +4,14 @@ from marshmallow import fields, post_load, validate
 
 from couvert.api.schemas.base import (
     EnumField,
+    PageQuery,
     PageQuerySchema,
     PageSchema,
     RequestSchema,
     ResponseSchema,
 )
 from couvert.api.schemas.document_changes import validate_tag_count
-from couvert.api.schemas.documents import DocumentSummarySchema, describe_documents
-from couvert.core.pagination import Page
-from couvert.documents.search import SearchResult
+from couvert.api.schemas.documents import DocumentSummarySchema
 from couvert.documents.search_criteria import DocumentType, SearchCriteria, SearchFilters
 from couvert.extraction.text_cleanup import clean_line
 
@@ -53,9 +52,8 @@ def create_criteria(body: SearchCriteriaInput) -> SearchCriteria:
     return SearchCriteria(clean_line(body["query"])[:MAX_QUERY_LENGTH], body["filters"])
 
 
-class SearchRequest(SearchCriteriaInput):
-    cursor: str | None
-    limit: int
+class SearchRequest(SearchCriteriaInput, PageQuery):
+    pass
 
 
 class SearchRequestSchema(SearchCriteriaSchema, PageQuerySchema):
@@ -97,17 +95,3 @@ class SenderSchema(ResponseSchema):
 
 class SenderListSchema(ResponseSchema):
     items = fields.List(fields.Nested(SenderSchema))
-
-
-def describe_search_page(page: Page[SearchResult]) -> dict[str, object]:
-    summaries = describe_documents([result.document for result in page.items])
-    items = [
-        {
-            "document": summary,
-            "title": result.title,
-            "sender": result.sender,
-            "snippet": result.snippet,
-        }
-        for result, summary in zip(page.items, summaries, strict=True)
-    ]
-    return {"items": items, "next_cursor": page.next_cursor}

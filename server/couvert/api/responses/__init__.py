@@ -1,0 +1,1 @@
+"""Loads and combines the values that the response schemas serialise."""

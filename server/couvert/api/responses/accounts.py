@@ -1,0 +1,30 @@
+from couvert.accounts.links import get_plan_page_url
+from couvert.accounts.models import Membership
+from couvert.accounts.permissions import get_permissions, needs_address_verification
+from couvert.accounts.plans import PLAN_LIMITS, STARTER_UPLOAD_LIMIT
+
+
+def describe_account(membership: Membership) -> dict[str, object]:
+    """Return the values of `AccountSchema`: the account as the holder of `membership` sees it."""
+    account = membership.account
+    limits = PLAN_LIMITS[account.plan]
+    return {
+        "id": account.id,
+        "type": account.type,
+        "name": account.name,
+        "postbox_email": account.postbox_email,
+        "role": membership.role,
+        "permissions": get_permissions(membership),
+        "needs_address_verification": needs_address_verification(membership),
+        "plan": account.plan,
+        "starter_uploads_used": account.starter_uploads_used,
+        "starter_upload_limit": STARTER_UPLOAD_LIMIT,
+        "storage_used_bytes": account.storage_used_bytes,
+        "storage_limit_bytes": limits.storage_bytes,
+        "plan_allows_redirecting": limits.allows_redirecting,
+        "redirect_status": account.redirect_status,
+        "redirect_code": account.redirect_code,
+        "balance_chf": account.balance_chf,
+        "deletion_due_at": account.deletion_due_at,
+        "web_app_url": get_plan_page_url(account.id),
+    }

@@ -1,0 +1,58 @@
+from collections.abc import Sequence
+
+from couvert.deletion.trash import get_purge_time
+from couvert.documents.comments import list_comments
+from couvert.documents.file_names import get_download_name
+from couvert.documents.history import list_events
+from couvert.documents.models import (
+    Document,
+)
+from couvert.documents.tags import suggest_tags
+from couvert.extraction.limits import MAX_EXTRACTED_PAGES
+from couvert.invoices.queries import get_invoice_chips, has_scheduled_payment
+
+
+def describe_documents(documents: Sequence[Document]) -> list[dict[str, object]]:
+    """Return the summaries of `documents`, which `select_documents` has loaded."""
+    invoice_chips = get_invoice_chips([document.id for document in documents])
+    return [
+        {
+            "id": document.id,
+            "title": document.title,
+            "sender_name": document.sender_display_name,
+            "sender_partner_id": document.sender_partner_id,
+            "source": document.source,
+            "status": document.status,
+            "mime_type": document.mime_type,
+            "page_count": document.page_count,
+            "extraction_status": document.extraction_status,
+            "has_thumbnail": document.thumbnail_file_key is not None,
+            "is_invoice": document.is_invoice,
+            "is_unread": document.is_unread,
+            "comment_count": document.comment_count,
+            "received_at": document.received_at,
+            "archived_at": document.archived_at,
+            "deleted_at": document.deleted_at,
+            "purge_at": get_purge_time(document),
+            "assignee": document.assignee,
+            "tags": document.tags,
+            "invoice": invoice_chips.get(document.id),
+        }
+        for document in documents
+    ]
+
+
+def describe_document_detail(document: Document) -> dict[str, object]:
+    return describe_documents([document])[0] | {
+        "file_name": get_download_name(document),
+        "original_file_name": document.file_name,
+        "size_bytes": document.size_bytes,
+        "has_viewer_pdf": document.viewer_file_key is not None,
+        "extracted_page_limit": MAX_EXTRACTED_PAGES if document.is_truncated else None,
+        "mail": None if document.mail_body is None else document,
+        "skipped_attachment_names": document.skipped_attachment_names,
+        "comments": list_comments(document.id),
+        "history": list_events(document.id),
+        "suggested_tags": suggest_tags(document),
+        "can_delete": not has_scheduled_payment(document.id),
+    }
