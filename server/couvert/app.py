@@ -4,10 +4,11 @@ from dataclasses import dataclass
 
 from flask import Flask
 
+from couvert.accounts.cli import cli as accounts_cli
 from couvert.api.setup import init_api
+from couvert.core.cli import cli as core_cli
 from couvert.core.config import Settings
 from couvert.core.database import db
-from couvert.core.discovery import import_feature_modules
 from couvert.core.encryption import KeyRing
 from couvert.core.http import init_http
 from couvert.core.letters import LetterSender
@@ -15,8 +16,24 @@ from couvert.core.mail_sender import MailSender
 from couvert.core.rate_limits import init_rate_limits
 from couvert.core.sockets import init_sockets
 from couvert.core.task_queue import init_task_queue
+from couvert.deletion.cli import cli as deletion_cli
+from couvert.ingestion.cli import cli as ingestion_cli
+from couvert.maintenance.cli import cli as maintenance_cli
+from couvert.payments.cli import cli as payments_cli
 from couvert.payments.gateway import BankGateway
+from couvert.subscriptions.cli import cli as subscriptions_cli
+from couvert.task_schedule import BEAT_SCHEDULE
 from couvert.web import init_web
+
+CLI_GROUPS = (
+    accounts_cli,
+    core_cli,
+    deletion_cli,
+    ingestion_cli,
+    maintenance_cli,
+    payments_cli,
+    subscriptions_cli,
+)
 
 
 @dataclass(frozen=True)
@@ -37,14 +54,12 @@ def create_app(settings: Settings, gateways: Gateways) -> Flask:
         letter_sender=gateways.letter_sender,
     )
 
-    for module_name in ("models", "errors", "tasks"):
-        import_feature_modules(module_name)
-    for module in import_feature_modules("cli"):
-        app.cli.add_command(module.cli)
+    for cli_group in CLI_GROUPS:
+        app.cli.add_command(cli_group)
 
     db.init_app(app)
     init_http(app, settings)
-    init_task_queue(app, settings)
+    init_task_queue(app, settings, BEAT_SCHEDULE)
     init_rate_limits(app, settings)
     init_api(app)
     init_web(app)

@@ -21,6 +21,7 @@ from couvert.core.clock import get_now
 from couvert.core.database import db
 from couvert.core.errors import ConflictError
 from couvert.core.rate_limits import limiter
+from couvert.core.task_names import TaskName
 from couvert.core.task_queue import enqueue_after_commit
 
 LETTER_CODE_LIFETIME = timedelta(days=30)
@@ -86,7 +87,7 @@ def _queue_letter(user: User) -> None:
     letter = AddressLetter(user_id=user.id, sent_at=get_now())
     db.session.add(letter)
     db.session.flush()
-    enqueue_after_commit("couvert.accounts.tasks.send_address_letter", letter.id)
+    enqueue_after_commit(TaskName.SEND_ADDRESS_LETTER, letter.id)
 
 
 def _lock_private_address(user: User) -> Account:

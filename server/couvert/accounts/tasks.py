@@ -13,10 +13,11 @@ from couvert.auth.models import User
 from couvert.core.clock import ZURICH
 from couvert.core.database import db
 from couvert.core.letters import Letter, get_letter_sender
+from couvert.core.task_names import TaskName
 from couvert.core.task_queue import celery, enqueue_after_commit
 
 
-@celery.task
+@celery.task(name=TaskName.SEND_ADDRESS_LETTER)
 def send_address_letter(letter_id: UUID) -> None:
     """Give the letter `letter_id` its code and hand it over for printing, unless that is done."""
     letter = db.session.get(AddressLetter, letter_id, with_for_update={"skip_locked": True})
@@ -37,11 +38,8 @@ def send_address_letter(letter_id: UUID) -> None:
     get_letter_sender().send_letter(Letter(user.name, pdf))
 
 
-@celery.task
+@celery.task(name=TaskName.ENQUEUE_UNPRINTED_LETTERS)
 def enqueue_unprinted_letters() -> None:
     unprinted_ids = select(AddressLetter.id).where(AddressLetter.code_hash.is_(None))
     for letter_id in db.session.scalars(unprinted_ids):
-        enqueue_after_commit(send_address_letter.name, letter_id)
-
-
-celery.add_periodic_task(300, enqueue_unprinted_letters.s(), name="enqueue-unprinted-letters")
+        enqueue_after_commit(TaskName.SEND_ADDRESS_LETTER, letter_id)

@@ -1,15 +1,14 @@
 """Registers the API on a Flask application, and describes it as OpenAPI."""
 
 from collections.abc import Iterator
-from importlib import import_module
 from importlib.metadata import version
 
 from flask import Flask
 from flask_smorest import Api
-from werkzeug.utils import find_modules
 
 from couvert.api.access import SECURITY_SCHEMES, init_access
 from couvert.api.errors import register_error_handlers
+from couvert.api.routes import BLUEPRINTS
 from couvert.api.schemas.accounts import AccountEventSchema
 from couvert.api.sockets import register_socket_handlers
 from couvert.core.errors import ApplicationError, FieldErrorCode
@@ -33,13 +32,13 @@ class CouvertApi(Api):
 
 
 def init_api(app: Flask) -> None:
-    """Register every blueprint of `couvert.api.routes`, and the error format."""
+    """Register `BLUEPRINTS` and the error format."""
     api = CouvertApi(
         app,
         spec_kwargs={"title": "Couvert", "version": version("couvert"), "openapi_version": "3.1.0"},
     )
-    for module_name in find_modules("couvert.api.routes"):
-        api.register_blueprint(import_module(module_name).blueprint)
+    for blueprint in BLUEPRINTS:
+        api.register_blueprint(blueprint)
     init_access(app)
     register_error_handlers(app)
     register_socket_handlers()

@@ -8,6 +8,7 @@ from pydantic import TypeAdapter
 
 from couvert.core.database import db
 from couvert.core.models import OutboxMail
+from couvert.core.task_names import TaskName
 from couvert.core.task_queue import enqueue_after_commit
 from couvert.core.translations import Language
 
@@ -48,4 +49,4 @@ def queue_mail(mail: OutgoingMail, account_id: UUID | None = None) -> None:
     row = OutboxMail(account_id=account_id, content_json=MAIL_SERIALIZER.dump_json(mail).decode())
     db.session.add(row)
     db.session.flush()
-    enqueue_after_commit("couvert.core.tasks.deliver_mail", row.id)
+    enqueue_after_commit(TaskName.DELIVER_MAIL, row.id)

@@ -1,5 +1,6 @@
 """The Celery instance. Task arguments cross Redis unencrypted, so tasks take row ids only."""
 
+from collections.abc import Mapping
 from enum import StrEnum
 from uuid import UUID
 
@@ -10,6 +11,7 @@ from flask import Flask
 from couvert.core.config import Settings
 from couvert.core.database import db, run_after_commit
 from couvert.core.logs import request_id
+from couvert.core.task_names import TaskName
 
 DEFAULT_TIME_LIMIT_SECONDS = 600
 # Redis redelivers an unacknowledged task after this time, so it exceeds every task's time limit.
@@ -22,6 +24,17 @@ class Queue(StrEnum):
     MAIL = "mail"
     OCR = "ocr"
     PAYMENTS = "payments"
+
+
+# Any other task uses `Queue.DEFAULT`.
+QUEUE_BY_TASK_NAME = {
+    TaskName.DELIVER_MAIL: Queue.MAIL,
+    TaskName.ENQUEUE_DUE_MAILS: Queue.MAIL,
+    TaskName.RECOGNIZE_TEXT: Queue.OCR,
+    TaskName.PROCESS_PAYMENT: Queue.PAYMENTS,
+    TaskName.ENQUEUE_DUE_PAYMENTS: Queue.PAYMENTS,
+    TaskName.DELETE_EXPIRED_CONSENT_STATES: Queue.PAYMENTS,
+}
 
 
 class TransactionalTask(Task):  # type: ignore[type-arg]  # Task is generic only in its stubs.
@@ -44,9 +57,10 @@ def keep_logging_configuration(**_: object) -> None:
     """Celery replaces the log handlers unless this signal has a receiver."""
 
 
-def init_task_queue(app: Flask, settings: Settings) -> None:
+def init_task_queue(app: Flask, settings: Settings, beat_schedule: Mapping[str, object]) -> None:
     celery.conf.update(
         flask_app=app,
+        beat_schedule=beat_schedule,
         broker_url=settings.redis_url,
         broker_transport_options={
             "global_keyprefix": f"{settings.redis_key_prefix}:",
@@ -55,11 +69,7 @@ def init_task_queue(app: Flask, settings: Settings) -> None:
         },
         broker_connection_max_retries=None,
         task_default_queue=Queue.DEFAULT.value,
-        task_routes={
-            "couvert.core.tasks.*": {"queue": Queue.MAIL.value},
-            "couvert.ingestion.tasks.recognize_text": {"queue": Queue.OCR.value},
-            "couvert.payments.tasks.*": {"queue": Queue.PAYMENTS.value},
-        },
+        task_routes={name: {"queue": queue.value} for name, queue in QUEUE_BY_TASK_NAME.items()},
         task_ignore_result=True,
         task_time_limit=DEFAULT_TIME_LIMIT_SECONDS,
         # Only these three together redeliver the task of a killed pool process.
@@ -70,7 +80,7 @@ def init_task_queue(app: Flask, settings: Settings) -> None:
     )
 
 
-def enqueue_after_commit(task_name: str, *row_ids: UUID) -> None:
+def enqueue_after_commit(task_name: TaskName, *row_ids: UUID) -> None:
     """Enqueue the task `task_name` with `row_ids` once the current transaction commits."""
     task = celery.tasks[task_name]
     run_after_commit(lambda: task.delay(*row_ids))

@@ -12,6 +12,7 @@ from couvert.core.mail import MAIL_SERIALIZER
 from couvert.core.mail_rendering import render_mail
 from couvert.core.mail_sender import get_mail_sender
 from couvert.core.models import OutboxMail
+from couvert.core.task_names import TaskName
 from couvert.core.task_queue import celery, enqueue_after_commit
 
 logger = logging.getLogger(__name__)
@@ -21,7 +22,7 @@ FIRST_RETRY_DELAY = timedelta(seconds=30)
 MAX_ATTEMPT_COUNT = 13
 
 
-@celery.task
+@celery.task(name=TaskName.DELIVER_MAIL)
 def deliver_mail(mail_id: UUID) -> None:
     """Send the outbox row `mail_id` and delete it, or schedule its next attempt."""
     row = db.session.get(OutboxMail, mail_id, with_for_update={"skip_locked": True})
@@ -41,11 +42,8 @@ def deliver_mail(mail_id: UUID) -> None:
     db.session.delete(row)
 
 
-@celery.task
+@celery.task(name=TaskName.ENQUEUE_DUE_MAILS)
 def enqueue_due_mails() -> None:
     due_ids = select(OutboxMail.id).where(OutboxMail.next_attempt_at <= get_now())
     for mail_id in db.session.scalars(due_ids):
-        enqueue_after_commit(deliver_mail.name, mail_id)
-
-
-celery.add_periodic_task(30, enqueue_due_mails.s(), name="enqueue-due-mails")
+        enqueue_after_commit(TaskName.DELIVER_MAIL, mail_id)

@@ -15,6 +15,7 @@ from couvert.core.config import get_settings
 from couvert.core.database import db
 from couvert.core.file_storage import delete_account_files
 from couvert.core.mail import queue_mail
+from couvert.core.task_names import TaskName
 from couvert.core.task_queue import enqueue_after_commit
 from couvert.deletion.login_purge import erase_private_details
 from couvert.deletion.models import PendingFilePurge
@@ -74,10 +75,10 @@ def purge_account(account_id: UUID) -> None:
     # Deleting files cannot be rolled back, so it follows the commit and is retried from this row.
     db.session.add(PendingFilePurge(id=account_id))
     db.session.flush()
-    enqueue_after_commit("couvert.deletion.tasks.purge_account_files", account_id)
+    enqueue_after_commit(TaskName.PURGE_ACCOUNT_FILES, account_id)
     if account.type == AccountType.PRIVATE:
         erase_private_details(owner)
-    enqueue_after_commit("couvert.deletion.tasks.purge_login", owner.id)
+    enqueue_after_commit(TaskName.PURGE_LOGIN, owner.id)
 
 
 def purge_account_files(account_id: UUID) -> None:

@@ -8,12 +8,12 @@ from sqlalchemy.dialects.postgresql import distinct_on
 
 from couvert.accounts.events import AccountEvent, emit_account_event
 from couvert.core.database import db
+from couvert.core.task_names import TaskName
 from couvert.core.task_queue import enqueue_after_commit
 from couvert.documents.events import emit_document_changed
 from couvert.documents.history import record_event
 from couvert.documents.models import Document, DocumentEventKind
 from couvert.documents.queries import IS_NOT_IN_TRASH
-from couvert.documents.tasks import refresh_term_lists
 from couvert.documents.term_lists import index_document
 from couvert.partners.directory import (
     PartnerDetails,
@@ -116,5 +116,5 @@ def _schedule_term_list_refresh(partner: Partner) -> None:
     db.session.execute(
         update(Document).filter_by(sender_partner_id=partner.id).values(is_term_list_outdated=True)
     )
-    enqueue_after_commit(refresh_term_lists.name)
+    enqueue_after_commit(TaskName.REFRESH_TERM_LISTS)
     emit_account_event(partner.account_id, AccountEvent.DOCUMENT_CHANGED)

@@ -1,6 +1,7 @@
 from sqlalchemy import select
 
 from couvert.core.database import db
+from couvert.core.task_names import TaskName
 from couvert.core.task_queue import celery, enqueue_after_commit
 from couvert.documents.models import Document
 from couvert.documents.term_lists import index_document
@@ -8,7 +9,7 @@ from couvert.documents.term_lists import index_document
 REFRESH_BATCH_SIZE = 50
 
 
-@celery.task
+@celery.task(name=TaskName.REFRESH_TERM_LISTS)
 def refresh_term_lists() -> None:
     """Rebuild one batch of outdated term lists, and enqueue the next batch."""
     documents = db.session.scalars(
@@ -20,7 +21,4 @@ def refresh_term_lists() -> None:
     for document in documents:
         index_document(document)
     if len(documents) == REFRESH_BATCH_SIZE:
-        enqueue_after_commit(refresh_term_lists.name)
-
-
-celery.add_periodic_task(300, refresh_term_lists.s(), name="refresh-term-lists")
+        enqueue_after_commit(TaskName.REFRESH_TERM_LISTS)

@@ -7,6 +7,7 @@ from sqlalchemy import select
 
 from couvert.core.clock import get_now
 from couvert.core.database import db
+from couvert.core.task_names import TaskName
 from couvert.core.task_queue import enqueue_after_commit
 from couvert.documents.events import emit_document_changed
 from couvert.documents.models import Document, ExtractionStatus
@@ -17,8 +18,8 @@ STALE_JOB_AGE = timedelta(minutes=1)
 MAX_RECOVERED_JOB_COUNT = 500
 
 _TASK_NAMES = {
-    ExtractionStage.TEXT_LAYER: "couvert.ingestion.tasks.extract_text_layer",
-    ExtractionStage.OCR: "couvert.ingestion.tasks.recognize_text",
+    ExtractionStage.TEXT_LAYER: TaskName.EXTRACT_TEXT_LAYER,
+    ExtractionStage.OCR: TaskName.RECOGNIZE_TEXT,
 }
 
 

@@ -5,6 +5,7 @@ from uuid import UUID
 
 from celery.signals import worker_init
 
+from couvert.core.task_names import TaskName
 from couvert.core.task_queue import celery
 from couvert.ingestion.jobs import enqueue_stale_jobs
 from couvert.ingestion.models import ExtractionStage
@@ -16,18 +17,18 @@ def preload_parsers(**_: object) -> None:
     import_module("couvert.ingestion.job_runner")
 
 
-@celery.task(soft_time_limit=9 * 60, time_limit=10 * 60)
+@celery.task(name=TaskName.EXTRACT_TEXT_LAYER, soft_time_limit=9 * 60, time_limit=10 * 60)
 def extract_text_layer(document_id: UUID) -> None:
     _run_stage(document_id, ExtractionStage.TEXT_LAYER)
 
 
 # The limits allow for 500 pages at several seconds each.
-@celery.task(soft_time_limit=59 * 60, time_limit=60 * 60)
+@celery.task(name=TaskName.RECOGNIZE_TEXT, soft_time_limit=59 * 60, time_limit=60 * 60)
 def recognize_text(document_id: UUID) -> None:
     _run_stage(document_id, ExtractionStage.OCR)
 
 
-@celery.task
+@celery.task(name=TaskName.RECOVER_STALE_JOBS)
 def recover_stale_jobs() -> None:
     enqueue_stale_jobs()
 
@@ -36,6 +37,3 @@ def _run_stage(document_id: UUID, stage: ExtractionStage) -> None:
     from couvert.ingestion.job_runner import run_stage
 
     run_stage(document_id, stage)
-
-
-celery.add_periodic_task(30, recover_stale_jobs.s(), name="recover-stale-extraction-jobs")

@@ -12,6 +12,7 @@ from couvert.accounts.permissions import require_verified_address
 from couvert.core.clock import get_now, get_today
 from couvert.core.database import db
 from couvert.core.errors import CommonFieldError, ConflictError, InvalidInputError
+from couvert.core.task_names import TaskName
 from couvert.core.task_queue import enqueue_after_commit
 from couvert.invoices.changes import set_status
 from couvert.invoices.locks import lock_unpaid_invoice
@@ -22,7 +23,7 @@ from couvert.ledger.movements import debit_payment
 from couvert.payments.bank_accounts import lock_bank_account
 from couvert.payments.errors import ConsentExpiredError, PaymentFieldError, WarningNotConfirmedError
 from couvert.payments.models import BankAccount, BankAccountStatus, Payment, SourceType
-from couvert.payments.tasks import TASK_LEASE, process_payment
+from couvert.payments.tasks import TASK_LEASE
 from couvert.swiss_payments.currency import Currency
 
 
@@ -68,7 +69,7 @@ def confirm_payment(membership: Membership, invoice_id: UUID, request: PaymentRe
             reference=payment.reference,
         )
     set_status(invoice, InvoiceStatus.SCHEDULED, payment.execution_date)
-    enqueue_after_commit(process_payment.name, payment.id)
+    enqueue_after_commit(TaskName.PROCESS_PAYMENT, payment.id)
     return payment
 
 

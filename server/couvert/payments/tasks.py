@@ -7,6 +7,7 @@ from sqlalchemy import select, update
 
 from couvert.core.clock import get_now
 from couvert.core.database import db
+from couvert.core.task_names import TaskName
 from couvert.core.task_queue import celery, enqueue_after_commit
 from couvert.payments.consents import delete_expired_states
 from couvert.payments.models import Payment
@@ -14,17 +15,16 @@ from couvert.payments.submission import advance_payment
 
 # A payment is enqueued again when its task has not finished within this time.
 TASK_LEASE = timedelta(seconds=30)
-DISPATCH_INTERVAL_SECONDS = 2
 DISPATCH_BATCH_SIZE = 200
 
 
-@celery.task
+@celery.task(name=TaskName.PROCESS_PAYMENT)
 def process_payment(payment_id: UUID) -> None:
     if payment := db.session.get(Payment, payment_id):
         advance_payment(payment)
 
 
-@celery.task
+@celery.task(name=TaskName.ENQUEUE_DUE_PAYMENTS)
 def enqueue_due_payments() -> None:
     due_ids = db.session.scalars(
         select(Payment.id)
@@ -37,20 +37,9 @@ def enqueue_due_payments() -> None:
         update(Payment).where(Payment.id.in_(due_ids)).values(next_poll_at=get_now() + TASK_LEASE)
     )
     for payment_id in due_ids:
-        enqueue_after_commit(process_payment.name, payment_id)
+        enqueue_after_commit(TaskName.PROCESS_PAYMENT, payment_id)
 
 
-@celery.task
+@celery.task(name=TaskName.DELETE_EXPIRED_CONSENT_STATES)
 def delete_expired_consent_states() -> None:
     delete_expired_states()
-
-
-celery.add_periodic_task(
-    DISPATCH_INTERVAL_SECONDS,
-    enqueue_due_payments.s(),
-    name="enqueue-due-payments",
-    expires=TASK_LEASE.total_seconds(),
-)
-celery.add_periodic_task(
-    3600, delete_expired_consent_states.s(), name="delete-expired-consent-states"
-)

@@ -12,6 +12,7 @@ from couvert.accounts.redirecting import stop_redirecting
 from couvert.core.clock import get_today
 from couvert.core.database import db
 from couvert.core.errors import ConflictError
+from couvert.core.task_names import TaskName
 from couvert.core.task_queue import enqueue_after_commit
 from couvert.subscriptions.models import Subscription, SubscriptionBill
 from couvert.subscriptions.pricing import UPGRADES, build_bill, build_upgrade_bill
@@ -75,4 +76,4 @@ def close_period(account_id: UUID) -> None:
 def _issue_bill(bill: SubscriptionBill) -> None:
     db.session.add(bill)
     db.session.flush()
-    enqueue_after_commit("couvert.subscriptions.tasks.deliver_bill", bill.id)
+    enqueue_after_commit(TaskName.DELIVER_BILL, bill.id)
