@@ -24,8 +24,6 @@ export default defineConfig({
   outputDir: `${outputDirectory}/results`,
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  // The report lists a test that needs its retry as flaky.
-  retries: process.env.CI ? 1 : 0,
   workers: 2,
   timeout: 90_000,
   expect: { timeout: 20_000 },
@@ -70,7 +68,12 @@ export default defineConfig({
     {
       command: `npx vite build ${viteOptions} && npx vite preview ${viteOptions}`,
       url: PREVIEW_URL,
-      env: { API_URL, PREVIEW_PORT: String(PREVIEW_PORT) },
+      env: {
+        API_URL,
+        PREVIEW_PORT: String(PREVIEW_PORT),
+        // A production build omits the checks of React and react-native-web that log errors.
+        NODE_ENV: 'development',
+      },
       timeout: 180_000,
     },
   ],

@@ -1,6 +1,6 @@
-import { expect, test } from '@playwright/test';
-import { getButton } from '../actions/accounts';
 import { createUser, openSignedIn } from '../support/accounts';
+import { getButton } from '../support/locators';
+import { expect, test } from '../support/test';
 
 test('the empty postbox of a new user shows and copies the personal address', async ({
   page,

@@ -1,6 +1,7 @@
-import { expect, test } from '@playwright/test';
 import { capturePages, listDocuments, saveScan } from '../actions/scan';
 import { createUser, openSignedIn } from '../support/accounts';
+import { getButton } from '../support/locators';
+import { expect, test } from '../support/test';
 
 test('the 25th upload of a starter account is saved and the next one is refused', async ({
   page,
@@ -14,11 +15,9 @@ test('the 25th upload of a starter account is saved and the next one is refused'
     .poll(() => listDocuments(user))
     .toMatchObject([{ title: 'Phone bill', source: 'scan', pageCount: 2 }]);
 
-  await page.getByRole('button', { name: 'Add', exact: true }).click();
+  await getButton(page, 'Add').click();
   await expect(
     page.getByText('Starter allowance used — upgrade in the web app'),
   ).toBeVisible();
-  await expect(
-    page.getByRole('button', { name: /^(Scan|Photos|Files),/ }),
-  ).toHaveCount(0);
+  await expect(getButton(page, /^(Scan|Photos|Files),/)).toHaveCount(0);
 });

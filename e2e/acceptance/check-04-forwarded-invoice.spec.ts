@@ -1,7 +1,8 @@
-import { expect, test } from '@playwright/test';
-import { getRow } from '../actions/documents';
+import { openTab } from '../actions/navigation';
 import { createUser, openSignedIn } from '../support/accounts';
 import { renderLetterPdf, sendMail } from '../support/incomingMail';
+import { getRow } from '../support/locators';
+import { expect, test } from '../support/test';
 
 test('an e-mailed invoice PDF appears in the postbox and as an open invoice', async ({
   page,
@@ -23,7 +24,7 @@ test('an e-mailed invoice PDF appears in the postbox and as an open invoice', as
   await expect(getRow(page, 'Electricity bill')).toContainText(
     'Invoice · CHF 248.65',
   );
-  await page.getByRole('tab', { name: 'Invoices' }).click();
+  await openTab(page, 'Invoices');
   await expect(
     page.getByRole('tab', { name: 'Open', selected: true }),
   ).toBeVisible();

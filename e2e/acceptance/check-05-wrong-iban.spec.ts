@@ -1,7 +1,6 @@
-import { expect, test } from '@playwright/test';
-
 import { getPayButton, openNewInvoice } from '../actions/payments';
 import { createApiClient } from '../support/accounts';
+import { expect, test } from '../support/test';
 
 test('Pay shows an error on an IBAN with a wrong checksum and creates no payment', async ({
   page,

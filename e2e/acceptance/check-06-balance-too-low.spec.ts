@@ -1,6 +1,6 @@
-import { expect, test } from '@playwright/test';
-
 import { getPayButton, openNewInvoice } from '../actions/payments';
+import { getButton, getRadio } from '../support/locators';
+import { expect, test } from '../support/test';
 
 test('a balance of CHF 50 disables Pay for CHF 80 and shows the top-up hint', async ({
   page,
@@ -12,9 +12,9 @@ test('a balance of CHF 50 disables Pay for CHF 80 and shows the top-up hint', as
   );
   await expect(getPayButton(page)).toBeEnabled();
 
-  await page.getByRole('radio', { name: 'Transaction Account' }).click();
+  await getRadio(page, 'Transaction Account').click();
 
   await expect(getPayButton(page)).toBeDisabled();
-  await page.getByRole('button', { name: 'Balance too low — top up' }).click();
+  await getButton(page, 'Balance too low — top up').click();
   await expect(page.getByText('Your personal reference')).toBeVisible();
 });

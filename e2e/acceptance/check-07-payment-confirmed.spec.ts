@@ -1,11 +1,10 @@
-import { expect, test } from '@playwright/test';
-
 import {
   expectInvoiceStatus,
   openNewInvoice,
   payInvoice,
 } from '../actions/payments';
 import { listBankPayments } from '../support/bank';
+import { expect, test } from '../support/test';
 
 test('a payment from a linked bank is Scheduled, then Paid', async ({
   page,

@@ -1,5 +1,3 @@
-import { expect, test } from '@playwright/test';
-
 import {
   expectInvoiceStatus,
   openNewInvoice,
@@ -7,6 +5,7 @@ import {
   payInvoice,
 } from '../actions/payments';
 import { createApiClient } from '../support/accounts';
+import { expect, test } from '../support/test';
 
 test("a rejected payment is Failed and shows the bank's message", async ({
   page,

@@ -1,8 +1,14 @@
-import { expect, test } from '@playwright/test';
-import { getButton } from '../actions/accounts';
-import { createTag, getRow, searchArchive } from '../actions/documents';
+import { createTag, searchArchive } from '../actions/documents';
+import { openTab } from '../actions/navigation';
 import { createUser, openSignedIn } from '../support/accounts';
 import { deliverLetter } from '../support/incomingMail';
+import {
+  getButton,
+  getCheckbox,
+  getHeading,
+  getRow,
+} from '../support/locators';
+import { expect, test } from '../support/test';
 
 test('a document archived with tags is found by its tag and by a word in its text', async ({
   page,
@@ -23,11 +29,11 @@ test('a document archived with tags is found by its tag and by a word in its tex
   await expect(page.getByRole('alert')).toContainText('Archived');
   await expect(getRow(page, title)).toBeHidden();
 
-  await page.getByRole('tab', { name: 'Archive' }).click();
+  await openTab(page, 'Archive');
   await getButton(page, 'Filter').click();
-  await page.getByRole('checkbox', { name: 'Tax 2025' }).click();
+  await getCheckbox(page, 'Tax 2025').click();
   await getButton(page, 'Show results').click();
-  await expect(page.getByRole('heading', { name: '1 result' })).toBeVisible();
+  await expect(getHeading(page, '1 result')).toBeVisible();
   await expect(getRow(page, title)).toContainText('Insurance');
 
   await getButton(page, 'Remove filter Tax 2025').click();
@@ -35,5 +41,5 @@ test('a document archived with tags is found by its tag and by a word in its tex
   await expect(getRow(page, title)).toContainText(
     'Ihr Kontrabass ist mitversichert',
   );
-  await expect(page.getByRole('heading', { name: '1 result' })).toBeVisible();
+  await expect(getHeading(page, '1 result')).toBeVisible();
 });

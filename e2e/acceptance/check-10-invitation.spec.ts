@@ -1,17 +1,17 @@
-import { expect, test } from '@playwright/test';
 import {
   BUSINESS_NAME,
   createBusiness,
   createEmailAddress,
   expectActiveAccount,
-  fillFields,
-  getButton,
   NEW_PASSWORD,
-  openSettingsRow,
   waitForInvitationUrl,
 } from '../actions/accounts';
+import { fillFields } from '../actions/forms';
+import { openSettingsRow } from '../actions/navigation';
 import { addMember, createUser, openSignedIn } from '../support/accounts';
 import { deliverLetter } from '../support/incomingMail';
+import { getButton } from '../support/locators';
+import { expect, test } from '../support/test';
 
 test('an invitee sets a password and sees the business postbox without an address step', async ({
   page,

@@ -1,10 +1,7 @@
-import { expect, test } from '@playwright/test';
-import {
-  createBusiness,
-  createEmployee,
-  openSettingsRow,
-} from '../actions/accounts';
+import { createBusiness, createEmployee } from '../actions/accounts';
+import { openSettingsRow } from '../actions/navigation';
 import { openSignedIn } from '../support/accounts';
+import { expect, test } from '../support/test';
 
 test('a member finds no invite or remove action in Business Account Management', async ({
   page,

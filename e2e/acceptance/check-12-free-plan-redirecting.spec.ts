@@ -1,6 +1,7 @@
-import { expect, test } from '@playwright/test';
-import { openTab } from '../actions/accounts';
+import { openTab } from '../actions/navigation';
 import { createUser, openSignedIn } from '../support/accounts';
+import { getButton, getRow } from '../support/locators';
+import { expect, test } from '../support/test';
 
 test('the free plan shows "Upgrade in the web app" in place of an activate button', async ({
   page,
@@ -9,8 +10,8 @@ test('the free plan shows "Upgrade in the web app" in place of an activate butto
 
   await openTab(page, 'Settings');
 
-  await expect(
-    page.getByRole('button', { name: 'Mail redirecting' }),
-  ).toContainText('Upgrade in the web app');
-  await expect(page.getByRole('button', { name: 'Activate' })).toHaveCount(0);
+  await expect(getRow(page, 'Mail redirecting')).toContainText(
+    'Upgrade in the web app',
+  );
+  await expect(getButton(page, 'Activate')).toHaveCount(0);
 });

@@ -1,18 +1,18 @@
-import { expect, type Page, test } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import {
   BUSINESS_NAME,
   createBusiness,
   createEmployee,
   expectActiveAccount,
-  fillFields,
-  getButton,
   inviteMember,
-  openSettingsRow,
-  pressRow,
   submitSignIn,
 } from '../actions/accounts';
+import { fillFields } from '../actions/forms';
+import { openSettingsRow } from '../actions/navigation';
 import { createUser, openSignedIn } from '../support/accounts';
 import { deliverLetter } from '../support/incomingMail';
+import { getButton, getHeading, getRow } from '../support/locators';
+import { expect, test } from '../support/test';
 
 function readDeviceStorage(page: Page) {
   return page.evaluate(() => JSON.stringify(localStorage));
@@ -26,7 +26,7 @@ test('a new business account opens without the mail of the private account', asy
   await openSignedIn(page, user);
   await expect(page.getByText(letter.title)).toBeVisible();
 
-  await pressRow(page, 'Switch account');
+  await getRow(page, 'Switch account').click();
   await getButton(page, 'Create a business account').click();
   await fillFields(page, {
     'Business name': 'Velowerk AG',
@@ -67,11 +67,9 @@ test("a revoked member's open app leaves the account and erases its data", async
 
   await openSignedIn(page, owner, business);
   await openSettingsRow(page, 'Business Account Management');
-  await pressRow(page, 'Nadia Caflisch');
+  await getRow(page, 'Nadia Caflisch').click();
   await getButton(page, 'Revoke access').click();
-  await expect(
-    page.getByRole('heading', { name: 'Revoke access?' }),
-  ).toBeVisible();
+  await expect(getHeading(page, 'Revoke access?')).toBeVisible();
   await getButton(page, 'Revoke access').click();
 
   await expect(

@@ -1,15 +1,14 @@
-import { expect, test } from '@playwright/test';
 import {
   createBusiness,
   createEmployee,
   expectActiveAccount,
-  fillFields,
-  getButton,
-  openSettingsRow,
-  openTab,
 } from '../actions/accounts';
+import { fillFields } from '../actions/forms';
+import { openSettingsRow, openTab } from '../actions/navigation';
 import { createApiClient, createUser, openSignedIn } from '../support/accounts';
+import { getButton } from '../support/locators';
 import { waitForLetterCode } from '../support/outgoingMail';
+import { expect, test } from '../support/test';
 
 const NEW_ADDRESS = {
   'Private address in Switzerland': 'Via Maistra 4',

@@ -1,16 +1,11 @@
-import { expect, test } from '@playwright/test';
-import {
-  createEmailAddress,
-  fillFields,
-  getButton,
-  getField,
-  NEW_PASSWORD,
-  openSettingsRow,
-  openTab,
-  pressRow,
-} from '../actions/accounts';
+import { createEmailAddress, NEW_PASSWORD } from '../actions/accounts';
+import { fillFields } from '../actions/forms';
+import { openSettingsRow, openTab } from '../actions/navigation';
+import { answerConsentPage } from '../actions/payments';
 import { renderLetterPdf, sendMail } from '../support/incomingMail';
+import { getButton, getField, getRadio, getRow } from '../support/locators';
 import { waitForLetterCode, waitForMailCode } from '../support/outgoingMail';
+import { expect, test } from '../support/test';
 
 const NAME = 'Ursina Cadonau';
 const CREDITOR = 'Alvetta Krankenkasse';
@@ -33,7 +28,7 @@ test('a new user receives a bill by e-mail and pays it', async ({ page }) => {
     });
     await getButton(page, 'Create account').click();
     await getField(page, '6-digit code').fill(await waitForMailCode(email));
-    await pressRow(page, NAME);
+    await getRow(page, NAME).click();
   });
 
   await test.step('receive the bill without a refresh', async () => {
@@ -54,7 +49,7 @@ test('a new user receives a bill by e-mail and pays it', async ({ page }) => {
   });
 
   await test.step("enter the letter's code", async () => {
-    await pressRow(page, 'Verify your address');
+    await getRow(page, 'Verify your address').click();
     await getField(page, '6-digit code').fill(await waitForLetterCode(NAME));
     await getButton(page, 'Done').click();
   });
@@ -62,17 +57,18 @@ test('a new user receives a bill by e-mail and pays it', async ({ page }) => {
   await test.step('link a bank', async () => {
     await openSettingsRow(page, 'Bank Accounts');
     await getButton(page, 'Add bank').click();
-    await page.getByRole('radio', { name: 'Bank Aarhorn' }).click();
-    const consentPage = page.waitForEvent('popup');
-    await getButton(page, 'Continue to Bank Aarhorn').click();
-    await (await consentPage).getByRole('button', { name: 'Allow' }).click();
+    await getRadio(page, 'Bank Aarhorn').click();
+    await answerConsentPage(
+      getButton(page, 'Continue to Bank Aarhorn'),
+      'allow',
+    );
     await expect(page.getByText('Bank Aarhorn is connected')).toBeVisible();
     await getButton(page, 'Back').click();
   });
 
   await test.step('pay', async () => {
     await openTab(page, 'Invoices');
-    await pressRow(page, CREDITOR);
+    await getRow(page, CREDITOR).click();
     await getButton(page, 'Pay CHF 412.30').click();
     await getButton(page, 'Confirm and pay').click();
 
@@ -84,7 +80,7 @@ test('a new user receives a bill by e-mail and pays it', async ({ page }) => {
     ).toBeVisible();
     await getButton(page, 'Back').click();
     await openTab(page, 'Paid');
-    await expect(page.getByRole('button', { name: CREDITOR })).toBeVisible({
+    await expect(getRow(page, CREDITOR)).toBeVisible({
       timeout: 60_000,
     });
   });

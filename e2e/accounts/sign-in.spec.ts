@@ -1,13 +1,10 @@
-import { expect, test } from '@playwright/test';
 import {
   expectActiveAccount,
-  fillFields,
-  getButton,
   NEW_PASSWORD,
-  openSettingsRow,
-  pressRow,
   submitSignIn,
 } from '../actions/accounts';
+import { fillFields } from '../actions/forms';
+import { openSettingsRow } from '../actions/navigation';
 import {
   createApiClient,
   createUser,
@@ -15,7 +12,9 @@ import {
   type TestUser,
 } from '../support/accounts';
 import { API_URL } from '../support/addresses';
+import { getButton, getHeading, getRow } from '../support/locators';
 import { waitForMailCode } from '../support/outgoingMail';
+import { expect, test } from '../support/test';
 
 async function getSessionStatus(user: TestUser) {
   return (await createApiClient(user).get('/me', { validateStatus: null }))
@@ -53,7 +52,7 @@ test('a password reset signs out the other phone', async ({
     'New password': NEW_PASSWORD,
   });
   await getButton(page, 'Save and sign in').click();
-  await pressRow(page, user.name);
+  await getRow(page, user.name).click();
 
   await otherPhone.reload();
   await expect(getButton(otherPhone, 'Register')).toBeVisible();
@@ -91,9 +90,7 @@ test('an unreachable server counts as offline until it answers again', async ({
 }) => {
   await page.route(`${API_URL}/**`, route => route.abort('connectionrefused'));
   await openSignedIn(page, await createUser());
-  await expect(
-    page.getByRole('heading', { name: "You're offline" }),
-  ).toBeVisible();
+  await expect(getHeading(page, "You're offline")).toBeVisible();
 
   await page.unrouteAll();
 

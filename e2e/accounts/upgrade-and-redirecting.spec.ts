@@ -1,10 +1,5 @@
-import { expect, test } from '@playwright/test';
-import {
-  fillFields,
-  getButton,
-  openSettingsRow,
-  openTab,
-} from '../actions/accounts';
+import { fillFields } from '../actions/forms';
+import { openSettingsRow, openTab } from '../actions/navigation';
 import {
   createUser,
   openSignedIn,
@@ -14,13 +9,15 @@ import {
   renderLetterPdf,
   sendFromScanningCentre,
 } from '../support/incomingMail';
+import { getButton, getRow } from '../support/locators';
 import { waitForMailCode } from '../support/outgoingMail';
+import { expect, test } from '../support/test';
 
 test('after an upgrade and the activation of redirecting, a paper letter arrives', async ({
   page,
 }) => {
   const user = await createUser();
-  const redirectingRow = page.getByRole('button', { name: 'Mail redirecting' });
+  const redirectingRow = getRow(page, 'Mail redirecting');
   await openSignedIn(page, user);
 
   await test.step('upgrade in the web app', async () => {
@@ -34,7 +31,7 @@ test('after an upgrade and the activation of redirecting, a paper letter arrives
     });
     await getButton(webApp, 'Confirm').click();
     await webApp.getByRole('link', { name: 'Upgrade to Standard' }).click();
-    await webApp.getByRole('button', { name: 'Upgrade for CHF' }).click();
+    await getButton(webApp, /^Upgrade for CHF/).click();
     await expect(webApp.getByText('Your new plan is active.')).toBeVisible();
     await webApp.close();
   });
@@ -59,8 +56,6 @@ test('after an upgrade and the activation of redirecting, a paper letter arrives
       await renderLetterPdf({ letter: 'tax_return' }),
       { title: 'Steuererklärung' },
     );
-    await expect(
-      page.getByRole('button', { name: 'Steuererklärung' }),
-    ).toBeVisible();
+    await expect(getRow(page, 'Steuererklärung')).toBeVisible();
   });
 });

@@ -8,44 +8,15 @@ import {
   type TestAccount,
   type TestUser,
 } from '../support/accounts';
+import { getButton, getField } from '../support/locators';
 import { waitForMail, waitForMailCode } from '../support/outgoingMail';
+import { fillFields } from './forms';
 
 export const BUSINESS_NAME = 'Atelier Lindhorn GmbH';
 export const NEW_PASSWORD = 'ein langes Passwort';
 
 export function createEmailAddress(name: string) {
   return `${name}.${randomUUID().slice(0, 6)}@mail.example`;
-}
-
-export function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
-
-export function getField(page: Page, name: string) {
-  return page.getByRole('textbox', { name, exact: true });
-}
-
-export async function fillFields(
-  page: Page,
-  valuesByLabel: Record<string, string>,
-) {
-  for (const [label, value] of Object.entries(valuesByLabel)) {
-    await getField(page, label).fill(value);
-  }
-}
-
-export async function openTab(page: Page, name: string) {
-  await page.getByRole('tab', { name }).click();
-}
-
-/** Presses the row or card whose accessible name contains `name`. */
-export async function pressRow(page: Page, name: string) {
-  await page.getByRole('button', { name }).click();
-}
-
-export async function openSettingsRow(page: Page, name: string) {
-  await openTab(page, 'Settings');
-  await pressRow(page, name);
 }
 
 export async function expectActiveAccount(page: Page, name: string) {

@@ -1,15 +1,6 @@
 import { expect, type Page } from '@playwright/test';
-import { getButton, openTab } from './accounts';
-
-/** Locates the open sheet. Sheets below it and closing sheets are hidden from role queries. */
-export function getSheet(page: Page) {
-  return page.getByRole('dialog');
-}
-
-/** Locates the list row whose accessible name contains `text`. */
-export function getRow(page: Page, text: string) {
-  return page.getByRole('button', { name: text }).first();
-}
+import { getButton, getCheckbox, getRow, getSheet } from '../support/locators';
+import { openTab } from './navigation';
 
 export async function searchArchive(page: Page, query: string) {
   await openTab(page, 'Archive');
@@ -20,12 +11,12 @@ export async function searchArchive(page: Page, query: string) {
 export async function createTag(page: Page, name: string) {
   await getSheet(page).getByRole('searchbox').fill(name);
   await getButton(page, `Create “${name}”`).click();
-  await expect(page.getByRole('checkbox', { name })).toBeChecked();
+  await expect(getCheckbox(page, name)).toBeChecked();
 }
 
 export async function chooseDocumentMenuItem(page: Page, name: string) {
   await getButton(page, 'More actions').click();
-  await getSheet(page).getByRole('button', { name }).click();
+  await getButton(getSheet(page), name).click();
 }
 
 /** Drags the row `text` horizontally by `distance` and keeps the pointer pressed. */

@@ -1,9 +1,8 @@
 import { expect, type Locator, type Page } from '@playwright/test';
-
 import { createUser, openSignedIn } from '../support/accounts';
 import { deliverLetter, type DeliveryOptions } from '../support/incomingMail';
-import { getButton, openTab } from './accounts';
-import { getRow } from './documents';
+import { getButton, getRow } from '../support/locators';
+import { openTab } from './navigation';
 
 export const CREDITOR_NAME = 'Aarlicht Energie AG';
 export const ORDINARY_IBAN = 'CH9300762011623852957';
@@ -35,7 +34,7 @@ export function getPayButton(page: Page) {
 }
 
 export async function confirmPayment(page: Page) {
-  await page.getByRole('button', { name: 'Confirm and pay' }).click();
+  await getButton(page, 'Confirm and pay').click();
 }
 
 export async function payInvoice(page: Page) {

@@ -5,7 +5,7 @@ import {
   type TestAccount,
   type TestUser,
 } from '../support/accounts';
-import { getButton, getField } from './accounts';
+import { getButton, getField, getHeading } from '../support/locators';
 import { setDeviceSwitch } from './device';
 
 export async function openScan(page: Page) {
@@ -19,9 +19,7 @@ export async function capturePages(page: Page, pageCount: number) {
   await openScan(page);
   for (let number = 1; number <= pageCount; number++) {
     await getButton(page, 'Capture page').click();
-    await expect(
-      page.getByRole('heading', { name: `Page ${number + 1}` }),
-    ).toBeVisible();
+    await expect(getHeading(page, `Page ${number + 1}`)).toBeVisible();
   }
   await getButton(page, 'Review').click();
 }

@@ -1,14 +1,10 @@
 import { readFile } from 'node:fs/promises';
-import { expect, test } from '@playwright/test';
-import { getButton } from '../actions/accounts';
-import {
-  chooseDocumentMenuItem,
-  getRow,
-  getSheet,
-  searchArchive,
-} from '../actions/documents';
+import { chooseDocumentMenuItem, searchArchive } from '../actions/documents';
+import { openTab } from '../actions/navigation';
 import { createUser, openSignedIn } from '../support/accounts';
 import { deliverLetter } from '../support/incomingMail';
+import { getButton, getField, getRow, getSheet } from '../support/locators';
+import { expect, test } from '../support/test';
 
 test.beforeEach(async ({ page }) => {
   const user = await createUser();
@@ -24,7 +20,7 @@ test.beforeEach(async ({ page }) => {
 test('search finds a document by its new title', async ({ page }) => {
   await getRow(page, 'Warranty').click();
   await chooseDocumentMenuItem(page, 'Rename');
-  await page.getByRole('textbox', { name: 'Name' }).fill('Tandem receipt');
+  await getField(page, 'Name').fill('Tandem receipt');
   await getButton(page, 'Save').click();
   await expect(getSheet(page)).toBeHidden();
   await getButton(page, 'Back').click();
@@ -36,9 +32,9 @@ test('search finds a document by its new title', async ({ page }) => {
 
 test('search finds a document by a new comment', async ({ page }) => {
   await getRow(page, 'Warranty').click();
-  await page
-    .getByRole('textbox', { name: 'Write a comment' })
-    .fill('The spare key is in the cellar');
+  await getField(page, 'Write a comment').fill(
+    'The spare key is in the cellar',
+  );
   await getButton(page, 'Send comment').click();
   await expect(getButton(page, 'Send comment')).toHaveAttribute(
     'aria-busy',
@@ -58,7 +54,7 @@ test('a recent search runs again after a restart', async ({ page }) => {
   await expect(getButton(page, 'mueller')).toBeVisible();
   await page.reload();
 
-  await page.getByRole('tab', { name: 'Archive' }).click();
+  await openTab(page, 'Archive');
   await getButton(page, 'mueller').click();
 
   await expect(getRow(page, 'Dental bill')).toBeVisible();

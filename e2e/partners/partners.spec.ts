@@ -1,19 +1,27 @@
-import { expect, test, type Page } from '@playwright/test';
-import { getButton } from '../actions/accounts';
-import { chooseDocumentMenuItem, getRow, getSheet } from '../actions/documents';
+import type { Page } from '@playwright/test';
+import { chooseDocumentMenuItem } from '../actions/documents';
+import { openTab } from '../actions/navigation';
 import { createUser, openSignedIn, type TestUser } from '../support/accounts';
 import { deliverLetter, sendMail } from '../support/incomingMail';
+import {
+  getButton,
+  getField,
+  getHeading,
+  getRow,
+  getSheet,
+} from '../support/locators';
+import { expect, test } from '../support/test';
 
 let user: TestUser;
 
 async function openPartners(page: Page) {
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await openTab(page, 'Settings');
   await getRow(page, 'Partners').click();
 }
 
 async function savePartner(page: Page, fields: Record<string, string>) {
   for (const [name, value] of Object.entries(fields)) {
-    await getSheet(page).getByRole('textbox', { name }).fill(value);
+    await getField(getSheet(page), name).fill(value);
   }
   await getButton(page, 'Save').click();
   await expect(page.getByRole('alert')).toContainText('Partner saved');
@@ -80,16 +88,14 @@ test('a document is linked to a partner that is created in place', async ({
 
   await getButton(page, 'Sender, Gian Perrottet').click();
 
-  await expect(
-    page.getByRole('heading', { name: 'Linked documents (1)' }),
-  ).toBeVisible();
+  await expect(getHeading(page, 'Linked documents (1)')).toBeVisible();
 });
 
 test('deleting a partner keeps their documents', async ({ page }) => {
   await openPartners(page);
   await getRow(page, 'Aarlicht Energie AG').click();
   await getButton(page, 'Delete partner').click();
-  await getSheet(page).getByRole('button', { name: 'Delete partner' }).click();
+  await getButton(getSheet(page), 'Delete partner').click();
   await expect(page.getByText('No partners yet')).toBeVisible();
 
   await page.reload();

@@ -1,6 +1,5 @@
-import { expect, test, type Page } from '@playwright/test';
-
-import { openSettingsRow } from '../actions/accounts';
+import type { Page } from '@playwright/test';
+import { openSettingsRow } from '../actions/navigation';
 import {
   answerConsentPage,
   expectInvoiceStatus,
@@ -10,14 +9,13 @@ import {
 } from '../actions/payments';
 import { createUser, openSignedIn } from '../support/accounts';
 import { creditTopUp, expireConsent } from '../support/bank';
+import { getButton, getRadio } from '../support/locators';
+import { expect, test } from '../support/test';
 
 async function addFirnbank(page: Page, decision: 'allow' | 'decline') {
-  await page.getByRole('button', { name: 'Add bank' }).click();
-  await page.getByRole('radio', { name: 'Firnbank' }).click();
-  await answerConsentPage(
-    page.getByRole('button', { name: 'Continue to Firnbank' }),
-    decision,
-  );
+  await getButton(page, 'Add bank').click();
+  await getRadio(page, 'Firnbank').click();
+  await answerConsentPage(getButton(page, 'Continue to Firnbank'), decision);
 }
 
 test('linking a bank from an invoice returns to it with the bank selected', async ({
@@ -28,7 +26,7 @@ test('linking a bank from an invoice returns to it with the bank selected', asyn
   await addFirnbank(page, 'allow');
 
   await expect(getPayButton(page)).toBeEnabled();
-  await expect(page.getByRole('radio', { name: 'Firnbank' })).toBeChecked();
+  await expect(getRadio(page, 'Firnbank')).toBeChecked();
 });
 
 test('a declined consent is explained', async ({ page }) => {
@@ -47,7 +45,7 @@ test('an expired bank account pays again after Reconnect', async ({ page }) => {
   await expireConsent(user, 'aarhorn');
 
   await answerConsentPage(
-    page.getByRole('button', { name: /Connection expired.*Reconnect/ }),
+    getButton(page, /Connection expired.*Reconnect/),
     'allow',
   );
   await expect(page.getByText('Bank Aarhorn is connected')).toBeVisible();
@@ -60,9 +58,9 @@ test('a bank account can be removed', async ({ page }) => {
   await openSignedIn(page, await createUser({ bankIds: ['aarhorn'] }));
   await openSettingsRow(page, 'Bank Accounts');
 
-  await page.getByRole('button', { name: 'Actions for Bank Aarhorn' }).click();
-  await page.getByRole('button', { name: 'Remove' }).click();
-  await page.getByRole('button', { name: 'Remove bank account' }).click();
+  await getButton(page, 'Actions for Bank Aarhorn').click();
+  await getButton(page, 'Remove').click();
+  await getButton(page, 'Remove bank account').click();
 
   await expect(page.getByText('No bank linked yet')).toBeVisible();
 });
@@ -83,10 +81,10 @@ test('a top-up appears in the movements without a refresh', async ({
 test('the top-up instructions are shared as a PDF', async ({ page }) => {
   await openSignedIn(page, await createUser());
   await openSettingsRow(page, 'Transaction Account');
-  await page.getByRole('button', { name: 'Top up by bank transfer' }).click();
+  await getButton(page, 'Top up by bank transfer').click();
   const downloadPromise = page.waitForEvent('download');
 
-  await page.getByRole('button', { name: 'Share payment details' }).click();
+  await getButton(page, 'Share payment details').click();
 
   expect((await downloadPromise).suggestedFilename()).toBe(
     'Couvert top-up.pdf',

@@ -1,6 +1,4 @@
-import { expect, test } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
-
 import {
   CREDITOR_NAME,
   expectInvoiceStatus,
@@ -12,6 +10,8 @@ import {
 import { createUser, openSignedIn } from '../support/accounts';
 import { listBankPayments } from '../support/bank';
 import { deliverLetter } from '../support/incomingMail';
+import { getButton, getField, getRadio, getRow } from '../support/locators';
+import { expect, test } from '../support/test';
 
 test('"This is an invoice" sends typed details to the bank in normalised form', async ({
   page,
@@ -20,16 +20,16 @@ test('"This is an invoice" sends typed details to the bank in normalised form', 
   const { title } = await deliverLetter(user, { letter: 'bike_warranty' });
   const reference = `Order ${randomUUID()}`;
   await openSignedIn(page, user);
-  await page.getByRole('button', { name: title }).click();
-  await page.getByRole('button', { name: 'More actions' }).click();
-  await page.getByRole('button', { name: 'This is an invoice' }).click();
+  await getRow(page, title).click();
+  await getButton(page, 'More actions').click();
+  await getButton(page, 'This is an invoice').click();
 
   await page.getByLabel('Creditor', { exact: true }).fill('Velowerk Rietwyl');
   await page.getByLabel('IBAN / QR-IBAN').fill('ch93 0076 2011 6238 5295 7');
   await page.getByLabel('Reference').fill(reference);
-  await page.getByRole('textbox', { name: 'Amount' }).fill('1 234,50');
-  await page.getByRole('button', { name: 'Currency' }).click();
-  await page.getByRole('radio', { name: 'EUR' }).click();
+  await getField(page, 'Amount').fill('1 234,50');
+  await getButton(page, 'Currency').click();
+  await getRadio(page, 'EUR').click();
   await page.getByLabel('Town').fill('Rietwyl');
   await page.getByLabel('Country code').fill('ch');
   await payInvoice(page);
@@ -56,22 +56,22 @@ test('Pay shows the error of a wrong QR reference on its field', async ({
 
 test('"Mark as paid" is reversible', async ({ page }) => {
   await openNewInvoice(page, {});
-  await page.getByRole('button', { name: 'More actions' }).click();
-  await page.getByRole('button', { name: 'Mark as paid' }).click();
+  await getButton(page, 'More actions').click();
+  await getButton(page, 'Mark as paid').click();
   await expectInvoiceStatus(page, 'Paid');
 
-  await page.getByRole('button', { name: 'Mark as unpaid' }).click();
+  await getButton(page, 'Mark as unpaid').click();
 
   await expectInvoiceStatus(page, 'Open');
 });
 
 test('Undo restores an invoice after "Not an invoice"', async ({ page }) => {
   await openNewInvoice(page, {});
-  await page.getByRole('button', { name: 'More actions' }).click();
-  await page.getByRole('button', { name: 'Not an invoice' }).click();
+  await getButton(page, 'More actions').click();
+  await getButton(page, 'Not an invoice').click();
   await expect(page.getByText('No open invoices')).toBeVisible();
 
-  await page.getByRole('button', { name: 'Undo' }).click();
+  await getButton(page, 'Undo').click();
 
-  await expect(page.getByRole('button', { name: CREDITOR_NAME })).toBeVisible();
+  await expect(getRow(page, CREDITOR_NAME)).toBeVisible();
 });

@@ -1,5 +1,3 @@
-import { expect, test } from '@playwright/test';
-
 import { setDeviceSwitch } from '../actions/device';
 import {
   confirmPayment,
@@ -15,6 +13,8 @@ import {
   setBankBehavior,
   settleBankPayment,
 } from '../support/bank';
+import { getButton, getRadio } from '../support/locators';
+import { expect, test } from '../support/test';
 
 const WITH_BANK = { bankIds: ['aarhorn'] };
 
@@ -29,8 +29,8 @@ test('cancelling reopens the invoice and refunds the transaction account', async
   await setBankBehavior(reference, 'hold');
   await payInvoice(page);
 
-  await page.getByRole('button', { name: 'Cancel payment' }).click();
-  await page.getByRole('button', { name: 'Yes, cancel it' }).click();
+  await getButton(page, 'Cancel payment').click();
+  await getButton(page, 'Yes, cancel it').click();
 
   await expectInvoiceStatus(page, 'Open');
   await expect(page.getByText('Balance CHF 100.00')).toBeVisible();
@@ -40,7 +40,7 @@ test('Cancel disappears once the payment is sent', async ({ page }) => {
   const { reference } = await openNewInvoice(page, WITH_BANK);
   await setBankBehavior(reference, 'hold');
   await payInvoice(page);
-  const cancelButton = page.getByRole('button', { name: 'Cancel payment' });
+  const cancelButton = getButton(page, 'Cancel payment');
   await expect(cancelButton).toBeVisible();
 
   await settleBankPayment(reference, 'send');
@@ -55,7 +55,7 @@ test('a failed invoice can be paid again', async ({ page }) => {
   await payInvoice(page);
   await settleBankPayment(reference, 'reject');
 
-  await page.getByRole('button', { name: 'Pay again' }).click();
+  await getButton(page, 'Pay again').click();
   await payInvoice(page);
 
   await expectInvoiceStatus(page, 'Paid');
@@ -67,7 +67,7 @@ test('a top-up enables Pay without a refresh', async ({ page }) => {
     { balanceChf: '50.00' },
     { amount: '80.00' },
   );
-  await page.getByRole('radio', { name: 'Transaction Account' }).click();
+  await getRadio(page, 'Transaction Account').click();
   await expect(getPayButton(page)).toBeDisabled();
 
   await creditTopUp(user, '30.00');

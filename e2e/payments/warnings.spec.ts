@@ -1,6 +1,6 @@
-import { expect, test, type Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
-
+import type { Page } from '@playwright/test';
+import { openTab } from '../actions/navigation';
 import {
   confirmPayment,
   CREDITOR_NAME,
@@ -11,6 +11,8 @@ import {
 } from '../actions/payments';
 import { createApiClient, createUser, openSignedIn } from '../support/accounts';
 import { deliverLetter, type LetterOptions } from '../support/incomingMail';
+import { getButton, getCheckbox, getRadio, getRow } from '../support/locators';
+import { expect, test } from '../support/test';
 
 /** Opens a bill that differs by `changes` from one that is marked as paid. */
 async function openSecondBill(page: Page, changes: LetterOptions) {
@@ -30,7 +32,7 @@ test('a possible duplicate is paid after "Pay anyway"', async ({ page }) => {
     page.getByText('You may already have paid this bill'),
   ).toBeVisible();
 
-  await page.getByRole('button', { name: 'Pay anyway' }).click();
+  await getButton(page, 'Pay anyway').click();
   await confirmPayment(page);
 
   await expectInvoiceStatus(page, 'Scheduled');
@@ -43,11 +45,11 @@ test('"Archive without paying" removes a duplicate and archives its document', a
     subject: 'Zahlungserinnerung',
   });
 
-  await page.getByRole('button', { name: 'Archive without paying' }).click();
+  await getButton(page, 'Archive without paying').click();
 
   await expect(page.getByText('No open invoices')).toBeVisible();
-  await page.getByRole('tab', { name: 'Archive' }).click();
-  await expect(page.getByRole('button', { name: title })).toBeVisible();
+  await openTab(page, 'Archive');
+  await expect(getRow(page, title)).toBeVisible();
 });
 
 test('a new IBAN of a known creditor is paid only after the checkbox', async ({
@@ -55,12 +57,10 @@ test('a new IBAN of a known creditor is paid only after the checkbox', async ({
 }) => {
   await openSecondBill(page, { accountNumber: '902716653' });
   await expect(page.getByText('New IBAN for this creditor')).toBeVisible();
-  await expect(page.getByRole('radio', { name: 'Bank Aarhorn' })).toBeChecked();
+  await expect(getRadio(page, 'Bank Aarhorn')).toBeChecked();
   await expect(getPayButton(page)).toBeDisabled();
 
-  await page
-    .getByRole('checkbox', { name: 'I have checked the new IBAN' })
-    .click();
+  await getCheckbox(page, 'I have checked the new IBAN').click();
   await payInvoice(page);
 
   await expectInvoiceStatus(page, 'Scheduled');

@@ -1,9 +1,9 @@
 import { readFile } from 'node:fs/promises';
-import { expect, test, type Page } from '@playwright/test';
-import { getButton } from '../actions/accounts';
-import { getRow, getSheet } from '../actions/documents';
+import type { Page } from '@playwright/test';
 import { createUser, openSignedIn } from '../support/accounts';
 import { renderLetterPdf, sendMail } from '../support/incomingMail';
+import { getButton, getRow, getSheet } from '../support/locators';
+import { expect, test } from '../support/test';
 
 async function openMailedDocument(
   page: Page,

@@ -1,6 +1,3 @@
-import { expect, test } from '@playwright/test';
-import { getButton } from '../actions/accounts';
-import { getRow, getSheet } from '../actions/documents';
 import {
   addMember,
   createBusinessAccount,
@@ -8,7 +5,15 @@ import {
   openSignedIn,
 } from '../support/accounts';
 import { deliverLetter } from '../support/incomingMail';
+import {
+  getButton,
+  getField,
+  getRadio,
+  getRow,
+  getSheet,
+} from '../support/locators';
 import { waitForMail } from '../support/outgoingMail';
+import { expect, test } from '../support/test';
 
 const POLICY = { letter: 'household_policy', subject: 'Household policy' };
 
@@ -22,11 +27,9 @@ test('forwarding by e-mail sends the original with the message', async ({
 
   await getRow(page, POLICY.subject).click();
   await getButton(page, 'Forward').click();
-  await page.getByRole('textbox', { name: 'E-mail' }).fill(recipient);
-  await page
-    .getByRole('textbox', { name: 'Message' })
-    .fill('For my tax return');
-  await getSheet(page).getByRole('button', { name: 'Forward' }).click();
+  await getField(page, 'E-mail').fill(recipient);
+  await getField(page, 'Message').fill('For my tax return');
+  await getButton(getSheet(page), 'Forward').click();
 
   await expect(page.getByText(`Forwarded to ${recipient}`)).toBeVisible();
   expect(await waitForMail(recipient)).toMatchObject({
@@ -47,7 +50,7 @@ test('forwarding to a member assigns the document to them as unread', async ({
 
   await getRow(page, POLICY.subject).click();
   await getButton(page, 'Forward').click();
-  await page.getByRole('radio', { name: 'Nadia Caflisch' }).click();
+  await getRadio(page, 'Nadia Caflisch').click();
   await getButton(page, 'Forward to Nadia').click();
   await expect(page.getByRole('alert')).toContainText('Sent to Nadia Caflisch');
 

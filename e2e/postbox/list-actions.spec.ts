@@ -1,8 +1,15 @@
-import { expect, test } from '@playwright/test';
-import { getButton } from '../actions/accounts';
-import { createTag, getRow, swipeRow } from '../actions/documents';
+import { createTag, swipeRow } from '../actions/documents';
+import { openTab } from '../actions/navigation';
 import { createUser, openSignedIn } from '../support/accounts';
 import { deliverLetter } from '../support/incomingMail';
+import {
+  getButton,
+  getCheckbox,
+  getHeading,
+  getRow,
+  getTab,
+} from '../support/locators';
+import { expect, test } from '../support/test';
 
 test.beforeEach(async ({ page }) => {
   const user = await createUser();
@@ -42,25 +49,25 @@ test('several selected documents are archived with one tag', async ({
   page,
 }) => {
   await getButton(page, 'Select').click();
-  await page.getByRole('checkbox', { name: 'Tax return' }).click();
-  await page.getByRole('checkbox', { name: 'Household policy' }).click();
+  await getCheckbox(page, 'Tax return').click();
+  await getCheckbox(page, 'Household policy').click();
   await getButton(page, 'Archive').click();
   await createTag(page, 'Home');
   await getButton(page, 'Archive with 1 tag').click();
 
   await expect(page.getByText('Your postbox is ready')).toBeVisible();
-  await page.getByRole('tab', { name: 'Archive' }).click();
+  await openTab(page, 'Archive');
   await expect(getButton(page, 'Home, 2')).toBeVisible();
 });
 
 test('opening a document lowers the unread count', async ({ page }) => {
-  await expect(page.getByRole('tab', { name: '2 unread' })).toBeVisible();
+  await expect(getTab(page, '2 unread')).toBeVisible();
 
   await getRow(page, 'Tax return').click();
-  await expect(page.getByRole('heading', { name: 'Tax return' })).toBeVisible();
+  await expect(getHeading(page, 'Tax return')).toBeVisible();
   await getButton(page, 'Back').click();
 
-  await expect(page.getByRole('tab', { name: '1 unread' })).toBeVisible();
+  await expect(getTab(page, '1 unread')).toBeVisible();
 });
 
 test('a deleted document is restored from the trash', async ({ page }) => {
@@ -69,7 +76,7 @@ test('a deleted document is restored from the trash', async ({ page }) => {
   await getButton(page, 'Move to trash').click();
   await expect(page.getByRole('alert')).toContainText('Moved to the trash');
 
-  await page.getByRole('tab', { name: 'Archive' }).click();
+  await openTab(page, 'Archive');
   await getButton(page, 'Trash').click();
   await expect(getRow(page, 'Tax return')).toContainText('30 days left');
   await getButton(page, 'Restore Tax return').click();

@@ -1,7 +1,7 @@
-import { expect, test } from '@playwright/test';
-import { getRow } from '../actions/documents';
 import { createUser, openSignedIn } from '../support/accounts';
 import { deliverLetter, sendMail } from '../support/incomingMail';
+import { getHeading, getRow } from '../support/locators';
+import { expect, test } from '../support/test';
 
 test.use({ viewport: { width: 320, height: 568 } });
 
@@ -11,7 +11,7 @@ test('new mail appears in view above older date groups', async ({ page }) => {
     await deliverLetter(user, { letter: 'pension', daysAgo });
   }
   await openSignedIn(page, user);
-  await expect(page.getByRole('heading', { name: 'Yesterday' })).toBeVisible();
+  await expect(getHeading(page, 'Yesterday')).toBeVisible();
 
   await sendMail({
     to: user.postboxEmail,

@@ -1,11 +1,13 @@
-import { expect, test, type Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import { listDocuments } from '../actions/scan';
 import { createUser, openSignedIn } from '../support/accounts';
+import { getButton } from '../support/locators';
+import { expect, test } from '../support/test';
 
 async function pickFiles(page: Page, contentsByName: Record<string, string>) {
-  await page.getByRole('button', { name: 'Add', exact: true }).click();
+  await getButton(page, 'Add').click();
   const fileChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: /^Files,/ }).click();
+  await getButton(page, /^Files,/).click();
   await (
     await fileChooser
   ).setFiles(
@@ -30,7 +32,7 @@ test('an unsupported file is refused by name and the others are uploaded', async
   await expect(page.getByRole('group', { name: 'Receipts.zip' })).toContainText(
     'This file type is not supported',
   );
-  await page.getByRole('button', { name: 'Save 1 file' }).click();
+  await getButton(page, 'Save 1 file').click();
 
   await expect
     .poll(() => listDocuments(user))
@@ -45,7 +47,7 @@ test('a file whose content the server refuses stays in the Postbox with the reas
   await pickFiles(page, {
     'Animation.pdf': 'GIF89a\x01\x00\x01\x00\x00\x00\x00;',
   });
-  await page.getByRole('button', { name: 'Save 1 file' }).click();
+  await getButton(page, 'Save 1 file').click();
 
   await expect(
     page.getByRole('group', { name: 'Animation.pdf' }),

@@ -1,9 +1,12 @@
-import { expect, test, type Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import { setDeviceSwitch } from '../actions/device';
+import { openTab } from '../actions/navigation';
 import { capturePages, listDocuments, saveScan } from '../actions/scan';
 import { createUser, openSignedIn } from '../support/accounts';
 import { API_URL } from '../support/addresses';
 import { deliverLetter } from '../support/incomingMail';
+import { getButton, getRow } from '../support/locators';
+import { expect, test } from '../support/test';
 
 /** Restarts the app once its throttled cache write has stored `cachedText`. */
 async function restartApp(page: Page, cachedText: string) {
@@ -25,9 +28,7 @@ test('a QR-bill scanned offline survives a restart and becomes one document and 
   await saveScan(page, 'Phone bill');
 
   await restartApp(page, user.postboxEmail);
-  await expect(
-    page.getByRole('button', { name: 'Phone bill, Queued' }),
-  ).toBeVisible();
+  await expect(getRow(page, 'Phone bill, Queued')).toBeVisible();
   await setDeviceSwitch(page, 'connectivity', 'online');
 
   await expect
@@ -39,10 +40,10 @@ test('a QR-bill scanned offline survives a restart and becomes one document and 
         invoice: { status: 'open', amount: '113.80' },
       },
     ]);
-  await page.getByRole('tab', { name: 'Invoices' }).click();
-  await expect(
-    page.getByRole('button', { name: /Telvora Schweiz AG.*CHF.113\.80/ }),
-  ).toHaveCount(1);
+  await openTab(page, 'Invoices');
+  await expect(getButton(page, /Telvora Schweiz AG.*CHF.113\.80/)).toHaveCount(
+    1,
+  );
 });
 
 test('an opened document stays readable after a restart without a server', async ({
@@ -51,7 +52,7 @@ test('an opened document stays readable after a restart without a server', async
   const user = await createUser();
   await deliverLetter(user, { subject: 'Household policy' });
   await openSignedIn(page, user);
-  const row = page.getByRole('button', { name: /Household policy/ });
+  const row = getRow(page, 'Household policy');
   const firstPage = page.getByAltText('PDF page 1');
   await row.click();
   await expect(firstPage).toBeVisible();

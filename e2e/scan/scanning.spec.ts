@@ -1,4 +1,3 @@
-import { expect, test } from '@playwright/test';
 import { PDFDocument } from 'pdf-lib';
 import { capturePages, listDocuments, saveScan } from '../actions/scan';
 import {
@@ -7,6 +6,8 @@ import {
   openSignedIn,
   type TestUser,
 } from '../support/accounts';
+import { getButton } from '../support/locators';
+import { expect, test } from '../support/test';
 
 let user: TestUser;
 
@@ -40,8 +41,8 @@ test('a scanned page is below 400 KB and the server can read its small print', a
 
 test('dragging a page changes the order in the PDF', async ({ page }) => {
   await capturePages(page, 2);
-  await page.getByRole('button', { name: 'Rotate page 1' }).click();
-  const firstPage = page.getByRole('button', { name: 'Enlarge page 1' });
+  await getButton(page, 'Rotate page 1').click();
+  const firstPage = getButton(page, 'Enlarge page 1');
   const { x, y, width, height } = (await firstPage.boundingBox())!;
 
   await firstPage.hover();
@@ -53,10 +54,7 @@ test('dragging a page changes the order in the PDF', async ({ page }) => {
   await page.mouse.move(x + width * 1.7, y + height / 2, { steps: 10 });
   await expect
     .poll(
-      async () =>
-        (await page
-          .getByRole('button', { name: 'Enlarge page 2' })
-          .boundingBox())!.x,
+      async () => (await getButton(page, 'Enlarge page 2').boundingBox())!.x,
     )
     .toBeLessThan(x + width);
   await page.mouse.up();

@@ -1,4 +1,3 @@
-import { expect, test } from '@playwright/test';
 import { setDeviceSwitch } from '../actions/device';
 import { listDocuments, queueScan } from '../actions/scan';
 import {
@@ -8,6 +7,7 @@ import {
 } from '../support/accounts';
 import { API_URL } from '../support/addresses';
 import { deliverLetter } from '../support/incomingMail';
+import { expect, test } from '../support/test';
 
 test('a scan whose response is lost is stored once, even as the last starter upload', async ({
   page,

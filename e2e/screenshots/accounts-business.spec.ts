@@ -2,9 +2,8 @@ import {
   createEmailAddress,
   createEmployee,
   inviteMember,
-  openTab,
-  pressRow,
 } from '../actions/accounts';
+import { openTab } from '../actions/navigation';
 import {
   addMember,
   createBusinessAccount,
@@ -14,6 +13,7 @@ import {
   type TestUser,
 } from '../support/accounts';
 import { API_URL } from '../support/addresses';
+import { getButton, getRow } from '../support/locators';
 import { test as base } from './accountsFixtures';
 
 interface BusinessFixtures {
@@ -45,55 +45,41 @@ const test = base.extend<BusinessFixtures>({
     provide(async user => {
       await openSignedIn(page, user, team.business);
       await openTab(page, t('common.tabs.settings'));
-      await pressRow(page, t('settings.manage.businessAccount'));
+      await getRow(page, t('settings.manage.businessAccount')).click();
     }),
 });
 
-test('an admin', async ({
-  page,
-  t,
-  team,
-  openManagement,
-  pressButton,
-  captureState,
-}) => {
+test('an admin', async ({ page, t, team, openManagement, captureState }) => {
   await openManagement(team.admin);
   await page.getByText('Firnbank').waitFor();
   await captureState('business-admin', t('business.members.title'));
 
-  await pressButton('business.invite.title');
+  await getButton(page, t('business.invite.title')).click();
   await captureState('invite', t('business.invite.subtitle'));
-  await pressButton('common.close');
-  await pressRow(page, t('business.members.invited'));
+  await getButton(page, t('common.close')).click();
+  await getRow(page, t('business.members.invited')).click();
   await captureState('invitation-actions', t('business.invite.resend'));
-  await pressButton('common.close');
-  await pressRow(page, 'Nadia Caflisch');
+  await getButton(page, t('common.close')).click();
+  await getRow(page, 'Nadia Caflisch').click();
   await captureState('member-actions', t('business.rights.changeRole'));
-  await pressButton('business.revoke.access.action');
+  await getButton(page, t('business.revoke.access.action')).click();
   await captureState('revoke-member', t('business.revoke.access.title'));
-  await pressButton('common.cancel');
+  await getButton(page, t('common.cancel')).click();
 
-  await pressButton('common.back');
-  await pressRow(page, t('accounts.switcher.title'));
-  await pressButton('business.create.action');
+  await getButton(page, t('common.back')).click();
+  await getRow(page, t('accounts.switcher.title')).click();
+  await getButton(page, t('business.create.action')).click();
   await captureState('create-business', t('business.create.nextStep'));
 });
 
-test('an employee', async ({
-  page,
-  t,
-  team,
-  openManagement,
-  pressButton,
-  captureState,
-}) => {
+test('an employee', async ({ page, t, team, openManagement, captureState }) => {
   await openManagement(team.employee);
   await page.getByText('Firnbank').waitFor();
   await captureState('business-member', t('business.readOnly'));
 
-  await pressButton('common.back');
+  await getButton(page, t('common.back')).click();
   await captureState('settings-employee', t('accounts.signOut.action'));
-  await pressRow(page, t('accounts.addPrivate.action'));
+  await getRow(page, t('accounts.addPrivate.action')).click();
   await captureState(
     'add-private-account',
     t('accounts.verification.nextStep'),
@@ -110,16 +96,20 @@ test('Business Account Management states', async ({
   );
 });
 
-test('a screen that fails to render', async ({
-  page,
-  t,
-  team,
-  openManagement,
-  captureState,
-}) => {
-  await page.route(`${API_URL}/members`, route =>
-    route.fulfill({ json: { items: [null] } }),
-  );
-  await openManagement(team.admin);
-  await captureState('screen-error', t('common.screenError.title'));
+test.describe(() => {
+  test.use({ expectedBrowserError: /Cannot read properties of null/ });
+
+  test('a screen that fails to render', async ({
+    page,
+    t,
+    team,
+    openManagement,
+    captureState,
+  }) => {
+    await page.route(`${API_URL}/members`, route =>
+      route.fulfill({ json: { items: [null] } }),
+    );
+    await openManagement(team.admin);
+    await captureState('screen-error', t('common.screenError.title'));
+  });
 });

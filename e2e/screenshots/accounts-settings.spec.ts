@@ -1,5 +1,5 @@
-import { openTab, pressRow } from '../actions/accounts';
 import { setDeviceSwitch } from '../actions/device';
+import { openTab } from '../actions/navigation';
 import {
   createBusinessAccount,
   createUser,
@@ -7,6 +7,7 @@ import {
   runOperatorCommand,
 } from '../support/accounts';
 import { expireConsent } from '../support/bank';
+import { getButton, getField, getRow } from '../support/locators';
 import { test } from './accountsFixtures';
 
 test('settings of a private account', async ({
@@ -14,8 +15,6 @@ test('settings of a private account', async ({
   t,
   person,
   usesExtremeData,
-  pressButton,
-  fillField,
   captureState,
 }) => {
   const user = await createUser({
@@ -32,29 +31,29 @@ test('settings of a private account', async ({
   await captureState('settings-manage', t('settings.manage.trash'));
   await captureState('settings-end', t('accounts.signOut.action'));
 
-  await pressRow(page, t('settings.language.title'));
+  await getRow(page, t('settings.language.title')).click();
   await captureState('language', t('settings.language.subtitle'));
-  await pressButton('common.close');
-  await pressRow(page, t('settings.notifications.title'));
+  await getButton(page, t('common.close')).click();
+  await getRow(page, t('settings.notifications.title')).click();
   await captureState(
     'notifications',
     t('settings.notifications.kinds.newMail.subtitle'),
   );
-  await pressButton('common.back');
-  await pressRow(page, t('settings.password.title'));
+  await getButton(page, t('common.back')).click();
+  await getRow(page, t('settings.password.title')).click();
   await captureState('change-password', t('settings.password.otherDevices'));
-  await pressButton('common.back');
-  await pressRow(page, t('settings.data.privateAddress'));
+  await getButton(page, t('common.back')).click();
+  await getRow(page, t('settings.data.privateAddress')).click();
   await captureState(
     'address-verified',
     t('accounts.verification.verifiedTitle'),
   );
-  await pressButton('common.back');
+  await getButton(page, t('common.back')).click();
 
-  await pressRow(page, t('settings.data.deleteAccount.private'));
+  await getRow(page, t('settings.data.deleteAccount.private')).click();
   await captureState('delete-data', t('accounts.deletion.title.private'));
-  await fillField('accounts.deletion.password', user.password);
-  await pressButton('accounts.deletion.submit');
+  await getField(page, t('accounts.deletion.password')).fill(user.password);
+  await getButton(page, t('accounts.deletion.submit')).click();
   await captureState('deletion-banner', t('accounts.deletion.cancel'));
   await setDeviceSwitch(page, 'connectivity', 'offline');
   await captureState('settings-offline', t('common.offline'));
@@ -65,7 +64,6 @@ test('mail redirecting', async ({
   t,
   person,
   businessName,
-  pressButton,
   captureState,
 }) => {
   const owner = await createUser(person);
@@ -80,12 +78,12 @@ test('mail redirecting', async ({
     t('settings.redirecting.description.off'),
   );
 
-  await pressButton('settings.redirecting.activate');
+  await getButton(page, t('settings.redirecting.activate')).click();
   await captureState(
     'redirecting-request',
     t('settings.redirecting.request.title'),
   );
-  await pressButton('settings.redirecting.request.confirm');
+  await getButton(page, t('settings.redirecting.request.confirm')).click();
   await captureState(
     'redirecting-requested',
     t('settings.redirecting.description.requested'),
@@ -99,17 +97,11 @@ test('mail redirecting', async ({
     'redirecting-active',
     t('settings.redirecting.description.active'),
   );
-  await pressRow(page, t('settings.redirecting.title'));
+  await getRow(page, t('settings.redirecting.title')).click();
   await captureState('redirecting-stop', t('settings.redirecting.stop.title'));
 });
 
-test('address verification', async ({
-  page,
-  t,
-  person,
-  pressButton,
-  captureState,
-}) => {
+test('address verification', async ({ page, t, person, captureState }) => {
   await openSignedIn(
     page,
     await createUser({ ...person, isAddressVerified: false }),
@@ -121,18 +113,18 @@ test('address verification', async ({
   await openTab(page, t('common.tabs.settings'));
   await captureState('settings-free', t('common.upgradeInWebApp'));
 
-  await pressRow(page, t('accounts.switcher.title'));
-  await pressButton('business.create.action');
+  await getRow(page, t('accounts.switcher.title')).click();
+  await getButton(page, t('business.create.action')).click();
   await captureState(
     'create-business-unverified',
     t('business.create.needsVerification'),
   );
-  await pressButton('accounts.verification.enterCode');
+  await getButton(page, t('accounts.verification.enterCode')).click();
   await captureState('verification', t('accounts.verification.instruction'));
-  await pressButton('accounts.verification.newLetter.action');
+  await getButton(page, t('accounts.verification.newLetter.action')).click();
   await captureState('new-letter', t('accounts.verification.newLetter.body'));
-  await pressButton('common.cancel');
-  await pressButton('accounts.changeAddress.action');
+  await getButton(page, t('common.cancel')).click();
+  await getButton(page, t('accounts.changeAddress.action')).click();
   await captureState('change-address', t('accounts.changeAddress.consequence'));
 });
 
@@ -140,12 +132,11 @@ test('sign-out with an unsent file', async ({
   page,
   t,
   person,
-  pressButton,
   captureState,
 }) => {
   await openSignedIn(page, await createUser(person));
   const fileChooser = page.waitForEvent('filechooser');
-  await pressButton('scan.upload.title');
+  await getButton(page, t('scan.upload.title')).click();
   await (
     await fileChooser
   ).setFiles({
@@ -154,11 +145,9 @@ test('sign-out with an unsent file', async ({
     buffer: Buffer.from('Notes'),
   });
   await setDeviceSwitch(page, 'connectivity', 'offline');
-  await page
-    .getByRole('button', { name: t('scan.upload.save', { count: 1 }) })
-    .click();
+  await getButton(page, t('scan.upload.save', { count: 1 })).click();
 
   await openTab(page, t('common.tabs.settings'));
-  await pressButton('accounts.signOut.action');
+  await getButton(page, t('accounts.signOut.action')).click();
   await captureState('sign-out-warning', t('accounts.signOut.title'));
 });

@@ -12,35 +12,31 @@ import {
   openSignedIn,
 } from '../support/accounts';
 import { API_URL } from '../support/addresses';
+import { getButton, getField, getRow } from '../support/locators';
 import { waitForMailCode } from '../support/outgoingMail';
 import { test } from './accountsFixtures';
 
-test('welcome and registration', async ({
-  page,
-  t,
-  person,
-  pressButton,
-  fillField,
-  captureState,
-}) => {
+test('welcome and registration', async ({ page, t, person, captureState }) => {
   await page.goto('/');
   await captureState('welcome', t('auth.welcome.body'));
-  await pressButton('auth.register.title');
+  await getButton(page, t('auth.register.title')).click();
   await captureState('register-empty', t('auth.register.nextStep'));
 
-  await fillField('accounts.fields.name', person.name);
-  await fillField('accounts.fields.birthDate', '14.03.1988');
-  await fillField('accounts.fields.privateAddress', 'Lindmattweg 12');
-  await fillField('accounts.fields.postcode', '804');
-  await fillField('accounts.fields.town', 'Zürich');
-  await fillField('accounts.fields.email', person.email);
-  await fillField('accounts.fields.password', NEW_PASSWORD);
-  await pressButton('auth.register.submit');
+  await getField(page, t('accounts.fields.name')).fill(person.name);
+  await getField(page, t('accounts.fields.birthDate')).fill('14.03.1988');
+  await getField(page, t('accounts.fields.privateAddress')).fill(
+    'Lindmattweg 12',
+  );
+  await getField(page, t('accounts.fields.postcode')).fill('804');
+  await getField(page, t('accounts.fields.town')).fill('Zürich');
+  await getField(page, t('accounts.fields.email')).fill(person.email);
+  await getField(page, t('accounts.fields.password')).fill(NEW_PASSWORD);
+  await getButton(page, t('auth.register.submit')).click();
   await captureState('register-invalid', t('errors.fields.invalid_postcode'));
 
-  await fillField('accounts.fields.postcode', '8045');
+  await getField(page, t('accounts.fields.postcode')).fill('8045');
   await setDeviceSwitch(page, 'connectivity', 'offline');
-  await pressButton('auth.register.submit');
+  await getButton(page, t('auth.register.submit')).click();
   await captureState('register-offline', t('errors.codes.offline'));
 });
 
@@ -49,8 +45,6 @@ test('sign-in and the Account Picker', async ({
   t,
   person,
   businessName,
-  pressButton,
-  fillField,
   captureState,
 }) => {
   const user = await createUser({ ...person, plan: 'starter' });
@@ -67,44 +61,37 @@ test('sign-in and the Account Picker', async ({
   );
 
   await page.goto('/');
-  await pressButton('auth.signIn.submit');
-  await fillField('accounts.fields.email', user.email);
-  await fillField('accounts.fields.password', NEW_PASSWORD);
+  await getButton(page, t('auth.signIn.submit')).click();
+  await getField(page, t('accounts.fields.email')).fill(user.email);
+  await getField(page, t('accounts.fields.password')).fill(NEW_PASSWORD);
   await captureState('sign-in', t('auth.signIn.title'));
-  await pressButton('auth.signIn.submit');
+  await getButton(page, t('auth.signIn.submit')).click();
   await captureState('sign-in-refused', t('errors.codes.invalid_credentials'));
 
-  await fillField('accounts.fields.password', user.password);
-  await pressButton('auth.signIn.submit');
+  await getField(page, t('accounts.fields.password')).fill(user.password);
+  await getButton(page, t('auth.signIn.submit')).click();
   const code = await waitForMailCode(user.email);
-  await fillField('auth.code.label', '4827');
+  await getField(page, t('auth.code.label')).fill('4827');
   await captureState('code', t('auth.code.title'));
-  await fillField('auth.code.label', code === '000000' ? '111111' : '000000');
+  await getField(page, t('auth.code.label')).fill(
+    code === '000000' ? '111111' : '000000',
+  );
   await captureState('code-wrong', t('errors.fields.wrong_code'));
 
-  await fillField('auth.code.label', code);
+  await getField(page, t('auth.code.label')).fill(code);
   await captureState('picker', person.name);
-  await page.getByRole('button', { name: businessName }).click();
-  await page
-    .getByRole('button', { name: t('accounts.switcher.title') })
-    .click();
+  await getRow(page, businessName).click();
+  await getRow(page, t('accounts.switcher.title')).click();
   await captureState('switcher', t('accounts.switcher.title'));
 });
 
-test('password reset', async ({
-  page,
-  t,
-  person,
-  pressButton,
-  fillField,
-  captureState,
-}) => {
+test('password reset', async ({ page, t, person, captureState }) => {
   await page.goto('/');
-  await pressButton('auth.signIn.submit');
-  await pressButton('auth.signIn.resetPassword');
-  await fillField('accounts.fields.email', person.email);
+  await getButton(page, t('auth.signIn.submit')).click();
+  await getButton(page, t('auth.signIn.resetPassword')).click();
+  await getField(page, t('accounts.fields.email')).fill(person.email);
   await captureState('password-reset', t('auth.passwordReset.title'));
-  await pressButton('auth.passwordReset.submit');
+  await getButton(page, t('auth.passwordReset.submit')).click();
   await captureState('new-password', t('auth.newPassword.sentTo'));
 });
 
@@ -171,17 +158,17 @@ test('usable invitations', async ({
 test('unusable invitations', async ({
   page,
   t,
-  pressButton,
-  fillField,
   captureState,
   captureRequestStates,
 }) => {
   await page.goto('/');
-  await pressButton('auth.signIn.submit');
-  await pressButton('auth.invitationLink.title');
+  await getButton(page, t('auth.signIn.submit')).click();
+  await getButton(page, t('auth.invitationLink.title')).click();
   await captureState('invitation-link', t('auth.invitationLink.subtitle'));
-  await fillField('auth.invitationLink.label', 'couvert://invitation/unknown');
-  await pressButton('common.continue');
+  await getField(page, t('auth.invitationLink.label')).fill(
+    'couvert://invitation/unknown',
+  );
+  await getButton(page, t('common.continue')).click();
   await captureState(
     'invitation-not-found',
     t('errors.codes.invitation_not_found'),

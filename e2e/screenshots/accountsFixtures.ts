@@ -1,13 +1,10 @@
-import type { TranslationKey } from '../../src/i18n/types';
-import { createEmailAddress, getButton, getField } from '../actions/accounts';
+import { createEmailAddress } from '../actions/accounts';
 import { API_URL } from '../support/addresses';
 import { ROUTE_HANDLERS, test as base } from './commonFixtures';
 
 interface AccountFixtures {
   person: { name: string; email: string };
   businessName: string;
-  pressButton(key: TranslationKey): Promise<void>;
-  fillField(key: TranslationKey, value: string): Promise<void>;
   /** `captureWithText` with the prefix `accounts-` before `name`. */
   captureState(name: string, visibleText: string): Promise<void>;
   /** Captures the loading, error and timeout states that `openScreen` shows for `apiPath`. */
@@ -34,10 +31,6 @@ export const test = base.extend<AccountFixtures>({
         ? 'Liegenschaftsverwaltung Oberaargau-Emmental und Partner GmbH'
         : 'Atelier Lindhorn GmbH',
     ),
-  pressButton: ({ page, t }, provide) =>
-    provide(key => getButton(page, t(key)).click()),
-  fillField: ({ page, t }, provide) =>
-    provide((key, value) => getField(page, t(key)).fill(value)),
   captureState: ({ captureWithText }, provide) =>
     provide((name, text) => captureWithText(`accounts-${name}`, text)),
   captureRequestStates: ({ page, captureRequestState }, provide) =>

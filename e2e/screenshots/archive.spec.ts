@@ -1,9 +1,9 @@
-import { expect } from '@playwright/test';
 import { setDeviceSwitch } from '../actions/device';
-import { getButton, openTab } from '../actions/accounts';
-import { getRow } from '../actions/documents';
+import { openTab } from '../actions/navigation';
 import { createApiClient, openSignedIn } from '../support/accounts';
 import { deliverLetter } from '../support/incomingMail';
+import { getButton, getCheckbox, getRow } from '../support/locators';
+import { expect } from '../support/test';
 import {
   closeSheet,
   createUserWithMail,
@@ -60,10 +60,8 @@ test('archive, tags, trash and partners', async ({
   await captureLoaded('archive-no-results');
   await page.getByRole('searchbox').fill('prämie');
   await getButton(page, t('archive.filter.title')).click();
-  await page.getByRole('checkbox', { name: 'Insurance' }).click();
-  await page
-    .getByRole('checkbox', { name: t('archive.filter.last30Days') })
-    .click();
+  await getCheckbox(page, 'Insurance').click();
+  await getCheckbox(page, t('archive.filter.last30Days')).click();
   await expect(getButton(page, t('archive.filter.submit'))).toBeInViewport({
     ratio: 1,
   });

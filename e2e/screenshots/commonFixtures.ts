@@ -1,4 +1,5 @@
 import { expect, type Route } from '@playwright/test';
+import { getHeading } from '../support/locators';
 import { test as base } from '../support/screenshots';
 
 /** Route handlers that put a screen into the request state of the same name. */
@@ -32,7 +33,7 @@ export const test = base.extend<CommonFixtures>({
       const marker =
         state === 'loading'
           ? page.getByRole('progressbar', { name: t('ui.loading') })
-          : page.getByRole('heading', { name: t(`ui.errorTitles.${state}`) });
+          : getHeading(page, t(`ui.errorTitles.${state}`));
       await expect(marker.last()).toBeVisible({ timeout: 30_000 });
       await captureScreen(`${name}-${state}`);
     }),

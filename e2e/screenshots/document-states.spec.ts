@@ -1,10 +1,10 @@
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 import { setDeviceSwitch } from '../actions/device';
-import { getButton, openTab } from '../actions/accounts';
-import { getRow } from '../actions/documents';
+import { openTab } from '../actions/navigation';
 import { createUser, openSignedIn } from '../support/accounts';
 import { deliverLetter } from '../support/incomingMail';
+import { getButton, getRow } from '../support/locators';
 import { ROUTE_HANDLERS } from './commonFixtures';
 import { interceptApi, test } from './documentFixtures';
 

@@ -1,8 +1,8 @@
 import { expect, type Page, type Route } from '@playwright/test';
-import { getSheet } from '../actions/documents';
 import { createUser, type TestAccount } from '../support/accounts';
 import { API_URL } from '../support/addresses';
 import { deliverLetter } from '../support/incomingMail';
+import { getButton, getSheet } from '../support/locators';
 import { test as base } from './commonFixtures';
 
 export const LONG_TITLE =
@@ -62,7 +62,5 @@ export function interceptApi(
 }
 
 export async function closeSheet(page: Page, buttonName: string) {
-  await getSheet(page)
-    .getByRole('button', { name: buttonName, exact: true })
-    .click();
+  await getButton(getSheet(page), buttonName).click();
 }

@@ -1,16 +1,17 @@
 import { setDeviceSwitch } from '../actions/device';
+import { openTab } from '../actions/navigation';
 import { CREDITOR_NAME } from '../actions/payments';
 import { createUser, openSignedIn } from '../support/accounts';
 import { expireConsent } from '../support/bank';
 import { deliverLetter } from '../support/incomingMail';
-import { LONG_CREDITOR_NAME, MAX_AMOUNT, test } from './paymentFixtures';
+import { getButton, getField, getRadio, getRow } from '../support/locators';
+import { test } from './commonFixtures';
+import { LONG_CREDITOR_NAME, MAX_AMOUNT } from './extremeData';
 
 test('source, confirmation and form', async ({
   page,
   t,
   usesExtremeData,
-  clickButton,
-  clickTab,
   captureWithText,
 }) => {
   test.slow();
@@ -28,59 +29,55 @@ test('source, confirmation and form', async ({
   });
   await openSignedIn(page, user);
 
-  await clickTab(t('common.tabs.invoices'));
+  await openTab(page, t('common.tabs.invoices'));
   await captureWithText(
     'invoices-single',
     t('invoices.summary.open', { count: 1 }),
   );
-  await clickButton(new RegExp(senderName));
+  await getRow(page, senderName).click();
   await captureWithText('invoice-open', t('invoices.source.title'));
 
-  await page
-    .getByRole('radio', { name: t('banking.transactionAccount.title') })
-    .click();
+  await getRadio(page, t('banking.transactionAccount.title')).click();
   await captureWithText(
     'invoice-balance-too-low',
     t('errors.codes.insufficient_balance'),
   );
 
-  await page.getByRole('radio', { name: 'Aarhorn' }).click();
-  await clickButton(/CHF/);
+  await getRadio(page, 'Aarhorn').click();
+  await getButton(page, /CHF/).last().click();
   await captureWithText(
     'invoice-confirmation',
     t('invoices.confirmation.title'),
   );
   await setDeviceSwitch(page, 'connectivity', 'offline');
-  await clickButton(t('invoices.confirmation.confirm'));
+  await getButton(page, t('invoices.confirmation.confirm')).click();
   await captureWithText(
     'invoice-confirmation-offline',
     t('errors.codes.offline'),
   );
   await setDeviceSwitch(page, 'connectivity', 'online');
-  await clickButton(t('common.close'));
+  await getButton(page, t('common.close')).click();
 
-  await clickButton(t('common.edit'));
+  await getButton(page, t('common.edit')).click();
   await captureWithText('invoice-edit', t('invoices.fields.iban'));
   await page
     .getByLabel(t('invoices.fields.iban'))
     .fill('CH65 3099 9000 4527 8730 1');
-  await page
-    .getByRole('textbox', { name: t('invoices.fields.amount') })
-    .fill('1,234');
-  await clickButton(t('common.save'));
+  await getField(page, t('invoices.fields.amount')).fill('1,234');
+  await getButton(page, t('common.save')).click();
   await captureWithText(
     'invoice-edit-invalid',
     t('invoices.form.ambiguousAmount'),
   );
-  await clickButton(new RegExp(t('invoices.fields.currency')));
+  await getRow(page, t('invoices.fields.currency')).click();
   await captureWithText('invoice-currency', t('invoices.currencies.CHF'));
-  await page.getByRole('radio', { name: 'CHF' }).click();
+  await getRadio(page, 'CHF').click();
   await captureWithText('invoice-edit-address', t('invoices.form.countryHint'));
-  await clickButton(t('common.cancel'));
-  await clickButton(t('ui.discard.confirm'));
+  await getButton(page, t('common.cancel')).click();
+  await getButton(page, t('ui.discard.confirm')).click();
 
-  await clickButton(t('invoices.actions.more'));
+  await getButton(page, t('invoices.actions.more')).click();
   await captureWithText('invoice-menu', t('invoices.actions.dismiss'));
-  await clickButton(t('invoices.actions.markPaid'));
+  await getButton(page, t('invoices.actions.markPaid')).click();
   await captureWithText('invoice-marked-paid', t('invoices.markedPaidNote'));
 });

@@ -1,4 +1,5 @@
 import { setDeviceSwitch } from '../actions/device';
+import { openTab } from '../actions/navigation';
 import { CREDITOR_NAME } from '../actions/payments';
 import {
   addMember,
@@ -7,33 +8,27 @@ import {
   openSignedIn,
 } from '../support/accounts';
 import { deliverLetter } from '../support/incomingMail';
-import { test } from './paymentFixtures';
+import { getButton, getRow } from '../support/locators';
+import { test } from './commonFixtures';
 
 test('an empty segment and an uncached segment', async ({
   page,
   t,
-  clickTab,
   captureWithText,
 }) => {
   await openSignedIn(page, await createUser());
-  await clickTab(t('common.tabs.invoices'));
+  await openTab(page, t('common.tabs.invoices'));
   await captureWithText('invoices-empty', t('invoices.emptyTitle.open'));
 
   await setDeviceSwitch(page, 'connectivity', 'offline');
-  await clickTab(t('invoices.segments.paid'));
+  await openTab(page, t('invoices.segments.paid'));
   await captureWithText(
     'invoices-segment-offline',
     t('ui.errorBodies.offline'),
   );
 });
 
-test('a member who may not pay', async ({
-  page,
-  t,
-  clickButton,
-  clickTab,
-  captureWithText,
-}) => {
+test('a member who may not pay', async ({ page, t, captureWithText }) => {
   const account = await createBusinessAccount(await createUser(), {
     bankIds: ['firnbank'],
   });
@@ -42,16 +37,16 @@ test('a member who may not pay', async ({
   await deliverLetter(account, { senderName: CREDITOR_NAME });
   await openSignedIn(page, member, account);
 
-  await clickTab(t('common.tabs.invoices'));
-  await clickButton(new RegExp(CREDITOR_NAME));
+  await openTab(page, t('common.tabs.invoices'));
+  await getRow(page, CREDITOR_NAME).click();
   await captureWithText(
     'invoice-not-permitted',
     t('invoices.pay.notPermitted'),
   );
 
-  await clickButton(t('common.back'));
-  await clickTab(t('common.tabs.settings'));
-  await clickButton(new RegExp(t('banking.accounts.title')));
+  await getButton(page, t('common.back')).click();
+  await openTab(page, t('common.tabs.settings'));
+  await getRow(page, t('banking.accounts.title')).click();
   await captureWithText(
     'banking-not-permitted',
     t('banking.accounts.readOnly'),

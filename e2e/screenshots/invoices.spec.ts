@@ -1,28 +1,27 @@
 import { readFile } from 'node:fs/promises';
-
+import { openTab } from '../actions/navigation';
 import { createUser, openSignedIn } from '../support/accounts';
 import { sendMail } from '../support/incomingMail';
-import { test } from './paymentFixtures';
+import { getButton } from '../support/locators';
+import { test } from './commonFixtures';
 
 test('segments, statuses and warnings', async ({
   page,
   t,
-  clickButton,
-  clickTab,
   captureWithText,
 }) => {
   test.slow();
   async function captureInvoice(rowName: RegExp, name: string, text: string) {
-    await clickButton(rowName);
+    await getButton(page, rowName).last().click();
     await captureWithText(`invoice-${name}`, text);
-    await clickButton(t('common.back'));
+    await getButton(page, t('common.back')).click();
   }
   await openSignedIn(
     page,
     await createUser({ name: 'Lena Brändli', hasSampleMail: true }),
   );
 
-  await clickTab(t('common.tabs.invoices'));
+  await openTab(page, t('common.tabs.invoices'));
   await page.getByText(t('invoices.checkDetails')).last().waitFor();
   await captureWithText('invoices-open', t('invoices.periods.later'));
   await captureInvoice(/89\.00/, 'duplicate', t('invoices.duplicate.title'));
@@ -30,19 +29,21 @@ test('segments, statuses and warnings', async ({
   await captureInvoice(/EUR 354/, 'euro', t('invoices.source.chfOnly'));
   await captureInvoice(/368\.00/, 'new-iban', t('invoices.newIban.current'));
 
-  await clickTab(t('invoices.segments.scheduled'));
+  await openTab(page, t('invoices.segments.scheduled'));
   await captureWithText('invoices-scheduled', '1’890.00');
-  await clickButton(/1’890\.00/);
+  await getButton(page, /1’890\.00/)
+    .last()
+    .click();
   await captureWithText(
     'invoice-scheduled',
     t('invoices.timeline.cancellable'),
   );
-  await clickButton(t('invoices.cancellation.action'));
+  await getButton(page, t('invoices.cancellation.action')).click();
   await captureWithText('invoice-cancel', t('invoices.cancellation.title'));
-  await clickButton(t('invoices.cancellation.keep'));
-  await clickButton(t('common.back'));
+  await getButton(page, t('invoices.cancellation.keep')).click();
+  await getButton(page, t('common.back')).click();
 
-  await clickTab(t('invoices.segments.paid'));
+  await openTab(page, t('invoices.segments.paid'));
   await captureWithText('invoices-paid', '111.00');
   await captureInvoice(
     /111\.00/,
@@ -50,7 +51,7 @@ test('segments, statuses and warnings', async ({
     t('invoices.timeline.confirmedByYou'),
   );
 
-  await clickTab(t('invoices.segments.failed'));
+  await openTab(page, t('invoices.segments.failed'));
   await captureWithText('invoices-failed', '2’450.00');
   await captureInvoice(/2’450\.00/, 'failed', t('invoices.failure.title.bank'));
 });
@@ -58,8 +59,6 @@ test('segments, statuses and warnings', async ({
 test('instalments of one document, before the address is verified', async ({
   page,
   t,
-  clickButton,
-  clickTab,
   captureWithText,
 }) => {
   const user = await createUser({ isAddressVerified: false });
@@ -71,9 +70,11 @@ test('instalments of one document, before the address is verified', async ({
   });
   await openSignedIn(page, user);
 
-  await clickTab(t('common.tabs.invoices'));
+  await openTab(page, t('common.tabs.invoices'));
   await captureWithText('invoices-slips', '31.12.2027');
-  await clickButton(/3’117\.30/);
+  await getButton(page, /3’117\.30/)
+    .last()
+    .click();
   await captureWithText('invoice-slip', t('invoices.slips.explanation'));
   await captureWithText('invoice-other-slips', '31.12.2027');
 });

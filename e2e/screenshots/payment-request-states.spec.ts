@@ -1,10 +1,11 @@
 import { setDeviceSwitch } from '../actions/device';
+import { openTab } from '../actions/navigation';
 import { CREDITOR_NAME } from '../actions/payments';
 import { createUser, openSignedIn } from '../support/accounts';
 import { deliverLetter } from '../support/incomingMail';
-import { ROUTE_HANDLERS } from './commonFixtures';
+import { getButton, getRow } from '../support/locators';
+import { ROUTE_HANDLERS, test as base } from './commonFixtures';
 import { interceptApi } from './documentFixtures';
-import { test as base } from './paymentFixtures';
 
 interface RequestStateFixtures {
   /** Captures the loading, timeout, failed and offline states that `openScreen` leads to. */
@@ -18,10 +19,7 @@ interface RequestStateFixtures {
 }
 
 const test = base.extend<RequestStateFixtures>({
-  captureRequestStates: (
-    { page, t, clickButton, captureRequestState },
-    provide,
-  ) =>
+  captureRequestStates: ({ page, t, captureRequestState }, provide) =>
     provide(async (name, pathPattern, openScreen) => {
       await interceptApi(page, pathPattern, ROUTE_HANDLERS.loading);
       await openScreen();
@@ -29,35 +27,29 @@ const test = base.extend<RequestStateFixtures>({
       await captureRequestState(name, 'timeout');
 
       await interceptApi(page, pathPattern, ROUTE_HANDLERS.failed);
-      await clickButton(t('common.tryAgain'));
+      await getButton(page, t('common.tryAgain')).click();
       await captureRequestState(name, 'failed');
 
       await setDeviceSwitch(page, 'connectivity', 'offline');
-      await clickButton(t('common.tryAgain'));
+      await getButton(page, t('common.tryAgain')).click();
       await captureRequestState(name, 'offline');
     }),
-  openAsNewUser: ({ page, t, clickButton, clickTab }, provide) =>
+  openAsNewUser: ({ page, t }, provide) =>
     provide(async title => {
       await openSignedIn(page, await createUser());
-      await clickTab(t('common.tabs.settings'));
-      await clickButton(new RegExp(title));
+      await openTab(page, t('common.tabs.settings'));
+      await getRow(page, title).click();
     }),
 });
 
-test('Invoices', async ({ page, t, clickTab, captureRequestStates }) => {
+test('Invoices', async ({ page, t, captureRequestStates }) => {
   await captureRequestStates('invoices-list', /^\/invoices/, async () => {
     await openSignedIn(page, await createUser());
-    await clickTab(t('common.tabs.invoices'));
+    await openTab(page, t('common.tabs.invoices'));
   });
 });
 
-test('Invoice Detail', async ({
-  page,
-  t,
-  clickButton,
-  clickTab,
-  captureRequestStates,
-}) => {
+test('Invoice Detail', async ({ page, t, captureRequestStates }) => {
   const user = await createUser();
   await deliverLetter(user, { senderName: CREDITOR_NAME });
 
@@ -66,8 +58,8 @@ test('Invoice Detail', async ({
     /^\/invoices\/(?!summary)/,
     async () => {
       await openSignedIn(page, user);
-      await clickTab(t('common.tabs.invoices'));
-      await clickButton(new RegExp(CREDITOR_NAME));
+      await openTab(page, t('common.tabs.invoices'));
+      await getRow(page, CREDITOR_NAME).click();
     },
   );
 });
@@ -78,15 +70,10 @@ test('Bank Accounts', async ({ t, openAsNewUser, captureRequestStates }) => {
   );
 });
 
-test('Add bank', async ({
-  t,
-  clickButton,
-  openAsNewUser,
-  captureRequestStates,
-}) => {
+test('Add bank', async ({ page, t, openAsNewUser, captureRequestStates }) => {
   await captureRequestStates('banking-add', /^\/banks$/, async () => {
     await openAsNewUser(t('banking.accounts.title'));
-    await clickButton(t('banking.addBank.title'));
+    await getButton(page, t('banking.addBank.title')).click();
   });
 });
 
@@ -101,8 +88,8 @@ test('Transaction Account', async ({
 });
 
 test('top-up sheet', async ({
+  page,
   t,
-  clickButton,
   openAsNewUser,
   captureRequestStates,
 }) => {
@@ -111,7 +98,7 @@ test('top-up sheet', async ({
     /\/top-up-instructions$/,
     async () => {
       await openAsNewUser(t('banking.transactionAccount.title'));
-      await clickButton(t('banking.transactionAccount.topUp'));
+      await getButton(page, t('banking.transactionAccount.topUp')).click();
     },
   );
 });

@@ -1,7 +1,7 @@
-import { expect, type Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import { setDeviceSwitch } from '../actions/device';
-import { getButton, openTab } from '../actions/accounts';
-import { dragRow, getRow, getSheet } from '../actions/documents';
+import { dragRow } from '../actions/documents';
+import { openTab } from '../actions/navigation';
 import {
   addMember,
   createBusinessAccount,
@@ -10,6 +10,14 @@ import {
 } from '../support/accounts';
 import { deliverLetter } from '../support/incomingMail';
 import {
+  getButton,
+  getHeading,
+  getRadio,
+  getRow,
+  getSheet,
+} from '../support/locators';
+import { expect } from '../support/test';
+import {
   closeSheet,
   createUserWithMail,
   LONG_TITLE,
@@ -17,9 +25,9 @@ import {
 } from './documentFixtures';
 
 function scrollToSection(page: Page, name: string) {
-  return page
-    .getByRole('heading', { name })
-    .evaluate(heading => heading.scrollIntoView({ block: 'center' }));
+  return getHeading(page, name).evaluate(heading =>
+    heading.scrollIntoView({ block: 'center' }),
+  );
 }
 
 test('postbox and document', async ({
@@ -100,7 +108,7 @@ test('forward sheet', async ({ page, t, captureLoaded, usesExtremeData }) => {
 
   await getRow(page, title).click();
   await getButton(page, t('postbox.actions.forward')).click();
-  await page.getByRole('radio', { name: recipientName }).click();
+  await getRadio(page, recipientName).click();
   await captureLoaded('document-forward-member');
   await openTab(page, t('postbox.forward.byEmail'));
   await captureLoaded('document-forward-email');

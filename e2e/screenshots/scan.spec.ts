@@ -1,9 +1,10 @@
-import { expect, type Route } from '@playwright/test';
 import { writeFile } from 'node:fs/promises';
-import { getButton } from '../actions/accounts';
+import type { Route } from '@playwright/test';
 import { setDeviceSwitch } from '../actions/device';
 import { createUser, openSignedIn } from '../support/accounts';
 import { API_URL } from '../support/addresses';
+import { getButton } from '../support/locators';
+import { expect } from '../support/test';
 import { LONG_TITLE, test } from './documentFixtures';
 
 const MEGABYTE = 1024 * 1024;

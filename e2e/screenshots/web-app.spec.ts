@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import {
   addMember,
   createApiClient,
@@ -10,6 +10,7 @@ import {
 import { API_URL } from '../support/addresses';
 import { waitForMail, waitForMailCode } from '../support/outgoingMail';
 import { test as base } from '../support/screenshots';
+import { expect } from '../support/test';
 
 const DESKTOP = { width: 1280, height: 800 };
 const LONG_BUSINESS_NAME =

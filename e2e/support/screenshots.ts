@@ -1,8 +1,8 @@
 import AxeBuilder from '@axe-core/playwright';
-import { test as base, expect } from '@playwright/test';
 import i18next from 'i18next';
 import { initializeI18n } from '../../src/i18n/initializeI18n';
 import type { Language } from '../../src/i18n/languages';
+import { test as base, expect } from './test';
 
 const SMALL_PHONE_WIDTH = 320;
 const BLOCKING_IMPACTS = ['serious', 'critical'];

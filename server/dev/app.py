@@ -3,8 +3,9 @@
 import logging
 from datetime import timedelta
 
-from flask import Flask
+from flask import Flask, Response, request
 from flask_cors import CORS
+from werkzeug.exceptions import MethodNotAllowed, NotFound
 
 from couvert.app import Gateways, create_app
 from dev import environment
@@ -43,5 +44,13 @@ def create_dev_app() -> Flask:
     app.register_blueprint(page.blueprint)
     for module in (accounts, bank, commands, mail):
         app.register_blueprint(module.blueprint, url_prefix="/dev/api")
+    app.after_request(mark_unhandled_request)
     CORS(app, origins=[r"http://(localhost|127\.0\.0\.1):\d+$"], max_age=600)
     return app
+
+
+def mark_unhandled_request(response: Response) -> Response:
+    """Set the header that fails an end-to-end test, if no route matches the request."""
+    if isinstance(request.routing_exception, NotFound | MethodNotAllowed):
+        response.headers["X-Unhandled-Request"] = "true"
+    return response

@@ -68,7 +68,6 @@ export function DocumentListItem({
     >
       <View>
         <View style={isSelected !== undefined && styles.dimmed}>
-          {' '}
           <DocumentThumbnail
             documentId={document.id}
             hasThumbnail={document.hasThumbnail}
@@ -79,7 +78,7 @@ export function DocumentListItem({
           <View style={styles.checkboxOverlay}>
             <View style={styles.checkbox}>
               <CheckboxIndicator isChecked={isSelected} />
-            </View>{' '}
+            </View>
           </View>
         )}
       </View>

@@ -1,0 +1,3 @@
+export const LONG_CREDITOR_NAME =
+  'Elektrizitätsversorgungsgenossenschaft Oberlindau und Umgebung';
+export const MAX_AMOUNT = '999999.99';
