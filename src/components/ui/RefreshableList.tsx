@@ -1,10 +1,11 @@
 import {
   FlashList,
+  useFlashListContext,
   type FlashListProps,
   type FlashListRef,
 } from '@shopify/flash-list';
 import type { Ref } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { spacing } from '../../theme/tokens';
 import { useContentBottomPadding } from './screenLayout';
@@ -38,6 +39,7 @@ export function RefreshableList<Item>({
 
   return (
     <FlashList
+      CellRendererComponent={ListCell}
       ItemSeparatorComponent={RowGap}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
@@ -52,6 +54,26 @@ export function RefreshableList<Item>({
         contentContainerStyle,
       ]}
       {...listProps}
+    />
+  );
+}
+
+interface ListCellProps extends ViewProps {
+  index: number;
+}
+
+/** Drops a layout event that arrives after the list has shrunk below `index`: FlashList throws on it. */
+function ListCell({ index, onLayout, ...viewProps }: ListCellProps) {
+  const list = useFlashListContext();
+
+  return (
+    <View
+      {...viewProps}
+      onLayout={event => {
+        if (list?.getRef()?.getLayout(index)) {
+          onLayout?.(event);
+        }
+      }}
     />
   );
 }
