@@ -3,3 +3,9 @@ from couvert.core.errors import ConflictError
 
 class InsufficientBalanceError(ConflictError):
     code = "insufficient_balance"
+
+
+class BalanceBlockedError(ConflictError):
+    """The balance does not cover a reversed top-up, and cannot be spent until it does."""
+
+    code = "balance_blocked"

@@ -8,7 +8,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from couvert.core.database import AccountId, Base, CreatedAt, PrimaryKey
 from couvert.core.encrypted_types import EncryptedText
-from couvert.swiss_payments.camt.transactions import DetailLevel
+from couvert.swiss_payments.camt.transactions import DetailLevel, MessageType
 
 
 class MovementKind(StrEnum):
@@ -82,14 +82,24 @@ class StatementTransaction(Base):
     id: Mapped[PrimaryKey]
     deduplication_key: Mapped[str] = mapped_column(unique=True)
     entry_id: Mapped[str | None] = mapped_column(index=True)
+    uetr: Mapped[str | None] = mapped_column(index=True)
+    # None in a row that release 1.0.0 imported.
+    message_type: Mapped[MessageType | None]
     detail_level: Mapped[DetailLevel]
     is_batch_total: Mapped[bool]
     # Negative for a debit.
     amount: Mapped[Decimal]
     currency: Mapped[str]
-    value_date: Mapped[date]
+    value_date: Mapped[date] = mapped_column(index=True)
     review_reason: Mapped[ReviewReason | None]
     reference: Mapped[str | None] = mapped_column(EncryptedText)
     end_to_end_id: Mapped[str | None] = mapped_column(EncryptedText)
     description: Mapped[str | None] = mapped_column(EncryptedText)
     imported_at: Mapped[CreatedAt]
+
+    def mark_reviewed(self) -> None:
+        """Clear `review_reason` and the values that identify the payer."""
+        self.review_reason = None
+        self.reference = None
+        self.end_to_end_id = None
+        self.description = None

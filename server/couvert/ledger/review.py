@@ -6,10 +6,13 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, func, select
 
+from couvert.accounts.events import AccountEvent, emit_account_event
+from couvert.accounts.queries import lock_account
 from couvert.core.database import db
 from couvert.core.errors import ConflictError, NotFoundError
 from couvert.ledger.models import ReviewReason, StatementTransaction
 from couvert.ledger.movements import credit_top_up
+from couvert.ledger.top_up_instructions import find_account_id, get_top_up_reference
 from couvert.swiss_payments.camt.transactions import DetailLevel
 from couvert.swiss_payments.currency import Currency
 
@@ -49,27 +52,34 @@ def require_bookable(transaction: StatementTransaction) -> None:
 def book_transaction(transaction: StatementTransaction, account_id: UUID) -> None:
     """Book `transaction` as a top-up of `account_id`, or as its reversal if it is a debit.
 
+    A debit that the balance does not cover stays under review, and blocks that balance.
+
     Raises:
         ConflictError: If it is the total of a batch, or not in CHF.
-        InsufficientBalanceError: If the balance does not cover a debit.
     """
     require_bookable(transaction)
+    if lock_account(account_id).balance_chf + transaction.amount < 0:
+        transaction.review_reason = ReviewReason.REVERSAL_NOT_COVERED
+        transaction.reference = get_top_up_reference(account_id)
+        emit_account_event(account_id, AccountEvent.BALANCE_CHANGED)
+        return
+    reference = transaction.reference
+    close_review(transaction)
     credit_top_up(
         account_id,
         transaction.amount,
         transaction.deduplication_key,
         transaction.value_date,
-        transaction.reference,
+        reference,
     )
-    close_review(transaction)
 
 
 def close_review(transaction: StatementTransaction) -> None:
-    """Remove `transaction` from the review queue, and erase what identifies its payer."""
-    transaction.review_reason = None
-    transaction.reference = None
-    transaction.end_to_end_id = None
-    transaction.description = None
+    """Remove `transaction` from the review queue. An uncovered reversal stops blocking."""
+    is_blocking = transaction.review_reason is ReviewReason.REVERSAL_NOT_COVERED
+    if is_blocking and (account_id := find_account_id(transaction.reference)):
+        emit_account_event(account_id, AccountEvent.BALANCE_CHANGED)
+    transaction.mark_reviewed()
     db.session.flush()
 
 

@@ -80,8 +80,11 @@ def assign_to_account(transaction_id: UUID, identifier: str) -> None:
         find_account_id(normalize_reference(identifier)) or get_account_by_identifier(identifier).id
     )
     with _commit_or_report_error():
-        assign_transaction(transaction_id, account_id)
-    click.echo(f"Booked transaction {transaction_id} on account {account_id}.")
+        transaction = assign_transaction(transaction_id, account_id)
+    if transaction.review_reason:
+        click.echo(f"Not booked: the balance of account {account_id} is too low, and now blocked.")
+    else:
+        click.echo(f"Booked transaction {transaction_id} on account {account_id}.")
 
 
 @cli.command("assign-return")

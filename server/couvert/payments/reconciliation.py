@@ -51,8 +51,8 @@ def refund_returned_payments() -> int:
     return refunded_count
 
 
-def assign_transaction(transaction_id: UUID, account_id: UUID) -> None:
-    """Book an unmatched transaction on `account_id`, by the operator's decision.
+def assign_transaction(transaction_id: UUID, account_id: UUID) -> StatementTransaction:
+    """Book an unmatched transaction on `account_id`, by the operator's decision, and return it.
 
     A return fails the account's matching payment. Anything else becomes a top-up.
 
@@ -69,6 +69,7 @@ def assign_transaction(transaction_id: UUID, account_id: UUID) -> None:
         assign_return(transaction_id, payments[0].id)
     else:
         book_transaction(transaction, account_id)
+    return transaction
 
 
 def assign_return(transaction_id: UUID, payment_id: UUID) -> None:

@@ -1,4 +1,4 @@
-"""camt files: the synthetic samples, and builders of small notifications."""
+"""camt files: the synthetic samples, and builders of small notifications and statements."""
 
 from pathlib import Path
 
@@ -9,11 +9,19 @@ REVERSALS_PATH = CAMT_DIRECTORY / "synthetic_054_v08_reversals.xml"
 COLLECTION_IBAN = "CH6307990000471100815"
 
 
-def build_camt(*entries, iban=COLLECTION_IBAN):
+def build_camt(*entries, iban=COLLECTION_IBAN, message_id="M1"):
     return f"""<Document xmlns="urn:iso:std:iso:20022:tech:xsd:camt.054.001.08">
-      <BkToCstmrDbtCdtNtfctn><Ntfctn>
+      <BkToCstmrDbtCdtNtfctn><GrpHdr><MsgId>{message_id}</MsgId></GrpHdr><Ntfctn>
         <Acct><Id><IBAN>{iban}</IBAN></Id></Acct>{"".join(entries)}
       </Ntfctn></BkToCstmrDbtCdtNtfctn>
+    </Document>""".encode()
+
+
+def build_statement(*entries):
+    return f"""<Document xmlns="urn:iso:std:iso:20022:tech:xsd:camt.053.001.08">
+      <BkToCstmrStmt><Stmt>
+        <Acct><Id><IBAN>{COLLECTION_IBAN}</IBAN></Id></Acct>{"".join(entries)}
+      </Stmt></BkToCstmrStmt>
     </Document>""".encode()
 
 

@@ -1,3 +1,4 @@
-from tests.support.payment_fixtures import account, bank_account, invoice, owner_client
+from tests.support.ledger import reference
+from tests.support.payment_fixtures import account, owner_client
 
-__all__ = ["account", "bank_account", "invoice", "owner_client"]
+__all__ = ["account", "owner_client", "reference"]

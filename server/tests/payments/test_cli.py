@@ -125,6 +125,14 @@ def test_assigned_credit_reaches_the_account(run_ledger, account, unmatched_cred
     assert (get_balances([account]), list_unmatched_transactions()) == (["140.00"], [])
 
 
+def test_assigned_debit_above_the_balance_is_reported_as_not_booked(run_ledger, account):
+    import_camt(build_camt(build_entry(amount="150.00", direction="DBIT")))
+
+    result = run_ledger("assign", list_unmatched_transactions()[0].id, account.id)
+
+    assert result.output.startswith("Not booked: ")
+
+
 def test_account_can_be_named_by_its_reference(run_ledger, sample_accounts, unmatched_credit):
     run_ledger("assign", unmatched_credit.id, "rf93 6790 6934")
 

@@ -4,16 +4,22 @@ import re
 from dataclasses import replace
 from datetime import date
 from decimal import Decimal
+from hashlib import sha256
 from xml.etree.ElementTree import Element, ParseError
 
 from defusedxml.ElementTree import fromstring
 
 from couvert.swiss_payments.camt.free_text import find_reference_in_text
-from couvert.swiss_payments.camt.transactions import CamtTransaction, DetailLevel, Direction
+from couvert.swiss_payments.camt.transactions import (
+    CamtTransaction,
+    DetailLevel,
+    Direction,
+    MessageType,
+)
 from couvert.swiss_payments.iban import normalize_iban
 from couvert.swiss_payments.separators import remove_separators
 
-_ROOT_TAG = re.compile(r"\{urn:iso:std:iso:20022:tech:xsd:camt\.05[34]\.001\.\d\d\}Document")
+_ROOT_TAG = re.compile(r"\{urn:iso:std:iso:20022:tech:xsd:(camt\.05[34])\.001\.\d\d\}Document")
 _AMOUNT = re.compile(r"\+?(\d{1,10}(\.\d{0,2}0{0,3})?|\.\d{1,2}0{0,3})", re.ASCII)
 _CURRENCY = re.compile(r"[A-Z]{3}")
 _DETAIL_AMOUNT_PATHS = ("Amt", "AmtDtls/TxAmt/Amt", "AmtDtls/CntrValAmt/Amt")
@@ -35,25 +41,32 @@ def parse_camt(content: bytes) -> list[CamtTransaction]:
         root = fromstring(content, forbid_dtd=True)
     except (ParseError, ValueError, LookupError) as error:  # The last two: a DTD, an encoding.
         raise InvalidCamtError(f"not well-formed XML: {error}") from error
-    if not _ROOT_TAG.fullmatch(root.tag):
+    root_match = _ROOT_TAG.fullmatch(root.tag)
+    if root_match is None:
         raise InvalidCamtError(f"expected a camt.053 or camt.054 Document, got {root.tag}")
 
     reports = _find_elements(root, "*/Stmt") + _find_elements(root, "*/Ntfctn")
     if not reports:
         raise InvalidCamtError("the Document has no Stmt or Ntfctn element")
+    message_type = MessageType(root_match[1])
+    file_digest = sha256(content).hexdigest()
     transactions: list[CamtTransaction] = []
     for report in reports:
         account_iban = normalize_iban(_require_text(report, "Acct/Id/IBAN"))
         for entry in _find_elements(report, "Ntry"):
-            transactions += _parse_entry(entry, account_iban)
+            transactions += _parse_entry(entry, message_type, file_digest, account_iban)
     return transactions
 
 
-def _parse_entry(entry: Element, account_iban: str) -> list[CamtTransaction]:
+def _parse_entry(
+    entry: Element, message_type: MessageType, file_digest: str, account_iban: str
+) -> list[CamtTransaction]:
     amount, currency = _parse_amount(entry, "Amt")
     booking_text = _find_text(entry, "AddtlNtryInf") or ""
     batch_sizes = _find_texts(entry, "NtryDtls/Btch/NbOfTxs")
     total = CamtTransaction(
+        message_type=message_type,
+        file_digest=file_digest,
         account_iban=account_iban,
         amount=amount,
         currency=currency,
@@ -64,6 +77,7 @@ def _parse_entry(entry: Element, account_iban: str) -> list[CamtTransaction]:
         value_date=_parse_value_date(entry),
         entry_id=_find_text(entry, "AcctSvcrRef"),
         transaction_id=None,
+        uetr=None,
         detail_level=DetailLevel.ENTRY_ONLY,
         end_to_end_id=None,
         description=booking_text,
@@ -113,6 +127,7 @@ def _parse_details(details: Element, total: CamtTransaction) -> CamtTransaction:
         or find_reference_in_text(booking_text)
         or total.reference,
         transaction_id=_find_text(details, "Refs/AcctSvcrRef", "Refs/UETR"),
+        uetr=_find_text(details, "Refs/UETR"),
         detail_level=_get_detail_level(details),
         end_to_end_id=_find_text(details, "Refs/EndToEndId"),
         description="; ".join(filter(None, [*party_names, message, total.description])),

@@ -15,6 +15,11 @@ class Direction(StrEnum):
     DEBIT = "DBIT"
 
 
+class MessageType(StrEnum):
+    STATEMENT = "camt.053"
+    NOTIFICATION = "camt.054"
+
+
 class DetailLevel(StrEnum):
     """What a file states to identify a transaction. Its de-duplication key depends on this."""
 
@@ -29,6 +34,7 @@ class CamtTransaction:
     """One `TxDtls` element, or an `Ntry` that is not itemized.
 
     Attributes:
+        file_digest: The SHA-256 of the file that states the transaction.
         reference: The structured reference, else one in the free text; upper case, no spaces.
         entry_id: The entry's `AcctSvcrRef`.
         transaction_id: The transaction's `AcctSvcrRef`, else its `UETR`.
@@ -37,6 +43,8 @@ class CamtTransaction:
         has_sum_mismatch: Whether the entry's transactions differ from the entry's amount.
     """
 
+    message_type: MessageType
+    file_digest: str
     account_iban: str
     amount: Decimal
     currency: str
@@ -47,6 +55,7 @@ class CamtTransaction:
     value_date: date | None
     entry_id: str | None
     transaction_id: str | None
+    uetr: str | None
     detail_level: DetailLevel
     end_to_end_id: str | None
     description: str
@@ -63,8 +72,9 @@ def iterate_booked_transactions(
 ) -> Iterator[tuple[str, CamtTransaction]]:
     """Yield the booked `transactions` of one file, each with its de-duplication key.
 
-    A transaction has the same key in a statement and in a notification. Equal transactions within
-    one file differ by their occurrence index.
+    A transaction has the same key in every file that states it with the same id. Without an id,
+    its key is specific to its file. Equal transactions within one file differ by their occurrence
+    index.
     """
     occurrence_counts: Counter[str] = Counter()
     for transaction in transactions:
@@ -72,7 +82,7 @@ def iterate_booked_transactions(
             continue
         parts = (
             transaction.account_iban,
-            transaction.transaction_id or transaction.entry_id or transaction.value_date,
+            transaction.transaction_id or transaction.entry_id or transaction.file_digest,
             transaction.direction,
             transaction.reference,
             transaction.amount,
