@@ -58,10 +58,11 @@ def create_app(settings: Settings, gateways: Gateways) -> Flask:
         app.cli.add_command(cli_group)
 
     db.init_app(app)
+    # The proxy middleware of `init_http` must wrap that of Socket.IO.
+    init_sockets(app, settings)
     init_http(app, settings)
     init_task_queue(app, settings, BEAT_SCHEDULE)
     init_rate_limits(app, settings)
     init_api(app)
     init_web(app)
-    init_sockets(app, settings)
     return app

@@ -9,6 +9,7 @@ import { useSession } from '../context/SessionContext';
 import { useApi } from './ApiContext';
 import { ACCOUNTS_KEY, PROFILE_KEY } from './queryKeys';
 import type { Schemas } from './types';
+import { useClientId } from './useClientId';
 
 export type Account = Schemas['Account'];
 
@@ -49,22 +50,28 @@ export function useAccounts() {
 
 export function useCreateBusinessAccount() {
   const api = useApi();
+  const sendWithClientId = useClientId();
 
   return useMutation({
     mutationFn: (body: Schemas['NewBusinessAccount']) =>
-      api.post('/accounts', { body }),
+      sendWithClientId(clientId =>
+        api.post('/accounts', { body: { ...body, clientId } }),
+      ),
     onSuccess: useCacheAccount(),
   });
 }
 
 export function useCreatePrivateAccount() {
   const api = useApi();
+  const sendWithClientId = useClientId();
   const queryClient = useQueryClient();
   const cacheAccount = useCacheAccount();
 
   return useMutation({
     mutationFn: (body: Schemas['NewPrivateAccount']) =>
-      api.post('/me/private-account', { body }),
+      sendWithClientId(clientId =>
+        api.post('/me/private-account', { body: { ...body, clientId } }),
+      ),
     onSuccess: account =>
       Promise.all([
         cacheAccount(account),

@@ -3,6 +3,7 @@ import { useApi } from './ApiContext';
 import { type Profile, useCacheProfile } from './profile';
 import { ACCOUNTS_KEY } from './queryKeys';
 import type { Schemas } from './types';
+import { useClientId } from './useClientId';
 
 export type PostalAddress = Schemas['PostalAddress'];
 
@@ -38,9 +39,13 @@ export function useChangeAddress() {
 
 export function useRequestLetter() {
   const api = useApi();
+  const sendWithClientId = useClientId();
 
   return useMutation({
-    mutationFn: () => api.post('/me/address/letter'),
+    mutationFn: () =>
+      sendWithClientId(clientId =>
+        api.post('/me/address/letter', { body: { clientId } }),
+      ),
     onSuccess: useCacheProfile(),
   });
 }

@@ -2,6 +2,7 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { useCacheAccount } from './accounts';
 import { useApi } from './ApiContext';
 import type { Schemas } from './types';
+import { useClientId } from './useClientId';
 
 export type Invitation = Schemas['Invitation'];
 
@@ -20,10 +21,13 @@ export function useInvitation(token: string) {
 /** Creates a login for an invitee who has none. */
 export function useJoinWithNewLogin() {
   const api = useApi();
+  const sendWithClientId = useClientId();
 
   return useMutation({
     mutationFn: (body: Schemas['InvitationJoin']) =>
-      api.post('/invitations/join', { body }),
+      sendWithClientId(clientId =>
+        api.post('/invitations/join', { body: { ...body, clientId } }),
+      ),
   });
 }
 

@@ -4,6 +4,7 @@ import { useApi } from './ApiContext';
 import { useInvalidateAfterEvent } from './invalidation';
 import { createAccountKey } from './queryKeys';
 import type { Schemas } from './types';
+import { useClientId } from './useClientId';
 
 export type Member = Schemas['Member'];
 
@@ -35,9 +36,12 @@ function useMemberMutation<Variables>(
 
 export function useInviteMember() {
   const api = useApi();
+  const sendWithClientId = useClientId();
 
   return useMemberMutation<Schemas['NewInvitation']>((accountId, body) =>
-    api.post('/members', { accountId, body }),
+    sendWithClientId(clientId =>
+      api.post('/members', { accountId, body: { ...body, clientId } }),
+    ),
   );
 }
 
@@ -55,12 +59,16 @@ export function useUpdateMember(memberId: string) {
 
 export function useResendInvitation(memberId: string) {
   const api = useApi();
+  const sendWithClientId = useClientId();
 
   return useMemberMutation<void>(accountId =>
-    api.post('/members/{member_id}/resend-invitation', {
-      accountId,
-      path: { member_id: memberId },
-    }),
+    sendWithClientId(clientId =>
+      api.post('/members/{member_id}/resend-invitation', {
+        accountId,
+        path: { member_id: memberId },
+        body: { clientId },
+      }),
+    ),
   );
 }
 

@@ -5,6 +5,7 @@ import { useApi } from './ApiContext';
 import { useInvalidateAfterEvent } from './invalidation';
 import { createAccountKey } from './queryKeys';
 import type { RequestBody, ResponseBody } from './types';
+import { useClientId } from './useClientId';
 
 export type Partner = ResponseBody<'get', '/partners/{partner_id}'>;
 export type PartnerInput = RequestBody<'post', '/partners'>;
@@ -57,18 +58,21 @@ export function useSenders() {
 /** Updates the partner `partnerId`, or creates a partner if it is undefined. */
 export function useSavePartner(partnerId: string | undefined) {
   const api = useApi();
+  const sendWithClientId = useClientId();
   const accountId = useActiveAccountId();
   const invalidateAfterEvent = useInvalidateAfterEvent();
 
   return useMutation({
     mutationFn: (body: PartnerInput) =>
       partnerId
-        ? api.put('/partners/{partner_id}', {
+        ? api.patch('/partners/{partner_id}', {
             accountId,
             path: { partner_id: partnerId },
             body,
           })
-        : api.post('/partners', { accountId, body }),
+        : sendWithClientId(clientId =>
+            api.post('/partners', { accountId, body: { ...body, clientId } }),
+          ),
     onSuccess: () => invalidateAfterEvent('partner_changed'),
   });
 }

@@ -7,6 +7,7 @@ import {
 import { useApi } from './ApiContext';
 import { PROFILE_KEY } from './queryKeys';
 import type { Schemas } from './types';
+import { useClientId } from './useClientId';
 
 export type Profile = Schemas['Profile'];
 
@@ -66,9 +67,12 @@ export function usePendingNotificationChange(): NotificationChange {
 
 export function useChangePassword() {
   const api = useApi();
+  const sendWithClientId = useClientId();
 
   return useMutation({
     mutationFn: (body: Schemas['PasswordChange']) =>
-      api.put('/me/password', { body }),
+      sendWithClientId(clientId =>
+        api.put('/me/password', { body: { ...body, clientId } }),
+      ),
   });
 }

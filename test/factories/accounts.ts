@@ -7,7 +7,11 @@ import type { Profile } from '../../src/api/profile';
 export const USER_ID = 'user-1';
 export const ACCOUNT_ID = 'account-1';
 export const BUSINESS_ACCOUNT_ID = 'account-2';
-export const SESSION = { token: 'session-token', userId: USER_ID };
+export const SESSION = {
+  token: 'session-token',
+  userId: USER_ID,
+  language: 'en',
+} as const;
 export const CHALLENGE: Challenge = {
   challengeId: 'challenge-1',
   resendAfterSeconds: 30,
@@ -36,6 +40,7 @@ export function buildAccount(overrides: Partial<Account> = {}): Account {
     storageLimitBytes: 1024 ** 3,
     planAllowsRedirecting: false,
     redirectStatus: 'off',
+    redirectAddress: null,
     redirectCode: 'K7M2X9QF',
     balanceChf: '0.00',
     deletionDueAt: null,
@@ -80,6 +85,7 @@ export function buildProfile(overrides: Partial<Profile> = {}): Profile {
     },
     addressVerified: true,
     letterSentAt: null,
+    nextLetterAt: null,
     notifications: {
       newMail: true,
       documentForwarded: true,

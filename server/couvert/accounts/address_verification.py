@@ -1,68 +1,77 @@
-"""Verification of the private address by the code in a letter."""
+"""The private address, and its verification by the code in a letter."""
 
 from datetime import date, timedelta
 from uuid import UUID
 
-from limits import RateLimitItemPerDay
-from sqlalchemy import delete, select
-
+from couvert.accounts.address_letters import find_letter, find_letter_limit_end, queue_letter
 from couvert.accounts.creation import create_private_account
 from couvert.accounts.errors import LetterLimitReachedError
 from couvert.accounts.events import AccountEvent, emit_account_event
-from couvert.accounts.models import Account, AccountType, AddressLetter, Membership, RedirectStatus
-from couvert.accounts.queries import list_owned_accounts, lock_account
-from couvert.accounts.redirecting import stop_redirecting
+from couvert.accounts.models import Account, AccountType, Membership
+from couvert.accounts.queries import find_ownership_by_client_id, list_owned_accounts
+from couvert.accounts.redirecting import handle_address_change
 from couvert.auth.codes import verify_code
 from couvert.auth.errors import CodeExpiredError
 from couvert.auth.models import User
 from couvert.auth.postal_address import PostalAddress
+from couvert.auth.session_events import emit_profile_changed
 from couvert.auth.users import lock_user
-from couvert.core.clock import get_now
 from couvert.core.database import db
 from couvert.core.errors import ConflictError
-from couvert.core.rate_limits import limiter
-from couvert.core.task_names import TaskName
-from couvert.core.task_queue import enqueue_after_commit
 
 LETTER_CODE_LIFETIME = timedelta(days=30)
-# Each letter costs postage and grants five more attempts at a code.
-LETTER_LIMIT = RateLimitItemPerDay(3, multiples=7)
 
 
-def add_private_account(user: User, birth_date: date, address: PostalAddress) -> Membership:
-    """Create the private account of `user` and send the letter that verifies `address`."""
-    membership = create_private_account(user, birth_date, address)
-    _queue_letter(user)
-    return membership
+def add_private_account(
+    user: User, birth_date: date, address: PostalAddress, client_id: UUID | None = None
+) -> Membership:
+    """Create the private account of `user` and send the letter that verifies `address`.
+
+    A repeat of `client_id` returns the same account, and applies any corrected value to it.
+    """
+    lock_user(user)
+    if ownership := find_ownership_by_client_id(user.id, client_id):
+        user.iso_birth_date = birth_date.isoformat()
+        change_private_address(user, address)
+        return ownership
+    ownership = create_private_account(user, birth_date, address, client_id)
+    queue_letter(user.id)
+    return ownership
 
 
 def change_private_address(user: User, address: PostalAddress) -> None:
-    """Replace the address, which is unverified until the code of a new letter is entered.
-
-    A pending redirect request is withdrawn, since it would now name an unverified address.
-    Active redirecting continues for the previous address.
-    """
-    account = lock_account(_lock_private_address(user).id)
+    """Replace the address, which is unverified until the code of a new letter is entered."""
+    account = _lock_private_address(user)
     if address == user.private_address:
         return
     user.private_address = address
     user.address_verified = False
-    _queue_letter(user)
-    if account.redirect_status == RedirectStatus.REQUESTED:
-        stop_redirecting(account.id)
+    queue_letter(user.id)
+    handle_address_change(account.id)
     emit_account_event(account.id, AccountEvent.ACCOUNT_CHANGED)
+    emit_profile_changed(user.id)
 
 
-def request_new_letter(user: User) -> None:
-    """Send another letter. The code of the previous one stops working."""
+def request_new_letter(user: User, client_id: UUID) -> None:
+    """Send another letter, once per `client_id`. The code of the previous one stops working.
+
+    Raises:
+        LetterLimitReachedError: If the letter limit allows no letter now.
+    """
     _lock_private_address(user)
     if user.address_verified:
         raise ConflictError(f"The address of user {user.id} is already verified")
-    _queue_letter(user)
+    letter = find_letter(user.id)
+    if letter is not None and letter.client_id == client_id:
+        return
+    if limit_end := find_letter_limit_end(letter):
+        raise LetterLimitReachedError(f"The next letter is allowed at {limit_end.isoformat()}")
+    queue_letter(user.id, client_id)
+    emit_profile_changed(user.id)
 
 
 def verify_address(user: User, code: str) -> None:
-    """Mark the address as verified if `code` is the one in the latest letter."""
+    """Verify the address with the `code` of the latest letter. A wrong code commits its attempt."""
     account = _lock_private_address(user)
     if user.address_verified:
         return
@@ -73,21 +82,7 @@ def verify_address(user: User, code: str) -> None:
     db.session.delete(letter)
     user.address_verified = True
     emit_account_event(account.id, AccountEvent.ACCOUNT_CHANGED)
-
-
-def find_letter(user_id: UUID) -> AddressLetter | None:
-    """Return the letter whose code is awaited. A verified address has none."""
-    return db.session.scalar(select(AddressLetter).where(AddressLetter.user_id == user_id))
-
-
-def _queue_letter(user: User) -> None:
-    if not limiter.limiter.hit(LETTER_LIMIT, "address_letter", str(user.id)):
-        raise LetterLimitReachedError(f"Address letters are limited to {LETTER_LIMIT}")
-    db.session.execute(delete(AddressLetter).where(AddressLetter.user_id == user.id))
-    letter = AddressLetter(user_id=user.id, sent_at=get_now())
-    db.session.add(letter)
-    db.session.flush()
-    enqueue_after_commit(TaskName.SEND_ADDRESS_LETTER, letter.id)
+    emit_profile_changed(user.id)
 
 
 def _lock_private_address(user: User) -> Account:

@@ -1,8 +1,13 @@
 """Creating private and business accounts."""
 
 from datetime import date
+from uuid import UUID
 
-from couvert.accounts.errors import AccountFieldError, AddressNotVerifiedError
+from couvert.accounts.errors import (
+    AccountFieldError,
+    AddressNotVerifiedError,
+    PrivateAccountExistsError,
+)
 from couvert.accounts.identifiers import (
     generate_redirect_code,
     hash_postbox_email,
@@ -10,36 +15,43 @@ from couvert.accounts.identifiers import (
 )
 from couvert.accounts.models import Account, AccountType, Membership, MembershipStatus, Role
 from couvert.accounts.plans import INITIAL_PLANS
-from couvert.accounts.queries import list_owned_accounts
+from couvert.accounts.queries import find_ownership_by_client_id, list_owned_accounts
 from couvert.auth.models import User
 from couvert.auth.postal_address import PostalAddress
+from couvert.auth.session_events import emit_profile_changed
 from couvert.auth.users import lock_user
 from couvert.core.database import db
-from couvert.core.errors import ConflictError, InvalidInputError
+from couvert.core.errors import InvalidInputError
 
 
-def create_private_account(user: User, birth_date: date, address: PostalAddress) -> Membership:
+def create_private_account(
+    user: User, birth_date: date, address: PostalAddress, client_id: UUID | None = None
+) -> Membership:
     """Create the private account of `user`, with `address` not yet verified.
 
     Raises:
-        ConflictError: If `user` already has a private account.
+        PrivateAccountExistsError: If `user` already has a private account.
     """
     lock_user(user)
     if user.private_address is not None:
-        raise ConflictError(f"User {user.id} already has a private account")
+        raise PrivateAccountExistsError(f"User {user.id} already has a private account")
     user.iso_birth_date = birth_date.isoformat()
     user.private_address = address
-    return _create_account(user, AccountType.PRIVATE, user.name)
+    return _create_account(user, AccountType.PRIVATE, user.name, client_id)
 
 
-def create_business_account(owner: User, name: str, address: PostalAddress) -> Membership:
-    """Create a business account and return the membership of its `owner`.
+def create_business_account(
+    owner: User, name: str, address: PostalAddress, client_id: UUID | None = None
+) -> Membership:
+    """Create a business account, once per `client_id`, and return the membership of `owner`.
 
     Raises:
         AddressNotVerifiedError: If the private address of `owner` is not verified.
-        InvalidInputError: If `owner` already owns a business called `name`, as after a retry.
+        InvalidInputError: If `owner` already owns a business called `name`.
     """
     lock_user(owner)
+    if ownership := find_ownership_by_client_id(owner.id, client_id):
+        return ownership
     if not owner.address_verified:
         raise AddressNotVerifiedError("A business account needs an owner with a verified address")
     if any(
@@ -50,11 +62,11 @@ def create_business_account(owner: User, name: str, address: PostalAddress) -> M
             "The user already owns a business account with this name",
             fields={"name": AccountFieldError.BUSINESS_NAME_TAKEN},
         )
-    return _create_account(owner, AccountType.BUSINESS, name, address)
+    return _create_account(owner, AccountType.BUSINESS, name, client_id, address)
 
 
 def add_member(
-    account: Account, user: User, role: Role, may_pay_invoices: bool = True
+    account: Account, user: User, role: Role, may_pay_invoices: bool = False
 ) -> Membership:
     membership = Membership(
         account=account,
@@ -69,12 +81,18 @@ def add_member(
 
 
 def _create_account(
-    owner: User, account_type: AccountType, name: str, address: PostalAddress | None = None
+    owner: User,
+    account_type: AccountType,
+    name: str,
+    client_id: UUID | None,
+    address: PostalAddress | None = None,
 ) -> Membership:
     # An account needs its owner, so a pending deletion of the login no longer applies.
     owner.deletion_due_at = None
+    emit_profile_changed(owner.id)
     postbox_email = issue_postbox_email(name)
     account = Account(
+        client_id=client_id,
         type=account_type,
         name=name,
         business_address=address,
@@ -83,4 +101,4 @@ def _create_account(
         plan=INITIAL_PLANS[account_type],
         redirect_code=generate_redirect_code(),
     )
-    return add_member(account, owner, Role.OWNER)
+    return add_member(account, owner, Role.OWNER, may_pay_invoices=True)

@@ -10,6 +10,7 @@ from couvert.core.errors import (
 class AccountFieldError(FieldErrorCode):
     INVALID_POSTCODE = "invalid_postcode"
     INVALID_BIRTH_DATE = "invalid_birth_date"
+    TOO_YOUNG = "too_young"
     BUSINESS_NAME_TAKEN = "business_name_taken"
     ALREADY_MEMBER = "already_member"
 
@@ -26,6 +27,10 @@ class RoleForbiddenError(ForbiddenError):
 
 class AddressNotVerifiedError(ForbiddenError):
     code = "address_not_verified"
+
+
+class PrivateAccountExistsError(ConflictError):
+    code = "private_account_exists"
 
 
 class LetterLimitReachedError(RateLimitedError):

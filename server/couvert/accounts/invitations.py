@@ -20,12 +20,12 @@ from couvert.accounts.errors import (
 from couvert.accounts.events import AccountEvent, emit_account_event
 from couvert.accounts.links import get_invitation_page_url
 from couvert.accounts.mails import build_account_mail
-from couvert.accounts.members import lock_managed_member
+from couvert.accounts.members import lock_managed_member, lock_member_list
 from couvert.accounts.models import Membership, MembershipStatus, Role
-from couvert.accounts.queries import find_membership, lock_account
+from couvert.accounts.queries import find_membership
 from couvert.auth.models import User, UserSession
-from couvert.auth.passwords import hash_password
-from couvert.auth.sessions import create_session
+from couvert.auth.passwords import hash_password, verify_password
+from couvert.auth.sessions import create_session, find_session_by_client_id
 from couvert.auth.users import create_user, find_user_by_email, hash_email, normalize_email
 from couvert.core.clock import get_now
 from couvert.core.database import db
@@ -49,13 +49,17 @@ class Invitation:
     has_login: bool
 
 
-def invite_member(actor: Membership, email: str, role: Role, may_pay_invoices: bool) -> Membership:
+def invite_member(
+    actor: Membership, email: str, role: Role, may_pay_invoices: bool, client_id: UUID | None = None
+) -> Membership:
     """Invite `email` to the account of `actor`, replacing a pending invitation of `email`.
+
+    A repeat of `client_id` sends no second link.
 
     Raises:
         InvalidInputError: If `email` belongs to an active member.
     """
-    lock_account(actor.account_id)
+    lock_member_list(actor)
     identity = {
         "account_id": actor.account_id,
         "status": MembershipStatus.INVITED,
@@ -73,16 +77,16 @@ def invite_member(actor: Membership, email: str, role: Role, may_pay_invoices: b
     membership.may_pay_invoices = may_pay_invoices
     db.session.add(membership)
     db.session.flush()
-    _send_invitation(actor, membership, membership.invited_email)
+    _send_invitation(actor, membership, membership.invited_email, client_id)
     return membership
 
 
-def resend_invitation(actor: Membership, member_id: UUID) -> Membership:
+def resend_invitation(actor: Membership, member_id: UUID, client_id: UUID) -> Membership:
     """Send a new link that is valid for `INVITATION_LIFETIME`. The previous link stops working."""
     membership = lock_managed_member(actor, member_id)
     if membership.invited_email is None:
         raise InvitationUsedError(f"Member {member_id} has already joined")
-    _send_invitation(actor, membership, membership.invited_email)
+    _send_invitation(actor, membership, membership.invited_email, client_id)
     return membership
 
 
@@ -93,11 +97,7 @@ def is_invitation_expired(membership: Membership) -> bool:
 
 def get_invitation(token: str) -> Invitation:
     """Return the locked invitation of `token`, or raise the error that names its state."""
-    membership = db.session.scalar(
-        select(Membership).filter_by(invite_token_hash=_hash_token(token)).with_for_update()
-    )
-    if membership is None:
-        raise InvitationNotFoundError("token matches no invitation")
+    membership = _lock_invited_membership(token)
     if membership.status == MembershipStatus.REVOKED:
         raise InvitationRevokedError(f"Invitation {membership.id} was revoked")
     if membership.invited_email is None:
@@ -109,30 +109,56 @@ def get_invitation(token: str) -> Invitation:
 
 
 def join_with_new_login(
-    token: str, name: str, password: str, language: Language
+    token: str, name: str, password: str, language: Language, client_id: UUID
 ) -> tuple[UserSession, Membership]:
     """Create the invitee's login, without a private account, and accept the invitation.
+
+    A repeat with the same `client_id` and `password` returns the same session.
 
     Raises:
         InvitationRequiresSignInError: If the invited address already has a login.
     """
+    membership = _lock_invited_membership(token)
+    if session := _find_join_session(membership, client_id, password):
+        return session, membership
     invitation = get_invitation(token)
     if invitation.has_login:
         raise InvitationRequiresSignInError("The invited address has a login; sign in to accept")
     user = create_user(invitation.email, name, hash_password(password), language)
-    return create_session(user), _activate_membership(invitation.membership, user)
+    return create_session(user, client_id=client_id), _activate_membership(membership, user)
 
 
 def accept_invitation(token: str, user: User) -> Membership:
-    """Accept the invitation as the signed-in `user`.
+    """Accept the invitation as the signed-in `user`. A repeat returns the same membership.
 
     Raises:
         InvitationEmailMismatchError: If the invitation was sent to another address.
     """
-    invitation = get_invitation(token)
-    if invitation.email != user.email:
+    membership = _lock_invited_membership(token)
+    if (membership.user_id, membership.status) == (user.id, MembershipStatus.ACTIVE):
+        return membership
+    if get_invitation(token).email != user.email:
         raise InvitationEmailMismatchError("The invitation was sent to another address")
-    return _activate_membership(invitation.membership, user)
+    return _activate_membership(membership, user)
+
+
+def _lock_invited_membership(token: str) -> Membership:
+    membership = db.session.scalar(
+        select(Membership).filter_by(invite_token_hash=_hash_token(token)).with_for_update()
+    )
+    if membership is None:
+        raise InvitationNotFoundError("token matches no invitation")
+    return membership
+
+
+def _find_join_session(
+    membership: Membership, client_id: UUID, password: str
+) -> UserSession | None:
+    user = membership.user
+    if user is None or membership.status != MembershipStatus.ACTIVE:
+        return None
+    session = find_session_by_client_id(user.id, client_id)
+    return session if session and verify_password(password, user.password_hash) else None
 
 
 def _activate_membership(membership: Membership, user: User) -> Membership:
@@ -144,12 +170,18 @@ def _activate_membership(membership: Membership, user: User) -> Membership:
     return membership
 
 
-def _send_invitation(actor: Membership, membership: Membership, email: str) -> None:
+def _send_invitation(
+    actor: Membership, membership: Membership, email: str, client_id: UUID | None
+) -> None:
+    if client_id is not None and client_id == membership.client_id:
+        return
     if not limiter.limiter.hit(INVITATION_LIMIT, "invitation", str(actor.user_id)):
         raise RateLimitedError(f"Invitations are limited to {INVITATION_LIMIT}")
     token = generate_token(TOKEN_LENGTH)
     membership.invite_token_hash = _hash_token(token)
     membership.invited_at = get_now()
+    membership.inviter_id = actor.id
+    membership.client_id = client_id
     inviter = db.session.get_one(User, actor.user_id)
     # The language of a person without a login is unknown; the inviter's is the best estimate.
     language = (find_user_by_email(email) or inviter).language

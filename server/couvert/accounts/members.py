@@ -2,20 +2,26 @@
 
 from uuid import UUID
 
-from sqlalchemy import Select, select
+from sqlalchemy import or_, select
 from sqlalchemy.orm import joinedload
 
-from couvert.accounts.errors import RoleForbiddenError
+from couvert.accounts.errors import AccountNotFoundError, RoleForbiddenError
 from couvert.accounts.events import AccountEvent, emit_account_event, emit_membership_revoked
 from couvert.accounts.models import Membership, MembershipStatus, Role
-from couvert.accounts.permissions import Permission, has_permission
+from couvert.accounts.permissions import Permission, has_permission, require_permission
+from couvert.accounts.queries import lock_account
 from couvert.core.database import db
 from couvert.core.errors import NotFoundError
 
 
 def list_members(actor: Membership) -> list[Membership]:
     """Return the members by role, followed by the invitations if `actor` manages members."""
-    statement = _select_members(actor.account_id).options(joinedload(Membership.user))
+    statement = (
+        select(Membership)
+        .filter_by(account_id=actor.account_id)
+        .where(Membership.status != MembershipStatus.REVOKED)
+        .options(joinedload(Membership.user))
+    )
     if not has_permission(actor, Permission.MANAGE_MEMBERS):
         statement = statement.where(Membership.status == MembershipStatus.ACTIVE)
     return sorted(
@@ -37,6 +43,15 @@ def can_manage_member(actor: Membership, member: Membership) -> bool:
     )
 
 
+def lock_member_list(actor: Membership) -> None:
+    """Serialize changes to the members, and check that `actor` may still make them."""
+    lock_account(actor.account_id)
+    db.session.refresh(actor)
+    if actor.status != MembershipStatus.ACTIVE:
+        raise AccountNotFoundError(f"Account {actor.account_id} not found")
+    require_permission(actor, Permission.MANAGE_MEMBERS)
+
+
 def lock_managed_member(actor: Membership, member_id: UUID) -> Membership:
     """Return the locked member or invitation `member_id` of the account of `actor`.
 
@@ -44,13 +59,9 @@ def lock_managed_member(actor: Membership, member_id: UUID) -> Membership:
         NotFoundError: If `member_id` is revoked or belongs to another account.
         RoleForbiddenError: If `actor` may not change it.
     """
-    member = db.session.scalar(
-        _select_members(actor.account_id).where(Membership.id == member_id).with_for_update()
-    )
-    if member is None:
-        raise NotFoundError(f"Member {member_id} not found")
-    if not can_manage_member(actor, member):
-        raise RoleForbiddenError(f"Member {member_id} is the owner or the caller")
+    member = _lock_member(actor, member_id)
+    if member.status == MembershipStatus.REVOKED:
+        raise NotFoundError(f"Member {member_id} is revoked")
     return member
 
 
@@ -62,6 +73,8 @@ def update_member(
 ) -> Membership:
     """Change `role` and `may_pay_invoices`; None leaves a value unchanged."""
     member = lock_managed_member(actor, member_id)
+    if role == Role.MEMBER:
+        revoke_invitations_by(member)
     if role is not None:
         member.role = role
     if may_pay_invoices is not None:
@@ -72,16 +85,45 @@ def update_member(
 
 
 def revoke_member(actor: Membership, member_id: UUID) -> None:
-    """End the access of a member, or withdraw an invitation."""
-    member = lock_managed_member(actor, member_id)
+    """End the access of a member, or withdraw an invitation. A repeat has no effect."""
+    member = _lock_member(actor, member_id)
+    if member.status != MembershipStatus.REVOKED:
+        revoke_invitations_by(member)
+        _mark_revoked(member)
+
+
+def revoke_invitations_by(member: Membership) -> None:
+    """Revoke the open invitations of `member`. Call it before an admin loses that role.
+
+    An invitation whose author was not recorded may be theirs, and is revoked too.
+    """
+    if (member.role, member.status) != (Role.ADMIN, MembershipStatus.ACTIVE):
+        return
+    invitations = (
+        select(Membership)
+        .filter_by(account_id=member.account_id, status=MembershipStatus.INVITED)
+        .where(or_(Membership.inviter_id == member.id, Membership.inviter_id.is_(None)))
+        .with_for_update()
+    )
+    for invitation in db.session.scalars(invitations).all():
+        _mark_revoked(invitation)
+
+
+def _lock_member(actor: Membership, member_id: UUID) -> Membership:
+    lock_member_list(actor)
+    member = db.session.scalar(
+        select(Membership).filter_by(id=member_id, account_id=actor.account_id).with_for_update()
+    )
+    if member is None:
+        raise NotFoundError(f"Member {member_id} not found")
+    if not can_manage_member(actor, member):
+        raise RoleForbiddenError(f"Member {member_id} is the owner or the caller")
+    return member
+
+
+def _mark_revoked(member: Membership) -> None:
     member.status = MembershipStatus.REVOKED
     member.invited_email = member.invited_email_hash = None
-    emit_account_event(actor.account_id, AccountEvent.MEMBER_CHANGED, member.id)
+    emit_account_event(member.account_id, AccountEvent.MEMBER_CHANGED, member.id)
     if member.user_id is not None:
-        emit_membership_revoked(actor.account_id, member.user_id)
-
-
-def _select_members(account_id: UUID) -> Select[Membership]:
-    return select(Membership).where(
-        Membership.account_id == account_id, Membership.status != MembershipStatus.REVOKED
-    )
+        emit_membership_revoked(member.account_id, member.user_id)

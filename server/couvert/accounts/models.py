@@ -3,7 +3,7 @@ from decimal import Decimal
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, text
+from sqlalchemy import ARRAY, CheckConstraint, DateTime, ForeignKey, Index, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 from sqlalchemy.types import BigInteger
 
@@ -62,6 +62,7 @@ class Account(Base):
     __table_args__ = (CheckConstraint("balance_chf >= 0", name="balance_not_negative"),)
 
     id: Mapped[PrimaryKey]
+    client_id: Mapped[UUID | None]
     type: Mapped[AccountType]
     name: Mapped[str] = mapped_column(EncryptedText)
     business_address: Mapped[PostalAddress | None] = mapped_column(EncryptedPostalAddress)
@@ -76,6 +77,7 @@ class Account(Base):
     mail_refused_at: Mapped[datetime | None]
     mail_refusal_notified_at: Mapped[datetime | None]
     redirect_status: Mapped[RedirectStatus] = mapped_column(default=RedirectStatus.OFF)
+    redirect_address: Mapped[PostalAddress | None] = mapped_column(EncryptedPostalAddress)
     redirect_code: Mapped[str] = mapped_column(unique=True)
     balance_chf: Mapped[Decimal] = mapped_column(default=Decimal("0.00"))
     deletion_due_at: Mapped[datetime | None]
@@ -110,7 +112,12 @@ class Membership(Base):
     user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"))
     role: Mapped[Role]
     status: Mapped[MembershipStatus]
-    may_pay_invoices: Mapped[bool] = mapped_column(default=True)
+    may_pay_invoices: Mapped[bool] = mapped_column(default=False)
+    # The request and the member that sent the latest link. Release 1.0.0 stored neither.
+    client_id: Mapped[UUID | None]
+    inviter_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("memberships.id", ondelete="SET NULL"), index=True
+    )
     invited_email: Mapped[str | None] = mapped_column(EncryptedText)
     invited_email_hash: Mapped[bytes | None]
     invite_token_hash: Mapped[bytes | None] = mapped_column(unique=True)
@@ -156,15 +163,21 @@ class PendingRegistration(Base):
 
 
 class AddressLetter(Base):
-    """A user's latest verification letter. `code_hash` is None until the letter is printed."""
+    """A user's latest verification letter. `code_hash` is None until the letter is printed.
+
+    `sent_at` lies in the future while the letter limit postpones the letter. `earlier_sent_times`
+    holds the `sent_at` of the letters that this one replaced, oldest first.
+    """
 
     __tablename__ = "address_letters"
 
     id: Mapped[PrimaryKey]
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), unique=True)
+    client_id: Mapped[UUID | None]
     code_hash: Mapped[bytes | None]
     attempt_count: Mapped[int] = mapped_column(default=0)
     sent_at: Mapped[datetime]
+    earlier_sent_times: Mapped[list[datetime]] = mapped_column(ARRAY(DateTime(timezone=True)))
 
 
 class NewMailNotification(Base):

@@ -47,6 +47,14 @@ def list_owned_accounts(user_id: UUID) -> list[Account]:
     return [membership.account for membership in memberships if membership.role == Role.OWNER]
 
 
+def find_ownership_by_client_id(user_id: UUID, client_id: UUID | None) -> Membership | None:
+    """Return the membership in the account that `user_id` created with the request `client_id`."""
+    if client_id is None:
+        return None
+    ownerships = _select_memberships(user_id).where(Membership.role == Role.OWNER)
+    return db.session.scalar(ownerships.where(Membership.account.has(client_id=client_id)))
+
+
 def select_member_users(account_id: UUID) -> Select[User]:
     return (
         select(User)

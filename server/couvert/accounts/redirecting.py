@@ -12,7 +12,7 @@ from couvert.accounts.mails import queue_operator_mail, queue_owner_mail
 from couvert.accounts.models import Account, Membership, RedirectStatus
 from couvert.accounts.permissions import require_verified_address
 from couvert.accounts.plans import PLAN_LIMITS
-from couvert.accounts.queries import lock_account
+from couvert.accounts.queries import get_postal_address, lock_account
 from couvert.core.database import db
 from couvert.core.errors import ConflictError
 
@@ -30,6 +30,7 @@ def request_redirecting(membership: Membership) -> None:
     require_verified_address(membership)
     if account.redirect_status != RedirectStatus.OFF:
         return
+    account.redirect_address = get_postal_address(account)
     _set_redirect_status(account, RedirectStatus.REQUESTED)
     queue_operator_mail(
         f"Mail redirecting requested: {account.redirect_code}",
@@ -55,11 +56,29 @@ def stop_redirecting(account_id: UUID) -> None:
     account = lock_account(account_id)
     if account.redirect_status == RedirectStatus.OFF:
         return
+    account.redirect_address = None
     _set_redirect_status(account, RedirectStatus.OFF)
     queue_operator_mail(
         f"Mail redirecting stopped: {account.redirect_code}",
         f"End the postal redirection order for redirect code {account.redirect_code}.",
     )
+
+
+def handle_address_change(account_id: UUID) -> None:
+    """Withdraw a pending request, or keep active redirecting for its `redirect_address`.
+
+    The operator is told in both cases.
+    """
+    account = lock_account(account_id)
+    if account.redirect_status == RedirectStatus.REQUESTED:
+        stop_redirecting(account_id)
+    elif account.redirect_status == RedirectStatus.ACTIVE:
+        queue_operator_mail(
+            f"Address changed during mail redirecting: {account.redirect_code}",
+            f"The owner of account {account.id} has changed their address.",
+            "The redirection order stays active for the address that it was placed for. "
+            "Letters to the new address are redirected only after a new request.",
+        )
 
 
 def list_redirect_requests() -> Sequence[Account]:

@@ -4,20 +4,26 @@ from dataclasses import dataclass
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import delete, select
 
 from couvert.accounts.address_verification import add_private_account
 from couvert.accounts.models import PendingRegistration
-from couvert.auth.challenges import create_challenge, send_code, verify_challenge
+from couvert.auth.challenges import (
+    create_challenge,
+    find_challenge,
+    redeem_challenge,
+    send_code,
+    verify_challenge,
+)
 from couvert.auth.mails import queue_already_registered_mail
-from couvert.auth.models import Challenge, ChallengePurpose, UserSession
+from couvert.auth.models import Challenge, ChallengePurpose, User, UserSession
 from couvert.auth.passwords import hash_password
 from couvert.auth.postal_address import PostalAddress
-from couvert.auth.rate_limits import count_address_attempt
-from couvert.auth.sessions import create_session
 from couvert.auth.users import create_user, find_user_by_email
 from couvert.core.database import db
 from couvert.core.translations import Language
+
+PURPOSE = ChallengePurpose.REGISTRATION
 
 
 @dataclass(frozen=True)
@@ -28,38 +34,49 @@ class Registration:
     email: str
     password: str
     language: Language
+    client_id: UUID
 
 
 def start_registration(registration: Registration) -> Challenge:
-    """Send a code to a new address, or a notice to a registered one. The result looks the same."""
-    purpose = ChallengePurpose.REGISTRATION
-    count_address_attempt(purpose, registration.email)
-    # Hashing in both cases keeps the response time independent of the address.
-    password_hash = hash_password(registration.password)
-    challenge = create_challenge(purpose, registration.email, registration.language)
-    if registered_user := find_user_by_email(registration.email):
-        queue_already_registered_mail(registered_user)
-        return challenge
+    """Send a code to a new address, or a notice to a registered one. The result looks the same.
+
+    A repeat of `registration.client_id` sends nothing, and replaces the stored form.
+    """
+    client_id = registration.client_id
+    challenge = find_challenge(client_id, PURPOSE, registration.email)
+    if challenge is None:
+        challenge = create_challenge(client_id, PURPOSE, registration.email, registration.language)
+        if registered_user := find_user_by_email(registration.email):
+            queue_already_registered_mail(registered_user)
+        else:
+            send_code(challenge)
+    # Storing the form in both cases keeps the response time independent of the address.
+    db.session.execute(delete(PendingRegistration).filter_by(challenge_id=challenge.id))
     db.session.add(
         PendingRegistration(
             challenge_id=challenge.id,
             name=registration.name,
             iso_birth_date=registration.birth_date.isoformat(),
             address=registration.address,
-            password_hash=password_hash,
+            password_hash=hash_password(registration.password),
         )
     )
-    send_code(challenge)
     return challenge
 
 
-def complete_registration(challenge_id: UUID, code: str) -> UserSession:
-    """Create the user and their private account, and send the address verification letter."""
-    challenge = verify_challenge(challenge_id, code, ChallengePurpose.REGISTRATION)
+def complete_registration(challenge_id: UUID, code: str, client_id: UUID) -> UserSession:
+    """Create the user and their private account, once. A wrong code commits its attempt."""
+    challenge = verify_challenge(challenge_id, code, PURPOSE, client_id)
+    if challenge.user_id is None:
+        challenge.user_id = _create_registered_user(challenge).id
+    return redeem_challenge(challenge, client_id)
+
+
+def _create_registered_user(challenge: Challenge) -> User:
     pending = db.session.scalars(
-        select(PendingRegistration).where(PendingRegistration.challenge_id == challenge.id)
+        select(PendingRegistration).filter_by(challenge_id=challenge.id)
     ).one()
     user = create_user(challenge.email, pending.name, pending.password_hash, challenge.language)
     add_private_account(user, date.fromisoformat(pending.iso_birth_date), pending.address)
-    db.session.delete(challenge)
-    return create_session(user)
+    db.session.delete(pending)
+    return user

@@ -5,6 +5,7 @@ from uuid import UUID
 
 from sqlalchemy import select
 
+from couvert.accounts.address_letters import is_letter_postponed
 from couvert.accounts.address_verification import LETTER_CODE_LIFETIME
 from couvert.accounts.letterhead import render_letter
 from couvert.accounts.models import AddressLetter
@@ -19,9 +20,9 @@ from couvert.core.task_queue import celery, enqueue_after_commit
 
 @celery.task(name=TaskName.SEND_ADDRESS_LETTER)
 def send_address_letter(letter_id: UUID) -> None:
-    """Give the letter `letter_id` its code and hand it over for printing, unless that is done."""
+    """Assign the code of the letter `letter_id` and print it, once it is due and only once."""
     letter = db.session.get(AddressLetter, letter_id, with_for_update={"skip_locked": True})
-    if letter is None or letter.code_hash is not None:
+    if letter is None or letter.code_hash is not None or is_letter_postponed(letter):
         return
     user = db.session.get_one(User, letter.user_id)
     letter_date = letter.sent_at.astimezone(ZURICH).date()

@@ -21,6 +21,7 @@ from couvert.auth.sessions import resume_session
 from couvert.core.errors import UnauthenticatedError
 
 MAX_HOST_CLOCK_SKEW_SECONDS = 60
+SESSION_SECURITY: list[dict[str, list[str]]] = [{"sessionToken": []}]
 SECURITY_SCHEMES = {
     "sessionToken": {"type": "http", "scheme": "bearer", "bearerFormat": "JWT"},
     "scanningCentreToken": {"type": "http", "scheme": "bearer"},
@@ -51,11 +52,24 @@ def create_session_token(session: UserSession) -> str:
 
 def find_session_by_token(token: str) -> UserSession | None:
     """Return the session of `token`, or None if it is malformed, revoked or expired."""
+    session_id = _decode_session_id(token)
+    return resume_session(session_id) if session_id else None
+
+
+def get_token_session_id() -> UUID:
+    """Return the session id in the request's bearer token, whether or not the session is live."""
+    token = request.authorization.token if request.authorization else None
+    session_id = _decode_session_id(token) if token else None
+    if session_id is None:
+        raise UnauthenticatedError("The session token is missing or malformed")
+    return session_id
+
+
+def _decode_session_id(token: str) -> UUID | None:
     try:
-        claims = decode_token(token)
+        return UUID(decode_token(token)["sub"])
     except (PyJWTError, JWTExtendedException):
         return None
-    return resume_session(UUID(claims["sub"]))
 
 
 def require_user(view: ViewT) -> ViewT:
@@ -63,13 +77,12 @@ def require_user(view: ViewT) -> ViewT:
 
     @wraps(view)
     def authenticate_request(*args: object, **kwargs: object) -> object:
-        token = request.authorization.token if request.authorization else None
-        g.user_session = find_session_by_token(token) if token else None
+        g.user_session = resume_session(get_token_session_id())
         if g.user_session is None:
-            raise UnauthenticatedError("The session token is missing, expired or revoked")
+            raise UnauthenticatedError("The session is expired or revoked")
         return view(*args, **kwargs)
 
-    return ApiBlueprint.doc(security=[{"sessionToken": []}])(cast(ViewT, authenticate_request))
+    return ApiBlueprint.doc(security=SESSION_SECURITY)(cast(ViewT, authenticate_request))
 
 
 def require_membership(permission: Permission | None = None) -> Callable[[ViewT], ViewT]:

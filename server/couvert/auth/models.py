@@ -19,12 +19,18 @@ class User(Base):
     email_hash: Mapped[bytes] = mapped_column(unique=True)
     name: Mapped[str] = mapped_column(EncryptedText)
     password_hash: Mapped[str]
+    password_change_client_id: Mapped[UUID | None]
     language: Mapped[Language]
     iso_birth_date: Mapped[str | None] = mapped_column(EncryptedText)
     private_address: Mapped[PostalAddress | None] = mapped_column(EncryptedPostalAddress)
     address_verified: Mapped[bool] = mapped_column(default=False)
     deletion_due_at: Mapped[datetime | None]
     created_at: Mapped[CreatedAt]
+
+
+class SessionKind(StrEnum):
+    APP = "app"
+    WEB = "web"
 
 
 class UserSession(Base):
@@ -34,6 +40,9 @@ class UserSession(Base):
 
     id: Mapped[PrimaryKey]
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
+    kind: Mapped[SessionKind]
+    # A request that repeats this id and its credentials gets this session again.
+    client_id: Mapped[UUID | None]
     last_used_at: Mapped[datetime]
     created_at: Mapped[CreatedAt]
 
@@ -51,11 +60,15 @@ class Challenge(Base):
 
     A challenge without `code_hash` accepts no code. It is issued when a request does not apply
     to `email`, so that the response does not reveal whether the address is registered.
+
+    `client_id` identifies the request that sent the latest code. `session` is the result of the
+    confirmation; it is kept for a client whose response was lost.
     """
 
     __tablename__ = "challenges"
 
     id: Mapped[PrimaryKey]
+    client_id: Mapped[UUID | None] = mapped_column(index=True)
     purpose: Mapped[ChallengePurpose]
     email: Mapped[str] = mapped_column(EncryptedText)
     language: Mapped[Language]
@@ -65,3 +78,8 @@ class Challenge(Base):
     code_hash: Mapped[bytes | None]
     attempt_count: Mapped[int] = mapped_column(default=0)
     sent_at: Mapped[datetime]
+    session_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("user_sessions.id", ondelete="CASCADE"), index=True
+    )
+
+    session: Mapped[UserSession | None] = relationship()

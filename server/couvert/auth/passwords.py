@@ -6,7 +6,7 @@ from passlib.context import CryptContext
 
 from couvert.auth.errors import AuthFieldError, WrongPasswordError
 from couvert.auth.models import User
-from couvert.auth.rate_limits import count_address_attempt
+from couvert.auth.rate_limits import clear_password_attempts, count_password_attempt
 
 MIN_PASSWORD_LENGTH = 10
 MAX_PASSWORD_LENGTH = 128
@@ -28,14 +28,26 @@ def verify_password(password: str, password_hash: str | None) -> bool:
     return _crypt_context.verify(_encode_password(password), password_hash)
 
 
+def verify_password_attempt(email: str, password: str, password_hash: str | None) -> bool:
+    """Return whether `password` matches, and count a wrong one for `email` and the client.
+
+    Raises:
+        TooManyAttemptsError: If the attempt exceeds `AUTH_RATE_LIMIT_PER_ADDRESS`.
+    """
+    count_password_attempt(email)
+    is_valid = verify_password(password, password_hash)
+    if is_valid:
+        clear_password_attempts(email)
+    return is_valid
+
+
 def require_password(user: User, password: str, field_name: str = "password") -> None:
     """Confirm a sensitive action of the signed-in `user` with their `password`.
 
     Raises:
         WrongPasswordError: If `password` does not match; the error names `field_name`.
     """
-    count_address_attempt("password_confirmation", user.email)
-    if not verify_password(password, user.password_hash):
+    if not verify_password_attempt(user.email, password, user.password_hash):
         raise WrongPasswordError(
             f"{field_name} does not match the user's password",
             fields={field_name: AuthFieldError.WRONG_PASSWORD},

@@ -1,21 +1,24 @@
-"""Revocable sessions that last 30 days from their last use."""
+"""Revocable sessions, which expire after a period without use."""
 
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, select, update
+from sqlalchemy import ColumnElement, and_, delete, or_, select, update
 
-from couvert.auth.models import User, UserSession
+from couvert.auth.models import SessionKind, User, UserSession
+from couvert.auth.session_events import SessionEvent, emit_session_event
 from couvert.core.clock import get_now
 from couvert.core.database import db
 
-SESSION_LIFETIME = timedelta(days=30)
-# Recording every use would add a write to every read request.
-LAST_USE_RESOLUTION = timedelta(minutes=10)
+SESSION_LIFETIMES = {SessionKind.APP: timedelta(days=30), SessionKind.WEB: timedelta(minutes=15)}
+# Recording every use of the app would add a write to every read request.
+LAST_USE_RESOLUTIONS = {SessionKind.APP: timedelta(minutes=10), SessionKind.WEB: timedelta(0)}
 
 
-def create_session(user: User) -> UserSession:
-    session = UserSession(user=user, last_used_at=get_now())
+def create_session(
+    user: User, kind: SessionKind = SessionKind.APP, client_id: UUID | None = None
+) -> UserSession:
+    session = UserSession(user=user, kind=kind, client_id=client_id, last_used_at=get_now())
     db.session.add(session)
     db.session.flush()
     return session
@@ -23,15 +26,25 @@ def create_session(user: User) -> UserSession:
 
 def is_session_live() -> ColumnElement[bool]:
     """Return the SQL condition that selects unexpired sessions."""
-    return UserSession.last_used_at > get_now() - SESSION_LIFETIME
-
-
-def resume_session(session_id: UUID) -> UserSession | None:
-    """Return the session and extend its lifetime, or None if it is revoked or expired."""
-    session = db.session.scalar(
-        select(UserSession).where(UserSession.id == session_id, is_session_live())
+    return or_(
+        *(
+            and_(UserSession.kind == kind, UserSession.last_used_at > get_now() - lifetime)
+            for kind, lifetime in SESSION_LIFETIMES.items()
+        )
     )
-    if session and get_now() - session.last_used_at > LAST_USE_RESOLUTION:
+
+
+def find_session_by_client_id(user_id: UUID, client_id: UUID) -> UserSession | None:
+    sessions = select(UserSession).filter_by(user_id=user_id, client_id=client_id)
+    return db.session.scalar(sessions.where(is_session_live()))
+
+
+def resume_session(session_id: UUID, kind: SessionKind = SessionKind.APP) -> UserSession | None:
+    """Return the session, or None if it is revoked or expired. Commits its extended lifetime."""
+    session = db.session.scalar(
+        select(UserSession).filter_by(id=session_id, kind=kind).where(is_session_live())
+    )
+    if session and get_now() - session.last_used_at > LAST_USE_RESOLUTIONS[kind]:
         # Unlike an ORM flush, a statement tolerates a concurrent revocation of the row.
         db.session.execute(
             update(UserSession).filter_by(id=session_id).values(last_used_at=get_now())
@@ -42,16 +55,21 @@ def resume_session(session_id: UUID) -> UserSession | None:
 
 
 def revoke_session(session_id: UUID) -> None:
-    db.session.execute(delete(UserSession).where(UserSession.id == session_id))
+    _revoke_sessions(UserSession.id == session_id)
 
 
 def revoke_other_sessions(session: UserSession) -> None:
-    db.session.execute(
-        delete(UserSession).where(
-            UserSession.user_id == session.user_id, UserSession.id != session.id
-        )
-    )
+    _revoke_sessions(UserSession.user_id == session.user_id, UserSession.id != session.id)
+
+
+def revoke_user_sessions(user_id: UUID) -> None:
+    _revoke_sessions(UserSession.user_id == user_id)
 
 
 def delete_expired_sessions() -> None:
     db.session.execute(delete(UserSession).where(~is_session_live()))
+
+
+def _revoke_sessions(*conditions: ColumnElement[bool]) -> None:
+    deletion = delete(UserSession).where(*conditions).returning(UserSession.id)
+    emit_session_event(SessionEvent.SESSION_REVOKED, db.session.scalars(deletion))

@@ -7,6 +7,7 @@ from io import BytesIO
 from uuid import uuid4
 
 from flask import Flask, Request, Response, g, request
+from werkzeug.exceptions import Forbidden
 from werkzeug.middleware.proxy_fix import ProxyFix
 
 from couvert.core.config import Settings, get_settings
@@ -17,6 +18,8 @@ logger = logging.getLogger(__name__)
 
 # Routes that receive a file raise `request.max_content_length` before they read the body.
 DEFAULT_MAX_CONTENT_LENGTH = 1024 * 1024
+# A load balancer sends its probes past the TLS proxy. They carry no credentials.
+PROBE_PATHS = ("/health", "/ready")
 
 
 class InMemoryUploadRequest(Request):
@@ -39,6 +42,7 @@ def init_http(app: Flask, settings: Settings) -> None:
     )
     app.log_exception = log_exception  # type: ignore[method-assign]  # Flask's logs the URL.
     app.before_request(start_request)
+    app.before_request(require_https)
     # Flask calls these in reverse order.
     app.after_request(log_request)
     app.after_request(add_security_headers)
@@ -48,6 +52,16 @@ def init_http(app: Flask, settings: Settings) -> None:
 def start_request() -> None:
     request_id.set(uuid4().hex)
     g.start_time = time.perf_counter()
+
+
+def is_transport_allowed() -> bool:
+    """Return whether the request used HTTPS, where `PUBLIC_BASE_URL` requires it."""
+    return request.is_secure or not get_settings().uses_https
+
+
+def require_https() -> None:
+    if not is_transport_allowed() and request.path not in PROBE_PATHS:
+        raise Forbidden("The request must use HTTPS; a proxy reports it in X-Forwarded-Proto")
 
 
 def finish_transaction(response: Response) -> Response:

@@ -64,13 +64,13 @@ def purge_account(account_id: UUID) -> None:
         return
 
     stop_redirecting(account_id)
-    for user in db.session.scalars(select_member_users(account_id)):
+    for user in db.session.scalars(select_member_users(account_id)).all():
         emit_membership_revoked(account_id, user.id)
-    queue_mail(
-        build_account_mail(
-            owner.email, owner.language, "account_deleted", None, account=account.name
+        queue_mail(
+            build_account_mail(
+                user.email, user.language, "account_deleted", None, account=account.name
+            )
         )
-    )
     db.session.delete(account)
     # Deleting files cannot be rolled back, so it follows the commit and is retried from this row.
     db.session.add(PendingFilePurge(id=account_id))

@@ -6,37 +6,46 @@ from uuid import UUID
 from couvert.accounts.events import AccountEvent, emit_account_event
 from couvert.accounts.formats import format_date
 from couvert.accounts.links import get_open_app_page_url
-from couvert.accounts.mails import build_account_mail, queue_owner_mail
+from couvert.accounts.mails import build_account_mail, queue_member_mails, queue_owner_mail
+from couvert.accounts.models import Account, Role
 from couvert.accounts.queries import list_owned_accounts, lock_account
 from couvert.auth.models import User
 from couvert.auth.passwords import require_password
+from couvert.auth.session_events import emit_profile_changed
 from couvert.auth.users import lock_user
 from couvert.core.clock import ZURICH, get_now
 from couvert.core.mail import queue_mail
 from couvert.deletion.errors import OwnedAccountExistsError
 
 DELETION_DELAY = timedelta(days=30)
+EMPLOYEE_ROLES = (Role.ADMIN, Role.MEMBER)
 
 
-def request_account_deletion(account_id: UUID, owner: User, password: str) -> None:
-    """Schedule the purge after `DELETION_DELAY`. A repeated request keeps the first date."""
+def request_account_deletion(
+    account_id: UUID, owner: User, password: str, includes_login: bool = False
+) -> None:
+    """Schedule the purge after `DELETION_DELAY`. A repeated request keeps the first date.
+
+    Raises:
+        OwnedAccountExistsError: If `includes_login`, and `owner` keeps another account.
+    """
     require_password(owner, password)
-    account = lock_account(account_id)
-    if account.deletion_due_at is not None:
-        return
-    account.deletion_due_at = get_now() + DELETION_DELAY
-    due_date = _format_due_date(account.deletion_due_at)
-    queue_owner_mail(account, "account_deletion_requested", get_open_app_page_url(), date=due_date)
-    emit_account_event(account_id, AccountEvent.ACCOUNT_CHANGED)
+    lock_user(owner)
+    _schedule_account_deletion(lock_account(account_id))
+    if includes_login:
+        _schedule_login_deletion(owner)
 
 
 def cancel_account_deletion(account_id: UUID, owner: User) -> None:
     """Keep the account, and therefore the login of its `owner`."""
     lock_user(owner)
     account = lock_account(account_id)
+    if account.deletion_due_at is None:
+        return
     account.deletion_due_at = None
     account.deletion_delay_notified_at = None
     cancel_login_deletion(owner)
+    queue_member_mails(account, EMPLOYEE_ROLES, "business_deletion_cancelled")
     emit_account_event(account_id, AccountEvent.ACCOUNT_CHANGED)
 
 
@@ -48,6 +57,26 @@ def request_login_deletion(user: User, password: str) -> None:
     """
     require_password(user, password)
     lock_user(user)
+    _schedule_login_deletion(user)
+
+
+def cancel_login_deletion(user: User) -> None:
+    user.deletion_due_at = None
+    emit_profile_changed(user.id)
+
+
+def _schedule_account_deletion(account: Account) -> None:
+    if account.deletion_due_at is not None:
+        return
+    account.deletion_due_at = get_now() + DELETION_DELAY
+    due_date = _format_due_date(account.deletion_due_at)
+    url = get_open_app_page_url()
+    queue_owner_mail(account, "account_deletion_requested", url, date=due_date)
+    queue_member_mails(account, EMPLOYEE_ROLES, "business_deletion_requested", url, date=due_date)
+    emit_account_event(account.id, AccountEvent.ACCOUNT_CHANGED)
+
+
+def _schedule_login_deletion(user: User) -> None:
     for account in list_owned_accounts(user.id):
         if account.deletion_due_at is None:
             raise OwnedAccountExistsError(f"Request the deletion of account {account.id} first")
@@ -62,10 +91,7 @@ def request_login_deletion(user: User, password: str) -> None:
         date=_format_due_date(user.deletion_due_at),
     )
     queue_mail(mail)
-
-
-def cancel_login_deletion(user: User) -> None:
-    user.deletion_due_at = None
+    emit_profile_changed(user.id)
 
 
 def _format_due_date(due_at: datetime) -> str:

@@ -7,6 +7,7 @@ from sqlalchemy import func, select, update
 from sqlalchemy.dialects.postgresql import distinct_on
 
 from couvert.accounts.events import AccountEvent, emit_account_event
+from couvert.core.client_ids import lock_client_id
 from couvert.core.database import db
 from couvert.core.task_names import TaskName
 from couvert.core.task_queue import enqueue_after_commit
@@ -17,6 +18,8 @@ from couvert.documents.queries import IS_NOT_IN_TRASH
 from couvert.documents.term_lists import index_document
 from couvert.partners.directory import (
     PartnerDetails,
+    create_partner,
+    find_partner_by_client_id,
     get_partner,
     hash_sender_name,
     set_partner_details,
@@ -89,6 +92,17 @@ def link_documents_by_name(partner: Partner) -> None:
         update(Document).where(Document.id.in_(unlinked_ids)).values(sender_partner_id=partner.id)
     )
     emit_account_event(partner.account_id, AccountEvent.PARTNER_CHANGED, partner.id)
+
+
+def add_partner(account_id: UUID, details: PartnerDetails, client_id: UUID) -> Partner:
+    """Create a partner and link its documents. A repeat of `client_id` updates that partner."""
+    lock_client_id(client_id)
+    if partner := find_partner_by_client_id(account_id, client_id):
+        update_partner(partner, details)
+        return partner
+    partner = create_partner(account_id, details, client_id)
+    link_documents_by_name(partner)
+    return partner
 
 
 def update_partner(partner: Partner, details: PartnerDetails) -> None:

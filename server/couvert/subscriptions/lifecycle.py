@@ -5,7 +5,10 @@ from uuid import UUID
 from sqlalchemy import delete
 
 from couvert.accounts.events import AccountEvent, emit_account_event
-from couvert.accounts.models import Plan
+from couvert.accounts.formats import format_chf, format_date
+from couvert.accounts.links import get_plan_page_url
+from couvert.accounts.mails import queue_member_mails
+from couvert.accounts.models import Plan, Role
 from couvert.accounts.plans import INITIAL_PLANS, PLAN_LIMITS
 from couvert.accounts.queries import lock_account
 from couvert.accounts.redirecting import stop_redirecting
@@ -19,7 +22,7 @@ from couvert.subscriptions.pricing import UPGRADES, build_bill, build_upgrade_bi
 
 
 def upgrade_plan(account_id: UUID, plan: Plan) -> None:
-    """Apply `plan` at once and bill its first year.
+    """Apply `plan` at once, bill its first year, and confirm it to the owner and the admins.
 
     Raises:
         ConflictError: If `plan` is not above the current plan, as when a form is sent twice.
@@ -31,6 +34,15 @@ def upgrade_plan(account_id: UUID, plan: Plan) -> None:
     set_plan(account_id, plan)
     db.session.add(Subscription(account_id=account_id, period_end=bill.period_end))
     _issue_bill(bill)
+    queue_member_mails(
+        account,
+        [Role.OWNER, Role.ADMIN],
+        "plan_purchased",
+        get_plan_page_url(account_id),
+        plan=plan.title(),
+        amount=format_chf(bill.amount_chf),
+        date=format_date(bill.period_end),
+    )
 
 
 def set_plan(account_id: UUID, plan: Plan) -> None:

@@ -5,20 +5,20 @@ from typing import NoReturn
 
 from flask import render_template
 from flask_wtf.csrf import CSRFError
-from werkzeug.exceptions import HTTPException, NotFound, TooManyRequests
+from werkzeug.exceptions import Forbidden, HTTPException, NotFound, TooManyRequests
 
 from couvert.accounts import errors
 from couvert.core.database import db
 
 # Each name is a subsection of `error` in `locales/`.
 ERROR_PAGES: dict[type[Exception], tuple[str, HTTPStatus]] = {
-    errors.AccountNotFoundError: ("account_not_found", HTTPStatus.NOT_FOUND),
     errors.RoleForbiddenError: ("role_forbidden", HTTPStatus.FORBIDDEN),
     errors.InvitationNotFoundError: ("invitation_not_found", HTTPStatus.NOT_FOUND),
     errors.InvitationExpiredError: ("invitation_expired", HTTPStatus.GONE),
     errors.InvitationUsedError: ("invitation_used", HTTPStatus.GONE),
     errors.InvitationRevokedError: ("invitation_revoked", HTTPStatus.GONE),
     CSRFError: ("form_expired", HTTPStatus.BAD_REQUEST),
+    Forbidden: ("https_required", HTTPStatus.FORBIDDEN),
     NotFound: ("not_found", HTTPStatus.NOT_FOUND),
     TooManyRequests: ("rate_limited", HTTPStatus.TOO_MANY_REQUESTS),
 }

@@ -1,8 +1,9 @@
 """The page's language, and the values that every template can use."""
 
 from functools import partial
+from uuid import uuid4
 
-from flask import request, session
+from flask import request, session, url_for
 
 from couvert.accounts.formats import format_chf, format_date
 from couvert.accounts.plans import BYTES_PER_GIGABYTE, PLAN_LIMITS
@@ -20,12 +21,20 @@ def store_language_choice() -> None:
 
 
 def get_page_language() -> Language:
-    """Return the language chosen in the footer, else the user's, else the browser's."""
+    """Return the language that a link last named, else the user's, else the browser's."""
     if "language" in session:
         return Language(session["language"])
     if user := find_signed_in_user():
         return user.language
     return Language(request.accept_languages.best_match(list(Language), default=Language.EN))
+
+
+def get_app_url(app_path: str = "") -> str:
+    """Return a link that opens `app_path` in the phone app, and ends the visitor's session."""
+    if find_signed_in_user() is None:
+        return get_settings().app_link_base_url + app_path
+    # Werkzeug would shorten a redirect to a bare `couvert://` to `couvert:`.
+    return url_for("web.public_pages.open_app", app_path=app_path or "open")
 
 
 def format_size(language: Language, size_bytes: int) -> str:
@@ -45,7 +54,8 @@ def get_page_context() -> dict[str, object]:
             option: translate("couvert.web", option, "layout.language_name") for option in Language
         },
         "user": find_signed_in_user(),
-        "app_url": get_settings().app_link_base_url,
+        "get_app_url": get_app_url,
+        "client_id": uuid4(),
         "plan_limits": PLAN_LIMITS,
         "get_yearly_price": get_yearly_price,
         "format_chf": format_chf,

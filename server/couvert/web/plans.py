@@ -5,6 +5,7 @@ from uuid import UUID
 from flask import Blueprint, flash, redirect, render_template, url_for
 from flask.typing import ResponseReturnValue
 
+from couvert.accounts.errors import AccountNotFoundError
 from couvert.accounts.models import Account, Plan
 from couvert.accounts.permissions import Permission, has_permission, require_permission
 from couvert.accounts.plans import INITIAL_PLANS
@@ -12,12 +13,18 @@ from couvert.accounts.queries import get_membership, list_memberships
 from couvert.core.errors import ConflictError
 from couvert.subscriptions.lifecycle import find_subscription, set_cancellation, upgrade_plan
 from couvert.subscriptions.pricing import UPGRADES, build_upgrade_bill
-from couvert.web.login import get_signed_in_user, require_login
+from couvert.web.login import get_signed_in_user, redirect_to_sign_in, require_login
 
 UPGRADE_RULE = "/upgrade/<any(standard, premium):plan>"
 
 blueprint = Blueprint("plans", __name__, url_prefix="/accounts/<uuid:account_id>")
 blueprint.before_request(require_login)
+
+
+@blueprint.errorhandler(AccountNotFoundError)
+def handle_foreign_account(_error: AccountNotFoundError) -> ResponseReturnValue:
+    flash("other_login", "form_error")
+    return redirect_to_sign_in()
 
 
 @blueprint.get("")

@@ -1,11 +1,14 @@
 """The pages that need no sign-in: the start page, and the targets of links in e-mails."""
 
+from urllib.parse import quote
+
 from flask import Blueprint, redirect, render_template, url_for
 from flask.typing import ResponseReturnValue
 
 from couvert.accounts.invitations import get_invitation
 from couvert.accounts.queries import list_memberships
-from couvert.web.login import find_signed_in_user
+from couvert.core.config import get_settings
+from couvert.web.login import end_login, find_signed_in_user
 
 blueprint = Blueprint("public_pages", __name__)
 
@@ -27,3 +30,9 @@ def show_invitation(token: str) -> str:
 @blueprint.get("/open")
 def show_app_link() -> str:
     return render_template("web/open_app.html")
+
+
+@blueprint.get("/app/<path:app_path>")
+def open_app(app_path: str) -> ResponseReturnValue:
+    end_login()
+    return redirect(get_settings().app_link_base_url + quote(app_path))

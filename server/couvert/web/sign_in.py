@@ -2,10 +2,11 @@
 
 import re
 from http import HTTPStatus
+from uuid import UUID, uuid4
 
 from flask import Blueprint, flash, redirect, render_template, request, session, url_for
 from flask.typing import ResponseReturnValue
-from flask_login import current_user, login_user, logout_user
+from flask_login import login_user
 
 from couvert.auth import challenges
 from couvert.auth.errors import (
@@ -15,11 +16,11 @@ from couvert.auth.errors import (
     TooManyAttemptsError,
     WrongCodeError,
 )
+from couvert.auth.models import SessionKind
 from couvert.auth.rate_limits import limit_client_attempts
-from couvert.auth.sessions import revoke_session
 from couvert.auth.sign_in import complete_sign_in, start_sign_in
 from couvert.core.errors import ApplicationError
-from couvert.web.login import WebLogin
+from couvert.web.login import WebLogin, end_login
 
 # Only a page of the web app can follow the sign-in, so that a link cannot redirect elsewhere.
 WEB_APP_PATH = re.compile(r"/web/[a-z0-9/-]*")
@@ -38,7 +39,7 @@ def show_password_form() -> str:
 @limit_client_attempts
 def submit_password() -> ResponseReturnValue:
     try:
-        challenge = start_sign_in(request.form["email"], request.form["password"])
+        challenge = start_sign_in(request.form["email"], request.form["password"], _get_client_id())
     except (InvalidCredentialsError, TooManyAttemptsError) as error:
         return _render_form_error("web/password.html", error)
     session["challenge_id"] = challenge.id
@@ -68,22 +69,28 @@ def submit_code_form() -> ResponseReturnValue:
 
 @blueprint.post("/sign-out")
 def sign_out() -> ResponseReturnValue:
-    if current_user.is_authenticated:
-        revoke_session(current_user.id)
-    logout_user()
+    end_login()
     return redirect(url_for(".show_password_form"))
 
 
 def _confirm_code() -> ResponseReturnValue:
-    login_user(WebLogin(complete_sign_in(session["challenge_id"], request.form["code"])))
+    user_session = complete_sign_in(
+        session["challenge_id"], request.form["code"], _get_client_id(), SessionKind.WEB
+    )
+    login_user(WebLogin(user_session))
     del session["challenge_id"]
     return redirect(session.pop("next_path", url_for("web.public_pages.show_home")))
 
 
 def _resend_code() -> ResponseReturnValue:
-    challenges.resend_code(session["challenge_id"])
+    challenges.resend_code(session["challenge_id"], _get_client_id())
     flash("code_sent")
     return redirect(url_for(".show_code_form"))
+
+
+def _get_client_id() -> UUID:
+    """Return the id of the rendered form, which the browser repeats when it submits again."""
+    return request.form.get("client_id", uuid4(), type=UUID)
 
 
 def _render_form_error(template_name: str, error: ApplicationError) -> ResponseReturnValue:

@@ -22,6 +22,8 @@ from dev.seed.accounts import PASSWORD
 Json: TypeAlias = Any  # The API's responses are not typed in Python.
 
 REQUEST_TIMEOUT_SECONDS = 60
+# The stack has no TLS proxy, so the client adds the header that the proxy would.
+PROXY_HEADERS = {"X-Forwarded-Proto": "https"}
 
 
 class UserClient:
@@ -35,7 +37,10 @@ class UserClient:
 
     @property
     def headers(self) -> dict[str, str]:
-        return {"Authorization": f"Bearer {self.token}", "X-Account-Id": self.account_id}
+        return PROXY_HEADERS | {
+            "Authorization": f"Bearer {self.token}",
+            "X-Account-Id": self.account_id,
+        }
 
     def send_request(self, method: str, path: str, **options: Json) -> requests.Response:
         url = next(self._api_urls) + path
@@ -93,7 +98,13 @@ class UserClient:
     def connect_socket(self) -> socketio.SimpleClient:
         socket = socketio.SimpleClient(reconnection=False)
         url = f"http://127.0.0.1:{self.stack.socket_port}"
-        socket.connect(url, auth={"token": self.token}, transports=["websocket"], wait_timeout=30)
+        socket.connect(
+            url,
+            PROXY_HEADERS,
+            auth={"token": self.token},
+            transports=["websocket"],
+            wait_timeout=30,
+        )
         return socket
 
 

@@ -48,10 +48,9 @@ def _seed_business(admin: User) -> None:
     seed_private_account(owner, AccountState())
     state = AccountState(plan=Plan.STANDARD, bank_ids=("firnbank",))
     ownership = seed_business_account(owner, "Atelier Lindhorn GmbH", state)
-    add_member(ownership.account, admin, Role.ADMIN)
-    add_member(
-        ownership.account, seed_user("nadia@lindhorn.example", "Nadia Caflisch"), Role.MEMBER
-    )
+    add_member(ownership.account, admin, Role.ADMIN, may_pay_invoices=True)
+    employee = seed_user("nadia@lindhorn.example", "Nadia Caflisch")
+    add_member(ownership.account, employee, Role.MEMBER, may_pay_invoices=True)
     fill_postbox(ownership)
     # The notifications about the seeded letters would hide the invitation in the dev console.
     db.session.execute(delete(OutboxMail))

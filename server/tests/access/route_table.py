@@ -39,7 +39,7 @@ class Route:
 
 
 def build_credentials(scenario):
-    return {"email": scenario.user.email, "password": PASSWORD}
+    return RETRYABLE | {"email": scenario.user.email, "password": PASSWORD}
 
 
 def build_upload(_scenario):
@@ -83,11 +83,12 @@ def build_payment(scenario):
     }
 
 
-PASSWORDS = {"password": PASSWORD, "currentPassword": PASSWORD, "newPassword": PASSWORD}
+RETRYABLE = {"clientId": uuid4()}
+PASSWORDS = RETRYABLE | {"password": PASSWORD, "currentPassword": PASSWORD, "newPassword": "x" * 10}
 RECIPIENT = {"email": "eva@example.ch"}
 COMMENT = {"clientId": uuid4(), "text": "Checked"}
-PARTNER = {"name": "Firnova", "kind": "company"}
-BUSINESS = {"name": "Velowerk AG", "address": ADDRESS}
+PARTNER = RETRYABLE | {"name": "Firnova", "kind": "company"}
+BUSINESS = RETRYABLE | {"name": "Velowerk AG", "address": ADDRESS}
 
 ROUTES = [
     Route("GET /health", ANYONE, 204),
@@ -110,7 +111,9 @@ ROUTES = [
     Route("PUT /me/password", USERS, 204, PASSWORDS),
     Route("POST /me/private-account", USERS, 201, Scenario.get_registration_form),
     Route("PUT /me/address", USERS, 200, ADDRESS, arrange=Scenario.add_verified_address),
-    Route("POST /me/address/letter", USERS, 200, arrange=Scenario.add_unverified_address),
+    Route(
+        "POST /me/address/letter", USERS, 200, RETRYABLE, arrange=Scenario.add_unverified_address
+    ),
     Route("POST /me/address/verification", USERS, 200, Scenario.request_letter_code),
     Route("POST /me/deletion", USERS, 200, PASSWORDS, arrange=Scenario.schedule_account_deletions),
     Route("DELETE /me/deletion", USERS, 200),
@@ -122,10 +125,10 @@ ROUTES = [
     Route("POST /account/deletion", OWNER, 200, PASSWORDS),
     Route("DELETE /account/deletion", OWNER, 200),
     Route("GET /members", MEMBERS, 200),
-    Route("POST /members", ADMINS, 201, RECIPIENT | {"role": "member"}),
+    Route("POST /members", ADMINS, 201, RETRYABLE | RECIPIENT | {"role": "member"}),
     Route("PATCH /members/{member_id}", ADMINS, 200, {"role": "admin"}),
     Route("DELETE /members/{member_id}", ADMINS, 204),
-    Route("POST /members/{member_id}/resend-invitation", ADMINS, 200),
+    Route("POST /members/{member_id}/resend-invitation", ADMINS, 200, RETRYABLE),
     # Documents
     Route("POST /scanning-centre/letters", SCANNING_CENTRE, 201, build_scanned_letter),
     Route("POST /documents", MEMBERS, 201, build_upload),
@@ -160,7 +163,7 @@ ROUTES = [
     Route("GET /partners", MEMBERS, 200),
     Route("POST /partners", MEMBERS, 201, PARTNER),
     Route("GET /partners/{partner_id}", MEMBERS, 200),
-    Route("PUT /partners/{partner_id}", MEMBERS, 200, PARTNER),
+    Route("PATCH /partners/{partner_id}", MEMBERS, 200, PARTNER),
     Route("DELETE /partners/{partner_id}", MEMBERS, 204),
     # Invoices and payments
     Route("GET /documents/{document_id}/invoices", MEMBERS, 200),

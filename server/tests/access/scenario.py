@@ -3,18 +3,19 @@
 from datetime import date
 from functools import cached_property
 from urllib.parse import parse_qs, urlsplit
+from uuid import uuid4
+
+from flask import current_app
 
 from couvert.accounts.address_verification import add_private_account
 from couvert.accounts.invitations import invite_member
 from couvert.accounts.models import Role
 from couvert.accounts.queries import list_owned_accounts, lock_account
-from couvert.accounts.registration import Registration, start_registration
-from couvert.api.schemas.auth import RegistrationSchema
 from couvert.auth.challenges import RESEND_DELAY
-from couvert.auth.password_changes import start_password_reset
-from couvert.auth.sign_in import start_sign_in
+from couvert.auth.models import Challenge
+from couvert.core.clock import get_now
 from couvert.core.database import db
-from couvert.deletion.scheduling import request_account_deletion
+from couvert.deletion.scheduling import DELETION_DELAY
 from couvert.invoices.actions import mark_invoice_paid
 from couvert.invoices.models import Invoice
 from couvert.payments.consents import start_consent
@@ -77,6 +78,7 @@ class Scenario:
 
     def get_registration_form(self):
         return {
+            "clientId": uuid4(),
             "name": "Eva Graf",
             "birthDate": "1988-03-14",
             "address": ADDRESS,
@@ -86,16 +88,16 @@ class Scenario:
         }
 
     def request_registration_code(self):
-        registration = RegistrationSchema().load(self.get_registration_form())
-        return _read_confirmation(start_registration(Registration(**registration)))
+        return _request_code("/auth/register", self.get_registration_form())
 
     def request_sign_in_code(self):
-        challenge = start_sign_in(self.user.email, accounts.PASSWORD)
-        challenge.sent_at -= RESEND_DELAY
-        return _read_confirmation(challenge)
+        credentials = {"email": self.user.email, "password": accounts.PASSWORD}
+        confirmation = _request_code("/auth/sign-in", credentials)
+        db.session.get_one(Challenge, confirmation["challengeId"]).sent_at -= RESEND_DELAY
+        return confirmation
 
     def request_reset_code(self):
-        confirmation = _read_confirmation(start_password_reset(self.user.email))
+        confirmation = _request_code("/auth/password-reset", {"email": self.user.email})
         return confirmation | {"newPassword": accounts.PASSWORD}
 
     def invite_user(self):
@@ -122,7 +124,7 @@ class Scenario:
 
     def schedule_account_deletions(self):
         for account in list_owned_accounts(self.user.id):
-            request_account_deletion(account.id, self.user, accounts.PASSWORD)
+            account.deletion_due_at = get_now() + DELETION_DELAY
 
     def mark_paid(self):
         account = lock_account(db.session.get_one(Invoice, self.invoice_id).account_id)
@@ -134,5 +136,6 @@ class Scenario:
         return {"token": read_invitation_token(email)}
 
 
-def _read_confirmation(challenge):
-    return {"challengeId": challenge.id, "code": read_mail_code(challenge.email)}
+def _request_code(path, body):
+    challenge_id = current_app.test_client().post(path, json=body).json["challengeId"]
+    return {"clientId": uuid4(), "challengeId": challenge_id, "code": read_mail_code(body["email"])}

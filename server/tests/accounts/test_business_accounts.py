@@ -1,3 +1,5 @@
+from uuid import uuid4
+
 import pytest
 
 from couvert.accounts.models import Role
@@ -27,7 +29,16 @@ def test_creation_needs_a_verified_address():
     assert (response.status_code, response.json["code"]) == (403, "address_not_verified")
 
 
-def test_repeated_creation_is_refused():
+def test_repeated_creation_returns_the_first_account():
+    client = create_client(create_account())
+    body = {"clientId": uuid4(), "name": "Velowerk AG", "address": ADDRESS}
+
+    first, second = (client.post("/accounts", json=body).json for _ in range(2))
+
+    assert second["id"] == first["id"]
+
+
+def test_second_business_with_the_same_name_is_refused():
     client = create_client(create_account())
     post_business_account(client)
 

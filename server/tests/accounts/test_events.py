@@ -93,7 +93,7 @@ def test_revoked_member_receives_the_revocation_and_nothing_more(connect_socket)
     assert [event["type"] for event in receive_events(socket)] == ["membership_revoked"]
 
 
-def test_open_socket_of_a_revoked_session_receives_nothing(client, connect_socket):
+def test_open_socket_of_a_revoked_session_receives_only_the_revocation(client, connect_socket):
     account = create_account()
     token = create_token(get_owner(account.id))
     socket = connect_socket({"token": token})
@@ -101,4 +101,5 @@ def test_open_socket_of_a_revoked_session_receives_nothing(client, connect_socke
     client.post("/auth/sign-out", headers={"Authorization": f"Bearer {token}"})
     emit_account_event(account.id, AccountEvent.DOCUMENT_CHANGED)
 
+    assert socket.receive(TIMEOUT_SECONDS) == ["session_revoked"]
     assert receive_events(socket) == []

@@ -1,4 +1,5 @@
 from datetime import timedelta
+from uuid import uuid4
 
 import pytest
 
@@ -34,8 +35,8 @@ def preview_invitation(client, token=None):
     return client.post("/invitations/preview", json=body)
 
 
-def join_account(client):
-    form = {"name": "Nadia Caflisch", "password": "another password", "language": "it"}
+def join_account(client, **changes):
+    form = {"name": "Nadia Caflisch", "password": "another password", "language": "it"} | changes
     return client.post("/invitations/join", json={"token": read_invitation_token(EMAIL), **form})
 
 
@@ -65,7 +66,7 @@ def test_invitee_joins_with_only_the_business_account(client, account):
 
 
 @pytest.mark.parametrize(
-    ("changes", "expected_permissions"), [({}, ["pay_invoices"]), ({"mayPayInvoices": False}, [])]
+    ("changes", "expected_permissions"), [({}, []), ({"mayPayInvoices": True}, ["pay_invoices"])]
 )
 def test_user_with_login_accepts_with_the_invited_rights(account, changes, expected_permissions):
     invite_member(account, **changes)
@@ -162,3 +163,58 @@ def test_mail_is_in_the_language_of_an_invitee_with_login(account):
     invite_member(account)
 
     assert list_subjects(EMAIL) == ["Rejoignez Atelier Lindhorn GmbH sur Couvert"]
+
+
+def test_repeated_invitation_sends_one_link(account):
+    client_id = uuid4()
+
+    statuses = [invite_member(account, clientId=client_id).status_code for _ in range(2)]
+
+    assert (statuses, len(list_subjects(EMAIL))) == ([201, 201], 1)
+
+
+def test_repeated_resend_sends_one_new_link(account):
+    path = f"/members/{invite_member(account).json['id']}/resend-invitation"
+    body = {"clientId": uuid4()}
+
+    statuses = [create_client(account).post(path, json=body).status_code for _ in range(2)]
+
+    assert (statuses, len(list_subjects(EMAIL))) == ([200, 200], 2)
+
+
+def test_repeated_join_signs_in(client, account):
+    invite_member(account)
+    client_id = uuid4()
+    join_account(client, clientId=client_id)
+
+    token = join_account(client, clientId=client_id).json["token"]
+
+    assert client.get("/me", headers={"Authorization": f"Bearer {token}"}).json["email"] == EMAIL
+
+
+def test_repeated_join_needs_the_same_password(client, account):
+    invite_member(account)
+    client_id = uuid4()
+    join_account(client, clientId=client_id)
+
+    response = join_account(client, clientId=client_id, password="a third password")
+
+    assert response.json["code"] == "invitation_used"
+
+
+def test_repeated_acceptance_returns_the_account(account):
+    user = create_user(EMAIL)
+    invite_member(account)
+    accept_invitation(user)
+
+    assert accept_invitation(user).json["id"] == str(account.id)
+
+
+def test_revoked_member_cannot_repeat_the_acceptance(account):
+    user = create_user(EMAIL)
+    member_id = invite_member(account).json["id"]
+    accept_invitation(user)
+
+    create_client(account).delete(f"/members/{member_id}")
+
+    assert accept_invitation(user).json["code"] == "invitation_revoked"

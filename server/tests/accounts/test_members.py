@@ -100,3 +100,9 @@ def test_revoked_member_no_longer_has_the_account(account):
     create_client(account).delete(f"/members/{member.id}")
 
     assert member_client.get("/accounts").json["items"] == []
+
+
+def test_repeated_revocation_succeeds(account):
+    path = f"/members/{create_member(account).id}"
+
+    assert [create_client(account).delete(path).status_code for _ in range(2)] == [204, 204]

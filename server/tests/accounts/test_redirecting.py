@@ -5,6 +5,7 @@ from tests.factories.accounts import create_account, create_client
 from tests.support.mailbox import list_subjects
 
 OPERATOR_EMAIL = "operator@couvert.example"
+NEW_ADDRESS = {"street": "Rue du Lac 3", "postcode": "1800", "town": "Vevey"}
 
 
 def request_redirecting(account):
@@ -52,3 +53,37 @@ def test_operator_is_told_of_each_change():
         "Mail redirecting requested: K7M2X9PQ",
         "Mail redirecting stopped: K7M2X9PQ",
     ]
+
+
+def change_address_while_redirecting(status):
+    account = create_account(plan=Plan.STANDARD, redirect_code="K7M2X9PQ")
+    request_redirecting(account)
+    account.redirect_status = status
+    client = create_client(account)
+    client.put("/me/address", json=NEW_ADDRESS)
+    return client.get("/accounts").json["items"][0]
+
+
+def test_changed_address_withdraws_a_request():
+    account = change_address_while_redirecting(RedirectStatus.REQUESTED)
+
+    assert (account["redirectStatus"], account["redirectAddress"]) == ("off", None)
+
+
+def test_active_redirecting_names_the_previous_address():
+    account = change_address_while_redirecting(RedirectStatus.ACTIVE)
+
+    assert (account["redirectStatus"], account["redirectAddress"]["town"]) == ("active", "Zürich")
+
+
+@pytest.mark.parametrize(
+    ("status", "expected_subject"),
+    [
+        (RedirectStatus.REQUESTED, "Mail redirecting stopped: K7M2X9PQ"),
+        (RedirectStatus.ACTIVE, "Address changed during mail redirecting: K7M2X9PQ"),
+    ],
+)
+def test_operator_is_told_of_a_changed_address(status, expected_subject):
+    change_address_while_redirecting(status)
+
+    assert list_subjects(OPERATOR_EMAIL)[-1] == expected_subject

@@ -129,3 +129,17 @@ def test_second_of_two_pending_registrations_is_refused(client):
 )
 def test_invalid_field_is_named(client, changes, expected_fields):
     assert start_registration(client, **changes).json["fields"] == expected_fields
+
+
+@pytest.mark.parametrize(
+    ("birth_date", "expected_fields"),
+    [
+        ("2027-01-08", {"birthDate": "too_young"}),
+        ("2011-01-10", {"birthDate": "too_young"}),
+        ("2011-01-09", None),
+    ],
+)
+def test_user_is_at_least_sixteen(client, time_machine, birth_date, expected_fields):
+    time_machine.move_to("2027-01-09T12:00:00+01:00")
+
+    assert start_registration(client, birthDate=birth_date).json.get("fields") == expected_fields

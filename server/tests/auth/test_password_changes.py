@@ -2,6 +2,7 @@ import pytest
 
 from couvert.auth.passwords import hash_password, verify_password
 from tests.factories.accounts import PASSWORD, create_user, create_user_client
+from tests.support.events import capture_event_names
 from tests.support.mailbox import list_subjects, read_mail_code
 
 EMAIL = "anna@example.ch"
@@ -45,6 +46,20 @@ def test_reset_revokes_existing_sessions(client, user):
     reset_password(client)
 
     assert other_device.get("/me").status_code == 401
+
+
+def test_reset_emits_the_revocation_to_open_apps(client, user):
+    with capture_event_names(user) as event_names:
+        reset_password(client)
+
+    assert event_names == ["session_revoked"]
+
+
+def test_reset_emits_nothing_to_other_users(client, user):
+    with capture_event_names(create_user()) as event_names:
+        reset_password(client)
+
+    assert event_names == []
 
 
 def test_reset_of_unknown_address_looks_like_a_wrong_code(client):

@@ -68,7 +68,8 @@ def read_stored_data(settings):
 
 
 def request_deletion(account):
-    create_client(account).post("/account/deletion", json={"password": PASSWORD})
+    body = {"password": PASSWORD, "includesLogin": True}
+    create_client(account).post("/account/deletion", json=body)
 
 
 def run_purges():

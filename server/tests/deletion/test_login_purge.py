@@ -3,7 +3,7 @@ from uuid import uuid4
 
 from couvert.auth.users import find_user_by_email
 from couvert.core.clock import get_now
-from couvert.core.database import Base
+from couvert.core.database import Base, db
 from couvert.deletion.tasks import enqueue_due_purges
 from tests.factories.accounts import (
     create_account,
@@ -13,10 +13,16 @@ from tests.factories.accounts import (
     create_user,
 )
 from tests.factories.documents import create_document
+from tests.support.events import capture_event_names
 from tests.support.mailbox import list_subjects
 from tests.support.tasks import run_queued_tasks
 
 EMAIL = "anna@example.ch"
+
+
+def schedule_login_deletion(user):
+    user.deletion_due_at = get_now()
+    db.session.commit()
 
 
 def find_user_after_purges():
@@ -25,18 +31,44 @@ def find_user_after_purges():
     return find_user_by_email(EMAIL)
 
 
-def test_purge_of_the_only_account_deletes_the_login():
-    create_account(create_user(EMAIL), deletion_due_at=get_now())
+def test_login_is_deleted_together_with_the_only_account():
+    owner = create_user(EMAIL)
+    create_account(owner, deletion_due_at=get_now())
+    schedule_login_deletion(owner)
 
     assert find_user_after_purges() is None
 
 
+def test_login_whose_deletion_was_not_requested_stays():
+    owner = create_user(EMAIL)
+    create_account(owner, deletion_due_at=get_now())
+
+    assert find_user_after_purges() == owner
+
+
 def test_user_is_told_of_both_deletions():
-    create_account(create_user(EMAIL), deletion_due_at=get_now())
+    owner = create_user(EMAIL)
+    create_account(owner, deletion_due_at=get_now())
+    schedule_login_deletion(owner)
 
     enqueue_due_purges()
 
     assert list_subjects(EMAIL) == ["Your account was deleted", "Your login was deleted"]
+
+
+def test_member_is_told_that_the_business_was_deleted():
+    create_member(create_business_account(deletion_due_at=get_now()), user=create_user(EMAIL))
+
+    enqueue_due_purges()
+
+    assert list_subjects(EMAIL) == ["Your account was deleted"]
+
+
+def test_purge_signs_open_apps_out():
+    with capture_event_names(create_user(EMAIL, deletion_due_at=get_now())) as event_names:
+        find_user_after_purges()
+
+    assert event_names == ["session_revoked"]
 
 
 def test_employee_keeps_the_login_without_private_details():
@@ -59,6 +91,7 @@ def test_login_is_deleted_with_the_last_owned_account(time_machine):
     owner = create_user(EMAIL)
     create_account(owner, deletion_due_at=get_now())
     create_business_account(owner, deletion_due_at=get_now() + timedelta(days=2))
+    schedule_login_deletion(owner)
     assert find_user_after_purges() == owner
 
     time_machine.move_to(get_now() + timedelta(days=2))

@@ -2,17 +2,21 @@ from datetime import UTC, datetime, timedelta
 
 import pytest
 
+from couvert.accounts.models import Role
 from tests.factories.accounts import (
     PASSWORD,
     create_account,
     create_business_account,
     create_client,
+    create_member,
     create_user,
     create_user_client,
 )
+from tests.support.events import capture_event_names
 from tests.support.mailbox import list_subjects
 
 CONFIRMATION = {"password": PASSWORD}
+WITH_LOGIN = CONFIRMATION | {"includesLogin": True}
 
 
 @pytest.fixture(autouse=True)
@@ -78,3 +82,48 @@ def test_keeping_the_account_keeps_the_login_of_its_owner():
     client.delete("/account/deletion")
 
     assert client.get("/me").json["deletionDueAt"] is None
+
+
+def test_business_member_deletes_the_login_in_the_same_request():
+    employee = create_member(create_business_account()).user
+    client = create_client(create_account(employee))
+
+    client.post("/account/deletion", json=WITH_LOGIN)
+
+    assert client.get("/me").json["deletionDueAt"] == "2027-02-08T12:00:00+00:00"
+
+
+def test_request_with_the_login_is_refused_whole_while_another_account_stays():
+    owner = create_user()
+    account = create_account(owner)
+    create_business_account(owner)
+
+    response = create_client(account).post("/account/deletion", json=WITH_LOGIN)
+
+    assert (response.json["code"], account.deletion_due_at) == ("owned_account_exists", None)
+
+
+@pytest.mark.parametrize("role", [Role.ADMIN, Role.MEMBER])
+def test_members_are_told_once_of_the_request_and_of_its_cancellation(role):
+    account = create_business_account(name="Velowerk AG")
+    create_member(account, role, create_user("anna@example.ch"))
+    client = create_client(account)
+
+    for method in ("POST", "POST", "DELETE", "DELETE"):
+        client.open("/account/deletion", method=method, json=CONFIRMATION)
+
+    assert list_subjects("anna@example.ch") == [
+        "Velowerk AG will be deleted on 08.02.2027",
+        "Velowerk AG will not be deleted",
+    ]
+
+
+def test_cancelled_login_deletion_emits_a_profile_event():
+    owner = create_user()
+    client = create_client(create_account(owner))
+    client.post("/account/deletion", json=WITH_LOGIN)
+
+    with capture_event_names(owner) as event_names:
+        client.delete("/account/deletion")
+
+    assert "profile_changed" in event_names

@@ -6,7 +6,7 @@ import pytest
 import requests
 
 from couvert.core.task_queue import Queue
-from dev.deployment.client import register_user
+from dev.deployment.client import PROXY_HEADERS, register_user
 from dev.deployment.stack import Topology, start_temporary_stack
 from dev.letters.rendering import render_sample_bill
 from tests.support.main_job import run_main_job
@@ -41,9 +41,13 @@ def test_socket_process_delivers_the_event_of_an_api_process(stack):
 
 
 def test_web_app_sets_a_secure_cookie(stack):
-    response = requests.get(f"{stack.api_urls[0]}/web/sign-in", timeout=30)
+    response = requests.get(f"{stack.api_urls[0]}/web/sign-in", headers=PROXY_HEADERS, timeout=30)
 
     assert "; Secure" in response.headers["Set-Cookie"]
+
+
+def test_plain_http_is_refused(stack):
+    assert requests.post(f"{stack.api_urls[0]}/auth/sign-in", timeout=30).status_code == 403
 
 
 def test_every_process_logs_only_json(stack):

@@ -47,10 +47,10 @@ def create_business_account(owner=None, name="Atelier Lindhorn GmbH", **columns)
     return _commit_columns(membership.account, columns)
 
 
-def create_member(account, role=Role.MEMBER, user=None, **columns):
+def create_member(account, role=Role.MEMBER, user=None, may_pay_invoices=True, **columns):
     """Return a new `Membership` of `account`; its user is `membership.user`."""
     user = user or create_user(name="Nadia Caflisch")
-    return _commit_columns(creation.add_member(account, user, role), columns)
+    return _commit_columns(creation.add_member(account, user, role, may_pay_invoices), columns)
 
 
 def get_owner_membership(account):

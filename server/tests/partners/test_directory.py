@@ -1,3 +1,5 @@
+from uuid import uuid4
+
 import pytest
 
 from tests.factories.accounts import create_account
@@ -83,7 +85,7 @@ def test_search_follows_a_renamed_partner(account, client):
     partner = create_partner(account, "Seeholm")
     create_document(account, title="Scan", sender_partner=partner)
 
-    client.put(f"/partners/{partner.id}", json=PARTNER)
+    client.patch(f"/partners/{partner.id}", json=PARTNER)
     run_queued_tasks()
 
     assert (search_titles(client, "rietwyl"), search_titles(client, "seeholm")) == (["Scan"], [])
@@ -97,3 +99,26 @@ def test_deleting_a_partner_keeps_its_documents_and_their_sender(account, client
 
     [item] = list_items(client)
     assert (item["senderName"], item["senderPartnerId"]) == ("Seeholm", None)
+
+
+def test_change_leaves_the_other_details(account, client):
+    partner = create_partner(account, iban="CH9300762011623852957", email="info@firnova.example")
+
+    changed = client.patch(f"/partners/{partner.id}", json={"email": None}).json
+
+    assert (changed["iban"], changed["email"]) == ("CH9300762011623852957", None)
+
+
+def test_repeated_creation_keeps_one_partner_with_the_latest_details(client):
+    body = PARTNER | {"clientId": uuid4()}
+    client.post("/partners", json=body | {"name": "Garage Rietwil"})
+
+    client.post("/partners", json=body)
+
+    assert [item["name"] for item in client.get("/partners").json["items"]] == ["Garage Rietwyl"]
+
+
+def test_repeated_deletion_succeeds(account, client):
+    path = f"/partners/{create_partner(account).id}"
+
+    assert [client.delete(path).status_code for _ in range(2)] == [204, 204]

@@ -1,8 +1,9 @@
-from datetime import UTC, datetime
+from datetime import UTC, datetime, timedelta
 
 import pytest
 from sqlalchemy import select
 
+from couvert.accounts.models import Role
 from couvert.accounts.queries import get_owner
 from couvert.core.database import db
 from couvert.subscriptions.models import SubscriptionBill
@@ -13,6 +14,7 @@ from tests.factories.accounts import (
     create_user,
 )
 from tests.support.events import capture_events
+from tests.support.mailbox import list_subjects
 
 
 @pytest.fixture
@@ -116,7 +118,29 @@ def test_member_cannot_change_the_plan(browser, account, action):
     assert browser.response.status_code == 403
 
 
-def test_account_of_another_user_is_not_found(browser, account):
+def test_purchase_is_confirmed_once_to_the_buyer_and_the_owner(browser, account):
+    admin = create_member(account, Role.ADMIN).user
+    open_plan_page(browser, account, admin)
+
+    upgrade_to_standard(browser)
+    post_with_csrf_token(browser, f"/web/accounts/{account.id}/upgrade/standard")
+
+    assert list_subjects(admin.email).count("Couvert Standard is active") == 1
+    assert list_subjects(get_owner(account.id).email).count("Couvert Standard is active") == 1
+
+
+def test_sign_in_with_another_login_is_explained(browser, account):
     open_plan_page(browser, account, create_user())
 
-    assert (browser.response.status_code, browser.heading) == (404, "This account is not available")
+    assert "This account belongs to another login." in browser.text
+
+
+def test_expired_session_buys_nothing(browser, account, time_machine):
+    open_plan_page(browser, account)
+    browser.follow_link("Upgrade to Standard")
+    time_machine.shift(timedelta(minutes=15))
+
+    browser.submit_form("Upgrade for CHF 119.00")
+
+    assert "Your session has ended, and nothing was changed." in browser.text
+    assert account.plan == "starter"

@@ -1,3 +1,4 @@
+import re
 from datetime import timedelta
 
 import pytest
@@ -12,7 +13,7 @@ from tests.factories.accounts import (
     create_user,
     get_owner_membership,
 )
-from tests.support.mailbox import read_invitation_token
+from tests.support.mailbox import read_invitation_token, read_last_mail
 
 
 def create_invitation_token(**account_values):
@@ -65,6 +66,16 @@ def test_invitation_page_links_to_the_app(browser):
     browser.open_url(f"/web/invitation/{token}")
 
     assert browser.get_link_url("Open the Couvert app") == f"couvert://invitation/{token}"
+
+
+def test_invitation_page_uses_the_language_of_its_mail(browser):
+    create_user("nadia@example.ch", language=Language.FR)
+    create_invitation_token()
+    url = re.search(r"http\S+/invitation/\S+", read_last_mail("nadia@example.ch"))[0]
+
+    browser.open_url(url, headers={"Accept-Language": "de"})
+
+    assert browser.page.get("lang") == "fr"
 
 
 def test_markup_in_the_business_name_is_shown_as_text(browser):

@@ -1,4 +1,4 @@
-from couvert.accounts.links import get_plan_page_url
+from couvert.accounts.links import get_user_plan_page_url
 from couvert.accounts.models import Membership
 from couvert.accounts.permissions import get_permissions, needs_address_verification
 from couvert.accounts.plans import PLAN_LIMITS, STARTER_UPLOAD_LIMIT
@@ -23,8 +23,9 @@ def describe_account(membership: Membership) -> dict[str, object]:
         "storage_limit_bytes": limits.storage_bytes,
         "plan_allows_redirecting": limits.allows_redirecting,
         "redirect_status": account.redirect_status,
+        "redirect_address": account.redirect_address,
         "redirect_code": account.redirect_code,
         "balance_chf": account.balance_chf,
         "deletion_due_at": account.deletion_due_at,
-        "web_app_url": get_plan_page_url(account.id),
+        "web_app_url": get_user_plan_page_url(account.id, membership.user_id),
     }

@@ -1,4 +1,4 @@
-from couvert.accounts.address_verification import find_letter
+from couvert.accounts.address_letters import find_letter, find_letter_limit_end, is_letter_postponed
 from couvert.accounts.notifications import get_notification_switches
 from couvert.auth.models import User
 
@@ -14,7 +14,8 @@ def describe_profile(user: User) -> dict[str, object]:
         "birth_date": user.iso_birth_date,
         "private_address": user.private_address,
         "address_verified": user.address_verified,
-        "letter_sent_at": letter.sent_at if letter else None,
+        "letter_sent_at": letter.sent_at if letter and not is_letter_postponed(letter) else None,
+        "next_letter_at": find_letter_limit_end(letter),
         "notifications": get_notification_switches(user.id),
         "deletion_due_at": user.deletion_due_at,
     }

@@ -10,12 +10,13 @@ from couvert.api.access import (
 from couvert.api.blueprint import ApiBlueprint
 from couvert.api.responses.accounts import describe_account
 from couvert.api.schemas.accounts import (
+    AccountDeletion,
+    AccountDeletionSchema,
     AccountListSchema,
     AccountSchema,
     NewBusinessAccount,
     NewBusinessAccountSchema,
 )
-from couvert.api.schemas.profile import PasswordConfirmation, PasswordConfirmationSchema
 from couvert.deletion import scheduling
 
 blueprint = ApiBlueprint("accounts", __name__)
@@ -61,12 +62,12 @@ def stop_redirecting() -> dict[str, object]:
 
 @blueprint.post("/account/deletion")
 @require_membership(Permission.DELETE_ACCOUNT)
-@blueprint.arguments(PasswordConfirmationSchema)
+@blueprint.arguments(AccountDeletionSchema)
 @blueprint.response(200, AccountSchema)
-def request_account_deletion(body: PasswordConfirmation) -> dict[str, object]:
-    """Delete the account in 30 days."""
+def request_account_deletion(body: AccountDeletion) -> dict[str, object]:
+    """Delete the account in 30 days, and the login too if includesLogin is set."""
     membership = get_current_membership()
-    scheduling.request_account_deletion(membership.account_id, get_current_user(), body["password"])
+    scheduling.request_account_deletion(membership.account_id, get_current_user(), **body)
     return describe_account(membership)
 
 

@@ -1,5 +1,5 @@
 from couvert.accounts import registration
-from couvert.api.access import get_current_session, require_user
+from couvert.api.access import SESSION_SECURITY, get_token_session_id
 from couvert.api.blueprint import ApiBlueprint
 from couvert.api.schemas.auth import (
     ChallengeReference,
@@ -88,8 +88,8 @@ def resend_code(body: ChallengeReference) -> Challenge:
 
 
 @blueprint.post("/auth/sign-out")
-@require_user
+@blueprint.doc(security=SESSION_SECURITY)
 @blueprint.response(204)
 def sign_out() -> None:
-    """Revoke the current session."""
-    sessions.revoke_session(get_current_session().id)
+    """Revoke the token's session. This also succeeds if it has already ended."""
+    sessions.revoke_session(get_token_session_id())

@@ -6,6 +6,7 @@ from couvert.accounts.permissions import Permission
 from couvert.api.access import get_current_membership, require_membership
 from couvert.api.blueprint import ApiBlueprint
 from couvert.api.responses.members import describe_member
+from couvert.api.schemas.base import RetryableRequest, RetryableRequestSchema
 from couvert.api.schemas.members import (
     MemberChange,
     MemberChangeSchema,
@@ -35,7 +36,7 @@ def invite_member(body: NewInvitation) -> dict[str, object]:
     """Invite a person by e-mail."""
     actor = get_current_membership()
     member = invitations.invite_member(
-        actor, body["email"], Role(body["role"]), body["may_pay_invoices"]
+        actor, body["email"], Role(body["role"]), body["may_pay_invoices"], body["client_id"]
     )
     return describe_member(member, actor)
 
@@ -62,8 +63,10 @@ def revoke_member(member_id: UUID) -> None:
 
 @blueprint.post("/members/<uuid:member_id>/resend-invitation")
 @require_membership(Permission.MANAGE_MEMBERS)
+@blueprint.arguments(RetryableRequestSchema)
 @blueprint.response(200, MemberSchema)
-def resend_invitation(member_id: UUID) -> dict[str, object]:
+def resend_invitation(body: RetryableRequest, member_id: UUID) -> dict[str, object]:
     """Send a new invitation link."""
     actor = get_current_membership()
-    return describe_member(invitations.resend_invitation(actor, member_id), actor)
+    member = invitations.resend_invitation(actor, member_id, body["client_id"])
+    return describe_member(member, actor)

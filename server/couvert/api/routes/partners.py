@@ -1,10 +1,13 @@
 from collections.abc import Sequence
+from dataclasses import replace
 from uuid import UUID
 
 from couvert.api.access import get_current_membership, require_membership
 from couvert.api.blueprint import ApiBlueprint
 from couvert.api.responses.partners import describe_partner
 from couvert.api.schemas.partners import (
+    PartnerChange,
+    PartnerChangeSchema,
     PartnerInput,
     PartnerInputSchema,
     PartnerListSchema,
@@ -33,8 +36,8 @@ def list_partners() -> dict[str, object]:
 @blueprint.response(201, PartnerSchema)
 def create_partner(body: PartnerInput) -> dict[str, object]:
     """Add a partner. Documents are linked to it by IBAN, e-mail address or name."""
-    partner = directory.create_partner(get_current_membership().account_id, PartnerDetails(**body))
-    senders.link_documents_by_name(partner)
+    details = PartnerDetails(body["name"], body["kind"], body["iban"], body["email"])
+    partner = senders.add_partner(get_current_membership().account_id, details, body["client_id"])
     return _describe_partners([partner])[0]
 
 
@@ -47,14 +50,14 @@ def get_partner(partner_id: UUID) -> dict[str, object]:
     return _describe_partners([partner])[0]
 
 
-@blueprint.put("/partners/<uuid:partner_id>")
+@blueprint.patch("/partners/<uuid:partner_id>")
 @require_membership()
-@blueprint.arguments(PartnerInputSchema)
+@blueprint.arguments(PartnerChangeSchema)
 @blueprint.response(200, PartnerSchema)
-def update_partner(body: PartnerInput, partner_id: UUID) -> dict[str, object]:
-    """Replace a partner's details."""
+def update_partner(body: PartnerChange, partner_id: UUID) -> dict[str, object]:
+    """Change the given details of a partner."""
     partner = directory.get_partner(get_current_membership().account_id, partner_id)
-    senders.update_partner(partner, PartnerDetails(**body))
+    senders.update_partner(partner, replace(directory.get_partner_details(partner), **body))
     return _describe_partners([partner])[0]
 
 
@@ -62,8 +65,9 @@ def update_partner(body: PartnerInput, partner_id: UUID) -> dict[str, object]:
 @require_membership()
 @blueprint.response(204)
 def delete_partner(partner_id: UUID) -> None:
-    """Delete a partner. Its documents stay."""
-    senders.delete_partner(directory.get_partner(get_current_membership().account_id, partner_id))
+    """Delete a partner. Its documents stay. A repeat has no effect."""
+    if partner := directory.lock_partner(get_current_membership().account_id, partner_id):
+        senders.delete_partner(partner)
 
 
 def _describe_partners(partners: Sequence[Partner]) -> list[dict[str, object]]:

@@ -7,6 +7,7 @@ from couvert.api.responses.accounts import describe_account
 from couvert.api.responses.profile import describe_profile
 from couvert.api.schemas.accounts import AccountSchema
 from couvert.api.schemas.auth import CodeInput, CodeSchema
+from couvert.api.schemas.base import RetryableRequest, RetryableRequestSchema
 from couvert.api.schemas.personal_details import PostalAddressSchema
 from couvert.api.schemas.profile import (
     NewPrivateAccount,
@@ -90,11 +91,12 @@ def change_address(body: PostalAddress) -> dict[str, object]:
 
 @blueprint.post("/me/address/letter")
 @require_user
+@blueprint.arguments(RetryableRequestSchema)
 @blueprint.response(200, ProfileSchema)
-def request_address_letter() -> dict[str, object]:
+def request_address_letter(body: RetryableRequest) -> dict[str, object]:
     """Send a new verification letter."""
     user = get_current_user()
-    address_verification.request_new_letter(user)
+    address_verification.request_new_letter(user, body["client_id"])
     return describe_profile(user)
 
 

@@ -1,16 +1,21 @@
-from typing import TypedDict
-
 from marshmallow import fields
 
 from couvert.accounts.events import AccountEvent
 from couvert.accounts.models import AccountType, Plan, RedirectStatus, Role
 from couvert.accounts.permissions import Permission
-from couvert.api.schemas.base import EnumField, Money, RequestSchema, ResponseSchema
+from couvert.api.schemas.base import (
+    EnumField,
+    Money,
+    ResponseSchema,
+    RetryableRequest,
+    RetryableRequestSchema,
+)
 from couvert.api.schemas.personal_details import (
     MAX_NAME_LENGTH,
     PostalAddressSchema,
     SingleLineText,
 )
+from couvert.api.schemas.profile import PasswordConfirmation, PasswordConfirmationSchema
 from couvert.auth.postal_address import PostalAddress
 
 
@@ -29,6 +34,7 @@ class AccountSchema(ResponseSchema):
     storage_limit_bytes = fields.Integer()
     plan_allows_redirecting = fields.Boolean()
     redirect_status = EnumField(RedirectStatus)
+    redirect_address = fields.Nested(PostalAddressSchema, allow_none=True)
     redirect_code = fields.String()
     balance_chf = Money()
     deletion_due_at = fields.DateTime(allow_none=True)
@@ -47,11 +53,19 @@ class AccountEventSchema(ResponseSchema):
     resource_id = fields.UUID(allow_none=True)
 
 
-class NewBusinessAccount(TypedDict):
+class NewBusinessAccount(RetryableRequest):
     name: str
     address: PostalAddress
 
 
-class NewBusinessAccountSchema(RequestSchema):
+class NewBusinessAccountSchema(RetryableRequestSchema):
     name = SingleLineText(required=True, max_length=MAX_NAME_LENGTH)
     address = fields.Nested(PostalAddressSchema, required=True)
+
+
+class AccountDeletion(PasswordConfirmation):
+    includes_login: bool
+
+
+class AccountDeletionSchema(PasswordConfirmationSchema):
+    includes_login = fields.Boolean(load_default=False)

@@ -5,7 +5,14 @@ from uuid import UUID
 from marshmallow import fields
 
 from couvert.api.access import create_session_token
-from couvert.api.schemas.base import EnumField, RequestSchema, ResponseSchema, Text
+from couvert.api.schemas.base import (
+    EnumField,
+    RequestSchema,
+    ResponseSchema,
+    RetryableRequest,
+    RetryableRequestSchema,
+    Text,
+)
 from couvert.api.schemas.personal_details import (
     MAX_NAME_LENGTH,
     EmailAddress,
@@ -22,7 +29,7 @@ from couvert.core.translations import Language
 MAX_TYPED_CODE_LENGTH = 16
 
 
-class RegistrationInput(TypedDict):
+class RegistrationInput(RetryableRequest):
     name: str
     birth_date: date
     address: PostalAddress
@@ -31,7 +38,7 @@ class RegistrationInput(TypedDict):
     language: Language
 
 
-class RegistrationSchema(RequestSchema):
+class RegistrationSchema(RetryableRequestSchema):
     name = SingleLineText(required=True, max_length=MAX_NAME_LENGTH)
     birth_date = fields.Date(required=True, validate=validate_birth_date)
     address = fields.Nested(PostalAddressSchema, required=True)
@@ -40,29 +47,29 @@ class RegistrationSchema(RequestSchema):
     language = EnumField(Language, required=True)
 
 
-class Credentials(TypedDict):
+class Credentials(RetryableRequest):
     email: str
     password: str
 
 
-class CredentialsSchema(RequestSchema):
+class CredentialsSchema(RetryableRequestSchema):
     email = EmailAddress(required=True)
     password = fields.String(required=True)
 
 
-class PasswordResetRequest(TypedDict):
+class PasswordResetRequest(RetryableRequest):
     email: str
 
 
-class PasswordResetRequestSchema(RequestSchema):
+class PasswordResetRequestSchema(RetryableRequestSchema):
     email = EmailAddress(required=True)
 
 
-class ChallengeReference(TypedDict):
+class ChallengeReference(RetryableRequest):
     challenge_id: UUID
 
 
-class ChallengeReferenceSchema(RequestSchema):
+class ChallengeReferenceSchema(RetryableRequestSchema):
     challenge_id = fields.UUID(required=True)
 
 
@@ -74,8 +81,7 @@ class CodeSchema(RequestSchema):
     code = Text(required=True, max_length=MAX_TYPED_CODE_LENGTH)
 
 
-class CodeConfirmation(TypedDict):
-    challenge_id: UUID
+class CodeConfirmation(ChallengeReference):
     code: str
 
 
@@ -99,3 +105,4 @@ class ChallengeSchema(ResponseSchema):
 class SessionSchema(ResponseSchema):
     token = fields.Function(create_session_token, metadata={"type": "string"})
     user_id = fields.UUID()
+    language = EnumField(Language, attribute="user.language")

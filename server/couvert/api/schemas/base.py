@@ -9,6 +9,7 @@ from typing import (  # Any: marshmallow's own signatures take arbitrary options
     TypedDict,
     TypeVar,
 )
+from uuid import UUID, uuid4
 
 from marshmallow import EXCLUDE, Schema, ValidationError, fields, validate
 from pydantic.alias_generators import to_camel
@@ -85,6 +86,17 @@ class EnumField(fields.Enum[EnumT]):
 
     def __init__(self, enum: type[EnumT], **options: Any) -> None:
         super().__init__(enum, by_value=fields.String(), **options)
+
+
+class RetryableRequest(TypedDict):
+    client_id: UUID
+
+
+class RetryableRequestSchema(RequestSchema):
+    client_id = fields.UUID(
+        load_default=uuid4,
+        metadata={"description": "A retry repeats it, and has no second effect."},
+    )
 
 
 class PageQuery(TypedDict):

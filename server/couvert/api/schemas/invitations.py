@@ -3,7 +3,14 @@ from typing import TypedDict
 from marshmallow import fields
 
 from couvert.accounts.models import Role
-from couvert.api.schemas.base import EnumField, RequestSchema, ResponseSchema, Text
+from couvert.api.schemas.base import (
+    EnumField,
+    RequestSchema,
+    ResponseSchema,
+    RetryableRequest,
+    RetryableRequestSchema,
+    Text,
+)
 from couvert.api.schemas.personal_details import (
     MAX_NAME_LENGTH,
     SingleLineText,
@@ -29,14 +36,14 @@ class InvitationSchema(ResponseSchema):
     has_login = fields.Boolean()
 
 
-class InvitationJoin(TypedDict):
+class InvitationJoin(RetryableRequest):
     token: str
     name: str
     password: str
     language: Language
 
 
-class InvitationJoinSchema(InvitationTokenSchema):
+class InvitationJoinSchema(InvitationTokenSchema, RetryableRequestSchema):
     name = SingleLineText(required=True, max_length=MAX_NAME_LENGTH)
     password = fields.String(required=True, validate=validate_new_password)
     language = EnumField(Language, required=True)

@@ -4,7 +4,13 @@ from typing import TypedDict
 from marshmallow import fields
 
 from couvert.accounts.models import MembershipStatus, Role
-from couvert.api.schemas.base import EnumField, RequestSchema, ResponseSchema
+from couvert.api.schemas.base import (
+    EnumField,
+    RequestSchema,
+    ResponseSchema,
+    RetryableRequest,
+    RetryableRequestSchema,
+)
 from couvert.api.schemas.personal_details import EmailAddress
 
 
@@ -31,16 +37,16 @@ class MemberListSchema(ResponseSchema):
     items = fields.List(fields.Nested(MemberSchema))
 
 
-class NewInvitation(TypedDict):
+class NewInvitation(RetryableRequest):
     email: str
     role: AssignableRole
     may_pay_invoices: bool
 
 
-class NewInvitationSchema(RequestSchema):
+class NewInvitationSchema(RetryableRequestSchema):
     email = EmailAddress(required=True)
     role = EnumField(AssignableRole, required=True)
-    may_pay_invoices = fields.Boolean(load_default=True)
+    may_pay_invoices = fields.Boolean(load_default=False)
 
 
 class MemberChange(TypedDict, total=False):

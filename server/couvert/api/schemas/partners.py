@@ -2,7 +2,14 @@ from typing import TypedDict
 
 from marshmallow import ValidationError, fields
 
-from couvert.api.schemas.base import EnumField, RequestSchema, ResponseSchema, Text
+from couvert.api.schemas.base import (
+    EnumField,
+    RequestSchema,
+    ResponseSchema,
+    RetryableRequest,
+    RetryableRequestSchema,
+    Text,
+)
 from couvert.api.schemas.personal_details import EmailAddress, SingleLineText
 from couvert.extraction.naming import MAX_NAME_LENGTH
 from couvert.invoices.errors import InvoiceFieldError
@@ -17,18 +24,32 @@ def validate_iban(iban: str) -> None:
         raise ValidationError(InvoiceFieldError.INVALID_IBAN)
 
 
-class PartnerInput(TypedDict):
+class PartnerInput(RetryableRequest):
     name: str
     kind: PartnerKind
     iban: str | None
     email: str | None
 
 
-class PartnerInputSchema(RequestSchema):
+class PartnerInputSchema(RetryableRequestSchema):
     name = SingleLineText(max_length=MAX_NAME_LENGTH, required=True)
     kind = EnumField(PartnerKind, required=True)
     iban = Text(max_length=MAX_TYPED_IBAN_LENGTH, load_default=None, validate=validate_iban)
     email = EmailAddress(load_default=None)
+
+
+class PartnerChange(TypedDict, total=False):
+    name: str
+    kind: PartnerKind
+    iban: str | None
+    email: str | None
+
+
+class PartnerChangeSchema(RequestSchema):
+    name = SingleLineText(max_length=MAX_NAME_LENGTH)
+    kind = EnumField(PartnerKind)
+    iban = Text(max_length=MAX_TYPED_IBAN_LENGTH, allow_none=True, validate=validate_iban)
+    email = EmailAddress(allow_none=True)
 
 
 class PartnerSchema(ResponseSchema):

@@ -5,6 +5,7 @@ from collections.abc import Mapping
 from datetime import date
 from typing import Any  # Any: marshmallow's own signatures take arbitrary options.
 
+from dateutil.relativedelta import relativedelta
 from email_validator import EmailNotValidError, validate_email
 from marshmallow import ValidationError, fields, post_load
 
@@ -22,6 +23,7 @@ MAX_STREET_LENGTH = 70
 MAX_TOWN_LENGTH = 35
 MAX_EMAIL_LENGTH = 254
 EARLIEST_BIRTH_DATE = date(1900, 1, 1)
+MINIMUM_AGE = relativedelta(years=16)
 
 
 class SingleLineText(Text):
@@ -58,6 +60,8 @@ def validate_new_password(password: str) -> None:
 def validate_birth_date(birth_date: date) -> None:
     if not EARLIEST_BIRTH_DATE <= birth_date < get_today():
         raise ValidationError(AccountFieldError.INVALID_BIRTH_DATE)
+    if birth_date > get_today() - MINIMUM_AGE:
+        raise ValidationError(AccountFieldError.TOO_YOUNG)
 
 
 def validate_postcode(postcode: str) -> None:

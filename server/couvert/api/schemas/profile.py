@@ -3,7 +3,13 @@ from typing import TypedDict
 
 from marshmallow import fields
 
-from couvert.api.schemas.base import EnumField, RequestSchema, ResponseSchema
+from couvert.api.schemas.base import (
+    EnumField,
+    RequestSchema,
+    ResponseSchema,
+    RetryableRequest,
+    RetryableRequestSchema,
+)
 from couvert.api.schemas.personal_details import (
     PostalAddressSchema,
     validate_birth_date,
@@ -48,6 +54,9 @@ class ProfileSchema(ResponseSchema):
     private_address = fields.Nested(PostalAddressSchema, allow_none=True)
     address_verified = fields.Boolean()
     letter_sent_at = fields.DateTime(allow_none=True)
+    next_letter_at = fields.DateTime(
+        allow_none=True, metadata={"description": "Set while the letter limit is reached."}
+    )
     notifications = fields.Nested(NotificationSwitchesSchema)
     deletion_due_at = fields.DateTime(allow_none=True)
 
@@ -60,12 +69,12 @@ class ProfileChangeSchema(RequestSchema):
     language = EnumField(Language, required=True)
 
 
-class PasswordChange(TypedDict):
+class PasswordChange(RetryableRequest):
     current_password: str
     new_password: str
 
 
-class PasswordChangeSchema(RequestSchema):
+class PasswordChangeSchema(RetryableRequestSchema):
     current_password = fields.String(required=True)
     new_password = fields.String(required=True, validate=validate_new_password)
 
@@ -78,11 +87,11 @@ class PasswordConfirmationSchema(RequestSchema):
     password = fields.String(required=True)
 
 
-class NewPrivateAccount(TypedDict):
+class NewPrivateAccount(RetryableRequest):
     birth_date: date
     address: PostalAddress
 
 
-class NewPrivateAccountSchema(RequestSchema):
+class NewPrivateAccountSchema(RetryableRequestSchema):
     birth_date = fields.Date(required=True, validate=validate_birth_date)
     address = fields.Nested(PostalAddressSchema, required=True)

@@ -8,6 +8,7 @@
 {% block content %}
   <form class="card" method="post">
     {{ render_csrf_field() }}
+    <input type="hidden" name="client_id" value="{{ client_id }}">
     <label class="field">
       {{ t("code.label") }}
       <input class="code-input" name="code" inputmode="numeric" autocomplete="one-time-code" placeholder="······"

@@ -12,7 +12,7 @@
       <h1>{{ self.title() }}</h1>
       <p>{{ t("home.subtitle") }}</p>
       {% if user %}
-        <a class="button" href="{{ app_url }}">{{ t("layout.open_app") }}</a>
+        <a class="button" href="{{ get_app_url() }}">{{ t("layout.open_app") }}</a>
       {% else %}
         <a class="button" href="{{ url_for('web.sign_in.show_password_form') }}">{{ t("home.action") }}</a>
       {% endif %}

@@ -11,6 +11,6 @@
     <span class="pill tone-neutral">{{ invitation.email }}</span>
   </p>
   {{ render_alert(t("invitation.no_address_check"), "shield", tone="success") }}
-  <a class="button" href="{{ app_url }}invitation/{{ token }}">{{ t("layout.open_app") }}</a>
+  <a class="button" href="{{ get_app_url('invitation/' ~ token) }}">{{ t("layout.open_app") }}</a>
   <p class="muted">{{ t("open_app.hint") }}</p>
 {% endblock %}

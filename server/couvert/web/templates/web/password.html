@@ -8,6 +8,7 @@
 {% block content %}
   <form class="card" method="post" action="{{ url_for('web.sign_in.submit_password') }}">
     {{ render_csrf_field() }}
+    <input type="hidden" name="client_id" value="{{ client_id }}">
     <label class="field">
       {{ t("sign_in.email") }}
       <input name="email" value="{{ request.form.email }}" inputmode="email" autocomplete="username"

@@ -6,7 +6,7 @@
 {% block main %}
   <div class="row">
     <h1>{{ self.title() }}</h1>
-    <a class="button small tinted" href="{{ app_url }}">{{ render_icon("phone") }}{{ t("account.open_app") }}</a>
+    <a class="button small tinted" href="{{ get_app_url() }}">{{ render_icon("phone") }}{{ t("account.open_app") }}</a>
   </div>
   {% if memberships | length > 1 %}
     <nav class="account-tabs" aria-label="{{ t('account.accounts') }}">
