@@ -10,6 +10,7 @@ import type {
   Movement,
   TopUpInstructions,
 } from '../../src/api/transactionAccount';
+import type { Schemas } from '../../src/api/types';
 import { USER_ID } from './accounts';
 
 export const TOP_UP_INSTRUCTIONS: TopUpInstructions = {
@@ -25,6 +26,20 @@ export const TOP_UP_INSTRUCTIONS: TopUpInstructions = {
   qrCodeSvg: '<svg viewBox="0 0 1 1"><rect width="1" height="1"/></svg>',
 };
 
+const PAYMENT_DETAILS = {
+  creditorName: 'Aarlicht Energie AG',
+  creditorStreet: 'Werkstrasse',
+  creditorBuildingNumber: '4',
+  creditorPostalCode: '5000',
+  creditorTown: 'Aarau',
+  creditorCountry: 'CH',
+  iban: 'CH4431999123000889012',
+  reference: '210000000003139471430009017',
+  message: null,
+  amount: '80.00',
+  currency: 'CHF',
+} as const;
+
 /** An open invoice over CHF 80, read from a valid QR code. */
 export function buildInvoice(overrides: Partial<Invoice> = {}): Invoice {
   return {
@@ -36,17 +51,8 @@ export function buildInvoice(overrides: Partial<Invoice> = {}): Invoice {
     document: { id: 'document-1', title: 'Electricity', hasThumbnail: false },
     slipNumber: 1,
     slipCount: 1,
-    creditorName: 'Aarlicht Energie AG',
-    creditorStreet: 'Werkstrasse',
-    creditorBuildingNumber: '4',
-    creditorPostalCode: '5000',
-    creditorTown: 'Aarau',
-    creditorCountry: 'CH',
-    iban: 'CH4431999123000889012',
-    reference: '210000000003139471430009017',
-    message: null,
-    amount: '80.00',
-    currency: 'CHF',
+    unpaidCopyId: null,
+    ...PAYMENT_DETAILS,
     dueDate: '2099-01-15',
     defaultExecutionDate: '2099-01-15',
     extractionConfidence: 1,
@@ -70,6 +76,9 @@ export function buildInvoiceDetail(
     fieldErrors: {},
     warnings: [],
     payment: null,
+    cancelledPayment: null,
+    latestExecutionDate: '2099-12-31',
+    transactionAccountError: null,
     canPay: true,
     canCancel: false,
     ...overrides,
@@ -108,18 +117,66 @@ export function buildInvoiceSummary(
 
 export function buildInvoiceWarning(
   kind: InvoiceWarning['kind'],
+  overrides: Partial<InvoiceWarning> = {},
 ): InvoiceWarning {
+  const earlierPaymentCause = {
+    earlierInvoice: buildEarlierInvoice(),
+    earlierPayment: buildPayment({ id: 'payment-0', status: 'executed' }),
+  };
+  const causes = {
+    possible_duplicate: earlierPaymentCause,
+    new_iban: earlierPaymentCause,
+    first_payment: { mail: buildWarningMail() },
+    changed_details: { changes: [buildWarningChange()] },
+  };
   return {
     kind,
-    earlierInvoice: {
-      id: 'invoice-0',
-      status: 'paid',
-      statusDate: '2026-12-18',
-      iban: 'CH9300762011623852957',
-      amount: '80.00',
-      currency: 'CHF',
-    },
-    earlierPayment: buildPayment({ id: 'payment-0', status: 'executed' }),
+    earlierInvoice: null,
+    earlierPayment: null,
+    mail: null,
+    changes: [],
+    ...causes[kind],
+    ...overrides,
+  };
+}
+
+export function buildEarlierInvoice(
+  overrides: Partial<Schemas['EarlierInvoice']> = {},
+): Schemas['EarlierInvoice'] {
+  return {
+    id: 'invoice-0',
+    status: 'paid',
+    statusDate: '2026-12-18',
+    creditorName: 'Aarlicht Energie AG',
+    iban: 'CH9300762011623852957',
+    reference: '210000000003139471430009017',
+    amount: '80.00',
+    currency: 'CHF',
+    ...overrides,
+  };
+}
+
+export function buildWarningMail(
+  overrides: Partial<Schemas['WarningMail']> = {},
+): Schemas['WarningMail'] {
+  return {
+    fromAddress: 'bills@quickmail.example',
+    isFromVerified: false,
+    receivedAt: '2027-01-08T09:00:00Z',
+    ...overrides,
+  };
+}
+
+export function buildWarningChange(
+  overrides: Partial<Schemas['WarningChange']> = {},
+): Schemas['WarningChange'] {
+  return {
+    field: 'amount',
+    previousValue: '60.00',
+    newValue: '80.00',
+    authorName: 'Nadia Caflisch',
+    changedAt: '2027-01-08T15:20:00Z',
+    ...overrides,
   };
 }
 
@@ -144,11 +201,7 @@ export function buildPayment(overrides: Partial<Payment> = {}): Payment {
     status: 'pending',
     sourceType: 'bank',
     bankAccount: buildBankAccount(),
-    creditorName: 'Aarlicht Energie AG',
-    iban: 'CH4431999123000889012',
-    reference: '210000000003139471430009017',
-    amount: '80.00',
-    currency: 'CHF',
+    ...PAYMENT_DETAILS,
     executionDate: '2099-01-15',
     bankMessage: null,
     confirmedBy: { id: USER_ID, name: 'Lena Brändli' },

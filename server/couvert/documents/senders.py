@@ -16,6 +16,7 @@ from couvert.documents.history import record_event
 from couvert.documents.models import Document, DocumentEventKind
 from couvert.documents.queries import IS_NOT_IN_TRASH
 from couvert.documents.term_lists import index_document
+from couvert.partners.company_names import NameMatch, compare_company_names
 from couvert.partners.directory import (
     PartnerDetails,
     create_partner,
@@ -81,9 +82,15 @@ def change_partner(document: Document, actor_id: UUID, partner_id: UUID | None) 
 
 def link_documents_by_name(partner: Partner) -> None:
     """Link the earlier documents whose sender has the name of `partner`."""
+    sender_hashes = [
+        bytes.fromhex(sender.key)
+        for sender in list_senders(partner.account_id)
+        if compare_company_names(sender.name, partner.name) is NameMatch.SAME
+    ]
     unlinked_ids = (
         select(Document.id)
-        .filter_by(account_id=partner.account_id, sender_hash=partner.name_hash)
+        .filter_by(account_id=partner.account_id)
+        .where(Document.sender_hash.in_([partner.name_hash, *sender_hashes]))
         .filter_by(sender_partner_id=None, is_partner_set_by_user=False)
         # Two workers that each hold one of these documents would otherwise deadlock.
         .with_for_update(key_share=True, skip_locked=True)

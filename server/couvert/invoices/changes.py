@@ -1,6 +1,5 @@
 """The two ways in which an invoice changes: its details and its status. Callers hold its lock."""
 
-import re
 from collections.abc import Callable, Mapping
 from datetime import date
 
@@ -8,7 +7,6 @@ from couvert.accounts.events import AccountEvent, emit_account_event
 from couvert.core.database import db
 from couvert.core.encryption import compute_keyed_hash
 from couvert.invoices.models import Invoice, InvoiceField, InvoiceStatus
-from couvert.search_terms.folding import collapse_umlauts, fold_letters
 from couvert.swiss_payments.iban import normalize_iban
 from couvert.swiss_payments.references import normalize_reference
 from couvert.swiss_payments.separators import remove_separators
@@ -20,8 +18,6 @@ NORMALIZERS: dict[InvoiceField, Callable[[str], str]] = {
     InvoiceField.REFERENCE: normalize_reference,
     InvoiceField.CREDITOR_COUNTRY: str.upper,
 }
-LEGAL_FORMS = {"ag", "sa", "gmbh", "sarl", "sagl", "ltd", "llc", "inc"}
-COUNTRY_NAMES = {"schweiz", "suisse", "svizzera", "switzerland"}
 
 
 def set_details(invoice: Invoice, details: InvoiceDetails) -> set[InvoiceField]:
@@ -61,14 +57,7 @@ def _update_lookup_hashes(invoice: Invoice) -> None:
     def compute_hash(purpose: str, value: str | None) -> bytes | None:
         return compute_keyed_hash(purpose, invoice.account_id, value) if value else None
 
-    creditor_key = _fold_creditor_name(invoice.creditor_name or "")
     reference_key = remove_separators(invoice.reference or "")
-    invoice.creditor_hash = compute_hash("invoice-creditor", creditor_key)
+    invoice.creditor_hash = compute_hash("invoice-creditor", invoice.creditor_name)
     invoice.iban_hash = compute_hash("invoice-iban", invoice.iban)
     invoice.reference_hash = compute_hash("invoice-reference", reference_key)
-
-
-def _fold_creditor_name(name: str) -> str:
-    """Return a key that is equal for "Hans Müller S.A." and "MUELLER HANS (Schweiz) AG"."""
-    words = re.findall(r"\w+", collapse_umlauts(fold_letters(name)).replace(".", ""))
-    return " ".join(sorted(set(words) - LEGAL_FORMS - COUNTRY_NAMES))

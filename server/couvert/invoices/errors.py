@@ -5,6 +5,8 @@ class InvoiceFieldError(FieldErrorCode):
     INVALID_IBAN = "invalid_iban"
     QR_REFERENCE_REQUIRED = "qr_reference_required"
     INVALID_QR_REFERENCE = "invalid_qr_reference"
+    QR_REFERENCE_ALL_ZEROS = "qr_reference_all_zeros"
+    QR_IBAN_CHF_ONLY = "qr_iban_chf_only"
     INVALID_CREDITOR_REFERENCE = "invalid_creditor_reference"
     AMOUNT_OUT_OF_RANGE = "amount_out_of_range"
     INVALID_COUNTRY = "invalid_country"

@@ -62,7 +62,6 @@ class Invoice(Base):
         UniqueConstraint("document_id", "slip_index"),
         Index("ix_invoices_list", "account_id", "status", "sort_date", "created_at", "id"),
         Index("ix_invoices_iban", "iban_hash"),
-        Index("ix_invoices_creditor", "creditor_hash"),
         Index("ix_invoices_due", "due_date", postgresql_where=text("status IN ('open', 'failed')")),
     )
 
@@ -82,6 +81,8 @@ class Invoice(Base):
         Computed("COALESCE(status_date, due_date, '9999-12-31'::date)", persisted=True)
     )
     is_marked_paid: Mapped[bool] = mapped_column(default=False)
+    # Set when a payment was settled as unpaid without the confirmation of its bank.
+    has_unknown_payment_outcome: Mapped[bool] = mapped_column(server_default="f")
     # Set by "Not an invoice". The row stays, so that extraction does not create it again.
     is_dismissed: Mapped[bool] = mapped_column(default=False)
     created_at: Mapped[CreatedAt]
@@ -99,6 +100,7 @@ class Invoice(Base):
     currency: Mapped[Currency | None]
     due_date: Mapped[date | None]
 
+    # Only groups the invoices of one name. `compare_company_names` decides which names match.
     creditor_hash: Mapped[bytes | None]
     iban_hash: Mapped[bytes | None]
     reference_hash: Mapped[bytes | None]
@@ -115,6 +117,8 @@ class Invoice(Base):
     # Loaded by `queries.select_invoices`: the position among the document's invoices, from 1.
     slip_number: Mapped[int] = query_expression()
     slip_count: Mapped[int] = query_expression()
+    # Loaded likewise: the same bill in another document, while both invoices are unpaid.
+    unpaid_copy_id: Mapped[UUID | None] = query_expression()
 
     @property
     def is_unpaid(self) -> bool:

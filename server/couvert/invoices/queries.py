@@ -12,6 +12,7 @@ from couvert.core.database import db
 from couvert.core.errors import NotFoundError
 from couvert.core.pagination import Page, fetch_page
 from couvert.documents.models import Document
+from couvert.invoices.duplicates import DUPLICATE_PERIOD, OtherInvoice, build_same_bill_condition
 from couvert.invoices.models import UNPAID_STATUSES, Invoice, InvoiceStatus
 
 # With the account id, PostgreSQL reads the small index of the trash instead of every document.
@@ -32,6 +33,19 @@ _sibling_count = select(func.count()).where(
 _SLIP_COUNT = _sibling_count.scalar_subquery() + 1
 _SLIP_NUMBER = _sibling_count.where(_siblings.slip_index < Invoice.slip_index).scalar_subquery() + 1
 
+_ARRIVED_WITHIN_PERIOD = OtherInvoice.created_at.between(
+    Invoice.created_at - DUPLICATE_PERIOD, Invoice.created_at + DUPLICATE_PERIOD
+)
+_UNPAID_COPY_ID = (
+    select(OtherInvoice.id)
+    .where(Invoice.status.in_(UNPAID_STATUSES), build_same_bill_condition(_ARRIVED_WITHIN_PERIOD))
+    .where(OtherInvoice.status.in_(UNPAID_STATUSES), ~OtherInvoice.is_dismissed)
+    .where(OtherInvoice.document.has(Document.deleted_at.is_(None)))
+    .order_by(OtherInvoice.created_at)
+    .limit(1)
+    .scalar_subquery()
+)
+
 
 @dataclass(frozen=True)
 class InvoiceChip:
@@ -51,6 +65,7 @@ def select_invoices(account_id: UUID) -> Select[Invoice]:
             contains_eager(Invoice.document),
             with_expression(Invoice.slip_number, _SLIP_NUMBER),
             with_expression(Invoice.slip_count, _SLIP_COUNT),
+            with_expression(Invoice.unpaid_copy_id, _UNPAID_COPY_ID),
         )
         .execution_options(populate_existing=True)
     )

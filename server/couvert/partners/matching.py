@@ -5,6 +5,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, func, select
 
 from couvert.core.database import db
+from couvert.partners.company_names import NameMatch, compare_company_names
 from couvert.partners.directory import (
     PartnerDetails,
     create_partner,
@@ -61,9 +62,18 @@ def _find_by_email(account_id: UUID, email: str | None) -> Partner | None:
 
 
 def _find_by_name(account_id: UUID, name: str | None) -> Partner | None:
+    """Of several partners with the same name, the one that is also spelled like `name` is first."""
     if not name:
         return None
-    return _find_partner(account_id, Partner.name_hash == hash_sender_name(account_id, name))
+    partners = db.session.scalars(
+        select(Partner)
+        .where(Partner.account_id == account_id)
+        .order_by(Partner.name_hash != hash_sender_name(account_id, name), Partner.created_at)
+    )
+    for partner in partners:
+        if compare_company_names(partner.name, name) is NameMatch.SAME:
+            return partner
+    return None
 
 
 def _find_partner(account_id: UUID, condition: ColumnElement[bool]) -> Partner | None:

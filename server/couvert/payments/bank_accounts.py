@@ -31,11 +31,14 @@ def lock_bank_account(account_id: UUID, bank_account_id: UUID) -> BankAccount:
 
 
 def remove_bank_account(account_id: UUID, bank_account_id: UUID) -> None:
-    """Unlink the bank account and erase its consent token.
+    """Unlink the bank account and erase its consent token. A repetition does nothing.
 
     Raises:
         BankAccountInUseError: If it has a pending or sent payment.
     """
+    removed_bank_accounts = select(BankAccount).filter_by(account_id=account_id, is_removed=True)
+    if db.session.scalar(removed_bank_accounts.filter_by(id=bank_account_id)):
+        return
     bank_account = lock_bank_account(account_id, bank_account_id)
     is_in_use = exists().where(
         Payment.bank_account_id == bank_account_id, Payment.status.in_(UNSETTLED_STATUSES)

@@ -13,9 +13,10 @@ from couvert.payments.state_machine import apply_status_report, lock_payment, ma
 from couvert.payments.submission import handle_expired_consent, submit_payment
 
 
-def cancel_payment(account_id: UUID, payment_id: UUID) -> Payment:
+def cancel_payment(account_id: UUID, payment_id: UUID, user_id: UUID | None = None) -> Payment:
     """Cancel the payment, reopen its invoice and refund it. Cancelling twice is harmless.
 
+    The history names `user_id`.
     Commits, so that what the bank reported is kept also when an error follows.
 
     Raises:
@@ -29,7 +30,7 @@ def cancel_payment(account_id: UUID, payment_id: UUID) -> Payment:
     lock_payment(payment)
     try:
         if payment.status is PaymentStatus.PENDING:
-            _cancel_pending_payment(payment)
+            _cancel_pending_payment(payment, user_id)
     except ConsentExpiredError:
         handle_expired_consent(payment)
         db.session.commit()
@@ -41,13 +42,14 @@ def cancel_payment(account_id: UUID, payment_id: UUID) -> Payment:
     return payment
 
 
-def _cancel_pending_payment(payment: Payment) -> None:
+def _cancel_pending_payment(payment: Payment, user_id: UUID | None) -> None:
     if payment.submission_attempted_at is None:
-        mark_cancelled(payment)
+        mark_cancelled(payment, user_id)
         return
     if payment.accepted_at is None:
         # An unanswered submission can still arrive after the cancellation. Repeating it first
         # makes the bank know the idempotency key, so that the late one creates nothing.
         submit_payment(payment)
     if payment.status is PaymentStatus.PENDING:
-        apply_status_report(payment, get_bank_gateway().cancel_payment(payment.consent, payment.id))
+        report = get_bank_gateway().cancel_payment(payment.consent, payment.id)
+        apply_status_report(payment, report, cancelled_by_id=user_id)

@@ -9,27 +9,32 @@ from sqlalchemy import func, select
 
 from couvert.accounts.models import Membership
 from couvert.accounts.permissions import require_verified_address
-from couvert.core.clock import get_now, get_today
+from couvert.core.clock import get_now
 from couvert.core.database import db
 from couvert.core.errors import CommonFieldError, ConflictError, InvalidInputError
 from couvert.core.task_names import TaskName
 from couvert.core.task_queue import enqueue_after_commit
+from couvert.documents.models import DocumentEventKind
 from couvert.invoices.changes import set_status
+from couvert.invoices.history import record_invoice_event
 from couvert.invoices.locks import lock_unpaid_invoice
 from couvert.invoices.models import Invoice, InvoiceStatus
 from couvert.invoices.validation import find_field_errors
-from couvert.invoices.warnings import WarningKind, find_warnings
+from couvert.invoices.warnings import InvoiceWarning, WarningKind, find_warnings
 from couvert.ledger.movements import debit_payment
 from couvert.payments.bank_accounts import lock_bank_account
-from couvert.payments.errors import ConsentExpiredError, PaymentFieldError, WarningNotConfirmedError
+from couvert.payments.errors import ConsentExpiredError, WarningNotConfirmedError
+from couvert.payments.limits import find_execution_date_error, find_transaction_account_error
 from couvert.payments.models import BankAccount, BankAccountStatus, Payment, SourceType
 from couvert.payments.tasks import TASK_LEASE
-from couvert.swiss_payments.currency import Currency
 
 
 @dataclass(frozen=True)
 class PaymentRequest:
-    """`client_id` identifies one confirmation, and `invoice_version` the details that it showed."""
+    """`client_id` identifies one confirmation, and `invoice_version` the details that it showed.
+
+    `duplicate_invoice_id` is the earlier invoice that its duplicate warning showed.
+    """
 
     client_id: UUID
     invoice_version: int
@@ -37,6 +42,7 @@ class PaymentRequest:
     execution_date: date
     bank_account_id: UUID | None = None
     confirmed_warnings: Collection[WarningKind] = ()
+    duplicate_invoice_id: UUID | None = None
 
 
 def confirm_payment(membership: Membership, invoice_id: UUID, request: PaymentRequest) -> Payment:
@@ -46,7 +52,7 @@ def confirm_payment(membership: Membership, invoice_id: UUID, request: PaymentRe
         InvoiceChangedError: If `request.invoice_version` is outdated.
         InvoiceStatusError: If the invoice is scheduled or paid.
         InvalidInputError: With every invalid field of the invoice and of `request`.
-        WarningNotConfirmedError: If a warning is missing from `request.confirmed_warnings`.
+        WarningNotConfirmedError: If a warning applies that `request` does not confirm.
         ConsentExpiredError: If the bank account has to be reconnected.
         InsufficientBalanceError: If the transaction account does not cover the amount.
     """
@@ -57,7 +63,7 @@ def confirm_payment(membership: Membership, invoice_id: UUID, request: PaymentRe
 
     invoice = lock_unpaid_invoice(membership.account_id, invoice_id, request.invoice_version)
     _validate_fields(invoice, request)
-    _require_confirmed_warnings(invoice, request)
+    _require_confirmed_warnings(find_warnings(invoice, membership.user_id), request)
     payment = _add_payment(membership, invoice, request)
     if payment.source_type is SourceType.TRANSACTION:
         debit_payment(
@@ -69,6 +75,7 @@ def confirm_payment(membership: Membership, invoice_id: UUID, request: PaymentRe
             reference=payment.reference,
         )
     set_status(invoice, InvoiceStatus.SCHEDULED, payment.execution_date)
+    record_invoice_event(invoice, DocumentEventKind.PAYMENT_SCHEDULED, membership.user_id)
     enqueue_after_commit(TaskName.PROCESS_PAYMENT, payment.id)
     return payment
 
@@ -99,22 +106,29 @@ def _find_retried_payment(
 
 def _validate_fields(invoice: Invoice, request: PaymentRequest) -> None:
     errors = find_field_errors(invoice)
-    if request.execution_date < get_today():
-        errors["executionDate"] = PaymentFieldError.EXECUTION_DATE_IN_PAST
+    if date_error := find_execution_date_error(invoice, request.execution_date):
+        errors["executionDate"] = date_error
     if request.source_type is SourceType.BANK and request.bank_account_id is None:
         errors["bankAccountId"] = CommonFieldError.REQUIRED
-    if request.source_type is SourceType.TRANSACTION and request.bank_account_id is not None:
-        errors["bankAccountId"] = CommonFieldError.INVALID
-    if request.source_type is SourceType.TRANSACTION and invoice.currency is Currency.EUR:
-        errors["sourceType"] = PaymentFieldError.TRANSACTION_ACCOUNT_CHF_ONLY
+    if request.source_type is SourceType.TRANSACTION:
+        if request.bank_account_id is not None:
+            errors["bankAccountId"] = CommonFieldError.INVALID
+        if source_error := find_transaction_account_error(invoice):
+            errors["sourceType"] = source_error
     if errors:
         raise InvalidInputError(f"Invalid payment details: {', '.join(errors)}", errors)
 
 
-def _require_confirmed_warnings(invoice: Invoice, request: PaymentRequest) -> None:
-    for warning in find_warnings(invoice):
+def _require_confirmed_warnings(warnings: list[InvoiceWarning], request: PaymentRequest) -> None:
+    for warning in warnings:
         if warning.kind not in request.confirmed_warnings:
             raise WarningNotConfirmedError(f"confirmedWarnings must contain {warning.kind}")
+        if (
+            warning.kind is WarningKind.POSSIBLE_DUPLICATE
+            and warning.earlier_invoice is not None
+            and request.duplicate_invoice_id not in (None, warning.earlier_invoice.id)
+        ):
+            raise WarningNotConfirmedError("duplicateInvoiceId is not the latest duplicate")
 
 
 def _lock_source_bank_account(account_id: UUID, request: PaymentRequest) -> BankAccount | None:

@@ -38,11 +38,16 @@ class ConsentResult:
 def start_consent(
     membership: Membership, bank_id: str, language: Language, bank_account_id: UUID | None = None
 ) -> str:
-    """Return the URL of the bank's consent page. `bank_account_id` is preselected there."""
+    """Return the URL of the bank's consent page. `bank_account_id` is preselected there.
+
+    The consent replaces the one that the user left unfinished in this account.
+    """
     require_verified_address(membership)
     account_id = membership.account_id
     iban = lock_bank_account(account_id, bank_account_id).iban if bank_account_id else None
     bank = _get_bank(bank_id)
+    unfinished = {"account_id": account_id, "user_id": membership.user_id, "code_hash": None}
+    db.session.execute(delete(PendingConsent).filter_by(**unfinished))
     state, code_verifier = generate_token(TOKEN_LENGTH), generate_token(TOKEN_LENGTH)
     db.session.add(
         PendingConsent(
@@ -65,38 +70,47 @@ def complete_consent(user_id: UUID, state: str, code: str | None) -> ConsentResu
     """Link the bank account, or renew it if its IBAN is known. Without `code`, the user declined.
 
     `state` selects the account, since the app can have switched to another one meanwhile.
+    A repetition with the same `code` returns the first result.
 
     Raises:
         InvalidConsentError: If `state` is used, expired or another user's, or `code` is wrong.
     """
-    pending = _consume_state(user_id, state)
-    if code is None:
-        return ConsentResult(pending.account_id, bank_account=None)
-    consent = get_bank_gateway().complete_consent(
-        pending.bank_id, code, pending.code_verifier, _get_redirect_uri()
-    )
-    bank_account = _save_bank_account(pending.account_id, pending.bank_name, consent)
-    _resume_polling(bank_account.id)
-    publish_bank_account(bank_account)
-    return ConsentResult(pending.account_id, bank_account)
+    pending = _lock_pending_consent(user_id, state)
+    code_hash = compute_keyed_hash("consent-code", pending.id, code or "")
+    if pending.code_hash is None:
+        pending.bank_account = _link_bank_account(pending, code) if code else None
+        pending.code_hash = code_hash
+    elif pending.code_hash != code_hash:
+        raise InvalidConsentError("state was used with another code")
+    return ConsentResult(pending.account_id, pending.bank_account)
 
 
 def delete_expired_states() -> None:
     db.session.execute(delete(PendingConsent).where(PendingConsent.expires_at <= get_now()))
 
 
-def _consume_state(user_id: UUID, state: str) -> PendingConsent:
+def _lock_pending_consent(user_id: UUID, state: str) -> PendingConsent:
     pending = db.session.scalar(
-        delete(PendingConsent)
+        select(PendingConsent)
         .filter_by(state_hash=_hash_state(state), user_id=user_id)
         .where(PendingConsent.expires_at > get_now())
-        .returning(PendingConsent)
+        .with_for_update()
     )
     membership = find_membership(user_id, pending.account_id) if pending else None
     if pending is None or membership is None:
         raise InvalidConsentError("state is unknown, used or expired")
     require_permission(membership, Permission.MANAGE_BANK_ACCOUNTS)
     return pending
+
+
+def _link_bank_account(pending: PendingConsent, code: str) -> BankAccount:
+    consent = get_bank_gateway().complete_consent(
+        pending.bank_id, code, pending.code_verifier, _get_redirect_uri()
+    )
+    bank_account = _save_bank_account(pending.account_id, pending.bank_name, consent)
+    _resume_polling(bank_account.id)
+    publish_bank_account(bank_account)
+    return bank_account
 
 
 def _save_bank_account(account_id: UUID, bank_name: str, consent: Consent) -> BankAccount:

@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
+from datetime import date
 from uuid import UUID
 
 from sqlalchemy import select
@@ -14,13 +15,15 @@ from couvert.invoices.models import Invoice, InvoiceStatus
 from couvert.invoices.queries import get_invoice, list_document_invoices
 from couvert.invoices.validation import find_field_errors
 from couvert.invoices.warnings import InvoiceWarning, find_warnings
+from couvert.payments.errors import PaymentFieldError
 from couvert.payments.gateway import PaymentStatus
+from couvert.payments.limits import find_transaction_account_error, get_latest_execution_date
 from couvert.payments.models import Payment
 
 
 @dataclass(frozen=True)
 class WarningDetail(InvoiceWarning):
-    earlier_payment: Payment | None
+    earlier_payment: Payment | None = None
 
 
 @dataclass(frozen=True)
@@ -30,6 +33,9 @@ class InvoiceDetail:
     field_errors: dict[str, FieldErrorCode]
     warnings: list[WarningDetail]
     payment: Payment | None
+    cancelled_payment: Payment | None
+    latest_execution_date: date
+    transaction_account_error: PaymentFieldError | None
     can_pay: bool
     can_cancel: bool
 
@@ -37,13 +43,17 @@ class InvoiceDetail:
 def get_invoice_detail(membership: Membership, invoice_id: UUID) -> InvoiceDetail:
     invoice = get_invoice(membership.account_id, invoice_id)
     payment = _find_current_payment(invoice)
+    warnings = find_warnings(invoice, membership.user_id)
     may_pay = has_permission(membership, Permission.PAY_INVOICES)
     return InvoiceDetail(
         invoice=invoice,
         sibling_invoices=_list_sibling_invoices(invoice),
         field_errors=find_field_errors(invoice) if invoice.is_unpaid else {},
-        warnings=[_add_earlier_payment(warning) for warning in find_warnings(invoice)],
+        warnings=[_add_earlier_payment(warning) for warning in warnings],
         payment=payment,
+        cancelled_payment=_find_cancelled_payment(invoice),
+        latest_execution_date=get_latest_execution_date(invoice),
+        transaction_account_error=find_transaction_account_error(invoice),
         can_pay=may_pay and invoice.can_edit,
         can_cancel=may_pay and payment is not None and payment.status is PaymentStatus.PENDING,
     )
@@ -53,6 +63,16 @@ def _find_current_payment(invoice: Invoice) -> Payment | None:
     """Return the payment that caused the status of `invoice`, if a payment did."""
     if invoice.status is InvoiceStatus.OPEN or invoice.is_marked_paid:
         return None
+    return _find_last_payment(invoice)
+
+
+def _find_cancelled_payment(invoice: Invoice) -> Payment | None:
+    """Return the payment whose cancellation reopened `invoice`, if one did."""
+    payment = _find_last_payment(invoice) if invoice.status is InvoiceStatus.OPEN else None
+    return payment if payment and payment.status is PaymentStatus.CANCELLED else None
+
+
+def _find_last_payment(invoice: Invoice) -> Payment | None:
     payments = select(Payment).where(Payment.invoice_id == invoice.id)
     return db.session.scalar(payments.order_by(Payment.invoice_version.desc()).limit(1))
 
@@ -65,5 +85,6 @@ def _list_sibling_invoices(invoice: Invoice) -> list[Invoice]:
 
 
 def _add_earlier_payment(warning: InvoiceWarning) -> WarningDetail:
-    earlier_payment = _find_current_payment(warning.earlier_invoice)
-    return WarningDetail(warning.kind, warning.earlier_invoice, earlier_payment)
+    earlier_invoice = warning.earlier_invoice
+    earlier_payment = _find_current_payment(earlier_invoice) if earlier_invoice else None
+    return WarningDetail(**vars(warning), earlier_payment=earlier_payment)

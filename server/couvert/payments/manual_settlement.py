@@ -8,7 +8,8 @@ from sqlalchemy import Select, select
 from couvert.core.clock import get_now
 from couvert.core.database import db
 from couvert.core.errors import NotFoundError
-from couvert.payments.gateway import StatusReport
+from couvert.invoices.locks import lock_invoice
+from couvert.payments.gateway import PaymentStatus, StatusReport
 from couvert.payments.models import UNSETTLED_STATUSES, BankAccount, Payment
 from couvert.payments.state_machine import apply_status_report
 
@@ -19,6 +20,8 @@ def list_blocked_payments() -> Sequence[Payment]:
 
 def settle_blocked_payment(payment_id: UUID, report: StatusReport) -> None:
     """Apply `report`, which the operator has obtained from the bank or from the user.
+
+    The bank has not confirmed it to Couvert, so paying the invoice again shows a warning.
 
     Raises:
         NotFoundError: If the payment is settled, or if its bank can still be asked.
@@ -32,6 +35,8 @@ def settle_blocked_payment(payment_id: UUID, report: StatusReport) -> None:
     if payment is None:
         raise NotFoundError(f"{payment_id} is no unsettled payment with an expired consent")
     apply_status_report(payment, report)
+    if report.status is not PaymentStatus.EXECUTED and payment.submission_attempted_at is not None:
+        lock_invoice(payment.account_id, payment.invoice_id).has_unknown_payment_outcome = True
 
 
 def _select_blocked_payments() -> Select[Payment]:

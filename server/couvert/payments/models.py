@@ -64,7 +64,7 @@ class BankAccount(Base):
 
 
 class PendingConsent(Base):
-    """A consent between the redirect to the bank and the user's return."""
+    """A consent from the redirect to the bank until `expires_at`, with its result once known."""
 
     __tablename__ = "pending_consents"
 
@@ -76,6 +76,13 @@ class PendingConsent(Base):
     bank_id: Mapped[str] = mapped_column(EncryptedText)
     bank_name: Mapped[str] = mapped_column(EncryptedText)
     expires_at: Mapped[datetime]
+    # Both are set by the completion. A declined consent has no bank account.
+    code_hash: Mapped[bytes | None]
+    bank_account_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("bank_accounts.id", ondelete="CASCADE"), index=True
+    )
+
+    bank_account: Mapped[BankAccount | None] = relationship()
 
 
 class Payment(Base):

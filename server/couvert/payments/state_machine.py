@@ -6,6 +6,8 @@ A bank can skip `sent`. The only way out of a final status is `mark_rejected` fo
 payment whose money has come back. Callers hold the lock from `lock_payment`.
 """
 
+from uuid import UUID
+
 from couvert.accounts.events import AccountEvent, emit_account_event
 from couvert.core.clock import get_now, get_today
 from couvert.core.database import db
@@ -24,8 +26,13 @@ def lock_payment(payment: Payment) -> None:
     db.session.refresh(payment, with_for_update={"key_share": True})
 
 
-def apply_status_report(payment: Payment, report: StatusReport) -> None:
-    """Move the unsettled `payment` to the status that the bank reported. It never moves back."""
+def apply_status_report(
+    payment: Payment, report: StatusReport, cancelled_by_id: UUID | None = None
+) -> None:
+    """Move the unsettled `payment` to the status that the bank reported. It never moves back.
+
+    `cancelled_by_id` is the user whose cancellation request `report` answers.
+    """
     if not payment.is_unsettled:
         return
     match report.status:
@@ -38,19 +45,21 @@ def apply_status_report(payment: Payment, report: StatusReport) -> None:
         case PaymentStatus.REJECTED:
             mark_rejected(payment, report.message)
         case PaymentStatus.CANCELLED:
-            mark_cancelled(payment)
+            mark_cancelled(payment, cancelled_by_id)
 
 
 def mark_rejected(payment: Payment, bank_message: str | None) -> None:
     payment.bank_message = bank_message
     invoice = _settle_payment(payment, PaymentStatus.REJECTED)
     set_status(invoice, InvoiceStatus.FAILED, get_today())
+    record_invoice_event(invoice, DocumentEventKind.PAYMENT_REJECTED, actor_id=None)
     refund_payment(payment.account_id, payment.id)
 
 
-def mark_cancelled(payment: Payment) -> None:
+def mark_cancelled(payment: Payment, cancelled_by_id: UUID | None) -> None:
     invoice = _settle_payment(payment, PaymentStatus.CANCELLED)
     set_status(invoice, InvoiceStatus.OPEN)
+    record_invoice_event(invoice, DocumentEventKind.PAYMENT_CANCELLED, cancelled_by_id)
     refund_payment(payment.account_id, payment.id)
 
 

@@ -23,6 +23,7 @@ class ReferenceType(StrEnum):
 class ReferenceViolation(StrEnum):
     QR_REFERENCE_REQUIRED = "qr_reference_required"
     INVALID_QR_REFERENCE = "invalid_qr_reference"
+    QR_REFERENCE_ALL_ZEROS = "qr_reference_all_zeros"
     INVALID_CREDITOR_REFERENCE = "invalid_creditor_reference"
 
 
@@ -67,6 +68,8 @@ def find_reference_violation(iban: str | None, reference: str | None) -> Referen
             return ReferenceViolation.QR_REFERENCE_REQUIRED
         case ReferenceType.QRR if not is_valid_qr_reference(reference):
             return ReferenceViolation.INVALID_QR_REFERENCE
+        case ReferenceType.QRR if int(reference) == 0:
+            return ReferenceViolation.QR_REFERENCE_ALL_ZEROS
         case ReferenceType.SCOR if not is_valid_creditor_reference(reference):
             return ReferenceViolation.INVALID_CREDITOR_REFERENCE
         case _:

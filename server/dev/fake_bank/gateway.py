@@ -13,6 +13,7 @@ from flask import current_app
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
+from couvert.core.clock import ZURICH
 from couvert.payments.errors import BankUnavailableError, ConsentExpiredError, InvalidConsentError
 from couvert.payments.gateway import (
     Bank,
@@ -40,7 +41,10 @@ PENDING_SHARE = 0.7
 
 
 class FakeBankGateway:
-    """Settles a payment `confirmation_delay` after its creation, whatever its execution date."""
+    """Settles a payment `confirmation_delay` after its creation, whatever its execution date.
+
+    With `Behavior.EXECUTE_ON_DATE`, that delay starts with the execution date instead.
+    """
 
     def __init__(
         self, state_path: Path, public_base_url: str, confirmation_delay: timedelta
@@ -124,6 +128,10 @@ class FakeBankGateway:
         self, order: PaymentOrder, consent_token: str | None, behavior: Behavior | None
     ) -> PaymentRecord:
         now = time.time()
+        starts_at = now
+        if behavior is Behavior.EXECUTE_ON_DATE:
+            start_of_day = datetime.combine(order.execution_date, datetime.min.time(), ZURICH)
+            starts_at = max(now, start_of_day.timestamp())
         is_held = behavior is Behavior.HOLD
         is_rejected = behavior is Behavior.REJECT or order.reference == REJECTED_REFERENCE
         return PaymentRecord(
@@ -136,8 +144,8 @@ class FakeBankGateway:
             currency=order.currency,
             execution_date=order.execution_date,
             created_at=now,
-            sends_at=None if is_held else now + self._delay_seconds * PENDING_SHARE,
-            settles_at=None if is_held else now + self._delay_seconds,
+            sends_at=None if is_held else starts_at + self._delay_seconds * PENDING_SHARE,
+            settles_at=None if is_held else starts_at + self._delay_seconds,
             rejection_message=REJECTION_MESSAGE if is_rejected else None,
             is_cancelled=False,
         )

@@ -72,6 +72,7 @@ class PaymentRecord(Record):
 class Behavior(StrEnum):
     HOLD = "hold"
     REJECT = "reject"
+    EXECUTE_ON_DATE = "execute_on_date"
     TIME_OUT_BEFORE_ACCEPTING = "time_out_before_accepting"
     TIME_OUT_AFTER_ACCEPTING = "time_out_after_accepting"
 

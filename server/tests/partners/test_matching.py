@@ -29,6 +29,25 @@ def test_bill_is_linked_by_iban(account):
     assert receive_bill(account).sender_partner == partner
 
 
+def test_creditor_with_a_spelled_out_legal_form_is_the_same_partner(account):
+    partner = create_partner(account, "Muster Ltd")
+
+    assert get_or_create_creditor(account.id, "Muster Limited", QR_IBAN, None) == partner
+
+
+def test_partner_with_the_same_spelling_is_preferred(account):
+    create_partner(account, "Muster AG")
+    partner = create_partner(account, "Muster GmbH")
+
+    assert get_or_create_creditor(account.id, "MUSTER GmbH", QR_IBAN, None) == partner
+
+
+def test_creditor_with_a_lookalike_name_is_another_partner(account):
+    partner = create_partner(account, "Aarlicht Energie AG")
+
+    assert get_or_create_creditor(account.id, "AarIicht Energie AG", QR_IBAN, None) != partner
+
+
 def test_mail_is_linked_by_its_sender_address_in_any_case(account):
     partner = create_partner(account, "Insurer", email="Service@Firnova.example")
 
@@ -49,11 +68,19 @@ def test_new_creditor_gets_the_earlier_documents_with_its_name(account):
     assert letter.sender_partner.iban == "CH9300762011623852957"
 
 
+def test_new_creditor_gets_the_earlier_documents_without_its_legal_form(account):
+    letter = create_document(account, sender_name="Aarlicht Energie")
+
+    receive_bill(account)
+
+    assert letter.sender_partner.name == "Aarlicht Energie AG"
+
+
 def test_renamed_partner_gets_the_documents_with_its_new_name(account, client):
     letter = create_document(account, sender_name="Aarlicht Energie AG")
     partner = create_partner(account, "Arlicht")
 
-    client.put(f"/partners/{partner.id}", json={"name": "Aarlicht Energie AG", "kind": "company"})
+    client.patch(f"/partners/{partner.id}", json={"name": "Aarlicht Energie AG", "kind": "company"})
 
     assert get_detail(client, letter.id)["senderPartnerId"] == str(partner.id)
 

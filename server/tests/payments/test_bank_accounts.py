@@ -1,6 +1,7 @@
 from datetime import timedelta
 from urllib.parse import parse_qsl, urlsplit
 
+import pytest
 from sqlalchemy import select
 
 from couvert.accounts.models import Role
@@ -64,6 +65,34 @@ def test_state_is_single_use(owner_client):
     post_completion(owner_client, {"state": parameters["state"]})
 
     assert post_completion(owner_client, parameters).json["code"] == "consent_invalid"
+
+
+@pytest.mark.parametrize("decision", ["allow", "decline"])
+def test_repeated_completion_returns_the_first_result(owner_client, decision):
+    parameters = visit_consent_page(owner_client, decision)
+    first = post_completion(owner_client, parameters)
+
+    repetition = post_completion(owner_client, parameters)
+
+    assert (repetition.status_code, repetition.json) == (200, first.json)
+
+
+def test_late_repetition_does_not_link_a_removed_bank_account_again(owner_client):
+    parameters = visit_consent_page(owner_client)
+    bank_account = post_completion(owner_client, parameters).json["bankAccount"]
+    owner_client.delete(f"/bank-accounts/{bank_account['id']}")
+
+    post_completion(owner_client, parameters)
+
+    assert list_bank_accounts(owner_client) == []
+
+
+def test_repeated_start_leaves_one_unfinished_consent(owner_client):
+    visit_consent_page(owner_client)
+
+    visit_consent_page(owner_client)
+
+    assert len(db.session.scalars(select(PendingConsent)).all()) == 1
 
 
 def test_state_expires_after_30_minutes(owner_client, time_machine):
@@ -149,6 +178,12 @@ def test_removal_unlists_the_bank_account_and_erases_its_token(owner_client, ban
     owner_client.delete(f"/bank-accounts/{bank_account.id}")
 
     assert (list_bank_accounts(owner_client), bank_account.consent_token) == ([], "")
+
+
+def test_repeated_removal_succeeds(owner_client, bank_account):
+    owner_client.delete(f"/bank-accounts/{bank_account.id}")
+
+    assert owner_client.delete(f"/bank-accounts/{bank_account.id}").status_code == 204
 
 
 def test_bank_account_with_a_pending_payment_cannot_be_removed(account, owner_client, bank_account):

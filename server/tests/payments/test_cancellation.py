@@ -3,6 +3,7 @@ from unittest.mock import Mock
 
 import pytest
 
+from couvert.documents.history import list_events
 from couvert.payments.errors import BankUnavailableError
 from dev.fake_bank.records import Behavior
 from dev.fake_bank.scenarios import poll_payment
@@ -27,6 +28,27 @@ def test_repeated_cancellation_refunds_once(account, owner_client):
     response = post_cancellation(owner_client, payment)
 
     assert (response.status_code, account.balance_chf) == (200, Decimal("100.00"))
+
+
+@pytest.mark.parametrize("create", [create_payment, create_accepted_payment])
+def test_cancellation_enters_the_history_once(account, owner_client, invoice, create):
+    payment = create(account, invoice)
+
+    post_cancellation(owner_client, payment)
+    post_cancellation(owner_client, payment)
+
+    assert [(event.kind, event.actor.name) for event in list_events(invoice.document_id)] == [
+        ("payment_scheduled", "Anna Keller"),
+        ("payment_cancelled", "Anna Keller"),
+    ]
+
+
+def test_reopened_invoice_names_the_cancelled_payment(account, owner_client):
+    payment = create_accepted_payment(account)
+
+    detail = post_cancellation(owner_client, payment).json
+
+    assert detail["cancelledPayment"]["id"] == str(payment.id)
 
 
 def test_payment_cancelled_before_submission_never_reaches_the_bank(account, owner_client, bank):

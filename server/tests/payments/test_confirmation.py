@@ -1,14 +1,15 @@
+from datetime import timedelta
 from decimal import Decimal
 from uuid import uuid4
 
 import pytest
 from sqlalchemy import select
 
+from couvert.core.clock import get_today
 from couvert.core.database import db
-from couvert.payments.cancellation import cancel_payment
 from couvert.payments.models import Payment
 from couvert.swiss_payments.currency import Currency
-from dev.fake_bank.scenarios import expire_consent, reject_payment
+from dev.fake_bank.scenarios import expire_consent, poll_payment, reject_payment
 from tests.factories.accounts import (
     create_account,
     create_business_account,
@@ -28,10 +29,12 @@ def list_payments():
 
 
 def test_pay_schedules_the_invoice_for_the_execution_date(owner_client, invoice, bank_account):
-    detail = post_payment(owner_client, invoice, bank_account, executionDate="2099-01-15").json
+    execution_date = (get_today() + timedelta(days=30)).isoformat()
+
+    detail = post_payment(owner_client, invoice, bank_account, executionDate=execution_date).json
 
     assert detail["invoice"]["status"] == "scheduled"
-    assert detail["invoice"]["statusDate"] == "2099-01-15"
+    assert detail["invoice"]["statusDate"] == execution_date
     assert (detail["payment"]["status"], detail["canCancel"]) == ("pending", True)
 
 
@@ -113,10 +116,22 @@ def test_retry_returns_the_same_payment(owner_client, invoice):
     assert (retry.status_code, retry.json["payment"]) == (201, first.json["payment"])
 
 
+def test_retry_reports_a_rejection_since_the_first_request(owner_client, invoice):
+    values = {"clientId": str(uuid4()), "invoiceVersion": 1}
+    post_payment(owner_client, invoice, **values)
+    [payment] = list_payments()
+    poll_payment(payment)
+    reject_payment(payment, "Account closed")
+
+    detail = post_payment(owner_client, invoice, **values).json
+
+    assert (detail["invoice"]["status"], detail["payment"]["status"]) == ("failed", "rejected")
+
+
 def test_late_retry_does_not_repeat_a_cancelled_payment(account, owner_client, invoice):
     values = {"clientId": str(uuid4()), "invoiceVersion": 1}
     post_payment(owner_client, invoice, **values)
-    cancel_payment(account.id, list_payments()[0].id)
+    owner_client.post(f"/payments/{list_payments()[0].id}/cancel")
 
     post_payment(owner_client, invoice, **values)
 

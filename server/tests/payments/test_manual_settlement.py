@@ -50,3 +50,13 @@ def test_payment_cannot_be_settled_twice(run_ledger, blocked_payment):
     result = run_ledger("settle-payment", blocked_payment.id, "cancelled")
 
     assert (result.exit_code, blocked_payment.status) == (1, "executed")
+
+
+@pytest.mark.parametrize("status", ["rejected", "cancelled"])
+def test_paying_again_after_the_settlement_is_a_possible_duplicate(
+    run_ledger, owner_client, invoice, blocked_payment, status
+):
+    run_ledger("settle-payment", blocked_payment.id, status)
+
+    [warning] = owner_client.get(f"/invoices/{invoice.id}").json["warnings"]
+    assert (warning["kind"], warning["earlierInvoice"]) == ("possible_duplicate", None)

@@ -1,10 +1,10 @@
-from datetime import date, timedelta
+from datetime import timedelta
 from decimal import Decimal
 from unittest.mock import Mock
 
 import pytest
 
-from couvert.core.clock import get_now
+from couvert.core.clock import get_now, get_today
 from couvert.core.database import db
 from couvert.core.task_queue import Queue
 from couvert.documents.history import list_events
@@ -42,8 +42,9 @@ def run_beat_after(time_machine):
 
 def test_bank_receives_what_the_user_confirmed(account, bank_account, bank, monkeypatch):
     monkeypatch.setattr(bank, "create_payment", Mock(wraps=bank.create_payment))
+    due_date = get_today() + timedelta(days=30)
     invoice = create_invoice(
-        account, iban=REGULAR_IBAN, reference="Flat 3b", message="Rent", due_date=date(2099, 1, 15)
+        account, iban=REGULAR_IBAN, reference="Flat 3b", message="Rent", due_date=due_date
     )
 
     payment = create_payment(account, invoice, bank_account)
@@ -61,7 +62,7 @@ def test_bank_receives_what_the_user_confirmed(account, bank_account, bank, monk
             message="Rent",
             amount=Decimal("80.00"),
             currency="CHF",
-            execution_date=date(2099, 1, 15),
+            execution_date=due_date,
         ),
     )
 
@@ -98,17 +99,40 @@ def test_rejected_payment_is_refunded(account):
 def test_execution_enters_the_history_with_the_payer(account, invoice):
     execute_payment(create_accepted_payment(account, invoice))
 
-    [event] = list_events(invoice.document_id)
-    assert (event.kind, event.actor.name) == ("paid", "Anna Keller")
+    assert [(event.kind, event.actor.name) for event in list_events(invoice.document_id)] == [
+        ("payment_scheduled", "Anna Keller"),
+        ("paid", "Anna Keller"),
+    ]
 
 
-def test_rejection_is_announced(account):
+def test_rejection_enters_the_history_without_a_user(account, invoice):
+    reject_payment(create_accepted_payment(account, invoice), "Account closed")
+
+    event = list_events(invoice.document_id)[-1]
+    assert (event.kind, event.actor) == ("payment_rejected", None)
+
+
+def test_rejected_payment_keeps_its_details_after_an_edit(account, owner_client, invoice):
+    reject_payment(create_accepted_payment(account, invoice), "Account closed")
+    edit = {"version": invoice.version, "amount": "70", "message": "Rent", "creditorTown": "Bern"}
+
+    payment = owner_client.patch(f"/invoices/{invoice.id}", json=edit).json["payment"]
+
+    assert (payment["amount"], payment["message"]) == ("80.00", None)
+    assert payment["creditorTown"] == "Aarau"
+
+
+def test_rejection_emits_events(account):
     payment = create_accepted_payment(account)
 
     with capture_events(get_owner_membership(account).user) as events:
         reject_payment(payment, "Account closed")
 
-    assert [event["type"] for event in events] == ["invoice_changed", "balance_changed"]
+    assert [event["type"] for event in events] == [
+        "invoice_changed",
+        "document_changed",
+        "balance_changed",
+    ]
 
 
 def test_lost_task_is_enqueued_again(run_beat_after, account, bank):

@@ -36,6 +36,7 @@ function InvoiceRow({ invoice }: InvoiceRowProps) {
     ? formatDate(invoice.statusDate)
     : describeInvoiceDate(invoice, t);
   const pill = getListPill(invoice, t);
+  const copyLabel = invoice.unpaidCopyId && t('invoices.unpaidCopy.pill');
   const slipText =
     invoice.slipCount > 1
       ? t('invoices.slips.position', {
@@ -53,6 +54,7 @@ function InvoiceRow({ invoice }: InvoiceRowProps) {
         describeAmount(invoice, t),
         dateText,
         pill?.label,
+        copyLabel,
         slipText,
       )}
       onPress={() => openInvoice(invoice.id)}
@@ -74,6 +76,7 @@ function InvoiceRow({ invoice }: InvoiceRowProps) {
           <AppText variant="label" color="tertiary">
             {dateText}
           </AppText>
+          {copyLabel ? <StatusPill label={copyLabel} tone="warning" /> : null}
           {pill && <StatusPill {...pill} />}
         </View>
         {slipText && (

@@ -35,8 +35,9 @@ def pay_invoice(body: PaymentInput, invoice_id: UUID) -> InvoiceDetail:
 @blueprint.response(200, InvoiceDetailSchema)
 def cancel_payment(payment_id: UUID) -> InvoiceDetail:
     """Cancel a pending payment, and return its reopened invoice."""
-    payment = cancellation.cancel_payment(get_current_membership().account_id, payment_id)
-    return get_invoice_detail(get_current_membership(), payment.invoice_id)
+    membership = get_current_membership()
+    payment = cancellation.cancel_payment(membership.account_id, payment_id, membership.user_id)
+    return get_invoice_detail(membership, payment.invoice_id)
 
 
 @blueprint.get("/business-day")

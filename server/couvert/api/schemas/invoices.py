@@ -46,6 +46,9 @@ class InvoiceSchema(ResponseSchema):
     document = fields.Nested(InvoiceDocumentSchema, allow_none=True)
     slip_number = fields.Integer(metadata={"description": "From 1 to slipCount."})
     slip_count = fields.Integer()
+    unpaid_copy_id = fields.UUID(
+        allow_none=True, metadata={"description": "The same bill, unpaid, in another document."}
+    )
 
     creditor_name = fields.String(allow_none=True)
     creditor_street = fields.String(allow_none=True)

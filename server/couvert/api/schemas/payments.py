@@ -9,13 +9,18 @@ from couvert.api.schemas.base import EnumField, Money, RequestSchema, ResponseSc
 from couvert.api.schemas.invoices import InvoiceSchema
 from couvert.core.errors import CommonFieldError
 from couvert.invoices.errors import InvoiceFieldError
-from couvert.invoices.models import InvoiceStatus
+from couvert.invoices.models import InvoiceField, InvoiceStatus
 from couvert.invoices.warnings import WarningKind
+from couvert.payments.errors import PaymentFieldError
 from couvert.payments.gateway import PaymentStatus
 from couvert.payments.models import SourceType
 from couvert.swiss_payments.currency import Currency
 
 FIELD_ERROR_CODES = [code.value for code in (*CommonFieldError, *InvoiceFieldError)]
+
+
+def _create_address_field(key: str) -> fields.String:
+    return fields.String(attribute=f"creditor_address.{key}", allow_none=True)
 
 
 class PaymentInput(TypedDict):
@@ -25,6 +30,7 @@ class PaymentInput(TypedDict):
     bank_account_id: NotRequired[UUID | None]
     execution_date: date
     confirmed_warnings: NotRequired[list[WarningKind]]
+    duplicate_invoice_id: NotRequired[UUID]
 
 
 class PaymentRequestSchema(RequestSchema):
@@ -34,6 +40,9 @@ class PaymentRequestSchema(RequestSchema):
     bank_account_id = fields.UUID(allow_none=True)
     execution_date = fields.Date(required=True)
     confirmed_warnings = fields.List(EnumField(WarningKind))
+    duplicate_invoice_id = fields.UUID(
+        metadata={"description": "The earlier invoice of the confirmed duplicate warning."}
+    )
 
 
 class PayerSchema(ResponseSchema):
@@ -48,8 +57,14 @@ class PaymentSchema(ResponseSchema):
     source_type = EnumField(SourceType)
     bank_account = fields.Nested(BankAccountSchema, allow_none=True)
     creditor_name = fields.String()
+    creditor_street = _create_address_field("street")
+    creditor_building_number = _create_address_field("building_number")
+    creditor_postal_code = _create_address_field("postal_code")
+    creditor_town = _create_address_field("town")
+    creditor_country = _create_address_field("country")
     iban = fields.String()
     reference = fields.String(allow_none=True)
+    message = fields.String(allow_none=True)
     amount = Money()
     currency = EnumField(Currency)
     execution_date = fields.Date()
@@ -65,15 +80,33 @@ class EarlierInvoiceSchema(ResponseSchema):
     id = fields.UUID()
     status = EnumField(InvoiceStatus)
     status_date = fields.Date()
+    creditor_name = fields.String(allow_none=True)
     iban = fields.String()
+    reference = fields.String(allow_none=True)
     amount = Money(allow_none=True)
     currency = EnumField(Currency, allow_none=True)
 
 
+class WarningMailSchema(ResponseSchema):
+    from_address = fields.String(attribute="mail_from_address", allow_none=True)
+    is_from_verified = fields.Boolean(attribute="is_mail_from_verified")
+    received_at = fields.DateTime()
+
+
+class WarningChangeSchema(ResponseSchema):
+    field = EnumField(InvoiceField)
+    previous_value = fields.String(allow_none=True)
+    new_value = fields.String(allow_none=True)
+    author_name = fields.String(allow_none=True)
+    changed_at = fields.DateTime()
+
+
 class InvoiceWarningSchema(ResponseSchema):
     kind = EnumField(WarningKind)
-    earlier_invoice = fields.Nested(EarlierInvoiceSchema)
+    earlier_invoice = fields.Nested(EarlierInvoiceSchema, allow_none=True)
     earlier_payment = fields.Nested(PaymentSchema, allow_none=True)
+    mail = fields.Nested(WarningMailSchema, attribute="mailed_document", allow_none=True)
+    changes = fields.List(fields.Nested(WarningChangeSchema))
 
 
 class InvoiceDetailSchema(ResponseSchema):
@@ -86,6 +119,9 @@ class InvoiceDetailSchema(ResponseSchema):
     )
     warnings = fields.List(fields.Nested(InvoiceWarningSchema))
     payment = fields.Nested(PaymentSchema, allow_none=True)
+    cancelled_payment = fields.Nested(PaymentSchema, allow_none=True)
+    latest_execution_date = fields.Date()
+    transaction_account_error = EnumField(PaymentFieldError, allow_none=True)
     can_pay = fields.Boolean()
     can_cancel = fields.Boolean()
 

@@ -8,9 +8,9 @@ import { ScrollContent } from '../../../components/ui/ScrollContent';
 import { spacing } from '../../../theme/tokens';
 import { InvoiceHeaderCard } from '../detail/InvoiceHeaderCard';
 import { SiblingInvoices } from '../detail/SiblingInvoices';
-import { DuplicateWarning } from './DuplicateWarning';
+import { InvoiceWarningNotice } from '../warnings/InvoiceWarningNotice';
+import { UnpaidCopyNotice } from '../warnings/UnpaidCopyNotice';
 import { ExecutionDateField } from './ExecutionDateField';
-import { NewIbanWarning } from './NewIbanWarning';
 import { PaymentActions } from './PaymentActions';
 import { PaymentDetailsCard } from './PaymentDetailsCard';
 import { PaymentSourcePicker } from './PaymentSourcePicker';
@@ -47,21 +47,16 @@ export function PaymentView({
       >
         <View style={styles.summary}>
           <InvoiceHeaderCard invoice={invoice} />
-          {warnings.map(warning =>
-            warning.kind === 'possible_duplicate' ? (
-              <DuplicateWarning
-                key={warning.kind}
-                invoice={invoice}
-                warning={warning}
-              />
-            ) : (
-              <NewIbanWarning
-                key={warning.kind}
-                invoice={invoice}
-                warning={warning}
-              />
-            ),
-          )}
+          {warnings.map(warning => (
+            <InvoiceWarningNotice
+              key={warning.kind}
+              invoice={invoice}
+              warning={warning}
+            />
+          ))}
+          {invoice.unpaidCopyId ? (
+            <UnpaidCopyNotice copyId={invoice.unpaidCopyId} />
+          ) : null}
           <PaymentDetailsCard invoice={invoice} onEdit={onEdit} />
           {invoice.slipCount > 1 && (
             <InlineAlert

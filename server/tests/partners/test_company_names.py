@@ -1,0 +1,63 @@
+import pytest
+
+from couvert.partners.company_names import NameMatch, compare_company_names
+
+
+def compare_both_ways(first_name, second_name):
+    return {
+        compare_company_names(first_name, second_name),
+        compare_company_names(second_name, first_name),
+    }
+
+
+@pytest.mark.parametrize(
+    ("first_name", "second_name"),
+    [
+        ("Muster Ltd", "Muster Limited"),
+        ("Müller Bau AG", "MUELLER BAU"),
+        ("Müller Bau AG", "Bau-Muller S.A."),
+        ("Müller Bau AG", "Müller Bau (Schweiz) Aktiengesellschaft"),
+        ("Müller & Söhne", "Müller und Söhne"),
+        ("Aarlicht Energie AG", "Aar\N{ZERO WIDTH SPACE}licht  Energie AG"),
+        ("Schweiz AG", "SCHWEIZ AG"),
+    ],
+)
+def test_spellings_of_one_name_are_the_same(first_name, second_name):
+    assert compare_both_ways(first_name, second_name) == {NameMatch.SAME}
+
+
+@pytest.mark.parametrize(
+    ("first_name", "second_name"),
+    [
+        ("Aarlicht Energie AG", "Aarlicht Energie AG Inkasso"),
+        ("Aarlicht Energie AG", "AarIicht Energie AG"),
+        ("Aarlicht Energie AG", "\N{CYRILLIC CAPITAL LETTER A}arlicht Energie AG"),
+        ("Aarlicht Energie AG", "\u0410\u0430rli\u0441ht \u0395n\u0435rgi\u0435 AG"),
+        ("Aarlicht Energie AG", "Arlicht Enregie AG"),
+        ("Aarlicht Energie AG", "Aar Licht Energie AG"),
+        ("Aarlicht Energie AG", "AarlichtEnergie Inkasso"),
+        ("Aarlicht Energie AG", "Inkasso Aar1icht Energie GmbH"),
+        ("Fonaris Telecom AG", "F0naris Te1ec0rn AG"),
+        ("SBB", "5BB"),
+        ("CSS", "\N{CYRILLIC CAPITAL LETTER ES}SS"),
+    ],
+)
+def test_lookalikes_and_added_words_are_similar(first_name, second_name):
+    assert compare_both_ways(first_name, second_name) == {NameMatch.SIMILAR}
+
+
+@pytest.mark.parametrize(
+    ("first_name", "second_name"),
+    [
+        ("Aarlicht Energie AG", "Seeholm Energie AG"),
+        ("Garage Rietwyl", "Velowerk Rietwyl AG"),
+        ("Hans Müller", "Hans Keller"),
+        ("Steueramt Kanton Zug", "Steueramt Kanton Uri"),
+        ("EWB", "EWZ"),
+        ("Schweiz AG", "Muster AG"),
+        ("Schweiz AG", "Suisse SA"),
+        ("", "Muster AG"),
+    ],
+)
+def test_other_companies_are_different(first_name, second_name):
+    assert compare_both_ways(first_name, second_name) == {NameMatch.DIFFERENT}

@@ -1,0 +1,104 @@
+import { useTranslation } from 'react-i18next';
+
+import type { Invoice } from '../../../api/invoices';
+import type { Schemas } from '../../../api/types';
+import { InlineAlert } from '../../../components/ui/InlineAlert';
+import { formatDateTime } from '../../../utils/dates';
+import { formatIban, formatReference } from '../../../utils/iban';
+import { formatMoney } from '../../../utils/money';
+import { BriefWarning } from './BriefWarning';
+import { WarningValues } from './WarningValues';
+
+type Change = Schemas['WarningChange'];
+
+interface ChangedDetailsWarningProps {
+  invoice: Invoice;
+  changes: Change[];
+  isBrief: boolean;
+}
+
+export function ChangedDetailsWarning({
+  invoice,
+  changes,
+  isBrief,
+}: ChangedDetailsWarningProps) {
+  const hasCurrencyChanged = changes.some(({ field }) => field === 'currency');
+
+  return changes.map(change => (
+    <ChangeNotice
+      key={change.field}
+      change={change}
+      currency={hasCurrencyChanged ? null : invoice.currency}
+      isBrief={isBrief}
+    />
+  ));
+}
+
+interface ChangeNoticeProps {
+  change: Change;
+  /** The currency of both amounts, or null if it has changed too. */
+  currency: Invoice['currency'];
+  isBrief: boolean;
+}
+
+function ChangeNotice({ change, currency, isBrief }: ChangeNoticeProps) {
+  const { t } = useTranslation();
+  const { field, authorName, changedAt } = change;
+
+  function formatValue(value: string | null): string {
+    if (value === null) {
+      return t('invoices.changedDetails.emptyValue');
+    }
+    switch (field) {
+      case 'iban':
+        return formatIban(value);
+      case 'reference':
+        return formatReference(value);
+      case 'amount':
+        return formatMoney(value, currency ?? '').trim();
+      default:
+        return value;
+    }
+  }
+
+  const previousValue = formatValue(change.previousValue);
+  const newValue = formatValue(change.newValue);
+  const title = t('invoices.changedDetails.title', {
+    field: t(
+      field === 'iban'
+        ? 'invoices.properties.iban'
+        : `invoices.fields.${field}`,
+    ),
+    name: authorName ?? t('invoices.changedDetails.formerMember'),
+  });
+  const valuesText = t('invoices.changedDetails.values', {
+    previousValue,
+    newValue,
+  });
+  const hasLongValues = field === 'iban' || field === 'reference';
+
+  if (isBrief) {
+    return <BriefWarning title={title} cause={valuesText} />;
+  }
+  return (
+    <InlineAlert
+      tone="warning"
+      icon="create"
+      title={hasLongValues ? title : `${title}\n${valuesText}`}
+      message={formatDateTime(changedAt)}
+    >
+      {hasLongValues && (
+        <WarningValues
+          plain={{
+            label: t('invoices.changedDetails.before'),
+            value: previousValue,
+          }}
+          highlighted={{
+            label: t('invoices.changedDetails.now'),
+            value: newValue,
+          }}
+        />
+      )}
+    </InlineAlert>
+  );
+}
