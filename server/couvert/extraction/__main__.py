@@ -20,9 +20,10 @@ def describe_file(path: Path) -> JsonObject:
     skipped = []
     try:
         if path.suffix.lower() == FileType.EML.extension:
-            message = parse_message(content)
-            documents = [_describe_document(file.content, file.file_type) for file in message.files]
-            skipped = [{"file": part.file_name, "reason": part.reason} for part in message.skipped]
+            files = parse_message(content)
+            documents = [_describe_document(file.content, file.file_type) for file in files]
+            skipped_parts = dict.fromkeys(part for file in files for part in file.skipped)
+            skipped = [{"file": part.file_name, "reason": part.reason} for part in skipped_parts]
         else:
             documents = [_describe_document(content, check_file(content, path.name))]
     except InputRefusedError as error:

@@ -106,6 +106,14 @@ def check_file(content: bytes, file_name: str | None = None) -> FileType:
     raise InputRefusedError(RefusalReason.UNSUPPORTED_TYPE)
 
 
+def is_binary_document(content: bytes) -> bool:
+    """Return whether `content` is a supported file other than text."""
+    try:
+        return check_file(content) is not FileType.TXT
+    except InputRefusedError:
+        return False
+
+
 def open_image(content: bytes, formats: tuple[str, ...] = _FILE_IMAGE_FORMATS) -> Image.Image:
     """Parse the header of `content` with the Pillow plugins named in `formats`.
 

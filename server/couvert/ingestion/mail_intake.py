@@ -7,7 +7,7 @@ from uuid import UUID
 
 from couvert.core.encryption import compute_keyed_hash
 from couvert.documents.models import Document, DocumentSource
-from couvert.extraction.mail.message import MailFile, ParsedMessage, parse_message
+from couvert.extraction.mail.message import MailFile, parse_message
 from couvert.extraction.naming import MAX_NAME_LENGTH
 from couvert.ingestion.intake import IncomingDocument, MailDetails, ingest_documents
 from couvert.ingestion.mail_authentication import find_from_address
@@ -26,20 +26,18 @@ def deliver_message(account_id: UUID, raw_message: bytes) -> list[Document]:
         InputRefusedError: If `raw_message` exceeds a limit on messages.
         PlanLimitError: If its documents exceed a limit of the plan.
     """
-    message = parse_message(raw_message)
+    files = parse_message(raw_message)
     digest = _compute_message_digest(raw_message)
     from_address = find_from_address(raw_message)
     batch = []
-    for index, file in enumerate(message.files):
+    for index, file in enumerate(files):
         client_id = UUID(bytes=compute_keyed_hash("mail", account_id, digest, str(index))[:16])
-        batch.append(_describe_file(message, file, from_address, client_id))
+        batch.append(_describe_file(file, from_address, client_id))
     return ingest_documents(account_id, batch)
 
 
-def _describe_file(
-    message: ParsedMessage, file: MailFile, from_address: str | None, client_id: UUID
-) -> IncomingDocument:
-    sender = file.original_sender
+def _describe_file(file: MailFile, from_address: str | None, client_id: UUID) -> IncomingDocument:
+    sender = file.stated_sender
     return IncomingDocument(
         file.content,
         file.file_name,
@@ -50,9 +48,9 @@ def _describe_file(
         mail=MailDetails(
             from_address=from_address,
             sender_address=sender.address if sender else None,
-            subject=message.subject,
-            body=message.body_text[:MAX_BODY_LENGTH],
-            skipped_attachment_names=[attachment.file_name for attachment in message.skipped],
+            subject=file.subject,
+            body=file.body.text[:MAX_BODY_LENGTH],
+            skipped_attachment_names=[attachment.file_name for attachment in file.skipped],
         ),
     )
 

@@ -90,13 +90,11 @@ def test_office_file_with_mutated_part_is_read_or_declined(part_name, data):
 @pytest.mark.parametrize("name", ["apple-mail-inline-pdf.eml", "filename-rfc2231.eml"])
 @given(data=st.data())
 def test_mutated_message_gives_a_document_and_storable_text(name, data):
-    message = parse_message(
+    file, *_ = parse_message(
         data.draw(mutate_bytes(builders.read_fixture(name)[:1500], MAIL_TOKENS))
     )
 
-    assert (
-        b"\x00" not in (message.subject + message.body_text + message.files[0].file_name).encode()
-    )
+    assert b"\x00" not in (file.subject + file.body.text + file.file_name).encode()
 
 
 @given(mutate_bytes(bytes(builders.create_html_message("Prämie", b"GIF89a")), MAIL_TOKENS))
@@ -104,7 +102,7 @@ def test_mutated_attached_message_gives_a_document(content):
     part = b"--part\r\nContent-Type: message/rfc822\r\n\r\n" + content + b"\r\n"
     header = b"Content-Type: multipart/mixed; boundary=part\r\n\r\n"
 
-    assert parse_message(header + 2 * part).files
+    assert parse_message(header + 2 * part)
 
 
 @pytest.mark.parametrize("name", ["winmail-dat.eml", "smime-opaque-signature.eml"])
@@ -113,7 +111,7 @@ def test_message_with_mutated_container_gives_a_document(name, data):
     *_, part = parse_mime(builders.read_fixture(name), level=0).walk()
     container = data.draw(mutate_bytes(part.decode_content()))
 
-    assert parse_message(bytes(builders.create_message({"container": container}))).files
+    assert parse_message(bytes(builders.create_message({"container": container})))
 
 
 @rendering_settings

@@ -6,6 +6,7 @@ import re
 from collections.abc import Iterator
 from dataclasses import replace
 from html import escape
+from itertools import chain
 from urllib.parse import unquote
 
 import nh3
@@ -54,7 +55,8 @@ def parse_mail_body(content: bytes) -> ParsedFile:
     try:
         return render_sections(_convert_message(message))
     except UnreadableFileError:
-        message.bodies = [replace(body, html=None) for body in message.bodies]
+        for nested_message in message.iterate_messages():
+            nested_message.bodies = [replace(body, html=None) for body in nested_message.bodies]
         return render_sections(_convert_message(message))
 
 
@@ -65,7 +67,7 @@ def _convert_message(message: UnpackedMessage) -> Iterator[str]:
         f"<h3 style='margin: 0'>{escape(message.subject)}</h3>"
         f"{escape(' · '.join(filter(None, sender_parts)))}</header>"
     )
-    sections = _convert_bodies(message)
+    sections = chain.from_iterable(map(_convert_bodies, message.iterate_messages()))
     yield header + next(sections, "")
     yield from sections
 

@@ -1,39 +1,28 @@
 """Decides which documents a message becomes."""
 
 import re
-from dataclasses import dataclass
+from dataclasses import dataclass, field, replace
 from pathlib import PureWindowsPath
 
 from couvert.extraction import limits
 from couvert.extraction.errors import InputRefusedError, RefusalReason
 from couvert.extraction.file_types import FileType, check_file
 from couvert.extraction.mail.embedded_images import ImageRole, classify_image, find_display_widths
+from couvert.extraction.mail.linked_text import LinkedText, join_paragraphs
 from couvert.extraction.mail.mime import check_attachment_count
+from couvert.extraction.mail.own_mail import OwnMailFilter, is_bill
 from couvert.extraction.mail.parts import Attachment
-from couvert.extraction.mail.senders import MailSender
+from couvert.extraction.mail.senders import MailSender, find_forwarded_sender
 from couvert.extraction.mail.unpacking import UnpackedMessage, unpack_message
 from couvert.extraction.naming import MAX_NAME_LENGTH
 from couvert.extraction.text_cleanup import clean_line
 
 _BODY_FILE_NAME = "E-Mail.eml"
+_BODY_TEXT_FILE_NAME = "E-Mail.txt"
 _IGNORED_CONTENT = re.compile(
     rb"(?:\xef\xbb\xbf)?\s*(?:BEGIN:V(?:CALENDAR|CARD)|-----BEGIN PGP (?:SIGNATURE|PUBLIC KEY))",
     re.IGNORECASE,
 )
-
-
-@dataclass(frozen=True)
-class MailFile:
-    """A file that becomes a document.
-
-    Attributes:
-        original_sender: The author of the forwarded message that has the file, else the sender.
-    """
-
-    file_name: str
-    content: bytes
-    file_type: FileType
-    original_sender: MailSender | None
 
 
 @dataclass(frozen=True)
@@ -45,21 +34,28 @@ class SkippedAttachment:
 
 
 @dataclass(frozen=True)
-class ParsedMessage:
-    """The documents of a message.
+class MailFile:
+    """A file that becomes a document, with the details of the innermost message that holds it.
 
     Attributes:
-        files: Never empty. Without a supported attachment, it is the message as `FileType.EML`.
+        stated_sender: The author that its body quotes as forwarded, else its From header.
+        skipped: The attachments of that message, and of those around it, that are no documents.
     """
 
-    subject: str
-    body_text: str
-    files: tuple[MailFile, ...]
-    skipped: tuple[SkippedAttachment, ...]
+    file_name: str
+    content: bytes
+    file_type: FileType
+    subject: str = ""
+    stated_sender: MailSender | None = None
+    body: LinkedText = field(default_factory=LinkedText)
+    skipped: tuple[SkippedAttachment, ...] = ()
 
 
-def parse_message(content: bytes) -> ParsedMessage:
+def parse_message(content: bytes, own_mail: OwnMailFilter | None = None) -> list[MailFile]:
     """Unpack the RFC 5322 message `content` and check the type of each attachment.
+
+    A message without a supported attachment is itself a file, of `FileType.EML`. The result is
+    empty only if `own_mail` leaves nothing.
 
     Raises:
         InputRefusedError: If it exceeds the size, attachment count or nesting limit.
@@ -67,39 +63,62 @@ def parse_message(content: bytes) -> ParsedMessage:
     if len(content) > limits.MAX_MESSAGE_BYTES:
         raise InputRefusedError(RefusalReason.MESSAGE_TOO_LARGE)
     message = unpack_message(content)
+    if own_mail:
+        own_mail.discard_marked_parts(message)
+    return _list_files(message, content)
+
+
+def _list_files(message: UnpackedMessage, content: bytes | None = None) -> list[MailFile]:
+    """Return the files of `message`. `content` is its original, which an attached one lacks."""
     files, skipped = _check_attachments(message)
-    # A single forwarded message is shown in one document with the text that forwards it.
-    if files or len(message.attached_messages) > 1:
-        for attached in filter(_has_only_body, message.attached_messages):
-            if attached_content := attached.root.serialize():
-                files.append(_create_body_file(attached, attached_content))
-            else:
-                skipped.append(SkippedAttachment(_BODY_FILE_NAME, RefusalReason.UNSUPPORTED_TYPE))
-    check_attachment_count(len(files))
-    if not files:
-        files = [_create_body_file(message, content)]
+    nested_files = []
+    for attached_message in message.attached_messages:
+        attached_files = _list_files(attached_message)
+        if not attached_files and not attached_message.holds_own_mail:
+            skipped.append(SkippedAttachment(_BODY_FILE_NAME, RefusalReason.UNSUPPORTED_TYPE))
+        nested_files += attached_files
+        check_attachment_count(len(files) + len(nested_files))
+
+    body = join_paragraphs(message.bodies)
+    if not files and not nested_files:
+        files = _list_body_files(message, body, content)
         skipped = [attachment for attachment in skipped if attachment.reason]
-    return ParsedMessage(
-        subject=message.subject,
-        body_text=message.body_text,
-        files=tuple(files),
-        skipped=tuple(skipped),
-    )
+    elif not files and _is_single_body(nested_files) and not message.holds_own_mail:
+        # A single forwarded message is shown in one document with the text that forwards it.
+        [file] = nested_files
+        content = content or message.root.serialize() or file.content
+        nested_files = [replace(file, content=content, body=join_paragraphs([body, file.body]))]
+        skipped = [attachment for attachment in skipped if attachment.reason]
+
+    sender = find_forwarded_sender(message.subject, body.text) or message.sender
+    return [
+        replace(file, subject=message.subject, stated_sender=sender, body=body, skipped=(*skipped,))
+        for file in files
+    ] + [
+        replace(file, subject=file.subject or message.subject, skipped=(*file.skipped, *skipped))
+        for file in nested_files
+    ]
 
 
-def _has_only_body(message: UnpackedMessage) -> bool:
-    files, _ = _check_attachments(message)
-    return not files
+def _is_single_body(files: list[MailFile]) -> bool:
+    return [file.file_type for file in files] == [FileType.EML]
 
 
-def _create_body_file(message: UnpackedMessage, content: bytes) -> MailFile:
-    return MailFile(_BODY_FILE_NAME, content, FileType.EML, message.original_sender)
+def _list_body_files(
+    message: UnpackedMessage, body: LinkedText, content: bytes | None
+) -> list[MailFile]:
+    if message.holds_own_mail:
+        # The original still holds the discarded parts. The text beside them is a forwarding
+        # rule's header, a signature or a delivery report, unless it is a bill.
+        text_file = MailFile(_BODY_TEXT_FILE_NAME, body.text.encode(), FileType.TXT)
+        return [text_file] if is_bill(body.text) else []
+    content = message.root.serialize() if content is None else content
+    return [] if content is None else [MailFile(_BODY_FILE_NAME, content, FileType.EML)]
 
 
 def _check_attachments(message: UnpackedMessage) -> tuple[list[MailFile], list[SkippedAttachment]]:
     attachments = _select_attachments(message)
     check_attachment_count(len(attachments))
-    original_sender = message.original_sender
     files, skipped = [], []
     for number, (attachment, role) in enumerate(attachments, start=1):
         file_name = PureWindowsPath(clean_line(attachment.file_name)).name[-MAX_NAME_LENGTH:]
@@ -112,8 +131,7 @@ def _check_attachments(message: UnpackedMessage) -> tuple[list[MailFile], list[S
             skipped.append(SkippedAttachment(file_name or f"#{number}", error.reason))
         else:
             file_name = file_name or f"{file_type.name} {number}{file_type.extension}"
-            file_sender = attachment.sender or original_sender
-            files.append(MailFile(file_name, attachment.content, file_type, file_sender))
+            files.append(MailFile(file_name, attachment.content, file_type))
     return files, skipped
 
 

@@ -9,8 +9,9 @@ from couvert.extraction.wording import compile_wording, fold_text
 
 _ADDRESS = re.compile(r"[\w.+=%&-][\w.+=%&'-]{0,63}@[\w-]+(?:\.[\w-]+)+")
 _ADDRESS_WITH_BRACKETS = re.compile(rf"[<\[(]? ?(?:mailto:)?{_ADDRESS.pattern} ?[>\])]*")
+_COMMENT = re.compile(r"\([^()]*\)")
 _FORWARD_SUBJECT = re.compile(rf"(?:^|[\]:] ?)(?:{'|'.join(FORWARD_PREFIXES)}) ?:", re.IGNORECASE)
-_FORWARD_MARKER = compile_wording("{forward_markers}")
+FORWARD_HEADING = compile_wording("{forward_markers}")
 _QUOTED_FROM = compile_wording(r"(?m)^[> *]*{from_headers} ?:[* ]*(?P<value>.+)")
 _QUOTED_SUBJECT = compile_wording(r"(?m)^[> *]*{subject_headers} ?:[* ]*(?P<value>.*)")
 _MAX_SEARCH_LENGTH = 20_000
@@ -31,7 +32,7 @@ class MailSender:
 def parse_sender(value: str) -> MailSender | None:
     """Parse a From header, also in the forms that mail programs quote in a forwarded body."""
     line = clean_line(value)
-    addresses = _ADDRESS.findall(line)
+    addresses = _ADDRESS.findall(_COMMENT.sub("", line)) or _ADDRESS.findall(line)
     name = _ADDRESS_WITH_BRACKETS.sub("", line).replace("\\", "").strip(" \"'<>*,;")
     name = re.sub(r"^\((.*)\)$", r"\1", name)
     if not name and not addresses:
@@ -43,11 +44,11 @@ def find_forwarded_sender(subject: str, body_text: str) -> MailSender | None:
     """Return the author of the innermost message that `body_text` quotes as forwarded."""
     text = body_text[:_MAX_SEARCH_LENGTH]
     folded_text = fold_text(text)
-    marker = _FORWARD_MARKER.search(folded_text)
-    if not marker and not _FORWARD_SUBJECT.search(subject):
+    heading = FORWARD_HEADING.search(folded_text)
+    if not heading and not _FORWARD_SUBJECT.search(subject):
         return None
     sender = None
-    for from_line in _QUOTED_FROM.finditer(folded_text, marker.end() if marker else 0):
+    for from_line in _QUOTED_FROM.finditer(folded_text, heading.end() if heading else 0):
         sender = parse_sender(text[from_line.start("value") : from_line.end()])
         subject_line = _QUOTED_SUBJECT.search(folded_text, from_line.end())
         # Below a message that is no forward, From lines belong to quoted replies.

@@ -1,11 +1,10 @@
-"""Flattens a message, with everything nested in it, into bodies and attachments."""
+"""Decodes a message into its bodies, attachments and attached messages."""
 
 import re
 from collections.abc import Iterator
-from dataclasses import dataclass, field, replace
+from dataclasses import dataclass, field
 
-from couvert.extraction.errors import InputRefusedError
-from couvert.extraction.file_types import FileType, check_file
+from couvert.extraction.file_types import FileType, is_binary_document
 from couvert.extraction.mail.containers import read_signed_content, read_tnef_parts
 from couvert.extraction.mail.mime import (
     MimePart,
@@ -14,7 +13,7 @@ from couvert.extraction.mail.mime import (
     parse_mime,
 )
 from couvert.extraction.mail.parts import Attachment, Body, create_body
-from couvert.extraction.mail.senders import MailSender, find_forwarded_sender, parse_sender
+from couvert.extraction.mail.senders import MailSender, parse_sender
 from couvert.extraction.text_cleanup import clean_line, decode_text
 
 _MESSAGE_TYPES = ("message/rfc822", "message/global")
@@ -32,10 +31,10 @@ _TRANSPORT_HEADER = re.compile(rb"(?im)^(?:content-type|mime-version|message-id|
 
 @dataclass
 class UnpackedMessage:
-    """The content of a message.
+    """A message. `bodies` and `attachments` exclude those of `attached_messages`.
 
     Attributes:
-        attached_messages: Their bodies and attachments are also in `bodies` and `attachments`.
+        holds_own_mail: Whether `root` contains an e-mail of Couvert, and so must not be stored.
     """
 
     root: MimePart
@@ -44,16 +43,13 @@ class UnpackedMessage:
     attached_messages: list["UnpackedMessage"] = field(default_factory=list)
     bodies: list[Body] = field(default_factory=list)
     attachments: list[Attachment] = field(default_factory=list)
+    holds_own_mail: bool = False
 
-    @property
-    def body_text(self) -> str:
-        return "\n\n".join(body.text for body in self.bodies).strip()
-
-    @property
-    def original_sender(self) -> MailSender | None:
-        if self.attached_messages:
-            return self.attached_messages[0].original_sender
-        return find_forwarded_sender(self.subject, self.body_text) or self.sender
+    def iterate_messages(self) -> Iterator["UnpackedMessage"]:
+        """Yield this message and each one that is nested in it."""
+        yield self
+        for attached_message in self.attached_messages:
+            yield from attached_message.iterate_messages()
 
 
 def unpack_message(content: bytes) -> UnpackedMessage:
@@ -108,11 +104,7 @@ def _is_body(part: MimePart) -> bool:
 
 
 def _has_binary_file(part: MimePart) -> bool:
-    """Return whether `part` holds a supported file other than text, whatever it declares."""
-    try:
-        return check_file(part.decode_content()) is not FileType.TXT
-    except InputRefusedError:
-        return False
+    return is_binary_document(part.decode_content())
 
 
 def _is_body_with_text(part: MimePart) -> bool:
@@ -154,17 +146,14 @@ def _add_body(message: UnpackedMessage, body: Body) -> None:
 
 def _add_attached_message(message: UnpackedMessage, root: MimePart) -> None:
     attached_message = _unpack_root(root)
-    sender = attached_message.original_sender
-    message.subject = message.subject or attached_message.subject
+    if attached_message.sender:
+        message.attached_messages.append(attached_message)
+        return
     # The content of a signed container has no sender, and is no message of its own.
-    message.attached_messages += (
-        [attached_message] if attached_message.sender else attached_message.attached_messages
-    )
+    message.subject = message.subject or attached_message.subject
+    message.attached_messages += attached_message.attached_messages
     message.bodies += attached_message.bodies
-    message.attachments += [
-        replace(attachment, sender=attachment.sender or sender)
-        for attachment in attached_message.attachments
-    ]
+    message.attachments += attached_message.attachments
 
 
 def _add_attachment(message: UnpackedMessage, attachment: Attachment, level: int) -> None:

@@ -17,7 +17,7 @@ PDF = read_fixture("pdf-filled-form.pdf")
 
 
 def get_file_types(message):
-    return [file.file_type for file in parse_message(bytes(message)).files]
+    return [file.file_type for file in parse_message(bytes(message))]
 
 
 def test_attachments_are_typed_by_content_in_order():
@@ -27,7 +27,7 @@ def test_attachments_are_typed_by_content_in_order():
 
 
 def test_attachment_is_kept_byte_for_byte():
-    assert parse_message(bytes(create_message({"a.pdf": PDF}))).files[0].content == PDF
+    assert parse_message(bytes(create_message({"a.pdf": PDF})))[0].content == PDF
 
 
 @pytest.mark.parametrize(
@@ -41,13 +41,13 @@ def test_attachment_is_kept_byte_for_byte():
 def test_refused_attachment_is_named(content, reason):
     message = create_message({"a.pdf": PDF, "Beilage": content})
 
-    assert parse_message(bytes(message)).skipped == (SkippedAttachment("Beilage", reason),)
+    assert parse_message(bytes(message))[0].skipped == (SkippedAttachment("Beilage", reason),)
 
 
 def test_message_without_supported_attachment_is_the_document():
     content = bytes(create_message({"a.gif": create_image("GIF")}))
 
-    (file,) = parse_message(content).files
+    (file,) = parse_message(content)
 
     assert (file.file_type, file.content) == (FileType.EML, content)
 
@@ -57,9 +57,9 @@ def test_message_without_supported_attachment_is_the_document():
     ["apple-mail-inline-pdf", "smime-detached-signature", "smime-opaque-signature", "winmail-dat"],
 )
 def test_container_yields_only_its_pdf(name):
-    message = parse_message(read_fixture(f"{name}.eml"))
+    files = parse_message(read_fixture(f"{name}.eml"))
 
-    assert ([file.file_type for file in message.files], message.skipped) == ([FileType.PDF], ())
+    assert [(file.file_type, file.skipped) for file in files] == [(FileType.PDF, ())]
 
 
 @pytest.mark.parametrize(
@@ -71,13 +71,13 @@ def test_container_yields_only_its_pdf(name):
     ],
 )
 def test_file_name_is_decoded(name, expected):
-    assert parse_message(read_fixture(name)).files[0].file_name == expected
+    assert parse_message(read_fixture(name))[0].file_name == expected
 
 
 def test_file_name_loses_its_directory():
     message = create_message({"../../Police.pdf": PDF})
 
-    assert parse_message(bytes(message)).files[0].file_name == "Police.pdf"
+    assert parse_message(bytes(message))[0].file_name == "Police.pdf"
 
 
 def test_attached_message_is_unpacked():
@@ -111,9 +111,9 @@ def test_unnamed_pdf_with_wrong_declared_type_is_a_document(declared_type):
     "content", [b"BEGIN:VCALENDAR\n", b"BEGIN:VCARD\n", b"-----BEGIN PGP SIGNATURE-----\n"]
 )
 def test_calendar_vcard_and_signature_are_ignored(content):
-    message = parse_message(bytes(create_message({"a.pdf": PDF, "extra": content})))
+    files = parse_message(bytes(create_message({"a.pdf": PDF, "extra": content})))
 
-    assert (len(message.files), message.skipped) == (1, ())
+    assert [(file.file_name, file.skipped) for file in files] == [("a.pdf", ())]
 
 
 def test_pdf_under_the_name_of_a_body_fragment_is_a_document():
@@ -134,7 +134,7 @@ def test_attached_message_without_attachment_is_a_document_beside_others():
     message.add_attachment(create_message({"a.pdf": PDF}))
     message.add_attachment(create_message(sender="Café Sud <sud@example.com>", body="Prämie"))
 
-    _, file = parse_message(bytes(message)).files
+    _, file = parse_message(bytes(message))
 
     assert extract_document(file.content, file.file_type).text.splitlines() == [
         "Unterlagen",
@@ -148,4 +148,4 @@ def test_single_attached_message_is_one_document_with_its_forward():
     message.add_attachment(create_message())
     content = bytes(message)
 
-    assert [file.content for file in parse_message(content).files] == [content]
+    assert [file.content for file in parse_message(content)] == [content]

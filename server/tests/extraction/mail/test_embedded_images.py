@@ -17,7 +17,7 @@ def create_illustrated_message(size, attributes=""):
 
 
 def get_file_type(message):
-    (file,) = parse_message(bytes(message)).files
+    (file,) = parse_message(bytes(message))
     return file.file_type
 
 
@@ -57,11 +57,11 @@ def test_illustration_is_named_if_the_body_is_no_document():
     message = create_illustrated_message((800, 600))
     message.add_attachment("Police", filename="Police.txt")
 
-    assert parse_message(bytes(message)).skipped == (SkippedAttachment("#1", None),)
+    assert parse_message(bytes(message))[0].skipped == (SkippedAttachment("#1", None),)
 
 
 def test_illustration_is_not_named_if_the_body_shows_it():
-    assert parse_message(bytes(create_illustrated_message((800, 600)))).skipped == ()
+    assert parse_message(bytes(create_illustrated_message((800, 600))))[0].skipped == ()
 
 
 def test_small_attached_image_is_a_document():

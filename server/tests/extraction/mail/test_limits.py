@@ -21,13 +21,13 @@ def test_attachment_of_50_megabytes_arrives():
     headers = b"Content-Type: application/pdf\nContent-Transfer-Encoding: base64\n\n"
     content = base64.encodebytes(b"%PDF-1.7".ljust(52_428_800))
 
-    assert len(parse_message(headers + content).files[0].content) == 52_428_800
+    assert len(parse_message(headers + content)[0].content) == 52_428_800
 
 
 def test_attachment_over_file_limit_is_named(monkeypatch):
     monkeypatch.setattr(limits, "MAX_FILE_BYTES", 3)
 
-    assert parse_message(create_multipart(1)).skipped[0].reason is RefusalReason.FILE_TOO_LARGE
+    assert parse_message(create_multipart(1))[0].skipped[0].reason is RefusalReason.FILE_TOO_LARGE
 
 
 def test_message_over_75_megabytes_is_refused():
@@ -36,7 +36,7 @@ def test_message_over_75_megabytes_is_refused():
 
 
 def test_100_attachments_are_accepted():
-    assert len(parse_message(create_multipart(100)).files) == 100
+    assert len(parse_message(create_multipart(100))) == 100
 
 
 @pytest.mark.parametrize("part_count", [101, 500_000])
@@ -53,7 +53,7 @@ def test_attachments_of_attached_messages_count_together():
 
 
 def test_10_nesting_levels_are_accepted():
-    assert parse_message(nest_message(10)).files[0].content == b"Text"
+    assert parse_message(nest_message(10))[0].content == b"Text"
 
 
 @pytest.mark.parametrize("depth", [11, 10_000])
