@@ -43,6 +43,7 @@ export function buildAccount(overrides: Partial<Account> = {}): Account {
     redirectAddress: null,
     redirectCode: 'K7M2X9QF',
     balanceChf: '0.00',
+    uncoveredReversalChf: '0.00',
     deletionDueAt: null,
     webAppUrl: 'https://couvert.example/web/accounts/account-1',
     ...overrides,

@@ -2,6 +2,7 @@ from couvert.accounts.links import get_user_plan_page_url
 from couvert.accounts.models import Membership
 from couvert.accounts.permissions import get_permissions, needs_address_verification
 from couvert.accounts.plans import PLAN_LIMITS, STARTER_UPLOAD_LIMIT
+from couvert.ledger.reversals import sum_uncovered_reversals
 
 
 def describe_account(membership: Membership) -> dict[str, object]:
@@ -26,6 +27,7 @@ def describe_account(membership: Membership) -> dict[str, object]:
         "redirect_address": account.redirect_address,
         "redirect_code": account.redirect_code,
         "balance_chf": account.balance_chf,
+        "uncovered_reversal_chf": sum_uncovered_reversals(account.id),
         "deletion_due_at": account.deletion_due_at,
         "web_app_url": get_user_plan_page_url(account.id, membership.user_id),
     }

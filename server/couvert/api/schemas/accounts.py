@@ -37,6 +37,9 @@ class AccountSchema(ResponseSchema):
     redirect_address = fields.Nested(PostalAddressSchema, allow_none=True)
     redirect_code = fields.String()
     balance_chf = Money()
+    uncovered_reversal_chf = Money(
+        metadata={"description": "Reversed top-ups. The balance is blocked until it covers them."}
+    )
     deletion_due_at = fields.DateTime(allow_none=True)
     web_app_url = fields.String()
 
