@@ -40,6 +40,7 @@ export function buildDocument(
     comments: [],
     history: [],
     suggestedTags: [],
+    canBlockSender: false,
     canDelete: true,
     ...overrides,
   };

@@ -13,6 +13,8 @@ class AccountFieldError(FieldErrorCode):
     TOO_YOUNG = "too_young"
     BUSINESS_NAME_TAKEN = "business_name_taken"
     ALREADY_MEMBER = "already_member"
+    SENDER_IS_MEMBER = "sender_is_member"
+    TOO_MANY_BLOCKED_SENDERS = "too_many_blocked_senders"
 
 
 class AccountNotFoundError(NotFoundError):

@@ -12,6 +12,8 @@ class Permission(StrEnum):
     MANAGE_MEMBERS = "manage_members"
     MANAGE_PLAN = "manage_plan"
     MANAGE_REDIRECTING = "manage_redirecting"
+    BLOCK_SENDERS = "block_senders"
+    REPLACE_POSTBOX_ADDRESS = "replace_postbox_address"
     DELETE_ACCOUNT = "delete_account"
 
 
@@ -26,6 +28,9 @@ def get_permissions(membership: Membership) -> list[Permission]:
     permissions = set(ROLE_PERMISSIONS[membership.role])
     if not membership.may_pay_invoices:
         permissions.discard(Permission.PAY_INVOICES)
+    if Permission.PAY_INVOICES in permissions:
+        # Blocking a biller discards its later invoices, as dismissing each of them would.
+        permissions.add(Permission.BLOCK_SENDERS)
     if membership.account.type == AccountType.PRIVATE:
         permissions.discard(Permission.MANAGE_MEMBERS)
     return sorted(permissions)

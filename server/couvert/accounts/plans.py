@@ -30,6 +30,10 @@ PLAN_LIMITS = {
 INITIAL_PLANS = {AccountType.PRIVATE: Plan.FREE, AccountType.BUSINESS: Plan.STARTER}
 
 
+def get_free_storage_bytes(account: Account) -> int:
+    return max(0, PLAN_LIMITS[account.plan].storage_bytes - account.storage_used_bytes)
+
+
 def reserve_quota(account_id: UUID, size_bytes: int, document_count: int = 1) -> None:
     """Count `document_count` new documents, of `size_bytes` in total, against the plan.
 

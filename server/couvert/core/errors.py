@@ -55,6 +55,10 @@ class TooLargeError(ApplicationError):
     code = "too_large"
 
 
+class AttachmentTooLargeError(TooLargeError):
+    code = "attachment_too_large"
+
+
 class UnsupportedTypeError(ApplicationError):
     code = "unsupported_type"
 

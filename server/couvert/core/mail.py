@@ -4,9 +4,11 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
-from pydantic import TypeAdapter
+from pydantic import ConfigDict, TypeAdapter, with_config
 
+from couvert.core.config import get_settings
 from couvert.core.database import db
+from couvert.core.errors import AttachmentTooLargeError
 from couvert.core.models import OutboxMail
 from couvert.core.task_names import TaskName
 from couvert.core.task_queue import enqueue_after_commit
@@ -26,6 +28,7 @@ class MailAttachment:
     mime_type: str
 
 
+@with_config(ConfigDict(ser_json_bytes="base64", val_json_bytes="base64"))
 @dataclass(frozen=True)
 class OutgoingMail:
     """The content of one e-mail. Every text is plain; the HTML layout escapes it."""
@@ -38,15 +41,31 @@ class OutgoingMail:
     quotation: str | None = None
     action: MailAction | None = None
     attachment: MailAttachment | None = None
+    attached_message: bytes | None = None
     reply_to: str | None = None
 
 
 MAIL_SERIALIZER = TypeAdapter(OutgoingMail)
 
 
-def queue_mail(mail: OutgoingMail, account_id: UUID | None = None) -> None:
-    """Send `mail` once the transaction commits. Purging `account_id` drops it if still unsent."""
+def get_attachment_limit_bytes() -> int:
+    return get_settings().forwarding_limit_megabytes * 1024**2
+
+
+def check_attachment_size(size_bytes: int) -> None:
+    """Raise `AttachmentTooLargeError` if `size_bytes` exceeds the forwarding limit."""
+    if size_bytes > get_attachment_limit_bytes():
+        megabytes = get_settings().forwarding_limit_megabytes
+        raise AttachmentTooLargeError(f"The size exceeds the forwarding limit of {megabytes} MB")
+
+
+def queue_mail(mail: OutgoingMail, account_id: UUID | None = None) -> UUID:
+    """Send `mail` once the transaction commits, and return its id.
+
+    Purging `account_id` drops it if it is still unsent.
+    """
     row = OutboxMail(account_id=account_id, content_json=MAIL_SERIALIZER.dump_json(mail).decode())
     db.session.add(row)
     db.session.flush()
     enqueue_after_commit(TaskName.DELIVER_MAIL, row.id)
+    return row.id

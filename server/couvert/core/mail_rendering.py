@@ -42,6 +42,10 @@ def render_mail(mail: OutgoingMail, mail_id: UUID) -> EmailMessage:
             subtype=subtype,
             filename=_sanitize_header(mail.attachment.file_name),
         )
+    if mail.attached_message:
+        message.add_attachment(
+            mail.attached_message, "application", "octet-stream", filename="message.eml"
+        )
     return message
 
 

@@ -20,6 +20,7 @@ from couvert.documents.events import emit_document_changed, emit_documents_chang
 from couvert.documents.history import record_event
 from couvert.documents.models import Document, DocumentEventKind
 from couvert.documents.queries import lock_documents
+from couvert.ingestion.blocked_mail import unblock_document
 from couvert.invoices.queries import has_scheduled_payment
 from couvert.payments.retention import delete_document_invoices
 
@@ -48,12 +49,18 @@ def move_to_trash(account_id: UUID, actor_id: UUID, document_ids: Collection[UUI
 
 
 def restore_from_trash(account_id: UUID, actor_id: UUID, document_ids: Collection[UUID]) -> None:
-    """Return `document_ids` to the postbox or the archive, wherever each was before."""
+    """Return `document_ids` to the postbox or the archive, wherever each was before.
+
+    Raises:
+        PlanLimitError: If mail of a blocked sender, which counts from now on, exceeds the plan.
+    """
     documents = lock_documents(account_id, document_ids)
     for document in documents:
         if document.deleted_at is not None:
             document.deleted_at = None
             record_event(document.id, DocumentEventKind.RESTORED, actor_id)
+        if document.is_blocked:
+            unblock_document(document)
     _emit_visibility_changed(account_id, documents)
 
 
@@ -81,7 +88,8 @@ def purge_expired_documents() -> None:
 
 def _purge_document(document: Document) -> None:
     delete_document_invoices(document.id)
-    release_storage(document.account_id, document.size_bytes)
+    if not document.is_blocked:
+        release_storage(document.account_id, document.size_bytes)
     db.session.delete(document)
     file_keys = {document.file_key, document.viewer_file_key, document.thumbnail_file_key}
     for file_key in filter(None, file_keys):

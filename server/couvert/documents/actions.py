@@ -51,10 +51,9 @@ def archive_document(document: Document, actor_id: UUID | None) -> None:
     emit_document_changed(document)
 
 
-def move_to_postbox(document: Document, actor_id: UUID) -> None:
-    """Return `document` to the postbox if it is archived."""
-    if document.status is DocumentStatus.ARCHIVED:
-        _set_status(document, DocumentStatus.NEW, actor_id)
+def mark_new(document: Document, actor_id: UUID) -> None:
+    """Make `document` new mail in the postbox, also if it is processed or archived."""
+    _set_status(document, DocumentStatus.NEW, actor_id)
 
 
 def rename_document(document: Document, actor_id: UUID, title: str) -> None:

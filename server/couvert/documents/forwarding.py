@@ -1,28 +1,77 @@
-"""Forwarding a document by e-mail or to another member of its account."""
+"""Forwarding a document by e-mail, and reporting a mail that the relay did not take."""
 
-from uuid import UUID, uuid4
+from uuid import UUID
 
-from couvert.accounts.models import NotificationKind
-from couvert.accounts.notifications import notify_members
-from couvert.accounts.queries import select_member_users
+from sqlalchemy import select
+from sqlalchemy.dialects.postgresql import insert
+
+from couvert.accounts.formats import format_date
+from couvert.accounts.links import get_open_app_page_url
+from couvert.accounts.mails import build_account_mail
+from couvert.accounts.models import Account
 from couvert.auth.models import User
+from couvert.core.clock import ZURICH
 from couvert.core.database import db
-from couvert.core.errors import NotFoundError
-from couvert.core.mail import MailAttachment, OutgoingMail, queue_mail
+from couvert.core.mail import MailAttachment, OutgoingMail, check_attachment_size, queue_mail
 from couvert.core.translations import translate
-from couvert.documents.actions import move_to_postbox
-from couvert.documents.comments import add_comment
 from couvert.documents.events import emit_document_changed
 from couvert.documents.file_names import get_download_name
 from couvert.documents.history import record_event
-from couvert.documents.models import Document, DocumentEventKind
+from couvert.documents.models import Document, DocumentEventKind, Forwarding
+from couvert.documents.queries import get_document
 from couvert.documents.read_receipts import mark_unread
 from couvert.extraction.file_types import FileType
 
 
-def forward_by_email(document: Document, user: User, recipient: str, message: str | None) -> None:
-    """Send the original of `document` to `recipient`, with `user` as the reply address."""
+def create_forwarding(document: Document, author_id: UUID, client_id: UUID) -> Forwarding | None:
+    """Record the request `client_id`. Return None if it repeats an earlier one."""
+    values = {
+        "account_id": document.account_id,
+        "document_id": document.id,
+        "client_id": client_id,
+        "author_id": author_id,
+    }
+    return db.session.scalar(
+        insert(Forwarding).values(values).on_conflict_do_nothing().returning(Forwarding)
+    )
 
+
+def forward_by_email(
+    document: Document, user: User, client_id: UUID, email: str, message: str | None
+) -> None:
+    """Send the original of `document` to `email`, once for each `client_id`.
+
+    Raises:
+        AttachmentTooLargeError: If the original exceeds the forwarding limit.
+    """
+    check_attachment_size(document.size_bytes)
+    forwarding = create_forwarding(document, user.id, client_id)
+    if forwarding is None:
+        return
+    mail = _build_forwarding_mail(document, user, email, message)
+    forwarding.mail_id = queue_mail(mail, document.account_id)
+    record_event(document.id, DocumentEventKind.FORWARDED, user.id, detail=email)
+    emit_document_changed(document)
+
+
+def report_failed_forwarding(mail_id: UUID, recipient: str) -> None:
+    """If the mail `mail_id` forwarded a document, record its failure and notify its author."""
+    forwarding = db.session.scalar(select(Forwarding).filter_by(mail_id=mail_id))
+    if forwarding is None:
+        return
+    if forwarding.document_id:
+        document = get_document(forwarding.account_id, forwarding.document_id)
+        record_event(document.id, DocumentEventKind.FORWARDING_FAILED, detail=recipient)
+        if forwarding.author_id:
+            mark_unread(forwarding.author_id, document.id)
+        emit_document_changed(document)
+    if forwarding.author:
+        _queue_failure_mail(forwarding, forwarding.author, recipient)
+
+
+def _build_forwarding_mail(
+    document: Document, user: User, recipient: str, message: str | None
+) -> OutgoingMail:
     def get_text(key: str) -> str:
         values = {"name": user.name, "email": user.email, "title": document.title}
         return translate("couvert.documents", user.language, f"forwarding_mail.{key}", **values)
@@ -30,7 +79,7 @@ def forward_by_email(document: Document, user: User, recipient: str, message: st
     # MIME forbids base64 for message/rfc822, and only base64 keeps the original byte for byte.
     is_message = document.mime_type == FileType.EML
     mime_type = "application/octet-stream" if is_message else document.mime_type
-    mail = OutgoingMail(
+    return OutgoingMail(
         recipient=recipient,
         language=user.language,
         subject=get_text("subject"),
@@ -39,30 +88,16 @@ def forward_by_email(document: Document, user: User, recipient: str, message: st
         attachment=MailAttachment(document.file_key, get_download_name(document), mime_type),
         reply_to=user.email,
     )
-    queue_mail(mail, document.account_id)
-    record_event(document.id, DocumentEventKind.FORWARDED, user.id, detail=recipient)
-    emit_document_changed(document)
 
 
-def forward_to_member(
-    document: Document, actor_id: UUID, recipient_id: UUID, message: str | None
-) -> None:
-    """Assign the locked `document` to `recipient_id`, as unread mail in the postbox.
-
-    `message` becomes a comment.
-
-    Raises:
-        NotFoundError: If `recipient_id` is not an active member of the document's account.
-    """
-    members = select_member_users(document.account_id)
-    recipient = db.session.scalar(members.where(User.id == recipient_id))
-    if recipient is None:
-        raise NotFoundError(f"User {recipient_id} is not a member of this account")
-    document.assignee = recipient
-    record_event(document.id, DocumentEventKind.FORWARDED, actor_id, detail=recipient.name)
-    move_to_postbox(document, actor_id)
-    mark_unread(recipient_id, document.id)
-    if message:
-        add_comment(document, actor_id, uuid4(), message)
-    notify_members(document.account_id, NotificationKind.DOCUMENT_FORWARDED, user_id=recipient_id)
-    emit_document_changed(document)
+def _queue_failure_mail(forwarding: Forwarding, author: User, recipient: str) -> None:
+    mail = build_account_mail(
+        author.email,
+        author.language,
+        "forwarding_failed",
+        get_open_app_page_url(),
+        account=db.session.get_one(Account, forwarding.account_id).name,
+        address=recipient,
+        date=format_date(forwarding.created_at.astimezone(ZURICH)),
+    )
+    queue_mail(mail, forwarding.account_id)

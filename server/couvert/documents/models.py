@@ -47,6 +47,7 @@ class DocumentEventKind(StrEnum):
     RECEIVED = "received"
     RENAMED = "renamed"
     FORWARDED = "forwarded"
+    FORWARDING_FAILED = "forwarding_failed"
     EDITED = "edited"
     INVOICE_DECLARED = "invoice_declared"
     INVOICE_DISMISSED = "invoice_dismissed"
@@ -62,6 +63,7 @@ class DocumentEventKind(StrEnum):
     MOVED_TO_POSTBOX = "moved_to_postbox"
     MARKED_NEW = "marked_new"
     DELETED = "deleted"
+    BLOCKED = "blocked"
     RESTORED = "restored"
 
 

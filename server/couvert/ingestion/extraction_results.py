@@ -32,9 +32,10 @@ def save_content(document: Document, content: DocumentContent) -> None:
     # Locking reloads the row, which a user may have edited during the extraction.
     lock_documents(document.account_id, [document.id])
     document.text_content = content.text
-    save_slips(document, content.slips)
-    set_sender_name(document, choose_sender(content.slips, document.sender_name))
-    if not document.is_partner_set_by_user and (partner := _get_creditor(document, content.slips)):
+    slips = () if document.is_blocked else content.slips
+    save_slips(document, slips)
+    set_sender_name(document, choose_sender(slips, document.sender_name))
+    if not document.is_partner_set_by_user and (partner := _get_creditor(document, slips)):
         document.sender_partner = partner
         link_documents_by_name(partner)
     index_document(document)

@@ -6,6 +6,7 @@ from uuid import UUID
 
 from sqlalchemy import select
 
+from couvert.accounts.blocked_senders import find_blocked_sender
 from couvert.accounts.models import NotificationKind
 from couvert.accounts.notifications import notify_members
 from couvert.accounts.plans import add_storage, reserve_quota
@@ -23,6 +24,7 @@ from couvert.documents.term_lists import index_document
 from couvert.extraction.file_types import FileType
 from couvert.extraction.naming import MAX_NAME_LENGTH, choose_title
 from couvert.extraction.text_cleanup import clean_line
+from couvert.ingestion.blocked_mail import check_blocked_mail_limit, move_to_trash_as_blocked
 from couvert.ingestion.file_checks import check_incoming_file
 from couvert.ingestion.jobs import create_job
 from couvert.partners.matching import find_sender
@@ -68,11 +70,13 @@ def ingest_document(account_id: UUID, incoming: IncomingDocument) -> Document:
 def ingest_documents(account_id: UUID, batch: Sequence[IncomingDocument]) -> list[Document]:
     """Store all of `batch` or nothing, and schedule the extraction. The caller commits.
 
-    A repeated batch returns the documents of its first delivery and counts nothing.
+    A repeated batch returns the documents of its first delivery and counts nothing. A batch from a
+    blocked sender goes to the trash.
 
     Raises:
         ApplicationError: If `check_incoming_file` refuses a file.
         PlanLimitError: If `batch` exceeds the starter allowance or the storage of the plan.
+        BlockedMailLimitError: If `batch` exceeds the limit on mail of blocked senders.
     """
     file_types = [
         item.file_type or check_incoming_file(item.content, item.file_name, item.source)
@@ -84,7 +88,11 @@ def ingest_documents(account_id: UUID, batch: Sequence[IncomingDocument]) -> lis
         return existing_documents
 
     size_bytes = sum(len(item.content) for item in batch)
-    if all(item.is_exempt_from_limits for item in batch):
+    from_addresses = {item.mail.from_address for item in batch if item.mail.from_address}
+    is_blocked = any(find_blocked_sender(account_id, address) for address in from_addresses)
+    if is_blocked:
+        check_blocked_mail_limit(account_id, size_bytes, document_count=len(batch))
+    elif all(item.is_exempt_from_limits for item in batch):
         add_storage(account_id, size_bytes)
     else:
         reserve_quota(account_id, size_bytes, document_count=len(batch))
@@ -94,7 +102,9 @@ def ingest_documents(account_id: UUID, batch: Sequence[IncomingDocument]) -> lis
         for item, file_type in zip(batch, file_types, strict=True)
     ]
     emit_documents_changed(account_id, documents)
-    if any(item.uploader_id is None for item in batch):
+    if is_blocked:
+        move_to_trash_as_blocked(documents)
+    elif any(item.uploader_id is None for item in batch):
         notify_members(account_id, NotificationKind.NEW_MAIL)
     return documents
 

@@ -1,6 +1,5 @@
 """The SMTP listener that receives the postboxes' mail."""
 
-import asyncio
 import signal
 import ssl
 from collections.abc import Iterator
@@ -12,20 +11,18 @@ from aiosmtpd.controller import Controller
 from flask import Flask
 
 from couvert.core.config import SmtpSettings, get_settings
-from couvert.extraction.limits import MAX_MESSAGE_BYTES
+from couvert.ingestion.smtp_clients import ConnectionRegistry
 from couvert.ingestion.smtp_handler import PostboxHandler
-from couvert.ingestion.smtp_protocol import MAX_CONCURRENT_LARGE_MESSAGES, PostboxProtocol
+from couvert.ingestion.smtp_protocol import PostboxProtocol
 
 
 class _PostboxController(Controller):
     @cached_property
-    def _large_message_semaphore(self) -> asyncio.Semaphore:
-        return asyncio.Semaphore(MAX_CONCURRENT_LARGE_MESSAGES)
+    def _connections(self) -> ConnectionRegistry:
+        return ConnectionRegistry()
 
     def factory(self) -> PostboxProtocol:
-        protocol = PostboxProtocol(self.handler, **self.SMTP_kwargs)
-        protocol.large_message_semaphore = self._large_message_semaphore
-        return protocol
+        return PostboxProtocol(self.handler, self._connections, **self.SMTP_kwargs)
 
 
 @contextmanager
@@ -41,7 +38,6 @@ def start_smtp_server(app: Flask, settings: SmtpSettings) -> Iterator[None]:
         port=settings.smtp_port,
         server_hostname=server_hostname,
         ident="Couvert ESMTP",
-        data_size_limit=MAX_MESSAGE_BYTES,
         tls_context=tls_context,
         auth_exclude_mechanism=["LOGIN", "PLAIN"],
     )

@@ -66,7 +66,11 @@ def build_sender_change(scenario):
 
 
 def build_assignment(scenario):
-    return {"userId": scenario.colleague_user_id}
+    return {"clientId": uuid4(), "userId": scenario.colleague_user_id}
+
+
+def build_address_replacement(scenario):
+    return {"previousPostboxEmail": scenario.account.postbox_email}
 
 
 def build_reconnection(scenario):
@@ -86,6 +90,8 @@ def build_payment(scenario):
 RETRYABLE = {"clientId": uuid4()}
 PASSWORDS = RETRYABLE | {"password": PASSWORD, "currentPassword": PASSWORD, "newPassword": "x" * 10}
 RECIPIENT = {"email": "eva@example.ch"}
+FORWARDING = RECIPIENT | {"clientId": uuid4()}
+SENDER = {"address": "offers@wohnwerk.example"}
 COMMENT = {"clientId": uuid4(), "text": "Checked"}
 PARTNER = RETRYABLE | {"name": "Firnova", "kind": "company"}
 BUSINESS = RETRYABLE | {"name": "Velowerk AG", "address": ADDRESS}
@@ -122,6 +128,10 @@ ROUTES = [
     Route("POST /accounts", USERS, 201, BUSINESS, arrange=Scenario.add_verified_address),
     Route("POST /account/redirecting", ADMINS, 200),
     Route("DELETE /account/redirecting", ADMINS, 200),
+    Route("POST /account/postbox-address", ADMINS, 200, build_address_replacement),
+    Route("GET /blocked-senders", MEMBERS, 200),
+    Route("POST /blocked-senders", PAYERS, 201, SENDER),
+    Route("POST /blocked-senders/unblock", PAYERS, 204, SENDER),
     Route("POST /account/deletion", OWNER, 200, PASSWORDS),
     Route("DELETE /account/deletion", OWNER, 200),
     Route("GET /members", MEMBERS, 200),
@@ -143,7 +153,8 @@ ROUTES = [
     Route("GET /documents/{document_id}/thumbnail", MEMBERS, 200),
     Route("POST /documents/{document_id}/read", MEMBERS, 204),
     Route("POST /documents/{document_id}/comments", MEMBERS, 201, COMMENT),
-    Route("POST /documents/{document_id}/forward-by-email", MEMBERS, 204, RECIPIENT),
+    Route("POST /documents/{document_id}/block-sender", PAYERS, 201),
+    Route("POST /documents/{document_id}/forward-by-email", MEMBERS, 204, FORWARDING),
     Route("POST /documents/{document_id}/forward-to-member", MEMBERS, 204, build_assignment),
     Route("POST /trash", MEMBERS, 204, build_document_ids),
     Route("POST /trash/restore", MEMBERS, 204, build_document_ids),

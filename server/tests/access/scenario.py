@@ -37,7 +37,7 @@ class Scenario:
 
     @cached_property
     def document_id(self):
-        return documents.create_document(self.account).id
+        return documents.create_document(self.account, mail_from_address="eva@example.ch").id
 
     @cached_property
     def tag_id(self):

@@ -3,10 +3,12 @@ from datetime import timedelta
 import pytest
 
 from couvert.accounts.models import MembershipStatus, NotificationKind
-from couvert.accounts.notifications import notify_members, notify_plan_limit
+from couvert.accounts.notifications import notify_members
+from couvert.accounts.queries import get_owner
 from couvert.core.clock import get_now
 from couvert.core.translations import Language
 from tests.factories.accounts import (
+    create_account,
     create_business_account,
     create_client,
     create_member,
@@ -95,11 +97,29 @@ def test_switch_can_be_turned_on_again(account):
     }
 
 
-@pytest.mark.parametrize(("hour_count", "expected_mail_count"), [(23, 1), (24, 2)])
-def test_plan_limit_is_reported_once_a_day(account, time_machine, hour_count, expected_mail_count):
-    notify_plan_limit(account.id)
-    time_machine.move_to(get_now() + timedelta(hours=hour_count))
+@pytest.mark.parametrize(("minute_count", "expected_mail_count"), [(59, 1), (60, 2)])
+def test_new_mail_is_reported_once_an_hour(
+    account, time_machine, minute_count, expected_mail_count
+):
+    notify_members(account.id, NotificationKind.NEW_MAIL)
+    time_machine.move_to(get_now() + timedelta(minutes=minute_count))
 
-    notify_plan_limit(account.id)
+    notify_members(account.id, NotificationKind.NEW_MAIL)
 
     assert len(list_subjects(OWNER_EMAIL)) == expected_mail_count
+
+
+def test_new_mail_of_a_second_account_is_reported_within_the_hour(account):
+    private_account = create_account(get_owner(account.id))
+
+    notify_members(account.id, NotificationKind.NEW_MAIL)
+    notify_members(private_account.id, NotificationKind.NEW_MAIL)
+
+    assert len(list_subjects(OWNER_EMAIL)) == 2
+
+
+def test_other_kinds_are_reported_each_time(account):
+    notify_members(account.id, NotificationKind.PAYMENT_FAILED)
+    notify_members(account.id, NotificationKind.PAYMENT_FAILED)
+
+    assert len(list_subjects(OWNER_EMAIL)) == 2

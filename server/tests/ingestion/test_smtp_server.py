@@ -1,93 +1,13 @@
-import smtplib
-import ssl
-from concurrent.futures import ThreadPoolExecutor, wait
-from threading import Event, Semaphore
-
 import pytest
 import time_machine
-import trustme
 
-from couvert.core.config import SmtpSettings
 from couvert.core.database import CallbackSession
-from couvert.ingestion import smtp_handler
-from couvert.ingestion.smtp_server import start_smtp_server
-from dev.deployment.processes import find_free_port
 from tests.factories.accounts import create_account, create_business_account, create_client
 from tests.factories.incoming import create_message
 from tests.support.documents import get_detail, list_items, list_titles
+from tests.support.mailbox import list_mails
+from tests.support.smtp import SENDER, get_recipient_code, send_message, start_tls
 from tests.support.tasks import run_queued_tasks
-
-HOST = "127.0.0.1"
-SENDER = "service@firnova.example"
-CERTIFICATE_AUTHORITY = trustme.CA()
-LARGE_MESSAGE = create_message({"log.txt": b"x" * 4_000_000})
-
-
-@pytest.fixture(scope="module")
-def smtp_port(shared_app, tmp_path_factory):
-    pem_file = tmp_path_factory.mktemp("tls") / "server.pem"
-    CERTIFICATE_AUTHORITY.issue_cert(HOST).private_key_and_cert_chain_pem.write_to_path(pem_file)
-    port = find_free_port()
-    settings = SmtpSettings(
-        smtp_host=HOST,
-        smtp_port=port,
-        smtp_tls_certificate_file=pem_file,
-        smtp_tls_key_file=pem_file,
-    )
-    with start_smtp_server(shared_app, settings):
-        yield port
-
-
-@pytest.fixture
-def smtp(smtp_port):
-    with smtplib.SMTP(HOST, smtp_port, local_hostname="localhost") as connection:
-        connection.ehlo()
-        yield connection
-
-
-def send_message(smtp, recipient, raw_message):
-    """Return the reply code and text of the DATA command."""
-    smtp.mail(SENDER)
-    smtp.rcpt(recipient)
-    return smtp.data(raw_message)
-
-
-def start_tls(smtp):
-    context = ssl.create_default_context()
-    CERTIFICATE_AUTHORITY.configure_trust(context)
-    smtp.starttls(context=context)
-
-
-@pytest.fixture
-def start_delivery(smtp_port, account):
-    """Yield a function that sends a message on its own connection and returns a future."""
-
-    def deliver_message(raw_message):
-        with smtplib.SMTP(HOST, smtp_port, local_hostname="localhost", timeout=30) as smtp:
-            start_tls(smtp)
-            smtp.ehlo()
-            return send_message(smtp, account.postbox_email, raw_message)[0]
-
-    with ThreadPoolExecutor() as executor:
-        yield lambda raw_message: executor.submit(deliver_message, raw_message)
-
-
-@pytest.fixture
-def finish_large_deliveries(start_delivery, monkeypatch):
-    """Block two large deliveries in the handler, and yield the function that unblocks them."""
-    has_started, may_finish, blocking_count = Semaphore(0), Event(), Semaphore(2)
-
-    def block_first_deliveries(_account_id, _raw_message):
-        if blocking_count.acquire(blocking=False):
-            has_started.release()
-            may_finish.wait(timeout=30)
-
-    monkeypatch.setattr(smtp_handler, "deliver_message", block_first_deliveries)
-    for _ in range(2):
-        start_delivery(LARGE_MESSAGE)
-        assert has_started.acquire(timeout=30)
-    yield may_finish.set
-    may_finish.set()
 
 
 def test_message_is_routed_by_the_envelope_recipient_in_any_case(smtp, account, client):
@@ -105,10 +25,37 @@ def test_message_is_received_over_starttls(smtp, account, client):
     assert list_titles(client) == ["Household policy 2027"]
 
 
-def test_unknown_recipient_gets_550(smtp):
-    smtp.mail(SENDER)
+@pytest.mark.parametrize("tag", ["+firnova", "+", "+a+b"])
+def test_tag_of_the_recipient_is_ignored(smtp, account, client, tag):
+    send_message(smtp, account.postbox_email.replace("@", f"{tag}@"), create_message())
 
-    assert smtp.rcpt("unknown.abc234@couvert.example")[0] == 550
+    assert list_titles(client) == ["Household policy 2027"]
+
+
+@pytest.mark.parametrize(
+    "recipient", ["unknown.abc234@couvert.example", "postmaster@other.example", "abuse"]
+)
+def test_unknown_recipient_gets_550(smtp, recipient):
+    assert get_recipient_code(smtp, recipient) == 550
+
+
+@pytest.mark.parametrize(
+    "recipient", ["postmaster@couvert.example", "Postmaster", "Abuse+spam@Couvert.example"]
+)
+def test_postmaster_and_abuse_reach_the_operator(smtp, recipient):
+    message = b"Subject: Complaint\r\n\r\nGr\xfcezi\r\n"
+
+    code, _ = send_message(smtp, recipient, message)
+
+    [mail] = list_mails("operator@couvert.example")
+    [attachment] = mail.iter_attachments()
+    assert (code, attachment.get_content()) == (250, message)
+
+
+def test_message_that_cannot_be_forwarded_to_the_operator_is_refused(smtp):
+    reply = send_message(smtp, "abuse@couvert.example", b"x" * 19 * 1024**2)
+
+    assert reply == (552, b"5.3.4 The size exceeds the forwarding limit of 18 MB")
 
 
 def test_second_recipient_gets_452(smtp, account):
@@ -127,7 +74,7 @@ def test_message_over_the_allowance_is_refused_whole(smtp):
 
     code, _ = send_message(smtp, account.postbox_email, message)
 
-    assert code == 552
+    assert code == 452
     assert list_titles(create_client(account)) == []
     assert account.starter_uploads_used == 24
 
@@ -168,26 +115,6 @@ def test_attachment_of_50_mb_arrives(smtp, account, client):
 
     [item] = list_items(client)
     assert get_detail(client, item["id"])["sizeBytes"] == 52_428_800
-
-
-def test_third_large_message_waits_for_an_earlier_one(start_delivery, finish_large_deliveries):
-    delivery = start_delivery(LARGE_MESSAGE)
-    finished_deliveries, _ = wait([delivery], timeout=1)
-
-    finish_large_deliveries()
-
-    assert (finished_deliveries, delivery.result()) == (set(), 250)
-
-
-@pytest.mark.usefixtures("finish_large_deliveries")
-def test_small_message_does_not_wait_for_large_ones(start_delivery):
-    assert start_delivery(create_message()).result(timeout=10) == 250
-
-
-def test_open_connection_holds_no_slot_after_its_large_message(smtp, account):
-    codes = [send_message(smtp, account.postbox_email, LARGE_MESSAGE)[0] for _ in range(3)]
-
-    assert codes == [250, 250, 250]
 
 
 def test_announced_size_over_75_mb_is_refused_with_the_limit(smtp):

@@ -1,7 +1,9 @@
 from couvert.accounts.links import get_user_plan_page_url
+from couvert.accounts.mail_refusals import find_mail_refusal
 from couvert.accounts.models import Membership
 from couvert.accounts.permissions import get_permissions, needs_address_verification
 from couvert.accounts.plans import PLAN_LIMITS, STARTER_UPLOAD_LIMIT
+from couvert.core.mail import get_attachment_limit_bytes
 from couvert.ledger.reversals import sum_uncovered_reversals
 
 
@@ -22,6 +24,8 @@ def describe_account(membership: Membership) -> dict[str, object]:
         "starter_upload_limit": STARTER_UPLOAD_LIMIT,
         "storage_used_bytes": account.storage_used_bytes,
         "storage_limit_bytes": limits.storage_bytes,
+        "mail_refusal": find_mail_refusal(account),
+        "forwarding_limit_bytes": get_attachment_limit_bytes(),
         "plan_allows_redirecting": limits.allows_redirecting,
         "redirect_status": account.redirect_status,
         "redirect_address": account.redirect_address,

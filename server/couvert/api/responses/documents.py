@@ -1,5 +1,6 @@
 from collections.abc import Sequence
 
+from couvert.accounts.blocked_senders import can_block_sender
 from couvert.deletion.trash import get_purge_time
 from couvert.documents.comments import list_comments
 from couvert.documents.file_names import get_download_name
@@ -54,5 +55,6 @@ def describe_document_detail(document: Document) -> dict[str, object]:
         "comments": list_comments(document.id),
         "history": list_events(document.id),
         "suggested_tags": suggest_tags(document),
+        "can_block_sender": can_block_sender(document.account_id, document.mail_from_address),
         "can_delete": not has_scheduled_payment(document.id),
     }

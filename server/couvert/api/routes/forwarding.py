@@ -9,7 +9,7 @@ from couvert.api.schemas.forwarding import (
     MemberForwardingSchema,
 )
 from couvert.core.rate_limits import limiter
-from couvert.documents import forwarding
+from couvert.documents import assignments, forwarding
 from couvert.documents.queries import lock_editable_document
 
 EMAIL_RATE_LIMIT_PER_USER = "20/hour;100/day"
@@ -23,9 +23,9 @@ blueprint = ApiBlueprint("forwarding", __name__)
 @blueprint.arguments(EmailForwardingSchema)
 @blueprint.response(204)
 def forward_by_email(body: EmailForwarding, document_id: UUID) -> None:
-    """Send the original as an attachment. Rate-limited per user."""
+    """Queue a mail with the original attached. A failure appears in the document's history."""
     document = lock_editable_document(get_current_membership().account_id, document_id)
-    forwarding.forward_by_email(document, get_current_user(), body["email"], body["message"])
+    forwarding.forward_by_email(document, get_current_user(), **body)
 
 
 @blueprint.post("/documents/<uuid:document_id>/forward-to-member")
@@ -33,6 +33,6 @@ def forward_by_email(body: EmailForwarding, document_id: UUID) -> None:
 @blueprint.arguments(MemberForwardingSchema)
 @blueprint.response(204)
 def forward_to_member(body: MemberForwarding, document_id: UUID) -> None:
-    """Assign the document to a member, mark it unread for them and notify them."""
-    document = lock_editable_document(get_current_membership().account_id, document_id)
-    forwarding.forward_to_member(document, get_current_user().id, body["user_id"], body["message"])
+    """Assign the document to a member, mark it new and unread for them and notify them."""
+    account_id = get_current_membership().account_id
+    assignments.forward_to_member(account_id, document_id, get_current_user().id, **body)

@@ -15,6 +15,7 @@ from couvert.api.schemas.members import (
     NewInvitation,
     NewInvitationSchema,
 )
+from couvert.documents.assignments import unassign_former_members
 
 blueprint = ApiBlueprint("members", __name__)
 
@@ -58,7 +59,9 @@ def update_member(body: MemberChange, member_id: UUID) -> dict[str, object]:
 @blueprint.response(204)
 def revoke_member(member_id: UUID) -> None:
     """Revoke a member or an invitation."""
-    members.revoke_member(get_current_membership(), member_id)
+    actor = get_current_membership()
+    members.revoke_member(actor, member_id)
+    unassign_former_members(actor.account_id)
 
 
 @blueprint.post("/members/<uuid:member_id>/resend-invitation")

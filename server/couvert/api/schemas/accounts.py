@@ -1,7 +1,7 @@
 from marshmallow import fields
 
 from couvert.accounts.events import AccountEvent
-from couvert.accounts.models import AccountType, Plan, RedirectStatus, Role
+from couvert.accounts.models import AccountType, MailRefusalCause, Plan, RedirectStatus, Role
 from couvert.accounts.permissions import Permission
 from couvert.api.schemas.base import (
     EnumField,
@@ -19,6 +19,13 @@ from couvert.api.schemas.profile import PasswordConfirmation, PasswordConfirmati
 from couvert.auth.postal_address import PostalAddress
 
 
+class MailRefusalSchema(ResponseSchema):
+    """The latest incoming e-mail that a limit refused. It is null once the cause has ended."""
+
+    cause = EnumField(MailRefusalCause)
+    refused_at = fields.DateTime()
+
+
 class AccountSchema(ResponseSchema):
     id = fields.UUID()
     type = EnumField(AccountType)
@@ -32,6 +39,8 @@ class AccountSchema(ResponseSchema):
     starter_upload_limit = fields.Integer()
     storage_used_bytes = fields.Integer()
     storage_limit_bytes = fields.Integer()
+    mail_refusal = fields.Nested(MailRefusalSchema, allow_none=True)
+    forwarding_limit_bytes = fields.Integer()
     plan_allows_redirecting = fields.Boolean()
     redirect_status = EnumField(RedirectStatus)
     redirect_address = fields.Nested(PostalAddressSchema, allow_none=True)

@@ -90,6 +90,9 @@ class DocumentDetailSchema(DocumentSummarySchema):
     comments = fields.List(fields.Nested(CommentSchema))
     history = fields.List(fields.Nested(DocumentEventSchema))
     suggested_tags = fields.List(fields.Nested(TagSchema))
+    can_block_sender = fields.Boolean(
+        metadata={"description": "The From address is neither a member's nor already blocked."}
+    )
     can_delete = fields.Boolean()
 
 

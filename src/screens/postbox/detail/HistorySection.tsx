@@ -20,6 +20,7 @@ const EVENT_ICONS: Record<DocumentEvent['kind'], IconName> = {
   received: 'mail-outline',
   renamed: 'text-outline',
   forwarded: 'arrow-redo-outline',
+  forwarding_failed: 'alert-circle-outline',
   edited: 'create-outline',
   invoice_declared: 'receipt-outline',
   invoice_dismissed: 'close-circle-outline',
@@ -35,6 +36,7 @@ const EVENT_ICONS: Record<DocumentEvent['kind'], IconName> = {
   moved_to_postbox: 'mail-open-outline',
   marked_new: 'arrow-undo-outline',
   deleted: 'trash-outline',
+  blocked: 'ban-outline',
   restored: 'refresh-outline',
 };
 

@@ -1,0 +1,55 @@
+"""The limits on each SMTP client: its open connections, and its messages to one recipient."""
+
+import logging
+from ipaddress import IPv4Address, ip_address, ip_network
+
+import limits
+from redis import RedisError
+
+from couvert.core.config import get_settings
+from couvert.core.encryption import compute_keyed_hash
+from couvert.core.rate_limits import limiter
+
+logger = logging.getLogger(__name__)
+
+MAX_CONNECTION_COUNT = 200
+MAX_CONNECTION_COUNT_PER_CLIENT = 20
+
+
+def get_client_key(peer_address: str) -> str:
+    """Return an IPv4 `peer_address`, or the /64 network of an IPv6 one, which one host controls."""
+    if isinstance(ip_address(peer_address), IPv4Address):
+        return peer_address
+    return str(ip_network((peer_address, 64), strict=False))
+
+
+class ConnectionRegistry:
+    """The open connections of one listener. Only its event loop uses it."""
+
+    def __init__(self) -> None:
+        self._client_keys: dict[object, str] = {}
+
+    def has_capacity(self, client_key: str) -> bool:
+        client_keys = list(self._client_keys.values())
+        return (
+            len(client_keys) < MAX_CONNECTION_COUNT
+            and client_keys.count(client_key) < MAX_CONNECTION_COUNT_PER_CLIENT
+        )
+
+    def add_connection(self, connection: object, client_key: str) -> None:
+        self._client_keys[connection] = client_key
+
+    def remove_connection(self, connection: object) -> None:
+        del self._client_keys[connection]
+
+
+def consume_rate_limit(client_key: str, recipient: str) -> bool:
+    """Count a message of `client_key` to `recipient`, and return whether it is within the limit."""
+    key = compute_keyed_hash("smtp_client", client_key, recipient).hex()
+    rate_limits = limits.parse_many(get_settings().smtp_rate_limit)
+    try:
+        return all(limiter.limiter.hit(rate_limit, key) for rate_limit in rate_limits)
+    except RedisError:
+        # Storing a message needs only PostgreSQL, so mail still arrives while Redis is down.
+        logger.exception("The SMTP rate limit was not applied")
+        return True
