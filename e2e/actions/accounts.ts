@@ -72,6 +72,7 @@ export async function inviteMember(
     email,
     role: 'member',
   });
-  const token = (await waitForInvitationUrl(email)).split('/').at(-1);
+  const { pathname } = new URL(await waitForInvitationUrl(email));
+  const token = pathname.split('/').at(-1);
   return { memberId: data.id as string, linkPath: `/invitation/${token}` };
 }

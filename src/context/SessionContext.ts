@@ -1,11 +1,18 @@
 import { createContext, useContext } from 'react';
+import type { Language } from '../i18n/languages';
 import type { Session } from '../services/sessionStorage';
 
 export interface SessionContextValue {
   session: Session | null;
-  /** Signs the user in. Without `accountId`, the Account Picker opens. */
-  startSession(session: Session, accountId?: string): Promise<void>;
+  /** Signs the user in and applies their `language`. Without `accountId`, the Account Picker opens. */
+  startSession(
+    session: Session & { language: Language },
+    accountId?: string,
+  ): Promise<void>;
+  /** Deletes the session from the phone, after the server has ended it. */
   endSession(): void;
+  /** Deletes the session from the phone, and revokes it as soon as the server is reachable. */
+  signOut(): void;
 }
 
 export const SessionContext = createContext<SessionContextValue | null>(null);

@@ -37,7 +37,7 @@ export function useFormSubmission<Values extends FieldValues, Output>(
     }
   }
 
-  return { submitForm, isSubmitting, error };
+  return { submitForm, isSubmitting, error, clearError: () => setError(null) };
 }
 
 export type FormSubmission = ReturnType<typeof useFormSubmission>;

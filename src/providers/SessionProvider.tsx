@@ -1,4 +1,5 @@
 import { type ReactNode, useEffect, useMemo, useState } from 'react';
+import { useServices } from '../context/ServicesContext';
 import {
   SessionContext,
   type SessionContextValue,
@@ -11,7 +12,11 @@ import {
 } from '../services/sessionStorage';
 import { accountSelected } from '../store/activeAccountSlice';
 import { useAppDispatch } from '../store/hooks';
-import { useServices } from '../context/ServicesContext';
+import { languageSelected } from '../store/preferencesSlice';
+import {
+  queueRevocation,
+  useQueuedRevocations,
+} from '../sync/sessionRevocations';
 
 interface SessionProviderProps {
   children: ReactNode;
@@ -30,21 +35,31 @@ export function SessionProvider({ children }: SessionProviderProps) {
       .finally(() => setIsLoaded(true));
   }, [services]);
 
-  const value = useMemo<SessionContextValue>(
-    () => ({
+  useQueuedRevocations(session);
+
+  const value = useMemo<SessionContextValue>(() => {
+    function endSession() {
+      setSession(null);
+      deleteSession(services).catch(services.crashReporter.recordError);
+    }
+
+    return {
       session,
-      async startSession({ token, userId }, accountId) {
+      async startSession({ token, userId, language }, accountId) {
         await saveSession(services, { token, userId });
+        dispatch(languageSelected(language));
         dispatch(accountSelected(accountId ?? null));
         setSession({ token, userId });
       },
-      endSession() {
-        setSession(null);
-        deleteSession(services).catch(services.crashReporter.recordError);
+      endSession,
+      signOut() {
+        if (session) {
+          queueRevocation(services.keyValueStore, session.token);
+        }
+        endSession();
       },
-    }),
-    [session, services, dispatch],
-  );
+    };
+  }, [session, services, dispatch]);
 
   return isLoaded && <SessionContext value={value}>{children}</SessionContext>;
 }

@@ -49,7 +49,7 @@ export function buildAccount(overrides: Partial<Account> = {}): Account {
     balanceChf: '0.00',
     uncoveredReversalChf: '0.00',
     deletionDueAt: null,
-    webAppUrl: 'https://couvert.example/web/accounts/account-1',
+    webAppUrl: 'https://couvert.example/web/accounts/account-1?user=user-1',
     ...overrides,
   };
 }

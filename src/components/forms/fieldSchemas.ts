@@ -1,10 +1,14 @@
+import { parseISO } from 'date-fns/parseISO';
+import { subYears } from 'date-fns/subYears';
 import { z } from 'zod';
 import { createValidationMessage } from '../../i18n/validationMessage';
-import { getToday } from '../../utils/dates';
+import { getToday, toIsoDate } from '../../utils/dates';
 
 export const EARLIEST_BIRTH_DATE = '1900-01-01';
 export const CODE_LENGTH = 6;
 export const EMPTY_ADDRESS = { street: '', postcode: '', town: '' };
+
+const MINIMUM_AGE_YEARS = 16;
 
 const REQUIRED = createValidationMessage('errors.fields.required');
 const TOO_LONG = createValidationMessage('errors.fields.too_long');
@@ -42,6 +46,11 @@ export const birthDateSchema = z.iso
   .refine(
     date => date >= EARLIEST_BIRTH_DATE && date < getToday(),
     INVALID_BIRTH_DATE,
+  )
+  .refine(
+    date =>
+      date <= toIsoDate(subYears(parseISO(getToday()), MINIMUM_AGE_YEARS)),
+    createValidationMessage('errors.fields.too_young'),
   );
 
 export const addressSchema = z.object({

@@ -13,6 +13,8 @@ export interface StatusPillProps {
   tone?: Tone;
   icon?: IconName;
   isSolid?: boolean;
+  /** Wraps a long `label` instead of truncating it. */
+  isMultiline?: boolean;
 }
 
 export function StatusPill({
@@ -20,9 +22,10 @@ export function StatusPill({
   tone = 'neutral',
   icon,
   isSolid = false,
+  isMultiline = false,
 }: StatusPillProps) {
   const styles = useStyles();
-  const hasLargeText = useHasLargeText();
+  const maxLineCount = useHasLargeText() ? 2 : 1;
   const { containerStyle, textColor } = getToneAppearance(
     useTheme(),
     tone,
@@ -38,7 +41,7 @@ export function StatusPill({
           variant="caption"
           weight="semibold"
           color={textColor}
-          numberOfLines={hasLargeText ? 2 : 1}
+          numberOfLines={isMultiline ? undefined : maxLineCount}
           style={styles.label}
         >
           {label}

@@ -29,6 +29,14 @@ function launchFromLink(options: RenderAppOptions) {
   return renderApp({ services, signedIn: false, ...options });
 }
 
+async function submitNewLogin() {
+  await fillFields({
+    'Full name': 'Nadia Caflisch',
+    'Choose a password': 'long password',
+  });
+  await pressButton('Join business account');
+}
+
 it('shows the business and the role on a cold start', async () => {
   await launchFromLink({ server: createInvitingServer({ role: 'admin' }) });
 
@@ -44,11 +52,7 @@ it('goes from name and password straight to the business postbox', async () => {
   });
   await launchFromLink({ server, accounts: [buildBusinessAccount()] });
 
-  await fillFields({
-    'Full name': 'Nadia Caflisch',
-    'Choose a password': 'long password',
-  });
-  await pressButton('Join business account');
+  await submitNewLogin();
 
   expect(await screen.findByLabelText(BUSINESS_SWITCHER)).toBeOnTheScreen();
 });
@@ -65,6 +69,30 @@ it.each([
   await launchFromLink({ server });
 
   expect(await screen.findByText(title)).toBeOnTheScreen();
+});
+
+it('offers Sign in for a used invitation', async () => {
+  const server = createMockServer();
+  server.fail('post', '/invitations/preview', 409, 'invitation_used');
+  await launchFromLink({ server });
+
+  await screen.findByText('This invitation has already been used');
+  await pressButton('Sign in');
+
+  expect(await screen.findByText('Sign in to Couvert')).toBeOnTheScreen();
+});
+
+it('offers Sign in when the form finds the invitation used', async () => {
+  const { server } = await launchFromLink({ server: createInvitingServer() });
+  await screen.findByText(TITLE);
+  server.fail('post', '/invitations/join', 409, 'invitation_used');
+  server.fail('post', '/invitations/preview', 409, 'invitation_used');
+
+  await submitNewLogin();
+
+  expect(
+    await screen.findByRole('button', { name: 'Sign in' }),
+  ).toBeOnTheScreen();
 });
 
 it('reopens after an invitee with a login has signed in', async () => {
@@ -134,7 +162,7 @@ describe('pasted link', () => {
 
   it('opens the invitation of the link in the e-mail', async () => {
     const { server } = await pasteLink(
-      ' <https://couvert.example/web/invitation/aB3-_x> ',
+      ' <https://couvert.example/web/invitation/aB3-_x?language=de> ',
     );
 
     await screen.findByText(TITLE);

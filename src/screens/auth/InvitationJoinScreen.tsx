@@ -15,10 +15,12 @@ import { Screen } from '../../components/ui/Screen';
 import { ScrollContent } from '../../components/ui/ScrollContent';
 import { StateMessage } from '../../components/ui/StateMessage';
 import { StatusPill } from '../../components/ui/StatusPill';
+import { useSession } from '../../context/SessionContext';
 import type { RootScreenProps } from '../../navigation/types';
 import { useAppDispatch } from '../../store/hooks';
 import { linkHandled } from '../../store/pendingLinkSlice';
 import { spacing } from '../../theme/tokens';
+import { allowEmailWrapping } from '../../utils/emailWrapping';
 import { InvitationAction } from './InvitationAction';
 
 const UNUSABLE_STATES = [
@@ -41,6 +43,7 @@ export function InvitationJoinScreen({
   const { token } = route.params;
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const { session } = useSession();
   const query = useInvitation(token);
   const unusableState = UNUSABLE_STATES.find(
     ({ code }) => code === query.error?.code,
@@ -62,11 +65,18 @@ export function InvitationJoinScreen({
             title={t(`errors.codes.${unusableState.code}`)}
             body={t(`auth.invitation.nextSteps.${unusableState.code}`)}
           >
-            <Button
-              label={t('common.continue')}
-              variant="tinted"
-              onPress={navigation.goBack}
-            />
+            {unusableState.code === 'invitation_used' && !session ? (
+              <Button
+                label={t('auth.signIn.submit')}
+                onPress={() => navigation.popTo('SignIn')}
+              />
+            ) : (
+              <Button
+                label={t('common.continue')}
+                variant="tinted"
+                onPress={navigation.goBack}
+              />
+            )}
           </StateMessage>
         </ScrollContent>
       ) : (
@@ -112,7 +122,7 @@ function InvitationIntro({ invitation }: InvitationIntroProps) {
             role: t(`common.roles.${invitation.role}`),
           })}
         />
-        <StatusPill label={invitation.email} />
+        <StatusPill label={allowEmailWrapping(invitation.email)} isMultiline />
       </View>
     </FormIntro>
   );

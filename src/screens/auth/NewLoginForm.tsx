@@ -48,7 +48,7 @@ export function NewLoginForm({ token }: NewLoginFormProps) {
       language,
     });
     dispatch(linkHandled());
-    await startSession(session, accountId);
+    await startSession({ ...session, language }, accountId);
   });
 
   return (

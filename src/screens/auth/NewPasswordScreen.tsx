@@ -39,6 +39,12 @@ export function NewPasswordScreen({ route }: RootScreenProps<'NewPassword'>) {
     confirmation.mutateAsync({ challengeId: challenge.challengeId, ...values }),
   );
 
+  function clearCode() {
+    submission.clearError();
+    form.resetField('code');
+    form.setFocus('code');
+  }
+
   return (
     <Screen>
       <AppBar variant="plain" />
@@ -66,7 +72,7 @@ export function NewPasswordScreen({ route }: RootScreenProps<'NewPassword'>) {
             label={t('auth.newPassword.submit')}
             submission={submission}
           />
-          <ResendCodeLink challenge={challenge} />
+          <ResendCodeLink challenge={challenge} onResent={clearCode} />
         </Card>
       </FormContent>
     </Screen>

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { CHALLENGE } from '../../../test/factories/accounts';
 import { fillFields, pressButton } from '../../../test/formActions';
 import { renderApp } from '../../../test/renderApp';
+import { addCalendarDays, formatDate, getToday } from '../../utils/dates';
 
 function renderRegister() {
   return renderApp({ signedIn: false, route: ['Register'] });
@@ -34,6 +35,7 @@ it('sends the normalised form with the app language', async () => {
     email: 'lena@braendli.example',
     password: 'long password',
     language: 'en',
+    clientId: expect.any(String),
   });
 });
 
@@ -50,6 +52,18 @@ it.each([
   await fillFields({ [label]: value });
 
   expect(await screen.findByText(message)).toBeOnTheScreen();
+});
+
+it('rejects a person under 16', async () => {
+  await renderRegister();
+
+  await fillFields({
+    'Date of birth': formatDate(addCalendarDays(getToday(), -16 * 365)),
+  });
+
+  expect(
+    await screen.findByText('You must be at least 16 years old'),
+  ).toBeOnTheScreen();
 });
 
 it('sends no empty form', async () => {

@@ -12,10 +12,11 @@ function formatMinutesAndSeconds(totalSeconds: number): string {
 
 interface ResendCodeLinkProps {
   challenge: Challenge;
+  onResent: () => void;
 }
 
 /** Counts down the server's resend delay, then offers a new code. */
-export function ResendCodeLink({ challenge }: ResendCodeLinkProps) {
+export function ResendCodeLink({ challenge, onResent }: ResendCodeLinkProps) {
   const { t } = useTranslation();
   const { showToast, showErrorToast } = useToast();
   const resend = useResendCode();
@@ -27,6 +28,7 @@ export function ResendCodeLink({ challenge }: ResendCodeLinkProps) {
     resend.mutate(challenge.challengeId, {
       onSuccess: () => {
         restartCountdown();
+        onResent();
         showToast(t('auth.code.resent'));
       },
       onError: showErrorToast,

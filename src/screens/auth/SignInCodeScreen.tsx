@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConfirmCode } from '../../api/auth';
 import { CodeForm } from '../../components/forms/CodeForm';
@@ -13,6 +14,7 @@ export function SignInCodeScreen({ route }: RootScreenProps<'SignInCode'>) {
   const { purpose, email, challenge } = route.params;
   const { t } = useTranslation();
   const confirmation = useConfirmCode(purpose);
+  const [resendCount, setResendCount] = useState(0);
 
   return (
     <Screen>
@@ -25,6 +27,8 @@ export function SignInCodeScreen({ route }: RootScreenProps<'SignInCode'>) {
           emphasis={email}
         />
         <CodeForm
+          // Each code starts with an empty, focused field.
+          key={resendCount}
           autoFocus
           onSubmit={code =>
             confirmation.mutateAsync({
@@ -33,7 +37,10 @@ export function SignInCodeScreen({ route }: RootScreenProps<'SignInCode'>) {
             })
           }
         >
-          <ResendCodeLink challenge={challenge} />
+          <ResendCodeLink
+            challenge={challenge}
+            onResent={() => setResendCount(resendCount + 1)}
+          />
         </CodeForm>
       </FormContent>
     </Screen>

@@ -3,6 +3,8 @@ import { CHALLENGE, SESSION } from '../../../test/factories/accounts';
 import { enterCode, fillFields, pressButton } from '../../../test/formActions';
 import { renderApp } from '../../../test/renderApp';
 
+const RESENDABLE_CHALLENGE = { ...CHALLENGE, resendAfterSeconds: 0 };
+
 function renderSignIn() {
   return renderApp({ signedIn: false, route: ['SignIn'] });
 }
@@ -33,6 +35,7 @@ describe('credentials', () => {
     expect(server.getRequests('post', '/auth/sign-in')[0].body).toEqual({
       email: 'lena@braendli.example',
       password: ' long password ',
+      clientId: expect.any(String),
     });
   });
 
@@ -71,7 +74,11 @@ describe('code step', () => {
 
     expect(await screen.findByText('Hello, Lena')).toBeOnTheScreen();
     expect(server.getRequests('post', '/auth/sign-in/confirm')[0].body).toEqual(
-      { challengeId: 'challenge-1', code: '482719' },
+      {
+        challengeId: 'challenge-1',
+        code: '482719',
+        clientId: expect.any(String),
+      },
     );
   });
 
@@ -85,6 +92,46 @@ describe('code step', () => {
     expect(await services.secureStore.getItem('session.token')).toBe(
       'session-token',
     );
+  });
+
+  it("switches to the user's saved language", async () => {
+    const { server } = await renderCodeStep();
+    server.respond('post', '/auth/sign-in/confirm', {
+      ...SESSION,
+      language: 'fr',
+    });
+
+    await enterCode('482719');
+
+    expect(await screen.findByText(/^Bonjour/)).toBeOnTheScreen();
+  });
+
+  it('repeats its client id after a lost response', async () => {
+    const { server } = await renderCodeStep();
+    server.timeOut('post', '/auth/sign-in/confirm');
+    await enterCode('482719');
+    await screen.findByText(/taking too long/);
+    server.respond('post', '/auth/sign-in/confirm', SESSION);
+
+    await pressButton('Confirm');
+
+    await screen.findByText('Hello, Lena');
+    const [first, second] = server.getRequests('post', '/auth/sign-in/confirm');
+    expect(second.body).toEqual(first.body);
+  });
+
+  it('clears the digits and the error for a new code', async () => {
+    const { server } = await renderCodeStep(RESENDABLE_CHALLENGE);
+    server.fail('post', '/auth/sign-in/confirm', 422, 'code_expired');
+    server.respond('post', '/auth/resend-code', CHALLENGE);
+    await enterCode('482719');
+    await screen.findByText(/This code has expired/);
+
+    await pressButton('Send a new code');
+
+    await screen.findByText('We sent you a new code');
+    expect(screen.getByLabelText('6-digit code')).toHaveDisplayValue('');
+    expect(screen.queryByText(/This code has expired/)).toBeNull();
   });
 
   it('clears a wrong code', async () => {
@@ -109,10 +156,7 @@ describe('code step', () => {
   });
 
   it('sends a new code after the delay', async () => {
-    const { server } = await renderCodeStep({
-      ...CHALLENGE,
-      resendAfterSeconds: 0,
-    });
+    const { server } = await renderCodeStep(RESENDABLE_CHALLENGE);
     server.respond('post', '/auth/resend-code', CHALLENGE);
 
     await pressButton('Send a new code');
@@ -141,6 +185,24 @@ describe('password reset', () => {
     await submitNewPassword();
 
     expect(await screen.findByText('Hello, Lena')).toBeOnTheScreen();
+  });
+
+  it('clears only the code and its error for a new code', async () => {
+    const { server } = await renderSignIn();
+    server.respond('post', '/auth/password-reset', RESENDABLE_CHALLENGE);
+    server.fail('post', '/auth/password-reset/confirm', 422, 'code_expired');
+    server.respond('post', '/auth/resend-code', CHALLENGE);
+    await submitNewPassword();
+    await screen.findByText(/This code has expired/);
+
+    await pressButton('Send a new code');
+
+    await screen.findByText('We sent you a new code');
+    expect(screen.getByLabelText('6-digit code')).toHaveDisplayValue('');
+    expect(screen.queryByText(/This code has expired/)).toBeNull();
+    expect(screen.getByLabelText('New password')).toHaveDisplayValue(
+      'another password',
+    );
   });
 
   it('explains an expired code', async () => {

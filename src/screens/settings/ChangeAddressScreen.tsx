@@ -2,7 +2,9 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
+import { useAccounts } from '../../api/accounts';
 import { useChangeAddress } from '../../api/addressVerification';
+import { useProfile } from '../../api/profile';
 import { AddressFields } from '../../components/forms/AddressFields';
 import { addressSchema } from '../../components/forms/fieldSchemas';
 import { SubmitBar } from '../../components/forms/SubmitBar';
@@ -14,6 +16,7 @@ import { useToast } from '../../context/ToastContext';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
 import type { RootScreenProps } from '../../navigation/types';
+import { formatDate } from '../../utils/dates';
 
 const formSchema = z.object({ address: addressSchema });
 
@@ -24,6 +27,10 @@ export function ChangeAddressScreen({
   const { t } = useTranslation();
   const { showToast } = useToast();
   const addressChange = useChangeAddress();
+  const nextLetterAt = useProfile().data?.nextLetterAt;
+  const redirectStatus =
+    useAccounts().data?.find(({ type }) => type === 'private')
+      ?.redirectStatus ?? 'off';
   const form = useForm({
     resolver: zodResolver(formSchema),
     mode: 'onTouched',
@@ -42,6 +49,17 @@ export function ChangeAddressScreen({
     <Screen>
       <AppBar title={t('accounts.changeAddress.title')} />
       <FormContent>
+        {redirectStatus !== 'off' && (
+          <InlineAlert
+            tone="warning"
+            title={t(
+              `accounts.changeAddress.redirecting.${redirectStatus}.title`,
+            )}
+            message={t(
+              `accounts.changeAddress.redirecting.${redirectStatus}.message`,
+            )}
+          />
+        )}
         <FormProvider {...form}>
           <AddressFields
             streetLabel={t('accounts.fields.privateAddress')}
@@ -52,7 +70,13 @@ export function ChangeAddressScreen({
       </FormContent>
       <SubmitBar
         label={t('common.save')}
-        note={t('accounts.verification.nextStep')}
+        note={
+          nextLetterAt
+            ? t('accounts.verification.postponedLetter', {
+                date: formatDate(nextLetterAt),
+              })
+            : t('accounts.verification.nextStep')
+        }
         disabled={!isDirty}
         submission={submission}
       />

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useActiveAccount } from '../../api/ActiveAccountContext';
 import { AppText } from '../../components/ui/AppText';
+import { Button } from '../../components/ui/Button';
 import { ListGroup } from '../../components/ui/ListGroup';
 import { ListRow } from '../../components/ui/ListRow';
 import { QuotaMeter } from '../../components/ui/QuotaMeter';
@@ -17,6 +18,9 @@ export function PlanSection() {
   const language = useLanguage();
   const account = useActiveAccount();
   const openWebApp = useOpenWebApp();
+  const managePlan = account.permissions.includes('manage_plan')
+    ? openWebApp
+    : undefined;
 
   return (
     <Section title={t('settings.plan.title')}>
@@ -25,17 +29,14 @@ export function PlanSection() {
           <StarterAllowance
             used={account.starterUploadsUsed}
             total={account.starterUploadLimit}
+            onUpgrade={managePlan}
           />
         ) : (
           <ListRow
             icon="ribbon-outline"
             title={t(`common.plans.${account.plan}`)}
             subtitle={t('settings.plan.managedInWebApp')}
-            onPress={
-              account.permissions.includes('manage_plan')
-                ? openWebApp
-                : undefined
-            }
+            onPress={managePlan}
           />
         )}
         <ListRow
@@ -55,9 +56,10 @@ export function PlanSection() {
 interface StarterAllowanceProps {
   used: number;
   total: number;
+  onUpgrade?: () => void;
 }
 
-function StarterAllowance({ used, total }: StarterAllowanceProps) {
+function StarterAllowance({ used, total, onUpgrade }: StarterAllowanceProps) {
   const { t } = useTranslation();
   const remainingCount = total - used;
   const remainingText = t('settings.plan.uploadsLeft', {
@@ -80,6 +82,15 @@ function StarterAllowance({ used, total }: StarterAllowanceProps) {
       <AppText variant="caption" color="tertiary">
         {t('settings.plan.starterUsage', { used, total })}
       </AppText>
+      {remainingCount <= 0 && onUpgrade && (
+        <Button
+          label={t('common.upgradeInWebApp')}
+          icon="open-outline"
+          variant="tinted"
+          size="small"
+          onPress={onUpgrade}
+        />
+      )}
     </View>
   );
 }

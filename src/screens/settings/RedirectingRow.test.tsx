@@ -22,13 +22,13 @@ it('offers an upgrade in place of Activate on the free plan', async () => {
   expect(screen.queryByText('Activate')).toBeNull();
 });
 
-it("opens the account's page in the web app", async () => {
+it("opens the account's page in the web app, in the app's language", async () => {
   const { services } = await renderRow();
 
   await pressButton(/Upgrade in the web app/);
 
   expect(services.links.openInBrowser).toHaveBeenCalledWith(
-    'https://couvert.example/web/accounts/account-1',
+    'https://couvert.example/web/accounts/account-1?user=user-1&language=en',
   );
 });
 
@@ -54,6 +54,16 @@ it('requires a verified address on the standard plan', async () => {
   await renderRow({ ...STANDARD_PLAN, needsAddressVerification: true });
 
   expect(screen.getByText('Verify your address first')).toBeOnTheScreen();
+});
+
+it('names the redirected address', async () => {
+  await renderRow({
+    ...STANDARD_PLAN,
+    redirectStatus: 'active',
+    redirectAddress: { street: 'Seeweg 3', postcode: '6003', town: 'Luzern' },
+  });
+
+  expect(screen.getByText(/For Seeweg 3, 6003 Luzern/)).toBeOnTheScreen();
 });
 
 it('has no control for a member', async () => {

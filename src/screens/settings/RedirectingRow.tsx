@@ -36,7 +36,10 @@ export function RedirectingRow() {
     const statusPill = (
       <StatusPill tone={STATUS_TONES[status]} label={statusLabel} />
     );
-    const subtitle = t(`settings.redirecting.description.${status}`);
+    const description = t(`settings.redirecting.description.${status}`);
+    const subtitle = account.redirectAddress
+      ? `${description}\n${t('settings.redirecting.address', account.redirectAddress)}`
+      : description;
 
     if (!account.planAllowsRedirecting) {
       return {

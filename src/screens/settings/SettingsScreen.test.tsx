@@ -33,6 +33,16 @@ it.each([
   },
 );
 
+it('links to the upgrade from the used-up Starter card', async () => {
+  const { services, user } = await renderSettings({
+    account: { plan: 'starter', starterUploadsUsed: 25 },
+  });
+
+  await user.press(screen.getByLabelText('Upgrade in the web app'));
+
+  expect(services.links.openInBrowser).toHaveBeenCalledTimes(1);
+});
+
 it('shows the used storage', async () => {
   await renderSettings({ account: { storageUsedBytes: 1_258_291 } });
 
