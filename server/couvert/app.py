@@ -14,6 +14,7 @@ from couvert.core.http import init_http
 from couvert.core.letters import LetterSender
 from couvert.core.mail_sender import MailSender
 from couvert.core.rate_limits import init_rate_limits
+from couvert.core.redis_client import create_redis_client
 from couvert.core.sockets import init_sockets
 from couvert.core.task_queue import init_task_queue
 from couvert.deletion.cli import cli as deletion_cli
@@ -49,6 +50,7 @@ def create_app(settings: Settings, gateways: Gateways) -> Flask:
     app.extensions.update(
         settings=settings,
         key_ring=KeyRing(settings.encryption_keys, settings.encryption_key_version),
+        redis=create_redis_client(settings.redis_url),
         bank_gateway=gateways.bank,
         mail_sender=gateways.mail_sender,
         letter_sender=gateways.letter_sender,

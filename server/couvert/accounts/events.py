@@ -8,7 +8,8 @@ from sqlalchemy import ColumnElement, select
 from couvert.accounts.models import Membership, MembershipStatus
 from couvert.auth.models import UserSession
 from couvert.auth.sessions import is_session_live
-from couvert.core.database import db, run_after_commit
+from couvert.core.database import db
+from couvert.core.redis_client import publish_after_commit
 from couvert.core.sockets import get_socket_room, socketio
 
 SOCKET_EVENT_NAME = "account_event"
@@ -60,4 +61,4 @@ def _emit_after_commit(
         if rooms:
             socketio.emit(SOCKET_EVENT_NAME, payload, to=rooms)  # type: ignore[arg-type]  # The stubs omit lists.
 
-    run_after_commit(emit_event)
+    publish_after_commit(emit_event)

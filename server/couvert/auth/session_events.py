@@ -7,7 +7,8 @@ from uuid import UUID
 from sqlalchemy import select
 
 from couvert.auth.models import UserSession
-from couvert.core.database import db, run_after_commit
+from couvert.core.database import db
+from couvert.core.redis_client import publish_after_commit
 from couvert.core.sockets import get_socket_room, socketio
 
 
@@ -21,7 +22,7 @@ def emit_session_event(event: SessionEvent, session_ids: Iterable[UUID]) -> None
     rooms = [get_socket_room(session_id) for session_id in session_ids]
     # Flask-SocketIO treats an empty list of rooms as a broadcast.
     if rooms:
-        run_after_commit(lambda: socketio.emit(event.value, to=rooms))  # type: ignore[arg-type]  # The stubs omit lists.
+        publish_after_commit(lambda: socketio.emit(event.value, to=rooms))  # type: ignore[arg-type]  # The stubs omit lists.
 
 
 def emit_profile_changed(user_id: UUID) -> None:

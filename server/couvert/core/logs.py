@@ -1,12 +1,21 @@
-"""JSON log lines with a correlation id, and without exception messages."""
+"""JSON log lines with a correlation id, and without users' content."""
 
+import errno
 import logging
+import os
+import socket
+import ssl
 import traceback
 from contextvars import ContextVar
 from logging.config import dictConfig
 from types import TracebackType
 
+import psycopg
+import redis
 from pythonjsonlogger.json import JsonFormatter
+
+from couvert.core.encryption import DecryptionError
+from couvert.core.errors import ApplicationError
 
 # The id of the current HTTP request, SMTP message or Celery task.
 request_id: ContextVar[str | None] = ContextVar("request_id", default=None)
@@ -22,23 +31,45 @@ SILENCED_LOGGERS = (
     "alembic.runtime.plugins",
 )
 
+CONTENT_FREE_ERROR_TYPES = (
+    ApplicationError,
+    DecryptionError,
+    ImportError,
+    NameError,
+    psycopg.OperationalError,
+    redis.RedisError,
+    socket.gaierror,
+    ssl.SSLError,
+)
+
 ExceptionInfo = (
     tuple[type[BaseException], BaseException, TracebackType | None] | tuple[None, None, None]
 )
 
 
 class ContentFreeFormatter(JsonFormatter):
-    """Logs an exception's type and stack, but not its message, which can quote users' content."""
+    """Logs an exception's type and stack, and its message only if that cannot quote content."""
 
     def formatException(self, ei: ExceptionInfo) -> str:  # noqa: N802  # Overrides logging's name.
-        return "" if ei[1] is None else _format_without_message(ei[1])
+        return "" if ei[1] is None else _format_error(ei[1])
 
 
-def _format_without_message(error: BaseException) -> str:
+def _format_error(error: BaseException) -> str:
     stack = "".join(traceback.format_tb(error.__traceback__))
     text = f"{stack}{type(error).__module__}.{type(error).__qualname__}"
+    if message := _get_content_free_message(error):
+        text += f": {message}"
     cause = error.__cause__
-    return text if cause is None else f"{_format_without_message(cause)}\n{text}"
+    return text if cause is None else f"{_format_error(cause)}\n{text}"
+
+
+def _get_content_free_message(error: BaseException) -> str | None:
+    if isinstance(error, CONTENT_FREE_ERROR_TYPES):
+        return str(error)
+    # Subclasses such as smtplib's put the peer's reply into `strerror`, so only `errno` is used.
+    if isinstance(error, OSError) and error.errno in errno.errorcode:
+        return os.strerror(error.errno)
+    return None
 
 
 def _prepare_record(record: logging.LogRecord) -> bool:

@@ -4,8 +4,10 @@ from uuid import UUID
 
 from flask import Flask
 from flask_socketio import SocketIO
+from socketio import RedisManager
 
 from couvert.core.config import Settings
+from couvert.core.redis_client import REDIS_TIMEOUT_OPTIONS
 
 socketio = SocketIO()
 
@@ -14,8 +16,11 @@ def init_sockets(app: Flask, settings: Settings) -> None:
     socketio.init_app(  # type: ignore[call-arg]  # The stubs omit Engine.IO's `transports`.
         app,
         async_mode=settings.socket_async_mode,
-        message_queue=settings.redis_url,
-        channel=f"{settings.redis_key_prefix}:events",
+        client_manager=RedisManager(
+            settings.redis_url,
+            channel=f"{settings.redis_key_prefix}:events",
+            redis_options=REDIS_TIMEOUT_OPTIONS,
+        ),
         # Without long polling, the proxy needs no sticky sessions.
         transports=["websocket"],
         # A socket authenticates with the bearer token, never a cookie, so its origin is irrelevant.

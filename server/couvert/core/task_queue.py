@@ -1,5 +1,6 @@
 """The Celery instance. Task arguments cross Redis unencrypted, so tasks take row ids only."""
 
+import ssl
 from collections.abc import Mapping
 from enum import StrEnum
 from uuid import UUID
@@ -9,8 +10,9 @@ from celery.signals import setup_logging
 from flask import Flask
 
 from couvert.core.config import Settings
-from couvert.core.database import db, run_after_commit
+from couvert.core.database import db
 from couvert.core.logs import request_id
+from couvert.core.redis_client import REDIS_TIMEOUT_OPTIONS, publish_after_commit
 from couvert.core.task_names import TaskName
 
 DEFAULT_TIME_LIMIT_SECONDS = 600
@@ -57,19 +59,29 @@ def keep_logging_configuration(**_: object) -> None:
     """Celery replaces the log handlers unless this signal has a receiver."""
 
 
+def build_broker_options(settings: Settings) -> dict[str, object]:
+    uses_tls = settings.redis_url.startswith("rediss://")
+    return {
+        "broker_url": settings.redis_url,
+        # Unlike the other Redis clients, Celery accepts any certificate by default.
+        "broker_use_ssl": {"ssl_cert_reqs": ssl.CERT_REQUIRED} if uses_tls else None,
+        "broker_transport_options": {
+            "global_keyprefix": f"{settings.redis_key_prefix}:",
+            "visibility_timeout": VISIBILITY_TIMEOUT_SECONDS,
+            **REDIS_TIMEOUT_OPTIONS,
+        },
+    }
+
+
 def init_task_queue(app: Flask, settings: Settings, beat_schedule: Mapping[str, object]) -> None:
     celery.conf.update(
         flask_app=app,
         beat_schedule=beat_schedule,
-        broker_url=settings.redis_url,
-        broker_transport_options={
-            "global_keyprefix": f"{settings.redis_key_prefix}:",
-            "visibility_timeout": VISIBILITY_TIMEOUT_SECONDS,
-            "socket_connect_timeout": 2,
-        },
+        **build_broker_options(settings),
         broker_connection_max_retries=None,
         task_default_queue=Queue.DEFAULT.value,
         task_routes={name: {"queue": queue.value} for name, queue in QUEUE_BY_TASK_NAME.items()},
+        task_publish_retry_policy={"max_retries": 1},
         task_ignore_result=True,
         task_time_limit=DEFAULT_TIME_LIMIT_SECONDS,
         # Only these three together redeliver the task of a killed pool process.
@@ -83,4 +95,4 @@ def init_task_queue(app: Flask, settings: Settings, beat_schedule: Mapping[str, 
 def enqueue_after_commit(task_name: TaskName, *row_ids: UUID) -> None:
     """Enqueue the task `task_name` with `row_ids` once the current transaction commits."""
     task = celery.tasks[task_name]
-    run_after_commit(lambda: task.delay(*row_ids))
+    publish_after_commit(lambda: task.delay(*row_ids))

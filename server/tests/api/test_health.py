@@ -1,10 +1,13 @@
+from couvert.core.redis_client import create_redis_client
+
+
 def test_server_is_ready_with_all_backing_services(client):
     assert client.get("/ready").status_code == 204
 
 
-def test_server_is_not_ready_without_redis(app, client, settings, tmp_path):
+def test_server_is_not_ready_without_redis(app, client, tmp_path):
     missing_socket_url = f"unix://{tmp_path}/redis.sock"
-    app.extensions["settings"] = settings.model_copy(update={"redis_url": missing_socket_url})
+    app.extensions["redis"] = create_redis_client(missing_socket_url)
 
     assert client.get("/ready").status_code == 503
 

@@ -1,9 +1,14 @@
+import errno
 import json
 import logging
+import smtplib
 from unittest.mock import patch
 
+import psycopg
 import pytest
+import redis
 
+from couvert.core.errors import NotFoundError
 from couvert.core.logs import configure_logging
 from couvert.core.task_queue import celery
 
@@ -59,6 +64,25 @@ def test_exception_is_logged_without_its_message(capsys):
     logging.error("Extraction failed", exc_info=ValueError(CONTENT))
 
     assert json.loads(capsys.readouterr().err)["exc_info"] == "builtins.ValueError"
+
+
+@pytest.mark.parametrize(
+    ("error", "expected_ending"),
+    [
+        (NotFoundError("Tag 7 does not exist"), "NotFoundError: Tag 7 does not exist"),
+        (psycopg.OperationalError("too many clients"), "OperationalError: too many clients"),
+        (redis.TimeoutError("Timeout reading"), "TimeoutError: Timeout reading"),
+        (OSError(errno.ENOSPC, CONTENT), "OSError: No space left on device"),
+        (smtplib.SMTPDataError(550, CONTENT), "SMTPDataError"),
+        (psycopg.DataError(CONTENT), "DataError"),
+    ],
+)
+def test_message_is_logged_only_if_it_cannot_hold_content(capsys, error, expected_ending):
+    configure_logging()
+
+    logging.error("Task failed", exc_info=error)
+
+    assert json.loads(capsys.readouterr().err)["exc_info"].endswith(expected_ending)
 
 
 def test_failed_task_is_logged_without_the_exception_message(capsys):

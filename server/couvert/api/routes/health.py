@@ -2,13 +2,13 @@
 
 import os
 
-from redis import Redis
 from sqlalchemy import select
 
 from couvert.api.blueprint import ApiBlueprint
 from couvert.core.config import get_settings
 from couvert.core.database import db
 from couvert.core.errors import UnavailableError
+from couvert.core.redis_client import ping_redis
 
 blueprint = ApiBlueprint("health", __name__)
 
@@ -25,7 +25,6 @@ def check_readiness() -> None:
     """Answer 503 unless PostgreSQL, Redis and the storage volume are available."""
     settings = get_settings()
     db.session.execute(select(1))
-    with Redis.from_url(settings.redis_url, socket_timeout=2, retry=None) as redis:
-        redis.ping()
+    ping_redis()
     if not os.access(settings.storage_directory, os.W_OK):
         raise UnavailableError("STORAGE_DIRECTORY is not writable")
