@@ -18,6 +18,7 @@ from couvert.core.redis_client import create_redis_client
 from couvert.core.sockets import init_sockets
 from couvert.core.task_queue import init_task_queue
 from couvert.deletion.cli import cli as deletion_cli
+from couvert.documents.forwarding import report_failed_forwarding
 from couvert.ingestion.cli import cli as ingestion_cli
 from couvert.maintenance.cli import cli as maintenance_cli
 from couvert.payments.cli import cli as payments_cli
@@ -53,6 +54,7 @@ def create_app(settings: Settings, gateways: Gateways) -> Flask:
         redis=create_redis_client(settings.redis_url),
         bank_gateway=gateways.bank,
         mail_sender=gateways.mail_sender,
+        mail_failure_handler=report_failed_forwarding,
         letter_sender=gateways.letter_sender,
     )
 

@@ -10,7 +10,7 @@ from couvert.core.clock import get_now
 from couvert.core.database import db
 from couvert.core.mail import MAIL_SERIALIZER
 from couvert.core.mail_rendering import render_mail
-from couvert.core.mail_sender import get_mail_sender
+from couvert.core.mail_sender import MailRejectedError, get_mail_sender, report_mail_failure
 from couvert.core.models import OutboxMail
 from couvert.core.task_names import TaskName
 from couvert.core.task_queue import celery, enqueue_after_commit
@@ -24,21 +24,25 @@ MAX_ATTEMPT_COUNT = 13
 
 @celery.task(name=TaskName.DELIVER_MAIL)
 def deliver_mail(mail_id: UUID) -> None:
-    """Send the outbox row `mail_id` and delete it, or schedule its next attempt."""
+    """Send the outbox row `mail_id` and delete it, or schedule its next attempt.
+
+    A permanent refusal and the failure of the last attempt go to the mail failure handler.
+    """
     row = db.session.get(OutboxMail, mail_id, with_for_update={"skip_locked": True})
     # A backlog holds several tasks for one row, which must not use up its attempts at once.
     if row is None or (row.attempt_count > 0 and row.next_attempt_at > get_now()):
         return
+    mail = MAIL_SERIALIZER.validate_json(row.content_json)
     try:
-        message = render_mail(MAIL_SERIALIZER.validate_json(row.content_json), row.id)
-        get_mail_sender().send_message(message)
-    except Exception:
+        get_mail_sender().send_message(render_mail(mail, row.id))
+    except Exception as error:
         # Every failure counts as an attempt, or beat would enqueue this row without end.
         row.next_attempt_at = get_now() + FIRST_RETRY_DELAY * 2**row.attempt_count
         row.attempt_count += 1
         logger.exception("Mail %s failed at attempt %d", mail_id, row.attempt_count)
-        if row.attempt_count < MAX_ATTEMPT_COUNT:
+        if row.attempt_count < MAX_ATTEMPT_COUNT and not isinstance(error, MailRejectedError):
             return
+        report_mail_failure(row.id, mail.recipient)
     db.session.delete(row)
 
 

@@ -1,61 +1,92 @@
-import smtplib
-import ssl
-from contextlib import contextmanager
-from email.message import EmailMessage
+"""Outgoing mail, from the outbox through a real SMTP relay."""
+
+from dataclasses import replace
+from datetime import timedelta
 
 import pytest
+import time_machine
 import trustme
-from aiosmtpd.controller import Controller
+from sqlalchemy import select
 
-from couvert.core.mail_sender import RelayMailSender
-from dev.deployment.processes import find_free_port
+from couvert.core.clock import get_now
+from couvert.core.database import db
+from couvert.core.mail import OutgoingMail, queue_mail
+from couvert.core.models import OutboxMail
+from couvert.core.tasks import enqueue_due_mails
+from couvert.core.translations import Language
+from tests.support.tasks import run_queued_tasks
 
-
-class RecordingHandler:
-    def __init__(self):
-        self.recipients = []
-
-    async def handle_DATA(self, server, session, envelope):  # noqa: N802  # aiosmtpd's hook name.
-        self.recipients += envelope.rcpt_tos
-        return "250 OK"
-
-
-@contextmanager
-def start_relay(authority):
-    tls_context = None
-    if authority:
-        tls_context = ssl.create_default_context(ssl.Purpose.CLIENT_AUTH)
-        authority.issue_cert("127.0.0.1").configure_cert(tls_context)
-    relay = Controller(RecordingHandler(), "127.0.0.1", find_free_port(), tls_context=tls_context)
-    relay.start()
-    try:
-        yield relay
-    finally:
-        relay.stop()
+RECIPIENT = "lena@braendli.example"
+MAIL = OutgoingMail(RECIPIENT, Language.DE, "Neue Post", ["Guten Tag"])
+COMMANDS = ["MAIL", f"RCPT {RECIPIENT}", "DATA"]
 
 
-def send_through(relay):
-    message = EmailMessage()
-    message["From"] = "no-reply@couvert.example"
-    message["To"] = "lena@braendli.example"
-    RelayMailSender("127.0.0.1", relay.port, username=None, password="").send_message(message)
+def send_mail(mail=MAIL):
+    queue_mail(mail)
+    run_queued_tasks()
 
 
-def test_message_reaches_a_relay_with_a_trusted_certificate(monkeypatch):
-    authority = trustme.CA()
-    with authority.cert_pem.tempfile() as authority_path, start_relay(authority) as relay:
-        monkeypatch.setenv("SSL_CERT_FILE", authority_path)
-
-        send_through(relay)
-
-    assert relay.handler.recipients == ["lena@braendli.example"]
+def list_attempt_counts():
+    return db.session.scalars(select(OutboxMail.attempt_count)).all()
 
 
-def test_relay_with_an_untrusted_certificate_is_refused():
-    with start_relay(trustme.CA()) as relay, pytest.raises(ssl.SSLCertVerificationError):
-        send_through(relay)
+def test_mail_reaches_a_relay_that_requires_starttls_and_a_login(start_relay):
+    relay = start_relay()
+
+    send_mail()
+
+    assert (relay.list_recipients(), list_attempt_counts()) == ([RECIPIENT], [])
 
 
-def test_relay_without_starttls_is_refused():
-    with start_relay(authority=None) as relay, pytest.raises(smtplib.SMTPNotSupportedError):
-        send_through(relay)
+@pytest.mark.parametrize(
+    "options",
+    [{"authority": None}, {"authority": trustme.CA()}, {"password": "outdated password"}],
+    ids=["no STARTTLS", "untrusted certificate", "wrong password"],
+)
+def test_mail_stays_queued_while_the_relay_is_misconfigured(start_relay, options):
+    relay = start_relay(**options)
+
+    send_mail()
+
+    assert (relay.list_recipients(), list_attempt_counts()) == ([], [1])
+
+
+@pytest.mark.parametrize("command", COMMANDS)
+def test_mail_is_retried_after_a_4xx(start_relay, command):
+    relay = start_relay()
+    relay.replies[command] = "451 4.3.0 Try again later"
+    send_mail()
+    relay.replies.clear()
+
+    with time_machine.travel(get_now() + timedelta(minutes=1)):
+        enqueue_due_mails()
+        run_queued_tasks()
+
+    assert relay.list_recipients() == [RECIPIENT]
+
+
+@pytest.mark.parametrize("command", COMMANDS)
+def test_mail_is_not_retried_after_a_5xx(start_relay, command):
+    relay = start_relay()
+    relay.replies[command] = "550 5.7.1 Refused"
+
+    send_mail()
+
+    assert (relay.list_recipients(), list_attempt_counts()) == ([], [])
+
+
+def test_mail_over_the_size_limit_of_the_relay_is_not_retried(start_relay):
+    relay = start_relay(data_size_limit=100_000)
+
+    send_mail(replace(MAIL, paragraphs=["Guten Tag"] * 20_000))
+
+    assert (relay.list_recipients(), list_attempt_counts()) == ([], [])
+
+
+def test_accepted_mail_is_not_retried_when_quit_fails(start_relay):
+    relay = start_relay()
+    relay.replies["QUIT"] = "421 4.3.2 Shutting down"
+
+    send_mail()
+
+    assert (relay.list_recipients(), list_attempt_counts()) == ([RECIPIENT], [])
