@@ -1,4 +1,3 @@
-import type { Page } from '@playwright/test';
 import {
   BUSINESS_NAME,
   createBusiness,
@@ -7,16 +6,13 @@ import {
   inviteMember,
   submitSignIn,
 } from '../actions/accounts';
+import { readDeviceStorage } from '../actions/device';
 import { fillFields } from '../actions/forms';
 import { openSettingsRow } from '../actions/navigation';
 import { createUser, openSignedIn } from '../support/accounts';
 import { deliverLetter } from '../support/incomingMail';
 import { getButton, getHeading, getRow } from '../support/locators';
 import { expect, test } from '../support/test';
-
-function readDeviceStorage(page: Page) {
-  return page.evaluate(() => JSON.stringify(localStorage));
-}
 
 test('a new business account opens without the mail of the private account', async ({
   page,

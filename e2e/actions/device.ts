@@ -19,3 +19,7 @@ export async function setDeviceSwitch<Name extends SwitchName>(
     [getSwitchKey(name), value],
   );
 }
+
+export function readDeviceStorage(page: Page) {
+  return page.evaluate(() => JSON.stringify(localStorage));
+}

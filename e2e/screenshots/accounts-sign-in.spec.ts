@@ -43,11 +43,13 @@ test('welcome and registration', async ({ page, t, person, captureState }) => {
 test('sign-in and the Account Picker', async ({
   page,
   t,
+  locale,
   person,
   businessName,
   captureState,
 }) => {
   const user = await createUser({ ...person, plan: 'starter' });
+  await createApiClient(user).patch('/me', { language: locale!.slice(0, 2) });
   const owner = await createUser();
   await addMember(
     await createBusinessAccount(owner, { name: businessName }),
