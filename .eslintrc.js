@@ -128,6 +128,7 @@ module.exports = {
             ],
           },
         ],
+        'react-native/no-raw-text': ['error', { skip: ['AppText'] }],
         'no-restricted-properties': [
           'error',
           ...['PluralRules', 'RelativeTimeFormat', 'ListFormat'].map(

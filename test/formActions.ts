@@ -14,6 +14,9 @@ export async function enterCode(code: string): Promise<void> {
   fireEvent.changeText(await screen.findByLabelText('6-digit code'), code);
 }
 
+/** Presses the button `name` once it is enabled. */
 export async function pressButton(name: string | RegExp): Promise<void> {
-  await userEvent.press(await screen.findByRole('button', { name }));
+  await userEvent.press(
+    await screen.findByRole('button', { name, disabled: false }),
+  );
 }

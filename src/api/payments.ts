@@ -22,10 +22,10 @@ export function usePayInvoice(invoiceId: string) {
   );
 }
 
-export function useCancelPayment() {
+export function useCancelPayment(paymentId: string) {
   const api = useApi();
   return useInvoiceMutation(
-    (paymentId: string, accountId) =>
+    (_: void, accountId) =>
       api.post('/payments/{payment_id}/cancel', {
         accountId,
         path: { payment_id: paymentId },

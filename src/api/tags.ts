@@ -51,13 +51,13 @@ export function useRenameTag() {
   });
 }
 
-export function useDeleteTag() {
+export function useDeleteTag(tagId: string) {
   const api = useApi();
   const accountId = useActiveAccountId();
   const invalidateAfterEvent = useInvalidateAfterEvent();
 
   return useMutation({
-    mutationFn: (tagId: string) =>
+    mutationFn: () =>
       api.delete('/tags/{tag_id}', { accountId, path: { tag_id: tagId } }),
     onSuccess: () => invalidateAfterEvent('tag_changed'),
   });

@@ -1,36 +1,33 @@
-import { createContext, useContext, type ReactNode } from 'react';
+import { createContext, useContext } from 'react';
 
-export type SheetContent = {
+export interface DiscardPrompt {
   title: string;
-  subtitle?: string;
-  /** Hides the title row. `title` remains the accessible name. */
-  isHeaderHidden?: boolean;
-  onClose: () => void;
-  children: ReactNode;
-};
+  body: string;
+}
 
-export type DiscardPrompt = { title: string; body: string };
+export interface DiscardRequest {
+  prompt?: DiscardPrompt;
+  onDiscard: () => void;
+}
 
-export type DiscardRequest = { prompt?: DiscardPrompt; onDiscard: () => void };
-
-export type SheetHost = {
-  /** Opens the sheet `sheetId`, or updates its content if it is open. */
-  showSheet: (sheetId: string, content: SheetContent) => void;
-  hideSheet: (sheetId: string) => void;
+export interface SheetHost {
+  /** Marks the sheet `sheetId` as open until the returned function is called. */
+  registerSheet: (sheetId: string) => () => void;
   confirmDiscard: (request: DiscardRequest) => void;
-};
+}
 
 export const SheetHostContext = createContext<SheetHost | null>(null);
 
-/** Lets the content of a sheet report unsaved changes to its frame. */
-export const UnsavedChangesContext = createContext<
-  ((hasUnsavedChanges: boolean) => void) | null
->(null);
+/** The ids of the open sheets. The last one is on top. */
+export const OpenSheetIdsContext = createContext<string[]>([]);
 
-/** Lets `SheetFooter` set the pinned footer of its `SheetBody`. */
-export const SheetFooterContext = createContext<
-  ((footer: ReactNode) => void) | null
->(null);
+export interface EnclosingSheet {
+  id: string;
+  setHasUnsavedChanges: (hasUnsavedChanges: boolean) => void;
+}
+
+/** Null outside the content of a sheet. */
+export const EnclosingSheetContext = createContext<EnclosingSheet | null>(null);
 
 export function useSheetHost(): SheetHost {
   const host = useContext(SheetHostContext);

@@ -1,13 +1,13 @@
 import { useContext, useEffect } from 'react';
 
-import { UnsavedChangesContext } from '../context/SheetContext';
+import { EnclosingSheetContext } from '../context/SheetContext';
 
 /** Asks for confirmation before the enclosing sheet is dismissed while `hasUnsavedChanges` is true. */
 export function useSheetDiscardGuard(hasUnsavedChanges: boolean): void {
-  const setHasUnsavedChanges = useContext(UnsavedChangesContext);
+  const sheet = useContext(EnclosingSheetContext);
 
   useEffect(() => {
-    setHasUnsavedChanges?.(hasUnsavedChanges);
-    return () => setHasUnsavedChanges?.(false);
-  }, [hasUnsavedChanges, setHasUnsavedChanges]);
+    sheet?.setHasUnsavedChanges(hasUnsavedChanges);
+    return () => sheet?.setHasUnsavedChanges(false);
+  }, [hasUnsavedChanges, sheet]);
 }

@@ -103,7 +103,7 @@ export function AppTabBar({ state, navigation, insets }: BottomTabBarProps) {
           onPress={addSheet.open}
         />
       </View>
-      <AddSheet isOpen={addSheet.isOpen} onClose={addSheet.close} />
+      {addSheet.isOpen && <AddSheet onClose={addSheet.close} />}
     </View>
   );
 }

@@ -12,6 +12,7 @@ import {
   getUploadRequests,
   storeQueuedScan,
 } from '../../test/factories/uploads';
+import { pressButton } from '../../test/formActions';
 import { createMockServer } from '../../test/mockServer';
 import type { AppOptions } from '../../test/prepareApp';
 import { renderApp } from '../../test/renderApp';
@@ -119,11 +120,9 @@ it('warns before a sign-out with an unsent scan', async () => {
 
 it("deletes only the user's own scans on a confirmed sign-out", async () => {
   await storeQueuedScan(services, { clientId: 'client-2', userId: 'user-2' });
-  const user = await requestSignOut();
+  await requestSignOut();
 
-  await user.press(
-    await screen.findByRole('button', { name: 'Delete and sign out' }),
-  );
+  await pressButton('Delete and sign out');
 
   await screen.findByRole('button', { name: 'Sign in' });
   expect(services.files.listPaths('uploads')).toEqual([

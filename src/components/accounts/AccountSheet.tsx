@@ -13,7 +13,7 @@ import { RadioCard } from '../ui/RadioCard';
 import { AccountAvatar } from './AccountAvatar';
 import { describeAccount } from './accountTexts';
 
-export function AccountSheet({ isOpen, onClose }: SheetProps) {
+export function AccountSheet({ onClose }: SheetProps) {
   const { t } = useTranslation();
   const isNarrow = useIsNarrowLayout();
   const navigation = useNavigation();
@@ -32,11 +32,7 @@ export function AccountSheet({ isOpen, onClose }: SheetProps) {
   }
 
   return (
-    <BottomSheet
-      isOpen={isOpen}
-      onClose={onClose}
-      title={t('accounts.switcher.title')}
-    >
+    <BottomSheet onClose={onClose} title={t('accounts.switcher.title')}>
       <View role="radiogroup" style={styles.accounts}>
         {accounts.map(account => (
           <RadioCard

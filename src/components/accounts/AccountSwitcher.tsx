@@ -41,7 +41,7 @@ export function AccountSwitcher() {
           <Icon name="chevron-down" size={16} color="tertiary" />
         </View>
       </Touchable>
-      <AccountSheet isOpen={sheet.isOpen} onClose={sheet.close} />
+      {sheet.isOpen && <AccountSheet onClose={sheet.close} />}
     </>
   );
 }

@@ -13,14 +13,13 @@ import { addCalendarDays, formatDate, getToday } from '../../utils/dates';
 import { formatMoney, toCents } from '../../utils/money';
 import { currentPasswordSchema } from '../forms/fieldSchemas';
 import { FormPasswordField } from '../forms/FormFields';
-import { SubmitButton } from '../forms/SubmitButton';
+import { SubmitFooter } from '../forms/SubmitFooter';
 import { AppText } from '../ui/AppText';
 import { BottomSheet, type SheetProps } from '../ui/BottomSheet';
 import { Button } from '../ui/Button';
 import { type Fact, FactList } from '../ui/FactList';
 import { IconTile } from '../ui/IconTile';
 import { InlineAlert } from '../ui/InlineAlert';
-import { SheetFooter } from '../ui/SheetFooter';
 
 const GRACE_PERIOD_DAYS = 30;
 
@@ -42,18 +41,14 @@ interface DeletionSheetProps extends SheetProps {
   account: Account | null;
 }
 
-export function DeletionSheet({
-  isOpen,
-  onClose,
-  account,
-}: DeletionSheetProps) {
+export function DeletionSheet({ onClose, account }: DeletionSheetProps) {
   const { t } = useTranslation();
   const isNarrow = useIsNarrowLayout();
   const subject = account?.type ?? 'login';
   const title = t(`accounts.deletion.title.${subject}`);
 
   return (
-    <BottomSheet isOpen={isOpen} onClose={onClose} title={title} isHeaderHidden>
+    <BottomSheet onClose={onClose} title={title} isHeaderHidden>
       <View style={styles.header}>
         {!isNarrow && (
           <IconTile
@@ -118,18 +113,17 @@ function DeletionForm({ accountId, onClose }: DeletionFormProps) {
         label={t('accounts.deletion.password')}
         returnKeyType="done"
       />
-      <SheetFooter>
-        <SubmitButton
-          label={t('accounts.deletion.submit')}
-          variant="destructive"
-          submission={submission}
-        />
+      <SubmitFooter
+        label={t('accounts.deletion.submit')}
+        variant="destructive"
+        submission={submission}
+      >
         <Button
           label={t('accounts.deletion.keep')}
           variant="outlined"
           onPress={onClose}
         />
-      </SheetFooter>
+      </SubmitFooter>
     </>
   );
 }

@@ -40,16 +40,17 @@ export function SignOutButton({ variant }: Pick<ButtonProps, 'variant'>) {
         variant={variant}
         onPress={unsentCount > 0 ? warning.open : signOut}
       />
-      <ConfirmSheet
-        isOpen={warning.isOpen}
-        onClose={warning.close}
-        icon="cloud-upload-outline"
-        title={t('accounts.signOut.title')}
-        body={t('accounts.signOut.unsentWarning', { count: unsentCount })}
-        confirmLabel={t('accounts.signOut.confirm')}
-        cancelLabel={t('accounts.signOut.cancel')}
-        onConfirm={signOut}
-      />
+      {warning.isOpen && (
+        <ConfirmSheet
+          onClose={warning.close}
+          icon="cloud-upload-outline"
+          title={t('accounts.signOut.title')}
+          body={t('accounts.signOut.unsentWarning', { count: unsentCount })}
+          confirmLabel={t('accounts.signOut.confirm')}
+          cancelLabel={t('accounts.signOut.cancel')}
+          onConfirm={signOut}
+        />
+      )}
     </>
   );
 }

@@ -31,7 +31,7 @@ function renderForwardSheet(type: 'private' | 'business') {
     ],
   });
   return renderComponent(
-    <ForwardSheet isOpen onClose={jest.fn()} document={buildDocument()} />,
+    <ForwardSheet onClose={jest.fn()} document={buildDocument()} />,
     { server, account: { type } },
   );
 }

@@ -13,10 +13,9 @@ import { createValidationMessage } from '../../i18n/validationMessage';
 import { emailSchema } from '../forms/fieldSchemas';
 import { FormTextField } from '../forms/FormFields';
 import { createNextKeyProps, EMAIL_INPUT_PROPS } from '../forms/inputProps';
-import { SubmitButton } from '../forms/SubmitButton';
+import { SubmitFooter } from '../forms/SubmitFooter';
 import { BottomSheet, type SheetProps } from '../ui/BottomSheet';
 import { SegmentedControl } from '../ui/SegmentedControl';
-import { SheetFooter } from '../ui/SheetFooter';
 import { MAX_COMMENT_LENGTH } from './inputLimits';
 import { MemberPicker } from './MemberPicker';
 
@@ -141,19 +140,17 @@ function ForwardForm({ documentId, onSent }: ForwardFormProps) {
         autoComplete="off"
         multiline
       />
-      <SheetFooter>
-        <SubmitButton
-          submission={submission}
-          icon="arrow-redo-outline"
-          label={
-            channel.value === 'member' && member.value
-              ? t('postbox.forward.submitTo', {
-                  name: member.value.name.split(' ')[0],
-                })
-              : t('postbox.actions.forward')
-          }
-        />
-      </SheetFooter>
+      <SubmitFooter
+        submission={submission}
+        icon="arrow-redo-outline"
+        label={
+          channel.value === 'member' && member.value
+            ? t('postbox.forward.submitTo', {
+                name: member.value.name.split(' ')[0],
+              })
+            : t('postbox.actions.forward')
+        }
+      />
     </>
   );
 }

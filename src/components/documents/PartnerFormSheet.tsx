@@ -17,10 +17,9 @@ import {
   createSubmitKeyProps,
   EMAIL_INPUT_PROPS,
 } from '../forms/inputProps';
-import { SubmitButton } from '../forms/SubmitButton';
+import { SubmitFooter } from '../forms/SubmitFooter';
 import { BottomSheet, type SheetProps } from '../ui/BottomSheet';
 import { SegmentedControl } from '../ui/SegmentedControl';
-import { SheetFooter } from '../ui/SheetFooter';
 import { MAX_PARTNER_NAME_LENGTH } from './inputLimits';
 
 const partnerSchema = z.object({
@@ -50,7 +49,6 @@ export function PartnerFormSheet(props: PartnerFormSheetProps) {
 
   return (
     <BottomSheet
-      isOpen={props.isOpen}
       onClose={props.onClose}
       title={props.partner?.id ? t('partners.edit') : t('partners.add')}
       subtitle={t('partners.form.subtitle')}
@@ -136,9 +134,7 @@ function PartnerForm({
         {...EMAIL_INPUT_PROPS}
         {...createSubmitKeyProps(submission.submitForm)}
       />
-      <SheetFooter>
-        <SubmitButton submission={submission} label={t('common.save')} />
-      </SheetFooter>
+      <SubmitFooter submission={submission} label={t('common.save')} />
     </>
   );
 }

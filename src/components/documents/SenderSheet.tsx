@@ -33,11 +33,7 @@ export function SenderSheet<Option extends SenderOption>(
   props: SenderSheetProps<Option>,
 ) {
   return (
-    <BottomSheet
-      isOpen={props.isOpen}
-      onClose={props.onClose}
-      title={props.title}
-    >
+    <BottomSheet onClose={props.onClose} title={props.title}>
       <SenderOptions {...props} />
     </BottomSheet>
   );

@@ -5,7 +5,6 @@ import type { TextInput } from 'react-native';
 import type { TagReference } from '../../api/tags';
 import { Chip } from '../ui/Chip';
 import { ChipGroup } from '../ui/ChipGroup';
-import { ErrorAlert } from '../ui/ErrorAlert';
 import { SearchField } from '../ui/SearchField';
 import { Section } from '../ui/Section';
 import { containsTag, excludeTags } from './documentChanges';
@@ -59,7 +58,6 @@ export function TagPicker({ selection, suggestedTags }: TagPickerProps) {
         returnKeyType="done"
         onSubmitEditing={selectTypedName}
       />
-      <ErrorAlert error={selection.creationError} />
       {selectedTags.length > 0 && (
         <ChipSection title={t('postbox.tagSheet.selected')}>
           {selectedTags.map(renderChip)}

@@ -20,7 +20,6 @@ async function renderTagSheet(query = '') {
   server.hold('patch', '/documents');
   const context = await renderComponent(
     <TagSheet
-      isOpen
       onClose={jest.fn()}
       mode="archive"
       documents={[buildDocument({ tags: [home] })]}

@@ -26,7 +26,6 @@ export function TagSheet(props: TagSheetProps) {
 
   return (
     <BottomSheet
-      isOpen={props.isOpen}
       onClose={props.onClose}
       title={
         props.mode === 'archive'
@@ -69,7 +68,7 @@ function TagForm({
   return (
     <>
       <TagPicker selection={selection} suggestedTags={suggestedTags} />
-      <SheetFooter>
+      <SheetFooter error={selection.creationError}>
         {mode === 'edit' ? (
           <Button
             label={t('common.save')}

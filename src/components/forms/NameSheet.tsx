@@ -8,7 +8,7 @@ import { useSheetDiscardGuard } from '../../hooks/useSheetDiscardGuard';
 import { BottomSheet, type SheetProps } from '../ui/BottomSheet';
 import { requiredTextSchema } from './fieldSchemas';
 import { FormTextField } from './FormFields';
-import { SubmitButton } from './SubmitButton';
+import { SubmitFooter } from './SubmitFooter';
 
 const nameSchema = z.object({ name: requiredTextSchema });
 
@@ -23,11 +23,7 @@ interface NameSheetProps extends SheetProps {
 /** Asks for the name of a document or a tag. */
 export function NameSheet(props: NameSheetProps) {
   return (
-    <BottomSheet
-      isOpen={props.isOpen}
-      onClose={props.onClose}
-      title={props.title}
-    >
+    <BottomSheet onClose={props.onClose} title={props.title}>
       <NameForm {...props} />
     </BottomSheet>
   );
@@ -55,7 +51,7 @@ function NameForm({ initialName, maxLength, onSave, onClose }: NameSheetProps) {
         returnKeyType="done"
         onSubmitEditing={submission.submitForm}
       />
-      <SubmitButton submission={submission} label={t('common.save')} />
+      <SubmitFooter submission={submission} label={t('common.save')} />
     </>
   );
 }

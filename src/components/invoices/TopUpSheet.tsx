@@ -10,13 +10,12 @@ import { QueryError } from '../ui/QueryError';
 import { AddressRequiredMessage } from './AddressRequiredMessage';
 import { QR_FRAME_SIZE, TopUpDetails } from './TopUpDetails';
 
-export function TopUpSheet({ isOpen, onClose }: SheetProps) {
+export function TopUpSheet({ onClose }: SheetProps) {
   const { t } = useTranslation();
   const { needsAddressVerification } = useActiveAccount();
 
   return (
     <BottomSheet
-      isOpen={isOpen}
       onClose={onClose}
       title={t('banking.topUp.title')}
       subtitle={t('banking.topUp.subtitle')}

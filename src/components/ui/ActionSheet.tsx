@@ -27,6 +27,7 @@ export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps) {
             title={action.label}
             icon={action.icon}
             isDestructive={action.isDestructive}
+            isConfirmation={action.isDestructive}
             hasChevron={false}
             onPress={() => {
               sheetProps.onClose();

@@ -27,9 +27,11 @@ function Example({ isDirty }: ExampleProps) {
   return (
     <>
       <Button label="Open" onPress={sheet.open} />
-      <BottomSheet isOpen={sheet.isOpen} onClose={sheet.close} title="Example">
-        <Content isDirty={isDirty} />
-      </BottomSheet>
+      {sheet.isOpen && (
+        <BottomSheet onClose={sheet.close} title="Example">
+          <Content isDirty={isDirty} />
+        </BottomSheet>
+      )}
     </>
   );
 }

@@ -1,32 +1,29 @@
+import { Portal } from '@gorhom/portal';
+import { noop } from '@tanstack/react-query';
 import { useId, useLayoutEffect } from 'react';
 
-import { useSheetHost, type SheetContent } from '../../context/SheetContext';
+import { useSheetHost } from '../../context/SheetContext';
+import { SheetFrame, type SheetFrameProps } from './SheetFrame';
 
-/** The props with which a screen controls any sheet. */
+/** Every sheet is open while it is mounted. `onClose` must unmount it. */
 export interface SheetProps {
-  isOpen: boolean;
   onClose: () => void;
 }
 
-interface BottomSheetProps extends SheetProps, SheetContent {}
-
 /**
- * A modal sheet. `SheetProvider` renders `children` above the navigator, one commit after this
- * component, so the state of a text input belongs in a child. Children remount on each opening.
+ * A modal sheet. Its portal renders `children` above the navigator, one commit after this
+ * component, so the state of a text input belongs in a child.
  */
-export function BottomSheet({ isOpen, ...content }: BottomSheetProps) {
-  return isOpen ? <SheetPortal {...content} /> : null;
-}
-
-function SheetPortal(content: SheetContent) {
+export function BottomSheet(frameProps: Omit<SheetFrameProps, 'sheetId'>) {
   const sheetId = useId();
-  const { showSheet, hideSheet } = useSheetHost();
+  const { registerSheet } = useSheetHost();
 
-  useLayoutEffect(
-    () => showSheet(sheetId, content),
-    [showSheet, sheetId, content],
+  useLayoutEffect(() => registerSheet(sheetId), [registerSheet, sheetId]);
+
+  // The frame outlives this component: it removes the portal when its exit animation ends.
+  return (
+    <Portal name={sheetId} handleOnUnmount={noop}>
+      <SheetFrame key={sheetId} sheetId={sheetId} {...frameProps} />
+    </Portal>
   );
-  useLayoutEffect(() => () => hideSheet(sheetId), [hideSheet, sheetId]);
-
-  return null;
 }

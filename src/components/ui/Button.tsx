@@ -56,6 +56,7 @@ export function Button({
       aria-label={label}
       aria-busy={isPending}
       disabled={disabled || isPending}
+      isConfirmation={variant === 'destructive'}
       onPress={() => onPress()}
       style={[
         styles.button,

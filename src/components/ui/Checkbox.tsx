@@ -3,15 +3,20 @@ import { View } from 'react-native';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
-import { Touchable } from './Touchable';
+import { Touchable, type TouchableProps } from './Touchable';
 
-interface CheckboxProps {
+interface CheckboxProps extends Pick<TouchableProps, 'isConfirmation'> {
   label: string;
   isChecked: boolean;
   onChange: (isChecked: boolean) => void;
 }
 
-export function Checkbox({ label, isChecked, onChange }: CheckboxProps) {
+export function Checkbox({
+  label,
+  isChecked,
+  isConfirmation,
+  onChange,
+}: CheckboxProps) {
   const styles = useStyles();
 
   return (
@@ -19,6 +24,7 @@ export function Checkbox({ label, isChecked, onChange }: CheckboxProps) {
       role="checkbox"
       aria-checked={isChecked}
       aria-label={label}
+      isConfirmation={isConfirmation}
       onPress={() => onChange(!isChecked)}
       style={styles.row}
     >

@@ -6,13 +6,12 @@ import type { SolidTone } from '../../theme/themes';
 import { spacing } from '../../theme/tokens';
 import { BottomSheet, type SheetProps } from './BottomSheet';
 import { Button } from './Button';
-import { ErrorAlert } from './ErrorAlert';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { SheetFooter } from './SheetFooter';
 import { MessageText } from './StateMessage';
 
-interface ConfirmSheetProps extends SheetProps {
+export interface ConfirmSheetProps extends SheetProps {
   title: string;
   body?: ReactNode;
   icon?: IconName;
@@ -27,7 +26,6 @@ interface ConfirmSheetProps extends SheetProps {
 }
 
 export function ConfirmSheet({
-  isOpen,
   onClose,
   title,
   body,
@@ -43,17 +41,17 @@ export function ConfirmSheet({
   const { t } = useTranslation();
 
   return (
-    <BottomSheet isOpen={isOpen} onClose={onClose} title={title} isHeaderHidden>
+    <BottomSheet onClose={onClose} title={title} isHeaderHidden>
       <View style={styles.message}>
         {icon && <IconTile icon={icon} tone={tone} shape="circle" size={64} />}
         <MessageText title={title} body={body} />
       </View>
       {children}
-      <SheetFooter>
-        <ErrorAlert error={error} />
+      <SheetFooter error={error}>
         <Button
           label={confirmLabel}
           variant={tone === 'danger' ? 'destructive' : 'filled'}
+          isConfirmation
           isPending={isPending}
           onPress={onConfirm}
         />

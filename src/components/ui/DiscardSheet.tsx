@@ -1,32 +1,29 @@
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { DiscardRequest } from '../../context/SheetContext';
+import type { SheetProps } from './BottomSheet';
 import { ConfirmSheet } from './ConfirmSheet';
 
-interface DiscardSheetProps {
-  request: DiscardRequest | null;
-  onChange: (request: null) => void;
-}
+interface DiscardSheetProps extends SheetProps, DiscardRequest {}
 
-// Each render of an open sheet updates SheetProvider, the parent. `memo` breaks that cycle.
-export const DiscardSheet = memo(DiscardSheetContent);
-
-function DiscardSheetContent({ request, onChange }: DiscardSheetProps) {
+export function DiscardSheet({
+  prompt,
+  onDiscard,
+  onClose,
+}: DiscardSheetProps) {
   const { t } = useTranslation();
 
   return (
     <ConfirmSheet
-      isOpen={request !== null}
-      onClose={() => onChange(null)}
+      onClose={onClose}
       icon="alert-circle-outline"
-      title={request?.prompt?.title ?? t('ui.discard.title')}
-      body={request?.prompt?.body ?? t('ui.discard.body')}
+      title={prompt?.title ?? t('ui.discard.title')}
+      body={prompt?.body ?? t('ui.discard.body')}
       confirmLabel={t('ui.discard.confirm')}
       cancelLabel={t('ui.discard.cancel')}
       onConfirm={() => {
-        onChange(null);
-        request?.onDiscard();
+        onClose();
+        onDiscard();
       }}
     />
   );

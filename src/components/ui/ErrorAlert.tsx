@@ -5,11 +5,14 @@ interface ErrorAlertProps {
   error: unknown;
 }
 
-/** Shows the translated message of a failed request, or nothing if `error` is null or undefined. */
+/** Shows `error` itself if it is a string, nothing if it is nullish, and otherwise its translated message. */
 export function ErrorAlert({ error }: ErrorAlertProps) {
   const getErrorMessage = useErrorMessage();
 
   return error ? (
-    <InlineAlert tone="danger" message={getErrorMessage(error)} />
+    <InlineAlert
+      tone="danger"
+      message={typeof error === 'string' ? error : getErrorMessage(error)}
+    />
   ) : null;
 }

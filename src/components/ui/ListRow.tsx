@@ -6,11 +6,12 @@ import { useHasLargeText } from '../../theme/useHasLargeText';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { RowText, type RowTextProps } from './RowText';
-import { Touchable } from './Touchable';
+import { Touchable, type TouchableProps } from './Touchable';
 
 export interface ListRowProps
   extends
     AccessibilityProps,
+    Pick<TouchableProps, 'isConfirmation'>,
     Pick<
       RowTextProps,
       'title' | 'subtitle' | 'subtitleVariant' | 'numberOfLines'
@@ -44,6 +45,7 @@ export function ListRow({
   onPress,
   hasChevron = onPress !== undefined,
   isDestructive = false,
+  isConfirmation,
   disabled,
   ...accessibilityProps
 }: ListRowProps) {
@@ -93,6 +95,7 @@ export function ListRow({
       {onPress ? (
         <Touchable
           onPress={() => onPress()}
+          isConfirmation={isConfirmation}
           disabled={disabled}
           style={contentStyle}
           {...accessibilityProps}

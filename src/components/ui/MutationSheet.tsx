@@ -1,35 +1,44 @@
-import { noop, type UseMutationResult } from '@tanstack/react-query';
-import type { ComponentProps } from 'react';
+import type { UseMutationResult } from '@tanstack/react-query';
 import { useSheetCompletion } from '../../hooks/useSheetCompletion';
-import { ConfirmSheet } from './ConfirmSheet';
+import { useSheetFailure } from '../../hooks/useSheetFailure';
+import { ConfirmSheet, type ConfirmSheetProps } from './ConfirmSheet';
 
 interface MutationSheetProps extends Omit<
-  ComponentProps<typeof ConfirmSheet>,
-  'isOpen' | 'onConfirm' | 'isPending' | 'error'
+  ConfirmSheetProps,
+  'onConfirm' | 'isPending' | 'error'
 > {
   mutation: UseMutationResult<unknown, unknown, void>;
   successMessage: string;
+  onSuccess?: () => void;
 }
 
-/** A confirmation, open while mounted, that runs `mutation` and closes when it succeeds. */
+/** A confirmation that runs `mutation` and closes when it succeeds. */
 export function MutationSheet({
   mutation,
   successMessage,
+  onSuccess,
+  onClose,
   ...sheetProps
 }: MutationSheetProps) {
-  const completeSheet = useSheetCompletion(sheetProps.onClose, successMessage);
+  const { error, reportFailure, clearFailure, closeSheet } =
+    useSheetFailure(onClose);
+  const completeSheet = useSheetCompletion(closeSheet, successMessage);
 
   // Refreshed data can unmount the sheet, which would drop an `onSuccess` option of `mutate`.
   function runMutation() {
-    mutation.mutateAsync().then(completeSheet, noop);
+    clearFailure();
+    mutation.mutateAsync().then(() => {
+      completeSheet();
+      onSuccess?.();
+    }, reportFailure);
   }
 
   return (
     <ConfirmSheet
-      isOpen
+      onClose={closeSheet}
       onConfirm={runMutation}
       isPending={mutation.isPending}
-      error={mutation.error}
+      error={error}
       {...sheetProps}
     />
   );

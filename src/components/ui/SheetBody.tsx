@@ -1,25 +1,30 @@
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { PortalHost } from '@gorhom/portal';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SheetFooterContext } from '../../context/SheetContext';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { spacing } from '../../theme/tokens';
 
 interface SheetBodyProps {
+  sheetId: string;
   /** The height above which `children` scroll. */
   maxHeight: number;
   children: ReactNode;
 }
 
+export function useSheetBottomPadding(): number {
+  return Math.max(useSafeAreaInsets().bottom, spacing.md);
+}
+
 /** The scroll view of a sheet, and the footer that `SheetFooter` pins over its bottom edge. */
-export function SheetBody({ maxHeight, children }: SheetBodyProps) {
+export function SheetBody({ sheetId, maxHeight, children }: SheetBodyProps) {
   const styles = useStyles();
-  const bottomPadding = Math.max(useSafeAreaInsets().bottom, spacing.md);
-  const [footer, setFooter] = useState<ReactNode>(null);
+  const bottomPadding = useSheetBottomPadding();
   const [footerHeight, setFooterHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
+  const hasFooter = footerHeight > 0;
 
   return (
     <View style={styles.body}>
@@ -30,32 +35,25 @@ export function SheetBody({ maxHeight, children }: SheetBodyProps) {
         <View
           onLayout={event => setContentHeight(event.nativeEvent.layout.height)}
         >
-          <View style={styles.content}>
-            <SheetFooterContext value={setFooter}>
-              {children}
-            </SheetFooterContext>
-          </View>
+          <View style={styles.content}>{children}</View>
           {/* The library sizes the sheet from the scroll content, so it includes the footer's height. */}
           <View
             style={{
-              height: footer ? footerHeight + spacing.sm : bottomPadding,
+              height: hasFooter ? footerHeight + spacing.sm : bottomPadding,
             }}
           />
         </View>
       </BottomSheetScrollView>
-      {footer && (
-        <View
-          testID="pinned-sheet-footer"
-          onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
-          style={[
-            styles.footer,
-            contentHeight > maxHeight && styles.divider,
-            { paddingBottom: bottomPadding },
-          ]}
-        >
-          {footer}
-        </View>
-      )}
+      <View
+        testID="pinned-sheet-footer"
+        onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
+        style={[
+          styles.footer,
+          hasFooter && contentHeight > maxHeight && styles.divider,
+        ]}
+      >
+        <PortalHost name={sheetId} />
+      </View>
     </View>
   );
 }
@@ -68,9 +66,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     right: 0,
     bottom: 0,
     left: 0,
-    paddingTop: spacing.row,
-    paddingHorizontal: spacing.md,
-    backgroundColor: colors.background,
   },
   divider: { boxShadow: `0 -1px 0 ${colors.border}` },
 }));

@@ -23,7 +23,7 @@ function Content() {
 async function renderSheet({ fontScale }: { fontScale: number }) {
   Dimensions.set({ window: { width: 320, height: 568, scale: 2, fontScale } });
   await renderComponent(
-    <BottomSheet isOpen onClose={jest.fn()} title="Example">
+    <BottomSheet onClose={jest.fn()} title="Example">
       <Content />
     </BottomSheet>,
   );
@@ -48,5 +48,5 @@ it('scrolls with the content at a large font scale', async () => {
   await renderSheet({ fontScale: 2 });
 
   expect(screen.getByText('Pressed 0')).toBeOnTheScreen();
-  expect(screen.queryByTestId('pinned-sheet-footer')).toBeNull();
+  expect(screen.getByTestId('pinned-sheet-footer')).toBeEmptyElement();
 });

@@ -1,12 +1,17 @@
-import { useContext, useLayoutEffect, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Portal } from '@gorhom/portal';
+import { useContext, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
-import { SheetFooterContext } from '../../context/SheetContext';
-import { spacing } from '../../theme/tokens';
+import { EnclosingSheetContext } from '../../context/SheetContext';
+import { createThemedStyles } from '../../theme/createThemedStyles';
 import { useHasLargeText } from '../../theme/useHasLargeText';
+import { ErrorAlert } from './ErrorAlert';
+import { useSheetBottomPadding } from './SheetBody';
 
 interface SheetFooterProps {
+  /** The failure of the sheet's action, shown above `children`. */
+  error?: unknown;
   children: ReactNode;
 }
 
@@ -15,36 +20,40 @@ interface SheetFooterProps {
  * keyboard open or large text they scroll too, since they would cover most of the content.
  * Pinned `children` render in `SheetBody`, outside the contexts that the sheet's content provides.
  */
-export function SheetFooter({ children }: SheetFooterProps) {
+export function SheetFooter({ error, children }: SheetFooterProps) {
+  const styles = useStyles();
+  const paddingBottom = useSheetBottomPadding();
   const isKeyboardVisible = useKeyboardState(state => state.isVisible);
   const hasLargeText = useHasLargeText();
-  const footer = <View style={styles.footer}>{children}</View>;
-
-  return isKeyboardVisible || hasLargeText ? (
-    footer
-  ) : (
-    <FooterPortal>{footer}</FooterPortal>
-  );
-}
-
-interface FooterPortalProps {
-  children: ReactNode;
-}
-
-function FooterPortal({ children }: FooterPortalProps) {
-  const setFooter = useContext(SheetFooterContext);
-  if (!setFooter) {
+  const sheet = useContext(EnclosingSheetContext);
+  if (!sheet) {
     throw new Error('SheetFooter requires a BottomSheet ancestor.');
   }
 
-  useLayoutEffect(() => {
-    setFooter(children);
-    return () => setFooter(null);
-  }, [setFooter, children]);
+  const footer = (
+    <View style={styles.footer}>
+      <ErrorAlert error={error} />
+      {children}
+    </View>
+  );
 
-  return null;
+  if (isKeyboardVisible || hasLargeText) {
+    return footer;
+  }
+  return (
+    <Portal hostName={sheet.id}>
+      <View key={sheet.id} style={[styles.pinned, { paddingBottom }]}>
+        {footer}
+      </View>
+    </Portal>
+  );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors, spacing }) => ({
   footer: { gap: spacing.sm },
-});
+  pinned: {
+    paddingTop: spacing.row,
+    paddingHorizontal: spacing.md,
+    backgroundColor: colors.background,
+  },
+}));

@@ -1,5 +1,14 @@
 import DraggableSheet from '@gorhom/bottom-sheet';
-import { useEffect, useLayoutEffect, useRef, useState } from 'react';
+import { usePortal } from '@gorhom/portal';
+import {
+  useContext,
+  useEffect,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
 import {
   Keyboard,
   Pressable,
@@ -17,9 +26,9 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import {
-  UnsavedChangesContext,
+  EnclosingSheetContext,
+  OpenSheetIdsContext,
   useSheetHost,
-  type SheetContent,
 } from '../../context/SheetContext';
 import { useToast } from '../../context/ToastContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -33,22 +42,23 @@ const HANDLE_AREA_HEIGHT = 20;
 const SLIDE_ANIMATION = { duration: 250 };
 const FADE_ANIMATION = FadeIn.duration(150).reduceMotion(ReduceMotion.Never);
 
-interface SheetFrameProps extends SheetContent {
-  isOpen: boolean;
-  isOnTop: boolean;
-  /** Called when the sheet has left the screen. */
-  onExited: () => void;
+export interface SheetFrameProps {
+  sheetId: string;
+  title: string;
+  subtitle?: string;
+  /** Hides the title row. `title` remains the accessible name. */
+  isHeaderHidden?: boolean;
+  onClose: () => void;
+  children: ReactNode;
 }
 
-/** The scrim, handle, header and body of one sheet in `SheetProvider`. */
+/** The scrim, handle, header and body of a `BottomSheet`. */
 export function SheetFrame({
+  sheetId,
   title,
   subtitle,
   isHeaderHidden = false,
-  isOpen,
-  isOnTop,
   onClose,
-  onExited,
   children,
 }: SheetFrameProps) {
   const styles = useStyles();
@@ -56,8 +66,16 @@ export function SheetFrame({
   const maxHeight = useWindowDimensions().height * MAX_HEIGHT_RATIO;
   const isMotionReduced = useReducedMotion();
   const { confirmDiscard } = useSheetHost();
+  const { removePortal } = usePortal();
+  const openSheetIds = useContext(OpenSheetIdsContext);
+  const isOpen = openSheetIds.includes(sheetId);
+  const isOnTop = openSheetIds.at(-1) === sheetId;
   const { hideToast } = useToast();
   const [hasUnsavedChanges, setHasUnsavedChanges] = useState(false);
+  const enclosingSheet = useMemo(
+    () => ({ id: sheetId, setHasUnsavedChanges }),
+    [sheetId],
+  );
   const sheetRef = useRef<DraggableSheet>(null);
   // The index runs from -1 (closed) to 0 (open).
   const animatedIndex = useSharedValue(-1);
@@ -77,7 +95,7 @@ export function SheetFrame({
     if (isOpen) {
       onClose();
     }
-    onExited();
+    removePortal(sheetId);
   }
 
   // forceClose has no effect before the first layout, so it is repeated when the sheet settles.
@@ -135,7 +153,7 @@ export function SheetFrame({
         onChange={handleSettle}
         onClose={handleExit}
       >
-        <SheetBody maxHeight={maxHeight - HANDLE_AREA_HEIGHT}>
+        <SheetBody sheetId={sheetId} maxHeight={maxHeight - HANDLE_AREA_HEIGHT}>
           {!isHeaderHidden && (
             <SheetHeader
               title={title}
@@ -143,9 +161,9 @@ export function SheetFrame({
               onClose={requestClose}
             />
           )}
-          <UnsavedChangesContext value={setHasUnsavedChanges}>
+          <EnclosingSheetContext value={enclosingSheet}>
             {children}
-          </UnsavedChangesContext>
+          </EnclosingSheetContext>
         </SheetBody>
       </DraggableSheet>
     </Animated.View>

@@ -16,7 +16,7 @@ import { StarterMeter } from './StarterMeter';
 
 const ICON_TILE_SIZE = 48;
 
-export function AddSheet({ isOpen, onClose }: SheetProps) {
+export function AddSheet({ onClose }: SheetProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const account = useActiveAccount();
@@ -34,12 +34,7 @@ export function AddSheet({ isOpen, onClose }: SheetProps) {
 
   if (isStarterAllowanceUsed(account)) {
     return (
-      <BottomSheet
-        isOpen={isOpen}
-        onClose={onClose}
-        title={t('scan.add.title')}
-        isHeaderHidden
-      >
+      <BottomSheet onClose={onClose} title={t('scan.add.title')} isHeaderHidden>
         <AllowanceMessage />
         <SheetFooter>
           <AllowanceButtons onClose={onClose} />
@@ -49,7 +44,7 @@ export function AddSheet({ isOpen, onClose }: SheetProps) {
   }
 
   return (
-    <BottomSheet isOpen={isOpen} onClose={onClose} title={t('scan.add.title')}>
+    <BottomSheet onClose={onClose} title={t('scan.add.title')}>
       <View style={styles.options}>
         <OptionCard
           title={t('scan.title')}

@@ -37,7 +37,6 @@ export function UploadQueueList() {
       ))}
       {menuUpload && (
         <ActionSheet
-          isOpen
           onClose={() => setMenuClientId(null)}
           title={menuUpload.name}
           subtitle={t('scan.queue.savedOnPhone')}
@@ -58,7 +57,6 @@ export function UploadQueueList() {
       )}
       {removalUpload && (
         <ConfirmSheet
-          isOpen
           onClose={() => setRemovalClientId(null)}
           icon="trash-outline"
           title={t('scan.queue.removeTitle')}

@@ -64,15 +64,16 @@ export function ArchiveScreen() {
       ) : (
         <ArchiveOverview onSearch={setCriteria} />
       )}
-      <FilterSheet
-        isOpen={filterSheet.isOpen}
-        onClose={filterSheet.close}
-        filters={criteria.filters}
-        onApply={filters => {
-          setFilters(filters);
-          recordCriteria({ ...criteria, filters });
-        }}
-      />
+      {filterSheet.isOpen && (
+        <FilterSheet
+          onClose={filterSheet.close}
+          filters={criteria.filters}
+          onApply={filters => {
+            setFilters(filters);
+            recordCriteria({ ...criteria, filters });
+          }}
+        />
+      )}
     </Screen>
   );
 }

@@ -15,7 +15,6 @@ async function renderExportSheet() {
   });
   const context = await renderComponent(
     <ExportSheet
-      isOpen
       onClose={jest.fn()}
       criteria={{ query: 'premium', filters: {} }}
     />,

@@ -5,11 +5,11 @@ import type { SearchCriteria } from '../../api/search';
 import { AppText } from '../../components/ui/AppText';
 import { BottomSheet, type SheetProps } from '../../components/ui/BottomSheet';
 import { Button } from '../../components/ui/Button';
-import { ErrorAlert } from '../../components/ui/ErrorAlert';
 import { IconTile } from '../../components/ui/IconTile';
 import { ListGroup } from '../../components/ui/ListGroup';
 import { ListRow } from '../../components/ui/ListRow';
 import { ProgressBar } from '../../components/ui/ProgressBar';
+import { SheetFooter } from '../../components/ui/SheetFooter';
 import { useLanguage } from '../../hooks/useLanguage';
 import { formatFileSize } from '../../i18n/fileSize';
 import { spacing } from '../../theme/tokens';
@@ -63,35 +63,36 @@ function ExportContent({ criteria, onClose }: ExportContentProps) {
           subtitle={t('archive.export.indexDescription')}
         />
       </ListGroup>
-      <ErrorAlert error={error} />
-      {progress && summary ? (
-        <>
-          <View style={styles.progress}>
-            <ProgressBar
-              label={t('archive.export.title')}
-              progress={progress.receivedBytes / summary.sizeBytes}
+      <SheetFooter error={error}>
+        {progress && summary ? (
+          <>
+            <View style={styles.progress}>
+              <ProgressBar
+                label={t('archive.export.title')}
+                progress={progress.receivedBytes / summary.sizeBytes}
+              />
+              <AppText variant="caption" color="tertiary">
+                {t('archive.export.progress', {
+                  received: formatFileSize(progress.receivedBytes, language),
+                  total: formatFileSize(summary.sizeBytes, language),
+                })}
+              </AppText>
+            </View>
+            <Button
+              variant="outlined"
+              label={t('common.cancel')}
+              onPress={cancelExport}
             />
-            <AppText variant="caption" color="tertiary">
-              {t('archive.export.progress', {
-                received: formatFileSize(progress.receivedBytes, language),
-                total: formatFileSize(summary.sizeBytes, language),
-              })}
-            </AppText>
-          </View>
+          </>
+        ) : (
           <Button
-            variant="outlined"
-            label={t('common.cancel')}
-            onPress={cancelExport}
+            icon="share-outline"
+            label={t('archive.export.submit')}
+            isPending={isPending}
+            onPress={startExport}
           />
-        </>
-      ) : (
-        <Button
-          icon="share-outline"
-          label={t('archive.export.submit')}
-          isPending={isPending}
-          onPress={startExport}
-        />
-      )}
+        )}
+      </SheetFooter>
     </>
   );
 }

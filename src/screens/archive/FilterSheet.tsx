@@ -24,11 +24,7 @@ export function FilterSheet(props: FilterSheetProps) {
   const { t } = useTranslation();
 
   return (
-    <BottomSheet
-      isOpen={props.isOpen}
-      onClose={props.onClose}
-      title={t('archive.filter.title')}
-    >
+    <BottomSheet onClose={props.onClose} title={t('archive.filter.title')}>
       <FilterForm {...props} />
     </BottomSheet>
   );

@@ -99,11 +99,9 @@ export function SearchResults({
           )
         }
       </QueryState>
-      <ExportSheet
-        isOpen={exportSheet.isOpen}
-        onClose={exportSheet.close}
-        criteria={debouncedCriteria}
-      />
+      {exportSheet.isOpen && (
+        <ExportSheet onClose={exportSheet.close} criteria={debouncedCriteria} />
+      )}
     </>
   );
 }

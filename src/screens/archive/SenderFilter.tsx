@@ -46,15 +46,16 @@ export function SenderFilter() {
         leadingIcon="people-outline"
         onPress={sheet.open}
       />
-      <SenderSheet
-        isOpen={sheet.isOpen}
-        onClose={sheet.close}
-        title={t('archive.filter.sender')}
-        options={options}
-        selectedId={selectedId}
-        emptyLabel={t('archive.filter.anyone')}
-        onSelect={selectOption}
-      />
+      {sheet.isOpen && (
+        <SenderSheet
+          onClose={sheet.close}
+          title={t('archive.filter.sender')}
+          options={options}
+          selectedId={selectedId}
+          emptyLabel={t('archive.filter.anyone')}
+          onSelect={selectOption}
+        />
+      )}
     </>
   );
 }

@@ -12,17 +12,17 @@ import {
 import { MAX_TAG_NAME_LENGTH } from '../../components/documents/inputLimits';
 import { NameSheet } from '../../components/forms/NameSheet';
 import { AppBar } from '../../components/ui/AppBar';
+import type { SheetProps } from '../../components/ui/BottomSheet';
 import { Button } from '../../components/ui/Button';
-import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
 import { Icon } from '../../components/ui/Icon';
 import { IconButton } from '../../components/ui/IconButton';
 import { ListGroupItem } from '../../components/ui/ListGroupItem';
 import { ListRow } from '../../components/ui/ListRow';
+import { MutationSheet } from '../../components/ui/MutationSheet';
 import { QueryState } from '../../components/ui/QueryState';
 import { RefreshableList } from '../../components/ui/RefreshableList';
 import { Screen } from '../../components/ui/Screen';
 import { StateMessage } from '../../components/ui/StateMessage';
-import { useSheetCompletion } from '../../hooks/useSheetCompletion';
 
 type OpenSheet = { name: 'create' } | { name: 'rename' | 'delete'; tag: Tag };
 
@@ -82,7 +82,6 @@ export function TagsScreen() {
       </QueryState>
       {sheet?.name === 'create' && (
         <NameSheet
-          isOpen
           onClose={closeSheet}
           title={t('archive.tags.new')}
           initialName=""
@@ -92,7 +91,6 @@ export function TagsScreen() {
       )}
       {sheet?.name === 'rename' && (
         <NameSheet
-          isOpen
           onClose={closeSheet}
           title={t('archive.tags.rename')}
           initialName={sheet.tag.name}
@@ -138,27 +136,23 @@ function TagRow({ tag, onOpenSheet }: TagRowProps) {
   );
 }
 
-interface DeleteTagSheetProps {
+interface DeleteTagSheetProps extends SheetProps {
   tag: Tag;
-  onClose: () => void;
 }
 
 function DeleteTagSheet({ tag, onClose }: DeleteTagSheetProps) {
   const { t } = useTranslation();
-  const deleteTag = useDeleteTag();
-  const handleDeleted = useSheetCompletion(onClose, t('archive.tags.deleted'));
+  const deletion = useDeleteTag(tag.id);
 
   return (
-    <ConfirmSheet
-      isOpen
+    <MutationSheet
       onClose={onClose}
       icon="trash-outline"
       title={t('archive.tags.deleteTitle', { name: tag.name })}
       body={t('archive.tags.deleteBody')}
       confirmLabel={t('common.delete')}
-      isPending={deleteTag.isPending}
-      error={deleteTag.error}
-      onConfirm={() => deleteTag.mutate(tag.id, { onSuccess: handleDeleted })}
+      mutation={deletion}
+      successMessage={t('archive.tags.deleted')}
     />
   );
 }

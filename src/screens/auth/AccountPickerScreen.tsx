@@ -92,11 +92,9 @@ export function AccountPickerScreen() {
           <SignOutButton variant="text" />
         </View>
       </ScrollContent>
-      <DeletionSheet
-        isOpen={deletionSheet.isOpen}
-        onClose={deletionSheet.close}
-        account={null}
-      />
+      {deletionSheet.isOpen && (
+        <DeletionSheet onClose={deletionSheet.close} account={null} />
+      )}
     </Screen>
   );
 }

@@ -6,6 +6,7 @@ import { FormTextField } from '../../components/forms/FormFields';
 import { createSubmitKeyProps } from '../../components/forms/inputProps';
 import { BottomSheet, type SheetProps } from '../../components/ui/BottomSheet';
 import { Button } from '../../components/ui/Button';
+import { SheetFooter } from '../../components/ui/SheetFooter';
 import { createValidationMessage } from '../../i18n/validationMessage';
 import { useAppDispatch } from '../../store/hooks';
 import { linkReceived } from '../../store/pendingLinkSlice';
@@ -24,12 +25,11 @@ const formSchema = z
   });
 
 /** Opens an invitation from a pasted link, for a mail client that cannot open the app. */
-export function InvitationLinkSheet({ isOpen, onClose }: SheetProps) {
+export function InvitationLinkSheet({ onClose }: SheetProps) {
   const { t } = useTranslation();
 
   return (
     <BottomSheet
-      isOpen={isOpen}
       onClose={onClose}
       title={t('auth.invitationLink.title')}
       subtitle={t('auth.invitationLink.subtitle')}
@@ -67,7 +67,9 @@ function InvitationLinkForm({ onClose }: InvitationLinkFormProps) {
         autoCorrect={false}
         {...createSubmitKeyProps(openInvitation)}
       />
-      <Button label={t('common.continue')} onPress={openInvitation} />
+      <SheetFooter>
+        <Button label={t('common.continue')} onPress={openInvitation} />
+      </SheetFooter>
     </>
   );
 }

@@ -106,10 +106,9 @@ export function SignInScreen({ navigation, route }: RootScreenProps<'SignIn'>) {
           />
         </View>
       </FormContent>
-      <InvitationLinkSheet
-        isOpen={invitationSheet.isOpen}
-        onClose={invitationSheet.close}
-      />
+      {invitationSheet.isOpen && (
+        <InvitationLinkSheet onClose={invitationSheet.close} />
+      )}
     </Screen>
   );
 }

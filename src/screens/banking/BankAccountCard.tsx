@@ -88,25 +88,26 @@ export function BankAccountCard({ bankAccount }: BankAccountCardProps) {
           />
         </>
       )}
-      <ActionSheet
-        isOpen={menu.isOpen}
-        onClose={menu.close}
-        title={bankName}
-        subtitle={ibanMasked}
-        actions={[
-          {
-            label: t('banking.accounts.renew'),
-            icon: 'refresh-outline',
-            onPress: reconnectBank,
-          },
-          {
-            label: t('common.remove'),
-            icon: 'trash-outline',
-            onPress: removalSheet.open,
-            isDestructive: true,
-          },
-        ]}
-      />
+      {menu.isOpen && (
+        <ActionSheet
+          onClose={menu.close}
+          title={bankName}
+          subtitle={ibanMasked}
+          actions={[
+            {
+              label: t('banking.accounts.renew'),
+              icon: 'refresh-outline',
+              onPress: reconnectBank,
+            },
+            {
+              label: t('common.remove'),
+              icon: 'trash-outline',
+              onPress: removalSheet.open,
+              isDestructive: true,
+            },
+          ]}
+        />
+      )}
       {removalSheet.isOpen && (
         <RemoveBankAccountSheet
           bankAccount={bankAccount}

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
 import { useRemoveBankAccount, type BankAccount } from '../../api/bankAccounts';
+import type { SheetProps } from '../../components/ui/BottomSheet';
 import { MutationSheet } from '../../components/ui/MutationSheet';
 
-interface RemoveBankAccountSheetProps {
+interface RemoveBankAccountSheetProps extends SheetProps {
   bankAccount: BankAccount;
-  onClose: () => void;
 }
 
 export function RemoveBankAccountSheet({

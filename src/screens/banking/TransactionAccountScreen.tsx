@@ -61,7 +61,7 @@ export function TransactionAccountScreen() {
           />
         )}
       </QueryState>
-      <TopUpSheet isOpen={topUpSheet.isOpen} onClose={topUpSheet.close} />
+      {topUpSheet.isOpen && <TopUpSheet onClose={topUpSheet.close} />}
     </Screen>
   );
 }

@@ -93,7 +93,7 @@ export function BusinessAccountScreen() {
           </>
         )}
       </QueryState>
-      <InviteSheet isOpen={inviteSheet.isOpen} onClose={inviteSheet.close} />
+      {inviteSheet.isOpen && <InviteSheet onClose={inviteSheet.close} />}
       {selectedMember && (
         <MemberSheet
           member={selectedMember}

@@ -6,9 +6,8 @@ import { z } from 'zod';
 import { useInviteMember } from '../../api/members';
 import { emailSchema } from '../../components/forms/fieldSchemas';
 import { EmailField } from '../../components/forms/LoginFields';
-import { SubmitButton } from '../../components/forms/SubmitButton';
+import { SubmitFooter } from '../../components/forms/SubmitFooter';
 import { BottomSheet, type SheetProps } from '../../components/ui/BottomSheet';
-import { SheetFooter } from '../../components/ui/SheetFooter';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
 import { useSheetCompletion } from '../../hooks/useSheetCompletion';
 import { useSheetDiscardGuard } from '../../hooks/useSheetDiscardGuard';
@@ -16,12 +15,11 @@ import { type MemberRights, RightsFields } from './RightsFields';
 
 const formSchema = z.object({ email: emailSchema });
 
-export function InviteSheet({ isOpen, onClose }: SheetProps) {
+export function InviteSheet({ onClose }: SheetProps) {
   const { t } = useTranslation();
 
   return (
     <BottomSheet
-      isOpen={isOpen}
       onClose={onClose}
       title={t('business.invite.title')}
       subtitle={t('business.invite.subtitle')}
@@ -64,13 +62,11 @@ function InviteForm({ onClose }: InviteFormProps) {
         returnKeyType="done"
       />
       <RightsFields rights={rights} onChange={setRights} />
-      <SheetFooter>
-        <SubmitButton
-          label={t('business.invite.submit')}
-          icon="paper-plane-outline"
-          submission={submission}
-        />
-      </SheetFooter>
+      <SubmitFooter
+        label={t('business.invite.submit')}
+        icon="paper-plane-outline"
+        submission={submission}
+      />
     </>
   );
 }

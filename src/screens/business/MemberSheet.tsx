@@ -5,9 +5,8 @@ import {
   useResendInvitation,
   useUpdateMember,
 } from '../../api/members';
-import { BottomSheet } from '../../components/ui/BottomSheet';
+import { BottomSheet, type SheetProps } from '../../components/ui/BottomSheet';
 import { Button } from '../../components/ui/Button';
-import { ErrorAlert } from '../../components/ui/ErrorAlert';
 import { SheetFooter } from '../../components/ui/SheetFooter';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useSheetCompletion } from '../../hooks/useSheetCompletion';
@@ -16,9 +15,8 @@ import { allowEmailWrapping } from '../../utils/emailWrapping';
 import { RevokeSheet } from './RevokeSheet';
 import { type MemberRights, RightsFields } from './RightsFields';
 
-interface MemberSheetProps {
+interface MemberSheetProps extends SheetProps {
   member: Member;
-  onClose: () => void;
 }
 
 export function MemberSheet({ member, onClose }: MemberSheetProps) {
@@ -30,7 +28,6 @@ export function MemberSheet({ member, onClose }: MemberSheetProps) {
   }
   return (
     <BottomSheet
-      isOpen
       onClose={onClose}
       title={member.name ?? t('business.members.invitation')}
       subtitle={allowEmailWrapping(member.email)}
@@ -70,8 +67,7 @@ function MemberActions({ member, onClose, onRevoke }: MemberActionsProps) {
   return (
     <>
       <RightsFields rights={rights} onChange={setRights} />
-      <SheetFooter>
-        <ErrorAlert error={update.error ?? resend.error} />
+      <SheetFooter error={update.error ?? resend.error}>
         {isInvited && !hasChanges ? (
           <Button
             label={t('business.invite.resend')}

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { type Member, useRevokeMember } from '../../api/members';
+import type { SheetProps } from '../../components/ui/BottomSheet';
 import { MutationSheet } from '../../components/ui/MutationSheet';
 import { allowEmailWrapping } from '../../utils/emailWrapping';
 
-interface RevokeSheetProps {
+interface RevokeSheetProps extends SheetProps {
   member: Member;
-  onClose: () => void;
 }
 
 export function RevokeSheet({ member, onClose }: RevokeSheetProps) {

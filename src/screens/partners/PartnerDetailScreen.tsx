@@ -3,11 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { useDeletePartner, usePartner, type Partner } from '../../api/partners';
 import { PartnerFormSheet } from '../../components/documents/PartnerFormSheet';
 import { AppBar } from '../../components/ui/AppBar';
-import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
 import { IconButton } from '../../components/ui/IconButton';
+import { MutationSheet } from '../../components/ui/MutationSheet';
 import { QueryState } from '../../components/ui/QueryState';
 import { Screen } from '../../components/ui/Screen';
-import { useToast } from '../../context/ToastContext';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import type { RootScreenProps } from '../../navigation/types';
 import { PartnerDocuments } from './PartnerDocuments';
@@ -46,21 +45,9 @@ interface PartnerActionsProps {
 
 function PartnerActions({ partner, onDeleted }: PartnerActionsProps) {
   const { t } = useTranslation();
-  const { showToast } = useToast();
   const formSheet = useDisclosure();
   const deleteSheet = useDisclosure();
   const deletePartner = useDeletePartner(partner.id);
-
-  function openDeleteSheet() {
-    deletePartner.reset();
-    deleteSheet.open();
-  }
-
-  function handleDeleted() {
-    deleteSheet.close();
-    onDeleted();
-    showToast(t('partners.deletion.done'));
-  }
 
   return (
     <>
@@ -72,26 +59,23 @@ function PartnerActions({ partner, onDeleted }: PartnerActionsProps) {
       <IconButton
         icon="trash-outline"
         label={t('partners.delete')}
-        onPress={openDeleteSheet}
+        onPress={deleteSheet.open}
       />
-      <PartnerFormSheet
-        isOpen={formSheet.isOpen}
-        onClose={formSheet.close}
-        partner={partner}
-      />
-      <ConfirmSheet
-        isOpen={deleteSheet.isOpen}
-        onClose={deleteSheet.close}
-        icon="trash-outline"
-        title={t('partners.deletion.title')}
-        body={t('partners.deletion.body', { name: partner.name })}
-        confirmLabel={t('partners.delete')}
-        isPending={deletePartner.isPending}
-        error={deletePartner.error}
-        onConfirm={() =>
-          deletePartner.mutate(undefined, { onSuccess: handleDeleted })
-        }
-      />
+      {formSheet.isOpen && (
+        <PartnerFormSheet onClose={formSheet.close} partner={partner} />
+      )}
+      {deleteSheet.isOpen && (
+        <MutationSheet
+          onClose={deleteSheet.close}
+          icon="trash-outline"
+          title={t('partners.deletion.title')}
+          body={t('partners.deletion.body', { name: partner.name })}
+          confirmLabel={t('partners.delete')}
+          mutation={deletePartner}
+          successMessage={t('partners.deletion.done')}
+          onSuccess={onDeleted}
+        />
+      )}
     </>
   );
 }

@@ -53,7 +53,7 @@ export function PartnersScreen() {
           )
         }
       </QueryState>
-      <PartnerFormSheet isOpen={formSheet.isOpen} onClose={formSheet.close} />
+      {formSheet.isOpen && <PartnerFormSheet onClose={formSheet.close} />}
     </Screen>
   );
 }

@@ -52,19 +52,19 @@ export function SelectionBar({ documents, onClose }: SelectionBarProps) {
       />
       {(openSheet === 'archive' || openSheet === 'edit') && (
         <TagSheet
-          isOpen
           onClose={closeSheet}
           mode={openSheet}
           documents={documents}
           onSubmitted={onClose}
         />
       )}
-      <DeleteDocumentsSheet
-        isOpen={openSheet === 'delete'}
-        onClose={closeSheet}
-        documents={documents}
-        onConfirmed={onClose}
-      />
+      {openSheet === 'delete' && (
+        <DeleteDocumentsSheet
+          onClose={closeSheet}
+          documents={documents}
+          onConfirmed={onClose}
+        />
+      )}
     </>
   );
 }

@@ -126,6 +126,7 @@ export function PageCard({
         </AppText>
         <IconButton
           icon="trash-outline"
+          isConfirmation
           iconSize={20}
           color="tertiary"
           label={t('scan.review.deletePage', { number })}

@@ -2,7 +2,7 @@ import type { Dispatch } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { BottomSheet } from '../../components/ui/BottomSheet';
+import { BottomSheet, type SheetProps } from '../../components/ui/BottomSheet';
 import { Button } from '../../components/ui/Button';
 import { FieldRow } from '../../components/ui/FieldRow';
 import { IconButton } from '../../components/ui/IconButton';
@@ -16,11 +16,10 @@ import {
 
 const MAX_IMAGE_HEIGHT_FRACTION = 0.56;
 
-interface PageSheetProps {
+interface PageSheetProps extends SheetProps {
   pages: ScanPage[];
   index: number;
   dispatch: Dispatch<PageAction>;
-  onClose(): void;
 }
 
 /** Enlarges the page at `index`, and lets the user move it without a drag gesture. */
@@ -35,7 +34,6 @@ export function PageSheet({ pages, index, dispatch, onClose }: PageSheetProps) {
 
   return (
     <BottomSheet
-      isOpen
       onClose={onClose}
       title={t('scan.page', { number: index + 1 })}
     >

@@ -11,6 +11,7 @@ import { FormIntro } from '../../components/forms/FormIntro';
 import { FormPlaceholder } from '../../components/forms/FormPlaceholder';
 import { IntroIcon } from '../../components/forms/IntroIcon';
 import { AppBar } from '../../components/ui/AppBar';
+import type { SheetProps } from '../../components/ui/BottomSheet';
 import { Button } from '../../components/ui/Button';
 import { FormContent } from '../../components/ui/FormContent';
 import { ListGroup } from '../../components/ui/ListGroup';
@@ -88,11 +89,7 @@ function LetterCodeEntry({ letterSentAt }: LetterCodeEntryProps) {
   );
 }
 
-interface NewLetterSheetProps {
-  onClose: () => void;
-}
-
-function NewLetterSheet({ onClose }: NewLetterSheetProps) {
+function NewLetterSheet({ onClose }: SheetProps) {
   const { t } = useTranslation();
   const request = useRequestLetter();
 

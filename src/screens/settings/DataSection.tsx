@@ -73,16 +73,12 @@ export function DataSection() {
           />
         )}
       </ListGroup>
-      <DeletionSheet
-        isOpen={accountDeletion.isOpen}
-        onClose={accountDeletion.close}
-        account={account}
-      />
-      <DeletionSheet
-        isOpen={loginDeletion.isOpen}
-        onClose={loginDeletion.close}
-        account={null}
-      />
+      {accountDeletion.isOpen && (
+        <DeletionSheet onClose={accountDeletion.close} account={account} />
+      )}
+      {loginDeletion.isOpen && (
+        <DeletionSheet onClose={loginDeletion.close} account={null} />
+      )}
     </Section>
   );
 }

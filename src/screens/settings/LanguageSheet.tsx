@@ -9,7 +9,7 @@ import { type Language, LANGUAGE_NAMES, LANGUAGES } from '../../i18n/languages';
 import { useAppDispatch } from '../../store/hooks';
 import { languageSelected } from '../../store/preferencesSlice';
 
-export function LanguageSheet({ isOpen, onClose }: SheetProps) {
+export function LanguageSheet({ onClose }: SheetProps) {
   const { t } = useTranslation();
   const { showErrorToast } = useToast();
   const dispatch = useAppDispatch();
@@ -20,18 +20,15 @@ export function LanguageSheet({ isOpen, onClose }: SheetProps) {
   function changeLanguage(language: Language) {
     onClose();
     dispatch(languageSelected(language));
-    profileUpdate.mutate(
-      { language },
-      {
-        onError: () =>
-          showErrorToast(t('settings.language.notSaved', { lng: language })),
-      },
-    );
+    profileUpdate
+      .mutateAsync({ language })
+      .catch(() =>
+        showErrorToast(t('settings.language.notSaved', { lng: language })),
+      );
   }
 
   return (
     <BottomSheet
-      isOpen={isOpen}
       onClose={onClose}
       title={t('settings.language.title')}
       subtitle={t('settings.language.subtitle')}

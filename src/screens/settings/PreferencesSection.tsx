@@ -35,10 +35,7 @@ export function PreferencesSection() {
         />
         <AppearanceRow />
       </ListGroup>
-      <LanguageSheet
-        isOpen={languageSheet.isOpen}
-        onClose={languageSheet.close}
-      />
+      {languageSheet.isOpen && <LanguageSheet onClose={languageSheet.close} />}
     </Section>
   );
 }

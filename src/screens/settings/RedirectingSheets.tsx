@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useRequestRedirecting, useStopRedirecting } from '../../api/accounts';
 import { useActiveAccount } from '../../api/ActiveAccountContext';
+import type { SheetProps } from '../../components/ui/BottomSheet';
 import { type Fact, FactList } from '../../components/ui/FactList';
 import { ListGroup } from '../../components/ui/ListGroup';
 import { MutationSheet } from '../../components/ui/MutationSheet';
@@ -18,13 +19,7 @@ const REDIRECTING_FACTS: Fact[] = [
   },
 ];
 
-interface RequestRedirectingSheetProps {
-  onClose: () => void;
-}
-
-export function RequestRedirectingSheet({
-  onClose,
-}: RequestRedirectingSheetProps) {
+export function RequestRedirectingSheet({ onClose }: SheetProps) {
   const { t } = useTranslation();
   const request = useRequestRedirecting();
 
@@ -44,11 +39,7 @@ export function RequestRedirectingSheet({
   );
 }
 
-interface StopRedirectingSheetProps {
-  onClose: () => void;
-}
-
-export function StopRedirectingSheet({ onClose }: StopRedirectingSheetProps) {
+export function StopRedirectingSheet({ onClose }: SheetProps) {
   const { t } = useTranslation();
   const { redirectCode } = useActiveAccount();
   const stop = useStopRedirecting();

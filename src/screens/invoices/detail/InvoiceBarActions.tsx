@@ -41,13 +41,14 @@ export function InvoiceBarActions({ invoice }: InvoiceBarActionsProps) {
           onPress={menu.open}
         />
       )}
-      <ActionSheet
-        isOpen={menu.isOpen}
-        onClose={menu.close}
-        title={getCreditorName(invoice, t)}
-        subtitle={describeAmount(invoice, t)}
-        actions={menuActions}
-      />
+      {menu.isOpen && (
+        <ActionSheet
+          onClose={menu.close}
+          title={getCreditorName(invoice, t)}
+          subtitle={describeAmount(invoice, t)}
+          actions={menuActions}
+        />
+      )}
     </>
   );
 }

@@ -40,19 +40,21 @@ export function CurrencyField({ invoice }: CurrencyFieldProps) {
         error={fieldState.error?.message}
         onPress={sheet.open}
       />
-      <BottomSheet isOpen={sheet.isOpen} onClose={sheet.close} title={label}>
-        <ListGroup role="radiogroup" aria-label={label}>
-          {CURRENCIES.map(currency => (
-            <RadioRow
-              key={currency}
-              title={currency}
-              subtitle={t(`invoices.currencies.${currency}`)}
-              isSelected={currency === field.value}
-              onPress={() => selectCurrency(currency)}
-            />
-          ))}
-        </ListGroup>
-      </BottomSheet>
+      {sheet.isOpen && (
+        <BottomSheet onClose={sheet.close} title={label}>
+          <ListGroup role="radiogroup" aria-label={label}>
+            {CURRENCIES.map(currency => (
+              <RadioRow
+                key={currency}
+                title={currency}
+                subtitle={t(`invoices.currencies.${currency}`)}
+                isSelected={currency === field.value}
+                onPress={() => selectCurrency(currency)}
+              />
+            ))}
+          </ListGroup>
+        </BottomSheet>
+      )}
     </>
   );
 }

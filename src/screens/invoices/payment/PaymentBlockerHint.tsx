@@ -37,7 +37,7 @@ export function PaymentBlockerHint({ blocker }: PaymentBlockerHintProps) {
             title={t('errors.codes.insufficient_balance')}
             onPress={topUpSheet.open}
           />
-          <TopUpSheet isOpen={topUpSheet.isOpen} onClose={topUpSheet.close} />
+          {topUpSheet.isOpen && <TopUpSheet onClose={topUpSheet.close} />}
         </>
       );
   }

@@ -8,11 +8,13 @@ import {
 } from '../../../components/invoices/invoiceTexts';
 import { AppText } from '../../../components/ui/AppText';
 import { Avatar } from '../../../components/ui/Avatar';
-import { BottomSheet } from '../../../components/ui/BottomSheet';
+import {
+  BottomSheet,
+  type SheetProps,
+} from '../../../components/ui/BottomSheet';
 import { Button } from '../../../components/ui/Button';
 import { FittedText } from '../../../components/ui/FittedText';
 import { Footnote } from '../../../components/ui/Footnote';
-import { InlineAlert } from '../../../components/ui/InlineAlert';
 import { ListGroup } from '../../../components/ui/ListGroup';
 import { PropertyRow } from '../../../components/ui/PropertyRow';
 import { SheetFooter } from '../../../components/ui/SheetFooter';
@@ -24,9 +26,8 @@ import { listPaymentProperties } from '../detail/paymentProperties';
 import type { PaymentOrder } from './paymentOrder';
 import { usePaymentSubmission } from './usePaymentSubmission';
 
-interface PaymentConfirmationSheetProps {
+interface PaymentConfirmationSheetProps extends SheetProps {
   order: PaymentOrder;
-  onClose: () => void;
 }
 
 export function PaymentConfirmationSheet({
@@ -52,11 +53,7 @@ export function PaymentConfirmationSheet({
   ];
 
   return (
-    <BottomSheet
-      isOpen
-      onClose={onClose}
-      title={t('invoices.confirmation.title')}
-    >
+    <BottomSheet onClose={onClose} title={t('invoices.confirmation.title')}>
       <View accessible style={styles.summary}>
         {!isNarrow && <Avatar name={creditorName} shape="square" size={56} />}
         <FittedText
@@ -80,11 +77,11 @@ export function PaymentConfirmationSheet({
         ))}
       </ListGroup>
       {!failure && <Footnote text={t('invoices.confirmation.cancellable')} />}
-      <SheetFooter>
-        {failure && <InlineAlert tone="danger" message={failure.message} />}
+      <SheetFooter error={failure?.message}>
         <Button
           icon="lock-closed"
           label={t('invoices.confirmation.confirm')}
+          isConfirmation
           isPending={isPending}
           disabled={failure?.canRetry === false}
           onPress={submitPayment}

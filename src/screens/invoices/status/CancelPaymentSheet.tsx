@@ -2,8 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useCancelPayment, type Payment } from '../../../api/payments';
 import type { SheetProps } from '../../../components/ui/BottomSheet';
-import { ConfirmSheet } from '../../../components/ui/ConfirmSheet';
-import { useToast } from '../../../context/ToastContext';
+import { MutationSheet } from '../../../components/ui/MutationSheet';
 import { formatMoney } from '../../../utils/money';
 
 interface CancelPaymentSheetProps extends SheetProps {
@@ -12,24 +11,13 @@ interface CancelPaymentSheetProps extends SheetProps {
 
 export function CancelPaymentSheet({
   payment,
-  isOpen,
   onClose,
 }: CancelPaymentSheetProps) {
   const { t } = useTranslation();
-  const { showToast, showErrorToast } = useToast();
-  const cancellation = useCancelPayment();
-
-  // The outcome is a toast, because this sheet unmounts as soon as the payment's status changes.
-  function cancelPayment() {
-    cancellation
-      .mutateAsync(payment.id)
-      .then(() => showToast(t('invoices.cancellation.done')), showErrorToast)
-      .finally(onClose);
-  }
+  const cancellation = useCancelPayment(payment.id);
 
   return (
-    <ConfirmSheet
-      isOpen={isOpen}
+    <MutationSheet
       onClose={onClose}
       icon="close-circle-outline"
       title={t('invoices.cancellation.title')}
@@ -39,8 +27,8 @@ export function CancelPaymentSheet({
       })}
       confirmLabel={t('invoices.cancellation.confirm')}
       cancelLabel={t('invoices.cancellation.keep')}
-      isPending={cancellation.isPending}
-      onConfirm={cancelPayment}
+      mutation={cancellation}
+      successMessage={t('invoices.cancellation.done')}
     />
   );
 }

@@ -40,11 +40,12 @@ export function StatusActions({ detail }: StatusActionsProps) {
         label={t('invoices.cancellation.action')}
         onPress={cancellationSheet.open}
       />
-      <CancelPaymentSheet
-        payment={payment}
-        isOpen={cancellationSheet.isOpen}
-        onClose={cancellationSheet.close}
-      />
+      {cancellationSheet.isOpen && (
+        <CancelPaymentSheet
+          payment={payment}
+          onClose={cancellationSheet.close}
+        />
+      )}
     </ActionBar>
   );
 }

@@ -52,8 +52,8 @@ export function DetailSheets({
     suggestedTags: document.suggestedTags,
   };
 
-  function getSheetProps(sheet: DetailSheetName) {
-    return { isOpen: openSheet === sheet, onClose: () => onOpenSheet(null) };
+  function closeSheet() {
+    onOpenSheet(null);
   }
 
   function saveEdit(body: DocumentEdit, senderName = document.senderName) {
@@ -72,79 +72,95 @@ export function DetailSheets({
 
   return (
     <>
-      <ActionSheet
-        {...getSheetProps('menu')}
-        title={document.title}
-        actions={[
-          {
-            icon: 'text-outline',
-            label: t('postbox.actions.rename'),
-            onPress: () => onOpenSheet('rename'),
-          },
-          {
-            icon: 'pricetag-outline',
-            label: t('postbox.actions.editTags'),
-            onPress: () => onOpenSheet('tags'),
-          },
-          {
-            icon: 'people-outline',
-            label: t('postbox.actions.changePartner'),
-            onPress: () => onOpenSheet('partner'),
-          },
-          ...(document.isInvoice ? [] : [declareInvoiceAction]),
-          {
-            icon: 'trash-outline',
-            label: t('common.delete'),
-            isDestructive: true,
-            onPress: () => onOpenSheet('delete'),
-          },
-        ]}
-      />
-      <TagSheet
-        {...getSheetProps('archive')}
-        {...tagSheetProps}
-        mode="archive"
-        onSubmitted={onRemoved}
-      />
-      <TagSheet {...getSheetProps('tags')} {...tagSheetProps} mode="edit" />
-      <ForwardSheet {...getSheetProps('forward')} document={document} />
-      <NameSheet
-        {...getSheetProps('rename')}
-        title={t('postbox.actions.rename')}
-        initialName={document.title}
-        maxLength={MAX_TITLE_LENGTH}
-        onSave={title => saveEdit({ title })}
-      />
-      <SenderSheet
-        {...getSheetProps('partner')}
-        title={t('postbox.actions.changePartner')}
-        options={partners}
-        selectedId={document.senderPartnerId}
-        emptyLabel={t('partners.picker.none')}
-        onSelect={linkPartner}
-      >
-        <Button
-          variant="tinted"
-          size="small"
-          icon="add"
-          label={t('partners.add')}
-          onPress={() => onOpenSheet('newPartner')}
+      {openSheet === 'menu' && (
+        <ActionSheet
+          onClose={closeSheet}
+          title={document.title}
+          actions={[
+            {
+              icon: 'text-outline',
+              label: t('postbox.actions.rename'),
+              onPress: () => onOpenSheet('rename'),
+            },
+            {
+              icon: 'pricetag-outline',
+              label: t('postbox.actions.editTags'),
+              onPress: () => onOpenSheet('tags'),
+            },
+            {
+              icon: 'people-outline',
+              label: t('postbox.actions.changePartner'),
+              onPress: () => onOpenSheet('partner'),
+            },
+            ...(document.isInvoice ? [] : [declareInvoiceAction]),
+            {
+              icon: 'trash-outline',
+              label: t('common.delete'),
+              isDestructive: true,
+              onPress: () => onOpenSheet('delete'),
+            },
+          ]}
         />
-      </SenderSheet>
-      <PartnerFormSheet
-        {...getSheetProps('newPartner')}
-        partner={
-          document.senderPartnerId
-            ? undefined
-            : { name: document.senderName ?? undefined }
-        }
-        onSaved={linkPartner}
-      />
-      <DeleteDocumentsSheet
-        {...getSheetProps('delete')}
-        documents={[document]}
-        onConfirmed={onRemoved}
-      />
+      )}
+      {openSheet === 'archive' && (
+        <TagSheet
+          onClose={closeSheet}
+          {...tagSheetProps}
+          mode="archive"
+          onSubmitted={onRemoved}
+        />
+      )}
+      {openSheet === 'tags' && (
+        <TagSheet onClose={closeSheet} {...tagSheetProps} mode="edit" />
+      )}
+      {openSheet === 'forward' && (
+        <ForwardSheet onClose={closeSheet} document={document} />
+      )}
+      {openSheet === 'rename' && (
+        <NameSheet
+          onClose={closeSheet}
+          title={t('postbox.actions.rename')}
+          initialName={document.title}
+          maxLength={MAX_TITLE_LENGTH}
+          onSave={title => saveEdit({ title })}
+        />
+      )}
+      {openSheet === 'partner' && (
+        <SenderSheet
+          onClose={closeSheet}
+          title={t('postbox.actions.changePartner')}
+          options={partners}
+          selectedId={document.senderPartnerId}
+          emptyLabel={t('partners.picker.none')}
+          onSelect={linkPartner}
+        >
+          <Button
+            variant="tinted"
+            size="small"
+            icon="add"
+            label={t('partners.add')}
+            onPress={() => onOpenSheet('newPartner')}
+          />
+        </SenderSheet>
+      )}
+      {openSheet === 'newPartner' && (
+        <PartnerFormSheet
+          onClose={closeSheet}
+          partner={
+            document.senderPartnerId
+              ? undefined
+              : { name: document.senderName ?? undefined }
+          }
+          onSaved={linkPartner}
+        />
+      )}
+      {openSheet === 'delete' && (
+        <DeleteDocumentsSheet
+          onClose={closeSheet}
+          documents={[document]}
+          onConfirmed={onRemoved}
+        />
+      )}
     </>
   );
 }
