@@ -16,6 +16,7 @@ from pythonjsonlogger.json import JsonFormatter
 
 from couvert.core.encryption import DecryptionError
 from couvert.core.errors import ApplicationError
+from couvert.core.mail_sender import MailRejectedError
 
 # The id of the current HTTP request, SMTP message or Celery task.
 request_id: ContextVar[str | None] = ContextVar("request_id", default=None)
@@ -35,6 +36,7 @@ CONTENT_FREE_ERROR_TYPES = (
     ApplicationError,
     DecryptionError,
     ImportError,
+    MailRejectedError,
     NameError,
     psycopg.OperationalError,
     redis.RedisError,

@@ -122,6 +122,7 @@ class ProductionStack:
             "mail_relay_port": relay.port,
             "smtp_host": "127.0.0.1",
             "smtp_port": self.smtp_port,
+            "smtp_rate_limit": "1000/minute",
             "smtp_tls_certificate_file": self.directory / "server.pem",
             "smtp_tls_key_file": self.directory / "server.pem",
             "ssl_cert_file": self.directory / "authority.pem",
