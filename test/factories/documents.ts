@@ -21,6 +21,7 @@ export function buildDocument(
     extractionStatus: 'completed',
     hasThumbnail: false,
     isInvoice: false,
+    mayDelete: true,
     isUnread: false,
     commentCount: 0,
     receivedAt: '2026-01-09T07:05:00Z',

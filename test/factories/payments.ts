@@ -54,6 +54,7 @@ export function buildInvoice(overrides: Partial<Invoice> = {}): Invoice {
     unpaidCopyId: null,
     ...PAYMENT_DETAILS,
     dueDate: '2099-01-15',
+    extractedValues: {},
     defaultExecutionDate: '2099-01-15',
     extractionConfidence: 1,
     needsCheck: false,
@@ -81,6 +82,9 @@ export function buildInvoiceDetail(
     transactionAccountError: null,
     canPay: true,
     canCancel: false,
+    canMarkPaid: invoice.canEdit ?? true,
+    canMarkUnpaid: invoice.isMarkedPaid ?? false,
+    canDismiss: invoice.canEdit ?? true,
     ...overrides,
   };
 }

@@ -36,7 +36,8 @@ OPERATOR_INSTRUCTIONS = {
     ),
     DelayReason.REMAINING_BALANCE: (
         "The balance is above zero. Transfer it back to the owner, then record the transfer "
-        "with the command 'deletion record-payout'."
+        "with the command 'deletion record-payout'. Transfer nothing while the command "
+        "'ledger list-unmatched' lists a reversal_not_covered for this account."
     ),
 }
 

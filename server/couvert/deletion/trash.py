@@ -11,6 +11,7 @@ from sqlalchemy.exc import DBAPIError
 
 from couvert.accounts.events import AccountEvent, emit_account_event
 from couvert.accounts.plans import release_storage
+from couvert.accounts.queries import get_membership
 from couvert.core.clock import get_now
 from couvert.core.database import db, run_after_commit
 from couvert.core.encryption import DecryptionError
@@ -21,6 +22,7 @@ from couvert.documents.history import record_event
 from couvert.documents.models import Document, DocumentEventKind
 from couvert.documents.queries import lock_documents
 from couvert.ingestion.blocked_mail import unblock_document
+from couvert.invoices.permissions import require_deletion_permission
 from couvert.invoices.queries import has_scheduled_payment
 from couvert.payments.retention import delete_document_invoices
 
@@ -35,8 +37,10 @@ def move_to_trash(account_id: UUID, actor_id: UUID, document_ids: Collection[UUI
     Raises:
         DocumentNotFoundError: If one of them is not a document of `account_id`.
         DocumentHasScheduledPaymentError: If one of them has a scheduled payment.
+        RoleForbiddenError: If the invoices of one of them forbid `actor_id` to delete it.
     """
     documents = lock_documents(account_id, document_ids)
+    require_deletion_permission(get_membership(actor_id, account_id), documents)
     for document in documents:
         if has_scheduled_payment(document.id):
             raise DocumentHasScheduledPaymentError(

@@ -1,6 +1,6 @@
 """Records which user changed which detail of an invoice, with the previous and the new value."""
 
-from collections.abc import Mapping, Sequence
+from collections.abc import Collection, Mapping, Sequence
 from dataclasses import dataclass
 from datetime import datetime
 from itertools import takewhile
@@ -53,6 +53,11 @@ def record_field_changes(
         for field, new_value in invoice.serialized_values.items()
         if new_value != previous_values[field]
     )
+
+
+def list_event_changes(event_ids: Collection[UUID]) -> Sequence[InvoiceFieldChange]:
+    statement = select(InvoiceFieldChange).where(InvoiceFieldChange.event_id.in_(event_ids))
+    return db.session.scalars(statement.order_by(InvoiceFieldChange.sequence_number)).all()
 
 
 def list_changes_by_other_users(invoice: Invoice, user_id: UUID | None) -> list[NetFieldChange]:

@@ -16,12 +16,12 @@ from couvert.invoices.errors import InvoiceChangedError, InvoiceInTrashError, In
 from couvert.invoices.models import Invoice
 
 
-def lock_invoice(account_id: UUID, invoice_id: UUID) -> Invoice:
+def lock_invoice(account_id: UUID, invoice_id: UUID, *, include_dismissed: bool = False) -> Invoice:
     """Lock and reload the invoice and its document."""
     is_requested = (Invoice.id == invoice_id) & (Invoice.account_id == account_id)
     _lock_document(select(Invoice.document_id).where(is_requested).scalar_subquery())
-    invoices = _lock_invoices(is_requested & ~Invoice.is_dismissed)
-    if not invoices:
+    invoices = _lock_invoices(is_requested)
+    if not invoices or (invoices[0].is_dismissed and not include_dismissed):
         raise NotFoundError(f"Invoice {invoice_id} does not exist")
     return invoices[0]
 
@@ -29,7 +29,7 @@ def lock_invoice(account_id: UUID, invoice_id: UUID) -> Invoice:
 def lock_unpaid_invoice(
     account_id: UUID, invoice_id: UUID, expected_version: int | None = None
 ) -> Invoice:
-    """Lock an invoice that is about to be edited, paid or dismissed.
+    """Lock an invoice that is about to be edited or paid.
 
     Raises:
         InvoiceStatusError: If it is scheduled or paid.
@@ -37,15 +37,23 @@ def lock_unpaid_invoice(
         InvoiceChangedError: If `expected_version` is given and is not its version.
     """
     invoice = lock_invoice(account_id, invoice_id)
-    if not invoice.is_unpaid:
-        raise InvoiceStatusError(f"Invoice {invoice_id} is {invoice.status}, not open or failed")
-    if invoice.is_in_trash:
-        raise InvoiceInTrashError(f"The document of invoice {invoice_id} is in the trash")
+    require_editable(invoice)
     if expected_version not in (None, invoice.version):
         raise InvoiceChangedError(
             f"Invoice {invoice_id} has version {invoice.version}, not {expected_version}"
         )
     return invoice
+
+
+def require_editable(invoice: Invoice) -> None:
+    if not invoice.is_unpaid:
+        raise InvoiceStatusError(f"Invoice {invoice.id} is {invoice.status}, not open or failed")
+    require_not_in_trash(invoice)
+
+
+def require_not_in_trash(invoice: Invoice) -> None:
+    if invoice.is_in_trash:
+        raise InvoiceInTrashError(f"The document of invoice {invoice.id} is in the trash")
 
 
 def lock_document_invoices(document_id: UUID) -> Sequence[Invoice]:

@@ -53,6 +53,7 @@ class InvoiceChip:
 
     invoice: Invoice
     invoice_count: int
+    statuses: set[InvoiceStatus]
 
 
 def select_invoices(account_id: UUID) -> Select[Invoice]:
@@ -120,7 +121,9 @@ def get_invoice_chips(document_ids: Collection[UUID]) -> dict[UUID, InvoiceChip]
     for document_id, invoice in rows:
         invoices_by_document[document_id].append(invoice)
     return {
-        document_id: InvoiceChip(invoices[0], len(invoices))
+        document_id: InvoiceChip(
+            invoices[0], len(invoices), {invoice.status for invoice in invoices}
+        )
         for document_id, invoices in invoices_by_document.items()
     }
 

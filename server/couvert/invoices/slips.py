@@ -7,7 +7,8 @@ from couvert.documents.models import Document
 from couvert.extraction.results import PaymentSlip, SlipField
 from couvert.invoices.changes import InvoiceDetails, set_details
 from couvert.invoices.locks import lock_document_invoices
-from couvert.invoices.models import Invoice, InvoiceField, InvoiceStatus
+from couvert.invoices.models import Invoice, InvoiceField, InvoiceStatus, serialize_value
+from couvert.swiss_payments.currency import Currency
 
 
 def save_slips(document: Document, slips: Sequence[PaymentSlip]) -> None:
@@ -42,6 +43,9 @@ def _apply_slip(invoice: Invoice, slip: PaymentSlip) -> None:
     invoice.extraction_confidence = slip.confidence
     invoice.fields_to_check = [field for field in uncertain_fields if field not in edited_fields]
     details = _get_slip_details(slip)
+    invoice.slip_values = {
+        field: serialize_value(value) for field, value in details.items() if field in edited_fields
+    }
     set_details(invoice, {field: details[field] for field in details if field not in edited_fields})
 
 
@@ -57,6 +61,7 @@ def _get_slip_details(slip: PaymentSlip) -> InvoiceDetails:
         InvoiceField.REFERENCE: slip.reference,
         InvoiceField.MESSAGE: slip.message,
         InvoiceField.AMOUNT: slip.amount,
-        InvoiceField.CURRENCY: slip.currency,
+        # `slip.fields_to_check` names a missing currency, so the user confirms the default.
+        InvoiceField.CURRENCY: slip.currency or Currency.CHF,
         InvoiceField.DUE_DATE: slip.due_date,
     }

@@ -38,6 +38,9 @@ class InvoiceDetail:
     transaction_account_error: PaymentFieldError | None
     can_pay: bool
     can_cancel: bool
+    can_mark_paid: bool
+    can_mark_unpaid: bool
+    can_dismiss: bool
 
 
 def get_invoice_detail(membership: Membership, invoice_id: UUID) -> InvoiceDetail:
@@ -56,6 +59,9 @@ def get_invoice_detail(membership: Membership, invoice_id: UUID) -> InvoiceDetai
         transaction_account_error=find_transaction_account_error(invoice),
         can_pay=may_pay and invoice.can_edit,
         can_cancel=may_pay and payment is not None and payment.status is PaymentStatus.PENDING,
+        can_mark_paid=may_pay and invoice.can_edit,
+        can_mark_unpaid=may_pay and invoice.is_marked_paid and not invoice.is_in_trash,
+        can_dismiss=may_pay and invoice.can_edit,
     )
 
 

@@ -1,3 +1,7 @@
+import pytest
+
+from couvert.documents.history import list_events
+from tests.factories.accounts import create_business_account, create_client
 from tests.factories.documents import create_document
 from tests.factories.payments import (
     create_invoices,
@@ -11,6 +15,28 @@ from tests.factories.payments import (
 def post_dismissal(client, invoice, archive_document=False):
     body = {"archiveDocument": archive_document}
     return client.post(f"/invoices/{invoice.id}/dismiss", json=body)
+
+
+def post_declaration(account, text):
+    document = create_document(account, text_content=text)
+    [item] = create_client(account).post(f"/documents/{document.id}/invoices").json["items"]
+    return item
+
+
+def list_event_kinds(invoice):
+    return [event.kind for event in list_events(invoice.document_id)]
+
+
+def list_slip_amounts(client, document_id):
+    """Return the amounts of the document's invoices, and those of its dismissed ones."""
+    body = client.get(f"/documents/{document_id}/invoices").json
+    return tuple([item["amount"] for item in body[key]] for key in ("items", "dismissedItems"))
+
+
+@pytest.fixture
+def three_invoices(account):
+    slips = [create_slip("10.00"), create_slip("20.00"), create_slip("30.00")]
+    return create_invoices(create_document(account), slips)
 
 
 def test_marked_invoice_is_paid_without_a_payment(owner_client, invoice):
@@ -107,3 +133,94 @@ def test_declaring_restores_a_dismissed_invoice_with_its_details(owner_client, i
     [item] = owner_client.post(f"/documents/{invoice.document_id}/invoices").json["items"]
 
     assert (item["id"], item["amount"]) == (str(invoice.id), "80.00")
+
+
+def test_history_states_marking_as_paid_and_its_reversal(owner_client, invoice):
+    owner_client.post(f"/invoices/{invoice.id}/mark-paid")
+
+    owner_client.post(f"/invoices/{invoice.id}/mark-unpaid")
+
+    assert list_event_kinds(invoice) == ["marked_paid", "marked_unpaid"]
+
+
+@pytest.mark.parametrize(
+    ("actions", "expected_kinds"),
+    [
+        (["mark-paid", "mark-paid"], ["marked_paid"]),
+        (["mark-paid", "mark-unpaid", "mark-unpaid"], ["marked_paid", "marked_unpaid"]),
+        (["dismiss", "dismiss"], ["invoice_dismissed"]),
+        (["dismiss", "restore", "restore"], ["invoice_dismissed", "invoice_restored"]),
+    ],
+)
+def test_repeated_action_succeeds_without_an_effect(owner_client, invoice, actions, expected_kinds):
+    responses = [
+        owner_client.post(f"/invoices/{invoice.id}/{action}", json={"archiveDocument": False})
+        for action in actions
+    ]
+
+    assert responses[-1].status_code == responses[-2].status_code
+    assert list_event_kinds(invoice) == expected_kinds
+
+
+def test_invoice_in_the_trash_cannot_be_marked_as_unpaid(owner_client, invoice):
+    owner_client.post(f"/invoices/{invoice.id}/mark-paid")
+    owner_client.delete(f"/documents/{invoice.document_id}")
+
+    response = owner_client.post(f"/invoices/{invoice.id}/mark-unpaid")
+
+    assert (response.json["code"], invoice.status) == ("invoice_in_trash", "paid")
+
+
+def test_restoring_one_slip_leaves_another_dismissed(owner_client, three_invoices):
+    first, second, _third = three_invoices
+    post_dismissal(owner_client, first)
+    post_dismissal(owner_client, second)
+
+    owner_client.post(f"/invoices/{second.id}/restore")
+
+    assert list_slip_amounts(owner_client, first.document_id) == (["20.00", "30.00"], ["10.00"])
+
+
+def test_restoring_the_only_slip_makes_the_document_an_invoice(owner_client, invoice):
+    post_dismissal(owner_client, invoice)
+
+    owner_client.post(f"/invoices/{invoice.id}/restore")
+
+    assert invoice.document.is_invoice
+
+
+def test_declaring_restores_nothing_while_a_slip_remains(owner_client, three_invoices):
+    first = three_invoices[0]
+    post_dismissal(owner_client, first)
+
+    owner_client.post(f"/documents/{first.document_id}/invoices")
+
+    assert list_slip_amounts(owner_client, first.document_id) == (["20.00", "30.00"], ["10.00"])
+
+
+@pytest.mark.parametrize(
+    ("sender_line", "expected"),
+    [
+        ("", None),
+        ("Garage Rietwyl, Werkstrasse 8, 5000 Aarau", "Garage Rietwyl"),
+        ("Aarlicht Energie AG", "Aarlicht Energie AG"),
+    ],
+)
+def test_recipient_is_not_the_creditor_of_a_declared_invoice(account, sender_line, expected):
+    text = f"Frau Anna Keller\nLindmattweg 12\n8049 Zürich\nTotal CHF 80.00\n{sender_line}"
+
+    assert post_declaration(account, text)["creditorName"] == expected
+
+
+def test_business_is_not_the_creditor_of_its_declared_invoice():
+    account = create_business_account(name="Atelier Lindhorn GmbH")
+    text = "Atelier Lindhorn GmbH, Werkgasse 4, 3018 Bern\nTotal CHF 80.00\nAarlicht Energie AG"
+
+    assert post_declaration(account, text)["creditorName"] == "Aarlicht Energie AG"
+
+
+def test_amount_without_a_currency_gets_chf_to_check(account):
+    item = post_declaration(account, "Total 80.00")
+
+    assert (item["amount"], item["currency"]) == ("80.00", "CHF")
+    assert "currency" in item["fieldsToCheck"]

@@ -125,3 +125,15 @@ def test_change_outlives_the_login_of_its_author(invoice, owner, member, edit_as
     db.session.commit()
 
     assert list_changed_values(invoice, owner) == [("amount", "80.00", "800.00")]
+
+
+def test_history_shows_the_author_and_both_values(account, invoice, member, edit_as):
+    edit_as(member, amount="800.00", message="Q1")
+
+    [event] = create_client(account).get(f"/documents/{invoice.document_id}").json["history"]
+
+    assert event["actorName"] == "Nadia Caflisch"
+    assert event["changes"] == [
+        {"field": "message", "previousValue": None, "newValue": "Q1"},
+        {"field": "amount", "previousValue": "80.00", "newValue": "800.00"},
+    ]

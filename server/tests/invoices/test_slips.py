@@ -4,7 +4,8 @@ from decimal import Decimal
 import pytest
 
 from couvert.extraction.results import SlipField
-from couvert.invoices.actions import dismiss_invoice, edit_invoice
+from couvert.invoices.actions import dismiss_invoice
+from couvert.invoices.editing import edit_invoice
 from couvert.invoices.models import InvoiceField
 from tests.factories.accounts import get_owner_membership
 from tests.factories.documents import create_document
@@ -33,7 +34,7 @@ def test_slips_decide_whether_the_document_is_an_invoice(document, slips, expect
     assert document.is_invoice is expected
 
 
-def test_new_invoice_is_announced(account, document):
+def test_new_invoice_emits_an_event(account, document):
     with capture_events(get_owner_membership(account).user) as events:
         [invoice] = create_invoices(document, [create_slip()])
 
@@ -49,14 +50,24 @@ def test_repeated_extraction_changes_nothing(document):
     assert [invoice.version for invoice in create_invoices(document, slips)] == [1]
 
 
-@pytest.mark.parametrize("edited_amount", [Decimal("75.00"), None])
-def test_extraction_keeps_an_edited_value(account, document, edited_amount):
+@pytest.mark.parametrize("edited_message", ["Q2", None])
+def test_extraction_keeps_an_edited_value(account, document, edited_message):
+    [invoice] = create_invoices(document, [create_slip(message="Q1")])
+    details = {InvoiceField.MESSAGE: edited_message}
+    edit_invoice(get_owner_membership(account), invoice.id, 1, details)
+
+    create_invoices(document, [create_slip(message="Q1")])
+
+    assert invoice.message == edited_message
+
+
+def test_extraction_updates_the_extracted_value_of_an_edited_field(account, document):
     [invoice] = create_invoices(document, [create_slip("80.00")])
-    edit_invoice(get_owner_membership(account), invoice.id, 1, {InvoiceField.AMOUNT: edited_amount})
+    edit_invoice(get_owner_membership(account), invoice.id, 1, {InvoiceField.AMOUNT: Decimal(75)})
 
-    create_invoices(document, [create_slip("80.00")])
+    create_invoices(document, [create_slip("86.00")])
 
-    assert invoice.amount == edited_amount
+    assert invoice.extracted_values["amount"] == "86.00"
 
 
 def test_extraction_fills_a_field_that_an_edit_left_empty(account, document):

@@ -33,6 +33,24 @@ def test_movements_are_signed_and_ordered_latest_first(account, owner_client):
     ]
 
 
+def test_movement_links_to_its_invoice(account, owner_client):
+    payment = create_payment(account)
+
+    item = owner_client.get("/transaction-account/movements").json["items"][0]
+
+    assert item["invoiceId"] == str(payment.invoice_id)
+
+
+def test_movement_does_not_link_to_a_dismissed_invoice(account, owner_client):
+    payment = create_payment(account)
+    owner_client.post(f"/payments/{payment.id}/cancel")
+    owner_client.post(f"/invoices/{payment.invoice_id}/dismiss", json={"archiveDocument": False})
+
+    item = owner_client.get("/transaction-account/movements").json["items"][0]
+
+    assert (item["kind"], item["invoiceId"]) == ("refund", None)
+
+
 def test_second_refund_of_a_payment_changes_nothing(account):
     payment = create_payment(account)
 

@@ -11,7 +11,7 @@ from sqlalchemy import func, select
 from couvert.core.clock import get_now
 from couvert.core.database import db
 from couvert.deletion.trash import move_to_trash
-from couvert.invoices.actions import edit_invoice
+from couvert.invoices.editing import edit_invoice
 from couvert.invoices.models import InvoiceField
 from couvert.ledger.movements import credit_top_up
 from couvert.payments.bank_accounts import remove_bank_account

@@ -1,20 +1,23 @@
 from collections.abc import Sequence
 
 from couvert.accounts.blocked_senders import can_block_sender
+from couvert.api.access import get_current_membership
+from couvert.api.responses.history import describe_history
 from couvert.deletion.trash import get_purge_time
 from couvert.documents.comments import list_comments
 from couvert.documents.file_names import get_download_name
-from couvert.documents.history import list_events
 from couvert.documents.models import (
     Document,
 )
 from couvert.documents.tags import suggest_tags
 from couvert.extraction.limits import MAX_EXTRACTED_PAGES
+from couvert.invoices.permissions import may_delete_document
 from couvert.invoices.queries import get_invoice_chips, has_scheduled_payment
 
 
 def describe_documents(documents: Sequence[Document]) -> list[dict[str, object]]:
     """Return the summaries of `documents`, which `select_documents` has loaded."""
+    membership = get_current_membership()
     invoice_chips = get_invoice_chips([document.id for document in documents])
     return [
         {
@@ -38,6 +41,7 @@ def describe_documents(documents: Sequence[Document]) -> list[dict[str, object]]
             "assignee": document.assignee,
             "tags": document.tags,
             "invoice": invoice_chips.get(document.id),
+            "may_delete": may_delete_document(membership, invoice_chips.get(document.id)),
         }
         for document in documents
     ]
@@ -53,7 +57,7 @@ def describe_document_detail(document: Document) -> dict[str, object]:
         "mail": None if document.mail_body is None else document,
         "skipped_attachment_names": document.skipped_attachment_names,
         "comments": list_comments(document.id),
-        "history": list_events(document.id),
+        "history": describe_history(document.id),
         "suggested_tags": suggest_tags(document),
         "can_block_sender": can_block_sender(document.account_id, document.mail_from_address),
         "can_delete": not has_scheduled_payment(document.id),

@@ -1,9 +1,11 @@
 from collections.abc import Sequence
 from uuid import UUID
 
+from couvert.accounts.permissions import Permission
 from couvert.api.access import get_current_membership, require_membership
 from couvert.api.blueprint import ApiBlueprint
 from couvert.api.schemas.invoices import (
+    DocumentInvoicesSchema,
     InvoiceDismissal,
     InvoiceDismissalSchema,
     InvoiceEdit,
@@ -17,7 +19,8 @@ from couvert.api.schemas.invoices import (
 from couvert.api.schemas.payments import InvoiceDetailSchema
 from couvert.core.pagination import Page
 from couvert.documents.queries import get_document
-from couvert.invoices import actions, queries
+from couvert.invoices import actions, editing, queries
+from couvert.invoices.dismissed import list_dismissed_invoices
 from couvert.invoices.models import Invoice, InvoiceField
 from couvert.invoices.summary import InvoiceSummary, summarize_invoices
 from couvert.payments.invoice_detail import InvoiceDetail, get_invoice_detail
@@ -55,16 +58,25 @@ def get_invoice(invoice_id: UUID) -> InvoiceDetail:
 @blueprint.arguments(InvoiceEditSchema)
 @blueprint.response(200, InvoiceDetailSchema)
 def edit_invoice(body: InvoiceEdit, invoice_id: UUID) -> InvoiceDetail:
-    """Change the details of an open or failed invoice. Invalid values are stored too."""
+    """Change the details of an open or failed invoice. A refused edit stores nothing."""
     details = {
-        InvoiceField[name.upper()]: value for name, value in body.items() if name != "version"
+        InvoiceField[name.upper()]: value
+        for name, value in body.items()
+        if name.upper() in InvoiceField.__members__
     }
-    actions.edit_invoice(get_current_membership(), invoice_id, body["version"], details)
+    editing.edit_invoice(
+        get_current_membership(),
+        invoice_id,
+        body["version"],
+        details,
+        is_checked=body["is_checked"],
+        must_be_payable=body["must_be_payable"],
+    )
     return get_invoice_detail(get_current_membership(), invoice_id)
 
 
 @blueprint.post("/invoices/<uuid:invoice_id>/mark-paid")
-@require_membership()
+@require_membership(Permission.PAY_INVOICES)
 @blueprint.response(200, InvoiceDetailSchema)
 def mark_invoice_paid(invoice_id: UUID) -> InvoiceDetail:
     """Record that an invoice was paid outside Couvert."""
@@ -73,7 +85,7 @@ def mark_invoice_paid(invoice_id: UUID) -> InvoiceDetail:
 
 
 @blueprint.post("/invoices/<uuid:invoice_id>/mark-unpaid")
-@require_membership()
+@require_membership(Permission.PAY_INVOICES)
 @blueprint.response(200, InvoiceDetailSchema)
 def mark_invoice_unpaid(invoice_id: UUID) -> InvoiceDetail:
     """Reopen an invoice that was marked as paid."""
@@ -82,7 +94,7 @@ def mark_invoice_unpaid(invoice_id: UUID) -> InvoiceDetail:
 
 
 @blueprint.post("/invoices/<uuid:invoice_id>/dismiss")
-@require_membership()
+@require_membership(Permission.PAY_INVOICES)
 @blueprint.arguments(InvoiceDismissalSchema)
 @blueprint.response(204)
 def dismiss_invoice(body: InvoiceDismissal, invoice_id: UUID) -> None:
@@ -92,20 +104,32 @@ def dismiss_invoice(body: InvoiceDismissal, invoice_id: UUID) -> None:
     )
 
 
+@blueprint.post("/invoices/<uuid:invoice_id>/restore")
+@require_membership()
+@blueprint.response(200, InvoiceDetailSchema)
+def restore_invoice(invoice_id: UUID) -> InvoiceDetail:
+    """Reverse the dismissal of one invoice."""
+    actions.restore_invoice(get_current_membership(), invoice_id)
+    return get_invoice_detail(get_current_membership(), invoice_id)
+
+
 @blueprint.get("/documents/<uuid:document_id>/invoices")
 @require_membership()
-@blueprint.response(200, InvoiceListSchema)
+@blueprint.response(200, DocumentInvoicesSchema)
 def list_document_invoices(document_id: UUID) -> dict[str, Sequence[Invoice]]:
     """List the invoices of a document, in the order of its slips."""
     document = get_document(get_current_membership().account_id, document_id)
-    return {"items": queries.list_document_invoices(document.account_id, document.id)}
+    return {
+        "items": queries.list_document_invoices(document.account_id, document.id),
+        "dismissed_items": list_dismissed_invoices(document.id),
+    }
 
 
 @blueprint.post("/documents/<uuid:document_id>/invoices")
 @require_membership()
 @blueprint.response(200, InvoiceListSchema)
 def declare_invoice(document_id: UUID) -> dict[str, Sequence[Invoice]]:
-    """Restore a document's dismissed invoices or create one: "This is an invoice"."""
+    """Give a document without an invoice its dismissed ones, or a new one."""
     membership = get_current_membership()
     actions.declare_invoice(membership, document_id)
     return {"items": queries.list_document_invoices(membership.account_id, document_id)}

@@ -4,11 +4,10 @@ from flask import Response, send_file
 
 from couvert.api.access import get_current_membership, get_current_user, require_membership
 from couvert.api.blueprint import ApiBlueprint
+from couvert.api.responses.transaction_account import describe_movement_page
 from couvert.api.schemas.base import PageQuery, PageQuerySchema
 from couvert.api.schemas.transaction_account import MovementPageSchema, TopUpInstructionsSchema
-from couvert.core.pagination import Page
 from couvert.ledger import movements
-from couvert.ledger.models import TransactionMovement
 from couvert.ledger.top_up_instructions import get_top_up_bill, render_top_up_pdf
 from couvert.swiss_payments.qr_bill_image import QrBillContent
 
@@ -21,9 +20,10 @@ blueprint = ApiBlueprint("transaction_account", __name__)
 @require_membership()
 @blueprint.arguments(PageQuerySchema, location="query")
 @blueprint.response(200, MovementPageSchema)
-def list_movements(query: PageQuery) -> Page[TransactionMovement]:
+def list_movements(query: PageQuery) -> dict[str, object]:
     """List the movements, latest first."""
-    return movements.list_movements(get_current_membership().account_id, **query)
+    page = movements.list_movements(get_current_membership().account_id, **query)
+    return describe_movement_page(page)
 
 
 @blueprint.get("/transaction-account/top-up-instructions")

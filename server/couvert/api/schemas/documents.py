@@ -10,7 +10,7 @@ from couvert.api.schemas.base import (
     ResponseSchema,
 )
 from couvert.api.schemas.comments import CommentSchema
-from couvert.api.schemas.invoices import InvoiceChipSchema
+from couvert.api.schemas.invoices import InvoiceChipSchema, InvoiceFieldChangeSchema
 from couvert.api.schemas.tags import TagSchema
 from couvert.documents.models import (
     DocumentEventKind,
@@ -55,6 +55,7 @@ class DocumentSummarySchema(ResponseSchema):
     assignee = fields.Nested(AssigneeSchema, allow_none=True)
     tags = fields.List(fields.Nested(TagSchema))
     invoice = fields.Nested(InvoiceChipSchema, allow_none=True)
+    may_delete = fields.Boolean(metadata={"description": "Whether the user has the permission."})
 
 
 class DocumentPageSchema(PageSchema):
@@ -72,8 +73,10 @@ class DocumentEventSchema(ResponseSchema):
     kind = EnumField(DocumentEventKind)
     actor_name = fields.String(allow_none=True)
     detail = fields.String(
-        allow_none=True, metadata={"description": "The new title, or the recipient."}
+        allow_none=True,
+        metadata={"description": "The new title, the recipient, or the invoice's amount."},
     )
+    changes = fields.List(fields.Nested(InvoiceFieldChangeSchema))
     created_at = fields.DateTime()
 
 

@@ -63,6 +63,11 @@ class InvoiceSchema(ResponseSchema):
     currency = EnumField(Currency, allow_none=True)
     due_date = fields.Date(allow_none=True)
 
+    extracted_values = fields.Dict(
+        keys=fields.String(),
+        values=fields.String(allow_none=True),
+        metadata={"description": "The values before any edit, by field name."},
+    )
     default_execution_date = fields.Date()
     extraction_confidence = fields.Float()
     needs_check = fields.Boolean()
@@ -87,6 +92,25 @@ class InvoicePageSchema(PageSchema):
 
 class InvoiceListSchema(ResponseSchema):
     items = fields.List(fields.Nested(InvoiceSchema))
+
+
+class DismissedInvoiceSchema(ResponseSchema):
+    id = fields.UUID()
+    creditor_name = fields.String(allow_none=True)
+    amount = Money(allow_none=True)
+    currency = EnumField(Currency, allow_none=True)
+    due_date = fields.Date(allow_none=True)
+    can_restore = fields.Boolean(attribute="can_edit")
+
+
+class DocumentInvoicesSchema(InvoiceListSchema):
+    dismissed_items = fields.List(fields.Nested(DismissedInvoiceSchema))
+
+
+class InvoiceFieldChangeSchema(ResponseSchema):
+    field = EnumField(InvoiceField)
+    previous_value = fields.String(allow_none=True)
+    new_value = fields.String(allow_none=True)
 
 
 class InvoiceChipSchema(ResponseSchema):
@@ -118,6 +142,8 @@ class InvoiceSummarySchema(ResponseSchema):
 
 class InvoiceEdit(TypedDict, total=False):
     version: Required[int]
+    is_checked: Required[bool]
+    must_be_payable: Required[bool]
     creditor_name: str | None
     creditor_street: str | None
     creditor_building_number: str | None
@@ -136,6 +162,12 @@ class InvoiceEditSchema(RequestSchema):
     """An omitted field stays unchanged. Null or blank text empties it."""
 
     version = fields.Integer(required=True, strict=True)
+    is_checked = fields.Boolean(
+        load_default=False, metadata={"description": "The user has checked the omitted fields too."}
+    )
+    must_be_payable = fields.Boolean(
+        load_default=False, metadata={"description": "Refuse the edit if any field is invalid."}
+    )
     creditor_name = _create_text_field()
     creditor_street = _create_text_field()
     creditor_building_number = _create_text_field()

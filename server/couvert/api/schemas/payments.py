@@ -124,6 +124,9 @@ class InvoiceDetailSchema(ResponseSchema):
     transaction_account_error = EnumField(PaymentFieldError, allow_none=True)
     can_pay = fields.Boolean()
     can_cancel = fields.Boolean()
+    can_mark_paid = fields.Boolean()
+    can_mark_unpaid = fields.Boolean()
+    can_dismiss = fields.Boolean()
 
 
 class BusinessDayQuery(TypedDict):

@@ -1,7 +1,7 @@
 """The creditor of a bill that has no payment part."""
 
 import re
-from collections.abc import Iterator, Sequence
+from collections.abc import Collection, Iterator, Sequence
 from itertools import islice
 
 from couvert.extraction.bills.passages import Mention, SearchablePage, find_mentions
@@ -25,22 +25,32 @@ _MAX_LETTERHEAD_CELLS = 5
 
 def find_creditor_name(pages: Sequence[SearchablePage]) -> str | None:
     """Return the account holder, else the first company, else the first name in the letterhead."""
-    for mention in find_mentions(pages, _LABELLED_NAME):
-        name = _read_labelled_name(mention)
-        if not name[0].islower() and not _LABEL.match(fold_text(name)):
-            company = _COMPANY_NAME.match(fold_text(name))
-            return name[: company.end() if company else None].strip()
-    names = [
-        name
-        for cell in pages[0].page_text.cells[:_MAX_LETTERHEAD_CELLS]
-        if (name := _LOGO_INITIAL.sub("", _SEPARATOR.split(cell.text)[0]))[:1].isupper()
-        and 0 < name.count(" ") < _MAX_NAME_WORDS
-        and not re.search("[0-9@:]", name)
-        and not _LABEL.search(fold_text(name))
-    ]
+    if account_holder := next(_iterate_account_holders(pages), None):
+        return account_holder
+    letterhead_cells = pages[0].page_text.cells[:_MAX_LETTERHEAD_CELLS]
+    names = [name for cell in letterhead_cells if (name := _read_leading_name(cell.text))]
     # Further down, a company is more likely the recipient or the bank.
     companies = [name for name in names[:2] if _COMPANY_NAME.fullmatch(fold_text(name))]
     return next(iter(companies or names), None)
+
+
+def guess_creditor_name(page: SearchablePage, recipient_names: Collection[str]) -> str | None:
+    """Return the account holder, else the name in a return address, else the first company.
+
+    `page` is stored text, whose order does not show the letterhead. A name that contains every
+    word of one of `recipient_names` is skipped.
+    """
+    lines = [cell.text for cell in page.page_text.cells]
+    return_addresses = [
+        line for line in lines if any(map(is_town_line, _SEPARATOR.split(line)[2:]))
+    ]
+    names = filter(None, map(_read_leading_name, lines))
+    candidates = [
+        *_iterate_account_holders([page]),
+        *filter(None, map(_read_leading_name, return_addresses)),
+        *(name for name in names if _COMPANY_NAME.fullmatch(fold_text(name))),
+    ]
+    return next((name for name in candidates if not _is_recipient(name, recipient_names)), None)
 
 
 def find_creditor_address(
@@ -54,6 +64,33 @@ def find_creditor_address(
         if is_town_line(line)
     ]
     return max(addresses, key=lambda address: bool(address.building_number), default=Address())
+
+
+def _iterate_account_holders(pages: Sequence[SearchablePage]) -> Iterator[str]:
+    for mention in find_mentions(pages, _LABELLED_NAME):
+        name = _read_labelled_name(mention)
+        if not name[0].islower() and not _LABEL.match(fold_text(name)):
+            company = _COMPANY_NAME.match(fold_text(name))
+            yield name[: company.end() if company else None].strip()
+
+
+def _read_leading_name(line: str) -> str | None:
+    """Return the part of `line` before its first separator, if that has the form of a name."""
+    name = _LOGO_INITIAL.sub("", _SEPARATOR.split(line)[0])
+    is_name = (
+        name[:1].isupper()
+        and 0 < name.count(" ") < _MAX_NAME_WORDS
+        and not re.search("[0-9@:]", name)
+        and not _LABEL.search(fold_text(name))
+    )
+    return name if is_name else None
+
+
+def _is_recipient(name: str, recipient_names: Collection[str]) -> bool:
+    def split_words(text: str) -> set[str]:
+        return set(re.findall(r"\w+", fold_text(text)))
+
+    return any(split_words(recipient) <= split_words(name) for recipient in recipient_names)
 
 
 def _read_labelled_name(mention: Mention) -> str:

@@ -1,10 +1,14 @@
 """The payment details of a bill that gives its IBAN in the text."""
 
-from collections.abc import Sequence
+from collections.abc import Collection, Sequence
 
 from couvert.extraction.bills.amounts import find_currency
 from couvert.extraction.bills.bill_evidence import is_bill
-from couvert.extraction.bills.creditor import find_creditor_address, find_creditor_name
+from couvert.extraction.bills.creditor import (
+    find_creditor_address,
+    find_creditor_name,
+    guess_creditor_name,
+)
 from couvert.extraction.bills.due_dates import assign_due_dates
 from couvert.extraction.bills.identifiers import PrintedIban, find_ibans, find_reference
 from couvert.extraction.bills.passages import Mention, SearchablePage, find_mentions
@@ -35,22 +39,25 @@ def read_text_bill(pages: Sequence[SearchablePage]) -> SlipDraft | None:
     amount = find_payable_amount(pages)
     if amount and amount.value <= 0:
         return None
-    draft = _read_details(pages)
+    draft = _read_details(pages, find_creditor_name(pages))
     return draft if is_bill(pages, draft.amount) else None
 
 
-def guess_slip(text: str) -> PaymentSlip:
-    """Return whatever payment details `text` has, for a document that the user calls a bill."""
-    pages = [SearchablePage(0, PageText.from_plain_text(text[:_MAX_GUESS_LENGTH]))]
-    return create_slip(assign_due_dates([_read_details(pages)], pages)[0])
+def guess_slip(text: str, recipient_names: Collection[str] = ()) -> PaymentSlip:
+    """Return whatever payment details `text` has, for a document that the user calls a bill.
+
+    None of `recipient_names` becomes the creditor.
+    """
+    page = SearchablePage(0, PageText.from_plain_text(text[:_MAX_GUESS_LENGTH]))
+    draft = _read_details([page], guess_creditor_name(page, recipient_names))
+    return create_slip(assign_due_dates([draft], [page])[0])
 
 
-def _read_details(pages: Sequence[SearchablePage]) -> SlipDraft:
+def _read_details(pages: Sequence[SearchablePage], name: str | None) -> SlipDraft:
     amount = find_payable_amount(pages)
     currency = find_currency(amount, pages)
     printed_iban = _choose_iban(pages, currency)
     iban = printed_iban.value if printed_iban else None
-    name = find_creditor_name(pages)
     return SlipDraft(
         source=SlipSource.TEXT,
         page_index=printed_iban.mention.page.index if printed_iban else 0,
