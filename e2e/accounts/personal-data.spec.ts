@@ -54,12 +54,13 @@ test('a deletion request shows in the postbox until it is cancelled', async ({
   await openSignedIn(page, user);
 
   await openSettingsRow(page, 'Delete my data');
-  await fillFields(page, { 'Confirm with your password': user.password });
   await getButton(page, 'Request deletion').click();
+  await fillFields(page, { 'Confirm with your password': user.password });
+  await getButton(page, 'Confirm deletion').click();
   await openTab(page, 'Postbox');
   await getButton(page, 'Cancel deletion').click();
 
-  await expect(page.getByText('This account will be deleted')).toHaveCount(0);
+  await expect(page.getByText('will be deleted')).toHaveCount(0);
 });
 
 test('a notification switch is saved on the server', async ({ page }) => {

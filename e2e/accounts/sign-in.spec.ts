@@ -3,6 +3,7 @@ import {
   NEW_PASSWORD,
   submitSignIn,
 } from '../actions/accounts';
+import { readDeviceStorage, setDeviceSwitch } from '../actions/device';
 import { fillFields } from '../actions/forms';
 import { openSettingsRow } from '../actions/navigation';
 import {
@@ -33,7 +34,7 @@ test('an e-mail address signs in with capitals and outer spaces', async ({
   await expect(page.getByText('Hello, Lena')).toBeVisible();
 });
 
-test('a password reset signs out the other phone', async ({
+test('a password reset signs out the other, open phone', async ({
   page,
   browser,
 }) => {
@@ -54,8 +55,8 @@ test('a password reset signs out the other phone', async ({
   await getButton(page, 'Save and sign in').click();
   await getRow(page, user.name).click();
 
-  await otherPhone.reload();
   await expect(getButton(otherPhone, 'Register')).toBeVisible();
+  expect(await readDeviceStorage(otherPhone)).not.toContain(user.postboxEmail);
   await otherPhone.close();
 });
 
@@ -81,6 +82,23 @@ test('sign-out revokes the session on the server', async ({ page }) => {
   await openSignedIn(page, user);
 
   await openSettingsRow(page, 'Sign out');
+
+  await expect.poll(() => getSessionStatus(user)).toBe(401);
+});
+
+test('an offline sign-out is revoked on reconnecting after a restart', async ({
+  page,
+}) => {
+  const user = await createUser();
+  await openSignedIn(page, user);
+  await expectActiveAccount(page, 'Private');
+  await setDeviceSwitch(page, 'connectivity', 'offline');
+  await openSettingsRow(page, 'Sign out');
+  await expect(getButton(page, 'Register')).toBeVisible();
+  expect(await getSessionStatus(user)).toBe(200);
+
+  await page.reload();
+  await setDeviceSwitch(page, 'connectivity', 'online');
 
   await expect.poll(() => getSessionStatus(user)).toBe(401);
 });

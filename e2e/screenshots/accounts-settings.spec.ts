@@ -1,6 +1,8 @@
 import { setDeviceSwitch } from '../actions/device';
 import { openTab } from '../actions/navigation';
 import {
+  addMember,
+  createApiClient,
   createBusinessAccount,
   createUser,
   openSignedIn,
@@ -52,8 +54,10 @@ test('settings of a private account', async ({
 
   await getRow(page, t('settings.data.deleteAccount.private')).click();
   await captureState('delete-data', t('accounts.deletion.title.private'));
-  await getField(page, t('accounts.deletion.password')).fill(user.password);
   await getButton(page, t('accounts.deletion.submit')).click();
+  await getField(page, t('accounts.deletion.password')).fill(user.password);
+  await captureState('delete-data-password', t('accounts.deletion.confirm'));
+  await getButton(page, t('accounts.deletion.confirm')).click();
   await captureState('deletion-banner', t('accounts.deletion.cancel'));
   await setDeviceSwitch(page, 'connectivity', 'offline');
   await captureState('settings-offline', t('common.offline'));
@@ -126,6 +130,62 @@ test('address verification', async ({ page, t, person, captureState }) => {
   await getButton(page, t('common.cancel')).click();
   await getButton(page, t('accounts.changeAddress.action')).click();
   await captureState('change-address', t('accounts.changeAddress.consequence'));
+});
+
+test('a used-up Starter plan, and the deletion of a business member', async ({
+  page,
+  t,
+  person,
+  businessName,
+  captureState,
+}) => {
+  const user = await createUser({
+    ...person,
+    plan: 'starter',
+    starterUploadsUsed: 25,
+  });
+  await addMember(
+    await createBusinessAccount(await createUser(), { name: businessName }),
+    user,
+  );
+  await openSignedIn(page, user);
+  await openTab(page, t('common.tabs.settings'));
+  await captureState('settings-starter-used', t('settings.plan.storage'));
+
+  await getRow(page, t('settings.data.deleteAccount.private')).click();
+  await captureState('delete-data-member', t('accounts.deletion.login.option'));
+});
+
+test('an address change while redirecting, and the letter limit', async ({
+  page,
+  t,
+  person,
+  captureState,
+}) => {
+  const user = await createUser({ ...person, plan: 'standard' });
+  const api = createApiClient(user);
+  const changeStreet = (street: string) =>
+    api.put('/me/address', { street, postcode: '6003', town: 'Luzern' });
+  await api.post('/account/redirecting');
+  await runOperatorCommand('accounts', 'activate-redirecting', user.accountId);
+  for (const street of ['Seeweg 1', 'Seeweg 2', 'Seeweg 3']) {
+    await changeStreet(street);
+  }
+  await openSignedIn(page, user);
+  await getRow(page, t('accounts.verification.title')).click();
+  await captureState('letter-limit', 'Seeweg 3');
+
+  await getButton(page, t('accounts.changeAddress.action')).click();
+  await getField(page, t('accounts.fields.privateAddress')).fill('Seeweg 4');
+  await captureState(
+    'change-address-redirecting',
+    t('accounts.changeAddress.redirecting.active.title'),
+  );
+  await getButton(page, t('common.save')).click();
+  await captureState(
+    'letter-postponed',
+    t('errors.codes.letter_limit_reached'),
+  );
 });
 
 test('sign-out with an unsent file', async ({

@@ -34,6 +34,17 @@ export function useCacheAccount() {
   };
 }
 
+/** Like `useCacheAccount`. Creating, deleting or keeping an account also changes the profile. */
+export function useCacheOwnedAccount() {
+  const queryClient = useQueryClient();
+  const cacheAccount = useCacheAccount();
+
+  return async (account: Account) => {
+    await queryClient.invalidateQueries({ queryKey: PROFILE_KEY });
+    await cacheAccount(account);
+  };
+}
+
 export function useAccounts() {
   const api = useApi();
   const { session } = useSession();
@@ -57,26 +68,20 @@ export function useCreateBusinessAccount() {
       sendWithClientId(clientId =>
         api.post('/accounts', { body: { ...body, clientId } }),
       ),
-    onSuccess: useCacheAccount(),
+    onSuccess: useCacheOwnedAccount(),
   });
 }
 
 export function useCreatePrivateAccount() {
   const api = useApi();
   const sendWithClientId = useClientId();
-  const queryClient = useQueryClient();
-  const cacheAccount = useCacheAccount();
 
   return useMutation({
     mutationFn: (body: Schemas['NewPrivateAccount']) =>
       sendWithClientId(clientId =>
         api.post('/me/private-account', { body: { ...body, clientId } }),
       ),
-    onSuccess: account =>
-      Promise.all([
-        cacheAccount(account),
-        queryClient.invalidateQueries({ queryKey: PROFILE_KEY }),
-      ]),
+    onSuccess: useCacheOwnedAccount(),
   });
 }
 

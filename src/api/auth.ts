@@ -86,9 +86,3 @@ export function useConfirmPasswordReset() {
     onSuccess: session => startSession(session),
   });
 }
-
-export function useRevokeSession() {
-  const api = useApi();
-
-  return useMutation({ mutationFn: () => api.post('/auth/sign-out') });
-}

@@ -1,19 +1,21 @@
 import { useMutation } from '@tanstack/react-query';
-import { useCacheAccount } from './accounts';
+import { useCacheOwnedAccount } from './accounts';
 import { useApi } from './ApiContext';
 import { useCacheProfile } from './profile';
 import type { Schemas } from './types';
 
-/** Requests the deletion of the account `accountId`, or of the user's login if it is null. */
+/** Requests the deletion of the account `accountId`, or only of the user's login if it is null. */
 export function useRequestDeletion(accountId: string | null) {
   const api = useApi();
-  const cacheAccount = useCacheAccount();
+  const cacheAccount = useCacheOwnedAccount();
   const cacheProfile = useCacheProfile();
 
   return useMutation({
-    mutationFn: (body: Schemas['PasswordConfirmation']) =>
+    mutationFn: (body: Schemas['AccountDeletion']) =>
       accountId === null
-        ? api.post('/me/deletion', { body }).then(cacheProfile)
+        ? api
+            .post('/me/deletion', { body: { password: body.password } })
+            .then(cacheProfile)
         : api.post('/account/deletion', { accountId, body }).then(cacheAccount),
   });
 }
@@ -21,7 +23,7 @@ export function useRequestDeletion(accountId: string | null) {
 /** Cancels the deletion of the account `accountId`, or of the user's login if it is null. */
 export function useCancelDeletion(accountId: string | null) {
   const api = useApi();
-  const cacheAccount = useCacheAccount();
+  const cacheAccount = useCacheOwnedAccount();
   const cacheProfile = useCacheProfile();
 
   return useMutation({

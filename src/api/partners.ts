@@ -1,6 +1,7 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 
 import { useActiveAccountId } from '../context/ActiveAccountIdContext';
+import { pickChangedValues } from '../utils/changedValues';
 import { useApi } from './ApiContext';
 import { useInvalidateAfterEvent } from './invalidation';
 import { createAccountKey } from './queryKeys';
@@ -55,23 +56,23 @@ export function useSenders() {
   });
 }
 
-/** Updates the partner `partnerId`, or creates a partner if it is undefined. */
-export function useSavePartner(partnerId: string | undefined) {
+/** Creates a partner, or sends the values that differ from `savedPartner` if that has an `id`. */
+export function useSavePartner(savedPartner: Partial<Partner>) {
   const api = useApi();
   const sendWithClientId = useClientId();
   const accountId = useActiveAccountId();
   const invalidateAfterEvent = useInvalidateAfterEvent();
 
   return useMutation({
-    mutationFn: (body: PartnerInput) =>
-      partnerId
+    mutationFn: (values: PartnerInput) =>
+      savedPartner.id
         ? api.patch('/partners/{partner_id}', {
             accountId,
-            path: { partner_id: partnerId },
-            body,
+            path: { partner_id: savedPartner.id },
+            body: pickChangedValues<PartnerInput>(savedPartner, values),
           })
         : sendWithClientId(clientId =>
-            api.post('/partners', { accountId, body: { ...body, clientId } }),
+            api.post('/partners', { accountId, body: { ...values, clientId } }),
           ),
     onSuccess: () => invalidateAfterEvent('partner_changed'),
   });

@@ -35,9 +35,15 @@ async function revokeSession({ server }: AppContext) {
   await screen.findByText(WELCOME_TEXT);
 }
 
+async function receiveRevocation() {
+  await act(async () => emitSocketEvent('session_revoked'));
+  await screen.findByText(WELCOME_TEXT);
+}
+
 describe.each([
   ['sign-out', signOut],
   ['a 401', revokeSession],
+  ['a revocation event', receiveRevocation],
 ])('%s', (_, endSession) => {
   it('deletes the token and closes the socket', async () => {
     const context = await renderSettings();
@@ -80,6 +86,41 @@ it('signs out while offline', async () => {
   await pressButton('Sign out');
 
   expect(await screen.findByText(WELCOME_TEXT)).toBeOnTheScreen();
+});
+
+describe('a sign-out that did not reach the server', () => {
+  it('is revoked with its own token on reconnecting', async () => {
+    const { server, services } = await renderSettings();
+    const recordAuthorization = jest.fn();
+    server.respond('post', '/auth/sign-out', (_request, { headers }) =>
+      recordAuthorization(headers?.Authorization),
+    );
+    await act(async () => services.connectivity.setConnected(false));
+    await signOut();
+
+    await act(async () => services.connectivity.setConnected(true));
+
+    await waitFor(() =>
+      expect(recordAuthorization).toHaveBeenCalledWith('Bearer session-token'),
+    );
+  });
+
+  it('is revoked after a restart, and its token is then deleted', async () => {
+    const { server, services, unmount } = await renderSettings();
+    server.timeOut('post', '/auth/sign-out');
+    await signOut();
+    unmount();
+    server.respond('post', '/auth/sign-out');
+
+    await renderApp({ server, services, signedIn: false });
+
+    await waitFor(() =>
+      expect(
+        services.keyValueStore.getItem('session.queuedRevocations'),
+      ).toBeNull(),
+    );
+    expect(server.getRequests('post', '/auth/sign-out')).toHaveLength(2);
+  });
 });
 
 it('says why a 401 returned the user to Welcome', async () => {

@@ -4,6 +4,7 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useActiveAccount } from '../../api/ActiveAccountContext';
 import { useProfile } from '../../api/profile';
 import { spacing } from '../../theme/tokens';
+import { toZurichDate } from '../../utils/dates';
 import { InlineAlert } from '../ui/InlineAlert';
 import { DeletionBanner } from './DeletionBanner';
 
@@ -17,6 +18,11 @@ export function AccountBanners({ style }: AccountBannersProps) {
   const navigation = useNavigation();
   const account = useActiveAccount();
   const loginDeletionDueAt = useProfile().data?.deletionDueAt;
+  const isLoginDeletedWithAccount =
+    account.role === 'owner' &&
+    !!account.deletionDueAt &&
+    !!loginDeletionDueAt &&
+    toZurichDate(account.deletionDueAt) === toZurichDate(loginDeletionDueAt);
 
   if (
     !account.needsAddressVerification &&
@@ -27,7 +33,7 @@ export function AccountBanners({ style }: AccountBannersProps) {
   }
   return (
     <View style={[styles.banners, style]}>
-      {loginDeletionDueAt && (
+      {loginDeletionDueAt && !isLoginDeletedWithAccount && (
         <DeletionBanner accountId={null} dueAt={loginDeletionDueAt} canCancel />
       )}
       {account.deletionDueAt && (
@@ -35,6 +41,7 @@ export function AccountBanners({ style }: AccountBannersProps) {
           accountId={account.id}
           dueAt={account.deletionDueAt}
           canCancel={account.permissions.includes('delete_account')}
+          includesLogin={isLoginDeletedWithAccount}
         />
       )}
       {account.needsAddressVerification && (

@@ -9,17 +9,21 @@ interface DeletionBannerProps {
   accountId: string | null;
   dueAt: string;
   canCancel: boolean;
+  /** Whether the login is deleted on the same day. Cancelling then keeps both. */
+  includesLogin?: boolean;
 }
 
 export function DeletionBanner({
   accountId,
   dueAt,
   canCancel,
+  includesLogin = false,
 }: DeletionBannerProps) {
   const { t } = useTranslation();
   const { showToast, showErrorToast } = useToast();
   const cancellation = useCancelDeletion(accountId);
-  const subject = accountId === null ? 'login' : 'account';
+  const accountSubject = includesLogin ? 'accountAndLogin' : 'account';
+  const subject = accountId === null ? 'login' : accountSubject;
 
   // The purge is postponed while a payment is unsettled or a balance remains.
   const isPostponed = countDaysUntil(toZurichDate(dueAt)) < 0;

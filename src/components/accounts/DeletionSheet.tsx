@@ -1,25 +1,21 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
+import { useState } from 'react';
 import { Trans, useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { z } from 'zod';
-import type { Account } from '../../api/accounts';
-import { useRequestDeletion } from '../../api/deletion';
-import { useFormSubmission } from '../../hooks/useFormSubmission';
-import { useSheetCompletion } from '../../hooks/useSheetCompletion';
+import { type Account, useAccounts } from '../../api/accounts';
+import { useDisclosure } from '../../hooks/useDisclosure';
 import { spacing } from '../../theme/tokens';
 import { useIsNarrowLayout } from '../../theme/useIsNarrowLayout';
 import { addCalendarDays, formatDate, getToday } from '../../utils/dates';
 import { formatMoney, toCents } from '../../utils/money';
-import { currentPasswordSchema } from '../forms/fieldSchemas';
-import { FormPasswordField } from '../forms/FormFields';
-import { SubmitFooter } from '../forms/SubmitFooter';
 import { AppText } from '../ui/AppText';
 import { BottomSheet, type SheetProps } from '../ui/BottomSheet';
 import { Button } from '../ui/Button';
 import { type Fact, FactList } from '../ui/FactList';
 import { IconTile } from '../ui/IconTile';
 import { InlineAlert } from '../ui/InlineAlert';
+import { SheetFooter } from '../ui/SheetFooter';
+import { DeletionPasswordSheet } from './DeletionPasswordSheet';
+import { LoginDeletionOption } from './LoginDeletionOption';
 
 const GRACE_PERIOD_DAYS = 30;
 
@@ -34,8 +30,6 @@ const LOGIN_FACTS: Fact[] = [
   { icon: 'briefcase-outline', textKey: 'accounts.deletion.scope.memberships' },
 ];
 
-const formSchema = z.object({ password: currentPasswordSchema });
-
 interface DeletionSheetProps extends SheetProps {
   /** Null deletes the user's login. */
   account: Account | null;
@@ -44,9 +38,25 @@ interface DeletionSheetProps extends SheetProps {
 export function DeletionSheet({ onClose, account }: DeletionSheetProps) {
   const { t } = useTranslation();
   const isNarrow = useIsNarrowLayout();
+  const otherAccounts =
+    useAccounts().data?.filter(({ id }) => id !== account?.id) ?? [];
+  const [includesLogin, setIncludesLogin] = useState(
+    account?.type === 'private' && otherAccounts.length === 0,
+  );
+  const passwordSheet = useDisclosure();
   const subject = account?.type ?? 'login';
   const title = t(`accounts.deletion.title.${subject}`);
 
+  if (passwordSheet.isOpen) {
+    return (
+      <DeletionPasswordSheet
+        title={title}
+        accountId={account?.id ?? null}
+        includesLogin={includesLogin}
+        onClose={onClose}
+      />
+    );
+  }
   return (
     <BottomSheet onClose={onClose} title={title} isHeaderHidden>
       <View style={styles.header}>
@@ -71,6 +81,13 @@ export function DeletionSheet({ onClose, account }: DeletionSheetProps) {
           />
         </AppText>
       </View>
+      {account && (
+        <LoginDeletionOption
+          otherAccounts={otherAccounts}
+          value={includesLogin}
+          onChange={setIncludesLogin}
+        />
+      )}
       <FactList facts={account ? ACCOUNT_FACTS : LOGIN_FACTS} />
       {account && toCents(account.balanceChf) > 0 && (
         <InlineAlert
@@ -80,51 +97,19 @@ export function DeletionSheet({ onClose, account }: DeletionSheetProps) {
           })}
         />
       )}
-      <DeletionForm accountId={account?.id ?? null} onClose={onClose} />
-    </BottomSheet>
-  );
-}
-
-interface DeletionFormProps {
-  accountId: string | null;
-  onClose: () => void;
-}
-
-function DeletionForm({ accountId, onClose }: DeletionFormProps) {
-  const { t } = useTranslation();
-  const completeSheet = useSheetCompletion(
-    onClose,
-    t('accounts.deletion.requested'),
-  );
-  const request = useRequestDeletion(accountId);
-  const form = useForm({
-    resolver: zodResolver(formSchema),
-    defaultValues: { password: '' },
-  });
-  const submission = useFormSubmission(form, values =>
-    request.mutateAsync(values).then(completeSheet),
-  );
-
-  return (
-    <>
-      <FormPasswordField
-        control={form.control}
-        name="password"
-        label={t('accounts.deletion.password')}
-        returnKeyType="done"
-      />
-      <SubmitFooter
-        label={t('accounts.deletion.submit')}
-        variant="destructive"
-        submission={submission}
-      >
+      <SheetFooter>
+        <Button
+          label={t('accounts.deletion.submit')}
+          variant="destructive"
+          onPress={passwordSheet.open}
+        />
         <Button
           label={t('accounts.deletion.keep')}
           variant="outlined"
           onPress={onClose}
         />
-      </SubmitFooter>
-    </>
+      </SheetFooter>
+    </BottomSheet>
   );
 }
 

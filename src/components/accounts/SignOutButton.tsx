@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { useRevokeSession } from '../../api/auth';
 import { useServices } from '../../context/ServicesContext';
 import { useSession } from '../../context/SessionContext';
 import { useDisclosure } from '../../hooks/useDisclosure';
@@ -14,8 +13,7 @@ import { ConfirmSheet } from '../ui/ConfirmSheet';
 export function SignOutButton({ variant }: Pick<ButtonProps, 'variant'>) {
   const { t } = useTranslation();
   const { crashReporter } = useServices();
-  const { endSession } = useSession();
-  const revocation = useRevokeSession();
+  const { signOut } = useSession();
   const unsentCount = useUnsentUploadCount();
   const discardUnsentUploads = useDiscardUnsentUploads();
   const warning = useDisclosure();
@@ -25,11 +23,9 @@ export function SignOutButton({ variant }: Pick<ButtonProps, 'variant'>) {
     warning.close();
   }
 
-  async function signOut() {
+  async function discardUploadsAndSignOut() {
     await discardUnsentUploads().catch(crashReporter.recordError);
-    // Not awaited: the phone deletes its token and data even if the server is unreachable.
-    revocation.mutate();
-    endSession();
+    signOut();
   }
 
   return (
@@ -38,7 +34,7 @@ export function SignOutButton({ variant }: Pick<ButtonProps, 'variant'>) {
         label={t('accounts.signOut.action')}
         icon="log-out-outline"
         variant={variant}
-        onPress={unsentCount > 0 ? warning.open : signOut}
+        onPress={unsentCount > 0 ? warning.open : discardUploadsAndSignOut}
       />
       {warning.isOpen && (
         <ConfirmSheet
@@ -48,7 +44,7 @@ export function SignOutButton({ variant }: Pick<ButtonProps, 'variant'>) {
           body={t('accounts.signOut.unsentWarning', { count: unsentCount })}
           confirmLabel={t('accounts.signOut.confirm')}
           cancelLabel={t('accounts.signOut.cancel')}
-          onConfirm={signOut}
+          onConfirm={discardUploadsAndSignOut}
         />
       )}
     </>

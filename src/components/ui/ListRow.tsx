@@ -21,6 +21,8 @@ export interface ListRowProps
   value?: string;
   /** Static content inside the pressable area. */
   trailing?: ReactNode;
+  /** Moves `trailing` below a text that needs its space. Large text always does that. */
+  wrapsTrailing?: boolean;
   /** A small mark at the end of the row. Unlike `trailing`, it never moves below the text. */
   indicator?: ReactNode;
   /** A separate control beside the pressable area. */
@@ -40,6 +42,7 @@ export function ListRow({
   leading,
   value,
   trailing,
+  wrapsTrailing = false,
   indicator,
   action,
   onPress,
@@ -50,6 +53,7 @@ export function ListRow({
   ...accessibilityProps
 }: ListRowProps) {
   const hasLargeText = useHasLargeText();
+  const isWrapping = wrapsTrailing || hasLargeText;
   const contentStyle = [
     styles.content,
     Boolean(subtitle || leading) && styles.tall,
@@ -61,14 +65,14 @@ export function ListRow({
         <Icon name={icon} color={isDestructive ? 'danger' : 'accent'} />
       )}
       {leading}
-      <View style={[styles.body, hasLargeText && styles.wrapping]}>
+      <View style={[styles.body, isWrapping && styles.wrapping]}>
         <RowText
           title={title}
           titleColor={isDestructive ? 'danger' : 'primary'}
           subtitle={subtitle}
           subtitleVariant={subtitleVariant}
           numberOfLines={numberOfLines}
-          style={hasLargeText && styles.intrinsicWidth}
+          style={isWrapping && styles.intrinsicWidth}
         />
         {value ? (
           <AppText

@@ -66,7 +66,7 @@ describe('inviting', () => {
     await pressButton('Send invitation');
   }
 
-  it('defaults to a member who may pay invoices', async () => {
+  it('defaults to a member who may not pay invoices', async () => {
     const { server } = await renderBusiness();
     server.respond('post', '/members', buildMember(INVITEE));
 
@@ -76,7 +76,8 @@ describe('inviting', () => {
     expect(server.getRequests('post', '/members')[0].body).toEqual({
       email: 'jonas@lindhorn.example',
       role: 'member',
-      mayPayInvoices: true,
+      mayPayInvoices: false,
+      clientId: expect.any(String),
     });
   });
 
@@ -133,6 +134,26 @@ describe('a member', () => {
     ]);
   });
 
+  it('keeps the right that another admin removed during a role change', async () => {
+    const { server, user } = await openMemberSheet();
+    await user.press(await screen.findByRole('radio', { name: /Admin/ }));
+    server.respond('get', '/members', {
+      items: [buildMember({ mayPayInvoices: false })],
+    });
+    await server.emitAccountEvent({
+      type: 'member_changed',
+      accountId: BUSINESS_ACCOUNT_ID,
+    });
+    await screen.findByRole('switch', { checked: false });
+
+    await pressButton('Change role');
+
+    await screen.findByText('Changes saved');
+    expect(server.getRequests('patch', '/members/{member_id}')[0].body).toEqual(
+      { role: 'admin' },
+    );
+  });
+
   it('can lose the right to pay', async () => {
     const { server, user } = await openMemberSheet();
 
@@ -143,7 +164,7 @@ describe('a member', () => {
 
     await screen.findByText('Changes saved');
     expect(server.getRequests('patch', '/members/{member_id}')[0].body).toEqual(
-      { role: 'member', mayPayInvoices: false },
+      { mayPayInvoices: false },
     );
   });
 

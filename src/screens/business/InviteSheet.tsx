@@ -39,7 +39,7 @@ function InviteForm({ onClose }: InviteFormProps) {
   const completeSheet = useSheetCompletion(onClose, t('business.invite.sent'));
   const [rights, setRights] = useState<MemberRights>({
     role: 'member',
-    mayPayInvoices: true,
+    mayPayInvoices: false,
   });
   const form = useForm({
     resolver: zodResolver(formSchema),
@@ -61,7 +61,10 @@ function InviteForm({ onClose }: InviteFormProps) {
         autoComplete="off"
         returnKeyType="done"
       />
-      <RightsFields rights={rights} onChange={setRights} />
+      <RightsFields
+        rights={rights}
+        onChange={change => setRights({ ...rights, ...change })}
+      />
       <SubmitFooter
         label={t('business.invite.submit')}
         icon="paper-plane-outline"

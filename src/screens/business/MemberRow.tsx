@@ -7,6 +7,7 @@ import { ListRow } from '../../components/ui/ListRow';
 import { StatusPill } from '../../components/ui/StatusPill';
 import { useIsNarrowLayout } from '../../theme/useIsNarrowLayout';
 import { formatDate } from '../../utils/dates';
+import { allowEmailWrapping } from '../../utils/emailWrapping';
 
 const ROLE_TONES = {
   owner: 'accent',
@@ -29,9 +30,10 @@ export function MemberRow({
   const { t } = useTranslation();
   const isNarrow = useIsNarrowLayout();
   const name = member.name ?? member.email;
+  const email = allowEmailWrapping(member.email);
   const rowProps = {
     subtitleVariant: 'caption',
-    numberOfLines: 1,
+    wrapsTrailing: true,
     onPress,
   } as const;
 
@@ -44,7 +46,7 @@ export function MemberRow({
             <IconTile icon="mail-outline" tone="neutral" shape="circle" />
           )
         }
-        title={member.email}
+        title={email}
         subtitle={t('business.members.invitedOn', {
           date: formatDate(member.invitedAt),
         })}
@@ -69,7 +71,7 @@ export function MemberRow({
           ? t('business.members.currentUser', { name })
           : name
       }
-      subtitle={member.email}
+      subtitle={email}
       trailing={
         <View style={reservesChevronSpace && !onPress && styles.chevronSpace}>
           <StatusPill

@@ -7,10 +7,12 @@ import {
 } from '../../api/members';
 import { BottomSheet, type SheetProps } from '../../components/ui/BottomSheet';
 import { Button } from '../../components/ui/Button';
+import { InlineAlert } from '../../components/ui/InlineAlert';
 import { SheetFooter } from '../../components/ui/SheetFooter';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useSheetCompletion } from '../../hooks/useSheetCompletion';
 import { useSheetDiscardGuard } from '../../hooks/useSheetDiscardGuard';
+import { pickChangedValues } from '../../utils/changedValues';
 import { allowEmailWrapping } from '../../utils/emailWrapping';
 import { RevokeSheet } from './RevokeSheet';
 import { type MemberRights, RightsFields } from './RightsFields';
@@ -54,19 +56,29 @@ function MemberActions({ member, onClose, onRevoke }: MemberActionsProps) {
     t('business.rights.saved'),
   );
   const completeResend = useSheetCompletion(onClose, t('business.invite.sent'));
-  const [rights, setRights] = useState<MemberRights>({
+  // Only the edited fields are state, so the others follow another admin's changes.
+  const [edits, setEdits] = useState<Partial<MemberRights>>({});
+  const savedRights: MemberRights = {
     role: member.role === 'admin' ? 'admin' : 'member',
     mayPayInvoices: member.mayPayInvoices,
-  });
-  const isPayingChanged = rights.mayPayInvoices !== member.mayPayInvoices;
-  const hasChanges = isPayingChanged || rights.role !== member.role;
+  };
+  const changes = pickChangedValues(savedRights, edits);
+  const hasChanges = Object.keys(changes).length > 0;
   const isInvited = member.status === 'invited';
 
   useSheetDiscardGuard(hasChanges);
 
   return (
     <>
-      <RightsFields rights={rights} onChange={setRights} />
+      <RightsFields
+        rights={{ ...savedRights, ...changes }}
+        onChange={edit =>
+          setEdits(pickChangedValues(savedRights, { ...changes, ...edit }))
+        }
+      />
+      {changes.role === 'member' && !isInvited && (
+        <InlineAlert message={t('business.rights.invitationsEnd')} />
+      )}
       <SheetFooter error={update.error ?? resend.error}>
         {isInvited && !hasChanges ? (
           <Button
@@ -81,13 +93,15 @@ function MemberActions({ member, onClose, onRevoke }: MemberActionsProps) {
         ) : (
           <Button
             label={t(
-              isPayingChanged
+              'mayPayInvoices' in changes
                 ? 'business.rights.saveChanges'
                 : 'business.rights.changeRole',
             )}
             disabled={!hasChanges}
             isPending={update.isPending}
-            onPress={() => update.mutate(rights, { onSuccess: completeUpdate })}
+            onPress={() =>
+              update.mutate(changes, { onSuccess: completeUpdate })
+            }
           />
         )}
         <Button

@@ -16,7 +16,7 @@ export interface MemberRights {
 
 interface RightsFieldsProps {
   rights: MemberRights;
-  onChange: (rights: MemberRights) => void;
+  onChange: (change: Partial<MemberRights>) => void;
 }
 
 export function RightsFields({ rights, onChange }: RightsFieldsProps) {
@@ -36,17 +36,16 @@ export function RightsFields({ rights, onChange }: RightsFieldsProps) {
             title={t(`common.roles.${role}`)}
             subtitle={t(`business.rights.descriptions.${role}`)}
             isSelected={role === rights.role}
-            onPress={() => onChange({ ...rights, role })}
+            onPress={() => onChange({ role })}
           />
         ))}
       </View>
       <ListGroup>
         <SwitchRow
           title={t('business.rights.mayPayInvoices')}
+          subtitle={t('business.rights.mayPayInvoicesScope')}
           value={rights.mayPayInvoices}
-          onValueChange={mayPayInvoices =>
-            onChange({ ...rights, mayPayInvoices })
-          }
+          onValueChange={mayPayInvoices => onChange({ mayPayInvoices })}
         />
       </ListGroup>
     </>

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createDocumentServer } from '../../../test/documentServer';
 import { buildDocument, buildPartner } from '../../../test/factories/documents';
-import { pressButton } from '../../../test/formActions';
+import { fillFields, pressButton } from '../../../test/formActions';
 import { renderApp } from '../../../test/renderApp';
 
 const partner = buildPartner({
@@ -35,6 +35,20 @@ it('copies the IBAN without spaces', async () => {
 
   expect(services.clipboard.copyText).toHaveBeenCalledWith(
     'CH9300762011623852957',
+  );
+});
+
+it('sends only the edited field', async () => {
+  const { server } = await renderPartner();
+  server.respond('patch', '/partners/{partner_id}', partner);
+
+  await pressButton('Edit partner');
+  await fillFields({ Name: 'Aarlicht AG' });
+  await pressButton('Save');
+
+  await screen.findByText('Partner saved');
+  expect(server.getRequests('patch', '/partners/{partner_id}')[0].body).toEqual(
+    { name: 'Aarlicht AG' },
   );
 });
 

@@ -65,7 +65,24 @@ it('sends a typed IBAN in its electronic form and an empty field as null', async
     name: 'Garage Rietwyl',
     iban: 'CH9300762011623852957',
     email: null,
+    clientId: expect.any(String),
   });
+});
+
+it('repeats its client id after a lost response', async () => {
+  const { server } = await renderPartners();
+  server.timeOut('post', '/partners');
+  await pressButton('Add partner');
+  await fillFields({ Name: 'Garage Rietwyl' });
+  await pressButton('Save');
+  await screen.findByText(/taking too long/);
+  server.respond('post', '/partners', buildPartner());
+
+  await pressButton('Save');
+
+  await screen.findByText('Partner saved');
+  const [first, second] = server.getRequests('post', '/partners');
+  expect(second.body).toEqual(first.body);
 });
 
 it('rejects an IBAN with a wrong checksum', async () => {

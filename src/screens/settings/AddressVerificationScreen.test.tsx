@@ -12,6 +12,8 @@ const UNVERIFIED = {
   letterSentAt: '2027-01-05T09:00:00Z',
 };
 
+const NEXT_LETTER_AT = '2027-01-16T12:00:00Z';
+
 async function openFromBanner() {
   const context = await renderApp({
     account: { needsAddressVerification: true },
@@ -56,7 +58,7 @@ it('explains the letter limit', async () => {
   await pressButton('Send letter');
 
   expect(
-    await screen.findByText(/A letter is already on its way/),
+    await screen.findByText(/at most three letters in seven days/),
   ).toBeOnTheScreen();
 });
 
@@ -75,6 +77,53 @@ it('asks for a code again after an address change', async () => {
     town: 'Zürich',
   });
 });
+
+it('names the date of the next letter at the letter limit', async () => {
+  await renderApp({
+    profile: { ...UNVERIFIED, nextLetterAt: NEXT_LETTER_AT },
+    route: ['AddressVerification'],
+  });
+
+  expect(
+    await screen.findByText(/new letter from 16.01.2027/),
+  ).toBeOnTheScreen();
+  expect(screen.queryByText('Send a new letter')).toBeNull();
+});
+
+it('names the date of the letter to an address corrected at the limit', async () => {
+  const { server } = await openFromBanner();
+  server.respond(
+    'put',
+    '/me/address',
+    buildProfile({ addressVerified: false, nextLetterAt: NEXT_LETTER_AT }),
+  );
+
+  await pressButton('Change');
+  await fillFields({ 'Private address in Switzerland': 'Seeweg 3' });
+  await pressButton('Save');
+
+  await screen.findByText('Address saved');
+  expect(
+    screen.getByText('We send the letter with your code on 16.01.2027.'),
+  ).toBeOnTheScreen();
+});
+
+it.each([
+  ['requested', 'This withdraws your redirecting request'],
+  ['active', 'Redirecting stays with the previous address'],
+] as const)(
+  'warns before an address change while redirecting is %s',
+  async (redirectStatus, warning) => {
+    await renderApp({
+      accounts: [buildBusinessAccount(), buildAccount({ redirectStatus })],
+      route: ['AddressVerification'],
+    });
+
+    await pressButton('Change');
+
+    expect(await screen.findByText(warning)).toBeOnTheScreen();
+  },
+);
 
 it('opens the private account that an employee adds', async () => {
   const { server } = await renderApp({

@@ -12,8 +12,10 @@ import { FormPlaceholder } from '../../components/forms/FormPlaceholder';
 import { IntroIcon } from '../../components/forms/IntroIcon';
 import { AppBar } from '../../components/ui/AppBar';
 import type { SheetProps } from '../../components/ui/BottomSheet';
+import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
 import { FormContent } from '../../components/ui/FormContent';
+import { InlineAlert } from '../../components/ui/InlineAlert';
 import { ListGroup } from '../../components/ui/ListGroup';
 import { ListRow } from '../../components/ui/ListRow';
 import { MutationSheet } from '../../components/ui/MutationSheet';
@@ -23,7 +25,7 @@ import { Section } from '../../components/ui/Section';
 import { TextLink } from '../../components/ui/TextLink';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import type { RootScreenProps } from '../../navigation/types';
-import { formatDate } from '../../utils/dates';
+import { formatDate, formatDateTime } from '../../utils/dates';
 
 export function AddressVerificationScreen({
   navigation,
@@ -35,7 +37,7 @@ export function AddressVerificationScreen({
     <Screen>
       <AppBar variant="plain" />
       <QueryState query={profileQuery} placeholder={<FormPlaceholder />}>
-        {({ addressVerified, letterSentAt, privateAddress }) => (
+        {({ addressVerified, letterSentAt, nextLetterAt, privateAddress }) => (
           <FormContent>
             {addressVerified && (
               <FormIntro
@@ -46,7 +48,15 @@ export function AddressVerificationScreen({
                 subtitle={t('accounts.verification.verifiedSubtitle')}
               />
             )}
-            {letterSentAt && <LetterCodeEntry letterSentAt={letterSentAt} />}
+            {letterSentAt && (
+              <LetterCodeEntry
+                letterSentAt={letterSentAt}
+                nextLetterAt={nextLetterAt}
+              />
+            )}
+            {!letterSentAt && nextLetterAt && (
+              <PostponedLetterIntro nextLetterAt={nextLetterAt} />
+            )}
             {privateAddress && <AddressSection address={privateAddress} />}
             {addressVerified && (
               <Button label={t('common.done')} onPress={navigation.goBack} />
@@ -58,11 +68,33 @@ export function AddressVerificationScreen({
   );
 }
 
-interface LetterCodeEntryProps {
-  letterSentAt: string;
+interface PostponedLetterIntroProps {
+  nextLetterAt: string;
 }
 
-function LetterCodeEntry({ letterSentAt }: LetterCodeEntryProps) {
+function PostponedLetterIntro({ nextLetterAt }: PostponedLetterIntroProps) {
+  const { t } = useTranslation();
+
+  return (
+    <>
+      <FormIntro
+        mark={<IntroIcon icon="time-outline" />}
+        title={t('accounts.verification.title')}
+        subtitle={t('accounts.verification.postponedLetter', {
+          date: formatDate(nextLetterAt),
+        })}
+      />
+      <InlineAlert message={t('errors.codes.letter_limit_reached')} />
+    </>
+  );
+}
+
+interface LetterCodeEntryProps {
+  letterSentAt: string;
+  nextLetterAt: string | null;
+}
+
+function LetterCodeEntry({ letterSentAt, nextLetterAt }: LetterCodeEntryProps) {
   const { t } = useTranslation();
   const verification = useVerifyAddress();
   const letterSheet = useDisclosure();
@@ -79,10 +111,18 @@ function LetterCodeEntry({ letterSentAt }: LetterCodeEntryProps) {
         key={letterSentAt}
         onSubmit={code => verification.mutateAsync(code)}
       >
-        <TextLink
-          label={t('accounts.verification.newLetter.action')}
-          onPress={letterSheet.open}
-        />
+        {nextLetterAt ? (
+          <AppText variant="label" color="tertiary" align="center">
+            {t('accounts.verification.newLetter.availableFrom', {
+              date: formatDateTime(nextLetterAt),
+            })}
+          </AppText>
+        ) : (
+          <TextLink
+            label={t('accounts.verification.newLetter.action')}
+            onPress={letterSheet.open}
+          />
+        )}
       </CodeForm>
       {letterSheet.isOpen && <NewLetterSheet onClose={letterSheet.close} />}
     </>

@@ -1,10 +1,11 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import {
   buildAccount,
   buildBusinessAccount,
   buildProfile,
 } from '../../../test/factories/accounts';
 import { fillFields, pressButton } from '../../../test/formActions';
+import { emitSocketEvent } from '../../../test/mockSocket';
 import type { AppOptions } from '../../../test/prepareApp';
 import { renderComponent } from '../../../test/renderComponent';
 import { AccountBanners } from '../../components/accounts/AccountBanners';
@@ -23,10 +24,15 @@ function renderSection(options?: AppOptions) {
   );
 }
 
+async function confirmDeletion() {
+  await pressButton('Request deletion');
+  await fillFields({ 'Confirm with your password': 'long password' });
+  await pressButton('Confirm deletion');
+}
+
 async function requestDeletion(rowName: RegExp) {
   await pressButton(rowName);
-  await fillFields({ 'Confirm with your password': 'long password' });
-  await pressButton('Request deletion');
+  await confirmDeletion();
 }
 
 it('shows the deletion date after a request', async () => {
@@ -99,4 +105,90 @@ it('lets an employee without a private account delete the login', async () => {
   expect(
     await screen.findByText('Your login will be deleted on 08.02.2099'),
   ).toBeOnTheScreen();
+});
+
+describe('the login', () => {
+  const MEMBER_ACCOUNTS = [buildAccount(), buildBusinessAccount()];
+  const COMBINED_BANNER =
+    'This account and your login will be deleted on 08.02.2099';
+
+  it('is preselected for deletion with the only account', async () => {
+    await renderSection();
+
+    await pressButton(/Delete my data/);
+
+    expect(
+      await screen.findByRole('switch', { name: 'Also delete my login' }),
+    ).toBeChecked();
+  });
+
+  it('of a business member is named as staying', async () => {
+    await renderSection({ accounts: MEMBER_ACCOUNTS });
+
+    await pressButton(/Delete my data/);
+
+    expect(
+      await screen.findByText(
+        'Your login and your access to Atelier Lindhorn GmbH stay.',
+      ),
+    ).toBeOnTheScreen();
+  });
+
+  it('of a business member can be deleted in the same request', async () => {
+    const { server, user } = await renderSection({ accounts: MEMBER_ACCOUNTS });
+    await pressButton(/Delete my data/);
+    server.respond(
+      'post',
+      '/account/deletion',
+      buildAccount({ deletionDueAt }),
+    );
+    server.respond('get', '/me', buildProfile({ deletionDueAt }));
+
+    await user.press(await screen.findByRole('switch'));
+    await confirmDeletion();
+
+    await screen.findByText(COMBINED_BANNER);
+    expect(server.getRequests('post', '/account/deletion')[0].body).toEqual({
+      password: 'long password',
+      includesLogin: true,
+    });
+  });
+
+  it('of a business owner cannot be deleted with the private account', async () => {
+    await renderSection({
+      accounts: [buildAccount(), buildBusinessAccount({ role: 'owner' })],
+    });
+
+    await pressButton(/Delete my data/);
+
+    await screen.findByText(/Your login stays, because you are the owner/);
+    expect(screen.queryByRole('switch')).toBeNull();
+  });
+
+  it("loses its banner when the account's deletion is cancelled", async () => {
+    const { server } = await renderSection({
+      account: { deletionDueAt },
+      profile: { deletionDueAt },
+    });
+    await screen.findByText(COMBINED_BANNER);
+    server.respond('delete', '/account/deletion', buildAccount());
+    server.respond('get', '/me', buildProfile());
+
+    await pressButton('Cancel deletion');
+
+    await screen.findByText('Deletion cancelled');
+    expect(screen.queryByText(/will be deleted/)).toBeNull();
+  });
+
+  it('loses its banner when another phone cancels the deletion', async () => {
+    const { server } = await renderSection({ profile: { deletionDueAt } });
+    await screen.findByText(/Your login will be deleted/);
+    server.respond('get', '/me', buildProfile());
+
+    await act(async () => emitSocketEvent('profile_changed'));
+
+    await waitFor(() =>
+      expect(screen.queryByText(/will be deleted/)).toBeNull(),
+    );
+  });
 });
