@@ -1,6 +1,7 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 
 import { useActiveAccountId } from '../context/ActiveAccountIdContext';
+import { toCents } from '../utils/money';
 import { useApi } from './ApiContext';
 import { flattenPages } from './documents';
 import { createAccountKey } from './queryKeys';
@@ -11,6 +12,17 @@ export type TopUpInstructions = Schemas['TopUpInstructions'];
 
 export const TOP_UP_SLIP_PATH: ApiPath<'get'> =
   '/transaction-account/top-up-slip';
+
+type Balance = Pick<Schemas['Account'], 'balanceChf' | 'uncoveredReversalChf'>;
+
+/** Returns the amount by which the reversed top-ups exceed the balance. */
+export function getShortfallCents(account: Balance): number {
+  return toCents(account.uncoveredReversalChf) - toCents(account.balanceChf);
+}
+
+export function isBalanceBlocked(account: Balance): boolean {
+  return getShortfallCents(account) > 0;
+}
 
 export function useMovements() {
   const api = useApi();

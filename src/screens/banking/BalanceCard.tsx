@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useActiveAccount } from '../../api/ActiveAccountContext';
+import { isBalanceBlocked } from '../../api/transactionAccount';
 import { Logo } from '../../assets/Logo';
 import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
@@ -19,7 +20,7 @@ interface BalanceCardProps {
 export function BalanceCard({ onTopUp }: BalanceCardProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { balanceChf } = useActiveAccount();
+  const account = useActiveAccount();
 
   return (
     <View style={styles.card}>
@@ -32,14 +33,18 @@ export function BalanceCard({ onTopUp }: BalanceCardProps) {
         color="onFill"
         style={styles.label}
       >
-        {t('banking.transactionAccount.availableBalance')}
+        {t(
+          isBalanceBlocked(account)
+            ? 'banking.blocked.balance'
+            : 'banking.transactionAccount.availableBalance',
+        )}
       </AppText>
       <FittedText
         variant="display"
         color="onFill"
         maxFontSizeMultiplier={maxFontScales.bar}
       >
-        {formatMoney(balanceChf, 'CHF')}
+        {formatMoney(account.balanceChf, 'CHF')}
       </FittedText>
       <Button
         variant="inverse"

@@ -31,6 +31,16 @@ it('shows the balance', async () => {
   expect(await screen.findByText('CHF 1’050.00')).toBeOnTheScreen();
 });
 
+it('names the top-up that ends the hold after an uncovered reversal', async () => {
+  await renderMovements([], {
+    balanceChf: '20.05',
+    uncoveredReversalChf: '150.00',
+  });
+
+  expect(await screen.findByText('Balance on hold')).toBeOnTheScreen();
+  expect(screen.getByText(/Top up at least CHF 129.95/)).toBeOnTheScreen();
+});
+
 it('has one heading per month', async () => {
   await renderMovements([
     buildMovement({ id: 'movement-3', date: '2027-01-07' }),

@@ -1,9 +1,11 @@
 import type { ListRenderItemInfo } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { useInvalidateAfterEvent } from '../../api/invalidation';
 import { useMovements } from '../../api/transactionAccount';
+import { BlockedBalanceAlert } from '../../components/invoices/BlockedBalanceAlert';
 import { TopUpSheet } from '../../components/invoices/TopUpSheet';
 import { AppBar } from '../../components/ui/AppBar';
 import { ListGroupPlaceholder } from '../../components/ui/ListGroupPlaceholder';
@@ -16,7 +18,7 @@ import { QueryState } from '../../components/ui/QueryState';
 import { Screen } from '../../components/ui/Screen';
 import { StateMessage } from '../../components/ui/StateMessage';
 import { useDisclosure } from '../../hooks/useDisclosure';
-import { radii } from '../../theme/tokens';
+import { radii, spacing } from '../../theme/tokens';
 import { BalanceCard } from './BalanceCard';
 import { MovementListItem } from './MovementListItem';
 import { groupMovementsByMonth, type GroupedMovement } from './movementGroups';
@@ -50,7 +52,12 @@ export function TransactionAccountScreen() {
             keyExtractor={row => row.movement.id}
             onRefresh={() => invalidate('balance_changed')}
             ItemSeparatorComponent={null}
-            ListHeaderComponent={<BalanceCard onTopUp={topUpSheet.open} />}
+            ListHeaderComponent={
+              <View style={styles.header}>
+                <BalanceCard onTopUp={topUpSheet.open} />
+                <BlockedBalanceAlert />
+              </View>
+            }
             ListEmptyComponent={
               <StateMessage
                 badge={{ icon: 'wallet-outline', tone: 'accent' }}
@@ -74,3 +81,7 @@ function TransactionAccountPlaceholder() {
     </LoadingPlaceholder>
   );
 }
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.sm },
+});
