@@ -2,6 +2,7 @@ import { Buffer } from 'buffer';
 
 import type {
   DownloadRequest,
+  DownloadResponse,
   FilePath,
   FileStore,
 } from '../src/services/types';
@@ -46,10 +47,15 @@ export function createMemoryFileStore() {
     async deletePath(root) {
       listPaths(root).forEach(path => contents.delete(path));
     },
-    downloadFile: jest.fn(async ({ url, destination }: DownloadRequest) => {
-      contents.set(destination, Buffer.from(`content of ${url}`));
-      return { status: 200 };
-    }),
+    downloadFile: jest.fn(
+      async ({
+        url,
+        destination,
+      }: DownloadRequest): Promise<DownloadResponse> => {
+        contents.set(destination, Buffer.from(`content of ${url}`));
+        return { status: 200, headers: { 'X-Couvert-Method': 'GET' } };
+      },
+    ),
     appendToForm(form, fieldName, file) {
       form.append(fieldName, readBytes(file.path).toString('base64'));
     },

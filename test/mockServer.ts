@@ -8,6 +8,7 @@ import MockAdapter from 'axios-mock-adapter';
 import openApi from '../server/openapi.json';
 import type { FieldErrors, ServerErrorCode } from '../src/api/ApiError';
 import type { AccountEvent } from '../src/api/invalidation';
+import { RESPONSE_MARKER_HEADER } from '../src/api/responseMarker';
 import type { ApiPath, HttpMethod, ResponseBody } from '../src/api/types';
 import { emitSocketEvent } from './mockSocket';
 
@@ -25,7 +26,7 @@ type Responder<Body> = (
 
 type Handler = (
   config: AxiosRequestConfig,
-) => Promise<[status: number, body: unknown]>;
+) => Promise<[status: number, body: unknown, headers?: Record<string, string>]>;
 
 function createPathPattern(template: string): RegExp {
   return new RegExp(`^${template.replace(/\{\w+\}/g, '[^/]+')}$`);
@@ -75,15 +76,22 @@ export function createMockServer() {
     [];
   const requests: AxiosRequestConfig[] = [];
 
-  new MockAdapter(axios).onAny().reply(config => {
+  new MockAdapter(axios).onAny().reply(async config => {
+    const apiHeaders = {
+      [RESPONSE_MARKER_HEADER]: config.method?.toUpperCase(),
+    };
     requests.push(config);
     const route = routes.find(({ method, template }) =>
       matchesRoute(config, method, template),
     );
     if (!route) {
-      return [404, { code: 'not_found', message: '', fields: {} }];
+      return [404, { code: 'not_found', message: '', fields: {} }, apiHeaders];
     }
-    return Promise.race([route.handler(config), waitForAbort(config)]);
+    const [status, body, headers = apiHeaders] = await Promise.race([
+      route.handler(config),
+      waitForAbort(config),
+    ]);
+    return [status, body, headers];
   });
 
   function addRoute(method: HttpMethod, template: string, handler: Handler) {
@@ -121,6 +129,17 @@ export function createMockServer() {
         status,
         { code, message: '', fields },
       ]);
+    },
+
+    /** Answers in place of the API, as a proxy or a captive portal does. */
+    respondAsProxy<Method extends HttpMethod>(
+      method: Method,
+      template: ApiPath<Method>,
+      status: number,
+      body: unknown = '<html></html>',
+      headers: Record<string, string> = {},
+    ) {
+      addRoute(method, template, async () => [status, body, headers]);
     },
 
     timeOut<Method extends HttpMethod>(

@@ -42,7 +42,7 @@ export const files: FileStore = {
         onProgress(loaded, total ?? null),
     });
     await writeBlob(destination, response.data);
-    return { status: response.status };
+    return { status: response.status, headers: response.headers };
   },
   appendToForm(form, fieldName, { path, fileName, mimeType }) {
     form.append(

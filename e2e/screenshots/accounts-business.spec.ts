@@ -13,6 +13,7 @@ import {
   type TestUser,
 } from '../support/accounts';
 import { API_URL } from '../support/addresses';
+import { fulfillAsApi } from '../support/apiResponses';
 import { getButton, getRow } from '../support/locators';
 import { test as base } from './accountsFixtures';
 
@@ -107,7 +108,7 @@ test.describe(() => {
     captureState,
   }) => {
     await page.route(`${API_URL}/members`, route =>
-      route.fulfill({ json: { items: [null] } }),
+      fulfillAsApi(route, { json: { items: [null] } }),
     );
     await openManagement(team.admin);
     await captureState('screen-error', t('common.screenError.title'));

@@ -12,6 +12,7 @@ import {
   openSignedIn,
 } from '../support/accounts';
 import { API_URL } from '../support/addresses';
+import { fulfillAsApi } from '../support/apiResponses';
 import { getButton, getField, getRow } from '../support/locators';
 import { waitForMailCode } from '../support/outgoingMail';
 import { test } from './accountsFixtures';
@@ -179,7 +180,7 @@ test('unusable invitations', async ({
   for (const state of ['expired', 'used'] as const) {
     const code = `invitation_${state}` as const;
     await page.route(`${API_URL}/invitations/preview`, route =>
-      route.fulfill({ status: 409, json: { code } }),
+      fulfillAsApi(route, { status: 409, json: { code } }),
     );
     await page.goto('/invitation/token');
     await captureState(`invitation-${state}`, t(`errors.codes.${code}`));

@@ -1,4 +1,5 @@
 import { expect, type Route } from '@playwright/test';
+import { fulfillAsApi } from '../support/apiResponses';
 import { getHeading } from '../support/locators';
 import { test as base } from '../support/screenshots';
 
@@ -6,9 +7,9 @@ import { test as base } from '../support/screenshots';
 export const ROUTE_HANDLERS = {
   loading: () => {},
   failed: (route: Route) =>
-    route.fulfill({ status: 500, json: { code: 'internal_error' } }),
+    fulfillAsApi(route, { status: 500, json: { code: 'internal_error' } }),
   forbidden: (route: Route) =>
-    route.fulfill({ status: 403, json: { code: 'role_forbidden' } }),
+    fulfillAsApi(route, { status: 403, json: { code: 'role_forbidden' } }),
 };
 
 type RequestState = keyof typeof ROUTE_HANDLERS | 'timeout' | 'offline';

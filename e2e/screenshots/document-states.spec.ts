@@ -3,6 +3,7 @@ import type { TFunction } from 'i18next';
 import { setDeviceSwitch } from '../actions/device';
 import { openTab } from '../actions/navigation';
 import { createUser, openSignedIn } from '../support/accounts';
+import { fulfillAsApi } from '../support/apiResponses';
 import { deliverLetter } from '../support/incomingMail';
 import { getButton, getRow } from '../support/locators';
 import { ROUTE_HANDLERS } from './commonFixtures';
@@ -77,7 +78,7 @@ test('document without pages', async ({ page, captureLoaded }) => {
         extractionStatus === 'damaged'
           ? ['Reglement.zip', 'Animation.gif']
           : [];
-      await route.fulfill({
+      await fulfillAsApi(route, {
         json: {
           ...document,
           extractionStatus,

@@ -3,6 +3,7 @@ import type { Route } from '@playwright/test';
 import { setDeviceSwitch } from '../actions/device';
 import { createUser, openSignedIn } from '../support/accounts';
 import { API_URL } from '../support/addresses';
+import { fulfillAsApi } from '../support/apiResponses';
 import { getButton } from '../support/locators';
 import { expect } from '../support/test';
 import { LONG_TITLE, test } from './documentFixtures';
@@ -73,9 +74,10 @@ test('camera, page review and upload queue', async ({
     'scan-queue-uploading',
     t('scan.queue.uploading', { percent: 0 }),
   );
-  await (
-    await heldUpload
-  ).fulfill({ status: 403, json: { code: 'starter_allowance_used' } });
+  await fulfillAsApi(await heldUpload, {
+    status: 403,
+    json: { code: 'starter_allowance_used' },
+  });
   await captureWithText(
     'scan-queue-refused',
     t('errors.codes.starter_allowance_used'),

@@ -7,6 +7,7 @@ from flask import Flask, Response, request
 from flask_cors import CORS
 from werkzeug.exceptions import MethodNotAllowed, NotFound
 
+from couvert.api.response_marker import RESPONSE_MARKER_HEADER
 from couvert.app import Gateways, create_app
 from dev import environment
 from dev.console import page
@@ -45,7 +46,12 @@ def create_dev_app() -> Flask:
     for module in (accounts, bank, commands, mail):
         app.register_blueprint(module.blueprint, url_prefix="/dev/api")
     app.after_request(mark_unhandled_request)
-    CORS(app, origins=[r"http://(localhost|127\.0\.0\.1):\d+$"], max_age=600)
+    CORS(
+        app,
+        origins=[r"http://(localhost|127\.0\.0\.1):\d+$"],
+        expose_headers=[RESPONSE_MARKER_HEADER],
+        max_age=600,
+    )
     return app
 
 

@@ -18,9 +18,6 @@ export const CLIENT_ERROR_CODES = [
 export type ApiErrorCode =
   ServerErrorCode | (typeof CLIENT_ERROR_CODES)[number];
 
-/** A reverse proxy answers with these statuses when it cannot reach the API. */
-const GATEWAY_STATUSES = [502, 503, 504];
-
 /** A failed API call. It holds no URL, token or content, so it is safe in a crash report. */
 export class ApiError extends Error {
   constructor(
@@ -33,35 +30,39 @@ export class ApiError extends Error {
   }
 }
 
+/** The device had no network, so the request cannot have reached the server. */
+export class UnsentRequestError extends ApiError {
+  constructor() {
+    super('offline');
+  }
+}
+
 export function hasErrorCode(error: unknown, code: ApiErrorCode): boolean {
   return error instanceof ApiError && error.code === code;
+}
+
+export function isConnectionError(error: unknown): boolean {
+  return hasErrorCode(error, 'offline') || hasErrorCode(error, 'timeout');
 }
 
 function isErrorResponse(body: unknown): body is ErrorResponse {
   return typeof body === 'object' && body !== null && 'code' in body;
 }
 
-/** Converts a failed response with the parsed `body`. */
+/** Converts a failed response with the parsed `body`. A body in another format is not the API's. */
 export function convertErrorResponse(status: number, body: unknown): ApiError {
-  if (isErrorResponse(body)) {
-    return new ApiError(body.code, status, body.fields);
-  }
-  return new ApiError(
-    GATEWAY_STATUSES.includes(status) ? 'offline' : 'unexpected',
-    status,
-  );
+  return isErrorResponse(body)
+    ? new ApiError(body.code, status, body.fields)
+    : new ApiError('offline');
 }
 
-/** Converts the error of a request that failed `elapsedMs` after it was sent. */
+/** Converts the error of a request that ended without a response, `elapsedMs` after it was sent. */
 export function convertAxiosError(
-  { code, config, response }: AxiosError,
+  { code, config }: AxiosError,
   elapsedMs: number,
 ): ApiError {
   if (code === AxiosError.ERR_CANCELED) {
     return new ApiError('aborted');
-  }
-  if (response) {
-    return convertErrorResponse(response.status, response.data);
   }
   // Android reports an exceeded `timeout` as a plain network error. A `timeout` of 0 is unlimited.
   const hasTimedOut =

@@ -2,7 +2,7 @@ import { onlineManager } from '@tanstack/react-query';
 import { AxiosError } from 'axios';
 import { buildMember, buildProfile } from '../../test/factories/accounts';
 import { createMockServer } from '../../test/mockServer';
-import { convertErrorResponse } from './ApiError';
+import { UnsentRequestError } from './ApiError';
 import { createApiClient } from './client';
 
 function createClient(token: string | null = 'secret') {
@@ -124,14 +124,43 @@ it('sends no request while offline', async () => {
   const { server, api } = createClient();
   onlineManager.setOnline(false);
 
-  await expect(api.get('/me')).rejects.toMatchObject({ code: 'offline' });
+  await expect(api.get('/me')).rejects.toBeInstanceOf(UnsentRequestError);
   expect(server.getRequests('get', '/me')).toEqual([]);
 });
 
 it.each([
-  [502, 'offline'],
-  [504, 'offline'],
-  [500, 'unexpected'],
-])('converts a %i from a proxy to %s', (status, code) => {
-  expect(convertErrorResponse(status, '<html></html>').code).toBe(code);
+  [200, '<html>Welcome to the hotel Wi-Fi</html>'],
+  [200, { status: 'login required' }],
+  [204, ''],
+  [302, ''],
+  [401, { code: 'unauthenticated', message: 'Proxy login required' }],
+  [403, '<html>Forbidden</html>'],
+  [413, '<html>Request Entity Too Large</html>'],
+  [502, '<html>Bad Gateway</html>'],
+])(
+  "reports a proxy's %i with %j as offline, without its status",
+  async (status, body) => {
+    const { server, api } = createClient();
+    server.respondAsProxy('get', '/me', status, body);
+
+    await expect(api.get('/me')).rejects.toMatchObject({
+      code: 'offline',
+      status: null,
+    });
+  },
+);
+
+it('reports a write that a redirect turned into a GET as offline', async () => {
+  const { server, api } = createClient();
+  server.respondAsProxy(
+    'post',
+    '/tags',
+    200,
+    { items: [] },
+    { 'X-Couvert-Method': 'GET' },
+  );
+
+  await expect(
+    api.post('/tags', { accountId: 'account-1', body: { name: 'Tax' } }),
+  ).rejects.toMatchObject({ code: 'offline' });
 });

@@ -1,6 +1,16 @@
 import { onlineManager } from '@tanstack/react-query';
-import axios, { type AxiosRequestConfig, isAxiosError } from 'axios';
-import { ApiError, convertAxiosError } from './ApiError';
+import axios, {
+  type AxiosRequestConfig,
+  HttpStatusCode,
+  isAxiosError,
+} from 'axios';
+import {
+  ApiError,
+  convertAxiosError,
+  convertErrorResponse,
+  UnsentRequestError,
+} from './ApiError';
+import { isApiResponse } from './responseMarker';
 import type {
   ApiPath,
   HttpMethod,
@@ -34,6 +44,9 @@ interface ApiClientOptions {
   token: string | null;
   /** Receives the error of every request that was sent and failed. */
   onError: (error: ApiError) => void;
+  onSuccess?: () => void;
+  /** While it returns false, requests fail without being sent. Defaults to the online state. */
+  hasNetwork?: () => boolean;
 }
 
 function expandPathTemplate(
@@ -46,12 +59,19 @@ function expandPathTemplate(
 }
 
 /** Creates a client whose paths, parameters and bodies are checked against the OpenAPI schema. */
-export function createApiClient({ baseUrl, token, onError }: ApiClientOptions) {
+export function createApiClient({
+  baseUrl,
+  token,
+  onError,
+  onSuccess,
+  hasNetwork = () => onlineManager.isOnline(),
+}: ApiClientOptions) {
   const http = axios.create({
     baseURL: baseUrl,
     timeout: REQUEST_TIMEOUT_MS,
     // The server expects `tag=a&tag=b`; the default is `tag[]=a&tag[]=b`.
     paramsSerializer: { indexes: null },
+    validateStatus: null,
   });
 
   function createHeaders(accountId?: string): Record<string, string> {
@@ -66,8 +86,8 @@ export function createApiClient({ baseUrl, token, onError }: ApiClientOptions) {
     template: string,
     { accountId, path, query, body, ...transferOptions }: RequestOptions = {},
   ): Promise<Result> {
-    if (!onlineManager.isOnline()) {
-      throw new ApiError('offline');
+    if (!hasNetwork()) {
+      throw new UnsentRequestError();
     }
     const startedAt = Date.now();
     try {
@@ -79,14 +99,22 @@ export function createApiClient({ baseUrl, token, onError }: ApiClientOptions) {
         headers: createHeaders(accountId),
         ...transferOptions,
       });
-      return response.data;
-    } catch (error) {
-      if (!isAxiosError(error)) {
-        throw error;
+      if (!isApiResponse(method, response.headers)) {
+        throw new ApiError('offline');
       }
-      const apiError = convertAxiosError(error, Date.now() - startedAt);
-      onError(apiError);
-      throw apiError;
+      if (response.status >= HttpStatusCode.MultipleChoices) {
+        throw convertErrorResponse(response.status, response.data);
+      }
+      onSuccess?.();
+      return response.data;
+    } catch (cause) {
+      const error = isAxiosError(cause)
+        ? convertAxiosError(cause, Date.now() - startedAt)
+        : cause;
+      if (error instanceof ApiError) {
+        onError(error);
+      }
+      throw error;
     }
   }
 
@@ -108,6 +136,7 @@ export function createApiClient({ baseUrl, token, onError }: ApiClientOptions) {
     put: bindMethod('put'),
     patch: bindMethod('patch'),
     delete: bindMethod('delete'),
+    hasNetwork,
     /** Returns the URL and headers for a download that the file service performs. */
     createRequestTarget: (urlPath: string, accountId: string) => ({
       url: http.getUri({ url: urlPath }),

@@ -22,10 +22,14 @@ function downloadPdf() {
   });
 }
 
-function respondWith(status: number, body: string) {
+function respondWith(
+  status: number,
+  body: string,
+  headers: object = { 'X-Couvert-Method': 'GET' },
+) {
   files.downloadFile.mockImplementation(async ({ destination }) => {
     await files.writeBytes(destination, Buffer.from(body));
-    return { status };
+    return { status, headers };
   });
 }
 
@@ -62,10 +66,31 @@ it('leaves no file after an error response', async () => {
   ]).toEqual([]);
 });
 
-it("treats a proxy's error page as offline", async () => {
-  respondWith(502, '<html>Bad Gateway</html>');
+it.each([
+  [200, '<html>Welcome to the hotel Wi-Fi</html>'],
+  [302, ''],
+  [401, '{"code": "unauthenticated"}'],
+  [502, '<html>Bad Gateway</html>'],
+])(
+  "treats a proxy's %i as offline and stores no file",
+  async (status, body) => {
+    respondWith(status, body, { Server: 'proxy' });
 
-  await expect(downloadPdf()).rejects.toMatchObject({ code: 'offline' });
+    await expect(downloadPdf()).rejects.toMatchObject({
+      code: 'offline',
+      status: null,
+    });
+    expect(files.listPaths('offline')).toEqual([]);
+  },
+);
+
+it('accepts a download whose headers the platform did not report', async () => {
+  files.downloadFile.mockImplementation(async ({ destination }) => {
+    await files.writeBytes(destination, Buffer.from('%PDF'));
+    return { status: 200 };
+  });
+
+  expect(await downloadPdf()).toBe(4);
 });
 
 it('reports a 401 to the client, which ends the session', async () => {

@@ -1,9 +1,9 @@
-import { onlineManager } from '@tanstack/react-query';
 import { v4 as createUuid } from 'uuid';
 
 import type { DownloadRequest, FilePath, FileStore } from '../services/types';
-import { ApiError, convertErrorResponse } from './ApiError';
+import { ApiError, convertErrorResponse, UnsentRequestError } from './ApiError';
 import type { ApiClient } from './client';
+import { isApiResponse } from './responseMarker';
 import { runWithStallTimeout } from './stallTimeout';
 
 interface ApiDownload extends Pick<DownloadRequest, 'destination' | 'signal'> {
@@ -34,12 +34,12 @@ export async function downloadApiFile(
   files: FileStore,
   { accountId, apiPath, destination, signal, onProgress }: ApiDownload,
 ): Promise<number> {
-  if (!onlineManager.isOnline()) {
-    throw new ApiError('offline');
+  if (!api.hasNetwork()) {
+    throw new UnsentRequestError();
   }
   const partialPath: FilePath = `temporary/${createUuid()}`;
   try {
-    const { status } = await runWithStallTimeout(signal, transfer =>
+    const { status, headers } = await runWithStallTimeout(signal, transfer =>
       files
         .downloadFile({
           ...api.createRequestTarget(apiPath, accountId),
@@ -52,6 +52,9 @@ export async function downloadApiFile(
         })
         .catch(() => Promise.reject(new ApiError('offline'))),
     );
+    if (headers && !isApiResponse('get', headers)) {
+      throw new ApiError('offline');
+    }
     if (status !== 200) {
       throw await readErrorResponse(files, status, partialPath);
     }

@@ -11,9 +11,6 @@ declare module '@tanstack/react-query' {
 
 const STALE_TIME_MS = 30_000;
 
-/** 21 days. `gcTime` is a `setTimeout` delay, which overflows above 24.8 days. */
-export const CACHE_LIFETIME_MS = 21 * 24 * 60 * 60 * 1000;
-
 export function createQueryClient(): QueryClient {
   return new QueryClient({
     defaultOptions: {
@@ -21,7 +18,8 @@ export function createQueryClient(): QueryClient {
         networkMode: 'always',
         retry: false,
         staleTime: STALE_TIME_MS,
-        gcTime: CACHE_LIFETIME_MS,
+        // Cached data stays readable offline until the session ends.
+        gcTime: Infinity,
         refetchOnReconnect: true,
         structuralSharing: shareRowsById,
       },

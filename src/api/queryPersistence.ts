@@ -6,7 +6,6 @@ import type {
   PersistQueryClientOptions,
 } from '@tanstack/react-query-persist-client';
 import type { KeyValueStore } from '../services/types';
-import { CACHE_LIFETIME_MS } from './queryClient';
 import { isAccountKey } from './queryKeys';
 
 export const QUERY_CACHE_STORAGE_KEY = 'queryCache';
@@ -81,7 +80,7 @@ export function createPersistOptions(
   return {
     persister,
     buster: `${CACHE_VERSION}:${userId}`,
-    maxAge: CACHE_LIFETIME_MS,
+    maxAge: Infinity,
     dehydrateOptions: {
       // The default drops a query whose refetch failed, which is every query while offline.
       shouldDehydrateQuery: query =>

@@ -1,4 +1,5 @@
 import type { FileStore, NamedFile } from '../services/types';
+import { ApiError } from './ApiError';
 import type { ApiClient } from './client';
 import { runWithStallTimeout } from './stallTimeout';
 
@@ -14,8 +15,11 @@ interface UploadRequest {
   onProgress(percent: number): void;
 }
 
-/** Sends `file` to the account that `upload` was saved in, whichever account is active. */
-export function postDocument(
+/**
+ * Sends `file` to the account that `upload` was saved in, whichever account is active.
+ * Resolves only if the response names `upload.clientId`.
+ */
+export async function postDocument(
   api: ApiClient,
   files: FileStore,
   { upload, file, signal, onProgress }: UploadRequest,
@@ -30,7 +34,7 @@ export function postDocument(
   }
   files.appendToForm(form, 'file', file);
 
-  return runWithStallTimeout(signal, transfer =>
+  const document = await runWithStallTimeout(signal, transfer =>
     api.post('/documents', {
       accountId: upload.accountId,
       body: form,
@@ -43,4 +47,8 @@ export function postDocument(
       },
     }),
   );
+  if (document?.clientId !== upload.clientId) {
+    throw new ApiError('offline');
+  }
+  return document;
 }

@@ -83,6 +83,8 @@ function SessionClients({ monitor, persister, children }: SessionClientsProps) {
       baseUrl: apiUrl,
       token: session?.token ?? null,
       onError: handleError,
+      onSuccess: monitor.reportSuccess,
+      hasNetwork: monitor.hasNetwork,
     }),
   );
 

@@ -40,6 +40,12 @@ export interface DownloadRequest {
   onProgress(receivedBytes: number, totalBytes: number | null): void;
 }
 
+export interface DownloadResponse {
+  status: number;
+  /** On iOS they come in an event of their own, and are absent if the download ends before it. */
+  headers?: object;
+}
+
 export interface NamedFile {
   path: FilePath;
   fileName: string;
@@ -65,7 +71,7 @@ export interface FileStore {
    * Streams the body of a GET response to `destination`, whatever its status.
    * Rejects on a network error and on abort.
    */
-  downloadFile(request: DownloadRequest): Promise<{ status: number }>;
+  downloadFile(request: DownloadRequest): Promise<DownloadResponse>;
   appendToForm(form: FormData, fieldName: string, file: NamedFile): void;
 }
 

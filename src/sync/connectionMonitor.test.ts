@@ -50,6 +50,28 @@ it('recovers once the health check succeeds', async () => {
   expect(onlineManager.isOnline()).toBe(true);
 });
 
+it('stays offline while a captive portal answers the health check', async () => {
+  const { server, monitor } = startMonitor();
+  server.respondAsProxy('get', '/health', 200);
+
+  monitor.reportError(new ApiError('offline'));
+  await jest.advanceTimersByTimeAsync(10_000);
+
+  expect(onlineManager.isOnline()).toBe(false);
+});
+
+it('recovers when a request succeeds while the health check is pending', async () => {
+  const { server, monitor } = startMonitor();
+  server.hold('get', '/health');
+  monitor.reportError(new ApiError('offline'));
+  await jest.advanceTimersByTimeAsync(3000);
+
+  monitor.reportSuccess();
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(onlineManager.isOnline()).toBe(true);
+});
+
 it('stays online after a timeout if the health check succeeds', async () => {
   startMonitor().monitor.reportError(new ApiError('timeout'));
   await jest.advanceTimersByTimeAsync(0);

@@ -5,7 +5,9 @@ import {
   type TestServices,
 } from '../../test/createTestServices';
 import { USER_ID } from '../../test/factories/accounts';
+import { buildDocument } from '../../test/factories/documents';
 import {
+  acceptUploads,
   getUploadRequests,
   storeQueuedScan,
 } from '../../test/factories/uploads';
@@ -49,7 +51,7 @@ function getSentClientIds() {
 beforeEach(async () => {
   jest.useFakeTimers();
   server = createMockServer();
-  server.respond('post', '/documents');
+  acceptUploads(server);
   services = createTestServices();
   await storeQueuedScan(services);
 });
@@ -81,6 +83,32 @@ it('deletes the upload and its files once the server confirms it', async () => {
   expect(services.files.listPaths('uploads')).toEqual([]);
 });
 
+it.each([200, 302, 401, 403, 413, 502])(
+  "keeps the scan after a proxy's %i, and sends it again",
+  async status => {
+    server.respondAsProxy('post', '/documents', status);
+    await startProcessor();
+    acceptUploads(server);
+
+    await jest.advanceTimersByTimeAsync(2_000);
+
+    const [firstRequest, secondRequest] = getUploadRequests(server);
+    expect(secondRequest).toEqual(firstRequest);
+  },
+);
+
+it('keeps the scan when the response names another client id', async () => {
+  server.respond('post', '/documents', {
+    ...buildDocument(),
+    clientId: 'client-2',
+  });
+
+  await startProcessor();
+
+  expect(getPersistedUploads()).toMatchObject([{ clientId: 'client-1' }]);
+  expect(await services.files.hasFile('uploads/client-1-part-0')).toBe(true);
+});
+
 it('sends one upload at a time', async () => {
   server.hold('post', '/documents');
   await storeQueuedScan(services, { clientId: 'client-2' });
@@ -102,7 +130,7 @@ it('sends nothing while offline', async () => {
 it('repeats the client id after a lost response', async () => {
   server.disconnect('post', '/documents');
   await startProcessor();
-  server.respond('post', '/documents');
+  acceptUploads(server);
 
   await jest.advanceTimersByTimeAsync(600_000);
 

@@ -9,6 +9,7 @@ import {
   buildBusinessAccount,
 } from '../../test/factories/accounts';
 import {
+  acceptUploads,
   getUploadRequests,
   storeQueuedScan,
 } from '../../test/factories/uploads';
@@ -68,7 +69,7 @@ it('sends a scan to its own account after an account switch', async () => {
   act(() => services.connectivity.setConnected(false));
   await user.press(screen.getByRole('button', { name: /Switch account/ }));
   await user.press(await screen.findByText('Atelier Lindhorn GmbH'));
-  server.respond('post', '/documents');
+  acceptUploads(server);
 
   act(() => services.connectivity.setConnected(true));
 

@@ -11,6 +11,7 @@ import { storeUploadParts } from '../../src/sync/uploadFiles';
 import { JPEG_BYTES, type TestServices } from '../createTestServices';
 import type { MockServer } from '../mockServer';
 import { ACCOUNT_ID, USER_ID } from './accounts';
+import { buildDocument } from './documents';
 
 /** Leaves a one-page scan on the device, as Save does in an earlier run of the app. */
 export async function storeQueuedScan(
@@ -52,4 +53,12 @@ export function getUploadRequests(
       accountId,
       ...Object.fromEntries(body as Iterable<[string, string]>),
     }));
+}
+
+/** Confirms each upload request by its client id, as the API does. */
+export function acceptUploads(server: MockServer) {
+  server.respond('post', '/documents', ({ body }) => ({
+    ...buildDocument(),
+    clientId: Object.fromEntries(body as Iterable<[string, string]>).clientId,
+  }));
 }

@@ -8,6 +8,7 @@ from flask_smorest import Api
 
 from couvert.api.access import SECURITY_SCHEMES, init_access
 from couvert.api.errors import register_error_handlers
+from couvert.api.response_marker import add_response_marker
 from couvert.api.routes import BLUEPRINTS
 from couvert.api.schemas.accounts import AccountEventSchema
 from couvert.api.sockets import register_socket_handlers
@@ -41,6 +42,7 @@ def init_api(app: Flask) -> None:
         api.register_blueprint(blueprint)
     init_access(app)
     register_error_handlers(app)
+    app.after_request(add_response_marker)
     register_socket_handlers()
 
     error_codes = sorted(set(_list_error_codes(ApplicationError)))

@@ -2,7 +2,10 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createTestServices } from '../../../test/createTestServices';
 import { ACCOUNT_ID, buildAccount } from '../../../test/factories/accounts';
-import { storeQueuedScan } from '../../../test/factories/uploads';
+import {
+  acceptUploads,
+  storeQueuedScan,
+} from '../../../test/factories/uploads';
 import { pressButton } from '../../../test/formActions';
 import { createMockServer, type MockServer } from '../../../test/mockServer';
 import { renderApp } from '../../../test/renderApp';
@@ -24,7 +27,7 @@ async function renderRefusedScan() {
   server.fail('post', '/documents', 403, 'starter_allowance_used');
   const app = await renderQueuedScan();
   await screen.findByText('Starter allowance used — upgrade in the web app');
-  server.respond('post', '/documents');
+  acceptUploads(server);
   return app;
 }
 

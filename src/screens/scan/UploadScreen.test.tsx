@@ -2,6 +2,7 @@ import { screen, waitFor, within } from '@testing-library/react-native';
 
 import { createTestServices } from '../../../test/createTestServices';
 import {
+  acceptUploads,
   createPickedFile,
   getUploadRequests,
 } from '../../../test/factories/uploads';
@@ -51,7 +52,7 @@ it('uploads the accepted files unchanged, and no refused one', async () => {
     'Receipts.zip': 1000,
     'Dentist.jpg': 1000,
   });
-  server.respond('post', '/documents');
+  acceptUploads(server);
 
   await pressButton('Save 2 files');
 

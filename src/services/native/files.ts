@@ -73,17 +73,16 @@ export const files: FileStore = {
   },
   async downloadFile({ url, headers, destination, signal, onProgress }) {
     // The library creates the directories, so no `await` lets an abort pass unnoticed.
-    const task = BlobUtil.config({ path: resolvePath(destination) }).fetch(
-      'GET',
-      url,
-      headers,
-    );
+    const task = BlobUtil.config({
+      path: resolvePath(destination),
+      followRedirect: false,
+    }).fetch('GET', url, headers);
     task.progress((receivedBytes, totalBytes) =>
       onProgress(receivedBytes, totalBytes < 0 ? null : totalBytes),
     );
     signal.addEventListener('abort', () => task.cancel());
-    const response = await task;
-    return { status: response.info().status };
+    const response = (await task).info();
+    return { status: response.status, headers: response.headers };
   },
   appendToForm(form, fieldName, { path, fileName, mimeType }) {
     form.append(fieldName, {

@@ -8,6 +8,7 @@ from marshmallow import ValidationError, fields, validate
 from werkzeug.datastructures import FileStorage
 
 from couvert.api.schemas.base import RequestSchema, ResponseSchema, Text
+from couvert.api.schemas.documents import DocumentSummarySchema
 from couvert.api.schemas.personal_details import SingleLineText
 from couvert.documents.models import DocumentSource
 from couvert.extraction.naming import MAX_NAME_LENGTH
@@ -43,6 +44,10 @@ class UploadFormSchema(FileFormSchema):
     file_name = fields.String(
         load_default=None, metadata={"description": "Replaces the name of the file part."}
     )
+
+
+class UploadedDocumentSchema(DocumentSummarySchema):
+    client_id = fields.UUID(metadata={"description": "Confirms that this upload is stored."})
 
 
 class LetterForm(FileForm):

@@ -1,8 +1,7 @@
-import { onlineManager } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { ApiError } from '../../../api/ApiError';
+import { UnsentRequestError, type ApiError } from '../../../api/ApiError';
 import { translateError } from '../../../api/errorMessages';
 import { usePayInvoice } from '../../../api/payments';
 import { isRetryable } from '../../../api/retryableErrors';
@@ -33,6 +32,7 @@ export function usePaymentSubmission({ invoice, request }: PaymentOrder) {
 
   function reportFailure(error: ApiError) {
     const canRetry = isRetryable(error);
+    hasSentRequestRef.current ||= !(error instanceof UnsentRequestError);
     // Once a request has left the phone, "You're offline" would wrongly imply that nothing was paid.
     const isOutcomeUnknown = canRetry && hasSentRequestRef.current;
     const message = isOutcomeUnknown
@@ -51,7 +51,6 @@ export function usePaymentSubmission({ invoice, request }: PaymentOrder) {
       cancelLabel: t('common.cancel'),
     });
     if (isAuthenticated) {
-      hasSentRequestRef.current ||= onlineManager.isOnline();
       await payment
         .mutateAsync(request)
         .then(() => showToast(t('invoices.confirmation.done')), reportFailure);
