@@ -2,6 +2,7 @@
 
 import base64
 import logging
+import re
 from collections.abc import Iterable, Iterator
 from io import BytesIO
 
@@ -11,6 +12,7 @@ from weasyprint.urls import URLFetcher
 from couvert.extraction.errors import FailureCause, UnreadableFileError
 from couvert.extraction.file_types import EMBEDDED_IMAGE_FORMATS, IMAGE_DECODE_ERRORS, open_image
 from couvert.extraction.formats.image import decode_frame
+from couvert.extraction.formats.page_fitting import fit_pages_to_content
 from couvert.extraction.formats.parsed_file import ParsedFile
 from couvert.extraction.formats.pdf import parse_pdfs
 
@@ -21,6 +23,7 @@ logging.getLogger("fontTools").setLevel(logging.ERROR)
 # WeasyPrint raises these for infinite lengths and for very deep nesting.
 _LAYOUT_ERRORS = (ArithmeticError, AssertionError, RecursionError, TypeError, ValueError)
 _SECTION_LENGTH = 60_000
+_TAG_OR_LONG_WORD = re.compile(r'<(?:"[^"]*"|[^">])*+>|(?P<word>(?:&#?\w+;|[^\s<&]){40})')
 _STYLESHEET = """
 @page { size: A4; margin: 18mm }
 body { margin: 0; font: 10pt/1.35 Helvetica, Arial, sans-serif; overflow-wrap: break-word }
@@ -59,6 +62,11 @@ def group_blocks(blocks: Iterable[str]) -> Iterator[str]:
         yield "".join(section)
 
 
+def break_long_words(html: str) -> str:
+    """Insert zero-width spaces, so that a long URL in a table cell does not widen the page."""
+    return _TAG_OR_LONG_WORD.sub(lambda match: match[0] + ("\u200b" if match["word"] else ""), html)
+
+
 def create_image_url(content: bytes) -> str | None:
     """Return a `data:` URL of `content` at a bounded size, or None if it is no raster image."""
     output = BytesIO()
@@ -80,6 +88,7 @@ def _render_pdf(section: str) -> bytes:
     try:
         document = HTML(string=section, url_fetcher=URLFetcher(allowed_protocols={"data"}))
         stylesheets = [CSS(string=_STYLESHEET)]
-        return bytes(document.write_pdf(stylesheets=stylesheets, presentational_hints=True))
+        pdf = document.write_pdf(stylesheets=stylesheets, presentational_hints=True)
     except _LAYOUT_ERRORS as error:
         raise UnreadableFileError(FailureCause.DAMAGED) from error
+    return fit_pages_to_content(pdf)

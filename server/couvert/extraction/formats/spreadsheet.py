@@ -1,9 +1,7 @@
 """XLSX files. The rendition shows the values of each visible sheet as a table."""
 
-import re
 from collections.abc import Iterator
 from contextlib import closing
-from datetime import date, datetime, time
 from html import escape
 from io import BytesIO
 from itertools import islice
@@ -12,6 +10,7 @@ from zipfile import ZipFile
 import openpyxl
 from openpyxl.worksheet._read_only import ReadOnlyWorksheet
 
+from couvert.extraction.formats.cell_values import format_cell
 from couvert.extraction.formats.html_rendering import create_image_url, render_sections
 from couvert.extraction.formats.office import open_package
 from couvert.extraction.formats.parsed_file import ParsedFile
@@ -29,8 +28,6 @@ table { table-layout: fixed; border-spacing: 0; margin-top: 4pt }
 tr:nth-child(odd) { background: #f3f3f3 }
 td { padding: 2pt 11pt 2pt 2pt; vertical-align: top; white-space: pre-line }
 """
-_CURRENCY_IN_FORMAT = re.compile(r"CHF|EUR|Fr\.|€")
-_DECIMALS_IN_FORMAT = re.compile(r"0\.(0+)")
 
 # The text of each cell that is not empty, by column index.
 _Row = dict[int, str]
@@ -70,7 +67,7 @@ def _read_rows(sheet: ReadOnlyWorksheet) -> Iterator[_Row]:
     sheet.reset_dimensions()  # Some writers declare a range that omits cells.
     for cells in sheet.iter_rows():
         row = {
-            index: _format_value(cell.value, cell.number_format or "")
+            index: format_cell(cell.value, cell.number_format or "")
             for index, cell in enumerate(cells)
             if cell.value is not None
         }
@@ -108,27 +105,3 @@ def _convert_images(stream: BytesIO) -> Iterator[str]:
     for name in archive.namelist():
         if name.startswith("xl/media/") and (url := create_image_url(archive.read(name))):
             yield f'<p><img src="{url}"></p>'
-
-
-def _format_value(value: object, number_format: str) -> str:
-    match value:
-        case datetime() if value.time() != time.min:
-            return f"{value:%d.%m.%Y %H:%M}"
-        case date():
-            return f"{value:%d.%m.%Y}"
-        case bool():
-            return str(value).upper()
-        case int() | float():
-            return _format_number(value, number_format)
-        case _:
-            return str(value).strip()
-
-
-def _format_number(value: float, number_format: str) -> str:
-    decimals = _DECIMALS_IN_FORMAT.search(number_format)
-    precision = f".{len(decimals[1])}f" if decimals else ".15g"
-    if "%" in number_format:
-        return f"{value * 100:{precision}}%"
-    if currency := _CURRENCY_IN_FORMAT.search(number_format):
-        return f"{currency[0]} {value:{precision}}"
-    return f"{value:{precision}}"

@@ -1,6 +1,7 @@
-"""DOCX files. The rendition keeps text, tables, emphasis and images, but not the page layout."""
+"""DOCX files. The rendition keeps text, lists, tables, emphasis and images, but not the layout."""
 
 from collections.abc import Iterator
+from dataclasses import dataclass
 from html import escape
 
 import docx
@@ -11,15 +12,20 @@ from docx.oxml.parser import parse_xml
 from lxml.etree import QName, _Element
 
 from couvert.extraction.formats.html_rendering import (
+    break_long_words,
     create_image_url,
     group_blocks,
     render_sections,
 )
 from couvert.extraction.formats.office import open_package
 from couvert.extraction.formats.parsed_file import ParsedFile
+from couvert.extraction.formats.word_numbering import Numbering
+from couvert.extraction.formats.word_properties import get_property, is_enabled
 
 _EMUS_PER_POINT = 12_700
+_LIST_INDENT_POINTS = 14
 _STYLE = "<style>div { min-height: 1em; margin-bottom: 3pt; white-space: pre-wrap }</style>"
+_LANDSCAPE_STYLE = "<style>@page { size: A4 landscape }</style>"
 _HEADING_STYLE_PREFIXES = ("Title", "Titel", "Titre", "Titolo", "Heading", "berschrift")
 _ALIGNMENTS = {"center": "center", "right": "right", "end": "right"}
 
@@ -37,40 +43,67 @@ _FIXED_HTML = {
 }
 
 
+@dataclass(frozen=True)
+class _Context:
+    """`part` is the package part that holds the elements being converted."""
+
+    part: Part
+    numbering: Numbering
+
+
 def parse_word_document(content: bytes) -> ParsedFile:
     """Render the DOCX `content`.
 
     Raises:
         UnreadableFileError: If it is encrypted or damaged.
     """
-    return render_sections(_STYLE + section for section in group_blocks(_convert_blocks(content)))
+    return render_sections(_convert_sections(content))
 
 
-def _convert_blocks(content: bytes) -> Iterator[str]:
+def _convert_sections(content: bytes) -> Iterator[str]:
     with open_package(content) as stream:
         document = docx.Document(stream)
-        yield from _convert_related_parts(document.part, RELATIONSHIP_TYPE.HEADER)
-        for element in document.element.body:
-            yield _convert_element(element, document.part)
-        yield from _convert_related_parts(document.part, RELATIONSHIP_TYPE.FOOTNOTES)
-        yield from _convert_related_parts(document.part, RELATIONSHIP_TYPE.ENDNOTES)
-        yield from _convert_related_parts(document.part, RELATIONSHIP_TYPE.FOOTER)
+        body = document.element.body
+        is_landscape = body.find("w:sectPr/w:pgSz[@w:orient='landscape']", nsmap) is not None
+        style = _STYLE + (_LANDSCAPE_STYLE if is_landscape else "")
+        for section in group_blocks(_convert_blocks(body, document.part)):
+            yield style + break_long_words(section)
 
 
-def _convert_related_parts(main_part: Part, relationship_type: str) -> Iterator[str]:
-    for relationship in main_part.rels.values():
-        if relationship.reltype == relationship_type and not relationship.is_external:
-            part = relationship.target_part
-            root = parse_xml(part.blob)
-            if root.find(".//w:t", nsmap) is not None or part.rels:
-                yield _convert_children(root, part)
+def _convert_blocks(body: _Element, main_part: Part) -> Iterator[str]:
+    definition_parts = [
+        *_list_related_parts(main_part, RELATIONSHIP_TYPE.NUMBERING),
+        *_list_related_parts(main_part, RELATIONSHIP_TYPE.STYLES),
+    ]
+    context = _Context(main_part, Numbering([parse_xml(part.blob) for part in definition_parts]))
+    yield from _convert_related_parts(context, RELATIONSHIP_TYPE.HEADER)
+    for element in body:
+        yield _convert_element(element, context)
+    yield from _convert_related_parts(context, RELATIONSHIP_TYPE.FOOTNOTES)
+    yield from _convert_related_parts(context, RELATIONSHIP_TYPE.ENDNOTES)
+    yield from _convert_related_parts(context, RELATIONSHIP_TYPE.FOOTER)
 
 
-def _convert_children(element: _Element, part: Part) -> str:
-    return "".join(_convert_element(child, part) for child in element)
+def _list_related_parts(main_part: Part, relationship_type: str) -> list[Part]:
+    return [
+        relationship.target_part
+        for relationship in main_part.rels.values()
+        if relationship.reltype == relationship_type and not relationship.is_external
+    ]
 
 
-def _convert_element(element: _Element, part: Part) -> str:
+def _convert_related_parts(context: _Context, relationship_type: str) -> Iterator[str]:
+    for part in _list_related_parts(context.part, relationship_type):
+        root = parse_xml(part.blob)
+        if root.find(".//w:t", nsmap) is not None or part.rels:
+            yield _convert_children(root, _Context(part, context.numbering))
+
+
+def _convert_children(element: _Element, context: _Context) -> str:
+    return "".join(_convert_element(child, context) for child in element)
+
+
+def _convert_element(element: _Element, context: _Context) -> str:
     if not isinstance(element.tag, str):
         return ""  # A comment or a processing instruction.
     match QName(element).localname:
@@ -79,49 +112,57 @@ def _convert_element(element: _Element, part: Part) -> str:
         case "t":
             html = escape(element.text or "")
         case "r":
-            html = _convert_run(element, part)
+            html = _convert_run(element, context)
         case "p":
-            style = _get_paragraph_style(element)
-            html = f'<div style="{style}">{_convert_children(element, part)}</div>'
+            html = _convert_paragraph(element, context)
         case "tbl":
-            html = f'<table class="grid" width="100%">{_convert_children(element, part)}</table>'
+            html = f'<table class="grid" width="100%">{_convert_children(element, context)}</table>'
         case "tr":
-            html = f"<tr>{_convert_children(element, part)}</tr>"
+            html = f"<tr>{_convert_children(element, context)}</tr>"
         case "tc":
-            column_span = escape(_get_property(element, "w:tcPr/w:gridSpan") or "1")
-            html = f'<td colspan="{column_span}">{_convert_children(element, part)}</td>'
+            column_span = escape(get_property(element, "w:tcPr/w:gridSpan") or "1")
+            html = f'<td colspan="{column_span}">{_convert_children(element, context)}</td>'
         case "blip" | "imagedata":
-            html = _convert_image(element, part)
+            html = _convert_image(element, context.part)
         case _:
-            html = _convert_children(element, part)
+            html = _convert_children(element, context)
     return html
 
 
-def _convert_run(run: _Element, part: Part) -> str:
-    if _is_enabled(run, "w:rPr/w:vanish"):
+def _convert_run(run: _Element, context: _Context) -> str:
+    if is_enabled(run, "w:rPr/w:vanish"):
         return ""
-    html = _convert_children(run, part)
+    html = _convert_children(run, context)
     for tag in ("b", "i", "u"):
-        if _is_enabled(run, f"w:rPr/w:{tag}"):
+        if is_enabled(run, f"w:rPr/w:{tag}"):
             html = f"<{tag}>{html}</{tag}>"
-    half_points = _get_property(run, "w:rPr/w:sz") or ""
+    half_points = get_property(run, "w:rPr/w:sz") or ""
     if half_points.isdecimal():
         html = f'<span style="font-size: {int(half_points) / 2}pt">{html}</span>'
     return html
 
 
-def _get_paragraph_style(paragraph: _Element) -> str:
+def _convert_paragraph(paragraph: _Element, context: _Context) -> str:
+    declarations = _list_paragraph_declarations(paragraph)
+    label_html = ""
+    if (label := context.numbering.create_label(paragraph)) and label.text:
+        indent = _LIST_INDENT_POINTS * (label.level_index + 1)
+        declarations.append(f"margin-left: {indent}pt; text-indent: -{_LIST_INDENT_POINTS}pt")
+        label_html = f"{escape(label.text)}  "
+    html = label_html + _convert_children(paragraph, context)
+    return f'<div style="{"; ".join(declarations)}">{html}</div>'
+
+
+def _list_paragraph_declarations(paragraph: _Element) -> list[str]:
     declarations = []
-    style_id = _get_property(paragraph, "w:pPr/w:pStyle") or ""
+    style_id = get_property(paragraph, "w:pPr/w:pStyle") or ""
     if style_id.startswith(_HEADING_STYLE_PREFIXES):
         declarations.append("font-size: 14pt; font-weight: bold; margin-top: 8pt")
-    if style_id.startswith("List") or _is_enabled(paragraph, "w:pPr/w:numPr/w:numId"):
-        declarations.append("display: list-item; margin-left: 14pt")
-    if alignment := _ALIGNMENTS.get(_get_property(paragraph, "w:pPr/w:jc") or ""):
+    if alignment := _ALIGNMENTS.get(get_property(paragraph, "w:pPr/w:jc") or ""):
         declarations.append(f"text-align: {alignment}")
     if paragraph.find("w:r/w:br[@w:type='page']", nsmap) is not None:
         declarations.append("break-after: page")
-    return "; ".join(declarations)
+    return declarations
 
 
 def _convert_image(image: _Element, part: Part) -> str:
@@ -135,13 +176,3 @@ def _convert_image(image: _Element, part: Part) -> str:
     extent = drawing.find("*/wp:extent", nsmap)
     width = "auto" if extent is None else f"{int(extent.get('cx', '0')) / _EMUS_PER_POINT}pt"
     return f'<img src="{url}" style="width: {width}">'
-
-
-def _get_property(element: _Element, path: str) -> str | None:
-    """Return the value of the property at `path`: "" if it has none, None if it is absent."""
-    property_element = element.find(path, nsmap)
-    return None if property_element is None else property_element.get(qn("w:val"), "")
-
-
-def _is_enabled(element: _Element, path: str) -> bool:
-    return _get_property(element, path) not in (None, "0", "false", "off", "none")
