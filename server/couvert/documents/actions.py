@@ -73,6 +73,8 @@ def _apply_change(document: Document, change: DocumentChange, actor_id: UUID) ->
         _set_status(document, change.status, actor_id)
     removed_tag_ids = remove_tags(document.id, set(change.remove_tag_ids) - set(change.add_tag_ids))
     added_tag_ids = add_tags(document.id, change.add_tag_ids)
+    if added_tag_ids or removed_tag_ids:
+        index_document(document)
     return DocumentChange(
         document.id,
         status=None if document.status is previous_status else previous_status,

@@ -9,13 +9,11 @@ from sqlalchemy.dialects.postgresql import distinct_on
 from couvert.accounts.events import AccountEvent, emit_account_event
 from couvert.core.client_ids import lock_client_id
 from couvert.core.database import db
-from couvert.core.task_names import TaskName
-from couvert.core.task_queue import enqueue_after_commit
 from couvert.documents.events import emit_document_changed
 from couvert.documents.history import record_event
 from couvert.documents.models import Document, DocumentEventKind
 from couvert.documents.queries import IS_NOT_IN_TRASH
-from couvert.documents.term_lists import index_document
+from couvert.documents.term_lists import index_document, schedule_indexing
 from couvert.partners.company_names import NameMatch, compare_company_names
 from couvert.partners.directory import (
     PartnerDetails,
@@ -133,9 +131,5 @@ def delete_partner(partner: Partner) -> None:
 
 
 def _schedule_term_list_refresh(partner: Partner) -> None:
-    """A partner can have thousands of documents, which a request has no time to index."""
-    db.session.execute(
-        update(Document).filter_by(sender_partner_id=partner.id).values(is_term_list_outdated=True)
-    )
-    enqueue_after_commit(TaskName.REFRESH_TERM_LISTS)
+    schedule_indexing(Document.sender_partner_id == partner.id)
     emit_account_event(partner.account_id, AccountEvent.DOCUMENT_CHANGED)

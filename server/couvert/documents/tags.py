@@ -15,6 +15,7 @@ from couvert.core.encryption import compute_keyed_hash
 from couvert.documents.errors import TagFieldError, TagNameTakenError, TagNotFoundError
 from couvert.documents.models import Document, DocumentTag, Tag
 from couvert.documents.queries import IS_NOT_IN_TRASH
+from couvert.documents.term_lists import schedule_indexing
 from couvert.search_terms.folding import fold_letters
 
 
@@ -45,6 +46,7 @@ def rename_tag(account_id: UUID, tag_id: UUID, name: str) -> Tag:
         TagNameTakenError: If another tag is called `name`.
     """
     tag = _get_tag(account_id, tag_id)
+    schedule_indexing(Document.tags.contains(tag))
     tag.name = name.strip()
     tag.name_hash = _hash_name(account_id, name)
     try:
@@ -61,7 +63,9 @@ def rename_tag(account_id: UUID, tag_id: UUID, name: str) -> Tag:
 
 
 def delete_tag(account_id: UUID, tag_id: UUID) -> None:
-    db.session.delete(_get_tag(account_id, tag_id))
+    tag = _get_tag(account_id, tag_id)
+    schedule_indexing(Document.tags.contains(tag))
+    db.session.delete(tag)
     emit_account_event(account_id, AccountEvent.TAG_CHANGED, tag_id)
 
 

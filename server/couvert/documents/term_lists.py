@@ -2,28 +2,36 @@
 
 import secrets
 
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from couvert.core.database import db
 from couvert.core.encryption import get_key_ring
-from couvert.documents.models import Comment, Document, TermList
+from couvert.core.task_names import TaskName
+from couvert.core.task_queue import enqueue_after_commit
+from couvert.documents.models import Comment, Document, DocumentTag, Tag, TermList
 from couvert.search_terms.term_sets import create_term_set
 
 
 def index_document(document: Document) -> None:
     """Rebuild the term list of `document`, whose row the caller has locked or inserted."""
     comment_texts = db.session.scalars(select(Comment.text).filter_by(document_id=document.id))
+    tag_names = db.session.scalars(
+        select(Tag.name).join(DocumentTag).filter_by(document_id=document.id)
+    )
     texts = [
         document.title,
         document.sender_name,
         document.sender_display_name,
         document.mail_sender_address,
+        document.mail_from_address,
+        document.mail_subject,
         # The attachments of a message share its subject as their title.
         document.file_name if document.mail_subject else None,
         document.text_content,
         document.mail_body,
         *comment_texts,
+        *tag_names,
     ]
     # The separator keeps the digits at the end of one text from being joined with the next text.
     term_set = create_term_set(" ; ".join(filter(None, texts)))
@@ -38,3 +46,12 @@ def index_document(document: Document) -> None:
         .values(id=document.id, **columns)
         .on_conflict_do_update(index_elements=[TermList.id], set_=columns)
     )
+
+
+def schedule_indexing(condition: ColumnElement[bool]) -> None:
+    """Let a worker rebuild the term lists of the documents that meet `condition`.
+
+    A tag or a partner can have thousands of documents, which a request has no time to index.
+    """
+    db.session.execute(update(Document).where(condition).values(is_term_list_outdated=True))
+    enqueue_after_commit(TaskName.REFRESH_TERM_LISTS)

@@ -1,7 +1,8 @@
 """Folds text into terms, so that case, accents and number formats make no difference.
 
 A query term matches a document if one of its variants is a substring of a document term. That
-covers word prefixes and the parts of German compounds.
+covers word prefixes and the parts of German compounds. Only an amount must begin where a number
+begins.
 """
 
 import re
@@ -17,6 +18,8 @@ APOSTROPHES = "'`\u00b4\u2018\u2019\u02bc"
 _DIGIT_APOSTROPHE = re.compile(rf"(?<=\d)[{APOSTROPHES}](?=\d)")
 _DIGIT_COMMA = re.compile(r"(?<=\d),(?=\d)")
 _ZERO_CENTS_DASH = re.compile(r"(?<=\d)[.,][-\u2013\u2014]+(?!\w)")
+_SPACED_AMOUNT = re.compile(r"\b(?<!\d\.)\d{1,3}(?: \d{3})+\.\d\d\b(?!\.\d)")
+_AMOUNT = re.compile(r"\d+(?:\.\d{3})*\.\d\d")
 _THOUSANDS_POINT = re.compile(r"\.(?=\d{3}(?!\d))")
 
 _TERM = re.compile(r"[^\W_]+(?:(?<=\d)\.\d[^\W_]*)*")
@@ -25,6 +28,7 @@ _GROUPED_TERMS = (
     re.compile(r"\b[a-z]{2}\d{2}(?:\s+[a-z\d]{1,5}\b){3,8}"),
     # A reference, an amount, a phone number or an invoice number such as "RE-2026/0417".
     re.compile(r"\b(?:[a-z]{1,4}[-/]?)?\d[\d.]*(?:[-/\s]\d[\d.]*)*"),
+    _SPACED_AMOUNT,
     # A word that is hyphenated, within a line or at its end.
     re.compile(r"\b[^\W\d_]+(?:-\n?[^\W\d_]+)+"),
 )
@@ -53,7 +57,12 @@ def extract_terms(text: str) -> set[str]:
 
 def split_query(query: str) -> list[str]:
     """Return the distinct folded terms of `query`. Punctuation and symbols only separate them."""
-    return list(dict.fromkeys(_TERM.findall(_fold_text(query))))
+    folded = _SPACED_AMOUNT.sub(lambda match: match[0].replace(" ", ""), _fold_text(query))
+    return list(dict.fromkeys(_TERM.findall(folded)))
+
+
+def is_amount(term: str) -> bool:
+    return _AMOUNT.fullmatch(term) is not None
 
 
 def get_variants(term: str) -> set[str]:

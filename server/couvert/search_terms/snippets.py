@@ -9,7 +9,13 @@ import unicodedata
 from collections.abc import Sequence
 from dataclasses import dataclass
 
-from couvert.search_terms.folding import APOSTROPHES, fold_letters, get_variants, split_query
+from couvert.search_terms.folding import (
+    APOSTROPHES,
+    fold_letters,
+    get_variants,
+    is_amount,
+    split_query,
+)
 
 CONTEXT_BEFORE_LENGTH = 30
 CONTEXT_AFTER_LENGTH = 90
@@ -39,6 +45,7 @@ _UNIT_PATTERNS = {
 }
 _LETTER_SEPARATOR = r"(?:-\s?)?"
 _DIGIT_SEPARATOR = r"[-/.,'\s]?"
+_NUMBER_START = r"(?<!\d)(?<!\d[.,'])"
 
 
 @dataclass(frozen=True)
@@ -97,6 +104,8 @@ def _unfold_term(term: str) -> str:
     if term.endswith(".00"):
         parts[-1] = "(?:00|-+)"
     pattern = "[.,]".join(parts)
+    if is_amount(term):
+        return _NUMBER_START + pattern
     # "konto" must not take the first letter of "eröffnung" for part of an umlaut.
     return pattern if term.endswith("e") else pattern.removesuffix("e?")
 

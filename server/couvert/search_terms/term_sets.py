@@ -5,13 +5,14 @@ filter of the terms' byte n-grams. It rules out most documents, so that a search
 of the others only.
 """
 
+import re
 import zlib
 from collections.abc import Iterable, Iterator, Mapping
 
 import numpy as np
 from numpy.typing import NDArray
 
-from couvert.search_terms.folding import extract_terms, get_variants, split_query
+from couvert.search_terms.folding import extract_terms, get_variants, is_amount, split_query
 
 SIGNATURE_BYTES = 1024
 # Short terms need the trigrams. Alone, they let through 50 times as many documents.
@@ -37,7 +38,7 @@ class TermTable:
 
         A `query` without letters and digits matches nothing.
         """
-        terms = [[text.encode() for text in get_variants(term)] for term in split_query(query)]
+        terms = [get_variants(term) for term in split_query(query)]
         row_indexes = np.arange(len(self._keys) if terms else 0)
         for variants in terms:
             candidates = [self._filter_by_signature(row_indexes, variant) for variant in variants]
@@ -46,17 +47,26 @@ class TermTable:
             if all(_contains_any(self._term_sets[index], variants) for variants in terms):
                 yield self._keys[index]
 
-    def _filter_by_signature(self, row_indexes: NDArray[np.intp], term: bytes) -> NDArray[np.intp]:
+    def _filter_by_signature(self, row_indexes: NDArray[np.intp], term: str) -> NDArray[np.intp]:
         """Keep the rows whose signature has every bit of the signature of `term`."""
-        signature = np.frombuffer(_compute_signature([term]), np.uint8)
+        signature = np.frombuffer(_compute_signature([term.encode()]), np.uint8)
         for column_index in np.flatnonzero(signature):
             bits = signature[column_index]
             row_indexes = row_indexes[self._signatures[row_indexes, column_index] & bits == bits]
         return row_indexes
 
 
-def _contains_any(term_set: bytes, substrings: Iterable[bytes]) -> bool:
-    return any(term_set.find(substring, SIGNATURE_BYTES) >= 0 for substring in substrings)
+def _contains_any(term_set: bytes, variants: Iterable[str]) -> bool:
+    return any(_contains_term(term_set, variant) for variant in variants)
+
+
+def _contains_term(term_set: bytes, term: str) -> bool:
+    if term_set.find(term.encode(), SIGNATURE_BYTES) < 0:
+        return False
+    if not is_amount(term):
+        return True
+    amount_pattern = rb"(?<![\d.])" + re.escape(term.encode())
+    return re.search(amount_pattern, term_set[SIGNATURE_BYTES:]) is not None
 
 
 def _compute_signature(terms: Iterable[bytes]) -> bytes:

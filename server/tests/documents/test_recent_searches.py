@@ -1,5 +1,10 @@
 from tests.factories.accounts import create_business_account, create_client, create_member
-from tests.factories.documents import create_document, create_recent_search, create_tag
+from tests.factories.documents import (
+    create_document,
+    create_partner,
+    create_recent_search,
+    create_tag,
+)
 
 
 def record_queries(client, *queries):
@@ -61,3 +66,37 @@ def test_clearing_affects_only_the_own_history():
 
     assert list_queries(owner_client) == []
     assert list_queries(create_client(account, member.user)) == ["lease"]
+
+
+def test_completed_query_replaces_its_prefix(client):
+    record_queries(client, "lease", "prem", "premium")
+
+    assert list_queries(client) == ["premium", "lease"]
+
+
+def test_search_for_a_deleted_tag_is_not_listed(account, client):
+    tag = create_tag(account)
+    client.post("/recent-searches", json={"filters": {"tagIds": [tag.id]}})
+
+    client.delete(f"/tags/{tag.id}")
+
+    assert list_queries(client) == []
+
+
+def test_search_for_a_deleted_partner_is_not_listed(account, client):
+    partner = create_partner(account)
+    client.post("/recent-searches", json={"filters": {"partnerId": partner.id}})
+
+    client.delete(f"/partners/{partner.id}")
+
+    assert list_queries(client) == []
+
+
+def test_search_for_a_sender_follows_it_when_it_becomes_a_partner(account, client):
+    sender_key = create_document(account, sender_name="Alvetta AG").sender_hash.hex()
+    client.post("/recent-searches", json={"filters": {"senderKey": sender_key}})
+
+    partner = client.post("/partners", json={"name": "Alvetta AG", "kind": "company"}).json
+
+    [search] = client.get("/recent-searches").json["items"]
+    assert (search["filters"]["partnerId"], search["filters"]["senderKey"]) == (partner["id"], None)

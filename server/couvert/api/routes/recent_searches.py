@@ -9,7 +9,6 @@ from couvert.api.schemas.search import (
     create_criteria,
 )
 from couvert.documents import recent_searches
-from couvert.documents.models import RecentSearch
 
 blueprint = ApiBlueprint("recent_searches", __name__)
 
@@ -20,8 +19,7 @@ blueprint = ApiBlueprint("recent_searches", __name__)
 def list_recent_searches() -> dict[str, object]:
     """List the user's latest searches in this account, newest first."""
     account_id = get_current_membership().account_id
-    searches = recent_searches.list_recent_searches(account_id, get_current_user().id)
-    return {"items": [_describe_search(search) for search in searches]}
+    return {"items": recent_searches.list_recent_searches(account_id, get_current_user().id)}
 
 
 @blueprint.post("/recent-searches")
@@ -50,13 +48,3 @@ def delete_recent_search(search_id: UUID) -> None:
     """Remove one search from the history."""
     account_id = get_current_membership().account_id
     recent_searches.delete_recent_search(account_id, get_current_user().id, search_id)
-
-
-def _describe_search(search: RecentSearch) -> dict[str, object]:
-    criteria = recent_searches.parse_criteria(search)
-    return {
-        "id": search.id,
-        "query": criteria.query,
-        "filters": criteria.filters,
-        "searched_at": search.searched_at,
-    }

@@ -1,0 +1,10 @@
+"""Have the workers rebuild every term list, to add tags, subjects and spaced amounts."""
+
+from alembic import op
+
+revision = "0014"
+down_revision = "0013"
+
+
+def upgrade() -> None:
+    op.execute("UPDATE documents SET is_term_list_outdated = true")
