@@ -42,10 +42,11 @@ def read_upload(file: FileStorage) -> bytes:
 
 
 def create_download_response(
-    chunks: Iterable[bytes], mime_type: str, size_bytes: int, file_name: str | None = None
+    chunks: Iterable[bytes], mime_type: str, size_bytes: int | None, file_name: str | None = None
 ) -> Response:
     response = Response(chunks, content_type=mime_type)
-    response.content_length = size_bytes
+    if size_bytes is not None:
+        response.content_length = size_bytes
     if file_name is not None:
         response.headers["Content-Disposition"] = f"attachment; filename*=UTF-8''{quote(file_name)}"
     return response

@@ -8,15 +8,44 @@ a truncated, reordered or swapped file fails to decrypt.
 
 import shutil
 from collections.abc import Iterable, Iterator
+from dataclasses import dataclass
 from itertools import count
 from pathlib import Path
 from uuid import UUID, uuid4
 
 from couvert.core.atomic_files import TEMPORARY_SUFFIX, sync_directory, write_atomically
 from couvert.core.config import get_settings
-from couvert.core.encryption import CIPHERTEXT_OVERHEAD, KeyRing, get_key_ring
+from couvert.core.encryption import CIPHERTEXT_OVERHEAD, DecryptionError, KeyRing, get_key_ring
 
 SEGMENT_SIZE = 1024 * 1024
+
+
+@dataclass(frozen=True)
+class StoredFile:
+    """Reads one file, also outside an application context."""
+
+    file_key: str
+    path: Path
+    key_ring: KeyRing
+
+    def stream_segments(self) -> Iterator[bytes]:
+        with self.path.open("rb") as file:
+            for index in count():
+                ciphertext = file.read(SEGMENT_SIZE + CIPHERTEXT_OVERHEAD)
+                associated_data = _build_associated_data(self.file_key, index)
+                segment = self.key_ring.decrypt(ciphertext, associated_data)
+                yield segment
+                if len(segment) < SEGMENT_SIZE:
+                    return
+
+    def is_readable(self) -> bool:
+        """Return whether the file exists and every segment decrypts."""
+        try:
+            for _segment in self.stream_segments():
+                pass
+        except (OSError, DecryptionError):
+            return False
+        return True
 
 
 def store_file(account_id: UUID, content: bytes | memoryview) -> str:
@@ -48,7 +77,11 @@ def read_file(file_key: str) -> bytes:
 
 def stream_file(file_key: str) -> Iterator[bytes]:
     """Return the plaintext segments of `file_key`. Iterating needs no application context."""
-    return _decrypt_segments(get_file_path(file_key), file_key, get_key_ring())
+    return get_stored_file(file_key).stream_segments()
+
+
+def get_stored_file(file_key: str) -> StoredFile:
+    return StoredFile(file_key, get_file_path(file_key), get_key_ring())
 
 
 def delete_file(file_key: str) -> None:
@@ -71,16 +104,6 @@ def list_file_keys(include_temporary: bool = False) -> Iterator[str]:
 
 def get_file_path(file_key: str) -> Path:
     return get_settings().storage_directory / file_key
-
-
-def _decrypt_segments(path: Path, file_key: str, key_ring: KeyRing) -> Iterator[bytes]:
-    with path.open("rb") as file:
-        for index in count():
-            ciphertext = file.read(SEGMENT_SIZE + CIPHERTEXT_OVERHEAD)
-            segment = key_ring.decrypt(ciphertext, _build_associated_data(file_key, index))
-            yield segment
-            if len(segment) < SEGMENT_SIZE:
-                return
 
 
 def _build_associated_data(file_key: str, segment_index: int) -> bytes:

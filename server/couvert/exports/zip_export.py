@@ -1,19 +1,21 @@
 """Streams the originals of a search result and their index as one ZIP file."""
 
+import logging
+import time
 from collections import defaultdict
-from collections.abc import Iterable
+from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
 from itertools import count
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, select
 from sqlalchemy.orm import load_only, selectinload
 from zipstream import ZipStream
 
 from couvert.core.clock import ZURICH, get_today
 from couvert.core.database import db
-from couvert.core.file_storage import stream_file
-from couvert.core.translations import Language
+from couvert.core.file_storage import StoredFile, get_stored_file
+from couvert.core.translations import Language, translate
 from couvert.documents.file_names import sanitize_stem
 from couvert.documents.models import Document
 from couvert.documents.search import ORDER_COLUMNS, resolve_criteria
@@ -22,7 +24,11 @@ from couvert.exports.csv_index import ExportEntry, render_index
 from couvert.extraction.file_types import FileType
 from couvert.invoices.models import Invoice
 
+logger = logging.getLogger(__name__)
+
 INDEX_FILE_NAME = "index.csv"
+# The summary must arrive within the app's request timeout. The download verifies every file.
+MAX_VERIFICATION_SECONDS = 3
 
 # An export can cover a whole account, so only the columns that it uses are held in memory.
 _DOCUMENT_COLUMNS = load_only(
@@ -40,24 +46,57 @@ _INVOICE_COLUMNS = load_only(
 
 
 @dataclass(frozen=True)
-class Export:
-    """Iterating `chunks` decrypts one file segment at a time, and needs no application context."""
-
-    file_name: str
+class ExportSummary:
     document_count: int
     size_bytes: int
-    chunks: Iterable[bytes]
+    unreadable_titles: list[str]
 
 
-def create_export(account_id: UUID, criteria: SearchCriteria, language: Language) -> Export:
+def get_export_file_name() -> str:
+    return f"Couvert-{get_today()}.zip"
+
+
+def summarize_export(account_id: UUID, criteria: SearchCriteria) -> ExportSummary:
+    """Count the originals that meet `criteria`, and verify them for `MAX_VERIFICATION_SECONDS`."""
+    documents = _list_documents(resolve_criteria(account_id, criteria))
+    deadline = time.monotonic() + MAX_VERIFICATION_SECONDS
+    return ExportSummary(
+        document_count=len(documents),
+        size_bytes=sum(document.size_bytes for document in documents),
+        unreadable_titles=[
+            document.title
+            for document in documents
+            if time.monotonic() < deadline and not get_stored_file(document.file_key).is_readable()
+        ],
+    )
+
+
+def stream_export(
+    account_id: UUID, criteria: SearchCriteria, language: Language
+) -> Iterator[bytes]:
+    """Return the chunks of the ZIP file. Iterating needs no application context."""
     entries = _list_entries(account_id, criteria)
-    # Without compression the size is known in advance, so that the app can show progress.
-    archive = ZipStream(sized=True)
+    files = [get_stored_file(entry.document.file_key) for entry in entries]
+    return _stream_archive(entries, files, language)
+
+
+def _stream_archive(
+    entries: Sequence[ExportEntry], files: Sequence[StoredFile], language: Language
+) -> Iterator[bytes]:
+    """A text file with the same name stem replaces each unreadable original."""
+    archive = ZipStream()
     archive.add(render_index(entries, language), INDEX_FILE_NAME)
-    for entry in entries:
+    for entry, file in zip(entries, files, strict=True):
         document = entry.document
-        archive.add(stream_file(document.file_key), entry.file_name, size=document.size_bytes)
-    return Export(f"Couvert-{get_today()}.zip", len(entries), len(archive), archive)
+        if file.is_readable():
+            archive.add(file.stream_segments(), entry.file_name, size=document.size_bytes)
+        else:
+            logger.error("The original of document %s is unreadable", document.id)
+            suffix = translate("couvert.exports", language, "unreadable.suffix")
+            notice = translate("couvert.exports", language, "unreadable.notice")
+            archive.add(notice, f"{entry.file_name} - {suffix}.txt")
+        yield from archive.all_files()
+    yield from archive.finalize()
 
 
 def _list_entries(account_id: UUID, criteria: SearchCriteria) -> list[ExportEntry]:
@@ -73,20 +112,23 @@ def _list_entries(account_id: UUID, criteria: SearchCriteria) -> list[ExportEntr
     for invoice in invoices:
         invoices_by_document[invoice.document_id].append(invoice)
 
-    documents = db.session.scalars(
-        select(Document)
-        .where(*conditions)
-        .order_by(*ORDER_COLUMNS)
-        .options(_DOCUMENT_COLUMNS)
-        .options(selectinload(Document.sender_partner), selectinload(Document.tags))
-    )
     used_names: set[str] = set()
     return [
         ExportEntry(
             _reserve_name(document, used_names), document, invoices_by_document[document.id]
         )
-        for document in documents
+        for document in _list_documents(conditions)
     ]
+
+
+def _list_documents(conditions: Sequence[ColumnElement[bool]]) -> Sequence[Document]:
+    return db.session.scalars(
+        select(Document)
+        .where(*conditions)
+        .order_by(*ORDER_COLUMNS)
+        .options(_DOCUMENT_COLUMNS)
+        .options(selectinload(Document.sender_partner), selectinload(Document.tags))
+    ).all()
 
 
 def _reserve_name(document: Document, used_names: set[str]) -> str:

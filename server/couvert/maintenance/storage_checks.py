@@ -8,8 +8,12 @@ from sqlalchemy import select
 
 from couvert.core.clock import get_now
 from couvert.core.database import db
-from couvert.core.encryption import DecryptionError
-from couvert.core.file_storage import delete_file, get_file_path, list_file_keys, stream_file
+from couvert.core.file_storage import (
+    delete_file,
+    get_file_path,
+    get_stored_file,
+    list_file_keys,
+)
 from couvert.documents.models import Document
 
 # A file is written before its row is committed, so a new file without a row is not yet an orphan.
@@ -21,7 +25,7 @@ def find_unreadable_documents() -> set[UUID]:
     return {
         document_id
         for document_id, file_key in _list_document_files()
-        if not _is_readable(file_key)
+        if not get_stored_file(file_key).is_readable()
     }
 
 
@@ -52,12 +56,3 @@ def _has_orphan_age(file_key: str) -> bool:
     except FileNotFoundError:
         # A temporary file has been renamed since the listing.
         return False
-
-
-def _is_readable(file_key: str) -> bool:
-    try:
-        for _segment in stream_file(file_key):
-            pass
-    except (OSError, DecryptionError):
-        return False
-    return True

@@ -1,11 +1,13 @@
 import csv
+import os
 import tracemalloc
-from datetime import UTC, date, datetime
+from datetime import UTC, date, datetime, timedelta
 from io import BytesIO
 from zipfile import ZipFile
 
 import pytest
 
+from couvert.core.file_storage import get_file_path
 from couvert.core.translations import Language
 from tests.factories.accounts import create_account, create_client, create_user
 from tests.factories.documents import create_document, create_export_token, create_tag
@@ -44,13 +46,31 @@ def test_export_is_not_limited_to_one_page(account, client):
     assert len(read_index(download_archive(client, query="premium"))) == 35
 
 
-def test_size_is_known_before_the_download(account, client):
-    create_document(account)
+def test_size_of_the_originals_is_known_before_the_download(account, client):
+    create_document(account, b"%PDF-1")
+    create_document(account, b"%PDF-1.7")
 
-    export = client.post("/exports", json={}).json
-    response = client.get(export["downloadPath"])
+    assert client.post("/exports", json={}).json["sizeBytes"] == 14
 
-    assert export["sizeBytes"] == response.content_length == len(response.data)
+
+def test_summary_names_an_unreadable_document(account, client):
+    create_document(account, title="Lease")
+    get_file_path(create_document(account, title="Premium").file_key).unlink()
+
+    assert client.post("/exports", json={}).json["unreadableTitles"] == ["Premium"]
+
+
+def test_notice_replaces_a_damaged_file_and_the_others_are_exported(account, client):
+    damaged = create_document(
+        account, bytes(2 * MEGABYTE), title="Premium", received_at=RECEIVED_AT
+    )
+    os.truncate(get_file_path(damaged.file_key), MEGABYTE + 100)
+    create_document(account, b"%PDF-1", title="Lease", received_at=RECEIVED_AT + timedelta(days=1))
+
+    archive = download_archive(client)
+
+    assert archive.namelist()[1] == "2026-01-01 Premium.pdf - MISSING.txt"
+    assert archive.read("2026-01-02 Lease.pdf") == b"%PDF-1"
 
 
 def test_index_has_the_format_of_a_swiss_excel():

@@ -1,3 +1,5 @@
+from dataclasses import asdict
+
 from flask import Response, url_for
 
 from couvert.api.access import get_current_membership, get_current_user, require_membership
@@ -6,7 +8,11 @@ from couvert.api.file_transfers import BINARY_SCHEMA, create_download_response
 from couvert.api.schemas.exports import ExportSchema
 from couvert.api.schemas.search import SearchCriteriaInput, SearchCriteriaSchema, create_criteria
 from couvert.exports.tokens import decode_export_token, encode_export_token
-from couvert.exports.zip_export import create_export
+from couvert.exports.zip_export import (
+    get_export_file_name,
+    stream_export,
+    summarize_export,
+)
 
 ZIP_MIME_TYPE = "application/zip"
 
@@ -20,13 +26,12 @@ blueprint = ApiBlueprint("exports", __name__)
 def prepare_export(body: SearchCriteriaInput) -> dict[str, object]:
     """Return the size and the download path of a search result's export."""
     account_id, criteria = get_current_membership().account_id, create_criteria(body)
-    export = create_export(account_id, criteria, get_current_user().language)
+    summary = summarize_export(account_id, criteria)
     token = encode_export_token(account_id, criteria)
     return {
         "download_path": url_for(".download_export", token=token),
-        "file_name": export.file_name,
-        "document_count": export.document_count,
-        "size_bytes": export.size_bytes,
+        "file_name": get_export_file_name(),
+        **asdict(summary),
     }
 
 
@@ -37,7 +42,7 @@ def download_export(token: str) -> Response:
     """Stream a ZIP file of the originals with a CSV index."""
     account_id = get_current_membership().account_id
     criteria = decode_export_token(account_id, token)
-    export = create_export(account_id, criteria, get_current_user().language)
+    chunks = stream_export(account_id, criteria, get_current_user().language)
     return create_download_response(
-        export.chunks, ZIP_MIME_TYPE, export.size_bytes, export.file_name
+        chunks, ZIP_MIME_TYPE, size_bytes=None, file_name=get_export_file_name()
     )
