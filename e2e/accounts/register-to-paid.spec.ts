@@ -34,14 +34,14 @@ test('a new user receives a bill by e-mail and pays it', async ({ page }) => {
   await test.step('receive the bill without a refresh', async () => {
     const postboxEmail = await page
       .getByText(/^ursina\.cadonau\.\w+@/)
-      .innerText();
+      .textContent();
     const content = await renderLetterPdf({
       letter: 'health_premium',
       senderName: CREDITOR,
       amount: '412.30',
     });
     await sendMail({
-      to: postboxEmail,
+      to: postboxEmail!,
       subject: 'Prämienrechnung',
       attachments: [{ filename: 'rechnung.pdf', content }],
     });

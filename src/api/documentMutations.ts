@@ -18,10 +18,6 @@ export interface OptimisticUpdate<Body> {
 
 export type DocumentEdit = RequestBody<'patch', '/documents/{document_id}'>;
 
-type Forwarding =
-  | RequestBody<'post', '/documents/{document_id}/forward-by-email'>
-  | RequestBody<'post', '/documents/{document_id}/forward-to-member'>;
-
 function useOptimisticMutation<Body, Result>(
   sendRequest: (body: Body, accountId: string) => Promise<Result>,
 ) {
@@ -108,25 +104,4 @@ export function useAddComment(documentId: string) {
         body,
       }),
   );
-}
-
-export function useForwardDocument(documentId: string) {
-  const api = useApi();
-  const accountId = useActiveAccountId();
-  const invalidateAfterEvent = useInvalidateAfterEvent();
-  const target = { accountId, path: { document_id: documentId } };
-
-  return useMutation({
-    mutationFn: (body: Forwarding) =>
-      'email' in body
-        ? api.post('/documents/{document_id}/forward-by-email', {
-            ...target,
-            body,
-          })
-        : api.post('/documents/{document_id}/forward-to-member', {
-            ...target,
-            body,
-          }),
-    onSuccess: () => invalidateAfterEvent('document_changed'),
-  });
 }

@@ -29,6 +29,7 @@ const RESOURCES_BY_EVENT_TYPE: Record<
   balance_changed: ['transactionAccount', 'accounts'],
   tag_changed: ['tags', 'documents', 'search'],
   partner_changed: ['partners', 'documents', 'search'],
+  blocked_sender_changed: ['blockedSenders', 'documents'],
   member_changed: ['members', 'accounts'],
   account_changed: ['accounts'],
   membership_revoked: ['accounts'],

@@ -1,6 +1,7 @@
 export type AccountResource =
   | 'bankAccounts'
   | 'banks'
+  | 'blockedSenders'
   | 'documents'
   | 'files'
   | 'invoices'

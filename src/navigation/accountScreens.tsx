@@ -5,6 +5,7 @@ import { AddressVerificationScreen } from '../screens/settings/AddressVerificati
 import { ChangeAddressScreen } from '../screens/settings/ChangeAddressScreen';
 import { ChangePasswordScreen } from '../screens/settings/ChangePasswordScreen';
 import { NotificationsScreen } from '../screens/settings/NotificationsScreen';
+import { PostboxAddressScreen } from '../screens/settings/postboxAddress/PostboxAddressScreen';
 import type { PostalAddress } from '../api/addressVerification';
 import { Stack } from './stack';
 
@@ -16,6 +17,7 @@ export type AccountParamList = {
   BusinessAccount: undefined;
   ChangePassword: undefined;
   Notifications: undefined;
+  PostboxAddress: undefined;
 };
 
 /** These screens need no active account, so the Account Picker can open them too. */
@@ -42,5 +44,6 @@ export const settingsScreens = (
     <Stack.Screen name="BusinessAccount" component={BusinessAccountScreen} />
     <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
     <Stack.Screen name="Notifications" component={NotificationsScreen} />
+    <Stack.Screen name="PostboxAddress" component={PostboxAddressScreen} />
   </Stack.Group>
 );

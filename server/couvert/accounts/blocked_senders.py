@@ -62,7 +62,7 @@ def block_sender(account_id: UUID, address: str) -> BlockedSender:
         account_id=account_id, address=normalize_email(address), address_hash=address_hash
     )
     db.session.add(sender)
-    emit_account_event(account_id, AccountEvent.ACCOUNT_CHANGED)
+    emit_account_event(account_id, AccountEvent.BLOCKED_SENDER_CHANGED)
     return sender
 
 
@@ -71,7 +71,7 @@ def unblock_sender(account_id: UUID, address: str) -> None:
     address_hash = _hash_address(account_id, address)
     statement = delete(BlockedSender).filter_by(account_id=account_id, address_hash=address_hash)
     if db.session.scalar(statement.returning(BlockedSender.id)):
-        emit_account_event(account_id, AccountEvent.ACCOUNT_CHANGED)
+        emit_account_event(account_id, AccountEvent.BLOCKED_SENDER_CHANGED)
 
 
 def _select_blocked_senders(account_id: UUID) -> Select[BlockedSender]:

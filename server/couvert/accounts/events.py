@@ -22,6 +22,7 @@ class AccountEvent(StrEnum):
     BALANCE_CHANGED = "balance_changed"
     TAG_CHANGED = "tag_changed"
     PARTNER_CHANGED = "partner_changed"
+    BLOCKED_SENDER_CHANGED = "blocked_sender_changed"
     MEMBER_CHANGED = "member_changed"
     ACCOUNT_CHANGED = "account_changed"
     MEMBERSHIP_REVOKED = "membership_revoked"

@@ -7,12 +7,13 @@ import { spacing } from '../../theme/tokens';
 import { toZurichDate } from '../../utils/dates';
 import { InlineAlert } from '../ui/InlineAlert';
 import { DeletionBanner } from './DeletionBanner';
+import { MailRefusalBanner } from './MailRefusalBanner';
 
 interface AccountBannersProps {
   style?: StyleProp<ViewStyle>;
 }
 
-/** Announces a pending deletion and an unverified address. Renders nothing if there is neither. */
+/** Shows a pending deletion, refused mail and an unverified address, or renders nothing. */
 export function AccountBanners({ style }: AccountBannersProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -27,6 +28,7 @@ export function AccountBanners({ style }: AccountBannersProps) {
   if (
     !account.needsAddressVerification &&
     !account.deletionDueAt &&
+    !account.mailRefusal &&
     !loginDeletionDueAt
   ) {
     return null;
@@ -43,6 +45,9 @@ export function AccountBanners({ style }: AccountBannersProps) {
           canCancel={account.permissions.includes('delete_account')}
           includesLogin={isLoginDeletedWithAccount}
         />
+      )}
+      {account.mailRefusal && (
+        <MailRefusalBanner refusal={account.mailRefusal} />
       )}
       {account.needsAddressVerification && (
         <InlineAlert

@@ -4,14 +4,20 @@ import { useActiveAccount } from '../../api/ActiveAccountContext';
 import { useCopyToClipboard } from '../../hooks/useCopyToClipboard';
 import { spacing } from '../../theme/tokens';
 import { useIsNarrowLayout } from '../../theme/useIsNarrowLayout';
-import { allowEmailWrapping } from '../../utils/emailWrapping';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
+import { EmailText } from '../ui/EmailText';
 
 const LONG_ADDRESS_LENGTH = 38;
 
-export function PostboxAddressCard() {
+interface PostboxAddressCardProps {
+  buttonVariant?: 'tinted' | 'filled';
+}
+
+export function PostboxAddressCard({
+  buttonVariant = 'tinted',
+}: PostboxAddressCardProps) {
   const { t } = useTranslation();
   const { postboxEmail } = useActiveAccount();
   const copyToClipboard = useCopyToClipboard();
@@ -28,17 +34,16 @@ export function PostboxAddressCard() {
       >
         {t('accounts.postboxAddress.title')}
       </AppText>
-      <AppText
+      <EmailText
+        email={postboxEmail}
         variant={isCompact ? 'label' : 'body'}
         weight="semibold"
-        align="center"
-      >
-        {isNarrow ? allowEmailWrapping(postboxEmail) : postboxEmail}
-      </AppText>
+        isCentered
+      />
       <Button
         label={t('accounts.postboxAddress.copy')}
         icon="copy-outline"
-        variant="tinted"
+        variant={buttonVariant}
         size="small"
         onPress={() => copyToClipboard(postboxEmail)}
         style={styles.button}

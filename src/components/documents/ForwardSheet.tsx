@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { useActiveAccount } from '../../api/ActiveAccountContext';
-import { useForwardDocument } from '../../api/documentMutations';
 import type { DocumentSummary } from '../../api/documents';
+import { useForwardDocument } from '../../api/forwarding';
 import { useToast } from '../../context/ToastContext';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
 import { useSheetDiscardGuard } from '../../hooks/useSheetDiscardGuard';

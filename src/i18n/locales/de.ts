@@ -9,6 +9,7 @@ import errors from './de/errors.json';
 import invoices from './de/invoices.json';
 import partners from './de/partners.json';
 import postbox from './de/postbox.json';
+import postboxAddress from './de/postboxAddress.json';
 import scan from './de/scan.json';
 import settings from './de/settings.json';
 import ui from './de/ui.json';
@@ -25,6 +26,7 @@ export const de = {
   invoices,
   partners,
   postbox,
+  postboxAddress,
   scan,
   settings,
   ui,

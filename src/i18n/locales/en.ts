@@ -9,6 +9,7 @@ import errors from './en/errors.json';
 import invoices from './en/invoices.json';
 import partners from './en/partners.json';
 import postbox from './en/postbox.json';
+import postboxAddress from './en/postboxAddress.json';
 import scan from './en/scan.json';
 import settings from './en/settings.json';
 import ui from './en/ui.json';
@@ -25,6 +26,7 @@ export const en = {
   invoices,
   partners,
   postbox,
+  postboxAddress,
   scan,
   settings,
   ui,

@@ -9,6 +9,7 @@ import errors from './fr/errors.json';
 import invoices from './fr/invoices.json';
 import partners from './fr/partners.json';
 import postbox from './fr/postbox.json';
+import postboxAddress from './fr/postboxAddress.json';
 import scan from './fr/scan.json';
 import settings from './fr/settings.json';
 import ui from './fr/ui.json';
@@ -25,6 +26,7 @@ export const fr = {
   invoices,
   partners,
   postbox,
+  postboxAddress,
   scan,
   settings,
   ui,

@@ -9,6 +9,7 @@ import errors from './it/errors.json';
 import invoices from './it/invoices.json';
 import partners from './it/partners.json';
 import postbox from './it/postbox.json';
+import postboxAddress from './it/postboxAddress.json';
 import scan from './it/scan.json';
 import settings from './it/settings.json';
 import ui from './it/ui.json';
@@ -25,6 +26,7 @@ export const it = {
   invoices,
   partners,
   postbox,
+  postboxAddress,
   scan,
   settings,
   ui,

@@ -11,6 +11,7 @@ import { Avatar } from '../../components/ui/Avatar';
 import { Card } from '../../components/ui/Card';
 import { CopyButton } from '../../components/ui/CopyButton';
 import { Divider } from '../../components/ui/Divider';
+import { EmailText } from '../../components/ui/EmailText';
 import { PlaceholderBlock } from '../../components/ui/LoadingPlaceholder';
 import { RetryAlert } from '../../components/ui/RetryAlert';
 import { radii, spacing } from '../../theme/tokens';
@@ -29,9 +30,7 @@ export function IdentityCard() {
           <AppText variant="caption" color="tertiary">
             {t('settings.postboxAddress')}
           </AppText>
-          <AppText variant="label" weight="semibold">
-            {allowEmailWrapping(postboxEmail)}
-          </AppText>
+          <EmailText email={postboxEmail} variant="label" weight="semibold" />
         </View>
         <CopyButton
           value={postboxEmail}

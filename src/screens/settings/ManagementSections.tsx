@@ -43,6 +43,11 @@ export function ManagementSections() {
       <Section title={t('settings.manage.title')}>
         <ListGroup>
           <ListRow
+            icon="at-outline"
+            title={t('postboxAddress.title')}
+            onPress={() => navigation.navigate('PostboxAddress')}
+          />
+          <ListRow
             icon="business-outline"
             title={t('settings.manage.bankAccounts')}
             trailing={

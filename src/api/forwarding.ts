@@ -1,0 +1,41 @@
+import { useMutation } from '@tanstack/react-query';
+import { v5 as deriveUuid } from 'uuid';
+import { useActiveAccountId } from '../context/ActiveAccountIdContext';
+import { useApi } from './ApiContext';
+import { useInvalidateAfterEvent } from './invalidation';
+import type { Schemas } from './types';
+import { useClientId } from './useClientId';
+
+type Forwarding = Schemas['EmailForwarding'] | Schemas['MemberForwarding'];
+
+export function useForwardDocument(documentId: string) {
+  const api = useApi();
+  const accountId = useActiveAccountId();
+  const sendWithClientId = useClientId();
+  const invalidateAfterEvent = useInvalidateAfterEvent();
+  const target = { accountId, path: { document_id: documentId } };
+
+  function sendRequest(body: Forwarding) {
+    return 'email' in body
+      ? api.post('/documents/{document_id}/forward-by-email', {
+          ...target,
+          body,
+        })
+      : api.post('/documents/{document_id}/forward-to-member', {
+          ...target,
+          body,
+        });
+  }
+
+  return useMutation({
+    // A request with another recipient or message is no retry, so it gets another id.
+    mutationFn: (body: Forwarding) =>
+      sendWithClientId(clientId =>
+        sendRequest({
+          ...body,
+          clientId: deriveUuid(JSON.stringify(body), clientId),
+        }),
+      ),
+    onSuccess: () => invalidateAfterEvent('document_changed'),
+  });
+}
