@@ -1,6 +1,11 @@
+import { randomUUID } from 'node:crypto';
 import { expect, type Locator, type Page } from '@playwright/test';
-import { createUser, openSignedIn } from '../support/accounts';
-import { deliverLetter, type DeliveryOptions } from '../support/incomingMail';
+import { createApiClient, createUser, openSignedIn } from '../support/accounts';
+import {
+  deliverLetter,
+  type DeliveryOptions,
+  type LetterOptions,
+} from '../support/incomingMail';
 import { getButton, getRow } from '../support/locators';
 import { openTab } from './navigation';
 
@@ -27,6 +32,18 @@ export async function openNewInvoice(
   await openSignedIn(page, user);
   await openInvoice(page);
   return { user, ...letter };
+}
+
+/** Opens a bill that differs by `changes` from one that is marked as paid. */
+export async function openSecondBill(page: Page, changes: LetterOptions) {
+  const user = await createUser({ bankIds: ['aarhorn'] });
+  const bill = { senderName: CREDITOR_NAME, referenceOf: randomUUID() };
+  const { invoiceId } = await deliverLetter(user, bill);
+  await createApiClient(user).post(`/invoices/${invoiceId}/mark-paid`);
+  const secondBill = await deliverLetter(user, { ...bill, ...changes });
+  await openSignedIn(page, user);
+  await openInvoice(page);
+  return secondBill;
 }
 
 export function getPayButton(page: Page) {

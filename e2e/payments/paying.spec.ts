@@ -13,6 +13,7 @@ import {
   setBankBehavior,
   settleBankPayment,
 } from '../support/bank';
+import { editInvoice } from '../support/invoices';
 import { getButton, getRadio } from '../support/locators';
 import { expect, test } from '../support/test';
 
@@ -34,6 +35,23 @@ test('cancelling reopens the invoice and refunds the transaction account', async
 
   await expectInvoiceStatus(page, 'Open');
   await expect(page.getByText('Balance CHF 100.00')).toBeVisible();
+});
+
+test('cancelling a payment for a future date keeps its source', async ({
+  page,
+}) => {
+  const { reference } = await openNewInvoice(page, {
+    ...WITH_BANK,
+    balanceChf: '300.00',
+  });
+  await setBankBehavior(reference, 'execute_on_date');
+  await getRadio(page, 'Transaction Account').click();
+  await payInvoice(page);
+
+  await getButton(page, 'Cancel payment').click();
+  await getButton(page, 'Yes, cancel it').click();
+
+  await expect(getRadio(page, 'Transaction Account')).toBeChecked();
 });
 
 test('Cancel disappears once the payment is sent', async ({ page }) => {
@@ -82,9 +100,7 @@ test('an edit during the confirmation refuses the payment', async ({
     amount: '80.00',
   });
   await getPayButton(page).click();
-  const api = createApiClient(user);
-  const { version } = (await api.get(`/invoices/${invoiceId}`)).data.invoice;
-  await api.patch(`/invoices/${invoiceId}`, { version, amount: '800.00' });
+  await editInvoice(createApiClient(user), invoiceId, { amount: '800.00' });
 
   await confirmPayment(page);
 

@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-import type { Page } from '@playwright/test';
 import { openTab } from '../actions/navigation';
 import {
   confirmPayment,
@@ -7,24 +5,30 @@ import {
   expectInvoiceStatus,
   getPayButton,
   openInvoice,
+  openSecondBill,
   payInvoice,
 } from '../actions/payments';
-import { createApiClient, createUser, openSignedIn } from '../support/accounts';
-import { deliverLetter, type LetterOptions } from '../support/incomingMail';
-import { getButton, getCheckbox, getRadio, getRow } from '../support/locators';
+import {
+  addMember,
+  createApiClient,
+  createBusinessAccount,
+  createUser,
+  openSignedIn,
+} from '../support/accounts';
+import {
+  deliverLetter,
+  renderLetterPdf,
+  sendMail,
+} from '../support/incomingMail';
+import { editInvoice } from '../support/invoices';
+import {
+  getButton,
+  getCheckbox,
+  getRadio,
+  getRow,
+  getSheet,
+} from '../support/locators';
 import { expect, test } from '../support/test';
-
-/** Opens a bill that differs by `changes` from one that is marked as paid. */
-async function openSecondBill(page: Page, changes: LetterOptions) {
-  const user = await createUser({ bankIds: ['aarhorn'] });
-  const bill = { senderName: CREDITOR_NAME, referenceOf: randomUUID() };
-  const { invoiceId } = await deliverLetter(user, bill);
-  await createApiClient(user).post(`/invoices/${invoiceId}/mark-paid`);
-  const secondBill = await deliverLetter(user, { ...bill, ...changes });
-  await openSignedIn(page, user);
-  await openInvoice(page);
-  return secondBill;
-}
 
 test('a possible duplicate is paid after "Pay anyway"', async ({ page }) => {
   await openSecondBill(page, { subject: 'Zahlungserinnerung' });
@@ -64,4 +68,55 @@ test('a new IBAN of a known creditor is paid only after the checkbox', async ({
   await payInvoice(page);
 
   await expectInvoiceStatus(page, 'Scheduled');
+});
+
+test('a forwarded bill of a lookalike creditor shows the new IBAN and its real sender', async ({
+  page,
+}) => {
+  const user = await createUser({ bankIds: ['aarhorn'] });
+  const { invoiceId } = await deliverLetter(user, {
+    senderName: CREDITOR_NAME,
+  });
+  await createApiClient(user).post(`/invoices/${invoiceId}/mark-paid`);
+  const pdf = await renderLetterPdf({
+    senderName: `${CREDITOR_NAME} Inkasso`,
+    accountNumber: '902716653',
+  });
+  await sendMail({
+    from: 'bills@quickmail.example',
+    to: user.postboxEmail,
+    subject: 'Fwd: Electricity bill',
+    text: `---------- Forwarded message ---------\nFrom: ${CREDITOR_NAME} <service@aarlicht.example>`,
+    attachments: [{ filename: 'bill.pdf', content: pdf }],
+  });
+  await openSignedIn(page, user);
+
+  await openInvoice(page, 'Inkasso');
+
+  await expect(page.getByText('New IBAN for this creditor')).toBeVisible();
+  await expect(
+    page.getByRole('alert').filter({ hasText: 'From address, not verified' }),
+  ).toContainText('bills@quickmail.example');
+});
+
+test("the owner's confirmation repeats a member's change of the amount", async ({
+  page,
+}) => {
+  const owner = await createUser();
+  const account = await createBusinessAccount(owner, { bankIds: ['aarhorn'] });
+  const member = await createUser({ name: 'Nadia Caflisch' });
+  await addMember(account, member, { mayPayInvoices: false });
+  const { invoiceId } = await deliverLetter(account, { amount: '80.00' });
+  await editInvoice(createApiClient(member, account), invoiceId, {
+    amount: '800.00',
+  });
+  await openSignedIn(page, owner, account);
+  await openInvoice(page);
+
+  await getPayButton(page).click();
+
+  await expect(getSheet(page)).toContainText(
+    'Amount changed by Nadia Caflisch',
+  );
+  await expect(getSheet(page)).toContainText('from CHF 80.00 to CHF 800.00');
 });

@@ -26,7 +26,11 @@ test('segments, statuses and warnings', async ({
   await captureWithText('invoices-open', t('invoices.periods.later'));
   await captureInvoice(/89\.00/, 'duplicate', t('invoices.duplicate.title'));
   await captureInvoice(/1’234\.50/, 'check', t('invoices.form.checkTitle'));
-  await captureInvoice(/EUR 354/, 'euro', t('invoices.source.chfOnly'));
+  await captureInvoice(
+    /EUR 354/,
+    'euro',
+    t('errors.fields.transaction_account_chf_only'),
+  );
   await captureInvoice(/368\.00/, 'new-iban', t('invoices.newIban.current'));
 
   await openTab(page, t('invoices.segments.scheduled'));

@@ -3,7 +3,11 @@ import type { TestAccount } from './accounts';
 import { devApi } from './devApi';
 
 type Behavior =
-  'hold' | 'reject' | 'time_out_before_accepting' | 'time_out_after_accepting';
+  | 'hold'
+  | 'reject'
+  | 'execute_on_date'
+  | 'time_out_before_accepting'
+  | 'time_out_after_accepting';
 
 interface BankPayment {
   paymentId: string;

@@ -5,19 +5,23 @@ import { useApi } from './ApiContext';
 import { useInvoiceMutation } from './invoiceMutations';
 import { createAccountKey } from './queryKeys';
 import type { Schemas } from './types';
+import { useClientId } from './useClientId';
 
 export type Payment = Schemas['Payment'];
-export type PaymentRequest = Schemas['PaymentRequest'];
+export type PaymentRequest = Omit<Schemas['PaymentRequest'], 'clientId'>;
 
 export function usePayInvoice(invoiceId: string) {
   const api = useApi();
+  const sendWithClientId = useClientId();
   return useInvoiceMutation(
     (body: PaymentRequest, accountId) =>
-      api.post('/invoices/{invoice_id}/payments', {
-        accountId,
-        path: { invoice_id: invoiceId },
-        body,
-      }),
+      sendWithClientId(clientId =>
+        api.post('/invoices/{invoice_id}/payments', {
+          accountId,
+          path: { invoice_id: invoiceId },
+          body: { ...body, clientId },
+        }),
+      ),
     ['balance_changed', 'bank_account_changed'],
   );
 }

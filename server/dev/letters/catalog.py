@@ -28,6 +28,7 @@ class SampleSender(BaseModel):
     signer: str
     bank_code: str
     has_banner: bool = False
+    signs_mail: bool = True
     language: Language = Language.DE
 
     @property

@@ -6,12 +6,15 @@ from sqlalchemy import delete
 
 from couvert.accounts.creation import add_member
 from couvert.accounts.invitations import invite_member
-from couvert.accounts.models import Plan, Role
+from couvert.accounts.models import Membership, Plan, Role
 from couvert.auth.models import User
 from couvert.core.database import db
 from couvert.core.models import OutboxMail
 from couvert.documents.recent_searches import record_search
 from couvert.documents.search_criteria import SearchCriteria
+from couvert.invoices.editing import edit_invoice
+from couvert.invoices.models import InvoiceField, InvoiceStatus
+from couvert.invoices.queries import list_invoices
 from couvert.partners.directory import PartnerDetails, create_partner
 from couvert.partners.models import PartnerKind
 from dev.fake_bank.scenarios import expire_consent, link_bank_account
@@ -50,11 +53,17 @@ def _seed_business(admin: User) -> None:
     ownership = seed_business_account(owner, "Atelier Lindhorn GmbH", state)
     add_member(ownership.account, admin, Role.ADMIN, may_pay_invoices=True)
     employee = seed_user("nadia@lindhorn.example", "Nadia Caflisch")
-    add_member(ownership.account, employee, Role.MEMBER, may_pay_invoices=True)
+    membership = add_member(ownership.account, employee, Role.MEMBER, may_pay_invoices=True)
     fill_postbox(ownership)
+    _change_open_invoice(membership)
     # The notifications about the seeded letters would hide the invitation in the dev console.
     db.session.execute(delete(OutboxMail))
     invite_member(ownership, "eva@lindhorn.example", Role.MEMBER, may_pay_invoices=True)
+
+
+def _change_open_invoice(membership: Membership) -> None:
+    [invoice] = list_invoices(membership.account_id, InvoiceStatus.OPEN, cursor=None, limit=1).items
+    edit_invoice(membership, invoice.id, invoice.version, {InvoiceField.AMOUNT: Decimal("1625.00")})
 
 
 def _seed_starter_user() -> None:

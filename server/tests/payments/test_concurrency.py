@@ -121,7 +121,7 @@ def test_bank_account_removed_during_confirmation_is_not_used(account, invoice, 
 def test_submission_during_cancellation_sends_nothing(account, bank):
     payment = create_payment(account)
     lock_payment(payment)
-    mark_cancelled(payment)
+    mark_cancelled(payment, cancelled_by_id=None)
 
     run_before_commit(partial(process_payment, payment.id))
 

@@ -42,7 +42,7 @@ export function InvoiceDetailScreen({
       >
         {detail =>
           detail.invoice.canEdit ? (
-            <UnpaidInvoiceFlow key={detail.invoice.status} detail={detail} />
+            <UnpaidInvoiceFlow key={detail.payment?.id} detail={detail} />
           ) : (
             <>
               <InvoiceStatusView detail={detail} />

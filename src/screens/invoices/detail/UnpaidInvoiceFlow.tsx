@@ -6,7 +6,7 @@ import { ActionBar } from '../../../components/ui/ActionBar';
 import { Button } from '../../../components/ui/Button';
 import { InvoiceForm, type InvoiceFormMode } from '../form/InvoiceForm';
 import { PaymentConfirmationSheet } from '../payment/PaymentConfirmationSheet';
-import { createPaymentOrder, type PaymentOrder } from '../payment/paymentOrder';
+import type { PaymentDraft } from '../payment/paymentDraft';
 import { PaymentView } from '../payment/PaymentView';
 import { usePaymentDraft } from '../payment/usePaymentDraft';
 import { InvoiceStatusView } from '../status/InvoiceStatusView';
@@ -24,28 +24,21 @@ export function UnpaidInvoiceFlow({ detail }: UnpaidInvoiceFlowProps) {
   const [requestedStep, setRequestedStep] = useState<Step>(() =>
     getInitialStep(detail),
   );
-  const [order, setOrder] = useState<PaymentOrder | null>(null);
-  const draft = usePaymentDraft();
+  // Live updates leave it unchanged, so the server refuses a version or a warning that was not shown.
+  const [snapshot, setSnapshot] = useState<{
+    detail: InvoiceDetail;
+    draft: PaymentDraft;
+  } | null>(null);
+  const { resolveDraft, setChosenSourceId, setChosenDate } =
+    usePaymentDraft(detail);
   const step =
     requestedStep === 'payment' && invoice.needsCheck ? 'check' : requestedStep;
-
-  function openConfirmation(confirmedDetail: InvoiceDetail) {
-    const options = draft.resolveOptions(confirmedDetail.invoice);
-    setOrder(createPaymentOrder(confirmedDetail, options));
-  }
 
   function handlePay() {
     if (Object.keys(detail.fieldErrors).length > 0) {
       setRequestedStep('correct');
     } else {
-      openConfirmation(detail);
-    }
-  }
-
-  function handlePayFromForm(savedDetail: InvoiceDetail) {
-    setRequestedStep('payment');
-    if (savedDetail.warnings.length === 0) {
-      openConfirmation(savedDetail);
+      setSnapshot({ detail, draft: resolveDraft() });
     }
   }
 
@@ -75,14 +68,16 @@ export function UnpaidInvoiceFlow({ detail }: UnpaidInvoiceFlowProps) {
       <>
         <PaymentView
           detail={detail}
-          draft={draft}
+          draft={resolveDraft()}
+          onSourceChange={setChosenSourceId}
+          onDateChange={setChosenDate}
           onEdit={() => setRequestedStep('edit')}
           onPay={handlePay}
         />
-        {order && (
+        {snapshot?.draft.blocker === null && (
           <PaymentConfirmationSheet
-            order={order}
-            onClose={() => setOrder(null)}
+            {...snapshot}
+            onClose={() => setSnapshot(null)}
           />
         )}
       </>
@@ -94,7 +89,7 @@ export function UnpaidInvoiceFlow({ detail }: UnpaidInvoiceFlowProps) {
       detail={detail}
       mode={step}
       onClose={() => setRequestedStep('payment')}
-      onPay={handlePayFromForm}
+      onPay={() => setRequestedStep('payment')}
     />
   );
 }

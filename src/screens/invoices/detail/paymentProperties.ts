@@ -1,15 +1,16 @@
 import type { TFunction } from 'i18next';
 
 import type { Invoice } from '../../../api/invoices';
+import type { Payment } from '../../../api/payments';
 import { formatIban, formatReference, isQrIban } from '../../../utils/iban';
 
 export type Property = { label: string; value: string };
 
-function formatCreditorAddress(invoice: Invoice): string {
+function formatCreditorAddress(details: Invoice | Payment): string {
   const lines = [
-    [invoice.creditorStreet, invoice.creditorBuildingNumber],
-    [invoice.creditorPostalCode, invoice.creditorTown],
-    [invoice.creditorCountry],
+    [details.creditorStreet, details.creditorBuildingNumber],
+    [details.creditorPostalCode, details.creditorTown],
+    [details.creditorCountry],
   ];
   return lines
     .map(parts => parts.filter(Boolean).join(' '))
@@ -17,12 +18,12 @@ function formatCreditorAddress(invoice: Invoice): string {
     .join(', ');
 }
 
-/** Returns the non-empty details of `invoice` that a payment order carries besides name and amount. */
+/** Returns the non-empty `details` that the bank gets besides name and amount. */
 export function listPaymentProperties(
-  invoice: Invoice,
+  details: Invoice | Payment,
   t: TFunction,
 ): Property[] {
-  const iban = invoice.iban ?? '';
+  const iban = details.iban ?? '';
   return [
     {
       label: t(
@@ -34,12 +35,12 @@ export function listPaymentProperties(
     },
     {
       label: t('invoices.fields.reference'),
-      value: formatReference(invoice.reference ?? ''),
+      value: formatReference(details.reference ?? ''),
     },
-    { label: t('invoices.fields.message'), value: invoice.message ?? '' },
+    { label: t('invoices.fields.message'), value: details.message ?? '' },
     {
       label: t('invoices.properties.address'),
-      value: formatCreditorAddress(invoice),
+      value: formatCreditorAddress(details),
     },
   ].filter(property => property.value !== '');
 }

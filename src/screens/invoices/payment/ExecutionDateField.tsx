@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import type { InvoiceDetail } from '../../../api/invoices';
 import { useBusinessDay } from '../../../api/payments';
 import { InlineAlert } from '../../../components/ui/InlineAlert';
 import { SelectField } from '../../../components/ui/SelectField';
@@ -12,17 +13,19 @@ import {
   formatDate,
   formatWeekdayAndDate,
   getToday,
+  toZurichDate,
 } from '../../../utils/dates';
+import { findDateError, type PaymentDraft } from './paymentDraft';
 
 interface ExecutionDateFieldProps {
-  value: string;
-  dueDate: string | null;
+  detail: InvoiceDetail;
+  draft: PaymentDraft;
   onChange: (date: string) => void;
 }
 
 export function ExecutionDateField({
-  value,
-  dueDate,
+  detail,
+  draft: { executionDate: value, bankAccount },
   onChange,
 }: ExecutionDateFieldProps) {
   const { t } = useTranslation();
@@ -34,6 +37,17 @@ export function ExecutionDateField({
   const isPostponed =
     businessDay?.isBusinessDay === false && !earlierBusinessDay;
   const today = getToday();
+  const { dueDate } = detail.invoice;
+  const dateError = findDateError(detail, value);
+  const errorText =
+    dateError &&
+    t(`invoices.executionDate.errors.${dateError}`, {
+      date: formatDate(
+        dateError === 'past' ? value : detail.latestExecutionDate,
+      ),
+    });
+  const isAfterConsent =
+    bankAccount !== null && value >= toZurichDate(bankAccount.consentExpiresAt);
   const isLate = dueDate !== null && value > dueDate && value > today;
   const todaySuffix =
     value === today ? t('invoices.executionDate.today') : undefined;
@@ -51,12 +65,13 @@ export function ExecutionDateField({
         suffix={
           value === dueDate ? t('invoices.executionDate.dueDate') : todaySuffix
         }
+        error={errorText ?? undefined}
         warning={isLate ? t('invoices.executionDate.late') : undefined}
         hint={isPostponed ? t('invoices.executionDate.postponed') : undefined}
         trailingIcon="calendar-outline"
         onPress={picker.open}
       />
-      {earlierBusinessDay && (
+      {!dateError && earlierBusinessDay && (
         <InlineAlert
           message={t('invoices.executionDate.banksClosed')}
           action={{
@@ -67,11 +82,21 @@ export function ExecutionDateField({
           }}
         />
       )}
+      {!dateError && isAfterConsent && (
+        <InlineAlert
+          tone="warning"
+          message={t('invoices.executionDate.afterConsent', {
+            bankName: bankAccount.bankName,
+            date: formatDate(bankAccount.consentExpiresAt),
+          })}
+        />
+      )}
       {picker.isOpen && (
         <DatePicker
           title={t('invoices.executionDate.label')}
-          value={value}
+          value={dateError ? today : value}
           minimumDate={today}
+          maximumDate={detail.latestExecutionDate}
           onConfirm={confirmDate}
           onCancel={picker.close}
         />

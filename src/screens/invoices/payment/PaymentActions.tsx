@@ -8,11 +8,11 @@ import { Button } from '../../../components/ui/Button';
 import { Checkbox } from '../../../components/ui/Checkbox';
 import { useInvoiceActions } from '../detail/useInvoiceActions';
 import { PaymentBlockerHint } from './PaymentBlockerHint';
-import type { PaymentBlocker } from './paymentOptions';
+import type { PaymentDraft } from './paymentDraft';
 
 interface PaymentActionsProps {
   detail: InvoiceDetail;
-  blocker: PaymentBlocker | null;
+  blocker: PaymentDraft['blocker'];
   onPay: () => void;
 }
 
@@ -46,15 +46,17 @@ export function PaymentActions({
         <Checkbox
           label={t('invoices.newIban.confirm')}
           isChecked={isIbanChecked}
+          isConfirmation
           onChange={isChecked =>
             setCheckedIban(isChecked ? invoice.iban : null)
           }
         />
       )}
-      {isDuplicate && (
+      {isDuplicate && detail.canDismiss && (
         <Button
           icon="archive-outline"
           label={t('invoices.duplicate.archive')}
+          isConfirmation
           isPending={isPending}
           onPress={archiveWithoutPaying}
         />
@@ -66,6 +68,7 @@ export function PaymentActions({
             ? t('invoices.duplicate.payAnyway')
             : getPayLabel(invoice, t)
         }
+        isConfirmation
         disabled={isPayDisabled}
         onPress={onPay}
       />

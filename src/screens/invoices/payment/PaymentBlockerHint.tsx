@@ -6,17 +6,16 @@ import { TopUpSheet } from '../../../components/invoices/TopUpSheet';
 import { useCanManageBanks } from '../../../components/invoices/useCanManageBanks';
 import { InlineAlert } from '../../../components/ui/InlineAlert';
 import { useDisclosure } from '../../../hooks/useDisclosure';
-import type { PaymentBlocker } from './paymentOptions';
+import type { PaymentDraft } from './paymentDraft';
 
 interface PaymentBlockerHintProps {
-  blocker: PaymentBlocker;
+  blocker: NonNullable<PaymentDraft['blocker']>;
 }
 
 /** Says why Pay is disabled, and leads to the remedy. */
 export function PaymentBlockerHint({ blocker }: PaymentBlockerHintProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const topUpSheet = useDisclosure();
 
   switch (blocker) {
     case 'addressUnverified':
@@ -29,18 +28,30 @@ export function PaymentBlockerHint({ blocker }: PaymentBlockerHintProps) {
       );
     case 'noSource':
       return <MissingSourceHint />;
-    case 'balanceTooLow':
+    case 'invalidDate':
       return (
-        <>
-          <InlineAlert
-            tone="danger"
-            title={t('errors.codes.insufficient_balance')}
-            onPress={topUpSheet.open}
-          />
-          {topUpSheet.isOpen && <TopUpSheet onClose={topUpSheet.close} />}
-        </>
+        <InlineAlert tone="danger" title={t('invoices.blockers.chooseDate')} />
       );
+    case 'balanceBlocked':
+      return <TopUpHint title={t('invoices.blockers.balanceBlocked')} />;
+    case 'balanceTooLow':
+      return <TopUpHint title={t('errors.codes.insufficient_balance')} />;
   }
+}
+
+interface TopUpHintProps {
+  title: string;
+}
+
+function TopUpHint({ title }: TopUpHintProps) {
+  const topUpSheet = useDisclosure();
+
+  return (
+    <>
+      <InlineAlert tone="danger" title={title} onPress={topUpSheet.open} />
+      {topUpSheet.isOpen && <TopUpSheet onClose={topUpSheet.close} />}
+    </>
+  );
 }
 
 function MissingSourceHint() {

@@ -3,6 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import {
   buildInvoiceDetail,
   buildInvoiceWarning,
+  buildPayment,
   buildScheduledDetail,
 } from '../../../../test/factories/payments';
 import { pressButton } from '../../../../test/formActions';
@@ -85,8 +86,118 @@ it('confirms the duplicate warning after "Pay anyway"', async () => {
   await pressButton('Confirm and pay');
 
   expect(getPaymentBodies()).toMatchObject([
-    { confirmedWarnings: ['possible_duplicate'] },
+    {
+      confirmedWarnings: ['possible_duplicate'],
+      duplicateInvoiceId: 'invoice-0',
+    },
   ]);
+});
+
+it('confirms a first payment and changed details without another step', async () => {
+  const warnings = [
+    buildInvoiceWarning('first_payment'),
+    buildInvoiceWarning('changed_details'),
+  ];
+  const { getPaymentBodies } = await openConfirmation({
+    detail: buildInvoiceDetail({}, { warnings }),
+  });
+
+  await pressButton('Confirm and pay');
+
+  expect(getPaymentBodies()).toMatchObject([
+    { confirmedWarnings: ['first_payment', 'changed_details'] },
+  ]);
+});
+
+it('repeats every warning', async () => {
+  const warnings = [
+    buildInvoiceWarning('possible_duplicate'),
+    buildInvoiceWarning('new_iban'),
+    buildInvoiceWarning('first_payment'),
+    buildInvoiceWarning('changed_details'),
+  ];
+  const { user } = await renderInvoiceDetail({
+    detail: buildInvoiceDetail({}, { warnings }),
+  });
+  await user.press(await screen.findByRole('checkbox', { disabled: false }));
+
+  await pressButton('Pay anyway');
+
+  for (const name of [
+    /You may already have paid this bill/,
+    /New IBAN for this creditor.*CH93 0076/,
+    /First payment to this IBAN.*not verified.*quickmail/,
+    /Amount changed by Nadia Caflisch.*60.00/,
+  ]) {
+    expect(await screen.findByRole('alert', { name })).toBeOnTheScreen();
+  }
+});
+
+it('names an execution date that has become past while it was open', async () => {
+  const { server } = await openConfirmation();
+  server.fail('post', PAYMENTS_PATH, 422, 'invalid_input', {
+    executionDate: 'execution_date_in_past',
+  });
+
+  await pressButton('Confirm and pay');
+
+  expect(
+    await screen.findByText(/This execution date has passed/),
+  ).toBeOnTheScreen();
+});
+
+it('shows the rejection that a retry of "Pay again" returns', async () => {
+  const buildFailedDetail = (id: string, bankMessage: string) =>
+    buildInvoiceDetail(
+      { status: 'failed' },
+      { payment: buildPayment({ id, status: 'rejected', bankMessage }) },
+    );
+  const { server, storeDetail } = await renderInvoiceDetail({
+    detail: buildFailedDetail('payment-1', 'Limit exceeded.'),
+  });
+  server.timeOut('post', PAYMENTS_PATH);
+  await pressButton('Pay again');
+  await pressButton('Pay CHF 80.00');
+  await pressButton('Confirm and pay');
+  await screen.findByText(/will not be paid twice/);
+  server.respond('post', PAYMENTS_PATH, () =>
+    storeDetail(buildFailedDetail('payment-2', 'Account closed.')),
+  );
+
+  await pressButton('Confirm and pay');
+
+  expect(await screen.findByText('Account closed.')).toBeOnTheScreen();
+  expect(screen.getByText('The payment was rejected')).toBeOnTheScreen();
+});
+
+it.each([
+  ['The invoice has been paid', { status: 'paid', canEdit: false }],
+  ['The payment has been cancelled in the meantime', { status: 'open' }],
+] as const)(
+  'closes with "%s" if the response has that status',
+  async (expected, invoice) => {
+    const { server, storeDetail } = await openConfirmation();
+    server.respond('post', PAYMENTS_PATH, () =>
+      storeDetail(buildInvoiceDetail(invoice)),
+    );
+
+    await pressButton('Confirm and pay');
+
+    expect(await screen.findByText(expected)).toBeOnTheScreen();
+    expect(screen.queryByText('Confirm payment')).not.toBeOnTheScreen();
+  },
+);
+
+it('reports no failure once a payment with a lost response shows as scheduled', async () => {
+  const { server, emitChange } = await openConfirmation();
+  server.timeOut('post', PAYMENTS_PATH);
+  await pressButton('Confirm and pay');
+  await screen.findByText(/We got no confirmation/);
+
+  await emitChange(buildScheduledDetail());
+
+  await screen.findByRole('button', { name: 'Cancel payment' });
+  expect(screen.queryByText(/We got no confirmation/)).not.toBeOnTheScreen();
 });
 
 it('sends nothing when device authentication is cancelled', async () => {

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import type { InvoiceDetail } from '../../../api/invoices';
 import {
   describeAmount,
   describeSource,
@@ -23,43 +24,48 @@ import { maxFontScales, spacing } from '../../../theme/tokens';
 import { useIsNarrowLayout } from '../../../theme/useIsNarrowLayout';
 import { formatWeekdayAndDate } from '../../../utils/dates';
 import { listPaymentProperties } from '../detail/paymentProperties';
-import type { PaymentOrder } from './paymentOrder';
+import { InvoiceWarningNotice } from '../warnings/InvoiceWarningNotice';
+import type { PaymentDraft } from './paymentDraft';
 import { usePaymentSubmission } from './usePaymentSubmission';
 
 interface PaymentConfirmationSheetProps extends SheetProps {
-  order: PaymentOrder;
+  detail: InvoiceDetail;
+  draft: PaymentDraft;
 }
 
 export function PaymentConfirmationSheet({
-  order,
+  detail,
+  draft,
   onClose,
 }: PaymentConfirmationSheetProps) {
   const { t } = useTranslation();
   const isNarrow = useIsNarrowLayout();
   const language = useLanguage();
-  const { submitPayment, isPending, failure } = usePaymentSubmission(order);
-  const { invoice, bankAccount, request } = order;
+  const { submitPayment, closeSheet, isPending, isRefused, error } =
+    usePaymentSubmission(detail, draft, onClose);
+  const { invoice, warnings } = detail;
+  const hasAvatar = !isNarrow && warnings.length === 0;
   const creditorName = getCreditorName(invoice, t);
   const properties = [
     ...listPaymentProperties(invoice, t),
     {
       label: t('invoices.properties.source'),
-      value: describeSource(bankAccount, t),
+      value: describeSource(draft.bankAccount, t),
     },
     {
       label: t('invoices.executionDate.label'),
-      value: formatWeekdayAndDate(request.executionDate, language),
+      value: formatWeekdayAndDate(draft.executionDate, language),
     },
   ];
 
   return (
-    <BottomSheet onClose={onClose} title={t('invoices.confirmation.title')}>
+    <BottomSheet onClose={closeSheet} title={t('invoices.confirmation.title')}>
       <View accessible style={styles.summary}>
-        {!isNarrow && <Avatar name={creditorName} shape="square" size={56} />}
+        {hasAvatar && <Avatar name={creditorName} shape="square" size={56} />}
         <FittedText
           variant="display"
           maxFontSizeMultiplier={maxFontScales.bar}
-          style={!isNarrow && styles.belowAvatar}
+          style={hasAvatar && styles.belowAvatar}
         >
           {describeAmount(invoice, t)}
         </FittedText>
@@ -71,23 +77,39 @@ export function PaymentConfirmationSheet({
           {t('invoices.confirmation.recipient', { creditorName })}
         </AppText>
       </View>
+      {warnings.length > 0 && (
+        <View style={styles.warnings}>
+          {warnings.map(warning => (
+            <InvoiceWarningNotice
+              key={warning.kind}
+              invoice={invoice}
+              warning={warning}
+              isBrief
+            />
+          ))}
+        </View>
+      )}
       <ListGroup>
         {properties.map(property => (
           <PropertyRow key={property.label} layout="stacked" {...property} />
         ))}
       </ListGroup>
-      {!failure && <Footnote text={t('invoices.confirmation.cancellable')} />}
-      <SheetFooter error={failure?.message}>
+      {!error && <Footnote text={t('invoices.confirmation.cancellable')} />}
+      <SheetFooter error={error}>
         <Button
           icon="lock-closed"
           label={t('invoices.confirmation.confirm')}
           isConfirmation
           isPending={isPending}
-          disabled={failure?.canRetry === false}
+          disabled={isRefused}
           onPress={submitPayment}
         />
         {!isNarrow && (
-          <Button variant="text" label={t('common.back')} onPress={onClose} />
+          <Button
+            variant="text"
+            label={t('common.back')}
+            onPress={closeSheet}
+          />
         )}
       </SheetFooter>
     </BottomSheet>
@@ -96,5 +118,6 @@ export function PaymentConfirmationSheet({
 
 const styles = StyleSheet.create({
   summary: { alignItems: 'center' },
+  warnings: { gap: spacing.xs },
   belowAvatar: { marginTop: spacing.row },
 });

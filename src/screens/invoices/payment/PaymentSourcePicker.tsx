@@ -5,7 +5,8 @@ import { StyleSheet } from 'react-native';
 
 import { useActiveAccount } from '../../../api/ActiveAccountContext';
 import { useBankAccounts } from '../../../api/bankAccounts';
-import type { Invoice } from '../../../api/invoices';
+import { translateFieldError } from '../../../api/errorMessages';
+import type { InvoiceDetail } from '../../../api/invoices';
 import { useCanManageBanks } from '../../../components/invoices/useCanManageBanks';
 import { IconTile } from '../../../components/ui/IconTile';
 import {
@@ -18,10 +19,10 @@ import { Section } from '../../../components/ui/Section';
 import { radii } from '../../../theme/tokens';
 import { formatMoney } from '../../../utils/money';
 import { ExpiredSourceCard } from './ExpiredSourceCard';
-import { TRANSACTION_SOURCE_ID } from './paymentOptions';
+import { TRANSACTION_SOURCE_ID } from './paymentDraft';
 
 interface PaymentSourcePickerProps {
-  currency: Invoice['currency'];
+  transactionAccountError: InvoiceDetail['transactionAccountError'];
   selectedId: string | null;
   onSelect: (sourceId: string) => void;
   /** Shows only the selected source until the user asks to change it. */
@@ -29,7 +30,7 @@ interface PaymentSourcePickerProps {
 }
 
 export function PaymentSourcePicker({
-  currency,
+  transactionAccountError,
   selectedId,
   onSelect,
   isCollapsible,
@@ -95,7 +96,7 @@ export function PaymentSourcePicker({
       {isVisible(TRANSACTION_SOURCE_ID) && (
         <TransactionSourceCard
           isSelected={selectedId === TRANSACTION_SOURCE_ID}
-          disabled={currency === 'EUR'}
+          errorCode={transactionAccountError}
           onPress={() => onSelect(TRANSACTION_SOURCE_ID)}
         />
       )}
@@ -105,13 +106,13 @@ export function PaymentSourcePicker({
 
 interface TransactionSourceCardProps {
   isSelected: boolean;
-  disabled: boolean;
+  errorCode: InvoiceDetail['transactionAccountError'];
   onPress: () => void;
 }
 
 function TransactionSourceCard({
   isSelected,
-  disabled,
+  errorCode,
   onPress,
 }: TransactionSourceCardProps) {
   const { t } = useTranslation();
@@ -123,16 +124,16 @@ function TransactionSourceCard({
   return (
     <RadioCard
       title={t('banking.transactionAccount.title')}
-      subtitle={disabled ? t('invoices.source.chfOnly') : balanceText}
+      subtitle={errorCode ? translateFieldError(errorCode) : balanceText}
       leading={
         <IconTile
           icon="wallet-outline"
-          tone={disabled ? 'neutral' : 'accent'}
+          tone={errorCode ? 'neutral' : 'accent'}
           isSolid={isSelected}
         />
       }
       isSelected={isSelected}
-      disabled={disabled}
+      disabled={Boolean(errorCode)}
       onPress={onPress}
     />
   );

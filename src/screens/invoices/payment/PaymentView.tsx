@@ -13,12 +13,14 @@ import { UnpaidCopyNotice } from '../warnings/UnpaidCopyNotice';
 import { ExecutionDateField } from './ExecutionDateField';
 import { PaymentActions } from './PaymentActions';
 import { PaymentDetailsCard } from './PaymentDetailsCard';
+import type { PaymentDraft } from './paymentDraft';
 import { PaymentSourcePicker } from './PaymentSourcePicker';
-import type { PaymentDraft } from './usePaymentDraft';
 
 interface PaymentViewProps {
   detail: InvoiceDetail;
   draft: PaymentDraft;
+  onSourceChange: (sourceId: string) => void;
+  onDateChange: (date: string) => void;
   onEdit: () => void;
   onPay: () => void;
 }
@@ -26,13 +28,17 @@ interface PaymentViewProps {
 export function PaymentView({
   detail,
   draft,
+  onSourceChange,
+  onDateChange,
   onEdit,
   onPay,
 }: PaymentViewProps) {
   const { t } = useTranslation();
   const invalidate = useInvalidateAfterEvent();
   const { invoice, warnings, canPay } = detail;
-  const { sourceId, executionDate, blocker } = draft.resolveOptions(invoice);
+  const hasWarningStep = warnings.some(
+    ({ kind }) => kind === 'possible_duplicate' || kind === 'new_iban',
+  );
 
   return (
     <>
@@ -72,15 +78,15 @@ export function PaymentView({
         {canPay ? (
           <>
             <PaymentSourcePicker
-              currency={invoice.currency}
-              selectedId={sourceId}
-              onSelect={draft.setSourceId}
-              isCollapsible={warnings.length > 0}
+              transactionAccountError={detail.transactionAccountError}
+              selectedId={draft.sourceId}
+              onSelect={onSourceChange}
+              isCollapsible={hasWarningStep}
             />
             <ExecutionDateField
-              value={executionDate}
-              dueDate={invoice.dueDate}
-              onChange={draft.setExecutionDate}
+              detail={detail}
+              draft={draft}
+              onChange={onDateChange}
             />
           </>
         ) : (
@@ -89,7 +95,7 @@ export function PaymentView({
         <SiblingInvoices invoices={detail.siblingInvoices} />
       </ScrollContent>
       {canPay && (
-        <PaymentActions detail={detail} blocker={blocker} onPay={onPay} />
+        <PaymentActions detail={detail} blocker={draft.blocker} onPay={onPay} />
       )}
     </>
   );

@@ -2,25 +2,25 @@ import { useState } from 'react';
 
 import { useActiveAccount } from '../../../api/ActiveAccountContext';
 import { useBankAccounts } from '../../../api/bankAccounts';
-import type { Invoice } from '../../../api/invoices';
-import { resolvePaymentOptions } from './paymentOptions';
+import type { InvoiceDetail } from '../../../api/invoices';
+import { resolvePaymentDraft } from './paymentDraft';
 
-export type PaymentDraft = ReturnType<typeof usePaymentDraft>;
+/** Holds the chosen source and execution date. `resolveDraft` depends on the date of its call. */
+export function usePaymentDraft(detail: InvoiceDetail) {
+  const account = useActiveAccount();
+  const { data: bankAccounts } = useBankAccounts();
+  const [chosenSourceId, setChosenSourceId] = useState<string>();
+  const [chosenDate, setChosenDate] = useState<string>();
 
-/** Holds the chosen source and execution date, also while the invoice's details are edited. */
-export function usePaymentDraft() {
-  const { balanceChf, needsAddressVerification } = useActiveAccount();
-  const { data: bankAccounts = [] } = useBankAccounts();
-  const [sourceId, setSourceId] = useState<string>();
-  const [executionDate, setExecutionDate] = useState<string>();
-
-  function resolveOptions(invoice: Invoice) {
-    return resolvePaymentOptions(
-      invoice,
-      { balanceChf, needsAddressVerification, bankAccounts },
-      { sourceId, executionDate },
-    );
+  function resolveDraft() {
+    return resolvePaymentDraft({
+      detail,
+      account,
+      bankAccounts,
+      chosenSourceId,
+      chosenDate,
+    });
   }
 
-  return { resolveOptions, setSourceId, setExecutionDate };
+  return { resolveDraft, setChosenSourceId, setChosenDate };
 }

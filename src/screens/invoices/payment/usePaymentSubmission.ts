@@ -1,61 +1,83 @@
-import { useEffect, useRef, useState } from 'react';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { UnsentRequestError, type ApiError } from '../../../api/ApiError';
-import { translateError } from '../../../api/errorMessages';
-import { usePayInvoice } from '../../../api/payments';
+import { translateFieldError } from '../../../api/errorMessages';
+import type { InvoiceDetail } from '../../../api/invoices';
+import { usePayInvoice, type PaymentRequest } from '../../../api/payments';
 import { isRetryable } from '../../../api/retryableErrors';
 import { getPayLabel } from '../../../components/invoices/invoiceTexts';
 import { useServices } from '../../../context/ServicesContext';
 import { useToast } from '../../../context/ToastContext';
 import { useDeviceAction } from '../../../hooks/useDeviceAction';
-import type { PaymentOrder } from './paymentOrder';
+import { useSheetFailure } from '../../../hooks/useSheetFailure';
+import type { PaymentDraft } from './paymentDraft';
 
-type Failure = { message: string; canRetry: boolean };
+function buildRequest(
+  { invoice, warnings }: InvoiceDetail,
+  { bankAccount, executionDate }: PaymentDraft,
+): PaymentRequest {
+  const duplicateWarning = warnings.find(
+    ({ kind }) => kind === 'possible_duplicate',
+  );
+  return {
+    invoiceVersion: invoice.version,
+    sourceType: bankAccount ? 'bank' : 'transaction',
+    bankAccountId: bankAccount?.id ?? null,
+    executionDate,
+    confirmedWarnings: warnings.map(({ kind }) => kind),
+    duplicateInvoiceId: duplicateWarning?.earlierInvoice?.id,
+  };
+}
 
-/** Sends `order` once the user has passed biometrics or the device passcode. */
-export function usePaymentSubmission({ invoice, request }: PaymentOrder) {
+/** Pays, confirming `detail.warnings`, once the user has passed biometrics or the device passcode. */
+export function usePaymentSubmission(
+  detail: InvoiceDetail,
+  draft: PaymentDraft,
+  onClose: () => void,
+) {
   const { t } = useTranslation();
-  const { showToast, showErrorToast } = useToast();
+  const { showToast, showInfoToast, showErrorToast } = useToast();
   const { deviceAuthentication } = useServices();
-  const payment = usePayInvoice(invoice.id);
-  const [failure, setFailure] = useState<Failure | null>(null);
+  const payment = usePayInvoice(detail.invoice.id);
+  const { error, reportFailure, closeSheet } = useSheetFailure(onClose);
   const hasSentRequestRef = useRef(false);
-  const isSheetOpenRef = useRef(false);
 
-  useEffect(() => {
-    isSheetOpenRef.current = true;
-    return () => {
-      isSheetOpenRef.current = false;
-    };
-  }, []);
+  /** By the time of a retry, the payment can have any status. */
+  function handleResponse({ invoice: { status } }: InvoiceDetail) {
+    const showStatusToast = {
+      scheduled: showToast,
+      paid: showToast,
+      failed: showErrorToast,
+      open: showInfoToast,
+    }[status];
+    showStatusToast(t(`invoices.confirmation.result.${status}`));
+    closeSheet();
+  }
 
-  function reportFailure(error: ApiError) {
-    const canRetry = isRetryable(error);
-    hasSentRequestRef.current ||= !(error instanceof UnsentRequestError);
+  function handleFailure(failure: ApiError) {
+    hasSentRequestRef.current ||= !(failure instanceof UnsentRequestError);
+    const fieldCode = Object.values(failure.fields).at(0);
     // Once a request has left the phone, "You're offline" would wrongly imply that nothing was paid.
-    const isOutcomeUnknown = canRetry && hasSentRequestRef.current;
-    const message = isOutcomeUnknown
-      ? t('invoices.confirmation.outcomeUnknown')
-      : translateError(error);
-    if (isSheetOpenRef.current) {
-      setFailure({ message, canRetry });
+    if (isRetryable(failure) && hasSentRequestRef.current) {
+      reportFailure(failure, t('invoices.confirmation.outcomeUnknown'));
     } else {
-      showErrorToast(message);
+      reportFailure(failure, fieldCode && translateFieldError(fieldCode));
     }
   }
 
   const { runAction, isPending } = useDeviceAction(async () => {
     const isAuthenticated = await deviceAuthentication.authenticateUser({
-      title: getPayLabel(invoice, t),
+      title: getPayLabel(detail.invoice, t),
       cancelLabel: t('common.cancel'),
     });
     if (isAuthenticated) {
       await payment
-        .mutateAsync(request)
-        .then(() => showToast(t('invoices.confirmation.done')), reportFailure);
+        .mutateAsync(buildRequest(detail, draft))
+        .then(handleResponse, handleFailure);
     }
   }, t('invoices.confirmation.authenticationFailed'));
 
-  return { submitPayment: runAction, isPending, failure };
+  const isRefused = payment.error !== null && !isRetryable(payment.error);
+  return { submitPayment: runAction, closeSheet, isPending, isRefused, error };
 }

@@ -68,6 +68,31 @@ it("quotes the bank's message", async () => {
   expect(screen.getByText('Daily payment limit exceeded.')).toBeOnTheScreen();
 });
 
+it("shows a rejected payment's own details after the invoice was edited", async () => {
+  const invoice = {
+    ...FAILED_DETAIL.invoice,
+    amount: '70.00',
+    iban: 'CH9300762011623852957',
+  };
+
+  await renderInvoiceDetail({ detail: { ...FAILED_DETAIL, invoice } });
+
+  expect(screen.getByText(/invoice has been edited since/)).toBeOnTheScreen();
+  expect(screen.getByText('CHF 80.00')).toBeOnTheScreen();
+  expect(screen.getByText('CH44 3199 9123 0008 8901 2')).toBeOnTheScreen();
+});
+
+it('promises no resend of a payment that failed on a revoked consent', async () => {
+  const payment = buildPayment({
+    status: 'rejected',
+    bankAccount: buildBankAccount({ status: 'expired' }),
+  });
+
+  await renderInvoiceDetail({ detail: { ...FAILED_DETAIL, payment } });
+
+  expect(screen.getByText(/will not be sent again/)).toBeOnTheScreen();
+});
+
 it('leads from "Pay again" to the source choice', async () => {
   await renderInvoiceDetail({ detail: FAILED_DETAIL });
 

@@ -2,16 +2,13 @@ import { useTranslation } from 'react-i18next';
 
 import { useInvalidateAfterEvent } from '../../../api/invalidation';
 import type { InvoiceDetail } from '../../../api/invoices';
-import { describeSource } from '../../../components/invoices/invoiceTexts';
 import { InlineAlert } from '../../../components/ui/InlineAlert';
-import { ListGroup } from '../../../components/ui/ListGroup';
-import { PropertyRow } from '../../../components/ui/PropertyRow';
 import { ScrollContent } from '../../../components/ui/ScrollContent';
 import { Section } from '../../../components/ui/Section';
 import { InvoiceHeaderCard } from '../detail/InvoiceHeaderCard';
-import { listPaymentProperties } from '../detail/paymentProperties';
 import { SiblingInvoices } from '../detail/SiblingInvoices';
 import { ExpiredConsentAlert } from './ExpiredConsentAlert';
+import { PaymentSection } from './PaymentSection';
 import { PaymentTimeline } from './PaymentTimeline';
 import { RejectionAlert } from './RejectionAlert';
 
@@ -23,7 +20,6 @@ export function InvoiceStatusView({ detail }: InvoiceStatusViewProps) {
   const { t } = useTranslation();
   const invalidate = useInvalidateAfterEvent();
   const { invoice, payment } = detail;
-  const properties = listPaymentProperties(invoice, t);
 
   return (
     <ScrollContent onRefresh={() => invalidate('invoice_changed')}>
@@ -41,33 +37,17 @@ export function InvoiceStatusView({ detail }: InvoiceStatusViewProps) {
       {payment?.status === 'rejected' && <RejectionAlert payment={payment} />}
       {invoice.status !== 'paid' &&
         payment?.bankAccount?.status === 'expired' && (
-          <ExpiredConsentAlert bankAccount={payment.bankAccount} />
+          <ExpiredConsentAlert
+            payment={payment}
+            bankAccount={payment.bankAccount}
+          />
         )}
       {payment && (
         <Section title={t('invoices.timeline.title')}>
           <PaymentTimeline payment={payment} canCancel={detail.canCancel} />
         </Section>
       )}
-      {properties.length > 0 && (
-        <Section title={t('invoices.properties.title')}>
-          <ListGroup>
-            {payment && (
-              <PropertyRow
-                layout="stacked"
-                label={t('invoices.properties.source')}
-                value={describeSource(payment.bankAccount, t)}
-              />
-            )}
-            {properties.map(property => (
-              <PropertyRow
-                key={property.label}
-                layout="stacked"
-                {...property}
-              />
-            ))}
-          </ListGroup>
-        </Section>
-      )}
+      <PaymentSection invoice={invoice} payment={payment} />
       <SiblingInvoices invoices={detail.siblingInvoices} />
     </ScrollContent>
   );

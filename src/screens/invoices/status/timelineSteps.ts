@@ -35,6 +35,21 @@ function getConfirmationTitle(
     : t('invoices.timeline.confirmedBy', { name: confirmedBy.name });
 }
 
+function describePendingState(
+  { bankAccount }: Payment,
+  canCancel: boolean,
+  t: TFunction,
+): string {
+  if (bankAccount?.status === 'expired') {
+    return t('invoices.timeline.statusUnknown');
+  }
+  return t(
+    canCancel
+      ? 'invoices.timeline.cancellable'
+      : 'invoices.timeline.notSentYet',
+  );
+}
+
 function createPendingSteps(
   payment: Payment,
   canCancel: boolean,
@@ -43,11 +58,7 @@ function createPendingSteps(
   return [
     {
       title: t('invoices.timeline.scheduled'),
-      subtitle: t(
-        canCancel
-          ? 'invoices.timeline.cancellable'
-          : 'invoices.timeline.notSentYet',
-      ),
+      subtitle: describePendingState(payment, canCancel, t),
       icon: 'time-outline',
       state: 'current',
     },

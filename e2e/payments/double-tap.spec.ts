@@ -1,0 +1,48 @@
+import type { Locator } from '@playwright/test';
+import { getPayButton, openSecondBill } from '../actions/payments';
+import { listBankPayments } from '../support/bank';
+import { getButton, getSheet } from '../support/locators';
+import { expect, test } from '../support/test';
+
+/** Long enough for the next screen or sheet to appear under the second tap. */
+const TAP_DELAY_MS = 200;
+
+/** Taps the position of `control` twice, whatever is there at the second tap. */
+async function doubleTap(control: Locator) {
+  await control.dblclick({ delay: TAP_DELAY_MS });
+}
+
+for (const viewport of [
+  { width: 390, height: 844 },
+  { width: 320, height: 568 },
+]) {
+  test.describe(`at ${viewport.width} pt`, () => {
+    // A sheet that fades in is at its final position at once.
+    test.use({ viewport, contextOptions: { reducedMotion: 'reduce' } });
+
+    test('a double tap on Pay in the check form stops at the duplicate warning', async ({
+      page,
+    }) => {
+      await openSecondBill(page, { hasQrCode: false });
+      await expect(page.getByText('Please check the details')).toBeVisible();
+
+      await doubleTap(getPayButton(page));
+
+      await expect(getButton(page, 'Pay anyway')).toBeEnabled();
+      await expect(getSheet(page)).toBeHidden();
+    });
+
+    test('a double tap on "Pay anyway" stops at the confirmation', async ({
+      page,
+    }) => {
+      const { reference } = await openSecondBill(page, {
+        subject: 'Zahlungserinnerung',
+      });
+
+      await doubleTap(getButton(page, 'Pay anyway'));
+
+      await expect(getButton(page, 'Confirm and pay')).toBeEnabled();
+      expect(await listBankPayments(reference)).toEqual([]);
+    });
+  });
+}
