@@ -6,6 +6,7 @@ from uuid import UUID
 from celery.exceptions import SoftTimeLimitExceeded
 
 from couvert.core.database import db
+from couvert.core.encryption import DecryptionError
 from couvert.core.file_storage import read_file
 from couvert.documents.events import emit_document_changed
 from couvert.documents.models import Document, ExtractionStatus
@@ -31,8 +32,14 @@ def run_stage(document_id: UUID, stage: ExtractionStage) -> None:
         _finish_job(job, document, ExtractionStatus.FAILED)
         return
 
-    # The file is read first, so that an unavailable storage volume uses up no attempt.
-    content = read_file(document.file_key)
+    # The file is read first, so that an I/O error of the storage volume uses up no attempt.
+    try:
+        content = read_file(document.file_key)
+    except (FileNotFoundError, DecryptionError):
+        # The remaining attempts allow for a network volume's cache and for a key being deployed.
+        logger.exception("Reading the file of document %s failed", document.id)
+        job.attempt_count += 1
+        return
     # The attempt is committed first, so that it also counts if the file kills the process.
     job.attempt_count += 1
     db.session.commit()

@@ -8,6 +8,9 @@ import time_machine
 from celery.exceptions import SoftTimeLimitExceeded
 
 from couvert.core.clock import get_now
+from couvert.core.database import db
+from couvert.core.file_storage import get_file_path
+from couvert.documents.models import Document
 from couvert.ingestion import extraction_results, job_runner
 from couvert.ingestion.tasks import extract_text_layer, recover_stale_jobs
 from tests.factories.incoming import render_bill
@@ -87,11 +90,48 @@ def test_file_that_exceeds_the_time_limit_is_not_retried(client, document_id, ex
     assert get_status(client, document_id) == "failed"
 
 
-def test_storage_outage_uses_up_no_attempt(client, document_id, monkeypatch):
+def get_original_path(document_id):
+    return get_file_path(db.session.get_one(Document, document_id).file_key)
+
+
+def test_missing_file_fails_after_five_attempts(client, document_id):
+    get_original_path(document_id).unlink()
+
+    for _ in range(6):
+        extract_text_layer(document_id)
+
+    assert get_status(client, document_id) == "failed"
+
+
+def test_undecryptable_file_fails_after_five_attempts(client, document_id):
+    get_original_path(document_id).write_bytes(b"damaged")
+
+    for _ in range(6):
+        extract_text_layer(document_id)
+
+    assert get_status(client, document_id) == "failed"
+
+
+def test_file_that_is_missing_once_is_extracted_on_the_next_attempt(client, document_id):
+    path = get_original_path(document_id)
+    moved_path = path.rename(path.with_name("moved"))
+    extract_text_layer(document_id)
+    moved_path.rename(path)
+
+    extract_text_layer(document_id)
+
+    assert get_status(client, document_id) == "completed"
+
+
+@pytest.mark.parametrize(
+    ("module", "function_name"), [(job_runner, "read_file"), (extraction_results, "store_file")]
+)
+def test_storage_outage_uses_up_no_attempt(client, document_id, monkeypatch, module, function_name):
     with monkeypatch.context() as patch:
-        patch.setattr(extraction_results, "store_file", Mock(side_effect=OSError))
+        patch.setattr(module, function_name, Mock(side_effect=OSError))
         for _ in range(6):
-            extract_text_layer(document_id)
+            with suppress(OSError):
+                extract_text_layer(document_id)
 
     extract_text_layer(document_id)
 
