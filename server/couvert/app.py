@@ -20,6 +20,7 @@ from couvert.core.task_queue import init_task_queue
 from couvert.deletion.cli import cli as deletion_cli
 from couvert.documents.forwarding import report_failed_forwarding
 from couvert.ingestion.cli import cli as ingestion_cli
+from couvert.ingestion.txt_resolver import TxtResolver
 from couvert.maintenance.cli import cli as maintenance_cli
 from couvert.payments.cli import cli as payments_cli
 from couvert.payments.gateway import BankGateway
@@ -43,6 +44,7 @@ class Gateways:
     bank: BankGateway
     mail_sender: MailSender
     letter_sender: LetterSender
+    txt_resolver: TxtResolver
 
 
 def create_app(settings: Settings, gateways: Gateways) -> Flask:
@@ -56,6 +58,7 @@ def create_app(settings: Settings, gateways: Gateways) -> Flask:
         mail_sender=gateways.mail_sender,
         mail_failure_handler=report_failed_forwarding,
         letter_sender=gateways.letter_sender,
+        txt_resolver=gateways.txt_resolver,
     )
 
     for cli_group in CLI_GROUPS:

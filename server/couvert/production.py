@@ -9,6 +9,7 @@ from couvert.core.config import ProductionSettings, load_settings
 from couvert.core.letters import SpoolLetterSender
 from couvert.core.logs import configure_logging
 from couvert.core.mail_sender import RelayMailSender
+from couvert.ingestion.txt_resolver import DnsTxtResolver
 
 
 def create_production_app() -> Flask:
@@ -32,5 +33,6 @@ def create_production_app() -> Flask:
             password=settings.mail_relay_password,
         ),
         letter_sender=SpoolLetterSender(settings.letter_spool_directory),
+        txt_resolver=DnsTxtResolver(),
     )
     return create_app(settings, gateways)

@@ -15,6 +15,7 @@ from dev.databases import build_database_url
 from dev.e2e_api import accounts, bank, commands, mail
 from dev.fake_bank import consent_page
 from dev.fake_bank.gateway import FakeBankGateway
+from dev.mail_signing import LocalTxtResolver
 from dev.outbox import DirectoryOutbox
 from dev.settings import create_settings
 
@@ -40,7 +41,10 @@ def create_dev_app() -> Flask:
     fake_bank = FakeBankGateway(bank_state_path, settings.public_base_url, CONFIRMATION_DELAY)
     outbox = DirectoryOutbox(environment.OUTBOX_DIRECTORY)
 
-    app = create_app(settings, Gateways(fake_bank, mail_sender=outbox, letter_sender=outbox))
+    gateways = Gateways(
+        fake_bank, mail_sender=outbox, letter_sender=outbox, txt_resolver=LocalTxtResolver()
+    )
+    app = create_app(settings, gateways)
     app.register_blueprint(consent_page.blueprint)
     app.register_blueprint(page.blueprint)
     for module in (accounts, bank, commands, mail):

@@ -7,6 +7,7 @@ from tempfile import TemporaryDirectory
 
 from couvert.app import Gateways, create_app
 from dev.fake_bank.gateway import FakeBankGateway
+from dev.mail_signing import LocalTxtResolver
 from dev.outbox import DirectoryOutbox
 from dev.settings import create_settings, get_database_url
 
@@ -19,7 +20,7 @@ def main() -> None:
         )
         bank = FakeBankGateway(directory / "bank.sqlite", settings.public_base_url, timedelta(0))
         outbox = DirectoryOutbox(directory)
-        app = create_app(settings, Gateways(bank, mail_sender=outbox, letter_sender=outbox))
+        app = create_app(settings, Gateways(bank, outbox, outbox, LocalTxtResolver()))
         result = app.test_cli_runner().invoke(args=["openapi", "print"], catch_exceptions=False)
     print(json.dumps(json.loads(result.stdout), indent=2, sort_keys=True))
 

@@ -15,6 +15,7 @@ from couvert.core.database import Base, db
 from couvert.core.migration import upgrade_database
 from dev.databases import create_temporary_database
 from dev.fake_bank.gateway import FakeBankGateway
+from dev.mail_signing import LocalTxtResolver
 from dev.settings import create_settings
 from tests.support.client import IsolatedClient
 from tests.support.senders import RecordingLetterSender, RecordingMailSender
@@ -47,7 +48,8 @@ def settings(tmp_path_factory):
 @pytest.fixture(scope="session")
 def shared_app(settings, tmp_path_factory):
     bank = create_bank(tmp_path_factory.mktemp("bank"))
-    app = create_app(settings, Gateways(bank, RecordingMailSender(), RecordingLetterSender()))
+    gateways = Gateways(bank, RecordingMailSender(), RecordingLetterSender(), LocalTxtResolver())
+    app = create_app(settings, gateways)
     app.test_client_class = IsolatedClient
     return app
 

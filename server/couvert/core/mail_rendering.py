@@ -12,6 +12,7 @@ from couvert.core.clock import get_now
 from couvert.core.config import get_settings
 from couvert.core.file_storage import read_file
 from couvert.core.mail import OutgoingMail
+from couvert.core.mail_marker import MARKER_HEADER, create_marker
 from couvert.core.translations import translate
 
 
@@ -28,9 +29,18 @@ def render_mail(mail: OutgoingMail, mail_id: UUID) -> EmailMessage:
     message["Auto-Submitted"] = "auto-generated"
     if mail.reply_to:
         message["Reply-To"] = _encode_domain(mail.reply_to)
+    # A postbox discards marked mail. A document that a user forwards must arrive with its text.
+    marker = None if mail.attachment else create_marker(mail_id)
+    if marker:
+        message[MARKER_HEADER] = marker
 
-    footer = translate("couvert.core", mail.language, "mail.footer")
-    context = {"mail": mail, "footer": footer, "settings": settings}
+    context = {
+        "mail": mail,
+        "marker": marker,
+        "marker_label": translate("couvert.core", mail.language, "mail.marker_label"),
+        "footer": translate("couvert.core", mail.language, "mail.footer"),
+        "settings": settings,
+    }
     message.set_content(render_template("mail/message.txt", **context))
     message.add_alternative(render_template("mail/message.html", **context), subtype="html")
 

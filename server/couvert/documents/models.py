@@ -167,6 +167,10 @@ class Document(Base):
     mail_sender_address: Mapped[str | None] = mapped_column(EncryptedText, deferred_group="mail")
     mail_subject: Mapped[str | None] = mapped_column(EncryptedText, deferred_group="mail")
     mail_body: Mapped[str | None] = mapped_column(EncryptedText, deferred_group="mail")
+    # The start and end in `mail_body`, and the URL, of each link of an HTML message.
+    mail_links: Mapped[list[tuple[int, int, str]] | None] = mapped_column(
+        EncryptedJson, deferred_group="mail"
+    )
     skipped_attachment_names: Mapped[list[str]] = mapped_column(
         EncryptedJson, default=list, deferred_group="mail"
     )

@@ -22,6 +22,7 @@ from couvert.documents.read_receipts import mark_read
 from couvert.documents.senders import set_sender_name
 from couvert.documents.term_lists import index_document
 from couvert.extraction.file_types import FileType
+from couvert.extraction.mail.linked_text import TextLink
 from couvert.extraction.naming import MAX_NAME_LENGTH, choose_title
 from couvert.extraction.text_cleanup import clean_line
 from couvert.ingestion.blocked_mail import check_blocked_mail_limit, move_to_trash_as_blocked
@@ -37,6 +38,7 @@ class MailDetails:
     sender_address: str | None = None
     subject: str | None = None
     body: str | None = None
+    links: Sequence[TextLink] = ()
     skipped_attachment_names: Sequence[str] = ()
 
 
@@ -138,6 +140,7 @@ def _store_document(account_id: UUID, incoming: IncomingDocument, file_type: Fil
         mail_sender_address=mail.sender_address,
         mail_subject=mail.subject,
         mail_body=mail.body,
+        mail_links=list(mail.links) or None,
         skipped_attachment_names=list(mail.skipped_attachment_names),
     )
     set_sender_name(document, incoming.sender_name)

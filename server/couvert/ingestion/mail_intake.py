@@ -2,18 +2,25 @@
 
 import hashlib
 import re
+from dataclasses import replace
 from email.parser import BytesHeaderParser
 from uuid import UUID
 
+from couvert.core.config import get_settings
 from couvert.core.encryption import compute_keyed_hash
+from couvert.core.mail_marker import MARKER_HEADER, contains_marker
 from couvert.documents.models import Document, DocumentSource
 from couvert.extraction.mail.message import MailFile, parse_message
+from couvert.extraction.mail.own_mail import OwnMailFilter
 from couvert.extraction.naming import MAX_NAME_LENGTH
 from couvert.ingestion.intake import IncomingDocument, MailDetails, ingest_documents
-from couvert.ingestion.mail_authentication import find_from_address
+from couvert.ingestion.mail_authentication import find_from_address, verify_from_address
+from couvert.ingestion.txt_resolver import get_txt_resolver
 
 # Each of up to 100 attachments stores a copy of the body.
 MAX_BODY_LENGTH = 50_000
+MAX_LINK_COUNT = 100
+MAX_URL_LENGTH = 4000
 
 _IDENTIFYING_HEADERS = ("Message-ID", "Date", "From", "Subject")
 _HEADER_END = re.compile(rb"\r?\n\r?\n")
@@ -22,22 +29,32 @@ _HEADER_END = re.compile(rb"\r?\n\r?\n")
 def deliver_message(account_id: UUID, raw_message: bytes) -> list[Document]:
     """Store the documents of `raw_message`, once however often it arrives. The caller commits.
 
+    The result is empty for a returned e-mail of Couvert.
+
     Raises:
         InputRefusedError: If `raw_message` exceeds a limit on messages.
         PlanLimitError: If its documents exceed a limit of the plan.
     """
-    files = parse_message(raw_message)
+    own_mail = OwnMailFilter(contains_marker, MARKER_HEADER, get_settings().mail_from)
+    files = parse_message(raw_message, own_mail)
+    if not files:
+        return []
+    from_header = MailDetails(
+        from_address=find_from_address(raw_message),
+        is_from_verified=verify_from_address(raw_message, get_txt_resolver()),
+    )
     digest = _compute_message_digest(raw_message)
-    from_address = find_from_address(raw_message)
     batch = []
     for index, file in enumerate(files):
         client_id = UUID(bytes=compute_keyed_hash("mail", account_id, digest, str(index))[:16])
-        batch.append(_describe_file(file, from_address, client_id))
+        batch.append(_describe_file(file, from_header, client_id))
     return ingest_documents(account_id, batch)
 
 
-def _describe_file(file: MailFile, from_address: str | None, client_id: UUID) -> IncomingDocument:
+def _describe_file(file: MailFile, from_header: MailDetails, client_id: UUID) -> IncomingDocument:
     sender = file.stated_sender
+    body = file.body.truncate(MAX_BODY_LENGTH)
+    links = [link for link in body.links if len(link.url) <= MAX_URL_LENGTH]
     return IncomingDocument(
         file.content,
         file.file_name,
@@ -45,11 +62,12 @@ def _describe_file(file: MailFile, from_address: str | None, client_id: UUID) ->
         sender_name=sender.display_name[:MAX_NAME_LENGTH] if sender else None,
         client_id=client_id,
         file_type=file.file_type,
-        mail=MailDetails(
-            from_address=from_address,
+        mail=replace(
+            from_header,
             sender_address=sender.address if sender else None,
             subject=file.subject,
-            body=file.body.text[:MAX_BODY_LENGTH],
+            body=body.text,
+            links=links[:MAX_LINK_COUNT],
             skipped_attachment_names=[attachment.file_name for attachment in file.skipped],
         ),
     )

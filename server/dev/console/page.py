@@ -72,7 +72,8 @@ def show_letter(name: str) -> Response:
 def send_sample_letter() -> Response:
     account = _get_selected_account()
     letter = load_letter(request.form["letter"], reference_of=uuid4().hex)
-    deliver_sample_letter(account, letter, DocumentSource(request.form["source"]))
+    source = DocumentSource(request.form["source"])
+    deliver_sample_letter(account, letter, source, is_signed=request.form["signature"] == "dkim")
     return _return_to_console(f"{letter.sender.name} wrote to {account.name}.")
 
 

@@ -44,6 +44,7 @@ class LetterOptions(CamelCaseModel):
 class Delivery(LetterOptions):
     source: DocumentSource = DocumentSource.EMAIL
     days_ago: int = 0
+    is_signed: bool = False
     details: dict[InvoiceField, str | None] = Field(default_factory=dict)
 
 
@@ -58,7 +59,9 @@ def render_pdf() -> Response:
 def deliver_letter(account_id: UUID) -> dict[str, object]:
     body = Delivery.model_validate(request.json)
     account = db.session.get_one(Account, account_id)
-    document = deliver_sample_letter(account, body.build_letter(), body.source, body.days_ago)
+    document = deliver_sample_letter(
+        account, body.build_letter(), body.source, body.days_ago, is_signed=body.is_signed
+    )
     complete_extraction(document)
     result: dict[str, object] = {"documentId": document.id, "title": document.title}
     for invoice in list_document_invoices(account_id, document.id):

@@ -17,6 +17,7 @@ from couvert.swiss_payments.qr_bill_image import QrBillParty
 from dev.deployment.processes import wait_until
 from dev.letters.catalog import SampleLetter
 from dev.letters.rendering import insert_years, pdf_lock, render_letter_mail, render_letter_pdf
+from dev.mail_signing import sign_message
 
 
 def deliver_sample_letter(
@@ -24,13 +25,16 @@ def deliver_sample_letter(
     letter: SampleLetter,
     source: DocumentSource = DocumentSource.EMAIL,
     days_ago: int = 0,
+    *,
+    is_signed: bool = False,
 ) -> Document:
-    """Ingest `letter` as if it had arrived `days_ago`, and commit."""
+    """Ingest `letter` as if it had arrived `days_ago`, and commit. `is_signed` adds DKIM."""
     issue_date = get_today() - timedelta(days=days_ago)
     address = get_postal_address(account)
     recipient = QrBillParty(account.name, address.postcode, address.town, address.street)
     if source is DocumentSource.EMAIL:
-        [document] = deliver_message(account.id, render_letter_mail(letter, recipient, issue_date))
+        message = render_letter_mail(letter, recipient, issue_date)
+        [document] = deliver_message(account.id, sign_message(message) if is_signed else message)
     else:
         title = insert_years(letter.subject, issue_date)
         pdf = render_letter_pdf(letter, recipient, issue_date)

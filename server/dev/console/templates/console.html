@@ -35,6 +35,12 @@
               {% endfor %}
             </select>
           </label>
+          <label>E-mail signature
+            <select name="signature">
+              <option value="dkim">DKIM: the sender is verified</option>
+              <option value="none">None: the sender is not verified</option>
+            </select>
+          </label>
           <p class="buttons">
             <button class="filled" name="source" value="email">Send by e-mail</button>
             <button name="source" value="redirect">Send as redirected post</button>

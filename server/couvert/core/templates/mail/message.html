@@ -28,6 +28,9 @@
               <a href="{{ mail.action.url }}" style="display:block;padding:14px 24px;border-radius:12px;background:#2463EB;color:#FFFFFF;font-weight:600;text-align:center;text-decoration:none">{{ mail.action.label }}</a>
             </p>
           {% endif %}
+          {% if marker %}
+            <p style="margin:0 0 8px;color:#5C6B7F;font-size:12px;line-height:18px">{{ marker_label }} {{ marker }}</p>
+          {% endif %}
         </td>
       </tr>
       <tr>
