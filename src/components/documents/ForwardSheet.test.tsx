@@ -10,7 +10,7 @@ import { ForwardSheet } from './ForwardSheet';
 const EMAIL_PATH = '/documents/{document_id}/forward-by-email';
 const MEMBER_PATH = '/documents/{document_id}/forward-to-member';
 
-function renderForwardSheet(type: 'private' | 'business') {
+function renderForwardSheet(type: 'private' | 'business', sizeBytes = 1000) {
   const server = createDocumentServer();
   server.respond('get', '/members', {
     items: [
@@ -31,7 +31,10 @@ function renderForwardSheet(type: 'private' | 'business') {
     ],
   });
   return renderComponent(
-    <ForwardSheet onClose={jest.fn()} document={buildDocument()} />,
+    <ForwardSheet
+      onClose={jest.fn()}
+      document={buildDocument({ sizeBytes })}
+    />,
     { server, account: { type } },
   );
 }
@@ -69,6 +72,7 @@ it('forwards to the chosen member with the message', async () => {
 
   await screen.findByText('Sent to Nadia Caflisch');
   expect(server.getRequests('post', MEMBER_PATH)[0]?.body).toEqual({
+    clientId: expect.any(String),
     userId: 'user-2',
     message: 'Please check',
   });
@@ -95,4 +99,55 @@ it('keeps the address when the rate limit is reached', async () => {
   expect(screen.getByLabelText('E-mail')).toHaveDisplayValue(
     'trustee@mail.example',
   );
+});
+
+it('does not call a queued e-mail sent', async () => {
+  const { server } = await renderForwardSheet('private');
+  server.respond('post', EMAIL_PATH);
+
+  await fillFields({ 'E-mail': 'trustee@mail.example' });
+  await pressButton('Forward');
+
+  expect(
+    await screen.findByText(/^Sending to trustee@mail.example/),
+  ).toBeOnTheScreen();
+});
+
+it.each([
+  ['keeps the client id for the same address', 'trustee@mail.example', 1],
+  ['changes the client id for another address', 'notary@mail.example', 2],
+])('after a timeout, %s', async (_case, secondEmail, expectedIdCount) => {
+  const { server } = await renderForwardSheet('private');
+  server.timeOut('post', EMAIL_PATH);
+  await fillFields({ 'E-mail': 'trustee@mail.example' });
+  await pressButton('Forward');
+  await screen.findByText(
+    'The server is taking too long to answer. Please try again.',
+  );
+  server.respond('post', EMAIL_PATH);
+
+  await fillFields({ 'E-mail': secondEmail });
+  await pressButton('Forward');
+
+  await screen.findByText(/^Sending to/);
+  const clientIds = server
+    .getRequests('post', EMAIL_PATH)
+    .map(({ body }) => (body as { clientId: string }).clientId);
+  expect(new Set(clientIds).size).toBe(expectedIdCount);
+});
+
+it('names the limit and offers Share for a document that is too large', async () => {
+  await renderForwardSheet('private', 19 * 1024 ** 2);
+
+  expect(await screen.findByText(/up to 18 MB/)).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('button', { name: /^Share/ }),
+  ).toBeOnTheScreen();
+  expect(screen.queryByLabelText('E-mail')).toBeNull();
+});
+
+it('forwards a document of any size to a member', async () => {
+  await renderForwardSheet('business', 19 * 1024 ** 2);
+
+  expect(await screen.findByRole('radio')).toBeOnTheScreen();
 });

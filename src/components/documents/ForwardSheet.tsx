@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { useActiveAccount } from '../../api/ActiveAccountContext';
-import type { DocumentSummary } from '../../api/documents';
+import type { DocumentDetail } from '../../api/documents';
 import { useForwardDocument } from '../../api/forwarding';
 import { useToast } from '../../context/ToastContext';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
@@ -16,6 +16,7 @@ import { createNextKeyProps, EMAIL_INPUT_PROPS } from '../forms/inputProps';
 import { SubmitFooter } from '../forms/SubmitFooter';
 import { BottomSheet, type SheetProps } from '../ui/BottomSheet';
 import { SegmentedControl } from '../ui/SegmentedControl';
+import { ForwardSizeNotice } from './ForwardSizeNotice';
 import { MAX_COMMENT_LENGTH } from './inputLimits';
 import { MemberPicker } from './MemberPicker';
 
@@ -36,7 +37,7 @@ const forwardingSchema = z.discriminatedUnion('channel', [
 ]);
 
 interface ForwardSheetProps extends SheetProps {
-  document: DocumentSummary;
+  document: DocumentDetail;
 }
 
 export function ForwardSheet({ document, ...sheetProps }: ForwardSheetProps) {
@@ -48,21 +49,23 @@ export function ForwardSheet({ document, ...sheetProps }: ForwardSheetProps) {
       title={t('postbox.actions.forward')}
       subtitle={document.title}
     >
-      <ForwardForm documentId={document.id} onSent={sheetProps.onClose} />
+      <ForwardForm document={document} onSent={sheetProps.onClose} />
     </BottomSheet>
   );
 }
 
 interface ForwardFormProps {
-  documentId: string;
+  document: DocumentDetail;
   onSent: () => void;
 }
 
-function ForwardForm({ documentId, onSent }: ForwardFormProps) {
+function ForwardForm({ document, onSent }: ForwardFormProps) {
   const { t } = useTranslation();
-  const { showToast } = useToast();
-  const isBusiness = useActiveAccount().type === 'business';
-  const forwardDocument = useForwardDocument(documentId);
+  const { showToast, showInfoToast } = useToast();
+  const account = useActiveAccount();
+  const isBusiness = account.type === 'business';
+  const isTooLarge = document.sizeBytes > account.forwardingLimitBytes;
+  const forwardDocument = useForwardDocument(document.id);
   const form = useForm({
     resolver: zodResolver(forwardingSchema),
     mode: 'onTouched',
@@ -83,39 +86,46 @@ function ForwardForm({ documentId, onSent }: ForwardFormProps) {
   );
 
   const submission = useFormSubmission(form, async values => {
-    const isEmail = values.channel === 'email';
-    const target = isEmail
-      ? { email: values.email }
-      : { userId: values.member.userId };
-    await forwardDocument.mutateAsync({
-      ...target,
-      message: values.message || undefined,
-    });
+    const message = values.message || undefined;
+    if (values.channel === 'email') {
+      await forwardDocument.mutateAsync({ email: values.email, message });
+      // The server has only queued the mail.
+      showInfoToast(t('postbox.forward.queued', { recipient: values.email }));
+    } else {
+      const { userId, name } = values.member;
+      await forwardDocument.mutateAsync({ userId, message });
+      showToast(t('postbox.forward.sent', { recipient: name }));
+    }
     onSent();
-    showToast(
-      t('postbox.forward.sent', {
-        recipient: isEmail ? values.email : values.member.name,
-      }),
-    );
   });
 
+  const channelControl = isBusiness && (
+    <SegmentedControl
+      label={t('postbox.forward.recipient')}
+      options={[
+        {
+          value: 'member',
+          label: t('postbox.forward.toMember'),
+          icon: 'people-outline',
+        },
+        { value: 'email', label: t('postbox.forward.byEmail'), icon: 'at' },
+      ]}
+      value={channel.value}
+      onChange={channel.onChange}
+    />
+  );
+
+  if (channel.value === 'email' && isTooLarge) {
+    return (
+      <>
+        {channelControl}
+        <ForwardSizeNotice document={document} />
+      </>
+    );
+  }
   return (
     <>
-      {isBusiness && (
-        <SegmentedControl
-          label={t('postbox.forward.recipient')}
-          options={[
-            {
-              value: 'member',
-              label: t('postbox.forward.toMember'),
-              icon: 'people-outline',
-            },
-            { value: 'email', label: t('postbox.forward.byEmail'), icon: 'at' },
-          ]}
-          value={channel.value}
-          onChange={channel.onChange}
-        />
-      )}
+      {channelControl}
       {channel.value === 'member' ? (
         <MemberPicker
           selectedUserId={member.value?.userId}

@@ -10,14 +10,24 @@ interface DetailNoticesProps {
   document: DocumentDetail;
 }
 
-/** Names what is missing from a document: unread text, unread pages and skipped attachments. */
+/** Names a failed forwarding, unread text, unread pages and skipped attachments. */
 export function DetailNotices({ document }: DetailNoticesProps) {
   const { t } = useTranslation();
   const { extractionStatus, extractedPageLimit, skippedAttachmentNames } =
     document;
+  const lastEvent = document.history.at(-1);
 
   return (
     <>
+      {lastEvent?.kind === 'forwarding_failed' && (
+        <InlineAlert
+          tone="danger"
+          title={t('postbox.forward.failedTitle')}
+          message={t('postbox.forward.failedMessage', {
+            recipient: lastEvent.detail,
+          })}
+        />
+      )}
       {/* Without a viewer PDF, the page viewer shows the extraction status. */}
       {document.hasViewerPdf && extractionStatus !== 'completed' && (
         <InlineAlert
