@@ -32,6 +32,8 @@ test('"This is an invoice" sends typed details to the bank in normalised form', 
   await getRadio(page, 'EUR').click();
   await page.getByLabel('Town').fill('Rietwyl');
   await page.getByLabel('Country code').fill('ch');
+  await getPayButton(page).click();
+  await expect(getRadio(page, /Bank Aarhorn/)).toBeVisible();
   await payInvoice(page);
 
   await expect

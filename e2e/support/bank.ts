@@ -46,3 +46,7 @@ export async function expireConsent(account: TestAccount, bankId: string) {
 export async function creditTopUp(account: TestAccount, amount: string) {
   await devApi.post(`/accounts/${account.accountId}/top-ups`, { amount });
 }
+
+export async function reverseTopUp(account: TestAccount, amount: string) {
+  await devApi.post(`/accounts/${account.accountId}/reversals`, { amount });
+}

@@ -77,6 +77,16 @@ export function useDismissInvoice(invoiceId: string) {
   });
 }
 
+export function useRestoreInvoice(invoiceId: string) {
+  const api = useApi();
+  return useInvoiceMutation((_: void, accountId) =>
+    api.post('/invoices/{invoice_id}/restore', {
+      accountId,
+      path: { invoice_id: invoiceId },
+    }),
+  );
+}
+
 /** Restores the dismissed invoices of a document, or adds an empty one. */
 export function useDeclareInvoice() {
   const queryClient = useQueryClient();

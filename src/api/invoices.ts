@@ -73,6 +73,5 @@ export function useDocumentInvoices(documentId: string) {
         path: { document_id: documentId },
         signal,
       }),
-    select: list => list.items,
   });
 }

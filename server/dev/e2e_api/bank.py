@@ -1,12 +1,18 @@
-"""Controls the fake bank, and credits top-ups."""
+"""Controls the fake bank, and credits and reverses top-ups."""
 
 from decimal import Decimal
 from uuid import UUID, uuid4
 
 from flask import Blueprint, request
 
+from couvert.core.clock import get_today
+from couvert.core.database import db
+from couvert.ledger.models import StatementTransaction
 from couvert.ledger.movements import credit_top_up
+from couvert.ledger.review import book_transaction
 from couvert.payments.bank_accounts import list_bank_accounts
+from couvert.swiss_payments.camt.transactions import DetailLevel
+from couvert.swiss_payments.currency import Currency
 from dev.fake_bank.gateway import get_fake_bank
 from dev.fake_bank.records import Behavior
 from dev.fake_bank.scenarios import expire_consent
@@ -17,6 +23,21 @@ blueprint = Blueprint("e2e_bank", __name__)
 @blueprint.post("/accounts/<uuid:account_id>/top-ups")
 def credit_account(account_id: UUID) -> dict[str, object]:
     credit_top_up(account_id, Decimal(request.get_json()["amount"]), deduplication_key=uuid4().hex)
+    return {}
+
+
+@blueprint.post("/accounts/<uuid:account_id>/reversals")
+def reverse_top_up(account_id: UUID) -> dict[str, object]:
+    reversal = StatementTransaction(
+        deduplication_key=uuid4().hex,
+        detail_level=DetailLevel.ENTRY_ONLY,
+        is_batch_total=False,
+        amount=-Decimal(request.get_json()["amount"]),
+        currency=Currency.CHF,
+        value_date=get_today(),
+    )
+    db.session.add(reversal)
+    book_transaction(reversal, account_id)
     return {}
 
 

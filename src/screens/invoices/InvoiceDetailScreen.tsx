@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -16,6 +17,10 @@ import type { RootScreenProps } from '../../navigation/types';
 import { radii, spacing } from '../../theme/tokens';
 import { InvoiceBarActions } from './detail/InvoiceBarActions';
 import { UnpaidInvoiceFlow } from './detail/UnpaidInvoiceFlow';
+import {
+  UnsavedEditContext,
+  type UnsavedEditGuard,
+} from './form/UnsavedEditContext';
 import { InvoiceStatusView } from './status/InvoiceStatusView';
 import { StatusActions } from './status/StatusActions';
 
@@ -26,32 +31,34 @@ export function InvoiceDetailScreen({
   const detailQuery = useInvoiceDetail(route.params.invoiceId);
   const { data, error } = detailQuery;
   const isInaccessible = error !== null && isAccessError(error);
+  const editGuard = useRef<UnsavedEditGuard>(null);
 
   return (
-    <Screen>
-      <AppBar
-        title={t('invoices.detailTitle')}
-        actions={
-          data &&
-          !isInaccessible && <InvoiceBarActions invoice={data.invoice} />
-        }
-      />
-      <QueryState
-        query={detailQuery}
-        placeholder={<InvoiceDetailPlaceholder />}
-      >
-        {detail =>
-          detail.invoice.canEdit ? (
-            <UnpaidInvoiceFlow key={detail.payment?.id} detail={detail} />
-          ) : (
-            <>
-              <InvoiceStatusView detail={detail} />
-              <StatusActions detail={detail} />
-            </>
-          )
-        }
-      </QueryState>
-    </Screen>
+    <UnsavedEditContext value={editGuard}>
+      <Screen>
+        <AppBar
+          title={t('invoices.detailTitle')}
+          actions={
+            data && !isInaccessible && <InvoiceBarActions detail={data} />
+          }
+        />
+        <QueryState
+          query={detailQuery}
+          placeholder={<InvoiceDetailPlaceholder />}
+        >
+          {detail =>
+            detail.invoice.canEdit ? (
+              <UnpaidInvoiceFlow key={detail.payment?.id} detail={detail} />
+            ) : (
+              <>
+                <InvoiceStatusView detail={detail} />
+                <StatusActions detail={detail} />
+              </>
+            )
+          }
+        </QueryState>
+      </Screen>
+    </UnsavedEditContext>
   );
 }
 

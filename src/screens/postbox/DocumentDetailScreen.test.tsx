@@ -52,6 +52,7 @@ describe('content', () => {
           kind: 'forwarded',
           actorName: 'Reto Zumbühl',
           detail: 'Nadia',
+          changes: [],
           createdAt: '2027-01-09T08:31:00Z',
         },
       ],
@@ -250,4 +251,15 @@ describe('comments', () => {
 
     expect(screen.getByText('Discard your comment?')).toBeOnTheScreen();
   });
+});
+
+it('omits Delete without the permission', async () => {
+  await renderDetail({ mayDelete: false });
+
+  await pressButton('More actions');
+
+  expect(await screen.findByText('Rename')).toBeOnTheScreen();
+  expect(
+    screen.queryByText('Delete', { includeHiddenElements: true }),
+  ).toBeNull();
 });

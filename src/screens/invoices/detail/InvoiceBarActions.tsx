@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
+import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Invoice } from '../../../api/invoices';
+import type { InvoiceDetail } from '../../../api/invoices';
 import {
   describeAmount,
   getCreditorName,
@@ -12,17 +13,19 @@ import {
 } from '../../../components/ui/ActionSheet';
 import { IconButton } from '../../../components/ui/IconButton';
 import { useDisclosure } from '../../../hooks/useDisclosure';
+import { UnsavedEditContext } from '../form/UnsavedEditContext';
 import { useInvoiceActions } from './useInvoiceActions';
 import { useOpenOriginal } from './useOpenOriginal';
 
 interface InvoiceBarActionsProps {
-  invoice: Invoice;
+  detail: InvoiceDetail;
 }
 
-export function InvoiceBarActions({ invoice }: InvoiceBarActionsProps) {
+export function InvoiceBarActions({ detail }: InvoiceBarActionsProps) {
   const { t } = useTranslation();
+  const { invoice } = detail;
   const menu = useDisclosure();
-  const menuActions = useMenuActions(invoice);
+  const menuActions = useMenuActions(detail);
   const openOriginal = useOpenOriginal(invoice);
 
   return (
@@ -53,12 +56,25 @@ export function InvoiceBarActions({ invoice }: InvoiceBarActionsProps) {
   );
 }
 
-function useMenuActions(invoice: Invoice): SheetAction[] {
+function useMenuActions({
+  invoice,
+  canMarkPaid,
+  canDismiss,
+}: InvoiceDetail): SheetAction[] {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { markPaid, removeInvoice } = useInvoiceActions(invoice);
   const { documentId } = invoice;
+  const editGuard = useContext(UnsavedEditContext);
   const actions: SheetAction[] = [];
+
+  function closeFormAndRun(action: () => void) {
+    if (editGuard.current) {
+      editGuard.current.runAfterDiscard(action);
+    } else {
+      action();
+    }
+  }
 
   if (documentId !== null) {
     actions.push({
@@ -67,20 +83,20 @@ function useMenuActions(invoice: Invoice): SheetAction[] {
       onPress: () => navigation.navigate('DocumentDetail', { documentId }),
     });
   }
-  if (invoice.canEdit) {
-    actions.push(
-      {
-        label: t('invoices.actions.markPaid'),
-        icon: 'checkmark-circle-outline',
-        onPress: markPaid,
-      },
-      {
-        label: t('invoices.actions.dismiss'),
-        icon: 'close-circle-outline',
-        onPress: removeInvoice,
-        isDestructive: true,
-      },
-    );
+  if (canMarkPaid) {
+    actions.push({
+      label: t('invoices.actions.markPaid'),
+      icon: 'checkmark-circle-outline',
+      onPress: () => closeFormAndRun(markPaid),
+    });
+  }
+  if (canDismiss) {
+    actions.push({
+      label: t('invoices.actions.dismiss'),
+      icon: 'close-circle-outline',
+      onPress: () => closeFormAndRun(removeInvoice),
+      isDestructive: true,
+    });
   }
   return actions;
 }

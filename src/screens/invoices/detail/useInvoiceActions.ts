@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import {
-  useDeclareInvoice,
   useDismissInvoice,
+  useRestoreInvoice,
   useSetMarkedPaid,
 } from '../../../api/invoiceMutations';
 import type { Invoice } from '../../../api/invoices';
@@ -16,7 +16,7 @@ export function useInvoiceActions({ id, documentId }: Invoice) {
   const { showToast, showErrorToast } = useToast();
   const marking = useSetMarkedPaid(id);
   const dismissal = useDismissInvoice(id);
-  const declaration = useDeclareInvoice();
+  const restoration = useRestoreInvoice(id);
 
   // Undo can run after the screen has closed, when the callbacks of `mutate` no longer fire.
   function markUnpaid() {
@@ -44,8 +44,7 @@ export function useInvoiceActions({ id, documentId }: Invoice) {
         ? undefined
         : {
             label: t('common.undo'),
-            onPress: () =>
-              declaration.mutateAsync(documentId).catch(showErrorToast),
+            onPress: () => restoration.mutateAsync().catch(showErrorToast),
           };
     dismissInvoice(false, () =>
       showToast(t('invoices.actions.dismissed'), undoAction),

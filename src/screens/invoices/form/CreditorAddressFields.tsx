@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { Invoice } from '../../../api/invoices';
-import { FieldRow } from '../../../components/ui/FieldRow';
 import { SectionHeader } from '../../../components/ui/SectionHeader';
 import { spacing } from '../../../theme/tokens';
+import { InvoiceFieldRow } from './InvoiceFieldRow';
 import { InvoiceTextField } from './InvoiceTextField';
 
 interface CreditorAddressFieldsProps {
@@ -20,7 +20,11 @@ export function CreditorAddressFields({ invoice }: CreditorAddressFieldsProps) {
         title={t('invoices.properties.address')}
         style={styles.header}
       />
-      <FieldRow weights={[3, 1]}>
+      <InvoiceFieldRow
+        invoice={invoice}
+        names={['creditorStreet', 'creditorBuildingNumber']}
+        weights={[3, 1]}
+      >
         <InvoiceTextField
           invoice={invoice}
           name="creditorStreet"
@@ -31,8 +35,12 @@ export function CreditorAddressFields({ invoice }: CreditorAddressFieldsProps) {
           name="creditorBuildingNumber"
           nextName="creditorPostalCode"
         />
-      </FieldRow>
-      <FieldRow weights={[1, 2]}>
+      </InvoiceFieldRow>
+      <InvoiceFieldRow
+        invoice={invoice}
+        names={['creditorPostalCode', 'creditorTown']}
+        weights={[1, 2]}
+      >
         <InvoiceTextField
           invoice={invoice}
           name="creditorPostalCode"
@@ -45,13 +53,15 @@ export function CreditorAddressFields({ invoice }: CreditorAddressFieldsProps) {
           nextName="creditorCountry"
           autoCapitalize="words"
         />
-      </FieldRow>
-      <InvoiceTextField
-        invoice={invoice}
-        name="creditorCountry"
-        hint={t('invoices.form.countryHint')}
-        autoCapitalize="characters"
-      />
+      </InvoiceFieldRow>
+      <InvoiceFieldRow invoice={invoice} names={['creditorCountry']}>
+        <InvoiceTextField
+          invoice={invoice}
+          name="creditorCountry"
+          hint={t('invoices.form.countryHint')}
+          autoCapitalize="characters"
+        />
+      </InvoiceFieldRow>
     </>
   );
 }

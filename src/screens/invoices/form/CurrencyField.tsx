@@ -8,10 +8,8 @@ import { RadioRow } from '../../../components/ui/RadioRow';
 import { SelectField } from '../../../components/ui/SelectField';
 import { useDisclosure } from '../../../hooks/useDisclosure';
 import type { Currency } from '../../../utils/money';
-import type { InvoiceFormValues } from './invoiceFormValues';
+import { CURRENCIES, type InvoiceFormValues } from './invoiceFormValues';
 import { useCheckWarning } from './InvoiceTextField';
-
-const CURRENCIES: Currency[] = ['CHF', 'EUR'];
 
 interface CurrencyFieldProps {
   invoice: Invoice;

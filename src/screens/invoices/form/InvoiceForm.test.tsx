@@ -22,6 +22,10 @@ const INVALID_DETAIL = buildInvoiceDetail(
     },
   },
 );
+const QR_IBAN_WITHOUT_REFERENCE = buildInvoiceDetail(
+  { reference: null },
+  { fieldErrors: { reference: 'qr_reference_required' } },
+);
 
 async function renderForm(
   detail = buildInvoiceDetail(),
@@ -44,7 +48,7 @@ describe('an uncertain invoice', () => {
     ).toHaveDisplayValue('80.00');
   });
 
-  it('is saved by Pay, which confirms the saved values', async () => {
+  it('is saved by Pay, which leads to the source and the date', async () => {
     await renderForm(
       UNCERTAIN_DETAIL,
       buildInvoiceDetail({ version: 2, amount: '86.00' }),
@@ -53,8 +57,8 @@ describe('an uncertain invoice', () => {
 
     await pressButton('Pay CHF 86.00');
 
-    expect(await screen.findByText('Confirm payment')).toBeOnTheScreen();
-    expect(screen.getByText('CHF 86.00')).toBeOnTheScreen();
+    expect(await screen.findByText('Execution date')).toBeOnTheScreen();
+    expect(screen.getByText('Pay CHF 86.00')).toBeOnTheScreen();
   });
 
   it('shows a warning instead of the confirmation', async () => {
@@ -90,6 +94,16 @@ describe('an invalid invoice', () => {
     expect(screen.getByHintText('Fill in this field')).toHaveAccessibleName(
       'Town',
     );
+  });
+
+  it("drops the reference's error once the IBAN changes", async () => {
+    await renderForm(QR_IBAN_WITHOUT_REFERENCE);
+    await pressButton('Pay CHF 80.00');
+    await screen.findByText(/A QR-IBAN needs/);
+
+    await fillFields({ 'IBAN / QR-IBAN': 'CH93 0076 2011 6238 5295 7' });
+
+    expect(screen.queryByText(/A QR-IBAN needs/)).not.toBeOnTheScreen();
   });
 
   it('drops an error once the value is corrected', async () => {
@@ -145,21 +159,82 @@ describe('Edit', () => {
     expect(server.getRequests('patch', INVOICE_PATH)).toEqual([]);
   });
 
-  it("shows the server's error for an edited reference", async () => {
-    const fieldErrors = { reference: 'invalid_qr_reference' } as const;
-    await renderForm(
-      buildInvoiceDetail(),
-      buildInvoiceDetail({ version: 2, reference: '123' }, { fieldErrors }),
-    );
+  it('sends only the changed fields', async () => {
+    const { server } = await renderForm();
     await pressButton('Edit');
-    await fillFields({ Reference: '123' });
+    await fillFields({ Amount: '95' });
 
     await pressButton('Save');
 
+    await screen.findByText('Details saved');
+    expect(server.getRequests('patch', INVOICE_PATH)[0]?.body).toEqual({
+      version: 1,
+      isChecked: true,
+      mustBePayable: false,
+      amount: '95.00',
+    });
+  });
+
+  it("keeps the server's error on a refused reference while another field changes", async () => {
+    const { server } = await renderForm();
+    server.fail('patch', INVOICE_PATH, 422, 'invalid_input', {
+      reference: 'invalid_qr_reference',
+    });
+    await pressButton('Edit');
+    await fillFields({ Reference: '123' });
+    await pressButton('Save');
+    await screen.findByText(/This QR reference is not valid/);
+
+    await fillFields({ Amount: '95' });
+
     expect(
-      await screen.findByText(/This QR reference is not valid/),
+      screen.getByText(/This QR reference is not valid/),
     ).toBeOnTheScreen();
   });
+
+  it('resets an edited value to the extracted one', async () => {
+    const { server } = await renderForm(
+      buildInvoiceDetail({
+        amount: '95.00',
+        extractedValues: { amount: '1080.00' },
+      }),
+    );
+    await pressButton('Edit');
+
+    await pressButton('Reset to 1’080.00');
+    await pressButton('Save');
+
+    await screen.findByText('Details saved');
+    expect(server.getRequests('patch', INVOICE_PATH)).toMatchObject([
+      { body: { amount: '1080.00' } },
+    ]);
+  });
+
+  it('offers no reset for a value that is as extracted', async () => {
+    await renderForm(
+      buildInvoiceDetail({ extractedValues: { amount: '80.00' } }),
+    );
+
+    await pressButton('Edit');
+
+    expect(screen.queryByText(/Reset to/)).not.toBeOnTheScreen();
+  });
+
+  it.each(['Mark as paid', 'Not an invoice'])(
+    'asks before "%s" discards an edit',
+    async actionName => {
+      await renderForm();
+      await pressButton('Edit');
+      await fillFields({ Amount: '95.00' });
+      await pressButton('More actions');
+
+      await pressButton(actionName);
+
+      expect(
+        await screen.findByText('Discard your changes?'),
+      ).toBeOnTheScreen();
+    },
+  );
 
   it('keeps the typed text when saving fails', async () => {
     const { server } = await renderForm();

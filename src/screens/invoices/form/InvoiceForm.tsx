@@ -1,7 +1,12 @@
-import { useEffect } from 'react';
+import {
+  useContext,
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+} from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { InvoiceDetail } from '../../../api/invoices';
 import { getPayLabel } from '../../../components/invoices/invoiceTexts';
@@ -18,9 +23,12 @@ import { useIsNarrowLayout } from '../../../theme/useIsNarrowLayout';
 import { OriginalThumbnail } from '../detail/OriginalThumbnail';
 import { useOpenOriginal } from '../detail/useOpenOriginal';
 import { CreditorAddressFields } from './CreditorAddressFields';
+import { InvoiceFieldRow } from './InvoiceFieldRow';
 import { parseMoney } from './invoiceFormValues';
 import { InvoiceTextField } from './InvoiceTextField';
 import { PaymentFields } from './PaymentFields';
+import { UnsavedEditContext } from './UnsavedEditContext';
+import { FieldViewsContext, useFieldScrolling } from './useFieldScrolling';
 import { useInvoiceForm } from './useInvoiceForm';
 
 /**
@@ -33,7 +41,7 @@ interface InvoiceFormProps {
   detail: InvoiceDetail;
   mode: InvoiceFormMode;
   onClose: () => void;
-  onPay: (savedDetail: InvoiceDetail) => void;
+  onPay: () => void;
 }
 
 export function InvoiceForm({
@@ -48,22 +56,30 @@ export function InvoiceForm({
   const { showToast } = useToast();
   const { confirmDiscard } = useSheetHost();
   const openOriginal = useOpenOriginal(invoice);
-  const { form, saveChanges, saveForPayment, isSaving } =
-    useInvoiceForm(detail);
+  const { scrollViewRef, contentRef, fieldViews, scrollToField } =
+    useFieldScrolling();
   const {
-    handleSubmit,
-    formState: { isDirty },
-  } = form;
+    form,
+    saveChanges,
+    saveForPayment,
+    validateAllFields,
+    resetForm,
+    isSaving,
+  } = useInvoiceForm(detail, scrollToField);
+  const { isDirty } = form.formState;
   const [amount, currency] = form.watch(['amount', 'currency']);
   const leadsToPayment = mode !== 'edit' && detail.canPay;
   useDiscardGuard(isDirty);
+  useImperativeHandle(useContext(UnsavedEditContext), () => ({
+    runAfterDiscard,
+  }));
 
+  const showErrors = useEffectEvent(validateAllFields);
   useEffect(() => {
     if (mode === 'correct') {
-      // Unlike `trigger`, a submission makes each error disappear as soon as its value is corrected.
-      handleSubmit(() => {})();
+      showErrors();
     }
-  }, [mode, handleSubmit]);
+  }, [mode]);
 
   function saveAndClose() {
     saveChanges(() => {
@@ -72,53 +88,64 @@ export function InvoiceForm({
     });
   }
 
-  function cancelEditing() {
-    if (isDirty) {
-      confirmDiscard({ onDiscard: onClose });
-    } else {
-      onClose();
+  function runAfterDiscard(action: () => void) {
+    if (!isDirty) {
+      action();
+      return;
     }
+    confirmDiscard({
+      onDiscard: () => {
+        resetForm();
+        action();
+      },
+    });
   }
 
   return (
     <FormProvider {...form}>
-      <FormContent contentContainerStyle={styles.content}>
-        {mode !== 'edit' && (
-          <InlineAlert
-            tone="warning"
-            title={t('invoices.form.checkTitle')}
-            message={t(
-              invoice.needsCheck
-                ? 'invoices.form.uncertainBody'
-                : 'invoices.form.incompleteBody',
+      <FormContent ref={scrollViewRef}>
+        <FieldViewsContext value={fieldViews}>
+          <View ref={contentRef} style={styles.content}>
+            {mode !== 'edit' && (
+              <InlineAlert
+                tone="warning"
+                title={t('invoices.form.checkTitle')}
+                message={t(
+                  invoice.needsCheck
+                    ? 'invoices.form.uncertainBody'
+                    : 'invoices.form.incompleteBody',
+                )}
+                trailing={!isNarrow && <OriginalThumbnail invoice={invoice} />}
+              />
             )}
-            trailing={!isNarrow && <OriginalThumbnail invoice={invoice} />}
-          />
-        )}
-        <PaymentFields invoice={invoice} />
-        {openOriginal && (
-          <Button
-            variant="tinted"
-            size="small"
-            icon="document-text-outline"
-            label={t('invoices.actions.viewOriginal')}
-            onPress={openOriginal}
-          />
-        )}
-        <InvoiceTextField
-          invoice={invoice}
-          name="message"
-          nextName="creditorStreet"
-        />
-        <CreditorAddressFields invoice={invoice} />
-        {leadsToPayment && (
-          <Button
-            variant="outlined"
-            label={t('invoices.form.saveWithoutPaying')}
-            disabled={isSaving}
-            onPress={saveAndClose}
-          />
-        )}
+            <PaymentFields invoice={invoice} />
+            {openOriginal && (
+              <Button
+                variant="tinted"
+                size="small"
+                icon="document-text-outline"
+                label={t('invoices.actions.viewOriginal')}
+                onPress={openOriginal}
+              />
+            )}
+            <InvoiceFieldRow invoice={invoice} names={['message']}>
+              <InvoiceTextField
+                invoice={invoice}
+                name="message"
+                nextName="creditorStreet"
+              />
+            </InvoiceFieldRow>
+            <CreditorAddressFields invoice={invoice} />
+            {leadsToPayment && (
+              <Button
+                variant="outlined"
+                label={t('invoices.form.saveWithoutPaying')}
+                disabled={isSaving}
+                onPress={saveAndClose}
+              />
+            )}
+          </View>
+        </FieldViewsContext>
       </FormContent>
       <ActionBar>
         {leadsToPayment ? (
@@ -133,7 +160,7 @@ export function InvoiceForm({
               <Button
                 variant="outlined"
                 label={t('common.cancel')}
-                onPress={cancelEditing}
+                onPress={() => runAfterDiscard(onClose)}
               />
             )}
             <Button

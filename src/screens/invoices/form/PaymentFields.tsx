@@ -4,13 +4,13 @@ import { StyleSheet } from 'react-native';
 
 import type { Invoice } from '../../../api/invoices';
 import { FormDateField } from '../../../components/forms/FormFields';
-import { FieldRow } from '../../../components/ui/FieldRow';
 import { typography } from '../../../theme/tokens';
 import { useIsNarrowLayout } from '../../../theme/useIsNarrowLayout';
 import { formatIban, formatReference } from '../../../utils/iban';
 import { formatAmount } from '../../../utils/money';
 import { CurrencyField } from './CurrencyField';
 import { parseMoney, type InvoiceFormValues } from './invoiceFormValues';
+import { InvoiceFieldRow } from './InvoiceFieldRow';
 import { InvoiceTextField, useCheckWarning } from './InvoiceTextField';
 
 interface PaymentFieldsProps {
@@ -33,28 +33,38 @@ export function PaymentFields({ invoice }: PaymentFieldsProps) {
 
   return (
     <>
-      <InvoiceTextField
+      <InvoiceFieldRow invoice={invoice} names={['creditorName']}>
+        <InvoiceTextField
+          invoice={invoice}
+          name="creditorName"
+          nextName="iban"
+          autoCapitalize="words"
+        />
+      </InvoiceFieldRow>
+      <InvoiceFieldRow invoice={invoice} names={['iban']}>
+        <InvoiceTextField
+          invoice={invoice}
+          name="iban"
+          nextName="reference"
+          autoCapitalize="characters"
+          formatOnBlur={formatIban}
+        />
+      </InvoiceFieldRow>
+      <InvoiceFieldRow invoice={invoice} names={['reference']}>
+        <InvoiceTextField
+          invoice={invoice}
+          name="reference"
+          nextName="amount"
+          autoCapitalize="none"
+          formatOnBlur={formatReference}
+          style={isNarrow && styles.compactReference}
+        />
+      </InvoiceFieldRow>
+      <InvoiceFieldRow
         invoice={invoice}
-        name="creditorName"
-        nextName="iban"
-        autoCapitalize="words"
-      />
-      <InvoiceTextField
-        invoice={invoice}
-        name="iban"
-        nextName="reference"
-        autoCapitalize="characters"
-        formatOnBlur={formatIban}
-      />
-      <InvoiceTextField
-        invoice={invoice}
-        name="reference"
-        nextName="amount"
-        autoCapitalize="none"
-        formatOnBlur={formatReference}
-        style={isNarrow && styles.compactReference}
-      />
-      <FieldRow weights={[2, 1]}>
+        names={['amount', 'currency']}
+        weights={[2, 1]}
+      >
         <InvoiceTextField
           invoice={invoice}
           name="amount"
@@ -63,13 +73,15 @@ export function PaymentFields({ invoice }: PaymentFieldsProps) {
           formatOnBlur={formatTypedAmount}
         />
         <CurrencyField invoice={invoice} />
-      </FieldRow>
-      <FormDateField
-        control={control}
-        name="dueDate"
-        label={t('invoices.fields.dueDate')}
-        warning={dueDateWarning}
-      />
+      </InvoiceFieldRow>
+      <InvoiceFieldRow invoice={invoice} names={['dueDate']}>
+        <FormDateField
+          control={control}
+          name="dueDate"
+          label={t('invoices.fields.dueDate')}
+          warning={dueDateWarning}
+        />
+      </InvoiceFieldRow>
     </>
   );
 }

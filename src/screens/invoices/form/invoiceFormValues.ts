@@ -16,20 +16,41 @@ export type InvoiceFormValues = Record<
   currency: Currency | '';
 };
 
-export function toFormValues(invoice: Invoice): InvoiceFormValues {
+export const CURRENCIES: Currency[] = ['CHF', 'EUR'];
+
+/** In the order of the form. */
+export const INVOICE_FIELD_NAMES: InvoiceFieldName[] = [
+  'creditorName',
+  'iban',
+  'reference',
+  'amount',
+  'currency',
+  'dueDate',
+  'message',
+  'creditorStreet',
+  'creditorBuildingNumber',
+  'creditorPostalCode',
+  'creditorTown',
+  'creditorCountry',
+];
+
+/** `details` is an invoice, or its `extractedValues`. */
+export function toFormValues(
+  details: Partial<Record<InvoiceFieldName, string | null>>,
+): InvoiceFormValues {
   return {
-    creditorName: invoice.creditorName ?? '',
-    iban: formatIban(invoice.iban ?? ''),
-    reference: formatReference(invoice.reference ?? ''),
-    amount: invoice.amount === null ? '' : formatAmount(invoice.amount),
-    currency: invoice.currency ?? '',
-    dueDate: invoice.dueDate ?? '',
-    message: invoice.message ?? '',
-    creditorStreet: invoice.creditorStreet ?? '',
-    creditorBuildingNumber: invoice.creditorBuildingNumber ?? '',
-    creditorPostalCode: invoice.creditorPostalCode ?? '',
-    creditorTown: invoice.creditorTown ?? '',
-    creditorCountry: invoice.creditorCountry ?? '',
+    creditorName: details.creditorName ?? '',
+    iban: formatIban(details.iban ?? ''),
+    reference: formatReference(details.reference ?? ''),
+    amount: details.amount ? formatAmount(details.amount) : '',
+    currency: CURRENCIES.find(currency => currency === details.currency) ?? '',
+    dueDate: details.dueDate ?? '',
+    message: details.message ?? '',
+    creditorStreet: details.creditorStreet ?? '',
+    creditorBuildingNumber: details.creditorBuildingNumber ?? '',
+    creditorPostalCode: details.creditorPostalCode ?? '',
+    creditorTown: details.creditorTown ?? '',
+    creditorCountry: details.creditorCountry ?? '',
   };
 }
 
@@ -43,16 +64,25 @@ export function parseMoney({
   };
 }
 
-/** Includes the unchanged fields, because the server counts every submitted value as checked. */
-export function toInvoiceEdit(
+export function listChangedNames(
   values: InvoiceFormValues,
-  version: number,
-): InvoiceEdit {
-  return {
+  baseValues: InvoiceFormValues,
+): InvoiceFieldName[] {
+  return INVOICE_FIELD_NAMES.filter(name => values[name] !== baseValues[name]);
+}
+
+/** Returns the fields of `values` that differ from `savedValues`, in the API's notation. */
+export function toChangedDetails(
+  values: InvoiceFormValues,
+  savedValues: InvoiceFormValues,
+): Pick<InvoiceEdit, InvoiceFieldName> {
+  const details = {
     ...values,
     ...parseMoney(values),
     iban: normalizeIban(values.iban),
     dueDate: values.dueDate || null,
-    version,
   };
+  return Object.fromEntries(
+    listChangedNames(values, savedValues).map(name => [name, details[name]]),
+  );
 }

@@ -1,20 +1,35 @@
 import i18next from 'i18next';
 import { z } from 'zod';
 
+import type { ApiError } from '../../../api/ApiError';
 import { translateFieldError } from '../../../api/errorMessages';
-import type { InvoiceDetail } from '../../../api/invoices';
 import { requiredTextSchema } from '../../../components/forms/fieldSchemas';
 import type { TranslationKey } from '../../../i18n/types';
 import { createValidationMessage } from '../../../i18n/validationMessage';
 import { isValidIban } from '../../../utils/iban';
 import { isAmbiguousAmount, toCents } from '../../../utils/money';
 import {
+  INVOICE_FIELD_NAMES,
   parseMoney,
-  toFormValues,
+  type InvoiceFieldName,
   type InvoiceFormValues,
 } from './invoiceFormValues';
 
 const MAX_AMOUNT_CENTS = 99_999_999;
+
+/** The other fields that the server's rules for a field read. */
+const FIELD_DEPENDENCIES: Partial<
+  Record<InvoiceFieldName, InvoiceFieldName[]>
+> = {
+  reference: ['iban'],
+  currency: ['iban'],
+};
+
+/** The errors that the server found in `values`: the stored ones, or those of a refused edit. */
+export interface ServerValidation {
+  values: InvoiceFormValues;
+  fieldErrors: ApiError['fields'];
+}
 
 const fieldsSchema = z.object({
   creditorName: requiredTextSchema,
@@ -44,8 +59,6 @@ const fieldsSchema = z.object({
   creditorCountry: requiredTextSchema,
 });
 
-export const INVOICE_FIELD_NAMES = fieldsSchema.keyof().options;
-
 function findAmountError(values: InvoiceFormValues): TranslationKey | null {
   const { amount } = parseMoney(values);
   if (amount === null) {
@@ -59,10 +72,26 @@ function findAmountError(values: InvoiceFormValues): TranslationKey | null {
     : 'errors.fields.amount_out_of_range';
 }
 
-/** Validates the form. A server error in `detail` applies for as long as its field is unchanged. */
-export function createInvoiceSchema({ invoice, fieldErrors }: InvoiceDetail) {
-  const savedValues = toFormValues(invoice);
+/** A server error applies until its field, or a field that it depends on, changes. */
+function findServerError(
+  name: InvoiceFieldName,
+  values: InvoiceFormValues,
+  validations: ServerValidation[],
+) {
+  const inputNames = [name, ...(FIELD_DEPENDENCIES[name] ?? [])];
+  return validations
+    .filter(validation =>
+      inputNames.every(
+        inputName => values[inputName] === validation.values[inputName],
+      ),
+    )
+    .map(validation => validation.fieldErrors[name])
+    .find(errorCode => errorCode !== undefined);
+}
 
+export function createInvoiceSchema(
+  listServerValidations: () => ServerValidation[],
+) {
   return fieldsSchema.superRefine((values, context) => {
     const amountError = findAmountError(values);
     if (amountError) {
@@ -73,8 +102,8 @@ export function createInvoiceSchema({ invoice, fieldErrors }: InvoiceDetail) {
       });
     }
     for (const name of INVOICE_FIELD_NAMES) {
-      const errorCode = fieldErrors[name];
-      if (errorCode && values[name] === savedValues[name]) {
+      const errorCode = findServerError(name, values, listServerValidations());
+      if (errorCode) {
         context.addIssue({
           code: 'custom',
           path: [name],

@@ -1,30 +1,39 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
+import { useEffect, useRef } from 'react';
+import { useForm, type UseFormReturn } from 'react-hook-form';
 
-import { translateFieldError } from '../../../api/errorMessages';
 import { setServerFieldErrors } from '../../../api/fieldErrors';
 import { useEditInvoice } from '../../../api/invoiceMutations';
 import type { InvoiceDetail } from '../../../api/invoices';
 import { useToast } from '../../../context/ToastContext';
 import {
+  INVOICE_FIELD_NAMES,
+  listChangedNames,
+  toChangedDetails,
   toFormValues,
-  toInvoiceEdit,
   type InvoiceFieldName,
   type InvoiceFormValues,
 } from './invoiceFormValues';
-import { createInvoiceSchema, INVOICE_FIELD_NAMES } from './invoiceSchema';
+import { createInvoiceSchema, type ServerValidation } from './invoiceSchema';
 
-type SaveHandler = (savedDetail: InvoiceDetail) => void;
-
-export function useInvoiceForm(detail: InvoiceDetail) {
-  const { invoice } = detail;
+export function useInvoiceForm(
+  { invoice, fieldErrors }: InvoiceDetail,
+  scrollToField: (name: InvoiceFieldName) => void,
+) {
   const { showErrorToast } = useToast();
   const edit = useEditInvoice(invoice.id);
+  const savedValues = toFormValues(invoice);
+  const refusals = useRef<ServerValidation[]>([]);
+  const schema = createInvoiceSchema(() => [
+    { values: savedValues, fieldErrors },
+    ...refusals.current,
+  ]);
   const form = useForm<InvoiceFormValues>({
     mode: 'onTouched',
-    resolver: zodResolver(createInvoiceSchema(detail)),
+    resolver: zodResolver(schema),
+    shouldFocusError: false,
     // Text recognition or another member can change the invoice. That updates unedited fields only.
-    values: toFormValues(invoice),
+    values: savedValues,
     resetOptions: {
       keepDirtyValues: true,
       keepErrors: true,
@@ -32,51 +41,92 @@ export function useInvoiceForm(detail: InvoiceDetail) {
     },
   });
 
-  /** Saves the form, then calls `onValid` unless the server reports an error in `validatedNames`. */
-  function saveForm(validatedNames: InvoiceFieldName[], onValid: SaveHandler) {
-    edit.mutate(toInvoiceEdit(form.getValues(), invoice.version), {
+  // An error can depend on another field, so each change validates the invalid fields again.
+  useEffect(
+    () =>
+      form.subscribe({
+        formState: { values: true },
+        callback: () => form.trigger(listInvalidNames(form)),
+      }),
+    [form],
+  );
+
+  function showFirstError() {
+    const [name] = listInvalidNames(form);
+    if (name) {
+      form.setFocus(name);
+      scrollToField(name);
+    }
+  }
+
+  function resetForm(values = savedValues) {
+    form.reset(values, {
+      keepDirtyValues: false,
+      keepErrors: false,
+      keepIsSubmitted: false,
+    });
+  }
+
+  function saveForm(mustBePayable: boolean, onSaved: () => void) {
+    const values = form.getValues();
+    const body = {
+      ...toChangedDetails(values, savedValues),
+      version: invoice.version,
+      isChecked: true,
+      mustBePayable,
+    };
+    edit.mutate(body, {
       onSuccess: savedDetail => {
-        form.reset(toFormValues(savedDetail.invoice), {
-          keepDirtyValues: false,
-        });
-        const errors = validatedNames.flatMap(name => {
-          const errorCode = savedDetail.fieldErrors[name];
-          return errorCode
-            ? [{ name, message: translateFieldError(errorCode) }]
-            : [];
-        });
-        errors.forEach(({ name, message }, index) =>
-          form.setError(name, { message }, { shouldFocus: index === 0 }),
-        );
-        if (errors.length === 0) {
-          onValid(savedDetail);
-        }
+        resetForm(toFormValues(savedDetail.invoice));
+        onSaved();
       },
       onError: error => {
-        if (!setServerFieldErrors(error, form)) {
+        if (setServerFieldErrors(error, form)) {
+          refusals.current.push({ values, fieldErrors: error.fields });
+          showFirstError();
+        } else {
           showErrorToast(error);
         }
       },
     });
   }
 
-  /** Requires only the edited fields to be valid, since an unpaid invoice may be incomplete. */
-  async function saveChanges(onSaved: SaveHandler) {
-    const savedValues = toFormValues(invoice);
-    const editedNames = INVOICE_FIELD_NAMES.filter(
-      name => form.getValues(name) !== savedValues[name],
+  /** Requires only typed values to be valid, since an extracted one may be invalid or missing. */
+  async function saveChanges(onSaved: () => void) {
+    const values = form.getValues();
+    const extractedValues = toFormValues(invoice.extractedValues);
+    const typedNames = listChangedNames(values, savedValues).filter(
+      name => values[name] !== extractedValues[name],
     );
-    if (
-      editedNames.length === 0 ||
-      (await form.trigger(editedNames, { shouldFocus: true }))
-    ) {
-      saveForm(editedNames, onSaved);
+    if (await form.trigger(typedNames)) {
+      saveForm(false, onSaved);
+    } else {
+      showFirstError();
     }
   }
 
-  function saveForPayment(onPayable: SaveHandler) {
-    return form.handleSubmit(() => saveForm(INVOICE_FIELD_NAMES, onPayable))();
+  async function validateAllFields() {
+    const isValid = await form.trigger();
+    showFirstError();
+    return isValid;
   }
 
-  return { form, saveChanges, saveForPayment, isSaving: edit.isPending };
+  async function saveForPayment(onPayable: () => void) {
+    if (await validateAllFields()) {
+      saveForm(true, onPayable);
+    }
+  }
+
+  return {
+    form,
+    saveChanges,
+    saveForPayment,
+    validateAllFields,
+    resetForm,
+    isSaving: edit.isPending,
+  };
+}
+
+function listInvalidNames(form: UseFormReturn<InvoiceFormValues>) {
+  return INVOICE_FIELD_NAMES.filter(name => form.getFieldState(name).invalid);
 }

@@ -18,7 +18,7 @@ export function StatusActions({ detail }: StatusActionsProps) {
   const { markUnpaid, isPending } = useInvoiceActions(invoice);
   const cancellationSheet = useDisclosure();
 
-  if (invoice.isMarkedPaid) {
+  if (detail.canMarkUnpaid) {
     return (
       <ActionBar>
         <Button

@@ -90,7 +90,7 @@ export function DetailContent({
           {document.mail && <MailSection mail={document.mail} />}
           <CommentSection document={document} inputRef={commentInputRef} />
           <HistorySection events={document.history} />
-          {isEditable && (
+          {isEditable && document.mayDelete && (
             <Button
               variant="destructiveText"
               icon="trash-outline"

@@ -14,7 +14,10 @@ import { SenderSheet } from '../../../components/documents/SenderSheet';
 import { TagSheet } from '../../../components/documents/TagSheet';
 import { NameSheet } from '../../../components/forms/NameSheet';
 import { useDeclareInvoiceAction } from '../../../components/invoices/useDeclareInvoiceAction';
-import { ActionSheet } from '../../../components/ui/ActionSheet';
+import {
+  ActionSheet,
+  type SheetAction,
+} from '../../../components/ui/ActionSheet';
 import { Button } from '../../../components/ui/Button';
 import { useToast } from '../../../context/ToastContext';
 
@@ -47,6 +50,12 @@ export function DetailSheets({
   const { data: partners = [] } = usePartners();
   const editDocument = useEditDocument(document.id);
   const declareInvoiceAction = useDeclareInvoiceAction(document.id);
+  const deleteAction: SheetAction = {
+    icon: 'trash-outline',
+    label: t('common.delete'),
+    isDestructive: true,
+    onPress: () => onOpenSheet('delete'),
+  };
   const tagSheetProps = {
     documents: [document],
     suggestedTags: document.suggestedTags,
@@ -93,12 +102,7 @@ export function DetailSheets({
               onPress: () => onOpenSheet('partner'),
             },
             ...(document.isInvoice ? [] : [declareInvoiceAction]),
-            {
-              icon: 'trash-outline',
-              label: t('common.delete'),
-              isDestructive: true,
-              onPress: () => onOpenSheet('delete'),
-            },
+            ...(document.mayDelete ? [deleteAction] : []),
           ]}
         />
       )}

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import type { DocumentDetail } from '../../../api/documents';
 import { joinDetails } from '../../../components/documents/documentStatus';
+import { formatFieldValue } from '../../../components/invoices/formatFieldValue';
 import { AppText } from '../../../components/ui/AppText';
 import { Card } from '../../../components/ui/Card';
 import type { IconName } from '../../../components/ui/Icon';
@@ -39,6 +40,18 @@ const EVENT_ICONS: Record<DocumentEvent['kind'], IconName> = {
   blocked: 'ban-outline',
   restored: 'refresh-outline',
 };
+
+/** The `detail` of these events is the amount, which identifies one of several invoices. */
+const INVOICE_EVENT_KINDS: DocumentEvent['kind'][] = [
+  'invoice_dismissed',
+  'invoice_restored',
+  'marked_paid',
+  'marked_unpaid',
+  'payment_scheduled',
+  'payment_cancelled',
+  'payment_rejected',
+  'paid',
+];
 
 interface HistorySectionProps {
   events: DocumentEvent[];
@@ -77,8 +90,23 @@ export function HistorySection({ events }: HistorySectionProps) {
                   detail: event.detail,
                 })}
               </AppText>
+              {event.changes.map(({ field, previousValue, newValue }) => (
+                <AppText key={field} variant="label" color="secondary">
+                  {t('postbox.history.change', {
+                    field: t(`invoices.fields.${field}`),
+                    previousValue: formatFieldValue(field, previousValue, t),
+                    newValue: formatFieldValue(field, newValue, t),
+                  })}
+                </AppText>
+              ))}
               <AppText variant="caption" color="tertiary">
-                {joinDetails(event.actorName, formatDateTime(event.createdAt))}
+                {joinDetails(
+                  INVOICE_EVENT_KINDS.includes(event.kind)
+                    ? event.detail
+                    : null,
+                  event.actorName,
+                  formatDateTime(event.createdAt),
+                )}
               </AppText>
             </View>
           </View>
