@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { AppText } from '../../../components/ui/AppText';
 import { Icon } from '../../../components/ui/Icon';
+import { joinLabels } from '../../../components/ui/RowText';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 
 interface BriefWarningProps {
@@ -9,12 +10,12 @@ interface BriefWarningProps {
   cause: string;
 }
 
-/** Is lower than an `InlineAlert`, so that several fit above the confirmation's footer. */
+/** More compact than `InlineAlert`, so that several fit above the confirmation's footer. */
 export function BriefWarning({ title, cause }: BriefWarningProps) {
   const styles = useStyles();
 
   return (
-    <View accessible role="alert" style={styles.warning}>
+    <View accessible role="alert" aria-label={joinLabels(title, cause)} style={styles.warning}>
       <Icon name="warning" size={18} color="warning" />
       <View style={styles.texts}>
         <AppText variant="label" weight="semibold" color="warning">
