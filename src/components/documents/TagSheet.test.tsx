@@ -18,9 +18,10 @@ async function renderTagSheet(query = '') {
     tags: [car, home, buildTag('Insurance'), buildTag('Tax')],
   });
   server.hold('patch', '/documents');
+  const onClose = jest.fn();
   const context = await renderComponent(
     <TagSheet
-      onClose={jest.fn()}
+      onClose={onClose}
       mode="archive"
       documents={[buildDocument({ tags: [home] })]}
       suggestedTags={[car]}
@@ -29,7 +30,7 @@ async function renderTagSheet(query = '') {
   );
   await screen.findByText('Tax');
   await fillFields({ 'Find or create a tag': query });
-  return context;
+  return { ...context, onClose };
 }
 
 it('finds a tag despite a typo', async () => {
@@ -103,4 +104,23 @@ it('asks before a typed name is discarded', async () => {
   await pressButton('Close');
 
   expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+it('offers no "Archive without tags" while an existing tag is selected', async () => {
+  await renderTagSheet();
+
+  expect(
+    screen.queryByRole('button', { name: 'Archive without tags' }),
+  ).toBeNull();
+});
+
+it('keeps the chosen tags when archiving fails', async () => {
+  const { user, server, onClose } = await renderTagSheet();
+  server.fail('patch', '/documents', 409, 'document_in_trash');
+
+  await user.press(screen.getByRole('checkbox', { name: 'Tax' }));
+  await pressButton('Archive with 2 tags');
+
+  await screen.findByText(/in the trash/);
+  expect(onClose).not.toHaveBeenCalled();
 });

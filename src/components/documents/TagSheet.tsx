@@ -4,10 +4,11 @@ import { useTranslation } from 'react-i18next';
 import type { DocumentSummary } from '../../api/documents';
 import type { TagReference } from '../../api/tags';
 import { useSheetDiscardGuard } from '../../hooks/useSheetDiscardGuard';
+import { useSheetFailure } from '../../hooks/useSheetFailure';
 import { BottomSheet, type SheetProps } from '../ui/BottomSheet';
 import { Button } from '../ui/Button';
 import { SheetFooter } from '../ui/SheetFooter';
-import { diffTags, findCommonTags } from './documentChanges';
+import { containsTag, diffTags, findCommonTags } from './documentChanges';
 import { TagPicker } from './TagPicker';
 import { useDocumentActions } from './useDocumentActions';
 import { useTagSelection } from './useTagSelection';
@@ -23,10 +24,11 @@ interface TagSheetProps extends SheetProps {
 /** Edits the tags that all `documents` share. Tags that only some of them have are kept. */
 export function TagSheet(props: TagSheetProps) {
   const { t } = useTranslation();
+  const failure = useSheetFailure(props.onClose);
 
   return (
     <BottomSheet
-      onClose={props.onClose}
+      onClose={failure.closeSheet}
       title={
         props.mode === 'archive'
           ? t('postbox.tagSheet.archiveTitle')
@@ -34,45 +36,62 @@ export function TagSheet(props: TagSheetProps) {
       }
       subtitle={t('postbox.tagSheet.subtitle')}
     >
-      <TagForm {...props} />
+      <TagForm {...props} failure={failure} />
     </BottomSheet>
   );
+}
+
+interface TagFormProps extends TagSheetProps {
+  failure: ReturnType<typeof useSheetFailure>;
 }
 
 function TagForm({
   mode,
   documents,
   suggestedTags = [],
-  onClose,
   onSubmitted,
-}: TagSheetProps) {
+  failure,
+}: TagFormProps) {
   const { t } = useTranslation();
-  const { changeDocuments } = useDocumentActions();
+  const { submitChange } = useDocumentActions();
+  const [isSubmitting, setIsSubmitting] = useState(false);
   const [initialTags] = useState(() => findCommonTags(documents));
   const selection = useTagSelection(initialTags);
   const hasSelection = selection.tagCount > 0;
+  const keepsInitialTag = initialTags.some(tag =>
+    containsTag(selection.selectedTags, tag),
+  );
   const submitSelection = () => selection.selectTypedName(submitTags);
   useSheetDiscardGuard(
     selection.query.trim() !== '' || selection.selectedTags !== initialTags,
   );
 
-  function submitTags(tags: TagReference[]) {
-    onClose();
-    changeDocuments(documents, {
-      ...diffTags(initialTags, tags),
-      status: mode === 'archive' ? 'archived' : undefined,
-    });
-    onSubmitted?.();
+  const isPending = selection.isCreating || isSubmitting;
+
+  async function submitTags(tags: TagReference[]) {
+    setIsSubmitting(true);
+    failure.clearFailure();
+    try {
+      await submitChange(documents, {
+        ...diffTags(initialTags, tags),
+        status: mode === 'archive' ? 'archived' : undefined,
+      });
+      failure.closeSheet();
+      onSubmitted?.();
+    } catch (error) {
+      failure.reportFailure(error);
+    }
+    setIsSubmitting(false);
   }
 
   return (
     <>
       <TagPicker selection={selection} suggestedTags={suggestedTags} />
-      <SheetFooter error={selection.creationError}>
+      <SheetFooter error={selection.creationError ?? failure.error}>
         {mode === 'edit' ? (
           <Button
             label={t('common.save')}
-            isPending={selection.isCreating}
+            isPending={isPending}
             onPress={submitSelection}
           />
         ) : (
@@ -83,16 +102,21 @@ function TagForm({
                 label={t('postbox.tagSheet.archiveWithTags', {
                   count: selection.tagCount,
                 })}
-                isPending={selection.isCreating}
+                isPending={isPending}
                 onPress={submitSelection}
               />
             )}
-            <Button
-              variant={hasSelection ? 'text' : 'filled'}
-              icon={hasSelection ? undefined : 'archive-outline'}
-              label={t('postbox.tagSheet.archiveWithoutTags')}
-              onPress={() => submitTags([])}
-            />
+            {/* Existing tags are removed only by deselecting them. */}
+            {!keepsInitialTag && (
+              <Button
+                variant={hasSelection ? 'text' : 'filled'}
+                icon={hasSelection ? undefined : 'archive-outline'}
+                label={t('postbox.tagSheet.archiveWithoutTags')}
+                isPending={isPending && !hasSelection}
+                disabled={isPending && hasSelection}
+                onPress={() => submitTags([])}
+              />
+            )}
           </>
         )}
       </SheetFooter>

@@ -30,7 +30,8 @@ export function useDocumentActions() {
       });
     }
 
-    function changeDocuments(
+    /** Rejects if the request fails, so that a sheet can keep its input. */
+    async function submitChange(
       documents: DocumentSummary[],
       change: DocumentChange,
     ) {
@@ -47,21 +48,25 @@ export function useDocumentActions() {
         count: documents.length,
       });
 
-      sendChanges({
+      const { undoChanges } = await sendChanges({
         body: { changes },
         previous: documents,
         expected: changedDocuments,
-      }).then(
-        ({ undoChanges }) =>
-          offerUndo(message, () =>
-            sendChanges({
-              body: { changes: undoChanges },
-              previous: changedDocuments,
-              expected: documents,
-            }),
-          ),
-        showErrorToast,
+      });
+      offerUndo(message, () =>
+        sendChanges({
+          body: { changes: undoChanges },
+          previous: changedDocuments,
+          expected: documents,
+        }),
       );
+    }
+
+    function changeDocuments(
+      documents: DocumentSummary[],
+      change: DocumentChange,
+    ) {
+      submitChange(documents, change).catch(showErrorToast);
     }
 
     function deleteDocuments(documents: DocumentSummary[]) {
@@ -104,7 +109,7 @@ export function useDocumentActions() {
       }).then(() => showToast(message), showErrorToast);
     }
 
-    return { changeDocuments, deleteDocuments, restoreDocument };
+    return { submitChange, changeDocuments, deleteDocuments, restoreDocument };
   }, [t, showToast, showErrorToast, sendChanges, sendToTrash, sendRestore]);
 }
 
