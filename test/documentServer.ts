@@ -39,5 +39,6 @@ export function createDocumentServer({
   );
   server.respond('get', '/senders', { items: [] });
   server.respond('get', '/recent-searches', { items: [] });
+  server.respond('post', '/recent-searches');
   return server;
 }

@@ -1,6 +1,7 @@
 import { onlineManager } from '@tanstack/react-query';
 import axios, {
   type AxiosRequestConfig,
+  type AxiosResponse,
   HttpStatusCode,
   isAxiosError,
 } from 'axios';
@@ -58,6 +59,18 @@ function expandPathTemplate(
   );
 }
 
+/** A deletion that is repeated after a lost response finds its resource gone. */
+function isAlreadyDeleted(
+  method: HttpMethod,
+  { status, data }: AxiosResponse,
+): boolean {
+  return (
+    method === 'delete' &&
+    status === HttpStatusCode.NotFound &&
+    convertErrorResponse(status, data).code !== 'account_not_found'
+  );
+}
+
 /** Creates a client whose paths, parameters and bodies are checked against the OpenAPI schema. */
 export function createApiClient({
   baseUrl,
@@ -102,7 +115,10 @@ export function createApiClient({
       if (!isApiResponse(method, response.headers)) {
         throw new ApiError('offline');
       }
-      if (response.status >= HttpStatusCode.MultipleChoices) {
+      if (
+        response.status >= HttpStatusCode.MultipleChoices &&
+        !isAlreadyDeleted(method, response)
+      ) {
         throw convertErrorResponse(response.status, response.data);
       }
       onSuccess?.();

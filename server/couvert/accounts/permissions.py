@@ -14,6 +14,7 @@ class Permission(StrEnum):
     MANAGE_REDIRECTING = "manage_redirecting"
     BLOCK_SENDERS = "block_senders"
     REPLACE_POSTBOX_ADDRESS = "replace_postbox_address"
+    PURGE_DOCUMENTS = "purge_documents"
     DELETE_ACCOUNT = "delete_account"
 
 

@@ -15,6 +15,7 @@ from couvert.accounts.queries import get_membership
 from couvert.core.clock import get_now
 from couvert.core.database import db, run_after_commit
 from couvert.core.encryption import DecryptionError
+from couvert.core.errors import ConflictError
 from couvert.core.file_storage import delete_file
 from couvert.documents.errors import DocumentHasScheduledPaymentError
 from couvert.documents.events import emit_document_changed, emit_documents_changed
@@ -68,6 +69,19 @@ def restore_from_trash(account_id: UUID, actor_id: UUID, document_ids: Collectio
     _emit_visibility_changed(account_id, documents)
 
 
+def purge_from_trash(account_id: UUID, document_id: UUID) -> None:
+    """Delete the rows and files of `document_id` before `TRASH_RETENTION` has passed.
+
+    Raises:
+        DocumentNotFoundError: If it is not a document of `account_id`.
+        ConflictError: If it is not in the trash.
+    """
+    [document] = lock_documents(account_id, [document_id])
+    if document.deleted_at is None:
+        raise ConflictError(f"Document {document_id} is not in the trash")
+    _purge_document(document)
+
+
 def get_purge_time(document: Document) -> datetime | None:
     return document.deleted_at + TRASH_RETENTION if document.deleted_at else None
 
@@ -75,7 +89,7 @@ def get_purge_time(document: Document) -> datetime | None:
 def purge_expired_documents() -> None:
     """Delete the rows and files of documents that have been in the trash for `TRASH_RETENTION`.
 
-    Each document has its own transaction, so that one that fails blocks no other.
+    Commits after each document, so that one that fails blocks no other.
     """
     is_expired = Document.deleted_at <= get_now() - TRASH_RETENTION
     for document_id in db.session.scalars(select(Document.id).where(is_expired)).all():

@@ -158,6 +158,7 @@ ROUTES = [
     Route("POST /documents/{document_id}/forward-to-member", MEMBERS, 204, build_assignment),
     Route("POST /trash", MEMBERS, 204, build_document_ids),
     Route("POST /trash/restore", MEMBERS, 204, build_document_ids),
+    Route("DELETE /trash/{document_id}", ADMINS, 204, arrange=Scenario.trash_document),
     # Archive and partners
     Route("POST /search", MEMBERS, 200, {"query": "policy"}),
     Route("GET /senders", MEMBERS, 200),

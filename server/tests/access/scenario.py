@@ -16,6 +16,7 @@ from couvert.auth.models import Challenge
 from couvert.core.clock import get_now
 from couvert.core.database import db
 from couvert.deletion.scheduling import DELETION_DELAY
+from couvert.documents.models import Document
 from couvert.invoices.actions import mark_invoice_paid
 from couvert.invoices.models import Invoice
 from couvert.payments.consents import start_consent
@@ -125,6 +126,9 @@ class Scenario:
     def schedule_account_deletions(self):
         for account in list_owned_accounts(self.user.id):
             account.deletion_due_at = get_now() + DELETION_DELAY
+
+    def trash_document(self):
+        db.session.get_one(Document, self.document_id).deleted_at = get_now()
 
     def mark_paid(self):
         account = lock_account(db.session.get_one(Invoice, self.invoice_id).account_id)

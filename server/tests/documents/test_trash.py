@@ -5,6 +5,7 @@ from sqlalchemy import text
 
 from couvert.core.clock import get_now
 from couvert.core.database import db
+from couvert.core.file_storage import list_file_keys
 from couvert.deletion.trash import purge_expired_documents
 from couvert.documents.models import DocumentStatus
 from dev.fake_bank.scenarios import execute_payment
@@ -111,3 +112,19 @@ def test_payment_record_outlives_its_document(account, client):
 
     assert list_titles(client, "trash") == []
     assert client.get("/invoices?status=paid").json["items"][0]["id"] == str(invoice.id)
+
+
+def test_delete_now_removes_the_document_and_its_files(account, client):
+    document = create_document(account, deleted_at=get_now())
+
+    client.delete(f"/trash/{document.id}")
+
+    assert (list_titles(client, "trash"), list(list_file_keys())) == ([], [])
+
+
+def test_delete_now_keeps_a_document_that_was_restored_meanwhile(account, client):
+    document = create_document(account, title="Lease")
+
+    response = client.delete(f"/trash/{document.id}")
+
+    assert (response.status_code, list_titles(client)) == (409, ["Lease"])

@@ -5,13 +5,14 @@ import { pressButton } from '../../../test/formActions';
 import { renderComponent } from '../../../test/renderComponent';
 import { ExportSheet } from './ExportSheet';
 
-async function renderExportSheet() {
+async function renderExportSheet(unreadableTitles: string[] = []) {
   const server = createDocumentServer();
   server.respond('post', '/exports', {
     downloadPath: '/exports/token',
     fileName: 'Couvert.zip',
     documentCount: 3,
     sizeBytes: 409_600,
+    unreadableTitles,
   });
   const context = await renderComponent(
     <ExportSheet
@@ -73,4 +74,13 @@ it('reports a download that breaks off', async () => {
   await pressButton('Export and share');
 
   expect(await screen.findByText(/You're offline/)).toBeOnTheScreen();
+});
+
+it('names a document whose file cannot be read', async () => {
+  await renderExportSheet(['Household policy']);
+
+  expect(
+    screen.getByText('1 file cannot be read and is left out'),
+  ).toBeOnTheScreen();
+  expect(screen.getByText('Household policy')).toBeOnTheScreen();
 });

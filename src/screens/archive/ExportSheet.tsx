@@ -6,6 +6,7 @@ import { AppText } from '../../components/ui/AppText';
 import { BottomSheet, type SheetProps } from '../../components/ui/BottomSheet';
 import { Button } from '../../components/ui/Button';
 import { IconTile } from '../../components/ui/IconTile';
+import { InlineAlert } from '../../components/ui/InlineAlert';
 import { ListGroup } from '../../components/ui/ListGroup';
 import { ListRow } from '../../components/ui/ListRow';
 import { ProgressBar } from '../../components/ui/ProgressBar';
@@ -43,6 +44,11 @@ function ExportContent({ criteria, onClose }: ExportContentProps) {
   const language = useLanguage();
   const { summary, progress, error, isPending, startExport, cancelExport } =
     useExport(criteria, onClose);
+  // `sizeBytes` leaves out the index and the ZIP headers.
+  const receivedBytes = Math.min(
+    progress?.receivedBytes ?? 0,
+    summary?.sizeBytes ?? 0,
+  );
 
   return (
     <>
@@ -63,17 +69,26 @@ function ExportContent({ criteria, onClose }: ExportContentProps) {
           subtitle={t('archive.export.indexDescription')}
         />
       </ListGroup>
+      {summary && summary.unreadableTitles.length > 0 && (
+        <InlineAlert
+          tone="warning"
+          title={t('archive.export.unreadable', {
+            count: summary.unreadableTitles.length,
+          })}
+          message={summary.unreadableTitles.join('\n')}
+        />
+      )}
       <SheetFooter error={error}>
         {progress && summary ? (
           <>
             <View style={styles.progress}>
               <ProgressBar
                 label={t('archive.export.title')}
-                progress={progress.receivedBytes / summary.sizeBytes}
+                progress={receivedBytes / summary.sizeBytes}
               />
               <AppText variant="caption" color="tertiary">
                 {t('archive.export.progress', {
-                  received: formatFileSize(progress.receivedBytes, language),
+                  received: formatFileSize(receivedBytes, language),
                   total: formatFileSize(summary.sizeBytes, language),
                 })}
               </AppText>

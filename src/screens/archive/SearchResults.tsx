@@ -1,4 +1,4 @@
-import { useCallback } from 'react';
+import { useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -19,10 +19,11 @@ import { spacing } from '../../theme/tokens';
 import { ExportSheet } from './ExportSheet';
 
 const TYPING_DEBOUNCE_MS = 200;
+const MIN_READING_TIME_MS = 1000;
 
 interface SearchResultsProps {
   criteria: SearchCriteria;
-  /** Called when the user opens or exports a result. */
+  /** Called when the user reads, opens or exports a result. */
   onResultUsed: () => void;
   onReset: () => void;
 }
@@ -41,6 +42,15 @@ export function SearchResults({
     query: useDebouncedValue(criteria.query.trim(), TYPING_DEBOUNCE_MS),
   };
   const search = useSearch(debouncedCriteria);
+  const hasHits = !search.isPlaceholderData && Boolean(search.data?.length);
+
+  useEffect(() => {
+    if (!hasHits) {
+      return;
+    }
+    const timer = setTimeout(onResultUsed, MIN_READING_TIME_MS);
+    return () => clearTimeout(timer);
+  }, [hasHits, onResultUsed, criteria]);
 
   const openResult = useCallback(
     (documentId: string) => {
@@ -55,50 +65,53 @@ export function SearchResults({
     exportSheet.open();
   }
 
-  if (!isOnline) {
-    return <NoResults reason="offline" onReset={onReset} />;
-  }
   return (
     <>
-      <QueryState query={search} placeholder={<DocumentListPlaceholder />}>
-        {hits =>
-          hits.length === 0 ? (
-            <NoResults reason="noMatches" onReset={onReset} />
-          ) : (
-            <PagedList
-              // A new search starts at the top.
-              key={JSON.stringify(debouncedCriteria)}
-              query={search}
-              data={hits}
-              keyExtractor={hit => hit.document.id}
-              renderItem={({ item: { document, ...highlights } }) => (
-                <DocumentCard
-                  document={document}
-                  highlights={highlights}
-                  onOpen={openResult}
-                />
-              )}
-              maintainVisibleContentPosition={{ disabled: true }}
-              ListHeaderComponent={
-                <SectionHeader
-                  title={
-                    search.hasNextPage
-                      ? t('archive.search.minimumResultCount', {
-                          minimum: hits.length,
-                        })
-                      : t('archive.search.resultCount', { count: hits.length })
-                  }
-                  action={{
-                    label: t('archive.export.action'),
-                    onPress: startExport,
-                  }}
-                  style={styles.header}
-                />
-              }
-            />
-          )
-        }
-      </QueryState>
+      {isOnline ? (
+        <QueryState query={search} placeholder={<DocumentListPlaceholder />}>
+          {hits =>
+            hits.length === 0 ? (
+              <NoResults reason="noMatches" onReset={onReset} />
+            ) : (
+              <PagedList
+                // A new search starts at the top.
+                key={JSON.stringify(debouncedCriteria)}
+                query={search}
+                data={hits}
+                keyExtractor={hit => hit.document.id}
+                renderItem={({ item: { document, ...highlights } }) => (
+                  <DocumentCard
+                    document={document}
+                    highlights={highlights}
+                    onOpen={openResult}
+                  />
+                )}
+                maintainVisibleContentPosition={{ disabled: true }}
+                ListHeaderComponent={
+                  <SectionHeader
+                    title={
+                      search.hasNextPage
+                        ? t('archive.search.minimumResultCount', {
+                            minimum: hits.length,
+                          })
+                        : t('archive.search.resultCount', {
+                            count: hits.length,
+                          })
+                    }
+                    action={{
+                      label: t('archive.export.action'),
+                      onPress: startExport,
+                    }}
+                    style={styles.header}
+                  />
+                }
+              />
+            )
+          }
+        </QueryState>
+      ) : (
+        <NoResults reason="offline" onReset={onReset} />
+      )}
       {exportSheet.isOpen && (
         <ExportSheet onClose={exportSheet.close} criteria={debouncedCriteria} />
       )}

@@ -1,13 +1,17 @@
 import { screen } from '@testing-library/react-native';
 
 import { createDocumentServer } from '../../../test/documentServer';
+import {
+  buildAccount,
+  buildBusinessAccount,
+} from '../../../test/factories/accounts';
 import { buildDocument } from '../../../test/factories/documents';
 import { pressButton } from '../../../test/formActions';
 import { renderComponent } from '../../../test/renderComponent';
 import { addCalendarDays, getToday } from '../../utils/dates';
 import { TrashScreen } from './TrashScreen';
 
-function renderTrash() {
+function renderTrash(account = buildAccount()) {
   const purgeAt = `${addCalendarDays(getToday(), 12)}T12:00:00Z`;
   const document = buildDocument({
     status: 'archived',
@@ -16,6 +20,7 @@ function renderTrash() {
   });
   return renderComponent(<TrashScreen />, {
     server: createDocumentServer({ documents: [document] }),
+    accounts: [account],
   });
 }
 
@@ -32,4 +37,40 @@ it('says where a document was restored to', async () => {
   await pressButton('Restore Household policy');
 
   expect(await screen.findByText('Restored to the archive')).toBeOnTheScreen();
+});
+
+it('deletes a document for good after a confirmation', async () => {
+  const { server } = await renderTrash();
+  server.respond('delete', '/trash/{document_id}');
+
+  await pressButton('Delete now: Household policy');
+  await pressButton('Delete for good');
+
+  expect(await screen.findByText('Deleted for good')).toBeOnTheScreen();
+});
+
+it('reports success when a lost response has already deleted the document', async () => {
+  const { server } = await renderTrash();
+  server.fail('delete', '/trash/{document_id}', 404, 'document_not_found');
+
+  await pressButton('Delete now: Household policy');
+  await pressButton('Delete for good');
+
+  expect(await screen.findByText('Deleted for good')).toBeOnTheScreen();
+});
+
+it('reminds a business of its duty to keep records', async () => {
+  await renderTrash(buildBusinessAccount());
+
+  await pressButton('Delete now: Household policy');
+
+  expect(await screen.findByText(/for ten years/)).toBeOnTheScreen();
+});
+
+it('offers a member no "Delete now"', async () => {
+  await renderTrash(buildBusinessAccount({ role: 'member', permissions: [] }));
+
+  await screen.findByText('Household policy');
+
+  expect(screen.queryByRole('button', { name: /Delete now/ })).toBeNull();
 });

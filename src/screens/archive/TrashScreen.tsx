@@ -1,11 +1,15 @@
-import { memo } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useDocuments, type DocumentSummary } from '../../api/documents';
 import { DocumentListPlaceholder } from '../../components/documents/DocumentListPlaceholder';
 import { joinDetails } from '../../components/documents/documentStatus';
 import { DocumentThumbnail } from '../../components/documents/DocumentThumbnail';
+import {
+  PurgeDocumentSheet,
+  useCanPurgeDocuments,
+} from '../../components/documents/PurgeDocumentSheet';
 import { useDocumentActions } from '../../components/documents/useDocumentActions';
 import { useOpenDocument } from '../../components/documents/useOpenDocument';
 import { AppBar } from '../../components/ui/AppBar';
@@ -24,6 +28,8 @@ export function TrashScreen() {
   const { t } = useTranslation();
   const query = useDocuments('trash');
   const { restoreDocument } = useDocumentActions();
+  const [documentToPurge, setDocumentToPurge] =
+    useState<DocumentSummary | null>(null);
 
   return (
     <Screen>
@@ -35,7 +41,11 @@ export function TrashScreen() {
             data={documents}
             keyExtractor={document => document.id}
             renderItem={({ item }) => (
-              <TrashRow document={item} onRestore={restoreDocument} />
+              <TrashRow
+                document={item}
+                onRestore={restoreDocument}
+                onPurge={setDocumentToPurge}
+              />
             )}
             ListHeaderComponent={
               documents.length > 0 ? (
@@ -55,6 +65,12 @@ export function TrashScreen() {
           />
         )}
       </QueryState>
+      {documentToPurge && (
+        <PurgeDocumentSheet
+          document={documentToPurge}
+          onClose={() => setDocumentToPurge(null)}
+        />
+      )}
     </Screen>
   );
 }
@@ -62,13 +78,15 @@ export function TrashScreen() {
 interface TrashRowProps {
   document: DocumentSummary;
   onRestore: (document: DocumentSummary) => void;
+  onPurge: (document: DocumentSummary) => void;
 }
 
 const TrashRow = memo(TrashRowContent);
 
-function TrashRowContent({ document, onRestore }: TrashRowProps) {
+function TrashRowContent({ document, onRestore, onPurge }: TrashRowProps) {
   const { t } = useTranslation();
   const openDocument = useOpenDocument();
+  const canPurge = useCanPurgeDocuments();
   const timeLeft =
     document.purgeAt &&
     t('archive.trash.daysLeft', {
@@ -91,15 +109,28 @@ function TrashRowContent({ document, onRestore }: TrashRowProps) {
         hasChevron={false}
         onPress={() => openDocument(document.id)}
         action={
-          <IconButton
-            icon="arrow-undo-outline"
-            iconSize={20}
-            size={40}
-            variant="tinted"
-            label={t('archive.trash.restoreNamed', { title: document.title })}
-            onPress={() => onRestore(document)}
-            style={styles.restoreButton}
-          />
+          <View style={styles.actions}>
+            {canPurge && (
+              <IconButton
+                icon="trash-outline"
+                iconSize={20}
+                size={40}
+                color="danger"
+                label={t('archive.trash.purge.actionNamed', {
+                  title: document.title,
+                })}
+                onPress={() => onPurge(document)}
+              />
+            )}
+            <IconButton
+              icon="arrow-undo-outline"
+              iconSize={20}
+              size={40}
+              variant="tinted"
+              label={t('archive.trash.restoreNamed', { title: document.title })}
+              onPress={() => onRestore(document)}
+            />
+          </View>
         }
       />
     </ListGroup>
@@ -107,6 +138,6 @@ function TrashRowContent({ document, onRestore }: TrashRowProps) {
 }
 
 const styles = StyleSheet.create({
-  restoreButton: { alignSelf: 'flex-end' },
+  actions: { flexDirection: 'row', alignSelf: 'flex-end', gap: spacing.xs },
   note: { marginBottom: spacing.md },
 });

@@ -1,9 +1,10 @@
 from uuid import UUID
 
+from couvert.accounts.permissions import Permission
 from couvert.api.access import get_current_membership, get_current_user, require_membership
 from couvert.api.blueprint import ApiBlueprint
 from couvert.api.schemas.document_changes import DocumentIds, DocumentIdsSchema
-from couvert.deletion.trash import move_to_trash, restore_from_trash
+from couvert.deletion.trash import move_to_trash, purge_from_trash, restore_from_trash
 
 blueprint = ApiBlueprint("trash", __name__)
 
@@ -32,3 +33,11 @@ def delete_documents(body: DocumentIds) -> None:
 def restore_documents(body: DocumentIds) -> None:
     """Return documents from the trash to the postbox or the archive."""
     restore_from_trash(get_current_membership().account_id, get_current_user().id, **body)
+
+
+@blueprint.delete("/trash/<uuid:document_id>")
+@require_membership(Permission.PURGE_DOCUMENTS)
+@blueprint.response(204)
+def purge_document(document_id: UUID) -> None:
+    """Permanently delete a document that is in the trash. Its payment records stay."""
+    purge_from_trash(get_current_membership().account_id, document_id)

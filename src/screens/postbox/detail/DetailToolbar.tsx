@@ -5,11 +5,10 @@ import type { DocumentDetail } from '../../../api/documents';
 import { useDocumentActions } from '../../../components/documents/useDocumentActions';
 import { ActionBar } from '../../../components/ui/ActionBar';
 import type { SheetAction } from '../../../components/ui/ActionSheet';
-import { AppText } from '../../../components/ui/AppText';
 import { Button } from '../../../components/ui/Button';
 import { spacing } from '../../../theme/tokens';
-import { formatDate } from '../../../utils/dates';
 import type { DetailSheetName } from './DetailSheets';
+import { TrashBar } from './TrashBar';
 import { ToolbarButton } from './ToolbarButton';
 
 /** The window width, at a font scale of 1, from which the main button's label fits beside its icon. */
@@ -32,7 +31,7 @@ export function DetailToolbar({
   const markNew = () => changeDocuments([document], { status: 'new' });
 
   if (document.deletedAt) {
-    return <RestoreBar document={document} />;
+    return <TrashBar document={document} />;
   }
   const mainAction: SheetAction =
     document.status === 'archived'
@@ -81,30 +80,6 @@ export function DetailToolbar({
           <ToolbarButton {...mainAction} variant="filled" />
         )}
       </View>
-    </ActionBar>
-  );
-}
-
-interface RestoreBarProps {
-  document: DocumentDetail;
-}
-
-function RestoreBar({ document }: RestoreBarProps) {
-  const { t } = useTranslation();
-  const { restoreDocument } = useDocumentActions();
-
-  return (
-    <ActionBar>
-      {document.purgeAt && (
-        <AppText variant="label" color="danger" align="center">
-          {t('archive.trash.purgeDate', { date: formatDate(document.purgeAt) })}
-        </AppText>
-      )}
-      <Button
-        icon="arrow-undo-outline"
-        label={t('archive.trash.restore')}
-        onPress={() => restoreDocument(document)}
-      />
     </ActionBar>
   );
 }
