@@ -34,6 +34,8 @@ export function createMemoryFileStore() {
     getSizeBytes: async path => readBytes(path).length,
     readText: async path => readBytes(path).toString(),
     readBase64: async path => readBytes(path).toString('base64'),
+    readFirstBytes: async (path, byteCount) =>
+      readBytes(path).subarray(0, byteCount),
     async writeBytes(path, bytes) {
       contents.set(path, Buffer.from(bytes));
     },

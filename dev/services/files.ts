@@ -22,6 +22,8 @@ export const files: FileStore = {
   readText: async path => readBlob(path).text(),
   readBase64: async path =>
     encodeToBase64(new Uint8Array(await readBlob(path).arrayBuffer())),
+  readFirstBytes: async (path, byteCount) =>
+    new Uint8Array(await readBlob(path).slice(0, byteCount).arrayBuffer()),
   writeBytes: (path, bytes) => writeBlob(path, new Blob([bytes.slice()])),
   copyFile: async (source, destination) =>
     writeBlob(destination, readBlob(source)),

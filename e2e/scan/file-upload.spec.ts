@@ -1,10 +1,14 @@
 import type { Page } from '@playwright/test';
 import { listDocuments } from '../actions/scan';
 import { createUser, openSignedIn } from '../support/accounts';
+import { renderLetterPdf } from '../support/incomingMail';
 import { getButton } from '../support/locators';
 import { expect, test } from '../support/test';
 
-async function pickFiles(page: Page, contentsByName: Record<string, string>) {
+async function pickFiles(
+  page: Page,
+  contentsByName: Record<string, string | Buffer>,
+) {
   await getButton(page, 'Add').click();
   const fileChooser = page.waitForEvent('filechooser');
   await getButton(page, /^Files,/).click();
@@ -27,7 +31,7 @@ test('an unsupported file is refused by name and the others are uploaded', async
 
   await pickFiles(page, {
     'Kündigung Zürich.txt': 'Sehr geehrte Damen und Herren',
-    'Receipts.zip': 'PK',
+    'Receipts.zip': 'PK\x03\x04',
   });
   await expect(page.getByRole('group', { name: 'Receipts.zip' })).toContainText(
     'This file type is not supported',
@@ -52,4 +56,20 @@ test('a file whose content the server refuses stays in the Postbox with the reas
   await expect(
     page.getByRole('group', { name: 'Animation.pdf' }),
   ).toContainText('This file type is not supported');
+});
+
+test('a PDF is uploaded under a name that ends in another extension', async ({
+  page,
+}) => {
+  const user = await createUser();
+  await openSignedIn(page, user);
+
+  await pickFiles(page, { 'Rechnung Dr.Meier': await renderLetterPdf({}) });
+  await getButton(page, 'Save 1 file').click();
+
+  await expect
+    .poll(() => listDocuments(user))
+    .toMatchObject([
+      { title: 'Rechnung Dr.Meier', mimeType: 'application/pdf' },
+    ]);
 });

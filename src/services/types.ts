@@ -62,6 +62,7 @@ export interface FileStore {
   getSizeBytes(path: FilePath): Promise<number>;
   readText(path: FilePath): Promise<string>;
   readBase64(path: FilePath): Promise<string>;
+  readFirstBytes(path: FilePath, byteCount: number): Promise<Uint8Array>;
   writeBytes(path: FilePath, bytes: Uint8Array): Promise<void>;
   copyFile(source: FilePath, destination: FilePath): Promise<void>;
   moveFile(source: FilePath, destination: FilePath): Promise<void>;

@@ -9,6 +9,8 @@ import {
 import { pressButton } from '../../../test/formActions';
 import { renderApp } from '../../../test/renderApp';
 
+const ZIP_SIGNATURE = Uint8Array.of(0x50, 0x4b, 3, 4);
+
 async function pickFiles(
   sizesByName: Record<string, number>,
   unreadableFileNames: string[] = [],
@@ -19,6 +21,7 @@ async function pickFiles(
       createPickedFile(services, fileName, sizeBytes),
     ),
   );
+  await services.files.writeBytes('temporary/Receipts.zip', ZIP_SIGNATURE);
   services.pickers.pickFiles.mockResolvedValueOnce({
     files,
     unreadableFileNames,

@@ -1,5 +1,6 @@
 import { getExtension } from '../../services/filePaths';
-import type { PickedFile } from '../../services/types';
+import type { FileStore, PickedFile } from '../../services/types';
+import { detectMimeType, SIGNATURE_BYTE_COUNT } from './fileSignatures';
 
 const MAX_FILE_BYTES = 50 * 1024 * 1024;
 const UNKNOWN_MIME_TYPE = 'application/octet-stream';
@@ -52,16 +53,25 @@ export function getMimeType(file: FileDescription): string {
   );
 }
 
-/** A file that declares no type at all is accepted, because the server decides by content. */
-export function getRefusalReason(file: FileDescription): RefusalReason | null {
-  const declaresType =
-    getExtension(file.fileName) !== '' ||
-    getMimeType(file) !== UNKNOWN_MIME_TYPE;
-  if (declaresType && !findSupportedType(file)) {
-    return 'unsupportedType';
-  }
+/**
+ * Returns `file`, or the reason why it cannot be uploaded. A name never refuses a file: its content
+ * does. The server checks the content of every file again.
+ */
+export async function validateFile(
+  files: FileStore,
+  file: PickedFile,
+): Promise<PickedFile | RefusalReason> {
   if (file.sizeBytes > MAX_FILE_BYTES) {
     return 'tooLarge';
   }
-  return file.sizeBytes === 0 ? 'empty' : null;
+  if (file.sizeBytes === 0) {
+    return 'empty';
+  }
+  if (findSupportedType(file)) {
+    return file;
+  }
+  const mimeType = detectMimeType(
+    await files.readFirstBytes(file.path, SIGNATURE_BYTE_COUNT),
+  );
+  return mimeType ? { ...file, mimeType } : 'unsupportedType';
 }

@@ -8,8 +8,8 @@ import { formatFileSize } from '../../i18n/fileSize';
 import type { Language } from '../../i18n/languages';
 import type { PickedFile } from '../../services/types';
 import {
-  getRefusalReason,
   getTypeLabel,
+  validateFile,
   type RefusalReason,
 } from './fileValidation';
 
@@ -47,16 +47,16 @@ export function useFileSelection() {
       ? pickers.pickPhotos()
       : pickers.pickFiles());
     for (const file of result.files) {
-      const reason = getRefusalReason(file);
-      if (reason) {
+      const validation = await validateFile(files, file);
+      if (typeof validation === 'string') {
         refuseFile({
           fileName: file.fileName,
           description: describeFile(file, language),
-          reason,
+          reason: validation,
         });
         await files.deletePath(file.path);
       } else {
-        setAcceptedFiles(current => [...current, file]);
+        setAcceptedFiles(current => [...current, validation]);
       }
     }
     result.unreadableFileNames.forEach(fileName =>

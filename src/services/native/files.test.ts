@@ -11,6 +11,8 @@ jest.mock('react-native-blob-util', () => ({
     mkdir: () => Promise.reject(Object.assign(new Error(), { code: 'EEXIST' })),
     appendFile: jest.fn(),
     mv: jest.fn(),
+    slice: jest.fn(),
+    readFile: async () => 'JVBERg==',
     stat: async () => ({ size: 1 }),
   },
 }));
@@ -55,4 +57,16 @@ it('writes chunks that join to the original bytes', async () => {
     .mocked(BlobUtil.fs.appendFile)
     .mock.calls.map(([, data]) => Buffer.from(String(data), 'base64'));
   expect(Buffer.concat(chunks).equals(bytes)).toBe(true);
+});
+
+it('reads only a slice for the first bytes of a file', async () => {
+  const bytes = await files.readFirstBytes('temporary/Beleg.dat', 4);
+
+  expect(BlobUtil.fs.slice).toHaveBeenCalledWith(
+    '/Caches/couvert/temporary/Beleg.dat',
+    expect.any(String),
+    0,
+    4,
+  );
+  expect(Buffer.from(bytes).toString()).toBe('%PDF');
 });

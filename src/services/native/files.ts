@@ -1,4 +1,4 @@
-import { encodeToBase64 } from 'pdf-lib';
+import { decodeFromBase64, encodeToBase64 } from 'pdf-lib';
 import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 
@@ -53,6 +53,14 @@ export const files: FileStore = {
   getSizeBytes: async path => (await fs.stat(resolvePath(path))).size,
   readText: path => fs.readFile(resolvePath(path), 'utf8'),
   readBase64: path => fs.readFile(resolvePath(path), 'base64'),
+  async readFirstBytes(path, byteCount) {
+    const slicePath = createTemporaryPath('slice');
+    const destination = await prepareDestination(slicePath);
+    await fs.slice(resolvePath(path), destination, 0, byteCount);
+    const bytes = decodeFromBase64(await files.readBase64(slicePath));
+    await files.deletePath(slicePath);
+    return bytes;
+  },
   async writeBytes(path, bytes) {
     const absolutePath = await prepareDestination(path);
     for (let offset = 0; offset < bytes.length; offset += WRITE_CHUNK_BYTES) {

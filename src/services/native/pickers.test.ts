@@ -10,7 +10,7 @@ import { pickers } from './pickers';
 
 jest.mock('@react-native-documents/picker', () => ({
   errorCodes: { OPERATION_CANCELED: 'OPERATION_CANCELED' },
-  types: {},
+  types: { allFiles: '*/*' },
   pick: jest.fn(),
   keepLocalCopy: jest.fn(async () => [
     { status: 'success', localUri: 'file:///cache/document' },
@@ -43,6 +43,16 @@ it('returns an empty result when the user cancels', async () => {
     files: [],
     unreadableFileNames: [],
   });
+});
+
+it('offers files with any extension', async () => {
+  jest.mocked(pick).mockResolvedValue([{} as DocumentPickerResponse]);
+
+  await pickers.pickFiles();
+
+  expect(pick).toHaveBeenLastCalledWith(
+    expect.objectContaining({ type: ['*/*'] }),
+  );
 });
 
 it('names a file that cannot be copied and returns the others', async () => {

@@ -83,13 +83,8 @@ export const pickers: Pickers = {
     try {
       const documents = await pick({
         allowMultiSelection: true,
-        type: [
-          types.pdf,
-          types.images,
-          types.docx,
-          types.xlsx,
-          types.plainText,
-        ],
+        // The system filters by extension, which would hide a PDF named "Beleg.dat".
+        type: [types.allFiles],
       });
       return await importSelections(
         await Promise.all(documents.map(copyDocument)),
