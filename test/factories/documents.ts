@@ -21,6 +21,7 @@ export function buildDocument(
     extractionStatus: 'completed',
     hasThumbnail: false,
     isInvoice: false,
+    hasScheduledPayment: false,
     mayDelete: true,
     isUnread: false,
     commentCount: 0,
@@ -42,7 +43,6 @@ export function buildDocument(
     history: [],
     suggestedTags: [],
     canBlockSender: false,
-    canDelete: true,
     ...overrides,
   };
 }

@@ -14,9 +14,17 @@ from tests.factories.payments import (
     create_accepted_payment,
     create_bank_account,
     create_invoice,
+    create_invoices,
     create_payment,
+    create_slip,
 )
-from tests.support.documents import change_documents, get_error, list_titles, upload_file
+from tests.support.documents import (
+    change_documents,
+    get_error,
+    list_items,
+    list_titles,
+    upload_file,
+)
 from tests.support.tasks import run_queued_tasks
 
 
@@ -128,3 +136,10 @@ def test_delete_now_keeps_a_document_that_was_restored_meanwhile(account, client
     response = client.delete(f"/trash/{document.id}")
 
     assert (response.status_code, list_titles(client)) == (409, ["Lease"])
+
+
+def test_list_marks_a_document_whose_second_invoice_is_scheduled(account, client):
+    _, second_invoice = create_invoices(create_document(account), [create_slip(), create_slip()])
+    create_payment(account, second_invoice, create_bank_account(account))
+
+    assert [item["hasScheduledPayment"] for item in list_items(client)] == [True]

@@ -184,7 +184,7 @@ describe('actions', () => {
   });
 
   it('explains why a document with a scheduled payment cannot be deleted', async () => {
-    await renderDetail({ canDelete: false });
+    await renderDetail({ hasScheduledPayment: true });
 
     await pressButton('Delete');
 

@@ -23,10 +23,17 @@ export function DocumentDetailScreen({
   const { showErrorToast } = useToast();
 
   function requestSheet(sheet: DetailSheetName | null) {
-    if (sheet === 'delete' && !query.data?.canDelete) {
+    if (sheet === 'delete' && query.data?.hasScheduledPayment) {
       showErrorToast(t('errors.codes.document_has_scheduled_payment'));
     } else {
       setOpenSheet(sheet);
+    }
+  }
+
+  // The user may have left the screen while the request was pending.
+  function closeScreen() {
+    if (navigation.isFocused()) {
+      navigation.goBack();
     }
   }
 
@@ -60,7 +67,7 @@ export function DocumentDetailScreen({
               document={document}
               openSheet={openSheet}
               onOpenSheet={requestSheet}
-              onRemoved={navigation.goBack}
+              onRemoved={closeScreen}
             />
           </>
         )}

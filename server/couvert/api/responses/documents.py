@@ -6,19 +6,23 @@ from couvert.api.responses.history import describe_history
 from couvert.deletion.trash import get_purge_time
 from couvert.documents.comments import list_comments
 from couvert.documents.file_names import get_download_name
-from couvert.documents.models import (
-    Document,
-)
+from couvert.documents.models import Document
 from couvert.documents.tags import suggest_tags
 from couvert.extraction.limits import MAX_EXTRACTED_PAGES
+from couvert.invoices.models import InvoiceStatus
 from couvert.invoices.permissions import may_delete_document
-from couvert.invoices.queries import get_invoice_chips, has_scheduled_payment
+from couvert.invoices.queries import get_invoice_chips
 
 
 def describe_documents(documents: Sequence[Document]) -> list[dict[str, object]]:
     """Return the summaries of `documents`, which `select_documents` has loaded."""
     membership = get_current_membership()
     invoice_chips = get_invoice_chips([document.id for document in documents])
+    scheduled_document_ids = {
+        document_id
+        for document_id, chip in invoice_chips.items()
+        if InvoiceStatus.SCHEDULED in chip.statuses
+    }
     return [
         {
             "id": document.id,
@@ -41,6 +45,7 @@ def describe_documents(documents: Sequence[Document]) -> list[dict[str, object]]
             "assignee": document.assignee,
             "tags": document.tags,
             "invoice": invoice_chips.get(document.id),
+            "has_scheduled_payment": document.id in scheduled_document_ids,
             "may_delete": may_delete_document(membership, invoice_chips.get(document.id)),
         }
         for document in documents
@@ -60,5 +65,4 @@ def describe_document_detail(document: Document) -> dict[str, object]:
         "history": describe_history(document.id),
         "suggested_tags": suggest_tags(document),
         "can_block_sender": can_block_sender(document.account_id, document.mail_from_address),
-        "can_delete": not has_scheduled_payment(document.id),
     }

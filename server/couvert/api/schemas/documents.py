@@ -55,6 +55,7 @@ class DocumentSummarySchema(ResponseSchema):
     assignee = fields.Nested(AssigneeSchema, allow_none=True)
     tags = fields.List(fields.Nested(TagSchema))
     invoice = fields.Nested(InvoiceChipSchema, allow_none=True)
+    has_scheduled_payment = fields.Boolean()
     may_delete = fields.Boolean(metadata={"description": "Whether the user has the permission."})
 
 
@@ -96,7 +97,6 @@ class DocumentDetailSchema(DocumentSummarySchema):
     can_block_sender = fields.Boolean(
         metadata={"description": "The From address is neither a member's nor already blocked."}
     )
-    can_delete = fields.Boolean()
 
 
 class UnreadCountSchema(ResponseSchema):
