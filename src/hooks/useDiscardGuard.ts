@@ -10,6 +10,7 @@ import { useSheetHost, type DiscardPrompt } from '../context/SheetContext';
 export function useDiscardGuard(
   hasUnsavedChanges: boolean,
   prompt?: DiscardPrompt,
+  onDiscard?: () => void,
 ): () => void {
   const navigation = useNavigation();
   const { confirmDiscard } = useSheetHost();
@@ -20,7 +21,13 @@ export function useDiscardGuard(
     if (isLeaveAllowed.current) {
       leaveScreen();
     } else {
-      confirmDiscard({ prompt, onDiscard: leaveScreen });
+      confirmDiscard({
+        prompt,
+        onDiscard() {
+          onDiscard?.();
+          leaveScreen();
+        },
+      });
     }
   });
 

@@ -1,5 +1,5 @@
 import { useSession } from '../context/SessionContext';
-import { useUploadProcessor } from '../sync/uploadHooks';
+import { useUploadProcessor } from '../sync/useUploadProcessor';
 
 function UploadProcessor() {
   useUploadProcessor();

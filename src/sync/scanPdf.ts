@@ -1,14 +1,9 @@
 import { degrees, PageSizes, PDFDocument } from 'pdf-lib';
 
-import type { FilePath, FileStore } from '../services/types';
+import type { FileStore } from '../services/types';
+import type { PageImage } from '../store/uploadQueueSlice';
 
 const [, A4_HEIGHT_POINTS] = PageSizes.A4;
-
-export interface PageImage {
-  path: FilePath;
-  /** Clockwise, in degrees. */
-  rotation: number;
-}
 
 /** Merges JPEG pages into one PDF without re-encoding them. */
 export async function createScanPdf(

@@ -1,104 +1,58 @@
-import { useQueryClient } from '@tanstack/react-query';
-import { useEffect } from 'react';
 import { shallowEqual } from 'react-redux';
 import { v4 as createUuid } from 'uuid';
 
 import { useAccounts } from '../api/accounts';
-import { useApi } from '../api/ApiContext';
-import { invalidateAfterEvent } from '../api/invalidation';
-import { useActiveAccountId } from '../context/ActiveAccountIdContext';
+import { useActiveAccount } from '../api/ActiveAccountContext';
+import {
+  useActiveAccountId,
+  useOptionalActiveAccountId,
+} from '../context/ActiveAccountIdContext';
 import { useServices } from '../context/ServicesContext';
 import { useUserId } from '../context/SessionContext';
-import type { StoredFile } from '../services/types';
+import type { NamedFile, StoredFile } from '../services/types';
 import { useAppDispatch, useAppSelector, useAppStore } from '../store/hooks';
 import {
   addUploads,
-  INITIAL_RETRY_STATE,
-  removeUserUploads,
-  retryUpload,
-  selectUploads,
+  INITIAL_TRANSFER_STATE,
+  removeEntry,
+  selectEntries,
+  selectUserScanDrafts,
   selectUserUploads,
   type QueuedUpload,
+  type ScanDraft,
 } from '../store/uploadQueueSlice';
-import {
-  deleteUnreferencedFiles,
-  deleteUploadFiles,
-  storeUploadParts,
-} from './uploadFiles';
-import { startUploadProcessor } from './uploadProcessor';
-import { hasQuotaForUpload, isRefusedByPlanLimit } from './uploadQuota';
-
-export type UploadDraft = Pick<QueuedUpload, 'name' | 'content'> & {
-  parts: StoredFile[];
-};
-
-/** Sends the signed-in user's queued uploads while the calling component is mounted. */
-export function useUploadProcessor(): void {
-  const api = useApi();
-  const userId = useUserId();
-  const store = useAppStore();
-  const services = useServices();
-  const queryClient = useQueryClient();
-  const { data: accounts } = useAccounts();
-
-  useEffect(
-    () =>
-      startUploadProcessor({
-        api,
-        userId,
-        store,
-        services,
-        onUploaded: ({ accountId }) =>
-          invalidateAfterEvent(queryClient, accountId, 'document_changed'),
-      }),
-    [api, userId, store, services, queryClient],
-  );
-
-  // An upgrade or freed storage releases the uploads that a plan limit refused.
-  useEffect(() => {
-    selectUserUploads(store.getState(), userId)
-      .filter(isRefusedByPlanLimit)
-      .filter(upload =>
-        accounts?.some(account => hasQuotaForUpload(account, upload)),
-      )
-      .forEach(({ clientId }) => store.dispatch(retryUpload(clientId)));
-  }, [accounts, store, userId]);
-}
+import { deleteUploadFiles, storePickedFile } from './uploadFiles';
+import { getStarterAllowance, type StarterAllowance } from './uploadQuota';
 
 /**
- * Returns a function that queues `drafts` for the active account. If it resolves,
+ * Returns a function that queues `pickedFiles` for the active account. If it resolves,
  * all of them are on disk. If it rejects, none is.
  */
-export function useEnqueueUploads(): (drafts: UploadDraft[]) => Promise<void> {
+export function useEnqueueFiles() {
   const { files } = useServices();
   const userId = useUserId();
   const accountId = useActiveAccountId();
   const dispatch = useAppDispatch();
 
-  return async drafts => {
+  return async (pickedFiles: (NamedFile & StoredFile)[]): Promise<void> => {
     const uploads: QueuedUpload[] = [];
     try {
-      for (const { name, content, parts } of drafts) {
-        const sizeBytes = parts.reduce((sum, part) => sum + part.sizeBytes, 0);
-        const upload = {
+      for (const { path, fileName, mimeType, sizeBytes } of pickedFiles) {
+        const upload: QueuedUpload = {
           clientId: createUuid(),
           userId,
           accountId,
-          name,
+          name: fileName,
           sizeBytes,
-          content,
-          ...INITIAL_RETRY_STATE,
+          content: { source: 'upload', mimeType },
+          ...INITIAL_TRANSFER_STATE,
         };
         uploads.push(upload);
-        await storeUploadParts(
-          files,
-          upload,
-          parts.map(({ path }) => path),
-        );
+        await storePickedFile(files, upload, path);
       }
     } catch (error) {
       await Promise.all(
-        uploads.map(upload => deleteUploadFiles(files, upload)),
+        uploads.map(({ clientId }) => deleteUploadFiles(files, clientId)),
       );
       throw error;
     }
@@ -106,7 +60,7 @@ export function useEnqueueUploads(): (drafts: UploadDraft[]) => Promise<void> {
   };
 }
 
-function useUserUploads(): QueuedUpload[] {
+export function useUserUploads(): QueuedUpload[] {
   const userId = useUserId();
   return useAppSelector(
     state => selectUserUploads(state, userId),
@@ -114,32 +68,63 @@ function useUserUploads(): QueuedUpload[] {
   );
 }
 
+export function useUserScanDrafts(): ScanDraft[] {
+  const userId = useUserId();
+  return useAppSelector(
+    state => selectUserScanDrafts(state, userId),
+    shallowEqual,
+  );
+}
+
 export function useUnsentUploadCount(): number {
-  return useUserUploads().length;
+  return useUserUploads().length + useUserScanDrafts().length;
 }
 
 /**
- * Returns the user's uploads for the active account, and those for accounts
- * that the user can no longer open, so that they can still be shared.
+ * Returns the user's scan draft and uploads for the active account. `uploads` includes those for
+ * accounts that the user can no longer open, so that they can still be shared.
  */
-export function useAccountUploads(): QueuedUpload[] {
-  const activeAccountId = useActiveAccountId();
+export function useUnsentDocuments() {
+  const activeAccountId = useOptionalActiveAccountId();
   const { data: accounts } = useAccounts();
-  return useUserUploads().filter(
+  const draft = useUserScanDrafts().find(
+    ({ accountId }) => accountId === activeAccountId,
+  );
+  const uploads = useUserUploads().filter(
     ({ accountId }) =>
       accountId === activeAccountId ||
       accounts?.every(({ id }) => id !== accountId),
   );
+  return { draft, uploads, isEmpty: !draft && uploads.length === 0 };
 }
 
-/** Returns a function that deletes the signed-in user's uploads and their files. */
+/** Returns the allowance of the active account, or null unless it is on the starter plan. */
+export function useStarterAllowance(): StarterAllowance | null {
+  return getStarterAllowance(useActiveAccount(), useUserUploads());
+}
+
+/** Returns a function that deletes the upload or scan draft `clientId` with its files. */
+export function useDiscardEntry(): (clientId: string) => Promise<void> {
+  const { files, crashReporter } = useServices();
+  const dispatch = useAppDispatch();
+
+  return clientId => {
+    dispatch(removeEntry(clientId));
+    return deleteUploadFiles(files, clientId).catch(crashReporter.recordError);
+  };
+}
+
+/** Returns a function that deletes the signed-in user's uploads and scan drafts. */
 export function useDiscardUnsentUploads(): () => Promise<void> {
-  const { files } = useServices();
   const userId = useUserId();
   const store = useAppStore();
+  const discardEntry = useDiscardEntry();
 
-  return () => {
-    store.dispatch(removeUserUploads(userId));
-    return deleteUnreferencedFiles(files, selectUploads(store.getState()));
+  return async () => {
+    await Promise.all(
+      selectEntries(store.getState())
+        .filter(entry => entry.userId === userId)
+        .map(({ clientId }) => discardEntry(clientId)),
+    );
   };
 }

@@ -14,7 +14,7 @@ import {
 import { createMockServer, type MockServer } from '../../test/mockServer';
 import { createApiClient } from '../api/client';
 import { createAppStore } from '../store/store';
-import { removeUpload, selectUploads } from '../store/uploadQueueSlice';
+import { removeEntry, selectEntries } from '../store/uploadQueueSlice';
 import { startUploadProcessor } from './uploadProcessor';
 
 let server: MockServer;
@@ -41,7 +41,7 @@ async function startProcessor() {
 }
 
 function getPersistedUploads() {
-  return selectUploads(createAppStore(services.keyValueStore).getState());
+  return selectEntries(createAppStore(services.keyValueStore).getState());
 }
 
 function getSentClientIds() {
@@ -230,7 +230,7 @@ it('aborts the transfer of a removed upload', async () => {
   await storeQueuedScan(services, { clientId: 'client-2' });
   const store = await startProcessor();
 
-  store.dispatch(removeUpload('client-1'));
+  store.dispatch(removeEntry('client-1'));
   await jest.advanceTimersByTimeAsync(0);
 
   expect(getSentClientIds()).toEqual(['client-1', 'client-2']);

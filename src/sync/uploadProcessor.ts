@@ -10,14 +10,16 @@ import {
   setUploadProgress,
 } from '../store/uploadProgressSlice';
 import {
+  recordTransferStart,
   recordUploadFailure,
-  removeUpload,
+  removeEntry,
   resetBackoff,
   selectUserUploads,
   type QueuedUpload,
 } from '../store/uploadQueueSlice';
 import { getRetryDelayMs } from './uploadBackoff';
 import { deleteUploadFiles, prepareUploadFile } from './uploadFiles';
+import { recoverUploads } from './uploadRecovery';
 
 interface UploadProcessorOptions {
   /** Must carry the token of `userId`. */
@@ -25,7 +27,7 @@ interface UploadProcessorOptions {
   userId: string;
   store: AppStore;
   services: Pick<DeviceServices, 'files' | 'connectivity' | 'crashReporter'>;
-  /** Awaited before `upload` leaves the queue, so that its row gives way to its document. */
+  /** Awaited before `upload` leaves the queue, so that its document is listed before its row is removed. */
   onUploaded(upload: QueuedUpload): Promise<void>;
 }
 
@@ -45,10 +47,11 @@ async function attemptUpload(
   try {
     onProgress(0);
     const file = await prepareUploadFile(files, upload);
+    store.dispatch(recordTransferStart(clientId));
     await postDocument(api, files, { upload, file, signal, onProgress });
     await onUploaded(upload);
-    store.dispatch(removeUpload(clientId));
-    await deleteUploadFiles(files, upload);
+    store.dispatch(removeEntry(clientId));
+    await deleteUploadFiles(files, clientId);
   } catch (error) {
     if (signal.aborted) {
       return;
@@ -61,6 +64,7 @@ async function attemptUpload(
       recordUploadFailure({
         clientId,
         errorCode: error instanceof ApiError ? error.code : 'unexpected',
+        mayHaveArrived: upload.mayHaveArrived || delayMs !== null,
         nextAttemptAt: delayMs === null ? null : Date.now() + delayMs,
       }),
     );
@@ -75,6 +79,7 @@ export function startUploadProcessor(
   let activeAttempt: { clientId: string; controller: AbortController } | null =
     null;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
+  let isRecovering = true;
   let isStopped = false;
 
   async function runAttempt(upload: QueuedUpload) {
@@ -99,7 +104,7 @@ export function startUploadProcessor(
       }
       return;
     }
-    if (!onlineManager.isOnline()) {
+    if (isRecovering || isStopped || !onlineManager.isOnline()) {
       return;
     }
     const delaysMs = uploads.map(
@@ -127,6 +132,12 @@ export function startUploadProcessor(
     focusManager.subscribe(resumeIfActive),
   ];
   store.dispatch(resetBackoff());
+  recoverUploads(services.files, store)
+    .catch(services.crashReporter.recordError)
+    .then(() => {
+      isRecovering = false;
+      processQueue();
+    });
 
   return () => {
     isStopped = true;

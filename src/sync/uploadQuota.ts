@@ -1,11 +1,38 @@
 import type { Account } from '../api/accounts';
 import type { QueuedUpload } from '../store/uploadQueueSlice';
 
-export function isStarterAllowanceUsed(account: Account): boolean {
-  return (
-    account.plan === 'starter' &&
-    account.starterUploadsUsed >= account.starterUploadLimit
+export interface StarterAllowance {
+  totalCount: number;
+  /** Includes `queuedCount`. */
+  usedCount: number;
+  /** The uploads on this phone that will be sent without the user's action. */
+  queuedCount: number;
+  remainingCount: number;
+}
+
+/** Returns what `uploads` will leave of the allowance, or null unless `account` is on the starter plan. */
+export function getStarterAllowance(
+  account: Account,
+  uploads: QueuedUpload[],
+): StarterAllowance | null {
+  if (account.plan !== 'starter') {
+    return null;
+  }
+  const totalCount = account.starterUploadLimit;
+  const queuedCount = uploads.filter(
+    ({ accountId, nextAttemptAt }) =>
+      accountId === account.id && nextAttemptAt !== null,
+  ).length;
+  const usedCount = Math.min(
+    account.starterUploadsUsed + queuedCount,
+    totalCount,
   );
+  return {
+    totalCount,
+    usedCount,
+    queuedCount,
+    remainingCount: totalCount - usedCount,
+  };
 }
 
 export function hasQuotaForUpload(
@@ -14,7 +41,7 @@ export function hasQuotaForUpload(
 ): boolean {
   return (
     account.id === upload.accountId &&
-    !isStarterAllowanceUsed(account) &&
+    getStarterAllowance(account, [])?.remainingCount !== 0 &&
     account.storageUsedBytes + upload.sizeBytes <= account.storageLimitBytes
   );
 }

@@ -128,5 +128,6 @@ it("deletes only the user's own scans on a confirmed sign-out", async () => {
   await screen.findByRole('button', { name: 'Sign in' });
   expect(services.files.listPaths('uploads')).toEqual([
     'uploads/client-2-part-0',
+    'uploads/client-2-descriptor',
   ]);
 });

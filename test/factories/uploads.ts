@@ -4,10 +4,10 @@ import type { PickedFile } from '../../src/services/types';
 import { createAppStore } from '../../src/store/store';
 import {
   addUploads,
-  INITIAL_RETRY_STATE,
+  INITIAL_TRANSFER_STATE,
   type QueuedUpload,
 } from '../../src/store/uploadQueueSlice';
-import { storeUploadParts } from '../../src/sync/uploadFiles';
+import { storeDescriptor } from '../../src/sync/uploadFiles';
 import { JPEG_BYTES, type TestServices } from '../createTestServices';
 import type { MockServer } from '../mockServer';
 import { ACCOUNT_ID, USER_ID } from './accounts';
@@ -16,20 +16,21 @@ import { buildDocument } from './documents';
 /** Leaves a one-page scan on the device, as Save does in an earlier run of the app. */
 export async function storeQueuedScan(
   { files, keyValueStore }: TestServices,
-  overrides: Partial<QueuedUpload> = {},
+  { clientId = 'client-1', ...overrides }: Partial<QueuedUpload> = {},
 ) {
+  const path = `uploads/${clientId}-part-0` as const;
   const upload: QueuedUpload = {
-    clientId: 'client-1',
+    clientId,
     userId: USER_ID,
     accountId: ACCOUNT_ID,
     name: 'Household policy',
     sizeBytes: 1000,
-    content: { source: 'scan', pageRotations: [0] },
-    ...INITIAL_RETRY_STATE,
+    content: { source: 'scan', pages: [{ path, rotation: 0 }] },
+    ...INITIAL_TRANSFER_STATE,
     ...overrides,
   };
-  await files.writeBytes('temporary/page.jpg', JPEG_BYTES);
-  await storeUploadParts(files, upload, ['temporary/page.jpg']);
+  await files.writeBytes(path, JPEG_BYTES);
+  await storeDescriptor(files, upload);
   createAppStore(keyValueStore).dispatch(addUploads([upload]));
 }
 

@@ -11,12 +11,13 @@ import { BottomSheet, type SheetProps } from '../ui/BottomSheet';
 import { Button } from '../ui/Button';
 import { RadioCard } from '../ui/RadioCard';
 import { AccountAvatar } from './AccountAvatar';
-import { describeAccount } from './accountTexts';
+import { useAccountSubtitle } from './useAccountSubtitle';
 
 export function AccountSheet({ onClose }: SheetProps) {
   const { t } = useTranslation();
   const isNarrow = useIsNarrowLayout();
   const navigation = useNavigation();
+  const getSubtitle = useAccountSubtitle();
   const dispatch = useAppDispatch();
   const activeAccountId = useActiveAccountId();
   const { data: accounts = [] } = useAccounts();
@@ -38,7 +39,7 @@ export function AccountSheet({ onClose }: SheetProps) {
           <RadioCard
             key={account.id}
             title={account.name}
-            subtitle={describeAccount(account, t)}
+            subtitle={getSubtitle(account)}
             leading={!isNarrow && <AccountAvatar account={account} size={48} />}
             isSelected={account.id === activeAccountId}
             onPress={() => selectAccount(account.id)}

@@ -1,12 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useAccounts } from '../../api/accounts';
 import { useActiveAccount } from '../../api/ActiveAccountContext';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { maxFontScales } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
+import { Badge } from '../ui/Badge';
 import { Icon } from '../ui/Icon';
+import { joinLabels } from '../ui/RowText';
 import { Touchable } from '../ui/Touchable';
+import { useUnsentStatus } from '../uploads/useUnsentStatus';
 import { AccountAvatar } from './AccountAvatar';
 import { AccountSheet } from './AccountSheet';
 import { removeLegalForm } from './accountTexts';
@@ -17,13 +21,22 @@ export function AccountSwitcher() {
   const styles = useStyles();
   const account = useActiveAccount();
   const sheet = useDisclosure();
+  const { data: accounts = [] } = useAccounts();
+  const getUnsentStatus = useUnsentStatus();
+  const otherStatus = getUnsentStatus(
+    accounts.map(({ id }) => id).filter(id => id !== account.id),
+  );
   const name =
     account.type === 'private' ? t('accounts.types.private') : account.name;
 
   return (
     <>
       <Touchable
-        aria-label={t('accounts.switcher.label', { name })}
+        aria-label={joinLabels(
+          t('accounts.switcher.label', { name }),
+          otherStatus &&
+            t('scan.queue.otherAccount', { status: otherStatus.text }),
+        )}
         onPress={sheet.open}
         style={styles.target}
       >
@@ -38,6 +51,12 @@ export function AccountSwitcher() {
           >
             {removeLegalForm(name)}
           </AppText>
+          {otherStatus && (
+            <Badge
+              count={otherStatus.count}
+              tone={otherStatus.hasFailure ? 'danger' : 'accent'}
+            />
+          )}
           <Icon name="chevron-down" size={16} color="tertiary" />
         </View>
       </Touchable>

@@ -1,4 +1,4 @@
-import { useQueryClient, type QueryClient } from '@tanstack/react-query';
+import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusBar, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,13 +7,14 @@ import { createThemedStyles } from '../../theme/createThemedStyles';
 import { maxFontScales } from '../../theme/tokens';
 import { formatShortTimestamp } from '../../utils/dates';
 import { AppText } from './AppText';
+import { DataUpdateTimeContext } from './dataUpdateTime';
 import { Icon } from './Icon';
 
 export function OfflineIndicator() {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const lastUpdatedAt = findLastUpdate(useQueryClient());
+  const { dataUpdatedAt } = useContext(DataUpdateTimeContext);
 
   return (
     <View style={[styles.bar, { paddingTop: insets.top }]}>
@@ -28,7 +29,7 @@ export function OfflineIndicator() {
         >
           {t('common.offline')}
         </AppText>
-        {lastUpdatedAt && (
+        {dataUpdatedAt > 0 && (
           <AppText
             variant="caption"
             weight="medium"
@@ -39,22 +40,13 @@ export function OfflineIndicator() {
             style={styles.lastUpdate}
           >
             {t('ui.lastUpdated', {
-              time: formatShortTimestamp(lastUpdatedAt.toISOString()),
+              time: formatShortTimestamp(new Date(dataUpdatedAt).toISOString()),
             })}
           </AppText>
         )}
       </View>
     </View>
   );
-}
-
-function findLastUpdate(queryClient: QueryClient): Date | null {
-  const updateTimes = queryClient
-    .getQueryCache()
-    .getAll()
-    .map(query => query.state.dataUpdatedAt);
-  const latestTime = Math.max(0, ...updateTimes);
-  return latestTime > 0 ? new Date(latestTime) : null;
 }
 
 const useStyles = createThemedStyles(({ tones, spacing }) => ({

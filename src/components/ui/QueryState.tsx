@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { ApiError } from '../../api/ApiError';
 import { spacing } from '../../theme/tokens';
+import { useReportDataUpdateTime } from './dataUpdateTime';
 import { InlineAlert } from './InlineAlert';
 import { ListPlaceholder } from './ListPlaceholder';
 import { isAccessError, QueryError } from './QueryError';
@@ -12,10 +13,13 @@ import { ScrollContent } from './ScrollContent';
 interface QueryStateProps<Data> {
   query: {
     data: Data | undefined;
+    dataUpdatedAt?: number;
     error: ApiError | null;
     refetch: () => Promise<unknown>;
   };
   placeholder?: ReactNode;
+  /** Content that does not depend on `query`. It is shown above the loading and the error state. */
+  fallbackHeader?: ReactNode;
   children: (data: Data) => ReactNode;
 }
 
@@ -23,27 +27,37 @@ interface QueryStateProps<Data> {
 export function QueryState<Data>({
   query,
   placeholder = <ListPlaceholder />,
+  fallbackHeader,
   children,
 }: QueryStateProps<Data>) {
   const { t } = useTranslation();
   const { data, error } = query;
   const retryQuery = () => query.refetch();
+  useReportDataUpdateTime(query.dataUpdatedAt ?? 0);
 
   if (error && (data === undefined || isAccessError(error))) {
     return (
       <ScrollContent>
+        {fallbackHeader}
         <QueryError error={error} onRetry={retryQuery} />
       </ScrollContent>
     );
   }
   if (data === undefined) {
-    return placeholder;
+    return (
+      <>
+        {fallbackHeader ? (
+          <View style={styles.header}>{fallbackHeader}</View>
+        ) : null}
+        {placeholder}
+      </>
+    );
   }
   return (
     <>
       {/* OfflineIndicator already explains a refetch that failed offline. */}
       {error && error.code !== 'offline' && (
-        <View style={styles.alert}>
+        <View style={styles.header}>
           <InlineAlert
             tone="warning"
             message={t('ui.refreshFailed')}
@@ -57,5 +71,5 @@ export function QueryState<Data>({
 }
 
 const styles = StyleSheet.create({
-  alert: { paddingHorizontal: spacing.md, paddingTop: spacing.md },
+  header: { paddingHorizontal: spacing.md, paddingTop: spacing.md },
 });

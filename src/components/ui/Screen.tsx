@@ -2,6 +2,7 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { createThemedStyles } from '../../theme/createThemedStyles';
+import { DataUpdateTimeContext } from './dataUpdateTime';
 import { ScreenLayoutContext } from './screenLayout';
 
 interface ScreenProps {
@@ -16,10 +17,17 @@ export function Screen({ children }: ScreenProps) {
     () => ({ actionBarHeight, setActionBarHeight }),
     [actionBarHeight],
   );
+  const [dataUpdatedAt, setDataUpdatedAt] = useState(0);
+  const updateTime = useMemo(
+    () => ({ dataUpdatedAt, setDataUpdatedAt }),
+    [dataUpdatedAt],
+  );
 
   return (
     <ScreenLayoutContext value={layout}>
-      <View style={styles.screen}>{children}</View>
+      <DataUpdateTimeContext value={updateTime}>
+        <View style={styles.screen}>{children}</View>
+      </DataUpdateTimeContext>
     </ScreenLayoutContext>
   );
 }

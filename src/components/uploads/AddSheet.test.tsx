@@ -1,6 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
+import { createTestServices } from '../../../test/createTestServices';
+import { storeQueuedScan } from '../../../test/factories/uploads';
 import { pressButton } from '../../../test/formActions';
+import { createMockServer } from '../../../test/mockServer';
 import { renderApp } from '../../../test/renderApp';
 import type { Account } from '../../api/accounts';
 
@@ -17,6 +20,31 @@ it('shows the starter meter', async () => {
     await screen.findByText('Starter: 18 of 25 used · 7 left'),
   ).toBeOnTheScreen();
 });
+
+it.each([
+  [23, 'Starter: 24 of 25 used · 1 left'],
+  [24, '25 of 25 uploads used'],
+])(
+  'counts a queued scan on top of %i uploads',
+  async (starterUploadsUsed, expectedText) => {
+    const services = createTestServices();
+    const server = createMockServer();
+    await storeQueuedScan(services);
+    server.hold('post', '/documents');
+    await renderApp({
+      services,
+      server,
+      account: { plan: 'starter', starterUploadsUsed },
+    });
+
+    await pressButton('Add');
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+    expect(
+      screen.getByText(/Includes 1 document that is still waiting/),
+    ).toBeOnTheScreen();
+  },
+);
 
 it('ignores the starter counter on another plan', async () => {
   await openAddSheet({ plan: 'standard', starterUploadsUsed: 25 });

@@ -2,9 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useActiveAccount } from '../../api/ActiveAccountContext';
 import type { RootStackParamList } from '../../navigation/types';
-import { isStarterAllowanceUsed } from '../../sync/uploadQuota';
+import { useStarterAllowance } from '../../sync/uploadHooks';
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { BottomSheet, type SheetProps } from '../ui/BottomSheet';
@@ -19,8 +18,7 @@ const ICON_TILE_SIZE = 48;
 export function AddSheet({ onClose }: SheetProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const account = useActiveAccount();
-  const { starterUploadsUsed: used, starterUploadLimit: total } = account;
+  const allowance = useStarterAllowance();
 
   function openScan() {
     onClose();
@@ -32,10 +30,10 @@ export function AddSheet({ onClose }: SheetProps) {
     navigation.navigate('Upload', { picker });
   }
 
-  if (isStarterAllowanceUsed(account)) {
+  if (allowance?.remainingCount === 0) {
     return (
       <BottomSheet onClose={onClose} title={t('scan.add.title')} isHeaderHidden>
-        <AllowanceMessage />
+        <AllowanceMessage allowance={allowance} />
         <SheetFooter>
           <AllowanceButtons onClose={onClose} />
         </SheetFooter>
@@ -69,14 +67,14 @@ export function AddSheet({ onClose }: SheetProps) {
           onPress={() => openUpload('files')}
         />
       </View>
-      {account.plan === 'starter' && (
+      {allowance && (
         <View style={styles.meter}>
-          <StarterMeter>
+          <StarterMeter allowance={allowance}>
             <AppText variant="caption" weight="semibold">
               {t('scan.add.starterUsage', {
-                used,
-                total,
-                remaining: total - used,
+                used: allowance.usedCount,
+                total: allowance.totalCount,
+                remaining: allowance.remainingCount,
               })}
             </AppText>
             <AppText variant="caption" color="tertiary">

@@ -2,15 +2,19 @@ import { useTranslation } from 'react-i18next';
 
 import { useActiveAccount } from '../../api/ActiveAccountContext';
 import { useOpenWebApp } from '../../hooks/useOpenWebApp';
+import type { StarterAllowance } from '../../sync/uploadQuota';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { StateMessage } from '../ui/StateMessage';
 import { StarterMeter } from './StarterMeter';
 
-export function AllowanceMessage() {
+interface AllowanceMessageProps {
+  allowance: StarterAllowance;
+}
+
+export function AllowanceMessage({ allowance }: AllowanceMessageProps) {
   const { t } = useTranslation();
-  const { starterUploadsUsed, starterUploadLimit } = useActiveAccount();
 
   return (
     <>
@@ -20,14 +24,14 @@ export function AllowanceMessage() {
         body={t('scan.allowance.body')}
       />
       <Card>
-        <StarterMeter>
+        <StarterMeter allowance={allowance}>
           <AppText variant="label" weight="semibold">
             {t('common.plans.starter')}
           </AppText>
           <AppText variant="label" weight="semibold" color="warning">
             {t('scan.allowance.usage', {
-              used: starterUploadsUsed,
-              total: starterUploadLimit,
+              used: allowance.usedCount,
+              total: allowance.totalCount,
             })}
           </AppText>
         </StarterMeter>

@@ -1,26 +1,37 @@
+import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useActiveAccount } from '../../api/ActiveAccountContext';
 import { ApiError } from '../../api/ApiError';
+import { translateError } from '../../api/errorMessages';
+import { useOptionalActiveAccountId } from '../../context/ActiveAccountIdContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useOpenWebApp } from '../../hooks/useOpenWebApp';
 import { useAppDispatch } from '../../store/hooks';
 import { retryUpload, type QueuedUpload } from '../../store/uploadQueueSlice';
 import { isRefusedByPlanLimit } from '../../sync/uploadQuota';
-import { spacing } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
-import { Button } from '../ui/Button';
-import { Card } from '../ui/Card';
 import { joinLabels } from '../ui/RowText';
 import { StatusPill } from '../ui/StatusPill';
+import { UploadCard, UploadCardButton } from './UploadCard';
 import { UploadSummary } from './UploadSummary';
 
 export interface FailedUploadCardProps {
   upload: QueuedUpload;
   onShare(): void;
   onRemove(): void;
+}
+
+function describeFailure({ errorCode }: QueuedUpload, t: TFunction): string {
+  switch (errorCode) {
+    case 'recovered':
+      return t('scan.queue.recovered');
+    case 'offline':
+      return t('scan.queue.connectionFailed');
+    default:
+      return translateError(new ApiError(errorCode ?? 'unexpected'));
+  }
 }
 
 export function FailedUploadCard({
@@ -30,21 +41,37 @@ export function FailedUploadCard({
 }: FailedUploadCardProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const account = useActiveAccount();
-  const openWebApp = useOpenWebApp();
-  const getErrorMessage = useErrorMessage();
-  const message =
-    upload.accountId === account.id
-      ? getErrorMessage(new ApiError(upload.errorCode ?? 'unexpected'))
-      : t('scan.queue.accountUnavailable');
+  const hasAccount = upload.accountId === useOptionalActiveAccountId();
+  const message = hasAccount
+    ? describeFailure(upload, t)
+    : t('scan.queue.accountUnavailable');
   useAnnouncement(joinLabels(upload.name, message));
 
   return (
-    <Card
-      variant="listItem"
-      role="group"
-      aria-label={upload.name}
-      style={styles.card}
+    <UploadCard
+      name={upload.name}
+      buttons={
+        <>
+          {hasAccount && isRefusedByPlanLimit(upload) && <UpgradeButton />}
+          {hasAccount && (
+            <UploadCardButton
+              variant="tinted"
+              label={t('scan.queue.retry')}
+              onPress={() => dispatch(retryUpload(upload.clientId))}
+            />
+          )}
+          <UploadCardButton
+            variant="outlined"
+            label={t('scan.queue.share')}
+            onPress={onShare}
+          />
+          <UploadCardButton
+            variant="outlined"
+            label={t('common.remove')}
+            onPress={onRemove}
+          />
+        </>
+      }
     >
       <UploadSummary
         icon="alert-circle-outline"
@@ -59,45 +86,26 @@ export function FailedUploadCard({
           {t('scan.queue.savedOnPhone')}
         </AppText>
       </UploadSummary>
-      <View style={styles.buttons}>
-        {isRefusedByPlanLimit(upload) &&
-          account.permissions.includes('manage_plan') && (
-            <Button
-              size="small"
-              label={t('common.upgradeInWebApp')}
-              onPress={openWebApp}
-              style={styles.upgradeButton}
-            />
-          )}
-        <Button
-          size="small"
-          variant="tinted"
-          label={t('scan.queue.retry')}
-          onPress={() => dispatch(retryUpload(upload.clientId))}
-          style={styles.button}
-        />
-        <Button
-          size="small"
-          variant="outlined"
-          label={t('scan.queue.share')}
-          onPress={onShare}
-          style={styles.button}
-        />
-        <Button
-          size="small"
-          variant="outlined"
-          label={t('common.remove')}
-          onPress={onRemove}
-          style={styles.button}
-        />
-      </View>
-    </Card>
+    </UploadCard>
+  );
+}
+
+function UpgradeButton() {
+  const { t } = useTranslation();
+  const { permissions } = useActiveAccount();
+  const openWebApp = useOpenWebApp();
+
+  return (
+    permissions.includes('manage_plan') && (
+      <UploadCardButton
+        label={t('common.upgradeInWebApp')}
+        onPress={openWebApp}
+        style={styles.upgradeButton}
+      />
+    )
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.row },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  button: { flexGrow: 1, paddingHorizontal: spacing.sm },
   upgradeButton: { width: '100%' },
 });

@@ -2,26 +2,28 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useActiveAccount } from '../../api/ActiveAccountContext';
+import type { StarterAllowance } from '../../sync/uploadQuota';
 import { spacing } from '../../theme/tokens';
 import { QuotaMeter } from '../ui/QuotaMeter';
+import { QueuedUploadNote } from './QueuedUploadNote';
 
 interface StarterMeterProps {
+  allowance: StarterAllowance;
   children: ReactNode;
 }
 
-/** The active account's starter allowance, below a row with the captions in `children`. */
-export function StarterMeter({ children }: StarterMeterProps) {
+/** Shows `allowance` below a row with the captions in `children`. */
+export function StarterMeter({ allowance, children }: StarterMeterProps) {
   const { t } = useTranslation();
-  const { starterUploadsUsed, starterUploadLimit } = useActiveAccount();
   return (
     <View style={styles.meter}>
       <View style={styles.captions}>{children}</View>
       <QuotaMeter
-        used={starterUploadsUsed}
-        total={starterUploadLimit}
+        used={allowance.usedCount}
+        total={allowance.totalCount}
         label={t('scan.allowance.meter')}
       />
+      <QueuedUploadNote count={allowance.queuedCount} />
     </View>
   );
 }

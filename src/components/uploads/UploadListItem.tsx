@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import { useIsOnline } from '../../api/useIsOnline';
+import { useOptionalActiveAccountId } from '../../context/ActiveAccountIdContext';
 import { useAppSelector } from '../../store/hooks';
 import { selectUploadPercent } from '../../store/uploadProgressSlice';
+import { hasUploadFailed } from '../../sync/uploadBackoff';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { ProgressBar } from '../ui/ProgressBar';
@@ -26,6 +28,7 @@ export function UploadListItem({
 }: UploadListItemProps) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
+  const activeAccountId = useOptionalActiveAccountId();
   const percent = useAppSelector(state =>
     selectUploadPercent(state, upload.clientId),
   );
@@ -54,8 +57,9 @@ export function UploadListItem({
     );
   }
 
-  const hasError = upload.errorCode !== null && upload.errorCode !== 'offline';
-  if (upload.nextAttemptAt === null || (hasError && isOnline)) {
+  const isScheduled =
+    upload.nextAttemptAt !== null && upload.accountId === activeAccountId;
+  if (!isScheduled || (isOnline && hasUploadFailed(upload))) {
     return (
       <FailedUploadCard upload={upload} onShare={onShare} onRemove={onRemove} />
     );

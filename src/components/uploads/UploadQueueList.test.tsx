@@ -1,7 +1,11 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createTestServices } from '../../../test/createTestServices';
-import { ACCOUNT_ID, buildAccount } from '../../../test/factories/accounts';
+import {
+  ACCOUNT_ID,
+  buildAccount,
+  buildBusinessAccount,
+} from '../../../test/factories/accounts';
 import {
   acceptUploads,
   storeQueuedScan,
@@ -116,5 +120,67 @@ it('still shows a scan for an account that the user has lost access to', async (
 
   expect(
     await screen.findByText(/You no longer have access to the account/),
+  ).toBeOnTheScreen();
+});
+
+it('lets an employee who has no account left share a queued scan', async () => {
+  const services = createTestServices();
+  await storeQueuedScan(services);
+  server.fail('post', '/documents', 404, 'account_not_found');
+  await renderApp({ server, services, accounts: [] });
+  await waitFor(() =>
+    expect(server.getRequests('post', '/documents')).toHaveLength(1),
+  );
+
+  await pressButton('Share');
+
+  expect(services.sharing.shareFile).toHaveBeenCalledTimes(1);
+});
+
+it('does not promise to withhold a scan whose response was lost', async () => {
+  server.timeOut('post', '/documents');
+  await renderQueuedScan({ failureCount: 8 });
+
+  await pressButton('Remove');
+
+  expect(
+    await screen.findByText(/may already have reached your postbox/),
+  ).toBeOnTheScreen();
+});
+
+it('shows a failure when a proxy keeps refusing the upload', async () => {
+  server.respondAsProxy('post', '/documents', 413);
+
+  await renderQueuedScan({ failureCount: 8 });
+
+  expect(
+    await screen.findByText(/The upload keeps being interrupted/),
+  ).toBeOnTheScreen();
+});
+
+it('shows the load error, not a saved version, below a scan in a Postbox that never loaded', async () => {
+  server.timeOut('get', '/documents');
+
+  await renderRefusedScan();
+
+  expect(await screen.findByText('This is taking too long')).toBeOnTheScreen();
+  expect(screen.getByText('Household policy')).toBeOnTheScreen();
+  expect(screen.queryByText(/You see the saved version/)).not.toBeOnTheScreen();
+});
+
+it('shows an upload that another account refused in the account switcher', async () => {
+  const services = createTestServices();
+  await storeQueuedScan(services);
+  server.fail('post', '/documents', 415, 'unsupported_type');
+  await renderApp({
+    server,
+    services,
+    accounts: [buildBusinessAccount(), buildAccount()],
+  });
+
+  await pressButton(/in another account: 1 upload failed/);
+
+  expect(
+    await screen.findByRole('radio', { name: /Private.*1 upload failed/s }),
   ).toBeOnTheScreen();
 });

@@ -1,18 +1,37 @@
+import type { TFunction } from 'i18next';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { useAccountUploads } from '../../sync/uploadHooks';
+import type { QueuedUpload } from '../../store/uploadQueueSlice';
+import { useDiscardEntry, useUnsentDocuments } from '../../sync/uploadHooks';
 import { spacing } from '../../theme/tokens';
 import { ActionSheet } from '../ui/ActionSheet';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
+import { ScanDraftCard } from './ScanDraftCard';
 import { UploadListItem } from './UploadListItem';
-import { useUploadActions } from './useUploadActions';
+import { useShareUpload } from './useShareUpload';
 
-export function UploadQueueList() {
+function describeRemoval(
+  { name, content, mayHaveArrived }: QueuedUpload,
+  t: TFunction,
+) {
+  const state = mayHaveArrived ? 'sent' : 'unsent';
+  return {
+    title: t(`scan.queue.removal.${state}.title`),
+    body: t(`scan.queue.removal.${state}.${content.source}`, { name }),
+  };
+}
+
+interface UploadQueueListProps {
+  style?: StyleProp<ViewStyle>;
+}
+
+export function UploadQueueList({ style }: UploadQueueListProps) {
   const { t } = useTranslation();
-  const uploads = useAccountUploads();
-  const { shareUpload, discardUpload } = useUploadActions();
+  const { draft, uploads, isEmpty } = useUnsentDocuments();
+  const shareUpload = useShareUpload();
+  const discardEntry = useDiscardEntry();
   // The sheets refer to their upload by id, so they close when it has been sent.
   const [menuClientId, setMenuClientId] = useState<string | null>(null);
   const [removalClientId, setRemovalClientId] = useState<string | null>(null);
@@ -21,11 +40,12 @@ export function UploadQueueList() {
     ({ clientId }) => clientId === removalClientId,
   );
 
-  if (uploads.length === 0) {
+  if (isEmpty) {
     return null;
   }
   return (
-    <View style={styles.list}>
+    <View style={[styles.list, style]}>
+      {draft && <ScanDraftCard draft={draft} />}
       {uploads.map(upload => (
         <UploadListItem
           key={upload.clientId}
@@ -59,13 +79,10 @@ export function UploadQueueList() {
         <ConfirmSheet
           onClose={() => setRemovalClientId(null)}
           icon="trash-outline"
-          title={t('scan.queue.removeTitle')}
-          body={t(`scan.queue.removeBody.${removalUpload.content.source}`, {
-            name: removalUpload.name,
-          })}
+          {...describeRemoval(removalUpload, t)}
           confirmLabel={t('common.remove')}
           cancelLabel={t('scan.queue.keep')}
-          onConfirm={() => discardUpload(removalUpload)}
+          onConfirm={() => discardEntry(removalUpload.clientId)}
         />
       )}
     </View>

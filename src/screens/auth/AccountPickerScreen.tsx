@@ -15,6 +15,7 @@ import { OfflineIndicator } from '../../components/ui/OfflineIndicator';
 import { QueryError } from '../../components/ui/QueryError';
 import { Screen } from '../../components/ui/Screen';
 import { ScrollContent } from '../../components/ui/ScrollContent';
+import { UploadQueueList } from '../../components/uploads/UploadQueueList';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { spacing } from '../../theme/tokens';
 import { useIsNarrowLayout } from '../../theme/useIsNarrowLayout';
@@ -68,6 +69,7 @@ export function AccountPickerScreen() {
             canCancel
           />
         )}
+        <UploadQueueList />
         {accounts && <AccountSections accounts={accounts} />}
         {loadingError && (
           <QueryError error={loadingError} onRetry={() => refetch()} />

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Account } from '../../api/accounts';
 import { AccountAvatar } from '../../components/accounts/AccountAvatar';
-import { describeAccount } from '../../components/accounts/accountTexts';
+import { useAccountSubtitle } from '../../components/accounts/useAccountSubtitle';
 import { AppText } from '../../components/ui/AppText';
 import { Card } from '../../components/ui/Card';
 import { Icon } from '../../components/ui/Icon';
@@ -58,14 +58,14 @@ interface AccountCardProps {
 }
 
 function AccountCard({ account }: AccountCardProps) {
-  const { t } = useTranslation();
+  const getSubtitle = useAccountSubtitle();
   const dispatch = useAppDispatch();
   const isNarrow = useIsNarrowLayout();
 
   return (
     <OptionCard
       title={account.name}
-      subtitle={describeAccount(account, t)}
+      subtitle={getSubtitle(account)}
       leading={
         !isNarrow && <AccountAvatar account={account} size={AVATAR_SIZE} />
       }

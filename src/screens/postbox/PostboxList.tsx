@@ -11,7 +11,6 @@ import { PagedList } from '../../components/ui/PagedList';
 import { SectionHeader } from '../../components/ui/SectionHeader';
 import { UploadQueueList } from '../../components/uploads/UploadQueueList';
 import { useLanguage } from '../../hooks/useLanguage';
-import { useAccountUploads } from '../../sync/uploadHooks';
 import { spacing } from '../../theme/tokens';
 import { formatShortTimestamp, getToday } from '../../utils/dates';
 import { groupByDate, type PostboxEntry } from './dateGroups';
@@ -79,16 +78,10 @@ export function PostboxList({ query, documents, selection }: PostboxListProps) {
 }
 
 function PostboxNotices() {
-  const hasUploads = useAccountUploads().length > 0;
-
   return (
     <>
       <AccountBanners style={styles.notice} />
-      {hasUploads && (
-        <View style={styles.notice}>
-          <UploadQueueList />
-        </View>
-      )}
+      <UploadQueueList style={styles.notice} />
     </>
   );
 }

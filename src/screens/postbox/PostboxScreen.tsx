@@ -6,7 +6,8 @@ import { DocumentListPlaceholder } from '../../components/documents/DocumentList
 import { AppBar } from '../../components/ui/AppBar';
 import { QueryState } from '../../components/ui/QueryState';
 import { Screen } from '../../components/ui/Screen';
-import { useAccountUploads } from '../../sync/uploadHooks';
+import { UploadQueueList } from '../../components/uploads/UploadQueueList';
+import { useUnsentDocuments } from '../../sync/uploadHooks';
 import { EmptyPostbox } from './EmptyPostbox';
 import { PostboxList } from './PostboxList';
 import { SelectionBar } from './SelectionBar';
@@ -16,17 +17,16 @@ export function PostboxScreen() {
   const { t } = useTranslation();
   const query = useDocuments('postbox');
   const selection = useSelection();
-  const hasUploads = useAccountUploads().length > 0;
+  const hasUploads = !useUnsentDocuments().isEmpty;
   const { selectedIds } = selection;
-  // Queued uploads stay visible even if the list has never been loaded.
-  const data = query.data ?? (hasUploads && query.error ? [] : undefined);
 
   return (
     <Screen>
       {selectedIds ? (
         <SelectionBar
           documents={
-            data?.filter(document => selectedIds.includes(document.id)) ?? []
+            query.data?.filter(document => selectedIds.includes(document.id)) ??
+            []
           }
           onClose={selection.endSelection}
         />
@@ -38,7 +38,8 @@ export function PostboxScreen() {
         />
       )}
       <QueryState
-        query={{ data, error: query.error, refetch: query.refetch }}
+        query={query}
+        fallbackHeader={hasUploads && <UploadQueueList />}
         placeholder={<DocumentListPlaceholder />}
       >
         {documents =>

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 
-import { useActiveAccount } from '../../api/ActiveAccountContext';
 import { ActionBar } from '../../components/ui/ActionBar';
 import { AppBar } from '../../components/ui/AppBar';
 import { Screen } from '../../components/ui/Screen';
@@ -10,7 +9,7 @@ import {
   AllowanceButtons,
   AllowanceMessage,
 } from '../../components/uploads/AllowanceMessage';
-import { isStarterAllowanceUsed } from '../../sync/uploadQuota';
+import { useStarterAllowance } from '../../sync/uploadHooks';
 
 interface AllowanceGuardProps {
   title: string;
@@ -23,7 +22,8 @@ interface AllowanceGuardProps {
  */
 export function AllowanceGuard({ title, children }: AllowanceGuardProps) {
   const navigation = useNavigation();
-  const isUsed = isStarterAllowanceUsed(useActiveAccount());
+  const allowance = useStarterAllowance();
+  const isUsed = allowance?.remainingCount === 0;
   const [wasUsedOnMount] = useState(isUsed);
 
   if (!isUsed || !wasUsedOnMount) {
@@ -33,7 +33,7 @@ export function AllowanceGuard({ title, children }: AllowanceGuardProps) {
     <Screen>
       <AppBar title={title} />
       <ScrollContent>
-        <AllowanceMessage />
+        <AllowanceMessage allowance={allowance} />
       </ScrollContent>
       <ActionBar>
         <AllowanceButtons onClose={navigation.goBack} />

@@ -5,11 +5,11 @@ import { AppText } from '../../components/ui/AppText';
 import { Badge } from '../../components/ui/Badge';
 import { Icon } from '../../components/ui/Icon';
 import { Touchable } from '../../components/ui/Touchable';
+import type { ScanPage } from '../../store/uploadQueueSlice';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { useTheme } from '../../theme/ThemeProvider';
 import { maxFontScales } from '../../theme/tokens';
 import { PageThumbnail } from './PageThumbnail';
-import type { ScanPage } from './scanPages';
 
 interface CaptureControlsProps {
   pages: ScanPage[];

@@ -10,16 +10,17 @@ import { useServices } from '../../context/ServicesContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useDeviceAction } from '../../hooks/useDeviceAction';
 import type { CameraHandle, StoredFile } from '../../services/types';
+import type { ScanPage } from '../../store/uploadQueueSlice';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { maxFontScales, sizes, spacing } from '../../theme/tokens';
 import { CaptureControls } from './CaptureControls';
 import { compressPage } from './pageCompression';
-import { MAX_PAGE_COUNT, type ScanPage } from './scanPages';
+import { MAX_PAGE_COUNT } from './scanPages';
 import { Viewfinder } from './Viewfinder';
 
 export interface PageCameraProps {
   pages: ScanPage[];
-  onCapture(image: StoredFile): void;
+  onCapture(image: StoredFile): Promise<void>;
   onReview(): void;
   onUnavailable(): void;
 }
@@ -47,7 +48,7 @@ export function PageCamera({
   const { runAction: capturePage, isPending: isCapturing } = useDeviceAction(
     async () => {
       if (cameraRef.current) {
-        onCapture(
+        await onCapture(
           await compressPage(services, await cameraRef.current.capturePhoto()),
         );
       }

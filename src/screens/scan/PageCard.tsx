@@ -12,15 +12,12 @@ import { AppText } from '../../components/ui/AppText';
 import { IconButton } from '../../components/ui/IconButton';
 import { Touchable } from '../../components/ui/Touchable';
 import type { FilePath } from '../../services/types';
+import type { ScanPage } from '../../store/uploadQueueSlice';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { useTheme } from '../../theme/ThemeProvider';
 import { maxFontScales, sizes, spacing } from '../../theme/tokens';
 import { PageThumbnail } from './PageThumbnail';
-import {
-  PHOTO_ASPECT_RATIO,
-  type PageAction,
-  type ScanPage,
-} from './scanPages';
+import { PHOTO_ASPECT_RATIO, type PageAction } from './scanPages';
 
 const DRAG_ROTATION_DEGREES = 3;
 const BORDER_WIDTH = 1;

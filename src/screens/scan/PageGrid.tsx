@@ -6,10 +6,11 @@ import Sortable from 'react-native-sortables';
 import { AppText } from '../../components/ui/AppText';
 import { Card } from '../../components/ui/Card';
 import { IconTile } from '../../components/ui/IconTile';
+import type { ScanPage } from '../../store/uploadQueueSlice';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { maxFontScales, spacing } from '../../theme/tokens';
 import { getPageCardHeight, PageCard, type PageCardHandlers } from './PageCard';
-import { MAX_PAGE_COUNT, type ScanPage } from './scanPages';
+import { MAX_PAGE_COUNT } from './scanPages';
 
 const COLUMN_COUNT = 2;
 const ADD_TILE = 'add';

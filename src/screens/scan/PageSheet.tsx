@@ -6,13 +6,10 @@ import { BottomSheet, type SheetProps } from '../../components/ui/BottomSheet';
 import { Button } from '../../components/ui/Button';
 import { FieldRow } from '../../components/ui/FieldRow';
 import { IconButton } from '../../components/ui/IconButton';
+import type { ScanPage } from '../../store/uploadQueueSlice';
 import { spacing } from '../../theme/tokens';
 import { PageThumbnail } from './PageThumbnail';
-import {
-  PHOTO_ASPECT_RATIO,
-  type PageAction,
-  type ScanPage,
-} from './scanPages';
+import { PHOTO_ASPECT_RATIO, type PageAction } from './scanPages';
 
 const MAX_IMAGE_HEIGHT_FRACTION = 0.56;
 

@@ -1,8 +1,9 @@
 import { Image } from 'react-native';
 
 import { useServices } from '../../context/ServicesContext';
+import type { ScanPage } from '../../store/uploadQueueSlice';
 import { createThemedStyles } from '../../theme/createThemedStyles';
-import { PHOTO_ASPECT_RATIO, type ScanPage } from './scanPages';
+import { PHOTO_ASPECT_RATIO } from './scanPages';
 
 interface PageThumbnailProps {
   page: ScanPage;

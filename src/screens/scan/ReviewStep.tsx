@@ -8,20 +8,23 @@ import { ActionBar } from '../../components/ui/ActionBar';
 import { AppBar } from '../../components/ui/AppBar';
 import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
+import { InlineAlert } from '../../components/ui/InlineAlert';
 import { Screen } from '../../components/ui/Screen';
 import { ScrollContent } from '../../components/ui/ScrollContent';
 import { TextField } from '../../components/ui/TextField';
 import { useToast } from '../../context/ToastContext';
 import type { FilePath } from '../../services/types';
+import type { ScanPage } from '../../store/uploadQueueSlice';
 import { maxFontScales, spacing } from '../../theme/tokens';
 import { PageGrid } from './PageGrid';
 import { PageSheet } from './PageSheet';
-import { MAX_PAGE_COUNT, type PageAction, type ScanPage } from './scanPages';
+import { MAX_PAGE_COUNT, type PageAction } from './scanPages';
 
 interface ReviewStepProps {
   pages: ScanPage[];
   name: string;
   defaultName: string;
+  isResumed: boolean;
   isSaving: boolean;
   dispatch: Dispatch<PageAction>;
   onChangeName(name: string): void;
@@ -33,6 +36,7 @@ export function ReviewStep({
   pages,
   name,
   defaultName,
+  isResumed,
   isSaving,
   dispatch,
   onChangeName,
@@ -73,6 +77,9 @@ export function ReviewStep({
         }
       />
       <ScrollContent ref={scrollRef} keyboardDismissMode="on-drag">
+        {isResumed && (
+          <InlineAlert tone="accent" message={t('scan.draft.resumed')} />
+        )}
         <TextField
           label={t('scan.review.name')}
           value={name}

@@ -142,7 +142,7 @@ it('asks before leaving with unsaved pages', async () => {
 it('keeps the pages when saving fails', async () => {
   const { saveScan, services } = await reviewPages(2);
   jest
-    .spyOn(services.files, 'copyFile')
+    .spyOn(services.files, 'writeBytes')
     .mockRejectedValueOnce(new Error('No space left on device'));
 
   await pressButton('Save');

@@ -1,53 +1,54 @@
-import { useReducer, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useHardwareBack } from '../../hooks/useHardwareBack';
 import type { StoredFile } from '../../services/types';
-import type { UploadDraft } from '../../sync/uploadHooks';
-import { formatDate, getToday } from '../../utils/dates';
+import { getDefaultScanName } from '../../sync/scanDrafts';
+import { useUnsentDocuments } from '../../sync/uploadHooks';
 import { AllowanceGuard } from './AllowanceGuard';
 import { CameraStep } from './CameraStep';
 import { ReviewStep } from './ReviewStep';
-import { MAX_PAGE_COUNT, reducePages } from './scanPages';
+import { MAX_PAGE_COUNT } from './scanPages';
 import { useSaveToPostbox } from './useSaveToPostbox';
+import { useScanDraft } from './useScanDraft';
 
 export function ScanScreen() {
   const { t } = useTranslation();
-  return (
+  const [isResumed] = useState(useUnsentDocuments().draft !== undefined);
+
+  // Captured pages stay reachable when the allowance has run out since.
+  return isResumed ? (
+    <ScanSteps isResumed />
+  ) : (
     <AllowanceGuard title={t('scan.title')}>
-      <ScanSteps />
+      <ScanSteps isResumed={false} />
     </AllowanceGuard>
   );
 }
 
-function ScanSteps() {
-  const { t } = useTranslation();
-  const [step, setStep] = useState<'camera' | 'review'>('camera');
-  const [pages, dispatch] = useReducer(reducePages, []);
-  const [name, setName] = useState('');
-  const defaultName = t('scan.review.defaultName', {
-    date: formatDate(getToday()),
-  });
+interface ScanStepsProps {
+  isResumed: boolean;
+}
 
-  const draft: UploadDraft = {
-    name: name.trim() || defaultName,
-    content: {
-      source: 'scan',
-      pageRotations: pages.map(({ rotation }) => rotation),
-    },
-    parts: pages,
-  };
-  const { saveDrafts, isSaving } = useSaveToPostbox(
-    pages.length > 0 ? [draft] : [],
-    {
+function ScanSteps({ isResumed }: ScanStepsProps) {
+  const { t } = useTranslation();
+  const [step, setStep] = useState<'camera' | 'review'>(
+    isResumed ? 'review' : 'camera',
+  );
+  const { pages, ...draft } = useScanDraft();
+  const { saveDocuments, isSaving } = useSaveToPostbox({
+    documentCount: pages.length > 0 ? 1 : 0,
+    enqueueDocuments: draft.enqueueDraft,
+    discardPrompt: {
       title: t('scan.discard.title'),
       body: t('scan.discard.body', { count: pages.length }),
     },
-  );
+    onDiscard: draft.discardDraft,
+  });
   useHardwareBack(step === 'review', () => setStep('camera'));
 
-  function addPage(image: StoredFile) {
-    dispatch({ type: 'add', image });
+  async function addPage(image: StoredFile) {
+    await draft.addPage(image);
     if (pages.length + 1 === MAX_PAGE_COUNT) {
       setStep('review');
     }
@@ -62,13 +63,14 @@ function ScanSteps() {
   ) : (
     <ReviewStep
       pages={pages}
-      name={name}
-      defaultName={defaultName}
+      name={draft.name}
+      defaultName={getDefaultScanName()}
+      isResumed={isResumed}
       isSaving={isSaving}
-      dispatch={dispatch}
-      onChangeName={setName}
+      dispatch={draft.changePages}
+      onChangeName={draft.setName}
       onOpenCamera={() => setStep('camera')}
-      onSave={saveDrafts}
+      onSave={saveDocuments}
     />
   );
 }

@@ -7,13 +7,14 @@ import {
   getUploadRequests,
 } from '../../../test/factories/uploads';
 import { pressButton } from '../../../test/formActions';
-import { renderApp } from '../../../test/renderApp';
+import { renderApp, type RenderAppOptions } from '../../../test/renderApp';
 
 const ZIP_SIGNATURE = Uint8Array.of(0x50, 0x4b, 3, 4);
 
 async function pickFiles(
   sizesByName: Record<string, number>,
   unreadableFileNames: string[] = [],
+  options: RenderAppOptions = {},
 ) {
   const services = createTestServices();
   const files = await Promise.all(
@@ -26,7 +27,11 @@ async function pickFiles(
     files,
     unreadableFileNames,
   });
-  return renderApp({ services, route: ['Upload', { picker: 'files' }] });
+  return renderApp({
+    ...options,
+    services,
+    route: ['Upload', { picker: 'files' }],
+  });
 }
 
 it("shows each file's type and size", async () => {
@@ -126,5 +131,15 @@ it('asks before leaving with unsaved files', async () => {
 
   expect(
     await screen.findByRole('heading', { name: 'Discard your selection?' }),
+  ).toBeOnTheScreen();
+});
+
+it('says how many files exceed the starter allowance', async () => {
+  await pickFiles({ 'A.pdf': 1, 'B.pdf': 1, 'C.pdf': 1 }, [], {
+    account: { plan: 'starter', starterUploadsUsed: 24 },
+  });
+
+  expect(
+    await screen.findByText(/^2 files exceed the Starter allowance/),
   ).toBeOnTheScreen();
 });

@@ -6,6 +6,7 @@ import { ActionBar } from '../../components/ui/ActionBar';
 import { AppBar } from '../../components/ui/AppBar';
 import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
+import { InlineAlert } from '../../components/ui/InlineAlert';
 import { Screen } from '../../components/ui/Screen';
 import { ScrollContent } from '../../components/ui/ScrollContent';
 import { Section } from '../../components/ui/Section';
@@ -14,8 +15,7 @@ import { useServices } from '../../context/ServicesContext';
 import { useDeviceAction } from '../../hooks/useDeviceAction';
 import { useLanguage } from '../../hooks/useLanguage';
 import type { RootScreenProps } from '../../navigation/types';
-import type { PickedFile } from '../../services/types';
-import type { UploadDraft } from '../../sync/uploadHooks';
+import { useEnqueueFiles, useStarterAllowance } from '../../sync/uploadHooks';
 import { AllowanceGuard } from './AllowanceGuard';
 import { getMimeType } from './fileValidation';
 import { SelectedFileRow } from './SelectedFileRow';
@@ -25,14 +25,6 @@ import {
   type PickerKind,
 } from './useFileSelection';
 import { useSaveToPostbox } from './useSaveToPostbox';
-
-function createDraft(file: PickedFile): UploadDraft {
-  return {
-    name: file.fileName,
-    content: { source: 'upload', mimeType: getMimeType(file) },
-    parts: [file],
-  };
-}
 
 export function UploadScreen({ route }: RootScreenProps<'Upload'>) {
   const { t } = useTranslation();
@@ -55,13 +47,20 @@ function FileSelection({ picker }: FileSelectionProps) {
   const { acceptedFiles, refusedFiles, addFromPicker, removeFile } =
     useFileSelection();
   const isEmpty = acceptedFiles.length + refusedFiles.length === 0;
-  const { saveDrafts, isSaving } = useSaveToPostbox(
-    acceptedFiles.map(createDraft),
-    {
+  const enqueueFiles = useEnqueueFiles();
+  const remainingCount = useStarterAllowance()?.remainingCount ?? Infinity;
+  const excessCount = acceptedFiles.length - remainingCount;
+  const { saveDocuments, isSaving } = useSaveToPostbox({
+    documentCount: acceptedFiles.length,
+    enqueueDocuments: () =>
+      enqueueFiles(
+        acceptedFiles.map(file => ({ ...file, mimeType: getMimeType(file) })),
+      ),
+    discardPrompt: {
       title: t('scan.upload.discardTitle'),
       body: t('scan.upload.discardBody', { count: acceptedFiles.length }),
     },
-  );
+  });
 
   const { runAction: openPicker, isPending: isPicking } = useDeviceAction(
     async (onCancel?: () => void) => {
@@ -85,6 +84,12 @@ function FileSelection({ picker }: FileSelectionProps) {
           <StateMessage
             title={t('scan.upload.emptyTitle')}
             body={t('scan.upload.emptyBody')}
+          />
+        )}
+        {excessCount > 0 && !isSaving && (
+          <InlineAlert
+            tone="warning"
+            message={t('scan.allowance.excess', { count: excessCount })}
           />
         )}
         {acceptedFiles.length > 0 && (
@@ -142,7 +147,7 @@ function FileSelection({ picker }: FileSelectionProps) {
           }
           disabled={acceptedFiles.length === 0 || isPicking}
           isPending={isSaving}
-          onPress={saveDrafts}
+          onPress={saveDocuments}
         />
       </ActionBar>
     </Screen>

@@ -1,4 +1,5 @@
-import { reducePages, type ScanPage } from './scanPages';
+import type { ScanPage } from '../../store/uploadQueueSlice';
+import { reducePages } from './scanPages';
 
 function buildPage(name: string | number, rotation = 0): ScanPage {
   return { path: `temporary/${name}`, sizeBytes: 1, rotation };

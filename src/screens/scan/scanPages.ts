@@ -1,11 +1,9 @@
 import type { FilePath, StoredFile } from '../../services/types';
-import type { PageImage } from '../../sync/scanPdf';
+import type { ScanPage } from '../../store/uploadQueueSlice';
 
 export const MAX_PAGE_COUNT = 30;
 
 export const PHOTO_ASPECT_RATIO = 3 / 4;
-
-export type ScanPage = StoredFile & PageImage;
 
 export type PageAction =
   | { type: 'add'; image: StoredFile }

@@ -5,28 +5,39 @@ import type { DiscardPrompt } from '../../context/SheetContext';
 import { useToast } from '../../context/ToastContext';
 import { useDeviceAction } from '../../hooks/useDeviceAction';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import { useEnqueueUploads, type UploadDraft } from '../../sync/uploadHooks';
 
-/** Guards the screen while it has `drafts`. `saveDrafts` queues them and opens the Postbox. */
-export function useSaveToPostbox(
-  drafts: UploadDraft[],
-  discardPrompt: DiscardPrompt,
-) {
+interface SaveOptions {
+  documentCount: number;
+  enqueueDocuments(): Promise<void>;
+  discardPrompt: DiscardPrompt;
+  onDiscard?(): void;
+}
+
+/** Guards the screen while it has documents. `saveDocuments` queues them and opens the Postbox. */
+export function useSaveToPostbox({
+  documentCount,
+  enqueueDocuments,
+  discardPrompt,
+  onDiscard,
+}: SaveOptions) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { showToast } = useToast();
-  const enqueueUploads = useEnqueueUploads();
-  const allowLeave = useDiscardGuard(drafts.length > 0, discardPrompt);
+  const allowLeave = useDiscardGuard(
+    documentCount > 0,
+    discardPrompt,
+    onDiscard,
+  );
 
-  const { runAction: saveDrafts, isPending: isSaving } = useDeviceAction(
+  const { runAction: saveDocuments, isPending: isSaving } = useDeviceAction(
     async () => {
-      await enqueueUploads(drafts);
+      await enqueueDocuments();
       allowLeave();
       navigation.navigate('Tabs', { screen: 'Postbox' }, { pop: true });
-      showToast(t('scan.saved', { count: drafts.length }));
+      showToast(t('scan.saved', { count: documentCount }));
     },
     t('scan.saveFailed'),
   );
 
-  return { saveDrafts, isSaving };
+  return { saveDocuments, isSaving };
 }

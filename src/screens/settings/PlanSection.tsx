@@ -7,9 +7,12 @@ import { ListGroup } from '../../components/ui/ListGroup';
 import { ListRow } from '../../components/ui/ListRow';
 import { QuotaMeter } from '../../components/ui/QuotaMeter';
 import { Section } from '../../components/ui/Section';
+import { QueuedUploadNote } from '../../components/uploads/QueuedUploadNote';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useOpenWebApp } from '../../hooks/useOpenWebApp';
 import { formatFileSize } from '../../i18n/fileSize';
+import { useStarterAllowance } from '../../sync/uploadHooks';
+import type { StarterAllowance } from '../../sync/uploadQuota';
 import { spacing } from '../../theme/tokens';
 import { RedirectingRow } from './RedirectingRow';
 
@@ -17,6 +20,7 @@ export function PlanSection() {
   const { t } = useTranslation();
   const language = useLanguage();
   const account = useActiveAccount();
+  const allowance = useStarterAllowance();
   const openWebApp = useOpenWebApp();
   const managePlan = account.permissions.includes('manage_plan')
     ? openWebApp
@@ -25,12 +29,8 @@ export function PlanSection() {
   return (
     <Section title={t('settings.plan.title')}>
       <ListGroup>
-        {account.plan === 'starter' ? (
-          <StarterAllowance
-            used={account.starterUploadsUsed}
-            total={account.starterUploadLimit}
-            onUpgrade={managePlan}
-          />
+        {allowance ? (
+          <StarterCard allowance={allowance} onUpgrade={managePlan} />
         ) : (
           <ListRow
             icon="ribbon-outline"
@@ -53,15 +53,14 @@ export function PlanSection() {
   );
 }
 
-interface StarterAllowanceProps {
-  used: number;
-  total: number;
+interface StarterCardProps {
+  allowance: StarterAllowance;
   onUpgrade?: () => void;
 }
 
-function StarterAllowance({ used, total, onUpgrade }: StarterAllowanceProps) {
+function StarterCard({ allowance, onUpgrade }: StarterCardProps) {
   const { t } = useTranslation();
-  const remainingCount = total - used;
+  const { usedCount: used, totalCount: total, remainingCount } = allowance;
   const remainingText = t('settings.plan.uploadsLeft', {
     count: remainingCount,
   });
@@ -82,7 +81,8 @@ function StarterAllowance({ used, total, onUpgrade }: StarterAllowanceProps) {
       <AppText variant="caption" color="tertiary">
         {t('settings.plan.starterUsage', { used, total })}
       </AppText>
-      {remainingCount <= 0 && onUpgrade && (
+      <QueuedUploadNote count={allowance.queuedCount} />
+      {remainingCount === 0 && onUpgrade && (
         <Button
           label={t('common.upgradeInWebApp')}
           icon="open-outline"

@@ -3,14 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '../../context/ServicesContext';
 import { useDeviceAction } from '../../hooks/useDeviceAction';
 import { createTemporaryPath } from '../../services/filePaths';
-import { useAppDispatch } from '../../store/hooks';
-import { removeUpload, type QueuedUpload } from '../../store/uploadQueueSlice';
-import { deleteUploadFiles, prepareUploadFile } from '../../sync/uploadFiles';
+import type { QueuedUpload } from '../../store/uploadQueueSlice';
+import { prepareUploadFile } from '../../sync/uploadFiles';
 
-export function useUploadActions() {
+export function useShareUpload() {
   const { t } = useTranslation();
-  const { files, sharing, crashReporter } = useServices();
-  const dispatch = useAppDispatch();
+  const { files, sharing } = useServices();
 
   const { runAction: shareUpload } = useDeviceAction(
     async (upload: QueuedUpload) => {
@@ -25,10 +23,5 @@ export function useUploadActions() {
     t('scan.queue.shareFailed'),
   );
 
-  function discardUpload(upload: QueuedUpload) {
-    dispatch(removeUpload(upload.clientId));
-    deleteUploadFiles(files, upload).catch(crashReporter.recordError);
-  }
-
-  return { shareUpload, discardUpload };
+  return shareUpload;
 }

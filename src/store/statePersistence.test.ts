@@ -1,0 +1,75 @@
+import { createTestServices } from '../../test/createTestServices';
+import { storeQueuedScan } from '../../test/factories/uploads';
+import { restoreReleaseState } from '../../test/restoreReleaseState';
+import { createAppStore } from './store';
+import { removeEntry, selectEntries } from './uploadQueueSlice';
+
+it('loads the preferences and the active account of release 1.0.0', async () => {
+  const { keyValueStore } = await restoreReleaseState();
+
+  expect(createAppStore(keyValueStore).getState()).toMatchObject({
+    activeAccount: { accountId: '51d5f419-87f1-4fa2-bb50-d48a7a306b86' },
+    preferences: { appearance: 'dark', language: null },
+  });
+});
+
+it('loads the upload queue of release 1.0.0', async () => {
+  const { keyValueStore } = await restoreReleaseState();
+
+  expect(selectEntries(createAppStore(keyValueStore).getState())).toMatchObject(
+    [
+      {
+        name: 'Animation.pdf',
+        errorCode: 'unsupported_type',
+        nextAttemptAt: null,
+      },
+      { name: 'Kündigung Zürich.txt', content: { mimeType: 'text/plain' } },
+      {
+        name: 'Phone bill',
+        content: { pages: [{ rotation: 0 }, { rotation: 90 }] },
+      },
+    ],
+  );
+});
+
+it('saves a migrated queue in the current format', async () => {
+  const { keyValueStore } = await restoreReleaseState();
+  const store = createAppStore(keyValueStore);
+
+  store.dispatch(removeEntry(selectEntries(store.getState())[0].clientId));
+
+  expect(keyValueStore.getItem('store.uploadQueue')).toContain('"version":2');
+  expect(createAppStore(keyValueStore).getState()).toEqual(store.getState());
+});
+
+it.each([
+  '{"uploads":[{"clientId"',
+  '',
+  'null',
+  '[]',
+  '{"accountId":1,"appearance":"sepia","language":"rm","uploads":7}',
+])('starts with the defaults when every slice is %j', json => {
+  const { keyValueStore } = createTestServices();
+  const expectedState = createAppStore(keyValueStore).getState();
+  for (const sliceName of ['activeAccount', 'preferences', 'uploadQueue']) {
+    keyValueStore.setItem(`store.${sliceName}`, json);
+  }
+
+  expect(createAppStore(keyValueStore).getState()).toEqual(expectedState);
+});
+
+it('keeps the other uploads when one entry is unreadable', async () => {
+  const services = createTestServices();
+  const { keyValueStore } = services;
+  await storeQueuedScan(services);
+  const json = keyValueStore.getItem('store.uploadQueue')!;
+
+  keyValueStore.setItem(
+    'store.uploadQueue',
+    json.replace('"uploads":[', '"uploads":[null,'),
+  );
+
+  expect(selectEntries(createAppStore(keyValueStore).getState())).toMatchObject(
+    [{ clientId: 'client-1' }],
+  );
+});
