@@ -5,6 +5,7 @@ import { createTestServices, type TestServices } from './createTestServices';
 import phone from './fixtures/phone-1.0.0.json';
 
 export const RELEASE_USER_ID = phone.keyValueStore['session.userId'];
+export const RELEASE_ACCOUNT_ID = '51d5f419-87f1-4fa2-bb50-d48a7a306b86';
 
 /** Returns a device with what release 1.0.0 stored. server/tests/upgrade/ describes the data. */
 export async function restoreReleaseState(): Promise<TestServices> {

@@ -45,6 +45,13 @@ export function isConnectionError(error: unknown): boolean {
   return hasErrorCode(error, 'offline') || hasErrorCode(error, 'timeout');
 }
 
+/** Returns whether the server denies the resource, in which case a cached copy must not be shown. */
+export function isAccessError(error: unknown): boolean {
+  return (
+    error instanceof ApiError && (error.status === 403 || error.status === 404)
+  );
+}
+
 function isErrorResponse(body: unknown): body is ErrorResponse {
   return typeof body === 'object' && body !== null && 'code' in body;
 }

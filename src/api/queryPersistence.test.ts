@@ -4,10 +4,17 @@ import {
   persistQueryClientSave,
 } from '@tanstack/react-query-persist-client';
 import { createTestServices } from '../../test/createTestServices';
+import { cacheOfflineFile } from '../services/offlineFiles';
 import { ApiError } from './ApiError';
+import { createDocumentKey } from './documents';
+import { getOfflinePdfPath } from './offlineDocuments';
 import { createQueryClient } from './queryClient';
 import { ACCOUNTS_KEY, createAccountKey } from './queryKeys';
-import { createPersistOptions, createQueryPersister } from './queryPersistence';
+import {
+  createPersistOptions,
+  createQueryPersister,
+  QUERY_CACHE_STORAGE_KEY,
+} from './queryPersistence';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 const queryKey = createAccountKey('account-1', 'documents');
@@ -15,9 +22,9 @@ const queryKey = createAccountKey('account-1', 'documents');
 /** Saves `queryClient` for `user-1` and returns the client of a later app start. */
 async function restartWithCache(
   queryClient: QueryClient,
-  { userId = 'user-1', elapsedDays = 0 } = {},
+  { userId = 'user-1', elapsedDays = 0, services = createTestServices() } = {},
 ) {
-  const persister = createQueryPersister(createTestServices().keyValueStore);
+  const persister = createQueryPersister(services.keyValueStore);
   await persistQueryClientSave({
     queryClient,
     ...createPersistOptions(persister, 'user-1'),
@@ -80,6 +87,36 @@ it('discards the cache of another user', async () => {
   expect(restored.getQueryData(queryKey)).toBeUndefined();
 });
 
+it.each([
+  '{"buster',
+  'null',
+  '{"timestamp":1,"buster":"2:user-1","clientState":{"queries":[7]}}',
+])('starts empty from the unreadable cache %j', async json => {
+  const { keyValueStore } = createTestServices();
+  const queryClient = createQueryClient();
+  keyValueStore.setItem(QUERY_CACHE_STORAGE_KEY, json);
+
+  await persistQueryClientRestore({
+    queryClient,
+    ...createPersistOptions(createQueryPersister(keyValueStore), 'user-1'),
+  });
+
+  expect(queryClient.getQueryCache().getAll()).toEqual([]);
+});
+
+it('skips data that the server has denied since', async () => {
+  const queryClient = createClientWithData('letters');
+  await queryClient.prefetchQuery({
+    queryKey,
+    staleTime: 0,
+    queryFn: () => Promise.reject(new ApiError('document_not_found', 404)),
+  });
+
+  expect(
+    (await restartWithCache(queryClient)).getQueryData(queryKey),
+  ).toBeUndefined();
+});
+
 it('skips a query that opts out', async () => {
   const queryClient = createQueryClient();
   await queryClient.prefetchQuery({
@@ -124,6 +161,22 @@ describe('with 201 account queries', () => {
 
     expect(restored.getQueryData([...queryKey, 0])).toBeUndefined();
     expect(restored.getQueriesData({ queryKey })).toHaveLength(200);
+  });
+
+  it('keeps an older document whose PDF is on the phone', async () => {
+    const services = createTestServices();
+    const queryClient = createFullClient();
+    const documentKey = createDocumentKey('account-1', 'document-1');
+    queryClient.setQueryData(documentKey, 'lease', { updatedAt: 1 });
+    await cacheOfflineFile(
+      services,
+      getOfflinePdfPath('account-1', 'document-1'),
+      async () => 1,
+    );
+
+    const restored = await restartWithCache(queryClient, { services });
+
+    expect(restored.getQueryData(documentKey)).toBe('lease');
   });
 
   it('keeps the account list, although it is older', async () => {

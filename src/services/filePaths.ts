@@ -10,11 +10,14 @@ export function getExtension(fileName: string): string {
   return /\.[a-z][a-z0-9]{1,4}$/i.exec(fileName)?.[0] ?? '';
 }
 
+export function getStem(fileName: string): string {
+  return fileName.slice(0, fileName.length - getExtension(fileName).length);
+}
+
 /** Shortens `fileName` and replaces the characters that are special in a path or a URI. */
 function sanitizeFileName(fileName: string): string {
   const extension = getExtension(fileName);
-  const stem = fileName
-    .slice(0, fileName.length - extension.length)
+  const stem = getStem(fileName)
     .normalize()
     .slice(0, MAX_FILE_NAME_LENGTH - extension.length)
     .replace(/[^\p{L}\p{N} .,()&+'-]+/gu, '_')

@@ -34,6 +34,13 @@ it('downloads a file again after the operating system purged it', async () => {
   expect(await openFile('offline/a/1.pdf')).toBe(true);
 });
 
+it('downloads a file again when the index is unreadable', async () => {
+  await openFile('offline/a/1.pdf');
+  services.keyValueStore.setItem('offlineDocuments', '[{');
+
+  expect(await openFile('offline/a/1.pdf')).toBe(true);
+});
+
 it('evicts the least recently opened document above 200 MB', async () => {
   await openFile('offline/a/1.pdf', 80);
   await openFile('offline/a/2.pdf', 80);

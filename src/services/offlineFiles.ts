@@ -1,5 +1,13 @@
+import { z } from 'zod';
+
+import { parseJson } from '../utils/parseJson';
 import { getDirectory } from './filePaths';
-import type { DeviceServices, FilePath, StoredFile } from './types';
+import type {
+  DeviceServices,
+  FilePath,
+  KeyValueStore,
+  StoredFile,
+} from './types';
 
 type Storage = Pick<DeviceServices, 'files' | 'keyValueStore'>;
 
@@ -25,12 +33,23 @@ const IMAGES: Partition = {
   maxSizeBytes: 20 * MEGABYTE,
 };
 
+const indexSchema = z
+  .array(
+    z.object({
+      path: z.templateLiteral(['offline/', z.string()]),
+      sizeBytes: z.number(),
+    }),
+  )
+  .catch([]);
+
 /** Returns the files of `partition`, most recently used first. */
 function readIndex(
-  { keyValueStore }: Storage,
+  { keyValueStore }: Pick<Storage, 'keyValueStore'>,
   partition: Partition,
 ): StoredFile[] {
-  return JSON.parse(keyValueStore.getItem(partition.indexKey) ?? '[]');
+  return indexSchema.parse(
+    parseJson(keyValueStore.getItem(partition.indexKey)),
+  );
 }
 
 async function recordUseAndEvict(
@@ -70,6 +89,11 @@ export function getOfflinePath(
   extension: OfflineFileExtension,
 ): FilePath {
   return `offline/${accountId}/${apiPath.replace(/[^\w-]/g, '_')}.${extension}`;
+}
+
+/** Returns the indexed PDFs, most recently used first. */
+export function listOfflinePdfPaths(keyValueStore: KeyValueStore): FilePath[] {
+  return readIndex({ keyValueStore }, DOCUMENTS).map(({ path }) => path);
 }
 
 /**

@@ -1,6 +1,9 @@
 import { createTestServices } from '../../test/createTestServices';
 import { storeQueuedScan } from '../../test/factories/uploads';
-import { restoreReleaseState } from '../../test/restoreReleaseState';
+import {
+  RELEASE_ACCOUNT_ID,
+  restoreReleaseState,
+} from '../../test/restoreReleaseState';
 import { createAppStore } from './store';
 import { removeEntry, selectEntries } from './uploadQueueSlice';
 
@@ -8,7 +11,7 @@ it('loads the preferences and the active account of release 1.0.0', async () => 
   const { keyValueStore } = await restoreReleaseState();
 
   expect(createAppStore(keyValueStore).getState()).toMatchObject({
-    activeAccount: { accountId: '51d5f419-87f1-4fa2-bb50-d48a7a306b86' },
+    activeAccount: { accountId: RELEASE_ACCOUNT_ID },
     preferences: { appearance: 'dark', language: null },
   });
 });

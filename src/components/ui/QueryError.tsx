@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import type { ApiError } from '../../api/ApiError';
+import { isAccessError, type ApiError } from '../../api/ApiError';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { Button } from './Button';
 import type { IllustrationBadge } from './Illustration';
@@ -44,11 +44,6 @@ export function QueryError({ error, onRetry }: QueryErrorProps) {
       )}
     </StateMessage>
   );
-}
-
-/** Whether the server denies the resource, in which case a cached copy must not be shown either. */
-export function isAccessError(error: ApiError): boolean {
-  return error.status === 403 || error.status === 404;
 }
 
 function classifyError(error: ApiError): keyof typeof BADGES {

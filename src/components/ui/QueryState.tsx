@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { ApiError } from '../../api/ApiError';
+import { isAccessError, type ApiError } from '../../api/ApiError';
 import { spacing } from '../../theme/tokens';
 import { useReportDataUpdateTime } from './dataUpdateTime';
 import { InlineAlert } from './InlineAlert';
 import { ListPlaceholder } from './ListPlaceholder';
-import { isAccessError, QueryError } from './QueryError';
+import { QueryError } from './QueryError';
 import { ScrollContent } from './ScrollContent';
 
 interface QueryStateProps<Data> {
@@ -18,8 +18,8 @@ interface QueryStateProps<Data> {
     refetch: () => Promise<unknown>;
   };
   placeholder?: ReactNode;
-  /** Content that does not depend on `query`. It is shown above the loading and the error state. */
-  fallbackHeader?: ReactNode;
+  /** Content that does not depend on `query`. It stays visible above the error state. */
+  errorHeader?: ReactNode;
   children: (data: Data) => ReactNode;
 }
 
@@ -27,7 +27,7 @@ interface QueryStateProps<Data> {
 export function QueryState<Data>({
   query,
   placeholder = <ListPlaceholder />,
-  fallbackHeader,
+  errorHeader,
   children,
 }: QueryStateProps<Data>) {
   const { t } = useTranslation();
@@ -38,26 +38,19 @@ export function QueryState<Data>({
   if (error && (data === undefined || isAccessError(error))) {
     return (
       <ScrollContent>
-        {fallbackHeader}
+        {errorHeader}
         <QueryError error={error} onRetry={retryQuery} />
       </ScrollContent>
     );
   }
   if (data === undefined) {
-    return (
-      <>
-        {fallbackHeader ? (
-          <View style={styles.header}>{fallbackHeader}</View>
-        ) : null}
-        {placeholder}
-      </>
-    );
+    return placeholder;
   }
   return (
     <>
       {/* OfflineIndicator already explains a refetch that failed offline. */}
       {error && error.code !== 'offline' && (
-        <View style={styles.header}>
+        <View style={styles.alert}>
           <InlineAlert
             tone="warning"
             message={t('ui.refreshFailed')}
@@ -71,5 +64,5 @@ export function QueryState<Data>({
 }
 
 const styles = StyleSheet.create({
-  header: { paddingHorizontal: spacing.md, paddingTop: spacing.md },
+  alert: { paddingHorizontal: spacing.md, paddingTop: spacing.md },
 });

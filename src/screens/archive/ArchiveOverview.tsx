@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useDocuments } from '../../api/documents';
+import { useDocuments, type DocumentSummary } from '../../api/documents';
 import type { SearchCriteria } from '../../api/search';
 import { DocumentCard } from '../../components/documents/DocumentCard';
 import { DocumentListPlaceholder } from '../../components/documents/DocumentListPlaceholder';
@@ -25,29 +26,67 @@ interface SearchShortcutProps {
   onSearch: (criteria: SearchCriteria) => void;
 }
 
-/** The Archive tab without a search: recent searches, the most used tags and the archived documents. */
+function prependDocuments(
+  firstDocuments: DocumentSummary[],
+  documents: DocumentSummary[] | undefined,
+): DocumentSummary[] | undefined {
+  if (firstDocuments.length === 0) {
+    return documents;
+  }
+  const firstIds = new Set(firstDocuments.map(({ id }) => id));
+  return [
+    ...firstDocuments,
+    ...(documents ?? []).filter(({ id }) => !firstIds.has(id)),
+  ];
+}
+
+/**
+ * The Archive tab without a search: recent searches, the most used tags and the archived documents.
+ * Offline, the documents that can be opened come first.
+ */
 export function ArchiveOverview({ onSearch }: SearchShortcutProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const query = useDocuments('archive');
+  const offlineDocuments = useOfflineDocuments();
   const openDocument = useOpenDocument();
+  const offlineCount = offlineDocuments.length;
+  const data = useMemo(
+    () => prependDocuments(offlineDocuments, query.data),
+    [offlineDocuments, query.data],
+  );
 
   return (
-    <QueryState query={query} placeholder={<DocumentListPlaceholder />}>
+    <QueryState
+      query={{ ...query, data }}
+      placeholder={<DocumentListPlaceholder />}
+    >
       {documents => (
         <PagedList
           query={query}
           data={documents}
           keyExtractor={document => document.id}
-          renderItem={({ item }) => (
-            <DocumentCard document={item} onOpen={openDocument} />
+          renderItem={({ item, index }) => (
+            <>
+              {offlineCount > 0 && index === offlineCount && (
+                <SectionHeader
+                  title={t('archive.recentlyArchived')}
+                  style={styles.sectionHeader}
+                />
+              )}
+              <DocumentCard document={item} onOpen={openDocument} />
+            </>
           )}
           ListHeaderComponent={
             <View style={styles.header}>
               <RecentSearches onSearch={onSearch} />
               <TagShortcuts onSearch={onSearch} />
               <SectionHeader
-                title={t('archive.recentlyArchived')}
+                title={
+                  offlineCount > 0
+                    ? t('archive.onThisPhone')
+                    : t('archive.recentlyArchived')
+                }
                 action={{
                   label: t('archive.trash.title'),
                   onPress: () => navigation.navigate('Trash'),
@@ -110,4 +149,5 @@ function TagShortcuts({ onSearch }: SearchShortcutProps) {
 
 const styles = StyleSheet.create({
   header: { gap: spacing.md, paddingBottom: spacing.sm },
+  sectionHeader: { paddingVertical: spacing.sm },
 });

@@ -39,7 +39,7 @@ export function PostboxScreen() {
       )}
       <QueryState
         query={query}
-        fallbackHeader={hasUploads && <UploadQueueList />}
+        errorHeader={<UploadQueueList />}
         placeholder={<DocumentListPlaceholder />}
       >
         {documents =>

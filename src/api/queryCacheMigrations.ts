@@ -1,0 +1,59 @@
+import { z } from 'zod';
+
+/** Increment it when a cached response changes shape, and extend the migrations below. */
+export const CACHE_VERSION = 2;
+
+function createPagedSchema(itemSchema: z.ZodType) {
+  return z.looseObject({
+    pages: z.array(z.looseObject({ items: z.array(itemSchema) })),
+  });
+}
+
+function createExtendingSchema(newFields: object) {
+  return z.looseObject({}).transform(data => ({ ...data, ...newFields }));
+}
+
+const NEW_DOCUMENT_FIELDS = { hasScheduledPayment: false, mayDelete: false };
+
+/**
+ * Converts the data that release 1.0.0 cached, by query name. A new field gets a value that offers
+ * no action until the refetch. Queries without an entry, such as invoice details, are discarded.
+ */
+const VERSION_1_MIGRATIONS: Record<string, z.ZodType | undefined> = {
+  accounts: z.array(
+    createExtendingSchema({
+      forwardingLimitBytes: Number.MAX_SAFE_INTEGER,
+      mailRefusal: null,
+      redirectAddress: null,
+      uncoveredReversalChf: '0.00',
+    }),
+  ),
+  profile: createExtendingSchema({ nextLetterAt: null }),
+  'documents/list': createPagedSchema(
+    createExtendingSchema(NEW_DOCUMENT_FIELDS),
+  ),
+  'documents/detail': z
+    .looseObject({ history: z.array(createExtendingSchema({ changes: [] })) })
+    .transform(document => ({
+      ...document,
+      ...NEW_DOCUMENT_FIELDS,
+      canBlockSender: false,
+    })),
+  'invoices/list': createPagedSchema(
+    createExtendingSchema({ extractedValues: {}, unpaidCopyId: null }),
+  ),
+  'invoices/summary': z.looseObject({}),
+};
+
+/** Returns `data` in the format of `CACHE_VERSION`, or undefined if it cannot be converted. */
+export function migrateQueryData(
+  version: number,
+  [root, , resource, kind]: readonly unknown[],
+  data: unknown,
+): unknown {
+  if (version === 1) {
+    const queryName = resource ? `${resource}/${kind}` : `${root}`;
+    return VERSION_1_MIGRATIONS[queryName]?.safeParse(data).data;
+  }
+  return version === CACHE_VERSION ? data : undefined;
+}
