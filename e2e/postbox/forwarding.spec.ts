@@ -1,9 +1,11 @@
 import {
   addMember,
+  createApiClient,
   createBusinessAccount,
   createUser,
   openSignedIn,
 } from '../support/accounts';
+import { API_URL } from '../support/addresses';
 import { deliverLetter } from '../support/incomingMail';
 import {
   getButton,
@@ -36,6 +38,34 @@ test('forwarding by e-mail sends the original with the message', async ({
     text: expect.stringContaining('For my tax return'),
     attachmentNames: ['Household policy.pdf'],
   });
+});
+
+test('a retry after a lost response forwards once', async ({ page }) => {
+  const user = await createUser();
+  const { documentId } = await deliverLetter(user, POLICY);
+  await openSignedIn(page, user);
+  await page.route(
+    `${API_URL}/documents/${documentId}/forward-by-email`,
+    async route => {
+      await route.fetch();
+      await route.abort();
+    },
+    { times: 1 },
+  );
+  await getRow(page, POLICY.subject).click();
+  await getButton(page, 'Forward').click();
+  await getField(page, 'E-mail').fill('trustee@mail.example');
+  await getButton(getSheet(page), 'Forward').click();
+  await expect(getSheet(page).getByRole('alert')).toBeVisible();
+
+  await getButton(getSheet(page), 'Forward').click();
+
+  await expect(page.getByText('Sending to trustee@mail.example')).toBeVisible();
+  const { data } = await createApiClient(user).get(`/documents/${documentId}`);
+  expect(data.history).toMatchObject([
+    { kind: 'received' },
+    { kind: 'forwarded' },
+  ]);
 });
 
 test('forwarding to a member assigns the document to them as unread', async ({

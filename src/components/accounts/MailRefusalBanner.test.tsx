@@ -19,7 +19,7 @@ function renderPostbox(
 it('states when a full postbox refused an e-mail', async () => {
   await renderPostbox('storage_limit');
 
-  expect(await screen.findByText('Your postbox is full')).toBeOnTheScreen();
+  expect(await screen.findByText('Your storage is full')).toBeOnTheScreen();
   expect(screen.getByText(/09\.01\.2027.*14:05/)).toBeOnTheScreen();
 });
 
@@ -29,6 +29,20 @@ it('offers an admin the upgrade', async () => {
   expect(
     await screen.findByRole('button', { name: 'Upgrade in the web app' }),
   ).toBeOnTheScreen();
+});
+
+it('offers no upgrade on the highest plan', async () => {
+  await renderPostbox('storage_limit', { plan: 'premium' });
+
+  await screen.findByText('Your storage is full');
+
+  expect(screen.queryByText(/upgrade/i)).toBeNull();
+});
+
+it('does not call an empty postbox ready while it refuses mail', async () => {
+  await renderPostbox('storage_limit');
+
+  expect(await screen.findByText('Your postbox is empty')).toBeOnTheScreen();
 });
 
 it('refers a member to an admin', async () => {

@@ -4,7 +4,7 @@ import { useActiveAccount } from '../../api/ActiveAccountContext';
 import type { Schemas } from '../../api/types';
 import { useOpenWebApp } from '../../hooks/useOpenWebApp';
 import { formatDateTime } from '../../utils/dates';
-import { InlineAlert } from '../ui/InlineAlert';
+import { InlineAlert, type InlineAlertProps } from '../ui/InlineAlert';
 
 interface MailRefusalBannerProps {
   refusal: Schemas['MailRefusal'];
@@ -14,40 +14,31 @@ export function MailRefusalBanner({ refusal }: MailRefusalBannerProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const openWebApp = useOpenWebApp();
-  const canUpgrade = useActiveAccount().permissions.includes('manage_plan');
-  const title = t(`postboxAddress.refusal.${refusal.cause}.title`);
+  const { plan, permissions } = useActiveAccount();
   const message = t(`postboxAddress.refusal.${refusal.cause}.message`, {
     time: formatDateTime(refusal.refusedAt),
   });
 
-  if (refusal.cause === 'rate_limit') {
-    return (
-      <InlineAlert
-        tone="warning"
-        icon="time"
-        title={title}
-        message={message}
-        action={{
-          label: t('postboxAddress.refusal.manageAddress'),
-          onPress: () => navigation.navigate('PostboxAddress'),
-        }}
-      />
-    );
+  function getRemedyProps(): InlineAlertProps {
+    if (refusal.cause === 'rate_limit') {
+      const label = t('postboxAddress.refusal.manageAddress');
+      const onPress = () => navigation.navigate('PostboxAddress');
+      return { icon: 'time', action: { label, onPress } };
+    }
+    if (plan === 'premium') {
+      return {};
+    }
+    return permissions.includes('manage_plan')
+      ? { action: { label: t('common.upgradeInWebApp'), onPress: openWebApp } }
+      : { message: `${message} ${t('postboxAddress.refusal.askAdmin')}` };
   }
+
   return (
     <InlineAlert
       tone="warning"
-      title={title}
-      message={
-        canUpgrade
-          ? message
-          : `${message} ${t('postboxAddress.refusal.askAdmin')}`
-      }
-      action={
-        canUpgrade
-          ? { label: t('common.upgradeInWebApp'), onPress: openWebApp }
-          : undefined
-      }
+      title={t(`postboxAddress.refusal.${refusal.cause}.title`)}
+      message={message}
+      {...getRemedyProps()}
     />
   );
 }

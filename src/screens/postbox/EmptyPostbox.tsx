@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { useActiveAccount } from '../../api/ActiveAccountContext';
 import { AccountBanners } from '../../components/accounts/AccountBanners';
 import { PostboxAddressCard } from '../../components/accounts/PostboxAddressCard';
 import { ScrollContent } from '../../components/ui/ScrollContent';
@@ -19,8 +20,11 @@ interface EmptyPostboxProps {
 export function EmptyPostbox({ onRefresh }: EmptyPostboxProps) {
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
+  const { mailRefusal } = useActiveAccount();
   const texts = {
-    title: t('postbox.empty.title'),
+    title: mailRefusal
+      ? t('postboxAddress.refusal.emptyPostbox')
+      : t('postbox.empty.title'),
     body: t('postbox.empty.body'),
   };
 
