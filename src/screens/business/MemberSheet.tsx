@@ -93,7 +93,7 @@ function MemberActions({ member, onClose, onRevoke }: MemberActionsProps) {
         ) : (
           <Button
             label={t(
-              'mayPayInvoices' in changes
+              changes.mayPayInvoices !== undefined
                 ? 'business.rights.saveChanges'
                 : 'business.rights.changeRole',
             )}
