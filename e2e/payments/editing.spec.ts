@@ -28,7 +28,7 @@ test('"This is an invoice" sends typed details to the bank in normalised form', 
   await page.getByLabel('IBAN / QR-IBAN').fill('ch93 0076 2011 6238 5295 7');
   await page.getByLabel('Reference').fill(reference);
   await getField(page, 'Amount').fill('1 234,50');
-  await getButton(page, 'Currency').click();
+  await getButton(page, 'Currency, CHF').click();
   await getRadio(page, 'EUR').click();
   await page.getByLabel('Town').fill('Rietwyl');
   await page.getByLabel('Country code').fill('ch');

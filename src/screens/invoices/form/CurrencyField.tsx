@@ -1,8 +1,9 @@
-import { useController } from 'react-hook-form';
+import { useController, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { Invoice } from '../../../api/invoices';
 import { BottomSheet } from '../../../components/ui/BottomSheet';
+import { FieldMessage } from '../../../components/ui/FieldMessage';
 import { ListGroup } from '../../../components/ui/ListGroup';
 import { RadioRow } from '../../../components/ui/RadioRow';
 import { SelectField } from '../../../components/ui/SelectField';
@@ -35,7 +36,7 @@ export function CurrencyField({ invoice }: CurrencyFieldProps) {
         label={label}
         value={field.value}
         warning={warning && t('invoices.form.checkCurrency')}
-        error={fieldState.error?.message}
+        error={field.value ? undefined : fieldState.error?.message}
         onPress={sheet.open}
       />
       {sheet.isOpen && (
@@ -55,4 +56,11 @@ export function CurrencyField({ invoice }: CurrencyFieldProps) {
       )}
     </>
   );
+}
+
+/** The error of a selected currency, which is too long for the column of `CurrencyField`. */
+export function SelectedCurrencyError() {
+  const currency = useWatch<InvoiceFormValues>({ name: 'currency' });
+  const { errors } = useFormState<InvoiceFormValues>({ name: 'currency' });
+  return currency ? <FieldMessage error={errors.currency?.message} /> : null;
 }

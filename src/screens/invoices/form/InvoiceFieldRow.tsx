@@ -72,5 +72,5 @@ const styles = StyleSheet.create({
     columnGap: spacing.lg,
     marginBottom: -spacing.sm,
   },
-  link: { flexShrink: 1, marginVertical: 0 },
+  link: { flexShrink: 1, marginVertical: 0, paddingVertical: spacing.sm },
 });

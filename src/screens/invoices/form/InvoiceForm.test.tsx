@@ -106,6 +106,21 @@ describe('an invalid invoice', () => {
     expect(screen.queryByText(/A QR-IBAN needs/)).not.toBeOnTheScreen();
   });
 
+  it("shows the server's error for the currency", async () => {
+    await renderForm(
+      buildInvoiceDetail(
+        { currency: 'EUR' },
+        { fieldErrors: { currency: 'qr_iban_chf_only' } },
+      ),
+    );
+
+    await pressButton('Pay EUR 80.00');
+
+    expect(
+      await screen.findByText(/A QR-IBAN takes CHF only/),
+    ).toBeOnTheScreen();
+  });
+
   it('drops an error once the value is corrected', async () => {
     await renderForm(INVALID_DETAIL);
     await pressButton('Pay CHF 80.00');

@@ -8,7 +8,7 @@ import { typography } from '../../../theme/tokens';
 import { useIsNarrowLayout } from '../../../theme/useIsNarrowLayout';
 import { formatIban, formatReference } from '../../../utils/iban';
 import { formatAmount } from '../../../utils/money';
-import { CurrencyField } from './CurrencyField';
+import { CurrencyField, SelectedCurrencyError } from './CurrencyField';
 import { parseMoney, type InvoiceFormValues } from './invoiceFormValues';
 import { InvoiceFieldRow } from './InvoiceFieldRow';
 import { InvoiceTextField, useCheckWarning } from './InvoiceTextField';
@@ -74,6 +74,7 @@ export function PaymentFields({ invoice }: PaymentFieldsProps) {
         />
         <CurrencyField invoice={invoice} />
       </InvoiceFieldRow>
+      <SelectedCurrencyError />
       <InvoiceFieldRow invoice={invoice} names={['dueDate']}>
         <FormDateField
           control={control}
