@@ -26,6 +26,8 @@ export interface LetterOptions {
 export interface DeliveryOptions extends LetterOptions {
   source?: 'email' | 'scan' | 'upload' | 'redirect';
   daysAgo?: number;
+  /** Adds a DKIM signature, which verifies the From address. */
+  isSigned?: boolean;
   /** Replaces extracted text fields of the invoice, such as `iban` or `reference`. */
   details?: Record<string, string | null>;
 }
@@ -59,6 +61,7 @@ export async function sendMail(message: {
   subject: string;
   from?: string;
   text?: string;
+  html?: string;
   attachments?: { filename: string; content: Buffer | string }[];
 }) {
   const transport = createTransport({

@@ -1,3 +1,6 @@
+from email import message_from_bytes, policy
+
+from dev.mail_signing import sign_message
 from tests.factories.accounts import create_account, create_business_account, create_client
 from tests.factories.incoming import create_message, render_letter
 from tests.support.documents import get_detail, list_items, list_titles, receive_message
@@ -16,9 +19,12 @@ def test_document_carries_sender_subject_and_body(account, client):
 
     assert (detail["title"], detail["senderName"]) == ("Police", "Firnova Versicherungen")
     assert detail["mail"] == {
-        "senderAddress": "service@firnova.example",
+        "fromAddress": "service@firnova.example",
+        "isFromVerified": False,
+        "statedSenderAddress": "service@firnova.example",
         "subject": "WG: Police",
         "body": "Grüezi",
+        "links": [],
     }
 
 
@@ -82,3 +88,26 @@ def test_sender_quoted_in_the_body_is_not_stored_as_the_from_address(account):
     document = receive_message(account, message)
 
     assert document.mail_from_address == "inkasso@lookalike.example"
+
+
+def test_signed_message_has_a_verified_from_address(account, client):
+    document = receive_message(account, sign_message(create_message()))
+
+    assert get_detail(client, document.id)["mail"]["isFromVerified"] is True
+
+
+def test_attached_messages_have_their_own_details_and_the_forwarders_from_address(account, client):
+    forward = message_from_bytes(create_message(sender="lena@example.ch"), policy=policy.SMTP)
+    for name in ("Strom", "Wasser", "Gas"):
+        message = create_message(subject=name, sender=f"{name}@werk.example", body=f"{name} 2027")
+        forward.add_attachment(message_from_bytes(sign_message(message), policy=policy.SMTP))
+
+    receive_message(account, bytes(forward))
+
+    details = [get_detail(client, item["id"]) for item in list_items(client)]
+    keys = ("body", "statedSenderAddress", "fromAddress", "isFromVerified")
+    assert {detail["title"]: [detail["mail"][key] for key in keys] for detail in details} == {
+        "Strom": ["Strom 2027", "strom@werk.example", "lena@example.ch", False],
+        "Wasser": ["Wasser 2027", "wasser@werk.example", "lena@example.ch", False],
+        "Gas": ["Gas 2027", "gas@werk.example", "lena@example.ch", False],
+    }

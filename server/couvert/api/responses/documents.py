@@ -3,6 +3,7 @@ from collections.abc import Sequence
 from couvert.accounts.blocked_senders import can_block_sender
 from couvert.api.access import get_current_membership
 from couvert.api.responses.history import describe_history
+from couvert.api.responses.document_mail import describe_mail
 from couvert.deletion.trash import get_purge_time
 from couvert.documents.comments import list_comments
 from couvert.documents.file_names import get_download_name
@@ -59,7 +60,7 @@ def describe_document_detail(document: Document) -> dict[str, object]:
         "size_bytes": document.size_bytes,
         "has_viewer_pdf": document.viewer_file_key is not None,
         "extracted_page_limit": MAX_EXTRACTED_PAGES if document.is_truncated else None,
-        "mail": None if document.mail_body is None else document,
+        "mail": describe_mail(document),
         "skipped_attachment_names": document.skipped_attachment_names,
         "comments": list_comments(document.id),
         "history": describe_history(document.id),

@@ -63,10 +63,25 @@ class DocumentPageSchema(PageSchema):
     items = fields.List(fields.Nested(DocumentSummarySchema))
 
 
+class MailLinkSchema(ResponseSchema):
+    start = fields.Integer(metadata={"description": "An offset in `body`, in code points."})
+    end = fields.Integer()
+    url = fields.String(metadata={"description": "An HTTP or HTTPS URL."})
+    host = fields.String()
+
+
 class DocumentMailSchema(ResponseSchema):
-    sender_address = fields.String(attribute="mail_sender_address", allow_none=True)
-    subject = fields.String(attribute="mail_subject")
-    body = fields.String(attribute="mail_body")
+    from_address = fields.String(
+        allow_none=True, metadata={"description": "The From header of the received message."}
+    )
+    is_from_verified = fields.Boolean()
+    stated_sender_address = fields.String(
+        allow_none=True,
+        metadata={"description": "In a forward, the unverified author that it quotes."},
+    )
+    subject = fields.String()
+    body = fields.String()
+    links = fields.List(fields.Nested(MailLinkSchema))
 
 
 class DocumentEventSchema(ResponseSchema):

@@ -8,10 +8,12 @@ import { PartnerAvatar } from '../../../components/documents/PartnerAvatar';
 import { AppText } from '../../../components/ui/AppText';
 import { Chip } from '../../../components/ui/Chip';
 import { ChipGroup } from '../../../components/ui/ChipGroup';
+import { Footnote } from '../../../components/ui/Footnote';
 import { IconTile } from '../../../components/ui/IconTile';
 import { RowText } from '../../../components/ui/RowText';
 import { spacing } from '../../../theme/tokens';
 import { formatDate } from '../../../utils/dates';
+import { getForwarderAddress } from './documentMail';
 
 interface DetailHeadingProps {
   document: DocumentDetail;
@@ -23,6 +25,7 @@ interface DetailHeadingProps {
 export function DetailHeading({ document, onEditTags }: DetailHeadingProps) {
   const { t } = useTranslation();
   const { senderName, commentCount } = document;
+  const forwarderAddress = document.mail && getForwarderAddress(document.mail);
   const partner = usePartners().data?.find(
     ({ id }) => id === document.senderPartnerId,
   );
@@ -48,6 +51,12 @@ export function DetailHeading({ document, onEditTags }: DetailHeadingProps) {
           <IconLabel icon="chatbubble-outline" label={String(commentCount)} />
         )}
       </View>
+      {forwarderAddress !== null && (
+        <Footnote
+          icon="arrow-redo-outline"
+          text={t('postbox.mail.forwardedBy', { address: forwarderAddress })}
+        />
+      )}
       {(document.tags.length > 0 || onEditTags) && (
         <ChipGroup>
           {document.tags.map(tag => (
