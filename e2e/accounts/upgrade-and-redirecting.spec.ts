@@ -1,3 +1,4 @@
+import { expectActiveAccount } from '../actions/accounts';
 import { fillFields } from '../actions/forms';
 import { openSettingsRow, openTab } from '../actions/navigation';
 import {
@@ -20,7 +21,7 @@ test('after an upgrade and the activation of redirecting, a paper letter arrives
   const redirectingRow = getRow(page, 'Mail redirecting');
   await openSignedIn(page, user);
 
-  await test.step('upgrade in the web app', async () => {
+  await test.step('upgrade in the web app, which Open app signs out of', async () => {
     const popup = page.waitForEvent('popup');
     await openSettingsRow(page, 'Upgrade in the web app');
     const webApp = await popup;
@@ -33,6 +34,12 @@ test('after an upgrade and the activation of redirecting, a paper letter arrives
     await webApp.getByRole('link', { name: 'Upgrade to Standard' }).click();
     await getButton(webApp, /^Upgrade for CHF/).click();
     await expect(webApp.getByText('Your new plan is active.')).toBeVisible();
+
+    const planPageUrl = webApp.url();
+    await webApp.getByRole('link', { name: 'Open app' }).click();
+    await expectActiveAccount(webApp, 'Private');
+    await webApp.goto(planPageUrl);
+    await expect(getButton(webApp, 'Sign in')).toBeVisible();
     await webApp.close();
   });
 

@@ -13,6 +13,7 @@ import { Button } from '../ui/Button';
 import { type Fact, FactList } from '../ui/FactList';
 import { IconTile } from '../ui/IconTile';
 import { InlineAlert } from '../ui/InlineAlert';
+import { Section } from '../ui/Section';
 import { SheetFooter } from '../ui/SheetFooter';
 import { DeletionPasswordSheet } from './DeletionPasswordSheet';
 import { LoginDeletionOption } from './LoginDeletionOption';
@@ -88,7 +89,9 @@ export function DeletionSheet({ onClose, account }: DeletionSheetProps) {
           onChange={setIncludesLogin}
         />
       )}
-      <FactList facts={account ? ACCOUNT_FACTS : LOGIN_FACTS} />
+      <Section title={t('accounts.deletion.scope.title')}>
+        <FactList facts={account ? ACCOUNT_FACTS : LOGIN_FACTS} />
+      </Section>
       {account && toCents(account.balanceChf) > 0 && (
         <InlineAlert
           icon="wallet"

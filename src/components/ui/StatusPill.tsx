@@ -42,7 +42,7 @@ export function StatusPill({
           weight="semibold"
           color={textColor}
           numberOfLines={isMultiline ? undefined : maxLineCount}
-          style={styles.label}
+          style={[styles.label, isMultiline && styles.multilineLabel]}
         >
           {label}
         </AppText>
@@ -63,4 +63,9 @@ const useStyles = createThemedStyles(({ spacing, radii }) => ({
     borderRadius: radii.lg,
   },
   label: { flexShrink: 1 },
+  multilineLabel: {
+    flexGrow: 1,
+    paddingVertical: spacing.xxs,
+    textAlign: 'center',
+  },
 }));

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { type Member, useRevokeMember } from '../../api/members';
 import type { SheetProps } from '../../components/ui/BottomSheet';
+import { InlineAlert } from '../../components/ui/InlineAlert';
 import { MutationSheet } from '../../components/ui/MutationSheet';
 import { allowEmailWrapping } from '../../utils/emailWrapping';
 
@@ -24,6 +25,10 @@ export function RevokeSheet({ member, onClose }: RevokeSheetProps) {
       confirmLabel={t(`business.revoke.${subject}.action`)}
       mutation={revocation}
       successMessage={t(`business.revoke.${subject}.done`)}
-    />
+    >
+      {subject === 'access' && member.role === 'admin' && (
+        <InlineAlert message={t('business.rights.invitationsEnd')} />
+      )}
+    </MutationSheet>
   );
 }
