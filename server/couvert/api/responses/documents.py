@@ -2,8 +2,8 @@ from collections.abc import Sequence
 
 from couvert.accounts.blocked_senders import can_block_sender
 from couvert.api.access import get_current_membership
-from couvert.api.responses.history import describe_history
 from couvert.api.responses.document_mail import describe_mail
+from couvert.api.responses.history import describe_history
 from couvert.deletion.trash import get_purge_time
 from couvert.documents.comments import list_comments
 from couvert.documents.file_names import get_download_name
