@@ -28,6 +28,10 @@ class Route:
     arrange: Callable[[Scenario], None] | None = None
 
     def send_request(self, client, scenario):
+        return client.open(**self.build_request(scenario))
+
+    def build_request(self, scenario):
+        """Arrange `scenario`, and return the arguments of `FlaskClient.open`."""
         if self.arrange:
             self.arrange(scenario)
         method, path_template = self.operation.split()
@@ -35,7 +39,7 @@ class Route:
         body = self.body(scenario) if callable(self.body) else self.body
         encoding = "data" if body and "file" in body else "json"
         db.session.commit()
-        return client.open(path, method=method, query_string=self.query, **{encoding: body})
+        return {"path": path, "method": method, "query_string": self.query, encoding: body}
 
 
 def build_credentials(scenario):
