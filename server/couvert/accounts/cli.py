@@ -45,7 +45,7 @@ def list_redirect_requests() -> None:
     """List the redirect code, name and postal address of each request that awaits activation."""
     for account in redirecting.list_redirect_requests():
         address = queries.get_postal_address(account)
-        address_line = f"{address.street}, {address.postcode} {address.town}"
+        address_line = f"{address.street}, {address.postal_code} {address.town}"
         click.echo(f"{account.redirect_code}\t{account.name}\t{address_line}")
 
 

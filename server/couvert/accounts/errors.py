@@ -8,7 +8,7 @@ from couvert.core.errors import (
 
 
 class AccountFieldError(FieldErrorCode):
-    INVALID_POSTCODE = "invalid_postcode"
+    INVALID_POSTAL_CODE = "invalid_postcode"
     INVALID_BIRTH_DATE = "invalid_birth_date"
     TOO_YOUNG = "too_young"
     BUSINESS_NAME_TAKEN = "business_name_taken"

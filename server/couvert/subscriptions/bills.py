@@ -85,7 +85,7 @@ def _build_qr_bill_content(
         message=f"Couvert {bill.plan.title()}",
         debtor=QrBillParty(
             _restrict_characters(debtor_name),
-            address.postcode,
+            address.postal_code,
             _restrict_characters(address.town),
             _restrict_characters(address.street),
         ),

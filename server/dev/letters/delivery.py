@@ -31,7 +31,7 @@ def deliver_sample_letter(
     """Ingest `letter` as if it had arrived `days_ago`, and commit. `is_signed` adds DKIM."""
     issue_date = get_today() - timedelta(days=days_ago)
     address = get_postal_address(account)
-    recipient = QrBillParty(account.name, address.postcode, address.town, address.street)
+    recipient = QrBillParty(account.name, address.postal_code, address.town, address.street)
     if source is DocumentSource.EMAIL:
         message = render_letter_mail(letter, recipient, issue_date)
         [document] = deliver_message(account.id, sign_message(message) if is_signed else message)

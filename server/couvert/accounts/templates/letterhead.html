@@ -37,7 +37,7 @@
         {{ settings.operator_email }}
       </p>
     </header>
-    <address>{{ recipient_name }}<br>{{ address.street }}<br>{{ address.postcode }} {{ address.town }}</address>
+    <address>{{ recipient_name }}<br>{{ address.street }}<br>{{ address.postal_code }} {{ address.town }}</address>
     <p class="date">{{ settings.operator_town }}, {{ letter_date | date }}</p>
     <main>
       <h1>{{ self.title() }}</h1>

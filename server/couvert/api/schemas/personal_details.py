@@ -64,16 +64,16 @@ def validate_birth_date(birth_date: date) -> None:
         raise ValidationError(AccountFieldError.TOO_YOUNG)
 
 
-def validate_postcode(postcode: str) -> None:
-    if not re.fullmatch(r"[1-9][0-9]{3}", postcode.strip()):
-        raise ValidationError(AccountFieldError.INVALID_POSTCODE)
+def validate_postal_code(postal_code: str) -> None:
+    if not re.fullmatch(r"[1-9][0-9]{3}", postal_code.strip()):
+        raise ValidationError(AccountFieldError.INVALID_POSTAL_CODE)
 
 
 class PostalAddressSchema(RequestSchema):
     street = SingleLineText(required=True, max_length=MAX_STREET_LENGTH)
-    postcode = fields.String(required=True, validate=validate_postcode)
+    postal_code = fields.String(required=True, validate=validate_postal_code, data_key="postcode")
     town = SingleLineText(required=True, max_length=MAX_TOWN_LENGTH)
 
     @post_load
     def create_address(self, values: dict[str, str], **_options: object) -> PostalAddress:
-        return PostalAddress(values["street"], values["postcode"].strip(), values["town"])
+        return PostalAddress(values["street"], values["postal_code"].strip(), values["town"])
