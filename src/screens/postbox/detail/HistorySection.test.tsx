@@ -18,20 +18,21 @@ function renderEvent(overrides: Partial<Schemas['DocumentEvent']>) {
 }
 
 it.each([
-  ['amount', '532.95', '1532.95', 'Amount: 532.95 → 1’532.95'],
+  ['amount', '532.95', '1532.95', ['532.95', '→ 1’532.95']],
   [
     'iban',
     null,
     'CH9300762011623852957',
-    'IBAN / QR-IBAN: empty → CH93 0076 2011 6238 5295 7',
+    ['empty', '→ CH93 0076 2011 6238 5295 7'],
   ],
-  ['dueDate', '2027-02-01', null, 'Due date: 01.02.2027 → empty'],
+  ['dueDate', '2027-02-01', null, ['01.02.2027', '→ empty']],
 ] as const)(
   'shows both values of a changed %s',
-  async (field, previousValue, newValue, expectedText) => {
+  async (field, previousValue, newValue, [previousText, newText]) => {
     await renderEvent({ changes: [{ field, previousValue, newValue }] });
 
-    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+    expect(screen.getByText(previousText)).toBeOnTheScreen();
+    expect(screen.getByText(newText)).toBeOnTheScreen();
   },
 );
 

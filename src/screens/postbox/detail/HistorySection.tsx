@@ -3,7 +3,6 @@ import { View } from 'react-native';
 
 import type { DocumentDetail } from '../../../api/documents';
 import { joinDetails } from '../../../components/documents/documentStatus';
-import { formatFieldValue } from '../../../components/invoices/formatFieldValue';
 import { AppText } from '../../../components/ui/AppText';
 import { Card } from '../../../components/ui/Card';
 import type { IconName } from '../../../components/ui/Icon';
@@ -11,6 +10,7 @@ import { IconTile } from '../../../components/ui/IconTile';
 import { Section } from '../../../components/ui/Section';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { formatDateTime } from '../../../utils/dates';
+import { FieldChange } from './FieldChange';
 import { useCollapse } from './useCollapse';
 
 const COLLAPSED_EVENT_COUNT = 4;
@@ -90,14 +90,8 @@ export function HistorySection({ events }: HistorySectionProps) {
                   detail: event.detail,
                 })}
               </AppText>
-              {event.changes.map(({ field, previousValue, newValue }) => (
-                <AppText key={field} variant="label" color="secondary">
-                  {t('postbox.history.change', {
-                    field: t(`invoices.fields.${field}`),
-                    previousValue: formatFieldValue(field, previousValue, t),
-                    newValue: formatFieldValue(field, newValue, t),
-                  })}
-                </AppText>
+              {event.changes.map(change => (
+                <FieldChange key={change.field} change={change} />
               ))}
               <AppText variant="caption" color="tertiary">
                 {joinDetails(
