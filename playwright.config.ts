@@ -66,7 +66,7 @@ export default defineConfig({
       gracefulShutdown: { signal: 'SIGTERM', timeout: 8000 },
     },
     {
-      command: `npx vite build ${viteOptions} && npx vite preview ${viteOptions}`,
+      command: `npx vite build ${viteOptions} --minify false && npx vite preview ${viteOptions}`,
       url: PREVIEW_URL,
       env: {
         API_URL,

@@ -1,11 +1,10 @@
-import AxeBuilder from '@axe-core/playwright';
 import i18next from 'i18next';
 import { initializeI18n } from '../../src/i18n/initializeI18n';
 import type { Language } from '../../src/i18n/languages';
-import { test as base, expect } from './test';
+import { checkAccessibility } from './axe';
+import { test as base } from './test';
 
 const SMALL_PHONE_WIDTH = 320;
-const BLOCKING_IMPACTS = ['serious', 'critical'];
 
 interface ScreenshotFixtures {
   /** Translates a key into the project's language, for locators. */
@@ -37,17 +36,7 @@ export const test = base.extend<ScreenshotFixtures>({
       });
       // The small variants have the same roles, labels and colours as the light one.
       if (!usesExtremeData) {
-        const { violations } = await new AxeBuilder({ page })
-          .setLegacyMode()
-          // React Native's autofill hints are not HTML's tokens.
-          .disableRules('autocomplete-valid')
-          .analyze();
-        const findings = violations
-          .filter(({ impact }) => BLOCKING_IMPACTS.includes(impact!))
-          .flatMap(({ id, nodes }) =>
-            nodes.map(node => `${id}: ${node.html.slice(0, 200)}`),
-          );
-        expect.soft(findings, `axe violations on ${name}`).toEqual([]);
+        await checkAccessibility(page, name);
       }
       await page.screenshot({
         path: `out/screenshots/${variant}/${name}.png`,
