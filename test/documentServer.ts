@@ -1,4 +1,4 @@
-import { getDocumentView } from '../src/api/documentCache';
+import { getDocumentView } from '../src/api/documentPages';
 import type { DocumentDetail } from '../src/api/documents';
 import type { Partner } from '../src/api/partners';
 import type { Tag } from '../src/api/tags';

@@ -3,6 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import type { BankAccount } from '../src/api/bankAccounts';
 import type { InvoiceDetail } from '../src/api/invoices';
 import { ACCOUNT_ID } from './factories/accounts';
+import { buildDocument } from './factories/documents';
 import { buildBankAccount, buildInvoiceDetail } from './factories/payments';
 import { createMockServer } from './mockServer';
 import type { AppOptions } from './prepareApp';
@@ -35,6 +36,7 @@ export async function renderInvoiceDetail({
   }
 
   storeDetail(detail);
+  server.respond('get', '/documents/{document_id}', buildDocument());
   server.respond('get', '/bank-accounts', { items: bankAccounts });
   const context = await renderApp({
     ...options,

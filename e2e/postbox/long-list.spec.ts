@@ -1,6 +1,7 @@
+import { deliverNotes, scrollToRow } from '../actions/longLists';
 import { createUser, openSignedIn } from '../support/accounts';
 import { deliverLetter, sendMail } from '../support/incomingMail';
-import { getHeading, getRow } from '../support/locators';
+import { getButton, getHeading, getRow } from '../support/locators';
 import { expect, test } from '../support/test';
 
 test.use({ viewport: { width: 320, height: 568 } });
@@ -26,24 +27,27 @@ test('scrolling loads the documents beyond the first page', async ({
   page,
 }) => {
   const user = await createUser();
-  await sendMail({
-    to: user.postboxEmail,
-    subject: 'Oldest letter',
-    text: 'First.',
-  });
-  await sendMail({
-    to: user.postboxEmail,
-    subject: 'Notes',
-    attachments: Array.from({ length: 35 }, (_, index) => ({
-      filename: `note-${index}.txt`,
-      content: `Note ${index}`,
-    })),
-  });
+  await deliverNotes(user, 35);
   await openSignedIn(page, user);
-  await getRow(page, 'note').hover();
 
-  await expect(async () => {
-    await page.mouse.wheel(0, 1500);
-    expect(await getRow(page, 'Oldest letter').isVisible()).toBe(true);
-  }).toPass({ timeout: 30_000 });
+  await scrollToRow(page, 'note-000');
+
+  await expect(getRow(page, 'note-000')).toBeVisible();
+});
+
+test('a document is archived from the end of a scrolled postbox', async ({
+  page,
+}) => {
+  const user = await createUser();
+  await deliverNotes(user, 20);
+  await openSignedIn(page, user);
+  await scrollToRow(page, 'note-000');
+
+  await getRow(page, 'note-000').click();
+  await getButton(page, 'Archive').click();
+  await getButton(page, 'Archive without tags').click();
+
+  await expect(page.getByRole('alert')).toContainText('Archived');
+  await scrollToRow(page, 'note-001');
+  await expect(getRow(page, 'note-000')).toBeHidden();
 });

@@ -5,21 +5,19 @@ import type {
 } from '@tanstack/react-query';
 
 import {
+  type CachedPage,
+  mergeIntoPages,
+  removeFromPages,
+} from './documentPages';
+import {
   createDocumentKey,
   createDocumentListKey,
   DOCUMENT_VIEWS,
   type DocumentDetail,
-  type DocumentPage,
   type DocumentSummary,
   type DocumentView,
 } from './documents';
-
-export function getDocumentView(document: DocumentSummary): DocumentView {
-  if (document.deletedAt) {
-    return 'trash';
-  }
-  return document.status === 'archived' ? 'archive' : 'postbox';
-}
+import { createSearchHitsKey, type SearchHit } from './search';
 
 /** Writes `documents` to their cached details and moves each into the cached list of its view. */
 export function writeDocumentsToCache(
@@ -27,83 +25,108 @@ export function writeDocumentsToCache(
   accountId: string,
   documents: DocumentSummary[],
 ): void {
-  // `dataUpdatedAt` is kept, because the offline indicator shows it as the time of the last sync.
-  function updateQuery<Data>(
-    queryKey: QueryKey,
-    updateData: (data: Data) => Data,
-  ) {
-    const updatedAt = queryClient.getQueryState(queryKey)?.dataUpdatedAt;
-    queryClient.setQueryData<Data>(queryKey, data => data && updateData(data), {
-      updatedAt,
-    });
-  }
-
   for (const document of documents) {
-    updateQuery<DocumentDetail>(
+    updateQueries<DocumentDetail>(
+      queryClient,
       createDocumentKey(accountId, document.id),
       detail => ({ ...detail, ...document }),
     );
   }
+  const rows = documents.map(omitLargeFields);
+  updateLists(queryClient, accountId, (pages, view) =>
+    mergeIntoPages(pages, view, rows),
+  );
+}
+
+export function removeDocumentsFromLists(
+  queryClient: QueryClient,
+  accountId: string,
+  documentIds: string[],
+): void {
+  updateLists(queryClient, accountId, pages =>
+    removeFromPages(pages, documentIds),
+  );
+}
+
+/** Updates the cached search hits for `documents`, and removes those that are in the trash. */
+export function writeDocumentsToSearchHits(
+  queryClient: QueryClient,
+  accountId: string,
+  documents: DocumentSummary[],
+): void {
+  const rows = documents.map(omitLargeFields);
+  updateQueries<InfiniteData<{ items: SearchHit[] }>>(
+    queryClient,
+    createSearchHitsKey(accountId),
+    results => ({
+      ...results,
+      pages: results.pages.map(page => ({
+        ...page,
+        items: page.items
+          .map(hit => updateHit(hit, rows))
+          .filter(hit => !hit.document.deletedAt),
+      })),
+    }),
+  );
+}
+
+/** A changed title or sender loses its highlights, which only the server can compute. */
+function updateHit(hit: SearchHit, documents: DocumentSummary[]): SearchHit {
+  const document = documents.find(({ id }) => id === hit.document.id);
+  if (!document) {
+    return hit;
+  }
+  return {
+    ...hit,
+    document,
+    title:
+      document.title === hit.document.title
+        ? hit.title
+        : [{ text: document.title, isMatch: false }],
+    sender:
+      document.senderName === hit.document.senderName
+        ? hit.sender
+        : [{ text: document.senderName ?? '', isMatch: false }],
+  };
+}
+
+/** Keeps the unbounded fields of a detail out of the lists, which are persisted. */
+function omitLargeFields(
+  document: DocumentSummary & Partial<DocumentDetail>,
+): DocumentSummary {
+  const row = { ...document };
+  delete row.comments;
+  delete row.history;
+  delete row.mail;
+  return row;
+}
+
+function updateLists(
+  queryClient: QueryClient,
+  accountId: string,
+  updatePages: (pages: CachedPage[], view: DocumentView) => CachedPage[],
+) {
   for (const view of DOCUMENT_VIEWS) {
-    updateQuery<InfiniteData<DocumentPage>>(
+    updateQueries<InfiniteData<CachedPage>>(
+      queryClient,
       createDocumentListKey(accountId, view),
-      list => ({ ...list, pages: mergeIntoPages(list.pages, view, documents) }),
+      list => ({ ...list, pages: updatePages(list.pages, view) }),
     );
   }
 }
 
-/** Returns `pages` with each of `documents` at its sort position, or removed if it has left `view`. */
-export function mergeIntoPages(
-  pages: DocumentPage[],
-  view: DocumentView,
-  documents: DocumentSummary[],
-): DocumentPage[] {
-  const documentsById = new Map(
-    documents.map(document => [document.id, document]),
-  );
-  const cachedIds = new Set(
-    pages.flatMap(page => page.items.map(item => item.id)),
-  );
-  const isInView = (document: DocumentSummary) =>
-    getDocumentView(document) === view;
-
-  const updatedPages = pages.map(page => ({
-    ...page,
-    items: page.items
-      .map(item => documentsById.get(item.id) ?? item)
-      .filter(isInView),
-  }));
-  return documents
-    .filter(document => isInView(document) && !cachedIds.has(document.id))
-    .reduce(insertIntoPages, updatedPages);
-}
-
-/** A document that sorts after the loaded pages is left to the page that the server has yet to send. */
-function insertIntoPages(
-  pages: DocumentPage[],
-  document: DocumentSummary,
-): DocumentPage[] {
-  const targetPage = pages.find(
-    page =>
-      page.nextCursor === null ||
-      page.items.some(item => compareNewestFirst(document, item) <= 0),
-  );
-  return pages.map(page =>
-    page === targetPage
-      ? { ...page, items: [document, ...page.items].sort(compareNewestFirst) }
-      : page,
-  );
-}
-
-function compareNewestFirst(
-  first: DocumentSummary,
-  second: DocumentSummary,
-): number {
-  return getSortTime(second) - getSortTime(first);
-}
-
-function getSortTime(document: DocumentSummary): number {
-  return Date.parse(
-    document.deletedAt ?? document.archivedAt ?? document.receivedAt,
-  );
+/**
+ * Changes only the data of the queries under `queryKey`. `setQueriesData` would also mark them as
+ * fresh, although their other rows are as old as before.
+ */
+function updateQueries<Data>(
+  queryClient: QueryClient,
+  queryKey: QueryKey,
+  updateData: (data: Data) => Data,
+) {
+  for (const query of queryClient.getQueryCache().findAll({ queryKey })) {
+    if (query.state.data) {
+      query.setState({ data: updateData(query.state.data as Data) });
+    }
+  }
 }

@@ -1,10 +1,19 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import {
+  type QueryFilters,
+  useMutation,
+  useQueryClient,
+} from '@tanstack/react-query';
 
 import { useActiveAccountId } from '../context/ActiveAccountIdContext';
 import { useApi } from './ApiContext';
 import { writeDocumentsToCache } from './documentCache';
 import type { DocumentSummary } from './documents';
-import { useInvalidateAfterEvent } from './invalidation';
+import {
+  type AccountEventType,
+  createDocumentEvent,
+  useInvalidateAfterEvent,
+} from './invalidation';
+import { createDocumentMutationKey } from './pendingRequests';
 import { createAccountKey } from './queryKeys';
 import type { RequestBody } from './types';
 
@@ -18,29 +27,48 @@ export interface OptimisticUpdate<Body> {
 
 export type DocumentEdit = RequestBody<'patch', '/documents/{document_id}'>;
 
+/** Invoice lists, tag counts and partner counts all leave out the documents in the trash. */
+const TRASH_EVENT_TYPES: AccountEventType[] = [
+  'invoice_changed',
+  'tag_list_changed',
+  'partner_list_changed',
+];
+
+/** `listOtherEventTypes` names what a request changes besides its documents. */
 function useOptimisticMutation<Body, Result>(
   sendRequest: (body: Body, accountId: string) => Promise<Result>,
+  listOtherEventTypes: (body: Body) => AccountEventType[] = () => [],
 ) {
   const queryClient = useQueryClient();
   const accountId = useActiveAccountId();
   const invalidateAfterEvent = useInvalidateAfterEvent();
-  const documentsKey = createAccountKey(accountId, 'documents');
+
+  /** Requests in flight would overwrite `documents`, so they start again after the mutation. */
+  async function showDocuments(documents: DocumentSummary[]) {
+    const filters: QueryFilters = {
+      queryKey: createAccountKey(accountId, 'documents'),
+      fetchStatus: 'fetching',
+    };
+    const cancelledQueries = queryClient.getQueryCache().findAll(filters);
+    await queryClient.cancelQueries(filters);
+    writeDocumentsToCache(queryClient, accountId, documents);
+    queryClient.invalidateQueries({
+      predicate: query => cancelledQueries.includes(query),
+    });
+  }
 
   return useMutation({
-    mutationKey: documentsKey,
+    mutationKey: createDocumentMutationKey(accountId),
     mutationFn: ({ body }: OptimisticUpdate<Body>) =>
       sendRequest(body, accountId),
-    onMutate: async ({ expected }) => {
-      await queryClient.cancelQueries({ queryKey: documentsKey });
-      writeDocumentsToCache(queryClient, accountId, expected);
-    },
-    onError: (_error, { previous }) =>
-      writeDocumentsToCache(queryClient, accountId, previous),
-    onSettled: () => {
-      // A refetch would overwrite the expected state of another mutation that is still in flight.
-      if (queryClient.isMutating({ mutationKey: documentsKey }) === 1) {
-        invalidateAfterEvent('document_changed');
-      }
+    onMutate: ({ expected }) => showDocuments(expected),
+    onError: (_error, { previous }) => showDocuments(previous),
+    // Not awaited: the refresh itself waits until this mutation has ended.
+    onSettled: (_result, _error, { body, expected }) => {
+      invalidateAfterEvent(
+        ...expected.map(document => createDocumentEvent(document.id)),
+        ...listOtherEventTypes(body),
+      );
     },
   });
 }
@@ -51,6 +79,12 @@ export function useChangeDocuments() {
   return useOptimisticMutation(
     (body: RequestBody<'patch', '/documents'>, accountId) =>
       api.patch('/documents', { accountId, body }),
+    ({ changes }) =>
+      changes.some(
+        change => change.addTagIds?.length || change.removeTagIds?.length,
+      )
+        ? ['tag_list_changed']
+        : [],
   );
 }
 
@@ -59,6 +93,7 @@ export function useTrashDocuments() {
   return useOptimisticMutation(
     (body: RequestBody<'post', '/trash'>, accountId) =>
       api.post('/trash', { accountId, body }),
+    () => TRASH_EVENT_TYPES,
   );
 }
 
@@ -67,17 +102,20 @@ export function useRestoreDocuments() {
   return useOptimisticMutation(
     (body: RequestBody<'post', '/trash/restore'>, accountId) =>
       api.post('/trash/restore', { accountId, body }),
+    () => TRASH_EVENT_TYPES,
   );
 }
 
 export function useEditDocument(documentId: string) {
   const api = useApi();
-  return useOptimisticMutation((body: DocumentEdit, accountId) =>
-    api.patch('/documents/{document_id}', {
-      accountId,
-      path: { document_id: documentId },
-      body,
-    }),
+  return useOptimisticMutation(
+    (body: DocumentEdit, accountId) =>
+      api.patch('/documents/{document_id}', {
+        accountId,
+        path: { document_id: documentId },
+        body,
+      }),
+    body => ('senderPartnerId' in body ? ['partner_list_changed'] : []),
   );
 }
 

@@ -1,11 +1,13 @@
 import {
   useInfiniteQuery,
   useQuery,
+  useQueryClient,
   type InfiniteData,
 } from '@tanstack/react-query';
 
 import { useActiveAccountId } from '../context/ActiveAccountIdContext';
 import { useApi } from './ApiContext';
+import { waitForDocumentMutations } from './pendingRequests';
 import { createAccountKey } from './queryKeys';
 import type { ResponseBody } from './types';
 
@@ -26,6 +28,10 @@ export function createDocumentKey(accountId: string, documentId: string) {
   return createAccountKey(accountId, 'documents', 'detail', documentId);
 }
 
+export function createUnreadCountKey(accountId: string) {
+  return createAccountKey(accountId, 'documents', 'unreadCount');
+}
+
 /** Returns the API path of a document's original (`file`), viewer PDF or thumbnail. */
 export function getDocumentFilePath(
   documentId: string,
@@ -43,33 +49,41 @@ export function flattenPages<Item>(
 export function useDocuments(view: DocumentView) {
   const api = useApi();
   const accountId = useActiveAccountId();
+  const queryClient = useQueryClient();
 
   return useInfiniteQuery({
     queryKey: createDocumentListKey(accountId, view),
-    queryFn: ({ pageParam, signal }) =>
-      api.get('/documents', {
+    queryFn: async ({ pageParam, signal }) => {
+      await waitForDocumentMutations(queryClient, accountId);
+      return api.get('/documents', {
         accountId,
         query: { view, cursor: pageParam },
         signal,
-      }),
+      });
+    },
     initialPageParam: undefined as string | undefined,
     getNextPageParam: page => page.nextCursor,
     select: flattenPages,
+    // It compares by index, so it would copy, and thus render, every row below an inserted one.
+    structuralSharing: false,
   });
 }
 
 export function useDocument(documentId: string) {
   const api = useApi();
   const accountId = useActiveAccountId();
+  const queryClient = useQueryClient();
 
   return useQuery({
     queryKey: createDocumentKey(accountId, documentId),
-    queryFn: ({ signal }) =>
-      api.get('/documents/{document_id}', {
+    queryFn: async ({ signal }) => {
+      await waitForDocumentMutations(queryClient, accountId);
+      return api.get('/documents/{document_id}', {
         accountId,
         path: { document_id: documentId },
         signal,
-      }),
+      });
+    },
   });
 }
 
@@ -77,7 +91,7 @@ export function useUnreadCount(): number {
   const api = useApi();
   const accountId = useActiveAccountId();
   const { data } = useQuery({
-    queryKey: createAccountKey(accountId, 'documents', 'unreadCount'),
+    queryKey: createUnreadCountKey(accountId),
     queryFn: ({ signal }) =>
       api.get('/documents/unread-count', { accountId, signal }),
   });

@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { v5 as deriveUuid } from 'uuid';
 import { useActiveAccountId } from '../context/ActiveAccountIdContext';
 import { useApi } from './ApiContext';
-import { useInvalidateAfterEvent } from './invalidation';
+import { createDocumentEvent, useInvalidateAfterEvent } from './invalidation';
 import type { Schemas } from './types';
 import { useClientId } from './useClientId';
 
@@ -36,6 +36,6 @@ export function useForwardDocument(documentId: string) {
           clientId: deriveUuid(JSON.stringify(body), clientId),
         }),
       ),
-    onSuccess: () => invalidateAfterEvent('document_changed'),
+    onSuccess: () => invalidateAfterEvent(createDocumentEvent(documentId)),
   });
 }

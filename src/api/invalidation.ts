@@ -1,6 +1,12 @@
-import { type QueryClient, useQueryClient } from '@tanstack/react-query';
-import { useCallback } from 'react';
+import type { QueryClient } from '@tanstack/react-query';
+import { createContext, useCallback, useContext } from 'react';
 import { useActiveAccountId } from '../context/ActiveAccountIdContext';
+import type { ApiClient } from './client';
+import {
+  createDocumentRefresher,
+  type RefreshDocuments,
+} from './documentRefresher';
+import { restartQueries } from './pendingRequests';
 import {
   type AccountResource,
   ACCOUNTS_KEY,
@@ -8,29 +14,38 @@ import {
 } from './queryKeys';
 import type { Schemas } from './types';
 
-export type AccountEvent = Pick<Schemas['AccountEvent'], 'type' | 'accountId'>;
+export type AccountEventType = Schemas['AccountEvent']['type'];
 
-export type AccountEventType = AccountEvent['type'];
+export interface ResourceEvent {
+  type: AccountEventType;
+  /** Absent if any number of resources may have changed. */
+  resourceId?: string | null;
+}
 
+export interface AccountEvent extends ResourceEvent {
+  accountId: string;
+}
+
+export type InvalidateAfterEvents = (
+  accountId: string,
+  events: ResourceEvent[],
+) => Promise<void>;
+
+/** What each event refetches whole. A `document_changed` with an id refreshes only that document. */
 const RESOURCES_BY_EVENT_TYPE: Record<
   AccountEventType,
   (AccountResource | 'accounts')[]
 > = {
-  document_changed: [
-    'documents',
-    'search',
-    'tags',
-    'partners',
-    'invoices',
-    'accounts',
-  ],
-  invoice_changed: ['invoices', 'documents', 'search'],
+  document_changed: ['documents', 'search', 'invoices'],
+  invoice_changed: ['invoices'],
   bank_account_changed: ['bankAccounts'],
   balance_changed: ['transactionAccount', 'accounts'],
-  tag_changed: ['tags', 'documents', 'search'],
-  partner_changed: ['partners', 'documents', 'search'],
+  tag_changed: ['tags', 'documents', 'search', 'searchHistory'],
+  tag_list_changed: ['tags', 'search'],
+  partner_changed: ['partners', 'documents', 'search', 'searchHistory'],
+  partner_list_changed: ['partners', 'search'],
   blocked_sender_changed: ['blockedSenders', 'documents'],
-  member_changed: ['members', 'accounts'],
+  member_changed: ['members', 'accounts', 'documents'],
   account_changed: ['accounts'],
   membership_revoked: ['accounts'],
 };
@@ -39,44 +54,77 @@ export const ACCOUNT_EVENT_TYPES = Object.keys(
   RESOURCES_BY_EVENT_TYPE,
 ) as AccountEventType[];
 
-/** Invalidates, once each, the queries of `accountId` that `eventTypes` make stale. */
-export async function invalidateAfterEvent(
+/** Returns the one function that refreshes cached data, after a live event as after a mutation. */
+export function createInvalidator(
   queryClient: QueryClient,
-  accountId: string,
-  ...eventTypes: AccountEventType[]
-): Promise<void> {
-  const resources = new Set(
-    eventTypes.flatMap(type => RESOURCES_BY_EVENT_TYPE[type]),
-  );
-  const queryKeys = [...resources].map(resource =>
-    resource === 'accounts'
-      ? ACCOUNTS_KEY
-      : createAccountKey(accountId, resource),
-  );
-  await Promise.all(
-    queryKeys.map(queryKey => restartQueries(queryClient, queryKey)),
-  );
+  api: ApiClient,
+): InvalidateAfterEvents {
+  const refreshersByAccountId: Record<string, RefreshDocuments> = {};
+
+  function refreshDocuments(accountId: string, documentIds: string[]) {
+    refreshersByAccountId[accountId] ??= createDocumentRefresher(
+      queryClient,
+      api,
+      accountId,
+    );
+    return refreshersByAccountId[accountId](documentIds);
+  }
+
+  return async (accountId, events) => {
+    const documentIds: string[] = [];
+    const resources = new Set<AccountResource | 'accounts'>();
+    for (const { type, resourceId } of events) {
+      if (type === 'document_changed' && resourceId) {
+        documentIds.push(resourceId);
+      } else {
+        // A newer server can emit types that this release does not know.
+        RESOURCES_BY_EVENT_TYPE[type]?.forEach(name => resources.add(name));
+      }
+    }
+
+    const refreshes = [...resources].map(resource =>
+      restartQueries(
+        queryClient,
+        resource === 'accounts'
+          ? ACCOUNTS_KEY
+          : createAccountKey(accountId, resource),
+      ),
+    );
+    if (documentIds.length > 0) {
+      refreshes.push(refreshDocuments(accountId, documentIds));
+    }
+    await Promise.all(refreshes);
+  };
 }
 
-/**
- * Refetches the queries under `queryKey`. `invalidateQueries` alone reuses a first load that is
- * in flight, although its response can predate the change.
- */
-export async function restartQueries(
-  queryClient: QueryClient,
-  queryKey: readonly unknown[],
-) {
-  await queryClient.cancelQueries({ queryKey, type: 'active' });
-  await queryClient.invalidateQueries({ queryKey });
+export const InvalidatorContext = createContext<InvalidateAfterEvents | null>(
+  null,
+);
+
+export function useInvalidator(): InvalidateAfterEvents {
+  const invalidateAfterEvents = useContext(InvalidatorContext);
+  if (!invalidateAfterEvents) {
+    throw new Error('useInvalidator requires a LiveUpdatesProvider ancestor');
+  }
+  return invalidateAfterEvents;
 }
 
 /** Lets a mutation refresh the active account's data without waiting for the live event. */
 export function useInvalidateAfterEvent() {
-  const queryClient = useQueryClient();
+  const invalidateAfterEvents = useInvalidator();
   const accountId = useActiveAccountId();
   return useCallback(
-    (...eventTypes: AccountEventType[]) =>
-      invalidateAfterEvent(queryClient, accountId, ...eventTypes),
-    [queryClient, accountId],
+    (...events: (AccountEventType | ResourceEvent)[]) =>
+      invalidateAfterEvents(
+        accountId,
+        events.map(event =>
+          typeof event === 'string' ? { type: event } : event,
+        ),
+      ),
+    [invalidateAfterEvents, accountId],
   );
+}
+
+export function createDocumentEvent(documentId: string): ResourceEvent {
+  return { type: 'document_changed', resourceId: documentId };
 }

@@ -2,11 +2,25 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 
 import { useActiveAccountId } from '../context/ActiveAccountIdContext';
 import { useApi } from './ApiContext';
-import { useInvalidateAfterEvent, type AccountEventType } from './invalidation';
+import {
+  createDocumentEvent,
+  useInvalidateAfterEvent,
+  type AccountEventType,
+  type ResourceEvent,
+} from './invalidation';
 import { createInvoiceDetailKey, type InvoiceDetail } from './invoices';
 import type { Schemas } from './types';
 
 export type InvoiceEdit = Schemas['InvoiceEdit'];
+
+/** The invoice's document changes with it, since it shows the amount and the status. */
+function listInvoiceEvents(detail: InvoiceDetail | undefined): ResourceEvent[] {
+  const documentId = detail?.invoice.documentId;
+  return [
+    { type: 'invoice_changed' },
+    ...(documentId ? [createDocumentEvent(documentId)] : []),
+  ];
+}
 
 /**
  * A mutation that returns the changed invoice. A failure refreshes the invoice too, because a
@@ -30,8 +44,8 @@ export function useInvoiceMutation<Variables>(
         detail,
       );
     },
-    onSettled: () => {
-      invalidate('invoice_changed', ...otherEventTypes);
+    onSettled: detail => {
+      invalidate(...listInvoiceEvents(detail), ...otherEventTypes);
     },
   });
 }
@@ -60,6 +74,7 @@ export function useSetMarkedPaid(invoiceId: string) {
 }
 
 export function useDismissInvoice(invoiceId: string) {
+  const queryClient = useQueryClient();
   const api = useApi();
   const accountId = useActiveAccountId();
   const invalidate = useInvalidateAfterEvent();
@@ -72,7 +87,10 @@ export function useDismissInvoice(invoiceId: string) {
       }),
     // Not awaited: the detail screen has to close before its refetch answers 404.
     onSettled: () => {
-      invalidate('invoice_changed');
+      const detail = queryClient.getQueryData<InvoiceDetail>(
+        createInvoiceDetailKey(accountId, invoiceId),
+      );
+      invalidate(...listInvoiceEvents(detail));
     },
   });
 }
@@ -99,14 +117,14 @@ export function useDeclareInvoice() {
         accountId,
         path: { document_id: documentId },
       }),
-    onSuccess: ({ items }) => {
+    onSuccess: ({ items }, documentId) => {
       // The detail query of a dismissed invoice still holds its 404 error.
       items.forEach(invoice =>
         queryClient.resetQueries({
           queryKey: createInvoiceDetailKey(accountId, invoice.id),
         }),
       );
-      return invalidate('invoice_changed');
+      return invalidate('invoice_changed', createDocumentEvent(documentId));
     },
   });
 }

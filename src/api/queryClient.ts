@@ -1,6 +1,6 @@
-import { QueryClient } from '@tanstack/react-query';
+import { notifyManager, QueryClient } from '@tanstack/react-query';
 import type { ApiError } from './ApiError';
-import { shareRowsById } from './structuralSharing';
+import { scheduleNotification } from './notificationScheduler';
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -12,6 +12,7 @@ declare module '@tanstack/react-query' {
 const STALE_TIME_MS = 30_000;
 
 export function createQueryClient(): QueryClient {
+  notifyManager.setScheduler(scheduleNotification);
   return new QueryClient({
     defaultOptions: {
       queries: {
@@ -21,7 +22,6 @@ export function createQueryClient(): QueryClient {
         // Cached data stays readable offline until the session ends.
         gcTime: Infinity,
         refetchOnReconnect: true,
-        structuralSharing: shareRowsById,
       },
       // The default mode pauses an offline mutation and runs it later, which a payment must not do.
       mutations: { networkMode: 'always', gcTime: 0 },

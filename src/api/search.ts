@@ -21,12 +21,17 @@ export type SearchCriteria = { query: string; filters: SearchFilters };
 export type SearchHit = ResponseBody<'post', '/search'>['items'][number];
 export type TextSegment = SearchHit['snippet'][number];
 
+/** Returns the prefix of every query key that holds pages of search hits. */
+export function createSearchHitsKey(accountId: string) {
+  return createAccountKey(accountId, 'search', 'hits');
+}
+
 function useSearchOptions(criteria: SearchCriteria) {
   const api = useApi();
   const accountId = useActiveAccountId();
 
   return infiniteQueryOptions({
-    queryKey: createAccountKey(accountId, 'search', criteria),
+    queryKey: [...createSearchHitsKey(accountId), criteria],
     queryFn: ({ pageParam, signal }) =>
       api.post('/search', {
         accountId,

@@ -2,7 +2,7 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { useActiveAccountId } from '../context/ActiveAccountIdContext';
 import { useApi } from './ApiContext';
-import { restartQueries } from './invalidation';
+import { restartQueries } from './pendingRequests';
 import { createAccountKey } from './queryKeys';
 import type { SearchCriteria } from './search';
 import type { ResponseBody } from './types';

@@ -30,7 +30,7 @@ export function useCreateTag() {
     mutationFn: (name: string) =>
       api.post('/tags', { accountId, body: { name } }),
     onSuccess: () => {
-      invalidateAfterEvent('tag_changed');
+      invalidateAfterEvent('tag_list_changed');
     },
   });
 }

@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 
 import { useActiveAccountId } from '../context/ActiveAccountIdContext';
 import { useApi } from './ApiContext';
-import { useInvalidateAfterEvent } from './invalidation';
+import { createDocumentEvent, useInvalidateAfterEvent } from './invalidation';
 
 export function usePurgeDocument(documentId: string) {
   const api = useApi();
@@ -17,7 +17,7 @@ export function usePurgeDocument(documentId: string) {
       }),
     // Not awaited: the document's screen must close before its refetch answers 404.
     onSuccess: () => {
-      invalidateAfterEvent('document_changed');
+      invalidateAfterEvent(createDocumentEvent(documentId));
     },
   });
 }

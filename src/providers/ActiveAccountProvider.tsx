@@ -4,7 +4,6 @@ import { useAccounts } from '../api/accounts';
 import { ActiveAccountContext } from '../api/ActiveAccountContext';
 import { ActiveAccountIdContext } from '../context/ActiveAccountIdContext';
 import { useAppSelector } from '../store/hooks';
-import { useLiveUpdates } from '../sync/useLiveUpdates';
 import { useRemovedAccountCleanup } from '../sync/useRemovedAccountCleanup';
 
 interface ActiveAccountProviderProps {
@@ -20,7 +19,6 @@ export function ActiveAccountProvider({
   const isRestoringCache = useIsRestoring();
   const account = accounts?.find(({ id }) => id === selectedId) ?? null;
 
-  useLiveUpdates();
   useRemovedAccountCleanup(accounts);
 
   if (isRestoringCache) {

@@ -15,6 +15,7 @@ import type { DeviceServices } from '../services/types';
 import { type AppStore, createAppStore } from '../store/store';
 import { ActiveAccountProvider } from './ActiveAccountProvider';
 import { ApiProvider } from './ApiProvider';
+import { LiveUpdatesProvider } from './LiveUpdatesProvider';
 import { PreferencesProvider } from './PreferencesProvider';
 import { SessionProvider } from './SessionProvider';
 import { ToastProvider } from './ToastProvider';
@@ -50,9 +51,11 @@ export function AppProviders({ services, children }: AppProvidersProps) {
                   <ToastProvider>
                     <SessionProvider>
                       <ApiProvider>
-                        <ActiveAccountProvider>
-                          {children}
-                        </ActiveAccountProvider>
+                        <LiveUpdatesProvider>
+                          <ActiveAccountProvider>
+                            {children}
+                          </ActiveAccountProvider>
+                        </LiveUpdatesProvider>
                       </ApiProvider>
                     </SessionProvider>
                   </ToastProvider>

@@ -1,13 +1,15 @@
 import type { QueryClient } from '@tanstack/react-query';
 import { io } from 'socket.io-client';
 import { getCachedAccounts } from '../api/accounts';
+import { ApiError } from '../api/ApiError';
+import type { ApiClient } from '../api/client';
 import {
   ACCOUNT_EVENT_TYPES,
   type AccountEvent,
-  type AccountEventType,
-  invalidateAfterEvent,
+  type InvalidateAfterEvents,
 } from '../api/invalidation';
-import { ACCOUNTS_KEY } from '../api/queryKeys';
+import { restartQueries } from '../api/pendingRequests';
+import { ACCOUNTS_KEY, PROFILE_KEY } from '../api/queryKeys';
 
 /** One incoming bill causes several events. Those within this window share their refetches. */
 const BATCH_WINDOW_MS = 150;
@@ -17,46 +19,56 @@ const RECONNECT_DELAY_MS = 5000;
  * Collects events and refetches for them in batches. A batch starts only after the previous one
  * has finished, so a steady stream of events cannot keep cancelling its own refetches.
  */
-function createEventBatcher(queryClient: QueryClient) {
-  const typesByAccountId = new Map<string, Set<AccountEventType>>();
+function createEventBatcher(invalidate: InvalidateAfterEvents) {
+  const pendingEvents: AccountEvent[] = [];
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   async function flushEvents() {
-    const batch = [...typesByAccountId];
-    typesByAccountId.clear();
+    const events = pendingEvents.splice(0);
+    const accountIds = new Set(events.map(event => event.accountId));
     await Promise.all(
-      batch.map(([accountId, types]) =>
-        invalidateAfterEvent(queryClient, accountId, ...types),
+      [...accountIds].map(accountId =>
+        invalidate(
+          accountId,
+          events.filter(event => event.accountId === accountId),
+        ),
       ),
     );
     timer =
-      typesByAccountId.size > 0
+      pendingEvents.length > 0
         ? setTimeout(flushEvents, BATCH_WINDOW_MS)
         : undefined;
   }
 
   return {
-    addEvent({ accountId, type }: AccountEvent) {
-      typesByAccountId.set(
-        accountId,
-        new Set(typesByAccountId.get(accountId)).add(type),
-      );
+    addEvent(event: AccountEvent) {
+      pendingEvents.push(event);
       timer ??= setTimeout(flushEvents, BATCH_WINDOW_MS);
     },
     discardEvents() {
-      typesByAccountId.clear();
+      pendingEvents.length = 0;
       clearTimeout(timer);
     },
   };
 }
 
-/** Keeps `queryClient` current from the server's account events. Returns the disconnect function. */
-export function connectLiveUpdates(
-  apiUrl: string,
-  token: string,
-  queryClient: QueryClient,
-): () => void {
-  const batcher = createEventBatcher(queryClient);
+interface LiveUpdateOptions {
+  apiUrl: string;
+  token: string;
+  api: ApiClient;
+  queryClient: QueryClient;
+  invalidate: InvalidateAfterEvents;
+}
+
+/** Keeps `queryClient` current from the server's events. Returns the disconnect function. */
+export function connectLiveUpdates({
+  apiUrl,
+  token,
+  api,
+  queryClient,
+  invalidate,
+}: LiveUpdateOptions): () => void {
+  const batcher = createEventBatcher(invalidate);
   const socket = io(apiUrl, {
     transports: ['websocket'],
     auth: { token },
@@ -77,9 +89,18 @@ export function connectLiveUpdates(
     }
   }
 
+  function refetchProfile() {
+    restartQueries(queryClient, PROFILE_KEY);
+  }
+
   socket.on('account_event', batcher.addEvent);
+  socket.on('profile_changed', refetchProfile);
+  socket.on('session_revoked', () =>
+    api.reportError(new ApiError('unauthenticated', 401)),
+  );
   socket.on('connect', () => {
     // The server does not replay the events that it emitted while the socket was closed.
+    refetchProfile();
     for (const { id: accountId } of getCachedAccounts(queryClient)) {
       ACCOUNT_EVENT_TYPES.forEach(type =>
         batcher.addEvent({ accountId, type }),

@@ -28,7 +28,7 @@ interface UploadProcessorOptions {
   store: AppStore;
   services: Pick<DeviceServices, 'files' | 'connectivity' | 'crashReporter'>;
   /** Awaited before `upload` leaves the queue, so that its document is listed before its row is removed. */
-  onUploaded(upload: QueuedUpload): Promise<void>;
+  onUploaded(upload: QueuedUpload, documentId: string): Promise<void>;
 }
 
 async function attemptUpload(
@@ -48,8 +48,13 @@ async function attemptUpload(
     onProgress(0);
     const file = await prepareUploadFile(files, upload);
     store.dispatch(recordTransferStart(clientId));
-    await postDocument(api, files, { upload, file, signal, onProgress });
-    await onUploaded(upload);
+    const document = await postDocument(api, files, {
+      upload,
+      file,
+      signal,
+      onProgress,
+    });
+    await onUploaded(upload, document.id);
     store.dispatch(removeEntry(clientId));
     await deleteUploadFiles(files, clientId);
   } catch (error) {

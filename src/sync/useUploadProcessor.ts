@@ -1,9 +1,8 @@
-import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { useAccounts, type Account } from '../api/accounts';
 import { useApi } from '../api/ApiContext';
-import { invalidateAfterEvent } from '../api/invalidation';
+import { createDocumentEvent, useInvalidator } from '../api/invalidation';
 import { useServices } from '../context/ServicesContext';
 import { useUserId } from '../context/SessionContext';
 import { useAppStore } from '../store/hooks';
@@ -56,7 +55,7 @@ export function useUploadProcessor(): void {
   const userId = useUserId();
   const store = useAppStore();
   const services = useServices();
-  const queryClient = useQueryClient();
+  const invalidate = useInvalidator();
   const { data: accounts } = useAccounts();
 
   useEffect(
@@ -66,10 +65,13 @@ export function useUploadProcessor(): void {
         userId,
         store,
         services,
-        onUploaded: ({ accountId }) =>
-          invalidateAfterEvent(queryClient, accountId, 'document_changed'),
+        onUploaded: ({ accountId }, documentId) =>
+          invalidate(accountId, [
+            createDocumentEvent(documentId),
+            { type: 'account_changed' },
+          ]),
       }),
-    [api, userId, store, services, queryClient],
+    [api, userId, store, services, invalidate],
   );
 
   useEffect(() => {

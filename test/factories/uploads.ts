@@ -58,6 +58,7 @@ export function getUploadRequests(
 
 /** Confirms each upload request by its client id, as the API does. */
 export function acceptUploads(server: MockServer) {
+  server.respond('get', '/documents/{document_id}', buildDocument());
   server.respond('post', '/documents', ({ body }) => ({
     ...buildDocument(),
     clientId: Object.fromEntries(body as Iterable<[string, string]>).clientId,

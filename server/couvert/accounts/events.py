@@ -16,12 +16,23 @@ SOCKET_EVENT_NAME = "account_event"
 
 
 class AccountEvent(StrEnum):
+    """What has changed. The app refreshes only that, so a change emits each event that applies.
+
+    Attributes:
+        TAG_CHANGED: A tag was renamed or deleted, and with it any number of documents.
+        TAG_LIST_CHANGED: A tag was added, or the set of documents that have it changed.
+        PARTNER_CHANGED: A partner was saved or deleted, and with it any number of documents.
+        PARTNER_LIST_CHANGED: The set of documents from a partner or another sender changed.
+    """
+
     DOCUMENT_CHANGED = "document_changed"
     INVOICE_CHANGED = "invoice_changed"
     BANK_ACCOUNT_CHANGED = "bank_account_changed"
     BALANCE_CHANGED = "balance_changed"
     TAG_CHANGED = "tag_changed"
+    TAG_LIST_CHANGED = "tag_list_changed"
     PARTNER_CHANGED = "partner_changed"
+    PARTNER_LIST_CHANGED = "partner_list_changed"
     BLOCKED_SENDER_CHANGED = "blocked_sender_changed"
     MEMBER_CHANGED = "member_changed"
     ACCOUNT_CHANGED = "account_changed"
@@ -38,9 +49,16 @@ def emit_account_event(
     _emit_after_commit(UserSession.user_id.in_(member_ids), account_id, event, resource_id)
 
 
+def emit_user_event(
+    user_id: UUID, account_id: UUID, event: AccountEvent, resource_id: UUID | None = None
+) -> None:
+    """Send `event` only to the sessions of `user_id`, once the transaction has committed."""
+    _emit_after_commit(UserSession.user_id == user_id, account_id, event, resource_id)
+
+
 def emit_membership_revoked(account_id: UUID, user_id: UUID) -> None:
     """Tell the app of `user_id` to leave the account and erase its cached data."""
-    _emit_after_commit(UserSession.user_id == user_id, account_id, AccountEvent.MEMBERSHIP_REVOKED)
+    emit_user_event(user_id, account_id, AccountEvent.MEMBERSHIP_REVOKED)
 
 
 def _emit_after_commit(

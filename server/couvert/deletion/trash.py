@@ -118,7 +118,7 @@ def _purge_document(document: Document) -> None:
 def _emit_visibility_changed(account_id: UUID, documents: Sequence[Document]) -> None:
     """Invoice lists, tag counts and partner counts all leave out the documents in the trash."""
     emit_documents_changed(account_id, documents)
-    emit_account_event(account_id, AccountEvent.TAG_CHANGED)
-    emit_account_event(account_id, AccountEvent.PARTNER_CHANGED)
+    emit_account_event(account_id, AccountEvent.TAG_LIST_CHANGED)
+    emit_account_event(account_id, AccountEvent.PARTNER_LIST_CHANGED)
     if any(document.is_invoice for document in documents):
         emit_account_event(account_id, AccountEvent.INVOICE_CHANGED)

@@ -42,7 +42,7 @@ def apply_changes(
     ]
     emit_documents_changed(account_id, documents)
     if any(change.add_tag_ids or change.remove_tag_ids for change in undo_changes):
-        emit_account_event(account_id, AccountEvent.TAG_CHANGED)
+        emit_account_event(account_id, AccountEvent.TAG_LIST_CHANGED)
     return undo_changes[::-1]
 
 

@@ -15,3 +15,9 @@ def emit_documents_changed(account_id: UUID, documents: Sequence[Document]) -> N
     """Emit one event, which names no document if several changed."""
     document_id = documents[0].id if len(documents) == 1 else None
     emit_account_event(account_id, AccountEvent.DOCUMENT_CHANGED, document_id)
+
+
+def emit_content_changed(account_id: UUID, documents: Sequence[Document]) -> None:
+    """Emit the events for `documents` that are new, or whose text and sender were extracted."""
+    emit_documents_changed(account_id, documents)
+    emit_account_event(account_id, AccountEvent.PARTNER_LIST_CHANGED)

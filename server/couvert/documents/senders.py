@@ -75,7 +75,7 @@ def change_partner(document: Document, actor_id: UUID, partner_id: UUID | None) 
     record_event(document.id, DocumentEventKind.EDITED, actor_id)
     index_document(document)
     emit_document_changed(document)
-    emit_account_event(document.account_id, AccountEvent.PARTNER_CHANGED)
+    emit_account_event(document.account_id, AccountEvent.PARTNER_LIST_CHANGED)
 
 
 def link_documents_by_name(partner: Partner) -> None:

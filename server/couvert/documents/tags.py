@@ -34,7 +34,7 @@ def get_or_create_tag(account_id: UUID, name: str) -> Tag:
         .on_conflict_do_nothing()
     )
     tag = db.session.scalars(_select_tags(account_id).where(Tag.name_hash == name_hash)).one()
-    emit_account_event(account_id, AccountEvent.TAG_CHANGED, tag.id)
+    emit_account_event(account_id, AccountEvent.TAG_LIST_CHANGED)
     return tag
 
 

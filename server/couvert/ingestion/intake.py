@@ -15,7 +15,7 @@ from couvert.core.clock import get_now
 from couvert.core.database import db
 from couvert.core.file_storage import store_file
 from couvert.core.translations import translate
-from couvert.documents.events import emit_documents_changed
+from couvert.documents.events import emit_content_changed
 from couvert.documents.history import record_event
 from couvert.documents.models import Document, DocumentEventKind, DocumentSource
 from couvert.documents.read_receipts import mark_read
@@ -103,7 +103,7 @@ def ingest_documents(account_id: UUID, batch: Sequence[IncomingDocument]) -> lis
         _store_document(account_id, item, file_type)
         for item, file_type in zip(batch, file_types, strict=True)
     ]
-    emit_documents_changed(account_id, documents)
+    emit_content_changed(account_id, documents)
     if is_blocked:
         move_to_trash_as_blocked(documents)
     elif any(item.uploader_id is None for item in batch):

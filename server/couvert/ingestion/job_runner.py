@@ -8,7 +8,7 @@ from celery.exceptions import SoftTimeLimitExceeded
 from couvert.core.database import db
 from couvert.core.encryption import DecryptionError
 from couvert.core.file_storage import read_file
-from couvert.documents.events import emit_document_changed
+from couvert.documents.events import emit_content_changed
 from couvert.documents.models import Document, ExtractionStatus
 from couvert.extraction.errors import UnreadableFileError
 from couvert.extraction.file_types import FileType
@@ -69,7 +69,7 @@ def _run_text_layer_stage(job: ExtractionJob, document: Document, content: bytes
     save_content(document, extraction)
     if extraction.needs_ocr:
         start_stage(job, ExtractionStage.OCR)
-        emit_document_changed(document)
+        emit_content_changed(document.account_id, [document])
     else:
         _finish_job(job, document, ExtractionStatus.COMPLETED)
 
@@ -83,4 +83,4 @@ def _finish_job(job: ExtractionJob, document: Document, status: ExtractionStatus
     logger.info("Extraction of document %s ended with status %s", document.id, status)
     document.extraction_status = status
     db.session.delete(job)
-    emit_document_changed(document)
+    emit_content_changed(document.account_id, [document])

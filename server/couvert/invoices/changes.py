@@ -45,6 +45,9 @@ def publish_change(invoice: Invoice) -> None:
     invoice.version += 1
     db.session.flush()
     emit_account_event(invoice.account_id, AccountEvent.INVOICE_CHANGED, invoice.id)
+    if invoice.document_id:
+        # The document's row shows the invoice's amount and status.
+        emit_account_event(invoice.account_id, AccountEvent.DOCUMENT_CHANGED, invoice.document_id)
 
 
 def _normalize_value(field: InvoiceField, value: object) -> object:

@@ -34,12 +34,13 @@ def test_slips_decide_whether_the_document_is_an_invoice(document, slips, expect
     assert document.is_invoice is expected
 
 
-def test_new_invoice_emits_an_event(account, document):
+def test_new_invoice_emits_events_for_itself_and_its_document(account, document):
     with capture_events(get_owner_membership(account).user) as events:
         [invoice] = create_invoices(document, [create_slip()])
 
     assert [(event["type"], event["resourceId"]) for event in events] == [
-        ("invoice_changed", str(invoice.id))
+        ("invoice_changed", str(invoice.id)),
+        ("document_changed", str(document.id)),
     ]
 
 

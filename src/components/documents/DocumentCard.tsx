@@ -1,4 +1,3 @@
-import { replaceEqualDeep } from '@tanstack/react-query';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -26,15 +25,7 @@ interface DocumentCardProps {
 }
 
 /** A document in the archive, in search results or among a partner's documents. */
-export const DocumentCard = memo(DocumentCardContent, arePropsDeeplyEqual);
-
-// A refetch creates new highlight arrays for unchanged hits.
-function arePropsDeeplyEqual(
-  previous: DocumentCardProps,
-  next: DocumentCardProps,
-): boolean {
-  return replaceEqualDeep(previous, next) === previous;
-}
+export const DocumentCard = memo(DocumentCardContent);
 
 function DocumentCardContent({
   document,

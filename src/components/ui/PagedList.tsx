@@ -24,22 +24,14 @@ export function PagedList<Item>({ query, ...listProps }: PagedListProps<Item>) {
   const { hasNextPage, isFetching, isError, fetchNextPage } = query;
   const itemCount = listProps.data?.length ?? 0;
   const [itemCountAtEnd, setItemCountAtEnd] = useState<number | null>(null);
+  const isAtEnd = itemCountAtEnd === itemCount;
 
-  // A live update's refetch delays or cancels the next page, so the request stands until items arrive.
+  // A refetch or a mutation delays or cancels the next page, so it is requested until items arrive.
   useEffect(() => {
-    if (itemCountAtEnd !== itemCount) {
-      setItemCountAtEnd(null);
-    } else if (hasNextPage && !isFetching && !isError) {
+    if (isAtEnd && hasNextPage && !isFetching && !isError) {
       fetchNextPage();
     }
-  }, [
-    itemCountAtEnd,
-    itemCount,
-    hasNextPage,
-    isFetching,
-    isError,
-    fetchNextPage,
-  ]);
+  }, [isAtEnd, hasNextPage, isFetching, isError, fetchNextPage]);
 
   return (
     <RefreshableList

@@ -79,10 +79,10 @@ export function SearchResults({
                 query={search}
                 data={hits}
                 keyExtractor={hit => hit.document.id}
-                renderItem={({ item: { document, ...highlights } }) => (
+                renderItem={({ item: hit }) => (
                   <DocumentCard
-                    document={document}
-                    highlights={highlights}
+                    document={hit.document}
+                    highlights={hit}
                     onOpen={openResult}
                   />
                 )}

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { subSeconds } from 'date-fns';
 import { RefreshControl } from 'react-native';
 
 import { createDocumentServer } from '../../../test/documentServer';
@@ -15,14 +16,19 @@ const policy = buildDocument();
 
 function buildLetters(count: number) {
   return Array.from({ length: count }, (_, index) =>
-    buildDocument({ id: `letter-${index}`, title: `Letter ${index}` }),
+    buildDocument({
+      id: `letter-${index}`,
+      title: `Letter ${index}`,
+      receivedAt: subSeconds(policy.receivedAt, index + 1).toISOString(),
+    }),
   );
 }
 
-function emitDocumentChange(server: MockServer) {
+function emitDocumentChange(server: MockServer, resourceId?: string) {
   return server.emitAccountEvent({
     type: 'document_changed',
     accountId: ACCOUNT_ID,
+    resourceId,
   });
 }
 
@@ -132,9 +138,9 @@ describe('performance', () => {
     const letters = buildLetters(5);
     const { server } = await renderLoadedPostbox(letters);
     const renderRow = jest.spyOn(listItemModule, 'DocumentListItem');
-    letters[2] = buildDocument({ id: 'letter-2', title: 'Renamed' });
+    letters[2] = { ...letters[2], title: 'Renamed' };
 
-    await emitDocumentChange(server);
+    await emitDocumentChange(server, 'letter-2');
     await screen.findByText('Renamed');
 
     expect(renderRow.mock.calls.map(([props]) => props.document.id)).toEqual([
@@ -148,7 +154,7 @@ describe('performance', () => {
     const renderRow = jest.spyOn(listItemModule, 'DocumentListItem');
     letters.unshift(policy);
 
-    await emitDocumentChange(server);
+    await emitDocumentChange(server, policy.id);
     await screen.findByText('Household policy');
 
     expect(renderRow.mock.calls.map(([props]) => props.document.id)).toEqual([

@@ -160,7 +160,7 @@ it('keeps the pages when the allowance runs out during the scan', async () => {
   });
 
   await server.emitAccountEvent({
-    type: 'document_changed',
+    type: 'account_changed',
     accountId: ACCOUNT_ID,
   });
   await waitFor(() =>

@@ -20,7 +20,7 @@ from couvert.api.schemas.documents import (
 )
 from couvert.documents import actions, comments, queries
 from couvert.documents.models import Comment
-from couvert.documents.read_receipts import mark_read
+from couvert.documents.read_receipts import mark_opened
 from couvert.documents.senders import change_partner
 
 blueprint = ApiBlueprint("documents", __name__)
@@ -85,7 +85,7 @@ def edit_document(body: DocumentEdit, document_id: UUID) -> dict[str, object]:
 def mark_document_read(document_id: UUID) -> None:
     """Record that the user has opened a document."""
     document = queries.get_document(get_current_membership().account_id, document_id)
-    mark_read(get_current_user().id, [document.id])
+    mark_opened(get_current_user().id, document)
 
 
 @blueprint.post("/documents/<uuid:document_id>/comments")

@@ -1,5 +1,5 @@
 import { buildDocument } from '../../test/factories/documents';
-import { mergeIntoPages } from './documentCache';
+import { mergeIntoPages } from './documentPages';
 import type { DocumentPage } from './documents';
 
 const newest = buildDocument({
@@ -69,3 +69,41 @@ it('sorts the archive by the time of archiving', () => {
 
   expect(listIds(pages)).toEqual([['oldest', 'newest']]);
 });
+
+it('restores the last loaded document, which the next page does not contain', () => {
+  const pages = [{ items: [newest, middle], nextCursor: 'next' }];
+  const pagesAfterArchiving = mergeIntoPages(pages, 'postbox', [
+    { ...middle, status: 'archived' },
+  ]);
+
+  expect(
+    listIds(mergeIntoPages(pagesAfterArchiving, 'postbox', [middle])),
+  ).toEqual([['newest', 'middle']]);
+});
+
+it('moves a document whose sort time has changed', () => {
+  const pages = [{ items: [middle, oldest], nextCursor: null }];
+  const movedDocument = { ...oldest, receivedAt: newest.receivedAt };
+
+  expect(listIds(mergeIntoPages(pages, 'postbox', [movedDocument]))).toEqual([
+    ['oldest', 'middle'],
+  ]);
+});
+
+it.each([
+  ['microseconds', { id: 'c', receivedAt: '2027-01-09T08:00:00.000100+00:00' }],
+  ['id', { id: 'a', receivedAt: '2027-01-09T08:00:00.000200+00:00' }],
+])(
+  'leaves out a document that follows the loaded pages by its %s',
+  (_, fields) => {
+    const lastDocument = buildDocument({
+      id: 'b',
+      receivedAt: '2027-01-09T08:00:00.000200+00:00',
+    });
+    const pages = [{ items: [lastDocument], nextCursor: 'next' }];
+
+    expect(
+      listIds(mergeIntoPages(pages, 'postbox', [buildDocument(fields)])),
+    ).toEqual([['b']]);
+  },
+);
