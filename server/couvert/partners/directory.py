@@ -40,16 +40,6 @@ def get_partner(account_id: UUID, partner_id: UUID) -> Partner:
     return partner
 
 
-def lock_partner(account_id: UUID, partner_id: UUID) -> Partner | None:
-    """Return the locked partner `partner_id`, or None if it no longer exists.
-
-    Raises:
-        PartnerNotFoundError: If the partner belongs to another account.
-    """
-    partner = db.session.get(Partner, partner_id, with_for_update=True)
-    return partner and get_partner(account_id, partner.id)
-
-
 def find_partner_by_client_id(account_id: UUID, client_id: UUID) -> Partner | None:
     return db.session.scalar(select(Partner).filter_by(account_id=account_id, client_id=client_id))
 

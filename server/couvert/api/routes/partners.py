@@ -65,9 +65,8 @@ def update_partner(body: PartnerChange, partner_id: UUID) -> dict[str, object]:
 @require_membership()
 @blueprint.response(204)
 def delete_partner(partner_id: UUID) -> None:
-    """Delete a partner. Its documents stay. A repeat has no effect."""
-    if partner := directory.lock_partner(get_current_membership().account_id, partner_id):
-        senders.delete_partner(partner)
+    """Delete a partner. Its documents stay."""
+    senders.delete_partner(directory.get_partner(get_current_membership().account_id, partner_id))
 
 
 def _describe_partners(partners: Sequence[Partner]) -> list[dict[str, object]]:
