@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useDocuments, type DocumentSummary } from '../../api/documents';
+import { useOfflineDocuments } from '../../api/offlineDocuments';
 import type { SearchCriteria } from '../../api/search';
 import { DocumentCard } from '../../components/documents/DocumentCard';
 import { DocumentListPlaceholder } from '../../components/documents/DocumentListPlaceholder';

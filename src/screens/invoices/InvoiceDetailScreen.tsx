@@ -2,6 +2,7 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { isAccessError } from '../../api/ApiError';
 import { useInvoiceDetail } from '../../api/invoices';
 import { AppBar } from '../../components/ui/AppBar';
 import { Card } from '../../components/ui/Card';
@@ -10,7 +11,6 @@ import {
   LoadingPlaceholder,
   PlaceholderBlock,
 } from '../../components/ui/LoadingPlaceholder';
-import { isAccessError } from '../../components/ui/QueryError';
 import { QueryState } from '../../components/ui/QueryState';
 import { Screen } from '../../components/ui/Screen';
 import type { RootScreenProps } from '../../navigation/types';
