@@ -1,11 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
+import { useActiveAccount } from '../../../api/ActiveAccountContext';
 import {
   useEditDocument,
   type DocumentEdit,
 } from '../../../api/documentMutations';
 import type { DocumentDetail } from '../../../api/documents';
 import { usePartners, type Partner } from '../../../api/partners';
+import { BlockSenderSheet } from '../../../components/documents/BlockSenderSheet';
 import { DeleteDocumentsSheet } from '../../../components/documents/DeleteDocumentsSheet';
 import { ForwardSheet } from '../../../components/documents/ForwardSheet';
 import { MAX_TITLE_LENGTH } from '../../../components/documents/inputLimits';
@@ -29,6 +31,7 @@ export type DetailSheetName =
   | 'rename'
   | 'partner'
   | 'newPartner'
+  | 'blockSender'
   | 'delete';
 
 interface DetailSheetsProps {
@@ -55,6 +58,14 @@ export function DetailSheets({
     label: t('common.delete'),
     isDestructive: true,
     onPress: () => onOpenSheet('delete'),
+  };
+  const { permissions } = useActiveAccount();
+  const canBlockSender =
+    document.canBlockSender && permissions.includes('block_senders');
+  const blockSenderAction: SheetAction = {
+    icon: 'ban-outline',
+    label: t('postboxAddress.blocking.action'),
+    onPress: () => onOpenSheet('blockSender'),
   };
   const tagSheetProps = {
     documents: [document],
@@ -102,6 +113,7 @@ export function DetailSheets({
               onPress: () => onOpenSheet('partner'),
             },
             ...(document.isInvoice ? [] : [declareInvoiceAction]),
+            ...(canBlockSender ? [blockSenderAction] : []),
             ...(document.mayDelete ? [deleteAction] : []),
           ]}
         />
@@ -156,6 +168,13 @@ export function DetailSheets({
               : { name: document.senderName ?? undefined }
           }
           onSaved={linkPartner}
+        />
+      )}
+      {openSheet === 'blockSender' && document.mail?.fromAddress && (
+        <BlockSenderSheet
+          onClose={closeSheet}
+          documentId={document.id}
+          fromAddress={document.mail.fromAddress}
         />
       )}
       {openSheet === 'delete' && (
