@@ -5,7 +5,7 @@ import { capturePages, listDocuments, saveScan } from '../actions/scan';
 import { createUser, openSignedIn } from '../support/accounts';
 import { API_URL } from '../support/addresses';
 import { deliverLetter } from '../support/incomingMail';
-import { getButton, getRow } from '../support/locators';
+import { getButton, getHeading, getRow } from '../support/locators';
 import { expect, test } from '../support/test';
 
 /** Restarts the app once its throttled cache write has stored `cachedText`. */
@@ -62,4 +62,38 @@ test('an opened document stays readable after a restart without a server', async
   await row.click();
 
   await expect(firstPage).toBeVisible();
+});
+
+test('captured pages are offered again after a restart', async ({ page }) => {
+  const user = await createUser();
+  await openSignedIn(page, user);
+  await capturePages(page, 2);
+
+  await page.reload();
+  await getButton(page, 'Continue').click();
+  await saveScan(page, 'Phone bill');
+
+  await expect
+    .poll(() => listDocuments(user))
+    .toMatchObject([{ title: 'Phone bill', pageCount: 2 }]);
+});
+
+test('an opened document is shared from the offline Archive after a restart', async ({
+  page,
+}) => {
+  const user = await createUser();
+  await deliverLetter(user, { subject: 'Household policy' });
+  await openSignedIn(page, user);
+  await getRow(page, 'Household policy').click();
+  await expect(page.getByAltText('PDF page 1')).toBeVisible();
+  await setDeviceSwitch(page, 'connectivity', 'offline');
+  await restartApp(page, 'hasViewerPdf\\":true');
+
+  await openTab(page, 'Archive');
+  await expect(getHeading(page, 'On this phone')).toBeVisible();
+  await getRow(page, 'Household policy').click();
+  const download = page.waitForEvent('download');
+  await getButton(page, 'Share').click();
+
+  expect((await download).suggestedFilename()).toBe('Household policy.pdf');
 });

@@ -54,3 +54,28 @@ test('a scan that the allowance refuses is kept and sent after an upgrade', asyn
     .poll(() => listDocuments(user))
     .toMatchObject([{ title: 'Tax letter' }, { title: 'Last free upload' }]);
 });
+
+const PROXY_RESPONSES = {
+  'an HTML page': { contentType: 'text/html', body: '<h1>Hotel Wi-Fi</h1>' },
+  'a redirect': { status: 302, headers: { location: `${API_URL}/documents` } },
+  'its own 401': { status: 401, json: { code: 'unauthenticated' } },
+};
+
+for (const [description, response] of Object.entries(PROXY_RESPONSES)) {
+  test(`a scan arrives after a proxy has answered with ${description}`, async ({
+    page,
+  }) => {
+    const user = await createUser();
+    await openSignedIn(page, user);
+    await queueScan(page, 'Tax letter');
+    await page.route(`${API_URL}/documents`, route => route.fulfill(response), {
+      times: 1,
+    });
+
+    await setDeviceSwitch(page, 'connectivity', 'online');
+
+    await expect
+      .poll(() => listDocuments(user))
+      .toMatchObject([{ title: 'Tax letter' }]);
+  });
+}

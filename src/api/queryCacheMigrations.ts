@@ -15,6 +15,17 @@ function createExtendingSchema(newFields: object) {
 
 const NEW_DOCUMENT_FIELDS = { hasScheduledPayment: false, mayDelete: false };
 
+/** `senderAddress` could come from the mail's body, so it is not the From header. */
+const version1MailSchema = z
+  .looseObject({ senderAddress: z.string().nullable() })
+  .transform(({ senderAddress, ...mail }) => ({
+    ...mail,
+    fromAddress: null,
+    isFromVerified: false,
+    links: [],
+    statedSenderAddress: senderAddress,
+  }));
+
 /**
  * Converts the data that release 1.0.0 cached, by query name. A new field gets a value that offers
  * no action until the refetch. Queries without an entry, such as invoice details, are discarded.
@@ -33,7 +44,10 @@ const VERSION_1_MIGRATIONS: Record<string, z.ZodType | undefined> = {
     createExtendingSchema(NEW_DOCUMENT_FIELDS),
   ),
   'documents/detail': z
-    .looseObject({ history: z.array(createExtendingSchema({ changes: [] })) })
+    .looseObject({
+      history: z.array(createExtendingSchema({ changes: [] })),
+      mail: version1MailSchema.nullable(),
+    })
     .transform(document => ({
       ...document,
       ...NEW_DOCUMENT_FIELDS,

@@ -5,7 +5,7 @@ export interface StarterAllowance {
   totalCount: number;
   /** Includes `queuedCount`. */
   usedCount: number;
-  /** The uploads on this phone that will be sent without the user's action. */
+  /** The scheduled uploads on this phone that fit into the allowance. */
   queuedCount: number;
   remainingCount: number;
 }
@@ -19,14 +19,15 @@ export function getStarterAllowance(
     return null;
   }
   const totalCount = account.starterUploadLimit;
-  const queuedCount = uploads.filter(
+  const scheduledUploads = uploads.filter(
     ({ accountId, nextAttemptAt }) =>
       accountId === account.id && nextAttemptAt !== null,
-  ).length;
-  const usedCount = Math.min(
-    account.starterUploadsUsed + queuedCount,
-    totalCount,
   );
+  const queuedCount = Math.min(
+    scheduledUploads.length,
+    totalCount - account.starterUploadsUsed,
+  );
+  const usedCount = account.starterUploadsUsed + queuedCount;
   return {
     totalCount,
     usedCount,

@@ -10,14 +10,21 @@ import {
   RELEASE_USER_ID,
   restoreReleaseState,
 } from '../../../test/restoreReleaseState';
+import { QUERY_CACHE_STORAGE_KEY } from '../../api/queryPersistence';
 
-/** Starts the app on the state that release 1.0.0 stored 25 days earlier. */
+const LAST_USE_TIME = Date.parse('2025-03-14T12:00:00Z');
+
+/** Starts the app on the state of release 1.0.0, as if it had been stored at `LAST_USE_TIME`. */
 async function startUpdatedApp({ isConnected }: { isConnected: boolean }) {
-  jest.useFakeTimers({
-    now: new Date('2027-02-03T12:00:00Z'),
-    advanceTimers: true,
-  });
   const services = await restoreReleaseState();
+  const cacheJson = services.keyValueStore.getItem(QUERY_CACHE_STORAGE_KEY)!;
+  services.keyValueStore.setItem(
+    QUERY_CACHE_STORAGE_KEY,
+    cacheJson.replace(
+      /"(timestamp|dataUpdatedAt)":\d+/g,
+      `"$1":${LAST_USE_TIME}`,
+    ),
+  );
   const server = createDocumentServer();
   server.hold('get', '/documents');
   server.hold('post', '/documents');
@@ -30,9 +37,7 @@ async function startUpdatedApp({ isConnected }: { isConnected: boolean }) {
   });
 }
 
-afterEach(() => jest.useRealTimers());
-
-describe('after an update from 1.0.0 and 25 days without use', () => {
+describe('after an update from 1.0.0 and a long time without use', () => {
   it('opens a cached document offline', async () => {
     await startUpdatedApp({ isConnected: false });
 
@@ -68,7 +73,7 @@ describe('after an update from 1.0.0 and 25 days without use', () => {
 
     act(() => services.connectivity.setConnected(false));
 
-    expect(await screen.findByText(/^Last updated 09\.01\./)).toBeOnTheScreen();
+    expect(await screen.findByText(/^Last updated 14\.03\./)).toBeOnTheScreen();
   });
 });
 

@@ -25,7 +25,7 @@ export async function createNativeServices(
   return {
     apiUrl,
     secureStore,
-    keyValueStore: await createKeyValueStore(secureStore),
+    keyValueStore: await createKeyValueStore(secureStore, crashReporter),
     files,
     connectivity: createConnectivity(),
     clipboard: { copyText: text => Clipboard.setString(text) },

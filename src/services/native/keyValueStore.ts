@@ -1,7 +1,7 @@
 import { encodeToBase64 } from 'pdf-lib';
 import { createMMKV } from 'react-native-mmkv';
 
-import type { KeyValueStore, SecureStore } from '../types';
+import type { CrashReporter, KeyValueStore, SecureStore } from '../types';
 import { PERMANENT_DIRECTORY } from './files';
 
 // react-native-get-random-values installs this global and ships no types.
@@ -12,13 +12,7 @@ const ENCRYPTION_KEY_NAME = 'storageKey';
 /** 32 characters in base64, which is the longest key that MMKV accepts. */
 const ENCRYPTION_KEY_BYTES = 24;
 
-async function getOrCreateEncryptionKey(
-  secureStore: SecureStore,
-): Promise<string> {
-  const storedKey = await secureStore.getItem(ENCRYPTION_KEY_NAME);
-  if (storedKey !== null) {
-    return storedKey;
-  }
+async function createEncryptionKey(secureStore: SecureStore): Promise<string> {
   const newKey = encodeToBase64(
     crypto.getRandomValues(new Uint8Array(ENCRYPTION_KEY_BYTES)),
   );
@@ -26,15 +20,23 @@ async function getOrCreateEncryptionKey(
   return newKey;
 }
 
+/** Starts empty if the keychain cannot return the key. `recoverUploads` then rebuilds the queue. */
 export async function createKeyValueStore(
   secureStore: SecureStore,
+  crashReporter: CrashReporter,
 ): Promise<KeyValueStore> {
+  const storedKey = await secureStore
+    .getItem(ENCRYPTION_KEY_NAME)
+    .catch(crashReporter.recordError);
   const storage = createMMKV({
     id: 'couvert',
     path: PERMANENT_DIRECTORY,
-    encryptionKey: await getOrCreateEncryptionKey(secureStore),
+    encryptionKey: storedKey || (await createEncryptionKey(secureStore)),
     encryptionType: 'AES-256',
   });
+  if (!storedKey) {
+    storage.clearAll();
+  }
   return {
     getItem: key => storage.getString(key) ?? null,
     setItem: (key, value) => storage.set(key, value),
