@@ -1,3 +1,4 @@
+import { QueryClient } from '@tanstack/react-query';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { buildAccount } from '../../test/factories/accounts';
 import { pressButton } from '../../test/formActions';
@@ -27,6 +28,14 @@ async function closeAppWithCache() {
   unmount();
   return services;
 }
+
+it('does not clear the persisted cache when the app is unmounted', async () => {
+  const clearCache = jest.spyOn(QueryClient.prototype, 'clear');
+
+  await closeAppWithCache();
+
+  expect(clearCache).not.toHaveBeenCalled();
+});
 
 it('shows cached data after an offline restart', async () => {
   const services = await closeAppWithCache();

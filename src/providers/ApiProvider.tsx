@@ -5,11 +5,12 @@ import {
 } from '@tanstack/react-query-persist-client';
 import i18next from 'i18next';
 import {
-  type ReactNode,
   useEffect,
   useLayoutEffect,
   useRef,
   useState,
+  type ReactNode,
+  type RefObject,
 } from 'react';
 import { ApiContext } from '../api/ApiContext';
 import type { ApiError } from '../api/ApiError';
@@ -42,6 +43,15 @@ export function ApiProvider({ children }: ApiProviderProps) {
   const [persister] = useState(() =>
     createQueryPersister(services.keyValueStore),
   );
+  const isAppMountedRef = useRef(false);
+
+  // A layout effect is cleaned up before the effects of `SessionClients`.
+  useLayoutEffect(() => {
+    isAppMountedRef.current = true;
+    return () => {
+      isAppMountedRef.current = false;
+    };
+  }, []);
 
   useForegroundRefetch();
   // A layout effect publishes the online state before the first queries start.
@@ -60,6 +70,7 @@ export function ApiProvider({ children }: ApiProviderProps) {
       key={session?.token}
       monitor={monitor}
       persister={persister}
+      isAppMountedRef={isAppMountedRef}
     >
       {children}
     </SessionClients>
@@ -69,13 +80,19 @@ export function ApiProvider({ children }: ApiProviderProps) {
 interface SessionClientsProps {
   monitor: ConnectionMonitor;
   persister: Persister;
+  isAppMountedRef: RefObject<boolean>;
   children: ReactNode;
 }
 
-function SessionClients({ monitor, persister, children }: SessionClientsProps) {
+function SessionClients({
+  monitor,
+  persister,
+  isAppMountedRef,
+  children,
+}: SessionClientsProps) {
   const { apiUrl } = useServices();
   const { session, endSession } = useSession();
-  const { showToast } = useToast();
+  const { showInfoToast } = useToast();
   const isMounted = useRef(false);
   const [queryClient] = useState(createQueryClient);
   const [api] = useState(() =>
@@ -89,12 +106,16 @@ function SessionClients({ monitor, persister, children }: SessionClientsProps) {
   );
 
   useEffect(() => {
+    const hasSessionEnded = () => isAppMountedRef.current;
     isMounted.current = true;
     return () => {
       isMounted.current = false;
-      queryClient.clear();
+      // Clearing is persisted. Android also unmounts the app when it destroys the activity.
+      if (hasSessionEnded()) {
+        queryClient.clear();
+      }
     };
-  }, [queryClient]);
+  }, [queryClient, isAppMountedRef]);
 
   function handleError(error: ApiError) {
     monitor.reportError(error);
@@ -104,7 +125,7 @@ function SessionClients({ monitor, persister, children }: SessionClientsProps) {
     }
     if (error.status === 401) {
       endSession();
-      showToast(i18next.t('auth.sessionEnded'));
+      showInfoToast(i18next.t('auth.sessionEnded'));
     } else if (error.status === 403 || error.code === 'account_not_found') {
       // The cached membership or plan allowed this request, so it is out of date.
       queryClient.invalidateQueries(

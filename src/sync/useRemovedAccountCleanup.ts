@@ -14,7 +14,7 @@ export function useRemovedAccountCleanup(
   accounts: Account[] | undefined,
 ): void {
   const { t } = useTranslation();
-  const { showToast } = useToast();
+  const { showInfoToast } = useToast();
   const services = useServices();
   const queryClient = useQueryClient();
   const store = useAppStore();
@@ -26,7 +26,7 @@ export function useRemovedAccountCleanup(
     if (store.getState().activeAccount.accountId === id) {
       store.dispatch(accountSelected(null));
     }
-    showToast(t('accounts.accessRemoved', { name }));
+    showInfoToast(t('accounts.accessRemoved', { name }));
   });
 
   useEffect(() => {
