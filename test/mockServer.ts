@@ -69,7 +69,7 @@ function waitForAbort({ signal }: AxiosRequestConfig): Promise<never> {
 
 /**
  * Answers the requests of every axios instance that is created after this call. The latest
- * registration of a route wins, and an unregistered route answers 404.
+ * registration of a route wins, and a request to an unregistered route fails the test.
  */
 export function createMockServer() {
   const routes: { method: HttpMethod; template: string; handler: Handler }[] =
@@ -85,6 +85,9 @@ export function createMockServer() {
       matchesRoute(config, method, template),
     );
     if (!route) {
+      console.error(
+        `No mock handler for ${config.method} ${describeRequest(config).path}`,
+      );
       return [404, { code: 'not_found', message: '', fields: {} }, apiHeaders];
     }
     const [status, body, headers = apiHeaders] = await Promise.race([
@@ -99,6 +102,7 @@ export function createMockServer() {
   }
 
   addRoute('get', '/health', async () => [200, {}]);
+  addRoute('post', '/auth/sign-out', async () => [204, undefined]);
 
   return {
     respond<Method extends HttpMethod, Path extends ApiPath<Method>>(
@@ -165,13 +169,16 @@ export function createMockServer() {
       addRoute(method, template, waitForAbort);
     },
 
-    hasRoute<Method extends HttpMethod>(
-      method: Method,
-      template: ApiPath<Method>,
-    ): boolean {
-      return routes.some(
-        route => route.method === method && route.template === template,
-      );
+    /** Answers reads of the route with `body`, unless it has another registration. */
+    respondByDefault<Path extends ApiPath<'get'>>(
+      template: Path,
+      body: ResponseBody<'get', Path>,
+    ) {
+      routes.push({
+        method: 'get',
+        template,
+        handler: async () => [200, body],
+      });
     },
 
     getRequests<Method extends HttpMethod>(

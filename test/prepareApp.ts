@@ -6,6 +6,7 @@ import { accountSelected } from '../src/store/activeAccountSlice';
 import { createAppStore } from '../src/store/store';
 import { createTestServices, type TestServices } from './createTestServices';
 import { buildAccount, buildProfile, SESSION } from './factories/accounts';
+import { buildInvoiceSummary } from './factories/payments';
 import { createMockServer, type MockServer } from './mockServer';
 
 export interface AppOptions {
@@ -22,7 +23,17 @@ export interface AppOptions {
   signedIn?: boolean;
 }
 
-/** Stores a session on the device and registers `/me` and `/accounts`, unless the test already has. */
+/** Answers the reads of the tab bar, Postbox and Settings for an account without content. */
+function serveEmptyTabs(server: MockServer) {
+  server.respondByDefault('/documents', { items: [], nextCursor: null });
+  server.respondByDefault('/documents/unread-count', { count: 0 });
+  server.respondByDefault('/invoices/summary', buildInvoiceSummary());
+  server.respondByDefault('/bank-accounts', { items: [] });
+  server.respondByDefault('/partners', { items: [] });
+  server.respondByDefault('/tags', { items: [] });
+}
+
+/** Stores a session on the device, and answers the reads that the test has not registered itself. */
 export async function prepareApp({
   server = createMockServer(),
   services = createTestServices(),
@@ -33,12 +44,9 @@ export async function prepareApp({
   signedIn = true,
 }: AppOptions) {
   const profile = buildProfile(profileOverrides);
-  if (!server.hasRoute('get', '/me')) {
-    server.respond('get', '/me', profile);
-  }
-  if (!server.hasRoute('get', '/accounts')) {
-    server.respond('get', '/accounts', { items: accounts });
-  }
+  server.respondByDefault('/me', profile);
+  server.respondByDefault('/accounts', { items: accounts });
+  serveEmptyTabs(server);
   if (signedIn) {
     await saveSession(services, { token: SESSION.token, userId: profile.id });
     createAppStore(services.keyValueStore).dispatch(

@@ -38,6 +38,10 @@ export async function renderInvoiceDetail({
   storeDetail(detail);
   server.respond('get', '/documents/{document_id}', buildDocument());
   server.respond('get', '/bank-accounts', { items: bankAccounts });
+  server.respondByDefault('/business-day', {
+    isBusinessDay: true,
+    earlierBusinessDay: null,
+  });
   const context = await renderApp({
     ...options,
     server,

@@ -116,6 +116,7 @@ it('removes a scan and its files after a confirmation', async () => {
 });
 
 it('still shows a scan for an account that the user has lost access to', async () => {
+  server.fail('post', '/documents', 404, 'account_not_found');
   await renderQueuedScan({ accountId: 'revoked-account' });
 
   expect(
