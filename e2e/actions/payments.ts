@@ -34,10 +34,18 @@ export async function openNewInvoice(
   return { user, ...letter };
 }
 
-/** Opens a bill that differs by `changes` from one that is marked as paid. */
-export async function openSecondBill(page: Page, changes: LetterOptions) {
+/** Opens a bill that differs by `changes` from one that is marked as paid. Both get `details`. */
+export async function openSecondBill(
+  page: Page,
+  changes: LetterOptions,
+  details: DeliveryOptions['details'] = {},
+) {
   const user = await createUser({ bankIds: ['aarhorn'] });
-  const bill = { senderName: CREDITOR_NAME, referenceOf: randomUUID() };
+  const bill = {
+    senderName: CREDITOR_NAME,
+    referenceOf: randomUUID(),
+    details,
+  };
   const { invoiceId } = await deliverLetter(user, bill);
   await createApiClient(user).post(`/invoices/${invoiceId}/mark-paid`);
   const secondBill = await deliverLetter(user, { ...bill, ...changes });

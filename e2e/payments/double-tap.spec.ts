@@ -1,11 +1,22 @@
 import type { Locator } from '@playwright/test';
-import { getPayButton, openSecondBill } from '../actions/payments';
+import {
+  getPayButton,
+  openSecondBill,
+  ORDINARY_IBAN,
+} from '../actions/payments';
 import { listBankPayments } from '../support/bank';
 import { getButton, getSheet } from '../support/locators';
 import { expect, test } from '../support/test';
 
 /** Long enough for the next screen or sheet to appear under the second tap. */
 const TAP_DELAY_MS = 200;
+
+const COMPLETE_DETAILS = {
+  iban: ORDINARY_IBAN,
+  reference: null,
+  creditorTown: 'Aarau',
+  creditorCountry: 'CH',
+};
 
 /** Taps the position of `control` twice, whatever is there at the second tap. */
 async function doubleTap(control: Locator) {
@@ -23,7 +34,7 @@ for (const viewport of [
     test('a double tap on Pay in the check form stops at the duplicate warning', async ({
       page,
     }) => {
-      await openSecondBill(page, { hasQrCode: false });
+      await openSecondBill(page, { hasQrCode: false }, COMPLETE_DETAILS);
       await expect(page.getByText('Please check the details')).toBeVisible();
 
       await doubleTap(getPayButton(page));

@@ -104,10 +104,12 @@ export function PaymentConfirmationSheet({
           disabled={isRefused}
           onPress={submitPayment}
         />
+        {/* Guarded too, since it appears under the second tap of a double tap on Pay. */}
         {!isNarrow && (
           <Button
             variant="text"
             label={t('common.back')}
+            isConfirmation
             onPress={closeSheet}
           />
         )}

@@ -15,7 +15,12 @@ export function BriefWarning({ title, cause }: BriefWarningProps) {
   const styles = useStyles();
 
   return (
-    <View accessible role="alert" aria-label={joinLabels(title, cause)} style={styles.warning}>
+    <View
+      accessible
+      role="alert"
+      aria-label={joinLabels(title, cause)}
+      style={styles.warning}
+    >
       <Icon name="warning" size={18} color="warning" />
       <View style={styles.texts}>
         <AppText variant="label" weight="semibold" color="warning">

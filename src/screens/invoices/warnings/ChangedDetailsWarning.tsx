@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import type { Invoice } from '../../../api/invoices';
 import type { Schemas } from '../../../api/types';
+import { formatFieldValue } from '../../../components/invoices/formatFieldValue';
 import { InlineAlert } from '../../../components/ui/InlineAlert';
 import { formatDateTime } from '../../../utils/dates';
-import { formatIban, formatReference } from '../../../utils/iban';
 import { formatMoney } from '../../../utils/money';
 import { BriefWarning } from './BriefWarning';
 import { WarningValues } from './WarningValues';
@@ -46,19 +46,9 @@ function ChangeNotice({ change, currency, isBrief }: ChangeNoticeProps) {
   const { field, authorName, changedAt } = change;
 
   function formatValue(value: string | null): string {
-    if (value === null) {
-      return t('invoices.changedDetails.emptyValue');
-    }
-    switch (field) {
-      case 'iban':
-        return formatIban(value);
-      case 'reference':
-        return formatReference(value);
-      case 'amount':
-        return formatMoney(value, currency ?? '').trim();
-      default:
-        return value;
-    }
+    return field === 'amount' && value && currency
+      ? formatMoney(value, currency)
+      : formatFieldValue(field, value, t);
   }
 
   const previousValue = formatValue(change.previousValue);
