@@ -3,6 +3,7 @@
 from dataclasses import dataclass
 from decimal import Decimal
 from io import StringIO
+from xml.etree import ElementTree
 
 from qrbill.bill import QRBill, mm
 from svgwrite import Drawing
@@ -48,7 +49,10 @@ def render_qr_code_svg(content: QrBillContent) -> str:
     modules.translate(margin, margin)
     modules.scale(code_size / code.width)
     bill.draw_swiss_cross(drawing, drawing, (margin, margin), code_size)
-    return str(drawing.tostring())
+    root = drawing.get_xml()
+    # svgwrite declares this unused namespace, which the app's renderer takes for an attribute.
+    del root.attrib["xmlns:ev"]
+    return ElementTree.tostring(root, encoding="unicode")
 
 
 def render_payment_part_svg(content: QrBillContent, language: str) -> str:

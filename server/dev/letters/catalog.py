@@ -28,7 +28,6 @@ class SampleSender(BaseModel):
     signer: str
     bank_code: str
     has_banner: bool = False
-    signs_mail: bool = True
     language: Language = Language.DE
 
     @property

@@ -17,7 +17,6 @@ from couvert.core.translations import translate
 from couvert.swiss_payments.iban import format_iban
 from couvert.swiss_payments.qr_bill_image import QrBillContent, QrBillParty, render_payment_part_svg
 from dev.letters.catalog import DIRECTORY, SampleLetter, load_letter
-from dev.mail_signing import sign_message
 
 TEMPLATE = Template((DIRECTORY / "letter.html").read_text(encoding="utf-8"), autoescape=True)
 DEFAULT_RECIPIENT = QrBillParty("Lena Brändli", "8049", "Zürich", "Lindmattweg 12")
@@ -67,7 +66,7 @@ def render_letter_mail(letter: SampleLetter, recipient: QrBillParty, issue_date:
         subtype="pdf",
         filename=f"{slugify(subject)}.pdf",
     )
-    return sign_message(message.as_bytes()) if letter.sender.signs_mail else message.as_bytes()
+    return message.as_bytes()
 
 
 def insert_years(text: str, issue_date: date) -> str:

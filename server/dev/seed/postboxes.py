@@ -38,6 +38,7 @@ class PostboxEntry(BaseModel):
     letter: str
     days_ago: int
     source: DocumentSource = DocumentSource.EMAIL
+    is_signed: bool = True
     status: DocumentStatus | None = None
     tags: list[str] = []
     comments: list[str] = []
@@ -61,7 +62,9 @@ def fill_postbox(membership: Membership) -> None:
             value_date = get_today() - timedelta(days=entry.days_ago)
             credit_top_up(account.id, entry.top_up_chf, uuid4().hex, value_date)
         letter = load_letter(entry.letter)
-        document = deliver_sample_letter(account, letter, entry.source, entry.days_ago)
+        document = deliver_sample_letter(
+            account, letter, entry.source, entry.days_ago, is_signed=entry.is_signed
+        )
         complete_extraction(document)
         for invoice in list_document_invoices(account.id, document.id):
             set_details(invoice, entry.details)
