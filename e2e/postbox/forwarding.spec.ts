@@ -30,7 +30,7 @@ test('forwarding by e-mail sends the original with the message', async ({
   await getRow(page, POLICY.subject).click();
   await getButton(page, 'Forward').click();
   await getField(page, 'E-mail').fill(recipient);
-  await getField(page, 'Message').fill('For my tax return');
+  await getField(page, 'Message (optional)').fill('For my tax return');
   await getButton(getSheet(page), 'Forward').click();
 
   await expect(page.getByText(`Forwarded to ${recipient}`)).toBeVisible();
