@@ -1,0 +1,46 @@
+import { createUser, openSignedIn } from '../support/accounts';
+import { deliverLetter, sendMail } from '../support/incomingMail';
+import { getHeading, getRow } from '../support/locators';
+import { test } from './documentFixtures';
+
+const FORWARD_HTML = `<p>---------- Forwarded message ---------<br>
+From: Aarlicht Energie AG &lt;rechnung@aarlicht-energie.example&gt;</p>
+<p>Ihre Rechnung liegt im
+<a href="https://kundenportal.aarlicht-energie.example/rechnungen">Kundenportal</a> bereit.</p>`;
+
+test('e-mail message with a quoted sender and a link', async ({
+  page,
+  t,
+  captureLoaded,
+}) => {
+  const user = await createUser();
+  await sendMail({
+    to: user.postboxEmail,
+    from: 'aarlicht.inkasso.abteilung@quickmail.example',
+    subject: 'Fwd: Stromrechnung',
+    html: FORWARD_HTML,
+  });
+  await openSignedIn(page, user);
+  const link = page.getByRole('link', { name: 'Kundenportal' });
+
+  await getRow(page, 'Stromrechnung').click();
+  await captureLoaded('document-forwarded');
+  await link.scrollIntoViewIfNeeded();
+  await captureLoaded('document-mail-quoted-sender');
+  await link.click();
+  await captureLoaded('document-mail-link');
+});
+
+test('e-mail message with a verified sender', async ({
+  page,
+  t,
+  captureLoaded,
+}) => {
+  const user = await createUser();
+  const { title } = await deliverLetter(user, { isSigned: true });
+  await openSignedIn(page, user);
+
+  await getRow(page, title).click();
+  await getHeading(page, t('postbox.comments.title')).scrollIntoViewIfNeeded();
+  await captureLoaded('document-mail-verified');
+});
