@@ -48,10 +48,11 @@ const VERSION_1_MIGRATIONS: Record<string, z.ZodType | undefined> = {
       history: z.array(createExtendingSchema({ changes: [] })),
       mail: version1MailSchema.nullable(),
     })
-    .transform(document => ({
+    .transform(({ canDelete, ...document }) => ({
       ...document,
       ...NEW_DOCUMENT_FIELDS,
       canBlockSender: false,
+      hasScheduledPayment: !canDelete,
     })),
   'invoices/list': createPagedSchema(
     createExtendingSchema({ extractedValues: {}, unpaidCopyId: null }),

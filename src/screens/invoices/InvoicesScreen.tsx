@@ -34,9 +34,12 @@ export function InvoicesScreen() {
 
   const screenQuery = {
     data: summaryQuery.data,
+    dataUpdatedAt: invoicesQuery.dataUpdatedAt,
     // A segment without cached rows shows its error below the segmented control instead.
     error:
-      summaryQuery.error ?? (invoicesQuery.data ? invoicesQuery.error : null),
+      summaryQuery.data && !invoicesQuery.data
+        ? null
+        : (summaryQuery.error ?? invoicesQuery.error),
     refetch: () =>
       Promise.all([summaryQuery.refetch(), invoicesQuery.refetch()]),
   };

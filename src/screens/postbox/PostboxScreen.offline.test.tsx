@@ -52,6 +52,7 @@ describe('after an update from 1.0.0 and a long time without use', () => {
     await user.press(screen.getByLabelText(/^Invoices/));
 
     expect(await screen.findByText('Velowerk Rietwyl AG')).toBeOnTheScreen();
+    expect(screen.getByText('Last updated 14.03.2025')).toBeOnTheScreen();
   });
 
   it('scans offline', async () => {
