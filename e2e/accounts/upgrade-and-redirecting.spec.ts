@@ -1,4 +1,3 @@
-import { expectActiveAccount } from '../actions/accounts';
 import { fillFields } from '../actions/forms';
 import { openSettingsRow, openTab } from '../actions/navigation';
 import {
@@ -36,11 +35,11 @@ test('after an upgrade and the activation of redirecting, a paper letter arrives
     await expect(webApp.getByText('Your new plan is active.')).toBeVisible();
 
     const planPageUrl = webApp.url();
+    // The preview closes the browser tab that opens one of the app's links.
+    const returnToApp = webApp.waitForEvent('close');
     await webApp.getByRole('link', { name: 'Open app' }).click();
-    await expectActiveAccount(webApp, 'Private');
-    await webApp.goto(planPageUrl);
-    await expect(getButton(webApp, 'Sign in')).toBeVisible();
-    await webApp.close();
+    await returnToApp;
+    expect((await page.request.get(planPageUrl)).url()).toContain('/sign-in');
   });
 
   await test.step('activate redirecting on the phone', async () => {
