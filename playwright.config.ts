@@ -15,6 +15,7 @@ const SCREENSHOT_VARIANTS = {
   dark: { viewport: PHONE, locale: 'en-GB', colorScheme: 'dark' },
   de: { viewport: SMALL_PHONE, locale: 'de-CH', colorScheme: 'light' },
   fr: { viewport: SMALL_PHONE, locale: 'fr-CH', colorScheme: 'light' },
+  it: { viewport: SMALL_PHONE, locale: 'it-CH', colorScheme: 'light' },
 } as const;
 
 const outputDirectory = `out/e2e-${API_PORT}`;
