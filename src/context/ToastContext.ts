@@ -13,6 +13,8 @@ export interface ToastControls {
   /** Shows `error` itself if it is a string, and otherwise its translated message. */
   showErrorToast: (error: unknown) => void;
   hideToast: () => void;
+  /** Keeps toasts off the buttons of a sheet while `isSheetOpen` is true. */
+  setIsSheetOpen: (isSheetOpen: boolean) => void;
   /** Keeps toasts above a bottom bar of `height` until the returned function is called. */
   registerBottomBar: (height: number) => () => void;
 }

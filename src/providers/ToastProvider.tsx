@@ -1,6 +1,7 @@
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
 
 import { Toast, type ToastContent } from '../components/ui/Toast';
+import { ToastContainer } from '../components/ui/ToastContainer';
 import { ToastContext, type ToastControls } from '../context/ToastContext';
 
 interface ToastProviderProps {
@@ -11,6 +12,7 @@ interface ToastProviderProps {
 export function ToastProvider({ children }: ToastProviderProps) {
   const [content, setContent] = useState<ToastContent | null>(null);
   const [bottomBars, setBottomBars] = useState<{ height: number }[]>([]);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const hideToast = useCallback(() => setContent(null), []);
 
   const controls = useMemo<ToastControls>(
@@ -21,6 +23,7 @@ export function ToastProvider({ children }: ToastProviderProps) {
         setContent({ kind: 'info', message, action }),
       showErrorToast: error => setContent({ kind: 'error', message: error }),
       hideToast,
+      setIsSheetOpen,
       registerBottomBar: height => {
         const bar = { height };
         setBottomBars(bars => [...bars, bar]);
@@ -34,11 +37,12 @@ export function ToastProvider({ children }: ToastProviderProps) {
     <ToastContext value={controls}>
       {children}
       {content && (
-        <Toast
-          content={content}
+        <ToastContainer
           bottomBarHeight={bottomBars.at(-1)?.height}
-          onHide={hideToast}
-        />
+          isSheetOpen={isSheetOpen}
+        >
+          <Toast content={content} onHide={hideToast} />
+        </ToastContainer>
       )}
     </ToastContext>
   );

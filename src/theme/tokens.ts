@@ -23,6 +23,7 @@ export const sizes = {
   touchTarget: 44,
   field: 48,
   button: 52,
+  appBar: 56,
 } as const;
 
 export const fontWeights = {

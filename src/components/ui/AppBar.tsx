@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsOnline } from '../../api/useIsOnline';
 import { createThemedStyles } from '../../theme/createThemedStyles';
-import { maxFontScales } from '../../theme/tokens';
+import { maxFontScales, sizes } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { OfflineIndicator } from './OfflineIndicator';
@@ -82,7 +82,7 @@ const useStyles = createThemedStyles(({ colors, spacing }) => ({
     backgroundColor: colors.surface,
   },
   titleRow: {
-    minHeight: 56,
+    minHeight: sizes.appBar,
     flexDirection: 'row',
     alignItems: 'center',
     paddingLeft: spacing.md,

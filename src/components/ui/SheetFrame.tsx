@@ -107,7 +107,7 @@ export function SheetFrame({
 
   useAnnouncement(title);
   useHardwareBack(isOnTop, requestClose);
-  // An earlier toast would cover the sheet's buttons.
+  // An earlier toast refers to the screen behind the sheet.
   useLayoutEffect(() => hideToast(), [hideToast]);
   useLayoutEffect(() => Keyboard.dismiss(), [isOpen]);
   useEffect(() => {

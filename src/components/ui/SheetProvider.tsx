@@ -1,5 +1,5 @@
 import { PortalProvider } from '@gorhom/portal';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useLayoutEffect, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import {
@@ -8,6 +8,7 @@ import {
   type DiscardRequest,
   type SheetHost,
 } from '../../context/SheetContext';
+import { useToast } from '../../context/ToastContext';
 import { DiscardSheet } from './DiscardSheet';
 
 interface SheetProviderProps {
@@ -20,6 +21,13 @@ export function SheetProvider({ children }: SheetProviderProps) {
   const [discardRequest, setDiscardRequest] = useState<DiscardRequest | null>(
     null,
   );
+  const { setIsSheetOpen } = useToast();
+  const isSheetOpen = openSheetIds.length > 0;
+
+  useLayoutEffect(() => {
+    setIsSheetOpen(isSheetOpen);
+    return () => setIsSheetOpen(false);
+  }, [setIsSheetOpen, isSheetOpen]);
 
   const host = useMemo<SheetHost>(
     () => ({
@@ -37,7 +45,7 @@ export function SheetProvider({ children }: SheetProviderProps) {
       <OpenSheetIdsContext value={openSheetIds}>
         <PortalProvider>
           <View
-            aria-hidden={openSheetIds.length > 0}
+            aria-hidden={isSheetOpen}
             collapsable={false}
             style={styles.content}
           >

@@ -1,10 +1,17 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  render,
+  renderHook,
+  screen,
+} from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { useToast } from '../../context/ToastContext';
 import { initializeI18n } from '../../i18n/initializeI18n';
 import { ToastProvider } from '../../providers/ToastProvider';
 import { Button } from './Button';
+import { Icon } from './Icon';
 
 interface ExampleProps {
   onUndo: () => void;
@@ -54,4 +61,16 @@ it('runs its action and disappears', () => {
 
   expect(onUndo).toHaveBeenCalledTimes(1);
   expect(screen.queryByText('Archived')).toBeNull();
+});
+
+it.each([
+  ['showToast', 'checkmark-circle'],
+  ['showInfoToast', 'information-circle'],
+  ['showErrorToast', 'alert-circle'],
+] as const)('gives a message of %s the icon %s', (functionName, iconName) => {
+  const { result } = renderHook(useToast, { wrapper: ToastProvider });
+
+  act(() => result.current[functionName]('Message'));
+
+  expect(screen.UNSAFE_getByType(Icon).props.name).toBe(iconName);
 });

@@ -1,8 +1,6 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
-import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { ToastAction } from '../../context/ToastContext';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
@@ -15,7 +13,6 @@ import { Button } from './Button';
 import { Icon } from './Icon';
 
 const VISIBLE_DURATION_MS = 4000;
-const TAB_BAR_HEIGHT = 56;
 
 const ICONS = {
   success: { name: 'checkmark-circle', color: 'success' },
@@ -32,20 +29,15 @@ export type ToastContent = {
 
 interface ToastProps {
   content: ToastContent;
-  /** Defaults to the height of the tab bar. */
-  bottomBarHeight?: number;
   onHide: () => void;
 }
 
-export function Toast({ content, bottomBarHeight, onHide }: ToastProps) {
+export function Toast({ content, onHide }: ToastProps) {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
   const hasLargeText = useHasLargeText();
   const getErrorMessage = useErrorMessage();
   const { kind, message, action } = content;
   const text = typeof message === 'string' ? message : getErrorMessage(message);
-  const bottom =
-    bottomBarHeight ?? TAB_BAR_HEIGHT + Math.max(insets.bottom, spacing.sm);
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(text);
@@ -54,52 +46,45 @@ export function Toast({ content, bottomBarHeight, onHide }: ToastProps) {
   }, [content, text, onHide]);
 
   return (
-    <KeyboardStickyView
-      offset={{ opened: bottom }}
+    <Animated.View
+      entering={FadeIn.duration(150)}
       pointerEvents="box-none"
-      style={[styles.container, { bottom }]}
+      style={[styles.toast, !hasLargeText && styles.row]}
     >
-      <Animated.View
-        entering={FadeIn.duration(150)}
-        pointerEvents="box-none"
-        style={[styles.toast, !hasLargeText && styles.row]}
-      >
-        {/* The toast is dark in both themes. */}
-        <ThemeProvider appearance="dark">
-          <View
-            accessible
-            role="alert"
-            style={[styles.message, !hasLargeText && styles.flexible]}
-          >
-            <Icon {...ICONS[kind]} size={20} />
-            <AppText variant="label" weight="medium" style={styles.flexible}>
-              {text}
-            </AppText>
-          </View>
-          {action && (
-            <Button
-              label={action.label}
-              variant="text"
-              size="small"
-              onPress={() => {
-                onHide();
-                action.onPress();
-              }}
-              style={hasLargeText && styles.stackedAction}
-            />
-          )}
-        </ThemeProvider>
-      </Animated.View>
-    </KeyboardStickyView>
+      {/* The toast is dark in both themes. */}
+      <ThemeProvider appearance="dark">
+        <View
+          accessible
+          role="alert"
+          style={[styles.message, !hasLargeText && styles.flexible]}
+        >
+          <Icon {...ICONS[kind]} size={20} />
+          <AppText variant="label" weight="medium" style={styles.flexible}>
+            {text}
+          </AppText>
+        </View>
+        {action && (
+          <Button
+            label={action.label}
+            variant="text"
+            size="small"
+            onPress={() => {
+              onHide();
+              action.onPress();
+            }}
+            style={hasLargeText && styles.stackedAction}
+          />
+        )}
+      </ThemeProvider>
+    </Animated.View>
   );
 }
 
 const useStyles = createThemedStyles(
   ({ isDark, colors, radii, shadows, sizes }) => ({
-    container: { position: 'absolute', left: spacing.md, right: spacing.md },
     toast: {
       minHeight: sizes.field,
-      marginBottom: spacing.row,
+      marginVertical: spacing.row,
       borderRadius: radii.md,
       backgroundColor: isDark ? colors.surfaceRaised : colors.foreground,
       boxShadow: shadows.dragged,
