@@ -51,10 +51,11 @@ export function RecentSearches({ onSearch }: RecentSearchesProps) {
       }}
     >
       <ListGroup>
-        {visibleSearches.map(search => (
+        {visibleSearches.map((search, index) => (
           <RecentSearchRow
             key={search.id}
             search={search}
+            index={index}
             onSearch={onSearch}
           />
         ))}
@@ -73,10 +74,13 @@ export function RecentSearches({ onSearch }: RecentSearchesProps) {
 
 interface RecentSearchRowProps extends RecentSearchesProps {
   search: RecentSearch;
+  /** A row that moves up arrives under the finger, so a new `index` restarts the double-tap guard. */
+  index: number;
 }
 
 function RecentSearchRow({
   search: { id, query, filters },
+  index,
   onSearch,
 }: RecentSearchRowProps) {
   const { t } = useTranslation();
@@ -106,6 +110,8 @@ function RecentSearchRow({
         </AppText>
       </Touchable>
       <IconButton
+        key={index}
+        isConfirmation
         icon="close"
         iconSize={20}
         color="tertiary"

@@ -103,7 +103,15 @@ describe('content', () => {
 
 describe('actions', () => {
   it('marks an unread document as read once, even if the request fails', async () => {
-    const { server } = await renderDetail({ isUnread: true });
+    const server = createDocumentServer({
+      documents: [buildDocument({ isUnread: true })],
+    });
+    server.fail('post', '/documents/{document_id}/read', 500, 'internal_error');
+
+    await renderApp({
+      server,
+      route: ['DocumentDetail', { documentId: DOCUMENT_ID }],
+    });
 
     await waitFor(() =>
       expect(
