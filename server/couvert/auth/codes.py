@@ -37,7 +37,7 @@ def assign_code(row: CodeRow) -> str:
 
 
 def verify_code(row: CodeRow, code: str, lifetime: timedelta) -> None:
-    """Check `code` against `row`, whose lock the caller holds.
+    """Check `code` against `row`, whose lock the caller holds. Commits if `code` is wrong.
 
     Raises:
         CodeExpiredError: If `row.sent_at` is older than `lifetime`.

@@ -51,6 +51,7 @@ def rotate_keys() -> RotationResult:
 
 
 def _rotate_table(table: Table, result: RotationResult) -> None:
+    """Re-encrypt the outdated rows of `table`. Commits after each batch."""
     key_columns = list(table.primary_key)
     ciphertexts = [type_coerce(table.c[name], LargeBinary) for name in _list_encrypted_names(table)]
     # Skipping locked rows, rather than waiting for them, rules out deadlocks with requests.
