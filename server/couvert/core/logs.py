@@ -1,22 +1,12 @@
 """JSON log lines with a correlation id, and without users' content."""
 
-import errno
 import logging
-import os
-import socket
-import ssl
 import traceback
 from contextvars import ContextVar
 from logging.config import dictConfig
 from types import TracebackType
 
-import psycopg
-import redis
 from pythonjsonlogger.json import JsonFormatter
-
-from couvert.core.encryption import DecryptionError
-from couvert.core.errors import ApplicationError
-from couvert.core.mail_sender import MailRejectedError
 
 # The id of the current HTTP request, SMTP message or Celery task.
 request_id: ContextVar[str | None] = ContextVar("request_id", default=None)
@@ -32,18 +22,6 @@ SILENCED_LOGGERS = (
     "alembic.runtime.plugins",
 )
 
-CONTENT_FREE_ERROR_TYPES = (
-    ApplicationError,
-    DecryptionError,
-    ImportError,
-    MailRejectedError,
-    NameError,
-    psycopg.OperationalError,
-    redis.RedisError,
-    socket.gaierror,
-    ssl.SSLError,
-)
-
 ExceptionInfo = (
     tuple[type[BaseException], BaseException, TracebackType | None] | tuple[None, None, None]
 )
@@ -57,21 +35,15 @@ class ContentFreeFormatter(JsonFormatter):
 
 
 def _format_error(error: BaseException) -> str:
+    # gunicorn imports this module before gevent patches `ssl`, which the error types import.
+    from couvert.core.loggable_errors import get_content_free_message
+
     stack = "".join(traceback.format_tb(error.__traceback__))
     text = f"{stack}{type(error).__module__}.{type(error).__qualname__}"
-    if message := _get_content_free_message(error):
+    if message := get_content_free_message(error):
         text += f": {message}"
     cause = error.__cause__
     return text if cause is None else f"{_format_error(cause)}\n{text}"
-
-
-def _get_content_free_message(error: BaseException) -> str | None:
-    if isinstance(error, CONTENT_FREE_ERROR_TYPES):
-        return str(error)
-    # Subclasses such as smtplib's put the peer's reply into `strerror`, so only `errno` is used.
-    if isinstance(error, OSError) and error.errno in errno.errorcode:
-        return os.strerror(error.errno)
-    return None
 
 
 def _prepare_record(record: logging.LogRecord) -> bool:
