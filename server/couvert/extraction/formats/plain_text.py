@@ -13,12 +13,14 @@ from couvert.extraction.text_cleanup import clean_text, decode_text
 _LINE = re.compile(
     r"(?!\Z)(?:[^\r\n]{0,2000}+(?:\r\n?|\n|\Z)|[^\r\n]{1,2000} |[^\r\n]{2000})",
 )
+_TERMINAL_COLOR_CODE = re.compile(r"\x1b\[[0-9;]*m")
 _LINES_PER_SECTION = 610  # Ten full pages.
 
 
 def parse_plain_text(content: bytes) -> ParsedFile:
     """Render the text file `content`."""
-    return render_sections(convert_text_to_sections(decode_text(content)))
+    text = _TERMINAL_COLOR_CODE.sub("", decode_text(content))
+    return render_sections(convert_text_to_sections(text))
 
 
 def convert_text_to_sections(text: str) -> Iterator[str]:

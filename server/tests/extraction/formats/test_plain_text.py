@@ -19,6 +19,10 @@ def test_tab_at_a_tab_stop_separates_words():
     assert extract_file(b"Rechnung\tJanuar").text == "Rechnung Januar"
 
 
+def test_terminal_color_codes_are_not_text():
+    assert extract_file(b"\x1b[1;32mRechnung\x1b[0m").text == "Rechnung"
+
+
 def test_markup_stays_text():
     assert extract_file(b"a </pre><b> &amp;").text == "a </pre><b> &amp;"
 
