@@ -6,7 +6,7 @@ from html import escape
 
 import docx
 from docx.opc.constants import RELATIONSHIP_TYPE
-from docx.opc.part import Part
+from docx.opc.part import Part, XmlPart
 from docx.oxml.ns import nsmap, qn
 from docx.oxml.parser import parse_xml
 from lxml.etree import QName, _Element
@@ -75,7 +75,8 @@ def _convert_blocks(body: _Element, main_part: Part) -> Iterator[str]:
         *_list_related_parts(main_part, RELATIONSHIP_TYPE.NUMBERING),
         *_list_related_parts(main_part, RELATIONSHIP_TYPE.STYLES),
     ]
-    context = _Context(main_part, Numbering([parse_xml(part.blob) for part in definition_parts]))
+    definitions = [part.element for part in definition_parts if isinstance(part, XmlPart)]
+    context = _Context(main_part, Numbering(definitions))
     yield from _convert_related_parts(context, RELATIONSHIP_TYPE.HEADER)
     for element in body:
         yield _convert_element(element, context)

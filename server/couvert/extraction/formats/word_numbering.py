@@ -2,6 +2,7 @@
 
 import re
 from collections import defaultdict
+from collections.abc import Sequence
 from dataclasses import dataclass
 from string import ascii_uppercase
 
@@ -27,7 +28,7 @@ class ListLabel:
 class Numbering:
     """Counts the paragraphs of each list, in the order in which `create_label` receives them."""
 
-    def __init__(self, roots: list[_Element]) -> None:
+    def __init__(self, roots: Sequence[_Element]) -> None:
         """`roots` are the root elements of the numbering part and the styles part."""
         self._styles = _index_children(roots, "w:style", "w:styleId")
         self._lists = _index_children(roots, "w:num", "w:numId")
@@ -82,7 +83,9 @@ class Numbering:
         return next(linked_definitions, None)
 
 
-def _index_children(parents: list[_Element], tag: str, key_attribute: str) -> dict[str, _Element]:
+def _index_children(
+    parents: Sequence[_Element], tag: str, key_attribute: str
+) -> dict[str, _Element]:
     return {
         key: child
         for parent in parents
