@@ -69,17 +69,15 @@ it('shows a failed scan as queued while offline', async () => {
 });
 
 it('sends a refused scan on Retry', async () => {
-  await renderRefusedScan();
+  const { services } = await renderRefusedScan();
 
   await pressButton('Retry');
 
-  await waitFor(() =>
-    expect(screen.queryByText('Household policy')).not.toBeOnTheScreen(),
-  );
+  await waitFor(() => expect(services.files.listPaths('uploads')).toEqual([]));
 });
 
 it('sends a refused scan by itself after an upgrade', async () => {
-  await renderRefusedScan();
+  const { services } = await renderRefusedScan();
   server.respond('get', '/accounts', {
     items: [buildAccount({ plan: 'standard' })],
   });
@@ -89,9 +87,7 @@ it('sends a refused scan by itself after an upgrade', async () => {
     accountId: ACCOUNT_ID,
   });
 
-  await waitFor(() =>
-    expect(screen.queryByText('Household policy')).not.toBeOnTheScreen(),
-  );
+  await waitFor(() => expect(services.files.listPaths('uploads')).toEqual([]));
 });
 
 it('shares a refused scan as a PDF', async () => {
