@@ -76,8 +76,8 @@ function InvoiceRow({ invoice }: InvoiceRowProps) {
           <AppText variant="label" color="tertiary">
             {dateText}
           </AppText>
-          {copyLabel ? <StatusPill label={copyLabel} tone="warning" /> : null}
           {pill && <StatusPill {...pill} />}
+          {copyLabel ? <StatusPill label={copyLabel} tone="warning" /> : null}
         </View>
         {slipText && (
           <View style={styles.slip}>

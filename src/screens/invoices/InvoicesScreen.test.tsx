@@ -50,6 +50,7 @@ it.each<[string, Partial<Invoice>]>([
   ['In 3 days', { dueDate: addCalendarDays(getToday(), 3) }],
   ['No due date', { dueDate: null }],
   ['No amount', { amount: null }],
+  ['Possible copy', { unpaidCopyId: 'invoice-2', isOverdue: true }],
   ['Slip 2 of 3 · Electricity', { slipNumber: 2, slipCount: 3 }],
 ])('labels a row with "%s"', async (expectedText, overrides) => {
   await renderInvoices([buildInvoice(overrides)]);

@@ -1,16 +1,15 @@
 import type { TFunction } from 'i18next';
 
 import type { Invoice } from '../../../api/invoices';
-import type { Payment } from '../../../api/payments';
 import { formatIban, formatReference, isQrIban } from '../../../utils/iban';
 
 export type Property = { label: string; value: string };
 
-function formatCreditorAddress(details: Invoice | Payment): string {
+function formatCreditorAddress(invoice: Invoice): string {
   const lines = [
-    [details.creditorStreet, details.creditorBuildingNumber],
-    [details.creditorPostalCode, details.creditorTown],
-    [details.creditorCountry],
+    [invoice.creditorStreet, invoice.creditorBuildingNumber],
+    [invoice.creditorPostalCode, invoice.creditorTown],
+    [invoice.creditorCountry],
   ];
   return lines
     .map(parts => parts.filter(Boolean).join(' '))
@@ -18,12 +17,12 @@ function formatCreditorAddress(details: Invoice | Payment): string {
     .join(', ');
 }
 
-/** Returns the non-empty `details` that the bank gets besides name and amount. */
+/** Returns the non-empty details of `invoice` that the bank gets besides name and amount. */
 export function listPaymentProperties(
-  details: Invoice | Payment,
+  invoice: Invoice,
   t: TFunction,
 ): Property[] {
-  const iban = details.iban ?? '';
+  const iban = invoice.iban ?? '';
   return [
     {
       label: t(
@@ -35,12 +34,12 @@ export function listPaymentProperties(
     },
     {
       label: t('invoices.fields.reference'),
-      value: formatReference(details.reference ?? ''),
+      value: formatReference(invoice.reference ?? ''),
     },
-    { label: t('invoices.fields.message'), value: details.message ?? '' },
+    { label: t('invoices.fields.message'), value: invoice.message ?? '' },
     {
       label: t('invoices.properties.address'),
-      value: formatCreditorAddress(details),
+      value: formatCreditorAddress(invoice),
     },
   ].filter(property => property.value !== '');
 }

@@ -2,13 +2,17 @@ import { useTranslation } from 'react-i18next';
 
 import { useInvalidateAfterEvent } from '../../../api/invalidation';
 import type { InvoiceDetail } from '../../../api/invoices';
+import { describeSource } from '../../../components/invoices/invoiceTexts';
 import { InlineAlert } from '../../../components/ui/InlineAlert';
+import { ListGroup } from '../../../components/ui/ListGroup';
+import { PropertyRow } from '../../../components/ui/PropertyRow';
 import { ScrollContent } from '../../../components/ui/ScrollContent';
 import { Section } from '../../../components/ui/Section';
 import { InvoiceHeaderCard } from '../detail/InvoiceHeaderCard';
+import { listPaymentProperties } from '../detail/paymentProperties';
 import { SiblingInvoices } from '../detail/SiblingInvoices';
+import { getConfirmedInvoice, isEditedSince } from './confirmedDetails';
 import { ExpiredConsentAlert } from './ExpiredConsentAlert';
-import { PaymentSection } from './PaymentSection';
 import { PaymentTimeline } from './PaymentTimeline';
 import { RejectionAlert } from './RejectionAlert';
 
@@ -19,11 +23,18 @@ interface InvoiceStatusViewProps {
 export function InvoiceStatusView({ detail }: InvoiceStatusViewProps) {
   const { t } = useTranslation();
   const invalidate = useInvalidateAfterEvent();
-  const { invoice, payment } = detail;
+  const { payment } = detail;
+  const invoice = payment
+    ? getConfirmedInvoice(detail.invoice, payment)
+    : detail.invoice;
+  const properties = listPaymentProperties(invoice, t);
 
   return (
     <ScrollContent onRefresh={() => invalidate('invoice_changed')}>
       <InvoiceHeaderCard invoice={invoice} />
+      {payment && isEditedSince(detail.invoice, payment) && (
+        <InlineAlert message={t('invoices.failure.editedSince')} />
+      )}
       {invoice.isInTrash && (
         <InlineAlert
           tone="warning"
@@ -47,7 +58,26 @@ export function InvoiceStatusView({ detail }: InvoiceStatusViewProps) {
           <PaymentTimeline payment={payment} canCancel={detail.canCancel} />
         </Section>
       )}
-      <PaymentSection invoice={invoice} payment={payment} />
+      {properties.length > 0 && (
+        <Section title={t('invoices.properties.title')}>
+          <ListGroup>
+            {payment && (
+              <PropertyRow
+                layout="stacked"
+                label={t('invoices.properties.source')}
+                value={describeSource(payment.bankAccount, t)}
+              />
+            )}
+            {properties.map(property => (
+              <PropertyRow
+                key={property.label}
+                layout="stacked"
+                {...property}
+              />
+            ))}
+          </ListGroup>
+        </Section>
+      )}
       <SiblingInvoices invoices={detail.siblingInvoices} />
     </ScrollContent>
   );
