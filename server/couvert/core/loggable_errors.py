@@ -29,6 +29,6 @@ def get_content_free_message(error: BaseException) -> str | None:
     if isinstance(error, CONTENT_FREE_ERROR_TYPES):
         return str(error)
     # Subclasses such as smtplib's put the peer's reply into `strerror`, so only `errno` is used.
-    if isinstance(error, OSError) and error.errno in errno.errorcode:
+    if isinstance(error, OSError) and error.errno and error.errno in errno.errorcode:
         return os.strerror(error.errno)
     return None
