@@ -10,7 +10,6 @@ From: Aarlicht Energie AG &lt;rechnung@aarlicht-energie.example&gt;</p>
 
 test('e-mail message with a quoted sender and a link', async ({
   page,
-  t,
   captureLoaded,
 }) => {
   const user = await createUser();
