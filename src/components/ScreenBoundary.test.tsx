@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
+import { takeConsoleErrors } from '../../test/consoleErrors';
 import { buildMember } from '../../test/factories/accounts';
 import { createMockServer } from '../../test/mockServer';
 import { renderComponent } from '../../test/renderComponent';
@@ -7,6 +8,11 @@ import { useMembers } from '../api/members';
 import { ScreenBoundary } from './ScreenBoundary';
 
 const RENDER_ERROR = new TypeError('render failed');
+
+/** React logs each error that a boundary catches. */
+function expectLoggedError(message: string) {
+  expect(takeConsoleErrors()).toEqual([expect.stringContaining(message)]);
+}
 
 async function renderFailingScreen() {
   const Content = jest.fn().mockImplementation(() => {
@@ -20,11 +26,9 @@ async function renderFailingScreen() {
       <Text>Tab bar</Text>
     </>,
   );
+  expectLoggedError('render failed');
   return { ...context, Content };
 }
-
-// React logs each error that a boundary catches.
-beforeEach(() => jest.spyOn(console, 'error').mockImplementation());
 
 it('replaces only the failing screen', async () => {
   await renderFailingScreen();
@@ -63,6 +67,7 @@ it('reloads the cached data that the screen failed on', async () => {
     { server },
   );
   const retryButton = await screen.findByRole('button', { name: 'Try again' });
+  expectLoggedError("reading 'name'");
   server.respond('get', '/members', { items: [buildMember()] });
 
   await user.press(retryButton);

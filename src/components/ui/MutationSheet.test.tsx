@@ -50,11 +50,11 @@ beforeEach(async () => {
   await pressButton('Delete');
 });
 
-it('shows a failure in its footer', async () => {
+it('stays open and shows a failure', async () => {
   await failRequest(REFUSAL);
 
-  const footer = within(screen.getByTestId('pinned-sheet-footer'));
-  expect(footer.getByText(REFUSAL_TEXT)).toBeOnTheScreen();
+  const sheet = within(screen.getByLabelText('Delete it?'));
+  expect(sheet.getByText(REFUSAL_TEXT)).toBeOnTheScreen();
 });
 
 it('shows a failure that occurs after it was closed', async () => {
