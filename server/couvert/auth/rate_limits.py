@@ -1,7 +1,7 @@
 """Limits on authentication attempts, shared by the API and the web app.
 
-A client is the IP address of the current request. No single client can exhaust a limit that all
-clients share, and wrong passwords count against no shared limit.
+A client is the IPv4 address or IPv6 /64 network of the current request. No single client can
+exhaust a limit that all clients share, and wrong passwords count against no shared limit.
 """
 
 from limits import RateLimitItem, RateLimitItemPerDay, parse_many

@@ -1,7 +1,6 @@
 """The limits on each SMTP client: its open connections, and its messages to one recipient."""
 
 import logging
-from ipaddress import IPv4Address, ip_address, ip_network
 
 import limits
 from redis import RedisError
@@ -14,13 +13,6 @@ logger = logging.getLogger(__name__)
 
 MAX_CONNECTION_COUNT = 200
 MAX_CONNECTION_COUNT_PER_CLIENT = 20
-
-
-def get_client_key(peer_address: str) -> str:
-    """Return an IPv4 `peer_address`, or the /64 network of an IPv6 one, which one host controls."""
-    if isinstance(ip_address(peer_address), IPv4Address):
-        return peer_address
-    return str(ip_network((peer_address, 64), strict=False))
 
 
 class ConnectionRegistry:

@@ -10,9 +10,9 @@ from aiosmtpd.smtp import SMTP, Envelope, Session
 from flask import Flask
 
 from couvert.core.logs import request_id
+from couvert.core.rate_limits import get_client_key
 from couvert.extraction.limits import MEGABYTE
 from couvert.ingestion import smtp_replies as replies
-from couvert.ingestion.smtp_clients import get_client_key
 from couvert.ingestion.smtp_routing import check_recipient, route_message
 
 logger = logging.getLogger(__name__)

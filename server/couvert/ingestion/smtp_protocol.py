@@ -6,10 +6,11 @@ from typing import Any, cast  # Any: the options of aiosmtpd's constructor.
 
 from aiosmtpd.smtp import SMTP, syntax
 
+from couvert.core.rate_limits import get_client_key
 from couvert.extraction.errors import InputRefusedError, RefusalReason
 from couvert.extraction.limits import MAX_MESSAGE_BYTES
 from couvert.ingestion import smtp_replies as replies
-from couvert.ingestion.smtp_clients import ConnectionRegistry, get_client_key
+from couvert.ingestion.smtp_clients import ConnectionRegistry
 from couvert.ingestion.smtp_handler import PostboxHandler
 from couvert.ingestion.smtp_spool import MessageSpool
 

@@ -52,6 +52,27 @@ def test_wrong_passwords_of_another_client_do_not_block_the_owner(create_remote_
     assert submit_passwords(create_remote_client(3), [PASSWORD]) == [202]
 
 
+@pytest.mark.parametrize(
+    ("first_address", "second_address", "expected_status"),
+    [
+        ("2001:db8:1:2::a", "2001:db8:1:2::b", 429),
+        ("2001:db8:1:2::a", "2001:db8:1:3::a", 202),
+        ("::ffff:192.0.2.1", "192.0.2.1", 429),
+        ("::ffff:192.0.2.1", "::ffff:192.0.2.2", 202),
+    ],
+)
+def test_client_is_an_ipv4_address_or_an_ipv6_network(
+    client, first_address, second_address, expected_status
+):
+    create_user(EMAIL)
+    client.environ_base["REMOTE_ADDR"] = first_address
+    submit_passwords(client, ["wrong password"] * 10)
+
+    client.environ_base["REMOTE_ADDR"] = second_address
+
+    assert submit_passwords(client, [PASSWORD]) == [expected_status]
+
+
 def test_correct_password_resets_the_count(create_remote_client):
     statuses = submit_passwords(create_remote_client(2), (["wrong password"] * 9 + [PASSWORD]) * 2)
 

@@ -2,8 +2,7 @@ import pytest
 from redis import RedisError
 
 from couvert.accounts.queries import get_owner
-from couvert.core.rate_limits import limiter
-from couvert.ingestion.smtp_clients import get_client_key
+from couvert.core.rate_limits import get_client_key, limiter
 from tests.factories.accounts import create_account
 from tests.support.mailbox import list_subjects
 from tests.support.smtp import OTHER_CLIENT_HOST, get_recipient_code
