@@ -10,7 +10,7 @@ from couvert.auth.models import UserSession
 from couvert.auth.sessions import is_session_live
 from couvert.core.database import db
 from couvert.core.redis_client import publish_after_commit
-from couvert.core.sockets import get_socket_room, socketio
+from couvert.core.sockets import emit_to_sessions
 
 SOCKET_EVENT_NAME = "account_event"
 
@@ -75,9 +75,6 @@ def _emit_after_commit(
 
     def emit_event() -> None:
         session_ids = select(UserSession.id).where(is_recipient, is_session_live())
-        rooms = [get_socket_room(session_id) for session_id in db.session.scalars(session_ids)]
-        # Flask-SocketIO treats an empty list of rooms as a broadcast.
-        if rooms:
-            socketio.emit(SOCKET_EVENT_NAME, payload, to=rooms)  # type: ignore[arg-type]  # The stubs omit lists.
+        emit_to_sessions(db.session.scalars(session_ids), SOCKET_EVENT_NAME, payload)
 
     publish_after_commit(emit_event)

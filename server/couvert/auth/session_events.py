@@ -2,6 +2,7 @@
 
 from collections.abc import Iterable
 from enum import StrEnum
+from functools import partial
 from uuid import UUID
 
 from sqlalchemy import select
@@ -9,7 +10,7 @@ from sqlalchemy import select
 from couvert.auth.models import UserSession
 from couvert.core.database import db
 from couvert.core.redis_client import publish_after_commit
-from couvert.core.sockets import get_socket_room, socketio
+from couvert.core.sockets import emit_to_sessions
 
 
 class SessionEvent(StrEnum):
@@ -19,10 +20,7 @@ class SessionEvent(StrEnum):
 
 def emit_session_event(event: SessionEvent, session_ids: Iterable[UUID]) -> None:
     """Send `event` to the sockets of `session_ids` once the transaction has committed."""
-    rooms = [get_socket_room(session_id) for session_id in session_ids]
-    # Flask-SocketIO treats an empty list of rooms as a broadcast.
-    if rooms:
-        publish_after_commit(lambda: socketio.emit(event.value, to=rooms))  # type: ignore[arg-type]  # The stubs omit lists.
+    publish_after_commit(partial(emit_to_sessions, list(session_ids), event.value))
 
 
 def emit_profile_changed(user_id: UUID) -> None:

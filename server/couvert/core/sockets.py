@@ -1,5 +1,6 @@
 """The Socket.IO instance. Every process emits through Redis."""
 
+from collections.abc import Iterable
 from uuid import UUID
 
 from flask import Flask
@@ -31,3 +32,10 @@ def init_sockets(app: Flask, settings: Settings) -> None:
 def get_socket_room(session_id: UUID) -> str:
     """Return the room of one session of one user."""
     return f"session:{session_id}"
+
+
+def emit_to_sessions(session_ids: Iterable[UUID], event_name: str, *payload: object) -> None:
+    rooms = [get_socket_room(session_id) for session_id in session_ids]
+    # Flask-SocketIO treats an empty list of rooms as a broadcast.
+    if rooms:
+        socketio.emit(event_name, *payload, to=rooms)  # type: ignore[arg-type]  # The stubs omit lists.
