@@ -1,9 +1,9 @@
 """A client that has lost a response sends the same request again."""
 
 from copy import deepcopy
+from datetime import timedelta
 
 import pytest
-import time_machine
 from sqlalchemy import select
 
 from couvert.accounts.models import Plan
@@ -25,12 +25,8 @@ REPEAT_STATUS_BY_OPERATION = {
 }
 # A repeat stores a new password salt or consent state, neither of which has an effect until used.
 IGNORED_TABLE_NAMES = {"pending_registrations", "pending_consents"}
-
-
-@pytest.fixture(autouse=True)
-def frozen_clock():
-    with time_machine.travel(get_now(), tick=False):
-        yield
+# A repeated search moves to the top of the recent ones.
+IGNORED_COLUMN_NAME = "searched_at"
 
 
 @pytest.fixture(params=MUTATING_ROUTES, ids=lambda route: route.operation)
@@ -39,8 +35,8 @@ def route(request):
 
 
 @pytest.fixture
-def repeat_request(route):
-    """Send the request of `route`, and return a function that sends it again."""
+def repeat_request(route, time_machine):
+    """Send the request of `route`, and return a function that sends it again a minute later."""
     account = create_business_account(plan=Plan.STANDARD)
     client = create_client(account)
     if route.audience is SCANNING_CENTRE:
@@ -48,13 +44,19 @@ def repeat_request(route):
     arguments = route.build_request(Scenario(account, get_owner(account.id)))
     # Sending closes an uploaded file, so the first request gets a copy.
     assert client.open(**deepcopy(arguments)).status_code == route.success_status
+    time_machine.move_to(get_now() + timedelta(minutes=1))
     return lambda: client.open(**arguments)
+
+
+def read_rows(table):
+    columns = [column for column in table.columns if column.name != IGNORED_COLUMN_NAME]
+    return db.session.execute(select(*columns).order_by(*table.primary_key)).all()
 
 
 def read_all_rows():
     """Return the decrypted rows by table. They include unsent mail and letters."""
     return {
-        name: db.session.execute(select(table).order_by(*table.primary_key)).all()
+        name: read_rows(table)
         for name, table in Base.metadata.tables.items()
         if name not in IGNORED_TABLE_NAMES
     }
