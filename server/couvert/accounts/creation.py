@@ -1,5 +1,6 @@
 """Creating private and business accounts."""
 
+from collections.abc import Iterable
 from datetime import date
 from uuid import UUID
 
@@ -15,6 +16,7 @@ from couvert.accounts.identifiers import (
 )
 from couvert.accounts.models import Account, AccountType, Membership, MembershipStatus, Role
 from couvert.accounts.plans import INITIAL_PLANS
+from couvert.accounts.postbox_address import replace_postbox_email
 from couvert.accounts.queries import find_ownership_by_client_id, list_owned_accounts
 from couvert.auth.models import User
 from couvert.auth.postal_address import PostalAddress
@@ -43,25 +45,21 @@ def create_private_account(
 def create_business_account(
     owner: User, name: str, address: PostalAddress, client_id: UUID | None = None
 ) -> Membership:
-    """Create a business account, once per `client_id`, and return the membership of `owner`.
+    """Create a business account and return the membership of `owner`.
+
+    A repeat of `client_id` returns the same account, and applies any corrected value to it.
 
     Raises:
         AddressNotVerifiedError: If the private address of `owner` is not verified.
         InvalidInputError: If `owner` already owns a business called `name`.
     """
     lock_user(owner)
-    if ownership := find_ownership_by_client_id(owner.id, client_id):
-        return ownership
     if not owner.address_verified:
         raise AddressNotVerifiedError("A business account needs an owner with a verified address")
-    if any(
-        account.type == AccountType.BUSINESS and account.name.casefold() == name.casefold()
-        for account in list_owned_accounts(owner.id)
-    ):
-        raise InvalidInputError(
-            "The user already owns a business account with this name",
-            fields={"name": AccountFieldError.BUSINESS_NAME_TAKEN},
-        )
+    if ownership := find_ownership_by_client_id(owner.id, client_id):
+        _correct_business_account(owner, ownership.account, name, address)
+        return ownership
+    _require_unused_name(name, list_owned_accounts(owner.id))
     return _create_account(owner, AccountType.BUSINESS, name, client_id, address)
 
 
@@ -78,6 +76,27 @@ def add_member(
     db.session.add(membership)
     db.session.flush()
     return membership
+
+
+def _correct_business_account(
+    owner: User, account: Account, name: str, address: PostalAddress
+) -> None:
+    account.business_address = address
+    if name != account.name:
+        _require_unused_name(name, set(list_owned_accounts(owner.id)) - {account})
+        account.name = name
+        replace_postbox_email(account.id, account.postbox_email)
+
+
+def _require_unused_name(name: str, accounts: Iterable[Account]) -> None:
+    if any(
+        account.type == AccountType.BUSINESS and account.name.casefold() == name.casefold()
+        for account in accounts
+    ):
+        raise InvalidInputError(
+            "The user already owns a business account with this name",
+            fields={"name": AccountFieldError.BUSINESS_NAME_TAKEN},
+        )
 
 
 def _create_account(

@@ -42,7 +42,7 @@ TOKEN_LENGTH = 32
 
 @dataclass(frozen=True)
 class Invitation:
-    """An invitation that can be accepted. `has_login` tells whether `email` is registered."""
+    """An invitation that can be accepted. `has_login` is true if `email` is registered."""
 
     membership: Membership
     email: str
@@ -113,13 +113,15 @@ def join_with_new_login(
 ) -> tuple[UserSession, Membership]:
     """Create the invitee's login, without a private account, and accept the invitation.
 
-    A repeat with the same `client_id` and `password` returns the same session.
+    A repeat with the same `client_id` and `password` returns the same session, and applies `name`.
 
     Raises:
         InvitationRequiresSignInError: If the invited address already has a login.
     """
     membership = _lock_invited_membership(token)
     if session := _find_join_session(membership, client_id, password):
+        session.user.name = name
+        emit_account_event(membership.account_id, AccountEvent.MEMBER_CHANGED, membership.id)
         return session, membership
     invitation = get_invitation(token)
     if invitation.has_login:

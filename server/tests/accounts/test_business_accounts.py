@@ -2,7 +2,8 @@ from uuid import uuid4
 
 import pytest
 
-from couvert.accounts.models import Role
+from couvert.accounts.models import Account, Role
+from couvert.core.database import db
 from tests.factories.accounts import (
     create_account,
     create_business_account,
@@ -13,8 +14,8 @@ from tests.factories.accounts import (
 ADDRESS = {"street": "Werkgasse 4", "postcode": "3018", "town": "Bern"}
 
 
-def post_business_account(client, name="Atelier Lindhorn GmbH"):
-    return client.post("/accounts", json={"name": name, "address": ADDRESS})
+def post_business_account(client, name="Atelier Lindhorn GmbH", **changes):
+    return client.post("/accounts", json={"name": name, "address": ADDRESS} | changes)
 
 
 def test_creator_owns_the_new_account_on_the_starter_plan():
@@ -36,6 +37,35 @@ def test_repeated_creation_returns_the_first_account():
     first, second = (client.post("/accounts", json=body).json for _ in range(2))
 
     assert second["id"] == first["id"]
+
+
+def test_repeated_creation_applies_a_corrected_name():
+    client, client_id = create_client(create_account()), uuid4()
+    first_id = post_business_account(client, "Velowrek", clientId=client_id).json["id"]
+
+    account = post_business_account(client, "Velowerk", clientId=client_id).json
+
+    assert (account["id"], account["name"]) == (first_id, "Velowerk")
+    assert account["postboxEmail"].startswith("velowerk.")
+
+
+def test_repeated_creation_applies_a_corrected_address():
+    client, client_id = create_client(create_account()), uuid4()
+    post_business_account(client, clientId=client_id, address=ADDRESS | {"town": "Bren"})
+
+    account_id = post_business_account(client, clientId=client_id).json["id"]
+
+    assert db.session.get_one(Account, account_id).business_address.town == "Bern"
+
+
+def test_repeated_creation_refuses_the_name_of_another_business():
+    client, client_id = create_client(create_account()), uuid4()
+    post_business_account(client, "Velowerk")
+    post_business_account(client, "Velowrek", clientId=client_id)
+
+    response = post_business_account(client, "Velowerk", clientId=client_id)
+
+    assert response.json["fields"] == {"name": "business_name_taken"}
 
 
 def test_second_business_with_the_same_name_is_refused():
@@ -65,12 +95,20 @@ def test_business_membership_needs_no_address_verification():
 @pytest.mark.parametrize(
     ("role", "may_pay_invoices", "expected_permissions"),
     [
-        (Role.MEMBER, True, ["pay_invoices"]),
+        (Role.MEMBER, True, ["block_senders", "pay_invoices"]),
         (Role.MEMBER, False, []),
         (
             Role.ADMIN,
             False,
-            ["manage_bank_accounts", "manage_members", "manage_plan", "manage_redirecting"],
+            [
+                "block_senders",
+                "manage_bank_accounts",
+                "manage_members",
+                "manage_plan",
+                "manage_redirecting",
+                "purge_documents",
+                "replace_postbox_address",
+            ],
         ),
     ],
 )

@@ -66,7 +66,8 @@ def test_invitee_joins_with_only_the_business_account(client, account):
 
 
 @pytest.mark.parametrize(
-    ("changes", "expected_permissions"), [({}, []), ({"mayPayInvoices": True}, ["pay_invoices"])]
+    ("changes", "expected_permissions"),
+    [({}, []), ({"mayPayInvoices": True}, ["block_senders", "pay_invoices"])],
 )
 def test_user_with_login_accepts_with_the_invited_rights(account, changes, expected_permissions):
     invite_member(account, **changes)
@@ -190,6 +191,16 @@ def test_repeated_join_signs_in(client, account):
     token = join_account(client, clientId=client_id).json["token"]
 
     assert client.get("/me", headers={"Authorization": f"Bearer {token}"}).json["email"] == EMAIL
+
+
+def test_repeated_join_applies_a_corrected_name(client, account):
+    invite_member(account)
+    client_id = uuid4()
+    join_account(client, clientId=client_id, name="Nadia Calfisch")
+
+    join_account(client, clientId=client_id, name="Nadia Caflisch")
+
+    assert create_client(account).get("/members").json["items"][1]["name"] == "Nadia Caflisch"
 
 
 def test_repeated_join_needs_the_same_password(client, account):
