@@ -8,6 +8,7 @@ from couvert.core.errors import (
 
 class AuthFieldError(FieldErrorCode):
     INVALID_EMAIL = "invalid_email"
+    PASSWORD_ALREADY_CHANGED = "password_already_changed"
     PASSWORD_TOO_SHORT = "password_too_short"
     WRONG_PASSWORD = "wrong_password"
     WRONG_CODE = "wrong_code"

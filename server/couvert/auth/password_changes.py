@@ -10,6 +10,7 @@ from couvert.auth.challenges import (
     send_code,
     verify_challenge,
 )
+from couvert.auth.errors import AuthFieldError
 from couvert.auth.mails import queue_password_changed_mail
 from couvert.auth.models import Challenge, ChallengePurpose, User, UserSession
 from couvert.auth.passwords import hash_password, require_password, verify_password_attempt
@@ -46,10 +47,18 @@ def change_password(
     session: UserSession, current_password: str, new_password: str, client_id: UUID
 ) -> None:
     """Set `new_password` and revoke every session of the user except `session`."""
-    lock_user(session.user)
-    if not _is_repeated_change(session.user, new_password, client_id):
-        require_password(session.user, current_password, field_name="currentPassword")
-        _replace_password(session, new_password, client_id)
+    user = session.user
+    lock_user(user)
+    if _is_repeated_change(user, new_password, client_id):
+        return
+    # After a lost response, the user does not know that an earlier attempt set another password.
+    field_error = (
+        AuthFieldError.PASSWORD_ALREADY_CHANGED
+        if user.password_change_client_id == client_id
+        else AuthFieldError.WRONG_PASSWORD
+    )
+    require_password(user, current_password, "currentPassword", field_error)
+    _replace_password(session, new_password, client_id)
 
 
 def _is_repeated_change(user: User, new_password: str, client_id: UUID) -> bool:

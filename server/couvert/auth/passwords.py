@@ -41,16 +41,20 @@ def verify_password_attempt(email: str, password: str, password_hash: str | None
     return is_valid
 
 
-def require_password(user: User, password: str, field_name: str = "password") -> None:
+def require_password(
+    user: User,
+    password: str,
+    field_name: str = "password",
+    field_error: AuthFieldError = AuthFieldError.WRONG_PASSWORD,
+) -> None:
     """Confirm a sensitive action of the signed-in `user` with their `password`.
 
     Raises:
-        WrongPasswordError: If `password` does not match; the error names `field_name`.
+        WrongPasswordError: If `password` does not match; it has `field_error` for `field_name`.
     """
     if not verify_password_attempt(user.email, password, user.password_hash):
         raise WrongPasswordError(
-            f"{field_name} does not match the user's password",
-            fields={field_name: AuthFieldError.WRONG_PASSWORD},
+            f"{field_name} does not match the user's password", fields={field_name: field_error}
         )
 
 

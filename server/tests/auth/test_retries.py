@@ -182,7 +182,15 @@ def test_repeated_client_id_does_not_replace_the_current_password():
 
     response = client.put("/me/password", json=PASSWORD_CHANGE | {"newPassword": "yet another one"})
 
-    assert response.json["code"] == "wrong_password"
+    assert response.json["fields"] == {"currentPassword": "password_already_changed"}
+
+
+def test_password_of_a_lost_change_authorizes_the_next_one():
+    client = create_user_client(create_user(EMAIL))
+    client.put("/me/password", json=PASSWORD_CHANGE)
+    passwords = {"currentPassword": NEW_PASSWORD, "newPassword": "yet another one"}
+
+    assert client.put("/me/password", json=PASSWORD_CHANGE | passwords).status_code == 204
 
 
 def test_repeated_sign_out_succeeds():
