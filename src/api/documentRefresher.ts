@@ -86,7 +86,13 @@ export function createDocumentRefresher(
     }
 
     const dataBeforeRead = new Set(queries.map(query => query.state.data));
-    const documents = await Promise.all(documentIds.map(fetchDocument));
+    const documents = await Promise.all(documentIds.map(fetchDocument)).catch(
+      () => null,
+    );
+    // After a failed read, the lists either recover or show that they are out of date.
+    if (!documents) {
+      return refetchLists();
+    }
     const isCacheUnchanged = listTargetQueries().every(query =>
       dataBeforeRead.has(query.state.data),
     );
@@ -141,8 +147,11 @@ export function createDocumentRefresher(
 
   return documentIds => {
     documentIds.forEach(id => staleIds.add(id));
-    // After a failed read, the lists either recover or show that they are out of date.
-    lastRefresh = lastRefresh.then(refreshStaleDocuments).catch(refetchLists);
+    // Refreshes run one at a time, so that responses are written in the order of their requests.
+    lastRefresh = lastRefresh.then(
+      refreshStaleDocuments,
+      refreshStaleDocuments,
+    );
     return lastRefresh;
   };
 }
