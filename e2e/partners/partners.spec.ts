@@ -52,7 +52,7 @@ test('mail from the address of an added partner is linked to them', async ({
   await getButton(page, 'Add partner').click();
   await savePartner(page, {
     Name: 'Flurina Cadalbert',
-    'E-mail': 'Flurina@cadalbert.example',
+    'E-mail (optional)': 'Flurina@cadalbert.example',
   });
   await getRow(page, 'Flurina Cadalbert').click();
 
