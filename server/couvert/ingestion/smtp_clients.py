@@ -1,6 +1,7 @@
 """The limits on each SMTP client: its open connections, and its messages to one recipient."""
 
 import logging
+from collections.abc import Callable
 
 import limits
 from redis import RedisError
@@ -35,12 +36,22 @@ class ConnectionRegistry:
         del self._client_keys[connection]
 
 
-def consume_rate_limit(client_key: str, recipient: str) -> bool:
-    """Count a message of `client_key` to `recipient`, and return whether it is within the limit."""
+def is_within_rate_limit(client_key: str, recipient: str) -> bool:
+    """Return whether `client_key` may send another message to `recipient`."""
+    return _apply_rate_limits(limiter.limiter.test, client_key, recipient)
+
+
+def count_message(client_key: str, recipient: str) -> None:
+    _apply_rate_limits(limiter.limiter.hit, client_key, recipient)
+
+
+def _apply_rate_limits(
+    operation: Callable[[limits.RateLimitItem, str], bool], client_key: str, recipient: str
+) -> bool:
     key = compute_keyed_hash("smtp_client", client_key, recipient).hex()
     rate_limits = limits.parse_many(get_settings().smtp_rate_limit)
     try:
-        return all(limiter.limiter.hit(rate_limit, key) for rate_limit in rate_limits)
+        return all(operation(rate_limit, key) for rate_limit in rate_limits)
     except RedisError:
         # Storing a message needs only PostgreSQL, so mail still arrives while Redis is down.
         logger.exception("The SMTP rate limit was not applied")

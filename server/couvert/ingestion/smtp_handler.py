@@ -29,6 +29,13 @@ class PostboxHandler:
         self._large_message_executor = ThreadPoolExecutor(MAX_CONCURRENT_LARGE_MESSAGES)
         self._small_message_executor = ThreadPoolExecutor(MAX_CONCURRENT_SMALL_MESSAGES)
 
+    async def handle_EHLO(  # noqa: N802  # The name of aiosmtpd's hook.
+        self, server: SMTP, session: Session, envelope: Envelope, hostname: str, lines: list[str]
+    ) -> list[str]:
+        """Omit AUTH. A sender that sees it can add `AUTH=<>` to MAIL, which aiosmtpd refuses."""
+        session.host_name = hostname
+        return [line for line in lines if not line.startswith("250-AUTH")]
+
     async def handle_RCPT(  # noqa: N802  # The name of aiosmtpd's hook.
         self, server: SMTP, session: Session, envelope: Envelope, address: str, options: list[str]
     ) -> str:
@@ -47,12 +54,14 @@ class PostboxHandler:
         return replies.TEMPORARY_FAILURE
 
     async def store_message(
-        self, recipient: str, size_bytes: int, read_message: Callable[[], bytes]
+        self, client_key: str, recipient: str, size_bytes: int, read_message: Callable[[], bytes]
     ) -> str:
         """Return the reply to DATA. `read_message` is called only once a thread is available."""
         is_large = size_bytes > LARGE_MESSAGE_BYTES
         executor = self._large_message_executor if is_large else self._small_message_executor
-        return await self._run_in_thread(lambda: route_message(recipient, read_message()), executor)
+        return await self._run_in_thread(
+            lambda: route_message(client_key, recipient, read_message()), executor
+        )
 
     async def _run_in_thread(
         self, get_reply: Callable[[], str], executor: Executor | None = None

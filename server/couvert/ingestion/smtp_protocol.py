@@ -37,16 +37,17 @@ class PostboxProtocol(SMTP):
         self._postbox_handler = handler
         self._connections = connections
         self._is_accepted = False
+        self._client_key = ""
         self._progress_timer: asyncio.TimerHandle | None = None
 
     def connection_made(self, transport: asyncio.BaseTransport) -> None:
         """Accept or refuse a new connection. The end of a TLS handshake calls this again."""
         if not self._is_accepted:
-            client_key = get_client_key(transport.get_extra_info("peername")[0])
-            if not self._connections.has_capacity(client_key):
+            self._client_key = get_client_key(transport.get_extra_info("peername")[0])
+            if not self._connections.has_capacity(self._client_key):
                 _close_with_reply(transport, replies.TOO_MANY_CONNECTIONS)
                 return
-            self._connections.add_connection(self, client_key)
+            self._connections.add_connection(self, self._client_key)
             self._is_accepted = True
             self._restart_progress_timer()
         super().connection_made(transport)
@@ -83,7 +84,7 @@ class PostboxProtocol(SMTP):
                 return
             self._cancel_progress_timer()
             reply = await self._postbox_handler.store_message(
-                recipient, spool.size_bytes, lambda: _decode_data(spool.read())
+                self._client_key, recipient, spool.size_bytes, lambda: _decode_data(spool.read())
             )
         self._restart_progress_timer()
         await self.push(reply)

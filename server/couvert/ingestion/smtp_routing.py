@@ -14,7 +14,7 @@ from couvert.ingestion import smtp_replies as replies
 from couvert.ingestion.blocked_mail import BlockedMailLimitError
 from couvert.ingestion.mail_intake import deliver_message
 from couvert.ingestion.operator_mail import forward_to_operator, is_operator_address
-from couvert.ingestion.smtp_clients import consume_rate_limit
+from couvert.ingestion.smtp_clients import count_message, is_within_rate_limit
 
 logger = logging.getLogger(__name__)
 
@@ -25,7 +25,7 @@ def check_recipient(client_key: str, recipient: str) -> str:
     account = find_account_by_postbox_email(address)
     if account is None and not is_operator_address(address):
         return replies.UNKNOWN_RECIPIENT
-    if consume_rate_limit(client_key, address):
+    if is_within_rate_limit(client_key, address):
         return replies.RECIPIENT_ACCEPTED
     if account:
         record_mail_refusal(account.id, MailRefusalCause.RATE_LIMIT)
@@ -33,7 +33,7 @@ def check_recipient(client_key: str, recipient: str) -> str:
     return replies.LIMIT_REACHED[MailRefusalCause.RATE_LIMIT]
 
 
-def route_message(recipient: str, raw_message: bytes) -> str:
+def route_message(client_key: str, recipient: str, raw_message: bytes) -> str:
     """Store `raw_message` for `recipient`, commit, and return the reply to DATA."""
     address = _normalize_recipient(recipient)
     if is_operator_address(address):
@@ -45,6 +45,9 @@ def route_message(recipient: str, raw_message: bytes) -> str:
     else:
         return replies.UNKNOWN_RECIPIENT
     db.session.commit()
+    # Otherwise the retries to a full postbox would still delay its mail after an upgrade.
+    if reply not in replies.LIMIT_REACHED.values():
+        count_message(client_key, address)
     logger.info("Message of %d bytes for %s: %s", len(raw_message), destination, reply)
     return reply
 

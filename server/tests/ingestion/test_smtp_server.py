@@ -25,6 +25,12 @@ def test_message_is_received_over_starttls(smtp, account, client):
     assert list_titles(client) == ["Household policy 2027"]
 
 
+def test_auth_is_not_offered(smtp):
+    start_tls(smtp)
+
+    assert not smtp.has_extn("auth")
+
+
 @pytest.mark.parametrize("tag", ["+firnova", "+", "+a+b"])
 def test_tag_of_the_recipient_is_ignored(smtp, account, client, tag):
     send_message(smtp, account.postbox_email.replace("@", f"{tag}@"), create_message())
