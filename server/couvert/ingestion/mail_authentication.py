@@ -31,6 +31,8 @@ _MAX_KEY_RECORD_BYTES = 2000
 # Python's parser and dkimpy divide any other header block differently, such as one with a bare CR.
 # Text that is shown as the body could then be an unsigned header.
 _WELL_FORMED_HEADERS = re.compile(rb"(?:[!-9;-~]+:[^\r\n]*+\r?\n(?:[ \t][^\r\n]*+\r?\n)*+)++\r?\n")
+# `getaddresses` takes such a display name for an address if it contains "@".
+_UNQUOTED_NAME = re.compile(r'^[^<,"(]*(?=<)')
 _SINGLE_HEADER_NAMES = ("From", "Subject", "Content-Type", "Content-Transfer-Encoding")
 _SECURE_ALGORITHMS = (b"rsa-sha256", b"ed25519-sha256")
 # dkimpy does not validate every tag and key: a malformed one fails where it is used.
@@ -84,12 +86,13 @@ def _parse_headers(raw_message: bytes) -> Message:
 
 
 def _list_from_addresses(headers: Message) -> list[str]:
+    values = [_UNQUOTED_NAME.sub("", clean_line(value)) for value in headers.get_all("From", [])]
     try:
-        mailboxes = getaddresses(headers.get_all("From", []))
+        mailboxes = getaddresses(values)
     except RecursionError:  # Deeply nested comments or groups.
         return []
     return [
-        clean_line(address).lower()
+        address.lower()
         for _, address in mailboxes
         if "@" in address and len(address) <= _MAX_ADDRESS_LENGTH
     ]
