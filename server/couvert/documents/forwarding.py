@@ -2,6 +2,7 @@
 
 from uuid import UUID
 
+from limits import parse_many
 from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 
@@ -12,7 +13,9 @@ from couvert.accounts.models import Account
 from couvert.auth.models import User
 from couvert.core.clock import ZURICH
 from couvert.core.database import db
+from couvert.core.errors import RateLimitedError
 from couvert.core.mail import MailAttachment, OutgoingMail, check_attachment_size, queue_mail
+from couvert.core.rate_limits import limiter
 from couvert.core.translations import translate
 from couvert.documents.events import emit_document_changed
 from couvert.documents.file_names import get_download_name
@@ -21,6 +24,8 @@ from couvert.documents.models import Document, DocumentEventKind, Forwarding
 from couvert.documents.queries import get_document
 from couvert.documents.read_receipts import mark_unread
 from couvert.extraction.file_types import FileType
+
+EMAIL_LIMITS_PER_USER = parse_many("20/hour;100/day")
 
 
 def create_forwarding(document: Document, author_id: UUID, client_id: UUID) -> Forwarding | None:
@@ -43,11 +48,15 @@ def forward_by_email(
 
     Raises:
         AttachmentTooLargeError: If the original exceeds the forwarding limit.
+        RateLimitedError: If `user` exceeds `EMAIL_LIMITS_PER_USER`. A repeat does not count.
     """
     check_attachment_size(document.size_bytes)
     forwarding = create_forwarding(document, user.id, client_id)
     if forwarding is None:
         return
+    for limit in EMAIL_LIMITS_PER_USER:
+        if not limiter.limiter.hit(limit, "forwarding", str(user.id)):
+            raise RateLimitedError(f"Forwarding by e-mail is limited to {limit}")
     mail = _build_forwarding_mail(document, user, email, message)
     forwarding.mail_id = queue_mail(mail, document.account_id)
     record_event(document.id, DocumentEventKind.FORWARDED, user.id, detail=email)

@@ -126,6 +126,15 @@ def test_repeated_request_sends_one_email(account, client, mail_sender):
     assert list_history(client, document) == [("forwarded", "treuhand@example.ch")]
 
 
+def test_repeat_of_the_last_allowed_request_succeeds(account, client):
+    document, client_id = create_document(account), uuid4()
+    for _ in range(19):
+        forward_by_email(client, document)
+    forward_by_email(client, document, clientId=client_id)
+
+    assert forward_by_email(client, document, clientId=client_id).status_code == 204
+
+
 def test_document_over_18_mb_is_refused_at_once(account, client):
     document = create_document(account, size_bytes=18 * 1024**2 + 1)
 

@@ -8,18 +8,14 @@ from couvert.api.schemas.forwarding import (
     MemberForwarding,
     MemberForwardingSchema,
 )
-from couvert.core.rate_limits import limiter
 from couvert.documents import assignments, forwarding
 from couvert.documents.queries import lock_editable_document
-
-EMAIL_RATE_LIMIT_PER_USER = "20/hour;100/day"
 
 blueprint = ApiBlueprint("forwarding", __name__)
 
 
 @blueprint.post("/documents/<uuid:document_id>/forward-by-email")
 @require_membership()
-@limiter.limit(EMAIL_RATE_LIMIT_PER_USER, key_func=lambda: str(get_current_user().id))
 @blueprint.arguments(EmailForwardingSchema)
 @blueprint.response(204)
 def forward_by_email(body: EmailForwarding, document_id: UUID) -> None:
