@@ -10,8 +10,8 @@ from couvert.extraction.text_cleanup import clean_line
 MAX_NAME_LENGTH = 200
 
 FORWARD_PREFIXES = ("fwd", "fw", "wg", "tr", "i", "inoltro")
-_REPLY_PREFIXES = ("re", "aw", "antw", "rép", "r", "rif")
-_PREFIX = "|".join(FORWARD_PREFIXES + _REPLY_PREFIXES)
+REPLY_PREFIXES = ("re", "aw", "antw", "rép", "r", "rif")
+_PREFIX = "|".join(FORWARD_PREFIXES + REPLY_PREFIXES)
 _SUBJECT_PREFIXES = re.compile(
     rf"^(?:(?:{_PREFIX})\.?(?:\[\d+\])? ?: ?|\[(?:ext|extern|externe|external|esterno)\] ?)+",
     re.IGNORECASE,

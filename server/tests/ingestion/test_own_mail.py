@@ -13,7 +13,7 @@ from couvert.core.mail import MailAction, MailAttachment, OutgoingMail
 from couvert.core.mail_rendering import render_mail
 from couvert.core.translations import Language
 from couvert.ingestion.mail_intake import deliver_message
-from tests.extraction.builders import create_image, create_message
+from tests.extraction.builders import create_html_message, create_image, create_message
 from tests.factories.incoming import render_letter
 from tests.support.documents import list_titles, receive_message
 from tests.support.senders import get_mail_body
@@ -28,6 +28,14 @@ INVITATION_MAIL = replace(
 FORWARD_HEADER = "---------- Forwarded message ---------\nFrom: Couvert <no-reply@couvert.example>"
 REPLY_HEADER = "Am 09.01.2027 schrieb Couvert <no-reply@couvert.example>:"
 BILL_TEXT = "Rechnung\nBitte überweisen Sie CHF 120.00 auf CH93 0076 2011 6238 5295 7."
+
+OUTLOOK_HEADER = "Von: {sender}\nGesendet: Samstag, 9. Januar 2027\nAn: Lena\nBetreff: {subject}"
+OTHER_MESSAGE = """Anfang der weitergeleiteten Nachricht:
+
+Von: Praxis Linde <praxis@linde.example>
+Betreff: Termin
+
+Ihr Termin ist am 12. Februar."""
 
 
 def create_forward(body="Gesendet von meinem Telefon"):
@@ -85,6 +93,23 @@ def quote_rewrapped_without_signature(message):
     return create_forward(f"Zur Info\n\n{REPLY_HEADER}\n{quotation}")
 
 
+def forward_by_two_outlook_rules(message):
+    inner_header = OUTLOOK_HEADER.format(sender=message["From"], subject=message["Subject"])
+    outer_header = OUTLOOK_HEADER.format(sender="lena@example.ch", subject="WG: Passwort")
+    return create_forward(f"{outer_header}\n\n{inner_header}\n\n{get_mail_body(message)}")
+
+
+def forward_as_text_twice(message):
+    header = "-------- Forwarded Message --------\nSubject: Fwd: Couvert\nFrom: lena@example.ch"
+    return create_forward(f"{header}\n\n{get_mail_body(forward_as_text(message))}")
+
+
+def forward_as_attachment_with_its_headers_as_text(message):
+    forward = create_forward(f"{FORWARD_HEADER}\nSubject: {message['Subject']}")
+    forward.add_attachment(message)
+    return forward
+
+
 def paste_without_header(message):
     return create_forward(get_mail_body(message))
 
@@ -112,6 +137,9 @@ RETURNS = [
     forward_as_binary_file,
     forward_as_utf16_text_file,
     forward_as_html_file,
+    forward_by_two_outlook_rules,
+    forward_as_text_twice,
+    forward_as_attachment_with_its_headers_as_text,
     paste_without_header,
     bounce_with_truncated_source,
 ]
@@ -163,6 +191,38 @@ def test_bill_above_the_quotation_is_stored_alone(account):
     document = receive_message(account, bytes(forward_as_text(render_own_mail(), BILL_TEXT)))
 
     assert read_file(document.file_key).decode() == BILL_TEXT
+
+
+@pytest.mark.parametrize("template", ["{other}\n\n{own}", "{own}\n\n{other}"])
+@pytest.mark.parametrize("mail", [CODE_MAIL, INVITATION_MAIL], ids=["code", "invitation"])
+def test_message_forwarded_inline_beside_returned_mail_is_stored_alone(account, template, mail):
+    quotation = f"{FORWARD_HEADER}\n\n{get_mail_body(render_own_mail(mail))}"
+    message = create_forward(template.format(own=quotation, other=OTHER_MESSAGE))
+
+    [document] = deliver_message(account.id, bytes(message))
+
+    assert (document.mail_body, holds_secret(document)) == (OTHER_MESSAGE, False)
+
+
+def test_message_below_a_returned_invitation_keeps_only_its_own_links(account):
+    invitation = get_mail_body(render_own_mail(INVITATION_MAIL), "html")
+    other_message = escape(OTHER_MESSAGE).replace("\n", "<br>")
+    html = f"{invitation}<p>{other_message} <a href='https://linde.example/'>Absagen</a></p>"
+
+    [document] = deliver_message(account.id, bytes(create_html_message(html)))
+
+    [(start, end, url)] = document.mail_links
+    assert (document.mail_body[start:end], url) == ("Absagen", "https://linde.example/")
+
+
+@pytest.mark.parametrize("subject", ["AW: WG: Einladung", "Fwd: Re: Einladung"])
+def test_reply_that_quotes_own_mail_is_stored_without_the_quotation(account, subject):
+    message = quote_rewrapped_without_signature(render_own_mail())
+    message.replace_header("Subject", subject)
+
+    [document] = deliver_message(account.id, bytes(message))
+
+    assert read_file(document.file_key) == b"Zur Info"
 
 
 def test_returned_new_mail_notification_starts_no_loop(account, client, mail_sender):

@@ -20,9 +20,16 @@ class LinkedText:
     text: str = ""
     links: tuple[TextLink, ...] = ()
 
+    def extract_range(self, start: int, end: int) -> "LinkedText":
+        """Return `text[start:end]` without trailing white space, and the links inside it."""
+        text = self.text[start:end].rstrip()
+        links = [TextLink(link.start - start, link.end - start, link.url) for link in self.links]
+        return LinkedText(
+            text, tuple(link for link in links if link.start >= 0 and link.end <= len(text))
+        )
+
     def truncate(self, length: int) -> "LinkedText":
-        text = self.text[:length].rstrip()
-        return LinkedText(text, tuple(link for link in self.links if link.end <= len(text)))
+        return self.extract_range(0, length)
 
 
 def join_paragraphs(paragraphs: Iterable[LinkedText]) -> LinkedText:

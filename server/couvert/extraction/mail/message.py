@@ -10,7 +10,7 @@ from couvert.extraction.file_types import FileType, check_file
 from couvert.extraction.mail.embedded_images import ImageRole, classify_image, find_display_widths
 from couvert.extraction.mail.linked_text import LinkedText, join_paragraphs
 from couvert.extraction.mail.mime import check_attachment_count
-from couvert.extraction.mail.own_mail import OwnMailFilter, is_bill
+from couvert.extraction.mail.own_mail import OwnMailFilter
 from couvert.extraction.mail.parts import Attachment
 from couvert.extraction.mail.senders import MailSender, find_forwarded_sender
 from couvert.extraction.mail.unpacking import UnpackedMessage, unpack_message
@@ -108,10 +108,9 @@ def _list_body_files(
     message: UnpackedMessage, body: LinkedText, content: bytes | None
 ) -> list[MailFile]:
     if message.holds_own_mail:
-        # The original still holds the discarded parts. The text beside them is a forwarding
-        # rule's header, a signature or a delivery report, unless it is a bill.
+        # The original still holds the discarded parts.
         text_file = MailFile(_BODY_TEXT_FILE_NAME, body.text.encode(), FileType.TXT)
-        return [text_file] if is_bill(body.text) else []
+        return [text_file] if message.has_other_text else []
     content = message.root.serialize() if content is None else content
     return [] if content is None else [MailFile(_BODY_FILE_NAME, content, FileType.EML)]
 

@@ -2,17 +2,19 @@
 
 from collections.abc import Callable
 from dataclasses import dataclass
+from itertools import pairwise
 
 from couvert.extraction.bills.slips import PageContent, find_slips
 from couvert.extraction.file_types import is_binary_document
 from couvert.extraction.layout import PageText
 from couvert.extraction.mail.linked_text import LinkedText, join_paragraphs
 from couvert.extraction.mail.parts import Attachment, Body
-from couvert.extraction.mail.senders import FORWARD_HEADING
+from couvert.extraction.mail.senders import FORWARD_HEADING, is_reply, quotes_original_message
 from couvert.extraction.mail.unpacking import UnpackedMessage
 from couvert.extraction.wording import fold_text
 
-_MAX_NOTE_LENGTH = 20_000
+_MAX_SEARCH_LENGTH = 20_000
+_MAX_SECTION_COUNT = 20
 
 
 @dataclass(frozen=True)
@@ -36,20 +38,24 @@ class OwnMailFilter:
         attachments = [part for part in message.attachments if not self._is_marked(part)]
         body = join_paragraphs(message.bodies)
         is_own_mail = self._has_marker(message.root.get(self.marker_header, ""))
-        is_body_marked = is_own_mail or self._has_marker(body.text)
         message.holds_own_mail = (
-            is_body_marked
+            is_own_mail
+            or self._has_marker(body.text)
             or len(attachments) < len(message.attachments)
             or any(attached.holds_own_mail for attached in message.attached_messages)
             or self._has_marked_text_part(message)
         )
-        is_bounce = message.holds_own_mail and message.root.get_content_subtype() == "report"
+        if not message.holds_own_mail:
+            return
+        is_bounce = message.root.get_content_subtype() == "report"
         message.attachments = [] if is_bounce else attachments
-        if is_body_marked:
-            note = LinkedText() if is_own_mail else self._find_note(body)
-            # The HTML is kept only to recognise its embedded logos.
-            html = "".join(part.html or "" for part in message.bodies)
-            message.bodies = [Body(note.text, note.links, html)]
+        body = LinkedText() if is_own_mail or is_bounce else self._remove_quotations(body)
+        # The HTML is kept only to recognise its embedded logos.
+        html = "".join(part.html or "" for part in message.bodies)
+        message.bodies = [Body(body.text, body.links, html)]
+        message.has_other_text = bool(body.text) and (
+            is_reply(message.subject) or quotes_original_message(body.text) or _is_bill(body.text)
+        )
 
     def _has_marker(self, text: str) -> bool:
         return self.contains_marker(text.encode(errors="replace"))
@@ -66,16 +72,27 @@ class OwnMailFilter:
             if part.get_content_maintype() == "text"
         )
 
-    def _find_note(self, body: LinkedText) -> LinkedText:
-        """Return the text above the quotation, or nothing if its start is not certain."""
-        text = fold_text(body.text[:_MAX_NOTE_LENGTH])
-        heading = FORWARD_HEADING.search(text)
-        offsets = [text.find(self.from_address.lower()), heading.start() if heading else -1]
-        quotation_offset = min((offset for offset in offsets if offset >= 0), default=0)
-        note = body.truncate(text.rfind("\n", 0, quotation_offset) + 1)
-        return LinkedText() if self._has_marker(note.text) else note
+    def _remove_quotations(self, body: LinkedText) -> LinkedText:
+        """Return the text above the first quotation, and the other forwarded messages."""
+        note, *sections = map(self._truncate_at_quotation, _split_at_forward_headings(body))
+        other_messages = [section for section in sections if quotes_original_message(section.text)]
+        return join_paragraphs([note, *other_messages])
+
+    def _truncate_at_quotation(self, section: LinkedText) -> LinkedText:
+        """Return the lines above `from_address`, or nothing if they hold a marker."""
+        text = fold_text(section.text[:_MAX_SEARCH_LENGTH])
+        if (offset := text.find(self.from_address.lower())) >= 0:
+            section = section.truncate(text.rfind("\n", 0, offset) + 1)
+        return LinkedText() if self._has_marker(section.text) else section
 
 
-def is_bill(text: str) -> bool:
-    page = PageContent(PageText.from_plain_text(text[:_MAX_NOTE_LENGTH]))
+def _split_at_forward_headings(body: LinkedText) -> list[LinkedText]:
+    text = fold_text(body.text[:_MAX_SEARCH_LENGTH])
+    offsets = [text.rfind("\n", 0, match.start()) + 1 for match in FORWARD_HEADING.finditer(text)]
+    bounds = [0, *offsets[:_MAX_SECTION_COUNT], len(body.text)]
+    return [body.extract_range(start, end) for start, end in pairwise(bounds)]
+
+
+def _is_bill(text: str) -> bool:
+    page = PageContent(PageText.from_plain_text(text[:_MAX_SEARCH_LENGTH]))
     return bool(find_slips([page], is_text_complete=True))

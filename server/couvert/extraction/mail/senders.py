@@ -3,7 +3,7 @@
 import re
 from dataclasses import dataclass
 
-from couvert.extraction.naming import FORWARD_PREFIXES, MAX_NAME_LENGTH
+from couvert.extraction.naming import FORWARD_PREFIXES, MAX_NAME_LENGTH, REPLY_PREFIXES
 from couvert.extraction.text_cleanup import clean_line
 from couvert.extraction.wording import compile_wording, fold_text
 
@@ -11,6 +11,7 @@ _ADDRESS = re.compile(r"[\w.+=%&-][\w.+=%&'-]{0,63}@[\w-]+(?:\.[\w-]+)+")
 _ADDRESS_WITH_BRACKETS = re.compile(rf"[<\[(]? ?(?:mailto:)?{_ADDRESS.pattern} ?[>\])]*")
 _COMMENT = re.compile(r"\([^()]*\)")
 _FORWARD_SUBJECT = re.compile(rf"(?:^|[\]:] ?)(?:{'|'.join(FORWARD_PREFIXES)}) ?:", re.IGNORECASE)
+_REPLY_SUBJECT = re.compile(rf"(?:^|[\]:] ?)(?:{'|'.join(REPLY_PREFIXES)}) ?:", re.IGNORECASE)
 FORWARD_HEADING = compile_wording("{forward_markers}")
 _QUOTED_FROM = compile_wording(r"(?m)^[> *]*{from_headers} ?:[* ]*(?P<value>.+)")
 _QUOTED_SUBJECT = compile_wording(r"(?m)^[> *]*{subject_headers} ?:[* ]*(?P<value>.*)")
@@ -55,3 +56,15 @@ def find_forwarded_sender(subject: str, body_text: str) -> MailSender | None:
         if not subject_line or not _FORWARD_SUBJECT.search(subject_line["value"]):
             break
     return sender
+
+
+def quotes_original_message(body_text: str) -> bool:
+    """Return whether `body_text` has the From and Subject lines of a message that is no forward."""
+    text = fold_text(body_text[:_MAX_SEARCH_LENGTH])
+    from_line_count = len(_QUOTED_FROM.findall(text))
+    subjects = [line["value"] for line in _QUOTED_SUBJECT.finditer(text)]
+    return not all(map(_FORWARD_SUBJECT.search, subjects[:from_line_count]))
+
+
+def is_reply(subject: str) -> bool:
+    return _REPLY_SUBJECT.search(subject) is not None

@@ -35,6 +35,7 @@ class UnpackedMessage:
 
     Attributes:
         holds_own_mail: Whether `root` contains an e-mail of Couvert, and so must not be stored.
+        has_other_text: Whether the text beside that e-mail is more than a forwarding rule writes.
     """
 
     root: MimePart
@@ -44,6 +45,7 @@ class UnpackedMessage:
     bodies: list[Body] = field(default_factory=list)
     attachments: list[Attachment] = field(default_factory=list)
     holds_own_mail: bool = False
+    has_other_text: bool = False
 
     def iterate_messages(self) -> Iterator["UnpackedMessage"]:
         """Yield this message and each one that is nested in it."""
