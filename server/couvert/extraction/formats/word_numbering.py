@@ -41,7 +41,7 @@ class Numbering:
         """Count `paragraph` and return its label, or None if it belongs to no list."""
         list_element = self._lists.get(self._find_inherited(paragraph, "w:numId"))
         definition = None if list_element is None else self._find_definition(list_element)
-        if list_element is None or definition is None:
+        if list_element is None or definition is None or _is_removed(paragraph):
             return None
         overrides = _index_children([list_element], "w:lvlOverride", "w:ilvl")
         levels = _index_children([definition, *overrides.values()], "w:lvl", "w:ilvl")
@@ -55,8 +55,8 @@ class Numbering:
         if override is not None and (list_element, level_index) not in self._started_levels:
             number = int(get_property(override, "w:startOverride") or number)
         self._started_levels.add((list_element, level_index))
-        outer_counters = {index: count for index, count in counters.items() if index < level_index}
-        self._counters[definition] = counters = outer_counters | {level_index: number}
+        counters[level_index] = number
+        _update_other_counters(counters, levels, level_index)
         return ListLabel(_format_label(level, levels, counters), level_index)
 
     def _find_inherited(self, paragraph: _Element, name: str) -> str:
@@ -92,6 +92,24 @@ def _index_children(
         for child in parent.iterfind(tag, nsmap)
         if (key := child.get(qn(key_attribute)))
     }
+
+
+def _is_removed(paragraph: _Element) -> bool:
+    """Return whether a tracked change deletes `paragraph` or moves it elsewhere."""
+    return any(is_enabled(paragraph, f"w:pPr/w:rPr/w:{name}") for name in ("del", "moveFrom"))
+
+
+def _update_other_counters(
+    counters: dict[int, int], levels: dict[str, _Element], level_index: int
+) -> None:
+    """Start the skipped levels above `level_index`, and restart those below it."""
+    for key, level in levels.items():
+        index = int(key)
+        if index < level_index:
+            counters.setdefault(index, _get_start(level))
+        # `lvlRestart` is the number of outer levels that restart this one.
+        elif level_index < min(index, int(get_property(level, "w:lvlRestart") or index)):
+            counters.pop(index, None)
 
 
 def _get_start(level: _Element) -> int:

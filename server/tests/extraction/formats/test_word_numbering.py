@@ -92,6 +92,38 @@ def test_list_with_a_start_override_restarts_once():
     assert list_labels(document) == ["1.", "2.", "1.", "2."]
 
 
+def test_level_that_never_restarts_continues_after_a_higher_level():
+    document = create_document(("upperRoman", "%1.", 1), ("decimal", "Art. %2", 1))
+    article_level = document.part.numbering_part.element[0][1]
+    article_level.append(parse_xml(f'<w:lvlRestart {nsdecls("w")} w:val="0"/>'))
+    list_id = add_list(document).numId
+    for level_index in (0, 1, 1, 0, 1):
+        add_item(document, list_id, level_index)
+
+    assert list_labels(document) == ["I.", "Art. 1", "Art. 2", "II.", "Art. 3"]
+
+
+def test_skipped_level_counts_as_started():
+    document = create_document(("decimal", "%1.", 1), ("decimal", "%1.%2", 1))
+    list_id = add_list(document).numId
+    for level_index in (1, 0, 1):
+        add_item(document, list_id, level_index)
+
+    assert list_labels(document) == ["1.1", "2.", "2.1"]
+
+
+@pytest.mark.parametrize("change", ["del", "moveFrom"])
+def test_paragraph_removed_by_a_tracked_change_is_not_counted(change):
+    document = create_document(("decimal", "%1.", 1))
+    list_id = add_list(document).numId
+    for _ in range(3):
+        add_item(document, list_id)
+    properties = document.paragraphs[1].paragraph_format.element.pPr
+    properties.append(parse_xml(f"<w:rPr {nsdecls('w')}><w:{change}/></w:rPr>"))
+
+    assert list_labels(document) == ["1.", "", "2."]
+
+
 def test_markup_in_a_label_stays_text():
     document = create_document(("decimal", "&lt;b&gt;%1", 1))
     add_item(document, add_list(document).numId)
