@@ -4,7 +4,7 @@ import re
 import warnings
 import zipfile
 import zlib
-from collections.abc import Iterator
+from collections.abc import Callable, Iterator
 from contextlib import contextmanager
 from io import BytesIO
 
@@ -66,18 +66,24 @@ def open_package(content: bytes) -> Iterator[BytesIO]:
         raise UnreadableFileError(FailureCause.DAMAGED) from error
 
 
+def rewrite_package(package: zipfile.ZipFile, get_part: Callable[[str], bytes]) -> BytesIO:
+    """Return a copy of `package` in which each part is the result of `get_part` for its name."""
+    output = BytesIO()
+    with zipfile.ZipFile(output, "w", zipfile.ZIP_DEFLATED, compresslevel=1) as new_package:
+        for name in package.namelist():
+            new_package.writestr(name, get_part(name))
+    return output
+
+
 def _standardize_package(stream: BytesIO) -> BytesIO:
     """Return a Strict Open XML, template or macro-enabled package as an ordinary one."""
     package = zipfile.ZipFile(stream)
     manifest = package.read("[Content_Types].xml") + package.read("_rels/.rels")
     if not _VARIANT_IDENTIFIER.search(manifest):
         return stream
-    output = BytesIO()
-    with zipfile.ZipFile(output, "w", zipfile.ZIP_DEFLATED, compresslevel=1) as standard_package:
-        for name in package.namelist():
-            part = _VARIANT_IDENTIFIER.sub(_get_standard_identifier, package.read(name))
-            standard_package.writestr(name, part)
-    return output
+    return rewrite_package(
+        package, lambda name: _VARIANT_IDENTIFIER.sub(_get_standard_identifier, package.read(name))
+    )
 
 
 def _get_standard_identifier(match: re.Match[bytes]) -> bytes:

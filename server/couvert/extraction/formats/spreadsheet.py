@@ -1,8 +1,9 @@
 """XLSX files. The rendition shows the values of each visible sheet as a table."""
 
+import re
 from collections.abc import Iterator
 from contextlib import closing
-from html import escape
+from html import escape, unescape
 from io import BytesIO
 from itertools import islice
 from zipfile import ZipFile
@@ -10,12 +11,14 @@ from zipfile import ZipFile
 import openpyxl
 from openpyxl.worksheet._read_only import ReadOnlyWorksheet
 
-from couvert.extraction.formats.cell_values import format_cell
+from couvert.extraction.formats.cell_values import format_cell, normalize_number_format
 from couvert.extraction.formats.html_rendering import create_image_url, render_sections
-from couvert.extraction.formats.office import open_package
+from couvert.extraction.formats.office import open_package, rewrite_package
 from couvert.extraction.formats.parsed_file import ParsedFile
 from couvert.extraction.text_cleanup import clean_line
 
+_STYLES_PART = "xl/styles.xml"
+_FORMAT_CODE = re.compile(rb'(?<=formatCode=")[^"]{1,1000}(?=")')
 _ROWS_PER_SECTION = 200
 _COLUMNS_PER_SECTION = 25
 _MAX_COLUMN_CHARACTERS = 40
@@ -44,12 +47,27 @@ def parse_spreadsheet(content: bytes) -> ParsedFile:
 
 def _convert_workbook(content: bytes) -> Iterator[str]:
     with open_package(content) as stream:
-        with closing(openpyxl.load_workbook(stream, read_only=True, data_only=True)) as workbook:
+        source = _normalize_number_formats(stream)
+        with closing(openpyxl.load_workbook(source, read_only=True, data_only=True)) as workbook:
             for sheet in workbook:
                 if isinstance(sheet, ReadOnlyWorksheet) and sheet.sheet_state == "visible":
                     yield from _convert_sheet(sheet)
         if images := "".join(_convert_images(stream)):
             yield images
+
+
+def _normalize_number_formats(stream: BytesIO) -> BytesIO:
+    """Rewrite the formats first: openpyxl reads `CHF 0.00` as a time, because of its H."""
+    package = ZipFile(stream)
+    styles = package.read(_STYLES_PART) if _STYLES_PART in package.namelist() else b""
+    new_styles = _FORMAT_CODE.sub(
+        lambda match: escape(normalize_number_format(unescape(match[0].decode()))).encode(), styles
+    )
+    if new_styles == styles:
+        return stream
+    return rewrite_package(
+        package, lambda name: new_styles if name == _STYLES_PART else package.read(name)
+    )
 
 
 def _convert_sheet(sheet: ReadOnlyWorksheet) -> Iterator[str]:

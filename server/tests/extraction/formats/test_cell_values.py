@@ -24,6 +24,14 @@ ACCOUNTING_FORMAT = r'_ [$CHF-807]\ * #,##0.00_ ;_ [$CHF-807]\ * \-#,##0.00_ ;_ 
         (2.675, "0.00", "2.68"),
         (1234.5, '"CHF" 0.00', "CHF 1234.50"),
         (12.5, "0.00 EUR", "12.50 EUR"),
+        (60, "CHF 0.00", "CHF 60.00"),
+        (3_000_000, "#,##0 USD", "3’000’000 USD"),
+        (459.5, "Fr. 0.00", "Fr. 459.50"),
+        (459.5, r"#\'##0.00", "459.50"),
+        (1459.5, r"[$-10807]#,##0.00;\-#,##0.00", "1’459.50"),
+        (-20.5, "0.00;[Red]0.00", "-20.50"),
+        (-20.5, "[>=1000]#'##0.00;0.00", "-20.50"),
+        (-0.001, "0.00", "0.00"),
         (-1459.5, ACCOUNTING_FORMAT, "CHF -1’459.50"),
         (-20, "0.00;[Red](0.00)", "(20.00)"),
         (12.5, '0.0 "kg"', "12.5 kg"),
@@ -38,7 +46,10 @@ ACCOUNTING_FORMAT = r'_ [$CHF-807]\ * #,##0.00_ ;_ [$CHF-807]\ * \-#,##0.00_ ;_ 
     ],
 )
 def test_value_is_shown_in_its_format(value, number_format, expected):
-    assert format_cell(value, number_format) == expected
+    workbook = openpyxl.Workbook()
+    workbook.active.cell(1, 1, value).number_format = number_format
+
+    assert extract_file(save_office_file(workbook)).text.splitlines()[-1] == expected
 
 
 @given(st.floats(), st.text('0#?.,%/;"\\[]<>=$-+_*@Eehms: 1', max_size=12))
