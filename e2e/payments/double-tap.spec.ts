@@ -8,9 +8,6 @@ import { listBankPayments } from '../support/bank';
 import { getButton, getSheet } from '../support/locators';
 import { expect, test } from '../support/test';
 
-/** Long enough for the next screen or sheet to appear under the second tap. */
-const TAP_DELAY_MS = 200;
-
 const COMPLETE_DETAILS = {
   iban: ORDINARY_IBAN,
   reference: null,
@@ -18,9 +15,19 @@ const COMPLETE_DETAILS = {
   creditorCountry: 'CH',
 };
 
-/** Taps the position of `control` twice, whatever is there at the second tap. */
-async function doubleTap(control: Locator) {
-  await control.dblclick({ delay: TAP_DELAY_MS });
+/** Taps `control`, and taps its position again in the first frame that has the button `nextLabel`. */
+async function doubleTap(control: Locator, nextLabel: string) {
+  const page = control.page();
+  await control.click({ trial: true });
+  const { x, y, width, height } = (await control.boundingBox())!;
+  const tapPosition = () => page.mouse.click(x + width / 2, y + height / 2);
+
+  await tapPosition();
+  await page.waitForFunction(
+    label => document.querySelector(`[aria-label="${label}"]`) !== null,
+    nextLabel,
+  );
+  await tapPosition();
 }
 
 for (const viewport of [
@@ -37,7 +44,7 @@ for (const viewport of [
       await openSecondBill(page, { hasQrCode: false }, COMPLETE_DETAILS);
       await expect(page.getByText('Please check the details')).toBeVisible();
 
-      await doubleTap(getPayButton(page));
+      await doubleTap(getPayButton(page), 'Pay anyway');
 
       await expect(getButton(page, 'Pay anyway')).toBeEnabled();
       await expect(getSheet(page)).toBeHidden();
@@ -50,7 +57,7 @@ for (const viewport of [
         subject: 'Zahlungserinnerung',
       });
 
-      await doubleTap(getButton(page, 'Pay anyway'));
+      await doubleTap(getButton(page, 'Pay anyway'), 'Confirm and pay');
 
       await expect(getButton(page, 'Confirm and pay')).toBeEnabled();
       expect(await listBankPayments(reference)).toEqual([]);

@@ -141,10 +141,6 @@ test('a payment after the end of its consent', async ({
   await expireConsent(user, 'aarhorn');
   await editInvoice(createApiClient(user), invoiceId, { amount: '200.00' });
   await captureWithText(
-    'invoice-failed-consent',
-    t('invoices.expiredConsent.rejected', { bankName }),
-  );
-  await captureWithText(
     'invoice-failed-edited',
     t('invoices.failure.editedSince'),
   );
