@@ -64,3 +64,13 @@ for (const viewport of [
     });
   });
 }
+
+test('a later tap beside the confirmation closes it', async ({ page }) => {
+  await openSecondBill(page, { subject: 'Zahlungserinnerung' });
+  await doubleTap(getButton(page, 'Pay anyway'), 'Confirm and pay');
+  await expect(getButton(page, 'Confirm and pay')).toBeEnabled();
+
+  await page.mouse.click(195, 70);
+
+  await expect(getSheet(page)).toBeHidden();
+});

@@ -39,6 +39,7 @@ import { SheetHeader } from './SheetHeader';
 
 const MAX_HEIGHT_RATIO = 0.9;
 const HANDLE_AREA_HEIGHT = 20;
+const HALF_OPEN_INDEX = -0.5;
 const SLIDE_ANIMATION = { duration: 250 };
 const FADE_ANIMATION = FadeIn.duration(150).reduceMotion(ReduceMotion.Never);
 
@@ -91,6 +92,13 @@ export function SheetFrame({
     }
   }
 
+  // Until the sheet has risen, the scrim lies under the second tap of a double tap.
+  function handleScrimPress() {
+    if (animatedIndex.get() > HALF_OPEN_INDEX) {
+      requestClose();
+    }
+  }
+
   function handleExit() {
     if (isOpen) {
       onClose();
@@ -129,7 +137,7 @@ export function SheetFrame({
       <Animated.View aria-hidden style={[styles.scrim, scrimStyle]}>
         <Pressable
           tabIndex={-1}
-          onPress={requestClose}
+          onPress={handleScrimPress}
           style={StyleSheet.absoluteFill}
         />
       </Animated.View>
