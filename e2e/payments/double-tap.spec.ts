@@ -1,4 +1,4 @@
-import type { Locator } from '@playwright/test';
+import { doubleTap } from '../actions/gestures';
 import {
   getPayButton,
   openSecondBill,
@@ -14,21 +14,6 @@ const COMPLETE_DETAILS = {
   creditorTown: 'Aarau',
   creditorCountry: 'CH',
 };
-
-/** Taps `control`, and taps its position again in the first frame that has the button `nextLabel`. */
-async function doubleTap(control: Locator, nextLabel: string) {
-  const page = control.page();
-  await control.click({ trial: true });
-  const { x, y, width, height } = (await control.boundingBox())!;
-  const tapPosition = () => page.mouse.click(x + width / 2, y + height / 2);
-
-  await tapPosition();
-  await page.waitForFunction(
-    label => document.querySelector(`[aria-label="${label}"]`) !== null,
-    nextLabel,
-  );
-  await tapPosition();
-}
 
 for (const viewport of [
   { width: 390, height: 844 },
