@@ -20,7 +20,7 @@ from couvert.accounts.errors import (
 from couvert.accounts.events import AccountEvent, emit_account_event
 from couvert.accounts.links import get_invitation_page_url
 from couvert.accounts.mails import build_account_mail
-from couvert.accounts.members import lock_managed_member, lock_member_list
+from couvert.accounts.members import lock_managed_member, lock_member_list, revoke_member
 from couvert.accounts.models import Membership, MembershipStatus, Role
 from couvert.accounts.queries import find_membership
 from couvert.auth.models import User, UserSession
@@ -54,7 +54,7 @@ def invite_member(
 ) -> Membership:
     """Invite `email` to the account of `actor`, replacing a pending invitation of `email`.
 
-    A repeat of `client_id` sends no second link.
+    A repeat of `client_id` sends no second link. With another `email`, it revokes the first one.
 
     Raises:
         InvalidInputError: If `email` belongs to an active member.
@@ -78,6 +78,8 @@ def invite_member(
     db.session.add(membership)
     db.session.flush()
     _send_invitation(actor, membership, membership.invited_email, client_id)
+    if client_id is not None:
+        _revoke_earlier_attempts(actor, membership)
     return membership
 
 
@@ -197,6 +199,17 @@ def _send_invitation(
     )
     queue_mail(mail, actor.account_id)
     emit_account_event(actor.account_id, AccountEvent.MEMBER_CHANGED, membership.id)
+
+
+def _revoke_earlier_attempts(actor: Membership, invitation: Membership) -> None:
+    earlier_ids = select(Membership.id).where(
+        Membership.account_id == invitation.account_id,
+        Membership.status == MembershipStatus.INVITED,
+        Membership.client_id == invitation.client_id,
+        Membership.id != invitation.id,
+    )
+    for member_id in db.session.scalars(earlier_ids).all():
+        revoke_member(actor, member_id)
 
 
 def _hash_token(token: str) -> bytes:

@@ -174,6 +174,16 @@ def test_repeated_invitation_sends_one_link(account):
     assert (statuses, len(list_subjects(EMAIL))) == ([201, 201], 1)
 
 
+def test_repeated_invitation_withdraws_the_link_to_a_mistyped_address(client, account):
+    client_id, mistyped_email = uuid4(), "nadja@lindhorn.example"
+    invite_member(account, clientId=client_id, email=mistyped_email)
+
+    invite_member(account, clientId=client_id)
+
+    response = preview_invitation(client, read_invitation_token(mistyped_email))
+    assert response.json.get("code") == "invitation_revoked"
+
+
 def test_repeated_resend_sends_one_new_link(account):
     path = f"/members/{invite_member(account).json['id']}/resend-invitation"
     body = {"clientId": uuid4()}
