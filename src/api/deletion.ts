@@ -4,6 +4,16 @@ import { useApi } from './ApiContext';
 import { useCacheProfile } from './profile';
 import type { Schemas } from './types';
 
+export function getDeletionScope(
+  accountId: string | null,
+  includesLogin: boolean,
+) {
+  if (accountId === null) {
+    return 'login';
+  }
+  return includesLogin ? 'accountAndLogin' : 'account';
+}
+
 /** Requests the deletion of the account `accountId`, or only of the user's login if it is null. */
 export function useRequestDeletion(accountId: string | null) {
   const api = useApi();

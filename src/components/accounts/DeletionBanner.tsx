@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useCancelDeletion } from '../../api/deletion';
+import { getDeletionScope, useCancelDeletion } from '../../api/deletion';
 import { useToast } from '../../context/ToastContext';
 import { countDaysUntil, formatDate, toZurichDate } from '../../utils/dates';
 import { InlineAlert } from '../ui/InlineAlert';
@@ -22,8 +22,7 @@ export function DeletionBanner({
   const { t } = useTranslation();
   const { showToast, showErrorToast } = useToast();
   const cancellation = useCancelDeletion(accountId);
-  const accountSubject = includesLogin ? 'accountAndLogin' : 'account';
-  const subject = accountId === null ? 'login' : accountSubject;
+  const scope = getDeletionScope(accountId, includesLogin);
 
   // The purge is postponed while a payment is unsettled or a balance remains.
   const isPostponed = countDaysUntil(toZurichDate(dueAt)) < 0;
@@ -41,7 +40,7 @@ export function DeletionBanner({
       title={
         isPostponed
           ? t('accounts.deletion.postponed')
-          : t(`accounts.deletion.dueDate.${subject}`, {
+          : t(`accounts.deletion.dueDate.${scope}`, {
               date: formatDate(dueAt),
             })
       }

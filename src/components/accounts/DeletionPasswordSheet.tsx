@@ -2,18 +2,20 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { useRequestDeletion } from '../../api/deletion';
+import { getDeletionScope, useRequestDeletion } from '../../api/deletion';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
 import { useSheetCompletion } from '../../hooks/useSheetCompletion';
 import { currentPasswordSchema } from '../forms/fieldSchemas';
 import { FormPasswordField } from '../forms/FormFields';
 import { SubmitFooter } from '../forms/SubmitFooter';
 import { BottomSheet, type SheetProps } from '../ui/BottomSheet';
+import { Button } from '../ui/Button';
 
 const formSchema = z.object({ password: currentPasswordSchema });
 
 interface DeletionPasswordSheetProps extends SheetProps {
   title: string;
+  formattedDueDate: string;
   /** Null deletes only the user's login. */
   accountId: string | null;
   includesLogin: boolean;
@@ -21,8 +23,17 @@ interface DeletionPasswordSheetProps extends SheetProps {
 
 /** The second step of `DeletionSheet`, which sends the request. */
 export function DeletionPasswordSheet(props: DeletionPasswordSheetProps) {
+  const { t } = useTranslation();
+  const scope = getDeletionScope(props.accountId, props.includesLogin);
+
   return (
-    <BottomSheet onClose={props.onClose} title={props.title}>
+    <BottomSheet
+      onClose={props.onClose}
+      title={props.title}
+      subtitle={t(`accounts.deletion.dueDate.${scope}`, {
+        date: props.formattedDueDate,
+      })}
+    >
       <DeletionPasswordForm {...props} />
     </BottomSheet>
   );
@@ -59,8 +70,15 @@ function DeletionPasswordForm({
       <SubmitFooter
         label={t('accounts.deletion.confirm')}
         variant="destructive"
+        isConfirmation
         submission={submission}
-      />
+      >
+        <Button
+          label={t('accounts.deletion.keep')}
+          variant="outlined"
+          onPress={onClose}
+        />
+      </SubmitFooter>
     </>
   );
 }

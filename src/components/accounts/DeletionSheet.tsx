@@ -47,11 +47,13 @@ export function DeletionSheet({ onClose, account }: DeletionSheetProps) {
   const passwordSheet = useDisclosure();
   const subject = account?.type ?? 'login';
   const title = t(`accounts.deletion.title.${subject}`);
+  const date = formatDate(addCalendarDays(getToday(), GRACE_PERIOD_DAYS));
 
   if (passwordSheet.isOpen) {
     return (
       <DeletionPasswordSheet
         title={title}
+        formattedDueDate={date}
         accountId={account?.id ?? null}
         includesLogin={includesLogin}
         onClose={onClose}
@@ -75,9 +77,7 @@ export function DeletionSheet({ onClose, account }: DeletionSheetProps) {
         <AppText color="tertiary" align="center">
           <Trans
             i18nKey={`accounts.deletion.body.${subject}`}
-            values={{
-              date: formatDate(addCalendarDays(getToday(), GRACE_PERIOD_DAYS)),
-            }}
+            values={{ date }}
             components={{ bold: <AppText weight="semibold" /> }}
           />
         </AppText>

@@ -57,6 +57,19 @@ it('shows a wrong password on its field', async () => {
   ).toBeOnTheScreen();
 });
 
+it('can keep the data at the password step', async () => {
+  await renderSection();
+  await pressButton(/Delete my data/);
+  await pressButton('Request deletion');
+  await screen.findByText('Confirm deletion');
+
+  await pressButton('Keep my data');
+
+  await waitFor(() =>
+    expect(screen.queryByText('Confirm deletion')).toBeNull(),
+  );
+});
+
 it('says that a remaining balance is paid back', async () => {
   await renderSection({ account: { balanceChf: '50.00' } });
 
@@ -120,6 +133,23 @@ describe('the login', () => {
     expect(
       await screen.findByRole('switch', { name: 'Also delete my login' }),
     ).toBeChecked();
+  });
+
+  it('is named again beside the password field', async () => {
+    await renderSection();
+
+    await pressButton(/Delete my data/);
+    await pressButton('Request deletion');
+
+    expect(
+      await screen.findByText(/This account and your login will be deleted on/),
+    ).toBeOnTheScreen();
+  });
+
+  it('can be deleted after a request for only the private account', async () => {
+    await renderSection({ account: { deletionDueAt } });
+
+    expect(screen.getByText('Delete my login')).toBeOnTheScreen();
   });
 
   it('of a business member is named as staying', async () => {

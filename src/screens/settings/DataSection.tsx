@@ -18,6 +18,7 @@ export function DataSection() {
   const privateAccount = useAccounts().data?.find(
     ({ type }) => type === 'private',
   );
+  const keepsPrivateAccount = !!privateAccount && !privateAccount.deletionDueAt;
   const accountDeletion = useDisclosure();
   const loginDeletion = useDisclosure();
 
@@ -64,7 +65,7 @@ export function DataSection() {
               onPress={accountDeletion.open}
             />
           )}
-        {!privateAccount && !profile?.deletionDueAt && (
+        {!keepsPrivateAccount && !profile?.deletionDueAt && (
           <ListRow
             icon="person-remove-outline"
             title={t('settings.data.deleteLogin')}
