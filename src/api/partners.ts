@@ -1,4 +1,5 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
+import { useRef } from 'react';
 
 import { useActiveAccountId } from '../context/ActiveAccountIdContext';
 import { pickChangedValues } from '../utils/changedValues';
@@ -56,12 +57,26 @@ export function useSenders() {
   });
 }
 
-/** Creates a partner, or sends the values that differ from `savedPartner` if that has an `id`. */
+/** Creates a partner, or sends the values that the user changed if `savedPartner` has an `id`. */
 export function useSavePartner(savedPartner: Partial<Partner>) {
   const api = useApi();
   const sendWithClientId = useClientId();
   const accountId = useActiveAccountId();
   const invalidateAfterEvent = useInvalidateAfterEvent();
+  // `savedPartner` can change while the form is open, and the form keeps its initial values.
+  const initialValues = useRef({ ...savedPartner });
+
+  function collectChanges(values: PartnerInput) {
+    const changes = pickChangedValues<PartnerInput>(
+      initialValues.current,
+      values,
+    );
+    // A failed request may have stored its fields, so every retry sends them.
+    for (const name of Object.keys(changes)) {
+      delete initialValues.current[name as keyof Partner];
+    }
+    return changes;
+  }
 
   return useMutation({
     mutationFn: (values: PartnerInput) =>
@@ -69,7 +84,7 @@ export function useSavePartner(savedPartner: Partial<Partner>) {
         ? api.patch('/partners/{partner_id}', {
             accountId,
             path: { partner_id: savedPartner.id },
-            body: pickChangedValues<PartnerInput>(savedPartner, values),
+            body: collectChanges(values),
           })
         : sendWithClientId(clientId =>
             api.post('/partners', { accountId, body: { ...values, clientId } }),

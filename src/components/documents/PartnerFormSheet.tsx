@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -66,9 +65,7 @@ function PartnerForm({
 }: PartnerFormSheetProps) {
   const { t } = useTranslation();
   const { showToast } = useToast();
-  // `partner` can change while the form is open, and the form keeps its initial values.
-  const [initialPartner] = useState(partner);
-  const savePartner = useSavePartner(initialPartner);
+  const savePartner = useSavePartner(partner);
   const form = useForm({
     resolver: zodResolver(partnerSchema),
     mode: 'onTouched',

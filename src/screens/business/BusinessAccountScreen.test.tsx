@@ -154,6 +154,25 @@ describe('a member', () => {
     );
   });
 
+  it('can be saved again after a lost response', async () => {
+    const { server, user } = await openMemberSheet();
+    server.timeOut('patch', '/members/{member_id}');
+    await user.press(await screen.findByRole('radio', { name: /Admin/ }));
+    await pressButton('Change role');
+    const savedMember = buildMember({ role: 'admin', mayPayInvoices: false });
+    server.respond('get', '/members', { items: [savedMember] });
+    await server.emitAccountEvent({
+      type: 'member_changed',
+      accountId: BUSINESS_ACCOUNT_ID,
+    });
+    await screen.findByRole('switch', { checked: false });
+    server.respond('patch', '/members/{member_id}', savedMember);
+
+    await pressButton('Change role');
+
+    expect(await screen.findByText('Changes saved')).toBeOnTheScreen();
+  });
+
   it('can lose the right to pay', async () => {
     const { server, user } = await openMemberSheet();
 

@@ -57,12 +57,11 @@ function MemberActions({ member, onClose, onRevoke }: MemberActionsProps) {
   );
   const completeResend = useSheetCompletion(onClose, t('business.invite.sent'));
   // Only the edited fields are state, so the others follow another admin's changes.
-  const [edits, setEdits] = useState<Partial<MemberRights>>({});
+  const [changes, setChanges] = useState<Partial<MemberRights>>({});
   const savedRights: MemberRights = {
     role: member.role === 'admin' ? 'admin' : 'member',
     mayPayInvoices: member.mayPayInvoices,
   };
-  const changes = pickChangedValues(savedRights, edits);
   const hasChanges = Object.keys(changes).length > 0;
   const isInvited = member.status === 'invited';
 
@@ -73,7 +72,7 @@ function MemberActions({ member, onClose, onRevoke }: MemberActionsProps) {
       <RightsFields
         rights={{ ...savedRights, ...changes }}
         onChange={edit =>
-          setEdits(pickChangedValues(savedRights, { ...changes, ...edit }))
+          setChanges(pickChangedValues(savedRights, { ...changes, ...edit }))
         }
       />
       {changes.role === 'member' && !isInvited && (

@@ -52,6 +52,24 @@ it('sends only the edited field', async () => {
   );
 });
 
+it('sends a field that was changed back after a lost response', async () => {
+  const { server } = await renderPartner();
+  server.timeOut('patch', '/partners/{partner_id}');
+  await pressButton('Edit partner');
+  await fillFields({ Name: 'Aarlicht AG' });
+  await pressButton('Save');
+  await screen.findByText(/taking too long/);
+  server.respond('patch', '/partners/{partner_id}', partner);
+
+  await fillFields({ Name: partner.name });
+  await pressButton('Save');
+
+  await screen.findByText('Partner saved');
+  expect(server.getRequests('patch', '/partners/{partner_id}')[1].body).toEqual(
+    { name: partner.name },
+  );
+});
+
 it('keeps the contact data visible when the documents fail to load', async () => {
   const server = createDocumentServer({ partners: [partner] });
   server.timeOut('post', '/search');

@@ -78,6 +78,21 @@ it('asks for a code again after an address change', async () => {
   });
 });
 
+it('can restore the previous address after a lost response', async () => {
+  const { server } = await renderApp({ route: ['AddressVerification'] });
+  server.timeOut('put', '/me/address');
+  await pressButton('Change');
+  await fillFields({ Town: 'Chur' });
+  await pressButton('Save');
+  await screen.findByText(/taking too long/);
+  server.respond('put', '/me/address', buildProfile(UNVERIFIED));
+
+  await fillFields({ Town: 'Zürich' });
+  await pressButton('Save');
+
+  expect(await screen.findByText('Address saved')).toBeOnTheScreen();
+});
+
 it('names the date of the next letter at the letter limit', async () => {
   await renderApp({
     profile: { ...UNVERIFIED, nextLetterAt: NEXT_LETTER_AT },

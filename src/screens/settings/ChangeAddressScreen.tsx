@@ -77,7 +77,8 @@ export function ChangeAddressScreen({
               })
             : t('accounts.verification.nextStep')
         }
-        disabled={!isDirty}
+        // A failed request may have replaced the initial address.
+        disabled={!isDirty && addressChange.isIdle}
         submission={submission}
       />
     </Screen>
