@@ -40,7 +40,7 @@ INTERVAL_BY_TASK_NAME = {
     TaskName.ENQUEUE_ENDED_PERIODS: timedelta(hours=1),
     TaskName.PURGE_EXPIRED_DOCUMENTS: timedelta(hours=1),
 }
-# Without an expiry, a stopped worker would return to 1,800 of these tasks for each hour.
+# Without an expiry, a stopped worker would accumulate 1,800 of these tasks an hour.
 OPTIONS_BY_TASK_NAME = {TaskName.ENQUEUE_DUE_PAYMENTS: {"expires": 30}}
 
 BEAT_SCHEDULE = {

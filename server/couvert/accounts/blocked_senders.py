@@ -67,7 +67,7 @@ def block_sender(account_id: UUID, address: str) -> BlockedSender:
 
 
 def unblock_sender(account_id: UUID, address: str) -> None:
-    """Let later mail from `address` arrive. Its earlier mail stays in the trash."""
+    """Remove `address` from the blocked senders. Its earlier mail stays in the trash."""
     address_hash = _hash_address(account_id, address)
     statement = delete(BlockedSender).filter_by(account_id=account_id, address_hash=address_hash)
     if db.session.scalar(statement.returning(BlockedSender.id)):

@@ -57,7 +57,7 @@ def emit_user_event(
 
 
 def emit_membership_revoked(account_id: UUID, user_id: UUID) -> None:
-    """Tell the app of `user_id` to leave the account and erase its cached data."""
+    """Emit the event on which the app of `user_id` leaves the account and erases its cache."""
     emit_user_event(user_id, account_id, AccountEvent.MEMBERSHIP_REVOKED)
 
 

@@ -67,7 +67,7 @@ def stop_redirecting(account_id: UUID) -> None:
 def handle_address_change(account_id: UUID) -> None:
     """Withdraw a pending request, or keep active redirecting for its `redirect_address`.
 
-    The operator is told in both cases.
+    Both cases queue an e-mail to the operator.
     """
     account = lock_account(account_id)
     if account.redirect_status == RedirectStatus.REQUESTED:

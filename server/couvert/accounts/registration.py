@@ -38,7 +38,7 @@ class Registration:
 
 
 def start_registration(registration: Registration) -> Challenge:
-    """Send a code to a new address, or a notice to a registered one. The result looks the same.
+    """Send a code to a new address, or a notice to a registered one. The response is the same.
 
     A repeat of `registration.client_id` sends nothing, and replaces the stored form.
     """

@@ -22,7 +22,7 @@ PURPOSE = ChallengePurpose.PASSWORD_RESET
 
 
 def start_password_reset(email: str, client_id: UUID) -> Challenge:
-    """Send a reset code if `email` is registered. The result looks the same if it is not."""
+    """Send a reset code if `email` is registered. The response is the same if it is not."""
     if challenge := find_challenge(client_id, PURPOSE, email):
         return challenge
     user = find_user_by_email(email)

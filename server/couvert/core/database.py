@@ -51,7 +51,7 @@ class Base(DeclarativeBase):
 class CallbackSession(Session):
     """A session that runs the callbacks of `run_after_commit`.
 
-    SQLAlchemy's `after_commit` event does not serve, since its listeners cannot query.
+    SQLAlchemy's `after_commit` event is unsuitable, since its listeners cannot query.
     """
 
     def commit(self) -> None:

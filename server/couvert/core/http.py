@@ -1,4 +1,4 @@
-"""What every HTTP request gets: an id, a transaction, security headers and a log line."""
+"""Adds an id, a transaction, security headers and a log line to every HTTP request."""
 
 import logging
 import time
@@ -18,7 +18,7 @@ logger = logging.getLogger(__name__)
 
 # Routes that receive a file raise `request.max_content_length` before they read the body.
 DEFAULT_MAX_CONTENT_LENGTH = 1024 * 1024
-# A load balancer sends its probes past the TLS proxy. They carry no credentials.
+# The probes of a load balancer bypass the TLS proxy. They carry no credentials.
 PROBE_PATHS = ("/health", "/ready")
 
 

@@ -36,7 +36,7 @@ def deliver_mail(mail_id: UUID) -> None:
     try:
         get_mail_sender().send_message(render_mail(mail, row.id))
     except Exception as error:
-        # Every failure counts as an attempt, or beat would enqueue this row without end.
+        # Every failure counts as an attempt, or beat would enqueue this row indefinitely.
         row.next_attempt_at = get_now() + FIRST_RETRY_DELAY * 2**row.attempt_count
         row.attempt_count += 1
         logger.exception("Mail %s failed at attempt %d", mail_id, row.attempt_count)

@@ -1,4 +1,4 @@
-"""Forwarding a document by e-mail, and reporting a mail that the relay did not take."""
+"""Forwarding a document by e-mail, and reporting a mail that the relay did not accept."""
 
 from uuid import UUID
 

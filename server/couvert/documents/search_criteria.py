@@ -1,4 +1,4 @@
-"""What a search asks for, and its filters as SQL conditions."""
+"""The criteria of a search, and its filters as SQL conditions."""
 
 from dataclasses import dataclass, field
 from datetime import date, datetime, time

@@ -36,7 +36,7 @@ class _CacheEntry:
 
 
 def _get_entry_size(entry: _CacheEntry) -> int:
-    """An account that exceeds the bound by itself displaces all others."""
+    """An account that exceeds the bound by itself evicts all others."""
     sizes = (len(term_set) + OVERHEAD_BYTES_PER_TERM_SET for term_set in entry.term_sets.values())
     return min(sum(sizes), CACHE_SIZE_BYTES)
 

@@ -82,7 +82,7 @@ _OTHER_TEXT_FORMAT = re.compile(
 def check_file(content: bytes, file_name: str | None = None) -> FileType:
     """Return the type of `content`. A damaged or encrypted file of a supported type is accepted.
 
-    `file_name` only tells an encrypted XLSX from an encrypted DOCX, whose content looks alike.
+    `file_name` only distinguishes encrypted XLSX and DOCX files, which have the same signature.
 
     Raises:
         InputRefusedError: If `content` is empty, has an unsupported type or exceeds a limit.

@@ -60,7 +60,7 @@ class PostboxProtocol(SMTP):
             super().connection_lost(error)
 
     async def push(self, status: str | bytes) -> None:
-        """Send a reply. aiosmtpd's own reply to an announced size does not name the limit."""
+        """Send a reply. aiosmtpd's own refusal of a SIZE parameter does not name the limit."""
         reply = status.decode() if isinstance(status, bytes) else status
         await super().push(MESSAGE_TOO_LARGE if reply.startswith("552 Error") else reply)
 

@@ -72,7 +72,7 @@ def _deliver_to_postbox(account: Account, raw_message: bytes) -> str:
     except InputRefusedError as error:
         return replies.format_refusal(error)
     except BlockedMailLimitError:
-        # The members are not told about a sender whom they have blocked.
+        # The refusal of a blocked sender causes no banner and no notification.
         return replies.LIMIT_REACHED[MailRefusalCause.STORAGE_LIMIT]
     except StarterAllowanceUsedError:
         return _refuse_message(account, MailRefusalCause.STARTER_ALLOWANCE)

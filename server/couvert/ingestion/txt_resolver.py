@@ -13,7 +13,7 @@ class TxtResolver(Protocol):
 
 
 class DnsTxtResolver:
-    """Asks the name servers of the operating system."""
+    """Queries the name servers of the operating system."""
 
     def resolve_txt(self, name: str, timeout_seconds: float) -> bytes | None:
         try:

@@ -68,7 +68,7 @@ def restore_invoice(membership: Membership, invoice_id: UUID) -> None:
 
 
 def declare_invoice(membership: Membership, document_id: UUID) -> None:
-    """Give a document without an invoice its dismissed ones, or else a new one from its text."""
+    """If the document has no invoice, restore its dismissed ones or create one from its text."""
     document = get_document(membership.account_id, document_id)
     invoices = lock_document_invoices(document.id)
     if document.deleted_at is not None:

@@ -41,7 +41,7 @@ def set_status(invoice: Invoice, status: InvoiceStatus, status_date: date | None
 
 
 def publish_change(invoice: Invoice) -> None:
-    """Increment the version of `invoice`, and tell the account's members after the commit."""
+    """Increment the version of `invoice`, and emit its events after the commit."""
     invoice.version += 1
     db.session.flush()
     emit_account_event(invoice.account_id, AccountEvent.INVOICE_CHANGED, invoice.id)

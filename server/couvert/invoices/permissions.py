@@ -1,4 +1,4 @@
-"""What a document's invoices mean for the permission to delete it."""
+"""The permission to delete a document, which depends on its invoices."""
 
 from collections.abc import Collection
 

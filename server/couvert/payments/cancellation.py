@@ -14,7 +14,7 @@ from couvert.payments.submission import handle_expired_consent, submit_payment
 
 
 def cancel_payment(account_id: UUID, payment_id: UUID, user_id: UUID | None = None) -> Payment:
-    """Cancel the payment, reopen its invoice and refund it. Cancelling twice is harmless.
+    """Cancel the payment, reopen its invoice and refund it. A repeated call has no effect.
 
     The history names `user_id`.
     Commits, so that what the bank reported is kept also when an error follows.
@@ -48,7 +48,7 @@ def _cancel_pending_payment(payment: Payment, user_id: UUID | None) -> None:
         return
     if payment.accepted_at is None:
         # An unanswered submission can still arrive after the cancellation. Repeating it first
-        # makes the bank know the idempotency key, so that the late one creates nothing.
+        # registers the idempotency key at the bank, so that the late one creates nothing.
         submit_payment(payment)
     if payment.status is PaymentStatus.PENDING:
         report = get_bank_gateway().cancel_payment(payment.consent, payment.id)

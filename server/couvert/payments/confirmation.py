@@ -81,7 +81,7 @@ def confirm_payment(membership: Membership, invoice_id: UUID, request: PaymentRe
 
 
 def _lock_confirmations(account_id: UUID) -> None:
-    """Serialise an account's confirmations, so that the second of two duplicates is warned."""
+    """Serialise an account's confirmations, so that a concurrent duplicate gets its warning."""
     lock_key = func.hashtextextended(f"confirm-payment:{account_id}", 0)
     db.session.execute(select(func.pg_advisory_xact_lock(lock_key)))
 

@@ -9,7 +9,7 @@ class PaymentFieldError(FieldErrorCode):
 
 
 class BankUnavailableError(UnavailableError):
-    """The bank gave no answer. The request may or may not have reached it."""
+    """The bank did not respond. The request may or may not have reached it."""
 
     code = "bank_unavailable"
 

@@ -24,7 +24,7 @@ def settle_blocked_payment(payment_id: UUID, report: StatusReport) -> None:
     The bank has not confirmed it to Couvert, so paying the invoice again shows a warning.
 
     Raises:
-        NotFoundError: If the payment is settled, or if its bank can still be asked.
+        NotFoundError: If the payment is settled, or if its consent is still valid.
     """
     payment = db.session.scalar(
         _select_blocked_payments()
@@ -33,7 +33,7 @@ def settle_blocked_payment(payment_id: UUID, report: StatusReport) -> None:
         .execution_options(populate_existing=True)
     )
     if payment is None:
-        raise NotFoundError(f"{payment_id} is no unsettled payment with an expired consent")
+        raise NotFoundError(f"{payment_id} is not an unsettled payment with an expired consent")
     apply_status_report(payment, report)
     if report.status is not PaymentStatus.EXECUTED and payment.submission_attempted_at is not None:
         lock_invoice(payment.account_id, payment.invoice_id).has_unknown_payment_outcome = True

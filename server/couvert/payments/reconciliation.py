@@ -81,9 +81,11 @@ def assign_return(transaction_id: UUID, payment_id: UUID) -> None:
     require_bookable(transaction)
     payment = db.session.scalar(_PAYMENTS.filter_by(id=payment_id))
     if payment is None:
-        raise NotFoundError(f"{payment_id} is no payment from a transaction account")
+        raise NotFoundError(f"{payment_id} is not a payment from a transaction account")
     if not 0 < transaction.amount <= payment.amount:
-        raise ConflictError(f"{transaction.amount} is no return of a payment of {payment.amount}")
+        raise ConflictError(
+            f"{transaction.amount} is not a return of a payment of {payment.amount}"
+        )
     lock_payment(payment)
     if payment.status not in REFUNDED_STATUSES:
         mark_rejected(payment, transaction.description or None)

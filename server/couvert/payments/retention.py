@@ -1,4 +1,4 @@
-"""What payments mean for the deletion of documents and accounts."""
+"""The retention rules for payments when a document or an account is deleted."""
 
 from uuid import UUID
 

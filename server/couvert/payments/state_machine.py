@@ -2,8 +2,8 @@
 
     pending -> sent -> executed | rejected        pending -> cancelled
 
-A bank can skip `sent`. The only way out of a final status is `mark_rejected` for an executed
-payment whose money has come back. Callers hold the lock from `lock_payment`.
+A bank can skip `sent`. The only transition from a final status is `mark_rejected` for an executed
+payment that the bank has returned. Callers hold the lock from `lock_payment`.
 """
 
 from uuid import UUID
@@ -85,7 +85,7 @@ def _mark_executed(payment: Payment) -> None:
 
 
 def _settle_payment(payment: Payment, status: PaymentStatus) -> Invoice:
-    """Give `payment` the final `status`, and return its locked invoice."""
+    """Set the final `status` of `payment`, and return its locked invoice."""
     payment.status = status
     payment.settled_at = get_now()
     payment.next_poll_at = None

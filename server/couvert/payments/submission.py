@@ -20,7 +20,7 @@ MAX_POLL_INTERVAL = timedelta(minutes=30)
 
 
 def advance_payment(payment: Payment) -> None:
-    """Submit `payment` if the bank has not accepted it yet, and else ask for its status."""
+    """Submit `payment` if the bank has not accepted it yet, and else poll its status."""
     lock_payment(payment)
     if not payment.is_unsettled:
         return
@@ -31,7 +31,7 @@ def advance_payment(payment: Payment) -> None:
             report = get_bank_gateway().get_payment_status(payment.consent, payment.id)
             apply_status_report(payment, report)
     except BankUnavailableError:
-        logger.warning("The bank gave no answer for payment %s", payment.id)
+        logger.warning("The bank did not respond for payment %s", payment.id)
     except ConsentExpiredError:
         handle_expired_consent(payment)
 

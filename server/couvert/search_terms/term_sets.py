@@ -15,7 +15,7 @@ from numpy.typing import NDArray
 from couvert.search_terms.folding import extract_terms, get_variants, is_amount, split_query
 
 SIGNATURE_BYTES = 1024
-# Short terms need the trigrams. Alone, they let through 50 times as many documents.
+# Short terms need the trigrams. Alone, they yield 50 times as many candidates.
 _GRAM_LENGTHS = (3, 5)
 
 

@@ -32,7 +32,7 @@ def get_bill_reference(bill: SubscriptionBill) -> str:
 
 
 def deliver_bill(bill_id: UUID) -> None:
-    """Put the bill `bill_id` into its account's postbox, unless that is done."""
+    """Deliver the bill `bill_id` to its account's postbox, at most once."""
     bill = db.session.get(SubscriptionBill, bill_id, with_for_update={"skip_locked": True})
     if bill is None or bill.is_delivered:
         return

@@ -1,4 +1,4 @@
-"""Reads the codes and links in outgoing mail and letters, as their recipient would."""
+"""Extracts the codes and links from outgoing mail and letters."""
 
 import re
 from functools import cache

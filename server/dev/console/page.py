@@ -1,4 +1,4 @@
-"""The dev console: outgoing mail and letters, and controls for the world outside Couvert."""
+"""The dev console: outgoing mail and letters, and controls for the external services."""
 
 from decimal import Decimal
 from uuid import UUID, uuid4

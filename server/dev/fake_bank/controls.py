@@ -1,4 +1,4 @@
-"""What the dev console and the tests can make the fake bank do, and what they can ask it."""
+"""Commands and queries on the fake bank, for the dev console and the tests."""
 
 import time
 from uuid import UUID
@@ -56,7 +56,7 @@ class FakeBankControls:
                 payment.settles_at = time.time()
 
     def expire_consent(self, consent_token: str) -> None:
-        """Expire the consent at the bank. Couvert learns of it with its next call."""
+        """Expire the consent at the bank. Couvert detects the expiry on its next call."""
         with self._store.begin_transaction() as session:
             session.get_one(ConsentRecord, consent_token).expires_at = time.time()
 

@@ -78,6 +78,6 @@ def reject_payment(payment: Payment, bank_message: str) -> None:
 
 
 def poll_payment(payment: Payment) -> None:
-    """Do what the payment's next task would do, and commit."""
+    """Run the payment's next task in this process, and commit."""
     advance_payment(payment)
     db.session.commit()

@@ -1,4 +1,4 @@
-"""Puts a sample letter into a postbox through the real ingestion."""
+"""Delivers a sample letter to a postbox through the real ingestion."""
 
 from datetime import timedelta
 

@@ -45,7 +45,7 @@ def download_viewer_pdf(document_id: UUID) -> Response:
 @require_membership()
 @blueprint.response(200, BINARY_SCHEMA, content_type=THUMBNAIL_MIME_TYPE)
 def download_thumbnail(document_id: UUID) -> Response:
-    """Download the picture of the first page."""
+    """Download the thumbnail of the first page."""
     document = get_document(get_current_membership().account_id, document_id)
     if document.thumbnail_file_key is None:
         raise NotFoundError(f"Document {document_id} has no thumbnail")

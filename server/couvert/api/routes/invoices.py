@@ -129,7 +129,7 @@ def list_document_invoices(document_id: UUID) -> dict[str, Sequence[Invoice]]:
 @require_membership()
 @blueprint.response(200, InvoiceListSchema)
 def declare_invoice(document_id: UUID) -> dict[str, Sequence[Invoice]]:
-    """Give a document without an invoice its dismissed ones, or a new one."""
+    """Restore the dismissed invoices of a document that has no invoice, or create one."""
     membership = get_current_membership()
     actions.declare_invoice(membership, document_id)
     return {"items": queries.list_document_invoices(membership.account_id, document_id)}

@@ -56,7 +56,7 @@ def block_sender(body: SenderAddress) -> BlockedSender:
 @blueprint.arguments(SenderToUnblockSchema)
 @blueprint.response(204)
 def unblock_sender(body: SenderAddress) -> None:
-    """Let later mail from an address arrive again."""
+    """Remove an address from the blocked senders."""
     blocked_senders.unblock_sender(get_current_membership().account_id, **body)
 
 

@@ -75,7 +75,7 @@ def _select_total_pages(
 
 
 def _is_specific(request: Mention, *, has_deadline: bool) -> bool:
-    """Tell a request for this payment from the conditions of an offer or a policy."""
+    """Return whether `request` concerns this payment, not the terms of an offer or a policy."""
     if find_amounts(request.sentence):
         return True
     is_prepayment = bool(_PREPAYMENT_WORD.search(request.page.folded_text))

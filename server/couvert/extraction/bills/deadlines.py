@@ -111,7 +111,7 @@ def _is_period_bound(mention: Mention) -> bool:
 
 
 def _is_numbered_instalment(mention: Mention) -> bool:
-    """Tell "2e acompte 30.06.2027" from a row that deducts a payment made on that date."""
+    """Return whether `mention` is like "2e acompte 30.06.2027", and not a deducted payment."""
     label = mention.text_before + mention.match[0].removesuffix(mention.match["date"])
     has_deduction = any(amount.value < 0 for amount in find_amounts(mention.text_after))
     return any(map(str.isdigit, label)) and not has_deduction

@@ -1,4 +1,4 @@
-"""Tells bills from documents that only look like bills."""
+"""Classifies a document by its title and its payment requests."""
 
 import re
 from collections.abc import Sequence
@@ -67,7 +67,7 @@ def find_payment_requests(pages: Sequence[SearchablePage]) -> list[Mention]:
 
 
 def concerns_later_payment(pages: Sequence[SearchablePage]) -> bool:
-    """Return whether `pages` announce a bill, or describe a recurring or contingent payment."""
+    """Return whether `pages` describe a future bill, or a recurring or contingent payment."""
     announcements = find_cues(pages, _ANNOUNCEMENT_WORD)
     return any(_BILL_NAME.search(cue.clause) for cue in announcements) or any(
         _PAYMENT_VERB.search(cue.sentence) or find_amounts(cue.sentence)

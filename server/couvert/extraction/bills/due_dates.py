@@ -1,4 +1,4 @@
-"""Gives each slip of a document its due date."""
+"""Assigns a due date to each slip of a document."""
 
 from collections.abc import Iterable, Sequence
 from dataclasses import replace

@@ -81,12 +81,12 @@ def _is_dateline(mention: Mention) -> bool:
 
 
 def _is_title(mention: Mention) -> bool:
-    """Tell a title from a row or a sentence that refers to an earlier invoice."""
+    """Return whether `mention` is a title, not a row or a sentence about an earlier invoice."""
     return mention.starts_cell and "\t" not in mention.text_after
 
 
 def _starts_phrase(mention: Mention) -> bool:
-    """Tell "Date" from the end of a longer label, such as "Delivery date"."""
+    """Return whether `mention` starts its label, unlike "date" in "Delivery date"."""
     if mention.starts_cell and mention.passage.cell.text[0].isupper():
         return True
     return not re.search("[a-z] $", mention.text_before)

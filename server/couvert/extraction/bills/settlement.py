@@ -112,7 +112,7 @@ def _is_fact(cue: Mention) -> bool:
 
 
 def _names_bill(cue: Mention) -> bool:
-    """Tell "Paid" and "The amount is paid" from "The customs duty is paid"."""
+    """Return whether `cue` is about the bill: "The amount is paid", not "The duty is paid"."""
     has_object = _SETTLEMENT_OBJECT.search(cue.sentence) or find_amounts(cue.sentence)
     return bool(has_object) or not re.search(r"[a-z] $", cue.text_before)
 

@@ -33,7 +33,7 @@ class SlipDraft:
     """The values of a `PaymentSlip`, with the evidence that decides its confidence.
 
     Attributes:
-        is_contradicted: Whether the text of the document says that nothing is to be paid.
+        is_contradicted: Whether the text of the document states that nothing is to be paid.
     """
 
     source: SlipSource

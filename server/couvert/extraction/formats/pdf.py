@@ -20,7 +20,7 @@ from couvert.extraction.formats.parsed_file import (
     ParsedFile,
     get_max_scale,
 )
-from couvert.extraction.formats.pdf_text_layer import is_garbage, read_text_layer
+from couvert.extraction.formats.pdf_text_layer import is_garbled, read_text_layer
 from couvert.extraction.layout import PageText
 
 _TEXT_PAGE_SCALE = 150 / 72
@@ -35,7 +35,7 @@ _PASSWORD_ERROR_CODES = (pdfium_raw.FPDF_ERR_PASSWORD, pdfium_raw.FPDF_ERR_SECUR
 
 
 def parse_pdf(content: bytes, *, is_rendition: bool = False) -> ParsedFile:
-    """Open the PDF `content`. The text layer of a rendition is never taken for garbage.
+    """Open the PDF `content`. The text layer of a rendition is never treated as garbled.
 
     Raises:
         UnreadableFileError: If it needs a password or is damaged. Iterating the pages raises too.
@@ -116,7 +116,7 @@ def _load_flattened_page(document: pdfium.PdfDocument, page_index: int) -> pdfiu
 def _read_page(page: pdfium.PdfPage, is_rendition: bool) -> Page:
     text_layer = read_text_layer(page)
     images = list(page.get_objects(filter=[pdfium_raw.FPDF_PAGEOBJ_IMAGE]))
-    if not is_rendition and is_garbage(text_layer.text):
+    if not is_rendition and is_garbled(text_layer.text):
         text_layer, needs_ocr = PageText(), True
     else:
         needs_ocr = _has_text_in_graphics(page, images, len(text_layer.text))

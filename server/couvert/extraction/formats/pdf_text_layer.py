@@ -45,7 +45,7 @@ def read_text_layer(page: pdfium.PdfPage) -> PageText:
     return PageText(clean_text(characters), words)
 
 
-def is_garbage(text: str) -> bool:
+def is_garbled(text: str) -> bool:
     """Return whether `text` comes from a font whose glyphs map to no or to wrong characters."""
     # Leaders and rules, such as "......", count as one character.
     characters = re.sub(r"([-_.=*\u2026\u2500])\1+", r"\1", "".join(text.split()))

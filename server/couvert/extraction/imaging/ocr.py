@@ -44,7 +44,7 @@ def read_page_image(page: MatLike, codes: Sequence[QrCode]) -> PageText:
 
 
 def _correct_boxes(line: list[Word]) -> Iterator[TextBox]:
-    """Give low words the usual height of `line`, and end each box before the next one starts."""
+    """Extend low boxes to the usual height of `line`, and end each before the next one starts."""
     boxes = [word.box for word in line]
     usual_height = statistics.median_high(box.height for box in boxes)
     for box, next_box in zip_longest(boxes, boxes[1:]):

@@ -88,7 +88,7 @@ def _find_sheet_corners(overview: MatLike) -> MatLike | None:
 
 
 def _is_nearly_rectangular(corners: MatLike) -> bool:
-    """Tell a sheet in perspective from the part of it that a diagonal shadow leaves lit."""
+    """Return whether `corners` outline a whole sheet, not one that a diagonal shadow cuts."""
     sides = np.diff(corners, axis=0, append=corners[:1])
     directions = np.degrees(np.arctan2(sides[:, 1], sides[:, 0]))
     turns = np.diff(directions, append=directions[0]) % 360
@@ -101,6 +101,6 @@ def _create_print_mask(overview: MatLike) -> MatLike:
 
 
 def _encloses_print(corners: MatLike, print_mask: MatLike) -> bool:
-    """Tell the edge of the sheet from a shaded box or a shadow, which have print outside."""
+    """Return whether `corners` enclose the print. Those of a shaded box or a shadow do not."""
     outside_mask = cv2.fillConvexPoly(print_mask.copy(), corners, [0])
     return cv2.countNonZero(outside_mask) <= _MAX_OUTSIDE_PRINT_SHARE * cv2.countNonZero(print_mask)

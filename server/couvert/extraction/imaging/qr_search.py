@@ -63,7 +63,7 @@ def _find_candidate_regions(page: MatLike) -> list[Rect]:
 
 
 def _has_module_pattern(dark_mask: MatLike) -> bool:
-    """Tell a code from a paragraph, which has blank rows, and from a picture, which is smoother."""
+    """Return whether `dark_mask` can be a code. Text has blank rows; a picture is smoother."""
     height, width = dark_mask.shape
     center = dark_mask[height // 4 : -height // 4, width // 4 : -width // 4] > 0
     return min(center.shape) > _MAX_MODULE_GAP and all(

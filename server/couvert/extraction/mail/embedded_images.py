@@ -1,4 +1,4 @@
-"""Tells the logos and banners of a message from the documents that its author pasted into it."""
+"""Classifies the inline images of a message as logos, illustrations or documents."""
 
 import re
 from collections.abc import Iterable

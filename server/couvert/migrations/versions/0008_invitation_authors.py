@@ -17,7 +17,7 @@ def upgrade() -> None:
             index=True,
         ),
     )
-    # Where nobody else has joined, the owner is the author.
+    # Where no other user has joined, the owner is the author.
     op.execute(
         """
         UPDATE memberships AS invitation SET inviter_id = owner.id

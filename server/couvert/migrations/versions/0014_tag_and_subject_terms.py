@@ -1,4 +1,4 @@
-"""Have the workers rebuild every term list, to add tags, subjects and spaced amounts."""
+"""Mark every term list as outdated, so that workers add tags, subjects and spaced amounts."""
 
 from alembic import op
 

@@ -11,7 +11,7 @@ from couvert.extraction import limits
 from couvert.extraction.errors import UnreadableFileError
 from couvert.extraction.formats.html_rendering import create_image_url
 from couvert.extraction.formats.pdf import merge_pdfs
-from couvert.extraction.formats.pdf_text_layer import is_garbage
+from couvert.extraction.formats.pdf_text_layer import is_garbled
 from tests.extraction.builders import create_image, extract_file, read_fixture, read_with_ocr
 
 
@@ -93,16 +93,16 @@ def test_scan_with_text_stamp_needs_ocr():
     assert extract_file(render_pages(stamp + scan)).needs_ocr
 
 
-def test_garbage_text_layer_is_replaced_by_ocr():
+def test_garbled_text_layer_is_replaced_by_ocr():
     assert "Stromverbrauch" in read_with_ocr(read_fixture("pdf-garbage-text-layer.pdf")).text
 
 
-def test_shifted_glyph_codes_are_garbage():
-    assert is_garbage("5HFKQXQJ IU GLH /LHIHUXQJ YRP 'H]HPEHU ]DKOEDU LQQHUW GUHLVVLJ 7DJHQ " * 2)
+def test_shifted_glyph_codes_are_garbled():
+    assert is_garbled("5HFKQXQJ IU GLH /LHIHUXQJ YRP 'H]HPEHU ]DKOEDU LQQHUW GUHLVVLJ 7DJHQ " * 2)
 
 
-def test_table_with_leaders_is_no_garbage():
-    assert not is_garbage("Miete ........................ CHF 1'890.00\n" * 10)
+def test_table_with_leaders_is_not_garbled():
+    assert not is_garbled("Miete ........................ CHF 1'890.00\n" * 10)
 
 
 def create_portfolio(embedded_content):
