@@ -26,7 +26,7 @@ FIXED_VALUES: dict[str, object] = {
     "scanning_centre_token": "development-only-scanning-centre-token",
     "postbox_domain": "couvert.example",
     "mail_from": "no-reply@couvert.example",
-    "operator_email": "operator@couvert.example",
+    "operator_email": "operator@office.couvert.example",
     "operator_name": "Couvert AG",
     "operator_street": "Postgasse",
     "operator_building_number": "7",

@@ -97,6 +97,13 @@ class Settings(BaseSettings):
         return self
 
     @model_validator(mode="after")
+    def check_operator_email(self) -> Self:
+        # A postbox discards Couvert's own mail, and `postmaster` would forward it without end.
+        if self.operator_email.lower().endswith(f"@{self.postbox_domain}"):
+            raise ValueError("OPERATOR_EMAIL must be outside POSTBOX_DOMAIN")
+        return self
+
+    @model_validator(mode="after")
     def check_price_order(self) -> Self:
         # The bill for an upgrade is the premium price less the unused part of the standard price.
         if self.premium_price_chf <= self.standard_price_chf:

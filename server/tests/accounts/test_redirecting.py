@@ -4,7 +4,7 @@ from couvert.accounts.models import Plan, RedirectStatus
 from tests.factories.accounts import create_account, create_client
 from tests.support.mailbox import list_subjects
 
-OPERATOR_EMAIL = "operator@couvert.example"
+OPERATOR_EMAIL = "operator@office.couvert.example"
 NEW_ADDRESS = {"street": "Rue du Lac 3", "postcode": "1800", "town": "Vevey"}
 
 

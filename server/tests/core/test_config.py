@@ -48,6 +48,7 @@ def test_missing_variable_stops_the_start_and_is_named(monkeypatch, name):
         ("COLLECTION_IBAN", "CH6307990000471100816"),
         ("BILLING_IBAN", "CH6307990000471100815"),
         ("AUTH_RATE_LIMIT_PER_CLIENT", "often"),
+        ("OPERATOR_EMAIL", "postmaster@Couvert.example"),
         ("OPERATOR_TOWN", " "),
         ("PREMIUM_PRICE_CHF", "119.00"),
     ],

@@ -35,7 +35,7 @@ from tests.support.mailbox import list_subjects, read_last_mail
 from tests.support.tasks import pop_queued_tasks, run_queued_tasks
 
 OWNER_EMAIL = "anna@example.ch"
-OPERATOR_EMAIL = "operator@couvert.example"
+OPERATOR_EMAIL = "operator@office.couvert.example"
 
 
 def create_filled_account():

@@ -53,7 +53,7 @@ def test_postmaster_and_abuse_reach_the_operator(smtp, recipient):
 
     code, _ = send_message(smtp, recipient, message)
 
-    [mail] = list_mails("operator@couvert.example")
+    [mail] = list_mails("operator@office.couvert.example")
     [attachment] = mail.iter_attachments()
     assert (code, attachment.get_content()) == (250, message)
 
