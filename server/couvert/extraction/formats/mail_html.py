@@ -34,7 +34,8 @@ _STYLE_PROPERTIES = {
 }
 # A negative margin, a font size of 0, and a maximum width below 100 px, which a word overflows.
 _HIDING_DECLARATION = re.compile(
-    r"\s*(?:margin[a-z-]*\s*:.*-|font-size\s*:\s*0(?![.0-9])|max-width\s*:\s*(?:0|[0-9]{1,2}px))",
+    r"\s*(?:margin[a-z-]*\s*:.*-|font-size\s*:\s*[0.]+(?![.0-9])"
+    r"|max-width\s*:\s*(?:0|[0-9]{1,2}px))",
     re.IGNORECASE,
 )
 _WIDTH = re.compile(r"\s*(?P<number>[0-9]{1,9})[.0-9]*(?P<percent>%)?")

@@ -60,6 +60,7 @@ def create_docx_table(cell_texts, orientation=WD_ORIENT.PORTRAIT):
         pytest.param(f'<p style="margin: -300px 0 0 -9999px">{AMOUNT}', id="negative margin"),
         pytest.param(f"{'<blockquote>' * 12}{AMOUNT}", id="nested quotations"),
         pytest.param(f'<div style="font-size: 0"><p class="total">{AMOUNT}', id="font size 0"),
+        pytest.param(f'<div style="font-size: 0.0px"><p>{AMOUNT}', id="font size 0.0"),
         pytest.param(f'<p style="max-width: 0; overflow: hidden">{AMOUNT}', id="width 0"),
         pytest.param(f"<table><thead><td>{LINES}{AMOUNT}</thead><tr><td>Total", id="tall header"),
         pytest.param(f'<table align="left"><td>{LINES}{AMOUNT}</table>Danke', id="tall float"),
