@@ -22,6 +22,7 @@ import {
 } from '../../../components/ui/ActionSheet';
 import { Button } from '../../../components/ui/Button';
 import { useToast } from '../../../context/ToastContext';
+import { getForwarderAddress } from './documentMail';
 
 export type DetailSheetName =
   | 'menu'
@@ -175,6 +176,7 @@ export function DetailSheets({
           onClose={closeSheet}
           documentId={document.id}
           fromAddress={document.mail.fromAddress}
+          isForwarder={getForwarderAddress(document.mail) !== null}
         />
       )}
       {openSheet === 'delete' && (
