@@ -20,6 +20,7 @@ const version1MailSchema = z
   .looseObject({ senderAddress: z.string().nullable() })
   .transform(({ senderAddress, ...mail }) => ({
     ...mail,
+    coverNote: null,
     fromAddress: null,
     isFromVerified: false,
     links: [],

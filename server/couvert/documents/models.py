@@ -171,6 +171,8 @@ class Document(Base):
     mail_links: Mapped[list[tuple[int, int, str]] | None] = mapped_column(
         EncryptedJson, deferred_group="mail"
     )
+    # The text of a forward to which the message was attached.
+    mail_cover_note: Mapped[str | None] = mapped_column(EncryptedText, deferred_group="mail")
     skipped_attachment_names: Mapped[list[str]] = mapped_column(
         EncryptedJson, default=list, deferred_group="mail"
     )

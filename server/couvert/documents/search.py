@@ -26,6 +26,7 @@ _COMMENT_TEXTS = select(Comment.text).where(Comment.document_id == Document.id).
 _SNIPPET_OPTIONS = (
     undefer(Document.text_content),
     undefer(Document.mail_body),
+    undefer(Document.mail_cover_note),
     undefer(Document.mail_subject),
     with_expression(Document.comment_texts, func.array(_COMMENT_TEXTS, type_=ARRAY(EncryptedText))),
 )
@@ -87,5 +88,6 @@ def resolve_criteria(
 
 def _list_snippet_sources(document: Document) -> list[str]:
     subject = None if document.mail_subject == document.title else document.mail_subject
-    texts = [document.text_content, *(document.comment_texts or ()), document.mail_body, subject]
+    mail_texts = [document.mail_body, document.mail_cover_note, subject]
+    texts = [document.text_content, *(document.comment_texts or ()), *mail_texts]
     return list(filter(None, texts))

@@ -30,6 +30,7 @@ def index_document(document: Document) -> None:
         document.file_name if document.mail_subject else None,
         document.text_content,
         document.mail_body,
+        document.mail_cover_note,
         *comment_texts,
         *tag_names,
     ]

@@ -39,6 +39,7 @@ class MailDetails:
     subject: str | None = None
     body: str | None = None
     links: Sequence[TextLink] = ()
+    cover_note: str | None = None
     skipped_attachment_names: Sequence[str] = ()
 
 
@@ -141,6 +142,7 @@ def _store_document(account_id: UUID, incoming: IncomingDocument, file_type: Fil
         mail_subject=mail.subject,
         mail_body=mail.body,
         mail_links=list(mail.links) or None,
+        mail_cover_note=mail.cover_note,
         skipped_attachment_names=list(mail.skipped_attachment_names),
     )
     set_sender_name(document, incoming.sender_name)

@@ -68,6 +68,7 @@ def _describe_file(file: MailFile, from_header: MailDetails, client_id: UUID) ->
             subject=file.subject,
             body=body.text,
             links=links[:MAX_LINK_COUNT],
+            cover_note=file.cover_note or None,
             skipped_attachment_names=[attachment.file_name for attachment in file.skipped],
         ),
     )

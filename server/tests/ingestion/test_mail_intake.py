@@ -3,7 +3,13 @@ from email import message_from_bytes, policy
 from dev.mail_signing import sign_message
 from tests.factories.accounts import create_account, create_business_account, create_client
 from tests.factories.incoming import create_message, render_letter
-from tests.support.documents import get_detail, list_items, list_titles, receive_message
+from tests.support.documents import (
+    get_detail,
+    list_items,
+    list_titles,
+    receive_message,
+    search_titles,
+)
 
 
 def test_each_attachment_becomes_a_document(account, client):
@@ -25,6 +31,7 @@ def test_document_carries_sender_subject_and_body(account, client):
         "subject": "WG: Police",
         "body": "Grüezi",
         "links": [],
+        "coverNote": None,
     }
 
 
@@ -111,3 +118,22 @@ def test_attached_messages_have_their_own_details_and_the_forwarders_from_addres
         "Wasser": ["Wasser 2027", "wasser@werk.example", "lena@example.ch", False],
         "Gas": ["Gas 2027", "gas@werk.example", "lena@example.ch", False],
     }
+
+
+def receive_forward_with_cover_note(account):
+    forward = message_from_bytes(create_message(body="Bitte auf Konto 4400"), policy=policy.SMTP)
+    message = create_message({"Police.txt": b"Police"})
+    forward.add_attachment(message_from_bytes(message, policy=policy.SMTP))
+    return receive_message(account, bytes(forward))
+
+
+def test_document_of_an_attached_message_shows_the_cover_note(account, client):
+    document = receive_forward_with_cover_note(account)
+
+    assert get_detail(client, document.id)["mail"]["coverNote"] == "Bitte auf Konto 4400"
+
+
+def test_search_finds_a_cover_note(account, client):
+    document = receive_forward_with_cover_note(account)
+
+    assert search_titles(client, "konto") == [document.title]

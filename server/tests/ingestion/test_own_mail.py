@@ -150,8 +150,8 @@ def render_own_mail(mail=CODE_MAIL):
 
 
 def holds_secret(document):
-    values = [document.mail_body, document.mail_links, read_file(document.file_key)]
-    return SECRET in repr(values)
+    values = [document.mail_body, document.mail_links, document.mail_cover_note]
+    return SECRET in repr([*values, read_file(document.file_key)])
 
 
 @pytest.mark.parametrize("return_message", [*RETURNS, bounce_with_headers_only])

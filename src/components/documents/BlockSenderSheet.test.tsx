@@ -13,6 +13,7 @@ const MAIL = {
   subject: 'Fwd: Offer',
   body: 'See the attachment.',
   links: [],
+  coverNote: null,
 };
 
 async function openMenu(canBlockSender: boolean, account?: Partial<Account>) {
@@ -39,6 +40,16 @@ it('blocks the sender after a confirmation', async () => {
 
   expect(await screen.findByText('Sender blocked')).toBeOnTheScreen();
   expect(server.getRequests('post', BLOCK_PATH)).toHaveLength(1);
+});
+
+it('warns before blocking an address that only forwarded the message', async () => {
+  await openMenu(true);
+
+  await pressButton(/Block sender/);
+
+  expect(
+    await screen.findByText(/only forwarded the e-mail/),
+  ).toBeOnTheScreen();
 });
 
 it('is not offered for a sender who cannot be blocked', async () => {

@@ -13,4 +13,5 @@ def describe_mail(document: Document) -> dict[str, object] | None:
         "subject": document.mail_subject,
         "body": document.mail_body,
         "links": list_mail_links(document),
+        "cover_note": document.mail_cover_note,
     }

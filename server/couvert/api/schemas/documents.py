@@ -82,6 +82,10 @@ class DocumentMailSchema(ResponseSchema):
     subject = fields.String()
     body = fields.String()
     links = fields.List(fields.Nested(MailLinkSchema))
+    cover_note = fields.String(
+        allow_none=True,
+        metadata={"description": "The text of a forward to which the message was attached."},
+    )
 
 
 class DocumentEventSchema(ResponseSchema):

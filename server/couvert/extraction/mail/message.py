@@ -19,6 +19,7 @@ from couvert.extraction.text_cleanup import clean_line
 
 _BODY_FILE_NAME = "E-Mail.eml"
 _BODY_TEXT_FILE_NAME = "E-Mail.txt"
+_MAX_COVER_NOTE_LENGTH = 5000
 _IGNORED_CONTENT = re.compile(
     rb"(?:\xef\xbb\xbf)?\s*(?:BEGIN:V(?:CALENDAR|CARD)|-----BEGIN PGP (?:SIGNATURE|PUBLIC KEY))",
     re.IGNORECASE,
@@ -39,6 +40,7 @@ class MailFile:
 
     Attributes:
         stated_sender: The author that its body quotes as forwarded, else its From header.
+        cover_note: The text of the messages around it that is no file's `body`.
         skipped: The attachments of that message, and of those around it, that are no documents.
     """
 
@@ -48,6 +50,7 @@ class MailFile:
     subject: str = ""
     stated_sender: MailSender | None = None
     body: LinkedText = field(default_factory=LinkedText)
+    cover_note: str = ""
     skipped: tuple[SkippedAttachment, ...] = ()
 
 
@@ -89,6 +92,8 @@ def _list_files(message: UnpackedMessage, content: bytes | None = None) -> list[
         content = content or message.root.serialize() or file.content
         nested_files = [replace(file, content=content, body=join_paragraphs([body, file.body]))]
         skipped = [attachment for attachment in skipped if attachment.reason]
+    elif not files:
+        nested_files = [_add_cover_note(file, body.text) for file in nested_files]
 
     sender = find_forwarded_sender(message.subject, body.text) or message.sender
     return [
@@ -98,6 +103,10 @@ def _list_files(message: UnpackedMessage, content: bytes | None = None) -> list[
         replace(file, subject=file.subject or message.subject, skipped=(*file.skipped, *skipped))
         for file in nested_files
     ]
+
+
+def _add_cover_note(file: MailFile, text: str) -> MailFile:
+    return replace(file, cover_note=f"{text[:_MAX_COVER_NOTE_LENGTH]}\n\n{file.cover_note}".strip())
 
 
 def _is_single_body(files: list[MailFile]) -> bool:

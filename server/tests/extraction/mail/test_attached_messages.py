@@ -54,6 +54,12 @@ def test_single_attached_message_also_keeps_the_text_that_forwards_it():
     assert list_details(message) == [("Brief Strom", "Strom AG", "Bitte ablegen\n\nText Strom")]
 
 
+def test_text_of_a_forward_is_the_cover_note_of_each_attached_message():
+    files = parse_message(bytes(create_forward(create_letter("Strom"), create_letter("Gas"))))
+
+    assert [file.cover_note for file in files] == ["Bitte ablegen", "Bitte ablegen"]
+
+
 def test_attached_message_without_a_subject_gets_that_of_the_forward():
     message = create_forward(create_message({"a.txt": b"Rechnung"}, subject=""))
 

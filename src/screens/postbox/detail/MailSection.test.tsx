@@ -20,6 +20,7 @@ async function renderMail(overrides: Partial<DocumentMail> = {}) {
     subject: 'Forwarding',
     body: '📬 Please confirm today.',
     links: [{ start: 9, end: 16, url: LINK_URL, host: 'mail.example' }],
+    coverNote: null,
     ...overrides,
   };
   const context = await renderApp({
@@ -35,6 +36,12 @@ async function pressLink() {
   await user.press(screen.getByRole('link', { name: 'confirm' }));
   return services.links;
 }
+
+it('shows the cover note of a forward', async () => {
+  await renderMail({ coverNote: 'Please pay by Friday' });
+
+  expect(screen.getByText('Please pay by Friday')).toBeOnTheScreen();
+});
 
 describe('sender', () => {
   it.each([

@@ -18,7 +18,7 @@ interface MailSectionProps {
 /** The e-mail that delivered a document. */
 export function MailSection({ mail }: MailSectionProps) {
   const { t } = useTranslation();
-  const { fromAddress, statedSenderAddress, subject, body } = mail;
+  const { fromAddress, statedSenderAddress, subject, body, coverNote } = mail;
   const { isCollapsed, toggleAction } = useCollapse(
     body.length > COLLAPSED_CHARACTER_COUNT ||
       body.split('\n').length > COLLAPSED_LINE_COUNT,
@@ -50,6 +50,13 @@ export function MailSection({ mail }: MailSectionProps) {
           <MailBody
             mail={mail}
             maxLineCount={isCollapsed ? COLLAPSED_LINE_COUNT : undefined}
+          />
+        ) : null}
+        {coverNote ? (
+          <PropertyRow
+            label={t('postbox.mail.coverNote')}
+            value={coverNote}
+            layout="stacked"
           />
         ) : null}
       </ListGroup>
