@@ -8,7 +8,7 @@ import { deliverLetter } from '../support/incomingMail';
 import { getButton, getField, getHeading, getRow } from '../support/locators';
 import { test } from '../support/test';
 
-/** Runs axe once `marker` is visible, enabled and at rest. */
+/** Runs axe once `marker` is visible, enabled and stable. */
 async function checkScreen(screenName: string, marker: Locator) {
   await marker.click({ trial: true });
   await checkAccessibility(marker.page(), screenName);

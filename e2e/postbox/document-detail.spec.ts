@@ -36,7 +36,7 @@ test('the pages open in the full-screen viewer', async ({ page }) => {
   await expect(page.getByText(/^1 \/ \d+$/).last()).toBeVisible();
 });
 
-test('Share hands over the original byte for byte', async ({ page }) => {
+test('Share delivers the original byte for byte', async ({ page }) => {
   const attachment = await createPolicyAttachment();
   await openMailedDocument(page, [attachment]);
 

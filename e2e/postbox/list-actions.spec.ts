@@ -21,7 +21,7 @@ test.beforeEach(async ({ page }) => {
   await openSignedIn(page, user);
 });
 
-test('a swipe to the right archives a document, and Undo brings it back', async ({
+test('a swipe to the right archives a document, and Undo restores it', async ({
   page,
 }) => {
   await swipeRow(page, 'Household policy', 'right');

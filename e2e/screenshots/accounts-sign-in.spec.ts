@@ -28,14 +28,14 @@ test('welcome and registration', async ({ page, t, person, captureState }) => {
   await getField(page, t('accounts.fields.privateAddress')).fill(
     'Lindmattweg 12',
   );
-  await getField(page, t('accounts.fields.postcode')).fill('804');
+  await getField(page, t('accounts.fields.postalCode')).fill('804');
   await getField(page, t('accounts.fields.town')).fill('Zürich');
   await getField(page, t('accounts.fields.email')).fill(person.email);
   await getField(page, t('accounts.fields.password')).fill(NEW_PASSWORD);
   await getButton(page, t('auth.register.submit')).click();
   await captureState('register-invalid', t('errors.fields.invalid_postcode'));
 
-  await getField(page, t('accounts.fields.postcode')).fill('8045');
+  await getField(page, t('accounts.fields.postalCode')).fill('8045');
   await setDeviceSwitch(page, 'connectivity', 'offline');
   await getButton(page, t('auth.register.submit')).click();
   await captureState('register-offline', t('errors.codes.offline'));

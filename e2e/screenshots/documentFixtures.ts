@@ -11,7 +11,7 @@ export const LONG_SENDER =
   'Allgemeine Gebäudeversicherungsgenossenschaft Oberlindau';
 
 export const test = base.extend<{
-  /** Captures the screen once placeholders are gone, requests have ended and the sheet is at rest. */
+  /** Captures the screen once placeholders are gone, requests have ended and the sheet is stable. */
   captureLoaded: (name: string) => Promise<void>;
 }>({
   captureLoaded: async ({ page, t, captureScreen }, provide) => {

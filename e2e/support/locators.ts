@@ -1,7 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 
 type Scope = Page | Locator;
-/** A string matches a part of the accessible name, unless the function says otherwise. */
+/** A string matches a part of the accessible name, unless documented otherwise. */
 type Name = string | RegExp;
 
 /** A string `name` matches the whole accessible name. */

@@ -26,7 +26,7 @@ SECRETS = (MARKER, REGULAR_IBAN, "%PDF-")
 
 
 def process_marked_document():
-    """Put the marker into every text that a user or a sender controls."""
+    """Insert the marker into every text that a user or a sender controls."""
     account = create_account()
     client = create_client(account)
     bill = render_bill(f"{MARKER} AG", text=f"Rechnung für {MARKER} " * 5, message=MARKER)

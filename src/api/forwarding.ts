@@ -28,7 +28,7 @@ export function useForwardDocument(documentId: string) {
   }
 
   return useMutation({
-    // A request with another recipient or message is no retry, so it gets another id.
+    // A request with another recipient or message is not a retry, so it gets another id.
     mutationFn: (body: Forwarding) =>
       sendWithClientId(clientId =>
         sendRequest({

@@ -1,4 +1,4 @@
-/** The iOS simulator shares the computer's network; Android gets there through `adb reverse`. */
+/** The iOS simulator shares the computer's network; Android reaches it through `adb reverse`. */
 const DEVELOPMENT_API_URL = 'http://localhost:8000';
 
 /**

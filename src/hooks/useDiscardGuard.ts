@@ -5,7 +5,7 @@ import { useSheetHost, type DiscardPrompt } from '../context/SheetContext';
 
 /**
  * Asks for confirmation before the screen is closed while `hasUnsavedChanges` is true.
- * Returns a function that lifts the guard, for a screen that closes itself after saving.
+ * Returns a function that disables the guard, for a screen that closes itself after saving.
  */
 export function useDiscardGuard(
   hasUnsavedChanges: boolean,

@@ -9,7 +9,7 @@ import { createThemedStyles } from '../theme/createThemedStyles';
 export interface TabBadge {
   count: number;
   tone: 'accent' | 'danger';
-  /** What a screen reader says in place of the bare number. */
+  /** The accessibility label that replaces the number. */
   label: string;
 }
 

@@ -123,7 +123,7 @@ describe('a sign-out that did not reach the server', () => {
   });
 });
 
-it('says why a 401 returned the user to Welcome', async () => {
+it('shows the reason when a 401 returns the user to Welcome', async () => {
   await revokeSession(await renderApp());
 
   expect(screen.getByText(/Your session has ended/)).toBeOnTheScreen();

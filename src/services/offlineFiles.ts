@@ -97,7 +97,7 @@ export function listOfflinePdfPaths(keyValueStore: KeyValueStore): FilePath[] {
 }
 
 /**
- * Makes sure that the cache holds `path`, and evicts the least recently used files.
+ * Ensures that the cache holds `path`, and evicts the least recently used files.
  * On a cache miss, `download` must write the file and resolve to its size in bytes.
  */
 export async function cacheOfflineFile(

@@ -85,7 +85,7 @@ export function createConnectionMonitor({
       };
     },
 
-    /** A request is worth sending with a network, even while the server is unreachable. */
+    /** Requests are sent whenever the device has a network, even while the server is unreachable. */
     hasNetwork: () => isDeviceConnected,
 
     reportSuccess(): void {

@@ -141,6 +141,6 @@ export async function deleteUploadFiles(files: FileStore, clientId: string) {
     file => file.clientId === clientId && file.path !== descriptorPath,
   );
   await Promise.all(contentFiles.map(({ path }) => files.deletePath(path)));
-  // The descriptor goes last, so that a process kill leaves no file without an owner.
+  // The descriptor is deleted last, so that a process kill leaves no file without an owner.
   await files.deletePath(descriptorPath);
 }

@@ -69,7 +69,9 @@ def test_invitee_joins_with_only_the_business_account(client, account):
     ("changes", "expected_permissions"),
     [({}, []), ({"mayPayInvoices": True}, ["block_senders", "pay_invoices"])],
 )
-def test_user_with_login_accepts_with_the_invited_rights(account, changes, expected_permissions):
+def test_user_with_login_accepts_with_the_invited_permissions(
+    account, changes, expected_permissions
+):
     invite_member(account, **changes)
 
     assert accept_invitation(create_user(EMAIL)).json["permissions"] == expected_permissions

@@ -59,7 +59,7 @@ def test_payment_switch_leaves_the_role_unchanged(account):
     assert (member.role, member.may_pay_invoices) == ("member", False)
 
 
-def test_role_change_tells_the_app_of_the_member(account):
+def test_role_change_emits_an_event_to_the_member(account):
     member = create_member(account)
 
     with capture_events(member.user) as events:

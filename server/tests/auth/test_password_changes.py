@@ -62,7 +62,7 @@ def test_reset_emits_nothing_to_other_users(client, user):
     assert event_names == []
 
 
-def test_reset_of_unknown_address_looks_like_a_wrong_code(client):
+def test_reset_of_unknown_address_gets_the_error_of_a_wrong_code(client):
     assert reset_password(client, code="123456").json["code"] == "wrong_code"
 
 

@@ -12,7 +12,7 @@ def test_column_value_of_format_1_decrypts():
     assert get_key_ring().decrypt(bytes.fromhex(COLUMN_VALUE)) == b"Rechnung"
 
 
-def test_file_of_format_1_opens():
+def test_file_of_format_1_decrypts():
     path = get_file_path("account/file")
     path.parent.mkdir()
     path.write_bytes(bytes.fromhex(FILE_CONTENT))

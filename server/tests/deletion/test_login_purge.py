@@ -46,7 +46,7 @@ def test_login_whose_deletion_was_not_requested_stays():
     assert find_user_after_purges() == owner
 
 
-def test_user_is_told_of_both_deletions():
+def test_user_is_notified_of_both_deletions():
     owner = create_user(EMAIL)
     create_account(owner, deletion_due_at=get_now())
     schedule_login_deletion(owner)
@@ -56,7 +56,7 @@ def test_user_is_told_of_both_deletions():
     assert list_subjects(EMAIL) == ["Your account was deleted", "Your login was deleted"]
 
 
-def test_member_is_told_that_the_business_was_deleted():
+def test_member_is_notified_that_the_business_was_deleted():
     create_member(create_business_account(deletion_due_at=get_now()), user=create_user(EMAIL))
 
     enqueue_due_purges()

@@ -30,7 +30,7 @@ def test_account_deletion_is_due_after_thirty_days():
     assert response.json["deletionDueAt"] == "2027-02-08T12:00:00+00:00"
 
 
-def test_owner_is_told_the_deletion_date():
+def test_owner_is_notified_of_the_deletion_date():
     client = create_client(create_account(create_user("anna@example.ch")))
 
     client.post("/account/deletion", json=CONFIRMATION)
@@ -104,7 +104,7 @@ def test_request_with_the_login_is_refused_whole_while_another_account_stays():
 
 
 @pytest.mark.parametrize("role", [Role.ADMIN, Role.MEMBER])
-def test_members_are_told_once_of_the_request_and_of_its_cancellation(role):
+def test_members_are_notified_once_of_the_request_and_of_its_cancellation(role):
     account = create_business_account(name="Velowerk AG")
     create_member(account, role, create_user("anna@example.ch"))
     client = create_client(account)

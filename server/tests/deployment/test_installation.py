@@ -6,12 +6,12 @@ from pathlib import Path
 
 from couvert.core.task_queue import Queue
 from dev.deployment.stack import Topology, start_temporary_stack
-from tests.support.main_job import run_main_job
+from tests.support.emailed_bill import pay_emailed_bill
 
 SERVER_DIRECTORY = Path(__file__).parents[2]
 
 
-def run_main_job_after_installing(requirement, directory):
+def install_and_pay_bill(requirement, directory):
     subprocess.run([sys.executable, "-m", "venv", directory / "venv"], check=True)
     python_path = str(directory / "venv/bin/python")
     subprocess.run([python_path, "-m", "pip", "install", "--quiet", requirement], check=True)
@@ -21,22 +21,22 @@ def run_main_job_after_installing(requirement, directory):
         python_path=python_path,
     )
     with start_temporary_stack(topology) as stack:
-        return run_main_job(stack)
+        return pay_emailed_bill(stack)
 
 
-def test_installed_wheel_runs_the_main_job(tmp_path):
+def test_installed_wheel_pays_an_emailed_bill(tmp_path):
     options = ["--quiet", "--no-deps", f"--wheel-dir={tmp_path}"]
     subprocess.run([sys.executable, "-m", "pip", "wheel", *options, SERVER_DIRECTORY], check=True)
     [wheel_path] = tmp_path.glob("couvert-*.whl")
 
-    paid_invoice = run_main_job_after_installing(wheel_path, tmp_path)
+    paid_invoice = install_and_pay_bill(wheel_path, tmp_path)
 
     assert paid_invoice["amount"] == "248.65"
 
 
-def test_installation_from_a_git_url_runs_the_main_job(tmp_path):
+def test_installation_from_a_git_url_pays_an_emailed_bill(tmp_path):
     git_url = f"git+{SERVER_DIRECTORY.parent.as_uri()}#subdirectory=server"
 
-    paid_invoice = run_main_job_after_installing(git_url, tmp_path)
+    paid_invoice = install_and_pay_bill(git_url, tmp_path)
 
     assert paid_invoice["amount"] == "248.65"

@@ -9,7 +9,7 @@ from couvert.core.task_queue import Queue
 from dev.deployment.client import PROXY_HEADERS, register_user
 from dev.deployment.stack import Topology, start_temporary_stack
 from dev.letters.rendering import render_sample_bill
-from tests.support.main_job import run_main_job
+from tests.support.emailed_bill import pay_emailed_bill
 
 TOPOLOGY = Topology(
     api_process_count=2,
@@ -25,7 +25,7 @@ def stack():
 
 
 def test_emailed_bill_is_read_and_paid(stack):
-    paid_invoice = run_main_job(stack)
+    paid_invoice = pay_emailed_bill(stack)
 
     assert paid_invoice["amount"] == "248.65"
 

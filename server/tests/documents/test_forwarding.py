@@ -270,13 +270,13 @@ def test_message_to_a_member_becomes_a_comment(account, client):
     ]
 
 
-def test_revoked_member_is_no_recipient(account, client):
+def test_revoked_member_is_not_a_recipient(account, client):
     revoked_user = create_member(account, status=MembershipStatus.REVOKED).user
 
     assert forward_to_member(client, create_document(account), revoked_user).status_code == 404
 
 
-def test_user_of_another_account_is_no_recipient(account, client):
+def test_user_of_another_account_is_not_a_recipient(account, client):
     other_user = get_owner(create_account().id)
 
     assert forward_to_member(client, create_document(account), other_user).status_code == 404

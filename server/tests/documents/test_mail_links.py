@@ -48,7 +48,7 @@ def test_host_is_the_one_that_a_browser_opens(list_links, url, expected_host):
     assert [host for _, _, host in links] == [expected_host]
 
 
-def test_other_schemes_are_no_links(list_links):
+def test_other_schemes_are_not_links(list_links):
     body = "ftp://files.example/a mailto:a@example.ch couvert://invitation/a //files.example/a"
 
     assert list_links(create_message(body=body)) == []

@@ -64,7 +64,7 @@ def mutate_bytes(draw, content, tokens=(b"\x00", b"\xff\xff")):
     return bytes(mutated)
 
 
-def assert_read_or_declined(content):
+def assert_read_or_refused(content):
     with suppress(InputRefusedError, UnreadableFileError):
         assert builders.extract_file(content).thumbnail.startswith(b"\xff\xd8")
 
@@ -72,19 +72,19 @@ def assert_read_or_declined(content):
 @pytest.mark.parametrize("name", FILES)
 @rendering_settings
 @given(data=st.data())
-def test_mutated_file_is_read_or_declined(name, data):
-    assert_read_or_declined(data.draw(mutate_bytes(FILES[name])))
+def test_mutated_file_is_read_or_refused(name, data):
+    assert_read_or_refused(data.draw(mutate_bytes(FILES[name])))
 
 
 @pytest.mark.parametrize("part_name", OFFICE_PARTS)
 @rendering_settings
 @given(data=st.data())
-def test_office_file_with_mutated_part_is_read_or_declined(part_name, data):
+def test_office_file_with_mutated_part_is_read_or_refused(part_name, data):
     archive = ZipFile(BytesIO(OFFICE_PARTS[part_name]))
     entries = {name: archive.read(name) for name in archive.namelist()}
     entries[part_name] = data.draw(mutate_bytes(entries[part_name], [b"9", b"x", b"-"]))
 
-    assert_read_or_declined(builders.create_zip(entries))
+    assert_read_or_refused(builders.create_zip(entries))
 
 
 @pytest.mark.parametrize("name", ["apple-mail-inline-pdf.eml", "filename-rfc2231.eml"])

@@ -65,7 +65,7 @@ def test_bill_creates_no_invoice_and_no_partner(client, blocked_document):
 
 
 @pytest.mark.usefixtures("blocked_document")
-def test_nobody_is_notified(account):
+def test_mail_causes_no_notification(account):
     assert list_subjects(get_owner(account.id).email) == []
 
 

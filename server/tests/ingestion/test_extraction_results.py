@@ -42,7 +42,7 @@ def test_rendition_is_not_found_before_extraction(client, rendition):
     assert client.get(f"/documents/{document_id}/{rendition}").status_code == 404
 
 
-def test_app_is_told_about_the_document_and_its_invoice(account, client):
+def test_extraction_emits_events_for_the_document_and_its_invoice(account, client):
     upload_file(client, render_bill())
 
     with capture_events(get_owner(account.id)) as events:

@@ -45,7 +45,7 @@ def test_beat_recovers_a_lost_task(client, document_id):
     assert get_status(client, document_id) == "completed"
 
 
-def test_beat_leaves_a_recent_job_alone(document_id):
+def test_beat_does_not_enqueue_a_recent_job(document_id):
     recover_stale_jobs()
 
     assert pop_queued_tasks() == []

@@ -48,7 +48,7 @@ def test_simultaneous_retries_all_succeed_with_one_document():
     assert len(list_items(create_client(account))) == 1
 
 
-def test_deleting_gives_no_upload_back():
+def test_deletion_does_not_decrement_the_starter_counter():
     client = create_client(create_business_account(starter_uploads_used=24))
     client.delete(f"/documents/{upload_file(client).json['id']}")
 

@@ -55,11 +55,13 @@ def test_warning_shows_the_from_header_instead_of_a_quoted_sender(account, owner
     assert (mail["fromAddress"], mail["isFromVerified"]) == ("aarlicht@quickmail.example", False)
 
 
-def test_uploaded_invoice_is_no_first_payment(owner_client, invoice):
+def test_uploaded_invoice_is_not_a_first_payment(owner_client, invoice):
     assert get_warnings(owner_client, invoice) == []
 
 
-def test_iban_with_a_scheduled_payment_is_no_first_payment(account, owner_client, mailed_invoice):
+def test_iban_with_a_scheduled_payment_is_not_a_first_payment(
+    account, owner_client, mailed_invoice
+):
     create_payment(account)
 
     assert get_warnings(owner_client, mailed_invoice) == []

@@ -23,7 +23,7 @@ def try_deletion(client, document_id):
 
 
 @pytest.mark.parametrize("may_pay_invoices", [True, False])
-def test_right_to_pay_covers_marking_and_dismissing(account, invoice, may_pay_invoices):
+def test_pay_permission_covers_marking_and_dismissing(account, invoice, may_pay_invoices):
     client = create_member_client(account, may_pay_invoices=may_pay_invoices)
 
     detail = client.get(f"/invoices/{invoice.id}").json
@@ -32,7 +32,7 @@ def test_right_to_pay_covers_marking_and_dismissing(account, invoice, may_pay_in
 
 
 @pytest.mark.parametrize("may_pay_invoices", [True, False])
-def test_right_to_pay_covers_marking_as_unpaid(account, owner_client, invoice, may_pay_invoices):
+def test_pay_permission_covers_marking_as_unpaid(account, owner_client, invoice, may_pay_invoices):
     owner_client.post(f"/invoices/{invoice.id}/mark-paid")
     client = create_member_client(account, may_pay_invoices=may_pay_invoices)
 
@@ -49,7 +49,7 @@ def test_marking_as_unpaid_is_not_offered_in_the_trash(owner_client, invoice):
 @pytest.mark.parametrize(
     ("may_pay_invoices", "expected"), [(True, (True, 204)), (False, (False, 403))]
 )
-def test_right_to_pay_covers_deleting_the_document(account, invoice, may_pay_invoices, expected):
+def test_pay_permission_covers_deleting_the_document(account, invoice, may_pay_invoices, expected):
     client = create_member_client(account, may_pay_invoices=may_pay_invoices)
 
     assert try_deletion(client, invoice.document_id) == expected

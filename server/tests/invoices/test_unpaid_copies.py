@@ -27,13 +27,13 @@ def test_unpaid_copies_name_each_other(owner_client, invoice, copy):
     assert list_copy_ids(owner_client) == [str(copy.id), str(invoice.id)]
 
 
-def test_bill_with_another_reference_is_no_copy(account, owner_client, invoice):
+def test_bill_with_another_reference_is_not_a_copy(account, owner_client, invoice):
     create_invoice(account, amount=invoice.amount)
 
     assert list_copy_ids(owner_client) == [None, None]
 
 
-def test_slips_of_one_document_are_no_copies(account, owner_client):
+def test_slips_of_one_document_are_not_copies(account, owner_client):
     create_invoices(create_document(account), [create_slip()] * 2)
 
     assert list_copy_ids(owner_client) == [None, None]

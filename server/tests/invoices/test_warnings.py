@@ -43,17 +43,17 @@ def test_reference_of_a_scheduled_invoice_is_a_duplicate(account, invoice):
     assert get_warning_kinds(copy) == ["possible_duplicate"]
 
 
-def test_reference_of_an_open_invoice_is_no_duplicate(account, invoice):
+def test_reference_of_an_open_invoice_is_not_a_duplicate(account, invoice):
     assert get_warning_kinds(create_invoice(account, reference=invoice.reference)) == []
 
 
-def test_same_amount_with_another_reference_is_no_duplicate(account):
+def test_same_amount_with_another_reference_is_not_a_duplicate(account):
     create_paid_invoice(account, amount="80.00")
 
     assert get_warning_kinds(create_invoice(account, amount="80.00")) == []
 
 
-def test_instalments_of_one_document_are_no_duplicates(account):
+def test_instalments_of_one_document_are_not_duplicates(account):
     first, second = create_invoices(create_document(account), [create_slip()] * 2)
     create_payment(account, first)
 

@@ -135,7 +135,7 @@ def test_entry_that_arrives_with_and_without_details_is_credited_once(account, r
     assert get_result(account) == ("180.00", ["possible_duplicate"])
 
 
-def test_debit_that_is_no_reversal_is_queued(account, reference):
+def test_debit_that_is_not_a_reversal_is_queued(account, reference):
     import_camt(build_camt(build_entry(direction="DBIT", text=f"Rückbuchung {reference}")))
 
     assert get_result(account) == ("100.00", ["unexplained_debit"])

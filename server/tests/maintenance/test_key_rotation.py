@@ -43,14 +43,14 @@ def remove_old_key(app):
     app.extensions["key_ring"] = KeyRing({2: NEW_KEY}, active_version=2)
 
 
-def test_rows_open_without_the_old_key(app, account, document, both_keys):
+def test_rows_decrypt_without_the_old_key(app, account, document, both_keys):
     rotate_keys()
     remove_old_key(app)
 
     assert create_client(account).get(f"/documents/{document.id}").json["title"] == "Police"
 
 
-def test_files_open_without_the_old_key(app, account, document, both_keys):
+def test_files_decrypt_without_the_old_key(app, account, document, both_keys):
     rotate_keys()
     remove_old_key(app)
 

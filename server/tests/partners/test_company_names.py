@@ -3,7 +3,7 @@ import pytest
 from couvert.partners.company_names import NameMatch, compare_company_names
 
 
-def compare_both_ways(first_name, second_name):
+def compare_in_both_orders(first_name, second_name):
     return {
         compare_company_names(first_name, second_name),
         compare_company_names(second_name, first_name),
@@ -23,7 +23,7 @@ def compare_both_ways(first_name, second_name):
     ],
 )
 def test_spellings_of_one_name_are_the_same(first_name, second_name):
-    assert compare_both_ways(first_name, second_name) == {NameMatch.SAME}
+    assert compare_in_both_orders(first_name, second_name) == {NameMatch.SAME}
 
 
 @pytest.mark.parametrize(
@@ -43,7 +43,7 @@ def test_spellings_of_one_name_are_the_same(first_name, second_name):
     ],
 )
 def test_lookalikes_and_added_words_are_similar(first_name, second_name):
-    assert compare_both_ways(first_name, second_name) == {NameMatch.SIMILAR}
+    assert compare_in_both_orders(first_name, second_name) == {NameMatch.SIMILAR}
 
 
 @pytest.mark.parametrize(
@@ -60,4 +60,4 @@ def test_lookalikes_and_added_words_are_similar(first_name, second_name):
     ],
 )
 def test_other_companies_are_different(first_name, second_name):
-    assert compare_both_ways(first_name, second_name) == {NameMatch.DIFFERENT}
+    assert compare_in_both_orders(first_name, second_name) == {NameMatch.DIFFERENT}

@@ -77,9 +77,7 @@ def test_overlapping_files_credit_each_transfer_once(run_ledger, sample_accounts
     assert [row.amount for row in list_unmatched_transactions()] == [Decimal("40.00")]
 
 
-def test_reversals_take_back_a_top_up_and_return_a_payment(
-    run_ledger, sample_accounts, sample_payer
-):
+def test_reversals_debit_a_top_up_and_refund_a_payment(run_ledger, sample_accounts, sample_payer):
     run_ledger("import", STATEMENT_PATH)
 
     run_ledger("import", REVERSALS_PATH, REVERSALS_PATH)
@@ -94,7 +92,7 @@ def test_pending_entry_is_not_credited(run_ledger, sample_accounts):
 
 
 @pytest.mark.usefixtures("sample_accounts")
-def test_import_prints_what_it_did(run_ledger):
+def test_import_prints_a_summary(run_ledger):
     assert run_ledger("import", NOTIFICATION_PATH).output.splitlines() == [
         f"{NOTIFICATION_PATH}: 1 pending, 3 credited",
         "Debits matched to payments: 0",

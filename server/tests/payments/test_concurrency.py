@@ -76,7 +76,7 @@ def test_two_payments_of_80_against_100_leave_20(account):
     assert account.balance_chf == Decimal("20.00")
 
 
-def test_second_of_two_simultaneous_duplicates_is_warned(account, bank_account):
+def test_second_of_two_simultaneous_duplicates_gets_a_warning(account, bank_account):
     copies = [create_invoice(account, reference=QR_REFERENCE) for _ in range(2)]
 
     responses = run_concurrently([prepare_payment(account, copy, bank_account) for copy in copies])

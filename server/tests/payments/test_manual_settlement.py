@@ -38,7 +38,7 @@ def test_settlement_sets_the_invoice_status(run_ledger, invoice, blocked_payment
     assert invoice.status == expected
 
 
-def test_payment_with_a_valid_consent_is_left_to_its_bank(run_ledger, payment):
+def test_payment_with_a_valid_consent_cannot_be_settled_manually(run_ledger, payment):
     result = run_ledger("settle-payment", payment.id, "cancelled")
 
     assert (result.exit_code, payment.status) == (1, "pending")

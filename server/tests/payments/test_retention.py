@@ -27,7 +27,7 @@ def test_open_invoice_in_the_trash_leaves_the_list_and_the_summary(owner_client,
     assert owner_client.get("/invoices/summary").json["openCount"] == 0
 
 
-def test_restored_document_brings_its_invoice_back(owner_client, invoice):
+def test_restoring_a_document_lists_its_invoice_again(owner_client, invoice):
     owner_client.delete(f"/documents/{invoice.document_id}")
 
     owner_client.post("/trash/restore", json={"documentIds": [str(invoice.document_id)]})

@@ -1,4 +1,4 @@
-"""Runs functions at the same moment, each in its own thread."""
+"""Runs functions concurrently, each in its own thread."""
 
 from concurrent.futures import ThreadPoolExecutor
 from threading import Barrier

@@ -47,7 +47,7 @@ class RelayHandler:
 def start_relay(app, monkeypatch):
     """Yield a function that starts a relay, makes `app` send through it and returns its handler."""
 
-    def start(authority=TRUSTED_AUTHORITY, password=PASSWORD, **options):
+    def start_controller(authority=TRUSTED_AUTHORITY, password=PASSWORD, **options):
         relay = Controller(
             RelayHandler(),
             HOST,
@@ -67,7 +67,7 @@ def start_relay(app, monkeypatch):
     with ExitStack() as stack:
         authority_path = stack.enter_context(TRUSTED_AUTHORITY.cert_pem.tempfile())
         monkeypatch.setenv("SSL_CERT_FILE", authority_path)
-        yield start
+        yield start_controller
 
 
 def _create_tls_context(authority):

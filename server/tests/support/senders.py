@@ -1,4 +1,4 @@
-"""Mail and letter senders that record what they are given."""
+"""Mail and letter senders that record their arguments."""
 
 
 class RecordingMailSender:

@@ -36,14 +36,14 @@ def smtp_port(app, tmp_path):
 def open_connection(smtp_port):
     """Yield a function that connects from the loopback address `client_host` and sends EHLO."""
 
-    def connect(client_host=HOST):
+    def connect_client(client_host=HOST):
         connection = smtplib.SMTP(HOST, smtp_port, "localhost", 30, (client_host, 0))
         connections.enter_context(closing(connection))
         connection.ehlo()
         return connection
 
     with ExitStack() as connections:
-        yield connect
+        yield connect_client
 
 
 @pytest.fixture

@@ -44,7 +44,7 @@ def test_payload_is_read_despite_deviation(payload):
 
 
 @pytest.mark.parametrize("payload", ["", "https://example.com/SPC", "BCD\n002\n1", "SPC\n0100\n1"])
-def test_other_code_is_no_bill(payload):
+def test_other_code_is_not_a_bill(payload):
     assert parse_qr_payload(payload) is None
 
 

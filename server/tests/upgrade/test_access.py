@@ -47,7 +47,7 @@ def test_upgrade_ends_an_invitation_that_a_revoked_admin_may_have_sent(client, u
     assert get_invitation_error(client, release) == "invitation_revoked"
 
 
-def test_members_keep_the_right_to_pay(upgrade_after):
+def test_members_keep_the_pay_permission(upgrade_after):
     release = upgrade_after("UPDATE memberships SET may_pay_invoices = true")
 
     assert {member["mayPayInvoices"] for member in list_members(release)} == {True}

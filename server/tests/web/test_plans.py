@@ -57,7 +57,7 @@ def test_upgrade_changes_the_plan_in_the_app(browser, account):
     assert create_client(account).get("/accounts").json["items"][0]["plan"] == "standard"
 
 
-def test_upgrade_tells_the_open_app(browser, account):
+def test_upgrade_emits_an_account_event(browser, account):
     open_plan_page(browser, account)
 
     with capture_events(get_owner(account.id)) as events:

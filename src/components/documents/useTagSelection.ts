@@ -21,7 +21,7 @@ export function useTagSelection(initialTags: TagReference[]) {
 
   function selectTag(tag: TagReference) {
     setSelectedTags(tags => appendTag(tags, tag));
-    // The user may have typed on while the tag was being created.
+    // The user may have continued typing while the tag was being created.
     setQuery(currentQuery => (currentQuery === query ? '' : currentQuery));
   }
 

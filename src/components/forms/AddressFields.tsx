@@ -38,7 +38,7 @@ export function AddressFields({
         <FormTextField
           control={control}
           name="address.postcode"
-          label={t('accounts.fields.postcode')}
+          label={t('accounts.fields.postalCode')}
           inputMode="numeric"
           autoComplete="postal-code"
           {...createNextKeyProps(() => setFocus('address.town'))}

@@ -6,7 +6,7 @@ import { SubmitButton } from './SubmitButton';
 
 interface SubmitBarProps {
   label: string;
-  /** Says what happens after the submission. */
+  /** Describes the effect of the submission. */
   note: string;
   disabled?: boolean;
   submission: FormSubmission;

@@ -13,7 +13,7 @@ interface DatePickerDialogProps {
   onCancel(): void;
 }
 
-/** The dialog around a calendar control that brings none of its own, as on iOS. */
+/** The dialog around a calendar control that has none of its own, as on iOS. */
 export function DatePickerDialog({
   title,
   children,

@@ -92,7 +92,7 @@ export function SheetFrame({
     }
   }
 
-  // Until the sheet has risen, the scrim lies under the second tap of a double tap.
+  // Until the opening animation ends, the scrim lies under the second tap of a double tap.
   function handleScrimPress() {
     if (animatedIndex.get() > HALF_OPEN_INDEX) {
       requestClose();

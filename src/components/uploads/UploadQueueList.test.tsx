@@ -76,7 +76,7 @@ it('sends a refused scan on Retry', async () => {
   await waitFor(() => expect(services.files.listPaths('uploads')).toEqual([]));
 });
 
-it('sends a refused scan by itself after an upgrade', async () => {
+it('sends a refused scan automatically after an upgrade', async () => {
   const { services } = await renderRefusedScan();
   server.respond('get', '/accounts', {
     items: [buildAccount({ plan: 'standard' })],

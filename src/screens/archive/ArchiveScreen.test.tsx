@@ -73,7 +73,7 @@ describe('search', () => {
     });
   });
 
-  it('says what to try when nothing matches', async () => {
+  it('shows suggestions when nothing matches', async () => {
     const { user, server } = await renderArchive();
     server.respond('post', '/search', { items: [], nextCursor: null });
 
@@ -201,7 +201,7 @@ describe('filters', () => {
   });
 });
 
-it('keeps the export sheet open with the error of a broken download', async () => {
+it('keeps the export sheet open with the error of an interrupted download', async () => {
   const { server, services } = await renderArchive();
   server.respond('post', '/exports', {
     downloadPath: '/exports/token',

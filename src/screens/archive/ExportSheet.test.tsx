@@ -67,7 +67,7 @@ it('shares nothing after Cancel', async () => {
   expect(services.sharing.shareFile).not.toHaveBeenCalled();
 });
 
-it('reports a download that breaks off', async () => {
+it('reports an interrupted download', async () => {
   const { services } = await renderExportSheet();
   services.files.downloadFile.mockRejectedValue(new Error('Connection reset'));
 

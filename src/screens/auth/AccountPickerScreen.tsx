@@ -104,7 +104,7 @@ export function AccountPickerScreen() {
 const styles = StyleSheet.create({
   spacious: { gap: spacing.lg, paddingTop: spacing.lg },
   greeting: { gap: spacing.sm },
-  // The placeholder brings its own screen margin.
+  // The placeholder has its own screen margin.
   placeholder: { flexGrow: 1, minHeight: 188, margin: -spacing.md },
   footer: { flexGrow: 1, justifyContent: 'flex-end' },
 });

@@ -44,7 +44,7 @@ it('shows the business and the role on a cold start', async () => {
   expect(screen.getByText('Role: Admin')).toBeOnTheScreen();
 });
 
-it('goes from name and password straight to the business postbox', async () => {
+it('opens the business postbox after name and password', async () => {
   const server = createInvitingServer();
   server.respond('post', '/invitations/join', {
     ...SESSION,

@@ -134,7 +134,7 @@ describe('a member', () => {
     ]);
   });
 
-  it('keeps the right that another admin removed during a role change', async () => {
+  it('keeps the permission that another admin removed during a role change', async () => {
     const { server, user } = await openMemberSheet();
     await user.press(await screen.findByRole('radio', { name: /Admin/ }));
     server.respond('get', '/members', {
@@ -173,7 +173,7 @@ describe('a member', () => {
     expect(await screen.findByText('Changes saved')).toBeOnTheScreen();
   });
 
-  it('can lose the right to pay', async () => {
+  it('can lose the pay permission', async () => {
     const { server, user } = await openMemberSheet();
 
     await user.press(

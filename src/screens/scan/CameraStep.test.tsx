@@ -54,7 +54,7 @@ it('opens the camera on return from the settings with access', async () => {
   ).toBeEnabled();
 });
 
-it('says so when the phone has no camera', async () => {
+it('shows a message when the phone has no camera', async () => {
   await renderScan('granted');
 
   fireEvent(

@@ -50,7 +50,7 @@ it('turns the torch on', async () => {
   ).toHaveProp('isTorchOn', true);
 });
 
-it('says so when a capture fails', async () => {
+it('shows an error when a capture fails', async () => {
   const { services } = await capturePages(0);
   services.imageCompressor.compressImage.mockRejectedValueOnce(
     new Error('Out of memory'),

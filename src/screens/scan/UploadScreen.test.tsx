@@ -134,7 +134,7 @@ it('asks before leaving with unsaved files', async () => {
   ).toBeOnTheScreen();
 });
 
-it('says how many files exceed the starter allowance', async () => {
+it('shows how many files exceed the starter allowance', async () => {
   await pickFiles({ 'A.pdf': 1, 'B.pdf': 1, 'C.pdf': 1 }, [], {
     account: { plan: 'starter', starterUploadsUsed: 24 },
   });

@@ -70,7 +70,7 @@ it('can keep the data at the password step', async () => {
   );
 });
 
-it('says that a remaining balance is paid back', async () => {
+it('states that a remaining balance is refunded', async () => {
   await renderSection({ account: { balanceChf: '50.00' } });
 
   await pressButton(/Delete my data/);

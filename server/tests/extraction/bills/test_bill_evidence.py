@@ -36,7 +36,7 @@ def test_claim_without_title_is_a_bill(body):
         "Fee  CHF 80.00\n\nPayable within 30 days. The invoice will follow.",
     ],
 )
-def test_later_or_voluntary_payment_is_no_bill(body):
+def test_later_or_voluntary_payment_is_not_a_bill(body):
     assert count_slips(body) == 0
 
 
@@ -44,7 +44,7 @@ def test_letter_spaced_title_is_read():
     assert count_slips("R E C H N U N G", "Total  CHF 80.00") == 1
 
 
-def test_deposit_clause_of_offer_is_no_bill():
+def test_deposit_clause_of_offer_is_not_a_bill():
     terms = "30 Tage netto. Wir bitten um eine Anzahlung von 30 %."
 
     assert count_slips("Offerte", "Total  CHF 80.00", terms) == 0
@@ -91,7 +91,7 @@ def test_general_terms_on_later_page_do_not_settle_invoice():
     assert len(read_slips(create_letter(INVOICE), general_terms)) == 1
 
 
-def test_account_that_receives_refund_is_no_creditor_account():
+def test_account_that_receives_refund_is_not_a_creditor_account():
     page = create_page(f"{INVOICE}\n\nDie Rückzahlung erfolgt auf {IBAN}.")
 
     assert read_slips(page) == ()

@@ -68,7 +68,7 @@ def test_deadline_belongs_to_its_nearest_cue(body):
         "Le paiement est en souffrance depuis 20 jours.",
     ],
 )
-def test_duration_with_another_start_is_no_term(body):
+def test_duration_with_another_start_is_not_a_term(body):
     assert read_letter(body).due_date is None
 
 
@@ -78,7 +78,7 @@ def test_value_is_read_below_heading_that_it_does_not_overlap():
     assert read_letter(table, heading="Rechnung").due_date == date(2027, 2, 3)
 
 
-def test_label_of_previous_row_is_no_cue():
+def test_label_of_previous_row_is_not_a_cue():
     table = "Délai de réclamation  10 jours\nÉchéance              03.02.2027"
 
     assert read_letter(table).due_date == date(2027, 2, 3)
@@ -111,7 +111,7 @@ def test_term_runs_from_date_in_heading(heading):
     assert read_letter("30 Tage netto", heading).due_date == date(2027, 2, 3)
 
 
-def test_date_of_line_item_is_no_issue_date():
+def test_date_of_line_item_is_not_an_issue_date():
     items = "Datum       Betrag\n12.12.2026  30.00\n19.12.2026  28.00"
 
     assert read_letter("30 Tage netto", heading=items).due_date is None

@@ -72,7 +72,7 @@ def test_wording_gives_due_date(text, expected):
         "Zahlbar bis 31.02.2027",
     ],
 )
-def test_other_deadline_is_no_due_date(text):
+def test_other_deadline_is_not_a_due_date(text):
     assert read_due_date(f"Bern, 4. Januar 2027\n\n{text}") is None
 
 

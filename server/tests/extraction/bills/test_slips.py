@@ -68,7 +68,7 @@ def test_notice_with_zero_amount_overrules_text():
     assert read_slips(create_page(text, create_payload(amount="0.00"))) == ()
 
 
-def test_code_on_direct_debit_notice_is_no_slip():
+def test_code_on_direct_debit_notice_is_not_a_slip():
     assert read_slips(create_page(DIRECT_DEBIT_NOTICE, create_payload())) == ()
 
 
@@ -125,7 +125,7 @@ def test_ocr_confusions_are_undone_by_check_digits():
     assert (slip.iban, slip.reference) == ("CH4431999123000889012", "210000000003139471430009017")
 
 
-def test_printed_copy_of_decoded_slip_is_no_second_slip():
+def test_printed_copy_of_decoded_slip_is_not_a_second_slip():
     pages = [create_page(PAYMENT_PART), create_page("", create_payload(message="Rate 2"))]
 
     assert len(read_slips(*pages)) == 1

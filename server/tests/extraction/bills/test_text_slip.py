@@ -116,7 +116,7 @@ def test_iban_with_wrong_check_digits_is_kept_for_correction():
     assert (slip.iban, slip.confidence) == ("CH9400762011623852957", 0.25)
 
 
-def test_account_of_recipient_is_no_creditor_account():
+def test_account_of_recipient_is_not_a_creditor_account():
     assert read_letter(footer="Ihr Konto: CH93 0076 2011 6238 5295 7") == ()
 
 

@@ -38,7 +38,7 @@ def test_viewer_pdf_shows_each_tiff_page():
     assert (rendition.page_count, rendition.slips[0].page_index) == (3, 1)
 
 
-def test_second_picture_of_jpeg_is_no_page():
+def test_second_picture_of_jpeg_is_not_a_page():
     content = encode_image(CODE, "MPO", save_all=True, append_images=[CODE.copy()])
 
     assert extract_file(content).page_count == 1

@@ -29,7 +29,7 @@ def read_lines(image):
 
 
 @pytest.mark.parametrize("degrees", [0, 8, 90, 183, 268])
-def test_turned_scan_is_read_in_four_languages(letter_page, degrees):
+def test_rotated_scan_is_read_in_four_languages(letter_page, degrees):
     assert read_lines(simulate_scan(letter_page, degrees)) == LINES
 
 

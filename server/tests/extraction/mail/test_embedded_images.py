@@ -53,7 +53,7 @@ def test_small_picture_with_a_qr_bill_is_a_document():
     assert get_file_type(create_html_message('<img src="cid:image">', image)) == FileType.PNG
 
 
-def test_illustration_is_named_if_the_body_is_no_document():
+def test_illustration_is_named_if_the_body_is_not_a_document():
     message = create_illustrated_message((800, 600))
     message.add_attachment("Police", filename="Police.txt")
 
@@ -68,5 +68,5 @@ def test_small_attached_image_is_a_document():
     assert get_file_type(create_message({"Beleg.png": create_image()})) == FileType.PNG
 
 
-def test_logo_that_outlook_detached_is_no_document():
+def test_logo_that_outlook_detached_is_not_a_document():
     assert get_file_type(create_message({"image001.png": create_image()})) == FileType.EML

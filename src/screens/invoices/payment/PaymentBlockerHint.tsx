@@ -12,7 +12,7 @@ interface PaymentBlockerHintProps {
   blocker: NonNullable<PaymentDraft['blocker']>;
 }
 
-/** Says why Pay is disabled, and leads to the remedy. */
+/** Shows why Pay is disabled, and links to the action that enables it. */
 export function PaymentBlockerHint({ blocker }: PaymentBlockerHintProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -123,7 +123,7 @@ it.each([
   },
 );
 
-it('says why the transaction account cannot pay a foreign IBAN', async () => {
+it('explains why the transaction account cannot pay a foreign IBAN', async () => {
   await renderInvoiceDetail({
     detail: buildInvoiceDetail(
       { iban: 'TR330006100519786457841326' },

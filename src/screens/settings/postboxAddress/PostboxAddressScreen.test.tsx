@@ -14,7 +14,7 @@ function renderScreen(senders = [SENDER], account?: Partial<Account>) {
   return renderApp({ server, account, route: ['PostboxAddress'] });
 }
 
-it('explains blocking while nobody is blocked', async () => {
+it('explains blocking while the list is empty', async () => {
   await renderScreen([]);
 
   expect(await screen.findByText('Nobody is blocked')).toBeOnTheScreen();
@@ -95,7 +95,7 @@ it('shows the new address after the confirmation', async () => {
   expect(await screen.findByLabelText(NEW_ADDRESS)).toBeOnTheScreen();
 });
 
-it('is read-only for a member without rights', async () => {
+it('is read-only for a member without permissions', async () => {
   await renderScreen([SENDER], { permissions: [] });
 
   await screen.findByLabelText(SENDER.address);

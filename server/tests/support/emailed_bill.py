@@ -3,7 +3,7 @@ from dev.deployment.processes import wait_until
 from dev.letters.rendering import render_sample_bill
 
 
-def run_main_job(stack):
+def pay_emailed_bill(stack):
     """Register, receive a bill by SMTP, link a bank and pay. Return the paid invoice."""
     user = register_user(stack)
     postbox_email = user.get_account()["postboxEmail"]
