@@ -120,7 +120,7 @@ describe('an archived row does not return', () => {
     await postbox.startArchiving();
     await postbox.finishArchiving();
     await waitForLiveUpdates(postbox.server);
-    postbox.server.respond('get', '/documents/{document_id}', archivedPolicy);
+    postbox.server.hold('get', '/documents/{document_id}');
 
     lateResponse.resolve(policy);
     await waitForLiveUpdates(postbox.server);
