@@ -5,6 +5,7 @@ const PHONE_ONLY_LIBRARIES = [
   '@react-native-community/netinfo',
   '@react-native-documents/picker',
   '@react-native-firebase/*',
+  '@sbaiahmed1/react-native-biometrics',
   'react-native-blob-util',
   'react-native-image-picker',
   'react-native-keychain',
