@@ -60,7 +60,7 @@ export function usePartnerDocuments(partnerId: string) {
   );
 }
 
-/** Queries the size, name and short-lived download path of a ZIP archive of all hits. */
+/** Queries the size, name and download path of a ZIP archive of all hits. */
 export function useExportSummary(criteria: SearchCriteria) {
   const api = useApi();
   const accountId = useActiveAccountId();

@@ -50,9 +50,9 @@ def index_document(document: Document) -> None:
 
 
 def schedule_indexing(condition: ColumnElement[bool]) -> None:
-    """Let a worker rebuild the term lists of the documents that meet `condition`.
+    """Enqueue a rebuild of the term lists of the documents that meet `condition`.
 
-    A tag or a partner can have thousands of documents, which a request has no time to index.
+    A tag or a partner can have thousands of documents, too many to index within a request timeout.
     """
     db.session.execute(update(Document).where(condition).values(is_term_list_outdated=True))
     enqueue_after_commit(TaskName.REFRESH_TERM_LISTS)

@@ -45,11 +45,11 @@ class MailDetails:
 
 @dataclass(frozen=True)
 class IncomingDocument:
-    """A file and what its source says about it.
+    """A file and the metadata from its source.
 
     Attributes:
         client_id: The idempotency key within the account.
-        uploader_id: The user who scanned or uploaded it. Without one, it is announced as new mail.
+        uploader_id: The user who scanned or uploaded it. If None, members are notified of it.
         file_type: The result of the type check, if the caller has already applied it.
     """
 

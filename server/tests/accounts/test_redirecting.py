@@ -43,7 +43,7 @@ def test_user_can_switch_redirecting_off(status):
     assert client.delete("/account/redirecting").json["redirectStatus"] == "off"
 
 
-def test_operator_is_told_of_each_change():
+def test_operator_is_notified_of_each_change():
     account = create_account(plan=Plan.STANDARD, redirect_code="K7M2X9PQ")
 
     request_redirecting(account)
@@ -83,7 +83,7 @@ def test_active_redirecting_names_the_previous_address():
         (RedirectStatus.ACTIVE, "Address changed during mail redirecting: K7M2X9PQ"),
     ],
 )
-def test_operator_is_told_of_a_changed_address(status, expected_subject):
+def test_operator_is_notified_of_a_changed_address(status, expected_subject):
     change_address_while_redirecting(status)
 
     assert list_subjects(OPERATOR_EMAIL)[-1] == expected_subject

@@ -137,7 +137,7 @@ def test_periodic_task_deletes_files_whose_task_was_lost(settings):
     assert list(settings.storage_directory.iterdir()) == []
 
 
-def test_purge_tells_the_apps_of_members_to_leave():
+def test_purge_emits_a_revocation_to_each_member():
     user = create_member(create_business_account(deletion_due_at=get_now())).user
 
     with capture_events(user) as events:
@@ -146,7 +146,7 @@ def test_purge_tells_the_apps_of_members_to_leave():
     assert [event["type"] for event in events] == ["membership_revoked"]
 
 
-def test_purge_tells_the_operator_to_end_redirecting():
+def test_purge_notifies_the_operator_that_redirecting_ends():
     create_due_account(redirect_status=RedirectStatus.ACTIVE, redirect_code="K7M2X9PQ")
 
     run_purges()
@@ -174,7 +174,7 @@ def test_balance_delays_the_purge_and_is_given_as_the_reason():
     assert "There is still money in the transaction account" in read_last_mail(OWNER_EMAIL)
 
 
-def test_operator_is_told_of_a_delay_once():
+def test_operator_is_notified_of_a_delay_once():
     account = create_due_account()
     create_top_up(account, "50.00")
 

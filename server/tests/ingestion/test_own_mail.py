@@ -149,7 +149,7 @@ def render_own_mail(mail=CODE_MAIL):
     return render_mail(mail, uuid4())
 
 
-def holds_secret(document):
+def contains_secret(document):
     values = [document.mail_body, document.mail_links, document.mail_cover_note]
     return SECRET in repr([*values, read_file(document.file_key)])
 
@@ -167,7 +167,7 @@ def test_attachment_beside_returned_mail_arrives_without_its_secret(account, ret
 
     [document] = deliver_message(account.id, bytes(message))
 
-    assert (document.file_name, holds_secret(document)) == ("Vertrag.txt", False)
+    assert (document.file_name, contains_secret(document)) == ("Vertrag.txt", False)
 
 
 @pytest.mark.parametrize("return_message", INLINE_RETURNS)
@@ -184,7 +184,7 @@ def test_message_attached_beside_returned_mail_is_stored_alone(account):
 
     [document] = deliver_message(account.id, bytes(message))
 
-    assert (document.title, holds_secret(document)) == ("Termin", False)
+    assert (document.title, contains_secret(document)) == ("Termin", False)
 
 
 def test_bill_above_the_quotation_is_stored_alone(account):
@@ -201,7 +201,7 @@ def test_message_forwarded_inline_beside_returned_mail_is_stored_alone(account, 
 
     [document] = deliver_message(account.id, bytes(message))
 
-    assert (document.mail_body, holds_secret(document)) == (OTHER_MESSAGE, False)
+    assert (document.mail_body, contains_secret(document)) == (OTHER_MESSAGE, False)
 
 
 def test_message_below_a_returned_invitation_keeps_only_its_own_links(account):

@@ -85,7 +85,7 @@ def test_message_over_the_allowance_is_refused_whole(smtp):
     assert account.starter_uploads_used == 24
 
 
-def test_owner_is_told_about_refusals_once_a_day(smtp, mail_sender):
+def test_owner_is_notified_of_refusals_once_a_day(smtp, mail_sender):
     account = create_account(storage_used_bytes=1024**3)
 
     for time in ("2027-03-01 08:00Z", "2027-03-01 20:00Z", "2027-03-02 08:01Z"):
@@ -123,7 +123,7 @@ def test_attachment_of_50_mb_arrives(smtp, account, client):
     assert get_detail(client, item["id"])["sizeBytes"] == 52_428_800
 
 
-def test_announced_size_over_75_mb_is_refused_with_the_limit(smtp):
+def test_size_parameter_over_75_mb_is_refused_with_the_limit(smtp):
     reply = smtp.mail(SENDER, ["SIZE=80000000"])
 
     assert reply == (552, b"5.3.4 The message exceeds the limit of 75 MB")
