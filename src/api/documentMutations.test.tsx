@@ -3,7 +3,6 @@ import { Button, Text } from 'react-native';
 
 import { createDeferred } from '../../test/deferred';
 import { createDocumentServer } from '../../test/documentServer';
-import { ACCOUNT_ID } from '../../test/factories/accounts';
 import { buildDocument } from '../../test/factories/documents';
 import { waitForLiveUpdates } from '../../test/liveUpdates';
 import { renderComponent } from '../../test/renderComponent';
