@@ -110,6 +110,11 @@ def forward_as_attachment_with_its_headers_as_text(message):
     return forward
 
 
+def forward_with_a_wrapped_from_line(message):
+    header = "Subject: Passwort\nFrom: Couvert\n<no-reply@couvert.example>"
+    return create_forward(f"{header}\n\n{get_mail_body(message)}")
+
+
 def paste_without_header(message):
     return create_forward(get_mail_body(message))
 
@@ -140,6 +145,7 @@ RETURNS = [
     forward_by_two_outlook_rules,
     forward_as_text_twice,
     forward_as_attachment_with_its_headers_as_text,
+    forward_with_a_wrapped_from_line,
     paste_without_header,
     bounce_with_truncated_source,
 ]

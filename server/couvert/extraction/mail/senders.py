@@ -59,11 +59,11 @@ def find_forwarded_sender(subject: str, body_text: str) -> MailSender | None:
 
 
 def quotes_original_message(body_text: str) -> bool:
-    """Return whether `body_text` has the From and Subject lines of a message that is no forward."""
+    """Return whether `body_text` quotes a From address and a subject that is no forward's."""
     text = fold_text(body_text[:_MAX_SEARCH_LENGTH])
-    from_line_count = len(_QUOTED_FROM.findall(text))
+    address_count = sum("@" in line["value"] for line in _QUOTED_FROM.finditer(text))
     subjects = [line["value"] for line in _QUOTED_SUBJECT.finditer(text)]
-    return not all(map(_FORWARD_SUBJECT.search, subjects[:from_line_count]))
+    return not all(map(_FORWARD_SUBJECT.search, subjects[:address_count]))
 
 
 def is_reply(subject: str) -> bool:
