@@ -55,7 +55,7 @@ def list_changed_values(invoice, user):
         ("currency", "CHF", "EUR"),
     ],
 )
-def test_change_by_another_user_is_listed(invoice, owner, member, edit_as, expected_change):
+def test_change_by_another_user_is_listed(invoice, owner, member, edit_invoice_as, expected_change):
     field, _previous_value, new_value = expected_change
 
     edit_invoice_as(member, **{field: new_value})
@@ -63,7 +63,7 @@ def test_change_by_another_user_is_listed(invoice, owner, member, edit_as, expec
     assert list_changed_values(invoice, owner) == [expected_change]
 
 
-def test_change_names_its_author(invoice, owner, member, edit_as):
+def test_change_names_its_author(invoice, owner, member, edit_invoice_as):
     edit_invoice_as(member, amount="800.00")
 
     [change] = list_changes_by_other_users(invoice, owner.id)
@@ -71,54 +71,58 @@ def test_change_names_its_author(invoice, owner, member, edit_as):
     assert change.author_name == "Nadia Caflisch"
 
 
-def test_own_change_is_not_listed(invoice, owner, edit_as):
+def test_own_change_is_not_listed(invoice, owner, edit_invoice_as):
     edit_invoice_as(owner, amount="800.00")
 
     assert list_changed_values(invoice, owner) == []
 
 
-def test_change_of_the_message_is_not_listed(invoice, owner, member, edit_as):
+def test_change_of_the_message_is_not_listed(invoice, owner, member, edit_invoice_as):
     edit_invoice_as(member, message="Q1")
 
     assert list_changed_values(invoice, owner) == []
 
 
-def test_second_change_keeps_the_extracted_value_as_previous(invoice, owner, member, edit_as):
+def test_second_change_keeps_the_extracted_value_as_previous(
+    invoice, owner, member, edit_invoice_as
+):
     edit_invoice_as(member, amount="799.00")
     edit_invoice_as(member, amount="800.00")
 
     assert list_changed_values(invoice, owner) == [("amount", "80.00", "800.00")]
 
 
-def test_reverted_change_is_not_listed(invoice, owner, member, edit_as):
+def test_reverted_change_is_not_listed(invoice, owner, member, edit_invoice_as):
     edit_invoice_as(member, amount="800.00")
     edit_invoice_as(member, amount="80.00")
 
     assert list_changed_values(invoice, owner) == []
 
 
-def test_reverting_the_change_of_the_user_is_listed(invoice, owner, member, edit_as):
+def test_reverting_the_change_of_the_user_is_listed(invoice, owner, member, edit_invoice_as):
     edit_invoice_as(owner, amount="8.00")
     edit_invoice_as(member, amount="80.00")
 
     assert list_changed_values(invoice, owner) == [("amount", "8.00", "80.00")]
 
 
-def test_change_that_the_user_overwrote_is_not_listed(invoice, owner, member, edit_as):
+def test_change_that_the_user_overwrote_is_not_listed(invoice, owner, member, edit_invoice_as):
     edit_invoice_as(member, amount="800.00")
     edit_invoice_as(owner, amount="85.00")
 
     assert list_changed_values(invoice, owner) == []
 
 
-def test_change_stays_listed_after_the_user_edits_another_field(invoice, owner, member, edit_as):
+def test_change_stays_listed_after_the_user_edits_another_field(
+    invoice, owner, member, edit_invoice_as
+):
     edit_invoice_as(member, amount="800.00")
     edit_invoice_as(owner, message="Q1")
 
     assert list_changed_values(invoice, owner) == [("amount", "80.00", "800.00")]
 
 
-def test_change_outlives_the_login_of_its_author(invoice, owner, member, edit_as):
+def test_change_outlives_the_login_of_its_author(invoice, owner, member, edit_invoice_as):
     edit_invoice_as(member, amount="800.00")
 
     db.session.delete(member)
@@ -127,7 +131,7 @@ def test_change_outlives_the_login_of_its_author(invoice, owner, member, edit_as
     assert list_changed_values(invoice, owner) == [("amount", "80.00", "800.00")]
 
 
-def test_history_shows_the_author_and_both_values(account, invoice, member, edit_as):
+def test_history_shows_the_author_and_both_values(account, invoice, member, edit_invoice_as):
     edit_invoice_as(member, amount="800.00", message="Q1")
 
     [event] = create_client(account).get(f"/documents/{invoice.document_id}").json["history"]
