@@ -98,7 +98,7 @@ class Settings(BaseSettings):
 
     @model_validator(mode="after")
     def check_operator_email(self) -> Self:
-        # A postbox discards Couvert's own mail, and `postmaster` would forward it without end.
+        # A postbox discards Couvert's own mail, and `postmaster` would forward it in a loop.
         if self.operator_email.lower().endswith(f"@{self.postbox_domain}"):
             raise ValueError("OPERATOR_EMAIL must be outside POSTBOX_DOMAIN")
         return self

@@ -39,7 +39,7 @@ it('reformats the typed date on blur', async () => {
   expect(screen.getByLabelText('Due date')).toHaveDisplayValue('01.02.2027');
 });
 
-it('reports the typed text when it is no valid date', async () => {
+it('reports the typed text when it is not a valid date', async () => {
   const { user } = await renderComponent(<DateFieldHarness />);
 
   await user.type(await screen.findByLabelText('Due date'), '31.02.2027');

@@ -12,7 +12,7 @@ export interface DateFieldProps extends Omit<
   TextFieldProps,
   'value' | 'onChange' | 'onChangeText'
 > {
-  /** An ISO date, or the typed text while that is empty or no valid date. */
+  /** An ISO date, or the typed text while that is empty or not a valid date. */
   value: string;
   onChange: (value: string) => void;
   /** The limits apply to the picker. The form validates typed dates. */

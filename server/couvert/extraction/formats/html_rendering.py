@@ -68,7 +68,7 @@ def break_long_words(html: str) -> str:
 
 
 def create_image_url(content: bytes) -> str | None:
-    """Return a `data:` URL of `content` at a bounded size, or None if it is no raster image."""
+    """Return a `data:` URL of `content` at a bounded size, or None unless it is a raster image."""
     output = BytesIO()
     try:
         image = open_image(content, EMBEDDED_IMAGE_FORMATS)

@@ -52,14 +52,14 @@ def find_forwarded_sender(subject: str, body_text: str) -> MailSender | None:
     for from_line in _QUOTED_FROM.finditer(folded_text, heading.end() if heading else 0):
         sender = parse_sender(text[from_line.start("value") : from_line.end()])
         subject_line = _QUOTED_SUBJECT.search(folded_text, from_line.end())
-        # Below a message that is no forward, From lines belong to quoted replies.
+        # Below a message that is not a forward, From lines belong to quoted replies.
         if not subject_line or not _FORWARD_SUBJECT.search(subject_line["value"]):
             break
     return sender
 
 
 def quotes_original_message(body_text: str) -> bool:
-    """Return whether `body_text` quotes a From address and a subject that is no forward's."""
+    """Return whether `body_text` quotes a From address and a subject without a forward prefix."""
     text = fold_text(body_text[:_MAX_SEARCH_LENGTH])
     address_count = sum("@" in line["value"] for line in _QUOTED_FROM.finditer(text))
     subjects = [line["value"] for line in _QUOTED_SUBJECT.finditer(text)]

@@ -151,7 +151,7 @@ def _add_attached_message(message: UnpackedMessage, root: MimePart) -> None:
     if attached_message.sender:
         message.attached_messages.append(attached_message)
         return
-    # The content of a signed container has no sender, and is no message of its own.
+    # The content of a signed container has no sender, and is not a separate message.
     message.subject = message.subject or attached_message.subject
     message.attached_messages += attached_message.attached_messages
     message.bodies += attached_message.bodies
