@@ -25,6 +25,8 @@ interface TagSheetProps extends SheetProps {
 export function TagSheet(props: TagSheetProps) {
   const { t } = useTranslation();
   const failure = useSheetFailure(props.onClose);
+  // After a lost response, the caller's documents are already changed or have left its list.
+  const [documents] = useState(props.documents);
 
   return (
     <BottomSheet
@@ -36,7 +38,7 @@ export function TagSheet(props: TagSheetProps) {
       }
       subtitle={t('postbox.tagSheet.subtitle')}
     >
-      <TagForm {...props} failure={failure} />
+      <TagForm {...props} documents={documents} failure={failure} />
     </BottomSheet>
   );
 }

@@ -53,6 +53,15 @@ export function useDocumentActions() {
         previous: documents,
         expected: changedDocuments,
       });
+      // A repeated request changes nothing, so it has nothing to undo.
+      const canUndo = undoChanges.some(
+        ({ status, addTagIds, removeTagIds }) =>
+          status || addTagIds?.length || removeTagIds?.length,
+      );
+      if (!canUndo) {
+        showToast(message);
+        return;
+      }
       offerUndo(message, () =>
         sendChanges({
           body: { changes: undoChanges },

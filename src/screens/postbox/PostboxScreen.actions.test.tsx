@@ -103,6 +103,18 @@ describe('row actions', () => {
       }),
     );
   });
+
+  it('offers no Undo when the request changed nothing', async () => {
+    const { server } = await renderPostbox();
+    server.respond('patch', '/documents', {
+      undoChanges: [{ documentId: 'policy', addTagIds: [], removeTagIds: [] }],
+    });
+
+    await runRowAction('Archive');
+
+    await screen.findByText('Archived');
+    expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+  });
 });
 
 describe('selection', () => {
@@ -121,6 +133,26 @@ describe('selection', () => {
         { documentId: 'bill', addTagIds: ['tax'], removeTagIds: [] },
       ],
     });
+  });
+
+  it('repeats the same request after a lost response has archived the selection', async () => {
+    const { server } = await selectBothDocuments();
+    server.timeOut('patch', '/documents');
+    server.respond('get', '/documents/{document_id}', ({ path }) => ({
+      ...documents.find(({ id }) => path.endsWith(id))!,
+      status: 'archived',
+    }));
+    await pressButton('Archive');
+    await pressButton('Archive without tags');
+    await screen.findByText(/taking too long/);
+    await screen.findByText('0 selected', { includeHiddenElements: true });
+    server.respond('patch', '/documents', { undoChanges: [] });
+
+    await pressButton('Archive without tags');
+
+    await screen.findByText('2 documents archived');
+    const [firstRequest, retry] = server.getRequests('patch', '/documents');
+    expect(retry.body).toEqual(firstRequest.body);
   });
 
   it('warns that an unpaid invoice is deleted with its document', async () => {
