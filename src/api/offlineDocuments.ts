@@ -4,7 +4,7 @@ import { useActiveAccountId } from '../context/ActiveAccountIdContext';
 import { useServices } from '../context/ServicesContext';
 import { getDirectory } from '../services/filePaths';
 import { getOfflinePath, listOfflinePdfPaths } from '../services/offlineFiles';
-import type { FilePath } from '../services/types';
+import type { FilePath, FileStore } from '../services/types';
 import { isAccessError } from './ApiError';
 import { getDocumentFilePath, type DocumentDetail } from './documents';
 import { createAccountKey, isAccountKey } from './queryKeys';
@@ -22,6 +22,17 @@ export function getOfflinePdfPath(
     getDocumentFilePath(documentId, 'pdf'),
     'pdf',
   );
+}
+
+/** Deletes the cached PDF and thumbnail of `documentId`. */
+export async function deleteOfflineCopies(
+  files: FileStore,
+  accountId: string,
+  documentId: string,
+) {
+  const thumbnailApiPath = getDocumentFilePath(documentId, 'thumbnail');
+  await files.deletePath(getOfflinePdfPath(accountId, documentId));
+  await files.deletePath(getOfflinePath(accountId, thumbnailApiPath, 'webp'));
 }
 
 /** Returns the PDF path for the key of a document detail, and null for any other `queryKey`. */

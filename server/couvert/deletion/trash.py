@@ -113,6 +113,8 @@ def _purge_document(document: Document) -> None:
     for file_key in filter(None, file_keys):
         run_after_commit(partial(delete_file, file_key))
     emit_document_changed(document)
+    if document.is_invoice:
+        emit_account_event(document.account_id, AccountEvent.INVOICE_CHANGED)
 
 
 def _emit_visibility_changed(account_id: UUID, documents: Sequence[Document]) -> None:

@@ -9,6 +9,7 @@ from couvert.core.file_storage import list_file_keys
 from couvert.deletion.trash import purge_expired_documents
 from couvert.documents.models import DocumentStatus
 from dev.fake_bank.scenarios import execute_payment
+from tests.factories.accounts import get_owner_membership
 from tests.factories.documents import create_document
 from tests.factories.payments import (
     create_accepted_payment,
@@ -25,6 +26,7 @@ from tests.support.documents import (
     list_titles,
     upload_file,
 )
+from tests.support.events import capture_events
 from tests.support.tasks import run_queued_tasks
 
 
@@ -128,6 +130,16 @@ def test_delete_now_removes_the_document_and_its_files(account, client):
     client.delete(f"/trash/{document.id}")
 
     assert (list_titles(client, "trash"), list(list_file_keys())) == ([], [])
+
+
+def test_delete_now_emits_an_event_for_the_invoice_lists(account, client):
+    document = create_invoice(account).document
+    client.delete(f"/documents/{document.id}")
+
+    with capture_events(get_owner_membership(account).user) as events:
+        client.delete(f"/trash/{document.id}")
+
+    assert "invoice_changed" in [event["type"] for event in events]
 
 
 def test_delete_now_keeps_a_document_that_was_restored_meanwhile(account, client):

@@ -2,12 +2,14 @@ import { screen } from '@testing-library/react-native';
 
 import { createDocumentServer } from '../../../test/documentServer';
 import {
+  ACCOUNT_ID,
   buildAccount,
   buildBusinessAccount,
 } from '../../../test/factories/accounts';
-import { buildDocument } from '../../../test/factories/documents';
+import { buildDocument, DOCUMENT_ID } from '../../../test/factories/documents';
 import { pressButton } from '../../../test/formActions';
 import { renderComponent } from '../../../test/renderComponent';
+import { getOfflinePdfPath } from '../../api/offlineDocuments';
 import { addCalendarDays, getToday } from '../../utils/dates';
 import { TrashScreen } from './TrashScreen';
 
@@ -47,6 +49,19 @@ it('deletes a document for good after a confirmation', async () => {
   await pressButton('Delete for good');
 
   expect(await screen.findByText('Deleted for good')).toBeOnTheScreen();
+});
+
+it('erases the offline copy of a document that is deleted for good', async () => {
+  const { server, services } = await renderTrash();
+  const pdfPath = getOfflinePdfPath(ACCOUNT_ID, DOCUMENT_ID);
+  await services.files.writeBytes(pdfPath, new Uint8Array(1));
+  server.respond('delete', '/trash/{document_id}');
+
+  await pressButton('Delete now: Household policy');
+  await pressButton('Delete for good');
+
+  await screen.findByText('Deleted for good');
+  expect(await services.files.hasFile(pdfPath)).toBe(false);
 });
 
 it('reports success when a lost response has already deleted the document', async () => {

@@ -88,7 +88,7 @@ describe('content', () => {
     expect(screen.getByTestId('pdf-view')).toHaveProp('layout', 'zoomable');
   });
 
-  it('offers only Restore for a document in the trash', async () => {
+  it('offers no editing for a document in the trash', async () => {
     await renderDetail({
       deletedAt: '2027-01-09T08:00:00Z',
       purgeAt: '2027-02-08T08:00:00Z',

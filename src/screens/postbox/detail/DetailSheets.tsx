@@ -12,6 +12,7 @@ import { DeleteDocumentsSheet } from '../../../components/documents/DeleteDocume
 import { ForwardSheet } from '../../../components/documents/ForwardSheet';
 import { MAX_TITLE_LENGTH } from '../../../components/documents/inputLimits';
 import { PartnerFormSheet } from '../../../components/documents/PartnerFormSheet';
+import { PurgeDocumentSheet } from '../../../components/documents/PurgeDocumentSheet';
 import { SenderSheet } from '../../../components/documents/SenderSheet';
 import { TagSheet } from '../../../components/documents/TagSheet';
 import { NameSheet } from '../../../components/forms/NameSheet';
@@ -33,7 +34,8 @@ export type DetailSheetName =
   | 'partner'
   | 'newPartner'
   | 'blockSender'
-  | 'delete';
+  | 'delete'
+  | 'purge';
 
 interface DetailSheetsProps {
   document: DocumentDetail;
@@ -184,6 +186,13 @@ export function DetailSheets({
           onClose={closeSheet}
           documents={[document]}
           onConfirmed={onRemoved}
+        />
+      )}
+      {openSheet === 'purge' && (
+        <PurgeDocumentSheet
+          onClose={closeSheet}
+          document={document}
+          onSuccess={onRemoved}
         />
       )}
     </>

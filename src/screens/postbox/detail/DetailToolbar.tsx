@@ -31,7 +31,9 @@ export function DetailToolbar({
   const markNew = () => changeDocuments([document], { status: 'new' });
 
   if (document.deletedAt) {
-    return <TrashBar document={document} />;
+    return (
+      <TrashBar document={document} onPurge={() => onOpenSheet('purge')} />
+    );
   }
   const mainAction: SheetAction =
     document.status === 'archived'

@@ -1,29 +1,23 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import type { DocumentDetail } from '../../../api/documents';
-import {
-  PurgeDocumentSheet,
-  useCanPurgeDocuments,
-} from '../../../components/documents/PurgeDocumentSheet';
+import { useCanPurgeDocuments } from '../../../components/documents/PurgeDocumentSheet';
 import { useDocumentActions } from '../../../components/documents/useDocumentActions';
 import { ActionBar } from '../../../components/ui/ActionBar';
 import { AppText } from '../../../components/ui/AppText';
 import { Button } from '../../../components/ui/Button';
-import { useDisclosure } from '../../../hooks/useDisclosure';
 import { formatDate } from '../../../utils/dates';
 
 interface TrashBarProps {
   document: DocumentDetail;
+  onPurge: () => void;
 }
 
 /** Replaces the toolbar of a document that is in the trash. */
-export function TrashBar({ document }: TrashBarProps) {
+export function TrashBar({ document, onPurge }: TrashBarProps) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { restoreDocument } = useDocumentActions();
   const canPurge = useCanPurgeDocuments();
-  const purgeSheet = useDisclosure();
 
   return (
     <ActionBar>
@@ -42,14 +36,7 @@ export function TrashBar({ document }: TrashBarProps) {
           variant="outlined"
           icon="trash-outline"
           label={t('archive.trash.purge.action')}
-          onPress={purgeSheet.open}
-        />
-      )}
-      {purgeSheet.isOpen && (
-        <PurgeDocumentSheet
-          document={document}
-          onClose={purgeSheet.close}
-          onSuccess={navigation.goBack}
+          onPress={onPurge}
         />
       )}
     </ActionBar>
