@@ -8,6 +8,11 @@ const mockClearAll = jest.fn();
 jest.mock('react-native-mmkv', () => ({
   createMMKV: jest.fn(() => ({ clearAll: mockClearAll })),
 }));
+jest.mock('react-native-keychain', () => ({
+  ERROR_CODE: {
+    AUTH_INTERACTION_NOT_ALLOWED: 'E_AUTH_INTERACTION_NOT_ALLOWED',
+  },
+}));
 jest.mock('./files', () => ({ PERMANENT_DIRECTORY: '/Documents' }));
 
 beforeEach(() => jest.clearAllMocks());
@@ -34,4 +39,19 @@ it('starts empty with a new key when the keychain entry is unreadable', async ()
 
   expect(await secureStore.getItem('storageKey')).toHaveLength(32);
   expect(mockClearAll).toHaveBeenCalledTimes(1);
+});
+
+it('keeps the key while the phone is locked', async () => {
+  const { secureStore, crashReporter } = createTestServices();
+  await secureStore.setItem('storageKey', 'secret');
+  const error = Object.assign(new Error('User interaction is not allowed.'), {
+    code: 'E_AUTH_INTERACTION_NOT_ALLOWED',
+  });
+  jest.spyOn(secureStore, 'getItem').mockRejectedValueOnce(error);
+
+  await expect(createKeyValueStore(secureStore, crashReporter)).rejects.toBe(
+    error,
+  );
+
+  expect(await secureStore.getItem('storageKey')).toBe('secret');
 });

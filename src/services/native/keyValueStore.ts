@@ -1,7 +1,9 @@
 import { encodeToBase64 } from 'pdf-lib';
+import { ERROR_CODE } from 'react-native-keychain';
 import { createMMKV } from 'react-native-mmkv';
 
 import type { CrashReporter, KeyValueStore, SecureStore } from '../types';
+import { getErrorCode } from './errorCodes';
 import { PERMANENT_DIRECTORY } from './files';
 
 // react-native-get-random-values installs this global and ships no types.
@@ -20,14 +22,21 @@ async function createEncryptionKey(secureStore: SecureStore): Promise<string> {
   return newKey;
 }
 
-/** Starts empty if the keychain cannot return the key. `recoverUploads` then rebuilds the queue. */
+/** Starts empty if the key is missing or unreadable. `recoverUploads` then rebuilds the queue. */
 export async function createKeyValueStore(
   secureStore: SecureStore,
   crashReporter: CrashReporter,
 ): Promise<KeyValueStore> {
   const storedKey = await secureStore
     .getItem(ENCRYPTION_KEY_NAME)
-    .catch(crashReporter.recordError);
+    .catch(error => {
+      // A locked iPhone refuses the read, but the key is intact and must not be replaced.
+      if (getErrorCode(error) === ERROR_CODE.AUTH_INTERACTION_NOT_ALLOWED) {
+        throw error;
+      }
+      crashReporter.recordError(error);
+      return null;
+    });
   const storage = createMMKV({
     id: 'couvert',
     path: PERMANENT_DIRECTORY,
