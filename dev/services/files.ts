@@ -40,8 +40,7 @@ export const files: FileStore = {
       signal,
       responseType: 'blob',
       validateStatus: null,
-      onDownloadProgress: ({ loaded, total }) =>
-        onProgress(loaded, total ?? null),
+      onDownloadProgress: ({ loaded }) => onProgress(loaded),
     });
     await writeBlob(destination, response.data);
     return { status: response.status, headers: response.headers };

@@ -45,9 +45,9 @@ export async function downloadApiFile(
           ...api.createRequestTarget(apiPath, accountId),
           destination: partialPath,
           signal: transfer.signal,
-          onProgress(receivedBytes, totalBytes) {
+          onProgress(receivedBytes) {
             transfer.restartTimeout();
-            onProgress?.(receivedBytes, totalBytes);
+            onProgress?.(receivedBytes);
           },
         })
         .catch(() => Promise.reject(new ApiError('offline'))),

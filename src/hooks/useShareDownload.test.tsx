@@ -14,16 +14,12 @@ const EXPORT = {
 };
 
 function ExportControls() {
-  const { shareDownload, cancelDownload, progress } = useShareDownload();
+  const { shareDownload, cancelDownload, receivedBytes } = useShareDownload();
   return (
     <>
       <Button label="Export" onPress={() => shareDownload(EXPORT)} />
       <Button label="Cancel" onPress={cancelDownload} />
-      <Text>
-        {progress
-          ? `${progress.receivedBytes} of ${progress.totalBytes}`
-          : 'Idle'}
-      </Text>
+      <Text>{receivedBytes === null ? 'Idle' : `${receivedBytes} bytes`}</Text>
     </>
   );
 }
@@ -32,7 +28,7 @@ async function startPendingDownload() {
   const app = await renderComponent(<ExportControls />);
   app.services.files.downloadFile.mockImplementation(
     ({ signal, onProgress }) => {
-      onProgress(40, 100);
+      onProgress(40);
       return new Promise((_resolve, reject) =>
         signal.addEventListener('abort', reject),
       );
@@ -68,7 +64,7 @@ it.each([
 it('reports the progress of the download', async () => {
   await startPendingDownload();
 
-  expect(screen.getByText('40 of 100')).toBeOnTheScreen();
+  expect(screen.getByText('40 bytes')).toBeOnTheScreen();
 });
 
 it('shares nothing after a cancellation', async () => {

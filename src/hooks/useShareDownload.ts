@@ -7,11 +7,6 @@ import { useActiveAccountId } from '../context/ActiveAccountIdContext';
 import { useServices } from '../context/ServicesContext';
 import { createTemporaryPath } from '../services/filePaths';
 
-export interface DownloadProgress {
-  receivedBytes: number;
-  totalBytes: number | null;
-}
-
 interface SharedDownload {
   apiPath: string;
   fileName: string;
@@ -24,7 +19,7 @@ export function useShareDownload() {
   const { files, sharing } = useServices();
   const accountId = useActiveAccountId();
   const controllerRef = useRef<AbortController>(null);
-  const [progress, setProgress] = useState<DownloadProgress | null>(null);
+  const [receivedBytes, setReceivedBytes] = useState<number | null>(null);
 
   const cancelDownload = useCallback(() => controllerRef.current?.abort(), []);
   useEffect(() => cancelDownload, [cancelDownload]);
@@ -36,15 +31,14 @@ export function useShareDownload() {
   }: SharedDownload) {
     const destination = createTemporaryPath(fileName, accountId);
     controllerRef.current = new AbortController();
-    setProgress({ receivedBytes: 0, totalBytes: null });
+    setReceivedBytes(0);
     try {
       await downloadApiFile(api, files, {
         accountId,
         apiPath,
         destination,
         signal: controllerRef.current.signal,
-        onProgress: (receivedBytes, totalBytes) =>
-          setProgress({ receivedBytes, totalBytes }),
+        onProgress: setReceivedBytes,
       });
     } catch (error) {
       if (hasErrorCode(error, 'aborted')) {
@@ -52,7 +46,7 @@ export function useShareDownload() {
       }
       throw error;
     } finally {
-      setProgress(null);
+      setReceivedBytes(null);
     }
     await sharing.shareFile(destination, mimeType);
   }
@@ -60,7 +54,7 @@ export function useShareDownload() {
   return {
     shareDownload,
     cancelDownload,
-    progress,
-    isPending: progress !== null,
+    receivedBytes,
+    isPending: receivedBytes !== null,
   };
 }

@@ -36,8 +36,7 @@ export interface DownloadRequest {
   headers: Record<string, string>;
   destination: FilePath;
   signal: AbortSignal;
-  /** `totalBytes` is null for a response without Content-Length. */
-  onProgress(receivedBytes: number, totalBytes: number | null): void;
+  onProgress(receivedBytes: number): void;
 }
 
 export interface DownloadResponse {

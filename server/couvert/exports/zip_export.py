@@ -4,7 +4,7 @@ import logging
 import time
 from collections import defaultdict
 from collections.abc import Iterator, Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from itertools import count
 from uuid import UUID
 
@@ -83,20 +83,27 @@ def stream_export(
 def _stream_archive(
     entries: Sequence[ExportEntry], files: Sequence[StoredFile], language: Language
 ) -> Iterator[bytes]:
-    """A text file with the same name stem replaces each unreadable original."""
+    """Write the index last, since it names the notices that replace unreadable originals."""
     archive = ZipStream()
-    archive.add(render_index(entries, language), INDEX_FILE_NAME)
+    written_entries = []
     for entry, file in zip(entries, files, strict=True):
-        document = entry.document
         if file.is_readable():
-            archive.add(file.stream_segments(), entry.file_name, size=document.size_bytes)
+            archive.add(file.stream_segments(), entry.file_name, size=entry.document.size_bytes)
+            written_entries.append(entry)
         else:
-            logger.error("The original of document %s is unreadable", document.id)
-            suffix = translate("couvert.exports", language, "unreadable.suffix")
-            notice = translate("couvert.exports", language, "unreadable.notice")
-            archive.add(notice, f"{entry.file_name} - {suffix}.txt")
+            written_entries.append(_add_notice(archive, entry, language))
         yield from archive.all_files()
+    archive.add(render_index(written_entries, language), INDEX_FILE_NAME)
     yield from archive.finalize()
+
+
+def _add_notice(archive: ZipStream, entry: ExportEntry, language: Language) -> ExportEntry:
+    """Add a text file in place of the original of `entry`, and return the entry with its name."""
+    logger.error("The original of document %s is unreadable", entry.document.id)
+    suffix = translate("couvert.exports", language, "unreadable.suffix")
+    file_name = f"{entry.file_name} - {suffix}.txt"
+    archive.add(translate("couvert.exports", language, "unreadable.notice"), file_name)
+    return replace(entry, file_name=file_name)
 
 
 def _list_entries(account_id: UUID, criteria: SearchCriteria) -> list[ExportEntry]:

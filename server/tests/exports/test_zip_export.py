@@ -35,7 +35,7 @@ def test_export_holds_the_originals_of_the_search_result(account, client):
 
     archive = download_archive(client, query="premium", filters={"tagIds": [tag.id]})
 
-    assert archive.namelist() == ["index.csv", "2026-01-01 Premium.pdf"]
+    assert archive.namelist() == ["2026-01-01 Premium.pdf", "index.csv"]
     assert archive.read("2026-01-01 Premium.pdf") == b"%PDF-1"
 
 
@@ -69,8 +69,17 @@ def test_notice_replaces_a_damaged_file_and_the_others_are_exported(account, cli
 
     archive = download_archive(client)
 
-    assert archive.namelist()[1] == "2026-01-01 Premium.pdf - MISSING.txt"
+    assert archive.namelist()[0] == "2026-01-01 Premium.pdf - MISSING.txt"
     assert archive.read("2026-01-02 Lease.pdf") == b"%PDF-1"
+
+
+def test_index_names_the_notice_of_an_unreadable_file(account, client):
+    document = create_document(account, title="Premium", received_at=RECEIVED_AT)
+    get_file_path(document.file_key).unlink()
+
+    [row] = read_index(download_archive(client))
+
+    assert row["File"] == "2026-01-01 Premium.pdf - MISSING.txt"
 
 
 def test_index_has_the_format_of_a_swiss_excel():
@@ -120,14 +129,14 @@ def test_cell_that_looks_like_a_formula_stays_text(account, client, formula):
 def test_file_name_is_safe(account, client, title, expected_name):
     create_document(account, title=title, received_at=RECEIVED_AT)
 
-    assert download_archive(client).namelist()[1] == expected_name
+    assert download_archive(client).namelist()[0] == expected_name
 
 
 def test_file_names_are_distinct_ignoring_case(account, client):
     for second, title in enumerate(["Bill", "BILL", "Bill (2)"]):
         create_document(account, title=title, received_at=RECEIVED_AT.replace(second=second))
 
-    assert download_archive(client).namelist()[1:] == [
+    assert download_archive(client).namelist()[:-1] == [
         "2026-01-01 Bill.pdf",
         "2026-01-01 BILL (2).pdf",
         "2026-01-01 Bill (2) (2).pdf",

@@ -29,7 +29,7 @@ async function startStalledExport() {
   const context = await renderExportSheet();
   context.services.files.downloadFile.mockImplementation(
     ({ onProgress, signal }) => {
-      onProgress(102_400, null);
+      onProgress(102_400);
       return new Promise((_, reject) =>
         signal.addEventListener('abort', reject),
       );

@@ -42,13 +42,16 @@ interface ExportContentProps {
 function ExportContent({ criteria, onClose }: ExportContentProps) {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { summary, progress, error, isPending, startExport, cancelExport } =
-    useExport(criteria, onClose);
+  const {
+    summary,
+    receivedBytes,
+    error,
+    isPending,
+    startExport,
+    cancelExport,
+  } = useExport(criteria, onClose);
   // `sizeBytes` leaves out the index and the ZIP headers.
-  const receivedBytes = Math.min(
-    progress?.receivedBytes ?? 0,
-    summary?.sizeBytes ?? 0,
-  );
+  const exportedBytes = Math.min(receivedBytes ?? 0, summary?.sizeBytes ?? 0);
 
   return (
     <>
@@ -79,16 +82,16 @@ function ExportContent({ criteria, onClose }: ExportContentProps) {
         />
       )}
       <SheetFooter error={error}>
-        {progress && summary ? (
+        {receivedBytes !== null && summary ? (
           <>
             <View style={styles.progress}>
               <ProgressBar
                 label={t('archive.export.title')}
-                progress={receivedBytes / summary.sizeBytes}
+                progress={exportedBytes / summary.sizeBytes}
               />
               <AppText variant="caption" color="tertiary">
                 {t('archive.export.progress', {
-                  received: formatFileSize(receivedBytes, language),
+                  received: formatFileSize(exportedBytes, language),
                   total: formatFileSize(summary.sizeBytes, language),
                 })}
               </AppText>

@@ -6,7 +6,7 @@ import { useShareDownload } from '../../hooks/useShareDownload';
 /** Downloads the hits of `criteria` as a ZIP archive into the share sheet. */
 export function useExport(criteria: SearchCriteria, onFinished: () => void) {
   const summaryQuery = useExportSummary(criteria);
-  const { shareDownload, cancelDownload, progress } = useShareDownload();
+  const { shareDownload, cancelDownload, receivedBytes } = useShareDownload();
 
   const download = useMutation({
     mutationFn: async () => {
@@ -27,7 +27,7 @@ export function useExport(criteria: SearchCriteria, onFinished: () => void) {
 
   return {
     summary: summaryQuery.data,
-    progress,
+    receivedBytes,
     error: download.error ?? summaryQuery.error,
     isPending: download.isPending,
     startExport: () => download.mutate(),

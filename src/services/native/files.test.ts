@@ -1,9 +1,11 @@
 import { Buffer } from 'buffer';
 import BlobUtil from 'react-native-blob-util';
 
+import { createDeferred } from '../../../test/deferred';
 import { files, importFile, initializeFiles } from './files';
 
 jest.mock('react-native-blob-util', () => ({
+  config: jest.fn(),
   ios: { excludeFromBackupKey: jest.fn() },
   fs: {
     dirs: { DocumentDir: '/Documents', CacheDir: '/Caches' },
@@ -69,4 +71,42 @@ it('reads only a slice for the first bytes of a file', async () => {
     4,
   );
   expect(Buffer.from(bytes).toString()).toBe('%PDF');
+});
+
+describe('downloadFile', () => {
+  function startDownload() {
+    const response = createDeferred<object>();
+    const task = Object.assign(response.promise, { progress: jest.fn() });
+    const finishTask = () =>
+      response.resolve({ info: () => ({ status: 200 }) });
+    (BlobUtil.config as jest.Mock).mockReturnValue({ fetch: () => task });
+    const onProgress = jest.fn();
+    const download = files.downloadFile({
+      url: 'https://api.couvert.test/exports/1',
+      headers: {},
+      destination: 'temporary/export.zip',
+      signal: new AbortController().signal,
+      onProgress,
+    });
+    const [emitProgress] = task.progress.mock.calls[0];
+    return { download, finishTask, emitProgress, onProgress };
+  }
+
+  it('reports the size of the file for a response without Content-Length', async () => {
+    const { emitProgress, onProgress } = startDownload();
+
+    await emitProgress(0, -1);
+
+    expect(onProgress).toHaveBeenCalledWith(1);
+  });
+
+  it('ignores a progress event that arrives after the download', async () => {
+    const { download, finishTask, emitProgress, onProgress } = startDownload();
+    finishTask();
+    await download;
+
+    await emitProgress(100, 100);
+
+    expect(onProgress).not.toHaveBeenCalled();
+  });
 });

@@ -85,12 +85,24 @@ export const files: FileStore = {
       path: resolvePath(destination),
       followRedirect: false,
     }).fetch('GET', url, headers);
-    task.progress((receivedBytes, totalBytes) =>
-      onProgress(receivedBytes, totalBytes < 0 ? null : totalBytes),
-    );
+    let isPending = true;
+    task.progress(async (reportedBytes, totalBytes) => {
+      // Without a Content-Length, the library reports 0 bytes until the download ends.
+      const receivedBytes =
+        totalBytes < 0
+          ? await files.getSizeBytes(destination).catch(() => reportedBytes)
+          : reportedBytes;
+      if (isPending) {
+        onProgress(receivedBytes);
+      }
+    });
     signal.addEventListener('abort', () => task.cancel());
-    const response = (await task).info();
-    return { status: response.status, headers: response.headers };
+    try {
+      const response = (await task).info();
+      return { status: response.status, headers: response.headers };
+    } finally {
+      isPending = false;
+    }
   },
   appendToForm(form, fieldName, { path, fileName, mimeType }) {
     form.append(fieldName, {
