@@ -106,9 +106,8 @@ def _delete_incomplete_search(account_id: UUID, user_id: UUID, criteria: SearchC
     if latest is None or get_now() - latest.searched_at > MAX_TYPING_PAUSE:
         return
     previous = CRITERIA_SERIALIZER.validate_json(latest.criteria_json)
-    is_prefix = previous.query not in ("", criteria.query) and criteria.query.startswith(
-        previous.query
-    )
+    previous_query, query = previous.query.lower(), criteria.query.lower()
+    is_prefix = previous_query not in ("", query) and query.startswith(previous_query)
     if is_prefix and previous.filters == criteria.filters:
         db.session.execute(delete(RecentSearch).filter_by(id=latest.id))
 

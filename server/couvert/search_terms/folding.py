@@ -19,6 +19,8 @@ _DIGIT_APOSTROPHE = re.compile(rf"(?<=\d)[{APOSTROPHES}](?=\d)")
 _DIGIT_COMMA = re.compile(r"(?<=\d),(?=\d)")
 _ZERO_CENTS_DASH = re.compile(r"(?<=\d)[.,][-\u2013\u2014]+(?!\w)")
 _SPACED_AMOUNT = re.compile(r"\b(?<!\d\.)\d{1,3}(?: \d{3})+\.\d\d\b(?!\.\d)")
+# After a currency, the first group cannot be a separate number such as a quantity.
+_SPACED_AMOUNT_AFTER_CURRENCY = re.compile(rf"(?<=(?:chf|eur|fr\.)\s){_SPACED_AMOUNT.pattern}")
 _AMOUNT = re.compile(r"\d+(?:\.\d{3})*\.\d\d")
 _THOUSANDS_POINT = re.compile(r"\.(?=\d{3}(?!\d))")
 
@@ -48,7 +50,7 @@ def collapse_umlauts(term: str) -> str:
 
 def extract_terms(text: str) -> set[str]:
     """Return every variant of the terms of a document's `text`. Groups are also joined."""
-    folded = _fold_text(text)
+    folded = _SPACED_AMOUNT_AFTER_CURRENCY.sub(_remove_spaces, _fold_text(text))
     terms = set(_TERM.findall(folded))
     for pattern in _GROUPED_TERMS:
         terms.update(_GROUP_SEPARATOR.sub("", group) for group in pattern.findall(folded))
@@ -57,7 +59,7 @@ def extract_terms(text: str) -> set[str]:
 
 def split_query(query: str) -> list[str]:
     """Return the distinct folded terms of `query`. Punctuation and symbols only separate them."""
-    folded = _SPACED_AMOUNT.sub(lambda match: match[0].replace(" ", ""), _fold_text(query))
+    folded = _SPACED_AMOUNT.sub(_remove_spaces, _fold_text(query))
     return list(dict.fromkeys(_TERM.findall(folded)))
 
 
@@ -71,6 +73,10 @@ def get_variants(term: str) -> set[str]:
     The collapsed form alone would lose "eröffnung" in "Kontoeröffnung".
     """
     return {term, collapse_umlauts(term), _THOUSANDS_POINT.sub("", term)}
+
+
+def _remove_spaces(match: re.Match[str]) -> str:
+    return match[0].replace(" ", "")
 
 
 def _fold_text(text: str) -> str:

@@ -74,6 +74,12 @@ def test_completed_query_replaces_its_prefix(client):
     assert list_queries(client) == ["premium", "lease"]
 
 
+def test_completed_query_replaces_a_prefix_in_another_case(client):
+    record_queries(client, "prem", "Premium")
+
+    assert list_queries(client) == ["Premium"]
+
+
 def test_search_for_a_deleted_tag_is_not_listed(account, client):
     tag = create_tag(account)
     client.post("/recent-searches", json={"filters": {"tagIds": [tag.id]}})

@@ -70,6 +70,14 @@ def test_amount_matches_beside_letters_and_other_numbers(text):
     assert is_match("48.20", text)
 
 
+def test_amount_does_not_match_the_last_group_of_a_qr_bill_amount():
+    assert not is_match("948.20", "CHF 2 948.20")
+
+
+def test_amount_matches_after_a_quantity():
+    assert is_match("948.20", "Reifen 2 948.20")
+
+
 def test_spaced_amount_matches_after_another_number():
     assert is_match("2948.20", "31.12.2026 2 948.20")
 
