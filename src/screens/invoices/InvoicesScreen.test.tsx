@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { ACCOUNT_ID } from '../../../test/factories/accounts';
 import {
   buildInvoice,
   buildInvoiceSummary,
@@ -129,4 +130,21 @@ it('loads the list with "Try again" after a timeout', async () => {
   await pressButton('Try again');
 
   expect(await screen.findByText('Aarlicht Energie AG')).toBeOnTheScreen();
+});
+
+it('claims no saved version of a segment that was never loaded', async () => {
+  const { server, user } = await renderInvoices([buildInvoice()]);
+  await screen.findByText('Aarlicht Energie AG');
+  server.timeOut('get', '/invoices');
+  server.timeOut('get', '/invoices/summary');
+  await server.emitAccountEvent({
+    type: 'invoice_changed',
+    accountId: ACCOUNT_ID,
+  });
+  await screen.findByText(/You see the saved version/);
+
+  await user.press(screen.getByRole('tab', { name: 'Paid' }));
+
+  await screen.findByText('This is taking too long');
+  expect(screen.queryByText(/You see the saved version/)).toBeNull();
 });
