@@ -77,8 +77,11 @@ def wait_until(get_result: Callable[[], ResultT | None], timeout_seconds: float 
 
 
 def find_free_port() -> int:
+    """Return a port in TIME_WAIT: a server can bind it, but the kernel assigns it to no socket."""
     with socket.create_server(("127.0.0.1", 0)) as server:
         port: int = server.getsockname()[1]
+        with socket.create_connection(("127.0.0.1", port)):
+            server.accept()[0].close()
         return port
 
 
