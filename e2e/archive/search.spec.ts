@@ -47,6 +47,22 @@ test('search finds a document by a new comment', async ({ page }) => {
   await expect(getRow(page, 'Warranty')).toContainText('in the cellar');
 });
 
+test('a search that was only typed and read becomes a recent search', async ({
+  page,
+}) => {
+  const recording = page.waitForResponse(
+    response =>
+      response.url().endsWith('/recent-searches') &&
+      response.request().method() === 'POST',
+  );
+  await searchArchive(page, 'mueller');
+  await recording;
+
+  await page.getByRole('searchbox').clear();
+
+  await expect(getButton(page, 'mueller')).toBeVisible();
+});
+
 test('a recent search runs again after a restart', async ({ page }) => {
   await searchArchive(page, 'mueller');
   await page.getByRole('searchbox').press('Enter');

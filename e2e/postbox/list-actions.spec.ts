@@ -1,12 +1,14 @@
 import { createTag, swipeRow } from '../actions/documents';
 import { openTab } from '../actions/navigation';
 import { createUser, openSignedIn } from '../support/accounts';
+import { API_URL } from '../support/addresses';
 import { deliverLetter } from '../support/incomingMail';
 import {
   getButton,
   getCheckbox,
   getHeading,
   getRow,
+  getSheet,
   getTab,
 } from '../support/locators';
 import { expect, test } from '../support/test';
@@ -58,6 +60,30 @@ test('several selected documents are archived with one tag', async ({
   await expect(page.getByText('Your postbox is ready')).toBeVisible();
   await openTab(page, 'Archive');
   await expect(getButton(page, 'Home, 2')).toBeVisible();
+});
+
+test('archiving with a tag is repeated after a lost response', async ({
+  page,
+}) => {
+  await getRow(page, 'Tax return').click();
+  await getButton(page, 'Archive').click();
+  await createTag(page, 'Home');
+  await page.route(
+    `${API_URL}/documents`,
+    async route => {
+      await route.fetch();
+      await route.abort();
+    },
+    { times: 1 },
+  );
+  const refresh = page.waitForResponse(`${API_URL}/documents/unread-count`);
+  await getButton(page, 'Archive with 1 tag').click();
+  await expect(getSheet(page)).toContainText("You're offline");
+  await refresh;
+
+  await getButton(page, 'Archive with 1 tag').click();
+
+  await expect(page.getByRole('alert')).toContainText('Archived');
 });
 
 test('opening a document lowers the unread count', async ({ page }) => {
