@@ -14,10 +14,13 @@ LEGAL_FORMS = {
 }
 COUNTRY_NAMES = {"schweiz", "suisse", "svizzera", "switzerland"}
 CONJUNCTIONS = {"und", "et", "and"}
+IGNORED_WORDS = LEGAL_FORMS | COUNTRY_NAMES | CONJUNCTIONS
 # Maps each ASCII character to the letter that it resembles.
 ASCII_HOMOGLYPHS = str.maketrans("0i13458", "olleasb")
 # Shorter words that differ in one letter are different names, such as EWB and EWZ.
 MIN_MISSPELLED_LENGTH = 5
+# A shorter name resembles a part of an unrelated one by chance: Sanitas, Sanitär Huber.
+MIN_DISTINCTIVE_LENGTH = 8
 
 
 class NameMatch(Enum):
@@ -35,6 +38,7 @@ def compare_company_names(first_name: str, second_name: str) -> NameMatch:
     first_words, second_words = _split_words(first_name), _split_words(second_name)
     if set(first_words) == set(second_words):
         return NameMatch.SAME
+    first_words, second_words = _replace_homoglyphs(first_words), _replace_homoglyphs(second_words)
     if _contains_name(first_words, second_words) or _contains_name(second_words, first_words):
         return NameMatch.SIMILAR
     return NameMatch.DIFFERENT
@@ -44,37 +48,47 @@ def _split_words(name: str) -> list[str]:
     """Return the folded words that identify a company or, if none does, the whole `name`."""
     visible_name = "".join(letter for letter in name if unicodedata.category(letter) != "Cf")
     folded_name = collapse_umlauts(fold_letters(visible_name)).replace(".", "")
-    ignored_words = LEGAL_FORMS | COUNTRY_NAMES | CONJUNCTIONS
-    words = [word for word in re.findall(r"\w+", folded_name) if word not in ignored_words]
+    words = [word for word in re.findall(r"[^\W_]+", folded_name) if word not in IGNORED_WORDS]
     return words or [folded_name]
+
+
+def _replace_homoglyphs(words: list[str]) -> list[str]:
+    return [
+        word.replace("rn", "m").replace("vv", "w").translate(ASCII_HOMOGLYPHS) for word in words
+    ]
 
 
 def _contains_name(words: list[str], name_words: list[str]) -> bool:
     """Return whether `words` hold a lookalike of `name_words`, word by word or without spaces."""
-    has_each_word = all(_contains_word(words, name_word) for name_word in name_words)
-    return has_each_word or _contains_word([*words, "".join(words)], "".join(name_words))
+    joined_words, joined_name = "".join(words), "".join(name_words)
+    if _are_lookalikes(joined_words, joined_name, allow_misspelling=True):
+        return True
+    is_distinctive = len(joined_name) >= MIN_DISTINCTIVE_LENGTH
+    if is_distinctive and joined_words.startswith(joined_name):
+        return True
+
+    def contains_word(searched_word: str) -> bool:
+        return any(
+            _are_lookalikes(word, searched_word, allow_misspelling=is_distinctive) for word in words
+        )
+
+    return contains_word(joined_name) or all(map(contains_word, name_words))
 
 
-def _contains_word(words: list[str], searched_word: str) -> bool:
-    return any(_are_lookalikes(word, searched_word) for word in words)
-
-
-def _are_lookalikes(first_word: str, second_word: str) -> bool:
-    first, second = _replace_homoglyphs(first_word), _replace_homoglyphs(second_word)
-    length = max(len(first), len(second))
-    allowed_difference_count = 1 if length >= MIN_MISSPELLED_LENGTH else 0
-    if abs(len(first) - len(second)) > allowed_difference_count:
+def _are_lookalikes(first_word: str, second_word: str, *, allow_misspelling: bool) -> bool:
+    length = max(len(first_word), len(second_word))
+    misspelling_count = 1 if allow_misspelling and length >= MIN_MISSPELLED_LENGTH else 0
+    if abs(len(first_word) - len(second_word)) > misspelling_count:
         return False
-    blocks = SequenceMatcher(a=first, b=second).get_matching_blocks()
-    difference_count = length - sum(block.size for block in blocks)
     # A letter of another script counts as a homoglyph of any letter.
-    homoglyph_count = abs(_count_non_ascii(first) - _count_non_ascii(second))
-    return difference_count - homoglyph_count <= allowed_difference_count
-
-
-def _replace_homoglyphs(word: str) -> str:
-    return word.replace("rn", "m").replace("vv", "w").translate(ASCII_HOMOGLYPHS)
+    homoglyph_count = abs(_count_non_ascii(first_word) - _count_non_ascii(second_word))
+    max_difference_count = misspelling_count + homoglyph_count
+    # This lower bound excludes most pairs before the much slower `SequenceMatcher`.
+    if len(set(first_word) - set(second_word)) > max_difference_count:
+        return False
+    blocks = SequenceMatcher(a=first_word, b=second_word).get_matching_blocks()
+    return length - sum(block.size for block in blocks) <= max_difference_count
 
 
 def _count_non_ascii(word: str) -> int:
-    return sum(not letter.isascii() for letter in word)
+    return len(word) - len(word.encode("ascii", errors="ignore"))
