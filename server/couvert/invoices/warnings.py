@@ -8,12 +8,12 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, exists, select
 from sqlalchemy.dialects.postgresql import distinct_on
 
-from couvert.core.clock import get_today
+from couvert.core.clock import ZURICH
 from couvert.core.database import db
 from couvert.documents.models import Document, DocumentSource
 from couvert.invoices.duplicates import DUPLICATE_PERIOD, OtherInvoice, build_same_bill_condition
 from couvert.invoices.field_changes import NetFieldChange, list_changes_by_other_users
-from couvert.invoices.models import UNPAID_STATUSES, Invoice
+from couvert.invoices.models import UNPAID_STATUSES, Invoice, InvoiceField
 from couvert.partners.company_names import NameMatch, compare_company_names
 
 IS_PAID = Invoice.status.not_in(UNPAID_STATUSES)
@@ -59,7 +59,9 @@ def find_warnings(invoice: Invoice, user_id: UUID | None) -> list[InvoiceWarning
 
 
 def _find_duplicate_warning(invoice: Invoice) -> InvoiceWarning | None:
-    is_paid_recently = OtherInvoice.status_date >= get_today() - DUPLICATE_PERIOD
+    # Counted from the arrival, so that the warning does not expire while the invoice is unpaid.
+    arrival_date = invoice.created_at.astimezone(ZURICH).date()
+    is_paid_recently = OtherInvoice.status_date >= arrival_date - DUPLICATE_PERIOD
     duplicate = db.session.scalar(
         select(OtherInvoice)
         .join(Invoice, build_same_bill_condition(is_paid_recently))
@@ -104,9 +106,10 @@ def _find_similar_creditor_invoice(
     """Return the latest invoice that meets `condition`, of the same or a similar creditor.
 
     Names are encrypted, so they are compared here, once for each distinct `creditor_hash`.
+    The extracted name of `invoice` counts too, so that an edit of it removes no warning.
     """
-    if invoice.creditor_name is None:
-        return None
+    extracted_name = invoice.extracted_values[InvoiceField.CREDITOR_NAME]
+    own_names = {name for name in (invoice.creditor_name, extracted_name) if name}
     latest_first = (Invoice.status_date.desc(), Invoice.created_at.desc())
     latest_id_by_creditor = (
         select(Invoice.id)
@@ -120,6 +123,7 @@ def _find_similar_creditor_invoice(
         .order_by(*latest_first)
     )
     for invoice_id, name in creditors:
-        if name and compare_company_names(name, invoice.creditor_name) is not NameMatch.DIFFERENT:
-            return db.session.get_one(Invoice, invoice_id)
+        for own_name in own_names:
+            if name and compare_company_names(name, own_name) is not NameMatch.DIFFERENT:
+                return db.session.get_one(Invoice, invoice_id)
     return None
