@@ -25,9 +25,10 @@ class NetFieldChange:
     """Consecutive changes of one field, with the author and time of the last.
 
     The values are in the API's notation. `author_name` is None if that login is deleted.
+    `field` and both values are None if only the author and time of an edit are known.
     """
 
-    field: InvoiceField
+    field: InvoiceField | None
     previous_value: str | None
     new_value: str | None
     author_name: str | None
@@ -71,25 +72,48 @@ def list_changes_by_other_users(invoice: Invoice, user_id: UUID | None) -> list[
         .where(InvoiceFieldChange.invoice_id == invoice.id)
         .order_by(InvoiceFieldChange.sequence_number.desc())
     ).all()
-    net_changes = (_merge_changes_by_others(changes, field, user_id) for field in PAYMENT_FIELDS)
-    current_values = invoice.serialized_values
-    return [
-        change
-        for change in net_changes
-        if change and change.previous_value != change.new_value == current_values[change.field]
+    values = invoice.serialized_values
+    net_changes = [
+        *(
+            _merge_changes_by_others(changes, field, values[field], user_id)
+            for field in PAYMENT_FIELDS
+        ),
+        _find_edit_of_unknown_fields(changes, user_id),
     ]
+    return [change for change in net_changes if change]
 
 
 def _merge_changes_by_others(
-    changes: Sequence[InvoiceFieldChange], field: InvoiceField, user_id: UUID | None
+    changes: Sequence[InvoiceFieldChange],
+    field: InvoiceField,
+    current_value: str | None,
+    user_id: UUID | None,
 ) -> NetFieldChange | None:
-    """Merge the changes of `field` since the last one by `user_id`. `changes` is latest first."""
+    """Merge the changes of `field` since the last one by `user_id`. `changes` is latest first.
+
+    Return None unless they changed another value to `current_value`.
+    """
     field_changes = (change for change in changes if change.field is field)
     changes_by_others = list(takewhile(lambda change: change.author_id != user_id, field_changes))
     if not changes_by_others:
         return None
     latest, earliest = changes_by_others[0], changes_by_others[-1]
+    if latest.new_value != current_value or earliest.previous_value == current_value:
+        return None
+    return _create_net_change(latest, earliest.previous_value)
+
+
+def _find_edit_of_unknown_fields(
+    changes: Sequence[InvoiceFieldChange], user_id: UUID | None
+) -> NetFieldChange | None:
+    for change in changes:
+        if change.field is None and change.author_id != user_id:
+            return _create_net_change(change, previous_value=None)
+    return None
+
+
+def _create_net_change(latest: InvoiceFieldChange, previous_value: str | None) -> NetFieldChange:
     author_name = latest.author.name if latest.author else None
     return NetFieldChange(
-        field, earliest.previous_value, latest.new_value, author_name, latest.changed_at
+        latest.field, previous_value, latest.new_value, author_name, latest.changed_at
     )

@@ -185,7 +185,8 @@ class InvoiceFieldChange(Base):
     event_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("document_events.id", ondelete="SET NULL"), index=True
     )
-    field: Mapped[InvoiceField]
+    # None for an edit made with release 1.0.0, which recorded neither the fields nor their values.
+    field: Mapped[InvoiceField | None]
     previous_value: Mapped[str | None] = mapped_column(EncryptedText)
     new_value: Mapped[str | None] = mapped_column(EncryptedText)
     author_id: Mapped[OptionalUserId]

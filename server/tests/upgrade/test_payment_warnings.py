@@ -59,3 +59,18 @@ def test_mailed_copy_of_a_stored_invoice_is_only_a_duplicate(release, account):
 
 def test_stored_partner_matches_its_spelled_out_legal_form(account):
     assert find_sender(account.id, email=None, name="Muster Limited").name == "Muster Ltd"
+
+
+def list_changes(release, user):
+    client = release.create_client(user, "business")
+    warnings = client.get(f"/invoices/{release.invoices['edited']}").json["warnings"]
+    changes = [change for warning in warnings for change in warning["changes"]]
+    return [(change["field"], change["authorName"]) for change in changes]
+
+
+def test_stored_edit_of_a_member_warns_the_owner(release):
+    assert list_changes(release, "reto") == [(None, "Nadia Caflisch")]
+
+
+def test_stored_edit_does_not_warn_its_author(release):
+    assert list_changes(release, "nadia") == []

@@ -94,7 +94,11 @@ class WarningMailSchema(ResponseSchema):
 
 
 class WarningChangeSchema(ResponseSchema):
-    field = EnumField(InvoiceField)
+    field = EnumField(
+        InvoiceField,
+        allow_none=True,
+        metadata={"description": "Null if only the author and time of the edit are known."},
+    )
     previous_value = fields.String(allow_none=True)
     new_value = fields.String(allow_none=True)
     author_name = fields.String(allow_none=True)

@@ -28,6 +28,7 @@ export function ChangedDetailsWarning({
     <ChangeNotice
       key={change.field}
       change={change}
+      extractedValues={invoice.extractedValues}
       currency={hasCurrencyChanged ? null : invoice.currency}
       isBrief={isBrief}
     />
@@ -36,21 +37,37 @@ export function ChangedDetailsWarning({
 
 interface ChangeNoticeProps {
   change: Change;
+  extractedValues: Invoice['extractedValues'];
   /** The currency of both amounts, or null if it has changed too. */
   currency: Invoice['currency'];
   isBrief: boolean;
 }
 
-function ChangeNotice({ change, currency, isBrief }: ChangeNoticeProps) {
+function ChangeNotice({
+  change,
+  extractedValues,
+  currency,
+  isBrief,
+}: ChangeNoticeProps) {
   const { t } = useTranslation();
-  const { field, authorName, changedAt } = change;
+  const { field } = change;
+  const name = change.authorName ?? t('invoices.changedDetails.formerMember');
+  const timeText = formatDateTime(change.changedAt);
 
-  function formatValue(value: string | null): string {
-    return field === 'amount' && value && currency
-      ? formatMoney(value, currency)
-      : formatFieldValue(field, value, t);
+  if (field === null) {
+    const title = t('invoices.changedDetails.unknownFields', { name });
+    const cause = `${timeText} · ${t('invoices.form.compareWithOriginal')}`;
+    return isBrief ? (
+      <BriefWarning title={title} cause={cause} />
+    ) : (
+      <InlineAlert tone="warning" icon="create" title={title} message={cause} />
+    );
   }
 
+  const formatValue = (value: string | null) =>
+    field === 'amount' && value && currency
+      ? formatMoney(value, currency)
+      : formatFieldValue(field, value, t);
   const previousValue = formatValue(change.previousValue);
   const newValue = formatValue(change.newValue);
   const title = t('invoices.changedDetails.title', {
@@ -59,13 +76,18 @@ function ChangeNotice({ change, currency, isBrief }: ChangeNoticeProps) {
         ? 'invoices.properties.iban'
         : `invoices.fields.${field}`,
     ),
-    name: authorName ?? t('invoices.changedDetails.formerMember'),
+    name,
   });
   const valuesText = t('invoices.changedDetails.values', {
     previousValue,
     newValue,
   });
   const hasLongValues = field === 'iban' || field === 'reference';
+  const extractedValue = extractedValues[field];
+  const message =
+    extractedValue && extractedValue !== change.newValue
+      ? `${timeText} · ${t('invoices.changedDetails.differs')}`
+      : timeText;
 
   if (isBrief) {
     return <BriefWarning title={title} cause={valuesText} />;
@@ -75,7 +97,7 @@ function ChangeNotice({ change, currency, isBrief }: ChangeNoticeProps) {
       tone="warning"
       icon="create"
       title={hasLongValues ? title : `${title}\n${valuesText}`}
-      message={formatDateTime(changedAt)}
+      message={message}
     >
       {hasLongValues && (
         <WarningValues

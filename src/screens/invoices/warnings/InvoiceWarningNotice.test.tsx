@@ -74,3 +74,37 @@ it('shows the IBAN from before a change', async () => {
 
   expect(screen.getByText('CH93 0076 2011 6238 5295 7')).toBeOnTheScreen();
 });
+
+it.each([
+  ['60.00', 1],
+  ['80.00', 0],
+  [null, 0],
+])(
+  'compares a change to CHF 80.00 with the extracted amount %s',
+  async (amount, expectedCount) => {
+    const detail = buildInvoiceDetail(
+      { extractedValues: { amount } },
+      { warnings: [buildInvoiceWarning('changed_details')] },
+    );
+
+    await renderInvoiceDetail({ detail });
+
+    expect(screen.queryAllByText(/differs from the original/)).toHaveLength(
+      expectedCount,
+    );
+  },
+);
+
+it('names the author of an edit whose fields are unknown', async () => {
+  const change = buildWarningChange({
+    field: null,
+    previousValue: null,
+    newValue: null,
+  });
+
+  await renderWarning('changed_details', { changes: [change] });
+
+  expect(
+    screen.getByText('Details edited by Nadia Caflisch'),
+  ).toBeOnTheScreen();
+});
