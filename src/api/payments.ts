@@ -1,29 +1,50 @@
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { useActiveAccountId } from '../context/ActiveAccountIdContext';
 import { useApi } from './ApiContext';
+import { ApiError } from './ApiError';
 import { useInvoiceMutation } from './invoiceMutations';
+import { createInvoiceDetailKey, type InvoiceDetail } from './invoices';
 import { createAccountKey } from './queryKeys';
+import { isRetryable } from './retryableErrors';
 import type { Schemas } from './types';
 import { useClientId } from './useClientId';
 
 export type Payment = Schemas['Payment'];
 export type PaymentRequest = Omit<Schemas['PaymentRequest'], 'clientId'>;
 
+/** If the response is lost after a live update has shown the payment, that update is the result. */
 export function usePayInvoice(invoiceId: string) {
   const api = useApi();
+  const queryClient = useQueryClient();
   const sendWithClientId = useClientId();
-  return useInvoiceMutation(
-    (body: PaymentRequest, accountId) =>
-      sendWithClientId(clientId =>
+
+  async function payInvoice(body: PaymentRequest, accountId: string) {
+    try {
+      return await sendWithClientId(clientId =>
         api.post('/invoices/{invoice_id}/payments', {
           accountId,
           path: { invoice_id: invoiceId },
           body: { ...body, clientId },
         }),
-      ),
-    ['balance_changed', 'bank_account_changed'],
-  );
+      );
+    } catch (error) {
+      const detail = queryClient.getQueryData<InvoiceDetail>(
+        createInvoiceDetailKey(accountId, invoiceId),
+      );
+      const hasPayment =
+        detail?.payment && detail.payment.status !== 'rejected';
+      if (error instanceof ApiError && isRetryable(error) && hasPayment) {
+        return detail;
+      }
+      throw error;
+    }
+  }
+
+  return useInvoiceMutation(payInvoice, [
+    'balance_changed',
+    'bank_account_changed',
+  ]);
 }
 
 export function useCancelPayment(paymentId: string) {

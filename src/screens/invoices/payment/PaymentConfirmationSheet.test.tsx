@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { AxiosError } from 'axios';
 
 import {
   buildInvoiceDetail,
@@ -198,6 +199,27 @@ it('reports no failure once a payment with a lost response shows as scheduled', 
 
   await screen.findByRole('button', { name: 'Cancel payment' });
   expect(screen.queryByText(/We got no confirmation/)).not.toBeOnTheScreen();
+});
+
+it('reports a payment that a live update showed before its response was lost', async () => {
+  const { server, emitChange } = await openConfirmation();
+  let loseResponse = () => {};
+  server.respond(
+    'post',
+    PAYMENTS_PATH,
+    () =>
+      new Promise((_resolve, reject) => {
+        loseResponse = () =>
+          reject(new AxiosError('Timeout', AxiosError.ECONNABORTED));
+      }),
+  );
+  await pressButton('Confirm and pay');
+  await emitChange(buildScheduledDetail());
+  await screen.findByRole('button', { name: 'Cancel payment' });
+
+  await act(async () => loseResponse());
+
+  expect(await screen.findByText('Payment scheduled')).toBeOnTheScreen();
 });
 
 it('sends nothing when device authentication is cancelled', async () => {
