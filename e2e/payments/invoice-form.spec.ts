@@ -70,6 +70,18 @@ test('Pay scrolls to the first error', async ({ page }) => {
   await expect(getField(page, 'Country code')).not.toBeFocused();
 });
 
+test('saving an incomplete invoice scrolls to its missing value', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openNewInvoice(page, {}, { hasQrCode: false, details: { iban: null } });
+
+  await getButton(page, 'Save without paying').click();
+
+  await expect(page.getByText('Details saved')).toBeVisible();
+  await expect(page.getByLabel('IBAN / QR-IBAN')).toBeInViewport();
+});
+
 test('saving again after a lost response succeeds', async ({ page }) => {
   const { invoiceId } = await openNewInvoice(page, {});
   await getButton(page, 'Edit').click();

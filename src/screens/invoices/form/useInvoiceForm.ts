@@ -4,7 +4,7 @@ import { useForm, type UseFormReturn } from 'react-hook-form';
 
 import { setServerFieldErrors } from '../../../api/fieldErrors';
 import { useEditInvoice } from '../../../api/invoiceMutations';
-import type { InvoiceDetail } from '../../../api/invoices';
+import type { Invoice, InvoiceDetail } from '../../../api/invoices';
 import { useToast } from '../../../context/ToastContext';
 import {
   INVOICE_FIELD_NAMES,
@@ -59,6 +59,15 @@ export function useInvoiceForm(
     }
   }
 
+  function showFirstFieldToCheck({ fieldsToCheck }: Invoice) {
+    const firstName = INVOICE_FIELD_NAMES.find(name =>
+      fieldsToCheck.includes(name),
+    );
+    if (firstName) {
+      scrollToField(firstName);
+    }
+  }
+
   function resetForm(values = savedValues) {
     form.reset(values, {
       keepDirtyValues: false,
@@ -78,6 +87,7 @@ export function useInvoiceForm(
     edit.mutate(body, {
       onSuccess: savedDetail => {
         resetForm(toFormValues(savedDetail.invoice));
+        showFirstFieldToCheck(savedDetail.invoice);
         onSaved();
       },
       onError: error => {
