@@ -17,6 +17,7 @@ import type { RootScreenProps } from '../../navigation/types';
 import { radii, spacing } from '../../theme/tokens';
 import { InvoiceBarActions } from './detail/InvoiceBarActions';
 import { UnpaidInvoiceFlow } from './detail/UnpaidInvoiceFlow';
+import { useInvoiceDismissal } from './detail/useInvoiceDismissal';
 import {
   UnsavedEditContext,
   type UnsavedEditGuard,
@@ -28,9 +29,11 @@ export function InvoiceDetailScreen({
   route,
 }: RootScreenProps<'InvoiceDetail'>) {
   const { t } = useTranslation();
-  const detailQuery = useInvoiceDetail(route.params.invoiceId);
+  const { invoiceId } = route.params;
+  const detailQuery = useInvoiceDetail(invoiceId);
   const { data, error } = detailQuery;
   const isInaccessible = error !== null && isAccessError(error);
+  const dismissal = useInvoiceDismissal(invoiceId, detailQuery);
   const editGuard = useRef<UnsavedEditGuard>(null);
 
   return (
@@ -39,7 +42,13 @@ export function InvoiceDetailScreen({
         <AppBar
           title={t('invoices.detailTitle')}
           actions={
-            data && !isInaccessible && <InvoiceBarActions detail={data} />
+            data &&
+            !isInaccessible && (
+              <InvoiceBarActions
+                detail={data}
+                onDismiss={dismissal.removeInvoice}
+              />
+            )
           }
         />
         <QueryState
@@ -48,7 +57,11 @@ export function InvoiceDetailScreen({
         >
           {detail =>
             detail.invoice.canEdit ? (
-              <UnpaidInvoiceFlow key={detail.payment?.id} detail={detail} />
+              <UnpaidInvoiceFlow
+                key={detail.payment?.id}
+                detail={detail}
+                dismissal={dismissal}
+              />
             ) : (
               <>
                 <InvoiceStatusView detail={detail} />

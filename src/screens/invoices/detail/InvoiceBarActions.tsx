@@ -14,18 +14,22 @@ import {
 import { IconButton } from '../../../components/ui/IconButton';
 import { useDisclosure } from '../../../hooks/useDisclosure';
 import { UnsavedEditContext } from '../form/UnsavedEditContext';
-import { useInvoiceActions } from './useInvoiceActions';
 import { useOpenOriginal } from './useOpenOriginal';
+import { usePaidMarking } from './usePaidMarking';
 
 interface InvoiceBarActionsProps {
   detail: InvoiceDetail;
+  onDismiss: () => void;
 }
 
-export function InvoiceBarActions({ detail }: InvoiceBarActionsProps) {
+export function InvoiceBarActions({
+  detail,
+  onDismiss,
+}: InvoiceBarActionsProps) {
   const { t } = useTranslation();
   const { invoice } = detail;
   const menu = useDisclosure();
-  const menuActions = useMenuActions(detail);
+  const menuActions = useMenuActions(detail, onDismiss);
   const openOriginal = useOpenOriginal(invoice);
 
   return (
@@ -56,14 +60,13 @@ export function InvoiceBarActions({ detail }: InvoiceBarActionsProps) {
   );
 }
 
-function useMenuActions({
-  invoice,
-  canMarkPaid,
-  canDismiss,
-}: InvoiceDetail): SheetAction[] {
+function useMenuActions(
+  { invoice, canMarkPaid, canDismiss }: InvoiceDetail,
+  onDismiss: () => void,
+): SheetAction[] {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { markPaid, removeInvoice } = useInvoiceActions(invoice);
+  const { markPaid } = usePaidMarking(invoice.id);
   const { documentId } = invoice;
   const editGuard = useContext(UnsavedEditContext);
   const actions: SheetAction[] = [];
@@ -94,7 +97,7 @@ function useMenuActions({
     actions.push({
       label: t('invoices.actions.dismiss'),
       icon: 'close-circle-outline',
-      onPress: () => closeFormAndRun(removeInvoice),
+      onPress: () => closeFormAndRun(onDismiss),
       isDestructive: true,
     });
   }

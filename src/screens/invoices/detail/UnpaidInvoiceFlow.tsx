@@ -5,20 +5,26 @@ import type { InvoiceDetail } from '../../../api/invoices';
 import { ActionBar } from '../../../components/ui/ActionBar';
 import { Button } from '../../../components/ui/Button';
 import { InvoiceForm, type InvoiceFormMode } from '../form/InvoiceForm';
+import { PaymentActions } from '../payment/PaymentActions';
 import { PaymentConfirmationSheet } from '../payment/PaymentConfirmationSheet';
 import type { PaymentDraft } from '../payment/paymentDraft';
 import { PaymentView } from '../payment/PaymentView';
 import { usePaymentDraft } from '../payment/usePaymentDraft';
 import { InvoiceStatusView } from '../status/InvoiceStatusView';
+import type { InvoiceDismissal } from './useInvoiceDismissal';
 
 type Step = 'failure' | 'payment' | InvoiceFormMode;
 
 interface UnpaidInvoiceFlowProps {
   detail: InvoiceDetail;
+  dismissal: InvoiceDismissal;
 }
 
 /** Leads an open or failed invoice through its details and its payment source to the confirmation. */
-export function UnpaidInvoiceFlow({ detail }: UnpaidInvoiceFlowProps) {
+export function UnpaidInvoiceFlow({
+  detail,
+  dismissal,
+}: UnpaidInvoiceFlowProps) {
   const { t } = useTranslation();
   const { invoice } = detail;
   const [requestedStep, setRequestedStep] = useState<Step>(() =>
@@ -64,16 +70,24 @@ export function UnpaidInvoiceFlow({ detail }: UnpaidInvoiceFlowProps) {
     );
   }
   if (step === 'payment') {
+    const draft = resolveDraft();
     return (
       <>
         <PaymentView
           detail={detail}
-          draft={resolveDraft()}
+          draft={draft}
           onSourceChange={setChosenSourceId}
           onDateChange={setChosenDate}
           onEdit={() => setRequestedStep('edit')}
-          onPay={handlePay}
         />
+        {detail.canPay && (
+          <PaymentActions
+            detail={detail}
+            blocker={draft.blocker}
+            dismissal={dismissal}
+            onPay={handlePay}
+          />
+        )}
         {snapshot?.draft.blocker === null && (
           <PaymentConfirmationSheet
             {...snapshot}

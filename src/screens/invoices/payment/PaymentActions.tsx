@@ -6,24 +6,25 @@ import { getPayLabel } from '../../../components/invoices/invoiceTexts';
 import { ActionBar } from '../../../components/ui/ActionBar';
 import { Button } from '../../../components/ui/Button';
 import { Checkbox } from '../../../components/ui/Checkbox';
-import { useInvoiceActions } from '../detail/useInvoiceActions';
+import type { InvoiceDismissal } from '../detail/useInvoiceDismissal';
 import { PaymentBlockerHint } from './PaymentBlockerHint';
 import type { PaymentDraft } from './paymentDraft';
 
 interface PaymentActionsProps {
   detail: InvoiceDetail;
   blocker: PaymentDraft['blocker'];
+  dismissal: InvoiceDismissal;
   onPay: () => void;
 }
 
 export function PaymentActions({
   detail,
   blocker,
+  dismissal,
   onPay,
 }: PaymentActionsProps) {
   const { t } = useTranslation();
   const { invoice, warnings, fieldErrors } = detail;
-  const { archiveWithoutPaying, isPending } = useInvoiceActions(invoice);
   // Holds the IBAN rather than a flag, so that a concurrent edit withdraws the confirmation.
   const [checkedIban, setCheckedIban] = useState<string | null>(null);
   const isIbanChecked = checkedIban === invoice.iban;
@@ -57,8 +58,8 @@ export function PaymentActions({
           icon="archive-outline"
           label={t('invoices.duplicate.archive')}
           isConfirmation
-          isPending={isPending}
-          onPress={archiveWithoutPaying}
+          isPending={dismissal.isPending}
+          onPress={dismissal.archiveWithoutPaying}
         />
       )}
       <Button

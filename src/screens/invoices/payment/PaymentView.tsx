@@ -11,7 +11,6 @@ import { SiblingInvoices } from '../detail/SiblingInvoices';
 import { InvoiceWarningNotice } from '../warnings/InvoiceWarningNotice';
 import { UnpaidCopyNotice } from '../warnings/UnpaidCopyNotice';
 import { ExecutionDateField } from './ExecutionDateField';
-import { PaymentActions } from './PaymentActions';
 import { PaymentDetailsCard } from './PaymentDetailsCard';
 import type { PaymentDraft } from './paymentDraft';
 import { PaymentSourcePicker } from './PaymentSourcePicker';
@@ -22,7 +21,6 @@ interface PaymentViewProps {
   onSourceChange: (sourceId: string) => void;
   onDateChange: (date: string) => void;
   onEdit: () => void;
-  onPay: () => void;
 }
 
 export function PaymentView({
@@ -31,7 +29,6 @@ export function PaymentView({
   onSourceChange,
   onDateChange,
   onEdit,
-  onPay,
 }: PaymentViewProps) {
   const { t } = useTranslation();
   const invalidate = useInvalidateAfterEvent();
@@ -41,63 +38,54 @@ export function PaymentView({
   );
 
   return (
-    <>
-      <ScrollContent
-        onRefresh={() =>
-          invalidate(
-            'invoice_changed',
-            'bank_account_changed',
-            'balance_changed',
-          )
-        }
-      >
-        <View style={styles.summary}>
-          <InvoiceHeaderCard invoice={invoice} />
-          {warnings.map(warning => (
-            <InvoiceWarningNotice
-              key={warning.kind}
-              invoice={invoice}
-              warning={warning}
-            />
-          ))}
-          {invoice.unpaidCopyId ? (
-            <UnpaidCopyNotice copyId={invoice.unpaidCopyId} />
-          ) : null}
-          <PaymentDetailsCard invoice={invoice} onEdit={onEdit} />
-          {invoice.slipCount > 1 && (
-            <InlineAlert
-              icon="layers"
-              title={t('invoices.slips.title', {
-                number: invoice.slipNumber,
-                total: invoice.slipCount,
-              })}
-              message={t('invoices.slips.explanation')}
-            />
-          )}
-        </View>
-        {canPay ? (
-          <>
-            <PaymentSourcePicker
-              transactionAccountError={detail.transactionAccountError}
-              selectedId={draft.sourceId}
-              onSelect={onSourceChange}
-              isCollapsible={hasWarningStep}
-            />
-            <ExecutionDateField
-              detail={detail}
-              draft={draft}
-              onChange={onDateChange}
-            />
-          </>
-        ) : (
-          <InlineAlert message={t('invoices.pay.notPermitted')} />
+    <ScrollContent
+      onRefresh={() =>
+        invalidate('invoice_changed', 'bank_account_changed', 'balance_changed')
+      }
+    >
+      <View style={styles.summary}>
+        <InvoiceHeaderCard invoice={invoice} />
+        {warnings.map(warning => (
+          <InvoiceWarningNotice
+            key={warning.kind}
+            invoice={invoice}
+            warning={warning}
+          />
+        ))}
+        {invoice.unpaidCopyId ? (
+          <UnpaidCopyNotice copyId={invoice.unpaidCopyId} />
+        ) : null}
+        <PaymentDetailsCard invoice={invoice} onEdit={onEdit} />
+        {invoice.slipCount > 1 && (
+          <InlineAlert
+            icon="layers"
+            title={t('invoices.slips.title', {
+              number: invoice.slipNumber,
+              total: invoice.slipCount,
+            })}
+            message={t('invoices.slips.explanation')}
+          />
         )}
-        <SiblingInvoices invoices={detail.siblingInvoices} />
-      </ScrollContent>
-      {canPay && (
-        <PaymentActions detail={detail} blocker={draft.blocker} onPay={onPay} />
+      </View>
+      {canPay ? (
+        <>
+          <PaymentSourcePicker
+            transactionAccountError={detail.transactionAccountError}
+            selectedId={draft.sourceId}
+            onSelect={onSourceChange}
+            isCollapsible={hasWarningStep}
+          />
+          <ExecutionDateField
+            detail={detail}
+            draft={draft}
+            onChange={onDateChange}
+          />
+        </>
+      ) : (
+        <InlineAlert message={t('invoices.pay.notPermitted')} />
       )}
-    </>
+      <SiblingInvoices invoices={detail.siblingInvoices} />
+    </ScrollContent>
   );
 }
 

@@ -4,7 +4,7 @@ import type { InvoiceDetail } from '../../../api/invoices';
 import { ActionBar } from '../../../components/ui/ActionBar';
 import { Button } from '../../../components/ui/Button';
 import { useDisclosure } from '../../../hooks/useDisclosure';
-import { useInvoiceActions } from '../detail/useInvoiceActions';
+import { usePaidMarking } from '../detail/usePaidMarking';
 import { CancelPaymentSheet } from './CancelPaymentSheet';
 
 interface StatusActionsProps {
@@ -15,7 +15,7 @@ interface StatusActionsProps {
 export function StatusActions({ detail }: StatusActionsProps) {
   const { t } = useTranslation();
   const { invoice, payment, canCancel } = detail;
-  const { markUnpaid, isPending } = useInvoiceActions(invoice);
+  const { markUnpaid, isPending } = usePaidMarking(invoice.id);
   const cancellationSheet = useDisclosure();
 
   if (detail.canMarkUnpaid) {
