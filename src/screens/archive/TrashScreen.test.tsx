@@ -32,7 +32,7 @@ it('shows how long a document can still be restored', async () => {
   expect(await screen.findByText(/^12 days left/)).toBeOnTheScreen();
 });
 
-it('says where a document was restored to', async () => {
+it('names the list to which a document was restored', async () => {
   const { server } = await renderTrash();
   server.respond('post', '/trash/restore');
 
@@ -41,7 +41,7 @@ it('says where a document was restored to', async () => {
   expect(await screen.findByText('Restored to the archive')).toBeOnTheScreen();
 });
 
-it('deletes a document for good after a confirmation', async () => {
+it('deletes a document permanently after a confirmation', async () => {
   const { server } = await renderTrash();
   server.respond('delete', '/trash/{document_id}');
 
@@ -51,7 +51,7 @@ it('deletes a document for good after a confirmation', async () => {
   expect(await screen.findByText('Deleted for good')).toBeOnTheScreen();
 });
 
-it('erases the offline copy of a document that is deleted for good', async () => {
+it('erases the offline copy of a permanently deleted document', async () => {
   const { server, services } = await renderTrash();
   const pdfPath = getOfflinePdfPath(ACCOUNT_ID, DOCUMENT_ID);
   await services.files.writeBytes(pdfPath, new Uint8Array(1));

@@ -10,7 +10,7 @@ export function useExport(criteria: SearchCriteria, onFinished: () => void) {
 
   const download = useMutation({
     mutationFn: async () => {
-      // The download path expires, so it is requested again when the download starts.
+      // The refetch also retries a summary request that has failed.
       const { data: summary } = await summaryQuery.refetch({
         throwOnError: true,
       });

@@ -38,7 +38,7 @@ it.each([
   ['pending', 'hold'],
   ['lost', 'timeOut'],
 ] as const)(
-  'offers Undo once the invoice is gone, although the response is %s',
+  'offers Undo once the invoice is dismissed, although the response is %s',
   async (_, behavior) => {
     const { server } = await renderInvoiceDetail();
     server[behavior]('post', DISMISS_PATH);
@@ -57,7 +57,7 @@ it.each([
   },
 );
 
-it('offers no Undo if the invoice was gone before the request', async () => {
+it('offers no Undo if the invoice was dismissed before the request', async () => {
   const { server } = await renderInvoiceDetail();
   server.fail('post', DISMISS_PATH, 404, 'not_found');
   server.fail('get', '/invoices/{invoice_id}', 404, 'not_found');
