@@ -261,3 +261,12 @@ def test_marker_without_the_keyed_hash_discards_nothing(account):
     message["Couvert-Marker"] = f"CVT{'0' * 24}"
 
     assert len(deliver_message(account.id, bytes(message))) == 1
+
+
+def test_spam_filter_preview_of_an_attached_code_is_not_stored(account):
+    wrapper = create_message(
+        {"Brief.pdf": render_letter()}, body=f"Possible spam\nPreview: {SECRET}"
+    )
+    wrapper.add_attachment(render_mail(CODE_MAIL, uuid4()))
+
+    assert receive_message(account, bytes(wrapper)).mail_body == "Possible spam"

@@ -1,5 +1,6 @@
 """Discards Couvert's own notifications, codes and invitations from a received message."""
 
+import re
 from collections.abc import Callable
 from dataclasses import dataclass
 from itertools import pairwise
@@ -15,6 +16,7 @@ from couvert.extraction.wording import fold_text
 
 _MAX_SEARCH_LENGTH = 20_000
 _MAX_SECTION_COUNT = 20
+_CODE_OR_LINK = re.compile(r"\b\d{6}\b|https?://\S+")
 
 
 @dataclass(frozen=True)
@@ -33,6 +35,7 @@ class OwnMailFilter:
 
     def discard_marked_parts(self, message: UnpackedMessage) -> None:
         """Remove own mail from `message` and its attached messages, and set `holds_own_mail`."""
+        attached_secrets = self._list_attached_secrets(message)
         for attached_message in message.attached_messages:
             self.discard_marked_parts(attached_message)
         attachments = [part for part in message.attachments if not self._is_marked(part)]
@@ -50,12 +53,20 @@ class OwnMailFilter:
         is_bounce = message.root.get_content_subtype() == "report"
         message.attachments = [] if is_bounce else attachments
         body = LinkedText() if is_own_mail or is_bounce else self._remove_quotations(body)
+        # A spam filter's wrapper previews the attached message, without its marker.
+        for secret in attached_secrets:
+            body = _truncate_at_line(body, secret)
         # The HTML is kept only to recognise its embedded logos.
         html = "".join(part.html or "" for part in message.bodies)
         message.bodies = [Body(body.text, body.links, html)]
         message.has_other_text = bool(body.text) and (
             is_reply(message.subject) or quotes_original_message(body.text) or _is_bill(body.text)
         )
+
+    def _list_attached_secrets(self, message: UnpackedMessage) -> list[str]:
+        """Return the codes and links of the own mail that is attached to `message`."""
+        texts = [join_paragraphs(attached.bodies).text for attached in message.attached_messages]
+        return _CODE_OR_LINK.findall("\n".join(filter(self._has_marker, texts)))
 
     def _has_marker(self, text: str) -> bool:
         return self.contains_marker(text.encode(errors="replace"))
@@ -80,10 +91,15 @@ class OwnMailFilter:
 
     def _truncate_at_quotation(self, section: LinkedText) -> LinkedText:
         """Return the lines above `from_address`, or nothing if they hold a marker."""
-        text = fold_text(section.text[:_MAX_SEARCH_LENGTH])
-        if (offset := text.find(self.from_address.lower())) >= 0:
-            section = section.truncate(text.rfind("\n", 0, offset) + 1)
+        section = _truncate_at_line(section, self.from_address)
         return LinkedText() if self._has_marker(section.text) else section
+
+
+def _truncate_at_line(body: LinkedText, substring: str) -> LinkedText:
+    """Return the lines of `body` above the first one that contains `substring`."""
+    text = fold_text(body.text[:_MAX_SEARCH_LENGTH])
+    offset = text.find(substring.lower())
+    return body if offset < 0 else body.truncate(text.rfind("\n", 0, offset) + 1)
 
 
 def _split_at_forward_headings(body: LinkedText) -> list[LinkedText]:
