@@ -8,8 +8,11 @@ from sqlalchemy import func, inspect, select, table
 from couvert.core.database import Base, db
 from couvert.core.encryption import KeyRing
 from couvert.core.migration import upgrade_database
+from couvert.core.task_names import TaskName
+from couvert.core.task_queue import enqueue_after_commit
 from couvert.maintenance.key_rotation import rotate_keys
 from couvert.maintenance.storage_checks import find_unreadable_documents
+from tests.support.tasks import run_queued_tasks
 
 BUSINESS_DOCUMENT_NAMES = {"edited", "redirected_letter", "subscription_bill"}
 
@@ -164,3 +167,12 @@ def test_search_finds_titles_texts_and_comments(release, query, expected_title):
     response = release.create_client().post("/search", json={"query": query})
 
     assert [hit["document"]["title"] for hit in response.json["items"]] == [expected_title]
+
+
+def test_search_finds_a_tag_once_the_term_lists_are_refreshed(release):
+    enqueue_after_commit(TaskName.REFRESH_TERM_LISTS)
+    run_queued_tasks()
+
+    response = release.create_client().post("/search", json={"query": "insurance"})
+
+    assert [hit["document"]["title"] for hit in response.json["items"]] == ["Household policy"]

@@ -22,6 +22,7 @@ import { QueryState } from '../../components/ui/QueryState';
 import { Screen } from '../../components/ui/Screen';
 import { StateMessage } from '../../components/ui/StateMessage';
 import { spacing } from '../../theme/tokens';
+import { useIsNarrowLayout } from '../../theme/useIsNarrowLayout';
 import { countDaysUntil } from '../../utils/dates';
 
 export function TrashScreen() {
@@ -87,6 +88,7 @@ function TrashRowContent({ document, onRestore, onPurge }: TrashRowProps) {
   const { t } = useTranslation();
   const openDocument = useOpenDocument();
   const canPurge = useCanPurgeDocuments();
+  const isNarrow = useIsNarrowLayout();
   const timeLeft =
     document.purgeAt &&
     t('archive.trash.daysLeft', {
@@ -97,10 +99,12 @@ function TrashRowContent({ document, onRestore, onPurge }: TrashRowProps) {
     <ListGroup>
       <ListRow
         leading={
-          <DocumentThumbnail
-            documentId={document.id}
-            hasThumbnail={document.hasThumbnail}
-          />
+          !isNarrow && (
+            <DocumentThumbnail
+              documentId={document.id}
+              hasThumbnail={document.hasThumbnail}
+            />
+          )
         }
         title={document.title}
         subtitle={joinDetails(timeLeft, document.senderName)}

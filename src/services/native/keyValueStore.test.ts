@@ -13,7 +13,7 @@ jest.mock('react-native-keychain', () => ({
     AUTH_INTERACTION_NOT_ALLOWED: 'E_AUTH_INTERACTION_NOT_ALLOWED',
   },
 }));
-jest.mock('./files', () => ({ PERMANENT_DIRECTORY: '/Documents' }));
+jest.mock('react-native-blob-util', () => ({ fs: { dirs: {} } }));
 
 beforeEach(() => jest.clearAllMocks());
 
