@@ -3,7 +3,7 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import false, select
+from sqlalchemy import ColumnElement, false, select
 
 from couvert.core.clock import get_today
 from couvert.core.database import db
@@ -14,12 +14,14 @@ from couvert.swiss_payments.camt.transactions import CamtTransaction, DetailLeve
 
 def find_imported_row(key: str, transaction: CamtTransaction) -> StatementTransaction | None:
     """Return the row that `key` or the UETR proves equal to `transaction`."""
-    is_equal = StatementTransaction.deduplication_key == key
-    if transaction.uetr:
-        # A reversal repeats the UETR of its transfer, with the opposite sign.
-        is_equal |= (StatementTransaction.uetr == transaction.uetr) & (
-            StatementTransaction.amount == transaction.signed_amount
-        )
+    # A reversal repeats the UETR of its transfer, and so does a corrected booking after it.
+    is_restated = (
+        _has_same_uetr(transaction)
+        & _has_same_date(transaction)
+        & (StatementTransaction.amount == transaction.signed_amount)
+        & (StatementTransaction.message_type != transaction.message_type)
+    )
+    is_equal = (StatementTransaction.deduplication_key == key) | is_restated
     return db.session.scalar(select(StatementTransaction).where(is_equal).limit(1))
 
 
@@ -28,8 +30,8 @@ def find_possible_duplicate(
 ) -> StatementTransaction | None:
     """Return a row that can be `transaction`, since no id proves the two distinct.
 
-    Such a row has the same amount, and either the same value date and reference, or the same
-    entry at another detail level.
+    Such a row has the same amount, and the same value date and reference, the same UETR and
+    reference, or the same entry at another detail level.
     """
     has_same_entry = (
         StatementTransaction.entry_id.is_not_distinct_from(transaction.entry_id)
@@ -39,11 +41,10 @@ def find_possible_duplicate(
     restates_entry = has_same_entry & (
         StatementTransaction.detail_level != transaction.detail_level
     )
-    has_same_date = StatementTransaction.value_date == (transaction.value_date or get_today())
     candidates = db.session.execute(
         select(StatementTransaction, restates_entry).where(
             StatementTransaction.amount == transaction.signed_amount,
-            has_same_date | restates_entry,
+            _has_same_date(transaction) | _has_same_uetr(transaction) | restates_entry,
             ~(has_same_entry & AWAITS_DETAILS),
         )
     )
@@ -53,6 +54,14 @@ def find_possible_duplicate(
         if is_restated or _can_have_reference(row, transaction.reference):
             return row
     return None
+
+
+def _has_same_date(transaction: CamtTransaction) -> ColumnElement[bool]:
+    return StatementTransaction.value_date == (transaction.value_date or get_today())
+
+
+def _has_same_uetr(transaction: CamtTransaction) -> ColumnElement[bool]:
+    return StatementTransaction.uetr == transaction.uetr if transaction.uetr else false()
 
 
 def _has_distinct_id(row: StatementTransaction, transaction: CamtTransaction) -> bool:

@@ -74,6 +74,24 @@ def test_reversal_with_the_uetr_of_its_top_up_is_booked(account, reference):
     assert get_result(account) == ("100.00", [])
 
 
+@pytest.mark.parametrize(
+    ("build_file", "value_date"), [(build_camt, "2027-01-05"), (build_statement, "2027-01-06")]
+)
+def test_top_up_that_is_booked_again_after_its_reversal_is_queued(
+    account, reference, build_file, value_date
+):
+    transfer = {"uetr": "U1", "value_date": "2027-01-05"}
+    import_camt(build_camt(build_top_up(reference, transaction_id="T1", **transfer)))
+    reversal = build_top_up(
+        reference, transaction_id="T2", direction="DBIT", is_reversal=True, **transfer
+    )
+    second_credit = build_top_up(reference, transaction_id="T3", uetr="U1", value_date=value_date)
+
+    import_camt(build_file(reversal, second_credit))
+
+    assert get_result(account) == ("100.00", ["possible_duplicate"])
+
+
 def test_second_equal_top_up_without_ids_can_be_assigned(account, reference):
     import_camt(build_camt(build_top_up(reference), message_id="M1"))
     import_camt(build_camt(build_top_up(reference), message_id="M2"))
