@@ -1,4 +1,4 @@
-import { QueryClient } from '@tanstack/react-query';
+import { type QueryClient, useQueryClient } from '@tanstack/react-query';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { buildAccount } from '../../test/factories/accounts';
 import { pressButton } from '../../test/formActions';
@@ -29,12 +29,24 @@ async function closeAppWithCache() {
   return services;
 }
 
-it('does not clear the persisted cache when the app is unmounted', async () => {
-  const clearCache = jest.spyOn(QueryClient.prototype, 'clear');
+it('persists a change that directly precedes the unmount of the app', async () => {
+  let queryClient!: QueryClient;
+  function QueryClientConsumer() {
+    queryClient = useQueryClient();
+    return null;
+  }
+  const { services, unmount } = await renderComponent(<QueryClientConsumer />);
+  // The write of the second value is throttled, so it runs after the unmount.
+  queryClient.setQueryData(['example'], 'first value');
+  queryClient.setQueryData(['example'], 'second value');
 
-  await closeAppWithCache();
+  unmount();
 
-  expect(clearCache).not.toHaveBeenCalled();
+  await waitFor(() =>
+    expect(services.keyValueStore.getItem(QUERY_CACHE_STORAGE_KEY)).toContain(
+      'second value',
+    ),
+  );
 });
 
 it('shows cached data after an offline restart', async () => {

@@ -10,7 +10,6 @@ import {
   useRef,
   useState,
   type ReactNode,
-  type RefObject,
 } from 'react';
 import { ApiContext } from '../api/ApiContext';
 import type { ApiError } from '../api/ApiError';
@@ -43,15 +42,6 @@ export function ApiProvider({ children }: ApiProviderProps) {
   const [persister] = useState(() =>
     createQueryPersister(services.keyValueStore),
   );
-  const isAppMountedRef = useRef(false);
-
-  // A layout effect is cleaned up before the effects of `SessionClients`.
-  useLayoutEffect(() => {
-    isAppMountedRef.current = true;
-    return () => {
-      isAppMountedRef.current = false;
-    };
-  }, []);
 
   useForegroundRefetch();
   // A layout effect publishes the online state before the first queries start.
@@ -70,7 +60,6 @@ export function ApiProvider({ children }: ApiProviderProps) {
       key={session?.token}
       monitor={monitor}
       persister={persister}
-      isAppMountedRef={isAppMountedRef}
     >
       {children}
     </SessionClients>
@@ -80,16 +69,10 @@ export function ApiProvider({ children }: ApiProviderProps) {
 interface SessionClientsProps {
   monitor: ConnectionMonitor;
   persister: Persister;
-  isAppMountedRef: RefObject<boolean>;
   children: ReactNode;
 }
 
-function SessionClients({
-  monitor,
-  persister,
-  isAppMountedRef,
-  children,
-}: SessionClientsProps) {
+function SessionClients({ monitor, persister, children }: SessionClientsProps) {
   const { apiUrl } = useServices();
   const { session, endSession } = useSession();
   const { showInfoToast } = useToast();
@@ -106,16 +89,11 @@ function SessionClients({
   );
 
   useEffect(() => {
-    const hasSessionEnded = () => isAppMountedRef.current;
     isMounted.current = true;
     return () => {
       isMounted.current = false;
-      // Clearing is persisted. Android also unmounts the app when it destroys the activity.
-      if (hasSessionEnded()) {
-        queryClient.clear();
-      }
     };
-  }, [queryClient, isAppMountedRef]);
+  }, []);
 
   function handleError(error: ApiError) {
     monitor.reportError(error);
