@@ -1,3 +1,4 @@
+import { openSettingsRow } from '../actions/navigation';
 import { capturePages } from '../actions/scan';
 import { createApiClient, createUser, openSignedIn } from '../support/accounts';
 import { hasVerticalOverlap } from '../support/geometry';
@@ -30,4 +31,15 @@ test('a toast does not cover the shutter', async ({ page }) => {
   expect(await hasVerticalOverlap(shutter, page.getByRole('alert'))).toBe(
     false,
   );
+});
+
+test('a toast does not cover the postbox address', async ({ page }) => {
+  await openSignedIn(page, await createUser());
+  await openSettingsRow(page, 'Postbox address');
+  const copyButton = getButton(page, 'Copy address');
+
+  await copyButton.click();
+
+  const toastBox = await page.getByRole('alert').boundingBox();
+  expect(toastBox!.y).toBeGreaterThan((await copyButton.boundingBox())!.y);
 });

@@ -1,13 +1,11 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useUnreadCount } from '../api/documents';
 import { useOverdueCount } from '../api/invoices';
 import { IconButton } from '../components/ui/IconButton';
 import { AddSheet } from '../components/uploads/AddSheet';
-import { useToast } from '../context/ToastContext';
+import { useBottomToasts } from '../hooks/useBottomToasts';
 import { useDisclosure } from '../hooks/useDisclosure';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { spacing } from '../theme/tokens';
@@ -50,15 +48,9 @@ export function AppTabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
   const badges = useTabBadges();
   const addSheet = useDisclosure();
-  const { registerBottomBar } = useToast();
   const paddingBottom = Math.max(insets.bottom, spacing.sm);
 
-  useFocusEffect(
-    useCallback(
-      () => registerBottomBar(BAR_HEIGHT + paddingBottom),
-      [registerBottomBar, paddingBottom],
-    ),
-  );
+  useBottomToasts(BAR_HEIGHT + paddingBottom);
 
   const items = state.routes.map((route, index) => {
     const name = route.name as TabName;

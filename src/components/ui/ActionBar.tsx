@@ -1,9 +1,8 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useContext, useEffect, type ReactNode } from 'react';
+import { useContext, useEffect, type ReactNode } from 'react';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useToast } from '../../context/ToastContext';
+import { useBottomToasts } from '../../hooks/useBottomToasts';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { spacing } from '../../theme/tokens';
 import { ScreenLayoutContext } from './screenLayout';
@@ -16,18 +15,12 @@ interface ActionBarProps {
 export function ActionBar({ children }: ActionBarProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { registerBottomBar } = useToast();
   const { actionBarHeight, setActionBarHeight } =
     useContext(ScreenLayoutContext);
   const paddingBottom = Math.max(insets.bottom, spacing.md);
 
   useEffect(() => () => setActionBarHeight?.(0), [setActionBarHeight]);
-  useFocusEffect(
-    useCallback(
-      () => registerBottomBar(actionBarHeight),
-      [registerBottomBar, actionBarHeight],
-    ),
-  );
+  useBottomToasts(actionBarHeight);
 
   return (
     <KeyboardStickyView

@@ -5,7 +5,8 @@ import {
   renderHook,
   screen,
 } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 
 import { useToast } from '../../context/ToastContext';
 import { initializeI18n } from '../../i18n/initializeI18n';
@@ -73,4 +74,20 @@ it.each([
   act(() => result.current[functionName]('Message'));
 
   expect(screen.UNSAFE_getByType(Icon).props.name).toBe(iconName);
+});
+
+it('stays above an action bar that the keyboard has lifted', () => {
+  const { result } = renderHook(useToast, { wrapper: ToastProvider });
+
+  act(() => {
+    result.current.registerBottomBar(80);
+    result.current.showToast('Message');
+  });
+
+  // The keyboard lifts the view by its height, less `offset.opened`.
+  const { style, offset } =
+    screen.UNSAFE_getAllByType(KeyboardStickyView)[0].props;
+  const distanceFromKeyboard =
+    StyleSheet.flatten(style).bottom - (offset?.opened ?? 0);
+  expect(distanceFromKeyboard).toBe(80);
 });

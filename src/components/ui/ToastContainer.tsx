@@ -6,15 +6,15 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes, spacing } from '../../theme/tokens';
 
 interface ToastContainerProps {
-  /** Undefined if the focused screen has neither a tab bar nor an `ActionBar`. */
+  /** Undefined unless the focused screen or its bar calls `useBottomToasts`. */
   bottomBarHeight: number | undefined;
   isSheetOpen: boolean;
   children: ReactNode;
 }
 
 /**
- * Positions a toast above the bottom bar. A sheet or a screen without a bar can have buttons
- * anywhere near the bottom edge, so there the toast is at the top.
+ * Positions a toast above the bottom bar. Over a sheet, and by default, it is at the top, since
+ * buttons can be anywhere near the bottom edge.
  */
 export function ToastContainer({
   bottomBarHeight,
@@ -28,7 +28,6 @@ export function ToastContainer({
   return (
     <KeyboardStickyView
       enabled={bottom !== undefined}
-      offset={{ opened: bottom }}
       pointerEvents="box-none"
       style={[styles.container, bottom === undefined ? { top } : { bottom }]}
     >

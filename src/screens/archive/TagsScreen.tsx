@@ -23,6 +23,7 @@ import { QueryState } from '../../components/ui/QueryState';
 import { RefreshableList } from '../../components/ui/RefreshableList';
 import { Screen } from '../../components/ui/Screen';
 import { StateMessage } from '../../components/ui/StateMessage';
+import { useBottomToasts } from '../../hooks/useBottomToasts';
 
 type OpenSheet = { name: 'create' } | { name: 'rename' | 'delete'; tag: Tag };
 
@@ -34,6 +35,7 @@ export function TagsScreen() {
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
   const openCreateSheet = () => setSheet({ name: 'create' });
   const closeSheet = () => setSheet(null);
+  useBottomToasts();
 
   return (
     <Screen>

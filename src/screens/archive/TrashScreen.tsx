@@ -21,6 +21,7 @@ import { PagedList } from '../../components/ui/PagedList';
 import { QueryState } from '../../components/ui/QueryState';
 import { Screen } from '../../components/ui/Screen';
 import { StateMessage } from '../../components/ui/StateMessage';
+import { useBottomToasts } from '../../hooks/useBottomToasts';
 import { spacing } from '../../theme/tokens';
 import { useIsNarrowLayout } from '../../theme/useIsNarrowLayout';
 import { countDaysUntil } from '../../utils/dates';
@@ -31,6 +32,7 @@ export function TrashScreen() {
   const { restoreDocument } = useDocumentActions();
   const [documentToPurge, setDocumentToPurge] =
     useState<DocumentSummary | null>(null);
+  useBottomToasts();
 
   return (
     <Screen>

@@ -17,6 +17,7 @@ import { PagedList } from '../../components/ui/PagedList';
 import { QueryState } from '../../components/ui/QueryState';
 import { Screen } from '../../components/ui/Screen';
 import { StateMessage } from '../../components/ui/StateMessage';
+import { useBottomToasts } from '../../hooks/useBottomToasts';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { radii, spacing } from '../../theme/tokens';
 import { BalanceCard } from './BalanceCard';
@@ -36,6 +37,7 @@ export function TransactionAccountScreen() {
     () => groupMovementsByMonth(movementsQuery.data ?? []),
     [movementsQuery.data],
   );
+  useBottomToasts();
 
   return (
     <Screen>

@@ -7,6 +7,7 @@ import { IconButton } from '../../components/ui/IconButton';
 import { MutationSheet } from '../../components/ui/MutationSheet';
 import { QueryState } from '../../components/ui/QueryState';
 import { Screen } from '../../components/ui/Screen';
+import { useBottomToasts } from '../../hooks/useBottomToasts';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import type { RootScreenProps } from '../../navigation/types';
 import { PartnerDocuments } from './PartnerDocuments';
@@ -17,6 +18,7 @@ export function PartnerDetailScreen({
 }: RootScreenProps<'PartnerDetail'>) {
   const { t } = useTranslation();
   const query = usePartner(route.params.partnerId);
+  useBottomToasts();
 
   return (
     <Screen>

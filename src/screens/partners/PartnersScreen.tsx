@@ -9,6 +9,7 @@ import { QueryState } from '../../components/ui/QueryState';
 import { Screen } from '../../components/ui/Screen';
 import { ScrollContent } from '../../components/ui/ScrollContent';
 import { StateMessage } from '../../components/ui/StateMessage';
+import { useBottomToasts } from '../../hooks/useBottomToasts';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { PartnerList, PartnerListPlaceholder } from './PartnerList';
 
@@ -16,6 +17,7 @@ export function PartnersScreen() {
   const { t } = useTranslation();
   const query = usePartners();
   const formSheet = useDisclosure();
+  useBottomToasts();
 
   return (
     <Screen>

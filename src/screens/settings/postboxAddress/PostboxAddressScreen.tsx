@@ -10,6 +10,7 @@ import { ListRow } from '../../../components/ui/ListRow';
 import { Screen } from '../../../components/ui/Screen';
 import { ScrollContent } from '../../../components/ui/ScrollContent';
 import { Section } from '../../../components/ui/Section';
+import { useBottomToasts } from '../../../hooks/useBottomToasts';
 import { BlockedSenderSection } from './BlockedSenderSection';
 import { NewAddressSection } from './NewAddressSection';
 
@@ -24,6 +25,7 @@ export function PostboxAddressScreen() {
   const accountsQuery = useAccounts();
   const sendersQuery = useBlockedSenders();
   const scrollView = useRef<ScrollView>(null);
+  useBottomToasts();
 
   return (
     <Screen>
