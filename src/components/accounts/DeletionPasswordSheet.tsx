@@ -70,7 +70,6 @@ function DeletionPasswordForm({
       <SubmitFooter
         label={t('accounts.deletion.confirm')}
         variant="destructive"
-        isConfirmation
         submission={submission}
       >
         <Button
