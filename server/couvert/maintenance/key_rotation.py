@@ -40,6 +40,7 @@ class RotationResult:
 
 
 def rotate_keys() -> RotationResult:
+    """Re-encrypt all outdated rows and files. Commits after each batch of rows."""
     result = RotationResult()
     tables = [table for table in Base.metadata.sorted_tables if _list_encrypted_names(table)]
     for table in tables:

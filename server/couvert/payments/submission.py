@@ -20,7 +20,10 @@ MAX_POLL_INTERVAL = timedelta(minutes=30)
 
 
 def advance_payment(payment: Payment) -> None:
-    """Submit `payment` if the bank has not accepted it yet, and else poll its status."""
+    """Submit `payment` if the bank has not accepted it yet, and else poll its status.
+
+    Commits before a submission.
+    """
     lock_payment(payment)
     if not payment.is_unsettled:
         return
