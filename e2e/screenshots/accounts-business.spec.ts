@@ -98,7 +98,7 @@ test('Business Account Management states', async ({
 });
 
 test.describe(() => {
-  test.use({ expectedBrowserError: /Cannot read properties of null/ });
+  test.use({ expectedBrowserError: /TypeError: .*null/ });
 
   test('a screen that fails to render', async ({
     page,
