@@ -2,6 +2,7 @@
 
 import hashlib
 import re
+from collections.abc import Sequence
 from dataclasses import replace
 from email.parser import BytesHeaderParser
 from uuid import UUID
@@ -10,6 +11,7 @@ from couvert.core.config import get_settings
 from couvert.core.encryption import compute_keyed_hash
 from couvert.core.mail_marker import MARKER_HEADER, contains_marker
 from couvert.documents.models import Document, DocumentSource
+from couvert.extraction.file_types import FileType
 from couvert.extraction.mail.message import MailFile, parse_message
 from couvert.extraction.mail.own_mail import OwnMailFilter
 from couvert.extraction.naming import MAX_NAME_LENGTH
@@ -43,7 +45,7 @@ def deliver_message(account_id: UUID, raw_message: bytes) -> list[Document]:
         from_address=find_from_address(raw_message),
         is_from_verified=verify_from_address(raw_message, get_txt_resolver()),
     )
-    digest = _compute_message_digest(raw_message)
+    digest = _compute_message_digest(raw_message, files)
     batch = []
     for index, file in enumerate(files):
         client_id = UUID(bytes=compute_keyed_hash("mail", account_id, digest, str(index))[:16])
@@ -74,13 +76,18 @@ def _describe_file(file: MailFile, from_header: MailDetails, client_id: UUID) ->
     )
 
 
-def _compute_message_digest(raw_message: bytes) -> str:
-    """Hash the body and the author's headers. Relays add other headers on each attempt."""
+def _compute_message_digest(raw_message: bytes, files: Sequence[MailFile]) -> str:
+    """Hash the author's headers and the decoded `files`.
+
+    Each attempt can have other relay headers, and other MIME boundaries if it is serialised anew.
+    """
     header_end = _HEADER_END.search(raw_message)
-    body_offset = header_end.end() if header_end else 0
-    headers = BytesHeaderParser().parsebytes(raw_message[:body_offset])
+    headers = BytesHeaderParser().parsebytes(raw_message[: header_end.end() if header_end else 0])
     header_values = [str(headers.get(name, "")) for name in _IDENTIFYING_HEADERS]
     digest = hashlib.sha256(ascii(header_values).encode())
-    # Without any of these headers, the first paragraph may be text rather than a header block.
-    digest.update(memoryview(raw_message)[body_offset if any(header_values) else 0 :])
+    for file in files:
+        details = [file.file_name, file.body.text[:MAX_BODY_LENGTH], file.cover_note, file.skipped]
+        digest.update(ascii(details).encode())
+        is_body = file.file_type is FileType.EML
+        digest.update(ascii(file.body).encode() if is_body else file.content)
     return digest.hexdigest()

@@ -1,3 +1,4 @@
+from base64 import b64encode
 from email import message_from_bytes, policy
 
 from dev.mail_signing import sign_message
@@ -58,6 +59,25 @@ def test_message_delivered_again_by_another_relay_is_stored_and_counted_once():
 
     assert len(list_items(create_client(account))) == 2
     assert account.starter_uploads_used == 2
+
+
+def test_message_sent_again_with_a_new_mime_boundary_is_stored_once(account, client):
+    message = create_message({"bill.txt": b"First"})
+    boundary = message_from_bytes(message).get_boundary().encode()
+
+    receive_message(account, message)
+    receive_message(account, message.replace(boundary, b"new-boundary"))
+
+    assert len(list_items(client)) == 1
+
+
+def test_other_attachment_under_the_same_headers_is_stored(account, client):
+    message = create_message({"scan.txt": b"First"})
+
+    receive_message(account, message)
+    receive_message(account, message.replace(b64encode(b"First"), b64encode(b"Other")))
+
+    assert len(list_items(client)) == 2
 
 
 def test_new_message_with_the_same_text_is_stored(account, client):
