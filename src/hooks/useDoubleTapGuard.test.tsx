@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { StackActions } from '@react-navigation/native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 
 import { pressButton } from '../../test/formActions';
@@ -6,12 +7,14 @@ import { renderComponent } from '../../test/renderComponent';
 import { ActionSheet } from '../components/ui/ActionSheet';
 import { Button } from '../components/ui/Button';
 import { ConfirmSheet } from '../components/ui/ConfirmSheet';
+import { navigationRef } from '../navigation/navigationRef';
 
 const onConfirm = jest.fn();
 
 function Example() {
   const [sheet, setSheet] = useState<'confirmation' | 'menu' | null>(null);
   const [label, setLabel] = useState('Pay');
+  const [isDisabled, setIsDisabled] = useState(false);
   const closeSheet = () => setSheet(null);
 
   return (
@@ -22,7 +25,16 @@ function Example() {
       />
       <Button label="Open menu" onPress={() => setSheet('menu')} />
       <Button label="Show warning" onPress={() => setLabel('Pay anyway')} />
-      <Button isConfirmation label={label} onPress={onConfirm} />
+      <Button
+        label="Toggle disabled"
+        onPress={() => setIsDisabled(!isDisabled)}
+      />
+      <Button
+        isConfirmation
+        label={label}
+        disabled={isDisabled}
+        onPress={onConfirm}
+      />
       {sheet === 'confirmation' && (
         <ConfirmSheet
           onClose={closeSheet}
@@ -82,6 +94,24 @@ it('ignores a press right after a sheet has uncovered the button', async () => {
   await screen.findByRole('button', { name: 'Delete', disabled: false });
 
   pressImmediately('Cancel');
+  pressImmediately('Pay');
+
+  expect(onConfirm).not.toHaveBeenCalled();
+});
+
+it('ignores a press right after the button is enabled', () => {
+  pressImmediately('Toggle disabled');
+
+  pressImmediately('Toggle disabled');
+  pressImmediately('Pay');
+
+  expect(onConfirm).not.toHaveBeenCalled();
+});
+
+it('ignores a press right after going back to the screen', () => {
+  act(() => navigationRef.dispatch(StackActions.push('Test')));
+
+  act(() => navigationRef.goBack());
   pressImmediately('Pay');
 
   expect(onConfirm).not.toHaveBeenCalled();
