@@ -103,11 +103,13 @@ test('plans as a member', async ({ page, capturePage }) => {
   await capturePage('plans-member');
 });
 
-test('links in e-mails', async ({ page, capturePage }) => {
+test('links in e-mails', async ({ page, capturePage, locale }) => {
   const owner = await createUser();
   const business = await createBusinessAccount(owner);
   const email = `nadia.${owner.email}`;
   const api = createApiClient(owner, business);
+  // The link has the language of the user who invites.
+  await api.patch('/me', { language: locale!.slice(0, 2) });
   const { data: member } = await api.post<{ id: string }>('/members', {
     email,
     role: 'member',
