@@ -2,7 +2,7 @@ import { openSettingsRow } from '../actions/navigation';
 import { capturePages } from '../actions/scan';
 import { createApiClient, createUser, openSignedIn } from '../support/accounts';
 import { hasVerticalOverlap } from '../support/geometry';
-import { getButton } from '../support/locators';
+import { getButton, getSheet } from '../support/locators';
 import { expect, test } from '../support/test';
 
 test.use({ viewport: { width: 320, height: 568 } });
@@ -42,4 +42,18 @@ test('a toast does not cover the postbox address', async ({ page }) => {
 
   const toastBox = await page.getByRole('alert').boundingBox();
   expect(toastBox!.y).toBeGreaterThan((await copyButton.boundingBox())!.y);
+});
+
+test('a tap on a toast reaches the control below it', async ({ page }) => {
+  await openSignedIn(page, await createUser());
+  await openSettingsRow(page, 'Postbox address');
+  await getButton(page, 'Copy address').click();
+  const { x, y, width } = (await page.getByRole('alert').boundingBox())!;
+  await getButton(page, 'Get a new address').evaluate(button =>
+    button.scrollIntoView({ block: 'end' }),
+  );
+
+  await page.mouse.click(x + width / 2, y + 30);
+
+  await expect(getSheet(page)).toBeVisible();
 });
