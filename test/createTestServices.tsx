@@ -112,8 +112,8 @@ function DatePicker({ title, value, onConfirm, onCancel }: DatePickerProps) {
   return (
     <View testID="date-picker">
       <TextInput aria-label={title} value={date} onChangeText={setDate} />
-      <Button title="Cancel" onPress={onCancel} />
-      <Button title="Done" onPress={() => onConfirm(date)} />
+      <Button title="Cancel" aria-label="Cancel" onPress={onCancel} />
+      <Button title="Done" aria-label="Done" onPress={() => onConfirm(date)} />
     </View>
   );
 }
