@@ -11,7 +11,6 @@ const NAME = 'Ursina Cadonau';
 const CREDITOR = 'Alvetta Krankenkasse';
 
 test('a new user receives a bill by e-mail and pays it', async ({ page }) => {
-  test.slow();
   const email = createEmailAddress('ursina');
 
   await test.step('register', async () => {
