@@ -16,7 +16,7 @@ export const BUSINESS_NAME = 'Atelier Lindhorn GmbH';
 export const NEW_PASSWORD = 'ein langes Passwort';
 
 export function createEmailAddress(name: string) {
-  return `${name}.${randomUUID().slice(0, 6)}@mail.example`;
+  return `${name}.${randomUUID().slice(-12)}@mail.example`;
 }
 
 export async function expectActiveAccount(page: Page, name: string) {

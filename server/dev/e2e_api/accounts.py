@@ -48,7 +48,7 @@ class NewMember(CamelCaseModel):
 @blueprint.post("/users")
 def create_user() -> dict[str, object]:
     body = NewUser.model_validate(request.json)
-    user = seed_user(body.email or f"lena.{uuid4().hex[:6]}@braendli.example", body.name)
+    user = seed_user(body.email or f"lena.{uuid4().hex[:12]}@braendli.example", body.name)
     result: dict[str, object] = {
         "userId": user.id,
         "name": user.name,
