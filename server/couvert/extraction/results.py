@@ -1,6 +1,7 @@
 """What extraction returns."""
 
-from dataclasses import dataclass
+from collections.abc import Mapping
+from dataclasses import dataclass, field
 from datetime import date
 from decimal import Decimal
 from enum import StrEnum
@@ -13,8 +14,75 @@ CONFIDENCE_THRESHOLD = 0.8
 THUMBNAIL_MIME_TYPE = "image/jpeg"
 
 
+@dataclass(frozen=True)
+class Box:
+    """A rectangle on a page of the viewer PDF, in fractions of the page from its top left."""
+
+    left: float
+    top: float
+    right: float
+    bottom: float
+
+
+@dataclass(frozen=True)
+class Origin:
+    """Where a value was read, and why it was chosen.
+
+    Attributes:
+        box: None if the value is not printed, or the format has no page geometry.
+        rule: The name of the function that chose the value.
+        phrases: The entries of the wording files that `rule` matched.
+    """
+
+    page_index: int
+    box: Box | None
+    rule: str
+    phrases: tuple[str, ...] = ()
+
+
+class DocumentCategory(StrEnum):
+    LETTER = "letter"
+    CONTRACT = "contract"
+    STATEMENT = "statement"
+    RECEIPT = "receipt"
+    CERTIFICATE = "certificate"
+    INVOICE = "invoice"
+
+
+class DetailField(StrEnum):
+    """A field of `DocumentDetails`. The values are the API's field names."""
+
+    SENDER_NAME = "senderName"
+    TITLE = "title"
+    DOCUMENT_DATE = "documentDate"
+    CATEGORY = "category"
+    TAX_YEAR = "taxYear"
+    DEADLINE = "deadline"
+
+
+@dataclass(frozen=True)
+class DocumentDetails:
+    """What the content of a document states about it. A value that is not found is None."""
+
+    sender_name: str | None = None
+    title: str | None = None
+    document_date: date | None = None
+    category: DocumentCategory | None = None
+    tax_year: int | None = None
+    deadline: date | None = None
+    origins: Mapping[DetailField, Origin] = field(default_factory=dict)
+
+
+@dataclass(frozen=True)
+class VatLine:
+    """The VAT at one `rate`, in percent. `amount` is the tax, not the taxed amount."""
+
+    rate: Decimal
+    amount: Decimal | None
+
+
 class SlipField(StrEnum):
-    """A field of a slip that can need a check. The values are the API's field names."""
+    """A field of a `PaymentSlip`. The values are the API's field names."""
 
     CREDITOR_NAME = "creditorName"
     CREDITOR_ADDRESS = "creditorAddress"
@@ -23,6 +91,11 @@ class SlipField(StrEnum):
     AMOUNT = "amount"
     CURRENCY = "currency"
     DUE_DATE = "dueDate"
+    INVOICE_NUMBER = "invoiceNumber"
+    INVOICE_DATE = "invoiceDate"
+    VAT_NUMBER = "vatNumber"
+    VAT_LINES = "vatLines"
+    DEBTOR = "debtor"
 
 
 @dataclass(frozen=True)
@@ -45,6 +118,13 @@ class PaymentSlip:
     due_date: date | None
     confidence: float
     fields_to_check: tuple[SlipField, ...]
+    invoice_number: str | None = None
+    invoice_date: date | None = None
+    vat_number: str | None = None
+    vat_lines: tuple[VatLine, ...] = ()
+    debtor_name: str | None = None
+    debtor_address: Address = field(default_factory=Address)
+    origins: Mapping[SlipField, Origin] = field(default_factory=dict)
 
     @property
     def reference_type(self) -> ReferenceType:
@@ -53,10 +133,11 @@ class PaymentSlip:
 
 @dataclass(frozen=True)
 class DocumentContent:
-    """The text and the slips of a document. A slip's position in `slips` is its slip index."""
+    """What was read from a document. A slip's position in `slips` is its slip index."""
 
     text: str
     slips: tuple[PaymentSlip, ...]
+    details: DocumentDetails = field(default_factory=DocumentDetails, kw_only=True)
 
 
 @dataclass(frozen=True)
