@@ -11,16 +11,16 @@ import { PagedList } from '../../components/ui/PagedList';
 import { SectionHeader } from '../../components/ui/SectionHeader';
 import { UploadQueueList } from '../../components/uploads/UploadQueueList';
 import { useLanguage } from '../../hooks/useLanguage';
+import type { Selection } from '../../hooks/useSelection';
 import { spacing } from '../../theme/tokens';
 import { formatShortTimestamp, getToday } from '../../utils/dates';
 import { groupByDate, type PostboxEntry } from './dateGroups';
 import { PostboxRow } from './PostboxRow';
-import type { useSelection } from './useSelection';
 
 interface PostboxListProps {
   query: ReturnType<typeof useDocuments>;
   documents: DocumentSummary[];
-  selection: ReturnType<typeof useSelection>;
+  selection: Selection;
 }
 
 export function PostboxList({ query, documents, selection }: PostboxListProps) {

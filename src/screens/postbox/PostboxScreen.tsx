@@ -3,15 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { useDocuments } from '../../api/documents';
 import { AccountSwitcher } from '../../components/accounts/AccountSwitcher';
 import { DocumentListPlaceholder } from '../../components/documents/DocumentListPlaceholder';
+import { DocumentSelectionBar } from '../../components/documents/DocumentSelectionBar';
 import { AppBar } from '../../components/ui/AppBar';
 import { QueryState } from '../../components/ui/QueryState';
 import { Screen } from '../../components/ui/Screen';
 import { UploadQueueList } from '../../components/uploads/UploadQueueList';
+import { useSelection } from '../../hooks/useSelection';
 import { useUnsentDocuments } from '../../sync/uploadHooks';
 import { EmptyPostbox } from './EmptyPostbox';
 import { PostboxList } from './PostboxList';
-import { SelectionBar } from './SelectionBar';
-import { useSelection } from './useSelection';
 
 export function PostboxScreen() {
   const { t } = useTranslation();
@@ -23,7 +23,7 @@ export function PostboxScreen() {
   return (
     <Screen>
       {selectedIds ? (
-        <SelectionBar
+        <DocumentSelectionBar
           documents={
             query.data?.filter(document => selectedIds.includes(document.id)) ??
             []

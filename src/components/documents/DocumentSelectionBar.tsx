@@ -2,10 +2,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { DocumentSummary } from '../../api/documents';
-import { DeleteDocumentsSheet } from '../../components/documents/DeleteDocumentsSheet';
-import { TagSheet } from '../../components/documents/TagSheet';
-import { AppBar } from '../../components/ui/AppBar';
-import { IconButton } from '../../components/ui/IconButton';
+import { DeleteDocumentsSheet } from './DeleteDocumentsSheet';
+import { TagSheet } from './TagSheet';
+import { AppBar } from '../ui/AppBar';
+import { IconButton } from '../ui/IconButton';
 
 const BULK_ACTIONS = [
   {
@@ -23,13 +23,16 @@ const BULK_ACTIONS = [
 
 type SheetName = (typeof BULK_ACTIONS)[number]['sheet'];
 
-interface SelectionBarProps {
+interface DocumentSelectionBarProps {
   documents: DocumentSummary[];
   onClose: () => void;
 }
 
 /** Replaces the postbox's app bar in selection mode. */
-export function SelectionBar({ documents, onClose }: SelectionBarProps) {
+export function DocumentSelectionBar({
+  documents,
+  onClose,
+}: DocumentSelectionBarProps) {
   const { t } = useTranslation();
   const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
   const closeSheet = () => setOpenSheet(null);

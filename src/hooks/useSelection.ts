@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 
-import { useHardwareBack } from '../../hooks/useHardwareBack';
+import { useHardwareBack } from './useHardwareBack';
 
 /** Holds the multi-selection of a list. `selectedIds` is null outside selection mode. */
 export function useSelection() {
@@ -23,3 +23,5 @@ export function useSelection() {
 
   return { selectedIds, startSelection, endSelection, toggleSelection };
 }
+
+export type Selection = ReturnType<typeof useSelection>;
