@@ -21,7 +21,7 @@ NORMALIZERS: dict[InvoiceField, Callable[[str], str]] = {
 
 
 def set_details(invoice: Invoice, details: InvoiceDetails) -> set[InvoiceField]:
-    """Normalise and store `details`, and return the fields whose value changed."""
+    """Normalise and store `details`, and return the changed fields. A change clears the check."""
     changed_fields = set()
     for field, value in details.items():
         normalized_value = _normalize_value(field, value)
@@ -29,6 +29,7 @@ def set_details(invoice: Invoice, details: InvoiceDetails) -> set[InvoiceField]:
             setattr(invoice, field.attribute_name, normalized_value)
             changed_fields.add(field)
     if changed_fields:
+        invoice.checked_by_id = invoice.checked_version = invoice.checked_at = None
         _update_lookup_hashes(invoice)
         publish_change(invoice)
     return changed_fields

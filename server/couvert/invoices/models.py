@@ -1,4 +1,4 @@
-from datetime import date
+from datetime import date, datetime
 from decimal import Decimal
 from enum import StrEnum
 from uuid import UUID
@@ -112,7 +112,13 @@ class Invoice(Base):
     # The serialised values that extraction read for `edited_fields`. See `extracted_values`.
     slip_values: Mapped[dict[str, str | None] | None] = mapped_column(EncryptedJson)
 
+    # Set by "Mark as checked", and cleared by a later change of the details.
+    checked_by_id: Mapped[OptionalUserId]
+    checked_version: Mapped[int | None]
+    checked_at: Mapped[datetime | None]
+
     document: Mapped[Document | None] = relationship()
+    checked_by: Mapped[User | None] = relationship(foreign_keys="Invoice.checked_by_id")
 
     # Loaded by `queries.select_invoices`: the position among the document's invoices, from 1.
     slip_number: Mapped[int] = query_expression()
