@@ -2,8 +2,10 @@
 
 import unicodedata
 from bisect import bisect_left, bisect_right
-from collections.abc import Iterable, Iterator
+from collections.abc import Iterable, Iterator, Sequence
 from dataclasses import dataclass
+
+from couvert.extraction.results import Box
 
 # Distances in line heights.
 _MAX_WORD_GAP = 0.9
@@ -16,13 +18,19 @@ _MAX_NEIGHBOUR_COUNT = 200
 
 @dataclass(frozen=True, slots=True)
 class TextBox:
-    """Text on one line. The y axis points down; the unit is the same throughout a page."""
+    """Text on one line. The y axis points down; the unit is the same throughout a page.
+
+    Attributes:
+        font_size: In the unit of the page, or 0 if it is unknown.
+    """
 
     text: str
     left: float
     top: float
     right: float
     bottom: float
+    font_size: float = 0
+    is_bold: bool = False
 
     @property
     def height(self) -> float:
@@ -38,12 +46,27 @@ class PageText:
 
     Attributes:
         text: The text in reading order.
+        words: One box a word, in reading order.
+        width, height: The size of the page with its text upright, or 0 without a real page.
+        quarter_turns: The clockwise turns from the upright page to the page that the viewer shows.
         cells: Runs of words without a wide gap, such as a table cell or a line, top to bottom.
     """
 
-    def __init__(self, text: str = "", words: Iterable[TextBox] = ()) -> None:
+    def __init__(
+        self,
+        text: str = "",
+        words: Iterable[TextBox] = (),
+        *,
+        width: float = 0,
+        height: float = 0,
+        quarter_turns: int = 0,
+    ) -> None:
         self.text = text
-        self.cells = sorted(merge_words(words), key=lambda cell: (cell.center_y, cell.left))
+        self.words = [word for word in words if word.text and word.height > 0]
+        self.width = width
+        self.height = height
+        self.quarter_turns = quarter_turns
+        self.cells = sorted(merge_words(self.words), key=lambda cell: (cell.center_y, cell.left))
         self._centers = [cell.center_y for cell in self.cells]
 
     @classmethod
@@ -53,9 +76,21 @@ class PageText:
         for line_index, line in enumerate(text.expandtabs().splitlines()):
             left, top = 0, line_index * 2.5
             for word in line.split(" "):
-                words.append(TextBox(word, left, top, left + len(word), top + 2))
+                words.append(TextBox(word, left, top, left + len(word), top + 2, font_size=2))
                 left += len(word) + 1
         return cls(text, words)
+
+    def get_viewer_box(self, boxes: Sequence[TextBox]) -> Box | None:
+        """Return the bounds of `boxes` on the viewer's page, or None without a real page."""
+        if not (boxes and self.width and self.height):
+            return None
+        left = min(box.left for box in boxes) / self.width
+        top = min(box.top for box in boxes) / self.height
+        right = max(box.right for box in boxes) / self.width
+        bottom = max(box.bottom for box in boxes) / self.height
+        for _ in range(self.quarter_turns % 4):
+            left, top, right, bottom = 1 - bottom, left, 1 - top, right
+        return Box(*(round(min(max(edge, 0), 1), 4) for edge in (left, top, right, bottom)))
 
     def get_row(self, cell: TextBox) -> list[TextBox]:
         """Return the cells on the line of `cell`, including it, from left to right."""
@@ -148,4 +183,6 @@ def _join_words(words: list[TextBox]) -> TextBox:
         top=sum(word.top for word in words) / len(words),
         right=words[-1].right,
         bottom=sum(word.bottom for word in words) / len(words),
+        font_size=max(words, key=lambda word: len(word.text)).font_size,
+        is_bold=2 * sum(word.is_bold for word in words) > len(words),
     )

@@ -1,5 +1,6 @@
 """The text layer of a PDF page."""
 
+import ctypes
 import math
 import re
 import statistics
@@ -19,6 +20,26 @@ _GLYPH_INDEX = re.compile(r"[\x01\x03-\x08\x0e-\x1f]|(?<![^\s\x00])\x00")
 _UNMAPPED_CHARACTER = re.compile(r"[\ue000-\uf8ff\ufffd]")
 _ANGLE_SAMPLE_STEP = 10
 
+# TeX prints an accented letter as two glyphs: a spacing diacritic over the base letter.
+_COMBINING_MARKS = {
+    "`": "\u0300",
+    "\u00b4": "\u0301",
+    "\u02c6": "\u0302",
+    "\u02dc": "\u0303",
+    "\u00a8": "\u0308",
+    "\u02c7": "\u030c",
+    "\u00b8": "\u0327",
+}
+_SPACING_DIACRITIC = re.compile(f"[{''.join(_COMBINING_MARKS)}]")
+_DOTLESS_I = "\u0131"
+
+_BOLD_FONT_NAME = re.compile(rb"bold|black|heavy|demi|[-,]bd|(?:cm|sf)bx", re.IGNORECASE)
+_MIN_BOLD_WEIGHT = 600
+_MAX_FONT_NAME_LENGTH = 128
+
+# Left, top, right and bottom.
+_Edges = tuple[float, float, float, float]
+
 _MAX_UNMAPPED_SHARE = 0.2
 _MIN_ALPHANUMERIC_SHARE = 0.5
 _MIN_VOWEL_SHARE = 0.25
@@ -33,7 +54,7 @@ def read_text_layer(page: pdfium.PdfPage) -> PageText:
         chr(min(pdfium_raw.FPDFText_GetUnicode(text_page.raw, index), sys.maxunicode))
         for index in range(text_page.count_chars())
     )
-    characters = _GLYPH_INDEX.sub("\ufffd", characters)
+    characters = _combine_diacritics(text_page, _GLYPH_INDEX.sub("\ufffd", characters))
     matches = list(_WORD.finditer(characters))
     if not matches:
         return PageText()
@@ -41,8 +62,14 @@ def read_text_layer(page: pdfium.PdfPage) -> PageText:
         round(pdfium_raw.FPDFText_GetCharAngle(text_page, match.start()) / (math.pi / 2)) % 4
         for match in matches[::_ANGLE_SAMPLE_STEP]
     )
-    words = (_locate_word(text_page, match, quarter_turns) for match in matches)
-    return PageText(clean_text(characters), words)
+    page_edges = left, top, right, bottom = _turn_upright(page.get_bbox(), quarter_turns)
+    return PageText(
+        clean_text(characters),
+        (_read_word(text_page, match, quarter_turns, page_edges) for match in matches),
+        width=right - left,
+        height=bottom - top,
+        quarter_turns=(quarter_turns + page.get_rotation() // 90) % 4,
+    )
 
 
 def is_garbled(text: str) -> bool:
@@ -60,13 +87,74 @@ def is_garbled(text: str) -> bool:
     return len(letters) >= _MIN_SAMPLE_LENGTH and vowel_count < _MIN_VOWEL_SHARE * len(letters)
 
 
-def _locate_word(
-    text_page: pdfium.PdfTextPage, match: re.Match[str], quarter_turns: int
+def _combine_diacritics(text_page: pdfium.PdfTextPage, characters: str) -> str:
+    """Turn each spacing diacritic that overlaps a letter into a combining mark after it.
+
+    The length of `characters` stays the same. An accent used as an apostrophe overlaps nothing.
+    """
+    combined = list(characters)
+    for match in _SPACING_DIACRITIC.finditer(characters):
+        index = match.start()
+        for letter_index in (index + 1, index - 1):
+            letter = characters[max(letter_index, 0) : letter_index + 1]
+            if letter.isalpha() and _is_centered_on(text_page, index, letter_index):
+                start = min(index, letter_index)
+                base_letter = letter.replace(_DOTLESS_I, "i")
+                combined[start : start + 2] = base_letter, _COMBINING_MARKS[match[0]]
+                break
+    return "".join(combined)
+
+
+def _is_centered_on(text_page: pdfium.PdfTextPage, index: int, other_index: int) -> bool:
+    left, bottom, right, top = text_page.get_charbox(index, loose=True)
+    other_left, other_bottom, other_right, other_top = text_page.get_charbox(
+        other_index, loose=True
+    )
+    center_x, center_y = (left + right) / 2, (bottom + top) / 2
+    return bool(other_left < center_x < other_right and other_bottom < center_y < other_top)
+
+
+def _read_word(
+    text_page: pdfium.PdfTextPage, match: re.Match[str], quarter_turns: int, page_edges: _Edges
 ) -> TextBox:
     first_box = text_page.get_charbox(match.start(), loose=True)
     last_box = text_page.get_charbox(match.end() - 1, loose=True)
     lefts, bottoms, rights, tops = zip(first_box, last_box, strict=True)
-    left, top, right, bottom = min(lefts), -max(tops), max(rights), -min(bottoms)
+    pdf_box = (min(lefts), min(bottoms), max(rights), max(tops))
+    left, top, right, bottom = _turn_upright(pdf_box, quarter_turns)
+    page_left, page_top, _, _ = page_edges
+    return TextBox(
+        text=clean_text(match[0].replace(_LINE_END_HYPHEN, "-")),
+        left=left - page_left,
+        top=top - page_top,
+        right=right - page_left,
+        bottom=bottom - page_top,
+        font_size=_get_font_size(text_page, match.start()),
+        is_bold=_is_bold(text_page, match.start()),
+    )
+
+
+def _turn_upright(pdf_box: tuple[float, float, float, float], quarter_turns: int) -> _Edges:
+    """Return the edges of `pdf_box`, whose y axis points up, after counterclockwise turns."""
+    left, bottom, right, top = pdf_box
+    top, bottom = -top, -bottom
     for _ in range(quarter_turns):
         left, top, right, bottom = top, -right, bottom, -left
-    return TextBox(clean_text(match[0].replace(_LINE_END_HYPHEN, "-")), left, top, right, bottom)
+    return left, top, right, bottom
+
+
+def _get_font_size(text_page: pdfium.PdfTextPage, index: int) -> float:
+    # Many producers set a size of 1 and scale the text with its matrix.
+    matrix = pdfium_raw.FS_MATRIX()
+    pdfium_raw.FPDFText_GetMatrix(text_page.raw, index, matrix)
+    nominal_size: float = pdfium_raw.FPDFText_GetFontSize(text_page.raw, index)
+    return abs(nominal_size) * math.hypot(matrix.c, matrix.d)
+
+
+def _is_bold(text_page: pdfium.PdfTextPage, index: int) -> bool:
+    if pdfium_raw.FPDFText_GetFontWeight(text_page.raw, index) >= _MIN_BOLD_WEIGHT:
+        return True
+    # PDFium derives the weight from the stem width, which many producers do not fill in.
+    font_name = ctypes.create_string_buffer(_MAX_FONT_NAME_LENGTH)
+    pdfium_raw.FPDFText_GetFontInfo(text_page.raw, index, font_name, len(font_name), None)
+    return bool(_BOLD_FONT_NAME.search(font_name.value))
