@@ -73,6 +73,14 @@ export function buildInvoiceDetail(
 ): InvoiceDetail {
   return {
     invoice: buildInvoice(invoice),
+    bill: {
+      invoiceNumber: null,
+      invoiceDate: null,
+      vatNumber: null,
+      vatLines: null,
+      debtorName: null,
+      debtorAddress: null,
+    },
     siblingInvoices: [],
     fieldErrors: {},
     warnings: [],

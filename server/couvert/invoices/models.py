@@ -11,7 +11,8 @@ from couvert.core.clock import get_today
 from couvert.core.database import AccountId, Base, CreatedAt, PrimaryKey
 from couvert.core.encrypted_types import EncryptedJson, EncryptedText
 from couvert.documents.models import Document, DocumentEvent, OptionalUserId, SequenceNumber
-from couvert.extraction.results import CONFIDENCE_THRESHOLD
+from couvert.extraction.results import CONFIDENCE_THRESHOLD, Origin, SlipField, VatLine
+from couvert.invoices.column_types import EncryptedValue
 from couvert.swiss_payments.address import Address
 from couvert.swiss_payments.currency import Currency
 
@@ -72,6 +73,8 @@ class Invoice(Base):
         ForeignKey("documents.id", ondelete="SET NULL")
     )
     slip_index: Mapped[int]
+    # The page of the slip. None unless extraction has read it; release 1.0.0 did not store it.
+    page_index: Mapped[int | None]
     # Incremented with every change, so that a request can name the state that the user saw.
     version: Mapped[int] = mapped_column(default=0)
     status: Mapped[InvoiceStatus] = mapped_column(default=InvoiceStatus.OPEN)
@@ -99,6 +102,22 @@ class Invoice(Base):
     amount: Mapped[Decimal | None]
     currency: Mapped[Currency | None]
     due_date: Mapped[date | None]
+
+    invoice_number: Mapped[str | None] = mapped_column(EncryptedText)
+    invoice_date: Mapped[date | None]
+    vat_number: Mapped[str | None] = mapped_column(EncryptedText)
+    # None if the VAT is unknown.
+    vat_lines: Mapped[tuple[VatLine, ...] | None] = mapped_column(
+        EncryptedValue(tuple[VatLine, ...])
+    )
+    # While it is set, extraction leaves `vat_number` and `vat_lines` unchanged.
+    is_vat_edited: Mapped[bool] = mapped_column(server_default="f")
+    debtor_name: Mapped[str | None] = mapped_column(EncryptedText)
+    debtor_address: Mapped[Address | None] = mapped_column(EncryptedValue(Address))
+    # None unless extraction has read the invoice. Release 1.0.0 stored no origins.
+    origins: Mapped[dict[SlipField, Origin] | None] = mapped_column(
+        EncryptedValue(dict[SlipField, Origin]), deferred=True
+    )
 
     # Only groups the invoices of one name. `compare_company_names` decides which names match.
     creditor_hash: Mapped[bytes | None]

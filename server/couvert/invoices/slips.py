@@ -8,13 +8,15 @@ from couvert.extraction.results import PaymentSlip, SlipField
 from couvert.invoices.changes import InvoiceDetails, set_details
 from couvert.invoices.locks import lock_document_invoices
 from couvert.invoices.models import Invoice, InvoiceField, InvoiceStatus, serialize_value
+from couvert.swiss_payments.address import Address
 from couvert.swiss_payments.currency import Currency
 
 
 def save_slips(document: Document, slips: Sequence[PaymentSlip]) -> None:
     """Create or update one invoice per slip. A slip's position in `slips` identifies its invoice.
 
-    Only open invoices are updated, and only in the fields that no user has edited.
+    Fields that a user has edited stay unchanged, and so do the payment details of an invoice that
+    is not open.
     """
     if not slips:
         return
@@ -23,6 +25,8 @@ def save_slips(document: Document, slips: Sequence[PaymentSlip]) -> None:
         invoice = invoices.get(slip_index) or _add_empty_invoice(document, slip_index)
         if invoice.status is InvoiceStatus.OPEN:
             _apply_slip(invoice, slip)
+        if _is_read_from(invoice, slip):
+            _apply_bill_details(invoice, slip)
     db.session.flush()
 
 
@@ -47,6 +51,27 @@ def _apply_slip(invoice: Invoice, slip: PaymentSlip) -> None:
         field: serialize_value(value) for field, value in details.items() if field in edited_fields
     }
     set_details(invoice, {field: details[field] for field in details if field not in edited_fields})
+
+
+def _is_read_from(invoice: Invoice, slip: PaymentSlip) -> bool:
+    """Return whether `slip` is the bill of `invoice`. A later reading can order slips otherwise."""
+    read_values = invoice.extracted_values
+    return (read_values[InvoiceField.IBAN], read_values[InvoiceField.AMOUNT]) == (
+        slip.iban,
+        serialize_value(slip.amount),
+    )
+
+
+def _apply_bill_details(invoice: Invoice, slip: PaymentSlip) -> None:
+    invoice.page_index = slip.page_index
+    invoice.invoice_number = slip.invoice_number
+    invoice.invoice_date = slip.invoice_date
+    invoice.debtor_name = slip.debtor_name
+    invoice.debtor_address = None if slip.debtor_address == Address() else slip.debtor_address
+    invoice.origins = dict(slip.origins)
+    if not invoice.is_vat_edited:
+        invoice.vat_number = slip.vat_number
+        invoice.vat_lines = slip.vat_lines or None
 
 
 def _get_slip_details(slip: PaymentSlip) -> InvoiceDetails:

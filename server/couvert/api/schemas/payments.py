@@ -6,6 +6,7 @@ from marshmallow import fields
 
 from couvert.api.schemas.bank_accounts import BankAccountSchema
 from couvert.api.schemas.base import EnumField, Money, RequestSchema, ResponseSchema
+from couvert.api.schemas.bills import BillSchema
 from couvert.api.schemas.invoices import InvoiceSchema
 from couvert.core.errors import CommonFieldError
 from couvert.invoices.errors import InvoiceFieldError
@@ -115,6 +116,7 @@ class InvoiceWarningSchema(ResponseSchema):
 
 class InvoiceDetailSchema(ResponseSchema):
     invoice = fields.Nested(InvoiceSchema)
+    bill = fields.Nested(BillSchema, attribute="invoice", dump_only=True)
     sibling_invoices = fields.List(fields.Nested(InvoiceSchema))
     field_errors = fields.Dict(
         keys=fields.String(),
