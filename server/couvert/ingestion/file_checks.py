@@ -1,13 +1,12 @@
 """Applies the type check and the limits to an incoming file, with the API's errors."""
 
-from threading import Lock
-
 import pypdfium2
 
 from couvert.core.errors import ApplicationError, UnsupportedTypeError
 from couvert.documents.models import DocumentSource
 from couvert.extraction.errors import InputRefusedError, RefusalReason
 from couvert.extraction.file_types import FileType, check_file
+from couvert.extraction.pdf_pages import open_pdf
 from couvert.ingestion import errors
 
 MAX_SCAN_PAGE_COUNT = 30
@@ -19,8 +18,6 @@ _ERROR_CLASSES: dict[RefusalReason, type[ApplicationError]] = {
     RefusalReason.IMAGE_TOO_LARGE: errors.ImageTooLargeError,
     RefusalReason.UNPACKED_TOO_LARGE: errors.UnpackedFileTooLargeError,
 }
-# PDFium is not thread-safe, and the API serves requests in threads.
-_pdfium_lock = Lock()
 
 
 def check_incoming_file(content: bytes, file_name: str, source: DocumentSource) -> FileType:
@@ -44,7 +41,7 @@ def check_incoming_file(content: bytes, file_name: str, source: DocumentSource) 
 def _count_pages(content: bytes) -> int:
     """Return 0 for an unreadable PDF, which is accepted and later shown with its cause."""
     try:
-        with _pdfium_lock, pypdfium2.PdfDocument(content) as pdf:
+        with open_pdf(content) as pdf:
             return len(pdf)
     except pypdfium2.PdfiumError:
         return 0
