@@ -1,5 +1,6 @@
 """Records which user changed which detail of an invoice, with the previous and the new value."""
 
+from collections import defaultdict
 from collections.abc import Collection, Mapping, Sequence
 from dataclasses import dataclass
 from datetime import datetime
@@ -61,17 +62,30 @@ def list_event_changes(event_ids: Collection[UUID]) -> Sequence[InvoiceFieldChan
     return db.session.scalars(statement.order_by(InvoiceFieldChange.sequence_number)).all()
 
 
-def list_changes_by_other_users(invoice: Invoice, user_id: UUID | None) -> list[NetFieldChange]:
-    """Return a change for each of `PAYMENT_FIELDS` whose current value another user entered.
+def get_changes_by_other_users(
+    invoices: Collection[Invoice], user_id: UUID | None
+) -> dict[UUID, list[NetFieldChange]]:
+    """Return, by invoice id, a change for each of `PAYMENT_FIELDS` that another user entered.
 
     `previous_value` is the last value that `user_id` entered, or else the extracted one, so that
     a second edit cannot hide it.
     """
-    changes = db.session.scalars(
+    changes_by_invoice_id = defaultdict(list)
+    for change in db.session.scalars(
         select(InvoiceFieldChange)
-        .where(InvoiceFieldChange.invoice_id == invoice.id)
+        .where(InvoiceFieldChange.invoice_id.in_([invoice.id for invoice in invoices]))
         .order_by(InvoiceFieldChange.sequence_number.desc())
-    ).all()
+    ):
+        changes_by_invoice_id[change.invoice_id].append(change)
+    return {
+        invoice.id: _list_net_changes(invoice, changes_by_invoice_id[invoice.id], user_id)
+        for invoice in invoices
+    }
+
+
+def _list_net_changes(
+    invoice: Invoice, changes: Sequence[InvoiceFieldChange], user_id: UUID | None
+) -> list[NetFieldChange]:
     values = invoice.serialized_values
     net_changes = [
         *(

@@ -1,24 +1,25 @@
 """The four warnings that a user has to confirm before paying. "Paid" includes scheduled."""
 
-from collections.abc import Sequence
+from collections.abc import Collection, Iterator, Sequence
 from dataclasses import dataclass
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, exists, select
+from sqlalchemy import Date, cast, func, select
 from sqlalchemy.dialects.postgresql import distinct_on
 
 from couvert.core.clock import ZURICH
 from couvert.core.database import db
 from couvert.documents.models import Document, DocumentSource
 from couvert.invoices.duplicates import DUPLICATE_PERIOD, OtherInvoice, build_same_bill_condition
-from couvert.invoices.field_changes import NetFieldChange, list_changes_by_other_users
-from couvert.invoices.models import UNPAID_STATUSES, Invoice, InvoiceField
-from couvert.partners.company_names import NameMatch, compare_company_names
-
-IS_PAID = Invoice.status.not_in(UNPAID_STATUSES)
-# "Mark as paid" confirms no warning, so it does not make an IBAN known.
-IS_PAID_BY_PAYMENT = IS_PAID & ~Invoice.is_marked_paid
+from couvert.invoices.field_changes import NetFieldChange, get_changes_by_other_users
+from couvert.invoices.models import UNPAID_STATUSES, Invoice
+from couvert.invoices.paid_creditors import (
+    PaidCreditor,
+    has_similar_creditor,
+    is_known_creditor_iban,
+    list_paid_creditors,
+)
 
 
 class WarningKind(StrEnum):
@@ -47,83 +48,80 @@ class InvoiceWarning:
 
 def find_warnings(invoice: Invoice, user_id: UUID | None) -> list[InvoiceWarning]:
     """Return the warnings that apply if `user_id` pays `invoice` now."""
-    if not invoice.is_unpaid or invoice.iban_hash is None:
-        return []
-    warnings = (
-        _find_duplicate_warning(invoice),
-        _find_new_iban_warning(invoice),
-        _find_first_payment_warning(invoice),
-        _find_changed_details_warning(invoice, user_id),
-    )
-    return [warning for warning in warnings if warning]
+    return find_warnings_by_invoice([invoice], user_id).get(invoice.id, [])
 
 
-def _find_duplicate_warning(invoice: Invoice) -> InvoiceWarning | None:
-    # Counted from the arrival, so that the warning does not expire while the invoice is unpaid.
-    arrival_date = invoice.created_at.astimezone(ZURICH).date()
-    is_paid_recently = OtherInvoice.status_date >= arrival_date - DUPLICATE_PERIOD
-    duplicate = db.session.scalar(
-        select(OtherInvoice)
-        .join(Invoice, build_same_bill_condition(is_paid_recently))
-        .where(Invoice.id == invoice.id, OtherInvoice.status.not_in(UNPAID_STATUSES))
-        .order_by(OtherInvoice.status_date.desc(), OtherInvoice.created_at.desc())
-        .limit(1)
-    )
-    if duplicate is None and not invoice.has_unknown_payment_outcome:
-        return None
-    return InvoiceWarning(WarningKind.POSSIBLE_DUPLICATE, earlier_invoice=duplicate)
+def find_warnings_by_invoice(
+    invoices: Sequence[Invoice], user_id: UUID | None
+) -> dict[UUID, list[InvoiceWarning]]:
+    """Return `find_warnings` for the unpaid `invoices` of one account, in at most four statements.
 
-
-def _find_new_iban_warning(invoice: Invoice) -> InvoiceWarning | None:
-    has_same_iban = Invoice.iban_hash == invoice.iban_hash
-    if _find_similar_creditor_invoice(invoice, IS_PAID_BY_PAYMENT & has_same_iban):
-        return None
-    earlier_invoice = _find_similar_creditor_invoice(invoice, IS_PAID & ~has_same_iban)
-    return InvoiceWarning(WarningKind.NEW_IBAN, earlier_invoice) if earlier_invoice else None
-
-
-def _find_first_payment_warning(invoice: Invoice) -> InvoiceWarning | None:
-    if invoice.document is None or invoice.document.source is not DocumentSource.EMAIL:
-        return None
-    is_iban_known = exists().where(
-        Invoice.account_id == invoice.account_id,
-        Invoice.iban_hash == invoice.iban_hash,
-        IS_PAID_BY_PAYMENT,
-    )
-    if db.session.scalar(select(is_iban_known)):
-        return None
-    return InvoiceWarning(WarningKind.FIRST_PAYMENT, mailed_document=invoice.document)
-
-
-def _find_changed_details_warning(invoice: Invoice, user_id: UUID | None) -> InvoiceWarning | None:
-    changes = list_changes_by_other_users(invoice, user_id)
-    return InvoiceWarning(WarningKind.CHANGED_DETAILS, changes=changes) if changes else None
-
-
-def _find_similar_creditor_invoice(
-    invoice: Invoice, condition: ColumnElement[bool]
-) -> Invoice | None:
-    """Return the latest invoice that meets `condition`, of the same or a similar creditor.
-
-    Names are encrypted, so they are compared here, once for each distinct `creditor_hash`.
-    The extracted name of `invoice` counts too, so that an edit of it removes no warning.
+    An invoice without an IBAN has no entry.
     """
-    extracted_name = invoice.extracted_values[InvoiceField.CREDITOR_NAME]
-    own_names = {name for name in (invoice.creditor_name, extracted_name) if name}
-    latest_first = (Invoice.status_date.desc(), Invoice.created_at.desc())
-    latest_id_by_creditor = (
-        select(Invoice.id)
-        .where(Invoice.account_id == invoice.account_id, condition)
-        .ext(distinct_on(Invoice.creditor_hash))
-        .order_by(Invoice.creditor_hash, *latest_first)
+    invoices = [invoice for invoice in invoices if invoice.is_unpaid and invoice.iban_hash]
+    if not invoices:
+        return {}
+    paid_creditors = list_paid_creditors(invoices[0].account_id)
+    duplicates = _find_paid_duplicates(invoices)
+    other_iban_invoices = _find_other_iban_invoices(invoices, paid_creditors)
+    changes = get_changes_by_other_users(invoices, user_id)
+
+    def generate_warnings(invoice: Invoice) -> Iterator[InvoiceWarning]:
+        if invoice.id in duplicates or invoice.has_unknown_payment_outcome:
+            yield InvoiceWarning(WarningKind.POSSIBLE_DUPLICATE, duplicates.get(invoice.id))
+        if invoice.id in other_iban_invoices:
+            yield InvoiceWarning(WarningKind.NEW_IBAN, other_iban_invoices[invoice.id])
+        if _is_first_mailed_payment(invoice, paid_creditors):
+            yield InvoiceWarning(WarningKind.FIRST_PAYMENT, mailed_document=invoice.document)
+        if changes[invoice.id]:
+            yield InvoiceWarning(WarningKind.CHANGED_DETAILS, changes=changes[invoice.id])
+
+    return {invoice.id: list(generate_warnings(invoice)) for invoice in invoices}
+
+
+def _find_paid_duplicates(invoices: Collection[Invoice]) -> dict[UUID, Invoice]:
+    """Return the latest paid duplicate of each of `invoices` that has one."""
+    # Counted from the arrival, so that the warning does not expire while the invoice is unpaid.
+    arrival_date = cast(func.timezone(ZURICH.key, Invoice.created_at), Date)
+    is_paid_recently = OtherInvoice.status_date >= arrival_date - DUPLICATE_PERIOD
+    rows = db.session.execute(
+        select(Invoice.id, OtherInvoice)
+        .join_from(Invoice, OtherInvoice, build_same_bill_condition(is_paid_recently))
+        .where(Invoice.id.in_([invoice.id for invoice in invoices]))
+        .where(OtherInvoice.status.not_in(UNPAID_STATUSES))
+        .ext(distinct_on(Invoice.id))
+        .order_by(Invoice.id, OtherInvoice.status_date.desc(), OtherInvoice.created_at.desc())
     )
-    creditors = db.session.execute(
-        select(Invoice.id, Invoice.creditor_name)
-        .where(Invoice.id.in_(latest_id_by_creditor))
-        .order_by(*latest_first)
-    )
-    for invoice_id, name in creditors:
-        for own_name in own_names:
-            if name and compare_company_names(name, own_name) is not NameMatch.DIFFERENT:
-                return db.session.get_one(Invoice, invoice_id)
+    return dict(rows.all())
+
+
+def _find_other_iban_invoices(
+    invoices: Collection[Invoice], paid_creditors: Sequence[PaidCreditor]
+) -> dict[UUID, Invoice]:
+    """Return the creditor's latest invoice with another IBAN, for each invoice with a new one."""
+    earlier_ids = {
+        invoice.id: earlier_id
+        for invoice in invoices
+        if (earlier_id := _find_other_iban_invoice_id(invoice, paid_creditors))
+    }
+    if not earlier_ids:
+        return {}
+    statement = select(Invoice).where(Invoice.id.in_(earlier_ids.values()))
+    invoices_by_id = {invoice.id: invoice for invoice in db.session.scalars(statement)}
+    return {id_: invoices_by_id[earlier_id] for id_, earlier_id in earlier_ids.items()}
+
+
+def _find_other_iban_invoice_id(
+    invoice: Invoice, paid_creditors: Sequence[PaidCreditor]
+) -> UUID | None:
+    if is_known_creditor_iban(invoice, paid_creditors):
+        return None
+    for creditor in paid_creditors:
+        if creditor.iban_hash != invoice.iban_hash and has_similar_creditor(invoice, creditor.name):
+            return creditor.invoice_id
     return None
+
+
+def _is_first_mailed_payment(invoice: Invoice, paid_creditors: Sequence[PaidCreditor]) -> bool:
+    is_mailed = invoice.document is not None and invoice.document.source is DocumentSource.EMAIL
+    return is_mailed and not any(creditor.confirms_iban(invoice) for creditor in paid_creditors)

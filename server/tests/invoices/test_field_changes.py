@@ -1,7 +1,7 @@
 import pytest
 
 from couvert.core.database import db
-from couvert.invoices.field_changes import list_changes_by_other_users
+from couvert.invoices.field_changes import get_changes_by_other_users
 from tests.factories.accounts import (
     create_business_account,
     create_client,
@@ -42,7 +42,7 @@ def edit_invoice_as(account, invoice):
 
 
 def list_changed_values(invoice, user):
-    changes = list_changes_by_other_users(invoice, user.id)
+    changes = get_changes_by_other_users([invoice], user.id)[invoice.id]
     return [(change.field, change.previous_value, change.new_value) for change in changes]
 
 
@@ -66,7 +66,7 @@ def test_change_by_another_user_is_listed(invoice, owner, member, edit_invoice_a
 def test_change_names_its_author(invoice, owner, member, edit_invoice_as):
     edit_invoice_as(member, amount="800.00")
 
-    [change] = list_changes_by_other_users(invoice, owner.id)
+    [change] = get_changes_by_other_users([invoice], owner.id)[invoice.id]
 
     assert change.author_name == "Nadia Caflisch"
 

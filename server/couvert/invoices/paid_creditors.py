@@ -1,0 +1,64 @@
+"""The creditors and IBANs that an account has paid. "Paid" includes scheduled."""
+
+from collections.abc import Iterable
+from dataclasses import dataclass
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.dialects.postgresql import distinct_on
+
+from couvert.core.database import db
+from couvert.invoices.models import UNPAID_STATUSES, Invoice, InvoiceField
+from couvert.partners.company_names import NameMatch, compare_company_names
+
+
+@dataclass(frozen=True)
+class PaidCreditor:
+    """A creditor's name and IBAN, with the latest paid invoice that has them."""
+
+    invoice_id: UUID
+    name: str | None
+    iban_hash: bytes
+    is_marked_paid: bool
+
+    def confirms_iban(self, invoice: Invoice) -> bool:
+        """An invoice that is only marked as paid has confirmed no warning."""
+        return self.iban_hash == invoice.iban_hash and not self.is_marked_paid
+
+
+def list_paid_creditors(account_id: UUID) -> list[PaidCreditor]:
+    """Return the latest first. Names are encrypted, so callers compare them in Python."""
+    creditor_key = (Invoice.creditor_hash, Invoice.iban_hash, Invoice.is_marked_paid)
+    latest_first = (Invoice.status_date.desc(), Invoice.created_at.desc())
+    latest_id_by_creditor = (
+        select(Invoice.id)
+        .where(Invoice.account_id == account_id, Invoice.status.not_in(UNPAID_STATUSES))
+        .where(Invoice.iban_hash.is_not(None))
+        .ext(distinct_on(*creditor_key))
+        .order_by(*creditor_key, *latest_first)
+    )
+    rows = db.session.execute(
+        select(Invoice.id, Invoice.creditor_name, Invoice.iban_hash, Invoice.is_marked_paid)
+        .where(Invoice.id.in_(latest_id_by_creditor))
+        .order_by(*latest_first)
+    )
+    return [PaidCreditor(*row) for row in rows]
+
+
+def is_known_creditor_iban(invoice: Invoice, paid_creditors: Iterable[PaidCreditor]) -> bool:
+    """Return whether the creditor of `invoice`, or a similar one, was paid to its IBAN."""
+    return any(
+        creditor.confirms_iban(invoice) and has_similar_creditor(invoice, creditor.name)
+        for creditor in paid_creditors
+    )
+
+
+def has_similar_creditor(invoice: Invoice, name: str | None) -> bool:
+    """The extracted name of `invoice` counts too, so that an edit of it removes no warning."""
+    own_names = {invoice.creditor_name}
+    if InvoiceField.CREDITOR_NAME in invoice.edited_fields:
+        own_names.add(invoice.extracted_values[InvoiceField.CREDITOR_NAME])
+    return any(
+        name and own_name and compare_company_names(name, own_name) is not NameMatch.DIFFERENT
+        for own_name in own_names
+    )
