@@ -13,7 +13,14 @@ function createExtendingSchema(newFields: object) {
   return z.looseObject({}).transform(data => ({ ...data, ...newFields }));
 }
 
-const NEW_DOCUMENT_FIELDS = { hasScheduledPayment: false, mayDelete: false };
+const NEW_DOCUMENT_FIELDS = {
+  category: null,
+  deadline: null,
+  documentDate: null,
+  hasScheduledPayment: false,
+  mayDelete: false,
+  taxYear: null,
+};
 
 /** `senderAddress` could come from the mail's body, so it is not the From header. */
 const version1MailSchema = z

@@ -61,6 +61,7 @@ def rename_document(document: Document, actor_id: UUID, title: str) -> None:
     if title == document.title:
         return
     document.title = title
+    document.is_title_provisional = False
     record_event(document.id, DocumentEventKind.RENAMED, actor_id, detail=title)
     index_document(document)
     emit_document_changed(document)

@@ -27,10 +27,11 @@ _VIEW_CONDITIONS = {
     DocumentView.ARCHIVE: IS_NOT_IN_TRASH & Document.archived_at.is_not(None),
     DocumentView.TRASH: Document.deleted_at.is_not(None),
 }
+DATE_ORDER_COLUMNS = (Document.sort_date, Document.received_at, Document.id)
 _VIEW_ORDER_COLUMNS = {
-    DocumentView.POSTBOX: Document.received_at,
-    DocumentView.ARCHIVE: Document.archived_at,
-    DocumentView.TRASH: Document.deleted_at,
+    DocumentView.POSTBOX: (Document.received_at, Document.id),
+    DocumentView.ARCHIVE: DATE_ORDER_COLUMNS,
+    DocumentView.TRASH: (Document.deleted_at, Document.id),
 }
 _LIST_OPTIONS = (
     joinedload(Document.sender_partner).load_only(Partner.name),
@@ -108,10 +109,9 @@ def get_document_for_user(account_id: UUID, user_id: UUID, document_id: UUID) ->
 def list_documents(
     account_id: UUID, user_id: UUID, view: DocumentView, cursor: str | None, limit: int
 ) -> Page[Document]:
-    """Return a page of `view`, starting with the document that entered it last."""
+    """Return a page of `view`, newest first."""
     statement = select_documents(account_id, user_id).where(_VIEW_CONDITIONS[view])
-    order_columns = (_VIEW_ORDER_COLUMNS[view], Document.id)
-    return fetch_page(statement, order_columns, cursor, limit, descending=True)
+    return fetch_page(statement, _VIEW_ORDER_COLUMNS[view], cursor, limit, descending=True)
 
 
 def count_unread_documents(account_id: UUID, user_id: UUID) -> int:

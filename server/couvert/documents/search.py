@@ -10,7 +10,7 @@ from sqlalchemy.orm import undefer, with_expression
 from couvert.core.encrypted_types import EncryptedText
 from couvert.core.pagination import Page, apply_cursor, fetch_page
 from couvert.documents.models import Comment, Document
-from couvert.documents.queries import select_documents
+from couvert.documents.queries import DATE_ORDER_COLUMNS, select_documents
 from couvert.documents.search_criteria import SearchCriteria, build_conditions
 from couvert.documents.term_cache import load_term_table
 from couvert.search_terms.snippets import (
@@ -19,8 +19,6 @@ from couvert.search_terms.snippets import (
     create_snippet,
     highlight_matches,
 )
-
-ORDER_COLUMNS = (Document.received_at, Document.id)
 
 _COMMENT_TEXTS = select(Comment.text).where(Comment.document_id == Document.id).scalar_subquery()
 _SNIPPET_OPTIONS = (
@@ -49,7 +47,7 @@ def search_documents(
     pattern = compile_query_pattern(criteria.query)
     if pattern:
         statement = statement.options(*_SNIPPET_OPTIONS)
-    page = fetch_page(statement, ORDER_COLUMNS, cursor, limit, descending=True)
+    page = fetch_page(statement, DATE_ORDER_COLUMNS, cursor, limit, descending=True)
     results = [
         SearchResult(
             document,
@@ -77,7 +75,7 @@ def resolve_criteria(
         return conditions
     version_query = apply_cursor(
         select(Document.term_list_version).where(*conditions),
-        ORDER_COLUMNS,
+        DATE_ORDER_COLUMNS,
         cursor,
         descending=True,
     )

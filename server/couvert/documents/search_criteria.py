@@ -1,16 +1,16 @@
 """The criteria of a search, and its filters as SQL conditions."""
 
 from dataclasses import dataclass, field
-from datetime import date, datetime, time
+from datetime import date
 from enum import StrEnum
 from uuid import UUID
 
 from pydantic import TypeAdapter
 from sqlalchemy import ColumnElement, exists
 
-from couvert.core.clock import ZURICH
 from couvert.documents.models import Document, DocumentTag
 from couvert.documents.queries import IS_NOT_IN_TRASH
+from couvert.extraction.results import DocumentCategory
 
 
 class DocumentType(StrEnum):
@@ -24,7 +24,7 @@ class SearchFilters:
 
     Attributes:
         sender_key: `Document.sender_hash` in hexadecimal.
-        date_from: The first day of receipt in Europe/Zurich. `date_to` is the last one.
+        date_from: The first `Document.sort_date`. `date_to` is the last one.
     """
 
     tag_ids: list[UUID] = field(default_factory=list)
@@ -33,6 +33,8 @@ class SearchFilters:
     date_from: date | None = None
     date_to: date | None = None
     type: DocumentType | None = None
+    category: DocumentCategory | None = None
+    tax_year: int | None = None
 
 
 @dataclass(frozen=True)
@@ -57,11 +59,15 @@ def build_conditions(account_id: UUID, filters: SearchFilters) -> list[ColumnEle
         conditions.append(Document.sender_hash == bytes.fromhex(filters.sender_key))
         conditions.append(Document.sender_partner_id.is_(None))
     if filters.date_from:
-        start = datetime.combine(filters.date_from, time.min, ZURICH)
-        conditions.append(Document.received_at >= start)
+        conditions.append(Document.sort_date >= filters.date_from)
     if filters.date_to:
-        end = datetime.combine(filters.date_to, time.max, ZURICH)
-        conditions.append(Document.received_at <= end)
+        conditions.append(Document.sort_date <= filters.date_to)
     if filters.type:
         conditions.append(Document.is_invoice == (filters.type is DocumentType.INVOICE))
+    if filters.category is DocumentCategory.INVOICE:
+        conditions.append(Document.is_invoice.is_(True))
+    elif filters.category:
+        conditions += [Document.category == filters.category, Document.is_invoice.is_(False)]
+    if filters.tax_year:
+        conditions.append(Document.tax_year == filters.tax_year)
     return conditions

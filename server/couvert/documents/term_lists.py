@@ -26,7 +26,6 @@ def index_document(document: Document) -> None:
         document.mail_sender_address,
         document.mail_from_address,
         document.mail_subject,
-        # The attachments of a message share its subject as their title.
         document.file_name if document.mail_subject else None,
         document.text_content,
         document.mail_body,

@@ -1,10 +1,10 @@
-"""The title and the sender under which a document is listed."""
+"""The title under which a document is listed."""
 
 import re
-from collections.abc import Sequence
+from dataclasses import dataclass
 from pathlib import PureWindowsPath
 
-from couvert.extraction.results import PaymentSlip
+from couvert.extraction.generated_names import is_generated_name
 from couvert.extraction.text_cleanup import clean_line
 
 MAX_NAME_LENGTH = 200
@@ -19,20 +19,21 @@ _SUBJECT_PREFIXES = re.compile(
 _FILE_EXTENSION = re.compile(r"\.(?:pdf|jpe?g|png|hei[cf]|tiff?|docx|xlsx|txt|csv|eml)$", re.I)
 
 
-def choose_title(user_title: str | None, subject: str | None, file_name: str | None) -> str | None:
+@dataclass(frozen=True)
+class Title:
+    """A provisional title is replaced by the one that is read from the content."""
+
+    text: str
+    is_provisional: bool
+
+
+def choose_title(user_title: str | None, subject: str | None, file_name: str | None) -> Title:
     """Return `user_title`, else `subject` without prefixes, else the stem of `file_name`."""
+    if stated_title := clean_line(user_title or "") or remove_subject_prefixes(subject or ""):
+        return Title(stated_title[:MAX_NAME_LENGTH], is_provisional=False)
     file_stem = _FILE_EXTENSION.sub("", PureWindowsPath(clean_line(file_name or "")).name)
-    title = (
-        clean_line(user_title or "")
-        or remove_subject_prefixes(subject or "")
-        or clean_line(file_stem.replace("_", " "))
-    )
-    return title[:MAX_NAME_LENGTH] or None
-
-
-def choose_sender(slips: Sequence[PaymentSlip], mail_sender: str | None) -> str | None:
-    """Return the first creditor name in `slips`, else `mail_sender`."""
-    return next((slip.creditor_name for slip in slips if slip.creditor_name), mail_sender)
+    text = clean_line(file_stem.replace("_", " "))[:MAX_NAME_LENGTH]
+    return Title(text, is_provisional=is_generated_name(text))
 
 
 def remove_subject_prefixes(subject: str) -> str:

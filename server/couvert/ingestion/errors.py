@@ -1,4 +1,8 @@
-from couvert.core.errors import InvalidInputError, NotFoundError, TooLargeError
+from couvert.core.errors import ConflictError, InvalidInputError, NotFoundError, TooLargeError
+
+
+class ExtractionRunningError(ConflictError):
+    code = "extraction_running"
 
 
 class EmptyFileError(InvalidInputError):

@@ -1,14 +1,15 @@
-"""Stores what extraction has read: renditions, text, invoices and the sender."""
+"""Stores what extraction has read: renditions, text, details and invoices."""
 
 from collections.abc import Sequence
 
 from couvert.core.file_storage import store_file
+from couvert.documents.details import apply_details
 from couvert.documents.models import Document
 from couvert.documents.queries import lock_documents
-from couvert.documents.senders import link_documents_by_name, set_sender_name
+from couvert.documents.senders import link_documents_by_name
 from couvert.documents.term_lists import index_document
-from couvert.extraction.naming import choose_sender
 from couvert.extraction.results import DocumentContent, Extraction, PaymentSlip
+from couvert.ingestion.models import ExtractionJob
 from couvert.invoices.slips import save_slips
 from couvert.partners.matching import find_partner_by_iban, get_or_create_creditor
 from couvert.partners.models import Partner
@@ -28,13 +29,16 @@ def save_renditions(document: Document, extraction: Extraction) -> None:
     document.is_truncated = extraction.is_truncated
 
 
-def save_content(document: Document, content: DocumentContent) -> None:
+def save_content(job: ExtractionJob, document: Document, content: DocumentContent) -> None:
     # Locking reloads the row, which a user may have edited during the extraction.
     lock_documents(document.account_id, [document.id])
+    if job.is_reprocessing:
+        document.is_title_provisional = False
     document.text_content = content.text
-    slips = () if document.is_blocked else content.slips
+    slips = () if document.is_blocked or job.is_reprocessing else content.slips
+    creditor_name = next((slip.creditor_name for slip in slips if slip.creditor_name), None)
+    apply_details(document, content.details, creditor_name)
     save_slips(document, slips)
-    set_sender_name(document, choose_sender(slips, document.sender_name))
     if not document.is_partner_set_by_user and (partner := _get_creditor(document, slips)):
         document.sender_partner = partner
         link_documents_by_name(partner)

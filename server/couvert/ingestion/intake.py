@@ -37,6 +37,8 @@ class MailDetails:
     is_from_verified: bool = False
     sender_address: str | None = None
     subject: str | None = None
+    # Whether the message holds no other document, so that its subject describes this one.
+    is_only_document: bool = True
     body: str | None = None
     links: Sequence[TextLink] = ()
     cover_note: str | None = None
@@ -122,7 +124,9 @@ def _find_delivered(account_id: UUID, batch: Sequence[IncomingDocument]) -> list
 
 def _store_document(account_id: UUID, incoming: IncomingDocument, file_type: FileType) -> Document:
     mail = incoming.mail
-    title = choose_title(incoming.title, mail.subject, incoming.file_name) or translate(
+    subject = mail.subject if mail.is_only_document else None
+    chosen_title = choose_title(incoming.title, subject, incoming.file_name)
+    title = chosen_title.text or translate(
         "couvert.ingestion", get_owner(account_id).language, "untitled_document"
     )
     document = Document(
@@ -130,6 +134,7 @@ def _store_document(account_id: UUID, incoming: IncomingDocument, file_type: Fil
         client_id=incoming.client_id,
         source=incoming.source,
         title=title,
+        is_title_provisional=chosen_title.is_provisional,
         received_at=get_now(),
         sender_partner=find_sender(account_id, mail.sender_address, incoming.sender_name),
         file_name=clean_line(incoming.file_name)[:MAX_NAME_LENGTH] or title + file_type.extension,

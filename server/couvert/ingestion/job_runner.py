@@ -66,7 +66,7 @@ def _run_text_layer_stage(job: ExtractionJob, document: Document, content: bytes
         logger.exception("Storing the renditions of document %s failed", document.id)
         job.attempt_count -= 1
         return
-    save_content(document, extraction)
+    save_content(job, document, extraction)
     if extraction.needs_ocr:
         start_stage(job, ExtractionStage.OCR)
         emit_content_changed(document.account_id, [document])
@@ -75,12 +75,13 @@ def _run_text_layer_stage(job: ExtractionJob, document: Document, content: bytes
 
 
 def _run_ocr_stage(job: ExtractionJob, document: Document, content: bytes) -> None:
-    save_content(document, recognize_document(content, FileType(document.mime_type)))
+    save_content(job, document, recognize_document(content, FileType(document.mime_type)))
     _finish_job(job, document, ExtractionStatus.COMPLETED)
 
 
 def _finish_job(job: ExtractionJob, document: Document, status: ExtractionStatus) -> None:
     logger.info("Extraction of document %s ended with status %s", document.id, status)
-    document.extraction_status = status
+    if not job.is_reprocessing:
+        document.extraction_status = status
     db.session.delete(job)
     emit_content_changed(document.account_id, [document])

@@ -11,6 +11,7 @@ from couvert.core.task_names import TaskName
 from couvert.core.task_queue import enqueue_after_commit
 from couvert.documents.events import emit_document_changed
 from couvert.documents.models import Document, ExtractionStatus
+from couvert.ingestion.errors import ExtractionRunningError
 from couvert.ingestion.models import ExtractionJob, ExtractionStage
 
 STALE_JOB_AGE = timedelta(minutes=1)
@@ -23,10 +24,29 @@ _TASK_NAMES = {
 }
 
 
-def create_job(document_id: UUID) -> None:
-    job = ExtractionJob(document_id=document_id)
+def create_job(document_id: UUID, *, is_reprocessing: bool = False) -> None:
+    job = ExtractionJob(document_id=document_id, is_reprocessing=is_reprocessing)
     start_stage(job, ExtractionStage.TEXT_LAYER)
     db.session.add(job)
+
+
+def restart_extraction(document: Document) -> None:
+    """Read the locked `document` again, like a new one. A waiting job is replaced.
+
+    Raises:
+        ExtractionRunningError: If a worker is reading it.
+    """
+    job_query = select(ExtractionJob).filter_by(document_id=document.id)
+    # The worker that holds the job waits for the document's lock, so waiting here would deadlock.
+    if waiting_job := db.session.scalar(job_query.with_for_update(skip_locked=True)):
+        db.session.delete(waiting_job)
+        db.session.flush()
+    elif db.session.scalar(job_query):
+        raise ExtractionRunningError(f"Document {document.id} is being read")
+    document.extraction_status = ExtractionStatus.PENDING
+    document.needs_reprocessing = False
+    create_job(document.id)
+    emit_document_changed(document)
 
 
 def start_stage(job: ExtractionJob, stage: ExtractionStage) -> None:
@@ -66,9 +86,7 @@ def retry_failed_extractions() -> int:
         .with_for_update(key_share=True)
     ).all()
     for document in documents:
-        document.extraction_status = ExtractionStatus.PENDING
-        create_job(document.id)
-        emit_document_changed(document)
+        restart_extraction(document)
     return len(documents)
 
 

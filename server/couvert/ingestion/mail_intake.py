@@ -2,6 +2,7 @@
 
 import hashlib
 import re
+from collections import Counter
 from collections.abc import Sequence
 from dataclasses import replace
 from email.parser import BytesHeaderParser
@@ -46,14 +47,16 @@ def deliver_message(account_id: UUID, raw_message: bytes) -> list[Document]:
         is_from_verified=verify_from_address(raw_message, get_txt_resolver()),
     )
     digest = _compute_message_digest(raw_message, files)
+    subject_counts = Counter(file.subject for file in files)
     batch = []
     for index, file in enumerate(files):
         client_id = UUID(bytes=compute_keyed_hash("mail", account_id, digest, str(index))[:16])
-        batch.append(_describe_file(file, from_header, client_id))
+        mail = replace(from_header, is_only_document=subject_counts[file.subject] == 1)
+        batch.append(_describe_file(file, mail, client_id))
     return ingest_documents(account_id, batch)
 
 
-def _describe_file(file: MailFile, from_header: MailDetails, client_id: UUID) -> IncomingDocument:
+def _describe_file(file: MailFile, mail: MailDetails, client_id: UUID) -> IncomingDocument:
     sender = file.stated_sender
     body = file.body.truncate(MAX_BODY_LENGTH)
     links = [link for link in body.links if len(link.url) <= MAX_URL_LENGTH]
@@ -65,7 +68,7 @@ def _describe_file(file: MailFile, from_header: MailDetails, client_id: UUID) ->
         client_id=client_id,
         file_type=file.file_type,
         mail=replace(
-            from_header,
+            mail,
             sender_address=sender.address if sender else None,
             subject=file.subject,
             body=body.text,

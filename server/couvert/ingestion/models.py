@@ -20,4 +20,6 @@ class ExtractionJob(Base):
     document_id: Mapped[DocumentId] = mapped_column(primary_key=True)
     stage: Mapped[ExtractionStage]
     attempt_count: Mapped[int] = mapped_column(default=0)
+    # A job of `flask ingestion reprocess` changes no title, invoice or extraction status.
+    is_reprocessing: Mapped[bool] = mapped_column(server_default="false")
     enqueued_at: Mapped[datetime]

@@ -31,7 +31,7 @@ blueprint = ApiBlueprint("documents", __name__)
 @blueprint.arguments(DocumentListQuerySchema, location="query")
 @blueprint.response(200, DocumentPageSchema)
 def list_documents(query: DocumentListQuery) -> dict[str, object]:
-    """List the postbox, the archive or the trash, starting with the latest arrival there."""
+    """List the postbox or the trash by arrival, or the archive by the documents' dates."""
     account_id = get_current_membership().account_id
     page = queries.list_documents(account_id, get_current_user().id, **query)
     return {"items": describe_documents(page.items), "next_cursor": page.next_cursor}

@@ -12,6 +12,7 @@ from couvert.extraction.naming import MAX_NAME_LENGTH
 
 validate_document_count = validate.Length(min=1, max=500)
 validate_tag_count = validate.Length(max=50)
+validate_tax_year = validate.Range(min=1900, max=2100)
 
 
 class DocumentEdit(TypedDict, total=False):

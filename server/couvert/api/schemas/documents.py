@@ -19,6 +19,7 @@ from couvert.documents.models import (
     ExtractionStatus,
 )
 from couvert.documents.queries import DocumentView
+from couvert.extraction.results import DocumentCategory
 
 
 class DocumentListQuery(PageQuery):
@@ -39,6 +40,10 @@ class DocumentSummarySchema(ResponseSchema):
     title = fields.String()
     sender_name = fields.String(allow_none=True)
     sender_partner_id = fields.UUID(allow_none=True)
+    document_date = fields.Date(allow_none=True)
+    category = EnumField(DocumentCategory, allow_none=True)
+    tax_year = fields.Integer(allow_none=True)
+    deadline = fields.Date(allow_none=True, metadata={"description": "Never that of a payment."})
     source = EnumField(DocumentSource)
     status = EnumField(DocumentStatus)
     mime_type = fields.String()

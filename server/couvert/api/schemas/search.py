@@ -10,9 +10,10 @@ from couvert.api.schemas.base import (
     RequestSchema,
     ResponseSchema,
 )
-from couvert.api.schemas.document_changes import validate_tag_count
+from couvert.api.schemas.document_changes import validate_tag_count, validate_tax_year
 from couvert.api.schemas.documents import DocumentSummarySchema
 from couvert.documents.search_criteria import DocumentType, SearchCriteria, SearchFilters
+from couvert.extraction.results import DocumentCategory
 from couvert.extraction.text_cleanup import clean_line
 
 MAX_QUERY_LENGTH = 200
@@ -29,6 +30,8 @@ class SearchFiltersSchema(RequestSchema):
     date_from = fields.Date(allow_none=True)
     date_to = fields.Date(allow_none=True)
     type = EnumField(DocumentType, allow_none=True)
+    category = EnumField(DocumentCategory, allow_none=True)
+    tax_year = fields.Integer(allow_none=True, validate=validate_tax_year)
 
     @post_load
     def create_filters(self, data: dict[str, Any], **_: object) -> SearchFilters:

@@ -1,23 +1,17 @@
-from datetime import datetime
+from datetime import date, datetime
 from enum import StrEnum
-from typing import Annotated
 from uuid import UUID
 
-from sqlalchemy import BigInteger, ForeignKey, Identity, Index, UniqueConstraint, text
+from sqlalchemy import ARRAY, BigInteger, Computed, ForeignKey, Index, Text, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column, query_expression, relationship
 
 from couvert.auth.models import User
-from couvert.core.database import AccountId, Base, CreatedAt, PrimaryKey
-from couvert.core.encrypted_types import EncryptedJson, EncryptedText, RowCiphertext
+from couvert.core.database import AccountId, Base, PrimaryKey
+from couvert.core.encrypted_types import EncryptedJson, EncryptedText
+from couvert.documents.models.columns import OptionalUserId
+from couvert.documents.models.tags import Tag
+from couvert.extraction.results import DocumentCategory
 from couvert.partners.models import Partner
-
-DocumentId = Annotated[UUID, mapped_column(ForeignKey("documents.id", ondelete="CASCADE"))]
-UserId = Annotated[UUID, mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)]
-# Content in a business account outlives the login of the employee who wrote it.
-OptionalUserId = Annotated[
-    UUID | None, mapped_column(ForeignKey("users.id", ondelete="SET NULL"), index=True)
-]
-SequenceNumber = Annotated[int, mapped_column(BigInteger, Identity())]
 
 
 class DocumentSource(StrEnum):
@@ -43,42 +37,6 @@ class ExtractionStatus(StrEnum):
     FAILED = "failed"
 
 
-class DocumentEventKind(StrEnum):
-    RECEIVED = "received"
-    RENAMED = "renamed"
-    FORWARDED = "forwarded"
-    FORWARDING_FAILED = "forwarding_failed"
-    EDITED = "edited"
-    INVOICE_DECLARED = "invoice_declared"
-    INVOICE_DISMISSED = "invoice_dismissed"
-    INVOICE_RESTORED = "invoice_restored"
-    MARKED_PAID = "marked_paid"
-    MARKED_UNPAID = "marked_unpaid"
-    PAYMENT_SCHEDULED = "payment_scheduled"
-    PAYMENT_CANCELLED = "payment_cancelled"
-    PAYMENT_REJECTED = "payment_rejected"
-    PAID = "paid"
-    PROCESSED = "processed"
-    ARCHIVED = "archived"
-    MOVED_TO_POSTBOX = "moved_to_postbox"
-    MARKED_NEW = "marked_new"
-    DELETED = "deleted"
-    BLOCKED = "blocked"
-    RESTORED = "restored"
-
-
-class Tag(Base):
-    __tablename__ = "tags"
-    __table_args__ = (UniqueConstraint("account_id", "name_hash"),)
-
-    id: Mapped[PrimaryKey]
-    account_id: Mapped[AccountId]
-    name: Mapped[str] = mapped_column(EncryptedText)
-    name_hash: Mapped[bytes]
-
-    document_count: Mapped[int] = query_expression()
-
-
 class Document(Base):
     __tablename__ = "documents"
     __table_args__ = (
@@ -93,7 +51,8 @@ class Document(Base):
         Index(
             "ix_documents_archive",
             "account_id",
-            "archived_at",
+            "sort_date",
+            "received_at",
             "id",
             postgresql_where=text("deleted_at IS NULL AND archived_at IS NOT NULL"),
         ),
@@ -107,6 +66,7 @@ class Document(Base):
         Index(
             "ix_documents_search",
             "account_id",
+            "sort_date",
             "received_at",
             "id",
             postgresql_include=["term_list_version"],
@@ -117,6 +77,15 @@ class Document(Base):
             "account_id",
             "sender_partner_id",
             postgresql_where=text("deleted_at IS NULL"),
+        ),
+        Index(
+            "ix_documents_tax_year",
+            "account_id",
+            "tax_year",
+            postgresql_where=text("deleted_at IS NULL AND tax_year IS NOT NULL"),
+        ),
+        Index(
+            "ix_documents_reprocessing", "received_at", postgresql_where=text("needs_reprocessing")
         ),
         Index("ix_documents_sender", "account_id", "sender_hash"),
         Index("ix_documents_outdated", "id", postgresql_where=text("is_term_list_outdated")),
@@ -136,6 +105,19 @@ class Document(Base):
     # Mail of a blocked sender has no invoice and is not counted against the plan until restored.
     is_blocked: Mapped[bool] = mapped_column(server_default=text("false"))
 
+    # The title is a generated file name, or was read from the content. Extraction replaces it.
+    is_title_provisional: Mapped[bool] = mapped_column(server_default="false")
+    document_date: Mapped[date | None]
+    sort_date: Mapped[date] = mapped_column(
+        Computed("COALESCE(document_date, (received_at AT TIME ZONE 'Europe/Zurich')::date)")
+    )
+    # Never `INVOICE`: see `effective_category`.
+    category: Mapped[DocumentCategory | None]
+    tax_year: Mapped[int | None]
+    deadline: Mapped[date | None]
+    # The `DetailField` values that users have edited. Extraction leaves them unchanged.
+    edited_details: Mapped[list[str]] = mapped_column(ARRAY(Text), server_default="{}")
+
     sender_name: Mapped[str | None] = mapped_column(EncryptedText)
     sender_hash: Mapped[bytes | None]
     sender_partner_id: Mapped[UUID | None] = mapped_column(
@@ -153,6 +135,7 @@ class Document(Base):
     thumbnail_file_key: Mapped[str | None]
 
     extraction_status: Mapped[ExtractionStatus] = mapped_column(default=ExtractionStatus.PENDING)
+    needs_reprocessing: Mapped[bool] = mapped_column(server_default="false")
     page_count: Mapped[int | None]
     is_truncated: Mapped[bool] = mapped_column(default=False)
     text_content: Mapped[str] = mapped_column(EncryptedText, default="", deferred=True)
@@ -193,109 +176,6 @@ class Document(Base):
     def sender_display_name(self) -> str | None:
         return self.sender_partner.name if self.sender_partner else self.sender_name
 
-
-class DocumentTag(Base):
-    __tablename__ = "document_tags"
-    __table_args__ = (Index("ix_document_tags_tag", "tag_id", "document_id"),)
-
-    document_id: Mapped[DocumentId] = mapped_column(primary_key=True)
-    tag_id: Mapped[UUID] = mapped_column(
-        ForeignKey("tags.id", ondelete="CASCADE"), primary_key=True
-    )
-    sequence_number: Mapped[SequenceNumber]
-
-
-class ReadReceipt(Base):
-    """Exists once a user has opened a document."""
-
-    __tablename__ = "read_receipts"
-
-    document_id: Mapped[DocumentId] = mapped_column(primary_key=True)
-    user_id: Mapped[UserId] = mapped_column(primary_key=True)
-
-
-class Comment(Base):
-    __tablename__ = "comments"
-    __table_args__ = (UniqueConstraint("document_id", "client_id"),)
-
-    id: Mapped[PrimaryKey]
-    document_id: Mapped[DocumentId]
-    client_id: Mapped[UUID]
-    author_id: Mapped[OptionalUserId]
-    text: Mapped[str] = mapped_column(EncryptedText)
-    sequence_number: Mapped[SequenceNumber]
-    created_at: Mapped[CreatedAt]
-
-    author: Mapped[User | None] = relationship(lazy="joined")
-
     @property
-    def author_name(self) -> str | None:
-        return self.author.name if self.author else None
-
-
-class Forwarding(Base):
-    """One request to forward a document. `mail_id` is its outbox row, if it goes by e-mail."""
-
-    __tablename__ = "forwardings"
-    __table_args__ = (UniqueConstraint("document_id", "client_id"),)
-
-    id: Mapped[PrimaryKey]
-    account_id: Mapped[AccountId] = mapped_column(index=True)
-    # The row outlives its document, so that a later failure still reaches its author.
-    document_id: Mapped[UUID | None] = mapped_column(
-        ForeignKey("documents.id", ondelete="SET NULL")
-    )
-    client_id: Mapped[UUID]
-    author_id: Mapped[OptionalUserId]
-    mail_id: Mapped[UUID | None] = mapped_column(unique=True)
-    created_at: Mapped[CreatedAt]
-
-    author: Mapped[User | None] = relationship()
-
-
-class DocumentEvent(Base):
-    """One entry of a document's history."""
-
-    __tablename__ = "document_events"
-
-    id: Mapped[PrimaryKey]
-    document_id: Mapped[DocumentId] = mapped_column(index=True)
-    kind: Mapped[DocumentEventKind]
-    actor_id: Mapped[OptionalUserId]
-    detail: Mapped[str | None] = mapped_column(EncryptedText)
-    sequence_number: Mapped[SequenceNumber]
-    created_at: Mapped[CreatedAt]
-
-    actor: Mapped[User | None] = relationship(lazy="joined")
-
-    @property
-    def actor_name(self) -> str | None:
-        return self.actor.name if self.actor else None
-
-
-class TermList(Base):
-    """The encrypted search terms of the document with the same `id`.
-
-    Every edit draws a new random `version`. Processes cache term lists by version, so that no
-    cache needs invalidation.
-    """
-
-    __tablename__ = "term_lists"
-
-    id: Mapped[DocumentId] = mapped_column(primary_key=True)
-    version: Mapped[int] = mapped_column(BigInteger, unique=True)
-    ciphertext: Mapped[bytes] = mapped_column(RowCiphertext)
-
-
-class RecentSearch(Base):
-    """One entry of a user's search history in an account."""
-
-    __tablename__ = "recent_searches"
-    __table_args__ = (UniqueConstraint("account_id", "user_id", "criteria_hash"),)
-
-    id: Mapped[PrimaryKey]
-    account_id: Mapped[AccountId]
-    user_id: Mapped[UserId]
-    criteria_json: Mapped[str] = mapped_column(EncryptedText)
-    criteria_hash: Mapped[bytes]
-    searched_at: Mapped[datetime]
+    def effective_category(self) -> DocumentCategory | None:
+        return DocumentCategory.INVOICE if self.is_invoice else self.category

@@ -1,0 +1,38 @@
+"""Importing this package adds all of its tables to `Base.metadata`."""
+
+from couvert.documents.models.activity import (
+    Comment,
+    DocumentEvent,
+    DocumentEventKind,
+    Forwarding,
+    ReadReceipt,
+)
+from couvert.documents.models.columns import DocumentId, OptionalUserId, SequenceNumber, UserId
+from couvert.documents.models.document import (
+    Document,
+    DocumentSource,
+    DocumentStatus,
+    ExtractionStatus,
+)
+from couvert.documents.models.search import RecentSearch, TermList
+from couvert.documents.models.tags import DocumentTag, Tag
+
+__all__ = [
+    "Comment",
+    "Document",
+    "DocumentEvent",
+    "DocumentEventKind",
+    "DocumentId",
+    "DocumentSource",
+    "DocumentStatus",
+    "DocumentTag",
+    "ExtractionStatus",
+    "Forwarding",
+    "OptionalUserId",
+    "ReadReceipt",
+    "RecentSearch",
+    "SequenceNumber",
+    "Tag",
+    "TermList",
+    "UserId",
+]
