@@ -18,7 +18,8 @@ from couvert.core.file_storage import StoredFile, get_stored_file
 from couvert.core.translations import Language, translate
 from couvert.documents.file_names import sanitize_stem
 from couvert.documents.models import Document
-from couvert.documents.search import ORDER_COLUMNS, resolve_criteria
+from couvert.documents.queries import DATE_ORDER_COLUMNS
+from couvert.documents.search import resolve_criteria
 from couvert.documents.search_criteria import SearchCriteria
 from couvert.exports.csv_index import ExportEntry, render_index
 from couvert.extraction.file_types import FileType
@@ -132,7 +133,7 @@ def _list_documents(conditions: Sequence[ColumnElement[bool]]) -> Sequence[Docum
     return db.session.scalars(
         select(Document)
         .where(*conditions)
-        .order_by(*ORDER_COLUMNS)
+        .order_by(*DATE_ORDER_COLUMNS)
         .options(_DOCUMENT_COLUMNS)
         .options(selectinload(Document.sender_partner), selectinload(Document.tags))
     ).all()

@@ -3,8 +3,8 @@
 import sqlalchemy as sa
 from alembic import op
 
-revision = "0018"
-down_revision = "0017"
+revision = "0019"
+down_revision = "0018"
 
 SORT_DATE = "COALESCE(document_date, (received_at AT TIME ZONE 'Europe/Zurich')::date)"
 DOCUMENT_COLUMN_NAMES = (
