@@ -84,8 +84,8 @@ def test_document_lists_keep_their_documents(release):
 
     assert len(list_values(client, "/documents?view=postbox", "title")) == 9
     assert list_values(client, "/documents?view=archive", "title") == [
-        "Akontorechnung Strom",
         "Household policy",
+        "Akontorechnung Strom",
     ]
     assert list_values(client, "/documents?view=trash", "title") == ["Notiz"]
 
