@@ -3,29 +3,34 @@
 import argparse
 import json
 import sys
+from collections.abc import Mapping
+from dataclasses import astuple
 from pathlib import Path
 
 from couvert.extraction.errors import InputRefusedError, UnreadableFileError
 from couvert.extraction.file_types import FileType, check_file
 from couvert.extraction.mail.message import parse_message
 from couvert.extraction.pipeline import read_document
-from couvert.extraction.results import PaymentSlip
+from couvert.extraction.results import DetailField, Origin, PaymentSlip, SlipField
+from couvert.swiss_payments.address import Address
 
 JsonObject = dict[str, object]
 
 
-def describe_file(path: Path) -> JsonObject:
+def describe_file(path: Path, *, explain: bool = False) -> JsonObject:
     """Return the documents of the file or message at `path`, or the reason for its refusal."""
     content = path.read_bytes()
     skipped = []
     try:
         if path.suffix.lower() == FileType.EML.extension:
             files = parse_message(content)
-            documents = [_describe_document(file.content, file.file_type) for file in files]
+            documents = [
+                _describe_document(file.content, file.file_type, explain) for file in files
+            ]
             skipped_parts = dict.fromkeys(part for file in files for part in file.skipped)
             skipped = [{"file": part.file_name, "reason": part.reason} for part in skipped_parts]
         else:
-            documents = [_describe_document(content, check_file(content, path.name))]
+            documents = [_describe_document(content, check_file(content, path.name), explain)]
     except InputRefusedError as error:
         return {"file": str(path), "accepted": False, "error": str(error), "documents": []}
     result: JsonObject = {
@@ -37,39 +42,89 @@ def describe_file(path: Path) -> JsonObject:
     return result | {"skippedAttachments": skipped} if skipped else result
 
 
-def _describe_document(content: bytes, file_type: FileType) -> JsonObject:
+def _describe_document(content: bytes, file_type: FileType, explain: bool) -> JsonObject:
     try:
         extraction = read_document(content, file_type)
     except UnreadableFileError as error:
         return {"pageCount": None, "text": "", "invoices": [], "failure": error.cause}
-    return {
+    details = extraction.details
+    document: JsonObject = {
         "pageCount": extraction.page_count,
         "text": extraction.text,
-        "invoices": [_describe_slip(slip) for slip in extraction.slips],
+        "senderName": details.sender_name,
+        "title": details.title,
+        "documentDate": details.document_date,
+        "category": details.category,
+        "taxYear": details.tax_year,
+        "deadline": details.deadline,
+        "invoices": [_describe_slip(slip, explain) for slip in extraction.slips],
     }
+    return document | _describe_origins(details.origins) if explain else document
 
 
-def _describe_slip(slip: PaymentSlip) -> JsonObject:
-    return {
+def _describe_slip(slip: PaymentSlip, explain: bool) -> JsonObject:
+    invoice: JsonObject = {
         "creditorName": slip.creditor_name,
+        "creditorAddress": _describe_address(slip.creditor_address),
         "iban": slip.iban,
         "reference": slip.reference,
-        "amount": None if slip.amount is None else str(slip.amount),
+        "amount": slip.amount,
         "currency": slip.currency,
-        "dueDate": None if slip.due_date is None else slip.due_date.isoformat(),
+        "dueDate": slip.due_date,
+        "invoiceNumber": slip.invoice_number,
+        "invoiceDate": slip.invoice_date,
+        "vatNumber": slip.vat_number,
+        "vatLines": [{"rate": line.rate, "amount": line.amount} for line in slip.vat_lines],
+        "debtorName": slip.debtor_name,
+        "debtorAddress": _describe_address(slip.debtor_address),
         "extractionConfidence": slip.confidence,
         "fieldsToCheck": slip.fields_to_check,
     }
+    return invoice | _describe_origins(slip.origins) if explain else invoice
+
+
+def _describe_address(address: Address) -> JsonObject | None:
+    if address == Address():
+        return None
+    return {
+        "street": address.street,
+        "buildingNumber": address.building_number,
+        "postalCode": address.postal_code,
+        "town": address.town,
+        "country": address.country,
+    }
+
+
+def _describe_origins(
+    origins: Mapping[DetailField, Origin] | Mapping[SlipField, Origin],
+) -> JsonObject:
+    descriptions = {
+        field: {
+            "page": origin.page_index + 1,
+            "box": astuple(origin.box) if origin.box else None,
+            "rule": origin.rule,
+            "phrases": origin.phrases,
+        }
+        for field, origin in origins.items()
+    }
+    return {"origins": descriptions}
 
 
 def main(arguments: list[str]) -> None:
     parser = argparse.ArgumentParser(prog="python -m couvert.extraction", description=__doc__)
     parser.add_argument("paths", metavar="FILE", nargs="+", type=Path)
-    paths = parser.parse_args(arguments).paths
-    if missing_paths := [str(path) for path in paths if not path.is_file()]:
+    parser.add_argument(
+        "--explain",
+        action="store_true",
+        help='add "origins": the page, box, rule and wording phrases of each value',
+    )
+    options = parser.parse_args(arguments)
+    if missing_paths := [str(path) for path in options.paths if not path.is_file()]:
         parser.error(f"not a file: {', '.join(missing_paths)}")
-    for path in paths:
-        sys.stdout.write(json.dumps(describe_file(path)) + "\n")
+    for path in options.paths:
+        description = describe_file(path, explain=options.explain)
+        # Dates and amounts become strings.
+        sys.stdout.write(json.dumps(description, default=str) + "\n")
 
 
 if __name__ == "__main__":

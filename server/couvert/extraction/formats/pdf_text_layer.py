@@ -6,6 +6,7 @@ import re
 import statistics
 import sys
 import unicodedata
+from functools import cache, partial
 
 import pypdfium2 as pdfium
 import pypdfium2.raw as pdfium_raw
@@ -32,6 +33,9 @@ _COMBINING_MARKS = {
 }
 _SPACING_DIACRITIC = re.compile(f"[{''.join(_COMBINING_MARKS)}]")
 _DOTLESS_I = "\u0131"
+_BASE_LETTER = re.compile(f"[aceinosuz{_DOTLESS_I}]", re.IGNORECASE)
+_ZERO_WIDTH_SPACE = "\u200b"  # `clean_text` removes it.
+_MAX_DIACRITIC_DISTANCE = 120
 
 _BOLD_FONT_NAME = re.compile(rb"bold|black|heavy|demi|[-,]bd|(?:cm|sf)bx", re.IGNORECASE)
 _MIN_BOLD_WEIGHT = 600
@@ -88,30 +92,25 @@ def is_garbled(text: str) -> bool:
 
 
 def _combine_diacritics(text_page: pdfium.PdfTextPage, characters: str) -> str:
-    """Turn each spacing diacritic that overlaps a letter into a combining mark after it.
+    """Merge each spacing diacritic into the letter that it overlaps, keeping every index.
 
-    The length of `characters` stays the same. An accent used as an apostrophe overlaps nothing.
+    PDFium can list the diacritic anywhere on its line. One used as an apostrophe overlaps nothing.
     """
+    get_box = cache(partial(text_page.get_charbox, loose=True))
     combined = list(characters)
-    for match in _SPACING_DIACRITIC.finditer(characters):
-        index = match.start()
-        for letter_index in (index + 1, index - 1):
-            letter = characters[max(letter_index, 0) : letter_index + 1]
-            if letter.isalpha() and _is_centered_on(text_page, index, letter_index):
-                start = min(index, letter_index)
-                base_letter = letter.replace(_DOTLESS_I, "i")
-                combined[start : start + 2] = base_letter, _COMBINING_MARKS[match[0]]
+    for diacritic in _SPACING_DIACRITIC.finditer(characters):
+        index = diacritic.start()
+        left, bottom, right, top = get_box(index)
+        center_x, center_y = (left + right) / 2, (bottom + top) / 2
+        start, end = max(0, index - _MAX_DIACRITIC_DISTANCE), index + _MAX_DIACRITIC_DISTANCE
+        for letter in _BASE_LETTER.finditer(characters, start, end):
+            left, bottom, right, top = get_box(letter.start())
+            if left < center_x < right and bottom < center_y < top:
+                pair = letter[0].replace(_DOTLESS_I, "i") + _COMBINING_MARKS[diacritic[0]]
+                combined[letter.start()] = unicodedata.normalize("NFC", pair)[0]
+                combined[index] = _ZERO_WIDTH_SPACE
                 break
     return "".join(combined)
-
-
-def _is_centered_on(text_page: pdfium.PdfTextPage, index: int, other_index: int) -> bool:
-    left, bottom, right, top = text_page.get_charbox(index, loose=True)
-    other_left, other_bottom, other_right, other_top = text_page.get_charbox(
-        other_index, loose=True
-    )
-    center_x, center_y = (left + right) / 2, (bottom + top) / 2
-    return bool(other_left < center_x < other_right and other_bottom < center_y < other_top)
 
 
 def _read_word(

@@ -76,6 +76,12 @@ def test_diaeresis_printed_over_a_letter_is_an_umlaut():
     assert read_text_layer(page).text == "Fällig"
 
 
+def test_diaeresis_listed_after_its_word_is_an_umlaut():
+    page = load_page("<p>Kundigung</p><p style='margin-left: 1ch'>&#xa8;</p>")
+
+    assert [word.text for word in read_text_layer(page).words] == ["Kündigung"]
+
+
 def test_accent_used_as_an_apostrophe_is_kept():
     page = load_page("<p>l&#xb4;article</p>")
 
