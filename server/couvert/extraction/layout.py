@@ -3,7 +3,7 @@
 import unicodedata
 from bisect import bisect_left, bisect_right
 from collections.abc import Iterable, Iterator, Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 
 from couvert.extraction.results import Box
 
@@ -22,6 +22,7 @@ class TextBox:
 
     Attributes:
         font_size: In the unit of the page, or 0 if it is unknown.
+        words: The boxes that were merged into this cell.
     """
 
     text: str
@@ -31,6 +32,7 @@ class TextBox:
     bottom: float
     font_size: float = 0
     is_bold: bool = False
+    words: tuple["TextBox", ...] = field(default=(), compare=False, repr=False)
 
     @property
     def height(self) -> float:
@@ -185,4 +187,5 @@ def _join_words(words: list[TextBox]) -> TextBox:
         bottom=sum(word.bottom for word in words) / len(words),
         font_size=max(words, key=lambda word: len(word.text)).font_size,
         is_bold=2 * sum(word.is_bold for word in words) > len(words),
+        words=tuple(words),
     )

@@ -1,0 +1,90 @@
+"""Recognises dates, and months with a year."""
+
+from __future__ import annotations
+
+import re
+from collections.abc import Iterator
+from datetime import date
+from functools import cache
+from typing import TYPE_CHECKING
+
+from couvert.extraction.tokens.patterns import get_folded_mapping, join_words
+from couvert.extraction.tokens.spans import DateToken, MonthToken, Token, create_date
+from couvert.extraction.wording.tables import LANGUAGES, get_entries
+
+if TYPE_CHECKING:
+    from couvert.extraction.tokens.page import TokenPage
+
+_MONTHS = get_folded_mapping("values.months")
+_YEAR = r"(?P<year>(?:19|20)[0-9]{2})"
+_DAY_AND_MONTH = r"(?P<day>[0-3]?[0-9]){0}(?P<month>[0-3]?[0-9])"
+_NUMERIC_FORMATS = (
+    _YEAR + r"[-/.](?P<month>[01][0-9])[-/.](?P<day>[0-3][0-9])",
+    # OCR drops some points and reads others as commas.
+    r"(?<![.,])(?P<day>[0-3][0-9]) (?P<month>[01][0-9])[. ](?P<year>20[0-9]{2})",
+    _DAY_AND_MONTH.format(" ?[-/.,] ?") + " ?[-/., ] ?" + _YEAR,
+    r"(?<![0-9][/.])" + _DAY_AND_MONTH.format("[-/.]") + r"[-/.](?P<year>[0-9]{2})(?![/.][0-9])",
+    r"(?<![.,'])(?<!chf )(?<!fr\. )" + _DAY_AND_MONTH.format(r"\.") + r"\.(?! ?[0-9]|-(?![ 0-9]))",
+)
+_SLASHED_DATE = re.compile(
+    r"(?<![0-9/-])([0-3]?[0-9])([/-])([0-3]?[0-9])\2(?:20)?[0-9]{2}(?![0-9])"
+)
+_MONTH_COUNT = 12
+_LEAP_YEAR = 2000
+# A two-digit year above this is in the 20th century.
+_MAX_SHORT_YEAR = 98
+
+
+def is_month_first(text: str) -> bool:
+    """Return whether most unambiguous dates of `text` are like 01/31/2027, not 31/01/2027."""
+    pairs = [(int(first), int(second)) for first, _, second in _SLASHED_DATE.findall(text)]
+    month_first_count = sum(first <= _MONTH_COUNT < second for first, second in pairs)
+    return month_first_count > sum(second <= _MONTH_COUNT < first for first, second in pairs)
+
+
+def scan_dates(page: TokenPage, text: str) -> Iterator[Token]:
+    for pattern in _compile_formats(page.languages):
+        for match in pattern.finditer(text):
+            if token := _create_token(page, match):
+                yield token
+
+
+@cache
+def _compile_formats(languages: tuple[str, ...]) -> list[re.Pattern[str]]:
+    """With a year, a month of any language counts. Without one, "2 Set" could be a quantity."""
+    day = rf"(?P<day>[0-3]?[0-9]){join_words(get_entries('values.ordinal_suffixes'))}?"
+    day_and_gap = rf"{day}[ .-]{{0,2}}(?:of )?"
+    month_end = rf"(?<![a-z])(?P<end>{join_words(get_entries('values.month_end_words'))}) "
+    any_month, own_month = (
+        rf"(?P<month>{join_words(get_folded_mapping('values.months', scope))})(?![a-z])"
+        for scope in (LANGUAGES, languages)
+    )
+    year = r"\.?[ ,-]{0,2}" + _YEAR
+    formats = (
+        *_NUMERIC_FORMATS,
+        day_and_gap + any_month + year,
+        rf"{day}[-/]{any_month}[-/](?P<year>[0-9]{{2}})",
+        rf"(?<![a-z]){any_month}\.? {day}{year}",
+        month_end + any_month + year,
+        rf"(?<![a-z]){any_month}{year}",
+        r"(?<![0-9][.,])" + day_and_gap + own_month,
+        rf"(?<![a-z]){own_month}\.? {day}(?![.,'][0-9])",
+        month_end + own_month,
+    )
+    return [re.compile(rf"(?<![0-9]){date_format}(?![0-9])") for date_format in formats]
+
+
+def _create_token(page: TokenPage, match: re.Match[str]) -> Token | None:
+    groups = match.groupdict()
+    month = _MONTHS.get(groups["month"]) or int(groups["month"])
+    day = int(groups["day"]) if "day" in groups else None
+    year = int(groups["year"]) if "year" in groups else None
+    if year is not None and year < 100:
+        year += 2000 if year <= _MAX_SHORT_YEAR else 1900
+    if year and day is None and "end" not in groups:
+        return MonthToken(page, *match.span(), date(year, month, 1))
+    can_swap = day and day <= _MONTH_COUNT and _SLASHED_DATE.fullmatch(match[0])
+    if day and can_swap and (page.is_month_first or month > _MONTH_COUNT):
+        day, month = month, day
+    is_valid = create_date(year or _LEAP_YEAR, month, day)
+    return DateToken(page, *match.span(), year, month, day) if is_valid else None

@@ -1,0 +1,40 @@
+"""Pairs labels with their values: in one cell, side by side, or one above the other."""
+
+from collections.abc import Iterator
+
+from couvert.extraction.tokens.spans import Cell, Span
+
+# In line heights.
+_MAX_ROW_GAP = 2
+
+
+def iterate_value_spans(label: Span) -> Iterator[Span]:
+    """Yield where the value of `label` can be: after it, in the next cell, in the cell below."""
+    yield label.after
+    cell = label.page.get_cell(label.end - 1)
+    yield from cell.right_cells[:1]
+    if below := _find_in_adjacent_row(cell, cell.cell_below, direction=1):
+        yield below
+
+
+def find_heading(cell: Cell) -> Cell | None:
+    """Return the cell above `cell`, or the one with its index in a row of unaligned headings."""
+    return _find_in_adjacent_row(cell, cell.cell_above, direction=-1)
+
+
+def _find_in_adjacent_row(cell: Cell, aligned: Cell | None, direction: int) -> Cell | None:
+    row = cell.row
+    if len(row) == 1:
+        return aligned
+    neighbours = (other.cell_below if direction > 0 else other.cell_above for other in row)
+    nearest = min(
+        filter(None, neighbours),
+        key=lambda other: direction * other.box.center_y,
+        default=None,
+    )
+    if nearest is None or len(nearest.row) != len(row) or cell not in row:
+        return aligned
+    gap = abs(nearest.box.center_y - cell.box.center_y) - cell.box.height
+    if gap > _MAX_ROW_GAP * cell.box.height:
+        return aligned
+    return nearest.row[row.index(cell)]

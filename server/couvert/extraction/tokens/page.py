@@ -1,0 +1,158 @@
+"""A page as tokens, sentences and cells."""
+
+import re
+from bisect import bisect_right
+from collections.abc import Iterator, Sequence
+from functools import cached_property
+from itertools import pairwise
+from operator import attrgetter
+
+from couvert.extraction.layout import PageText, TextBox
+from couvert.extraction.tokens.dates import is_month_first, scan_dates
+from couvert.extraction.tokens.durations import scan_durations
+from couvert.extraction.tokens.identifiers import scan_ibans, scan_references
+from couvert.extraction.tokens.languages import detect_languages
+from couvert.extraction.tokens.numbers import scan_amounts, scan_currencies, scan_percentages
+from couvert.extraction.tokens.paragraphs import group_into_paragraphs
+from couvert.extraction.tokens.spans import Cell, Phrase, Span, SpanT, Token, Word
+from couvert.extraction.tokens.words import find_sentence_starts, scan_words
+from couvert.extraction.wording import fold_text
+from couvert.extraction.wording.matching import match_entries
+from couvert.extraction.wording.tables import LANGUAGES, MULTILINGUAL_SUBJECTS, load_table
+
+# Each scanner sees only the text that the scanners before it have left.
+_SCANNERS = (
+    scan_ibans,
+    scan_references,
+    scan_dates,
+    scan_percentages,
+    scan_durations,
+    scan_amounts,
+    scan_currencies,
+    scan_words,
+)
+_MASK = "\0"
+_get_start = attrgetter("start")
+
+
+def tokenize_pages(page_texts: Sequence[PageText]) -> list["TokenPage"]:
+    """Return the pages of one document. A page is tokenised when a rule first queries it."""
+    month_first = is_month_first("\n".join(page_text.text for page_text in page_texts))
+    return [TokenPage(index, text, month_first) for index, text in enumerate(page_texts)]
+
+
+def tokenize_text(text: str, page_index: int = 0) -> "TokenPage":
+    """Return a page without geometry, on which two spaces separate cells."""
+    return TokenPage(page_index, PageText.from_plain_text(text), is_month_first(text))
+
+
+class TokenPage:
+    """One page of a document.
+
+    Attributes:
+        is_month_first: Whether the document writes 3 February as 02/03.
+    """
+
+    def __init__(self, index: int, page_text: PageText, is_month_first: bool = False) -> None:
+        self.index = index
+        self.page_text = page_text
+        self.is_month_first = is_month_first
+        self._phrases_by_key: dict[str, list[Phrase]] = {}
+
+    @cached_property
+    def text(self) -> str:
+        """One line for each paragraph or table cell, from top to bottom."""
+        return "\n".join(" ".join(box.text for box in boxes) for boxes in self._paragraphs)
+
+    @cached_property
+    def languages(self) -> tuple[str, ...]:
+        """The languages whose wording applies, the main one first."""
+        return detect_languages(self.text) or LANGUAGES
+
+    @cached_property
+    def tokens(self) -> list[Token]:
+        tokens: list[Token] = []
+        characters = list(fold_text(self.text))
+        for scan in _SCANNERS:
+            for token in scan(self, "".join(characters)):
+                if _MASK not in characters[token.start : token.end]:
+                    characters[token.start : token.end] = _MASK * (token.end - token.start)
+                    tokens.append(token)
+        return sorted(tokens, key=_get_start)
+
+    @cached_property
+    def sentences(self) -> list[Span]:
+        starts = [0, *find_sentence_starts(self), len(self.text) + 1]
+        return [Span(self, start, end - 1) for start, end in pairwise(starts)]
+
+    @cached_property
+    def cells(self) -> list[Cell]:
+        """The cells in the order of `text`."""
+        cells, start = [], 0
+        for boxes in self._paragraphs:
+            for box in boxes:
+                cells.append(Cell(self, start, start + len(box.text), box))
+                start += len(box.text) + 1
+        return cells
+
+    @cached_property
+    def cells_by_box(self) -> dict[TextBox, Cell]:
+        return {cell.box: cell for cell in self.cells}
+
+    def get_tokens(self, token_type: type[SpanT]) -> list[SpanT]:
+        return [token for token in self.tokens if isinstance(token, token_type)]
+
+    def find(self, *keys: str) -> list[Phrase]:
+        """Return the phrases of the wording lists `keys`, from top to bottom."""
+        return Span(self, 0, len(self.text)).find(*keys)
+
+    def get_phrases(self, key: str) -> list[Phrase]:
+        """Return the phrases of one list.
+
+        Raises:
+            KeyError: If the wording files have no list `key`.
+        """
+        if key not in self._phrases_by_key:
+            subject = key.partition(".")[0]
+            self._phrases_by_key |= {f"{subject}.{name}": [] for name in load_table(subject, "en")}
+            for phrase in self._match_phrases(subject):
+                self._phrases_by_key[phrase.entry.key].append(phrase)
+        return self._phrases_by_key[key]
+
+    def get_sentence(self, offset: int) -> Span:
+        return self.sentences[bisect_right(self.sentences, offset, key=_get_start) - 1]
+
+    def get_cell(self, offset: int) -> Cell:
+        return self.cells[bisect_right(self.cells, offset, key=_get_start) - 1]
+
+    def get_word_boxes(self, span: Span) -> list[TextBox]:
+        boxes = []
+        first_index = max(0, bisect_right(self.cells, span.start, key=_get_start) - 1)
+        for cell in self.cells[first_index : bisect_right(self.cells, span.end, key=_get_start)]:
+            words = list(re.finditer(r"\S+", cell.box.text))
+            # Normalisation can split or join printed words. The cell is then the closest box.
+            has_word_boxes = len(words) == len(cell.box.words)
+            boxes += [
+                cell.box.words[index] if has_word_boxes else cell.box
+                for index, word in enumerate(words)
+                if cell.start + word.start() < span.end and span.start < cell.start + word.end()
+            ]
+        return boxes
+
+    @cached_property
+    def _paragraphs(self) -> list[list[TextBox]]:
+        return group_into_paragraphs(self.page_text)
+
+    @cached_property
+    def _sentence_words(self) -> tuple[list[Token | None], list[str]]:
+        """The tokens with None after each sentence, and what each of them offers to the wording."""
+        tokens = [token for sentence in self.sentences for token in (*sentence.tokens, None)]
+        return tokens, [token.folded if isinstance(token, Word) else "" for token in tokens]
+
+    def _match_phrases(self, subject: str) -> Iterator[Phrase]:
+        tokens, words = self._sentence_words
+        languages = LANGUAGES if subject in MULTILINGUAL_SUBJECTS else self.languages
+        for index, entry in match_entries(words, subject, languages):
+            first, last = tokens[index], tokens[index + len(entry.words) - 1]
+            if first and last:
+                yield Phrase(self, first.start, last.end, entry)

@@ -1,0 +1,35 @@
+"""Joins the lines that wrap one paragraph."""
+
+from couvert.extraction.layout import PageText, TextBox, group_into_rows
+
+_MIN_WRAPPED_LINE_LENGTH = 55
+_MAX_ROW_LABEL_LENGTH = 28
+
+
+def group_into_paragraphs(page_text: PageText) -> list[list[TextBox]]:
+    """Return the cells of the page, row by row, with each wrapped line after its predecessor."""
+    paragraphs: list[list[TextBox]] = []
+    open_paragraphs: dict[TextBox, list[TextBox]] = {}
+    for row in group_into_rows(page_text.cells):
+        for cell in row:
+            above = page_text.find_cell_above(cell)
+            if above in open_paragraphs and above and _is_wrapped(page_text, above, cell):
+                paragraph = open_paragraphs.pop(above)
+            else:
+                paragraph = []
+                paragraphs.append(paragraph)
+            paragraph.append(cell)
+            open_paragraphs[cell] = paragraph
+    return paragraphs
+
+
+def _is_wrapped(page_text: PageText, line: TextBox, next_line: TextBox) -> bool:
+    starts_in_sentence = next_line.text[0].islower()
+    is_aligned = starts_in_sentence or abs(line.left - next_line.left) <= line.height
+    if not is_aligned or next_line.top - line.bottom > line.height:
+        return False
+    is_table_row = page_text.get_cells_to_right(line) and page_text.get_cells_to_right(next_line)
+    if starts_in_sentence or len(line.text) >= _MIN_WRAPPED_LINE_LENGTH:
+        return not is_table_row or (starts_in_sentence and len(line.text) > _MAX_ROW_LABEL_LENGTH)
+    is_row_label = len(line.text) <= _MAX_ROW_LABEL_LENGTH and next_line.text[:2].istitle()
+    return line.text.split(" ")[-1].islower() and not (is_row_label or is_table_row)
