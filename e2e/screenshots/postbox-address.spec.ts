@@ -122,7 +122,11 @@ test('blocking a sender and failed forwarding', async ({
       detail: 'treuhand@perrottet.example',
     };
     await fulfillAsApi(route, {
-      json: { ...document, sizeBytes: 31_000_000, history: [failure] },
+      json: {
+        ...document,
+        sharedFile: { ...document.sharedFile, sizeBytes: 31_000_000 },
+        history: [failure],
+      },
     });
   });
   await openSignedIn(page, user);

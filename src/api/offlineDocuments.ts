@@ -3,7 +3,11 @@ import { useQuery, useQueryClient, type QueryKey } from '@tanstack/react-query';
 import { useActiveAccountId } from '../context/ActiveAccountIdContext';
 import { useServices } from '../context/ServicesContext';
 import { getDirectory } from '../services/filePaths';
-import { getOfflinePath, listOfflinePdfPaths } from '../services/offlineFiles';
+import {
+  getOfflinePath,
+  getOfflinePathPrefix,
+  listOfflinePdfPaths,
+} from '../services/offlineFiles';
 import type { FilePath, FileStore } from '../services/types';
 import { isAccessError } from './ApiError';
 import { getDocumentFilePath, type DocumentDetail } from './documents';
@@ -12,37 +16,41 @@ import { useIsOnline } from './useIsOnline';
 
 const NO_DOCUMENTS: DocumentDetail[] = [];
 
-/** Returns where the page viewer caches the PDF of `documentId`. */
+/** Returns where the page viewer caches the PDF of `document`. */
 export function getOfflinePdfPath(
   accountId: string,
-  documentId: string,
+  { id, renditionVersion }: Pick<DocumentDetail, 'id' | 'renditionVersion'>,
 ): FilePath {
-  return getOfflinePath(
-    accountId,
-    getDocumentFilePath(documentId, 'pdf'),
-    'pdf',
-  );
+  const apiPath = getDocumentFilePath(id, 'pdf');
+  return getOfflinePath(accountId, apiPath, 'pdf', renditionVersion);
 }
 
-/** Deletes the cached PDF and thumbnail of `documentId`. */
+/** Deletes every cached version of the PDF and the images of `documentId`. */
 export async function deleteOfflineCopies(
   files: FileStore,
   accountId: string,
   documentId: string,
 ) {
-  const thumbnailApiPath = getDocumentFilePath(documentId, 'thumbnail');
-  await files.deletePath(getOfflinePdfPath(accountId, documentId));
-  await files.deletePath(getOfflinePath(accountId, thumbnailApiPath, 'webp'));
+  const prefix = getOfflinePathPrefix(accountId, `/documents/${documentId}/`);
+  const paths = await files.listFiles(getDirectory('offline', accountId));
+  await Promise.all(
+    paths
+      .filter(path => path.startsWith(prefix))
+      .map(path => files.deletePath(path)),
+  );
 }
 
-/** Returns the PDF path for the key of a document detail, and null for any other `queryKey`. */
-export function findOfflinePdfPath(queryKey: QueryKey): FilePath | null {
-  if (!isAccountKey(queryKey)) {
+/** Returns the PDF path for the query of a document detail, and null for any other query. */
+export function findOfflinePdfPath(
+  queryKey: QueryKey,
+  data: unknown,
+): FilePath | null {
+  if (!isAccountKey(queryKey) || !data) {
     return null;
   }
-  const [, accountId, resource, kind, documentId] = queryKey;
+  const [, accountId, resource, kind] = queryKey;
   return resource === 'documents' && kind === 'detail'
-    ? getOfflinePdfPath(accountId, String(documentId))
+    ? getOfflinePdfPath(accountId, data as DocumentDetail)
     : null;
 }
 
@@ -65,7 +73,7 @@ export function useOfflineDocuments(): DocumentDetail[] {
           predicate: query => !isAccessError(query.state.error),
         })
         .map(([queryKey, document]) => [
-          findOfflinePdfPath(queryKey),
+          findOfflinePdfPath(queryKey, document),
           document,
         ]),
     );

@@ -19,6 +19,7 @@ const NEW_DOCUMENT_FIELDS = {
   documentDate: null,
   hasScheduledPayment: false,
   mayDelete: false,
+  renditionVersion: 0,
   taxYear: null,
 };
 
@@ -60,10 +61,24 @@ const VERSION_1_MIGRATIONS: Record<string, z.ZodType | undefined> = {
       ...document,
       ...NEW_DOCUMENT_FIELDS,
       canBlockSender: false,
+      sharedFile: {
+        isOriginal: true,
+        fileName: document.fileName,
+        mimeType: document.mimeType,
+        sizeBytes: document.sizeBytes,
+      },
       hasScheduledPayment: !canDelete,
     })),
   'invoices/list': createPagedSchema(
-    createExtendingSchema({ extractedValues: {}, unpaidCopyId: null }),
+    z
+      .looseObject({
+        document: createExtendingSchema({ renditionVersion: 0 }).nullable(),
+      })
+      .transform(invoice => ({
+        ...invoice,
+        extractedValues: {},
+        unpaidCopyId: null,
+      })),
   ),
   'invoices/summary': z.looseObject({}),
 };

@@ -167,16 +167,17 @@ describe('with 201 account queries', () => {
     const services = createTestServices();
     const queryClient = createFullClient();
     const documentKey = createDocumentKey('account-1', 'document-1');
-    queryClient.setQueryData(documentKey, 'lease', { updatedAt: 1 });
+    const document = { id: 'document-1', renditionVersion: 1 };
+    queryClient.setQueryData(documentKey, document, { updatedAt: 1 });
     await cacheOfflineFile(
       services,
-      getOfflinePdfPath('account-1', 'document-1'),
+      getOfflinePdfPath('account-1', document),
       async () => 1,
     );
 
     const restored = await restartWithCache(queryClient, { services });
 
-    expect(restored.getQueryData(documentKey)).toBe('lease');
+    expect(restored.getQueryData(documentKey)).toEqual(document);
   });
 
   it('keeps the account list, although it is older', async () => {

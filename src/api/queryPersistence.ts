@@ -84,9 +84,9 @@ function serializeBoundedCache(
   offlinePdfPaths: (FilePath | null)[],
 ): string {
   const { queries } = client.clientState;
-  const isPinned = ({ queryKey }: DehydratedQuery) =>
+  const isPinned = ({ queryKey, state }: DehydratedQuery) =>
     !isAccountKey(queryKey) ||
-    offlinePdfPaths.includes(findOfflinePdfPath(queryKey));
+    offlinePdfPaths.includes(findOfflinePdfPath(queryKey, state.data));
   const recentQueries = queries
     .filter(query => !isPinned(query))
     .sort((left, right) => right.state.dataUpdatedAt - left.state.dataUpdatedAt)

@@ -15,19 +15,20 @@ import {
 const UNUSED_URI_LIFETIME_MS = 5_000;
 
 /**
- * Queries the local URI of the immutable file at `apiPath`, which is downloaded
- * once and then stays readable offline. A null `apiPath` disables the query.
+ * Queries the local URI of the file at `apiPath`, which is downloaded once for each
+ * `version` and then stays readable offline. A null `apiPath` disables the query.
  */
 export function useOfflineFile(
   apiPath: string | null,
   extension: OfflineFileExtension,
+  version = 0,
 ) {
   const api = useApi();
   const services = useServices();
   const accountId = useActiveAccountId();
 
   async function loadFile(urlPath: string, signal: AbortSignal) {
-    const destination = getOfflinePath(accountId, urlPath, extension);
+    const destination = getOfflinePath(accountId, urlPath, extension, version);
     await cacheOfflineFile(services, destination, () =>
       downloadApiFile(api, services.files, {
         accountId,
@@ -40,7 +41,7 @@ export function useOfflineFile(
   }
 
   return useQuery({
-    queryKey: createAccountKey(accountId, 'files', apiPath),
+    queryKey: createAccountKey(accountId, 'files', apiPath, version),
     queryFn:
       apiPath === null ? skipToken : ({ signal }) => loadFile(apiPath, signal),
     staleTime: Infinity,

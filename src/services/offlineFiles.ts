@@ -83,12 +83,23 @@ async function recordUseAndEvict(
   );
 }
 
+/** Returns what the paths of all cached files at or below `apiPath` start with. */
+export function getOfflinePathPrefix(
+  accountId: string,
+  apiPath: string,
+): `offline/${string}` {
+  return `offline/${accountId}/${apiPath.replace(/[^\w-]/g, '_')}`;
+}
+
+/** Each `version` has its own path, because the native image loaders cache by URI. */
 export function getOfflinePath(
   accountId: string,
   apiPath: string,
   extension: OfflineFileExtension,
+  version = 0,
 ): FilePath {
-  return `offline/${accountId}/${apiPath.replace(/[^\w-]/g, '_')}.${extension}`;
+  const suffix = version > 0 ? `_v${version}` : '';
+  return `${getOfflinePathPrefix(accountId, apiPath)}${suffix}.${extension}`;
 }
 
 /** Returns the indexed PDFs, most recently used first. */

@@ -48,7 +48,12 @@ export function buildInvoice(overrides: Partial<Invoice> = {}): Invoice {
     status: 'open',
     statusDate: null,
     documentId: 'document-1',
-    document: { id: 'document-1', title: 'Electricity', hasThumbnail: false },
+    document: {
+      id: 'document-1',
+      title: 'Electricity',
+      hasThumbnail: false,
+      renditionVersion: 0,
+    },
     slipNumber: 1,
     slipCount: 1,
     unpaidCopyId: null,

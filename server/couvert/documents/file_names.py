@@ -3,6 +3,7 @@
 from pathvalidate import sanitize_filename
 
 from couvert.documents.models import Document
+from couvert.documents.shared_files import get_shared_file
 from couvert.extraction.file_types import FileType
 from couvert.extraction.text_cleanup import clean_line
 
@@ -18,3 +19,8 @@ def sanitize_stem(stem: str) -> str:
 def get_download_name(document: Document) -> str:
     """Return the title of `document` as a file name, with the extension of its actual type."""
     return sanitize_stem(document.title) + FileType(document.mime_type).extension
+
+
+def get_shared_name(document: Document) -> str:
+    """Return the title of `document` as a file name, with the extension of its shared file."""
+    return sanitize_stem(document.title) + get_shared_file(document).file_type.extension

@@ -1,5 +1,6 @@
 """Forwarding a document by e-mail, and reporting a mail that the relay did not accept."""
 
+from dataclasses import replace
 from uuid import UUID
 
 from limits import parse_many
@@ -14,15 +15,23 @@ from couvert.auth.models import User
 from couvert.core.clock import ZURICH
 from couvert.core.database import db
 from couvert.core.errors import RateLimitedError
-from couvert.core.mail import MailAttachment, OutgoingMail, check_attachment_size, queue_mail
+from couvert.core.mail import (
+    MAIL_SERIALIZER,
+    MailAttachment,
+    OutgoingMail,
+    check_attachment_size,
+    queue_mail,
+)
+from couvert.core.models import OutboxMail
 from couvert.core.rate_limits import limiter
 from couvert.core.translations import translate
 from couvert.documents.events import emit_document_changed
-from couvert.documents.file_names import get_download_name
+from couvert.documents.file_names import get_shared_name
 from couvert.documents.history import record_event
 from couvert.documents.models import Document, DocumentEventKind, Forwarding
 from couvert.documents.queries import get_document
 from couvert.documents.read_receipts import mark_unread
+from couvert.documents.shared_files import get_shared_file
 from couvert.extraction.file_types import FileType
 
 EMAIL_LIMITS_PER_USER = parse_many("20/hour;100/day")
@@ -44,13 +53,13 @@ def create_forwarding(document: Document, author_id: UUID, client_id: UUID) -> F
 def forward_by_email(
     document: Document, user: User, client_id: UUID, email: str, message: str | None
 ) -> None:
-    """Send the original of `document` to `email`, once for each `client_id`.
+    """Send the shared file of `document` to `email`, once for each `client_id`.
 
     Raises:
-        AttachmentTooLargeError: If the original exceeds the forwarding limit.
+        AttachmentTooLargeError: If the file exceeds the forwarding limit.
         RateLimitedError: If `user` exceeds `EMAIL_LIMITS_PER_USER`. A repeat does not count.
     """
-    check_attachment_size(document.size_bytes)
+    check_attachment_size(get_shared_file(document).size_bytes)
     forwarding = create_forwarding(document, user.id, client_id)
     if forwarding is None:
         return
@@ -61,6 +70,20 @@ def forward_by_email(
     forwarding.mail_id = queue_mail(mail, document.account_id)
     record_event(document.id, DocumentEventKind.FORWARDED, user.id, detail=email)
     emit_document_changed(document)
+
+
+def update_queued_attachments(document: Document) -> None:
+    """Attach the current shared file of `document` to its forwards that are still unsent."""
+    rows = db.session.scalars(
+        select(OutboxMail)
+        .join(Forwarding, Forwarding.mail_id == OutboxMail.id)
+        .where(Forwarding.document_id == document.id)
+        .with_for_update(of=OutboxMail)
+    )
+    for row in rows:
+        mail = MAIL_SERIALIZER.validate_json(row.content_json)
+        mail = replace(mail, attachment=_build_attachment(document))
+        row.content_json = MAIL_SERIALIZER.dump_json(mail).decode()
 
 
 def report_failed_forwarding(mail_id: UUID, recipient: str) -> None:
@@ -85,18 +108,24 @@ def _build_forwarding_mail(
         values = {"name": user.name, "email": user.email, "title": document.title}
         return translate("couvert.documents", user.language, f"forwarding_mail.{key}", **values)
 
-    # MIME forbids base64 for message/rfc822, and only base64 keeps the original byte for byte.
-    is_message = document.mime_type == FileType.EML
-    mime_type = "application/octet-stream" if is_message else document.mime_type
     return OutgoingMail(
         recipient=recipient,
         language=user.language,
         subject=get_text("subject"),
         paragraphs=[get_text("introduction"), get_text("reply_hint")],
         quotation=message or None,
-        attachment=MailAttachment(document.file_key, get_download_name(document), mime_type),
+        attachment=_build_attachment(document),
         reply_to=user.email,
     )
+
+
+def _build_attachment(document: Document) -> MailAttachment:
+    file = get_shared_file(document)
+    # MIME forbids base64 for message/rfc822, and only base64 keeps the original byte for byte.
+    mime_type = (
+        "application/octet-stream" if file.file_type is FileType.EML else file.file_type.value
+    )
+    return MailAttachment(file.file_key, get_shared_name(document), mime_type)
 
 
 def _queue_failure_mail(forwarding: Forwarding, author: User, recipient: str) -> None:

@@ -141,6 +141,14 @@ class DocumentContent:
 
 
 @dataclass(frozen=True)
+class Renditions:
+    """`viewer_pdf` is None if the original is a PDF that the viewer shows as it is."""
+
+    thumbnail: bytes
+    viewer_pdf: bytes | None
+
+
+@dataclass(frozen=True)
 class Extraction(DocumentContent):
     """Everything that is available without OCR.
 

@@ -2,29 +2,24 @@
 
 from collections.abc import Sequence
 
-from couvert.core.file_storage import store_file
 from couvert.documents.details import apply_details
 from couvert.documents.models import Document
 from couvert.documents.queries import lock_documents
 from couvert.documents.senders import link_documents_by_name
 from couvert.documents.term_lists import index_document
-from couvert.extraction.results import DocumentContent, Extraction, PaymentSlip
+from couvert.extraction.results import DocumentContent, Extraction, PaymentSlip, Renditions
 from couvert.ingestion.models import ExtractionJob
+from couvert.ingestion.renditions import save_renditions
 from couvert.invoices.slips import save_slips
 from couvert.partners.matching import find_partner_by_iban, get_or_create_creditor
 from couvert.partners.models import Partner
 
 
-def save_renditions(document: Document, extraction: Extraction) -> None:
-    """Store the thumbnail and the viewer PDF, unless an earlier run has. Sets both keys or none."""
+def save_pages(document: Document, extraction: Extraction) -> None:
+    """Store the first renditions and the page count, unless an earlier run has."""
     if document.thumbnail_file_key:
         return
-    account_id = document.account_id
-    viewer_pdf = extraction.viewer_pdf
-    viewer_file_key = store_file(account_id, viewer_pdf) if viewer_pdf else document.file_key
-    document.thumbnail_file_key = store_file(account_id, extraction.thumbnail)
-    document.viewer_file_key = viewer_file_key
-    document.viewer_size_bytes = len(viewer_pdf) if viewer_pdf else document.size_bytes
+    save_renditions(document, Renditions(extraction.thumbnail, extraction.viewer_pdf))
     document.page_count = extraction.page_count
     document.is_truncated = extraction.is_truncated
 

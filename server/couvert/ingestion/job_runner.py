@@ -13,7 +13,7 @@ from couvert.documents.models import Document, ExtractionStatus
 from couvert.extraction.errors import UnreadableFileError
 from couvert.extraction.file_types import FileType
 from couvert.extraction.pipeline import extract_document, recognize_document
-from couvert.ingestion.extraction_results import save_content, save_renditions
+from couvert.ingestion.extraction_results import save_content, save_pages
 from couvert.ingestion.jobs import lock_job, start_stage
 from couvert.ingestion.models import ExtractionJob, ExtractionStage
 
@@ -60,7 +60,7 @@ def run_stage(document_id: UUID, stage: ExtractionStage) -> None:
 def _run_text_layer_stage(job: ExtractionJob, document: Document, content: bytes) -> None:
     extraction = extract_document(content, FileType(document.mime_type))
     try:
-        save_renditions(document, extraction)
+        save_pages(document, extraction)
     except OSError:
         # The storage volume failed, not the file. Beat enqueues the job again.
         logger.exception("Storing the renditions of document %s failed", document.id)

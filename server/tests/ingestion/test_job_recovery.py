@@ -11,7 +11,7 @@ from couvert.core.clock import get_now
 from couvert.core.database import db
 from couvert.core.file_storage import get_file_path
 from couvert.documents.models import Document
-from couvert.ingestion import extraction_results, job_runner
+from couvert.ingestion import job_runner, renditions
 from couvert.ingestion.tasks import extract_text_layer, recover_stale_jobs
 from tests.factories.incoming import render_bill
 from tests.support.documents import get_detail, upload_file
@@ -124,7 +124,7 @@ def test_file_that_is_missing_once_is_extracted_on_the_next_attempt(client, docu
 
 
 @pytest.mark.parametrize(
-    ("module", "function_name"), [(job_runner, "read_file"), (extraction_results, "store_file")]
+    ("module", "function_name"), [(job_runner, "read_file"), (renditions, "store_file")]
 )
 def test_storage_outage_uses_up_no_attempt(client, document_id, monkeypatch, module, function_name):
     with monkeypatch.context() as patch:

@@ -41,6 +41,7 @@ function DocumentCardContent({
     >
       <DocumentThumbnail
         documentId={document.id}
+        renditionVersion={document.renditionVersion}
         hasThumbnail={document.hasThumbnail}
       />
       <View style={styles.texts}>

@@ -70,6 +70,7 @@ export function DocumentListItem({
         <View style={isSelected !== undefined && styles.dimmed}>
           <DocumentThumbnail
             documentId={document.id}
+            renditionVersion={document.renditionVersion}
             hasThumbnail={document.hasThumbnail}
             fallbackIcon={EXTRACTION_ICONS[document.extractionStatus]}
           />

@@ -9,6 +9,7 @@ export const THUMBNAIL_SIZE = { width: 44, height: 60 };
 
 interface DocumentThumbnailProps {
   documentId: string;
+  renditionVersion: number;
   hasThumbnail?: boolean;
   width?: number;
   /** Shown until the image has loaded, and for a document without one. */
@@ -17,6 +18,7 @@ interface DocumentThumbnailProps {
 
 export function DocumentThumbnail({
   documentId,
+  renditionVersion,
   hasThumbnail = true,
   width = THUMBNAIL_SIZE.width,
   fallbackIcon = 'document-text-outline',
@@ -25,6 +27,7 @@ export function DocumentThumbnail({
   const { data: uri } = useOfflineFile(
     hasThumbnail ? getDocumentFilePath(documentId, 'thumbnail') : null,
     'webp',
+    renditionVersion,
   );
   const height = Math.round(
     (width * THUMBNAIL_SIZE.height) / THUMBNAIL_SIZE.width,

@@ -33,7 +33,9 @@ function renderForwardSheet(type: 'private' | 'business', sizeBytes = 1000) {
   return renderComponent(
     <ForwardSheet
       onClose={jest.fn()}
-      document={buildDocument({ sizeBytes })}
+      document={buildDocument({
+        sharedFile: { ...buildDocument().sharedFile, sizeBytes },
+      })}
     />,
     { server, account: { type } },
   );

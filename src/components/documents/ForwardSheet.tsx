@@ -64,7 +64,8 @@ function ForwardForm({ document, onSent }: ForwardFormProps) {
   const { showToast, showInfoToast } = useToast();
   const account = useActiveAccount();
   const isBusiness = account.type === 'business';
-  const isTooLarge = document.sizeBytes > account.forwardingLimitBytes;
+  const isTooLarge =
+    document.sharedFile.sizeBytes > account.forwardingLimitBytes;
   const forwardDocument = useForwardDocument(document.id);
   const form = useForm({
     resolver: zodResolver(forwardingSchema),

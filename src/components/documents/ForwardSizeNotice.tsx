@@ -6,7 +6,7 @@ import { formatFileSize } from '../../i18n/fileSize';
 import { Button } from '../ui/Button';
 import { InlineAlert } from '../ui/InlineAlert';
 import { SheetFooter } from '../ui/SheetFooter';
-import { useShareOriginal } from './useShareOriginal';
+import { useShareDocument } from './useShareDocument';
 
 interface ForwardSizeNoticeProps {
   document: DocumentDetail;
@@ -17,7 +17,7 @@ export function ForwardSizeNotice({ document }: ForwardSizeNoticeProps) {
   const { t } = useTranslation();
   const language = useLanguage();
   const { forwardingLimitBytes } = useActiveAccount();
-  const { shareOriginal, isPending } = useShareOriginal(document);
+  const { shareDocument, isPending } = useShareDocument(document);
 
   return (
     <>
@@ -33,7 +33,7 @@ export function ForwardSizeNotice({ document }: ForwardSizeNoticeProps) {
           icon="share-outline"
           label={t('postbox.actions.share')}
           isPending={isPending}
-          onPress={shareOriginal}
+          onPress={shareDocument}
         />
       </SheetFooter>
     </>

@@ -30,6 +30,7 @@ export function PageViewer({
   const pdfQuery = useOfflineFile(
     document.hasViewerPdf ? getDocumentFilePath(document.id, 'pdf') : null,
     'pdf',
+    document.renditionVersion,
   );
   const [pageNumber, setPageNumber] = useState(initialPageNumber);
   const [pageCount, setPageCount] = useState<number | null>(null);

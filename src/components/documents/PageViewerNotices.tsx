@@ -11,7 +11,7 @@ import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { IconTile } from '../ui/IconTile';
 import { EXTRACTION_ICONS } from './documentStatus';
-import { useShareOriginal } from './useShareOriginal';
+import { useShareDocument } from './useShareDocument';
 
 const SYMBOL_SIZE = 56;
 
@@ -23,7 +23,7 @@ interface PagesUnavailableProps {
 export function PagesUnavailable({ document }: PagesUnavailableProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { shareOriginal, isPending } = useShareOriginal(document);
+  const { shareOriginal, isPending } = useShareDocument(document);
   const status =
     document.extractionStatus === 'completed'
       ? 'failed'

@@ -53,7 +53,10 @@ it('deletes a document permanently after a confirmation', async () => {
 
 it('erases the offline copy of a permanently deleted document', async () => {
   const { server, services } = await renderTrash();
-  const pdfPath = getOfflinePdfPath(ACCOUNT_ID, DOCUMENT_ID);
+  const pdfPath = getOfflinePdfPath(ACCOUNT_ID, {
+    id: DOCUMENT_ID,
+    renditionVersion: 1,
+  });
   await services.files.writeBytes(pdfPath, new Uint8Array(1));
   server.respond('delete', '/trash/{document_id}');
 

@@ -104,6 +104,7 @@ function TrashRowContent({ document, onRestore, onPurge }: TrashRowProps) {
           !isNarrow && (
             <DocumentThumbnail
               documentId={document.id}
+              renditionVersion={document.renditionVersion}
               hasThumbnail={document.hasThumbnail}
             />
           )

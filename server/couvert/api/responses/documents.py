@@ -6,8 +6,9 @@ from couvert.api.responses.document_mail import describe_mail
 from couvert.api.responses.history import describe_history
 from couvert.deletion.trash import get_purge_time
 from couvert.documents.comments import list_comments
-from couvert.documents.file_names import get_download_name
+from couvert.documents.file_names import get_download_name, get_shared_name
 from couvert.documents.models import Document
+from couvert.documents.shared_files import get_shared_file
 from couvert.documents.tags import suggest_tags
 from couvert.extraction.limits import MAX_EXTRACTED_PAGES
 from couvert.invoices.models import InvoiceStatus
@@ -40,6 +41,7 @@ def describe_documents(documents: Sequence[Document]) -> list[dict[str, object]]
             "page_count": document.page_count,
             "extraction_status": document.extraction_status,
             "has_thumbnail": document.thumbnail_file_key is not None,
+            "rendition_version": document.rendition_version,
             "is_invoice": document.is_invoice,
             "is_unread": document.is_unread,
             "comment_count": document.comment_count,
@@ -63,6 +65,7 @@ def describe_document_detail(document: Document) -> dict[str, object]:
         "original_file_name": document.file_name,
         "size_bytes": document.size_bytes,
         "has_viewer_pdf": document.viewer_file_key is not None,
+        "shared_file": _describe_shared_file(document),
         "extracted_page_limit": MAX_EXTRACTED_PAGES if document.is_truncated else None,
         "mail": describe_mail(document),
         "skipped_attachment_names": document.skipped_attachment_names,
@@ -70,4 +73,14 @@ def describe_document_detail(document: Document) -> dict[str, object]:
         "history": describe_history(document.id),
         "suggested_tags": suggest_tags(document),
         "can_block_sender": can_block_sender(document.account_id, document.mail_from_address),
+    }
+
+
+def _describe_shared_file(document: Document) -> dict[str, object]:
+    file = get_shared_file(document)
+    return {
+        "is_original": file.file_key == document.file_key,
+        "file_name": get_shared_name(document),
+        "mime_type": file.file_type.value,
+        "size_bytes": file.size_bytes,
     }

@@ -50,6 +50,9 @@ class DocumentSummarySchema(ResponseSchema):
     page_count = fields.Integer(allow_none=True)
     extraction_status = EnumField(ExtractionStatus)
     has_thumbnail = fields.Boolean()
+    rendition_version = fields.Integer(
+        metadata={"description": "Changes when the viewer PDF and the thumbnail are replaced."}
+    )
     is_invoice = fields.Boolean()
     is_unread = fields.Boolean()
     comment_count = fields.Integer()
@@ -105,11 +108,19 @@ class DocumentEventSchema(ResponseSchema):
     created_at = fields.DateTime()
 
 
+class SharedFileSchema(ResponseSchema):
+    is_original = fields.Boolean(metadata={"description": "If false, it is the viewer PDF."})
+    file_name = fields.String()
+    mime_type = fields.String()
+    size_bytes = fields.Integer()
+
+
 class DocumentDetailSchema(DocumentSummarySchema):
     file_name = fields.String(metadata={"description": "A safe name for the downloaded original."})
     original_file_name = fields.String()
     size_bytes = fields.Integer()
     has_viewer_pdf = fields.Boolean()
+    shared_file = fields.Nested(SharedFileSchema)
     extracted_page_limit = fields.Integer(
         allow_none=True, metadata={"description": "Set if the pages beyond it were not read."}
     )

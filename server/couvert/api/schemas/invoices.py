@@ -32,6 +32,7 @@ class InvoiceDocumentSchema(ResponseSchema):
     has_thumbnail = fields.Function(
         lambda document: document.thumbnail_file_key is not None, metadata={"type": "boolean"}
     )
+    rendition_version = fields.Integer()
 
 
 class InvoiceSchema(ResponseSchema):

@@ -133,6 +133,8 @@ class Document(Base):
     viewer_file_key: Mapped[str | None]
     viewer_size_bytes: Mapped[int | None]
     thumbnail_file_key: Mapped[str | None]
+    # Grows when the viewer PDF and the thumbnail are replaced. Clients cache them by it.
+    rendition_version: Mapped[int] = mapped_column(default=0, server_default="0")
 
     extraction_status: Mapped[ExtractionStatus] = mapped_column(default=ExtractionStatus.PENDING)
     needs_reprocessing: Mapped[bool] = mapped_column(server_default="false")

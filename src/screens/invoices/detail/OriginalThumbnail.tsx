@@ -25,6 +25,7 @@ export function OriginalThumbnail({ invoice, width }: OriginalThumbnailProps) {
     >
       <DocumentThumbnail
         documentId={document.id}
+        renditionVersion={document.renditionVersion}
         hasThumbnail={document.hasThumbnail}
         width={width}
       />

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { DocumentDetail } from '../../../api/documents';
-import { useShareOriginal } from '../../../components/documents/useShareOriginal';
+import { useShareDocument } from '../../../components/documents/useShareDocument';
 import { IconButton } from '../../../components/ui/IconButton';
 
 interface DetailActionsProps {
@@ -12,7 +12,7 @@ interface DetailActionsProps {
 /** The app bar actions of a document. */
 export function DetailActions({ document, onOpenMenu }: DetailActionsProps) {
   const { t } = useTranslation();
-  const { shareOriginal, isPending } = useShareOriginal(document);
+  const { shareDocument, isPending } = useShareDocument(document);
 
   return (
     <>
@@ -20,7 +20,7 @@ export function DetailActions({ document, onOpenMenu }: DetailActionsProps) {
         icon="share-outline"
         label={t('postbox.actions.share')}
         isPending={isPending}
-        onPress={shareOriginal}
+        onPress={shareDocument}
       />
       {onOpenMenu && !document.deletedAt && (
         <IconButton

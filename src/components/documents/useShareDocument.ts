@@ -8,17 +8,18 @@ import { useShareDownload } from '../../hooks/useShareDownload';
 import { createTemporaryPath, getStem } from '../../services/filePaths';
 
 /**
- * Downloads the original file of `document` into the share sheet. Without a connection, it shares
- * the page viewer's cached PDF.
+ * Downloads a file of `document` into the share sheet: the one that the server chooses for sharing,
+ * or the original. Without a connection, it shares the page viewer's cached PDF.
  */
-export function useShareOriginal({ id, fileName, mimeType }: DocumentDetail) {
+export function useShareDocument(document: DocumentDetail) {
+  const { id, fileName, mimeType, sharedFile } = document;
   const { files, sharing } = useServices();
   const accountId = useActiveAccountId();
   const { showErrorToast } = useToast();
   const { shareDownload, isPending } = useShareDownload();
 
   async function shareCachedPdf(downloadError: unknown) {
-    const cachedPath = getOfflinePdfPath(accountId, id);
+    const cachedPath = getOfflinePdfPath(accountId, document);
     if (
       !isConnectionError(downloadError) ||
       !(await files.hasFile(cachedPath))
@@ -33,15 +34,19 @@ export function useShareOriginal({ id, fileName, mimeType }: DocumentDetail) {
     await sharing.shareFile(sharedPath, 'application/pdf');
   }
 
-  function shareOriginal() {
+  function shareFile(file: Omit<DocumentDetail['sharedFile'], 'sizeBytes'>) {
     shareDownload({
-      apiPath: getDocumentFilePath(id, 'file'),
-      fileName,
-      mimeType,
+      apiPath: getDocumentFilePath(id, file.isOriginal ? 'file' : 'pdf'),
+      fileName: file.fileName,
+      mimeType: file.mimeType,
     })
       .catch(shareCachedPdf)
       .catch(showErrorToast);
   }
 
-  return { shareOriginal, isPending };
+  return {
+    shareDocument: () => shareFile(sharedFile),
+    shareOriginal: () => shareFile({ isOriginal: true, fileName, mimeType }),
+    isPending,
+  };
 }
