@@ -19,6 +19,7 @@ _TRAILER = "EPD"
 _IBAN_INDEX = 3
 _CREDITOR_LINES = slice(4, 11)
 _CURRENCY_INDEX = 19
+_DEBTOR_LINES = slice(20, 27)
 _REFERENCE_TYPE_INDEX = 27
 _TRAILER_INDEX = 30
 
@@ -37,6 +38,8 @@ class QrBill:
     creditor_address: Address
     amount: Decimal | None
     currency: Currency | None
+    debtor_name: str | None
+    debtor_address: Address
     reference: str | None
     message: str | None
     billing_information: BillingInformation
@@ -61,6 +64,12 @@ def parse_qr_payload(payload: str) -> QrBill | None:
     reference_index = (reference_type_index or _REFERENCE_TYPE_INDEX) + 1
     message_end_index = trailer_index or _TRAILER_INDEX
     creditor_name, creditor_address = _parse_party(lines[_CREDITOR_LINES])
+    is_debtor_aligned = (currency_index, reference_type_index) == (
+        _CURRENCY_INDEX,
+        _REFERENCE_TYPE_INDEX,
+    )
+    debtor = _parse_party(lines[_DEBTOR_LINES]) if is_debtor_aligned else (None, Address())
+    debtor_name, debtor_address = debtor
 
     return QrBill(
         iban=normalize_iban(lines[_IBAN_INDEX]) or None,
@@ -68,12 +77,13 @@ def parse_qr_payload(payload: str) -> QrBill | None:
         creditor_address=creditor_address,
         amount=amount,
         currency=Currency(lines[currency_index].upper()) if currency_index else None,
+        debtor_name=debtor_name,
+        debtor_address=debtor_address,
         reference=normalize_reference(lines[reference_index]) or None,
         message=" ".join(lines[reference_index + 1 : message_end_index]).strip() or None,
         billing_information=parse_billing_information(lines[message_end_index + 1]),
         is_well_formed=(
-            currency_index == _CURRENCY_INDEX
-            and reference_type_index == _REFERENCE_TYPE_INDEX
+            is_debtor_aligned
             and trailer_index == _TRAILER_INDEX
             and (amount is not None or not amount_text)
         ),

@@ -76,6 +76,12 @@ def find_reference_violation(iban: str | None, reference: str | None) -> Referen
             return None
 
 
+def split_remittance_text(iban: str | None, text: str) -> tuple[str | None, str | None]:
+    """Return the reference and the message. `text` is a reference only if it is a valid one."""
+    is_valid = is_valid_qr_reference if is_qr_iban(iban or "") else is_valid_creditor_reference
+    return (normalize_reference(text), None) if is_valid(text) else (None, text or None)
+
+
 def create_qr_reference(digits: str) -> str:
     """Return `digits` padded with zeros to 26 digits, followed by the check digit.
 

@@ -36,6 +36,8 @@ def test_payload_is_read_despite_deviation(payload):
         creditor_address=Address("Aarestrasse", "14", "3011", "Bern", "CH"),
         amount=Decimal("1949.75"),
         currency="CHF",
+        debtor_name=None,
+        debtor_address=Address(),
         reference="210000000003139471430009017",
         message=None,
         billing_information=BillingInformation(),
@@ -99,3 +101,11 @@ def test_any_amount_is_read_exactly(amount):
 @given(st.integers(9, len(PAYLOAD) - 4), st.text(st.characters(exclude_characters="Dd")))
 def test_truncated_payload_is_malformed(length, suffix):
     assert not parse_qr_payload(PAYLOAD[:length] + suffix).is_well_formed
+
+
+def test_debtor_is_read():
+    debtor = ("S", "Anna Keller", "Lindenweg", "4", "3007", "Bern", "CH")
+
+    bill = parse_qr_payload(create_payload(debtor=debtor))
+
+    assert (bill.debtor_name, bill.debtor_address.town) == ("Anna Keller", "Bern")

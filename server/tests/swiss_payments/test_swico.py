@@ -48,3 +48,27 @@ def test_escaped_invoice_number_does_not_affect_due_date(invoice_date, day_count
 @given(st.text("/\\0123456789;."))
 def test_line_without_conditions_never_has_due_date(text):
     assert parse_billing_information(f"//S1/11/{text}").due_date is None
+
+
+def test_invoice_number_is_unescaped():
+    assert parse_billing_information(r"//S1/10/X.66711\/8824").invoice_number == "X.66711/8824"
+
+
+@pytest.mark.parametrize("value", ["106017086", "CHE-106.017.086"])
+def test_vat_number_gets_its_printed_format(value):
+    assert parse_billing_information(f"//S1/30/{value}").vat_number == "CHE-106.017.086"
+
+
+@pytest.mark.parametrize(
+    ("value", "expected"),
+    [
+        ("8.1", [("8.1", "None")]),
+        ("8.1:553.39;2.6:-40", [("8.1", "553.39"), ("2.6", "-40")]),
+        ("8.1;2.6", []),
+        ("8.1:553.39;none", []),
+    ],
+)
+def test_vat_rates_are_read_only_if_all_are_usable(value, expected):
+    rates = parse_billing_information(f"//S1/32/{value}").vat_rates
+
+    assert [(str(rate.rate), str(rate.net_amount)) for rate in rates] == expected

@@ -1,0 +1,1 @@
+"""Invoice data that a PDF embeds as XML: ZUGFeRD, Factur-X and XRechnung."""
