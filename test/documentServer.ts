@@ -37,6 +37,7 @@ export function createDocumentServer({
   server.respond('get', '/partners/{partner_id}', ({ path }) =>
     partners.find(({ id }) => path.endsWith(id))!,
   );
+  server.respond('get', '/recent-recipients', { items: [] });
   server.respond('get', '/senders', { items: [] });
   server.respond('get', '/recent-searches', { items: [] });
   server.respond('post', '/recent-searches');

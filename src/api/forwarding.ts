@@ -1,12 +1,27 @@
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import { v5 as deriveUuid } from 'uuid';
 import { useActiveAccountId } from '../context/ActiveAccountIdContext';
 import { useApi } from './ApiContext';
 import { createDocumentEvent, useInvalidateAfterEvent } from './invalidation';
+import { createAccountKey } from './queryKeys';
 import type { Schemas } from './types';
 import { useClientId } from './useClientId';
 
 type Forwarding = Schemas['EmailForwarding'] | Schemas['MemberForwarding'];
+
+/** Queries the addresses to which the user last forwarded documents, newest first. */
+export function useRecentRecipients() {
+  const api = useApi();
+  const accountId = useActiveAccountId();
+
+  return useQuery({
+    queryKey: createAccountKey(accountId, 'partners', 'recentRecipients'),
+    queryFn: async ({ signal }) =>
+      (await api.get('/recent-recipients', { accountId, signal })).items,
+    // No event reports a new recipient.
+    staleTime: 0,
+  });
+}
 
 export function useForwardDocument(documentId: string) {
   const api = useApi();

@@ -57,6 +57,24 @@ export function useSenders() {
   });
 }
 
+/** Queries what `documentId` states about its sender, as the values of a new partner. */
+export function usePartnerSuggestion(documentId: string) {
+  const api = useApi();
+  const accountId = useActiveAccountId();
+
+  return useQuery({
+    queryKey: createAccountKey(accountId, 'partners', 'suggestion', documentId),
+    queryFn: ({ signal }) =>
+      api.get('/documents/{document_id}/partner-suggestion', {
+        accountId,
+        path: { document_id: documentId },
+        signal,
+      }),
+    gcTime: 0,
+    meta: { persist: false },
+  });
+}
+
 /** Creates a partner, or sends the values that the user changed if `savedPartner` has an `id`. */
 export function useSavePartner(savedPartner: Partial<Partner>) {
   const api = useApi();
@@ -89,6 +107,25 @@ export function useSavePartner(savedPartner: Partial<Partner>) {
         : sendWithClientId(clientId =>
             api.post('/partners', { accountId, body: { ...values, clientId } }),
           ),
+    onSuccess: () => invalidateAfterEvent('partner_changed'),
+  });
+}
+
+export function useMergePartners(targetId: string, sourcePartnerId: string) {
+  const api = useApi();
+  const sendWithClientId = useClientId();
+  const accountId = useActiveAccountId();
+  const invalidateAfterEvent = useInvalidateAfterEvent();
+
+  return useMutation({
+    mutationFn: () =>
+      sendWithClientId(clientId =>
+        api.post('/partners/{partner_id}/merge', {
+          accountId,
+          path: { partner_id: targetId },
+          body: { sourcePartnerId, clientId },
+        }),
+      ),
     onSuccess: () => invalidateAfterEvent('partner_changed'),
   });
 }

@@ -1,29 +1,19 @@
-"""The senders of documents, and the link between documents and partners."""
+"""The senders of documents."""
 
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import func, select, update
+from sqlalchemy import func, select
 from sqlalchemy.dialects.postgresql import distinct_on
 
-from couvert.accounts.events import AccountEvent, emit_account_event
-from couvert.core.client_ids import lock_client_id
+from couvert.accounts.queries import select_member_users
 from couvert.core.database import db
-from couvert.documents.events import emit_document_changed
-from couvert.documents.history import record_event
-from couvert.documents.models import Document, DocumentEventKind
+from couvert.core.encryption import compute_keyed_hash
+from couvert.documents.models import Document
 from couvert.documents.queries import IS_NOT_IN_TRASH
-from couvert.documents.term_lists import index_document, schedule_indexing
 from couvert.partners.company_names import NameMatch, compare_company_names
-from couvert.partners.directory import (
-    PartnerDetails,
-    create_partner,
-    find_partner_by_client_id,
-    get_partner,
-    hash_sender_name,
-    set_partner_details,
-)
-from couvert.partners.models import Partner
+from couvert.partners.identifiers import fold_name, list_member_addresses
+from couvert.partners.models import IdentifierKind
 from couvert.search_terms.folding import fold_letters
 
 
@@ -32,6 +22,10 @@ class Sender:
     key: str
     name: str
     document_count: int
+
+
+def hash_sender_name(account_id: UUID, name: str) -> bytes:
+    return compute_keyed_hash("sender_name", account_id, *fold_name(name))
 
 
 def set_sender_name(document: Document, name: str | None) -> None:
@@ -61,75 +55,13 @@ def count_documents_by_partner(account_id: UUID) -> dict[UUID | None, int]:
     return dict(rows.all())
 
 
-def change_partner(document: Document, actor_id: UUID, partner_id: UUID | None) -> None:
-    """Link the locked `document` to `partner_id`, or to no partner. Extraction keeps that choice.
-
-    Raises:
-        PartnerNotFoundError: If `partner_id` is not a partner of the document's account.
-    """
-    partner = get_partner(document.account_id, partner_id) if partner_id else None
-    document.is_partner_set_by_user = True
-    if partner_id == document.sender_partner_id:
-        return
-    document.sender_partner = partner
-    record_event(document.id, DocumentEventKind.EDITED, actor_id)
-    index_document(document)
-    emit_document_changed(document)
-    emit_account_event(document.account_id, AccountEvent.PARTNER_LIST_CHANGED)
-
-
-def link_documents_by_name(partner: Partner) -> None:
-    """Link the earlier documents whose sender has the name of `partner`."""
-    sender_hashes = [
-        bytes.fromhex(sender.key)
-        for sender in list_senders(partner.account_id)
-        if compare_company_names(sender.name, partner.name) is NameMatch.SAME
-    ]
-    unlinked_ids = (
-        select(Document.id)
-        .filter_by(account_id=partner.account_id)
-        .where(Document.sender_hash.in_([partner.name_hash, *sender_hashes]))
-        .filter_by(sender_partner_id=None, is_partner_set_by_user=False)
-        # Two workers that each hold one of these documents would otherwise deadlock.
-        .with_for_update(key_share=True, skip_locked=True)
-    )
-    db.session.execute(
-        update(Document).where(Document.id.in_(unlinked_ids)).values(sender_partner_id=partner.id)
-    )
-    emit_account_event(partner.account_id, AccountEvent.PARTNER_CHANGED, partner.id)
-
-
-def add_partner(account_id: UUID, details: PartnerDetails, client_id: UUID) -> Partner:
-    """Create a partner and link its documents. A repeat of `client_id` updates that partner."""
-    lock_client_id(client_id)
-    if partner := find_partner_by_client_id(account_id, client_id):
-        update_partner(partner, details)
-        return partner
-    partner = create_partner(account_id, details, client_id)
-    link_documents_by_name(partner)
-    return partner
-
-
-def update_partner(partner: Partner, details: PartnerDetails) -> None:
-    """Change `partner`. Its documents are then found under the new name."""
-    if details.name != partner.name:
-        _schedule_term_list_refresh(partner)
-    set_partner_details(partner, details)
-    link_documents_by_name(partner)
-
-
-def delete_partner(partner: Partner) -> None:
-    """Delete `partner`. Its documents stay, and those without a sender name keep its name."""
-    db.session.execute(
-        update(Document)
-        .where(Document.sender_partner_id == partner.id, Document.sender_name.is_(None))
-        .values(sender_name=partner.name, sender_hash=partner.name_hash)
-    )
-    _schedule_term_list_refresh(partner)
-    db.session.delete(partner)
-    emit_account_event(partner.account_id, AccountEvent.PARTNER_CHANGED, partner.id)
-
-
-def _schedule_term_list_refresh(partner: Partner) -> None:
-    schedule_indexing(Document.sender_partner_id == partner.id)
-    emit_account_event(partner.account_id, AccountEvent.DOCUMENT_CHANGED)
+def get_sender_identifiers(document: Document) -> dict[IdentifierKind, str]:
+    """Return the sender's name and address, except those of a member who mailed `document`."""
+    name, address = document.sender_name, document.mail_sender_address
+    if address and address.casefold() in list_member_addresses(document.account_id):
+        members = db.session.scalars(select_member_users(document.account_id))
+        own_names = [address, *(member.name for member in members)]
+        matches = {compare_company_names(name, own_name) for own_name in own_names if name}
+        name, address = name if matches == {NameMatch.DIFFERENT} else None, None
+    values = {IdentifierKind.NAME: name, IdentifierKind.EMAIL: address}
+    return {kind: value for kind, value in values.items() if value}

@@ -5,14 +5,12 @@ from collections.abc import Sequence
 from couvert.documents.details import apply_details
 from couvert.documents.models import Document
 from couvert.documents.queries import lock_documents
-from couvert.documents.senders import link_documents_by_name
+from couvert.documents.sender_links import link_creditor, link_sender
 from couvert.documents.term_lists import index_document
 from couvert.extraction.results import DocumentContent, Extraction, PaymentSlip, Renditions
 from couvert.ingestion.models import ExtractionJob
 from couvert.ingestion.renditions import save_renditions
 from couvert.invoices.slips import save_slips
-from couvert.partners.matching import find_partner_by_iban, get_or_create_creditor
-from couvert.partners.models import Partner
 
 
 def save_pages(document: Document, extraction: Extraction) -> None:
@@ -34,16 +32,13 @@ def save_content(job: ExtractionJob, document: Document, content: DocumentConten
     creditor_name = next((slip.creditor_name for slip in slips if slip.creditor_name), None)
     apply_details(document, content.details, creditor_name)
     save_slips(document, slips)
-    if not document.is_partner_set_by_user and (partner := _get_creditor(document, slips)):
-        document.sender_partner = partner
-        link_documents_by_name(partner)
+    _link_partner(document, slips)
     index_document(document)
 
 
-def _get_creditor(document: Document, slips: Sequence[PaymentSlip]) -> Partner | None:
-    for slip in slips:
-        if slip.creditor_name:
-            return get_or_create_creditor(
-                document.account_id, slip.creditor_name, slip.iban, document.mail_sender_address
-            )
-    return find_partner_by_iban(document.account_id, slips[0].iban) if slips else None
+def _link_partner(document: Document, slips: Sequence[PaymentSlip]) -> None:
+    named_slip = next((slip for slip in slips if slip.creditor_name), None)
+    if named_slip and named_slip.creditor_name:
+        link_creditor(document, named_slip.creditor_name, named_slip.iban)
+    elif slips or not document.is_invoice:
+        link_sender(document, slips[0].iban if slips else None)

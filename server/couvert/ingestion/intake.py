@@ -19,6 +19,7 @@ from couvert.documents.events import emit_content_changed
 from couvert.documents.history import record_event
 from couvert.documents.models import Document, DocumentEventKind, DocumentSource
 from couvert.documents.read_receipts import mark_read
+from couvert.documents.sender_links import link_sender
 from couvert.documents.senders import set_sender_name
 from couvert.documents.term_lists import index_document
 from couvert.extraction.file_types import FileType
@@ -28,7 +29,6 @@ from couvert.extraction.text_cleanup import clean_line
 from couvert.ingestion.blocked_mail import check_blocked_mail_limit, move_to_trash_as_blocked
 from couvert.ingestion.file_checks import check_incoming_file
 from couvert.ingestion.jobs import create_job
-from couvert.partners.matching import find_sender
 
 
 @dataclass(frozen=True)
@@ -136,7 +136,6 @@ def _store_document(account_id: UUID, incoming: IncomingDocument, file_type: Fil
         title=title,
         is_title_provisional=chosen_title.is_provisional,
         received_at=get_now(),
-        sender_partner=find_sender(account_id, mail.sender_address, incoming.sender_name),
         file_name=clean_line(incoming.file_name)[:MAX_NAME_LENGTH] or title + file_type.extension,
         mime_type=file_type.value,
         size_bytes=len(incoming.content),
@@ -154,6 +153,7 @@ def _store_document(account_id: UUID, incoming: IncomingDocument, file_type: Fil
     db.session.add(document)
     db.session.flush()
 
+    link_sender(document)
     record_event(document.id, DocumentEventKind.RECEIVED, incoming.uploader_id)
     if incoming.uploader_id:
         mark_read(incoming.uploader_id, [document.id])

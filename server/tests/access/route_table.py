@@ -69,6 +69,10 @@ def build_sender_change(scenario):
     return {"senderPartnerId": scenario.partner_id}
 
 
+def build_partner_merge(scenario):
+    return {"clientId": uuid4(), "sourcePartnerId": scenario.other_partner_id}
+
+
 def build_assignment(scenario):
     return {"clientId": uuid4(), "userId": scenario.colleague_user_id}
 
@@ -180,6 +184,9 @@ ROUTES = [
     Route("POST /partners", MEMBERS, 201, PARTNER),
     Route("GET /partners/{partner_id}", MEMBERS, 200),
     Route("PATCH /partners/{partner_id}", MEMBERS, 200, PARTNER),
+    Route("POST /partners/{partner_id}/merge", MEMBERS, 200, build_partner_merge),
+    Route("GET /documents/{document_id}/partner-suggestion", MEMBERS, 200),
+    Route("GET /recent-recipients", MEMBERS, 200),
     Route("DELETE /partners/{partner_id}", MEMBERS, 204),
     # Invoices and payments
     Route("GET /documents/{document_id}/invoices", MEMBERS, 200),

@@ -49,6 +49,10 @@ class Scenario:
         return documents.create_partner(self.account).id
 
     @cached_property
+    def other_partner_id(self):
+        return documents.create_partner(self.account, "Seeholm").id
+
+    @cached_property
     def search_id(self):
         return documents.create_recent_search(self.membership).id
 

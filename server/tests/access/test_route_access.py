@@ -50,6 +50,7 @@ BODY_REFERENCES = [
     ("PATCH /documents", "tag_id"),
     ("PATCH /documents/{document_id}", "partner_id"),
     ("POST /documents/{document_id}/forward-to-member", "colleague_user_id"),
+    ("POST /partners/{partner_id}/merge", "other_partner_id"),
     ("POST /trash", "document_id"),
     ("POST /trash/restore", "document_id"),
     ("POST /invoices/{invoice_id}/payments", "bank_account_id"),

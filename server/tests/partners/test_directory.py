@@ -2,8 +2,11 @@ from uuid import uuid4
 
 import pytest
 
+from couvert.accounts.queries import get_owner
+from couvert.partners.directory import list_partners
 from tests.factories.accounts import create_account
 from tests.factories.documents import create_document, create_partner
+from tests.factories.payments import QR_IBAN, REGULAR_IBAN, create_invoice
 from tests.support.documents import get_error, list_items, search_titles
 from tests.support.tasks import run_queued_tasks
 
@@ -116,3 +119,68 @@ def test_repeated_creation_keeps_one_partner_with_the_latest_details(client):
     client.post("/partners", json=body)
 
     assert [item["name"] for item in client.get("/partners").json["items"]] == ["Garage Rietwyl"]
+
+
+def test_identical_partner_is_refused(account, client):
+    create_partner(account, "GARAGE  RIETWYL", iban=REGULAR_IBAN)
+
+    response = client.post("/partners", json=PARTNER)
+
+    assert (response.status_code, response.json["fields"]) == (409, {"name": "partner_exists"})
+
+
+def test_namesake_with_another_iban_is_accepted(account, client):
+    create_partner(account, "Garage Rietwyl", iban=REGULAR_IBAN)
+
+    assert client.post("/partners", json=PARTNER | {"iban": QR_IBAN}).status_code == 201
+
+
+def test_partner_cannot_be_renamed_to_an_identical_one(account, client):
+    create_partner(account, "Garage Rietwyl")
+
+    response = client.patch(f"/partners/{create_partner(account).id}", json=PARTNER)
+
+    assert get_error(response) == (409, "partner_exists")
+
+
+def test_existing_duplicate_stays_editable(account, client):
+    create_partner(account)
+
+    response = client.patch(f"/partners/{create_partner(account).id}", json={"kind": "person"})
+
+    assert response.status_code == 200
+
+
+def test_added_partner_gets_the_bills_with_its_iban(account, client):
+    create_invoice(account, iban=REGULAR_IBAN)
+
+    response = client.post("/partners", json=PARTNER | {"iban": REGULAR_IBAN})
+
+    assert response.json["documentCount"] == 1
+
+
+def test_partner_records_who_entered_its_iban(account, client):
+    client.post("/partners", json=PARTNER | {"iban": REGULAR_IBAN})
+
+    assert list_partners(account.id)[0].iban_changed_by_id == get_owner(account.id).id
+
+
+def test_suggestion_has_the_name_address_and_iban_of_a_document(account, client):
+    document = create_document(account, sender_name="Seeholm", mail_sender_address="a@see.example")
+    create_invoice(account, document, iban=REGULAR_IBAN)
+
+    assert client.get(f"/documents/{document.id}/partner-suggestion").json == {
+        "name": "Seeholm",
+        "kind": "company",
+        "iban": "CH9300762011623852957",
+        "email": "a@see.example",
+    }
+
+
+def test_suggestion_omits_the_member_who_mailed_the_document(account, client):
+    owner = get_owner(account.id)
+    document = create_document(account, sender_name=owner.name, mail_sender_address=owner.email)
+
+    suggestion = client.get(f"/documents/{document.id}/partner-suggestion").json
+
+    assert (suggestion["name"], suggestion["email"]) == ("", None)

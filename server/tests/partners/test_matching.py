@@ -1,6 +1,9 @@
+from functools import partial
+
 from couvert.core.database import db
+from couvert.documents.models import Document
+from couvert.documents.sender_links import link_creditor
 from couvert.partners.directory import list_partners
-from couvert.partners.matching import get_or_create_creditor
 from couvert.partners.models import PartnerKind
 from tests.factories.accounts import create_account
 from tests.factories.documents import create_document, create_partner
@@ -13,6 +16,13 @@ from tests.support.tasks import run_queued_tasks
 
 def receive_bill(account, sender="billing@aarlicht.example"):
     return receive_message(account, create_message({"bill.pdf": render_bill()}, sender=sender))
+
+
+def get_creditor(account, name, iban=QR_IBAN, **columns):
+    document = create_document(account, sender_name=name, is_invoice=True, **columns)
+    link_creditor(document, name, iban)
+    db.session.commit()
+    return document.sender_partner
 
 
 def test_new_creditor_becomes_one_partner(account):
@@ -32,20 +42,20 @@ def test_bill_is_linked_by_iban(account):
 def test_creditor_with_a_spelled_out_legal_form_is_the_same_partner(account):
     partner = create_partner(account, "Muster Ltd")
 
-    assert get_or_create_creditor(account.id, "Muster Limited", QR_IBAN, None) == partner
+    assert get_creditor(account, "Muster Limited") == partner
 
 
 def test_partner_with_the_same_spelling_is_preferred(account):
     create_partner(account, "Muster AG")
     partner = create_partner(account, "Muster GmbH")
 
-    assert get_or_create_creditor(account.id, "MUSTER GmbH", QR_IBAN, None) == partner
+    assert get_creditor(account, "MUSTER GmbH") == partner
 
 
 def test_creditor_with_a_lookalike_name_is_another_partner(account):
     partner = create_partner(account, "Aarlicht Energie AG")
 
-    assert get_or_create_creditor(account.id, "AarIicht Energie AG", QR_IBAN, None) != partner
+    assert get_creditor(account, "AarIicht Energie AG") != partner
 
 
 def test_mail_is_linked_by_its_sender_address_in_any_case(account):
@@ -85,10 +95,36 @@ def test_renamed_partner_gets_the_documents_with_its_new_name(account, client):
     assert get_detail(client, letter.id)["senderPartnerId"] == str(partner.id)
 
 
-def test_bill_is_linked_to_the_company_that_mailed_it(account):
-    partner = create_partner(account, "Electricity", email="billing@aarlicht.example")
+def test_bill_that_another_company_mailed_is_linked_to_its_creditor(account):
+    create_partner(account, "Seeholm Verwaltung", email="billing@aarlicht.example")
+
+    assert receive_bill(account).sender_partner.name == "Aarlicht Energie AG"
+
+
+def test_bill_is_linked_by_its_address_to_a_partner_with_a_shorter_name(account):
+    partner = create_partner(account, "Aarlicht", email="billing@aarlicht.example")
 
     assert receive_bill(account).sender_partner == partner
+
+
+def test_creditors_who_share_an_iban_are_separate_partners(account):
+    get_creditor(account, "Dr. med. Anna Meier")
+
+    assert get_creditor(account, "Dr. med. Peter Huber").name == "Dr. med. Peter Huber"
+
+
+def test_name_outranks_the_iban_of_another_partner(account):
+    create_partner(account, "Dr. med. Anna Meier", iban=QR_IBAN)
+    partner = create_partner(account, "Dr. med. Peter Huber")
+
+    assert get_creditor(account, "Dr. med. Peter Huber") == partner
+
+
+def test_later_bill_is_also_linked_by_iban(account):
+    partner = create_partner(account, "Electricity", iban=QR_IBAN)
+    get_creditor(account, "Aarlicht Energie AG")
+
+    assert get_creditor(account, "Aarlicht Energie AG") == partner
 
 
 def test_bill_that_a_person_mailed_is_linked_to_its_creditor(account):
@@ -123,13 +159,14 @@ def test_extraction_keeps_the_partner_that_the_user_chose(account, client):
 
 
 def test_concurrent_workers_create_a_creditor_once(app, account):
-    account_id = account.id
+    document_ids = [create_document(account).id for _ in range(5)]
 
-    def link_creditor():
+    def link_document(document_id):
         with app.app_context():
-            get_or_create_creditor(account_id, "Aarlicht Energie AG", REGULAR_IBAN, None)
+            document = db.session.get_one(Document, document_id)
+            link_creditor(document, "Aarlicht Energie AG", REGULAR_IBAN)
             db.session.commit()
 
-    run_concurrently([link_creditor] * 5)
+    run_concurrently([partial(link_document, document_id) for document_id in document_ids])
 
-    assert len(list_partners(account_id)) == 1
+    assert len(list_partners(account.id)) == 1

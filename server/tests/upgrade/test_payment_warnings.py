@@ -7,7 +7,7 @@ import pytest
 from couvert.accounts.models import Account
 from couvert.core.database import db
 from couvert.documents.models import DocumentSource
-from couvert.partners.matching import find_sender
+from couvert.documents.sender_links import link_sender
 from tests.factories.documents import create_document
 from tests.factories.payments import create_invoice
 
@@ -58,7 +58,11 @@ def test_mailed_copy_of_a_stored_invoice_is_only_a_duplicate(release, account):
 
 
 def test_stored_partner_matches_its_spelled_out_legal_form(account):
-    assert find_sender(account.id, email=None, name="Muster Limited").name == "Muster Ltd"
+    document = create_document(account, sender_name="Muster Limited")
+
+    link_sender(document)
+
+    assert document.sender_partner.name == "Muster Ltd"
 
 
 def list_changes(release, user):

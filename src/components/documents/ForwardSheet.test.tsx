@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createDocumentServer } from '../../../test/documentServer';
 import { buildMember } from '../../../test/factories/accounts';
-import { buildDocument } from '../../../test/factories/documents';
+import { buildDocument, buildPartner } from '../../../test/factories/documents';
 import { fillFields, pressButton } from '../../../test/formActions';
 import { renderComponent } from '../../../test/renderComponent';
 import { ForwardSheet } from './ForwardSheet';
@@ -152,4 +152,38 @@ it('forwards a document of any size to a member', async () => {
   await renderForwardSheet('business', 19 * 1024 ** 2);
 
   expect(await screen.findByRole('radio')).toBeOnTheScreen();
+});
+
+describe('recipient suggestions', () => {
+  async function renderSuggestions() {
+    const server = createDocumentServer({
+      partners: [
+        buildPartner({ name: 'Treuhand Frei', email: 'info@frei.example' }),
+      ],
+    });
+    server.respond('get', '/recent-recipients', { items: ['eva@example.ch'] });
+    await renderComponent(
+      <ForwardSheet onClose={jest.fn()} document={buildDocument()} />,
+      { server },
+    );
+    await screen.findByRole('button', { name: 'eva@example.ch' });
+  }
+
+  it('fills in the address of a partner', async () => {
+    await renderSuggestions();
+
+    await pressButton('Treuhand Frei');
+
+    expect(screen.getByLabelText('E-mail')).toHaveDisplayValue(
+      'info@frei.example',
+    );
+  });
+
+  it('offers only those that match the typed text', async () => {
+    await renderSuggestions();
+
+    await fillFields({ 'E-mail': 'treu' });
+
+    expect(screen.queryByRole('button', { name: 'eva@example.ch' })).toBeNull();
+  });
 });

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useController, useForm } from 'react-hook-form';
+import { useController, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
@@ -19,6 +19,7 @@ import { SegmentedControl } from '../ui/SegmentedControl';
 import { ForwardSizeNotice } from './ForwardSizeNotice';
 import { MAX_COMMENT_LENGTH } from './inputLimits';
 import { MemberPicker } from './MemberPicker';
+import { RecipientSuggestions } from './RecipientSuggestions';
 
 const forwardingSchema = z.discriminatedUnion('channel', [
   z.object({
@@ -82,6 +83,7 @@ function ForwardForm({ document, onSent }: ForwardFormProps) {
     control,
     name: 'member',
   });
+  const typedEmail = useWatch({ control, name: 'email' });
   useSheetDiscardGuard(
     'email' in formState.dirtyFields || 'message' in formState.dirtyFields,
   );
@@ -134,14 +136,22 @@ function ForwardForm({ document, onSent }: ForwardFormProps) {
           onSelect={member.onChange}
         />
       ) : (
-        <FormTextField
-          control={control}
-          name="email"
-          label={t('partners.fields.email')}
-          hint={t('postbox.forward.emailHint')}
-          {...EMAIL_INPUT_PROPS}
-          {...createNextKeyProps(() => form.setFocus('message'))}
-        />
+        <>
+          <FormTextField
+            control={control}
+            name="email"
+            label={t('partners.fields.email')}
+            hint={t('postbox.forward.emailHint')}
+            {...EMAIL_INPUT_PROPS}
+            {...createNextKeyProps(() => form.setFocus('message'))}
+          />
+          <RecipientSuggestions
+            typedText={typedEmail}
+            onSelect={email =>
+              form.setValue('email', email, { shouldValidate: true })
+            }
+          />
+        </>
       )}
       <FormTextField
         control={control}

@@ -3,7 +3,11 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { useSavePartner, type Partner } from '../../api/partners';
+import {
+  usePartnerSuggestion,
+  useSavePartner,
+  type Partner,
+} from '../../api/partners';
 import { useToast } from '../../context/ToastContext';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
 import { useSheetDiscardGuard } from '../../hooks/useSheetDiscardGuard';
@@ -19,6 +23,8 @@ import {
 } from '../forms/inputProps';
 import { SubmitFooter } from '../forms/SubmitFooter';
 import { BottomSheet, type SheetProps } from '../ui/BottomSheet';
+import { ListGroupPlaceholder } from '../ui/ListGroupPlaceholder';
+import { LoadingPlaceholder } from '../ui/LoadingPlaceholder';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { MAX_PARTNER_NAME_LENGTH } from './inputLimits';
 
@@ -54,6 +60,36 @@ export function PartnerFormSheet(props: PartnerFormSheetProps) {
       subtitle={t('partners.form.subtitle')}
     >
       <PartnerForm {...props} />
+    </BottomSheet>
+  );
+}
+
+interface SenderPartnerSheetProps extends SheetProps {
+  documentId: string;
+  onSaved: (partner: Partner) => void;
+}
+
+/** Adds the sender of `documentId` as a partner. If its details fail to load, the form is empty. */
+export function SenderPartnerSheet({
+  documentId,
+  ...formProps
+}: SenderPartnerSheetProps) {
+  const { t } = useTranslation();
+  const suggestion = usePartnerSuggestion(documentId);
+
+  return (
+    <BottomSheet
+      onClose={formProps.onClose}
+      title={t('partners.add')}
+      subtitle={t('partners.form.subtitle')}
+    >
+      {suggestion.isFetched ? (
+        <PartnerForm {...formProps} partner={suggestion.data} />
+      ) : (
+        <LoadingPlaceholder>
+          <ListGroupPlaceholder rowCount={4} />
+        </LoadingPlaceholder>
+      )}
     </BottomSheet>
   );
 }

@@ -21,8 +21,8 @@ interface SenderSheetProps<Option extends SenderOption> extends SheetProps {
   title: string;
   options: readonly Option[];
   selectedId: string | null;
-  /** The label of the row that selects null. */
-  emptyLabel: string;
+  /** The label of the row that selects null, if there is one. */
+  emptyLabel?: string;
   onSelect: (option: Option | null) => void;
   /** Rendered between the search field and the options. */
   children?: ReactNode;
@@ -66,12 +66,14 @@ function SenderOptions<Option extends SenderOption>({
       />
       {children}
       <ListGroup role="radiogroup" aria-label={title}>
-        <RadioRow
-          title={emptyLabel}
-          leading={<IconTile icon="people-outline" tone="neutral" />}
-          isSelected={selectedId === null}
-          onPress={() => selectOption(null)}
-        />
+        {emptyLabel && (
+          <RadioRow
+            title={emptyLabel}
+            leading={<IconTile icon="people-outline" tone="neutral" />}
+            isSelected={selectedId === null}
+            onPress={() => selectOption(null)}
+          />
+        )}
         {matches.slice(0, MAX_VISIBLE_OPTIONS).map(option => (
           <RadioRow
             key={option.id}

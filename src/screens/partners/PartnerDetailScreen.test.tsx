@@ -81,3 +81,28 @@ it('keeps the contact data visible when the documents fail to load', async () =>
   ).toBeOnTheScreen();
   expect(screen.getByText('CH93 0076 2011 6238 5295 7')).toBeOnTheScreen();
 });
+
+it('merges the chosen partner into this one after a confirmation', async () => {
+  const duplicate = buildPartner({ id: 'duplicate', name: 'Firnova Vers.' });
+  const { server, user } = await renderPartner(
+    createDocumentServer({ partners: [partner, duplicate] }),
+  );
+  server.respond('post', '/partners/{partner_id}/merge', partner);
+
+  await pressButton('Merge partners');
+  await user.press(screen.getByRole('radio', { name: /Firnova Vers\.$/ }));
+  await pressButton('Merge');
+
+  await screen.findByText('Partners merged');
+  expect(
+    server.getRequests('post', '/partners/{partner_id}/merge')[0].body,
+  ).toMatchObject({ sourcePartnerId: 'duplicate' });
+});
+
+it('offers no merge for the only partner', async () => {
+  await renderPartner();
+
+  await screen.findByRole('button', { name: 'Edit partner' });
+
+  expect(screen.queryByRole('button', { name: 'Merge partners' })).toBeNull();
+});

@@ -10,6 +10,7 @@ import { Screen } from '../../components/ui/Screen';
 import { useBottomToasts } from '../../hooks/useBottomToasts';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import type { RootScreenProps } from '../../navigation/types';
+import { MergePartnerAction } from './MergePartnerAction';
 import { PartnerDocuments } from './PartnerDocuments';
 
 export function PartnerDetailScreen({
@@ -58,6 +59,7 @@ function PartnerActions({ partner, onDeleted }: PartnerActionsProps) {
         label={t('partners.edit')}
         onPress={formSheet.open}
       />
+      <MergePartnerAction target={partner} />
       <IconButton
         icon="trash-outline"
         label={t('partners.delete')}

@@ -20,8 +20,8 @@ from couvert.api.schemas.documents import (
 )
 from couvert.documents import actions, comments, queries
 from couvert.documents.models import Comment
+from couvert.documents.partner_changes import change_partner
 from couvert.documents.read_receipts import mark_opened
-from couvert.documents.senders import change_partner
 
 blueprint = ApiBlueprint("documents", __name__)
 

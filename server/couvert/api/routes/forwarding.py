@@ -7,8 +7,9 @@ from couvert.api.schemas.forwarding import (
     EmailForwardingSchema,
     MemberForwarding,
     MemberForwardingSchema,
+    RecipientListSchema,
 )
-from couvert.documents import assignments, forwarding
+from couvert.documents import assignments, forwarding, recent_recipients
 from couvert.documents.queries import lock_editable_document
 
 blueprint = ApiBlueprint("forwarding", __name__)
@@ -32,3 +33,12 @@ def forward_to_member(body: MemberForwarding, document_id: UUID) -> None:
     """Assign the document to a member, mark it new and unread for them and notify them."""
     account_id = get_current_membership().account_id
     assignments.forward_to_member(account_id, document_id, get_current_user().id, **body)
+
+
+@blueprint.get("/recent-recipients")
+@require_membership()
+@blueprint.response(200, RecipientListSchema)
+def list_recent_recipients() -> dict[str, object]:
+    """List the e-mail addresses to which the user last forwarded documents, newest first."""
+    account_id = get_current_membership().account_id
+    return {"items": recent_recipients.list_recent_recipients(account_id, get_current_user().id)}

@@ -2,7 +2,7 @@ from uuid import UUID
 
 from marshmallow import fields
 
-from couvert.api.schemas.base import RetryableRequest, RetryableRequestSchema, Text
+from couvert.api.schemas.base import ResponseSchema, RetryableRequest, RetryableRequestSchema, Text
 from couvert.api.schemas.comments import MAX_COMMENT_LENGTH
 from couvert.api.schemas.personal_details import EmailAddress
 
@@ -25,3 +25,7 @@ class MemberForwarding(RetryableRequest):
 class MemberForwardingSchema(RetryableRequestSchema):
     user_id = fields.UUID(required=True)
     message = Text(max_length=MAX_COMMENT_LENGTH, load_default=None)
+
+
+class RecipientListSchema(ResponseSchema):
+    items = fields.List(fields.String())

@@ -1,4 +1,5 @@
 from typing import TypedDict
+from uuid import UUID
 
 from marshmallow import ValidationError, fields
 
@@ -52,12 +53,23 @@ class PartnerChangeSchema(RequestSchema):
     email = EmailAddress(allow_none=True)
 
 
-class PartnerSchema(ResponseSchema):
-    id = fields.UUID()
+class PartnerMerge(RetryableRequest):
+    source_partner_id: UUID
+
+
+class PartnerMergeSchema(RetryableRequestSchema):
+    source_partner_id = fields.UUID(required=True)
+
+
+class PartnerDetailsSchema(ResponseSchema):
     name = fields.String()
     kind = EnumField(PartnerKind)
     iban = fields.String(allow_none=True)
     email = fields.String(allow_none=True)
+
+
+class PartnerSchema(PartnerDetailsSchema):
+    id = fields.UUID()
     document_count = fields.Integer()
 
 

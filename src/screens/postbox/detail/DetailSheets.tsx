@@ -11,7 +11,7 @@ import { BlockSenderSheet } from '../../../components/documents/BlockSenderSheet
 import { DeleteDocumentsSheet } from '../../../components/documents/DeleteDocumentsSheet';
 import { ForwardSheet } from '../../../components/documents/ForwardSheet';
 import { MAX_TITLE_LENGTH } from '../../../components/documents/inputLimits';
-import { PartnerFormSheet } from '../../../components/documents/PartnerFormSheet';
+import { SenderPartnerSheet } from '../../../components/documents/PartnerFormSheet';
 import { PurgeDocumentSheet } from '../../../components/documents/PurgeDocumentSheet';
 import { SenderSheet } from '../../../components/documents/SenderSheet';
 import { TagSheet } from '../../../components/documents/TagSheet';
@@ -22,6 +22,7 @@ import {
   type SheetAction,
 } from '../../../components/ui/ActionSheet';
 import { Button } from '../../../components/ui/Button';
+import { Footnote } from '../../../components/ui/Footnote';
 import { useToast } from '../../../context/ToastContext';
 import { getForwarderAddress } from './documentMail';
 
@@ -153,6 +154,7 @@ export function DetailSheets({
           emptyLabel={t('partners.picker.none')}
           onSelect={linkPartner}
         >
+          <Footnote icon="mail-outline" text={t('partners.picker.laterMail')} />
           <Button
             variant="tinted"
             size="small"
@@ -163,13 +165,9 @@ export function DetailSheets({
         </SenderSheet>
       )}
       {openSheet === 'newPartner' && (
-        <PartnerFormSheet
+        <SenderPartnerSheet
           onClose={closeSheet}
-          partner={
-            document.senderPartnerId
-              ? undefined
-              : { name: document.senderName ?? undefined }
-          }
+          documentId={document.id}
           onSaved={linkPartner}
         />
       )}

@@ -1,0 +1,147 @@
+"""Decides which partner a document belongs to."""
+
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, all_, select, update
+from sqlalchemy.dialects.postgresql import distinct_on
+
+from couvert.accounts.events import AccountEvent, emit_account_event
+from couvert.core.database import db
+from couvert.documents.models import Document
+from couvert.documents.senders import hash_sender_name, list_senders
+from couvert.documents.term_lists import schedule_indexing
+from couvert.extraction.results import DetailField
+from couvert.partners.company_names import NameMatch, compare_company_names
+from couvert.partners.directory import PartnerDetails, create_partner, lock_partner_creation
+from couvert.partners.identifiers import (
+    Identifier,
+    filter_identifiers,
+    is_same_value,
+    load_identifiers,
+)
+from couvert.partners.models import IdentifierKind, Partner, PartnerKind
+from couvert.swiss_payments.iban import is_valid_iban
+
+
+def link_sender(document: Document, iban: str | None = None) -> None:
+    """Link `document` to the partner with its sender's name, else with `iban`, else its address.
+
+    The link is unchanged if a user chose it, or if nothing matches.
+    """
+    if document.is_partner_set_by_user:
+        return
+    identifiers = load_identifiers(document.account_id)
+    matches = filter_identifiers(identifiers, IdentifierKind.NAME, document.sender_name)
+    if not _is_sender_edited(document):
+        matches += filter_identifiers(identifiers, IdentifierKind.IBAN, iban)
+        matches += filter_identifiers(
+            identifiers, IdentifierKind.EMAIL, document.mail_sender_address
+        )
+    if matches:
+        document.sender_partner = matches[0].partner
+
+
+def link_creditor(document: Document, name: str, iban: str | None) -> None:
+    """Link the bill `document` to its creditor `name`, which becomes a partner if it is none.
+
+    An existing partner is never changed, since anyone can mail a bill to a postbox.
+    """
+    if document.is_partner_set_by_user or _is_sender_edited(document):
+        return
+    # Two workers that read bills of one new creditor must not both create it.
+    lock_partner_creation(document.account_id)
+    if match := _find_creditor(document, name, iban):
+        document.sender_partner = match.partner
+    else:
+        valid_iban = iban if iban and is_valid_iban(iban) else None
+        details = PartnerDetails(name, PartnerKind.COMPANY, valid_iban)
+        document.sender_partner = create_partner(document.account_id, details)
+        link_earlier_documents(document.sender_partner)
+
+
+def link_earlier_documents(partner: Partner) -> None:
+    """Link the documents without a partner whose sender has a name or an address of `partner`."""
+    identifiers = load_identifiers(partner.account_id)
+    own_identifiers = [identifier for identifier in identifiers if identifier.partner is partner]
+    names = [item.value for item in own_identifiers if item.kind is IdentifierKind.NAME]
+    addresses = {
+        item.value.casefold() for item in own_identifiers if item.kind is IdentifierKind.EMAIL
+    }
+    link_documents(
+        partner,
+        Document.sender_hash.in_(_list_sender_hashes(partner.account_id, names))
+        | Document.id.in_(_list_ids_by_address(partner.account_id, addresses)),
+    )
+
+
+def link_documents(partner: Partner, condition: ColumnElement[bool]) -> None:
+    """Link the documents that meet `condition` and have no partner, unless a user chose that."""
+    unlinked_ids = (
+        select(Document.id)
+        .filter_by(account_id=partner.account_id)
+        .filter_by(sender_partner_id=None, is_partner_set_by_user=False)
+        .where(condition)
+        # Two workers that each hold one of these documents would otherwise deadlock.
+        .with_for_update(key_share=True, skip_locked=True)
+    )
+    statement = update(Document).where(Document.id.in_(unlinked_ids)).returning(Document.id)
+    if linked_ids := db.session.scalars(statement.values(sender_partner_id=partner.id)).all():
+        schedule_indexing(Document.id.in_(linked_ids))
+        emit_account_event(partner.account_id, AccountEvent.PARTNER_CHANGED, partner.id)
+
+
+def _is_sender_edited(document: Document) -> bool:
+    """A partner's name replaces the sender's in lists, so only that name can link an edited one."""
+    return DetailField.SENDER_NAME in document.edited_details
+
+
+def _find_creditor(document: Document, name: str, iban: str | None) -> Identifier | None:
+    """Creditors can share an IBAN or a mailing service, so neither overrules another name."""
+    identifiers = load_identifiers(document.account_id)
+    if matches := filter_identifiers(identifiers, IdentifierKind.NAME, name):
+        return matches[0]
+    for match in filter_identifiers(identifiers, IdentifierKind.IBAN, iban):
+        # Until it has a bill, a partner can have any name that the user gave it.
+        creditor_names = _list_creditor_names(match, document.id)
+        if not creditor_names or _has_similar_name(match, name, creditor_names):
+            return match
+    matches = filter_identifiers(identifiers, IdentifierKind.EMAIL, document.mail_sender_address)
+    return next((match for match in matches if _has_similar_name(match, name, [])), None)
+
+
+def _has_similar_name(match: Identifier, name: str, creditor_names: list[str]) -> bool:
+    return match.partner is not None and any(
+        compare_company_names(known_name, name) is not NameMatch.DIFFERENT
+        for known_name in [match.partner.name, *creditor_names]
+    )
+
+
+def _list_creditor_names(match: Identifier, excluded_document_id: UUID) -> list[str]:
+    names = db.session.scalars(
+        select(Document.sender_name)
+        .filter_by(sender_partner=match.partner, is_invoice=True)
+        .where(Document.id != excluded_document_id)
+        .ext(distinct_on(Document.sender_hash))
+    )
+    return [name for name in names if name]
+
+
+def _list_sender_hashes(account_id: UUID, names: list[str]) -> list[bytes]:
+    other_spellings = [
+        sender.name
+        for sender in list_senders(account_id)
+        if any(is_same_value(IdentifierKind.NAME, sender.name, name) for name in names)
+    ]
+    return [hash_sender_name(account_id, name) for name in names + other_spellings]
+
+
+def _list_ids_by_address(account_id: UUID, addresses: set[str]) -> list[UUID]:
+    if not addresses:
+        return []
+    rows = db.session.execute(
+        select(Document.id, Document.mail_sender_address)
+        .filter_by(account_id=account_id, sender_partner_id=None)
+        .where(Document.mail_sender_address.is_not(None))
+        .where(all_(Document.edited_details) != DetailField.SENDER_NAME.value)
+    )
+    return [document_id for document_id, address in rows if str(address).casefold() in addresses]
