@@ -4,7 +4,7 @@ To avoid deadlocks, every transaction locks in this order: payment, document, in
 account, account. `key_share=True` is FOR NO KEY UPDATE, which does not block foreign key checks.
 """
 
-from collections.abc import Sequence
+from collections.abc import Collection, Sequence
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, select
@@ -19,11 +19,23 @@ from couvert.invoices.models import Invoice
 def lock_invoice(account_id: UUID, invoice_id: UUID, *, include_dismissed: bool = False) -> Invoice:
     """Lock and reload the invoice and its document."""
     is_requested = (Invoice.id == invoice_id) & (Invoice.account_id == account_id)
-    _lock_document(select(Invoice.document_id).where(is_requested).scalar_subquery())
+    _lock_documents(
+        Document.id == select(Invoice.document_id).where(is_requested).scalar_subquery()
+    )
     invoices = _lock_invoices(is_requested)
     if not invoices or (invoices[0].is_dismissed and not include_dismissed):
         raise NotFoundError(f"Invoice {invoice_id} does not exist")
     return invoices[0]
+
+
+def lock_invoices(account_id: UUID, invoice_ids: Collection[UUID]) -> Sequence[Invoice]:
+    """Lock and reload the invoices and their documents, each in the order of their ids."""
+    is_requested = Invoice.id.in_(invoice_ids) & (Invoice.account_id == account_id)
+    _lock_documents(Document.id.in_(select(Invoice.document_id).where(is_requested)))
+    invoices = _lock_invoices(is_requested & ~Invoice.is_dismissed)
+    if missing_ids := set(invoice_ids) - {invoice.id for invoice in invoices}:
+        raise NotFoundError(f"Invoice {min(missing_ids)} does not exist")
+    return invoices
 
 
 def lock_unpaid_invoice(
@@ -58,15 +70,17 @@ def require_not_in_trash(invoice: Invoice) -> None:
 
 def lock_document_invoices(document_id: UUID) -> Sequence[Invoice]:
     """Lock and reload the document and its invoices, dismissed ones included."""
-    _lock_document(document_id)
+    _lock_documents(Document.id == document_id)
     return _lock_invoices(Invoice.document_id == document_id)
 
 
-def _lock_document(document_id: UUID | ColumnElement[UUID | None]) -> None:
-    statement = select(Document).where(Document.id == document_id).with_for_update(key_share=True)
-    db.session.scalar(statement.execution_options(populate_existing=True))
+def _lock_documents(condition: ColumnElement[bool]) -> None:
+    statement = select(Document).where(condition).order_by(Document.id)
+    statement = statement.with_for_update(key_share=True)
+    db.session.scalars(statement.execution_options(populate_existing=True)).all()
 
 
 def _lock_invoices(condition: ColumnElement[bool]) -> Sequence[Invoice]:
-    statement = select(Invoice).where(condition).with_for_update(key_share=True)
+    statement = select(Invoice).where(condition).order_by(Invoice.id)
+    statement = statement.with_for_update(key_share=True)
     return db.session.scalars(statement.execution_options(populate_existing=True)).all()

@@ -79,7 +79,7 @@ def edit_invoice(body: InvoiceEdit, invoice_id: UUID) -> InvoiceDetail:
 @require_membership(Permission.PAY_INVOICES)
 @blueprint.response(200, InvoiceDetailSchema)
 def mark_invoice_paid(invoice_id: UUID) -> InvoiceDetail:
-    """Record that an invoice was paid outside Couvert."""
+    """Record that an invoice was paid outside Couvert today."""
     actions.mark_invoice_paid(get_current_membership(), invoice_id)
     return get_invoice_detail(get_current_membership(), invoice_id)
 
@@ -89,7 +89,7 @@ def mark_invoice_paid(invoice_id: UUID) -> InvoiceDetail:
 @blueprint.response(200, InvoiceDetailSchema)
 def mark_invoice_unpaid(invoice_id: UUID) -> InvoiceDetail:
     """Reopen an invoice that was marked as paid."""
-    actions.mark_invoice_unpaid(get_current_membership(), invoice_id)
+    actions.mark_invoices_unpaid(get_current_membership(), [invoice_id])
     return get_invoice_detail(get_current_membership(), invoice_id)
 
 

@@ -109,7 +109,7 @@ class WarningChangeSchema(ResponseSchema):
 class InvoiceWarningSchema(ResponseSchema):
     kind = EnumField(WarningKind)
     earlier_invoice = fields.Nested(EarlierInvoiceSchema, allow_none=True)
-    earlier_payment = fields.Nested(PaymentSchema, allow_none=True)
+    earlier_payment = fields.Nested(PaymentSchema, allow_none=True, dump_default=None)
     mail = fields.Nested(WarningMailSchema, attribute="mailed_document", allow_none=True)
     changes = fields.List(fields.Nested(WarningChangeSchema))
 
