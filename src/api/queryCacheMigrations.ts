@@ -76,7 +76,13 @@ const VERSION_1_MIGRATIONS: Record<string, z.ZodType | undefined> = {
       })
       .transform(invoice => ({
         ...invoice,
+        assignee: null,
+        checkedAt: null,
+        checkedBy: null,
+        checkedVersion: null,
+        commentCount: 0,
         extractedValues: {},
+        latestComment: null,
         unpaidCopyId: null,
       })),
   ),

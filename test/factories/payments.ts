@@ -68,6 +68,12 @@ export function buildInvoice(overrides: Partial<Invoice> = {}): Invoice {
     isMarkedPaid: false,
     isInTrash: false,
     canEdit: true,
+    checkedBy: null,
+    checkedVersion: null,
+    checkedAt: null,
+    assignee: null,
+    latestComment: null,
+    commentCount: 0,
     ...overrides,
   };
 }
@@ -95,6 +101,8 @@ export function buildInvoiceDetail(
     transactionAccountError: null,
     canPay: true,
     canCancel: false,
+    canCheck: false,
+    canArchiveDocument: false,
     canMarkPaid: invoice.canEdit ?? true,
     canMarkUnpaid: invoice.isMarkedPaid ?? false,
     canDismiss: invoice.canEdit ?? true,

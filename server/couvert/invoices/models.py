@@ -3,18 +3,30 @@ from decimal import Decimal
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Computed, ForeignKey, Index, Text, UniqueConstraint, text
-from sqlalchemy.orm import Mapped, mapped_column, query_expression, relationship
+from sqlalchemy import ARRAY, Computed, ForeignKey, Index, Text, UniqueConstraint, exists, text
+from sqlalchemy.orm import Mapped, foreign, mapped_column, query_expression, relationship
 
 from couvert.auth.models import User
 from couvert.core.clock import get_today
 from couvert.core.database import AccountId, Base, CreatedAt, PrimaryKey
 from couvert.core.encrypted_types import EncryptedJson, EncryptedText
-from couvert.documents.models import Document, DocumentEvent, OptionalUserId, SequenceNumber
+from couvert.documents.models import (
+    Comment,
+    Document,
+    DocumentEvent,
+    OptionalUserId,
+    SequenceNumber,
+)
 from couvert.extraction.results import CONFIDENCE_THRESHOLD, Origin, SlipField, VatLine
 from couvert.invoices.column_types import EncryptedValue
 from couvert.swiss_payments.address import Address
 from couvert.swiss_payments.currency import Currency
+
+_later_comments = Comment.__table__.alias("later_comments").c
+_IS_LATEST = ~exists().where(
+    _later_comments.document_id == Comment.document_id,
+    _later_comments.sequence_number > Comment.sequence_number,
+)
 
 
 class InvoiceStatus(StrEnum):
@@ -138,12 +150,22 @@ class Invoice(Base):
 
     document: Mapped[Document | None] = relationship()
     checked_by: Mapped[User | None] = relationship(foreign_keys="Invoice.checked_by_id")
+    latest_comment: Mapped[Comment | None] = relationship(
+        primaryjoin=lambda: (foreign(Comment.document_id) == Invoice.document_id) & _IS_LATEST,
+        viewonly=True,
+    )
 
     # Loaded by `queries.select_invoices`: the position among the document's invoices, from 1.
     slip_number: Mapped[int] = query_expression()
     slip_count: Mapped[int] = query_expression()
     # Loaded likewise: the same bill in another document, while both invoices are unpaid.
     unpaid_copy_id: Mapped[UUID | None] = query_expression()
+    # Loaded likewise, from the document.
+    comment_count: Mapped[int] = query_expression()
+
+    @property
+    def assignee(self) -> User | None:
+        return self.document.assignee if self.document else None
 
     @property
     def is_unpaid(self) -> bool:

@@ -6,12 +6,13 @@ from dataclasses import dataclass
 from uuid import UUID
 
 from sqlalchemy import Select, exists, func, select
-from sqlalchemy.orm import contains_eager, load_only, with_expression
+from sqlalchemy.orm import contains_eager, joinedload, load_only, selectinload, with_expression
 
+from couvert.auth.models import User
 from couvert.core.database import db
 from couvert.core.errors import NotFoundError
 from couvert.core.pagination import Page, fetch_page
-from couvert.documents.models import Document
+from couvert.documents.models import Comment, Document
 from couvert.invoices.duplicates import DUPLICATE_PERIOD, OtherInvoice, build_same_bill_condition
 from couvert.invoices.models import UNPAID_STATUSES, Invoice, InvoiceStatus
 
@@ -32,6 +33,9 @@ _sibling_count = select(func.count()).where(
 )
 _SLIP_COUNT = _sibling_count.scalar_subquery() + 1
 _SLIP_NUMBER = _sibling_count.where(_siblings.slip_index < Invoice.slip_index).scalar_subquery() + 1
+_COMMENT_COUNT = (
+    select(func.count()).where(Comment.document_id == Invoice.document_id).scalar_subquery()
+)
 
 _ARRIVED_WITHIN_PERIOD = OtherInvoice.created_at.between(
     Invoice.created_at - DUPLICATE_PERIOD, Invoice.created_at + DUPLICATE_PERIOD
@@ -63,7 +67,10 @@ def select_invoices(account_id: UUID) -> Select[Invoice]:
         .outerjoin(Invoice.document)
         .where(Invoice.account_id == account_id, ~Invoice.is_dismissed)
         .options(
-            contains_eager(Invoice.document),
+            contains_eager(Invoice.document).joinedload(Document.assignee).load_only(User.name),
+            joinedload(Invoice.checked_by).load_only(User.name),
+            selectinload(Invoice.latest_comment),
+            with_expression(Invoice.comment_count, _COMMENT_COUNT),
             with_expression(Invoice.slip_number, _SLIP_NUMBER),
             with_expression(Invoice.slip_count, _SLIP_COUNT),
             with_expression(Invoice.unpaid_copy_id, _UNPAID_COPY_ID),

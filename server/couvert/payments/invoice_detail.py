@@ -11,6 +11,7 @@ from couvert.accounts.models import Membership
 from couvert.accounts.permissions import Permission, has_permission
 from couvert.core.database import db
 from couvert.core.errors import FieldErrorCode
+from couvert.documents.models import Document
 from couvert.invoices.models import Invoice, InvoiceStatus
 from couvert.invoices.queries import get_invoice, list_document_invoices
 from couvert.invoices.validation import find_field_errors
@@ -38,6 +39,8 @@ class InvoiceDetail:
     transaction_account_error: PaymentFieldError | None
     can_pay: bool
     can_cancel: bool
+    can_check: bool
+    can_archive_document: bool
     can_mark_paid: bool
     can_mark_unpaid: bool
     can_dismiss: bool
@@ -47,11 +50,12 @@ def get_invoice_detail(membership: Membership, invoice_id: UUID) -> InvoiceDetai
     invoice = get_invoice(membership.account_id, invoice_id)
     payment = _find_current_payment(invoice)
     warnings = find_warnings(invoice, membership.user_id)
+    field_errors = find_field_errors(invoice) if invoice.is_unpaid else {}
     may_pay = has_permission(membership, Permission.PAY_INVOICES)
     return InvoiceDetail(
         invoice=invoice,
         sibling_invoices=_list_sibling_invoices(invoice),
-        field_errors=find_field_errors(invoice) if invoice.is_unpaid else {},
+        field_errors=field_errors,
         warnings=[_add_earlier_payment(warning) for warning in warnings],
         payment=payment,
         cancelled_payment=_find_cancelled_payment(invoice),
@@ -59,10 +63,18 @@ def get_invoice_detail(membership: Membership, invoice_id: UUID) -> InvoiceDetai
         transaction_account_error=find_transaction_account_error(invoice),
         can_pay=may_pay and invoice.can_edit,
         can_cancel=may_pay and payment is not None and payment.status is PaymentStatus.PENDING,
+        can_check=(
+            invoice.can_edit and not field_errors and invoice.checked_by_id != membership.user_id
+        ),
+        can_archive_document=not invoice.is_unpaid and _is_in_postbox(invoice.document),
         can_mark_paid=may_pay and invoice.can_edit,
         can_mark_unpaid=may_pay and invoice.is_marked_paid and not invoice.is_in_trash,
         can_dismiss=may_pay and invoice.can_edit,
     )
+
+
+def _is_in_postbox(document: Document | None) -> bool:
+    return document is not None and document.archived_at is None and document.deleted_at is None
 
 
 def _find_current_payment(invoice: Invoice) -> Payment | None:

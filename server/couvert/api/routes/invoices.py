@@ -6,6 +6,8 @@ from couvert.api.access import get_current_membership, require_membership
 from couvert.api.blueprint import ApiBlueprint
 from couvert.api.schemas.invoices import (
     DocumentInvoicesSchema,
+    InvoiceCheck,
+    InvoiceCheckSchema,
     InvoiceDismissal,
     InvoiceDismissalSchema,
     InvoiceEdit,
@@ -19,7 +21,7 @@ from couvert.api.schemas.invoices import (
 from couvert.api.schemas.payments import InvoiceDetailSchema
 from couvert.core.pagination import Page
 from couvert.documents.queries import get_document
-from couvert.invoices import actions, editing, queries
+from couvert.invoices import actions, checks, editing, queries
 from couvert.invoices.dismissed import list_dismissed_invoices
 from couvert.invoices.models import Invoice, InvoiceField
 from couvert.invoices.summary import InvoiceSummary, summarize_invoices
@@ -72,6 +74,16 @@ def edit_invoice(body: InvoiceEdit, invoice_id: UUID) -> InvoiceDetail:
         is_checked=body["is_checked"],
         must_be_payable=body["must_be_payable"],
     )
+    return get_invoice_detail(get_current_membership(), invoice_id)
+
+
+@blueprint.post("/invoices/<uuid:invoice_id>/check")
+@require_membership()
+@blueprint.arguments(InvoiceCheckSchema)
+@blueprint.response(200, InvoiceDetailSchema)
+def check_invoice(body: InvoiceCheck, invoice_id: UUID) -> InvoiceDetail:
+    """Record that the user has checked this version of an invoice. An edit clears the check."""
+    checks.mark_invoice_checked(get_current_membership(), invoice_id, **body)
     return get_invoice_detail(get_current_membership(), invoice_id)
 
 

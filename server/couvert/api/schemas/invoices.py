@@ -13,6 +13,7 @@ from couvert.api.schemas.base import (
     RequestSchema,
     ResponseSchema,
 )
+from couvert.api.schemas.comments import CommentSchema
 from couvert.api.schemas.personal_details import SingleLineText
 from couvert.invoices.models import InvoiceField, InvoiceStatus
 from couvert.invoices.summary import DuePeriod
@@ -33,6 +34,11 @@ class InvoiceDocumentSchema(ResponseSchema):
         lambda document: document.thumbnail_file_key is not None, metadata={"type": "boolean"}
     )
     rendition_version = fields.Integer()
+
+
+class InvoiceUserSchema(ResponseSchema):
+    id = fields.UUID()
+    name = fields.String()
 
 
 class InvoiceSchema(ResponseSchema):
@@ -77,6 +83,17 @@ class InvoiceSchema(ResponseSchema):
     is_marked_paid = fields.Boolean()
     is_in_trash = fields.Boolean()
     can_edit = fields.Boolean()
+
+    checked_by = fields.Nested(
+        InvoiceUserSchema,
+        allow_none=True,
+        metadata={"description": "Also null if the checker's login is deleted."},
+    )
+    checked_version = fields.Integer(allow_none=True)
+    checked_at = fields.DateTime(allow_none=True)
+    assignee = fields.Nested(InvoiceUserSchema, allow_none=True)
+    latest_comment = fields.Nested(CommentSchema, allow_none=True)
+    comment_count = fields.Integer()
 
 
 class InvoicePageQuery(PageQuery):
@@ -181,6 +198,14 @@ class InvoiceEditSchema(RequestSchema):
     amount = Money(allow_none=True)
     currency = EnumField(Currency, allow_none=True)
     due_date = fields.Date(allow_none=True)
+
+
+class InvoiceCheck(TypedDict):
+    version: int
+
+
+class InvoiceCheckSchema(RequestSchema):
+    version = fields.Integer(required=True, strict=True)
 
 
 class InvoiceDismissal(TypedDict):

@@ -130,6 +130,8 @@ class InvoiceDetailSchema(ResponseSchema):
     transaction_account_error = EnumField(PaymentFieldError, allow_none=True)
     can_pay = fields.Boolean()
     can_cancel = fields.Boolean()
+    can_check = fields.Boolean()
+    can_archive_document = fields.Boolean()
     can_mark_paid = fields.Boolean()
     can_mark_unpaid = fields.Boolean()
     can_dismiss = fields.Boolean()
