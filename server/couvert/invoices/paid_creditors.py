@@ -18,7 +18,7 @@ class PaidCreditor:
 
     invoice_id: UUID
     name: str | None
-    iban_hash: bytes
+    iban_hash: bytes | None
     is_marked_paid: bool
 
     def confirms_iban(self, invoice: Invoice) -> bool:

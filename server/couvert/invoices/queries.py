@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from uuid import UUID
 
 from sqlalchemy import Select, exists, func, select
-from sqlalchemy.orm import contains_eager, joinedload, load_only, selectinload, with_expression
+from sqlalchemy.orm import contains_eager, joinedload, load_only, with_expression
 
 from couvert.auth.models import User
 from couvert.core.database import db
@@ -69,7 +69,7 @@ def select_invoices(account_id: UUID) -> Select[Invoice]:
         .options(
             contains_eager(Invoice.document).joinedload(Document.assignee).load_only(User.name),
             joinedload(Invoice.checked_by).load_only(User.name),
-            selectinload(Invoice.latest_comment),
+            joinedload(Invoice.latest_comment),
             with_expression(Invoice.comment_count, _COMMENT_COUNT),
             with_expression(Invoice.slip_number, _SLIP_NUMBER),
             with_expression(Invoice.slip_count, _SLIP_COUNT),

@@ -85,6 +85,18 @@ def build_reconnection(scenario):
     return {"bankId": "aarhorn", "bankAccountId": scenario.bank_account_id}
 
 
+def build_invoice_ids(scenario):
+    return {"invoiceIds": [scenario.invoice_id]}
+
+
+def build_paid_marking(scenario):
+    return build_invoice_ids(scenario) | {"paidDate": "2026-12-18"}
+
+
+def build_payment_batch(scenario):
+    return {"payments": [build_payment(scenario) | {"invoiceId": scenario.invoice_id}]}
+
+
 def build_payment(scenario):
     return {
         "clientId": uuid4(),
@@ -192,14 +204,21 @@ ROUTES = [
     Route("GET /documents/{document_id}/invoices", MEMBERS, 200),
     Route("POST /documents/{document_id}/invoices", MEMBERS, 200),
     Route("GET /invoices", MEMBERS, 200, query="status=open"),
+    Route("POST /invoices/mark-paid", PAYERS, 204, build_paid_marking),
+    Route("POST /invoices/mark-unpaid", PAYERS, 204, build_invoice_ids),
+    Route("GET /invoices/selection", MEMBERS, 200, query="status=open"),
     Route("GET /invoices/summary", MEMBERS, 200),
     Route("GET /invoices/{invoice_id}", MEMBERS, 200),
     Route("PATCH /invoices/{invoice_id}", MEMBERS, 200, {"version": 1, "amount": "90.00"}),
+    Route("POST /invoices/{invoice_id}/check", MEMBERS, 200, {"version": 1}),
     Route("POST /invoices/{invoice_id}/dismiss", PAYERS, 204, {"archiveDocument": False}),
     Route("POST /invoices/{invoice_id}/mark-paid", PAYERS, 200),
     Route("POST /invoices/{invoice_id}/mark-unpaid", PAYERS, 200, arrange=Scenario.mark_paid),
     Route("POST /invoices/{invoice_id}/payments", PAYERS, 201, build_payment),
     Route("POST /invoices/{invoice_id}/restore", MEMBERS, 200),
+    Route("POST /payments", PAYERS, 200, build_payment_batch),
+    Route("POST /payments/lookup", PAYERS, 200, {"clientIds": [uuid4()]}),
+    Route("POST /payments/review", PAYERS, 200, build_invoice_ids),
     Route("POST /payments/{payment_id}/cancel", PAYERS, 200),
     Route("GET /business-day", MEMBERS, 200, query="date=2027-01-09"),
     # Banking

@@ -53,6 +53,8 @@ BODY_REFERENCES = [
     ("POST /partners/{partner_id}/merge", "other_partner_id"),
     ("POST /trash", "document_id"),
     ("POST /trash/restore", "document_id"),
+    ("POST /invoices/mark-paid", "invoice_id"),
+    ("POST /invoices/mark-unpaid", "invoice_id"),
     ("POST /invoices/{invoice_id}/payments", "bank_account_id"),
     ("POST /bank-consents", "bank_account_id"),
 ]

@@ -137,7 +137,7 @@ def test_row_has_the_assignee(owner_client, member, invoice):
     assert get_row(owner_client)["assignee"]["name"] == "Nadia Caflisch"
 
 
-def test_list_with_checks_and_comments_takes_four_statements(account, owner_client):
+def test_list_with_checks_and_comments_takes_three_statements(account, owner_client):
     for _ in range(3):
         invoice = create_invoice(account)
         client = create_client(account, create_member(account).user)
@@ -147,4 +147,4 @@ def test_list_with_checks_and_comments_takes_four_statements(account, owner_clie
     with record_statements() as statements:
         owner_client.get("/invoices?status=open")
 
-    assert len(statements) == 4
+    assert len(statements) == 3
