@@ -28,6 +28,7 @@ class TaskName(StrEnum):
     # ingestion/tasks.py
     EXTRACT_TEXT_LAYER = auto()
     RECOGNIZE_TEXT = auto()
+    IMPORT_MAIL_BODY = auto()
     RECOVER_STALE_JOBS = auto()
 
     # payments/tasks.py

@@ -3,18 +3,20 @@
 import argparse
 import json
 import sys
-from collections.abc import Mapping
+from collections.abc import Mapping, Sequence
 from dataclasses import astuple
 from pathlib import Path
 
-from couvert.extraction.errors import InputRefusedError, UnreadableFileError
+from couvert.extraction.errors import FailureCause, InputRefusedError, UnreadableFileError
 from couvert.extraction.file_types import FileType, check_file
-from couvert.extraction.mail.message import parse_message
+from couvert.extraction.mail.body_message import is_bill_or_receipt
+from couvert.extraction.mail.message import MailFile, group_by_body_message, parse_message
 from couvert.extraction.pipeline import read_document
-from couvert.extraction.results import DetailField, Origin, PaymentSlip, SlipField
+from couvert.extraction.results import DetailField, Extraction, Origin, PaymentSlip, SlipField
 from couvert.swiss_payments.address import Address
 
 JsonObject = dict[str, object]
+Reading = Extraction | FailureCause
 
 
 def describe_file(path: Path, *, explain: bool = False) -> JsonObject:
@@ -24,29 +26,46 @@ def describe_file(path: Path, *, explain: bool = False) -> JsonObject:
     try:
         if path.suffix.lower() == FileType.EML.extension:
             files = parse_message(content)
-            documents = [
-                _describe_document(file.content, file.file_type, explain) for file in files
-            ]
+            readings = _read_mail_files(files)
             skipped_parts = dict.fromkeys(part for file in files for part in file.skipped)
             skipped = [{"file": part.file_name, "reason": part.reason} for part in skipped_parts]
         else:
-            documents = [_describe_document(content, check_file(content, path.name), explain)]
+            readings = [_read_file(content, check_file(content, path.name))]
     except InputRefusedError as error:
         return {"file": str(path), "accepted": False, "error": str(error), "documents": []}
     result: JsonObject = {
         "file": str(path),
         "accepted": True,
         "error": None,
-        "documents": documents,
+        "documents": [_describe_document(reading, explain) for reading in readings],
     }
     return result | {"skippedAttachments": skipped} if skipped else result
 
 
-def _describe_document(content: bytes, file_type: FileType, explain: bool) -> JsonObject:
+def _read_mail_files(files: Sequence[MailFile]) -> list[Reading]:
+    """Read `files`, then each body that is a bill or a receipt while none of its attachments is."""
+    readings = [_read_file(file.content, file.file_type) for file in files]
+    for body_message, indexes in group_by_body_message(files).items():
+        if not any(_is_bill_or_receipt(readings[index]) for index in indexes):
+            body_reading = _read_file(body_message, FileType.EML)
+            readings += [body_reading] if _is_bill_or_receipt(body_reading) else []
+    return readings
+
+
+def _read_file(content: bytes, file_type: FileType) -> Reading:
     try:
-        extraction = read_document(content, file_type)
+        return read_document(content, file_type)
     except UnreadableFileError as error:
-        return {"pageCount": None, "text": "", "invoices": [], "failure": error.cause}
+        return error.cause
+
+
+def _is_bill_or_receipt(reading: Reading) -> bool:
+    return isinstance(reading, Extraction) and is_bill_or_receipt(reading)
+
+
+def _describe_document(extraction: Reading, explain: bool) -> JsonObject:
+    if isinstance(extraction, FailureCause):
+        return {"pageCount": None, "text": "", "invoices": [], "failure": extraction}
     details = extraction.details
     document: JsonObject = {
         "pageCount": extraction.page_count,

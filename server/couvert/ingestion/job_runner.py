@@ -16,6 +16,7 @@ from couvert.extraction.pipeline import extract_document, recognize_document
 from couvert.ingestion.extraction_results import save_content, save_pages
 from couvert.ingestion.jobs import lock_job, start_stage
 from couvert.ingestion.models import ExtractionJob, ExtractionStage
+from couvert.ingestion.pending_bodies import enqueue_body_beside
 
 logger = logging.getLogger(__name__)
 
@@ -84,4 +85,5 @@ def _finish_job(job: ExtractionJob, document: Document, status: ExtractionStatus
     if not job.is_reprocessing:
         document.extraction_status = status
     db.session.delete(job)
+    enqueue_body_beside(document)
     emit_content_changed(document.account_id, [document])

@@ -13,11 +13,12 @@ from couvert.core.encryption import compute_keyed_hash
 from couvert.core.mail_marker import MARKER_HEADER, contains_marker
 from couvert.documents.models import Document, DocumentSource
 from couvert.extraction.file_types import FileType
-from couvert.extraction.mail.message import MailFile, parse_message
+from couvert.extraction.mail.message import MailFile, group_by_body_message, parse_message
 from couvert.extraction.mail.own_mail import OwnMailFilter
 from couvert.extraction.naming import MAX_NAME_LENGTH
 from couvert.ingestion.intake import IncomingDocument, MailDetails, ingest_documents
 from couvert.ingestion.mail_authentication import find_from_address, verify_from_address
+from couvert.ingestion.pending_bodies import add_pending_body
 from couvert.ingestion.txt_resolver import get_txt_resolver
 
 # Each of up to 100 attachments stores a copy of the body.
@@ -50,10 +51,27 @@ def deliver_message(account_id: UUID, raw_message: bytes) -> list[Document]:
     subject_counts = Counter(file.subject for file in files)
     batch = []
     for index, file in enumerate(files):
-        client_id = UUID(bytes=compute_keyed_hash("mail", account_id, digest, str(index))[:16])
+        client_id = _derive_client_id(account_id, digest, str(index))
         mail = replace(from_header, is_only_document=subject_counts[file.subject] == 1)
         batch.append(_describe_file(file, mail, client_id))
-    return ingest_documents(account_id, batch)
+    documents = ingest_documents(account_id, batch)
+    _add_pending_bodies(files, batch, documents)
+    return documents
+
+
+def _derive_client_id(account_id: UUID, *parts: str) -> UUID:
+    return UUID(bytes=compute_keyed_hash("mail", account_id, *parts)[:16])
+
+
+def _add_pending_bodies(
+    files: Sequence[MailFile], batch: Sequence[IncomingDocument], documents: Sequence[Document]
+) -> None:
+    for content, indexes in group_by_body_message(files).items():
+        client_ids = [batch[index].client_id for index in indexes]
+        # The documents of a repeated message can have been purged since its first delivery.
+        if attachments := [document for document in documents if document.client_id in client_ids]:
+            client_id = _derive_client_id(attachments[0].account_id, str(client_ids[0]), "body")
+            add_pending_body(client_id, content, batch[indexes[0]].sender_name, attachments)
 
 
 def _describe_file(file: MailFile, mail: MailDetails, client_id: UUID) -> IncomingDocument:

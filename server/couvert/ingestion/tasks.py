@@ -9,6 +9,7 @@ from couvert.core.task_names import TaskName
 from couvert.core.task_queue import celery
 from couvert.ingestion.jobs import enqueue_stale_jobs
 from couvert.ingestion.models import ExtractionStage
+from couvert.ingestion.pending_bodies import enqueue_stale_bodies
 
 
 @worker_init.connect
@@ -28,9 +29,17 @@ def recognize_text(document_id: UUID) -> None:
     _run_stage(document_id, ExtractionStage.OCR)
 
 
+@celery.task(name=TaskName.IMPORT_MAIL_BODY)
+def import_mail_body(body_id: UUID) -> None:
+    from couvert.ingestion.body_import import import_body
+
+    import_body(body_id)
+
+
 @celery.task(name=TaskName.RECOVER_STALE_JOBS)
 def recover_stale_jobs() -> None:
     enqueue_stale_jobs()
+    enqueue_stale_bodies()
 
 
 def _run_stage(document_id: UUID, stage: ExtractionStage) -> None:

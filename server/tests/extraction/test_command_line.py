@@ -5,6 +5,7 @@ import pytest
 from benchmarks.extraction_samples import create_bill_pdf
 from couvert.extraction.__main__ import main
 from tests.extraction.builders import create_message, read_fixture
+from tests.factories import incoming
 
 
 @pytest.fixture
@@ -48,6 +49,20 @@ def test_message_is_printed_with_a_document_per_attachment(run_command):
     result = run_command("mail.EML", bytes(create_message({"a.txt": b"Eins", "b.txt": b"Zwei"})))
 
     assert [document["text"] for document in result["documents"]] == ["Eins", "Zwei"]
+
+
+@pytest.mark.parametrize(
+    ("render_attachment", "expected"),
+    [(incoming.render_letter, [[], ["318.40"]]), (incoming.render_bill, [["248.65"]])],
+)
+def test_bill_in_the_body_is_printed_unless_one_is_attached(
+    run_command, render_attachment, expected
+):
+    message = incoming.create_message({"a.pdf": render_attachment()}, body=incoming.BILL_TEXT)
+
+    documents = run_command("mail.eml", message)["documents"]
+
+    assert [[bill["amount"] for bill in item["invoices"]] for item in documents] == expected
 
 
 def test_refused_file_is_printed_with_its_error(run_command):

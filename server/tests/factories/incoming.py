@@ -14,6 +14,10 @@ from couvert.swiss_payments.qr_bill_image import QrBillContent, QrBillParty, ren
 from tests.factories.payments import REGULAR_IBAN
 
 LETTER_TEXT = "Vielen Dank für Ihr Vertrauen. Sie erhalten Ihre neue Police mit allen Leistungen."
+BILL_TEXT = (
+    "Rechnung Nr. 418\n\nTotal CHF 318.40\n\n"
+    "Bitte überweisen Sie den Betrag bis 10.02.2027 auf das Konto CH93 0076 2011 6238 5295 7."
+)
 
 
 @cache

@@ -1,12 +1,15 @@
 """Decides which documents a message becomes."""
 
 import re
+from collections import defaultdict
+from collections.abc import Sequence
 from dataclasses import dataclass, field, replace
 from pathlib import PureWindowsPath
 
 from couvert.extraction import limits
 from couvert.extraction.errors import InputRefusedError, RefusalReason
 from couvert.extraction.file_types import FileType, check_file
+from couvert.extraction.mail.body_message import compose_body_message
 from couvert.extraction.mail.embedded_images import ImageRole, classify_image, find_display_widths
 from couvert.extraction.mail.linked_text import LinkedText, join_paragraphs
 from couvert.extraction.mail.mime import check_attachment_count
@@ -17,7 +20,7 @@ from couvert.extraction.mail.unpacking import UnpackedMessage, unpack_message
 from couvert.extraction.naming import MAX_NAME_LENGTH
 from couvert.extraction.text_cleanup import clean_line
 
-_BODY_FILE_NAME = "E-Mail.eml"
+BODY_FILE_NAME = "E-Mail.eml"
 _BODY_TEXT_FILE_NAME = "E-Mail.txt"
 _MAX_COVER_NOTE_LENGTH = 5000
 _IGNORED_CONTENT = re.compile(
@@ -42,6 +45,7 @@ class MailFile:
         stated_sender: The author that its body quotes as forwarded, else its From header.
         cover_note: The text of the messages around it that is no file's `body`.
         skipped: The attachments of that message, and of those around it, that are no documents.
+        body_message: That message without attachments, if its body can be a bill or a receipt.
     """
 
     file_name: str
@@ -52,6 +56,7 @@ class MailFile:
     body: LinkedText = field(default_factory=LinkedText)
     cover_note: str = ""
     skipped: tuple[SkippedAttachment, ...] = ()
+    body_message: bytes | None = None
 
 
 def parse_message(content: bytes, own_mail: OwnMailFilter | None = None) -> list[MailFile]:
@@ -71,6 +76,15 @@ def parse_message(content: bytes, own_mail: OwnMailFilter | None = None) -> list
     return _list_files(message, content)
 
 
+def group_by_body_message(files: Sequence[MailFile]) -> dict[bytes, list[int]]:
+    """Return each `body_message` with the indexes of the `files` that are attached to it."""
+    indexes_by_message = defaultdict(list)
+    for index, file in enumerate(files):
+        if file.body_message:
+            indexes_by_message[file.body_message].append(index)
+    return indexes_by_message
+
+
 def _list_files(message: UnpackedMessage, content: bytes | None = None) -> list[MailFile]:
     """Return the files of `message`. `content` is its original, which an attached one lacks."""
     files, skipped = _check_attachments(message)
@@ -78,7 +92,7 @@ def _list_files(message: UnpackedMessage, content: bytes | None = None) -> list[
     for attached_message in message.attached_messages:
         attached_files = _list_files(attached_message)
         if not attached_files and not attached_message.holds_own_mail:
-            skipped.append(SkippedAttachment(_BODY_FILE_NAME, RefusalReason.UNSUPPORTED_TYPE))
+            skipped.append(SkippedAttachment(BODY_FILE_NAME, RefusalReason.UNSUPPORTED_TYPE))
         nested_files += attached_files
         check_attachment_count(len(files) + len(nested_files))
 
@@ -94,6 +108,9 @@ def _list_files(message: UnpackedMessage, content: bytes | None = None) -> list[
         skipped = [attachment for attachment in skipped if attachment.reason]
     elif not files:
         nested_files = [_add_cover_note(file, body.text) for file in nested_files]
+    else:
+        body_message = compose_body_message(message)
+        files = [replace(file, body_message=body_message) for file in files]
 
     sender = find_forwarded_sender(message.subject, body.text) or message.sender
     return [
@@ -121,7 +138,7 @@ def _list_body_files(
         text_file = MailFile(_BODY_TEXT_FILE_NAME, body.text.encode(), FileType.TXT)
         return [text_file] if message.has_other_text else []
     content = message.root.serialize() if content is None else content
-    return [] if content is None else [MailFile(_BODY_FILE_NAME, content, FileType.EML)]
+    return [] if content is None else [MailFile(BODY_FILE_NAME, content, FileType.EML)]
 
 
 def _check_attachments(message: UnpackedMessage) -> tuple[list[MailFile], list[SkippedAttachment]]:
