@@ -8,7 +8,7 @@ import { InvoiceFieldRow } from './InvoiceFieldRow';
 import { InvoiceTextField } from './InvoiceTextField';
 
 interface CreditorAddressFieldsProps {
-  invoice: Invoice;
+  invoice?: Invoice;
 }
 
 export function CreditorAddressFields({ invoice }: CreditorAddressFieldsProps) {

@@ -13,7 +13,7 @@ import { CURRENCIES, type InvoiceFormValues } from './invoiceFormValues';
 import { useCheckWarning } from './InvoiceTextField';
 
 interface CurrencyFieldProps {
-  invoice: Invoice;
+  invoice?: Invoice;
 }
 
 export function CurrencyField({ invoice }: CurrencyFieldProps) {

@@ -16,7 +16,7 @@ import {
 import { FieldViewsContext } from './useFieldScrolling';
 
 interface InvoiceFieldRowProps {
-  invoice: Invoice;
+  invoice?: Invoice;
   /** The names of the fields in `children`. */
   names: InvoiceFieldName[];
   weights?: number[];
@@ -34,7 +34,7 @@ export function InvoiceFieldRow({
   const fieldViews = useContext(FieldViewsContext);
   const { control, setValue } = useFormContext<InvoiceFormValues>();
   const values = useWatch({ control, name: names });
-  const extractedValues = toFormValues(invoice.extractedValues);
+  const extractedValues = toFormValues(invoice?.extractedValues ?? {});
   const resettableNames = names.filter(
     (name, index) =>
       extractedValues[name] !== '' && extractedValues[name] !== values[index],
@@ -43,7 +43,7 @@ export function InvoiceFieldRow({
   return (
     <View ref={view => names.forEach(name => fieldViews.set(name, view))}>
       <FieldRow weights={weights}>{children}</FieldRow>
-      {resettableNames.length > 0 && (
+      {invoice && resettableNames.length > 0 && (
         <View style={styles.links}>
           {resettableNames.map(name => (
             <TextLink

@@ -15,7 +15,7 @@ interface InvoiceTextFieldProps extends Pick<
   TextInputProps,
   'autoCapitalize' | 'inputMode' | 'style'
 > {
-  invoice: Invoice;
+  invoice?: Invoice;
   name: InvoiceFieldName;
   /** The field that the return key focuses. */
   nextName?: InvoiceFieldName;
@@ -25,12 +25,12 @@ interface InvoiceTextFieldProps extends Pick<
 
 /** Returns the warning of a field that extraction marked as uncertain, until the user edits it. */
 export function useCheckWarning(
-  invoice: Invoice,
+  invoice: Invoice | undefined,
   name: InvoiceFieldName,
 ): string | undefined {
   const { t } = useTranslation();
   const value = useWatch<InvoiceFormValues>({ name });
-  const isMarked = invoice.needsCheck && invoice.fieldsToCheck.includes(name);
+  const isMarked = invoice?.needsCheck && invoice.fieldsToCheck.includes(name);
 
   if (!isMarked || value !== toFormValues(invoice)[name]) {
     return undefined;

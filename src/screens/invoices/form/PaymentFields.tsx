@@ -14,7 +14,8 @@ import { InvoiceFieldRow } from './InvoiceFieldRow';
 import { InvoiceTextField, useCheckWarning } from './InvoiceTextField';
 
 interface PaymentFieldsProps {
-  invoice: Invoice;
+  /** Absent in the form of a new payment. */
+  invoice?: Invoice;
 }
 
 export function PaymentFields({ invoice }: PaymentFieldsProps) {
