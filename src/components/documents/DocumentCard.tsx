@@ -1,4 +1,5 @@
 import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { DocumentSummary } from '../../api/documents';
@@ -7,10 +8,9 @@ import { spacing } from '../../theme/tokens';
 import { useHasLargeText } from '../../theme/useHasLargeText';
 import { formatDate } from '../../utils/dates';
 import { AppText } from '../ui/AppText';
-import { Card } from '../ui/Card';
 import { StatusPill } from '../ui/StatusPill';
-import { DocumentThumbnail } from './DocumentThumbnail';
 import { HighlightedText } from './HighlightedText';
+import { ThumbnailCard } from './ThumbnailCard';
 
 interface DocumentCardProps {
   document: DocumentSummary;
@@ -21,7 +21,10 @@ interface DocumentCardProps {
     sender: TextSegment[];
     snippet: TextSegment[];
   };
+  /** Undefined outside selection mode. */
+  isSelected?: boolean;
   onOpen: (documentId: string) => void;
+  onToggleSelection?: (documentId: string) => void;
 }
 
 /** A document in the archive, in search results or among a partner's documents. */
@@ -31,19 +34,30 @@ function DocumentCardContent({
   document,
   caption,
   highlights,
+  isSelected,
   onOpen,
+  onToggleSelection,
 }: DocumentCardProps) {
+  const { t } = useTranslation();
+  const toggleSelection =
+    onToggleSelection && (() => onToggleSelection(document.id));
+
   return (
-    <Card
-      variant="listItem"
-      onPress={() => onOpen(document.id)}
+    <ThumbnailCard
+      document={document}
+      isSelected={isSelected}
+      onPress={
+        isSelected === undefined ? () => onOpen(document.id) : toggleSelection
+      }
+      onLongPress={toggleSelection}
+      accessibilityActions={
+        toggleSelection && [
+          { name: 'select', label: t('postbox.selection.start') },
+        ]
+      }
+      onAccessibilityAction={toggleSelection}
       style={styles.card}
     >
-      <DocumentThumbnail
-        documentId={document.id}
-        renditionVersion={document.renditionVersion}
-        hasThumbnail={document.hasThumbnail}
-      />
       <View style={styles.texts}>
         <AppText weight="semibold" numberOfLines={2}>
           {highlights ? (
@@ -77,7 +91,7 @@ function DocumentCardContent({
           </View>
         )}
       </View>
-    </Card>
+    </ThumbnailCard>
   );
 }
 
@@ -110,7 +124,7 @@ function SenderAndDate({
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.row },
+  card: { alignItems: 'flex-start' },
   texts: { flex: 1, alignSelf: 'center' },
   captionRow: { flexDirection: 'row' },
   sender: { flexShrink: 1 },

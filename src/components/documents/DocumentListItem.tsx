@@ -1,32 +1,25 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import type { DocumentSummary } from '../../api/documents';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { useHasLargeText } from '../../theme/useHasLargeText';
 import { AppText } from '../ui/AppText';
-import { Card, type CardProps } from '../ui/Card';
-import { CheckboxIndicator } from '../ui/Checkbox';
 import { joinLabels } from '../ui/RowText';
 import { StatusPill } from '../ui/StatusPill';
-import { EXTRACTION_ICONS, getStatusLabels } from './documentStatus';
-import { DocumentThumbnail } from './DocumentThumbnail';
+import { getStatusLabels } from './documentStatus';
 import { IconLabel } from './IconLabel';
+import { ThumbnailCard, type ThumbnailCardProps } from './ThumbnailCard';
 
 export const DOCUMENT_ROW_HEIGHT = 90;
 
-interface DocumentListItemProps extends CardProps {
-  document: DocumentSummary;
+interface DocumentListItemProps extends ThumbnailCardProps {
   receivedLabel: string;
-  /** Makes the row a checkbox. */
-  isSelected?: boolean;
 }
 
 /** A document in the postbox. */
 export function DocumentListItem({
   document,
   receivedLabel,
-  isSelected,
   ...cardProps
 }: DocumentListItemProps) {
   const { t } = useTranslation();
@@ -58,31 +51,12 @@ export function DocumentListItem({
   );
 
   return (
-    <Card
-      variant="listItem"
-      role={isSelected === undefined ? 'button' : 'checkbox'}
-      aria-checked={isSelected}
+    <ThumbnailCard
+      document={document}
       aria-label={accessibleName}
-      style={[styles.card, isSelected && styles.selectedCard]}
+      style={styles.card}
       {...cardProps}
     >
-      <View>
-        <View style={isSelected !== undefined && styles.dimmed}>
-          <DocumentThumbnail
-            documentId={document.id}
-            renditionVersion={document.renditionVersion}
-            hasThumbnail={document.hasThumbnail}
-            fallbackIcon={EXTRACTION_ICONS[document.extractionStatus]}
-          />
-        </View>
-        {isSelected !== undefined && (
-          <View style={styles.checkboxOverlay}>
-            <View style={styles.checkbox}>
-              <CheckboxIndicator isChecked={isSelected} />
-            </View>
-          </View>
-        )}
-      </View>
       <View style={styles.flexible}>
         <View style={styles.line}>
           {isUnread && <View style={styles.unreadDot} />}
@@ -121,29 +95,16 @@ export function DocumentListItem({
           )}
         </View>
       </View>
-    </Card>
+    </ThumbnailCard>
   );
 }
 
-const useStyles = createThemedStyles(({ colors, tones, spacing, radii }) => ({
+const useStyles = createThemedStyles(({ colors, spacing, radii }) => ({
   card: {
     minHeight: DOCUMENT_ROW_HEIGHT,
-    flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.row,
     paddingVertical: 10,
   },
-  selectedCard: {
-    borderColor: colors.accentGraphic,
-    backgroundColor: tones.accent.tint,
-  },
-  dimmed: { opacity: 0.3 },
-  checkboxOverlay: {
-    ...StyleSheet.absoluteFill,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-  checkbox: { borderRadius: radii.sm, backgroundColor: colors.background },
   flexible: { flex: 1 },
   line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   unreadDot: {

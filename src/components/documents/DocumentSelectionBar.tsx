@@ -1,57 +1,85 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { DocumentSummary } from '../../api/documents';
+import type { DocumentStatus, DocumentSummary } from '../../api/documents';
 import { DeleteDocumentsSheet } from './DeleteDocumentsSheet';
+import { SelectionAppBar, type SelectionAction } from './SelectionAppBar';
 import { TagSheet } from './TagSheet';
-import { AppBar } from '../ui/AppBar';
-import { IconButton } from '../ui/IconButton';
-
-const BULK_ACTIONS = [
-  {
-    sheet: 'archive',
-    icon: 'archive-outline',
-    labelKey: 'postbox.actions.archive',
-  },
-  {
-    sheet: 'edit',
-    icon: 'pricetag-outline',
-    labelKey: 'postbox.actions.editTags',
-  },
-  { sheet: 'delete', icon: 'trash-outline', labelKey: 'common.delete' },
-] as const;
-
-type SheetName = (typeof BULK_ACTIONS)[number]['sheet'];
+import { useDocumentActions } from './useDocumentActions';
 
 interface DocumentSelectionBarProps {
   documents: DocumentSummary[];
+  /** Whether the list has only archived documents. */
+  isArchive?: boolean;
   onClose: () => void;
 }
 
-/** Replaces the postbox's app bar in selection mode. */
+/** Replaces the app bar of the postbox, the archive or a search in selection mode. */
 export function DocumentSelectionBar({
   documents,
+  isArchive = false,
   onClose,
 }: DocumentSelectionBarProps) {
   const { t } = useTranslation();
-  const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
+  const { changeDocuments } = useDocumentActions();
+  const [openSheet, setOpenSheet] = useState<
+    'archive' | 'edit' | 'delete' | null
+  >(null);
   const closeSheet = () => setOpenSheet(null);
+  const newDocuments = documents.filter(({ status }) => status === 'new');
+  const areArchived =
+    documents.length === 0
+      ? isArchive
+      : documents.every(({ status }) => status === 'archived');
+
+  function changeStatus(
+    changedDocuments: DocumentSummary[],
+    status: DocumentStatus,
+  ) {
+    changeDocuments(changedDocuments, { status });
+    onClose();
+  }
+
+  const statusActions: SelectionAction[] = areArchived
+    ? [
+        {
+          icon: 'mail-open-outline',
+          label: t('postbox.actions.moveToPostbox'),
+          onPress: () => changeStatus(documents, 'new'),
+        },
+      ]
+    : [
+        {
+          icon: 'checkmark-circle-outline',
+          label: t('postbox.actions.markProcessed'),
+          disabled: newDocuments.length === 0,
+          onPress: () => changeStatus(newDocuments, 'processed'),
+        },
+        {
+          icon: 'archive-outline',
+          label: t('postbox.actions.archive'),
+          onPress: () => setOpenSheet('archive'),
+        },
+      ];
 
   return (
     <>
-      <AppBar
-        title={t('postbox.selection.count', { count: documents.length })}
-        backIcon="close"
-        onBack={onClose}
-        actions={BULK_ACTIONS.map(({ sheet, icon, labelKey }) => (
-          <IconButton
-            key={sheet}
-            icon={icon}
-            label={t(labelKey)}
-            disabled={documents.length === 0}
-            onPress={() => setOpenSheet(sheet)}
-          />
-        ))}
+      <SelectionAppBar
+        count={documents.length}
+        onClose={onClose}
+        actions={[
+          ...statusActions,
+          {
+            icon: 'pricetag-outline',
+            label: t('postbox.actions.editTags'),
+            onPress: () => setOpenSheet('edit'),
+          },
+          {
+            icon: 'trash-outline',
+            label: t('common.delete'),
+            onPress: () => setOpenSheet('delete'),
+          },
+        ]}
       />
       {(openSheet === 'archive' || openSheet === 'edit') && (
         <TagSheet

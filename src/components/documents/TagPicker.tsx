@@ -7,6 +7,7 @@ import { Chip } from '../ui/Chip';
 import { ChipGroup } from '../ui/ChipGroup';
 import { SearchField } from '../ui/SearchField';
 import { Section } from '../ui/Section';
+import type { LabeledAction } from '../ui/TextLink';
 import { containsTag, excludeTags } from './documentChanges';
 import { MAX_TAG_NAME_LENGTH } from './inputLimits';
 import type { TagSelection } from './useTagSelection';
@@ -31,6 +32,11 @@ export function TagPicker({ selection, suggestedTags }: TagPickerProps) {
     ...selectedTags,
     ...suggestions,
   ]).slice(0, MAX_VISIBLE_TAGS);
+
+  const selectAllAction = {
+    label: t('postbox.tagSheet.useAll'),
+    onPress: () => suggestions.forEach(selection.selectTag),
+  };
 
   function renderChip(tag: TagReference) {
     const isSelected = containsTag(selectedTags, tag);
@@ -64,7 +70,10 @@ export function TagPicker({ selection, suggestedTags }: TagPickerProps) {
         </ChipSection>
       )}
       {suggestions.length > 0 && (
-        <ChipSection title={t('postbox.tagSheet.suggested')}>
+        <ChipSection
+          title={t('postbox.tagSheet.suggested')}
+          action={suggestions.length > 1 ? selectAllAction : undefined}
+        >
           {suggestions.map(renderChip)}
         </ChipSection>
       )}
@@ -93,12 +102,13 @@ export function TagPicker({ selection, suggestedTags }: TagPickerProps) {
 
 interface ChipSectionProps {
   title: string;
+  action?: LabeledAction;
   children: ReactNode;
 }
 
-function ChipSection({ title, children }: ChipSectionProps) {
+function ChipSection({ title, action, children }: ChipSectionProps) {
   return (
-    <Section title={title}>
+    <Section title={title} action={action}>
       <ChipGroup role="group" aria-label={title}>
         {children}
       </ChipGroup>

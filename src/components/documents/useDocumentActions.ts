@@ -105,20 +105,23 @@ export function useDocumentActions() {
       );
     }
 
-    function restoreDocument(document: DocumentSummary) {
-      const message =
-        document.status === 'archived'
-          ? t('postbox.toasts.restoredToArchive')
-          : t('postbox.toasts.restoredToPostbox');
+    function restoreDocuments(documents: DocumentSummary[]) {
+      const message = t(`postbox.toasts.${classifyRestoration(documents)}`, {
+        total: documents.length,
+      });
 
       sendRestore({
-        body: { documentIds: [document.id] },
-        previous: [document],
-        expected: [{ ...document, deletedAt: null, purgeAt: null }],
+        body: { documentIds: documents.map(document => document.id) },
+        previous: documents,
+        expected: documents.map(document => ({
+          ...document,
+          deletedAt: null,
+          purgeAt: null,
+        })),
       }).then(() => showToast(message), showErrorToast);
     }
 
-    return { submitChange, changeDocuments, deleteDocuments, restoreDocument };
+    return { submitChange, changeDocuments, deleteDocuments, restoreDocuments };
   }, [t, showToast, showErrorToast, sendChanges, sendToTrash, sendRestore]);
 }
 
@@ -132,4 +135,13 @@ function classifyChange(
   return documents.every(document => document.status === 'archived')
     ? 'movedToPostbox'
     : status;
+}
+
+function classifyRestoration(documents: DocumentSummary[]) {
+  if (documents.length > 1) {
+    return 'restored';
+  }
+  return documents[0].status === 'archived'
+    ? 'restoredToArchive'
+    : 'restoredToPostbox';
 }

@@ -7,6 +7,8 @@ import { TextLink, type LabeledAction } from './TextLink';
 export interface SectionHeaderProps {
   title: string;
   action?: LabeledAction;
+  /** Precedes `action`. */
+  secondaryAction?: LabeledAction;
   trailingText?: string;
   style?: StyleProp<ViewStyle>;
 }
@@ -14,6 +16,7 @@ export interface SectionHeaderProps {
 export function SectionHeader({
   title,
   action,
+  secondaryAction,
   trailingText,
   style,
 }: SectionHeaderProps) {
@@ -33,6 +36,7 @@ export function SectionHeader({
           {trailingText}
         </AppText>
       ) : null}
+      {secondaryAction && <TextLink {...secondaryAction} />}
       {action && <TextLink {...action} />}
     </View>
   );

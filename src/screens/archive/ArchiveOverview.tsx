@@ -8,6 +8,7 @@ import { useOfflineDocuments } from '../../api/offlineDocuments';
 import type { SearchCriteria } from '../../api/search';
 import { DocumentCard } from '../../components/documents/DocumentCard';
 import { DocumentListPlaceholder } from '../../components/documents/DocumentListPlaceholder';
+import { DocumentSelectionBar } from '../../components/documents/DocumentSelectionBar';
 import { useMatchingTags } from '../../components/documents/tagSearch';
 import { useOpenDocument } from '../../components/documents/useOpenDocument';
 import { Button } from '../../components/ui/Button';
@@ -18,6 +19,7 @@ import { QueryState } from '../../components/ui/QueryState';
 import { Section } from '../../components/ui/Section';
 import { SectionHeader } from '../../components/ui/SectionHeader';
 import { StateMessage } from '../../components/ui/StateMessage';
+import type { Selection } from '../../hooks/useSelection';
 import { spacing } from '../../theme/tokens';
 import { RecentSearches } from './RecentSearches';
 
@@ -25,6 +27,10 @@ const MAX_VISIBLE_TAGS = 6;
 
 interface SearchShortcutProps {
   onSearch: (criteria: SearchCriteria) => void;
+}
+
+interface ArchiveOverviewProps extends SearchShortcutProps {
+  selection: Selection;
 }
 
 function prependDocuments(
@@ -45,12 +51,13 @@ function prependDocuments(
  * The Archive tab without a search: recent searches, the most used tags and the archived documents.
  * Offline, the documents that can be opened come first.
  */
-export function ArchiveOverview({ onSearch }: SearchShortcutProps) {
+export function ArchiveOverview({ selection, onSearch }: ArchiveOverviewProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const query = useDocuments('archive');
   const offlineDocuments = useOfflineDocuments();
   const openDocument = useOpenDocument();
+  const { selectedIds } = selection;
   const offlineCount = offlineDocuments.length;
   const data = useMemo(
     () => prependDocuments(offlineDocuments, query.data),
@@ -58,61 +65,83 @@ export function ArchiveOverview({ onSearch }: SearchShortcutProps) {
   );
 
   return (
-    <QueryState
-      query={{ ...query, data }}
-      placeholder={<DocumentListPlaceholder />}
-    >
-      {documents => (
-        <PagedList
-          query={query}
-          data={documents}
-          keyExtractor={document => document.id}
-          renderItem={({ item, index }) => (
-            <>
-              {offlineCount > 0 && index === offlineCount && (
-                <SectionHeader
-                  title={t('archive.recentlyArchived')}
-                  style={styles.sectionHeader}
-                />
-              )}
-              <DocumentCard document={item} onOpen={openDocument} />
-            </>
-          )}
-          ListHeaderComponent={
-            <View style={styles.header}>
-              <RecentSearches onSearch={onSearch} />
-              <TagShortcuts onSearch={onSearch} />
-              <SectionHeader
-                title={
-                  offlineCount > 0
-                    ? t('archive.onThisPhone')
-                    : t('archive.recentlyArchived')
-                }
-                action={{
-                  label: t('archive.trash.title'),
-                  onPress: () => navigation.navigate('Trash'),
-                }}
-              />
-            </View>
-          }
-          ListEmptyComponent={
-            <StateMessage
-              badge={{ icon: 'archive-outline', tone: 'accent' }}
-              title={t('archive.empty.title')}
-              body={t('archive.empty.body')}
-            >
-              <Button
-                variant="tinted"
-                label={t('archive.empty.action')}
-                onPress={() =>
-                  navigation.navigate('Tabs', { screen: 'Postbox' })
-                }
-              />
-            </StateMessage>
-          }
+    <>
+      {selectedIds && (
+        <DocumentSelectionBar
+          documents={data?.filter(({ id }) => selectedIds.includes(id)) ?? []}
+          isArchive
+          onClose={selection.endSelection}
         />
       )}
-    </QueryState>
+      <QueryState
+        query={{ ...query, data }}
+        placeholder={<DocumentListPlaceholder />}
+      >
+        {documents => (
+          <PagedList
+            query={query}
+            data={documents}
+            keyExtractor={document => document.id}
+            renderItem={({ item, index }) => (
+              <>
+                {offlineCount > 0 && index === offlineCount && (
+                  <SectionHeader
+                    title={t('archive.recentlyArchived')}
+                    style={styles.sectionHeader}
+                  />
+                )}
+                <DocumentCard
+                  document={item}
+                  isSelected={selectedIds?.includes(item.id)}
+                  onOpen={openDocument}
+                  onToggleSelection={selection.toggleSelection}
+                />
+              </>
+            )}
+            ListHeaderComponent={
+              <View style={styles.header}>
+                <RecentSearches onSearch={onSearch} />
+                <TagShortcuts onSearch={onSearch} />
+                <SectionHeader
+                  title={
+                    offlineCount > 0
+                      ? t('archive.onThisPhone')
+                      : t('archive.recentlyArchived')
+                  }
+                  secondaryAction={
+                    documents.length > 0 && !selectedIds
+                      ? {
+                          label: t('postbox.selection.start'),
+                          onPress: selection.startSelection,
+                        }
+                      : undefined
+                  }
+                  action={{
+                    label: t('archive.trash.title'),
+                    onPress: () => navigation.navigate('Trash'),
+                  }}
+                />
+              </View>
+            }
+            ListEmptyComponent={
+              <StateMessage
+                badge={{ icon: 'archive-outline', tone: 'accent' }}
+                title={t('archive.empty.title')}
+                body={t('archive.empty.body')}
+              >
+                <Button
+                  variant="tinted"
+                  label={t('archive.empty.action')}
+                  onPress={() =>
+                    navigation.navigate('Tabs', { screen: 'Postbox' })
+                  }
+                />
+              </StateMessage>
+            }
+          />
+        )}
+      </QueryState>
+    </>
   );
 }
 

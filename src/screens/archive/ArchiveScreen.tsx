@@ -9,6 +9,7 @@ import { AppBar } from '../../components/ui/AppBar';
 import { Screen } from '../../components/ui/Screen';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
+import { useSelection } from '../../hooks/useSelection';
 import { ArchiveOverview } from './ArchiveOverview';
 import { FilterSheet } from './FilterSheet';
 import { SearchBar } from './SearchBar';
@@ -21,6 +22,7 @@ const EMPTY_CRITERIA: SearchCriteria = { query: '', filters: {} };
 export function ArchiveScreen() {
   const { t } = useTranslation();
   const [criteria, setCriteria] = useState(EMPTY_CRITERIA);
+  const selection = useSelection();
   const filterSheet = useDisclosure();
   const { mutate: recordCriteria } = useRecordSearch();
   const activeFilters = listActiveFilters(
@@ -36,33 +38,44 @@ export function ArchiveScreen() {
   );
   const setFilters = (filters: SearchFilters) =>
     setCriteria({ ...criteria, filters });
-  const resetSearch = () => setCriteria(EMPTY_CRITERIA);
-  useHardwareBack(useIsFocused() && isSearching, resetSearch);
+  function startSearch(newCriteria: SearchCriteria) {
+    selection.endSelection();
+    setCriteria(newCriteria);
+  }
+  const resetSearch = () => startSearch(EMPTY_CRITERIA);
+  useHardwareBack(
+    useIsFocused() && isSearching && !selection.selectedIds,
+    resetSearch,
+  );
 
   return (
     <Screen>
-      <AppBar
-        variant="tab"
-        title={t('common.tabs.archive')}
-        actions={<AccountSwitcher />}
-      >
-        <SearchBar
-          query={criteria.query}
-          activeFilters={activeFilters}
-          onQueryChange={query => setCriteria({ ...criteria, query })}
-          onFiltersChange={setFilters}
-          onOpenFilters={filterSheet.open}
-          onSubmit={recordSearch}
-        />
-      </AppBar>
+      {/* In selection mode, the list renders its own bar. */}
+      {!selection.selectedIds && (
+        <AppBar
+          variant="tab"
+          title={t('common.tabs.archive')}
+          actions={<AccountSwitcher />}
+        >
+          <SearchBar
+            query={criteria.query}
+            activeFilters={activeFilters}
+            onQueryChange={query => setCriteria({ ...criteria, query })}
+            onFiltersChange={setFilters}
+            onOpenFilters={filterSheet.open}
+            onSubmit={recordSearch}
+          />
+        </AppBar>
+      )}
       {isSearching ? (
         <SearchResults
           criteria={criteria}
+          selection={selection}
           onResultUsed={recordSearch}
           onReset={resetSearch}
         />
       ) : (
-        <ArchiveOverview onSearch={setCriteria} />
+        <ArchiveOverview selection={selection} onSearch={startSearch} />
       )}
       {filterSheet.isOpen && (
         <FilterSheet

@@ -6,6 +6,7 @@ import { useSearch, type SearchCriteria } from '../../api/search';
 import { useIsOnline } from '../../api/useIsOnline';
 import { DocumentCard } from '../../components/documents/DocumentCard';
 import { DocumentListPlaceholder } from '../../components/documents/DocumentListPlaceholder';
+import { DocumentSelectionBar } from '../../components/documents/DocumentSelectionBar';
 import { useOpenDocument } from '../../components/documents/useOpenDocument';
 import { Button } from '../../components/ui/Button';
 import { PagedList } from '../../components/ui/PagedList';
@@ -15,6 +16,7 @@ import { SectionHeader } from '../../components/ui/SectionHeader';
 import { StateMessage } from '../../components/ui/StateMessage';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useDisclosure } from '../../hooks/useDisclosure';
+import type { Selection } from '../../hooks/useSelection';
 import { spacing } from '../../theme/tokens';
 import { ExportSheet } from './ExportSheet';
 
@@ -23,6 +25,7 @@ const MIN_READING_TIME_MS = 1000;
 
 interface SearchResultsProps {
   criteria: SearchCriteria;
+  selection: Selection;
   /** Called when the user reads, opens or exports a result. */
   onResultUsed: () => void;
   onReset: () => void;
@@ -30,6 +33,7 @@ interface SearchResultsProps {
 
 export function SearchResults({
   criteria,
+  selection,
   onResultUsed,
   onReset,
 }: SearchResultsProps) {
@@ -42,6 +46,7 @@ export function SearchResults({
     query: useDebouncedValue(criteria.query.trim(), TYPING_DEBOUNCE_MS),
   };
   const search = useSearch(debouncedCriteria);
+  const { selectedIds } = selection;
   const hasHits = !search.isPlaceholderData && Boolean(search.data?.length);
 
   useEffect(() => {
@@ -65,8 +70,24 @@ export function SearchResults({
     exportSheet.open();
   }
 
+  const listActions = {
+    secondaryAction: {
+      label: t('postbox.selection.start'),
+      onPress: selection.startSelection,
+    },
+    action: { label: t('archive.export.action'), onPress: startExport },
+  };
+
   return (
     <>
+      {selectedIds && (
+        <DocumentSelectionBar
+          documents={(search.data ?? [])
+            .map(hit => hit.document)
+            .filter(({ id }) => selectedIds.includes(id))}
+          onClose={selection.endSelection}
+        />
+      )}
       {isOnline ? (
         <QueryState query={search} placeholder={<DocumentListPlaceholder />}>
           {hits =>
@@ -83,7 +104,9 @@ export function SearchResults({
                   <DocumentCard
                     document={hit.document}
                     highlights={hit}
+                    isSelected={selectedIds?.includes(hit.document.id)}
                     onOpen={openResult}
+                    onToggleSelection={selection.toggleSelection}
                   />
                 )}
                 maintainVisibleContentPosition={{ disabled: true }}
@@ -98,10 +121,7 @@ export function SearchResults({
                             count: hits.length,
                           })
                     }
-                    action={{
-                      label: t('archive.export.action'),
-                      onPress: startExport,
-                    }}
+                    {...(!selectedIds && listActions)}
                     style={styles.header}
                   />
                 }

@@ -92,3 +92,52 @@ it('offers a member no "Delete now"', async () => {
 
   expect(screen.queryByRole('button', { name: /Delete now/ })).toBeNull();
 });
+
+describe('selection', () => {
+  async function selectTwoDocuments(account = buildAccount()) {
+    const documents = ['Lease', 'Receipt', 'Payslip'].map(title =>
+      buildDocument({ id: title, title, deletedAt: '2026-12-22T12:00:00Z' }),
+    );
+    const context = await renderComponent(<TrashScreen />, {
+      server: createDocumentServer({ documents }),
+      accounts: [account],
+    });
+    await pressButton('Select');
+    await context.user.press(screen.getByRole('checkbox', { name: /Lease/ }));
+    await context.user.press(screen.getByRole('checkbox', { name: /Payslip/ }));
+    return context;
+  }
+
+  it('restores the selected documents', async () => {
+    const { server } = await selectTwoDocuments();
+    server.respond('post', '/trash/restore');
+
+    await pressButton('Restore');
+
+    await screen.findByText('2 documents restored');
+    expect(server.getRequests('post', '/trash/restore')[0].body).toEqual({
+      documentIds: ['Lease', 'Payslip'],
+    });
+  });
+
+  it('deletes the selected documents permanently', async () => {
+    const { server } = await selectTwoDocuments();
+    server.respond('delete', '/trash/{document_id}');
+
+    await pressButton('Delete now');
+    await pressButton('Delete for good');
+
+    await screen.findByText('Deleted for good');
+    expect(
+      server
+        .getRequests('delete', '/trash/{document_id}')
+        .map(({ path }) => path),
+    ).toEqual(['/trash/Lease', '/trash/Payslip']);
+  });
+
+  it('offers no permanent deletion without the permission', async () => {
+    await selectTwoDocuments(buildBusinessAccount({ permissions: [] }));
+
+    expect(screen.queryByRole('button', { name: 'Delete now' })).toBeNull();
+  });
+});

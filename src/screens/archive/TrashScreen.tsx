@@ -1,42 +1,81 @@
-import { memo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useDocuments, type DocumentSummary } from '../../api/documents';
 import { DocumentListPlaceholder } from '../../components/documents/DocumentListPlaceholder';
-import { joinDetails } from '../../components/documents/documentStatus';
-import { DocumentThumbnail } from '../../components/documents/DocumentThumbnail';
 import {
-  PurgeDocumentSheet,
+  PurgeDocumentsSheet,
   useCanPurgeDocuments,
-} from '../../components/documents/PurgeDocumentSheet';
+} from '../../components/documents/PurgeDocumentsSheet';
+import {
+  SelectionAppBar,
+  type SelectionAction,
+} from '../../components/documents/SelectionAppBar';
 import { useDocumentActions } from '../../components/documents/useDocumentActions';
-import { useOpenDocument } from '../../components/documents/useOpenDocument';
 import { AppBar } from '../../components/ui/AppBar';
-import { IconButton } from '../../components/ui/IconButton';
+import { Button } from '../../components/ui/Button';
 import { InlineAlert } from '../../components/ui/InlineAlert';
-import { ListGroup } from '../../components/ui/ListGroup';
-import { ListRow } from '../../components/ui/ListRow';
 import { PagedList } from '../../components/ui/PagedList';
 import { QueryState } from '../../components/ui/QueryState';
 import { Screen } from '../../components/ui/Screen';
 import { StateMessage } from '../../components/ui/StateMessage';
 import { useBottomToasts } from '../../hooks/useBottomToasts';
+import { useSelection } from '../../hooks/useSelection';
 import { spacing } from '../../theme/tokens';
-import { useIsNarrowLayout } from '../../theme/useIsNarrowLayout';
-import { countDaysUntil } from '../../utils/dates';
+import { TrashRow } from './TrashRow';
 
 export function TrashScreen() {
   const { t } = useTranslation();
   const query = useDocuments('trash');
-  const { restoreDocument } = useDocumentActions();
-  const [documentToPurge, setDocumentToPurge] =
-    useState<DocumentSummary | null>(null);
+  const { restoreDocuments } = useDocumentActions();
+  const canPurge = useCanPurgeDocuments();
+  const { selectedIds, startSelection, endSelection, toggleSelection } =
+    useSelection();
+  const [documentsToPurge, setDocumentsToPurge] = useState<
+    DocumentSummary[] | null
+  >(null);
   useBottomToasts();
+
+  const selectedDocuments =
+    query.data?.filter(({ id }) => selectedIds?.includes(id)) ?? [];
+  const purgeAction: SelectionAction = {
+    icon: 'trash-outline',
+    label: t('archive.trash.purge.action'),
+    onPress: () => setDocumentsToPurge(selectedDocuments),
+  };
+  const restoreAction: SelectionAction = {
+    icon: 'arrow-undo-outline',
+    label: t('archive.trash.restore'),
+    onPress: () => {
+      restoreDocuments(selectedDocuments);
+      endSelection();
+    },
+  };
 
   return (
     <Screen>
-      <AppBar title={t('archive.trash.title')} />
+      {selectedIds ? (
+        <SelectionAppBar
+          count={selectedDocuments.length}
+          actions={canPurge ? [purgeAction, restoreAction] : [restoreAction]}
+          onClose={endSelection}
+        />
+      ) : (
+        <AppBar
+          title={t('archive.trash.title')}
+          actions={
+            Boolean(query.data?.length) && (
+              <Button
+                variant="text"
+                size="small"
+                label={t('postbox.selection.start')}
+                onPress={startSelection}
+              />
+            )
+          }
+        />
+      )}
       <QueryState query={query} placeholder={<DocumentListPlaceholder />}>
         {documents => (
           <PagedList
@@ -46,8 +85,10 @@ export function TrashScreen() {
             renderItem={({ item }) => (
               <TrashRow
                 document={item}
-                onRestore={restoreDocument}
-                onPurge={setDocumentToPurge}
+                isSelected={selectedIds?.includes(item.id)}
+                onToggleSelection={toggleSelection}
+                onRestore={restoreDocuments}
+                onPurge={setDocumentsToPurge}
               />
             )}
             ListHeaderComponent={
@@ -68,83 +109,17 @@ export function TrashScreen() {
           />
         )}
       </QueryState>
-      {documentToPurge && (
-        <PurgeDocumentSheet
-          document={documentToPurge}
-          onClose={() => setDocumentToPurge(null)}
+      {documentsToPurge && (
+        <PurgeDocumentsSheet
+          documents={documentsToPurge}
+          onSuccess={endSelection}
+          onClose={() => setDocumentsToPurge(null)}
         />
       )}
     </Screen>
   );
 }
 
-interface TrashRowProps {
-  document: DocumentSummary;
-  onRestore: (document: DocumentSummary) => void;
-  onPurge: (document: DocumentSummary) => void;
-}
-
-const TrashRow = memo(TrashRowContent);
-
-function TrashRowContent({ document, onRestore, onPurge }: TrashRowProps) {
-  const { t } = useTranslation();
-  const openDocument = useOpenDocument();
-  const canPurge = useCanPurgeDocuments();
-  const isNarrow = useIsNarrowLayout();
-  const timeLeft =
-    document.purgeAt &&
-    t('archive.trash.daysLeft', {
-      count: Math.max(countDaysUntil(document.purgeAt), 0),
-    });
-
-  return (
-    <ListGroup>
-      <ListRow
-        leading={
-          !isNarrow && (
-            <DocumentThumbnail
-              documentId={document.id}
-              renditionVersion={document.renditionVersion}
-              hasThumbnail={document.hasThumbnail}
-            />
-          )
-        }
-        title={document.title}
-        subtitle={joinDetails(timeLeft, document.senderName)}
-        subtitleVariant="caption"
-        numberOfLines={2}
-        hasChevron={false}
-        onPress={() => openDocument(document.id)}
-        action={
-          <View style={styles.actions}>
-            {canPurge && (
-              <IconButton
-                icon="trash-outline"
-                iconSize={20}
-                size={40}
-                color="danger"
-                label={t('archive.trash.purge.actionNamed', {
-                  title: document.title,
-                })}
-                onPress={() => onPurge(document)}
-              />
-            )}
-            <IconButton
-              icon="arrow-undo-outline"
-              iconSize={20}
-              size={40}
-              variant="tinted"
-              label={t('archive.trash.restoreNamed', { title: document.title })}
-              onPress={() => onRestore(document)}
-            />
-          </View>
-        }
-      />
-    </ListGroup>
-  );
-}
-
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', alignSelf: 'flex-end', gap: spacing.xs },
   note: { marginBottom: spacing.md },
 });

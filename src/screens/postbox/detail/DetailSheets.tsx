@@ -12,7 +12,7 @@ import { DeleteDocumentsSheet } from '../../../components/documents/DeleteDocume
 import { ForwardSheet } from '../../../components/documents/ForwardSheet';
 import { MAX_TITLE_LENGTH } from '../../../components/documents/inputLimits';
 import { SenderPartnerSheet } from '../../../components/documents/PartnerFormSheet';
-import { PurgeDocumentSheet } from '../../../components/documents/PurgeDocumentSheet';
+import { PurgeDocumentsSheet } from '../../../components/documents/PurgeDocumentsSheet';
 import { SenderSheet } from '../../../components/documents/SenderSheet';
 import { TagSheet } from '../../../components/documents/TagSheet';
 import { NameSheet } from '../../../components/forms/NameSheet';
@@ -187,9 +187,9 @@ export function DetailSheets({
         />
       )}
       {openSheet === 'purge' && (
-        <PurgeDocumentSheet
+        <PurgeDocumentsSheet
           onClose={closeSheet}
-          document={document}
+          documents={[document]}
           onSuccess={onRemoved}
         />
       )}

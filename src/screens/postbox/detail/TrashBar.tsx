@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { DocumentDetail } from '../../../api/documents';
-import { useCanPurgeDocuments } from '../../../components/documents/PurgeDocumentSheet';
+import { useCanPurgeDocuments } from '../../../components/documents/PurgeDocumentsSheet';
 import { useDocumentActions } from '../../../components/documents/useDocumentActions';
 import { ActionBar } from '../../../components/ui/ActionBar';
 import { AppText } from '../../../components/ui/AppText';
@@ -16,7 +16,7 @@ interface TrashBarProps {
 /** Replaces the toolbar of a document that is in the trash. */
 export function TrashBar({ document, onPurge }: TrashBarProps) {
   const { t } = useTranslation();
-  const { restoreDocument } = useDocumentActions();
+  const { restoreDocuments } = useDocumentActions();
   const canPurge = useCanPurgeDocuments();
 
   return (
@@ -29,7 +29,7 @@ export function TrashBar({ document, onPurge }: TrashBarProps) {
       <Button
         icon="arrow-undo-outline"
         label={t('archive.trash.restore')}
-        onPress={() => restoreDocument(document)}
+        onPress={() => restoreDocuments([document])}
       />
       {canPurge && (
         <Button

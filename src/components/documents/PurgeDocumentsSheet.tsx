@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useActiveAccount } from '../../api/ActiveAccountContext';
 import type { DocumentSummary } from '../../api/documents';
-import { usePurgeDocument } from '../../api/trash';
+import { usePurgeDocuments } from '../../api/trash';
 import type { SheetProps } from '../ui/BottomSheet';
 import { InlineAlert } from '../ui/InlineAlert';
 import { MutationSheet } from '../ui/MutationSheet';
@@ -11,26 +11,27 @@ export function useCanPurgeDocuments(): boolean {
   return useActiveAccount().permissions.includes('purge_documents');
 }
 
-interface PurgeDocumentSheetProps extends SheetProps {
-  document: DocumentSummary;
+interface PurgeDocumentsSheetProps extends SheetProps {
+  documents: DocumentSummary[];
   onSuccess?: () => void;
 }
 
-export function PurgeDocumentSheet({
-  document,
+export function PurgeDocumentsSheet({
+  documents,
   ...sheetProps
-}: PurgeDocumentSheetProps) {
+}: PurgeDocumentsSheetProps) {
   const { t } = useTranslation();
   const account = useActiveAccount();
-  const purgeDocument = usePurgeDocument(document.id);
+  const purgeDocuments = usePurgeDocuments(documents.map(({ id }) => id));
+  const count = documents.length;
 
   return (
     <MutationSheet
       {...sheetProps}
-      mutation={purgeDocument}
+      mutation={purgeDocuments}
       icon="trash-outline"
-      title={t('archive.trash.purge.title')}
-      body={t('archive.trash.purge.body', { title: document.title })}
+      title={t('archive.trash.purge.title', { count })}
+      body={t('archive.trash.purge.body', { count, title: documents[0].title })}
       confirmLabel={t('archive.trash.purge.confirm')}
       successMessage={t('archive.trash.purge.success')}
     >
