@@ -26,7 +26,10 @@ export interface AppOptions {
 /** Answers the reads of the tab bar, Postbox and Settings for an account without content. */
 function serveEmptyTabs(server: MockServer) {
   server.respondByDefault('/documents', { items: [], nextCursor: null });
-  server.respondByDefault('/documents/unread-count', { count: 0 });
+  server.respondByDefault('/documents/unread-count', {
+    count: 0,
+    assignedCount: null,
+  });
   server.respondByDefault('/invoices/summary', buildInvoiceSummary());
   server.respondByDefault('/bank-accounts', { items: [] });
   server.respondByDefault('/partners', { items: [] });

@@ -46,6 +46,7 @@ async function renderLoadedPages() {
     ),
   );
   server.respond('get', '/documents/unread-count', () => ({
+    assignedCount: null,
     count: letters.filter(letter => letter.isUnread).length,
   }));
   const context = await renderApp({ server });

@@ -18,7 +18,10 @@ const NEW_DOCUMENT_FIELDS = {
   deadline: null,
   documentDate: null,
   hasScheduledPayment: false,
+  isAssignedToMe: false,
   mayDelete: false,
+  reminder: null,
+  returnedAt: null,
   renditionVersion: 0,
   taxYear: null,
 };
@@ -48,7 +51,11 @@ const VERSION_1_MIGRATIONS: Record<string, z.ZodType | undefined> = {
       uncoveredReversalChf: '0.00',
     }),
   ),
-  profile: createExtendingSchema({ nextLetterAt: null }),
+  profile: z
+    .looseObject({
+      notifications: createExtendingSchema({ documentReminder: true }),
+    })
+    .transform(profile => ({ ...profile, nextLetterAt: null })),
   'documents/list': createPagedSchema(
     createExtendingSchema(NEW_DOCUMENT_FIELDS),
   ),
@@ -61,6 +68,9 @@ const VERSION_1_MIGRATIONS: Record<string, z.ZodType | undefined> = {
       ...document,
       ...NEW_DOCUMENT_FIELDS,
       canBlockSender: false,
+      canEditPages: false,
+      deadlineQuote: null,
+      original: null,
       sharedFile: {
         isOriginal: true,
         fileName: document.fileName,

@@ -18,7 +18,10 @@ it('selects a pressed tab', async () => {
 
 it('includes the unread count in the name of the Postbox tab', async () => {
   const server = createMockServer();
-  server.respond('get', '/documents/unread-count', { count: 2 });
+  server.respond('get', '/documents/unread-count', {
+    count: 2,
+    assignedCount: null,
+  });
 
   await renderApp({ server });
 

@@ -96,6 +96,7 @@ export function buildProfile(overrides: Partial<Profile> = {}): Profile {
     notifications: {
       newMail: true,
       documentForwarded: true,
+      documentReminder: true,
       invoiceDue: true,
       paymentFailed: true,
       consentExpiring: true,

@@ -46,6 +46,7 @@ class MembershipStatus(StrEnum):
 class NotificationKind(StrEnum):
     NEW_MAIL = "new_mail"
     DOCUMENT_FORWARDED = "document_forwarded"
+    DOCUMENT_REMINDER = "document_reminder"
     INVOICE_DUE = "invoice_due"
     PAYMENT_FAILED = "payment_failed"
     CONSENT_EXPIRING = "consent_expiring"

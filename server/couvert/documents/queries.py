@@ -1,6 +1,6 @@
 """Reading single documents and the pages of the postbox, the archive and the trash."""
 
-from collections.abc import Collection
+from collections.abc import Collection, Sequence
 from enum import StrEnum
 from uuid import UUID
 
@@ -9,27 +9,36 @@ from sqlalchemy.orm import joinedload, selectinload, undefer_group, with_express
 
 from couvert.auth.models import User
 from couvert.core.database import db
-from couvert.core.pagination import Page, fetch_page
+from couvert.core.pagination import OrderColumn, Page, fetch_page
 from couvert.documents.errors import DocumentInTrashError, DocumentNotFoundError
-from couvert.documents.models import Comment, Document, ReadReceipt
+from couvert.documents.models import (
+    Comment,
+    Document,
+    DocumentReminder,
+    DocumentStatus,
+    ReadReceipt,
+)
 from couvert.partners.models import Partner
 
 
 class DocumentView(StrEnum):
     POSTBOX = "postbox"
+    UNREAD = "unread"
+    ASSIGNED = "assigned"
+    REMINDERS = "reminders"
     ARCHIVE = "archive"
     TRASH = "trash"
 
 
 IS_NOT_IN_TRASH = Document.deleted_at.is_(None)
-_VIEW_CONDITIONS = {
-    DocumentView.POSTBOX: IS_NOT_IN_TRASH & Document.archived_at.is_(None),
-    DocumentView.ARCHIVE: IS_NOT_IN_TRASH & Document.archived_at.is_not(None),
-    DocumentView.TRASH: Document.deleted_at.is_not(None),
-}
+_IS_IN_POSTBOX = IS_NOT_IN_TRASH & Document.archived_at.is_(None)
 DATE_ORDER_COLUMNS = (Document.sort_date, Document.received_at, Document.id)
-_VIEW_ORDER_COLUMNS = {
-    DocumentView.POSTBOX: (Document.received_at, Document.id),
+_POSTBOX_ORDER_COLUMNS = (func.coalesce(Document.returned_at, Document.received_at), Document.id)
+_VIEW_ORDER_COLUMNS: dict[DocumentView, Sequence[OrderColumn]] = {
+    DocumentView.POSTBOX: _POSTBOX_ORDER_COLUMNS,
+    DocumentView.UNREAD: _POSTBOX_ORDER_COLUMNS,
+    DocumentView.ASSIGNED: _POSTBOX_ORDER_COLUMNS,
+    DocumentView.REMINDERS: (DocumentReminder.due_date, Document.id),
     DocumentView.ARCHIVE: DATE_ORDER_COLUMNS,
     DocumentView.TRASH: (Document.deleted_at, Document.id),
 }
@@ -96,6 +105,7 @@ def select_documents(account_id: UUID, user_id: UUID) -> Select[Document]:
         select(Document)
         .where(Document.account_id == account_id)
         .options(*_LIST_OPTIONS, with_expression(Document.is_unread, receipt_count == 0))
+        .options(joinedload(Document.reminder.and_(DocumentReminder.author_id == user_id)))
         .execution_options(populate_existing=True)
     )
 
@@ -109,18 +119,39 @@ def get_document_for_user(account_id: UUID, user_id: UUID, document_id: UUID) ->
 def list_documents(
     account_id: UUID, user_id: UUID, view: DocumentView, cursor: str | None, limit: int
 ) -> Page[Document]:
-    """Return a page of `view`, newest first."""
-    statement = select_documents(account_id, user_id).where(_VIEW_CONDITIONS[view])
-    return fetch_page(statement, _VIEW_ORDER_COLUMNS[view], cursor, limit, descending=True)
+    """Return a page of `view`, newest first. Reminders start with the soonest."""
+    statement = select_documents(account_id, user_id).where(_build_view_condition(view, user_id))
+    descending = view is not DocumentView.REMINDERS
+    return fetch_page(statement, _VIEW_ORDER_COLUMNS[view], cursor, limit, descending)
 
 
-def count_unread_documents(account_id: UUID, user_id: UUID) -> int:
+def count_documents(account_id: UUID, user_id: UUID, view: DocumentView) -> int:
     statement = select(func.count()).where(
-        Document.account_id == account_id,
-        _VIEW_CONDITIONS[DocumentView.POSTBOX],
-        ~exists().where(_is_receipt_of(user_id)),
+        Document.account_id == account_id, _build_view_condition(view, user_id)
     )
     return db.session.scalars(statement).one()
+
+
+def _build_view_condition(view: DocumentView, user_id: UUID) -> ColumnElement[bool]:
+    match view:
+        case DocumentView.POSTBOX:
+            return _IS_IN_POSTBOX
+        case DocumentView.UNREAD:
+            return _IS_IN_POSTBOX & ~exists().where(_is_receipt_of(user_id))
+        case DocumentView.ASSIGNED:
+            return _IS_IN_POSTBOX & (Document.assignee_id == user_id)
+        case DocumentView.REMINDERS:
+            # A reminder that was sent stays listed until its document is processed or archived.
+            return (
+                IS_NOT_IN_TRASH
+                & (DocumentReminder.document_id == Document.id)
+                & (DocumentReminder.author_id == user_id)
+                & (DocumentReminder.is_pending | (Document.status == DocumentStatus.NEW))
+            )
+        case DocumentView.ARCHIVE:
+            return IS_NOT_IN_TRASH & Document.archived_at.is_not(None)
+        case DocumentView.TRASH:
+            return Document.deleted_at.is_not(None)
 
 
 def _is_receipt_of(user_id: UUID) -> ColumnElement[bool]:

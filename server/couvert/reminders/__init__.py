@@ -1,1 +1,1 @@
-"""E-mail reminders of due invoices, failed payments and expiring bank consents."""
+"""Reminders of documents, due invoices, failed payments and expiring bank consents."""

@@ -172,6 +172,8 @@ ROUTES = [
     Route("GET /documents/{document_id}/pdf", MEMBERS, 200),
     Route("GET /documents/{document_id}/thumbnail", MEMBERS, 200),
     Route("POST /documents/{document_id}/read", MEMBERS, 204),
+    Route("PUT /documents/{document_id}/reminder", MEMBERS, 204, {"dueDate": "2099-01-20"}),
+    Route("DELETE /documents/{document_id}/reminder", MEMBERS, 204),
     Route("POST /documents/{document_id}/comments", MEMBERS, 201, COMMENT),
     Route("POST /documents/{document_id}/block-sender", PAYERS, 201),
     Route("POST /documents/{document_id}/forward-by-email", MEMBERS, 204, FORWARDING),

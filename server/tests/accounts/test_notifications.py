@@ -30,6 +30,7 @@ def account(app):
     [
         (NotificationKind.NEW_MAIL, "New mail in your postbox"),
         (NotificationKind.DOCUMENT_FORWARDED, "A document was forwarded to you"),
+        (NotificationKind.DOCUMENT_REMINDER, "Your reminder is due"),
         (NotificationKind.INVOICE_DUE, "An invoice is due soon"),
         (NotificationKind.PAYMENT_FAILED, "A payment failed"),
         (NotificationKind.CONSENT_EXPIRING, "Reconnect your bank"),
@@ -91,6 +92,7 @@ def test_switch_can_be_turned_on_again(account):
     assert response.json["notifications"] == {
         "newMail": True,
         "documentForwarded": True,
+        "documentReminder": True,
         "invoiceDue": False,
         "paymentFailed": True,
         "consentExpiring": True,

@@ -41,6 +41,10 @@ def post_comment(client, document_id, text, client_id=None):
     return client.post(f"/documents/{document_id}/comments", json=body)
 
 
+def put_reminder(client, document_id, due_date, **body):
+    return client.put(f"/documents/{document_id}/reminder", json={"dueDate": due_date, **body})
+
+
 def search_items(client, query="", **filters):
     return client.post("/search", json={"query": query, "filters": filters}).json["items"]
 

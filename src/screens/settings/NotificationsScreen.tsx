@@ -19,7 +19,8 @@ import { allowEmailWrapping } from '../../utils/emailWrapping';
 const NOTIFICATIONS = [
   { kind: 'newMail', icon: 'mail-unread-outline' },
   { kind: 'documentForwarded', icon: 'arrow-redo-outline' },
-  { kind: 'invoiceDue', icon: 'alarm-outline' },
+  { kind: 'documentReminder', icon: 'alarm-outline' },
+  { kind: 'invoiceDue', icon: 'receipt-outline' },
   { kind: 'paymentFailed', icon: 'alert-circle-outline' },
   { kind: 'consentExpiring', icon: 'business-outline' },
 ] as const;

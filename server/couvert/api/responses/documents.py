@@ -8,9 +8,11 @@ from couvert.deletion.trash import get_purge_time
 from couvert.documents.comments import list_comments
 from couvert.documents.file_names import get_download_name, get_shared_name
 from couvert.documents.models import Document
+from couvert.documents.originals import can_edit_pages, get_original_name
 from couvert.documents.shared_files import get_shared_file
 from couvert.documents.tags import suggest_tags
 from couvert.extraction.limits import MAX_EXTRACTED_PAGES
+from couvert.extraction.results import DetailField
 from couvert.invoices.models import InvoiceStatus
 from couvert.invoices.permissions import may_delete_document
 from couvert.invoices.queries import get_invoice_chips
@@ -46,10 +48,13 @@ def describe_documents(documents: Sequence[Document]) -> list[dict[str, object]]
             "is_unread": document.is_unread,
             "comment_count": document.comment_count,
             "received_at": document.received_at,
+            "returned_at": document.returned_at,
             "archived_at": document.archived_at,
             "deleted_at": document.deleted_at,
             "purge_at": get_purge_time(document),
             "assignee": document.assignee,
+            "is_assigned_to_me": document.assignee_id == membership.user_id,
+            "reminder": document.reminder,
             "tags": document.tags,
             "invoice": invoice_chips.get(document.id),
             "has_scheduled_payment": document.id in scheduled_document_ids,
@@ -64,6 +69,9 @@ def describe_document_detail(document: Document) -> dict[str, object]:
         "file_name": get_download_name(document),
         "original_file_name": document.file_name,
         "size_bytes": document.size_bytes,
+        "original": _describe_original(document),
+        "can_edit_pages": can_edit_pages(document),
+        "deadline_quote": _describe_deadline_quote(document),
         "has_viewer_pdf": document.viewer_file_key is not None,
         "shared_file": _describe_shared_file(document),
         "extracted_page_limit": MAX_EXTRACTED_PAGES if document.is_truncated else None,
@@ -84,3 +92,21 @@ def _describe_shared_file(document: Document) -> dict[str, object]:
         "mime_type": file.file_type.value,
         "size_bytes": file.size_bytes,
     }
+
+
+def _describe_original(document: Document) -> dict[str, object] | None:
+    if document.original is None:
+        return None
+    return {
+        "file_name": get_original_name(document, document.original),
+        "mime_type": document.original.mime_type,
+        "size_bytes": document.original.size_bytes,
+    }
+
+
+def _describe_deadline_quote(document: Document) -> dict[str, str] | None:
+    is_read = document.deadline and DetailField.DEADLINE not in document.edited_details
+    if not is_read or document.deadline_quote is None:
+        return None
+    before, deadline, after = document.deadline_quote
+    return {"before": before, "deadline": deadline, "after": after}

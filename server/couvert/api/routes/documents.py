@@ -3,6 +3,7 @@ from uuid import UUID
 from couvert.api.access import get_current_membership, get_current_user, require_membership
 from couvert.api.blueprint import ApiBlueprint
 from couvert.api.responses.documents import describe_document_detail, describe_documents
+from couvert.api.responses.postbox_counts import describe_postbox_counts
 from couvert.api.schemas.comments import CommentSchema, NewComment, NewCommentSchema
 from couvert.api.schemas.document_changes import (
     DocumentChanges,
@@ -52,9 +53,8 @@ def change_documents(body: DocumentChanges) -> dict[str, object]:
 @require_membership()
 @blueprint.response(200, UnreadCountSchema)
 def get_unread_count() -> dict[str, object]:
-    """Count the documents in the postbox that the user has not opened."""
-    account_id = get_current_membership().account_id
-    return {"count": queries.count_unread_documents(account_id, get_current_user().id)}
+    """Count the documents in the postbox that the user has not opened, and those for them."""
+    return describe_postbox_counts(get_current_membership().account_id, get_current_user().id)
 
 
 @blueprint.get("/documents/<uuid:document_id>")

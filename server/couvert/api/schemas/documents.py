@@ -10,6 +10,7 @@ from couvert.api.schemas.base import (
     ResponseSchema,
 )
 from couvert.api.schemas.comments import CommentSchema
+from couvert.api.schemas.document_reminders import ReminderSchema
 from couvert.api.schemas.invoices import InvoiceChipSchema, InvoiceFieldChangeSchema
 from couvert.api.schemas.tags import TagSchema
 from couvert.documents.models import (
@@ -57,10 +58,15 @@ class DocumentSummarySchema(ResponseSchema):
     is_unread = fields.Boolean()
     comment_count = fields.Integer()
     received_at = fields.DateTime()
+    returned_at = fields.DateTime(
+        allow_none=True, metadata={"description": "When a reminder last returned it."}
+    )
     archived_at = fields.DateTime(allow_none=True)
     deleted_at = fields.DateTime(allow_none=True)
     purge_at = fields.DateTime(allow_none=True)
     assignee = fields.Nested(AssigneeSchema, allow_none=True)
+    is_assigned_to_me = fields.Boolean()
+    reminder = fields.Nested(ReminderSchema, allow_none=True)
     tags = fields.List(fields.Nested(TagSchema))
     invoice = fields.Nested(InvoiceChipSchema, allow_none=True)
     has_scheduled_payment = fields.Boolean()
@@ -115,10 +121,29 @@ class SharedFileSchema(ResponseSchema):
     size_bytes = fields.Integer()
 
 
+class DeadlineQuoteSchema(ResponseSchema):
+    before = fields.String()
+    deadline = fields.String()
+    after = fields.String()
+
+
+class OriginalFileSchema(ResponseSchema):
+    file_name = fields.String()
+    mime_type = fields.String()
+    size_bytes = fields.Integer()
+
+
 class DocumentDetailSchema(DocumentSummarySchema):
     file_name = fields.String(metadata={"description": "A safe name for the downloaded original."})
     original_file_name = fields.String()
     size_bytes = fields.Integer()
+    original = fields.Nested(
+        OriginalFileSchema,
+        allow_none=True,
+        metadata={"description": "Set once the document was unlocked, rotated or split."},
+    )
+    can_edit_pages = fields.Boolean()
+    deadline_quote = fields.Nested(DeadlineQuoteSchema, allow_none=True)
     has_viewer_pdf = fields.Boolean()
     shared_file = fields.Nested(SharedFileSchema)
     extracted_page_limit = fields.Integer(
@@ -136,3 +161,6 @@ class DocumentDetailSchema(DocumentSummarySchema):
 
 class UnreadCountSchema(ResponseSchema):
     count = fields.Integer()
+    assigned_count = fields.Integer(
+        allow_none=True, metadata={"description": "Null in an account with one member."}
+    )

@@ -24,6 +24,7 @@ class NotificationFields:
 
     new_mail = fields.Boolean()
     document_forwarded = fields.Boolean()
+    document_reminder = fields.Boolean()
     invoice_due = fields.Boolean()
     payment_failed = fields.Boolean()
     consent_expiring = fields.Boolean()
@@ -36,6 +37,7 @@ class NotificationSwitchesSchema(NotificationFields, ResponseSchema):
 class NotificationChange(TypedDict, total=False):
     new_mail: bool
     document_forwarded: bool
+    document_reminder: bool
     invoice_due: bool
     payment_failed: bool
     consent_expiring: bool

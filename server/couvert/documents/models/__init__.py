@@ -14,6 +14,8 @@ from couvert.documents.models.document import (
     DocumentStatus,
     ExtractionStatus,
 )
+from couvert.documents.models.original_file import OriginalFile
+from couvert.documents.models.reminder import DocumentReminder
 from couvert.documents.models.search import RecentSearch, TermList
 from couvert.documents.models.tags import DocumentTag, Tag
 
@@ -23,12 +25,14 @@ __all__ = [
     "DocumentEvent",
     "DocumentEventKind",
     "DocumentId",
+    "DocumentReminder",
     "DocumentSource",
     "DocumentStatus",
     "DocumentTag",
     "ExtractionStatus",
     "Forwarding",
     "OptionalUserId",
+    "OriginalFile",
     "ReadReceipt",
     "RecentSearch",
     "SequenceNumber",

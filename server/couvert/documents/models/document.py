@@ -9,6 +9,8 @@ from couvert.auth.models import User
 from couvert.core.database import AccountId, Base, PrimaryKey
 from couvert.core.encrypted_types import EncryptedJson, EncryptedText
 from couvert.documents.models.columns import OptionalUserId
+from couvert.documents.models.original_file import OriginalFile
+from couvert.documents.models.reminder import DocumentReminder
 from couvert.documents.models.tags import Tag
 from couvert.extraction.results import DocumentCategory
 from couvert.partners.models import Partner
@@ -44,7 +46,7 @@ class Document(Base):
         Index(
             "ix_documents_postbox",
             "account_id",
-            "received_at",
+            text("COALESCE(returned_at, received_at)"),
             "id",
             postgresql_where=text("deleted_at IS NULL AND archived_at IS NULL"),
         ),
@@ -100,6 +102,8 @@ class Document(Base):
     is_invoice: Mapped[bool] = mapped_column(default=False)
     assignee_id: Mapped[OptionalUserId]
     received_at: Mapped[datetime]
+    # When a reminder last returned it to the postbox.
+    returned_at: Mapped[datetime | None]
     archived_at: Mapped[datetime | None]
     deleted_at: Mapped[datetime | None]
     # Mail of a blocked sender has no invoice and is not counted against the plan until restored.
@@ -115,6 +119,10 @@ class Document(Base):
     category: Mapped[DocumentCategory | None]
     tax_year: Mapped[int | None]
     deadline: Mapped[date | None]
+    # The text before the deadline, the deadline as printed, and the text after it.
+    deadline_quote: Mapped[tuple[str, str, str] | None] = mapped_column(
+        EncryptedJson, deferred=True
+    )
     # The `DetailField` values that users have edited. Extraction leaves them unchanged.
     edited_details: Mapped[list[str]] = mapped_column(ARRAY(Text), server_default="{}")
 
@@ -129,6 +137,12 @@ class Document(Base):
     mime_type: Mapped[str]
     size_bytes: Mapped[int]
     file_key: Mapped[str]
+    # Set if `file_key` is an unlocked, rotated or split copy.
+    original_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("original_files.id", ondelete="SET NULL"), index=True
+    )
+    # The `clientId` of the latest request that rotated or split its pages.
+    page_edit_id: Mapped[UUID | None]
     # Equals `file_key` when the original is a PDF that the viewer can show.
     viewer_file_key: Mapped[str | None]
     viewer_size_bytes: Mapped[int | None]
@@ -164,6 +178,7 @@ class Document(Base):
 
     sender_partner: Mapped[Partner | None] = relationship()
     assignee: Mapped[User | None] = relationship()
+    original: Mapped[OriginalFile | None] = relationship()
     tags: Mapped[list[Tag]] = relationship(
         secondary="document_tags", order_by="DocumentTag.sequence_number", viewonly=True
     )
@@ -171,8 +186,13 @@ class Document(Base):
     # Loaded by `queries.select_documents`.
     comment_count: Mapped[int] = query_expression()
     is_unread: Mapped[bool] = query_expression()
+    reminder: Mapped[DocumentReminder | None] = relationship(viewonly=True, lazy="raise")
     # Loaded by a search, for its snippets.
     comment_texts: Mapped[list[str] | None] = query_expression()
+
+    @property
+    def has_edited_pages(self) -> bool:
+        return self.page_edit_id is not None
 
     @property
     def sender_display_name(self) -> str | None:
