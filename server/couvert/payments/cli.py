@@ -2,6 +2,7 @@
 
 from collections.abc import Iterator
 from contextlib import contextmanager
+from datetime import datetime
 from pathlib import Path
 from uuid import UUID
 
@@ -131,10 +132,17 @@ def print_blocked_payments() -> None:
 @cli.command("settle-payment")
 @click.argument("payment_id", type=click.UUID)
 @click.argument("status", type=click.Choice(FINAL_STATUSES, case_sensitive=False))
-def settle_payment(payment_id: UUID, status: PaymentStatus) -> None:
+@click.option(
+    "--date",
+    "booked_at",
+    type=click.DateTime(["%Y-%m-%d"]),
+    help="The day on which the bank executed the payment. Defaults to today.",
+)
+def settle_payment(payment_id: UUID, status: PaymentStatus, booked_at: datetime | None) -> None:
     """Record the final status that a blocked payment has at its bank. The bank is not called."""
+    report = StatusReport(status, booking_date=booked_at.date() if booked_at else None)
     with _commit_or_report_error():
-        settle_blocked_payment(payment_id, StatusReport(status))
+        settle_blocked_payment(payment_id, report)
     click.echo(f"Payment {payment_id} is {status}.")
 
 

@@ -75,10 +75,15 @@ class PaymentOrder:
 
 @dataclass(frozen=True)
 class StatusReport:
-    """A payment's status at the bank. The user sees the `message` of a rejection unchanged."""
+    """A payment's status at the bank. The user sees the `message` of a rejection unchanged.
+
+    `booking_date` is the day on which the bank debited an executed payment. It becomes the paid
+    date. Without it, that is the day of the report.
+    """
 
     status: PaymentStatus
     message: str | None = None
+    booking_date: date | None = None
 
 
 class BankGateway(Protocol):

@@ -6,6 +6,7 @@ A bank can skip `sent`. The only transition from a final status is `mark_rejecte
 payment that the bank has returned. Callers hold the lock from `lock_payment`.
 """
 
+from datetime import date
 from uuid import UUID
 
 from couvert.accounts.events import AccountEvent, emit_account_event
@@ -41,7 +42,7 @@ def apply_status_report(
         case PaymentStatus.SENT:
             _mark_sent(payment)
         case PaymentStatus.EXECUTED:
-            _mark_executed(payment)
+            _mark_executed(payment, report.booking_date or get_today())
         case PaymentStatus.REJECTED:
             mark_rejected(payment, report.message)
         case PaymentStatus.CANCELLED:
@@ -77,10 +78,10 @@ def _mark_sent(payment: Payment) -> None:
         emit_account_event(payment.account_id, AccountEvent.INVOICE_CHANGED, payment.invoice_id)
 
 
-def _mark_executed(payment: Payment) -> None:
+def _mark_executed(payment: Payment, booking_date: date) -> None:
     _mark_sent(payment)
     invoice = _settle_payment(payment, PaymentStatus.EXECUTED)
-    set_status(invoice, InvoiceStatus.PAID, get_today())
+    set_status(invoice, InvoiceStatus.PAID, booking_date)
     record_invoice_event(invoice, DocumentEventKind.PAID, payment.confirmed_by_id)
 
 

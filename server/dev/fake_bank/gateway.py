@@ -177,5 +177,9 @@ def _pop_behavior(
 
 def _create_report(payment: PaymentRecord) -> StatusReport:
     status = payment.status
+    if status is PaymentStatus.EXECUTED and payment.settles_at is not None:
+        return StatusReport(
+            status, booking_date=datetime.fromtimestamp(payment.settles_at, ZURICH).date()
+        )
     is_rejected = status is PaymentStatus.REJECTED
     return StatusReport(status, payment.rejection_message if is_rejected else None)
