@@ -31,6 +31,10 @@ function serveEmptyTabs(server: MockServer) {
     assignedCount: null,
   });
   server.respondByDefault('/invoices/summary', buildInvoiceSummary());
+  server.respondByDefault('/invoices/totals', {
+    scheduled: { invoiceCount: 0, sums: [] },
+    paidYears: [],
+  });
   server.respondByDefault('/bank-accounts', { items: [] });
   server.respondByDefault('/partners', { items: [] });
   server.respondByDefault('/tags', { items: [] });

@@ -16,15 +16,25 @@ export function createInvoiceDetailKey(accountId: string, invoiceId: string) {
   return createAccountKey(accountId, 'invoices', 'detail', invoiceId);
 }
 
-export function useInvoices(status: InvoiceStatus) {
+export function useInvoices(
+  status: InvoiceStatus,
+  { year, enabled }: { year?: number; enabled?: boolean } = {},
+) {
   const api = useApi();
   const accountId = useActiveAccountId();
   return useInfiniteQuery({
-    queryKey: createAccountKey(accountId, 'invoices', 'list', status),
+    queryKey: createAccountKey(
+      accountId,
+      'invoices',
+      'list',
+      status,
+      ...(year ? [year] : []),
+    ),
+    enabled,
     queryFn: ({ pageParam, signal }) =>
       api.get('/invoices', {
         accountId,
-        query: { status, cursor: pageParam },
+        query: { status, year, cursor: pageParam },
         signal,
       }),
     initialPageParam: null as string | null,

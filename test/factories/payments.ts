@@ -54,6 +54,8 @@ export function buildInvoice(overrides: Partial<Invoice> = {}): Invoice {
       hasThumbnail: false,
       renditionVersion: 0,
     },
+    isManual: false,
+    repeatInterval: null,
     slipNumber: 1,
     slipCount: 1,
     unpaidCopyId: null,

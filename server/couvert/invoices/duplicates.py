@@ -1,30 +1,55 @@
 """The condition under which two invoices are the same bill."""
 
-from datetime import timedelta
+from datetime import date, timedelta
 
-from sqlalchemy import ColumnElement, func
+from sqlalchemy import ColumnElement, Date, case, cast, func
 from sqlalchemy.orm import aliased
 
+from couvert.core.clock import ZURICH
 from couvert.invoices.models import Invoice
+from couvert.invoices.repeat_models import RepeatInterval
 
 DUPLICATE_PERIOD = timedelta(days=60)
+HALF_PERIOD_DAY_COUNTS = {
+    RepeatInterval.MONTHLY: 15,
+    RepeatInterval.QUARTERLY: 45,
+    RepeatInterval.YEARLY: 182,
+}
 
 OtherInvoice = aliased(Invoice, name="other_invoices")
 
 
 def build_same_bill_condition(is_within_period: ColumnElement[bool]) -> ColumnElement[bool]:
-    """Return the condition that `OtherInvoice` is the bill of `Invoice` in another document.
+    """Return the condition that `OtherInvoice` is the bill of `Invoice`, and not its sibling.
 
-    References decide where both have one. Otherwise the amount does, if `is_within_period`.
+    Where either belongs to a repeat, the due dates decide. Otherwise references do where both
+    have one, and else the amount, if `is_within_period`.
     """
-    has_same_amount = (OtherInvoice.amount == Invoice.amount) & (
-        OtherInvoice.currency == Invoice.currency
+    # NULL unless either belongs to a repeat.
+    is_same_period = func.abs(_select_due_date(OtherInvoice) - _select_due_date(Invoice)) <= (
+        func.least(_select_half_period(OtherInvoice), _select_half_period(Invoice))
     )
     # NULL if either reference is missing.
     has_same_reference = OtherInvoice.reference_hash == Invoice.reference_hash
+    has_same_amount = (OtherInvoice.amount == Invoice.amount) & (
+        OtherInvoice.currency == Invoice.currency
+    )
     return (
         (OtherInvoice.account_id == Invoice.account_id)
         & (OtherInvoice.iban_hash == Invoice.iban_hash)
-        & OtherInvoice.document_id.is_distinct_from(Invoice.document_id)
-        & func.coalesce(has_same_reference, has_same_amount & is_within_period)
+        & func.coalesce(
+            OtherInvoice.document_id != Invoice.document_id, OtherInvoice.id != Invoice.id
+        )
+        & func.coalesce(is_same_period, has_same_reference, has_same_amount & is_within_period)
     )
+
+
+def _select_due_date(invoice: type[Invoice]) -> ColumnElement[date]:
+    """Without a due date, use the day of the payment, or else of the arrival."""
+    arrival_date = cast(func.timezone(ZURICH.key, invoice.created_at), Date)
+    return func.coalesce(invoice.due_date, invoice.status_date, arrival_date)
+
+
+def _select_half_period(invoice: type[Invoice]) -> ColumnElement[int]:
+    day_counts = {interval.value: count for interval, count in HALF_PERIOD_DAY_COUNTS.items()}
+    return case(day_counts, value=invoice.repeat_interval)

@@ -19,6 +19,7 @@ from couvert.documents.models import (
 )
 from couvert.extraction.results import CONFIDENCE_THRESHOLD, Origin, SlipField, VatLine
 from couvert.invoices.column_types import EncryptedValue
+from couvert.invoices.repeat_models import InvoiceRepeat, RepeatInterval
 from couvert.swiss_payments.address import Address
 from couvert.swiss_payments.currency import Currency
 
@@ -68,19 +69,21 @@ def serialize_value(value: object) -> str | None:
 
 
 class Invoice(Base):
-    """One payment slip of a document. While it is unpaid, any detail can be missing or invalid."""
+    """A payment slip, or a manual invoice. While unpaid, any detail can be missing or invalid."""
 
     __tablename__ = "invoices"
     __table_args__ = (
         UniqueConstraint("document_id", "slip_index"),
         Index("ix_invoices_list", "account_id", "status", "sort_date", "created_at", "id"),
         Index("ix_invoices_iban", "iban_hash"),
+        Index("uq_invoices_client_id", "account_id", "client_id", unique=True),
+        Index("uq_invoices_repeat", "repeat_id", "repeat_date", unique=True),
         Index("ix_invoices_due", "due_date", postgresql_where=text("status IN ('open', 'failed')")),
     )
 
     id: Mapped[PrimaryKey]
     account_id: Mapped[AccountId]
-    # None once the document is purged: an invoice that has a payment outlives its document.
+    # None if `is_manual`, and after a purge: an invoice that has a payment outlives its document.
     document_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("documents.id", ondelete="SET NULL")
     )
@@ -101,6 +104,17 @@ class Invoice(Base):
     # Set by "Not an invoice". The row stays, so that extraction does not create it again.
     is_dismissed: Mapped[bool] = mapped_column(default=False)
     created_at: Mapped[CreatedAt]
+
+    # Whether "New payment", "Pay again" or a repeat created it. It never had a document.
+    is_manual: Mapped[bool] = mapped_column(default=False, server_default="f")
+    client_id: Mapped[UUID | None]
+    # The repeat that created it or was started from it, with the interval of that time.
+    repeat_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("invoice_repeats.id", ondelete="SET NULL")
+    )
+    repeat_interval: Mapped[RepeatInterval | None]
+    # The due date for which the repeat has this invoice. Unlike `due_date`, it cannot be edited.
+    repeat_date: Mapped[date | None]
 
     creditor_name: Mapped[str | None] = mapped_column(EncryptedText)
     creditor_street: Mapped[str | None] = mapped_column(EncryptedText)
@@ -149,6 +163,7 @@ class Invoice(Base):
     checked_at: Mapped[datetime | None]
 
     document: Mapped[Document | None] = relationship()
+    repeat: Mapped[InvoiceRepeat | None] = relationship()
     checked_by: Mapped[User | None] = relationship(foreign_keys="Invoice.checked_by_id")
     latest_comment: Mapped[Comment | None] = relationship(
         primaryjoin=lambda: (foreign(Comment.document_id) == Invoice.document_id) & _IS_LATEST,
@@ -225,8 +240,12 @@ class InvoiceFieldChange(Base):
     __tablename__ = "invoice_field_changes"
 
     id: Mapped[PrimaryKey]
-    invoice_id: Mapped[UUID] = mapped_column(
+    # One of the two is set. Each invoice that a repeat creates gets a copy of its changes.
+    invoice_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("invoices.id", ondelete="CASCADE"), index=True
+    )
+    repeat_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("invoice_repeats.id", ondelete="CASCADE"), index=True
     )
     # The entry of the document's history that shows the change. None without a document.
     event_id: Mapped[UUID | None] = mapped_column(

@@ -3,6 +3,7 @@
 from collections import defaultdict
 from collections.abc import Collection, Sequence
 from dataclasses import dataclass
+from datetime import date
 from uuid import UUID
 
 from sqlalchemy import Select, exists, func, select
@@ -31,7 +32,7 @@ _sibling_count = select(func.count()).where(
     _siblings.slip_index != Invoice.slip_index,
     ~_siblings.is_dismissed,
 )
-_SLIP_COUNT = _sibling_count.scalar_subquery() + 1
+SLIP_COUNT = _sibling_count.scalar_subquery() + 1
 _SLIP_NUMBER = _sibling_count.where(_siblings.slip_index < Invoice.slip_index).scalar_subquery() + 1
 _COMMENT_COUNT = (
     select(func.count()).where(Comment.document_id == Invoice.document_id).scalar_subquery()
@@ -44,7 +45,7 @@ _UNPAID_COPY_ID = (
     select(OtherInvoice.id)
     .where(Invoice.status.in_(UNPAID_STATUSES), build_same_bill_condition(_ARRIVED_WITHIN_PERIOD))
     .where(OtherInvoice.status.in_(UNPAID_STATUSES), ~OtherInvoice.is_dismissed)
-    .where(OtherInvoice.document.has(Document.deleted_at.is_(None)))
+    .where(OtherInvoice.is_manual | OtherInvoice.document.has(Document.deleted_at.is_(None)))
     .order_by(OtherInvoice.created_at)
     .limit(1)
     .scalar_subquery()
@@ -72,7 +73,7 @@ def select_invoices(account_id: UUID) -> Select[Invoice]:
             joinedload(Invoice.latest_comment),
             with_expression(Invoice.comment_count, _COMMENT_COUNT),
             with_expression(Invoice.slip_number, _SLIP_NUMBER),
-            with_expression(Invoice.slip_count, _SLIP_COUNT),
+            with_expression(Invoice.slip_count, SLIP_COUNT),
             with_expression(Invoice.unpaid_copy_id, _UNPAID_COPY_ID),
         )
         .execution_options(populate_existing=True)
@@ -87,15 +88,18 @@ def get_invoice(account_id: UUID, invoice_id: UUID) -> Invoice:
 
 
 def list_invoices(
-    account_id: UUID, status: InvoiceStatus, cursor: str | None, limit: int
+    account_id: UUID, status: InvoiceStatus, cursor: str | None, limit: int, year: int | None = None
 ) -> Page[Invoice]:
     """Return open and scheduled invoices soonest first, and paid and failed ones latest first.
 
-    An unpaid invoice is left out while its document is in the trash.
+    An unpaid invoice is left out while its document is in the trash. `year` is that of the date
+    by which the list is ordered.
     """
     statement = select_invoices(account_id).where(Invoice.status == status)
     if status in UNPAID_STATUSES:
         statement = statement.where(Document.deleted_at.is_(None))
+    if year is not None:
+        statement = statement.where(Invoice.sort_date.between(date(year, 1, 1), date(year, 12, 31)))
     order_columns = [Invoice.sort_date, Invoice.created_at, Invoice.id]
     is_settled = status in (InvoiceStatus.PAID, InvoiceStatus.FAILED)
     return fetch_page(statement, order_columns, cursor, limit, descending=is_settled)

@@ -210,6 +210,7 @@ ROUTES = [
     Route("POST /invoices/mark-unpaid", PAYERS, 204, build_invoice_ids),
     Route("GET /invoices/selection", MEMBERS, 200, query="status=open"),
     Route("GET /invoices/summary", MEMBERS, 200),
+    Route("GET /invoices/totals", MEMBERS, 200),
     Route("GET /invoices/{invoice_id}", MEMBERS, 200),
     Route("PATCH /invoices/{invoice_id}", MEMBERS, 200, {"version": 1, "amount": "90.00"}),
     Route("POST /invoices/{invoice_id}/check", MEMBERS, 200, {"version": 1}),

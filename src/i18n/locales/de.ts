@@ -7,11 +7,14 @@ import common from './de/common.json';
 import controls from './de/controls.json';
 import errors from './de/errors.json';
 import invoices from './de/invoices.json';
+import newPayment from './de/newPayment.json';
 import partners from './de/partners.json';
 import postbox from './de/postbox.json';
 import postboxAddress from './de/postboxAddress.json';
+import repeats from './de/repeats.json';
 import scan from './de/scan.json';
 import settings from './de/settings.json';
+import totals from './de/totals.json';
 import ui from './de/ui.json';
 
 export const de = {
@@ -24,10 +27,13 @@ export const de = {
   controls,
   errors,
   invoices,
+  newPayment,
   partners,
   postbox,
   postboxAddress,
+  repeats,
   scan,
   settings,
+  totals,
   ui,
 };

@@ -7,11 +7,14 @@ import common from './en/common.json';
 import controls from './en/controls.json';
 import errors from './en/errors.json';
 import invoices from './en/invoices.json';
+import newPayment from './en/newPayment.json';
 import partners from './en/partners.json';
 import postbox from './en/postbox.json';
 import postboxAddress from './en/postboxAddress.json';
+import repeats from './en/repeats.json';
 import scan from './en/scan.json';
 import settings from './en/settings.json';
+import totals from './en/totals.json';
 import ui from './en/ui.json';
 
 export const en = {
@@ -24,10 +27,13 @@ export const en = {
   controls,
   errors,
   invoices,
+  newPayment,
   partners,
   postbox,
   postboxAddress,
+  repeats,
   scan,
   settings,
+  totals,
   ui,
 };

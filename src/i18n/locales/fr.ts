@@ -7,11 +7,14 @@ import common from './fr/common.json';
 import controls from './fr/controls.json';
 import errors from './fr/errors.json';
 import invoices from './fr/invoices.json';
+import newPayment from './fr/newPayment.json';
 import partners from './fr/partners.json';
 import postbox from './fr/postbox.json';
 import postboxAddress from './fr/postboxAddress.json';
+import repeats from './fr/repeats.json';
 import scan from './fr/scan.json';
 import settings from './fr/settings.json';
+import totals from './fr/totals.json';
 import ui from './fr/ui.json';
 
 export const fr = {
@@ -24,10 +27,13 @@ export const fr = {
   controls,
   errors,
   invoices,
+  newPayment,
   partners,
   postbox,
   postboxAddress,
+  repeats,
   scan,
   settings,
+  totals,
   ui,
 };

@@ -7,11 +7,14 @@ import common from './it/common.json';
 import controls from './it/controls.json';
 import errors from './it/errors.json';
 import invoices from './it/invoices.json';
+import newPayment from './it/newPayment.json';
 import partners from './it/partners.json';
 import postbox from './it/postbox.json';
 import postboxAddress from './it/postboxAddress.json';
+import repeats from './it/repeats.json';
 import scan from './it/scan.json';
 import settings from './it/settings.json';
+import totals from './it/totals.json';
 import ui from './it/ui.json';
 
 export const it = {
@@ -24,10 +27,13 @@ export const it = {
   controls,
   errors,
   invoices,
+  newPayment,
   partners,
   postbox,
   postboxAddress,
+  repeats,
   scan,
   settings,
+  totals,
   ui,
 };

@@ -18,6 +18,10 @@ function createInvoiceServer(
 ) {
   const server = createMockServer();
   server.respond('get', '/invoices/summary', buildInvoiceSummary(summary));
+  server.respond('get', '/invoices/totals', {
+    scheduled: { invoiceCount: 0, sums: [] },
+    paidYears: [],
+  });
   server.respond('get', '/invoices', ({ query }) => ({
     items: invoices.filter(invoice => invoice.status === query.status),
     nextCursor: null,

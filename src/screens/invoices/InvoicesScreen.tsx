@@ -21,16 +21,15 @@ import {
   InvoiceRowsPlaceholder,
   InvoicesPlaceholder,
 } from './list/InvoicesPlaceholder';
-
-function renderInvoice({ item }: ListRenderItemInfo<Invoice>) {
-  return <InvoiceListItem invoice={item} />;
-}
+import { PaidMonthHeader } from './totals/PaidMonthHeader';
+import { useSegmentTotals } from './totals/useSegmentTotals';
 
 export function InvoicesScreen() {
   const { t } = useTranslation();
   const [status, setStatus] = useState<InvoiceStatus>('open');
   const summaryQuery = useInvoiceSummary();
-  const invoicesQuery = useInvoices(status);
+  const totals = useSegmentTotals(status);
+  const invoicesQuery = useInvoices(status, totals.listOptions);
 
   const screenQuery = {
     data: summaryQuery.data,
@@ -39,10 +38,27 @@ export function InvoicesScreen() {
     error:
       summaryQuery.data && !invoicesQuery.data
         ? null
-        : (summaryQuery.error ?? invoicesQuery.error),
+        : (summaryQuery.error ?? invoicesQuery.error ?? totals.error),
     refetch: () =>
-      Promise.all([summaryQuery.refetch(), invoicesQuery.refetch()]),
+      Promise.all([
+        summaryQuery.refetch(),
+        invoicesQuery.refetch(),
+        totals.refetch(),
+      ]),
   };
+
+  function renderInvoice({ item, index }: ListRenderItemInfo<Invoice>) {
+    return (
+      <>
+        <PaidMonthHeader
+          invoice={item}
+          previousInvoice={invoicesQuery.data?.[index - 1]}
+          paidYear={totals.paidYear}
+        />
+        <InvoiceListItem invoice={item} />
+      </>
+    );
+  }
 
   function renderEmptyList() {
     if (invoicesQuery.data) {
@@ -74,6 +90,7 @@ export function InvoicesScreen() {
             ListHeaderComponent={
               <InvoiceListHeader
                 summary={summary}
+                totals={totals}
                 status={status}
                 onStatusChange={setStatus}
               />

@@ -4,6 +4,7 @@ from uuid import UUID
 from couvert.accounts.permissions import Permission
 from couvert.api.access import get_current_membership, require_membership
 from couvert.api.blueprint import ApiBlueprint
+from couvert.api.schemas.invoice_totals import InvoiceTotalsSchema
 from couvert.api.schemas.invoices import (
     DocumentInvoicesSchema,
     InvoiceCheck,
@@ -25,6 +26,7 @@ from couvert.invoices import actions, checks, editing, queries
 from couvert.invoices.dismissed import list_dismissed_invoices
 from couvert.invoices.models import Invoice, InvoiceField
 from couvert.invoices.summary import InvoiceSummary, summarize_invoices
+from couvert.invoices.totals import InvoiceTotals, compute_invoice_totals
 from couvert.payments.invoice_detail import InvoiceDetail, get_invoice_detail
 
 blueprint = ApiBlueprint("invoices", __name__)
@@ -45,6 +47,14 @@ def list_invoices(query: InvoicePageQuery) -> Page[Invoice]:
 def get_invoice_summary() -> InvoiceSummary:
     """Return the open totals, the amounts due per week and the badge counts."""
     return summarize_invoices(get_current_membership().account_id)
+
+
+@blueprint.get("/invoices/totals")
+@require_membership()
+@blueprint.response(200, InvoiceTotalsSchema)
+def get_invoice_totals() -> InvoiceTotals:
+    """Return the scheduled total, and the paid totals by year and month."""
+    return compute_invoice_totals(get_current_membership().account_id)
 
 
 @blueprint.get("/invoices/<uuid:invoice_id>")

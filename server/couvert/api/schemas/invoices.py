@@ -1,8 +1,8 @@
-from datetime import date
+from datetime import MAXYEAR, MINYEAR, date
 from decimal import Decimal
 from typing import Required, TypedDict
 
-from marshmallow import fields
+from marshmallow import fields, validate
 
 from couvert.api.schemas.base import (
     EnumField,
@@ -16,6 +16,7 @@ from couvert.api.schemas.base import (
 from couvert.api.schemas.comments import CommentSchema
 from couvert.api.schemas.personal_details import SingleLineText
 from couvert.invoices.models import InvoiceField, InvoiceStatus
+from couvert.invoices.repeat_models import RepeatInterval
 from couvert.invoices.summary import DuePeriod
 from couvert.swiss_payments.currency import Currency
 
@@ -51,6 +52,10 @@ class InvoiceSchema(ResponseSchema):
     )
     document_id = fields.UUID(allow_none=True)
     document = fields.Nested(InvoiceDocumentSchema, allow_none=True)
+    is_manual = fields.Boolean(metadata={"description": "It never had a document."})
+    repeat_interval = EnumField(
+        RepeatInterval, allow_none=True, metadata={"description": "Set if it belongs to a repeat."}
+    )
     slip_number = fields.Integer(metadata={"description": "From 1 to slipCount."})
     slip_count = fields.Integer()
     unpaid_copy_id = fields.UUID(
@@ -98,10 +103,16 @@ class InvoiceSchema(ResponseSchema):
 
 class InvoicePageQuery(PageQuery):
     status: InvoiceStatus
+    year: int | None
 
 
 class InvoicePageQuerySchema(PageQuerySchema):
     status = EnumField(InvoiceStatus, required=True)
+    year = fields.Integer(
+        load_default=None,
+        validate=validate.Range(min=MINYEAR, max=MAXYEAR),
+        metadata={"description": "The year of statusDate, or of an open invoice's dueDate."},
+    )
 
 
 class InvoicePageSchema(PageSchema):

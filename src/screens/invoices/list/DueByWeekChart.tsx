@@ -11,9 +11,9 @@ import {
   formatRoundedAmount,
   toCents,
 } from '../../../utils/money';
+import { ChartBar } from './ChartBar';
 
-const MIN_BAR_HEIGHT = 2;
-const MAX_BAR_HEIGHT = 48;
+const BAR_WIDTH = 40;
 
 export function DueByWeekChart({
   periodTotals,
@@ -21,7 +21,6 @@ export function DueByWeekChart({
   const { t } = useTranslation();
   const styles = useStyles();
   const maxCents = Math.max(
-    1,
     ...periodTotals.map(total => toCents(total.amountChf)),
   );
   const description = joinLabels(
@@ -37,10 +36,6 @@ export function DueByWeekChart({
         {periodTotals.map(({ period, amountChf }) => {
           const cents = toCents(amountChf);
           const isOverdue = period === 'overdue' && cents > 0;
-          const height = Math.max(
-            MIN_BAR_HEIGHT,
-            (cents / maxCents) * MAX_BAR_HEIGHT,
-          );
           return (
             <View key={period} style={styles.column}>
               <FittedText
@@ -50,13 +45,11 @@ export function DueByWeekChart({
               >
                 {formatRoundedAmount(amountChf)}
               </FittedText>
-              <View
-                style={[
-                  styles.bar,
-                  cents === 0 && styles.empty,
-                  isOverdue && styles.overdue,
-                  { height },
-                ]}
+              <ChartBar
+                cents={cents}
+                maxCents={maxCents}
+                width={BAR_WIDTH}
+                isOverdue={isOverdue}
               />
             </View>
           );
@@ -93,7 +86,7 @@ function AxisLabel({ text }: AxisLabelProps) {
   );
 }
 
-const useStyles = createThemedStyles(({ colors, tones, spacing, radii }) => ({
+const useStyles = createThemedStyles(({ spacing }) => ({
   row: { flexDirection: 'row' },
   column: {
     flex: 1,
@@ -101,13 +94,5 @@ const useStyles = createThemedStyles(({ colors, tones, spacing, radii }) => ({
     justifyContent: 'flex-end',
     gap: spacing.xs,
   },
-  bar: {
-    width: 40,
-    borderTopLeftRadius: radii.xs,
-    borderTopRightRadius: radii.xs,
-    backgroundColor: colors.accentGraphic,
-  },
-  empty: { backgroundColor: colors.border },
-  overdue: { backgroundColor: tones.danger.fill },
   axisLabel: { flex: 1, paddingTop: spacing.xs },
 }));

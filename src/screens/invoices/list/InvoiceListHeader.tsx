@@ -4,18 +4,22 @@ import { StyleSheet, View } from 'react-native';
 import type { InvoiceStatus, InvoiceSummary } from '../../../api/invoices';
 import { SegmentedControl } from '../../../components/ui/SegmentedControl';
 import { spacing } from '../../../theme/tokens';
+import { SegmentTotalCard } from '../totals/SegmentTotalCard';
+import type { SegmentTotals } from '../totals/useSegmentTotals';
 import { InvoiceSummaryCard } from './InvoiceSummaryCard';
 
 const STATUSES: InvoiceStatus[] = ['open', 'scheduled', 'paid', 'failed'];
 
 interface InvoiceListHeaderProps {
   summary: InvoiceSummary;
+  totals: SegmentTotals;
   status: InvoiceStatus;
   onStatusChange: (status: InvoiceStatus) => void;
 }
 
 export function InvoiceListHeader({
   summary,
+  totals,
   status,
   onStatusChange,
 }: InvoiceListHeaderProps) {
@@ -28,7 +32,11 @@ export function InvoiceListHeader({
 
   return (
     <View style={styles.header}>
-      {summary.openCount > 0 && <InvoiceSummaryCard summary={summary} />}
+      {status === 'scheduled' || status === 'paid' ? (
+        <SegmentTotalCard totals={totals} />
+      ) : (
+        summary.openCount > 0 && <InvoiceSummaryCard summary={summary} />
+      )}
       <SegmentedControl
         label={t('invoices.timeline.title')}
         options={options}
