@@ -5,6 +5,7 @@ from dataclasses import dataclass, field
 from datetime import date
 from decimal import Decimal
 from enum import StrEnum
+from typing import NamedTuple
 
 from couvert.swiss_payments.address import Address
 from couvert.swiss_payments.currency import Currency
@@ -60,6 +61,14 @@ class DetailField(StrEnum):
     DEADLINE = "deadline"
 
 
+class DeadlineQuote(NamedTuple):
+    """The sentence that states a deadline. The parts join without spaces, and "…" marks a cut."""
+
+    before: str
+    date_text: str
+    after: str
+
+
 @dataclass(frozen=True)
 class DocumentDetails:
     """What the content of a document states about it. A value that is not found is None."""
@@ -70,6 +79,7 @@ class DocumentDetails:
     category: DocumentCategory | None = None
     tax_year: int | None = None
     deadline: date | None = None
+    deadline_quote: DeadlineQuote | None = None
     origins: Mapping[DetailField, Origin] = field(default_factory=dict)
 
 
