@@ -9,6 +9,7 @@ import type { Schemas } from './types';
 export type Invoice = Schemas['Invoice'];
 export type InvoiceStatus = Invoice['status'];
 export type InvoiceDetail = Schemas['InvoiceDetail'];
+export type FieldOrigin = Schemas['FieldOrigin'];
 export type InvoiceSummary = Schemas['InvoiceSummary'];
 export type InvoiceWarning = Schemas['InvoiceWarning'];
 

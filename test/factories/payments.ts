@@ -94,6 +94,7 @@ export function buildInvoiceDetail(
       debtorName: null,
       debtorAddress: null,
     },
+    originsToCheck: [],
     siblingInvoices: [],
     fieldErrors: {},
     warnings: [],

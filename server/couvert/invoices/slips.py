@@ -4,10 +4,11 @@ from collections.abc import Sequence
 
 from couvert.core.database import db
 from couvert.documents.models import Document
-from couvert.extraction.results import PaymentSlip, SlipField
+from couvert.extraction.results import PaymentSlip
 from couvert.invoices.changes import InvoiceDetails, set_details
 from couvert.invoices.locks import lock_document_invoices
 from couvert.invoices.models import Invoice, InvoiceField, InvoiceStatus, serialize_value
+from couvert.invoices.origins import INVOICE_FIELDS_BY_SLIP_FIELD
 from couvert.swiss_payments.address import Address
 from couvert.swiss_payments.currency import Currency
 
@@ -40,10 +41,7 @@ def _add_empty_invoice(document: Document, slip_index: int) -> Invoice:
 
 def _apply_slip(invoice: Invoice, slip: PaymentSlip) -> None:
     edited_fields = invoice.edited_fields
-    uncertain_fields = [
-        InvoiceField.CREDITOR_TOWN if field is SlipField.CREDITOR_ADDRESS else InvoiceField(field)
-        for field in slip.fields_to_check
-    ]
+    uncertain_fields = [INVOICE_FIELDS_BY_SLIP_FIELD[field] for field in slip.fields_to_check]
     invoice.extraction_confidence = slip.confidence
     invoice.fields_to_check = [field for field in uncertain_fields if field not in edited_fields]
     details = _get_slip_details(slip)

@@ -13,6 +13,7 @@ from couvert.core.database import db
 from couvert.core.errors import FieldErrorCode
 from couvert.documents.models import Document
 from couvert.invoices.models import Invoice, InvoiceStatus
+from couvert.invoices.origins import FieldOrigin, list_origins_to_check
 from couvert.invoices.queries import get_invoice, list_document_invoices
 from couvert.invoices.validation import find_field_errors
 from couvert.invoices.warnings import InvoiceWarning, find_warnings
@@ -30,6 +31,7 @@ class WarningDetail(InvoiceWarning):
 @dataclass(frozen=True)
 class InvoiceDetail:
     invoice: Invoice
+    origins_to_check: list[FieldOrigin]
     sibling_invoices: Sequence[Invoice]
     field_errors: dict[str, FieldErrorCode]
     warnings: list[WarningDetail]
@@ -54,6 +56,7 @@ def get_invoice_detail(membership: Membership, invoice_id: UUID) -> InvoiceDetai
     may_pay = has_permission(membership, Permission.PAY_INVOICES)
     return InvoiceDetail(
         invoice=invoice,
+        origins_to_check=list_origins_to_check(invoice),
         sibling_invoices=_list_sibling_invoices(invoice),
         field_errors=field_errors,
         warnings=[_add_earlier_payment(warning) for warning in warnings],

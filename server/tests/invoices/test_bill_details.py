@@ -77,3 +77,25 @@ def test_scheduled_invoice_gets_the_number_only_of_its_own_bill(
     create_invoices(document, [create_slip(read_amount, invoice_number="114")])
 
     assert invoice.invoice_number == expected
+
+
+def test_detail_has_the_printed_origins_of_the_fields_to_check(account, owner_client):
+    printed_origin = Origin(1, Box(0.5, 0.25, 0.75, 0.3), "find_total")
+    invoice = create_invoice(
+        account,
+        confidence=0.5,
+        fields_to_check=(SlipField.CREDITOR_ADDRESS, SlipField.AMOUNT, SlipField.DUE_DATE),
+        origins={
+            SlipField.CREDITOR_ADDRESS: printed_origin,
+            SlipField.IBAN: printed_origin,
+            SlipField.AMOUNT: Origin(0, None, "find_total"),
+        },
+    )
+
+    assert owner_client.get(f"/invoices/{invoice.id}").json["originsToCheck"] == [
+        {
+            "field": "creditorTown",
+            "pageNumber": 2,
+            "box": {"left": 0.5, "top": 0.25, "right": 0.75, "bottom": 0.3},
+        }
+    ]

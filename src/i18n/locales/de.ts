@@ -2,6 +2,7 @@ import accounts from './de/accounts.json';
 import archive from './de/archive.json';
 import auth from './de/auth.json';
 import banking from './de/banking.json';
+import bills from './de/bills.json';
 import business from './de/business.json';
 import common from './de/common.json';
 import controls from './de/controls.json';
@@ -22,6 +23,7 @@ export const de = {
   archive,
   auth,
   banking,
+  bills,
   business,
   common,
   controls,

@@ -2,6 +2,7 @@ import accounts from './en/accounts.json';
 import archive from './en/archive.json';
 import auth from './en/auth.json';
 import banking from './en/banking.json';
+import bills from './en/bills.json';
 import business from './en/business.json';
 import common from './en/common.json';
 import controls from './en/controls.json';
@@ -22,6 +23,7 @@ export const en = {
   archive,
   auth,
   banking,
+  bills,
   business,
   common,
   controls,

@@ -2,6 +2,7 @@ import accounts from './fr/accounts.json';
 import archive from './fr/archive.json';
 import auth from './fr/auth.json';
 import banking from './fr/banking.json';
+import bills from './fr/bills.json';
 import business from './fr/business.json';
 import common from './fr/common.json';
 import controls from './fr/controls.json';
@@ -22,6 +23,7 @@ export const fr = {
   archive,
   auth,
   banking,
+  bills,
   business,
   common,
   controls,

@@ -2,6 +2,7 @@ import accounts from './it/accounts.json';
 import archive from './it/archive.json';
 import auth from './it/auth.json';
 import banking from './it/banking.json';
+import bills from './it/bills.json';
 import business from './it/business.json';
 import common from './it/common.json';
 import controls from './it/controls.json';
@@ -22,6 +23,7 @@ export const it = {
   archive,
   auth,
   banking,
+  bills,
   business,
   common,
   controls,

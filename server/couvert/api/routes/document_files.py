@@ -5,12 +5,15 @@ from flask import Response
 from couvert.api.access import get_current_membership, require_membership
 from couvert.api.blueprint import ApiBlueprint
 from couvert.api.file_transfers import BINARY_SCHEMA, create_download_response
+from couvert.api.schemas.page_excerpts import ExcerptQuery, ExcerptQuerySchema
 from couvert.core.errors import NotFoundError
 from couvert.core.file_storage import read_file, stream_file
+from couvert.documents.excerpts import create_excerpt
 from couvert.documents.file_names import get_download_name
 from couvert.documents.queries import get_document
 from couvert.extraction.file_types import FileType
-from couvert.extraction.results import THUMBNAIL_MIME_TYPE
+from couvert.extraction.page_excerpts import EXCERPT_MIME_TYPE
+from couvert.extraction.results import THUMBNAIL_MIME_TYPE, Box
 
 blueprint = ApiBlueprint("document_files", __name__)
 
@@ -50,3 +53,16 @@ def download_thumbnail(document_id: UUID) -> Response:
     if document.thumbnail_file_key is None:
         raise NotFoundError(f"Document {document_id} has no thumbnail")
     return Response(read_file(document.thumbnail_file_key), content_type=THUMBNAIL_MIME_TYPE)
+
+
+@blueprint.get("/documents/<uuid:document_id>/excerpt")
+@require_membership()
+@blueprint.arguments(ExcerptQuerySchema, location="query")
+@blueprint.response(200, BINARY_SCHEMA, content_type=EXCERPT_MIME_TYPE)
+def download_excerpt(query: ExcerptQuery, document_id: UUID) -> Response:
+    """Download the strip of a page around a box, which is highlighted."""
+    document = get_document(get_current_membership().account_id, document_id)
+    box = Box(query["left"], query["top"], query["right"], query["bottom"])
+    return Response(
+        create_excerpt(document, query["page_number"], box), content_type=EXCERPT_MIME_TYPE
+    )

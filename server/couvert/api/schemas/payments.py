@@ -8,6 +8,7 @@ from couvert.api.schemas.bank_accounts import BankAccountSchema
 from couvert.api.schemas.base import EnumField, Money, RequestSchema, ResponseSchema
 from couvert.api.schemas.bills import BillSchema
 from couvert.api.schemas.invoices import InvoiceSchema
+from couvert.api.schemas.page_excerpts import FieldOriginSchema
 from couvert.core.errors import CommonFieldError
 from couvert.invoices.errors import InvoiceFieldError
 from couvert.invoices.models import InvoiceField, InvoiceStatus
@@ -117,6 +118,7 @@ class InvoiceWarningSchema(ResponseSchema):
 class InvoiceDetailSchema(ResponseSchema):
     invoice = fields.Nested(InvoiceSchema)
     bill = fields.Nested(BillSchema, attribute="invoice", dump_only=True)
+    origins_to_check = fields.List(fields.Nested(FieldOriginSchema))
     sibling_invoices = fields.List(fields.Nested(InvoiceSchema))
     field_errors = fields.Dict(
         keys=fields.String(),

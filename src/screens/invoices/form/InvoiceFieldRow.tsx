@@ -13,6 +13,8 @@ import {
   type InvoiceFieldName,
   type InvoiceFormValues,
 } from './invoiceFormValues';
+import { OriginsContext } from './OriginsContext';
+import { PageExcerpt } from './PageExcerpt';
 import { FieldViewsContext } from './useFieldScrolling';
 
 interface InvoiceFieldRowProps {
@@ -23,7 +25,7 @@ interface InvoiceFieldRowProps {
   children: ReactNode;
 }
 
-/** A row of the form, with a reset link for each field that differs from its extracted value. */
+/** A row of the form, with the page excerpt of a field to check and a reset link for an edited one. */
 export function InvoiceFieldRow({
   invoice,
   names,
@@ -32,6 +34,9 @@ export function InvoiceFieldRow({
 }: InvoiceFieldRowProps) {
   const { t } = useTranslation();
   const fieldViews = useContext(FieldViewsContext);
+  const origin = useContext(OriginsContext).find(({ field }) =>
+    names.includes(field),
+  );
   const { control, setValue } = useFormContext<InvoiceFormValues>();
   const values = useWatch({ control, name: names });
   const extractedValues = toFormValues(invoice?.extractedValues ?? {});
@@ -43,6 +48,9 @@ export function InvoiceFieldRow({
   return (
     <View ref={view => names.forEach(name => fieldViews.set(name, view))}>
       <FieldRow weights={weights}>{children}</FieldRow>
+      {invoice?.document && origin && (
+        <PageExcerpt document={invoice.document} origin={origin} />
+      )}
       {invoice && resettableNames.length > 0 && (
         <View style={styles.links}>
           {resettableNames.map(name => (

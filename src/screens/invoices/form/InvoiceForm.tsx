@@ -26,6 +26,7 @@ import { CreditorAddressFields } from './CreditorAddressFields';
 import { InvoiceFieldRow } from './InvoiceFieldRow';
 import { parseMoney } from './invoiceFormValues';
 import { InvoiceTextField } from './InvoiceTextField';
+import { OriginsContext } from './OriginsContext';
 import { PaymentFields } from './PaymentFields';
 import { UnsavedEditContext } from './UnsavedEditContext';
 import { FieldViewsContext, useFieldScrolling } from './useFieldScrolling';
@@ -105,46 +106,50 @@ export function InvoiceForm({
     <FormProvider {...form}>
       <FormContent ref={scrollViewRef}>
         <FieldViewsContext value={fieldViews}>
-          <View ref={contentRef} style={styles.content}>
-            {mode !== 'edit' && (
-              <InlineAlert
-                tone="warning"
-                title={t('invoices.form.checkTitle')}
-                message={t(
-                  invoice.needsCheck
-                    ? 'invoices.form.uncertainBody'
-                    : 'invoices.form.incompleteBody',
-                )}
-                trailing={!isNarrow && <OriginalThumbnail invoice={invoice} />}
-              />
-            )}
-            <PaymentFields invoice={invoice} />
-            {openOriginal && (
-              <Button
-                variant="tinted"
-                size="small"
-                icon="document-text-outline"
-                label={t('invoices.actions.viewOriginal')}
-                onPress={openOriginal}
-              />
-            )}
-            <InvoiceFieldRow invoice={invoice} names={['message']}>
-              <InvoiceTextField
-                invoice={invoice}
-                name="message"
-                nextName="creditorStreet"
-              />
-            </InvoiceFieldRow>
-            <CreditorAddressFields invoice={invoice} />
-            {leadsToPayment && (
-              <Button
-                variant="outlined"
-                label={t('invoices.form.saveWithoutPaying')}
-                disabled={isSaving}
-                onPress={saveAndClose}
-              />
-            )}
-          </View>
+          <OriginsContext value={detail.originsToCheck}>
+            <View ref={contentRef} style={styles.content}>
+              {mode !== 'edit' && (
+                <InlineAlert
+                  tone="warning"
+                  title={t('invoices.form.checkTitle')}
+                  message={t(
+                    invoice.needsCheck
+                      ? 'invoices.form.uncertainBody'
+                      : 'invoices.form.incompleteBody',
+                  )}
+                  trailing={
+                    !isNarrow && <OriginalThumbnail invoice={invoice} />
+                  }
+                />
+              )}
+              <PaymentFields invoice={invoice} />
+              {openOriginal && (
+                <Button
+                  variant="tinted"
+                  size="small"
+                  icon="document-text-outline"
+                  label={t('invoices.actions.viewOriginal')}
+                  onPress={openOriginal}
+                />
+              )}
+              <InvoiceFieldRow invoice={invoice} names={['message']}>
+                <InvoiceTextField
+                  invoice={invoice}
+                  name="message"
+                  nextName="creditorStreet"
+                />
+              </InvoiceFieldRow>
+              <CreditorAddressFields invoice={invoice} />
+              {leadsToPayment && (
+                <Button
+                  variant="outlined"
+                  label={t('invoices.form.saveWithoutPaying')}
+                  disabled={isSaving}
+                  onPress={saveAndClose}
+                />
+              )}
+            </View>
+          </OriginsContext>
         </FieldViewsContext>
       </FormContent>
       <ActionBar>

@@ -6,6 +6,7 @@ import type { InvoiceDetail } from '../../../api/invoices';
 import { InlineAlert } from '../../../components/ui/InlineAlert';
 import { ScrollContent } from '../../../components/ui/ScrollContent';
 import { spacing } from '../../../theme/tokens';
+import { BillDetails } from '../detail/BillDetails';
 import { InvoiceHeaderCard } from '../detail/InvoiceHeaderCard';
 import { SiblingInvoices } from '../detail/SiblingInvoices';
 import { InvoiceWarningNotice } from '../warnings/InvoiceWarningNotice';
@@ -84,6 +85,7 @@ export function PaymentView({
       ) : (
         <InlineAlert message={t('invoices.pay.notPermitted')} />
       )}
+      <BillDetails detail={detail} />
       <SiblingInvoices invoices={detail.siblingInvoices} />
     </ScrollContent>
   );

@@ -8,6 +8,7 @@ import { ListGroup } from '../../../components/ui/ListGroup';
 import { PropertyRow } from '../../../components/ui/PropertyRow';
 import { ScrollContent } from '../../../components/ui/ScrollContent';
 import { Section } from '../../../components/ui/Section';
+import { BillDetails } from '../detail/BillDetails';
 import { InvoiceHeaderCard } from '../detail/InvoiceHeaderCard';
 import { listPaymentProperties } from '../detail/paymentProperties';
 import { SiblingInvoices } from '../detail/SiblingInvoices';
@@ -78,6 +79,7 @@ export function InvoiceStatusView({ detail }: InvoiceStatusViewProps) {
           </ListGroup>
         </Section>
       )}
+      <BillDetails detail={detail} />
       <SiblingInvoices invoices={detail.siblingInvoices} />
     </ScrollContent>
   );

@@ -1,0 +1,57 @@
+import type { TFunction } from 'i18next';
+import { useTranslation } from 'react-i18next';
+
+import type { InvoiceDetail } from '../../../api/invoices';
+import { ListGroup } from '../../../components/ui/ListGroup';
+import { PropertyRow } from '../../../components/ui/PropertyRow';
+import { Section } from '../../../components/ui/Section';
+import { formatDate } from '../../../utils/dates';
+import { formatMoney } from '../../../utils/money';
+import type { Property } from './paymentProperties';
+
+interface BillDetailsProps {
+  detail: InvoiceDetail;
+}
+
+function listBillProperties(
+  { bill, invoice }: InvoiceDetail,
+  t: TFunction,
+): Property[] {
+  const vatProperties = (bill.vatLines ?? []).map(({ rate, amount }) =>
+    amount === null
+      ? { label: t('bills.details.vatRate'), value: `${rate}%` }
+      : {
+          label: t('bills.details.vatAmount', { rate }),
+          value: formatMoney(amount, invoice.currency ?? ''),
+        },
+  );
+  return [
+    { label: t('bills.details.number'), value: bill.invoiceNumber ?? '' },
+    {
+      label: t('bills.details.date'),
+      value: bill.invoiceDate ? formatDate(bill.invoiceDate) : '',
+    },
+    { label: t('bills.details.debtor'), value: bill.debtorName ?? '' },
+    { label: t('bills.details.vatNumber'), value: bill.vatNumber ?? '' },
+    ...vatProperties,
+  ].filter(property => property.value !== '');
+}
+
+/** What the bill states besides its payment details. */
+export function BillDetails({ detail }: BillDetailsProps) {
+  const { t } = useTranslation();
+  const properties = listBillProperties(detail, t);
+
+  if (properties.length === 0) {
+    return null;
+  }
+  return (
+    <Section title={t('bills.details.title')}>
+      <ListGroup>
+        {properties.map(property => (
+          <PropertyRow key={property.label + property.value} {...property} />
+        ))}
+      </ListGroup>
+    </Section>
+  );
+}
