@@ -159,6 +159,13 @@ class Renditions:
 
 
 @dataclass(frozen=True)
+class Recognition(DocumentContent):
+    """The result of OCR. `renditions` is None if no page was replaced by a clean one."""
+
+    renditions: Renditions | None
+
+
+@dataclass(frozen=True)
 class Extraction(DocumentContent):
     """Everything that is available without OCR.
 

@@ -10,6 +10,7 @@ from couvert.core.encryption import DecryptionError
 from couvert.core.file_storage import read_file
 from couvert.documents.events import emit_content_changed
 from couvert.documents.models import Document, ExtractionStatus
+from couvert.documents.queries import lock_documents
 from couvert.extraction.errors import UnreadableFileError
 from couvert.extraction.file_types import FileType
 from couvert.extraction.pipeline import extract_document, recognize_document
@@ -17,6 +18,7 @@ from couvert.ingestion.extraction_results import save_content, save_pages
 from couvert.ingestion.jobs import lock_job, start_stage
 from couvert.ingestion.models import ExtractionJob, ExtractionStage
 from couvert.ingestion.pending_bodies import enqueue_body_beside
+from couvert.ingestion.renditions import save_renditions
 
 logger = logging.getLogger(__name__)
 
@@ -63,9 +65,7 @@ def _run_text_layer_stage(job: ExtractionJob, document: Document, content: bytes
     try:
         save_pages(document, extraction)
     except OSError:
-        # The storage volume failed, not the file. Beat enqueues the job again.
-        logger.exception("Storing the renditions of document %s failed", document.id)
-        job.attempt_count -= 1
+        _record_storage_failure(job)
         return
     save_content(job, document, extraction)
     if extraction.needs_ocr:
@@ -76,8 +76,24 @@ def _run_text_layer_stage(job: ExtractionJob, document: Document, content: bytes
 
 
 def _run_ocr_stage(job: ExtractionJob, document: Document, content: bytes) -> None:
-    save_content(job, document, recognize_document(content, FileType(document.mime_type)))
+    recognition = recognize_document(
+        content, FileType(document.mime_type), keeps_orientation=document.has_edited_pages
+    )
+    if recognition.renditions:
+        lock_documents(document.account_id, [document.id])
+        try:
+            save_renditions(document, recognition.renditions)
+        except OSError:
+            _record_storage_failure(job)
+            return
+    save_content(job, document, recognition)
     _finish_job(job, document, ExtractionStatus.COMPLETED)
+
+
+def _record_storage_failure(job: ExtractionJob) -> None:
+    """The storage volume failed, not the file, so no attempt is used. Beat enqueues `job` again."""
+    logger.exception("Storing the renditions of document %s failed", job.document_id)
+    job.attempt_count -= 1
 
 
 def _finish_job(job: ExtractionJob, document: Document, status: ExtractionStatus) -> None:

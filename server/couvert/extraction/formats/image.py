@@ -13,10 +13,11 @@ from couvert.extraction import limits
 from couvert.extraction.errors import FailureCause, UnreadableFileError
 from couvert.extraction.file_types import IMAGE_DECODE_ERRORS, open_image
 from couvert.extraction.formats.parsed_file import (
-    THUMBNAIL_LONG_EDGE,
     Page,
     ParsedFile,
+    create_thumbnail,
     get_max_scale,
+    scale_size,
 )
 from couvert.extraction.formats.pdf import merge_pdfs
 from couvert.extraction.layout import PageText
@@ -76,24 +77,19 @@ def _get_page_size(image: Image.Image) -> tuple[int, int]:
     x_dpi, y_dpi = image.info.get("dpi", (1, 1))
     # A standard fax has half the resolution vertically.
     height = image.height * (2 if math.isclose(x_dpi, 2 * y_dpi, rel_tol=0.1) and x_dpi else 1)
-    return _scale_size((image.width, height), get_max_scale(image.width, height))
-
-
-def _scale_size(size: tuple[int, int], scale: float) -> tuple[int, int]:
-    """Return `size` reduced by `scale`: never enlarged, and at least one pixel a side."""
-    width, height = (max(1, round(length * min(1, scale))) for length in size)
-    return width, height
+    return scale_size((image.width, height), get_max_scale(image.width, height))
 
 
 def _create_page(image: Image.Image) -> Page:
     grayscale = image.convert("L")
-
-    def render_thumbnail() -> Image.Image:
-        size = _scale_size(image.size, THUMBNAIL_LONG_EDGE / max(image.size))
-        return (image if image.mode == "RGB" else grayscale).resize(size, reducing_gap=2)
-
+    picture = image if image.mode == "RGB" else grayscale
     return Page(
-        np.asarray(grayscale), render_thumbnail, PageText(), has_raster_content=True, needs_ocr=True
+        pixels=np.asarray(grayscale),
+        render_thumbnail=lambda: create_thumbnail(picture),
+        text_layer=PageText(),
+        has_raster_content=True,
+        needs_ocr=True,
+        render_scan=lambda: np.asarray(picture),
     )
 
 

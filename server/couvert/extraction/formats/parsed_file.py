@@ -22,6 +22,17 @@ def get_max_scale(width: float, height: float) -> float:
     return min(area_scale, _MAX_PAGE_LONG_EDGE / max(width, height))
 
 
+def scale_size(size: tuple[int, int], scale: float) -> tuple[int, int]:
+    """Return `size` reduced by `scale`: never enlarged, and at least one pixel a side."""
+    width, height = (max(1, round(length * min(1, scale))) for length in size)
+    return width, height
+
+
+def create_thumbnail(image: Image.Image) -> Image.Image:
+    size = scale_size(image.size, THUMBNAIL_LONG_EDGE / max(image.size))
+    return image.resize(size, reducing_gap=2)
+
+
 @dataclass(frozen=True)
 class Page:
     """One page.
@@ -29,6 +40,8 @@ class Page:
     Attributes:
         pixels: The page in 8-bit grayscale, with about `MAX_PAGE_PIXELS` pixels at most.
         render_thumbnail: Returns an L or RGB image. Valid only until the next page is read.
+        render_scan: Returns `pixels` in RGB if they have colour, and is valid as long. None unless
+            the page is one picture, which a clean page may replace.
     """
 
     pixels: MatLike
@@ -36,6 +49,7 @@ class Page:
     text_layer: PageText
     has_raster_content: bool
     needs_ocr: bool
+    render_scan: Callable[[], MatLike] | None = None
 
 
 @dataclass(frozen=True)

@@ -8,8 +8,10 @@ from functools import partial
 from io import BytesIO
 from itertools import chain
 
+import numpy as np
 import pypdfium2 as pdfium
 import pypdfium2.raw as pdfium_raw
+from cv2.typing import MatLike
 from PIL import Image
 
 from couvert.extraction import limits
@@ -29,6 +31,7 @@ _MIN_SCAN_PIXELS = 1653 * 2339  # An A4 page at 200 dpi.
 _MAX_STAMP_LENGTH = 400
 _MAX_PAGE_NUMBER_LENGTH = 50
 _MIN_SCAN_COVERAGE = 0.25
+_MIN_STAMPED_SCAN_COVERAGE = 0.8
 _MIN_CLIPPING_COVERAGE = 0.05
 _MIN_OUTLINED_TEXT_SEGMENTS = 1000
 _PASSWORD_ERROR_CODES = (pdfium_raw.FPDF_ERR_PASSWORD, pdfium_raw.FPDF_ERR_SECURITY)
@@ -116,15 +119,38 @@ def _load_flattened_page(document: pdfium.PdfDocument, page_index: int) -> pdfiu
 def _read_page(page: pdfium.PdfPage, is_rendition: bool) -> Page:
     text_layer = read_text_layer(page)
     images = list(page.get_objects(filter=[pdfium_raw.FPDF_PAGEOBJ_IMAGE]))
+    is_scan = False
     if not is_rendition and is_garbled(text_layer.text):
         text_layer, needs_ocr = PageText(), True
     else:
         needs_ocr = _has_text_in_graphics(page, images, len(text_layer.text))
+        is_scan = needs_ocr and not is_rendition and _is_one_picture(page, images, text_layer)
 
     scale = _get_scan_scale(page, images) if needs_ocr else _TEXT_PAGE_SCALE
     scale = min(scale, get_max_scale(*page.get_size()))
     pixels = page.render(scale=scale, grayscale=True).to_numpy()
-    return Page(pixels, partial(_render_thumbnail, page), text_layer, bool(images), needs_ocr)
+    return Page(
+        pixels=pixels,
+        render_thumbnail=partial(_render_thumbnail, page),
+        text_layer=text_layer,
+        has_raster_content=bool(images),
+        needs_ocr=needs_ocr,
+        render_scan=partial(_render_scan, page, scale) if is_scan else None,
+    )
+
+
+def _is_one_picture(
+    page: pdfium.PdfPage, images: list[pdfium.PdfImage], text_layer: PageText
+) -> bool:
+    """Return whether `page` is a scan, with at most a stamp, and not an illustrated page."""
+    min_coverage = _MIN_STAMPED_SCAN_COVERAGE if text_layer.words else _MIN_SCAN_COVERAGE
+    return _get_coverage(page, images) >= min_coverage
+
+
+def _render_scan(page: pdfium.PdfPage, scale: float) -> MatLike:
+    pixels: MatLike = page.render(scale=scale, rev_byteorder=True).to_numpy()[..., :3]
+    is_gray = not np.diff(pixels[::4, ::4]).any()
+    return np.ascontiguousarray(pixels[..., 0] if is_gray else pixels)
 
 
 def _get_scan_scale(page: pdfium.PdfPage, images: list[pdfium.PdfImage]) -> float:
@@ -144,12 +170,16 @@ def _has_text_in_graphics(
     """Return whether `page` has little text beside a large image or outlined glyphs."""
     if text_length > _MAX_STAMP_LENGTH:
         return False
-    coverage = sum(map(_get_area_on_page, images)) / float(math.prod(page.get_size()))
+    coverage = _get_coverage(page, images)
     if text_length > _MAX_PAGE_NUMBER_LENGTH:
         return coverage >= _MIN_SCAN_COVERAGE
     paths = page.get_objects(filter=[pdfium_raw.FPDF_PAGEOBJ_PATH])
     segment_count: int = sum(map(pdfium_raw.FPDFPath_CountSegments, paths))
     return coverage >= _MIN_CLIPPING_COVERAGE or segment_count >= _MIN_OUTLINED_TEXT_SEGMENTS
+
+
+def _get_coverage(page: pdfium.PdfPage, images: list[pdfium.PdfImage]) -> float:
+    return sum(map(_get_area_on_page, images)) / float(math.prod(page.get_size()))
 
 
 def _get_area_on_page(image: pdfium.PdfImage) -> float:

@@ -1,4 +1,4 @@
-"""Operations on 8-bit grayscale images that QR search and OCR share."""
+"""Operations on 8-bit images that QR search, OCR and clean pages share."""
 
 import math
 
@@ -13,14 +13,14 @@ _BACKGROUND_REDUCTION = 4
 
 
 def scale_image(image: MatLike, scale: float) -> MatLike:
-    height, width = image.shape
+    height, width = image.shape[:2]
     size = (max(1, round(width * scale)), max(1, round(height * scale)))
     return cv2.resize(image, size, interpolation=cv2.INTER_AREA if scale < 1 else cv2.INTER_CUBIC)
 
 
 def reduce_image(image: MatLike, factor: int) -> MatLike:
     """Average blocks of `factor` pixels a side, which is several times faster than scaling."""
-    extra_rows, extra_columns = (-length % factor for length in image.shape)
+    extra_rows, extra_columns = (-length % factor for length in image.shape[:2])
     padded = cv2.copyMakeBorder(image, 0, extra_rows, 0, extra_columns, cv2.BORDER_REPLICATE)
     return scale_image(padded, 1 / factor)
 
@@ -32,7 +32,12 @@ def get_reduction_for_area(image: MatLike, pixel_count: int) -> int:
 
 def get_scale_for_area(image: MatLike, pixel_count: int) -> float:
     """Return the scale at which `image` has `pixel_count` pixels."""
-    return math.sqrt(pixel_count / image.size)
+    return math.sqrt(pixel_count / math.prod(image.shape[:2]))
+
+
+def convert_to_gray(image: MatLike) -> MatLike:
+    """Return the RGB or grayscale `image` in grayscale."""
+    return cv2.cvtColor(image, cv2.COLOR_RGB2GRAY) if image.ndim == 3 else image
 
 
 def apply_morphology(image: MatLike, operation: int, width: int, height: int) -> MatLike:

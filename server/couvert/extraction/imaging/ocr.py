@@ -1,86 +1,118 @@
 """Reads the text of a scanned or photographed page in any orientation."""
 
-import statistics
-from collections.abc import Iterator, Sequence
-from dataclasses import replace
-from itertools import zip_longest
+from collections.abc import Sequence
+from dataclasses import dataclass, replace
 
+import cv2
 import numpy as np
 from cv2.typing import MatLike
 
-from couvert.extraction.imaging.page_cleanup import clean_page, erase_rules, erase_speckles
-from couvert.extraction.imaging.page_geometry import remove_skew
+from couvert.extraction.imaging.filters import convert_to_gray, get_scale_for_area, scale_image
+from couvert.extraction.imaging.lighting import LitPage, correct_lighting
+from couvert.extraction.imaging.orientation import turn_upright
+from couvert.extraction.imaging.page_cleanup import is_dark_mode, isolate_text, limit_text_size
 from couvert.extraction.imaging.qr_decoding import QrCode
-from couvert.extraction.imaging.tesseract import Word, recognize_lines
-from couvert.extraction.imaging.text_blocks import find_text_blocks
+from couvert.extraction.imaging.recognition import recognize_text
+from couvert.extraction.imaging.sheet import cut_out_sheet, find_sheet
+from couvert.extraction.imaging.skew import rotate_page
+from couvert.extraction.imaging.tesseract import Word
+from couvert.extraction.imaging.type_metrics import mark_bold_words, split_into_runs
 from couvert.extraction.layout import PageText, TextBox, group_into_rows, merge_words
 
-_MAX_NOISE_CONFIDENCE = 20
-# A line box of a PDF text layer is this much taller than the glyphs that Tesseract measures.
-_LINE_BOX_FACTOR = 1.25
+_PAGE_PIXELS = 1654 * 2339  # An A4 page at 200 dpi.
+_MAX_UPSCALE = 2
 
-# A sample is a line of body text of about this size, in pixels and with its margin.
-_SAMPLE_WIDTH = 330
-_SAMPLE_HEIGHT = 42
-_SAMPLE_COUNT = 5
 _MIN_LEGIBLE_CONFIDENCE = 70
-_MIN_LEGIBLE_SHARE = 0.6
-_MIN_LEGIBLE_LENGTH = 15
+_MIN_LEGIBLE_LENGTH = 3
+# A picture is paper if it has one of these pairs: legible words, and share of bare paper.
+_MIN_PAPER_EVIDENCE = ((25, 0.15), (8, 0.4))
+_MIN_BLANK_PAPER_SHARE = 0.8
+_MIN_BLANK_PAPER_BRIGHTNESS = 200
 
 
-def read_page_image(page: MatLike, codes: Sequence[QrCode]) -> PageText:
-    """Return the text of the grayscale `page` row by row. `codes` are its decoded QR codes."""
-    likely_turns = codes[-1].quarter_turns if codes else 0
-    upright_page = _turn_upright(clean_page(page, codes), likely_turns)
-    rows = group_into_rows(
-        cell
-        for block in find_text_blocks(upright_page)
-        for line in recognize_lines(block)
-        if max(word.confidence for word in line) > _MAX_NOISE_CONFIDENCE
-        for cell in merge_words(_correct_boxes(line))
-    )
-    text = "\n".join("  ".join(cell.text for cell in merge_words(row)) for row in rows)
-    return PageText(text, (cell for row in rows for cell in row))
+@dataclass(frozen=True)
+class PageReading:
+    """What OCR makes of a picture.
 
-
-def _correct_boxes(line: list[Word]) -> Iterator[TextBox]:
-    """Extend low boxes to the usual height of `line`, and end each before the next one starts."""
-    boxes = [word.box for word in line]
-    usual_height = statistics.median_high(box.height for box in boxes)
-    for box, next_box in zip_longest(boxes, boxes[1:]):
-        offset = _LINE_BOX_FACTOR * max(box.height, usual_height) / 2
-        right = min(box.right, next_box.left) if next_box else box.right
-        yield TextBox(box.text, box.left, box.center_y - offset, right, box.center_y + offset)
-
-
-def _turn_upright(page: MatLike, likely_turns: int) -> MatLike:
-    """Return `page` in the orientation in which a few sample lines are most legible.
-
-    The samples cost a fraction of a pass over a misoriented page.
+    Attributes:
+        page_text: Its boxes fit `clean_image`, or the picture if that is None.
+        clean_image: The sheet, upright, straight and evenly lit. None if the picture is not paper.
+        quarter_turns: The counter-clockwise turns that made the picture upright.
     """
-    candidates = []
-    for extra_turns in (0, 2, 1, 3):
-        turned_page = np.ascontiguousarray(np.rot90(page, likely_turns + extra_turns))
-        candidate = erase_speckles(erase_rules(remove_skew(turned_page)))
-        words = list(_recognize_samples(candidate))
-        total_length = sum(len(word.box.text) for word in words)
-        legible_length = sum(len(word.box.text) for word in words if _is_legible(word))
-        if legible_length >= max(_MIN_LEGIBLE_LENGTH, _MIN_LEGIBLE_SHARE * total_length):
-            return candidate
-        candidates.append((legible_length, candidate))
-    return max(candidates, key=lambda entry: entry[0])[1]
+
+    page_text: PageText
+    clean_image: MatLike | None
+    quarter_turns: int
 
 
-def _recognize_samples(page: MatLike) -> Iterator[Word]:
-    blocks = find_text_blocks(page, max_line_gap=1)
-    long_lines = [block for block in blocks if block.pixels.shape[1] >= _SAMPLE_WIDTH / 2]
-    long_lines.sort(key=lambda block: abs(len(block.pixels) - _SAMPLE_HEIGHT))
-    for block in long_lines[:_SAMPLE_COUNT]:
-        sample = replace(block, pixels=block.pixels[: 3 * _SAMPLE_HEIGHT, :_SAMPLE_WIDTH])
-        for line in recognize_lines(sample):
-            yield from line
+def read_page_image(picture: MatLike, codes: Sequence[QrCode]) -> PageReading:
+    """Read the RGB or grayscale `picture`. `codes` are its decoded QR codes."""
+    corners = find_sheet(picture)
+    sheet, matrix = (picture, np.eye(3)) if corners is None else cut_out_sheet(picture, corners)
+    scale = min(_MAX_UPSCALE, round(get_scale_for_area(sheet, _PAGE_PIXELS), 2))
+    sheet = scale_image(sheet, scale)
+    gray_sheet = convert_to_gray(sheet)
+    is_inverted = is_dark_mode(gray_sheet)
+    lit_page = correct_lighting(cv2.bitwise_not(sheet) if is_inverted else sheet)
+
+    page = _erase_codes(
+        convert_to_gray(lit_page.pixels), codes, np.diag([scale, scale, 1]) @ matrix
+    )
+    upright = turn_upright(
+        limit_text_size(isolate_text(page)), codes[-1].quarter_turns if codes else 0
+    )
+    lines = recognize_text(upright.pixels, upright.sample_text)
+    page_text = _lay_out_lines(upright.pixels, lines)
+
+    is_white = (
+        np.percentile(np.asarray(sheet[::8, ::8], np.uint8), 25) >= _MIN_BLANK_PAPER_BRIGHTNESS
+    )
+    may_be_blank = bool(corners is not None or is_white or codes)
+    if is_inverted or not _is_paper(lit_page, lines, may_be_blank):
+        return PageReading(page_text, None, upright.quarter_turns)
+    turned_page = np.ascontiguousarray(np.rot90(lit_page.pixels, upright.quarter_turns))
+    clean_image = rotate_page(turned_page, upright.skew_degrees if lines else 0)
+    return PageReading(page_text, clean_image, upright.quarter_turns)
 
 
-def _is_legible(word: Word) -> bool:
-    # Noise is read as very short words with a high confidence.
-    return word.confidence >= _MIN_LEGIBLE_CONFIDENCE and len(word.box.text) > 2
+def read_image_text(image: MatLike) -> PageText:
+    """Read the upright grayscale `image`, such as a logo. At 200 to 300 dpi it reads best."""
+    page = isolate_text(cv2.bitwise_not(image) if is_dark_mode(image) else image)
+    return _lay_out_lines(page, recognize_text(page, sample_text=""))
+
+
+def _erase_codes(page: MatLike, codes: Sequence[QrCode], matrix: MatLike) -> MatLike:
+    """Return `page` without `codes`, whose corners `matrix` maps onto it."""
+    page = page.copy()
+    for code in codes:
+        corners = cv2.perspectiveTransform(np.array([code.corners], np.float32), matrix)[0]
+        center = corners.mean(axis=0)
+        cv2.fillConvexPoly(page, (center + 1.04 * (corners - center)).astype(np.int32), [255])
+    return page
+
+
+def _is_paper(lit_page: LitPage, lines: Sequence[list[Word]], may_be_blank: bool) -> bool:
+    word_count = sum(
+        word.confidence >= _MIN_LEGIBLE_CONFIDENCE and len(word.box.text) >= _MIN_LEGIBLE_LENGTH
+        for line in lines
+        for word in line
+    )
+    share = lit_page.paper_share
+    return (may_be_blank and share >= _MIN_BLANK_PAPER_SHARE) or any(
+        word_count >= min_count and share >= min_share
+        for min_count, min_share in _MIN_PAPER_EVIDENCE
+    )
+
+
+def _lay_out_lines(page: MatLike, lines: Sequence[list[Word]]) -> PageText:
+    """Return the text of `lines` row by row, with two spaces between the cells of a row."""
+    runs = [run for line in lines for run in split_into_runs([word.box for word in line])]
+    words_by_run: dict[TextBox, list[TextBox]] = {
+        replace(run[0], right=run[-1].right): run for run in mark_bold_words(page, runs)
+    }
+    rows = [
+        [word for run in row for word in words_by_run[run]] for row in group_into_rows(words_by_run)
+    ]
+    text = "\n".join("  ".join(cell.text for cell in merge_words(row)) for row in rows)
+    height, width = page.shape
+    return PageText(text, (word for row in rows for word in row), width=width, height=height)

@@ -1,4 +1,4 @@
-"""The Tesseract engine of this process."""
+"""The Tesseract engines of this process, one for each language."""
 
 import os
 import re
@@ -16,7 +16,8 @@ os.environ.setdefault("OMP_THREAD_LIMIT", "1")
 
 import tesserocr
 
-LANGUAGES = ("deu", "fra", "ita", "eng")
+MODEL_BY_LANGUAGE = {"de": "deu", "fr": "fra", "it": "ita", "en": "eng"}
+LANGUAGES = tuple(MODEL_BY_LANGUAGE.values())
 
 _RESOLUTION_DPI = 200
 _WORD_LEVEL = "5"
@@ -55,22 +56,26 @@ def find_data_directory() -> str:
 
 
 @cache
-def load_engine() -> tesserocr.PyTessBaseAPI:
-    """Load the four languages, once per process."""
-    return tesserocr.PyTessBaseAPI(
-        path=find_data_directory(),
-        lang="+".join(LANGUAGES),
-        psm=tesserocr.PSM.SINGLE_BLOCK,
-        oem=tesserocr.OEM.LSTM_ONLY,
-        # `clean_page` has already inverted light text.
-        variables={"tessedit_do_invert": "0", "debug_file": os.devnull},
-    )
+def load_engines() -> dict[str, tesserocr.PyTessBaseAPI]:
+    """Load an engine for each key of `MODEL_BY_LANGUAGE`, once per process."""
+    data_directory = find_data_directory()
+    return {
+        language: tesserocr.PyTessBaseAPI(
+            path=data_directory,
+            lang=model,
+            psm=tesserocr.PSM.SINGLE_BLOCK,
+            oem=tesserocr.OEM.LSTM_ONLY,
+            # `isolate_text` has already inverted light text.
+            variables={"tessedit_do_invert": "0", "debug_file": os.devnull},
+        )
+        for language, model in MODEL_BY_LANGUAGE.items()
+    }
 
 
-def recognize_lines(block: TextBlock) -> list[list[Word]]:
+def recognize_lines(block: TextBlock, language: str) -> list[list[Word]]:
     """Return the words of `block` by line, with their positions on the page."""
     height, width = block.pixels.shape
-    engine = load_engine()
+    engine = load_engines()[language]
     engine.SetImageBytes(block.pixels.tobytes(), width, height, 1, width)
     engine.SetSourceResolution(_RESOLUTION_DPI)
     words_by_line = defaultdict(list)
