@@ -1,0 +1,135 @@
+"""The category of a document that has nothing to pay. Each public function is one rule."""
+
+from couvert.extraction.details.finding import Finding
+from couvert.extraction.details.letter import Letter
+from couvert.extraction.details.lines import has_amount_in_row, list_words
+from couvert.extraction.details.names import DOCUMENT_NAME_KEYS
+from couvert.extraction.details.title import Title
+from couvert.extraction.results import DocumentCategory, Origin
+from couvert.extraction.tokens.spans import AmountToken, Phrase, Span
+
+_CATEGORIES_BY_TITLE_KEY = {
+    "categories.certificate_titles": DocumentCategory.CERTIFICATE,
+    "categories.statement_titles": DocumentCategory.STATEMENT,
+    "categories.contract_titles": DocumentCategory.CONTRACT,
+    "categories.receipt_titles": DocumentCategory.RECEIPT,
+    "categories.letter_titles": DocumentCategory.LETTER,
+}
+_CATEGORIES_BY_VOCABULARY_KEY = {
+    "categories.contract_words": DocumentCategory.CONTRACT,
+    "categories.statement_words": DocumentCategory.STATEMENT,
+}
+_MIN_VOCABULARY_SIZE = 3
+_MIN_TABLE_ROW_COUNT = 2
+_MAX_RECEIPT_LINE_WORD_COUNT = 6
+# Less text than this is noise, or the caption of a picture.
+_MIN_LETTER_WORD_COUNT = 12
+
+
+def find_category(letter: Letter, title: Title | None) -> Finding[DocumentCategory] | None:
+    by_title = classify_by_title(letter, title) if title else None
+    can_be_certificate = not by_title or by_title.value is DocumentCategory.STATEMENT
+    return (
+        (classify_by_tax_purpose(letter, title) if can_be_certificate else None)
+        or by_title
+        or classify_till_receipt(letter)
+        or classify_by_vocabulary(letter)
+        or classify_as_letter(letter)
+    )
+
+
+def classify_by_title(letter: Letter, title: Title) -> Finding[DocumentCategory] | None:
+    """The first document that the title names counts, unless the title is only about it."""
+    phrases = [phrase for line in title.lines for phrase in line.find(*DOCUMENT_NAME_KEYS)]
+    named = [phrase for phrase in phrases if phrase.entry.key in _CATEGORIES_BY_TITLE_KEY]
+    if not named:
+        return None
+    phrase = named[0]
+    category = _CATEGORIES_BY_TITLE_KEY[phrase.entry.key]
+    if category is not DocumentCategory.CERTIFICATE and _is_only_topic(letter, phrase, phrases):
+        category = DocumentCategory.LETTER
+    return Finding(category, phrase.create_origin("classify_by_title", phrase))
+
+
+def classify_by_tax_purpose(
+    letter: Letter, title: Title | None
+) -> Finding[DocumentCategory] | None:
+    """A document that certifies or lists amounts for the tax return is a certificate."""
+    purposes = [
+        phrase
+        for page in letter.pages[:2]
+        for phrase in page.find("categories.tax_purposes")
+        if not phrase.sentence.find("categories.tax_purpose_exclusions")
+    ]
+    page = letter.first_page
+    has_sum = any(amount.currency for amount in page.get_tokens(AmountToken)) or _has_table(letter)
+    lines = title.lines if title else ()
+    if not purposes or not has_sum or any(line.find("categories.bill_titles") for line in lines):
+        return None
+    keys = ("categories.attestation_titles", "categories.statement_titles")
+    names = [phrase for line in lines for phrase in line.find(*keys)]
+    evidence = names or page.find("categories.certifying_words")
+    if not evidence and not _has_table(letter):
+        return None
+    origin = purposes[0].create_origin("classify_by_tax_purpose", purposes[0], *evidence[:1])
+    return Finding(DocumentCategory.CERTIFICATE, origin)
+
+
+def classify_till_receipt(letter: Letter) -> Finding[DocumentCategory] | None:
+    """A total and the means of payment, on a page that greets nobody, make a receipt."""
+    page = letter.first_page
+    totals = [total for total in page.find("categories.totals") if has_amount_in_row(total.cell)]
+    if letter.salutation or not totals or _find_vocabulary(letter, "categories.statement_words"):
+        return None
+    means = [
+        phrase
+        for phrase in page.find("categories.payment_means")
+        if phrase.start > totals[0].start
+        and len(list_words(phrase.sentence)) <= _MAX_RECEIPT_LINE_WORD_COUNT
+    ]
+    if not means:
+        return None
+    origin = totals[0].create_origin("classify_till_receipt", totals[0], means[0])
+    return Finding(DocumentCategory.RECEIPT, origin)
+
+
+def classify_by_vocabulary(letter: Letter) -> Finding[DocumentCategory] | None:
+    """Several typical words make a contract or a statement of a document that is not prose."""
+    if letter.salutation and not _has_table(letter):
+        return None
+    for key, category in _CATEGORIES_BY_VOCABULARY_KEY.items():
+        if phrases := _find_vocabulary(letter, key):
+            return Finding(category, phrases[0].create_origin("classify_by_vocabulary", *phrases))
+    return None
+
+
+def classify_as_letter(letter: Letter) -> Finding[DocumentCategory] | None:
+    """Any other text is a letter."""
+    page = letter.first_page
+    if len(list_words(Span(page, 0, len(page.text)))) < _MIN_LETTER_WORD_COUNT:
+        return None
+    return Finding(DocumentCategory.LETTER, Origin(page.index, None, "classify_as_letter"))
+
+
+def _is_only_topic(letter: Letter, phrase: Phrase, title_phrases: list[Phrase]) -> bool:
+    """Return whether the document is a letter about the one that `phrase` names."""
+    before = Span(phrase.page, phrase.cell.start, phrase.start)
+    if before.find("categories.topic_markers"):
+        return True
+    if not (letter.salutation and letter.closing):
+        return False
+    if any(other.entry.key == "categories.letter_titles" for other in title_phrases):
+        return True
+    has_amount = any(page.get_tokens(AmountToken) for page in letter.pages)
+    return not has_amount and not _find_vocabulary(letter, "categories.contract_words")
+
+
+def _find_vocabulary(letter: Letter, key: str) -> list[Phrase]:
+    """Return one phrase for each entry of `key` on the first page, or none if they are few."""
+    phrases = {phrase.entry.text: phrase for phrase in letter.first_page.find(key)}
+    return list(phrases.values()) if len(phrases) >= _MIN_VOCABULARY_SIZE else []
+
+
+def _has_table(letter: Letter) -> bool:
+    rows = [cell for cell in letter.cells if cell.right_cells and has_amount_in_row(cell)]
+    return len(rows) >= _MIN_TABLE_ROW_COUNT

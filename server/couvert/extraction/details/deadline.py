@@ -1,0 +1,130 @@
+"""The printed date by which the reader is asked to do something other than pay."""
+
+from collections.abc import Collection, Iterator
+from dataclasses import dataclass
+from datetime import date
+
+from couvert.extraction.details.letter import Letter
+from couvert.extraction.results import DeadlineQuote, Origin
+from couvert.extraction.tokens.labels import find_heading
+from couvert.extraction.tokens.spans import DateToken, NumberToken, Phrase, Span
+
+_MAX_DAY = 31
+_MAX_QUOTE_PREFIX_LENGTH = 60
+_MAX_QUOTE_SUFFIX_LENGTH = 30
+_TASK_KEYS = ("requests.actions", "requests.replies")
+_OTHER_KEYS = ("requests.payments", "requests.other_topics")
+
+
+@dataclass(frozen=True)
+class Deadline:
+    value: date
+    origin: Origin
+    quote: DeadlineQuote
+
+
+def find_deadline(
+    letter: Letter, document_date: date | None, due_dates: Collection[date | None]
+) -> Deadline | None:
+    """Return the earliest deadline. `due_dates` are those of the document's bills."""
+    deadlines = [
+        deadline
+        for deadline in _iterate_deadlines(letter, document_date, is_bill=bool(due_dates))
+        if deadline.value not in due_dates and deadline.value >= (document_date or date.min)
+    ]
+    return min(deadlines, key=lambda deadline: deadline.value, default=None)
+
+
+def find_deadline_label(token: DateToken) -> list[Phrase]:
+    """Return the label in "Anmeldeschluss: 15. Mai 2026", also if it is beside or above."""
+    before = _strip_fillers(token.before, "requests.prepositions")
+    cell = token.cell
+    spans = [before] if before.tokens else filter(None, (cell.left_cell, find_heading(cell)))
+    for span in spans:
+        label = _strip_fillers(span, "requests.prepositions").find_trailing(
+            "requests.deadline_labels"
+        )
+        if label and not span.find(*_OTHER_KEYS):
+            return [label]
+    return []
+
+
+def find_request(token: DateToken, *, is_bill: bool) -> list[Phrase]:
+    """Return the phrases that make the sentence of `token` a request with a last day.
+
+    On a bill, a request without a named task is taken for the request to pay.
+    """
+    preposition = _strip_fillers(token.before).find_trailing("requests.prepositions")
+    if preposition is None or _ends_period(preposition):
+        return []
+    sentence = token.sentence
+    # In a table, the task is the label to the left of "bis 15. Mai".
+    label = token.cell.left_cell if preposition.start == sentence.start else None
+    topics = [
+        *sentence.find(*_TASK_KEYS, *_OTHER_KEYS),
+        *(label.find(*_TASK_KEYS) if label else []),
+    ]
+    topic = min(topics, key=lambda phrase: _measure_distance(phrase, token), default=None)
+    if (topic and topic.entry.key in _OTHER_KEYS) or (is_bill and not topic):
+        return []
+    if requests := sentence.find("requests.requests"):
+        return [requests[0], preposition, *filter(None, [topic])]
+    if topic is None or sentence.find(*_OTHER_KEYS):
+        return []
+    is_imperative = topic.start == sentence.start or topic.entry.key == "requests.replies"
+    obligations = sentence.find("requests.obligations")
+    return [*obligations[:1], preposition, topic] if is_imperative or obligations else []
+
+
+def _iterate_deadlines(
+    letter: Letter, document_date: date | None, *, is_bill: bool
+) -> Iterator[Deadline]:
+    for token in (token for page in letter.pages for token in page.get_tokens(DateToken)):
+        if (value := token.get_date(document_date)) is None:
+            continue
+        if phrases := find_deadline_label(token):
+            origin = token.create_origin("find_deadline_label", *phrases)
+        elif phrases := find_request(token, is_bill=is_bill):
+            origin = token.create_origin("find_request", *phrases)
+        else:
+            continue
+        yield Deadline(value, origin, _create_quote(token))
+
+
+def _ends_period(preposition: Phrase) -> bool:
+    """Return whether `preposition` is the second one of "vom 1. bis 5. Februar"."""
+    return any(
+        isinstance(token, DateToken) or (type(token) is NumberToken and token.value <= _MAX_DAY)
+        for token in preposition.before.tokens[-1:]
+    )
+
+
+def _measure_distance(phrase: Phrase, token: DateToken) -> tuple[int, int]:
+    """Return the commas and the characters between the two, so that the same clause is nearest."""
+    start, end = (
+        (phrase.end, token.start) if phrase.start < token.start else (token.end, phrase.start)
+    )
+    return token.page.text.count(",", start, end), end - start
+
+
+def _strip_fillers(span: Span, *more_keys: str) -> Span:
+    """Return `span` without the fillers, weekdays and punctuation at its end."""
+    keys = ("requests.fillers", "dating.weekdays", *more_keys)
+    while span.tokens:
+        last_token = span.tokens[-1]
+        filler = last_token if last_token.text in ",:" else span.find_trailing(*keys)
+        if filler is None:
+            break
+        span = Span(span.page, span.start, filler.start)
+    return span
+
+
+def _create_quote(token: DateToken) -> DeadlineQuote:
+    text = token.page.text
+    before = text[token.sentence.start : token.start]
+    after = text[token.end : token.sentence.end].rstrip()
+    if len(before) > _MAX_QUOTE_PREFIX_LENGTH:
+        before = "… " + before[-_MAX_QUOTE_PREFIX_LENGTH:].partition(" ")[2]
+    if len(after) > _MAX_QUOTE_SUFFIX_LENGTH:
+        after = after[:_MAX_QUOTE_SUFFIX_LENGTH].rpartition(" ")[0] + " …"
+    return DeadlineQuote(before, token.text, after)

@@ -1,0 +1,196 @@
+"""The date of issue. Each public function is one rule."""
+
+import re
+from collections.abc import Iterable, Iterator
+from datetime import date
+
+from couvert.extraction.details.finding import Finding
+from couvert.extraction.details.letter import Letter
+from couvert.extraction.details.lines import (
+    get_top,
+    has_amount_in_row,
+    is_close_beside,
+    is_next_line,
+    list_words,
+    split_parts,
+)
+from couvert.extraction.details.names import DOCUMENT_NAME_KEYS, read_name
+from couvert.extraction.tokens.labels import find_heading
+from couvert.extraction.tokens.spans import Cell, DateToken, MonthToken, Phrase, Span, Token
+
+# Capitalised words and particles, as in "Yverdon-les-Bains" or "Wangen an der Aare".
+_TOWN_WORD = r"[A-ZÀ-Ý][^\s\d,:;]*"
+_TOWN = re.compile(
+    rf"(?:[0-9]{{4,5}} )?{_TOWN_WORD}(?: (?:[a-z/.]{{1,4}} ){{0,2}}{_TOWN_WORD}){{0,2}}"
+)
+# The initials of the author can follow the date, and so can a page number.
+_DATELINE_END = re.compile(r"\.?|\s?[/|·•–-].{0,25}")
+_TIME = re.compile(r"(?<![0-9:])[0-2]?[0-9]:[0-5][0-9]")
+_MAX_HEAD_TOP = 0.45
+
+
+def find_document_date(letter: Letter) -> Finding[date] | None:
+    """Return the first result of the rules, from the strongest evidence to the weakest."""
+    return next(_iterate_findings(letter), None)
+
+
+def _iterate_findings(letter: Letter) -> Iterator[Finding[date]]:
+    head_cells = [
+        cell
+        for cell in letter.cells
+        if letter.is_above_salutation(cell) and (letter.salutation or get_top(cell) < _MAX_HEAD_TOP)
+    ]
+    outer_cells = [cell for cell in letter.cells if not _is_in_letter_text(letter, cell)]
+    later_pages = dict.fromkeys([*letter.pages[1:], letter.last_page])
+    later_cells = (cell for page in later_pages for cell in page.cells)
+
+    yield from filter(None, map(find_dateline, head_cells))
+    yield from find_labelled_dates(outer_cells, "dating.issue_labels")
+    yield from filter(None, map(find_dateline, letter.cells))
+    yield from filter(None, map(find_title_date, head_cells))
+    yield from filter(None, map(find_lone_date, head_cells))
+    if letter.salutation is None:
+        yield from filter(None, map(find_time_stamp, letter.cells))
+    later_cells_list = list(later_cells)
+    yield from filter(None, map(find_dateline, later_cells_list))
+    yield from find_labelled_dates(outer_cells, "dating.secondary_labels")
+    yield from find_labelled_dates(
+        letter.last_page.cells if letter.salutation is None else [], "dating.issue_labels"
+    )
+
+
+def find_dateline(cell: Cell) -> Finding[date] | None:
+    """Read "Bern, 6. Mai 2026", "Olten, im Oktober 2026" or "Fait à Sion le 4 mai 2026"."""
+    token = _find_first_date(cell)
+    if token is None or not _DATELINE_END.fullmatch(cell.page.text[token.end : cell.end]):
+        return None
+    opening = cell.find_leading("dating.dateline_openings")
+    prefix = _strip_fillers(Span(cell.page, opening.end if opening else cell.start, token.start))
+    printed_gap = cell.page.text[prefix.end : token.start]
+    is_separated = "," in printed_gap or opening or printed_gap.strip() in ("le", "den", "lì")
+    is_town = _TOWN.fullmatch(prefix.text.strip(" :")) and not prefix.find(*DOCUMENT_NAME_KEYS)
+    starts_sentence = cell.sentence.start == cell.start
+    if is_town and is_separated and starts_sentence and not has_amount_in_row(cell):
+        return _create_finding(token, "find_dateline", opening)
+    return None
+
+
+def find_labelled_dates(cells: Iterable[Cell], key: str) -> Iterator[Finding[date]]:
+    """Yield the dates after, beside or below a label of the list `key`."""
+    for cell in cells:
+        for label in cell.find(key):
+            if _starts_label(label) and (token := _find_label_value(label)):
+                yield from filter(None, [_create_finding(token, "find_labelled_dates", label)])
+
+
+def find_title_date(cell: Cell) -> Finding[date] | None:
+    """Read "Verfügung vom 3. März 2026" or "Facture n° 12 du 03.03.2026"."""
+    name, token = cell.find_leading(*DOCUMENT_NAME_KEYS), _find_first_date(cell)
+    if not name or not isinstance(token, DateToken) or token.end < cell.end:
+        return None
+    gap = Span(cell.page, name.end, token.start)
+    words = [word for word in list_words(_strip_fillers(gap)) if word.isalpha()]
+    is_dated = gap.find_trailing("dating.fillers") and len(words) <= len(
+        gap.find("letter.number_labels")
+    )
+    return _create_finding(token, "find_title_date", name) if is_dated else None
+
+
+def find_lone_date(cell: Cell) -> Finding[date] | None:
+    """Read a date in the head of the page that has no label and is in no table."""
+    for part in split_parts(cell) if "," not in cell.text else [cell]:
+        token = _find_first_date(part)
+        if token is None or len(cell.get_tokens(DateToken)) > 1 or token.end < part.end:
+            continue
+        is_alone = not _strip_fillers(Span(cell.page, part.start, token.start)).text
+        is_month_heading = isinstance(token, MonthToken) and cell.box.is_bold
+        if is_alone and not (is_month_heading or _has_label(cell) or _is_in_table(cell)):
+            return _create_finding(token, "find_lone_date")
+    return None
+
+
+def find_time_stamp(cell: Cell) -> Finding[date] | None:
+    """Read a date with the time of day, as a till prints it."""
+    token = _find_first_date(cell)
+    has_time = token and any(_TIME.search(other.text) for other in cell.row)
+    if not token or not has_time or has_amount_in_row(cell) or token.before.text.endswith(":"):
+        return None
+    is_numeric = not re.search(r"[^\W\d]", token.text)
+    return _create_finding(token, "find_time_stamp") if is_numeric else None
+
+
+def _is_in_letter_text(letter: Letter, cell: Cell) -> bool:
+    """Return whether `cell` is in the text's column, where "Date" is that of an appointment."""
+    salutation, closing = letter.salutation, letter.closing
+    if salutation is None or letter.is_above_salutation(cell) or letter.is_in_footer(cell):
+        return False
+    if closing and closing.page is cell.page and cell.box.top > closing.box.top:
+        return False
+    page_width = cell.page.page_text.width or cell.box.right
+    return salutation.box.left < cell.box.right and cell.box.left < 0.7 * page_width
+
+
+def _starts_label(label: Phrase) -> bool:
+    """Return whether no word qualifies `label`, as "Delivery" does in "Delivery date"."""
+    text_before = label.page.text[label.cell.start : label.start].rstrip()
+    return not text_before[-1:].isalpha() and not re.search(r"[^\W\d]-$", text_before)
+
+
+def _find_label_value(label: Phrase) -> Token | None:
+    cell = label.cell
+    rest = Span(cell.page, label.end, cell.end)
+    if token := _find_first_date(rest):
+        return token if not _strip_fillers(Span(cell.page, label.end, token.start)).text else None
+    if _strip_fillers(rest).text and not rest.text.startswith(("/", "–", "-")):
+        return None
+    beside = cell.right_cells[:1]
+    below = [other for other in [cell.cell_below] if other and not _heads_table(cell, other)]
+    for other in (*beside, *below):
+        token = _find_first_date(other)
+        if token and not _strip_fillers(Span(cell.page, other.start, token.start)).text:
+            return token
+    return None
+
+
+def _has_label(cell: Cell) -> bool:
+    left_cell, heading = cell.left_cell, find_heading(cell)
+    if left_cell and (left_cell.text.endswith(":") or is_close_beside(left_cell, cell)):
+        return True
+    if heading is None or not is_next_line(heading, cell) or re.search("[0-9]", heading.text):
+        return False
+    return len(cell.row) > 1 or read_name(heading) is None
+
+
+def _heads_table(label: Cell, value: Cell) -> bool:
+    """A label in a margin column can be level with a table that it has no part in."""
+    return len(label.row) > 1 and _is_in_table(value)
+
+
+def _is_in_table(cell: Cell) -> bool:
+    below = cell.cell_below
+    is_above_date = below and below.tokens and isinstance(below.tokens[0], DateToken)
+    return bool(is_above_date) or has_amount_in_row(cell)
+
+
+def _find_first_date(span: Span) -> Token | None:
+    """Return the first date with a year, or the first month with a year."""
+    for token in span.tokens:
+        if isinstance(token, MonthToken) or (isinstance(token, DateToken) and token.year):
+            return token
+    return None
+
+
+def _strip_fillers(span: Span) -> Span:
+    """Return `span` without the fillers, weekdays and punctuation at its end."""
+    filler_starts = {phrase.start for phrase in span.find("dating.fillers", "dating.weekdays")}
+    ends = [
+        token.end
+        for token in span.tokens
+        if token.start not in filler_starts and token.text[0].isalnum()
+    ]
+    return Span(span.page, span.start, ends[-1] if ends else span.start)
+
+
+def _create_finding(token: Token, rule: str, phrase: Phrase | None = None) -> Finding[date] | None:
+    value = token.get_date() if isinstance(token, DateToken) else getattr(token, "value", None)
+    return Finding(value, token.create_origin(rule, phrase)) if value else None

@@ -1,0 +1,145 @@
+"""Recognises the name of an organisation or a person, and compares names."""
+
+import re
+from dataclasses import dataclass
+from difflib import SequenceMatcher
+from functools import cached_property
+
+from couvert.extraction.details.lines import has_contact_data, is_verbatim, split_parts
+from couvert.extraction.tokens.spans import NumberToken, Phrase, Span, Word
+from couvert.extraction.wording.matching import fold_word
+
+DOCUMENT_NAME_KEYS = (
+    "categories.certificate_titles",
+    "categories.attestation_titles",
+    "categories.statement_titles",
+    "categories.contract_titles",
+    "categories.receipt_titles",
+    "categories.letter_titles",
+    "categories.bill_titles",
+)
+_OTHER_LINE_KEYS = (
+    "letter.salutations",
+    "letter.forms_of_address",
+    "letter.postal_marks",
+    "letter.field_labels",
+    "letter.subject_labels",
+    "letter.sender_labels",
+    "letter.issuing_party_labels",
+    "letter.recipient_labels",
+    "letter.bank_labels",
+    "letter.countries",
+    "dating.issue_labels",
+    "dating.dateline_openings",
+)
+# OCR reads the emblem before a name as punctuation or as one or two letters.
+_EMBLEM = re.compile(r"(?:(?:\S?[^\w\s.'’]\S?|[a-z]{1,2}|\w) )*(?:© ?)?")
+_MAX_WORD_COUNT = 9
+_MAX_PERSON_WORD_COUNT = 5
+_MAX_PARTICLE_LENGTH = 3
+_MIN_LETTER_COUNT = 3
+_MIN_WORD_SIMILARITY = 0.8
+
+
+@dataclass(frozen=True)
+class Name:
+    """A printed name. A person's name and a bare brand have neither of the two phrases."""
+
+    span: Span
+    legal_form: Phrase | None
+    organisation_word: Phrase | None
+
+    @property
+    def text(self) -> str:
+        return self.span.text
+
+    @property
+    def is_organisation(self) -> bool:
+        return bool(self.legal_form or self.organisation_word)
+
+    @cached_property
+    def words(self) -> list[str]:
+        """The folded words before the legal form."""
+        end = self.legal_form.start if self.legal_form else self.span.end
+        return re.findall(r"\w+", fold_word(self.span.page.text[self.span.start : end]))
+
+    def matches(self, other: "Name") -> bool:
+        """Return whether one name has all words of the other, allowing for OCR errors."""
+        shorter, longer = sorted((self.words, other.words), key=len)
+        return all(
+            any(
+                SequenceMatcher(None, word, rival).ratio() >= _MIN_WORD_SIMILARITY
+                for rival in longer
+            )
+            for word in shorter
+        )
+
+
+def read_name(line: Span) -> Name | None:
+    """Return the name with which `line` starts. An address or a slogan can follow a separator."""
+    emblem = _EMBLEM.match(line.page.text, line.start, line.end)
+    parts = split_parts(Span(line.page, emblem.end() if emblem else line.start, line.end))
+    if not parts:
+        return None
+    span, legal_form = _cut_after_legal_form(parts)
+    organisation_words = filter(is_verbatim, span.find("companies.organisation_words"))
+    name = Name(span, legal_form, next(organisation_words, None))
+    return name if _has_name_form(name) and not _is_other_line(name) else None
+
+
+def _cut_after_legal_form(parts: list[Span]) -> tuple[Span, Phrase | None]:
+    """Return the first part up to its legal form, which can follow a comma as in "Acme, Inc."."""
+    first = parts[0]
+    page = first.page
+    forms = [form for form in first.find("companies.legal_forms") if form.start > first.start]
+    if not forms and parts[1:] and (form := parts[1].find_leading("companies.legal_forms")):
+        forms = [form] if parts[1].text.rstrip(".") == form.text else []
+    forms = [form for form in forms if _is_legal_form(form)]
+    if not forms:
+        return first, None
+    end = forms[-1].end
+    keeps_point = page.text[end : end + 1] == "." and forms[-1].text not in ("AG", "GmbH", "SA")
+    return Span(page, first.start, end + keeps_point), forms[0]
+
+
+def _is_legal_form(phrase: Phrase) -> bool:
+    """The capital tells "SA" and "Limited" from the words "sa" and "limited"."""
+    return is_verbatim(phrase) and (phrase.text[0].isupper() or phrase.text == phrase.entry.text)
+
+
+def _has_name_form(name: Name) -> bool:
+    text, tokens = name.text, name.span.tokens
+    words = text.split()
+    if sum(map(str.isalpha, text)) < _MIN_LETTER_COUNT or re.search(r"[:!?=@]|www", text):
+        return False
+    # A brand can have digits, but only a company's name has a number.
+    token_types = (Word, NumberToken) if name.legal_form and text[0].isalpha() else (Word,)
+    if any(type(token) not in token_types for token in tokens) or not name.words:
+        return False
+    long_words = [word for word in words[1:] if len(word) > _MAX_PARTICLE_LENGTH]
+    lower_case_count = sum(word.islower() for word in long_words)
+    if not name.is_organisation:
+        is_capitalised = text[0].isupper() or (len(words) == 1 and text.isalpha())
+        has_number = any(word[0].isdigit() for word in words) or re.search("[0-9]{3}", text)
+        is_short = len(words) <= _MAX_PERSON_WORD_COUNT
+        return is_capitalised and is_short and not (lower_case_count or has_number)
+    # French and Italian names have lower-case words, as in "Caisse cantonale de compensation".
+    word = name.organisation_word
+    allows_lower_case = word and word.start == name.span.start and text[0].isupper()
+    return len(words) <= _MAX_WORD_COUNT and bool(allows_lower_case or lower_case_count <= 1)
+
+
+def _is_other_line(name: Name) -> bool:
+    span = name.span
+    if span.find("companies.carriers") and len(name.words) <= 2:
+        return True
+    if name.legal_form:
+        return False
+    label = span.find_leading(*_OTHER_LINE_KEYS)
+    street = span.find("letter.street_words")
+    return bool(
+        (label and not (name.organisation_word and name.organisation_word.start == span.start))
+        or (street and not name.is_organisation)
+        or span.find(*DOCUMENT_NAME_KEYS, "letter.closings")
+        or has_contact_data(span)
+    )

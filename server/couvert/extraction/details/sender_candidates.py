@@ -1,0 +1,168 @@
+"""The places where a document names its sender. Each function is one rule."""
+
+from collections.abc import Iterator, Sequence
+from dataclasses import dataclass
+
+from couvert.extraction.details.address_blocks import AddressBlock, has_town
+from couvert.extraction.details.letter import Letter
+from couvert.extraction.details.lines import (
+    find_label,
+    get_rest_of_cell,
+    get_size,
+    get_top,
+    has_contact_data,
+    is_next_line,
+    iterate_label_values,
+    split_parts,
+)
+from couvert.extraction.details.names import DOCUMENT_NAME_KEYS, Name, read_name
+from couvert.extraction.tokens.spans import Cell, DateToken, IbanToken, Phrase, Span
+
+STRONG, MEDIUM, WEAK = 3, 2, 1
+
+_RETURN_ADDRESS_END = 0.3
+_MAX_SIGNATURE_LINE_COUNT = 3
+_MAX_SIGNATURE_HEIGHT = 0.15
+_MIN_LOGO_SIZE_RATIO = 1.4
+_MAX_LOGO_TOP = 0.09
+
+
+@dataclass(frozen=True)
+class Candidate:
+    name: Name
+    rule: str
+    weight: int
+    label: Phrase | None = None
+
+
+def find_names_outside_addresses(letter: Letter) -> list[Candidate]:
+    """Return the candidates that do not depend on which address is the recipient's."""
+    return [*find_return_addresses(letter), *find_signatures(letter), *find_footer_names(letter)]
+
+
+def find_return_addresses(letter: Letter) -> Iterator[Candidate]:
+    """Yield the name in a one-line address above the text, as over the recipient's address."""
+    for cell in letter.cells:
+        is_above_text = get_top(cell) < _RETURN_ADDRESS_END and letter.is_above_salutation(cell)
+        if not is_above_text or cell in letter.address_cells or _is_labelled_recipient(cell):
+            continue
+        if (has_town(cell) or cell.find_leading("letter.postal_marks")) and (
+            name := _read_name_beside_address(cell)
+        ):
+            yield Candidate(name, "find_return_addresses", STRONG)
+
+
+def find_signatures(letter: Letter) -> Iterator[Candidate]:
+    """Yield the first organisation below the complimentary close, else the first person."""
+    closing = letter.closing
+    if closing is None:
+        return
+    lines = [
+        cell
+        for cell in closing.page.cells
+        if 0 < get_top(cell) - get_top(closing) < _MAX_SIGNATURE_HEIGHT
+        and cell.box.right > closing.box.left
+        and cell.box.top > closing.box.center_y
+    ]
+    names = list(filter(None, map(read_name, lines[:_MAX_SIGNATURE_LINE_COUNT])))
+    companies = [name for name in names if name.legal_form]
+    # Below a person's name, a word such as "Verwaltung" belongs to the job title.
+    if companies or (names and names[0].is_organisation):
+        yield Candidate((companies or names)[0], "find_signatures", STRONG)
+    elif names:
+        yield Candidate(names[0], "find_signatures", WEAK)
+
+
+def find_footer_names(letter: Letter) -> Iterator[Candidate]:
+    """Yield the organisations in the footer of the first page, apart from the sender's bank."""
+    for cell in filter(letter.is_in_footer, letter.cells):
+        name = read_name(cell)
+        if name and not _is_bank_detail(name) and not _is_labelled_recipient(cell):
+            has_address = has_town(cell) or has_contact_data(cell) or _heads_contact_data(cell)
+            yield Candidate(name, "find_footer_names", WEAK + bool(name.legal_form) + has_address)
+
+
+def find_address_names(letter: Letter, blocks: Sequence[AddressBlock]) -> Iterator[Candidate]:
+    """Yield the name of each of `blocks`, which are not the recipient's."""
+    for block in blocks:
+        if (name := block.name) and not _is_bank_detail(name):
+            is_letterhead = letter.is_in_head(block.lines[0]) or block.is_followed_by_contact_data
+            weight = WEAK + is_letterhead + name.is_organisation
+            yield Candidate(name, "find_address_names", weight)
+
+
+def find_letterhead_names(letter: Letter, address_cells: set[Cell]) -> Iterator[Candidate]:
+    """Yield the names at the top of the page. `address_cells` are the recipient's."""
+    for cell in filter(letter.is_in_head, letter.cells):
+        name = read_name(cell)
+        if not name or cell in address_cells or _is_field_value(cell):
+            continue
+        if name.legal_form or (name.is_organisation and len(name.words) > 1):
+            yield Candidate(name, "find_letterhead_names", MEDIUM + bool(name.legal_form))
+        elif has_contact_data(cell) or _heads_contact_data(cell) or _is_logo(letter, cell):
+            yield Candidate(name, "find_letterhead_names", MEDIUM)
+        elif cell.box.is_bold or get_size(cell) > letter.body_size or cell is letter.cells[0]:
+            yield Candidate(name, "find_letterhead_names", WEAK)
+
+
+def find_labelled_names(letter: Letter, *, is_contract: bool) -> Iterator[Candidate]:
+    """Yield the names after a label such as "Absender" or, in a contract, "Vermieterin"."""
+    keys = ["letter.sender_labels", *(["letter.issuing_party_labels"] if is_contract else [])]
+    for cell in letter.cells:
+        if label := find_label(cell, *keys):
+            names = filter(None, map(read_name, iterate_label_values(label)))
+            if name := next(names, None):
+                yield Candidate(name, "find_labelled_names", MEDIUM, label)
+
+
+def _read_name_beside_address(cell: Cell) -> Name | None:
+    """Read "P.P. CH-8002 Zürich · Muster AG" or "Abs. Eva Roth, Weg 1, 3007 Bern"."""
+    prefix = cell.find_leading("letter.postal_marks", "letter.sender_labels")
+    parts = split_parts(get_rest_of_cell(prefix) if prefix else cell)
+    if not parts or cell.get_tokens(DateToken):
+        return None
+    organisations = (name for name in map(read_name, parts) if name and name.is_organisation)
+    if prefix:
+        return next(organisations, None) or (read_name(parts[0]) if has_town(cell) else None)
+    return read_name(cell)
+
+
+def _is_logo(letter: Letter, cell: Cell) -> bool:
+    """Return whether `cell` is large, at the very top, and leaves another line to be the title."""
+    is_large = get_size(cell) >= _MIN_LOGO_SIZE_RATIO * letter.body_size
+    has_other_title = (letter.salutation and letter.address_blocks) or any(
+        other.find_leading(*DOCUMENT_NAME_KEYS) and get_size(other) > letter.body_size
+        for other in letter.cells
+    )
+    return is_large and get_top(cell) < _MAX_LOGO_TOP and bool(has_other_title)
+
+
+def _is_bank_detail(name: Name) -> bool:
+    """Return whether `name` is the bank that keeps the sender's account."""
+    cell = name.span.cell
+    neighbours = filter(None, (cell.cell_above, cell.left_cell))
+    if any(find_label(other, "letter.bank_labels") for other in neighbours):
+        return True
+    word = name.organisation_word
+    is_bank = word and word.entry.text in ("*bank", "banque", "banca", "*kasse")
+    lines = filter(None, (cell, cell.cell_below, cell.cell_above))
+    return bool(is_bank) and not has_town(cell) and any(x.get_tokens(IbanToken) for x in lines)
+
+
+def _is_labelled_recipient(cell: Cell) -> bool:
+    cells = filter(None, (cell, cell.left_cell, cell.cell_above))
+    return any(find_label(other, "letter.recipient_labels") for other in cells)
+
+
+def _is_field_value(cell: Cell) -> bool:
+    label: Span | None = cell.left_cell
+    keys = ("letter.field_labels", "letter.recipient_labels", "letter.issuing_party_labels")
+    return bool(label and (label.text.endswith(":") or find_label(label, *keys)))
+
+
+def _heads_contact_data(cell: Cell) -> bool:
+    """Return whether an address or a telephone number is directly below `cell`."""
+    below = cell.cell_below
+    return bool(
+        below and is_next_line(cell, below) and (has_town(below) or has_contact_data(below))
+    )
