@@ -21,6 +21,7 @@ from couvert.documents.errors import DocumentHasScheduledPaymentError
 from couvert.documents.events import emit_document_changed, emit_documents_changed
 from couvert.documents.history import record_event
 from couvert.documents.models import Document, DocumentEventKind
+from couvert.documents.originals import delete_unused_original
 from couvert.documents.queries import lock_documents
 from couvert.ingestion.blocked_mail import unblock_document
 from couvert.invoices.permissions import require_deletion_permission
@@ -106,9 +107,11 @@ def purge_expired_documents() -> None:
 
 def _purge_document(document: Document) -> None:
     delete_document_invoices(document.id)
-    if not document.is_blocked:
-        release_storage(document.account_id, document.size_bytes)
     db.session.delete(document)
+    if document.original_id:
+        delete_unused_original(document.original_id)
+    elif not document.is_blocked:
+        release_storage(document.account_id, document.size_bytes)
     file_keys = {document.file_key, document.viewer_file_key, document.thumbnail_file_key}
     for file_key in filter(None, file_keys):
         run_after_commit(partial(delete_file, file_key))

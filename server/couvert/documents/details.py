@@ -29,6 +29,7 @@ def apply_details(
         document.tax_year = details.tax_year
     if DetailField.DEADLINE not in edited_fields:
         document.deadline = details.deadline
+        document.deadline_quote = details.deadline_quote
 
 
 def _get_stated_sender(document: Document) -> str | None:

@@ -1,7 +1,14 @@
 """The original of a document whose file was replaced by an unlocked, rotated or split copy."""
 
+from functools import partial
 from pathlib import PurePath
+from uuid import UUID
 
+from sqlalchemy import exists, select
+
+from couvert.accounts.plans import release_storage
+from couvert.core.database import db, run_after_commit
+from couvert.core.file_storage import delete_file
 from couvert.documents.file_names import sanitize_stem
 from couvert.documents.models import Document, ExtractionStatus, OriginalFile
 from couvert.extraction.file_types import FileType
@@ -17,5 +24,17 @@ def can_edit_pages(document: Document) -> bool:
     )
 
 
-def get_original_name(document: Document, original: OriginalFile) -> str:
+def get_original_name(document: Document) -> str:
+    original = document.original or document
     return sanitize_stem(PurePath(document.file_name).stem) + FileType(original.mime_type).extension
+
+
+def delete_unused_original(original_id: UUID) -> None:
+    """Delete the original and release its storage, unless a document still refers to it."""
+    # With the lock, the later of two concurrent purges sees the deletion of the other part.
+    original = db.session.get_one(OriginalFile, original_id, with_for_update={"key_share": True})
+    if db.session.scalar(select(exists().where(Document.original_id == original_id))):
+        return
+    release_storage(original.account_id, original.size_bytes)
+    db.session.delete(original)
+    run_after_commit(partial(delete_file, original.file_key))

@@ -10,6 +10,7 @@ from couvert.documents.term_lists import index_document
 from couvert.extraction.results import DocumentContent, Extraction, PaymentSlip, Renditions
 from couvert.ingestion.models import ExtractionJob
 from couvert.ingestion.renditions import save_renditions
+from couvert.invoices.part_slips import save_part_slips
 from couvert.invoices.slips import save_slips
 
 
@@ -31,7 +32,10 @@ def save_content(job: ExtractionJob, document: Document, content: DocumentConten
     slips = () if document.is_blocked or job.is_reprocessing else content.slips
     creditor_name = next((slip.creditor_name for slip in slips if slip.creditor_name), None)
     apply_details(document, content.details, creditor_name)
-    save_slips(document, slips)
+    if document.has_edited_pages:
+        save_part_slips(document, slips)
+    else:
+        save_slips(document, slips)
     _link_partner(document, slips)
     index_document(document)
 

@@ -17,6 +17,10 @@ HALF_PERIOD_DAY_COUNTS = {
 }
 
 OtherInvoice = aliased(Invoice, name="other_invoices")
+# `OtherInvoice` is in the document of `Invoice`, or was before a split. NULL stands for false.
+IS_LINKED_SLIP = (OtherInvoice.document_id == Invoice.document_id) | (
+    OtherInvoice.slip_group_id == Invoice.slip_group_id
+)
 
 
 def build_same_bill_condition(is_within_period: ColumnElement[bool]) -> ColumnElement[bool]:
@@ -37,9 +41,8 @@ def build_same_bill_condition(is_within_period: ColumnElement[bool]) -> ColumnEl
     return (
         (OtherInvoice.account_id == Invoice.account_id)
         & (OtherInvoice.iban_hash == Invoice.iban_hash)
-        & func.coalesce(
-            OtherInvoice.document_id != Invoice.document_id, OtherInvoice.id != Invoice.id
-        )
+        & (OtherInvoice.id != Invoice.id)
+        & IS_LINKED_SLIP.is_not(True)
         & func.coalesce(is_same_period, has_same_reference, has_same_amount & is_within_period)
     )
 

@@ -88,6 +88,8 @@ class Invoice(Base):
         ForeignKey("documents.id", ondelete="SET NULL")
     )
     slip_index: Mapped[int]
+    # Shared by the slips of one bill that a split has moved to different documents.
+    slip_group_id: Mapped[UUID | None] = mapped_column(index=True)
     # The page of the slip. None unless extraction has read it; release 1.0.0 did not store it.
     page_index: Mapped[int | None]
     # Incremented with every change, so that a request can name the state that the user saw.

@@ -14,7 +14,12 @@ from couvert.core.database import db
 from couvert.core.errors import NotFoundError
 from couvert.core.pagination import Page, fetch_page
 from couvert.documents.models import Comment, Document
-from couvert.invoices.duplicates import DUPLICATE_PERIOD, OtherInvoice, build_same_bill_condition
+from couvert.invoices.duplicates import (
+    DUPLICATE_PERIOD,
+    IS_LINKED_SLIP,
+    OtherInvoice,
+    build_same_bill_condition,
+)
 from couvert.invoices.models import UNPAID_STATUSES, Invoice, InvoiceStatus
 
 # With the account id, PostgreSQL reads the small index of the trash instead of every document.
@@ -26,14 +31,12 @@ _IS_IN_TRASH = (
 )
 IS_PAYABLE = Invoice.status.in_(UNPAID_STATUSES) & ~Invoice.is_dismissed & ~_IS_IN_TRASH
 
-_siblings = Invoice.__table__.alias("siblings").c
-_sibling_count = select(func.count()).where(
-    _siblings.document_id == Invoice.document_id,
-    _siblings.slip_index != Invoice.slip_index,
-    ~_siblings.is_dismissed,
-)
+_IS_SIBLING = IS_LINKED_SLIP & (OtherInvoice.id != Invoice.id) & ~OtherInvoice.is_dismissed
+_sibling_count = select(func.count()).select_from(OtherInvoice).where(_IS_SIBLING)
 SLIP_COUNT = _sibling_count.scalar_subquery() + 1
-_SLIP_NUMBER = _sibling_count.where(_siblings.slip_index < Invoice.slip_index).scalar_subquery() + 1
+_SLIP_NUMBER = (
+    _sibling_count.where(OtherInvoice.slip_index < Invoice.slip_index).scalar_subquery() + 1
+)
 _COMMENT_COUNT = (
     select(func.count()).where(Comment.document_id == Invoice.document_id).scalar_subquery()
 )
@@ -107,6 +110,15 @@ def list_invoices(
 
 def list_document_invoices(account_id: UUID, document_id: UUID) -> Sequence[Invoice]:
     statement = select_invoices(account_id).where(Invoice.document_id == document_id)
+    return db.session.scalars(statement.order_by(Invoice.slip_index)).all()
+
+
+def list_sibling_invoices(invoice: Invoice) -> Sequence[Invoice]:
+    """Return the other slips of the document of `invoice`, and those that a split has moved."""
+    sibling_ids = select(OtherInvoice.id).where(Invoice.id == invoice.id, _IS_SIBLING)
+    statement = select_invoices(invoice.account_id).where(
+        Invoice.id.in_(sibling_ids.correlate(None))
+    )
     return db.session.scalars(statement.order_by(Invoice.slip_index)).all()
 
 

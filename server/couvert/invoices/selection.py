@@ -6,7 +6,7 @@ from uuid import UUID
 from sqlalchemy import exists, func, select
 
 from couvert.core.database import db
-from couvert.invoices.duplicates import OtherInvoice
+from couvert.invoices.duplicates import IS_LINKED_SLIP, OtherInvoice
 from couvert.invoices.models import Invoice, InvoiceStatus
 from couvert.invoices.queries import IS_PAYABLE
 
@@ -17,7 +17,7 @@ _HAS_OTHER_CREDITOR = (OtherInvoice.iban_hash != Invoice.iban_hash) & (
     OtherInvoice.creditor_hash != Invoice.creditor_hash
 )
 _HAS_ALTERNATIVE_SLIP = exists().where(
-    OtherInvoice.document_id == Invoice.document_id,
+    IS_LINKED_SLIP,
     OtherInvoice.id != Invoice.id,
     ~OtherInvoice.is_dismissed,
     ~func.coalesce(_HAS_OTHER_CREDITOR, False),

@@ -23,12 +23,19 @@ def save_slips(document: Document, slips: Sequence[PaymentSlip]) -> None:
         return
     invoices = {invoice.slip_index: invoice for invoice in lock_document_invoices(document.id)}
     for slip_index, slip in enumerate(slips):
-        invoice = invoices.get(slip_index) or _add_empty_invoice(document, slip_index)
-        if invoice.status is InvoiceStatus.OPEN:
-            _apply_slip(invoice, slip)
-        if _is_read_from(invoice, slip):
-            _apply_bill_details(invoice, slip)
+        _update_invoice(invoices.get(slip_index) or _add_empty_invoice(document, slip_index), slip)
     db.session.flush()
+
+
+def add_invoice(document: Document, slip_index: int, slip: PaymentSlip) -> None:
+    _update_invoice(_add_empty_invoice(document, slip_index), slip)
+
+
+def _update_invoice(invoice: Invoice, slip: PaymentSlip) -> None:
+    if invoice.status is InvoiceStatus.OPEN:
+        _apply_slip(invoice, slip)
+    if _is_read_from(invoice, slip):
+        _apply_bill_details(invoice, slip)
 
 
 def _add_empty_invoice(document: Document, slip_index: int) -> Invoice:
@@ -44,7 +51,7 @@ def _apply_slip(invoice: Invoice, slip: PaymentSlip) -> None:
     uncertain_fields = [INVOICE_FIELDS_BY_SLIP_FIELD[field] for field in slip.fields_to_check]
     invoice.extraction_confidence = slip.confidence
     invoice.fields_to_check = [field for field in uncertain_fields if field not in edited_fields]
-    details = _get_slip_details(slip)
+    details = get_slip_details(slip)
     invoice.slip_values = {
         field: serialize_value(value) for field, value in details.items() if field in edited_fields
     }
@@ -72,7 +79,7 @@ def _apply_bill_details(invoice: Invoice, slip: PaymentSlip) -> None:
         invoice.vat_lines = slip.vat_lines or None
 
 
-def _get_slip_details(slip: PaymentSlip) -> InvoiceDetails:
+def get_slip_details(slip: PaymentSlip) -> InvoiceDetails:
     return {
         InvoiceField.CREDITOR_NAME: slip.creditor_name,
         InvoiceField.CREDITOR_STREET: slip.creditor_address.street,

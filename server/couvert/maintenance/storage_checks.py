@@ -14,7 +14,7 @@ from couvert.core.file_storage import (
     get_stored_file,
     list_file_keys,
 )
-from couvert.documents.models import Document
+from couvert.documents.models import Document, OriginalFile
 
 # A file is written before its row is committed, so a new file without a row is not yet an orphan.
 MIN_ORPHAN_AGE = timedelta(days=1)
@@ -44,8 +44,12 @@ def delete_orphaned_files() -> int:
 
 def _list_document_files() -> Iterator[tuple[UUID, str]]:
     statement = select(
-        Document.id, Document.file_key, Document.viewer_file_key, Document.thumbnail_file_key
-    )
+        Document.id,
+        Document.file_key,
+        Document.viewer_file_key,
+        Document.thumbnail_file_key,
+        OriginalFile.file_key,
+    ).outerjoin(Document.original)
     for document_id, *file_keys in db.session.execute(statement.execution_options(yield_per=1000)):
         yield from ((document_id, file_key) for file_key in set(file_keys) if file_key)
 

@@ -14,7 +14,7 @@ from couvert.core.errors import FieldErrorCode
 from couvert.documents.models import Document
 from couvert.invoices.models import Invoice, InvoiceStatus
 from couvert.invoices.origins import FieldOrigin, list_origins_to_check
-from couvert.invoices.queries import get_invoice, list_document_invoices
+from couvert.invoices.queries import get_invoice, list_sibling_invoices
 from couvert.invoices.validation import find_field_errors
 from couvert.invoices.warnings import InvoiceWarning, find_warnings
 from couvert.payments.errors import PaymentFieldError
@@ -57,7 +57,7 @@ def get_invoice_detail(membership: Membership, invoice_id: UUID) -> InvoiceDetai
     return InvoiceDetail(
         invoice=invoice,
         origins_to_check=list_origins_to_check(invoice),
-        sibling_invoices=_list_sibling_invoices(invoice),
+        sibling_invoices=list_sibling_invoices(invoice) if invoice.slip_count > 1 else [],
         field_errors=field_errors,
         warnings=[_add_earlier_payment(warning) for warning in warnings],
         payment=payment,
@@ -96,13 +96,6 @@ def _find_cancelled_payment(invoice: Invoice) -> Payment | None:
 def _find_last_payment(invoice: Invoice) -> Payment | None:
     payments = select(Payment).where(Payment.invoice_id == invoice.id)
     return db.session.scalar(payments.order_by(Payment.invoice_version.desc()).limit(1))
-
-
-def _list_sibling_invoices(invoice: Invoice) -> list[Invoice]:
-    if invoice.document_id is None or invoice.slip_count == 1:
-        return []
-    invoices = list_document_invoices(invoice.account_id, invoice.document_id)
-    return [sibling for sibling in invoices if sibling is not invoice]
 
 
 def _add_earlier_payment(warning: InvoiceWarning) -> WarningDetail:

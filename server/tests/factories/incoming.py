@@ -7,6 +7,7 @@ from email.utils import make_msgid
 from functools import cache
 from io import BytesIO
 
+import pikepdf
 import pypdfium2
 from weasyprint import HTML
 
@@ -27,11 +28,15 @@ def render_letter(text=LETTER_TEXT):
 
 @cache
 def render_bill(
-    creditor_name="Aarlicht Energie AG", iban=REGULAR_IBAN, text=LETTER_TEXT, message=""
+    creditor_name="Aarlicht Energie AG",
+    iban=REGULAR_IBAN,
+    text=LETTER_TEXT,
+    message="",
+    due_date_text="Zahlbar bis 28.02.2027",
 ):
     creditor = QrBillParty(creditor_name, "5000", "Aarau")
     code = render_qr_code_svg(QrBillContent(iban, creditor, Decimal("248.65"), message=message))
-    return render_letter(f"{text}<p>Zahlbar bis 28.02.2027<div style='width: 56mm'>{code}</div>")
+    return render_letter(f"{text}<p>{due_date_text}<div style='width: 56mm'>{code}</div>")
 
 
 @cache
@@ -41,6 +46,16 @@ def scan_pdf(pdf):
     with pypdfium2.PdfDocument(pdf) as document:
         image = document[0].render(scale=200 / 72, grayscale=True).to_pil()
         image.save(output, "PDF", resolution=200)
+    return output.getvalue()
+
+
+def encrypt_pdf(pdf, password, revision=6):
+    """Revision 6 is AES-256, and revision 3 is RC4."""
+    output = BytesIO()
+    uses_aes = revision > 3
+    encryption = pikepdf.Encryption("owner", password, R=revision, aes=uses_aes, metadata=uses_aes)
+    with pikepdf.open(BytesIO(pdf)) as document:
+        document.save(output, encryption=encryption)
     return output.getvalue()
 
 

@@ -98,7 +98,7 @@ def _describe_original(document: Document) -> dict[str, object] | None:
     if document.original is None:
         return None
     return {
-        "file_name": get_original_name(document, document.original),
+        "file_name": get_original_name(document),
         "mime_type": document.original.mime_type,
         "size_bytes": document.original.size_bytes,
     }

@@ -22,7 +22,7 @@ blueprint = ApiBlueprint("document_files", __name__)
 @require_membership()
 @blueprint.response(200, BINARY_SCHEMA, content_type="*/*")
 def download_original(document_id: UUID) -> Response:
-    """Download the original, byte for byte."""
+    """Download the original, byte for byte, or its copy once it was unlocked, rotated or split."""
     document = get_document(get_current_membership().account_id, document_id)
     return create_download_response(
         stream_file(document.file_key),
