@@ -8,6 +8,7 @@ from io import BytesIO
 from PIL import Image
 
 from couvert.extraction.bills.slips import PageContent, find_slips
+from couvert.extraction.details.reading import read_details
 from couvert.extraction.file_types import FileType
 from couvert.extraction.formats.clean_pdf import CleanPdf
 from couvert.extraction.formats.image import parse_image
@@ -20,8 +21,10 @@ from couvert.extraction.formats.word import parse_word_document
 from couvert.extraction.imaging.qr_decoding import QrCode
 from couvert.extraction.imaging.qr_search import find_qr_codes
 from couvert.extraction.layout import PageText
+from couvert.extraction.margin_images import add_margin_text, lacks_margin_text
 from couvert.extraction.page_recognition import get_max_image_bytes, recognize_page
-from couvert.extraction.results import Extraction, Recognition, Renditions
+from couvert.extraction.results import DocumentContent, Extraction, Recognition, Renditions
+from couvert.extraction.tokens.page import TokenPage, tokenize_pages
 
 _PARSERS: dict[FileType, Callable[[bytes], ParsedFile]] = {
     FileType.PDF: parse_pdf,
@@ -44,14 +47,23 @@ def extract_document(content: bytes, file_type: FileType) -> Extraction:
     """
     parsed_file = _PARSERS[file_type](content)
     thumbnail = b""
-    pages = []
+    pages: list[PageContent] = []
+    has_margin_images = False
     for page in parsed_file.pages:
+        if not pages:
+            has_margin_images = page.render_for_ocr is not None
         thumbnail = thumbnail or _encode_thumbnail(page.render_thumbnail())
         pages.append(_describe_page(page, page.text_layer, _find_codes(page)))
     needs_ocr = any(page.needs_ocr for page in pages)
+    token_pages = tokenize_pages([page.page_text for page in pages])
+    result = _read_content(pages, token_pages, is_text_complete=not needs_ocr)
+    if has_margin_images and not needs_ocr and lacks_margin_text(result, token_pages):
+        needs_ocr = True
+        result = _read_content(pages, token_pages, is_text_complete=False)
     return Extraction(
-        text=_join_text(pages),
-        slips=find_slips(pages, is_text_complete=not needs_ocr),
+        text=result.text,
+        slips=result.slips,
+        details=result.details,
         page_count=parsed_file.page_count,
         thumbnail=thumbnail,
         viewer_pdf=parsed_file.create_viewer_pdf(),
@@ -84,11 +96,15 @@ def recognize_document(
             if result.clean_jpeg:
                 clean_pdf.add_page(page_index, result.clean_jpeg, result.page_text)
             thumbnail = thumbnail or _encode_thumbnail(result.render_thumbnail())
-            pages.append(_describe_page(page, result.page_text, codes))
+            has_margin_images = page_index == 0 and page.render_for_ocr
+            page_text = add_margin_text(page) if has_margin_images else result.page_text
+            pages.append(_describe_page(page, page_text, codes))
         if clean_pdf.page_indexes:
             viewer_pdf = clean_pdf.save(lambda: parsed_file.create_viewer_pdf() or content)
             renditions = Renditions(thumbnail, viewer_pdf)
-    return Recognition(_join_text(pages), find_slips(pages, is_text_complete=True), renditions)
+    token_pages = tokenize_pages([page.page_text for page in pages])
+    recognized = _read_content(pages, token_pages, is_text_complete=True)
+    return Recognition(recognized.text, recognized.slips, renditions, details=recognized.details)
 
 
 def read_document(content: bytes, file_type: FileType) -> Extraction:
@@ -116,8 +132,17 @@ def _describe_page(page: Page, page_text: PageText, codes: Sequence[QrCode]) -> 
     return PageContent(page_text, tuple(code.payload for code in codes), page.needs_ocr)
 
 
-def _join_text(pages: Sequence[PageContent]) -> str:
-    return "\n\n".join(page.page_text.text for page in pages).strip()
+def _read_content(
+    pages: Sequence[PageContent], token_pages: Sequence[TokenPage], *, is_text_complete: bool
+) -> DocumentContent:
+    slips = find_slips(pages, is_text_complete=is_text_complete)
+    # The text layer of a page that waits for OCR is at most a stamp.
+    awaits_ocr = not is_text_complete and any(page.needs_ocr for page in pages[:1])
+    return DocumentContent(
+        text="\n\n".join(page.page_text.text for page in pages).strip(),
+        slips=slips,
+        details=read_details([] if awaits_ocr else token_pages, slips),
+    )
 
 
 def _encode_thumbnail(image: Image.Image) -> bytes:

@@ -42,6 +42,8 @@ class Page:
         render_thumbnail: Returns an L or RGB image. Valid only until the next page is read.
         render_scan: Returns `pixels` in RGB if they have colour, and is valid as long. None unless
             the page is one picture, which a clean page may replace.
+        render_for_ocr: Returns `pixels` at a resolution for OCR, and is valid as long. None unless
+            the page has both a text layer and images.
     """
 
     pixels: MatLike
@@ -50,6 +52,7 @@ class Page:
     has_raster_content: bool
     needs_ocr: bool
     render_scan: Callable[[], MatLike] | None = None
+    render_for_ocr: Callable[[], MatLike] | None = None
 
 
 @dataclass(frozen=True)

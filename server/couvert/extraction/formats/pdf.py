@@ -26,6 +26,7 @@ from couvert.extraction.formats.pdf_text_layer import is_garbled, read_text_laye
 from couvert.extraction.layout import PageText
 
 _TEXT_PAGE_SCALE = 150 / 72
+_MARGIN_IMAGE_SCALE = 250 / 72
 _MIN_SCAN_PIXELS = 1653 * 2339  # An A4 page at 200 dpi.
 
 _MAX_STAMP_LENGTH = 400
@@ -136,7 +137,14 @@ def _read_page(page: pdfium.PdfPage, is_rendition: bool) -> Page:
         has_raster_content=bool(images),
         needs_ocr=needs_ocr,
         render_scan=partial(_render_scan, page, scale) if is_scan else None,
+        render_for_ocr=partial(_render_for_ocr, page) if images and not needs_ocr else None,
     )
+
+
+def _render_for_ocr(page: pdfium.PdfPage) -> MatLike:
+    scale = min(_MARGIN_IMAGE_SCALE, get_max_scale(*page.get_size()))
+    pixels: MatLike = page.render(scale=scale, grayscale=True).to_numpy()
+    return pixels
 
 
 def _is_one_picture(
