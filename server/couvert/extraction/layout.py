@@ -82,6 +82,17 @@ class PageText:
                 left += len(word) + 1
         return cls(text, words)
 
+    def crop(self, top: float, bottom: float) -> "PageText":
+        """Return the same page with only the cells between `top` and `bottom`."""
+        cells = [cell for cell in self.cells if top <= cell.center_y < bottom]
+        return PageText(
+            "\n".join(cell.text for cell in cells),
+            (word for cell in cells for word in cell.words),
+            width=self.width,
+            height=self.height,
+            quarter_turns=self.quarter_turns,
+        )
+
     def get_viewer_box(self, boxes: Sequence[TextBox]) -> Box | None:
         """Return the bounds of `boxes` on the viewer's page, or None without a real page."""
         if not (boxes and self.width and self.height):

@@ -5,92 +5,89 @@ is a request to pay, a bill's title with a deadline, that title alone, and a cha
 The weaker the evidence, the weaker the sign of a settlement that overrules it.
 """
 
-from collections.abc import Sequence
+from collections.abc import Iterator, Sequence
 from decimal import Decimal
 
-from couvert.extraction.bills.amounts import find_amounts
-from couvert.extraction.bills.document_kind import (
-    TitleKind,
-    concerns_later_payment,
-    find_payment_requests,
-    find_title_kind,
-)
+from couvert.extraction.bills.accounts import find_payment_instruction
+from couvert.extraction.bills.context import get_words
 from couvert.extraction.bills.due_dates import states_deadline
-from couvert.extraction.bills.identifiers import find_ibans
-from couvert.extraction.bills.passages import Mention, SearchablePage, find_mentions
+from couvert.extraction.bills.requests import concerns_later_payment, find_payment_requests
 from couvert.extraction.bills.settlement import (
     find_settlement_signals,
     has_settlement_cue,
     has_settlement_hint,
 )
-from couvert.extraction.wording import compile_wording
-
-_CHARGE_HEADING = compile_wording("{charge_words}|{payment_verbs}|{due_date_labels}")
-_PREPAYMENT_WORD = compile_wording("{prepayment_words}")
-_PAYMENT_OBLIGATION = compile_wording("{payment_obligations}|{billing_verbs}")
-# "Payable by 1 February", but not the "payable within 30 days" of an offer.
-_PAYMENT_BY_DATE = compile_wording(
-    "(?!{net_words})(?:{payment_verbs}|{payment_words}) {deadline_prepositions} "
-    "(?![0-9]+ {day_words})"
-)
-_BILL_LABEL = compile_wording("{amount_due_labels}|{invoice_words}[ -]?(?:{number_labels}|#)")
+from couvert.extraction.bills.titles import BILL_KINDS, TitleKind, find_title, get_title_kind
+from couvert.extraction.tokens.page import TokenPage
+from couvert.extraction.tokens.spans import AmountToken, DateToken, IbanToken, PercentToken, Phrase
 
 
-def is_bill(pages: Sequence[SearchablePage], amount: Decimal | None) -> bool:
-    """Return whether `pages` ask for a payment. `amount` is their payable amount."""
-    title_kind = find_title_kind(pages[0])
-    has_bill_title = title_kind in (TitleKind.INVOICE, TitleKind.REMINDER)
+def find_bill_evidence(pages: Sequence[TokenPage], amount: Decimal | None) -> Phrase | None:
+    """Return the phrase which shows that `pages` ask for a payment of `amount`, if they do."""
+    title = find_title(pages)
+    title_kind = get_title_kind(title)
     total_pages = _select_total_pages(pages, amount)
-    if not (has_bill_title or amount) or find_settlement_signals(total_pages, amount):
-        return False
+    if not (title_kind in BILL_KINDS or amount) or find_settlement_signals(total_pages, amount):
+        return None
     has_deadline = states_deadline(pages, amount)
     if requests := find_payment_requests(pages):
-        is_specific = any(_is_specific(request, has_deadline=has_deadline) for request in requests)
-        return is_specific or title_kind is not TitleKind.OTHER
+        specific_requests = (request for request in requests if _is_specific(request, has_deadline))
+        return next(specific_requests, None) if title_kind is TitleKind.OTHER else requests[0]
     if has_settlement_cue(total_pages, amount):
-        return False
+        return None
     if title_kind is TitleKind.OTHER:
-        return _directs_payment_to_iban(pages) and any(find_mentions(pages, _PREPAYMENT_WORD))
-    if has_bill_title and has_deadline:
-        return True
+        is_prepayment = any(page.find("claims.prepayment_words") for page in pages)
+        return next(_iterate_payment_instructions(pages), None) if is_prepayment else None
+    if title_kind in BILL_KINDS and has_deadline:
+        return title
     if has_settlement_hint(total_pages, amount):
-        return False
-    if has_bill_title:
-        return True
+        return None
+    if title_kind in BILL_KINDS:
+        return title
+    if concerns_later_payment(pages):
+        return None
     # A deadline alone is not enough, since an offer states payment terms too.
-    is_claim = any(find_mentions(pages, _BILL_LABEL)) or (has_deadline and _claims_payment(pages))
-    return is_claim and not concerns_later_payment(pages)
+    labels = (
+        label
+        for page in pages
+        for label in page.find("amounts.due_labels", "accounts.number_labels")
+    )
+    return next(labels, None) or (next(_iterate_claims(pages), None) if has_deadline else None)
 
 
-def _select_total_pages(
-    pages: Sequence[SearchablePage], amount: Decimal | None
-) -> list[SearchablePage]:
+def _select_total_pages(pages: Sequence[TokenPage], amount: Decimal | None) -> list[TokenPage]:
     """Return the first page and those with `amount`. General terms name every way to settle."""
     return [
         page
         for page in pages
-        if page is pages[0]
-        or any(printed.value == amount for printed in find_amounts(page.folded_text))
+        if page is pages[0] or any(token.value == amount for token in page.get_tokens(AmountToken))
     ]
 
 
-def _is_specific(request: Mention, *, has_deadline: bool) -> bool:
+def _is_specific(request: Phrase, has_deadline: bool) -> bool:
     """Return whether `request` concerns this payment, not the terms of an offer or a policy."""
-    if find_amounts(request.sentence):
+    if request.sentence.get_tokens(AmountToken):
         return True
-    is_prepayment = bool(_PREPAYMENT_WORD.search(request.page.folded_text))
-    return (has_deadline or is_prepayment) and "%" not in request.sentence
+    is_prepayment = bool(request.page.find("claims.prepayment_words"))
+    return (has_deadline or is_prepayment) and not request.sentence.get_tokens(PercentToken)
 
 
-def _claims_payment(pages: Sequence[SearchablePage]) -> bool:
-    """Return whether `pages` charge an amount, rather than mention a price above a footer IBAN."""
-    return (
-        any(cue.text_before.count(" ") <= 1 for cue in find_mentions(pages, _CHARGE_HEADING))
-        or any(find_mentions(pages, _PAYMENT_OBLIGATION))
-        or any(find_mentions(pages, _PAYMENT_BY_DATE))
-        or _directs_payment_to_iban(pages)
-    )
+def _iterate_claims(pages: Sequence[TokenPage]) -> Iterator[Phrase]:
+    """Yield the phrases that charge an amount, rather than mention a price above a footer IBAN."""
+    for page in pages:
+        for cue in page.find("claims.charge_words", "topics.payment_verbs", "date_labels.due_date"):
+            if len(get_words(cue.before)) <= 1:
+                yield cue
+        yield from page.find("claims.obligation_words", "claims.billing_verbs")
+        # "Payable by 1 February", but not the "payable within 30 days" of an offer.
+        for cue in page.find("topics.payment_verbs", "topics.payment_words"):
+            if cue.after.find_leading("grammar.deadline_prepositions") and cue.after.get_tokens(
+                DateToken
+            ):
+                yield cue
+    yield from _iterate_payment_instructions(pages)
 
 
-def _directs_payment_to_iban(pages: Sequence[SearchablePage]) -> bool:
-    return any(iban.is_in_payment_instruction for iban in find_ibans(pages))
+def _iterate_payment_instructions(pages: Sequence[TokenPage]) -> Iterator[Phrase]:
+    ibans = (iban for page in pages for iban in page.get_tokens(IbanToken))
+    return filter(None, map(find_payment_instruction, ibans))

@@ -4,37 +4,42 @@ import re
 from collections.abc import Collection, Iterator, Sequence
 from itertools import islice
 
-from couvert.extraction.bills.passages import Mention, SearchablePage, find_mentions
-from couvert.extraction.wording import compile_wording, fold_text
+from couvert.extraction.tokens.labels import iterate_value_spans
+from couvert.extraction.tokens.page import TokenPage, tokenize_text
+from couvert.extraction.wording import fold_text
 from couvert.swiss_payments.address import Address, is_town_line, parse_address_lines
 
-_LABELLED_NAME = compile_wording(
-    r"{creditor_labels}[\s:;,\"]{1,4}(?P<name>[^\W\d][^\t\n,;(·|\"]{2,69}?)"
-    r"(?=[\t\n,;(·|\"]|$|(?<=\w{3})\.(?:\s|$)|(?<= [a-z]{2})\.(?:\n|$)| iban| - )"
+_LABELS = (
+    "titles.invoice",
+    "titles.reminder",
+    "accounts.payee_words",
+    "date_labels.due_date",
+    "date_labels.invoice_date",
+    "date_labels.any_date",
+    "amounts.due_labels",
+    "amounts.total_labels",
+    "amounts.amount_words",
+    "amounts.price_labels",
 )
-_COMPANY_NAME = compile_wording(r"(?:\S+ ){1,6}{legal_forms}")
-_LABEL = compile_wording(
-    "{invoice_titles}|{reminder_titles}|{creditor_labels}|{due_date_labels}|{invoice_date_labels}"
-    "|{generic_date_labels}|{amount_due_labels}|{total_labels}|{amount_words}|{amount_labels}"
-)
+_NAME = re.compile(r"[^\W\d][^,;(·|\"]{2,69}?(?=[,;(·|\"]|$|(?<=\w{2})\.(?: |$)| IBAN| - )")
 _LOGO_INITIAL = re.compile(r"^\S (?=[A-Z])")
 _SEPARATOR = re.compile(r"\s*[,·•|]\s*| [-\u2013] ")
 _MAX_NAME_WORDS = 7
 _MAX_LETTERHEAD_CELLS = 5
 
 
-def find_creditor_name(pages: Sequence[SearchablePage]) -> str | None:
+def find_creditor_name(pages: Sequence[TokenPage]) -> str | None:
     """Return the account holder, else the first company, else the first name in the letterhead."""
     if account_holder := next(_iterate_account_holders(pages), None):
         return account_holder
     letterhead_cells = pages[0].page_text.cells[:_MAX_LETTERHEAD_CELLS]
     names = [name for cell in letterhead_cells if (name := _read_leading_name(cell.text))]
     # Further down, a company is more likely the recipient or the bank.
-    companies = [name for name in names[:2] if _COMPANY_NAME.fullmatch(fold_text(name))]
+    companies = [name for name in names[:2] if _is_company(name)]
     return next(iter(companies or names), None)
 
 
-def guess_creditor_name(page: SearchablePage, recipient_names: Collection[str]) -> str | None:
+def guess_creditor_name(page: TokenPage, recipient_names: Collection[str]) -> str | None:
     """Return the account holder, else the name in a return address, else the first company.
 
     `page` is stored text, whose order does not show the letterhead. A name that contains every
@@ -48,13 +53,13 @@ def guess_creditor_name(page: SearchablePage, recipient_names: Collection[str]) 
     candidates = [
         *_iterate_account_holders([page]),
         *filter(None, map(_read_leading_name, return_addresses)),
-        *(name for name in names if _COMPANY_NAME.fullmatch(fold_text(name))),
+        *(name for name in names if _is_company(name)),
     ]
     return next((name for name in candidates if not _is_recipient(name, recipient_names)), None)
 
 
 def find_creditor_address(
-    pages: Sequence[SearchablePage], creditor_name: str, country: str | None
+    pages: Sequence[TokenPage], creditor_name: str, country: str | None
 ) -> Address:
     """Return the address that follows `creditor_name` on its line or on the lines below."""
     addresses = [
@@ -66,12 +71,16 @@ def find_creditor_address(
     return max(addresses, key=lambda address: bool(address.building_number), default=Address())
 
 
-def _iterate_account_holders(pages: Sequence[SearchablePage]) -> Iterator[str]:
-    for mention in find_mentions(pages, _LABELLED_NAME):
-        name = _read_labelled_name(mention)
-        if not name[0].islower() and not _LABEL.match(fold_text(name)):
-            company = _COMPANY_NAME.match(fold_text(name))
-            yield name[: company.end() if company else None].strip()
+def _iterate_account_holders(pages: Sequence[TokenPage]) -> Iterator[str]:
+    for label in (label for page in pages for label in page.find("accounts.payee_words")):
+        for span in iterate_value_spans(label):
+            name = _NAME.match(span.text.lstrip(' :;,"'))
+            if name and not name[0][0].islower() and not span.find(*_LABELS):
+                yield name[0].strip()
+
+
+def _is_company(name: str) -> bool:
+    return bool(tokenize_text(name).sentences[-1].find_trailing("companies.legal_forms"))
 
 
 def _read_leading_name(line: str) -> str | None:
@@ -81,7 +90,7 @@ def _read_leading_name(line: str) -> str | None:
         name[:1].isupper()
         and 0 < name.count(" ") < _MAX_NAME_WORDS
         and not re.search("[0-9@:]", name)
-        and not _LABEL.search(fold_text(name))
+        and not tokenize_text(name).find(*_LABELS)
     )
     return name if is_name else None
 
@@ -93,17 +102,7 @@ def _is_recipient(name: str, recipient_names: Collection[str]) -> bool:
     return any(split_words(recipient) <= split_words(name) for recipient in recipient_names)
 
 
-def _read_labelled_name(mention: Mention) -> str:
-    page_text, label = mention.page.page_text, mention.passage.cell
-    is_inner_cell = "\t" in mention.match[0] and page_text.find_cell_to_left(label)
-    below = page_text.find_cell_below(label)
-    # In a row of headings, the cell to the right is the next heading.
-    if is_inner_cell and below and not label.text.endswith(":"):
-        return below.text
-    return mention.get_printed_text("name")
-
-
-def _iterate_lines_after(pages: Sequence[SearchablePage], name: str) -> Iterator[list[str]]:
+def _iterate_lines_after(pages: Sequence[TokenPage], name: str) -> Iterator[list[str]]:
     for page in pages:
         for cell in page.page_text.cells:
             if name in cell.text:

@@ -5,142 +5,131 @@ from dataclasses import dataclass
 from datetime import date, timedelta
 from decimal import Decimal
 
-from couvert.extraction.bills.amounts import find_amounts
-from couvert.extraction.bills.dates import DATE, parse_date
-from couvert.extraction.bills.deadline_topic import concerns_bill, concerns_payment, has_other_topic
-from couvert.extraction.bills.passages import Mention, SearchablePage, find_mentions
-from couvert.extraction.layout import PageText, TextBox
-from couvert.extraction.wording import compile_wording, fold_text
+from couvert.extraction.bills.context import (
+    find_date_label,
+    get_clause,
+    has_only_fillers,
+    iterate_labels,
+)
+from couvert.extraction.bills.readings import Reading
+from couvert.extraction.bills.topics import find_bill_subject, find_payment_cue, has_other_topic
+from couvert.extraction.results import Origin
+from couvert.extraction.tokens.page import TokenPage
+from couvert.extraction.tokens.spans import AmountToken, DateToken, NumberToken, Phrase, Span
 
-# A single letter is what OCR leaves of a short word or of a table border.
-_GAP = (
-    r"(?:[\s:;.,'\"\[]++|{date_fillers}|{deadline_prepositions}|\([^)]{0,25}\)|\b[b-df-z]\b){0,14}"
-)
-# As in "Fälligkeit der Prämie:".
-_LABEL_SUFFIX = r"(?:(?:[ '](?!{event_words})[a-z]+){1,4}(?= ?[:\t\n]))?"
-_LABELLED_DATE = compile_wording("{due_date_labels}" + _LABEL_SUFFIX + _GAP + DATE)
-_DEADLINE_DATE = compile_wording("{deadline_prepositions}" + _GAP + DATE)
-_INSTALMENT_DATE = compile_wording(r"{instalment_words}(?: [0-9]{1,2}(?=[\s:]))?" + _GAP + DATE)
-_BEFORE_PERIOD_BOUND = compile_wording(
-    rf"(?:(?:{DATE}|[0-9]\.) ?(?:-|{{period_end_words}})?|{{period_start_words}}) ?$"
-)
-_AFTER_PERIOD_START = compile_wording(r" ?(?:-|{period_end_words}) ?" + DATE)
-_LAST_DAY_WORD = compile_wording("{deadline_prepositions}|{last_day_words}")
+_LAST_DAY_WORDS = ("grammar.deadline_prepositions", "grammar.last_day_words")
 _MAX_LIKELY_TERM = timedelta(days=120)
-_DATE = compile_wording(DATE)
 
 
 @dataclass(frozen=True)
-class PrintedDueDate:
+class PrintedDueDate(Reading[date]):
     """A due date, with the amounts that are printed on its line.
 
     Attributes:
         is_last_day: True for "payable by", and false for "due on", from which a term can run.
     """
 
-    value: date
     amounts: tuple[Decimal, ...]
     is_last_day: bool
 
 
 def find_printed_due_dates(
-    pages: Sequence[SearchablePage], issue_date: date | None
+    pages: Sequence[TokenPage], issue_date: date | None
 ) -> list[PrintedDueDate]:
     """Return the due dates without discount, from top to bottom. A date can occur repeatedly."""
-    mentions = [
-        *find_mentions(pages, _LABELLED_DATE),
-        *filter(_is_numbered_instalment, find_mentions(pages, _INSTALMENT_DATE)),
-        *(
-            mention
-            for mention in find_mentions(pages, _DEADLINE_DATE)
-            if _is_payment_deadline(mention, issue_date)
-        ),
-    ]
-    mentions.sort(key=lambda mention: (mention.page.index, mention.passage.cell.top))
-    return [
-        due_date
-        for mention in mentions
-        if not has_other_topic(mention)
-        for due_date in _read_due_dates(mention, issue_date)
-    ]
+    due_dates = []
+    for token, value in _iterate_dates(pages, issue_date):
+        origin = _read_due_date_label(token) or _read_payment_deadline(token, value == issue_date)
+        if origin and not has_other_topic(token):
+            amounts = [amount for cell in token.cell.row for amount in cell.get_tokens(AmountToken)]
+            values = tuple(amount.value for amount in amounts)
+            due_dates.append(PrintedDueDate(value, origin, values, _is_last_day(token)))
+    return due_dates
 
 
-def find_likely_due_dates(
-    pages: Sequence[SearchablePage],
-    issue_date: date,
-    amount: Decimal | None,
-    *,
-    is_reminder: bool = False,
-) -> list[date]:
-    """Return the dates soon after `issue_date` whose sentence names a payment or `amount`.
+def find_likely_due_date(
+    pages: Sequence[TokenPage], issue_date: date, amount: Decimal | None, is_reminder: bool = False
+) -> Reading[date] | None:
+    """Return the first date soon after `issue_date` whose sentence names a payment or `amount`.
 
-    This needs no particular phrase, and so covers wording that the tables lack.
+    This needs no particular phrase, and so covers wording that the files lack.
     """
-    return [
-        value
-        for mention in find_mentions(pages, _DATE)
-        if (value := parse_date(mention.match["date"], issue_date))
-        and issue_date < value <= issue_date + _MAX_LIKELY_TERM
-        and not _is_period_bound(mention)
-        and not has_other_topic(mention)
-        and (
-            concerns_payment(mention)
-            or (_is_last_day(mention) and (is_reminder or _names_bill(mention, amount)))
-        )
-    ]
+    for token, value in _iterate_dates(pages, issue_date):
+        is_soon = issue_date < value <= issue_date + _MAX_LIKELY_TERM
+        if not is_soon or _is_period_bound(token) or has_other_topic(token):
+            continue
+        cue, subject = find_payment_cue(token), find_bill_subject(token)
+        has_amount = any(other.value == amount for other in token.sentence.get_tokens(AmountToken))
+        names_bill = (subject or has_amount) and not token.cell.right_cells
+        if cue or (_is_last_day(token) and (is_reminder or names_bill)):
+            return Reading(value, token.create_origin("find_likely_due_date", cue or subject))
+    return None
 
 
-def _is_payment_deadline(mention: Mention, issue_date: date | None) -> bool:
+def _iterate_dates(
+    pages: Sequence[TokenPage], issue_date: date | None
+) -> Iterator[tuple[DateToken, date]]:
+    for page in pages:
+        for token in page.get_tokens(DateToken):
+            if value := token.get_date(issue_date):
+                yield token, value
+
+
+def _read_due_date_label(token: DateToken) -> Origin | None:
+    """As in "Fällig am 03.02.2027" or "2e acompte 30.06.2027"."""
+    label = find_date_label(token)
+    if label and (label.entry.key == "date_labels.due_date" or _is_open_instalment(label, token)):
+        return token.create_origin("_read_due_date_label", label)
+    return None
+
+
+def _read_payment_deadline(token: DateToken, is_issue_date: bool) -> Origin | None:
+    """As in "Wir erwarten Ihre Überweisung bis 03.02.2027"."""
     # "Until" with the date of the bill gives the last payment that the bill takes into account.
-    is_cutoff = parse_date(mention.match["date"], issue_date) == issue_date
-    return not is_cutoff and not _is_period_bound(mention) and concerns_payment(mention)
+    if is_issue_date or _is_period_bound(token):
+        return None
+    preposition = _find_deadline_preposition(token)
+    cue = preposition and find_payment_cue(token)
+    return token.create_origin("_read_payment_deadline", cue, preposition) if cue else None
 
 
-def _is_last_day(mention: Mention) -> bool:
-    return any(map(_LAST_DAY_WORD.search, [mention.clause, *mention.labels]))
+def _find_deadline_preposition(token: DateToken) -> Phrase | None:
+    spans = [token.before] if token.before.tokens else iterate_labels(token)
+    prepositions = (
+        preposition
+        for span in spans
+        for preposition in span.find("grammar.deadline_prepositions")
+        if has_only_fillers(Span(span.page, preposition.end, span.end))
+    )
+    return next(prepositions, None)
 
 
-def _names_bill(mention: Mention, amount: Decimal | None) -> bool:
-    has_amount = any(printed.value == amount for printed in find_amounts(mention.sentence))
-    return (has_amount or concerns_bill(mention)) and "\t" not in mention.text_after
+def _is_open_instalment(label: Phrase, token: DateToken) -> bool:
+    """Return whether `label` names a numbered instalment, and not a deducted payment."""
+    if label.entry.key != "date_labels.instalment" or token.before.find("grammar.dated_words"):
+        return False
+    numbers = [other for other in label.cell.tokens if other.text[0].isdigit() and other != token]
+    amounts = [amount for cell in token.cell.row for amount in cell.get_tokens(AmountToken)]
+    return bool(numbers) and all(amount.value >= 0 for amount in amounts)
 
 
-def _is_period_bound(mention: Mention) -> bool:
-    before, after = mention.text_before, mention.text_after
-    return bool(_BEFORE_PERIOD_BOUND.search(before) or _AFTER_PERIOD_START.match(after))
+def _is_last_day(token: DateToken) -> bool:
+    return any(span.find(*_LAST_DAY_WORDS) for span in (get_clause(token), *iterate_labels(token)))
 
 
-def _is_numbered_instalment(mention: Mention) -> bool:
-    """Return whether `mention` is like "2e acompte 30.06.2027", and not a deducted payment."""
-    label = mention.text_before + mention.match[0].removesuffix(mention.match["date"])
-    has_deduction = any(amount.value < 0 for amount in find_amounts(mention.text_after))
-    return any(map(str.isdigit, label)) and not has_deduction
+def _starts_period(day: Span) -> bool:
+    return day.after.text.startswith(".") or bool(day.before.find_trailing("grammar.period_starts"))
 
 
-def _read_due_dates(mention: Mention, issue_date: date | None) -> Iterator[PrintedDueDate]:
-    """Yield the date of `mention`, or all dates of the column whose heading it is."""
-    column = _read_date_column(mention) or [(mention.match["date"], mention.passage.cell)]
-    is_last_day = bool(_LAST_DAY_WORD.search(mention.match[0]))
-    for text, cell in column:
-        if value := parse_date(text, issue_date):
-            amounts = _find_row_amounts(mention.page.page_text, cell)
-            yield PrintedDueDate(value, amounts, is_last_day)
-
-
-def _read_date_column(heading: Mention) -> list[tuple[str, TextBox]]:
-    """Return the run of cells below `heading` that start with a date, from its own date on."""
-    column: list[tuple[str, TextBox]] = []
-    if heading.match.start("date") in heading.passage.cell_range or "\t" in heading.match[0]:
-        return column
-    for cell in heading.page.page_text.iterate_column(heading.passage.cell):
-        match = _DATE.match(fold_text(cell.text))
-        if match and (column or match["date"] == heading.match["date"]):
-            column.append((match["date"], cell))
-        elif column:
-            break
-    return column
-
-
-def _find_row_amounts(page_text: PageText, cell: TextBox) -> tuple[Decimal, ...]:
-    row_text = "\t".join(other.text for other in page_text.get_row(cell))
-    return tuple(amount.value for amount in find_amounts(fold_text(row_text)))
+def _is_period_bound(token: DateToken) -> bool:
+    """Return whether `token` is either date of "vom 1. bis 31.03.2027"."""
+    if token.before.find_trailing("grammar.period_starts"):
+        return True
+    for other in token.sentence.tokens:
+        is_day = type(other) is NumberToken and _starts_period(other) and other.start < token.start
+        if other != token and (is_day or isinstance(other, DateToken)):
+            gap = Span(token.page, min(token.end, other.end), max(token.start, other.start))
+            is_joined = gap.find_leading("grammar.period_ends") and has_only_fillers(gap)
+            if gap.text.strip(". ") in ("-", "–") or (is_joined and "," not in gap.text):
+                return True
+    return False

@@ -5,17 +5,18 @@ from dataclasses import replace
 from datetime import date, timedelta
 from decimal import Decimal
 
+from couvert.extraction.bills.confidence import mark_field
 from couvert.extraction.bills.deadlines import (
     PrintedDueDate,
-    find_likely_due_dates,
+    find_likely_due_date,
     find_printed_due_dates,
 )
-from couvert.extraction.bills.document_kind import TitleKind, find_title_kind
 from couvert.extraction.bills.issue_date import find_issue_date, find_issue_month
-from couvert.extraction.bills.passages import SearchablePage
 from couvert.extraction.bills.payment_terms import PaymentTerm, find_grace_period, find_payment_term
-from couvert.extraction.bills.slip_draft import SlipDraft
-from couvert.extraction.layout import PageText
+from couvert.extraction.bills.readings import Reading
+from couvert.extraction.bills.titles import TitleKind, find_title_kind
+from couvert.extraction.results import Origin, PaymentSlip, SlipField
+from couvert.extraction.tokens.page import TokenPage, tokenize_text
 
 _MAX_USUAL_TERM = timedelta(days=62)
 _MAX_POSSIBLE_TERM = timedelta(days=300)
@@ -24,157 +25,184 @@ _MAX_POSSIBLE_TERM = timedelta(days=300)
 class _BillDates:
     """The dates that `pages` state about one bill."""
 
-    def __init__(self, pages: Sequence[SearchablePage]) -> None:
+    def __init__(self, pages: Sequence[TokenPage]) -> None:
         self.pages = pages
-        self.is_reminder = find_title_kind(pages[0]) is TitleKind.REMINDER
-        self.issue_date = find_issue_date(pages, is_reminder=self.is_reminder)
+        self.is_reminder = find_title_kind(pages) is TitleKind.REMINDER
+        issue_date = find_issue_date(pages, self.is_reminder)
+        self.issue_date = issue_date.value if issue_date else None
         self.earliest_date = self.issue_date or find_issue_month(pages[0])
         self.all_due_dates = find_printed_due_dates(pages, self.earliest_date)
         # A date before the bill's own is the due date of an earlier bill.
         self.due_dates = [
-            printed
-            for printed in self.all_due_dates
-            if printed.value >= (self.issue_date or date.min)
+            due for due in self.all_due_dates if due.value >= (self.issue_date or date.min)
         ]
 
+    def find_likely_date(self, amount: Decimal | None) -> Reading[date] | None:
+        if self.earliest_date is None:
+            return None
+        return find_likely_due_date(self.pages, self.earliest_date, amount, self.is_reminder)
 
-def assign_due_dates(
-    drafts: Sequence[SlipDraft], pages: Sequence[SearchablePage]
-) -> list[SlipDraft]:
-    """Return `drafts` with due dates: a printed date, else Swico data, else a payment term.
 
-    `pages` includes the page of each draft.
+def assign_due_dates(slips: Sequence[PaymentSlip], pages: Sequence[TokenPage]) -> list[PaymentSlip]:
+    """Return `slips` with due dates: a printed date, else Swico data, else a payment term.
+
+    `pages` includes the page of each slip. A slip that has a due date keeps it.
     """
     document = _BillDates(pages)
-    drafts = [_apply_message_date(draft, document.issue_date) for draft in drafts]
-    if len(drafts) > 1:
-        drafts = _apply_schedule(drafts, document.due_dates)
+    slips = [slip if slip.due_date else _apply_message_date(slip, document) for slip in slips]
+    if len(slips) > 1:
+        slips = _apply_schedule(slips, document.due_dates)
+    return [slip if slip.due_date else _apply_bill_dates(slip, slips, document) for slip in slips]
+
+
+def select_own_pages(
+    slip: PaymentSlip, slips: Sequence[PaymentSlip], pages: Sequence[TokenPage]
+) -> list[TokenPage]:
+    """Return the pages since the previous slip, which are a bill of their own in a merged file."""
+    if all(other.page_index == slip.page_index for other in slips):
+        return list(pages)
+    earlier_indexes = [other.page_index for other in slips if other.page_index < slip.page_index]
     return [
-        draft if draft.due_date else _apply_bill_dates(draft, drafts, document) for draft in drafts
+        page for page in pages if max(earlier_indexes, default=-1) < page.index <= slip.page_index
     ]
 
 
-def states_deadline(pages: Sequence[SearchablePage], amount: Decimal | None) -> bool:
+def states_deadline(pages: Sequence[TokenPage], amount: Decimal | None) -> bool:
     """Return whether `pages` have a due date or a payment term for a bill of `amount`."""
-    earliest_date = _BillDates(pages).earliest_date
+    bill = _BillDates(pages)
     return bool(
-        find_printed_due_dates(pages, earliest_date or date.min)
+        find_printed_due_dates(pages, bill.earliest_date or date.min)
         or find_payment_term(pages)
-        or (earliest_date and find_likely_due_dates(pages, earliest_date, amount))
+        or bill.find_likely_date(amount)
     )
 
 
-def _create_message_page(draft: SlipDraft) -> SearchablePage:
-    return SearchablePage(draft.page_index, PageText.from_plain_text(draft.message or ""))
+def _set_due_date(
+    slip: PaymentSlip, due_date: Reading[date] | None, is_ambiguous: bool = False
+) -> PaymentSlip:
+    if due_date is None:
+        return slip
+    origins = {**slip.origins, SlipField.DUE_DATE: due_date.origin}
+    slip = replace(slip, due_date=due_date.value, origins=origins)
+    return mark_field(slip, SlipField.DUE_DATE) if is_ambiguous else slip
 
 
-def _apply_message_date(draft: SlipDraft, issue_date: date | None) -> SlipDraft:
-    due_dates = find_printed_due_dates([_create_message_page(draft)], issue_date)
-    return replace(draft, due_date=max(_get_distinct_dates(due_dates), default=None))
+def _tokenize_message(slip: PaymentSlip) -> TokenPage:
+    return tokenize_text(slip.message or "", slip.page_index)
 
 
-def _apply_schedule(drafts: list[SlipDraft], schedule: list[PrintedDueDate]) -> list[SlipDraft]:
+def _apply_message_date(slip: PaymentSlip, document: _BillDates) -> PaymentSlip:
+    due_dates = find_printed_due_dates([_tokenize_message(slip)], document.issue_date)
+    return _set_due_date(slip, _get_latest(due_dates))
+
+
+def _apply_schedule(slips: list[PaymentSlip], schedule: list[PrintedDueDate]) -> list[PaymentSlip]:
     """Pair slips with dates in order, wherever a group of slips has as many dates as slips."""
-    dates_by_index = {index: draft.due_date for index, draft in enumerate(drafts) if draft.due_date}
-    indexes = sorted(range(len(drafts)), key=lambda index: drafts[index].page_index)
+    slips = list(slips)
+    indexes = sorted(range(len(slips)), key=lambda index: slips[index].page_index)
 
     def pair_in_order(group: list[int], due_dates: Iterable[PrintedDueDate]) -> None:
-        dates = _get_distinct_dates(due_dates)
-        if len(group) == len(dates):
-            for index, value in zip(group, dates, strict=True):
-                dates_by_index.setdefault(index, value)
+        distinct_dates = _get_distinct(due_dates)
+        if len(group) == len(distinct_dates):
+            for index, due_date in zip(group, distinct_dates, strict=True):
+                if slips[index].due_date is None:
+                    slips[index] = _set_due_date(slips[index], due_date)
 
-    for amount in {draft.amount for draft in drafts}:
+    for amount in {slip.amount for slip in slips}:
         pair_in_order(
-            [index for index in indexes if drafts[index].amount == amount],
-            (printed for printed in schedule if amount in printed.amounts),
+            [index for index in indexes if slips[index].amount == amount],
+            (due_date for due_date in schedule if amount in due_date.amounts),
         )
-    pair_in_order(indexes, schedule)
-    # A slip for the total is an alternative to its instalments.
-    total = sum(draft.amount or 0 for draft in drafts) / 2
-    pair_in_order(
-        [index for index in indexes if drafts[index].amount != total],
-        (printed for printed in schedule if total not in printed.amounts),
-    )
-    return [
-        replace(draft, due_date=dates_by_index.get(index)) for index, draft in enumerate(drafts)
-    ]
+    # The dates of several creditors are no schedule: one bill can have two, and the next none.
+    if len({slip.iban for slip in slips}) == 1:
+        pair_in_order(indexes, schedule)
+        # A slip for the total is an alternative to its instalments.
+        total = sum(slip.amount or 0 for slip in slips) / 2
+        pair_in_order(
+            [index for index in indexes if slips[index].amount != total],
+            (due_date for due_date in schedule if total not in due_date.amounts),
+        )
+    return slips
 
 
-def _apply_bill_dates(draft: SlipDraft, drafts: list[SlipDraft], document: _BillDates) -> SlipDraft:
-    """Use the pages since the previous slip, which are a bill of their own in a merged file."""
-    if all(other.page_index == draft.page_index for other in drafts):
-        return _choose_due_date(draft, document)
-    earlier_indexes = [other.page_index for other in drafts if other.page_index < draft.page_index]
-    own_indexes = range(max(earlier_indexes, default=-1) + 1, draft.page_index + 1)
-    own_pages = [page for page in document.pages if page.index in own_indexes]
-    dated_draft = _choose_due_date(draft, _BillDates(own_pages))
-    if dated_draft.due_date or any(other.iban != draft.iban for other in drafts):
-        return dated_draft
-    dated_draft = _choose_due_date(draft, document)
-    return replace(dated_draft, is_due_date_ambiguous=dated_draft.due_date is not None)
+def _apply_bill_dates(
+    slip: PaymentSlip, slips: list[PaymentSlip], document: _BillDates
+) -> PaymentSlip:
+    own_pages = select_own_pages(slip, slips, document.pages)
+    if len(own_pages) == len(document.pages):
+        return _choose_due_date(slip, document)
+    slip = _choose_due_date(slip, _BillDates(own_pages))
+    if slip.due_date or any(other.iban != slip.iban for other in slips):
+        return slip
+    slip = _choose_due_date(slip, document)
+    return mark_field(slip, SlipField.DUE_DATE) if slip.due_date else slip
 
 
-def _choose_due_date(draft: SlipDraft, bill: _BillDates) -> SlipDraft:
+def _choose_due_date(slip: PaymentSlip, bill: _BillDates) -> PaymentSlip:
     if bill.is_reminder and bill.due_dates:
-        return replace(draft, due_date=max(_get_distinct_dates(bill.due_dates)))
-    dates_with_amount = [printed for printed in bill.due_dates if draft.amount in printed.amounts]
+        return _set_due_date(slip, _get_latest(bill.due_dates))
+    dates_with_amount = [due_date for due_date in bill.due_dates if slip.amount in due_date.amounts]
     if candidates := dates_with_amount or bill.due_dates:
-        return _choose_printed_date(draft, candidates, bill)
-    due_date = _compute_due_date(draft, bill)
-    if due_date and not bill.is_reminder:
-        return replace(draft, due_date=due_date)
-    likely_date = _find_likely_date(draft, bill)
+        return _choose_printed_date(slip, candidates, bill)
+    term_date = _compute_due_date(slip, bill)
+    if term_date and not bill.is_reminder:
+        return _set_due_date(slip, term_date)
+    likely_date = bill.find_likely_date(slip.amount)
     # A reminder can repeat the term of the original bill beside an earlier new deadline.
-    if due_date and not (likely_date and likely_date < due_date):
-        return replace(draft, due_date=due_date)
-    guessed_date = likely_date or max(_get_distinct_dates(bill.all_due_dates), default=None)
-    return replace(draft, due_date=guessed_date, is_due_date_ambiguous=guessed_date is not None)
+    if term_date and not (likely_date and likely_date.value < term_date.value):
+        return _set_due_date(slip, term_date)
+    return _set_due_date(slip, likely_date or _get_latest(bill.all_due_dates), is_ambiguous=True)
 
 
 def _choose_printed_date(
-    draft: SlipDraft, candidates: list[PrintedDueDate], bill: _BillDates
-) -> SlipDraft:
+    slip: PaymentSlip, candidates: list[PrintedDueDate], bill: _BillDates
+) -> PaymentSlip:
     # Taxes and premiums fall due on one day, and are payable by a later one.
     first_date = candidates[0].value
     last_days = (
-        printed.value
-        for printed in candidates
-        if printed.is_last_day and first_date <= printed.value <= first_date + _MAX_USUAL_TERM
+        candidate
+        for candidate in candidates
+        if candidate.is_last_day and first_date <= candidate.value <= first_date + _MAX_USUAL_TERM
     )
-    due_date = next(last_days, first_date)
-    is_ambiguous = len(_get_distinct_dates(candidates)) > 1
+    due_date: Reading[date] = next(last_days, candidates[0])
+    is_ambiguous = len(_get_distinct(candidates)) > 1
 
     # A distant date that contradicts the term can be the end of a contract or of an offer.
-    distance = due_date - (bill.issue_date or due_date)
-    if distance > _MAX_USUAL_TERM and (term_date := _compute_due_date(draft, bill)):
-        is_ambiguous = is_ambiguous or term_date != due_date
+    distance = due_date.value - (bill.issue_date or due_date.value)
+    if distance > _MAX_USUAL_TERM and (term_date := _compute_due_date(slip, bill)):
+        is_ambiguous = is_ambiguous or term_date.value != due_date.value
         due_date = term_date if distance > _MAX_POSSIBLE_TERM else due_date
-    is_ambiguous = is_ambiguous or distance > _MAX_POSSIBLE_TERM
-    return replace(draft, due_date=due_date, is_due_date_ambiguous=is_ambiguous)
+    return _set_due_date(slip, due_date, is_ambiguous or distance > _MAX_POSSIBLE_TERM)
 
 
-def _find_likely_date(draft: SlipDraft, bill: _BillDates) -> date | None:
-    if bill.earliest_date is None:
-        return None
-    dates = find_likely_due_dates(
-        bill.pages, bill.earliest_date, draft.amount, is_reminder=bill.is_reminder
-    )
-    return next(iter(dates), None)
-
-
-def _compute_due_date(draft: SlipDraft, bill: _BillDates) -> date | None:
-    swico = draft.billing_information
+def _compute_due_date(slip: PaymentSlip, bill: _BillDates) -> Reading[date] | None:
+    swico = slip.billing_information
+    swico_term = None
+    if swico.net_term_days is not None:
+        origin = Origin(slip.page_index, None, "_compute_due_date")
+        swico_term = PaymentTerm(origin, day_count=swico.net_term_days)
+    swico_date = _apply_term(swico_term, swico.invoice_date)
     # The Swico data of a reminder can be that of the original invoice.
-    if swico.due_date and not bill.is_reminder:
-        return swico.due_date
-    grace_period = find_grace_period(bill.pages[0]) if bill.is_reminder else None
-    term = grace_period or find_payment_term([*bill.pages, _create_message_page(draft)])
-    if term is None and swico.net_term_days is not None and swico.invoice_date is None:
-        term = PaymentTerm(day_count=swico.net_term_days)
-    issue_date = bill.issue_date or swico.invoice_date
-    return term.get_due_date(issue_date) if term and issue_date else swico.due_date
+    if swico_date and not bill.is_reminder:
+        return swico_date
+    term = (
+        (find_grace_period(bill.pages[0]) if bill.is_reminder else None)
+        or find_payment_term([*bill.pages, _tokenize_message(slip)])
+        or (None if swico_date else swico_term)
+    )
+    return _apply_term(term, bill.issue_date or swico.invoice_date) or swico_date
 
 
-def _get_distinct_dates(due_dates: Iterable[PrintedDueDate]) -> list[date]:
-    return list(dict.fromkeys(printed.value for printed in due_dates))
+def _apply_term(term: PaymentTerm | None, issue_date: date | None) -> Reading[date] | None:
+    return Reading(term.get_due_date(issue_date), term.origin) if term and issue_date else None
+
+
+def _get_latest(due_dates: Iterable[PrintedDueDate]) -> PrintedDueDate | None:
+    return max(due_dates, key=lambda due_date: due_date.value, default=None)
+
+
+def _get_distinct(due_dates: Iterable[PrintedDueDate]) -> list[PrintedDueDate]:
+    first_by_value: dict[date, PrintedDueDate] = {}
+    for due_date in due_dates:
+        first_by_value.setdefault(due_date.value, due_date)
+    return list(first_by_value.values())

@@ -1,117 +1,150 @@
 """The date of a bill, from which its payment term runs."""
 
-import re
-from collections.abc import Iterable, Iterator, Sequence
+from collections.abc import Iterator, Sequence
 from datetime import date
-from itertools import filterfalse, islice
 
-from couvert.extraction.bills.amounts import find_amounts
-from couvert.extraction.bills.dates import DATE, parse_date
-from couvert.extraction.bills.passages import Mention, SearchablePage, find_mentions
-from couvert.extraction.wording import compile_wording, fold_text
+from couvert.extraction.bills.context import (
+    find_date_label,
+    get_deadlines,
+    get_words,
+    has_only_fillers,
+    iterate_labels,
+)
+from couvert.extraction.bills.readings import Reading
+from couvert.extraction.tokens.page import TokenPage
+from couvert.extraction.tokens.spans import AmountToken, DateToken, MonthToken, Phrase, Span
 
-# A number can precede the date, as in "Nummer/Datum 90012 / 04.01.2027".
-_GAP = r"(?:[\s:.,'/-]++|{number_labels}|{date_fillers}|[\w-]+ ?/ ){0,8}"
-_REMINDER_DATE = compile_wording("{reminder_date_labels}" + _GAP + DATE)
-_INVOICE_DATE = compile_wording("{invoice_date_labels}" + _GAP + DATE)
-_GENERIC_DATE = compile_wording("{generic_date_labels}" + _GAP + DATE)
-_TITLE = compile_wording("{invoice_titles}|{reminder_titles}")
-_TITLE_DATE = compile_wording(
-    r"(?:{invoice_titles}|{reminder_titles})(?: \S+){0,3}? {dated_words}" + _GAP + DATE
+_OTHER_DATE_CUES = (
+    "date_labels.due_date",
+    "date_labels.instalment",
+    "grammar.deadline_prepositions",
+    "topics.payment_verbs",
+    "topics.payment_words",
+    "topics.event_words",
+    "topics.other_deadline_words",
 )
-# As in "Chur, 4. Januar 2027" or "Fait à Sion le 4 janvier 2027".
-_DATELINE = compile_wording(
-    r"(?:[0-9]{4} )?(?P<town>[a-z][a-z.'/ -]{1,35})(?:, ?| (?={date_fillers}))"
-    + r"(?:{date_fillers} ?)?"
-    + DATE
-    + r"(?! ?[a-z0-9])"
-)
-_OTHER_DATE_CUE = compile_wording(
-    "{due_date_labels}|{deadline_prepositions}|{payment_verbs}|{payment_words}|{instalment_words}"
-    "|{event_words}|{other_deadline_words}|^{date_fillers}$"
-)
-_MONTH_DATELINE = compile_wording(r"(?m)(?:^|, )(?:[a-z]{2,3} )?(?P<month>{months} 20[0-9]{2})$")
-# A date that ends a short cell, or a part of it, as in "No. 12 | 04.01.2027".
-_UNLABELLED_DATE = compile_wording(DATE + r"(?=$|[\t\n]| ?[/|·•])")
-_DATE = compile_wording(DATE)
-_REFERENCE_TO_DATE = compile_wording(
-    DATE + r"|(?:{period_start_words}|{period_end_words}|{date_fillers}|[0-9]\. ?-)$"
-)
-_PART_SEPARATOR = re.compile(r"[|·•]| / ")
+_TITLES = ("titles.invoice", "titles.reminder")
+_FIELD_SEPARATORS = frozenset("|·•/")
 _MAX_WORDS_BEFORE_DATE = 5
 
 
-def find_issue_date(pages: Sequence[SearchablePage], *, is_reminder: bool) -> date | None:
+def find_issue_date(pages: Sequence[TokenPage], is_reminder: bool = False) -> Reading[date] | None:
     """Return the date of the bill. For a reminder, that is its own date, not the invoice's."""
-    groups = map(_parse_dates, _iterate_candidates(pages))
-    dates = (group[0] for group in groups if group)
-    return max(dates, default=None) if is_reminder else next(dates, None)
+    dates = [token for page in pages for token in page.get_tokens(DateToken) if token.year]
+    labels = {token: find_date_label(token) for token in dates}
+
+    def select_labelled(key: str) -> list[tuple[DateToken, Phrase]]:
+        return [(t, label) for t, label in labels.items() if label and label.entry.key == key]
+
+    unlabelled = [token for token, label in labels.items() if label is None]
+    fields = [field for field in select_labelled("date_labels.any_date") if _starts_name(field[1])]
+    # From the strongest evidence to the weakest.
+    rules = (
+        _read_labelled_dates(select_labelled("date_labels.reminder_date")),
+        _read_labelled_dates(select_labelled("date_labels.invoice_date")),
+        _read_datelines(unlabelled),
+        _read_title_dates(unlabelled),
+        _read_labelled_dates([field for field in fields if not _is_line_item(field[0])]),
+        _read_lone_dates([token for token in unlabelled if token.page is pages[0]]),
+        _read_labelled_dates([field for field in fields if not _is_in_date_column(field[0])]),
+    )
+    readings = filter(None, (next(rule, None) for rule in rules))
+    if is_reminder:
+        return max(readings, key=lambda reading: reading.value, default=None)
+    return next(readings, None)
 
 
-def find_issue_month(page: SearchablePage) -> date | None:
+def find_issue_month(page: TokenPage) -> date | None:
     """Return the first day of the month of a letter that is dated like "Bern, im Januar 2027"."""
-    match = _MONTH_DATELINE.search(page.folded_text)
-    return parse_date(f"1 {match['month']}") if match else None
+    months = (
+        month.value
+        for month in page.get_tokens(MonthToken)
+        if not month.after.tokens and (_follows_town(month) or has_only_fillers(month.before))
+    )
+    return next(months, None)
 
 
-def _iterate_candidates(pages: Sequence[SearchablePage]) -> Iterator[Iterable[Mention]]:
-    """Yield groups of possible dates, from the strongest evidence to the weakest."""
-    yield find_mentions(pages, _REMINDER_DATE)
-    yield find_mentions(pages, _INVOICE_DATE)
-    yield filter(_is_dateline, find_mentions(pages, _DATELINE))
-    yield filter(_is_title, find_mentions(pages, _TITLE_DATE))
-    generic_dates = list(filter(_starts_phrase, find_mentions(pages, _GENERIC_DATE)))
-    yield filterfalse(_is_column_heading, generic_dates)
-    yield filter(_has_no_other_meaning, find_mentions(pages[:1], _UNLABELLED_DATE))
-    yield filterfalse(_heads_several_dates, generic_dates)
+def _read_date(token: DateToken, rule: str, label: Phrase | None = None) -> Iterator[Reading[date]]:
+    if value := token.get_date():
+        yield Reading(value, token.create_origin(rule, label))
 
 
-def _parse_dates(mentions: Iterable[Mention]) -> list[date]:
-    return [value for mention in mentions if (value := parse_date(mention.match["date"]))]
+def _read_labelled_dates(fields: list[tuple[DateToken, Phrase]]) -> Iterator[Reading[date]]:
+    for token, label in fields:
+        yield from _read_date(token, "_read_labelled_dates", label)
 
 
-def _is_dateline(mention: Mention) -> bool:
-    last_word = mention.get_printed_text("town").split()[-1]
+def _read_datelines(tokens: list[DateToken]) -> Iterator[Reading[date]]:
+    """As in "Chur, 4. Januar 2027" or "Fait à Sion le 4 janvier 2027"."""
+    for token in tokens:
+        if _ends_field(token) and _follows_town(token):
+            yield from _read_date(token, "_read_datelines")
+
+
+def _read_title_dates(tokens: list[DateToken]) -> Iterator[Reading[date]]:
+    """As in "Rechnung 12 vom 04.01.2027", but not in a row about an earlier invoice."""
+    for token in tokens:
+        title = token.before.find_leading(*_TITLES)
+        is_dated = token.before.find_trailing("grammar.dated_words")
+        is_short = len(get_words(token.before)) <= _MAX_WORDS_BEFORE_DATE
+        is_period = get_deadlines(token.after) and token.after.find_leading("grammar.period_ends")
+        if title and is_dated and is_short and not (is_period or _is_line_item(token)):
+            yield from _read_date(token, "_read_title_dates", title)
+
+
+def _read_lone_dates(tokens: list[DateToken]) -> Iterator[Reading[date]]:
+    """A date outside sentences, periods and lists, as in "No. 12 | 04.01.2027"."""
+    for token in tokens:
+        marks = [mark.end for mark in token.before.tokens if mark.text in _FIELD_SEPARATORS]
+        prefix = Span(token.page, max(marks, default=token.before.start), token.start)
+        labels = [prefix] if prefix.tokens else iterate_labels(token)
+        has_other_meaning = (
+            len(prefix.tokens) > _MAX_WORDS_BEFORE_DATE
+            or prefix.find_trailing("grammar.period_starts", "grammar.period_ends")
+            or prefix.text.endswith(("-", "–"))
+            or any(label.find(*_OTHER_DATE_CUES) and not label.find(*_TITLES) for label in labels)
+        )
+        if _ends_field(token) and not (has_other_meaning or _is_line_item(token)):
+            yield from _read_date(token, "_read_lone_dates")
+
+
+def _follows_town(token: Span) -> bool:
+    words = [word for word in get_words(token.before) if not has_only_fillers(word)]
+    if not 0 < len(words) < _MAX_WORDS_BEFORE_DATE or token.before.find(*_OTHER_DATE_CUES):
+        return False
+    gap = Span(token.page, words[-1].end, token.start)
+    has_separator = "," in gap.text or gap.find("grammar.dateline_articles")
+    return words[-1].text[0].isupper() and bool(has_separator) and has_only_fillers(gap)
+
+
+def _ends_field(token: DateToken) -> bool:
+    return all(following.text in _FIELD_SEPARATORS for following in token.after.tokens[:1])
+
+
+def _starts_name(label: Phrase) -> bool:
+    """Return whether `label` starts the name of its field, unlike "date" in "Delivery date"."""
+    previous = label.before.tokens[-1:]
+    return label.start == label.cell.start or not any(word.text.isalpha() for word in previous)
+
+
+def _is_line_item(token: DateToken) -> bool:
     return (
-        mention.starts_cell
-        and last_word[0].isupper()
-        and ("," in mention.match[0] or " le " in mention.match[0])
-        and not _OTHER_DATE_CUE.search(mention.match["town"])
+        _is_in_date_column(token)
+        or (
+            not token.before.tokens and any(cell.get_tokens(AmountToken) for cell in token.cell.row)
+        )
+        or any(cell.get_tokens(AmountToken) for cell in token.cell.right_cells[:1])
     )
 
 
-def _is_title(mention: Mention) -> bool:
-    """Return whether `mention` is a title, not a row or a sentence about an earlier invoice."""
-    return mention.starts_cell and "\t" not in mention.text_after
+def _is_in_date_column(token: DateToken) -> bool:
+    """Return whether `token` is one of a list of dates that have no label of their own."""
+    if token.before.tokens or find_date_label(token) in _find_row_labels(token):
+        return False
+    neighbours = filter(None, (token.cell.cell_above, token.cell.cell_below))
+    return any(isinstance(first, DateToken) for cell in neighbours for first in cell.tokens[:1])
 
 
-def _starts_phrase(mention: Mention) -> bool:
-    """Return whether `mention` starts its label, unlike "date" in "Delivery date"."""
-    if mention.starts_cell and mention.passage.cell.text[0].isupper():
-        return True
-    return not re.search("[a-z] $", mention.text_before)
-
-
-def _is_column_heading(mention: Mention) -> bool:
-    return "\n" in mention.match[0]
-
-
-def _heads_several_dates(heading: Mention) -> bool:
-    """Return whether `heading` belongs to a list of services rather than to the bill."""
-    second_cell = islice(heading.page.page_text.iterate_column(heading.passage.cell), 1, 2)
-    return any(_DATE.match(fold_text(cell.text)) for cell in second_cell)
-
-
-def _has_no_other_meaning(mention: Mention) -> bool:
-    """Return whether a date is outside sentences, periods and lists, and has no other cue."""
-    prefix = _PART_SEPARATOR.split(mention.text_before)[-1].strip()
-    labels = [prefix] if prefix else mention.labels
-    row = mention.page.page_text.get_row(mention.passage.cell)
-    above = mention.page.page_text.find_cell_above(mention.passage.cell)
-    return not (
-        len(prefix.split()) > _MAX_WORDS_BEFORE_DATE
-        or _REFERENCE_TO_DATE.search(prefix)
-        or any(_OTHER_DATE_CUE.search(_TITLE.sub("", label)) for label in labels)
-        or any(find_amounts(fold_text(cell.text)) for cell in row)
-        or (above and _DATE.fullmatch(fold_text(above.text)))
-    )
+def _find_row_labels(token: DateToken) -> list[Phrase]:
+    left_cell = token.cell.left_cell
+    return left_cell.find("date_labels.any_date") if left_cell else []

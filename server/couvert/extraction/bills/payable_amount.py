@@ -1,152 +1,186 @@
 """The amount that a bill asks for."""
 
-import re
+import statistics
 from collections.abc import Iterator, Sequence
+from dataclasses import dataclass
 from decimal import Decimal
-from itertools import islice
+from itertools import chain
 
-from couvert.extraction.bills.amounts import PrintedAmount, find_amounts, find_lone_amount
-from couvert.extraction.bills.passages import Mention, SearchablePage, find_cues
-from couvert.extraction.wording import compile_wording, fold_text
+from couvert.extraction.bills.amount_rows import AmountRow, find_amount_rows, iterate_results
+from couvert.extraction.bills.context import get_clause, get_words
+from couvert.extraction.bills.readings import Reading
+from couvert.extraction.bills.requests import find_payment_requests
+from couvert.extraction.tokens.labels import iterate_value_spans
+from couvert.extraction.tokens.page import TokenPage
+from couvert.extraction.tokens.spans import AmountToken, CurrencyToken, NumberToken, Phrase, Span
+from couvert.swiss_payments.currency import Currency
 
-_AMOUNT_DUE_LABEL = compile_wording("{amount_due_labels}|{balance_labels}")
-_BALANCE_LABEL = compile_wording("{balance_labels}")
-_PAYMENT_REQUEST = compile_wording("{payment_requests}")
-_TOTAL_LABEL = compile_wording("{grand_total_labels}|{total_labels}")
-_GRAND_TOTAL_LABEL = compile_wording("{grand_total_labels}")
-_AMOUNT_LABEL = compile_wording("{amount_words}|{amount_labels}")
-_PARTIAL_AMOUNT_WORD = compile_wording("{partial_amount_words}|{discount_words}")
-_CONDITION_WORD = compile_wording("{condition_words}|{discount_words}")
-_REFUND_STATEMENT = compile_wording("{refund_statements}")
-_PAYMENT_VERB = compile_wording("{payment_verbs}")
-_INCLUSION_WORD = compile_wording("{inclusion_words}")
-_DEDUCTION_WORD = compile_wording("{deduction_words}|{payment_means}")
-_QUANTITY = re.compile(r"\b[0-9]{1,3}(?= ?[a-z])")
-_MAX_ADJUSTMENT_ROWS = 30
+_DUE_LABELS = ("amounts.due_labels", "amounts.balance_labels")
+_TOTAL_LABELS = ("amounts.grand_total_labels", "amounts.total_labels")
+_PARTIAL_WORDS = ("amounts.partial_words", "topics.discount_words")
+# Bounds the search for sums in a long list.
+_MAX_SUM_START_COUNT = 60
 
 
-def find_payable_amount(pages: Sequence[SearchablePage]) -> PrintedAmount | None:
+@dataclass(frozen=True)
+class PrintedAmount(Reading[Decimal]):
+    """An amount that a rule chose. `value` is negative if it is owed to the reader."""
+
+    token: NumberToken
+
+
+def find_payable_amount(pages: Sequence[TokenPage]) -> PrintedAmount | None:
     """Return the amount due, else the requested amount, else the total after its adjustments."""
+    rows = find_amount_rows(pages)
     if amount := find_amount_due(pages):
-        return _apply_adjustments(amount, pages)
-    if amount := next(_iterate_amounts_near(pages, _PAYMENT_REQUEST), None):
+        return _apply_adjustments(amount, rows)
+    if amount := next(_read_amounts_in_clause(find_payment_requests(pages)), None):
         return amount
-    amount = next(filter(None, _iterate_totals(pages)), None)
-    return amount and _apply_adjustments(amount, pages)
+    payment_verbs = (verb for page in pages for verb in page.find("topics.payment_verbs"))
+    # From the strongest evidence to the weakest.
+    totals = chain(
+        _read_labelled_amounts(pages, "amounts.grand_total_labels"),
+        sorted(_read_labelled_amounts(pages, "amounts.total_labels"), key=lambda a: -abs(a.value)),
+        _read_largest_sum(rows),
+        _read_amounts_in_clause(payment_verbs),
+        _read_labelled_amounts(pages, "amounts.amount_words", "amounts.price_labels"),
+        _read_only_amount(pages, rows),
+        _read_product(pages),
+    )
+    amount = next(totals, None)
+    return amount and _apply_adjustments(amount, rows)
 
 
-def find_amount_due(pages: Sequence[SearchablePage]) -> PrintedAmount | None:
+def find_amount_due(pages: Sequence[TokenPage]) -> PrintedAmount | None:
     """Return the amount that is labelled as outstanding."""
-    return _find_labelled_amount(pages, _AMOUNT_DUE_LABEL)
+    return next(_read_labelled_amounts(pages, *_DUE_LABELS), None)
 
 
-def precedes_total(mention: Mention) -> bool:
-    """Return whether a total or an amount due is printed below `mention`."""
+def find_total(pages: Sequence[TokenPage]) -> PrintedAmount | None:
+    """Return the last amount that is labelled as outstanding or as a total."""
+    return next(_read_labelled_amounts(pages, *_DUE_LABELS, *_TOTAL_LABELS), None)
+
+
+def precedes_total(span: Span) -> bool:
+    """Return whether a total or an amount due is printed below `span`."""
     return any(
-        label.passage.cell.center_y > mention.passage.cell.bottom and _read_labelled_amount(label)
-        for pattern in (_TOTAL_LABEL, _AMOUNT_DUE_LABEL)
-        for label in find_cues([mention.page], pattern)
+        label.cell.box.center_y > span.cell.box.bottom and _find_value(label)
+        for label in span.page.find(*_DUE_LABELS, *_TOTAL_LABELS)
     )
 
 
-def _iterate_totals(pages: Sequence[SearchablePage]) -> Iterator[PrintedAmount | None]:
-    """Yield the possible totals, from the strongest evidence to the weakest."""
-    yield _find_labelled_amount(pages, _GRAND_TOTAL_LABEL)
-    yield _find_labelled_amount(pages, _TOTAL_LABEL)
-    rows = _find_amount_rows(pages)
-    yield _find_result(rows)
-    yield from _iterate_amounts_near(pages, _PAYMENT_VERB)
-    yield _find_labelled_amount(pages, _AMOUNT_LABEL)
-    amounts = {amount for page in pages for amount in find_amounts(page.folded_text)}
-    amounts = {amount for amount in amounts if amount.symbol} or amounts
-    if len(amounts) == 1:
-        yield amounts.pop()
-    line_items = [amount for text, amount in rows if "\t" in text]
-    if len(line_items) == 1:
-        yield line_items[0]
-    yield from map(_find_product, pages)
+def find_currency(amount: Span | None, pages: Sequence[TokenPage]) -> Reading[Currency] | None:
+    """Return the currency on the line of `amount`, else the most frequent one of `pages`.
 
-
-def _find_product(page: SearchablePage) -> PrintedAmount | None:
-    """Return the higher of two amounts if it is the lower one times a printed quantity."""
-    amounts = {amount for amount in find_amounts(page.folded_text) if amount.symbol}
-    if len(amounts) != 2:
-        return None
-    unit_price, total = sorted(amounts, key=lambda amount: amount.value)
-    quantities = map(int, _QUANTITY.findall(page.folded_text))
-    return total if any(count * unit_price.value == total.value for count in quantities) else None
-
-
-def _apply_adjustments(total: PrintedAmount, pages: Sequence[SearchablePage]) -> PrintedAmount:
-    """Return the printed result of the fees and deductions below `total`, whatever its label."""
-    rows = _find_amount_rows(pages)
-    for index, (_, amount) in enumerate(rows):
-        if amount.value == total.value:
-            total = _find_result(rows[index : index + _MAX_ADJUSTMENT_ROWS]) or total
-    return total
-
-
-def _find_amount_rows(pages: Sequence[SearchablePage]) -> list[tuple[str, PrintedAmount]]:
-    """Return the folded text and the last amount of each row that has one."""
-    texts = (fold_text("\t".join(cell.text for cell in row)) for page in pages for row in page.rows)
-    return [(text, amounts[-1]) for text in texts if (amounts := find_amounts(text))]
-
-
-def _find_result(rows: list[tuple[str, PrintedAmount]]) -> PrintedAmount | None:
-    """Return the first amount of `rows` that is the sum of at least two rows above it."""
-    running_sum = Decimal(0)
-    for index, (text, amount) in enumerate(rows):
-        is_sum = index >= 2 and abs(amount.value) == abs(running_sum)
-        if is_sum and not _PARTIAL_AMOUNT_WORD.search(text):
-            return PrintedAmount(running_sum, amount.symbol)
-        if not is_sum:
-            is_deduction = index > 0 and _DEDUCTION_WORD.search(text)
-            running_sum += -abs(amount.value) if is_deduction else amount.value
+    The result is None for a currency in which the product cannot pay.
+    """
+    row = [token for cell in amount.cell.row[::-1] for token in cell.tokens] if amount else []
+    all_tokens = [token for page in pages for token in page.tokens]
+    for scope in ([amount], row, all_tokens):
+        tokens = [t for t in scope if isinstance(t, AmountToken | CurrencyToken) and t.currency]
+        if tokens:
+            code = statistics.mode(token.currency for token in tokens)
+            token = next(token for token in tokens if token.currency == code)
+            currency = next((currency for currency in Currency if currency == code), None)
+            return Reading(currency, token.create_origin("find_currency")) if currency else None
     return None
 
 
-def _find_labelled_amount(
-    pages: Sequence[SearchablePage], label: re.Pattern[str]
-) -> PrintedAmount | None:
-    """Return the last amount with `label` on the first page that has one."""
+def _create_amount(token: NumberToken, rule: str, cue: Phrase | None = None) -> PrintedAmount:
+    return PrintedAmount(token.value, token.create_origin(rule, cue), token)
+
+
+def _read_labelled_amounts(pages: Sequence[TokenPage], *keys: str) -> Iterator[PrintedAmount]:
+    """Yield the amounts with a label of `keys`, page by page and from the bottom of each."""
     for page in pages:
-        for mention in reversed(list(find_cues([page], label))):
-            if (amount := _read_labelled_amount(mention)) and not _is_opening_balance(mention):
-                return _negate_credit(amount, mention)
-    return None
+        for label in reversed(page.find(*keys)):
+            token = _find_value(label)
+            if token is None or (
+                label.entry.key == "amounts.balance_labels" and precedes_total(label)
+            ):
+                continue
+            is_credit = label.cell.find("amounts.credit_words")
+            origin = token.create_origin("_read_labelled_amounts", label)
+            yield PrintedAmount(-abs(token.value) if is_credit else token.value, origin, token)
 
 
-def _negate_credit(amount: PrintedAmount, label: Mention) -> PrintedAmount:
-    """Return `amount` as a negative one if its label is like "balance in your favour"."""
-    is_credit = _REFUND_STATEMENT.match(label.match[0] + label.text_after)
-    return PrintedAmount(-abs(amount.value), amount.symbol) if is_credit else amount
-
-
-def _is_opening_balance(label: Mention) -> bool:
-    return bool(_BALANCE_LABEL.fullmatch(label.match[0])) and precedes_total(label)
-
-
-def _read_labelled_amount(label: Mention) -> PrintedAmount | None:
-    """Return the last amount to the right of `label`, else the one after, left of or below it."""
-    rest_of_cell, _, rest_of_row = label.text_after.partition("\t")
-    if _PARTIAL_AMOUNT_WORD.search(label.text_before + label.match[0] + rest_of_cell):
+def _find_value(label: Phrase) -> NumberToken | None:
+    """Return the amount after `label`, else the last of its row, else the one left or below."""
+    amounts = label.after.get_tokens(AmountToken)
+    name = Span(
+        label.page, get_clause(label).start, amounts[0].start if amounts else label.after.end
+    )
+    if name.find(*_PARTIAL_WORDS) or label.sentence.find("grammar.condition_words"):
         return None
-    if amounts := find_amounts(rest_of_row)[-1:] or find_amounts(rest_of_cell):
+    cell = label.cell
+    row_amounts = [amount for other in cell.right_cells for amount in other.get_tokens(AmountToken)]
+    if amounts := row_amounts[-1:] if row_amounts and not amounts else amounts:
         return amounts[0]
-    if amounts := find_lone_amount(label.text_before):
-        return amounts[0]
-    page_text, cell = label.page.page_text, label.passage.cell
-    # The line between a heading and its value can hold a unit.
-    candidates = [*page_text.get_row(cell)[::-1], *islice(page_text.iterate_column(cell), 2)]
-    amounts = [amount for other in candidates for amount in find_lone_amount(fold_text(other.text))]
-    return amounts[0] if amounts else None
+    below = list(iterate_value_spans(label))[-1].cell
+    if below.cell_below and _is_unit(below):
+        below = below.cell_below
+    # A heading above several amounts is that of the line items.
+    is_list = below.cell_below and _get_lone_number(below.cell_below)
+    spans = [label.before, *cell.row[::-1], *([] if is_list else [below])]
+    return next(filter(None, map(_get_lone_number, spans)), None)
 
 
-def _iterate_amounts_near(
-    pages: Sequence[SearchablePage], cue: re.Pattern[str]
-) -> Iterator[PrintedAmount]:
-    """Yield the amounts with a currency in each unconditional clause that has `cue`."""
-    for mention in find_cues(pages, cue):
-        if not _CONDITION_WORD.search(mention.clause):
-            text = _INCLUSION_WORD.split(mention.clause)[0]
-            yield from (amount for amount in find_amounts(text) if amount.symbol)
+def _is_unit(span: Span) -> bool:
+    return bool(span.get_tokens(CurrencyToken)) and not get_words(span)
+
+
+def _get_lone_number(span: Span) -> NumberToken | None:
+    """Return the number that fills `span`. A spreadsheet shows an amount without trailing zeros."""
+    tokens = [token for token in span.tokens if not isinstance(token, CurrencyToken)]
+    return tokens[0] if len(tokens) == 1 and isinstance(tokens[0], NumberToken) else None
+
+
+def _read_amounts_in_clause(cues: Iterator[Phrase] | list[Phrase]) -> Iterator[PrintedAmount]:
+    """As in "Bitte überweisen Sie CHF 80.00", but not the fee that the amount includes."""
+    for cue in cues:
+        clause = get_clause(cue)
+        if not clause.find("topics.discount_words") and not cue.before.find(
+            "grammar.condition_words"
+        ):
+            end = min(
+                (word.start for word in clause.find("amounts.inclusion_words")), default=clause.end
+            )
+            for token in Span(cue.page, clause.start, end).get_tokens(AmountToken):
+                if token.currency:
+                    yield _create_amount(token, "_read_amounts_in_clause", cue)
+
+
+def _read_largest_sum(rows: list[AmountRow]) -> Iterator[PrintedAmount]:
+    """The largest amount that is the sum of the rows above it, whatever its label."""
+    starts = range(len(rows))[-_MAX_SUM_START_COUNT:]
+    results = [rows[index].amount for start in starts for index, _ in iterate_results(rows, start)]
+    if results:
+        yield _create_amount(max(results, key=lambda token: token.value), "_read_largest_sum")
+
+
+def _read_only_amount(pages: Sequence[TokenPage], rows: list[AmountRow]) -> Iterator[PrintedAmount]:
+    """The only amount of the document, the only one with a currency, or its only line item."""
+    tokens = [token for page in pages for token in page.get_tokens(AmountToken)]
+    line_items = [row.amount for row in rows if len(row.cells) > 1]
+    for candidates in ([token for token in tokens if token.currency] or tokens, line_items):
+        if len({token.value for token in candidates}) == 1:
+            yield _create_amount(candidates[-1], "_read_only_amount")
+
+
+def _read_product(pages: Sequence[TokenPage]) -> Iterator[PrintedAmount]:
+    """The higher of two amounts, if it is the lower one times a printed quantity."""
+    numbers = [token for page in pages for token in page.get_tokens(NumberToken)]
+    amounts = {token.value: token for token in numbers if isinstance(token, AmountToken)}
+    if len(amounts) == 2 and any(min(amounts) * token.value == max(amounts) for token in numbers):
+        yield _create_amount(amounts[max(amounts)], "_read_product")
+
+
+def _apply_adjustments(total: PrintedAmount, rows: list[AmountRow]) -> PrintedAmount:
+    """Return the printed result of the fees and deductions below `total`, whatever its label."""
+    starts = [index for index, row in enumerate(rows) if row.amount.value == total.value]
+    for start in starts[-_MAX_SUM_START_COUNT:]:
+        for index, value in iterate_results(rows, start):
+            if not rows[index].has_phrase(*_PARTIAL_WORDS) and value != rows[start].amount.value:
+                token = rows[index].amount
+                total = PrintedAmount(value, token.create_origin("_apply_adjustments"), token)
+    return total

@@ -2,103 +2,135 @@
 
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
-from datetime import date, timedelta
+from datetime import date
 
-from couvert.extraction.bills.dates import add_months, get_month_end
-from couvert.extraction.bills.deadline_topic import concerns_bill, concerns_payment, has_other_topic
-from couvert.extraction.bills.passages import Mention, SearchablePage, find_cues, find_mentions
-from couvert.extraction.wording import compile_wording, find_number
+from dateutil.relativedelta import relativedelta
 
-_DURATION = compile_wording(
-    r"(?<![0-9])(?<![0-9]\.)(?P<count>[0-9]{1,3}|{numbers})(?: \(\w+\))?[\s-]?"
-    r"(?:{duration_fillers} )?(?:{day_words}|(?P<weeks>{week_words})|(?P<months>{month_words}))"
-    r"|(?P<one_month>{one_month_terms})|{day_counts}"
-)
-_DAY_COUNT = compile_wording(
-    r"(?:{net_words} ?|{term_labels} (?:in |en |\(){day_words}[):\s]{1,3})"
-    r"(?P<count>[0-9]{1,3})(?![0-9%]|[.,' ][0-9%-])"
-)
-_BEFORE_TERM = compile_wording(r"(?:{term_prepositions}|{term_labels})[\s:.]*$")
-_AFTER_TERM = compile_wording(
-    r"[\s.,]{1,2}(?:{date_fillers} )?(?:{net_words}|{term_starts}|{month_end_terms})"
-)
-_BEFORE_OTHER_DURATION = compile_wording("{elapsed_time_words} $")
-_AFTER_OTHER_DURATION = compile_wording(" {other_term_starts}")
-_MONTH_END = compile_wording("{month_end_terms}")
-_IMMEDIATE_TERM = compile_wording("{immediate_words}")
+from couvert.extraction.bills.context import get_clause, iterate_labels
+from couvert.extraction.bills.topics import find_bill_subject, find_payment_cue, has_other_topic
+from couvert.extraction.results import Origin
+from couvert.extraction.tokens.page import TokenPage
+from couvert.extraction.tokens.spans import DurationToken, NumberToken, Phrase, Span
+
+_MAX_DAY_COUNT = 180
+_LAST_DAY_OF_MONTH = 31
+# How many tokens after a duration can name its start.
+_START_TOKEN_COUNT = 5
 
 
-@dataclass(frozen=True, order=True, kw_only=True)
+@dataclass(frozen=True)
 class PaymentTerm:
+    origin: Origin
     month_count: int = 0
     day_count: int = 0
     runs_to_month_end: bool = False
 
     def get_due_date(self, issue_date: date) -> date:
-        due_date = add_months(issue_date, self.month_count) + timedelta(days=self.day_count)
-        return get_month_end(due_date) if self.runs_to_month_end else due_date
+        due_date = issue_date + relativedelta(months=self.month_count, days=self.day_count)
+        return due_date + relativedelta(day=_LAST_DAY_OF_MONTH if self.runs_to_month_end else None)
 
 
-def find_payment_term(pages: Sequence[SearchablePage]) -> PaymentTerm | None:
+def find_payment_term(pages: Sequence[TokenPage]) -> PaymentTerm | None:
     """Return the net term of the first page that states one. Later pages hold general terms."""
+    rules = (_read_stated_terms, _read_day_counts, _read_terms_in_words, _read_implied_terms)
     for page in pages:
-        for mentions in _iterate_candidates(page):
-            if terms := [_read_term(term) for term in mentions if not has_other_topic(term)]:
-                return max(terms)
+        for rule in rules:
+            if terms := list(rule(page)):
+                return max(terms, key=_get_length)
     return None
 
 
-def find_grace_period(reminder: SearchablePage) -> PaymentTerm | None:
+def find_grace_period(reminder: TokenPage) -> PaymentTerm | None:
     """Return the shortest term of `reminder`. A longer one is that of the original bill.
 
     All of a reminder is about payment, so its term needs no payment cue.
     """
     terms = [
-        _read_term(duration)
-        for duration in filter(_runs_from_bill, find_mentions([reminder], _DURATION))
-        if (_BEFORE_TERM.search(duration.text_before) or concerns_payment(duration))
-        and not has_other_topic(duration)
+        _create_term(duration, "find_grace_period", cue)
+        for duration in _iterate_durations(reminder)
+        if (cue := _find_introduction(duration) or find_payment_cue(duration))
     ]
-    return min(terms, default=None)
+    return min(terms, key=_get_length, default=None)
 
 
-def _iterate_candidates(page: SearchablePage) -> Iterator[list[Mention]]:
-    """Yield groups of possible terms, from the strongest evidence to the weakest."""
-    durations = list(filter(_runs_from_bill, find_mentions([page], _DURATION)))
-    yield [*filter(_is_explicit_term, durations), *find_mentions([page], _DAY_COUNT)]
-    yield list(filter(concerns_payment, find_cues([page], _MONTH_END)))
-    yield list(filter(concerns_payment, find_cues([page], _IMMEDIATE_TERM)))
-    yield list(filter(_is_implied_term, durations))
+def _read_stated_terms(page: TokenPage) -> Iterator[PaymentTerm]:
+    """As in "zahlbar innert 30 Tagen", "30 jours net" or "30 days from the invoice date"."""
+    for duration in _iterate_durations(page):
+        following = _get_following(duration)
+        suffixes = following.find("topics.net_words", "terms.bill_starts", "terms.month_end_words")
+        is_introduced = not duration.before.tokens or _find_introduction(duration)
+        if cue := next(iter(suffixes), None) or (is_introduced and find_payment_cue(duration)):
+            yield _create_term(duration, "_read_stated_terms", cue)
 
 
-def _runs_from_bill(duration: Mention) -> bool:
-    before, after = duration.text_before, duration.text_after
-    return not (_BEFORE_OTHER_DURATION.search(before) or _AFTER_OTHER_DURATION.match(after))
+def _read_day_counts(page: TokenPage) -> Iterator[PaymentTerm]:
+    """As in "Net 30" or "Zahlungsziel (Tage): 30"."""
+    for number in page.get_tokens(NumberToken):
+        if not number.text.isdigit() or number.value > _MAX_DAY_COUNT:
+            continue
+        cue = number.before.find_trailing("topics.net_words")
+        for label in [number.before] if number.before.tokens else iterate_labels(number):
+            if label.find("terms.day_words") and label.find("date_labels.term"):
+                cue = label.find("date_labels.term")[0]
+        if cue and not has_other_topic(number):
+            yield PaymentTerm(number.create_origin("_read_day_counts", cue), 0, int(number.value))
 
 
-def _is_explicit_term(duration: Mention) -> bool:
-    is_introduced = duration.starts_cell or bool(_BEFORE_TERM.search(duration.text_before))
-    has_suffix = bool(_AFTER_TERM.match(duration.text_after))
-    return has_suffix or (is_introduced and concerns_payment(duration))
+def _read_terms_in_words(page: TokenPage) -> Iterator[PaymentTerm]:
+    """As in "payable à la fin du mois" or "due on receipt"."""
+    for phrase in page.find("terms.month_end_words", "terms.immediate_words"):
+        if (cue := find_payment_cue(phrase)) and not has_other_topic(phrase):
+            origin = phrase.create_origin("_read_terms_in_words", cue, phrase)
+            yield PaymentTerm(origin, runs_to_month_end=phrase.entry.key == "terms.month_end_words")
 
 
-def _is_implied_term(duration: Mention) -> bool:
-    if _BEFORE_TERM.search(duration.text_before):
-        return concerns_bill(duration)
-    # Without a preposition, months are the period that the bill charges.
-    return not duration.match["months"] and concerns_payment(duration)
+def _read_implied_terms(page: TokenPage) -> Iterator[PaymentTerm]:
+    """As in "Den Betrag erwarten wir innert 30 Tagen" or "our 30-day payment terms"."""
+    for duration in _iterate_durations(page):
+        if _find_introduction(duration):
+            cue = find_bill_subject(duration)
+        else:
+            # Without a preposition, months are the period that the bill charges.
+            cue = None if duration.month_count else find_payment_cue(duration)
+        if cue:
+            yield _create_term(duration, "_read_implied_terms", cue)
 
 
-def _read_term(mention: Mention) -> PaymentTerm:
-    groups = mention.match.groupdict()
-    if groups.get("one_month"):
-        return PaymentTerm(month_count=1)
-    if day_count := find_number("day_counts", mention.match[0]):
-        return PaymentTerm(day_count=day_count)
-    count_text = groups.get("count", "0")
-    count = find_number("numbers", count_text) or int(count_text)
-    runs_to_month_end = bool(_MONTH_END.search(mention.match[0] + mention.text_after))
-    if groups.get("months"):
-        return PaymentTerm(month_count=count, runs_to_month_end=runs_to_month_end)
-    day_count = count * 7 if groups.get("weeks") else count
-    return PaymentTerm(day_count=day_count, runs_to_month_end=runs_to_month_end)
+def _iterate_durations(page: TokenPage) -> Iterator[DurationToken]:
+    for duration in page.get_tokens(DurationToken):
+        if _runs_from_bill(duration) and not has_other_topic(duration):
+            yield duration
+
+
+def _runs_from_bill(duration: DurationToken) -> bool:
+    following = _get_following(duration)
+    if duration.before.find_trailing("terms.elapsed_time_words"):
+        return False
+    if following.find_leading("terms.advance_words") or following.find("terms.expiry_words"):
+        return False
+    has_start = following.find_leading("terms.start_prepositions")
+    return not (has_start and following.find("terms.other_starts"))
+
+
+def _get_following(duration: DurationToken) -> Span:
+    """Return the next few tokens. A comma can stand directly after the duration."""
+    tokens = duration.after.tokens[:_START_TOKEN_COUNT]
+    if not tokens:
+        return duration.after
+    is_net = len(tokens) > 1 and tokens[1].find("topics.net_words", "terms.month_end_words")
+    clause = get_clause(tokens[1] if is_net else duration)
+    return Span(duration.page, duration.end, min(tokens[-1].end, clause.end))
+
+
+def _find_introduction(duration: DurationToken) -> Phrase | None:
+    return duration.before.find_trailing("terms.term_prepositions", "date_labels.term")
+
+
+def _create_term(duration: DurationToken, rule: str, cue: Phrase) -> PaymentTerm:
+    month_end = next(iter(duration.after.find("terms.month_end_words")), None)
+    origin = duration.create_origin(rule, cue, month_end)
+    return PaymentTerm(origin, duration.month_count, duration.day_count, month_end is not None)
+
+
+def _get_length(term: PaymentTerm) -> tuple[int, int, bool]:
+    return term.month_count, term.day_count, term.runs_to_month_end

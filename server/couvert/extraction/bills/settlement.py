@@ -9,35 +9,19 @@ from collections.abc import Iterator, Sequence
 from decimal import Decimal
 from enum import Enum, auto
 
-from couvert.extraction.bills.amounts import find_amounts
-from couvert.extraction.bills.document_kind import TitleKind, find_payment_requests, find_title_kind
-from couvert.extraction.bills.passages import Mention, SearchablePage, find_cues, find_mentions
+from couvert.extraction.bills.context import get_clause, get_words
 from couvert.extraction.bills.payable_amount import find_amount_due, precedes_total
-from couvert.extraction.layout import PageText
-from couvert.extraction.wording import compile_wording, fold_text
-
-_PAID_STATEMENT = compile_wording("{paid_statements}")
-_PAID_STAMP = compile_wording(r"(?:[a-z ]+: ?)?\W*{paid_stamps}\W*(?:[0-9]+[./][0-9]+[./][0-9]+)?")
-_DIRECT_DEBIT_STATEMENT = compile_wording("{direct_debit_statements}")
-_REFUND_STATEMENT = compile_wording("{refund_statements}")
-_DO_NOT_PAY_STATEMENT = compile_wording("{do_not_pay_statements}")
-
-_SETTLEMENT_CUE = compile_wording(
-    r"{settlement_cues}|{payment_method_labels} ?[:\t\n]\s?(?:\S+ )?{payment_means}"
-    # A masked card number, as in "Visa **** 4242".
-    r"|(?:[x*•]{4}[ -]?|{payment_means}[\s(]+(?:[x*•.]+ ?|(?:[a-z]+ ){1,3}(?!20)))[0-9]{4}\b"
-)
-_SETTLEMENT_VERB = compile_wording("{settlement_verbs}")
-_SETTLEMENT_OBJECT = compile_wording("{settlement_objects}|{payment_means}")
-_THIRD_PARTY_PAYER = compile_wording("{third_party_payers}")
-_THIRD_PARTY_BILLING_WORD = compile_wording("{third_party_billing_words}")
-_COPY_WORD = compile_wording("{copy_words}")
-_SETTLEMENT_HINT = compile_wording("{settlement_hints}|{payment_means}")
+from couvert.extraction.bills.requests import find_payment_requests
+from couvert.extraction.bills.titles import TitleKind, find_title_kind
+from couvert.extraction.tokens.labels import iterate_value_spans
+from couvert.extraction.tokens.page import TokenPage
+from couvert.extraction.tokens.spans import AmountToken, Phrase, Span
 
 # A question, a line to fill in or a row of checkboxes states nothing.
-_RESERVATION = compile_wording(r"{condition_words}|{side_topic_words}|\?|___|\[ \]|[☐□]")
-_ALTERNATIVE_WORD = compile_wording("{alternative_words}")
-_QUALIFIER = compile_wording("{qualifier_words}")
+_FORM_MARKS = re.compile(r"\?|___|\[ \]|[☐□]")
+_CARD_NUMBER_END = re.compile(r"(?<![0-9.])(?!20)[0-9]{4}(?![0-9.,'])")
+_MASKED_CARD_NUMBER = re.compile(r"[x*•]{4}[ -]?[0-9]{4}\b", re.IGNORECASE)
+_MAX_METHOD_WORDS = 3
 
 
 class SettlementSignal(Enum):
@@ -50,86 +34,128 @@ class SettlementSignal(Enum):
 
 
 def find_settlement_signals(
-    pages: Sequence[SearchablePage], amount: Decimal | None
+    pages: Sequence[TokenPage], amount: Decimal | None
 ) -> set[SettlementSignal]:
     """Return the kinds of statement in `pages` which say that `amount` is not to be paid."""
+
+    def has_statement(key: str) -> bool:
+        return any(map(_is_statement, _find_facts(pages, amount, key)))
+
     amount_due = find_amount_due(pages)
-    signals = set()
-    if find_title_kind(pages[0]) is TitleKind.SETTLED or _has_paid_stamp(pages[0].page_text):
-        signals.add(SettlementSignal.TITLE_OR_STAMP)
-    if amount_due and amount_due.value <= 0:
-        signals.add(SettlementSignal.ZERO_BALANCE)
-    if any(_covers_amount(note, amount) for note in _find_statements(pages, _DO_NOT_PAY_STATEMENT)):
-        signals.add(SettlementSignal.DO_NOT_PAY)
-    if find_payment_requests(pages):
-        return signals
-    if any(_covers_amount(paid, amount) for paid in _find_facts_about_bill(pages, _PAID_STATEMENT)):
-        signals.add(SettlementSignal.PAID)
-    if _find_statements(pages, _DIRECT_DEBIT_STATEMENT):
-        signals.add(SettlementSignal.DIRECT_DEBIT)
-    # Beside an open balance, a refund concerns a part or an earlier bill.
     is_open = amount_due is not None and amount_due.value > 0
-    if not is_open and _find_facts_about_bill(pages, _REFUND_STATEMENT):
-        signals.add(SettlementSignal.REFUND)
-    return signals
+    is_requested = bool(find_payment_requests(pages))
+    notices = (cue for page in pages for cue in page.find("settlement.do_not_pay_statements"))
+    signals = {
+        SettlementSignal.TITLE_OR_STAMP: (
+            find_title_kind(pages) is TitleKind.SETTLED or _has_paid_stamp(pages[0])
+        ),
+        SettlementSignal.ZERO_BALANCE: amount_due is not None and not is_open,
+        SettlementSignal.DO_NOT_PAY: any(
+            not _has_reservation(cue) and _covers_amount(cue, amount) for cue in notices
+        ),
+        SettlementSignal.PAID: not is_requested and has_statement("settlement.paid_words"),
+        SettlementSignal.DIRECT_DEBIT: not is_requested
+        and (has_statement("settlement.debit_words") or any(map(_states_payment_method, pages))),
+        # Beside an open balance, a refund concerns a part or an earlier bill.
+        SettlementSignal.REFUND: not (is_requested or is_open)
+        and has_statement("settlement.refund_words"),
+    }
+    return {signal for signal, is_present in signals.items() if is_present}
 
 
-def has_settlement_cue(pages: Sequence[SearchablePage], amount: Decimal | None) -> bool:
+def has_settlement_cue(pages: Sequence[TokenPage], amount: Decimal | None) -> bool:
     """Return whether a word says that `amount` is paid, debited or billed to a third party."""
-    return any(_is_fact(cue) and _covers_amount(cue, amount) for cue in _iterate_cues(pages))
+    cues = (cue for page in pages for cue in _iterate_cues(page))
+    return any(_is_fact(cue) and _covers_amount(cue, amount) for cue in cues)
 
 
-def has_settlement_hint(pages: Sequence[SearchablePage], amount: Decimal | None) -> bool:
+def has_settlement_hint(pages: Sequence[TokenPage], amount: Decimal | None) -> bool:
     """Return whether `pages` name a means of payment, or a payment to the reader."""
-    hints = find_cues(pages, _SETTLEMENT_HINT)
-    return any(_is_fact(hint) and _covers_amount(hint, amount) for hint in hints)
+    return any(_find_facts(pages, amount, "settlement.hints", "settlement.payment_means"))
 
 
-def _iterate_cues(pages: Sequence[SearchablePage]) -> Iterator[Mention]:
-    yield from find_mentions(pages, _SETTLEMENT_CUE)
-    yield from filter(_names_bill, find_cues(pages, _SETTLEMENT_VERB))
-    for payer in find_cues(pages, _THIRD_PARTY_PAYER):
-        # "A copy for your insurer" is an enclosure, not this document.
-        is_copy = _COPY_WORD.search(payer.page.folded_text.replace(payer.sentence, ""))
-        if is_copy or _THIRD_PARTY_BILLING_WORD.search(payer.sentence):
+def _iterate_cues(page: TokenPage) -> Iterator[Span]:
+    yield from page.find("settlement.cues", "settlement.direct_debit_names")
+    yield from filter(_names_bill, page.find("settlement.paid_words", "settlement.debit_words"))
+    for cue in page.find("settlement.received_words"):
+        if get_clause(cue).find("claims.payment_nouns", "amounts.amount_words"):
+            yield cue
+    for means in page.find("settlement.payment_means"):
+        if _CARD_NUMBER_END.search(means.after.text):
+            yield means
+    for number in _MASKED_CARD_NUMBER.finditer(page.text):
+        # A masked IBAN or phone number has digits before its mask.
+        if not page.text[: number.start()].rstrip("xX*• -")[-1:].isdigit():
+            yield Span(page, *number.span())
+    # "A copy for your insurer" is an enclosure, not this document.
+    copy_sentences = {cue.sentence for cue in page.find("settlement.copy_words")}
+    for payer in page.find("settlement.third_party_payers"):
+        if copy_sentences - {payer.sentence} or payer.sentence.find("settlement.third_party_verbs"):
             yield payer
 
 
-def _find_statements(pages: Sequence[SearchablePage], pattern: re.Pattern[str]) -> list[Mention]:
-    return [cue for cue in find_cues(pages, pattern) if not _RESERVATION.search(cue.sentence)]
+def _find_facts(pages: Sequence[TokenPage], amount: Decimal | None, *keys: str) -> Iterator[Phrase]:
+    for page in pages:
+        yield from (
+            cue for cue in page.find(*keys) if _is_fact(cue) and _covers_amount(cue, amount)
+        )
 
 
-def _find_facts_about_bill(
-    pages: Sequence[SearchablePage], pattern: re.Pattern[str]
-) -> list[Mention]:
-    return [cue for cue in find_cues(pages, pattern) if _is_fact(cue) and _names_bill(cue)]
+def _is_statement(cue: Phrase) -> bool:
+    """Return whether `cue` is a phrase, or the verb of a sentence such as "The bill was paid"."""
+    keys = ("grammar.auxiliaries", "settlement.payment_means", "settlement.direct_debit_names")
+    return _names_bill(cue) and (len(cue.entry.words) > 1 or bool(cue.sentence.find(*keys)))
 
 
-def _is_fact(cue: Mention) -> bool:
+def _states_payment_method(page: TokenPage) -> bool:
+    """As in "Zahlungsart: Kreditkarte"."""
+    return any(
+        len(get_words(means.before)) - len(get_words(label.before)) <= _MAX_METHOD_WORDS
+        and _is_fact(means)
+        for label in page.find("settlement.payment_method_labels")
+        if not label.before.tokens and label.after.text[:1] in ("", ":")
+        for value in iterate_value_spans(label)
+        for means in value.find("settlement.payment_means", "settlement.direct_debit_names")
+    )
+
+
+def _has_reservation(cue: Span) -> bool:
+    keys = ("grammar.condition_words", "settlement.side_topic_words")
+    line = [cue.sentence, *cue.cell.right_cells[:1]]
+    return bool(cue.sentence.find(*keys)) or any(_FORM_MARKS.search(span.text) for span in line)
+
+
+def _is_fact(cue: Span) -> bool:
     """Return whether `cue` is neither conditional, negated, demanded nor one of several options."""
-    is_option = _ALTERNATIVE_WORD.search(cue.sentence)
-    return not (is_option or _RESERVATION.search(cue.sentence) or _QUALIFIER.search(cue.clause))
+    return not (
+        _has_reservation(cue)
+        or cue.sentence.find("grammar.alternative_words")
+        or get_clause(cue).find("grammar.negations", "settlement.qualifier_words")
+    )
 
 
-def _names_bill(cue: Mention) -> bool:
+def _names_bill(cue: Span) -> bool:
     """Return whether `cue` is about the bill: "The amount is paid", not "The duty is paid"."""
-    has_object = _SETTLEMENT_OBJECT.search(cue.sentence) or find_amounts(cue.sentence)
-    return bool(has_object) or not re.search(r"[a-z] $", cue.text_before)
+    keys = ("settlement.objects", "settlement.payment_means", "settlement.direct_debit_names")
+    has_object = bool(cue.sentence.find(*keys)) or bool(cue.sentence.get_tokens(AmountToken))
+    subject = Span(cue.page, get_clause(cue).start, cue.start)
+    has_subject = len(get_words(subject)) > len(subject.find("grammar.auxiliaries"))
+    return has_object or not has_subject or subject.text.endswith(":")
 
 
-def _covers_amount(cue: Mention, amount: Decimal | None) -> bool:
+def _covers_amount(cue: Span, amount: Decimal | None) -> bool:
     """Return whether `cue` names no amount, or all of `amount` other than as a line item."""
-    values = [abs(printed.value) for printed in find_amounts(cue.sentence)]
-    if not values:
-        return True
-    return amount in values and not ("\t" in cue.text_after and precedes_total(cue))
+    row_tokens = [token for cell in cue.cell.right_cells for token in cell.get_tokens(AmountToken)]
+    values = [abs(token.value) for token in (*cue.sentence.get_tokens(AmountToken), *row_tokens)]
+    return not values or (amount in values and not (row_tokens and precedes_total(cue)))
 
 
-def _has_paid_stamp(page_text: PageText) -> bool:
+def _has_paid_stamp(page: TokenPage) -> bool:
     """Return whether "paid" stands alone, rather than as the label of a row or a column."""
-    for cell in page_text.cells:
-        if cell.text != cell.text.lower() and _PAID_STAMP.fullmatch(fold_text(cell.text)):
-            values = [*page_text.get_cells_to_right(cell), page_text.find_cell_below(cell)]
-            if not any(find_amounts(fold_text(value.text)) for value in values if value):
-                return True
+    for cue in page.find("settlement.paid_words"):
+        is_alone = not get_words(cue.after) and cue.before.text[-1:] in ("", ":", "*")
+        values = filter(None, (cue.cell, *cue.cell.right_cells, cue.cell.cell_below))
+        has_amount = any(value.get_tokens(AmountToken) for value in values)
+        if is_alone and not (has_amount or cue.cell.text.islower() or _has_reservation(cue)):
+            return True
     return False

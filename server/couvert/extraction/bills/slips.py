@@ -1,17 +1,20 @@
-"""Finds the slips of a document: QR codes, else printed payment parts, else an IBAN in the text."""
+"""Finds the slips of a document: QR codes, printed payment parts, and bills with only an IBAN."""
 
 from collections.abc import Sequence
 from dataclasses import dataclass, replace
 
+from couvert.extraction.bills.accounts import find_creditor_ibans
+from couvert.extraction.bills.confidence import assess_slip, mark_field
 from couvert.extraction.bills.due_dates import assign_due_dates, states_deadline
-from couvert.extraction.bills.passages import SearchablePage
 from couvert.extraction.bills.payment_part import read_payment_parts
+from couvert.extraction.bills.qr_slips import read_qr_slips
+from couvert.extraction.bills.sections import Section, split_into_sections
 from couvert.extraction.bills.settlement import SettlementSignal, find_settlement_signals
-from couvert.extraction.bills.slip_draft import SlipDraft, SlipSource, create_slip
 from couvert.extraction.bills.text_slip import read_text_bill
 from couvert.extraction.layout import PageText
-from couvert.extraction.results import PaymentSlip
-from couvert.swiss_payments.qr_payload import QrBill, parse_qr_payload
+from couvert.extraction.results import PaymentSlip, SlipField
+from couvert.extraction.tokens.page import TokenPage, tokenize_pages, tokenize_text
+from couvert.swiss_payments.qr_payload import parse_qr_payload
 
 # A bill states its terms at its start, at its end or beside a slip. Itemised pages lie between.
 _LEADING_PAGE_COUNT = 4
@@ -34,92 +37,104 @@ def find_slips(
     While OCR is outstanding (`is_text_complete` is false), only QR codes count. They come first
     in every result, so a slip keeps its index when the text is complete.
     """
-    pages = [SearchablePage(index, content.page_text) for index, content in enumerate(contents)]
+    pages = tokenize_pages([content.page_text for content in contents])
     bills_by_page = [
         list(filter(None, map(parse_qr_payload, content.qr_payloads))) for content in contents
     ]
-    drafts = _create_qr_drafts(bills_by_page)
+    slips = read_qr_slips(pages, bills_by_page)
+    text_slips: list[PaymentSlip] = []
     if is_text_complete:
         for page, bills in zip(pages, bills_by_page, strict=True):
-            drafts += _read_undecoded_parts(page, len(bills), drafts)
-    summary_pages = _select_summary_pages(pages, drafts)
-
-    if drafts:
+            slips += _read_undecoded_parts(page, len(bills), slips)
+        text_sections = _select_text_sections(pages, slips)
+        text_slips = _read_text_slips(text_sections)
+        text_indexes = {page.index for section in text_sections for page in section}
+        pages = [page for page in pages if page.index not in text_indexes]
+    if slips:
         can_drop = not any(content.needs_ocr for content in contents)
-        drafts = _select_payable(drafts, pages[0], can_drop=can_drop)
-    elif is_text_complete and (text_draft := read_text_bill(summary_pages)):
-        drafts = [text_draft]
-    return tuple(map(create_slip, assign_due_dates(drafts, summary_pages))) if drafts else ()
-
-
-def _create_qr_drafts(bills_by_page: list[list[QrBill]]) -> list[SlipDraft]:
-    page_indexes_by_bill: dict[QrBill, int] = {}
-    for page_index, bills in enumerate(bills_by_page):
-        for bill in bills:
-            page_indexes_by_bill.setdefault(bill, page_index)
-    return [
-        SlipDraft(
-            source=SlipSource.QR_CODE if bill.is_well_formed else SlipSource.MALFORMED_QR_CODE,
-            page_index=page_index,
-            creditor_name=bill.creditor_name,
-            creditor_address=bill.creditor_address,
-            iban=bill.iban,
-            reference=bill.reference,
-            amount=bill.amount,
-            currency=bill.currency,
-            message=bill.message,
-            billing_information=bill.billing_information,
-        )
-        for bill, page_index in page_indexes_by_bill.items()
-    ]
+        slips = _select_payable(slips, pages[0], can_drop)
+        slips = assign_due_dates(slips, _select_summary_pages(pages, slips))
+    return tuple(map(assess_slip, slips + text_slips))
 
 
 def _read_undecoded_parts(
-    page: SearchablePage, decoded_count: int, known_drafts: list[SlipDraft]
-) -> list[SlipDraft]:
+    page: TokenPage, decoded_count: int, known_slips: list[PaymentSlip]
+) -> list[PaymentSlip]:
     """Return the payment parts of `page` that neither a code nor an earlier page has supplied."""
     parts = read_payment_parts(page, decoded_count)
-    known_keys = [_get_identity(draft) for draft in known_drafts]
+    known_keys = [_get_identity(slip) for slip in known_slips]
     new_parts = {key: part for part in parts if (key := _get_identity(part)) not in known_keys}
     return list(new_parts.values())[: max(0, len(parts) - decoded_count)]
 
 
-def _get_identity(draft: SlipDraft) -> tuple[object, ...]:
+def _get_identity(slip: PaymentSlip) -> tuple[object, ...]:
     """Instalments can differ only in a number in the message, whose letters OCR may misread."""
-    message_digits = "".join(filter(str.isdigit, draft.message or ""))
-    return (draft.iban, draft.reference, draft.amount, message_digits)
+    message_digits = "".join(filter(str.isdigit, slip.message or ""))
+    return (slip.iban, slip.reference, slip.amount, message_digits)
 
 
-def _select_summary_pages(
-    pages: list[SearchablePage], drafts: list[SlipDraft]
-) -> list[SearchablePage]:
-    slip_indexes = {draft.page_index - offset for draft in drafts for offset in (0, 1, 2)}
-    inner_indexes = range(_LEADING_PAGE_COUNT, len(pages) - _TRAILING_PAGE_COUNT)
-    return [page for page in pages if page.index in slip_indexes or page.index not in inner_indexes]
+def _select_text_sections(pages: list[TokenPage], slips: list[PaymentSlip]) -> list[Section]:
+    """Return the sections that have no slip and share no IBAN with a section that has one."""
+    slip_indexes = {slip.page_index for slip in slips}
+    if len(slip_indexes) == len(pages):
+        return []
+    sections = split_into_sections(pages)
+    slip_sections = [s for s in sections if any(page.index in slip_indexes for page in s)]
+    slip_ibans = {slip.iban for slip in slips}
+    slip_ibans |= {iban.value for section in slip_sections for iban in find_creditor_ibans(section)}
+    return [
+        section
+        for section in sections
+        if section not in slip_sections
+        and slip_ibans.isdisjoint(iban.value for iban in find_creditor_ibans(section))
+    ]
+
+
+def _read_text_slips(sections: list[Section]) -> list[PaymentSlip]:
+    slips_by_identity: dict[tuple[object, ...], PaymentSlip] = {}
+    for section in sections:
+        pages = _select_summary_pages(section, [])
+        if slip := read_text_bill(pages):
+            slips_by_identity.setdefault(_get_identity(slip), assign_due_dates([slip], pages)[0])
+    return list(slips_by_identity.values())
+
+
+def _select_summary_pages(pages: list[TokenPage], slips: list[PaymentSlip]) -> list[TokenPage]:
+    slip_indexes = {slip.page_index - offset for slip in slips for offset in (0, 1, 2)}
+    inner_pages = pages[_LEADING_PAGE_COUNT:-_TRAILING_PAGE_COUNT]
+    return [page for page in pages if page.index in slip_indexes or page not in inner_pages]
 
 
 def _select_payable(
-    drafts: list[SlipDraft], first_page: SearchablePage, *, can_drop: bool
-) -> list[SlipDraft]:
+    slips: list[PaymentSlip], first_page: TokenPage, can_drop: bool
+) -> list[PaymentSlip]:
     """Remove notices, and slips that billing software printed on a settled document.
 
     A missed bill costs more than a superfluous one, so weak evidence only lowers the confidence.
     So does evidence from OCR, which arrives after the slip has become an invoice.
     """
-    drafts = [draft for draft in drafts if draft.amount != 0]
+    slips = [slip for slip in slips if not _is_notice(slip)]
     # The first page says nothing about the other bills of a merged file.
-    if len({draft.iban for draft in drafts}) != 1:
-        return drafts
-    signals = find_settlement_signals([first_page], drafts[0].amount)
-    if can_drop and len(drafts) == 1 and _is_overruled(drafts[0], first_page, signals):
+    is_one_bill = len({slip.iban for slip in slips}) == 1
+    signals = find_settlement_signals([first_page], slips[0].amount) if is_one_bill else set()
+    if can_drop and len(slips) == 1 and _is_overruled(slips[0], first_page, signals):
         return []
-    return [replace(draft, is_contradicted=bool(signals)) for draft in drafts]
+    # Some billing software writes 0.00 for an amount that the payer chooses.
+    slips = [replace(slip, amount=slip.amount or None) for slip in slips]
+    return [mark_field(slip, SlipField.AMOUNT) if signals else slip for slip in slips]
 
 
-def _is_overruled(draft: SlipDraft, page: SearchablePage, signals: set[SettlementSignal]) -> bool:
+def _is_notice(slip: PaymentSlip) -> bool:
+    message = tokenize_text(slip.message or "")
+    return slip.amount == 0 and bool(message.find("payment_part.notice_messages"))
+
+
+def _is_overruled(slip: PaymentSlip, page: TokenPage, signals: set[SettlementSignal]) -> bool:
+    if signals and slip.amount == 0:
+        return True
     if len(signals) < _SIGNALS_TO_OVERRULE_SLIP:
         return False
     if signals & {SettlementSignal.ZERO_BALANCE, SettlementSignal.DIRECT_DEBIT}:
         return True
     # Beside a deadline, the other signals can concern another bill, such as one an insurer paid.
-    return not states_deadline([page], draft.amount)
+    return not states_deadline([page], slip.amount)

@@ -5,16 +5,21 @@ from dataclasses import dataclass
 
 from couvert.extraction.naming import FORWARD_PREFIXES, MAX_NAME_LENGTH, REPLY_PREFIXES
 from couvert.extraction.text_cleanup import clean_line
-from couvert.extraction.wording import compile_wording, fold_text
+from couvert.extraction.tokens.patterns import join_words
+from couvert.extraction.wording import fold_text
+from couvert.extraction.wording.tables import get_entries
 
 _ADDRESS = re.compile(r"[\w.+=%&-][\w.+=%&'-]{0,63}@[\w-]+(?:\.[\w-]+)+")
 _ADDRESS_WITH_BRACKETS = re.compile(rf"[<\[(]? ?(?:mailto:)?{_ADDRESS.pattern} ?[>\])]*")
 _COMMENT = re.compile(r"\([^()]*\)")
 _FORWARD_SUBJECT = re.compile(rf"(?:^|[\]:] ?)(?:{'|'.join(FORWARD_PREFIXES)}) ?:", re.IGNORECASE)
 _REPLY_SUBJECT = re.compile(rf"(?:^|[\]:] ?)(?:{'|'.join(REPLY_PREFIXES)}) ?:", re.IGNORECASE)
-FORWARD_HEADING = compile_wording("{forward_markers}")
-_QUOTED_FROM = compile_wording(r"(?m)^[> *]*{from_headers} ?:[* ]*(?P<value>.+)")
-_QUOTED_SUBJECT = compile_wording(r"(?m)^[> *]*{subject_headers} ?:[* ]*(?P<value>.*)")
+FORWARD_HEADING = re.compile(join_words(get_entries("mail.forward_markers")))
+_QUOTED_HEADER = r"(?m)^[> *]*{} ?:[* ]*(?P<value>.{})"
+_QUOTED_FROM = re.compile(_QUOTED_HEADER.format(join_words(get_entries("mail.from_headers")), "+"))
+_QUOTED_SUBJECT = re.compile(
+    _QUOTED_HEADER.format(join_words(get_entries("mail.subject_headers")), "*")
+)
 _MAX_SEARCH_LENGTH = 20_000
 
 

@@ -23,18 +23,12 @@ def find_heading(cell: Cell) -> Cell | None:
 
 
 def _find_in_adjacent_row(cell: Cell, aligned: Cell | None, direction: int) -> Cell | None:
-    row = cell.row
-    if len(row) == 1:
+    rows, row_index = cell.page.rows, cell.page.row_indexes[cell.box]
+    if not 0 <= row_index + direction < len(rows):
         return aligned
-    neighbours = (other.cell_below if direction > 0 else other.cell_above for other in row)
-    nearest = min(
-        filter(None, neighbours),
-        key=lambda other: direction * other.box.center_y,
-        default=None,
-    )
-    if nearest is None or len(nearest.row) != len(row) or cell not in row:
+    row, other_row = rows[row_index], rows[row_index + direction]
+    if len(row) == 1 or len(other_row) != len(row):
         return aligned
-    gap = abs(nearest.box.center_y - cell.box.center_y) - cell.box.height
-    if gap > _MAX_ROW_GAP * cell.box.height:
-        return aligned
-    return nearest.row[row.index(cell)]
+    other = other_row[row.index(cell)]
+    gap = abs(other.box.center_y - cell.box.center_y) - cell.box.height
+    return other if gap <= _MAX_ROW_GAP * cell.box.height else aligned

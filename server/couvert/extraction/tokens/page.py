@@ -5,9 +5,10 @@ from bisect import bisect_right
 from collections.abc import Iterator, Sequence
 from functools import cached_property
 from itertools import pairwise
+from math import inf
 from operator import attrgetter
 
-from couvert.extraction.layout import PageText, TextBox
+from couvert.extraction.layout import PageText, TextBox, group_into_rows
 from couvert.extraction.tokens.dates import is_month_first, scan_dates
 from couvert.extraction.tokens.durations import scan_durations
 from couvert.extraction.tokens.identifiers import scan_ibans, scan_references
@@ -99,6 +100,16 @@ class TokenPage:
     def cells_by_box(self) -> dict[TextBox, Cell]:
         return {cell.box: cell for cell in self.cells}
 
+    @cached_property
+    def rows(self) -> list[list[Cell]]:
+        """The lines of the page from top to bottom, each from left to right."""
+        rows = group_into_rows(self.page_text.cells)
+        return [[self.cells_by_box[box] for box in row] for row in rows]
+
+    @cached_property
+    def row_indexes(self) -> dict[TextBox, int]:
+        return {cell.box: index for index, row in enumerate(self.rows) for cell in row}
+
     def get_tokens(self, token_type: type[SpanT]) -> list[SpanT]:
         return [token for token in self.tokens if isinstance(token, token_type)]
 
@@ -118,6 +129,15 @@ class TokenPage:
             for phrase in self._match_phrases(subject):
                 self._phrases_by_key[phrase.entry.key].append(phrase)
         return self._phrases_by_key[key]
+
+    def split(self, cuts: Sequence[float]) -> list["TokenPage"]:
+        """Return the parts of the page between the ascending vertical positions `cuts`."""
+        if not cuts:
+            return [self]
+        return [
+            TokenPage(self.index, self.page_text.crop(top, bottom), self.is_month_first)
+            for top, bottom in pairwise([-inf, *cuts, inf])
+        ]
 
     def get_sentence(self, offset: int) -> Span:
         return self.sentences[bisect_right(self.sentences, offset, key=_get_start) - 1]

@@ -15,6 +15,8 @@ if TYPE_CHECKING:
     from couvert.extraction.tokens.page import TokenPage
 
 _WORD = re.compile(
+    # A title can have spaces between its letters.
+    r"(?:[a-z] ){4,}[a-z]\b|"
     r"(?:[a-z]{1,3}[-/]?)?[0-9][a-z0-9]*(?:[-/.][a-z]*[0-9][a-z0-9]*)*"
     r"|[^\W_]+|(?<![^ ])-(?= )|_{3,}|[^\w\s.'\"\0-]"
 )
@@ -25,9 +27,8 @@ _MAX_ORDINAL = 31
 def scan_words(page: TokenPage, text: str) -> Iterator[Word]:
     for match in _WORD.finditer(text):
         printed_text = page.text[match.start() : match.end()]
-        yield Word(
-            page, *match.span(), fold_word(printed_text) if "ß" in printed_text else match[0]
-        )
+        folded_text = fold_word(printed_text) if "ß" in printed_text else match[0]
+        yield Word(page, *match.span(), folded_text.replace(" ", ""))
 
 
 def find_sentence_starts(page: TokenPage) -> Iterator[int]:

@@ -64,8 +64,15 @@ def test_marketing_code_is_skipped():
 
 def test_notice_with_zero_amount_overrules_text():
     text = "Rechnung\nTotal CHF 80.00\nIBAN CH93 0076 2011 6238 5295 7"
+    payload = create_payload(amount="0.00", message="NICHT ZUR ZAHLUNG VERWENDEN")
 
-    assert read_slips(create_page(text, create_payload(amount="0.00"))) == ()
+    assert read_slips(create_page(text, payload)) == ()
+
+
+def test_zero_amount_without_notice_is_an_open_amount():
+    (slip,) = read_slips(create_page("Rechnung", create_payload(amount="0.00")))
+
+    assert (slip.amount, slip.fields_to_check) == (None, ("amount",))
 
 
 def test_code_on_direct_debit_notice_is_not_a_slip():
