@@ -10,7 +10,13 @@ import {
 import { createUser, openSignedIn } from '../support/accounts';
 import { listBankPayments } from '../support/bank';
 import { deliverLetter } from '../support/incomingMail';
-import { getButton, getField, getRadio, getRow } from '../support/locators';
+import {
+  getButton,
+  getField,
+  getRadio,
+  getRow,
+  getSheet,
+} from '../support/locators';
 import { expect, test } from '../support/test';
 
 test('"This is an invoice" sends typed details to the bank in normalised form', async ({
@@ -60,6 +66,7 @@ test('"Mark as paid" is reversible', async ({ page }) => {
   await openNewInvoice(page, {});
   await getButton(page, 'More actions').click();
   await getButton(page, 'Mark as paid').click();
+  await getButton(getSheet(page), 'Save').click();
   await expectInvoiceStatus(page, 'Paid');
 
   await getButton(page, 'Mark as unpaid').click();

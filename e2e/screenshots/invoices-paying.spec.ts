@@ -79,5 +79,10 @@ test('source, confirmation and form', async ({
   await getButton(page, t('invoices.actions.more')).click();
   await captureWithText('invoice-menu', t('invoices.actions.dismiss'));
   await getButton(page, t('invoices.actions.markPaid')).click();
+  await captureWithText(
+    'invoice-mark-paid-sheet',
+    t('paySeveral.paidMarking.date'),
+  );
+  await getButton(page, t('common.save')).click();
   await captureWithText('invoice-marked-paid', t('invoices.markedPaidNote'));
 });

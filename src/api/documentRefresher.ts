@@ -1,4 +1,4 @@
-import type { QueryClient } from '@tanstack/react-query';
+import type { InfiniteData, QueryClient } from '@tanstack/react-query';
 
 import { ApiError } from './ApiError';
 import type { ApiClient } from './client';
@@ -12,7 +12,7 @@ import {
   createUnreadCountKey,
   type DocumentDetail,
 } from './documents';
-import type { InvoiceDetail } from './invoices';
+import type { Invoice, InvoiceDetail } from './invoices';
 import {
   isMutatingDocuments,
   restartQueries,
@@ -20,6 +20,7 @@ import {
 } from './pendingRequests';
 import { createAccountKey } from './queryKeys';
 import { createSearchHitsKey } from './search';
+import type { Schemas } from './types';
 
 /** For more documents than this, refetching the lists takes fewer requests. */
 const MAX_DOCUMENT_COUNT = 10;
@@ -122,6 +123,7 @@ export function createDocumentRefresher(
       createUnreadCountKey(accountId),
       ...deletedIds.map(id => createDocumentKey(accountId, id)),
       ...listInvoiceDetailKeys(documentIds),
+      ...listOutdatedInvoiceListKeys(existingDocuments),
     ];
     await Promise.all(
       refetchedKeys.map(queryKey => restartQueries(queryClient, queryKey)),
@@ -133,6 +135,25 @@ export function createDocumentRefresher(
       .getQueriesData<InvoiceDetail>({ queryKey: [...invoicesKey, 'detail'] })
       .filter(([, detail]) =>
         documentIds.some(id => id === detail?.invoice.documentId),
+      )
+      .map(([queryKey]) => queryKey);
+  }
+
+  /** An invoice's row shows the assignee and the latest comment of its document. */
+  function listOutdatedInvoiceListKeys(documents: DocumentDetail[]) {
+    const isOutdated = (invoice: Invoice) =>
+      documents.some(
+        ({ id, assignee, commentCount }) =>
+          id === invoice.documentId &&
+          (assignee?.id !== invoice.assignee?.id ||
+            commentCount !== invoice.commentCount),
+      );
+    return queryClient
+      .getQueriesData<InfiniteData<Schemas['InvoicePage']>>({
+        queryKey: [...invoicesKey, 'list'],
+      })
+      .filter(([, list]) =>
+        list?.pages.some(page => page.items.some(isOutdated)),
       )
       .map(([queryKey]) => queryKey);
   }

@@ -1,5 +1,6 @@
 import {
   useInfiniteQuery,
+  useMutation,
   useQuery,
   useQueryClient,
   type InfiniteData,
@@ -84,6 +85,19 @@ export function useDocument(documentId: string) {
         signal,
       });
     },
+  });
+}
+
+/** Reads a document on demand. */
+export function useDocumentLoader() {
+  const api = useApi();
+  const accountId = useActiveAccountId();
+  return useMutation({
+    mutationFn: (documentId: string) =>
+      api.get('/documents/{document_id}', {
+        accountId,
+        path: { document_id: documentId },
+      }),
   });
 }
 

@@ -61,15 +61,24 @@ export function useEditInvoice(invoiceId: string) {
   );
 }
 
-export function useSetMarkedPaid(invoiceId: string) {
+export function useCheckInvoice(invoiceId: string) {
   const api = useApi();
-  return useInvoiceMutation((isMarkedPaid: boolean, accountId) =>
-    api.post(
-      isMarkedPaid
-        ? '/invoices/{invoice_id}/mark-paid'
-        : '/invoices/{invoice_id}/mark-unpaid',
-      { accountId, path: { invoice_id: invoiceId } },
-    ),
+  return useInvoiceMutation((body: Schemas['InvoiceCheck'], accountId) =>
+    api.post('/invoices/{invoice_id}/check', {
+      accountId,
+      path: { invoice_id: invoiceId },
+      body,
+    }),
+  );
+}
+
+export function useMarkInvoiceUnpaid(invoiceId: string) {
+  const api = useApi();
+  return useInvoiceMutation((_: void, accountId) =>
+    api.post('/invoices/{invoice_id}/mark-unpaid', {
+      accountId,
+      path: { invoice_id: invoiceId },
+    }),
   );
 }
 

@@ -59,13 +59,14 @@ export function useCancelPayment(paymentId: string) {
   );
 }
 
-export function useBusinessDay(date: string) {
+export function useBusinessDay(date: string, isEnabled = true) {
   const api = useApi();
   const accountId = useActiveAccountId();
   return useQuery({
     queryKey: createAccountKey(accountId, 'banks', 'businessDay', date),
     queryFn: ({ signal }) =>
       api.get('/business-day', { accountId, query: { date }, signal }),
+    enabled: isEnabled,
     meta: { persist: false },
   });
 }

@@ -21,7 +21,13 @@ export function useSelection() {
   );
   useHardwareBack(useIsFocused() && selectedIds !== null, endSelection);
 
-  return { selectedIds, startSelection, endSelection, toggleSelection };
+  return {
+    selectedIds,
+    startSelection,
+    endSelection,
+    toggleSelection,
+    replaceSelection: setSelectedIds,
+  };
 }
 
 export type Selection = ReturnType<typeof useSelection>;

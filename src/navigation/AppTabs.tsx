@@ -3,6 +3,7 @@ import {
   createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { ScreenBoundary } from '../components/ScreenBoundary';
 import { ArchiveScreen } from '../screens/archive/ArchiveScreen';
 import { InvoicesScreen } from '../screens/invoices/InvoicesScreen';
@@ -14,7 +15,11 @@ import type { TabParamList } from './types';
 const Tab = createBottomTabNavigator<TabParamList>();
 
 function renderTabBar(props: BottomTabBarProps) {
-  return <AppTabBar {...props} />;
+  const { state, descriptors } = props;
+  const { tabBarStyle } = descriptors[state.routes[state.index].key].options;
+  const style = StyleSheet.flatten(tabBarStyle ?? {});
+  const isHidden = 'display' in style && style.display === 'none';
+  return isHidden ? null : <AppTabBar {...props} />;
 }
 
 function renderScreenLayout({ children }: { children: ReactNode }) {

@@ -3,10 +3,12 @@ import { BankAccountsScreen } from '../screens/banking/BankAccountsScreen';
 import { BankConsentScreen } from '../screens/banking/BankConsentScreen';
 import { TransactionAccountScreen } from '../screens/banking/TransactionAccountScreen';
 import { InvoiceDetailScreen } from '../screens/invoices/InvoiceDetailScreen';
+import { PaymentReviewScreen } from '../screens/invoices/PaymentReviewScreen';
 import { Stack } from './stack';
 
 export type PaymentParamList = {
   InvoiceDetail: { invoiceId: string };
+  PaymentReview: { invoiceIds: readonly string[] };
   BankAccounts: undefined;
   AddBank: undefined;
   /** The query parameters of the bank's OAuth 2.0 redirect. */
@@ -17,6 +19,7 @@ export type PaymentParamList = {
 export const paymentScreens = (
   <Stack.Group>
     <Stack.Screen name="InvoiceDetail" component={InvoiceDetailScreen} />
+    <Stack.Screen name="PaymentReview" component={PaymentReviewScreen} />
     <Stack.Screen name="BankAccounts" component={BankAccountsScreen} />
     <Stack.Screen name="AddBank" component={AddBankScreen} />
     <Stack.Screen name="BankConsent" component={BankConsentScreen} />

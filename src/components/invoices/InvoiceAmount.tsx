@@ -13,7 +13,7 @@ const CURRENCY_VARIANTS = {
 } as const;
 
 interface InvoiceAmountProps {
-  invoice: Invoice;
+  invoice: Pick<Invoice, 'amount' | 'currency'>;
   variant: keyof typeof CURRENCY_VARIANTS;
 }
 

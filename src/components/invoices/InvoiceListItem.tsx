@@ -1,22 +1,27 @@
+import type { TFunction } from 'i18next';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { Invoice } from '../../api/invoices';
-import { spacing } from '../../theme/tokens';
+import { createThemedStyles } from '../../theme/createThemedStyles';
 import { useHasLargeText } from '../../theme/useHasLargeText';
 import { useIsNarrowLayout } from '../../theme/useIsNarrowLayout';
 import { formatDate } from '../../utils/dates';
 import { AppText } from '../ui/AppText';
 import { Avatar } from '../ui/Avatar';
 import { Card } from '../ui/Card';
-import { Icon } from '../ui/Icon';
+import { CheckboxIndicator } from '../ui/Checkbox';
+import { Icon, type IconName } from '../ui/Icon';
 import { joinLabels } from '../ui/RowText';
 import { StatusPill } from '../ui/StatusPill';
 import { InvoiceAmount } from './InvoiceAmount';
 import {
   describeAmount,
+  describeAssignee,
+  describeCheck,
   describeInvoiceDate,
+  describeSlipPosition,
   getCreditorName,
   getListPill,
 } from './invoiceTexts';
@@ -24,10 +29,18 @@ import { useOpenInvoice } from './useOpenInvoice';
 
 interface InvoiceRowProps {
   invoice: Invoice;
+  /** Undefined outside selection mode. */
+  isSelected?: boolean;
+  onToggleSelection?: (invoiceId: string) => void;
 }
 
-function InvoiceRow({ invoice }: InvoiceRowProps) {
+function InvoiceRow({
+  invoice,
+  isSelected,
+  onToggleSelection,
+}: InvoiceRowProps) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const openInvoice = useOpenInvoice();
   const hasLargeText = useHasLargeText();
   const isNarrow = useIsNarrowLayout();
@@ -37,14 +50,10 @@ function InvoiceRow({ invoice }: InvoiceRowProps) {
     : describeInvoiceDate(invoice, t);
   const pill = getListPill(invoice, t);
   const copyLabel = invoice.unpaidCopyId && t('invoices.unpaidCopy.pill');
-  const slipText =
-    invoice.slipCount > 1
-      ? t('invoices.slips.position', {
-          number: invoice.slipNumber,
-          total: invoice.slipCount,
-          title: invoice.document?.title,
-        })
-      : null;
+  const notes = listNotes(invoice, t);
+  const isSelecting = isSelected !== undefined;
+  const toggleSelection =
+    onToggleSelection && (() => onToggleSelection(invoice.id));
 
   return (
     <Card
@@ -55,12 +64,22 @@ function InvoiceRow({ invoice }: InvoiceRowProps) {
         dateText,
         pill?.label,
         copyLabel,
-        slipText,
+        ...notes.map(({ text }) => text),
       )}
-      onPress={() => openInvoice(invoice.id)}
-      style={styles.card}
+      role={isSelecting ? 'checkbox' : 'button'}
+      aria-checked={isSelected}
+      onPress={isSelecting ? toggleSelection : () => openInvoice(invoice.id)}
+      onLongPress={toggleSelection}
+      style={[styles.card, isSelected && styles.selectedCard]}
     >
-      {!isNarrow && <Avatar name={creditorName} shape="square" />}
+      {isSelecting && (
+        <View style={!isNarrow && styles.checkbox}>
+          <CheckboxIndicator isChecked={isSelected} />
+        </View>
+      )}
+      {!isSelecting && !isNarrow && (
+        <Avatar name={creditorName} shape="square" />
+      )}
       <View style={styles.lines}>
         <View style={!hasLargeText && styles.line}>
           <AppText
@@ -79,27 +98,37 @@ function InvoiceRow({ invoice }: InvoiceRowProps) {
           {pill && <StatusPill {...pill} />}
           {copyLabel ? <StatusPill label={copyLabel} tone="warning" /> : null}
         </View>
-        {slipText && (
-          <View style={styles.slip}>
-            <Icon name="layers-outline" size={14} color="tertiary" />
+        {notes.map(({ icon, text }) => (
+          <View key={icon} style={styles.note}>
+            <Icon name={icon} size={14} color="tertiary" />
             <AppText
               variant="caption"
               color="tertiary"
               numberOfLines={1}
               style={styles.truncated}
             >
-              {slipText}
+              {text}
             </AppText>
           </View>
-        )}
+        ))}
       </View>
     </Card>
   );
 }
 
+function listNotes(invoice: Invoice, t: TFunction) {
+  const notes: { icon: IconName; text: string | null | undefined }[] = [
+    { icon: 'layers-outline', text: describeSlipPosition(invoice, t) },
+    { icon: 'checkmark-circle-outline', text: describeCheck(invoice, t) },
+    { icon: 'person-outline', text: describeAssignee(invoice, t) },
+    { icon: 'chatbubble-outline', text: invoice.latestComment?.text },
+  ];
+  return notes.filter(({ text }) => text);
+}
+
 export const InvoiceListItem = memo(InvoiceRow);
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ tones, spacing }) => ({
   card: {
     minHeight: 70,
     flexDirection: 'row',
@@ -107,6 +136,8 @@ const styles = StyleSheet.create({
     gap: spacing.row,
     paddingVertical: 10,
   },
+  selectedCard: { backgroundColor: tones.accent.tint },
+  checkbox: { width: 40, alignItems: 'center' },
   lines: { flex: 1, gap: spacing.xxs },
   line: {
     minHeight: 22,
@@ -117,5 +148,5 @@ const styles = StyleSheet.create({
   },
   wrapping: { flexWrap: 'wrap' },
   truncated: { flexShrink: 1 },
-  slip: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-});
+  note: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+}));

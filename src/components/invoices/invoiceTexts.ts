@@ -71,6 +71,39 @@ export function getCreditorName(invoice: Invoice, t: TFunction): string {
   );
 }
 
+/** Returns null for the only slip of a document. */
+export function describeSlipPosition(
+  invoice: Invoice,
+  t: TFunction,
+): string | null {
+  return invoice.slipCount > 1
+    ? t('invoices.slips.position', {
+        number: invoice.slipNumber,
+        total: invoice.slipCount,
+        title: invoice.document?.title,
+      })
+    : null;
+}
+
+export function describeCheck(
+  { checkedAt, checkedBy }: Invoice,
+  t: TFunction,
+): string | null {
+  if (!checkedAt) {
+    return null;
+  }
+  return checkedBy
+    ? t('collaboration.checkedBy', { name: checkedBy.name })
+    : t('collaboration.checked');
+}
+
+export function describeAssignee(
+  { assignee }: Invoice,
+  t: TFunction,
+): string | null {
+  return assignee && t('postbox.assignedTo', { name: assignee.name });
+}
+
 export function describeAmount(
   { amount, currency }: Pick<Invoice, 'amount' | 'currency'>,
   t: TFunction,

@@ -4,12 +4,14 @@ import auth from './de/auth.json';
 import banking from './de/banking.json';
 import bills from './de/bills.json';
 import business from './de/business.json';
+import collaboration from './de/collaboration.json';
 import common from './de/common.json';
 import controls from './de/controls.json';
 import errors from './de/errors.json';
 import invoices from './de/invoices.json';
 import newPayment from './de/newPayment.json';
 import partners from './de/partners.json';
+import paySeveral from './de/paySeveral.json';
 import postbox from './de/postbox.json';
 import postboxAddress from './de/postboxAddress.json';
 import repeats from './de/repeats.json';
@@ -25,12 +27,14 @@ export const de = {
   banking,
   bills,
   business,
+  collaboration,
   common,
   controls,
   errors,
   invoices,
   newPayment,
   partners,
+  paySeveral,
   postbox,
   postboxAddress,
   repeats,

@@ -4,12 +4,14 @@ import auth from './en/auth.json';
 import banking from './en/banking.json';
 import bills from './en/bills.json';
 import business from './en/business.json';
+import collaboration from './en/collaboration.json';
 import common from './en/common.json';
 import controls from './en/controls.json';
 import errors from './en/errors.json';
 import invoices from './en/invoices.json';
 import newPayment from './en/newPayment.json';
 import partners from './en/partners.json';
+import paySeveral from './en/paySeveral.json';
 import postbox from './en/postbox.json';
 import postboxAddress from './en/postboxAddress.json';
 import repeats from './en/repeats.json';
@@ -25,12 +27,14 @@ export const en = {
   banking,
   bills,
   business,
+  collaboration,
   common,
   controls,
   errors,
   invoices,
   newPayment,
   partners,
+  paySeveral,
   postbox,
   postboxAddress,
   repeats,

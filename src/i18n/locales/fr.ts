@@ -4,12 +4,14 @@ import auth from './fr/auth.json';
 import banking from './fr/banking.json';
 import bills from './fr/bills.json';
 import business from './fr/business.json';
+import collaboration from './fr/collaboration.json';
 import common from './fr/common.json';
 import controls from './fr/controls.json';
 import errors from './fr/errors.json';
 import invoices from './fr/invoices.json';
 import newPayment from './fr/newPayment.json';
 import partners from './fr/partners.json';
+import paySeveral from './fr/paySeveral.json';
 import postbox from './fr/postbox.json';
 import postboxAddress from './fr/postboxAddress.json';
 import repeats from './fr/repeats.json';
@@ -25,12 +27,14 @@ export const fr = {
   banking,
   bills,
   business,
+  collaboration,
   common,
   controls,
   errors,
   invoices,
   newPayment,
   partners,
+  paySeveral,
   postbox,
   postboxAddress,
   repeats,

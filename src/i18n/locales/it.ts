@@ -4,12 +4,14 @@ import auth from './it/auth.json';
 import banking from './it/banking.json';
 import bills from './it/bills.json';
 import business from './it/business.json';
+import collaboration from './it/collaboration.json';
 import common from './it/common.json';
 import controls from './it/controls.json';
 import errors from './it/errors.json';
 import invoices from './it/invoices.json';
 import newPayment from './it/newPayment.json';
 import partners from './it/partners.json';
+import paySeveral from './it/paySeveral.json';
 import postbox from './it/postbox.json';
 import postboxAddress from './it/postboxAddress.json';
 import repeats from './it/repeats.json';
@@ -25,12 +27,14 @@ export const it = {
   banking,
   bills,
   business,
+  collaboration,
   common,
   controls,
   errors,
   invoices,
   newPayment,
   partners,
+  paySeveral,
   postbox,
   postboxAddress,
   repeats,

@@ -21,6 +21,9 @@ import {
   InvoiceRowsPlaceholder,
   InvoicesPlaceholder,
 } from './list/InvoicesPlaceholder';
+import { InvoiceSelectionActions } from './selection/InvoiceSelectionActions';
+import { InvoiceSelectionBar } from './selection/InvoiceSelectionBar';
+import { useInvoiceSelection } from './selection/useInvoiceSelection';
 import { PaidMonthHeader } from './totals/PaidMonthHeader';
 import { useSegmentTotals } from './totals/useSegmentTotals';
 
@@ -30,6 +33,7 @@ export function InvoicesScreen() {
   const summaryQuery = useInvoiceSummary();
   const totals = useSegmentTotals(status);
   const invoicesQuery = useInvoices(status, totals.listOptions);
+  const selection = useInvoiceSelection(status, summaryQuery.data);
 
   const screenQuery = {
     data: summaryQuery.data,
@@ -55,7 +59,13 @@ export function InvoicesScreen() {
           previousInvoice={invoicesQuery.data?.[index - 1]}
           paidYear={totals.paidYear}
         />
-        <InvoiceListItem invoice={item} />
+        <InvoiceListItem
+          invoice={item}
+          isSelected={selection.selectedIds?.includes(item.id)}
+          onToggleSelection={
+            selection.canSelect ? selection.toggleSelection : undefined
+          }
+        />
       </>
     );
   }
@@ -74,11 +84,15 @@ export function InvoicesScreen() {
 
   return (
     <Screen>
-      <AppBar
-        variant="tab"
-        title={t('common.tabs.invoices')}
-        actions={<AccountSwitcher />}
-      />
+      {selection.isSelecting ? (
+        <InvoiceSelectionBar selection={selection} status={status} />
+      ) : (
+        <AppBar
+          variant="tab"
+          title={t('common.tabs.invoices')}
+          actions={<AccountSwitcher />}
+        />
+      )}
       <QueryState query={screenQuery} placeholder={<InvoicesPlaceholder />}>
         {summary => (
           <PagedList
@@ -91,6 +105,7 @@ export function InvoicesScreen() {
               <InvoiceListHeader
                 summary={summary}
                 totals={totals}
+                selection={selection}
                 status={status}
                 onStatusChange={setStatus}
               />
@@ -99,6 +114,9 @@ export function InvoicesScreen() {
           />
         )}
       </QueryState>
+      {selection.isSelecting && (
+        <InvoiceSelectionActions selection={selection} />
+      )}
     </Screen>
   );
 }

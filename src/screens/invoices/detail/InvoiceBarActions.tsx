@@ -3,6 +3,7 @@ import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { InvoiceDetail } from '../../../api/invoices';
+import { ForwardSheet } from '../../../components/documents/ForwardSheet';
 import {
   describeAmount,
   getCreditorName,
@@ -14,8 +15,10 @@ import {
 import { IconButton } from '../../../components/ui/IconButton';
 import { useDisclosure } from '../../../hooks/useDisclosure';
 import { UnsavedEditContext } from '../form/UnsavedEditContext';
+import { MarkPaidSheet } from './MarkPaidSheet';
+import { useDocumentSheet } from './useDocumentSheet';
+import { useInvoiceCheck } from './useInvoiceCheck';
 import { useOpenOriginal } from './useOpenOriginal';
-import { usePaidMarking } from './usePaidMarking';
 
 interface InvoiceBarActionsProps {
   detail: InvoiceDetail;
@@ -29,7 +32,13 @@ export function InvoiceBarActions({
   const { t } = useTranslation();
   const { invoice } = detail;
   const menu = useDisclosure();
-  const menuActions = useMenuActions(detail, onDismiss);
+  const markPaidSheet = useDisclosure();
+  const forwardSheet = useDocumentSheet();
+  const menuActions = useMenuActions(detail, {
+    onForward: forwardSheet.open,
+    onMarkPaid: markPaidSheet.open,
+    onDismiss,
+  });
   const openOriginal = useOpenOriginal(invoice);
 
   return (
@@ -56,17 +65,36 @@ export function InvoiceBarActions({
           actions={menuActions}
         />
       )}
+      {markPaidSheet.isOpen && (
+        <MarkPaidSheet
+          onClose={markPaidSheet.close}
+          invoiceIds={[invoice.id]}
+          subtitle={`${getCreditorName(invoice, t)} · ${describeAmount(invoice, t)}`}
+        />
+      )}
+      {forwardSheet.document && (
+        <ForwardSheet
+          onClose={forwardSheet.close}
+          document={forwardSheet.document}
+        />
+      )}
     </>
   );
 }
 
+interface MenuHandlers {
+  onForward: (documentId: string) => void;
+  onMarkPaid: () => void;
+  onDismiss: () => void;
+}
+
 function useMenuActions(
-  { invoice, canMarkPaid, canDismiss }: InvoiceDetail,
-  onDismiss: () => void,
+  { invoice, canCheck, canMarkPaid, canDismiss }: InvoiceDetail,
+  { onForward, onMarkPaid, onDismiss }: MenuHandlers,
 ): SheetAction[] {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { markPaid } = usePaidMarking(invoice.id);
+  const { markChecked } = useInvoiceCheck(invoice);
   const { documentId } = invoice;
   const editGuard = useContext(UnsavedEditContext);
   const actions: SheetAction[] = [];
@@ -86,11 +114,25 @@ function useMenuActions(
       onPress: () => navigation.navigate('DocumentDetail', { documentId }),
     });
   }
+  if (documentId !== null && !invoice.isInTrash) {
+    actions.push({
+      label: t('postbox.actions.forward'),
+      icon: 'arrow-redo-outline',
+      onPress: () => onForward(documentId),
+    });
+  }
+  if (canCheck) {
+    actions.push({
+      label: t('collaboration.markChecked'),
+      icon: 'shield-checkmark-outline',
+      onPress: () => closeFormAndRun(markChecked),
+    });
+  }
   if (canMarkPaid) {
     actions.push({
       label: t('invoices.actions.markPaid'),
       icon: 'checkmark-circle-outline',
-      onPress: () => closeFormAndRun(markPaid),
+      onPress: () => closeFormAndRun(onMarkPaid),
     });
   }
   if (canDismiss) {

@@ -11,6 +11,7 @@ import type { PaymentDraft } from '../payment/paymentDraft';
 import { PaymentView } from '../payment/PaymentView';
 import { usePaymentDraft } from '../payment/usePaymentDraft';
 import { InvoiceStatusView } from '../status/InvoiceStatusView';
+import { CheckActions } from './CheckActions';
 import type { InvoiceDismissal } from './useInvoiceDismissal';
 
 type Step = 'failure' | 'payment' | InvoiceFormMode;
@@ -87,6 +88,9 @@ export function UnpaidInvoiceFlow({
             dismissal={dismissal}
             onPay={handlePay}
           />
+        )}
+        {!detail.canPay && detail.canCheck && (
+          <CheckActions invoice={invoice} />
         )}
         {snapshot?.draft.blocker === null && (
           <PaymentConfirmationSheet

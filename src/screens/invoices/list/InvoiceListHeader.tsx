@@ -2,8 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { InvoiceStatus, InvoiceSummary } from '../../../api/invoices';
+import { SectionHeader } from '../../../components/ui/SectionHeader';
 import { SegmentedControl } from '../../../components/ui/SegmentedControl';
 import { spacing } from '../../../theme/tokens';
+import type { InvoiceSelection } from '../selection/useInvoiceSelection';
 import { SegmentTotalCard } from '../totals/SegmentTotalCard';
 import type { SegmentTotals } from '../totals/useSegmentTotals';
 import { InvoiceSummaryCard } from './InvoiceSummaryCard';
@@ -13,6 +15,7 @@ const STATUSES: InvoiceStatus[] = ['open', 'scheduled', 'paid', 'failed'];
 interface InvoiceListHeaderProps {
   summary: InvoiceSummary;
   totals: SegmentTotals;
+  selection: InvoiceSelection;
   status: InvoiceStatus;
   onStatusChange: (status: InvoiceStatus) => void;
 }
@@ -20,6 +23,7 @@ interface InvoiceListHeaderProps {
 export function InvoiceListHeader({
   summary,
   totals,
+  selection,
   status,
   onStatusChange,
 }: InvoiceListHeaderProps) {
@@ -35,7 +39,8 @@ export function InvoiceListHeader({
       {status === 'scheduled' || status === 'paid' ? (
         <SegmentTotalCard totals={totals} />
       ) : (
-        summary.openCount > 0 && <InvoiceSummaryCard summary={summary} />
+        summary.openCount > 0 &&
+        !selection.isSelecting && <InvoiceSummaryCard summary={summary} />
       )}
       <SegmentedControl
         label={t('invoices.timeline.title')}
@@ -43,6 +48,17 @@ export function InvoiceListHeader({
         value={status}
         onChange={onStatusChange}
       />
+      {selection.canSelect && !selection.isSelecting && (
+        <SectionHeader
+          title={t('paySeveral.selection.invoiceCount', {
+            count: selection.totalCount,
+          })}
+          action={{
+            label: t('postbox.selection.start'),
+            onPress: selection.startSelection,
+          }}
+        />
+      )}
     </View>
   );
 }

@@ -19,7 +19,7 @@ import { Section } from '../../../components/ui/Section';
 import { radii } from '../../../theme/tokens';
 import { formatMoney } from '../../../utils/money';
 import { ExpiredSourceCard } from './ExpiredSourceCard';
-import { TRANSACTION_SOURCE_ID } from './paymentDraft';
+import { TRANSACTION_SOURCE_ID } from './paymentSource';
 
 interface PaymentSourcePickerProps {
   transactionAccountError: InvoiceDetail['transactionAccountError'];

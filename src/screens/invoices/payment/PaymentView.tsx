@@ -7,6 +7,7 @@ import { InlineAlert } from '../../../components/ui/InlineAlert';
 import { ScrollContent } from '../../../components/ui/ScrollContent';
 import { spacing } from '../../../theme/tokens';
 import { BillDetails } from '../detail/BillDetails';
+import { InvoiceCollaboration } from '../detail/InvoiceCollaboration';
 import { InvoiceHeaderCard } from '../detail/InvoiceHeaderCard';
 import { SiblingInvoices } from '../detail/SiblingInvoices';
 import { InvoiceWarningNotice } from '../warnings/InvoiceWarningNotice';
@@ -56,6 +57,7 @@ export function PaymentView({
         {invoice.unpaidCopyId ? (
           <UnpaidCopyNotice copyId={invoice.unpaidCopyId} />
         ) : null}
+        <InvoiceCollaboration invoice={invoice} />
         <PaymentDetailsCard invoice={invoice} onEdit={onEdit} />
         {invoice.slipCount > 1 && (
           <InlineAlert

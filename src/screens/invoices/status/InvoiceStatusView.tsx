@@ -9,6 +9,7 @@ import { PropertyRow } from '../../../components/ui/PropertyRow';
 import { ScrollContent } from '../../../components/ui/ScrollContent';
 import { Section } from '../../../components/ui/Section';
 import { BillDetails } from '../detail/BillDetails';
+import { InvoiceCollaboration } from '../detail/InvoiceCollaboration';
 import { InvoiceHeaderCard } from '../detail/InvoiceHeaderCard';
 import { listPaymentProperties } from '../detail/paymentProperties';
 import { SiblingInvoices } from '../detail/SiblingInvoices';
@@ -59,6 +60,7 @@ export function InvoiceStatusView({ detail }: InvoiceStatusViewProps) {
           <PaymentTimeline payment={payment} canCancel={detail.canCancel} />
         </Section>
       )}
+      <InvoiceCollaboration invoice={invoice} />
       {properties.length > 0 && (
         <Section title={t('invoices.properties.title')}>
           <ListGroup>

@@ -1,10 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
+import { useMarkInvoiceUnpaid } from '../../../api/invoiceMutations';
 import type { InvoiceDetail } from '../../../api/invoices';
+import { TagSheet } from '../../../components/documents/TagSheet';
 import { ActionBar } from '../../../components/ui/ActionBar';
 import { Button } from '../../../components/ui/Button';
+import { useToast } from '../../../context/ToastContext';
 import { useDisclosure } from '../../../hooks/useDisclosure';
-import { usePaidMarking } from '../detail/usePaidMarking';
+import { useDocumentSheet } from '../detail/useDocumentSheet';
 import { CancelPaymentSheet } from './CancelPaymentSheet';
 
 interface StatusActionsProps {
@@ -14,38 +17,68 @@ interface StatusActionsProps {
 /** The footer of a scheduled or paid invoice. */
 export function StatusActions({ detail }: StatusActionsProps) {
   const { t } = useTranslation();
-  const { invoice, payment, canCancel } = detail;
-  const { markUnpaid, isPending } = usePaidMarking(invoice.id);
+  const { showToast, showErrorToast } = useToast();
+  const { invoice, payment, canMarkUnpaid } = detail;
+  const reopening = useMarkInvoiceUnpaid(invoice.id);
   const cancellationSheet = useDisclosure();
+  const tagSheet = useDocumentSheet();
+  const cancellablePayment = detail.canCancel ? payment : null;
+  const archivableId = detail.canArchiveDocument ? invoice.documentId : null;
 
-  if (detail.canMarkUnpaid) {
-    return (
-      <ActionBar>
-        <Button
-          variant="outlined"
-          label={t('invoices.actions.markUnpaid')}
-          isPending={isPending}
-          onPress={markUnpaid}
-        />
-      </ActionBar>
-    );
+  // Success unmounts this footer, which would drop the callbacks of `mutate`.
+  function markUnpaid() {
+    reopening
+      .mutateAsync()
+      .then(
+        () => showToast(t('invoices.actions.markedUnpaid')),
+        showErrorToast,
+      );
   }
-  if (!payment || !canCancel) {
-    return null;
-  }
+
   return (
-    <ActionBar>
-      <Button
-        variant="destructiveTinted"
-        label={t('invoices.cancellation.action')}
-        onPress={cancellationSheet.open}
-      />
-      {cancellationSheet.isOpen && (
+    <>
+      {(archivableId || canMarkUnpaid || cancellablePayment) && (
+        <ActionBar>
+          {archivableId && (
+            <Button
+              variant="tinted"
+              icon="archive-outline"
+              label={t('paySeveral.result.archive', { count: 1 })}
+              isPending={tagSheet.isLoading}
+              onPress={() => tagSheet.open(archivableId)}
+            />
+          )}
+          {canMarkUnpaid && (
+            <Button
+              variant="outlined"
+              label={t('invoices.actions.markUnpaid')}
+              isPending={reopening.isPending}
+              onPress={markUnpaid}
+            />
+          )}
+          {cancellablePayment && (
+            <Button
+              variant="destructiveTinted"
+              label={t('invoices.cancellation.action')}
+              onPress={cancellationSheet.open}
+            />
+          )}
+        </ActionBar>
+      )}
+      {cancellablePayment && cancellationSheet.isOpen && (
         <CancelPaymentSheet
-          payment={payment}
+          payment={cancellablePayment}
           onClose={cancellationSheet.close}
         />
       )}
-    </ActionBar>
+      {tagSheet.document && (
+        <TagSheet
+          onClose={tagSheet.close}
+          mode="archive"
+          documents={[tagSheet.document]}
+          suggestedTags={tagSheet.document.suggestedTags}
+        />
+      )}
+    </>
   );
 }
