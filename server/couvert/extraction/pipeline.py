@@ -135,7 +135,7 @@ def _describe_page(page: Page, page_text: PageText, codes: Sequence[QrCode]) -> 
 def _read_content(
     pages: Sequence[PageContent], token_pages: Sequence[TokenPage], *, is_text_complete: bool
 ) -> DocumentContent:
-    slips = find_slips(pages, is_text_complete=is_text_complete)
+    slips = find_slips(pages, token_pages, is_text_complete=is_text_complete)
     # The text layer of a page that waits for OCR is at most a stamp.
     awaits_ocr = not is_text_complete and any(page.needs_ocr for page in pages[:1])
     return DocumentContent(

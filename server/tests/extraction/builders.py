@@ -15,6 +15,7 @@ from couvert.extraction.bills.slips import PageContent, find_slips
 from couvert.extraction.file_types import check_file
 from couvert.extraction.layout import PageText
 from couvert.extraction.pipeline import extract_document, read_document
+from couvert.extraction.tokens.page import tokenize_pages
 
 
 def read_fixture(name):
@@ -34,8 +35,9 @@ def create_page(text="", *payloads, needs_ocr=False):
     return PageContent(PageText.from_plain_text(text), payloads, needs_ocr)
 
 
-def read_slips(*pages):
-    return find_slips(pages, is_text_complete=True)
+def read_slips(*pages, is_text_complete=True):
+    token_pages = tokenize_pages([page.page_text for page in pages])
+    return find_slips(pages, token_pages, is_text_complete=is_text_complete)
 
 
 def create_image(image_format="PNG", size=(60, 80)):

@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 
 from couvert.extraction.bills.context import get_words, iterate_labels
-from couvert.extraction.bills.readings import Reading
+from couvert.extraction.details.finding import Finding
 from couvert.extraction.tokens.labels import iterate_value_spans
 from couvert.extraction.tokens.page import TokenPage
 from couvert.extraction.tokens.spans import (
@@ -53,14 +53,14 @@ def find_payment_instruction(iban: IbanToken) -> Phrase | None:
     return next(iter(iban.sentence.find(*keys)), None)
 
 
-def find_reference(pages: Sequence[TokenPage], iban: str | None) -> Reading[str] | None:
+def find_reference(pages: Sequence[TokenPage], iban: str | None) -> Finding[str] | None:
     """Return the reference of the type that `iban` takes, preferably a valid one."""
     takes_qr_reference = is_qr_iban(iban or "")
     is_valid = is_valid_qr_reference if takes_qr_reference else is_valid_creditor_reference
     tokens = (token for page in pages for token in page.get_tokens(ReferenceToken))
     candidates = [token for token in tokens if token.value.isdigit() == takes_qr_reference]
     token = max(candidates, key=lambda token: is_valid(token.value), default=None)
-    return Reading(token.value, token.create_origin("find_reference")) if token else None
+    return Finding(token.value, token.create_origin("find_reference")) if token else None
 
 
 def find_message(pages: Sequence[TokenPage]) -> str | None:

@@ -11,8 +11,8 @@ from couvert.extraction.bills.context import (
     has_only_fillers,
     iterate_labels,
 )
-from couvert.extraction.bills.readings import Reading
 from couvert.extraction.bills.topics import find_bill_subject, find_payment_cue, has_other_topic
+from couvert.extraction.details.finding import Finding
 from couvert.extraction.results import Origin
 from couvert.extraction.tokens.page import TokenPage
 from couvert.extraction.tokens.spans import AmountToken, DateToken, NumberToken, Phrase, Span
@@ -22,7 +22,7 @@ _MAX_LIKELY_TERM = timedelta(days=120)
 
 
 @dataclass(frozen=True)
-class PrintedDueDate(Reading[date]):
+class PrintedDueDate(Finding[date]):
     """A due date, with the amounts that are printed on its line.
 
     Attributes:
@@ -49,7 +49,7 @@ def find_printed_due_dates(
 
 def find_likely_due_date(
     pages: Sequence[TokenPage], issue_date: date, amount: Decimal | None, is_reminder: bool = False
-) -> Reading[date] | None:
+) -> Finding[date] | None:
     """Return the first date soon after `issue_date` whose sentence names a payment or `amount`.
 
     This needs no particular phrase, and so covers wording that the files lack.
@@ -62,7 +62,7 @@ def find_likely_due_date(
         has_amount = any(other.value == amount for other in token.sentence.get_tokens(AmountToken))
         names_bill = (subject or has_amount) and not token.cell.right_cells
         if cue or (_is_last_day(token) and (is_reminder or names_bill)):
-            return Reading(value, token.create_origin("find_likely_due_date", cue or subject))
+            return Finding(value, token.create_origin("find_likely_due_date", cue or subject))
     return None
 
 

@@ -13,8 +13,8 @@ from couvert.extraction.bills.deadlines import (
 )
 from couvert.extraction.bills.issue_date import find_issue_date, find_issue_month
 from couvert.extraction.bills.payment_terms import PaymentTerm, find_grace_period, find_payment_term
-from couvert.extraction.bills.readings import Reading
 from couvert.extraction.bills.titles import TitleKind, find_title_kind
+from couvert.extraction.details.finding import Finding
 from couvert.extraction.results import Origin, PaymentSlip, SlipField
 from couvert.extraction.tokens.page import TokenPage, tokenize_text
 
@@ -37,7 +37,7 @@ class _BillDates:
             due for due in self.all_due_dates if due.value >= (self.issue_date or date.min)
         ]
 
-    def find_likely_date(self, amount: Decimal | None) -> Reading[date] | None:
+    def find_likely_date(self, amount: Decimal | None) -> Finding[date] | None:
         if self.earliest_date is None:
             return None
         return find_likely_due_date(self.pages, self.earliest_date, amount, self.is_reminder)
@@ -78,7 +78,7 @@ def states_deadline(pages: Sequence[TokenPage], amount: Decimal | None) -> bool:
 
 
 def _set_due_date(
-    slip: PaymentSlip, due_date: Reading[date] | None, is_ambiguous: bool = False
+    slip: PaymentSlip, due_date: Finding[date] | None, is_ambiguous: bool = False
 ) -> PaymentSlip:
     if due_date is None:
         return slip
@@ -164,7 +164,7 @@ def _choose_printed_date(
         for candidate in candidates
         if candidate.is_last_day and first_date <= candidate.value <= first_date + _MAX_USUAL_TERM
     )
-    due_date: Reading[date] = next(last_days, candidates[0])
+    due_date: Finding[date] = next(last_days, candidates[0])
     is_ambiguous = len(_get_distinct(candidates)) > 1
 
     # A distant date that contradicts the term can be the end of a contract or of an offer.
@@ -175,7 +175,7 @@ def _choose_printed_date(
     return _set_due_date(slip, due_date, is_ambiguous or distance > _MAX_POSSIBLE_TERM)
 
 
-def _compute_due_date(slip: PaymentSlip, bill: _BillDates) -> Reading[date] | None:
+def _compute_due_date(slip: PaymentSlip, bill: _BillDates) -> Finding[date] | None:
     swico = slip.billing_information
     swico_term = None
     if swico.net_term_days is not None:
@@ -193,8 +193,8 @@ def _compute_due_date(slip: PaymentSlip, bill: _BillDates) -> Reading[date] | No
     return _apply_term(term, bill.issue_date or swico.invoice_date) or swico_date
 
 
-def _apply_term(term: PaymentTerm | None, issue_date: date | None) -> Reading[date] | None:
-    return Reading(term.get_due_date(issue_date), term.origin) if term and issue_date else None
+def _apply_term(term: PaymentTerm | None, issue_date: date | None) -> Finding[date] | None:
+    return Finding(term.get_due_date(issue_date), term.origin) if term and issue_date else None
 
 
 def _get_latest(due_dates: Iterable[PrintedDueDate]) -> PrintedDueDate | None:

@@ -10,7 +10,7 @@ from couvert.extraction.bills.context import (
     has_only_fillers,
     iterate_labels,
 )
-from couvert.extraction.bills.readings import Reading
+from couvert.extraction.details.finding import Finding
 from couvert.extraction.tokens.page import TokenPage
 from couvert.extraction.tokens.spans import AmountToken, DateToken, MonthToken, Phrase, Span
 
@@ -28,7 +28,7 @@ _FIELD_SEPARATORS = frozenset("|·•/")
 _MAX_WORDS_BEFORE_DATE = 5
 
 
-def find_issue_date(pages: Sequence[TokenPage], is_reminder: bool = False) -> Reading[date] | None:
+def find_issue_date(pages: Sequence[TokenPage], is_reminder: bool = False) -> Finding[date] | None:
     """Return the date of the bill. For a reminder, that is its own date, not the invoice's."""
     dates = [token for page in pages for token in page.get_tokens(DateToken) if token.year]
     labels = {token: find_date_label(token) for token in dates}
@@ -48,10 +48,10 @@ def find_issue_date(pages: Sequence[TokenPage], is_reminder: bool = False) -> Re
         _read_lone_dates([token for token in unlabelled if token.page is pages[0]]),
         _read_labelled_dates([field for field in fields if not _is_in_date_column(field[0])]),
     )
-    readings = filter(None, (next(rule, None) for rule in rules))
+    findings = filter(None, (next(rule, None) for rule in rules))
     if is_reminder:
-        return max(readings, key=lambda reading: reading.value, default=None)
-    return next(readings, None)
+        return max(findings, key=lambda finding: finding.value, default=None)
+    return next(findings, None)
 
 
 def find_issue_month(page: TokenPage) -> date | None:
@@ -64,24 +64,24 @@ def find_issue_month(page: TokenPage) -> date | None:
     return next(months, None)
 
 
-def _read_date(token: DateToken, rule: str, label: Phrase | None = None) -> Iterator[Reading[date]]:
+def _read_date(token: DateToken, rule: str, label: Phrase | None = None) -> Iterator[Finding[date]]:
     if value := token.get_date():
-        yield Reading(value, token.create_origin(rule, label))
+        yield Finding(value, token.create_origin(rule, label))
 
 
-def _read_labelled_dates(fields: list[tuple[DateToken, Phrase]]) -> Iterator[Reading[date]]:
+def _read_labelled_dates(fields: list[tuple[DateToken, Phrase]]) -> Iterator[Finding[date]]:
     for token, label in fields:
         yield from _read_date(token, "_read_labelled_dates", label)
 
 
-def _read_datelines(tokens: list[DateToken]) -> Iterator[Reading[date]]:
+def _read_datelines(tokens: list[DateToken]) -> Iterator[Finding[date]]:
     """As in "Chur, 4. Januar 2027" or "Fait à Sion le 4 janvier 2027"."""
     for token in tokens:
         if _ends_field(token) and _follows_town(token):
             yield from _read_date(token, "_read_datelines")
 
 
-def _read_title_dates(tokens: list[DateToken]) -> Iterator[Reading[date]]:
+def _read_title_dates(tokens: list[DateToken]) -> Iterator[Finding[date]]:
     """As in "Rechnung 12 vom 04.01.2027", but not in a row about an earlier invoice."""
     for token in tokens:
         title = token.before.find_leading(*_TITLES)
@@ -92,7 +92,7 @@ def _read_title_dates(tokens: list[DateToken]) -> Iterator[Reading[date]]:
             yield from _read_date(token, "_read_title_dates", title)
 
 
-def _read_lone_dates(tokens: list[DateToken]) -> Iterator[Reading[date]]:
+def _read_lone_dates(tokens: list[DateToken]) -> Iterator[Finding[date]]:
     """A date outside sentences, periods and lists, as in "No. 12 | 04.01.2027"."""
     for token in tokens:
         marks = [mark.end for mark in token.before.tokens if mark.text in _FIELD_SEPARATORS]

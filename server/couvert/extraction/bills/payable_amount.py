@@ -8,8 +8,8 @@ from itertools import chain
 
 from couvert.extraction.bills.amount_rows import AmountRow, find_amount_rows, iterate_results
 from couvert.extraction.bills.context import get_clause, get_words
-from couvert.extraction.bills.readings import Reading
 from couvert.extraction.bills.requests import find_payment_requests
+from couvert.extraction.details.finding import Finding
 from couvert.extraction.tokens.labels import iterate_value_spans
 from couvert.extraction.tokens.page import TokenPage
 from couvert.extraction.tokens.spans import AmountToken, CurrencyToken, NumberToken, Phrase, Span
@@ -23,7 +23,7 @@ _MAX_SUM_START_COUNT = 60
 
 
 @dataclass(frozen=True)
-class PrintedAmount(Reading[Decimal]):
+class PrintedAmount(Finding[Decimal]):
     """An amount that a rule chose. `value` is negative if it is owed to the reader."""
 
     token: NumberToken
@@ -69,7 +69,7 @@ def precedes_total(span: Span) -> bool:
     )
 
 
-def find_currency(amount: Span | None, pages: Sequence[TokenPage]) -> Reading[Currency] | None:
+def find_currency(amount: Span | None, pages: Sequence[TokenPage]) -> Finding[Currency] | None:
     """Return the currency on the line of `amount`, else the most frequent one of `pages`.
 
     The result is None for a currency in which the product cannot pay.
@@ -82,7 +82,7 @@ def find_currency(amount: Span | None, pages: Sequence[TokenPage]) -> Reading[Cu
             code = statistics.mode(token.currency for token in tokens)
             token = next(token for token in tokens if token.currency == code)
             currency = next((currency for currency in Currency if currency == code), None)
-            return Reading(currency, token.create_origin("find_currency")) if currency else None
+            return Finding(currency, token.create_origin("find_currency")) if currency else None
     return None
 
 

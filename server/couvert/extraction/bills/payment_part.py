@@ -7,7 +7,7 @@ from itertools import islice, takewhile
 from couvert.extraction.bills.accounts import find_reference
 from couvert.extraction.bills.confidence import PAYMENT_PART_CONFIDENCE
 from couvert.extraction.bills.payable_amount import find_currency
-from couvert.extraction.bills.readings import collect_origins
+from couvert.extraction.details.finding import collect_origins
 from couvert.extraction.results import PaymentSlip, SlipField
 from couvert.extraction.tokens.page import TokenPage
 from couvert.extraction.tokens.spans import AmountToken, Cell, CurrencyToken, IbanToken, Span

@@ -13,7 +13,7 @@ from couvert.extraction.bills.settlement import SettlementSignal, find_settlemen
 from couvert.extraction.bills.text_slip import read_text_bill
 from couvert.extraction.layout import PageText
 from couvert.extraction.results import PaymentSlip, SlipField
-from couvert.extraction.tokens.page import TokenPage, tokenize_pages, tokenize_text
+from couvert.extraction.tokens.page import TokenPage, tokenize_text
 from couvert.swiss_payments.qr_payload import parse_qr_payload
 
 # A bill states its terms at its start, at its end or beside a slip. Itemised pages lie between.
@@ -30,14 +30,13 @@ class PageContent:
 
 
 def find_slips(
-    contents: Sequence[PageContent], *, is_text_complete: bool
+    contents: Sequence[PageContent], pages: Sequence[TokenPage], *, is_text_complete: bool
 ) -> tuple[PaymentSlip, ...]:
-    """Return the distinct payable slips of a document.
+    """Return the distinct payable slips of a document. `pages` are the tokens of `contents`.
 
     While OCR is outstanding (`is_text_complete` is false), only QR codes count. They come first
     in every result, so a slip keeps its index when the text is complete.
     """
-    pages = tokenize_pages([content.page_text for content in contents])
     bills_by_page = [
         list(filter(None, map(parse_qr_payload, content.qr_payloads))) for content in contents
     ]
@@ -73,7 +72,7 @@ def _get_identity(slip: PaymentSlip) -> tuple[object, ...]:
     return (slip.iban, slip.reference, slip.amount, message_digits)
 
 
-def _select_text_sections(pages: list[TokenPage], slips: list[PaymentSlip]) -> list[Section]:
+def _select_text_sections(pages: Sequence[TokenPage], slips: list[PaymentSlip]) -> list[Section]:
     """Return the sections that have no slip and share no IBAN with a section that has one."""
     slip_indexes = {slip.page_index for slip in slips}
     if len(slip_indexes) == len(pages):
@@ -99,7 +98,7 @@ def _read_text_slips(sections: list[Section]) -> list[PaymentSlip]:
     return list(slips_by_identity.values())
 
 
-def _select_summary_pages(pages: list[TokenPage], slips: list[PaymentSlip]) -> list[TokenPage]:
+def _select_summary_pages(pages: Sequence[TokenPage], slips: list[PaymentSlip]) -> list[TokenPage]:
     slip_indexes = {slip.page_index - offset for slip in slips for offset in (0, 1, 2)}
     inner_pages = pages[_LEADING_PAGE_COUNT:-_TRAILING_PAGE_COUNT]
     return [page for page in pages if page.index in slip_indexes or page not in inner_pages]

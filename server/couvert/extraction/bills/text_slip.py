@@ -21,7 +21,7 @@ from couvert.extraction.bills.payable_amount import (
     find_currency,
     find_payable_amount,
 )
-from couvert.extraction.bills.readings import Reading, collect_origins
+from couvert.extraction.details.finding import Finding, collect_origins
 from couvert.extraction.results import PaymentSlip, SlipField
 from couvert.extraction.tokens.page import TokenPage, tokenize_text
 from couvert.extraction.tokens.spans import Phrase
@@ -62,7 +62,7 @@ def _read_details(
     """The origin of the IBAN names `evidence`, the phrase that makes the document a bill."""
     currency = find_currency(amount.token if amount else None, pages)
     token = choose_iban(pages, currency.value if currency else None)
-    iban = Reading(token.value, token.create_origin("choose_iban", evidence)) if token else None
+    iban = Finding(token.value, token.create_origin("choose_iban", evidence)) if token else None
     reference = find_reference(pages, iban.value if iban else None)
     return PaymentSlip(
         page_index=iban.origin.page_index if iban else 0,

@@ -1,10 +1,12 @@
 """A value with the place and the rule that gave it."""
 
+from collections.abc import Mapping
 from dataclasses import dataclass
 from typing import Generic, TypeVar
 
 from couvert.extraction.results import Origin
 
+FieldT = TypeVar("FieldT")
 ValueT_co = TypeVar("ValueT_co", covariant=True)
 
 
@@ -12,3 +14,7 @@ ValueT_co = TypeVar("ValueT_co", covariant=True)
 class Finding(Generic[ValueT_co]):
     value: ValueT_co
     origin: Origin
+
+
+def collect_origins(findings: Mapping[FieldT, Finding[object] | None]) -> dict[FieldT, Origin]:
+    return {field: finding.origin for field, finding in findings.items() if finding}

@@ -7,11 +7,11 @@ from itertools import pairwise
 
 from couvert.extraction.bills.slips import PageContent, find_slips
 from couvert.extraction.file_types import is_binary_document
-from couvert.extraction.layout import PageText
 from couvert.extraction.mail.linked_text import LinkedText, join_paragraphs
 from couvert.extraction.mail.parts import Attachment, Body
 from couvert.extraction.mail.senders import FORWARD_HEADING, is_reply, quotes_original_message
 from couvert.extraction.mail.unpacking import UnpackedMessage
+from couvert.extraction.tokens.page import tokenize_text
 from couvert.extraction.wording import fold_text
 
 _MAX_SEARCH_LENGTH = 20_000
@@ -110,5 +110,5 @@ def _split_at_forward_headings(body: LinkedText) -> list[LinkedText]:
 
 
 def _is_bill(text: str) -> bool:
-    page = PageContent(PageText.from_plain_text(text[:_MAX_SEARCH_LENGTH]))
-    return bool(find_slips([page], is_text_complete=True))
+    page = tokenize_text(text[:_MAX_SEARCH_LENGTH])
+    return bool(find_slips([PageContent(page.page_text)], [page], is_text_complete=True))

@@ -2,7 +2,6 @@ from decimal import Decimal
 
 import pytest
 
-from couvert.extraction.bills.slips import find_slips
 from couvert.extraction.results import PaymentSlip
 from couvert.swiss_payments.address import Address
 from tests.extraction.builders import create_page, read_slips
@@ -144,6 +143,6 @@ def test_printed_copy_of_decoded_slip_is_not_a_second_slip():
 def test_slips_from_text_follow_those_from_codes(is_text_complete, expected):
     pages = [create_page(PAYMENT_PART), create_page("", create_payload(message="Rate 3"))]
 
-    slips = find_slips(pages, is_text_complete=is_text_complete)
+    slips = read_slips(*pages, is_text_complete=is_text_complete)
 
     assert [slip.message for slip in slips] == expected
