@@ -1,5 +1,5 @@
-import { getDocumentView } from '../src/api/documentPages';
 import type { DocumentDetail } from '../src/api/documents';
+import { isInView, type DocumentView } from '../src/api/documentViews';
 import type { Partner } from '../src/api/partners';
 import type { Tag } from '../src/api/tags';
 import { buildSearchHit } from './factories/documents';
@@ -20,8 +20,8 @@ export function createDocumentServer({
   const server = createMockServer();
 
   server.respond('get', '/documents', ({ query }) => ({
-    items: documents.filter(
-      document => getDocumentView(document) === query.view,
+    items: documents.filter(document =>
+      isInView(document, query.view as DocumentView),
     ),
     nextCursor: null,
   }));

@@ -12,11 +12,10 @@ import {
 import {
   createDocumentKey,
   createDocumentListKey,
-  DOCUMENT_VIEWS,
   type DocumentDetail,
   type DocumentSummary,
-  type DocumentView,
 } from './documents';
+import { DOCUMENT_VIEWS, type DocumentView } from './documentViews';
 import { createSearchHitsKey, type SearchHit } from './search';
 
 /** Writes `documents` to their cached details and moves each into the cached list of its view. */
@@ -43,8 +42,8 @@ export function removeDocumentsFromLists(
   accountId: string,
   documentIds: string[],
 ): void {
-  updateLists(queryClient, accountId, pages =>
-    removeFromPages(pages, documentIds),
+  updateLists(queryClient, accountId, (pages, view) =>
+    removeFromPages(pages, view, documentIds),
   );
 }
 

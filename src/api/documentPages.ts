@@ -1,6 +1,7 @@
-import type { DocumentPage, DocumentSummary, DocumentView } from './documents';
+import type { DocumentPage, DocumentSummary } from './documents';
+import { getPostboxTime, isInView, type DocumentView } from './documentViews';
 
-/** The server sorts by `time`, then by `id`, both descending. */
+/** The server sorts by `time`, then by `id`. Only the reminders are in ascending order. */
 interface SortKey {
   time: string;
   id: string;
@@ -11,20 +12,15 @@ export interface CachedPage extends DocumentPage {
   lastKey?: SortKey;
 }
 
-export function getDocumentView(document: DocumentSummary): DocumentView {
-  if (document.deletedAt) {
-    return 'trash';
-  }
-  return document.status === 'archived' ? 'archive' : 'postbox';
-}
-
 export function removeFromPages(
   pages: CachedPage[],
+  view: DocumentView,
   documentIds: string[],
 ): CachedPage[] {
   return pages.map(page => ({
     ...page,
-    lastKey: page.lastKey ?? page.items.map(getSortKey).at(-1),
+    lastKey:
+      page.lastKey ?? page.items.map(item => getSortKey(item, view)).at(-1),
     items: page.items.filter(item => !documentIds.includes(item.id)),
   }));
 }
@@ -37,46 +33,74 @@ export function mergeIntoPages(
 ): CachedPage[] {
   const documentIds = documents.map(document => document.id);
   return documents
-    .filter(document => getDocumentView(document) === view)
-    .reduce(insertIntoPages, removeFromPages(pages, documentIds));
+    .filter(document => isInView(document, view))
+    .reduce(
+      (result, document) => insertIntoPages(result, view, document),
+      removeFromPages(pages, view, documentIds),
+    );
+}
+
+/** Returns the documents of `postboxPages` that are in `view`, which has the postbox's order. */
+export function filterPages(
+  postboxPages: CachedPage[],
+  view: DocumentView,
+): CachedPage[] {
+  const otherIds = postboxPages
+    .flatMap(page => page.items)
+    .filter(document => !isInView(document, view))
+    .map(document => document.id);
+  return removeFromPages(postboxPages, view, otherIds);
 }
 
 /** A document that sorts after the loaded pages is left to the page that the server has yet to send. */
 function insertIntoPages(
   pages: CachedPage[],
+  view: DocumentView,
   document: DocumentSummary,
 ): CachedPage[] {
   const targetPage = pages.find(
     ({ nextCursor, lastKey }) =>
       nextCursor === null ||
-      (lastKey && compareKeys(getSortKey(document), lastKey) <= 0),
+      (lastKey && compareKeys(getSortKey(document, view), lastKey, view) <= 0),
   );
   return pages.map(page =>
     page === targetPage
-      ? { ...page, items: sortDocuments([document, ...page.items]) }
+      ? { ...page, items: sortDocuments([document, ...page.items], view) }
       : page,
   );
 }
 
-function sortDocuments(documents: DocumentSummary[]): DocumentSummary[] {
+function sortDocuments(
+  documents: DocumentSummary[],
+  view: DocumentView,
+): DocumentSummary[] {
   return documents.sort((first, second) =>
-    compareKeys(getSortKey(first), getSortKey(second)),
+    compareKeys(getSortKey(first, view), getSortKey(second, view), view),
   );
 }
 
-function getSortKey(document: DocumentSummary): SortKey {
+function getSortKey(document: DocumentSummary, view: DocumentView): SortKey {
+  if (view === 'reminders' && document.reminder) {
+    return { time: document.reminder.dueDate, id: document.id };
+  }
   return {
-    time: document.deletedAt ?? document.archivedAt ?? document.receivedAt,
+    time: document.deletedAt ?? document.archivedAt ?? getPostboxTime(document),
     id: document.id,
   };
 }
 
-function compareKeys(first: SortKey, second: SortKey): number {
+function compareKeys(
+  first: SortKey,
+  second: SortKey,
+  view: DocumentView,
+): number {
+  const direction = view === 'reminders' ? -1 : 1;
   return (
-    Date.parse(second.time) - Date.parse(first.time) ||
-    // `Date.parse` drops the microseconds.
-    compareDescending(first.time, second.time) ||
-    compareDescending(first.id, second.id)
+    direction *
+    (Date.parse(second.time) - Date.parse(first.time) ||
+      // `Date.parse` drops the microseconds.
+      compareDescending(first.time, second.time) ||
+      compareDescending(first.id, second.id))
   );
 }
 

@@ -4,10 +4,13 @@ import {
   useQuery,
   useQueryClient,
   type InfiniteData,
+  type QueryClient,
 } from '@tanstack/react-query';
 
 import { useActiveAccountId } from '../context/ActiveAccountIdContext';
 import { useApi } from './ApiContext';
+import { filterPages } from './documentPages';
+import type { DocumentView } from './documentViews';
 import { waitForDocumentMutations } from './pendingRequests';
 import { createAccountKey } from './queryKeys';
 import type { ResponseBody } from './types';
@@ -17,9 +20,9 @@ export type DocumentSummary = DocumentPage['items'][number];
 export type DocumentDetail = ResponseBody<'get', '/documents/{document_id}'>;
 export type DocumentStatus = DocumentSummary['status'];
 
-export const DOCUMENT_VIEWS = ['postbox', 'archive', 'trash'] as const;
+export type PostboxCounts = ResponseBody<'get', '/documents/unread-count'>;
 
-export type DocumentView = (typeof DOCUMENT_VIEWS)[number];
+const NO_COUNTS: PostboxCounts = { count: 0, assignedCount: null };
 
 export function createDocumentListKey(accountId: string, view: DocumentView) {
   return createAccountKey(accountId, 'documents', 'list', view);
@@ -67,7 +70,32 @@ export function useDocuments(view: DocumentView) {
     select: flattenPages,
     // It compares by index, so it would copy, and thus render, every row below an inserted one.
     structuralSharing: false,
+    ...((view === 'unread' || view === 'assigned') &&
+      getSubsetOptions(queryClient, accountId, view)),
   });
+}
+
+/** A subset of the postbox starts from the cached postbox each time, so it also opens offline. */
+function getSubsetOptions(
+  queryClient: QueryClient,
+  accountId: string,
+  view: DocumentView,
+) {
+  const postbox = queryClient.getQueryState<
+    InfiniteData<DocumentPage, string | undefined>
+  >(createDocumentListKey(accountId, 'postbox'));
+
+  return {
+    initialData: () =>
+      postbox?.data && {
+        ...postbox.data,
+        pages: filterPages(postbox.data.pages, view),
+      },
+    initialDataUpdatedAt: postbox?.dataUpdatedAt,
+    staleTime: 0,
+    gcTime: 0,
+    meta: { persist: false },
+  };
 }
 
 export function useDocument(documentId: string) {
@@ -101,7 +129,7 @@ export function useDocumentLoader() {
   });
 }
 
-export function useUnreadCount(): number {
+export function usePostboxCounts(): PostboxCounts {
   const api = useApi();
   const accountId = useActiveAccountId();
   const { data } = useQuery({
@@ -110,5 +138,5 @@ export function useUnreadCount(): number {
       api.get('/documents/unread-count', { accountId, signal }),
   });
 
-  return data?.count ?? 0;
+  return data ?? NO_COUNTS;
 }

@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useUnreadCount } from '../api/documents';
+import { usePostboxCounts } from '../api/documents';
 import { useOverdueCount } from '../api/invoices';
 import { IconButton } from '../components/ui/IconButton';
 import { AddSheet } from '../components/uploads/AddSheet';
@@ -26,7 +26,7 @@ const TABS = {
 
 function useTabBadges(): Partial<Record<TabName, TabBadge>> {
   const { t } = useTranslation();
-  const unreadCount = useUnreadCount();
+  const unreadCount = usePostboxCounts().count;
   const overdueCount = useOverdueCount();
 
   return {

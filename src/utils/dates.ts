@@ -78,13 +78,14 @@ export function formatDateTime(timestamp: string): string {
 /** Returns "09:12" for today, "08.01." for the current year and "19.12.2026" otherwise. */
 export function formatShortTimestamp(timestamp: string): string {
   const { date, time } = getZurichFields(parseISO(timestamp));
-  const today = getToday();
-  if (date === today) {
-    return time;
-  }
-  return getYear(date) === getYear(today)
-    ? formatDayAndMonth(date)
-    : formatDate(date);
+  return date === getToday() ? time : formatShortDate(date);
+}
+
+/** Returns "08.01." for the current year and "19.12.2026" otherwise. */
+export function formatShortDate(isoDate: string): string {
+  return getYear(isoDate) === getYear(getToday())
+    ? formatDayAndMonth(isoDate)
+    : formatDate(isoDate);
 }
 
 /** Returns the year and month of `isoDate`, such as "2027-01". */

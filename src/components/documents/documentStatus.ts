@@ -1,7 +1,9 @@
 import type { TFunction } from 'i18next';
 
 import type { DocumentSummary } from '../../api/documents';
+import { getReminderState } from '../../api/documentViews';
 import type { Tone } from '../../theme/themes';
+import { formatShortDate } from '../../utils/dates';
 import { formatMoney } from '../../utils/money';
 import { getStatusPill } from '../invoices/invoiceTexts';
 import type { IconName } from '../ui/Icon';
@@ -50,7 +52,10 @@ export function getStatusLabels(
       tone: extractionStatus === 'pending' ? 'neutral' : 'warning',
     });
   }
-  if (document.status === 'processed') {
+  labels.push(...getReminderLabels(t, document));
+  if (document.status === 'archived') {
+    labels.push({ label: t('postbox.archived'), icon: 'archive-outline' });
+  } else if (document.status === 'processed') {
     labels.push({
       label: t('postbox.processed'),
       icon: 'checkmark',
@@ -73,6 +78,27 @@ export function getStatusLabels(
     });
   }
   return labels;
+}
+
+function getReminderLabels(
+  t: TFunction,
+  document: DocumentSummary,
+): StatusLabel[] {
+  const { reminder } = document;
+  const state = getReminderState(document);
+  if (!reminder || !state) {
+    return [];
+  }
+  const date = formatShortDate(reminder.dueDate);
+  return state === 'due'
+    ? [
+        {
+          label: reminder.note ?? t('reminders.due'),
+          icon: 'alarm',
+          tone: 'warning',
+        },
+      ]
+    : [{ label: t('reminders.reminderOn', { date }), icon: 'alarm-outline' }];
 }
 
 function getInvoiceLabel(

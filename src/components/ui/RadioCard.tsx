@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { useHasLargeText } from '../../theme/useHasLargeText';
@@ -14,6 +15,8 @@ interface RadioCardProps {
   isSelected: boolean;
   onPress: () => void;
   disabled?: boolean;
+  /** Content of an inner panel below the title. */
+  children?: ReactNode;
 }
 
 export function RadioCard({
@@ -23,6 +26,7 @@ export function RadioCard({
   isSelected,
   onPress,
   disabled = false,
+  children,
 }: RadioCardProps) {
   const styles = useStyles();
   const hasLargeText = useHasLargeText();
@@ -37,25 +41,37 @@ export function RadioCard({
       disabled={disabled}
       style={[styles.card, isSelected && styles.selected]}
     >
-      {!hasLargeText && leading}
-      <RowText
-        title={title}
-        subtitle={subtitle}
-        titleWeight="semibold"
-        titleColor={disabled ? 'tertiary' : 'primary'}
-      />
-      {(isSelected || !disabled) && <RadioIndicator isSelected={isSelected} />}
+      <View style={styles.row}>
+        {!hasLargeText && leading}
+        <RowText
+          title={title}
+          subtitle={subtitle}
+          titleWeight="semibold"
+          titleColor={disabled ? 'tertiary' : 'primary'}
+        />
+        {(isSelected || !disabled) && (
+          <RadioIndicator isSelected={isSelected} />
+        )}
+      </View>
+      {children && <View style={styles.panel}>{children}</View>}
     </Card>
   );
 }
 
-const useStyles = createThemedStyles(({ colors, tones, spacing }) => ({
+const useStyles = createThemedStyles(({ colors, tones, spacing, radii }) => ({
   card: {
     minHeight: 66,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.row,
+    justifyContent: 'center',
+    gap: spacing.sm,
     paddingVertical: spacing.sm,
+  },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.row },
+  panel: {
+    marginBottom: spacing.xs,
+    paddingHorizontal: spacing.row,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.sm,
+    backgroundColor: colors.background,
   },
   selected: {
     // The padding compensates for the wider border, so that the content does not move.

@@ -4,7 +4,7 @@ import { joinLabels } from './RowText';
 
 interface RadioRowProps extends Pick<
   ListRowProps,
-  'title' | 'subtitle' | 'icon' | 'leading' | 'disabled'
+  'title' | 'subtitle' | 'value' | 'icon' | 'leading' | 'disabled'
 > {
   isSelected: boolean;
   onPress: () => void;
@@ -15,7 +15,7 @@ export function RadioRow({ isSelected, ...rowProps }: RadioRowProps) {
     <ListRow
       role="radio"
       aria-checked={isSelected}
-      aria-label={joinLabels(rowProps.title, rowProps.subtitle)}
+      aria-label={joinLabels(rowProps.title, rowProps.subtitle, rowProps.value)}
       numberOfLines={2}
       hasChevron={false}
       indicator={<RadioIndicator isSelected={isSelected} />}

@@ -15,6 +15,7 @@ import paySeveral from './de/paySeveral.json';
 import postbox from './de/postbox.json';
 import postboxAddress from './de/postboxAddress.json';
 import repeats from './de/repeats.json';
+import reminders from './de/reminders.json';
 import scan from './de/scan.json';
 import settings from './de/settings.json';
 import totals from './de/totals.json';
@@ -38,6 +39,7 @@ export const de = {
   postbox,
   postboxAddress,
   repeats,
+  reminders,
   scan,
   settings,
   totals,

@@ -15,6 +15,7 @@ import paySeveral from './en/paySeveral.json';
 import postbox from './en/postbox.json';
 import postboxAddress from './en/postboxAddress.json';
 import repeats from './en/repeats.json';
+import reminders from './en/reminders.json';
 import scan from './en/scan.json';
 import settings from './en/settings.json';
 import totals from './en/totals.json';
@@ -38,6 +39,7 @@ export const en = {
   postbox,
   postboxAddress,
   repeats,
+  reminders,
   scan,
   settings,
   totals,

@@ -15,6 +15,7 @@ import paySeveral from './fr/paySeveral.json';
 import postbox from './fr/postbox.json';
 import postboxAddress from './fr/postboxAddress.json';
 import repeats from './fr/repeats.json';
+import reminders from './fr/reminders.json';
 import scan from './fr/scan.json';
 import settings from './fr/settings.json';
 import totals from './fr/totals.json';
@@ -38,6 +39,7 @@ export const fr = {
   postbox,
   postboxAddress,
   repeats,
+  reminders,
   scan,
   settings,
   totals,

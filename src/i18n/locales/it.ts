@@ -15,6 +15,7 @@ import paySeveral from './it/paySeveral.json';
 import postbox from './it/postbox.json';
 import postboxAddress from './it/postboxAddress.json';
 import repeats from './it/repeats.json';
+import reminders from './it/reminders.json';
 import scan from './it/scan.json';
 import settings from './it/settings.json';
 import totals from './it/totals.json';
@@ -38,6 +39,7 @@ export const it = {
   postbox,
   postboxAddress,
   repeats,
+  reminders,
   scan,
   settings,
   totals,

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { DocumentSummary, useDocuments } from '../../api/documents';
+import { getPostboxTime, type PostboxFilter } from '../../api/documentViews';
 import { AccountBanners } from '../../components/accounts/AccountBanners';
 import { useDocumentActions } from '../../components/documents/useDocumentActions';
 import { useOpenDocument } from '../../components/documents/useOpenDocument';
@@ -14,16 +15,22 @@ import { useLanguage } from '../../hooks/useLanguage';
 import type { Selection } from '../../hooks/useSelection';
 import { spacing } from '../../theme/tokens';
 import { formatShortTimestamp, getToday } from '../../utils/dates';
-import { groupByDate, type PostboxEntry } from './dateGroups';
+import { groupByDate, groupUnderTitle, type PostboxEntry } from './dateGroups';
 import { PostboxRow } from './PostboxRow';
 
 interface PostboxListProps {
+  filter: PostboxFilter;
   query: ReturnType<typeof useDocuments>;
   documents: DocumentSummary[];
   selection: Selection;
 }
 
-export function PostboxList({ query, documents, selection }: PostboxListProps) {
+export function PostboxList({
+  filter,
+  query,
+  documents,
+  selection,
+}: PostboxListProps) {
   const { t } = useTranslation();
   const language = useLanguage();
   const openDocument = useOpenDocument();
@@ -31,8 +38,11 @@ export function PostboxList({ query, documents, selection }: PostboxListProps) {
   const { selectedIds, startSelection, toggleSelection } = selection;
   const today = getToday();
   const entries = useMemo(
-    () => groupByDate(documents, { today, t, language }),
-    [documents, today, t, language],
+    () =>
+      filter === 'reminders'
+        ? groupUnderTitle(documents, t('reminders.listTitle'))
+        : groupByDate(documents, { today, t, language }),
+    [filter, documents, today, t, language],
   );
 
   function renderEntry({ item, index }: ListRenderItemInfo<PostboxEntry>) {
@@ -53,7 +63,7 @@ export function PostboxList({ query, documents, selection }: PostboxListProps) {
       <View style={styles.row}>
         <PostboxRow
           document={item.document}
-          receivedLabel={formatShortTimestamp(item.document.receivedAt)}
+          receivedLabel={formatShortTimestamp(getPostboxTime(item.document))}
           isSelected={selectedIds?.includes(item.document.id)}
           onOpen={openDocument}
           onToggleSelection={toggleSelection}

@@ -3,6 +3,7 @@ import { parseISO } from 'date-fns/parseISO';
 import type { TFunction } from 'i18next';
 
 import type { DocumentSummary } from '../../api/documents';
+import { getPostboxTime } from '../../api/documentViews';
 import {
   addCalendarDays,
   formatMonth,
@@ -43,8 +44,23 @@ export function groupByDate(
   return entries;
 }
 
+export function groupUnderTitle(
+  documents: DocumentSummary[],
+  title: string,
+): PostboxEntry[] {
+  return [
+    { type: 'header', key: title, title },
+    ...documents.map((document): PostboxEntry => ({
+      type: 'document',
+      key: document.id,
+      document,
+    })),
+  ];
+}
+
 function getReceivedDate(document: DocumentSummary): string {
-  const date = receivedDates.get(document) ?? toZurichDate(document.receivedAt);
+  const date =
+    receivedDates.get(document) ?? toZurichDate(getPostboxTime(document));
   receivedDates.set(document, date);
   return date;
 }

@@ -10,6 +10,7 @@ import { Button } from '../../../components/ui/Button';
 import { FormContent } from '../../../components/ui/FormContent';
 import type { RefreshHandler } from '../../../components/ui/useRefreshControl';
 import { spacing, typography } from '../../../theme/tokens';
+import { ReminderNotice } from '../reminders/ReminderNotice';
 import { CommentSection } from './CommentSection';
 import { DetailHeading } from './DetailHeading';
 import { DetailNotices } from './DetailNotices';
@@ -80,6 +81,12 @@ export function DetailContent({
             onEditTags={isEditable ? () => onOpenSheet('tags') : undefined}
           />
           <DetailNotices document={document} />
+          {isEditable && (
+            <ReminderNotice
+              document={document}
+              onEdit={() => onOpenSheet('reminder')}
+            />
+          )}
           {isEditable && document.invoice && (
             <DocumentInvoices documentId={document.id} />
           )}

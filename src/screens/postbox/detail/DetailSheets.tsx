@@ -24,6 +24,7 @@ import {
 import { Button } from '../../../components/ui/Button';
 import { Footnote } from '../../../components/ui/Footnote';
 import { useToast } from '../../../context/ToastContext';
+import { ReminderSheet } from '../reminders/ReminderSheet';
 import { getForwarderAddress } from './documentMail';
 
 export type DetailSheetName =
@@ -31,6 +32,7 @@ export type DetailSheetName =
   | 'archive'
   | 'tags'
   | 'forward'
+  | 'reminder'
   | 'rename'
   | 'partner'
   | 'newPartner'
@@ -107,6 +109,11 @@ export function DetailSheets({
               onPress: () => onOpenSheet('rename'),
             },
             {
+              icon: 'alarm-outline',
+              label: t('reminders.remindMe'),
+              onPress: () => onOpenSheet('reminder'),
+            },
+            {
               icon: 'pricetag-outline',
               label: t('postbox.actions.editTags'),
               onPress: () => onOpenSheet('tags'),
@@ -135,6 +142,9 @@ export function DetailSheets({
       )}
       {openSheet === 'forward' && (
         <ForwardSheet onClose={closeSheet} document={document} />
+      )}
+      {openSheet === 'reminder' && (
+        <ReminderSheet onClose={closeSheet} document={document} />
       )}
       {openSheet === 'rename' && (
         <NameSheet
