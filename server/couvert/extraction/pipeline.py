@@ -56,10 +56,10 @@ def extract_document(content: bytes, file_type: FileType) -> Extraction:
         pages.append(_describe_page(page, page.text_layer, _find_codes(page)))
     needs_ocr = any(page.needs_ocr for page in pages)
     token_pages = tokenize_pages([page.page_text for page in pages])
-    result = _read_content(pages, token_pages, is_text_complete=not needs_ocr)
+    result = _read_content(parsed_file, pages, token_pages, is_text_complete=not needs_ocr)
     if has_margin_images and not needs_ocr and lacks_margin_text(result, token_pages):
         needs_ocr = True
-        result = _read_content(pages, token_pages, is_text_complete=False)
+        result = _read_content(parsed_file, pages, token_pages, is_text_complete=False)
     return Extraction(
         text=result.text,
         slips=result.slips,
@@ -103,7 +103,7 @@ def recognize_document(
             viewer_pdf = clean_pdf.save(lambda: parsed_file.create_viewer_pdf() or content)
             renditions = Renditions(thumbnail, viewer_pdf)
     token_pages = tokenize_pages([page.page_text for page in pages])
-    recognized = _read_content(pages, token_pages, is_text_complete=True)
+    recognized = _read_content(parsed_file, pages, token_pages, is_text_complete=True)
     return Recognition(recognized.text, recognized.slips, renditions, details=recognized.details)
 
 
@@ -133,9 +133,15 @@ def _describe_page(page: Page, page_text: PageText, codes: Sequence[QrCode]) -> 
 
 
 def _read_content(
-    pages: Sequence[PageContent], token_pages: Sequence[TokenPage], *, is_text_complete: bool
+    parsed_file: ParsedFile,
+    pages: Sequence[PageContent],
+    token_pages: Sequence[TokenPage],
+    *,
+    is_text_complete: bool,
 ) -> DocumentContent:
-    slips = find_slips(pages, token_pages, is_text_complete=is_text_complete)
+    slips = find_slips(
+        pages, token_pages, is_text_complete=is_text_complete, e_invoice=parsed_file.e_invoice
+    )
     # The text layer of a page that waits for OCR is at most a stamp.
     awaits_ocr = not is_text_complete and any(page.needs_ocr for page in pages[:1])
     return DocumentContent(

@@ -22,6 +22,12 @@ class Address:
     country: str | None = None
 
 
+@dataclass(frozen=True)
+class Party:
+    name: str | None
+    address: Address
+
+
 def is_town_line(line: str) -> bool:
     """Return whether `line` is a postal code followed by a town."""
     return bool(_TOWN_LINE.fullmatch(line))

@@ -8,7 +8,9 @@ from couvert.swiss_payments.references import find_reference_violation, is_valid
 
 # The confidence that each source allows.
 CODE_CONFIDENCE = 1.0
+E_INVOICE_CONFIDENCE = 0.95
 MALFORMED_CODE_CONFIDENCE = 0.7
+UNCONFIRMED_E_INVOICE_CONFIDENCE = 0.7
 PAYMENT_PART_CONFIDENCE = 0.65
 TEXT_CONFIDENCE = 0.5
 

@@ -1,111 +1,172 @@
-"""The creditor of a bill that has no payment part."""
+"""The creditor of a bill that has no payment part: the account holder, else the sender."""
 
 import re
-from collections.abc import Collection, Iterator, Sequence
-from itertools import islice
+from collections.abc import Collection, Iterable, Iterator, Sequence
+from dataclasses import replace
 
-from couvert.extraction.tokens.labels import iterate_value_spans
-from couvert.extraction.tokens.page import TokenPage, tokenize_text
-from couvert.extraction.wording import fold_text
-from couvert.swiss_payments.address import Address, is_town_line, parse_address_lines
-
-_LABELS = (
-    "titles.invoice",
-    "titles.reminder",
-    "accounts.payee_words",
-    "date_labels.due_date",
-    "date_labels.invoice_date",
-    "date_labels.any_date",
-    "amounts.due_labels",
-    "amounts.total_labels",
-    "amounts.amount_words",
-    "amounts.price_labels",
+from couvert.extraction.bills.addresses import (
+    iterate_following_parts,
+    list_lines_below,
+    list_parts,
+    read_address,
 )
-_NAME = re.compile(r"[^\W\d][^,;(·|\"]{2,69}?(?=[,;(·|\"]|$|(?<=\w{2})\.(?: |$)| IBAN| - )")
-_LOGO_INITIAL = re.compile(r"^\S (?=[A-Z])")
-_SEPARATOR = re.compile(r"\s*[,·•|]\s*| [-\u2013] ")
-_MAX_NAME_WORDS = 7
-_MAX_LETTERHEAD_CELLS = 5
+from couvert.extraction.bills.countries import infer_country
+from couvert.extraction.bills.debtor import list_recipient_cells
+from couvert.extraction.bills.vat import find_vat_number
+from couvert.extraction.details.address_blocks import has_town
+from couvert.extraction.details.finding import Finding
+from couvert.extraction.details.letter import Letter, create_letter
+from couvert.extraction.details.lines import has_amount_in_row, iterate_label_values
+from couvert.extraction.details.names import Name, read_name
+from couvert.extraction.details.sender import Sender, find_sender
+from couvert.extraction.results import PaymentSlip, SlipField
+from couvert.extraction.tokens.page import TokenPage, tokenize_text
+from couvert.extraction.tokens.spans import Cell, IbanToken, Phrase, Span, Word
+from couvert.extraction.wording import fold_text
+from couvert.swiss_payments.address import Address
+
+_NAME_START = re.compile(r"[ :;,\"]*")
+_NAME_END = re.compile(r'[("]| IBAN\b|(?<=\w{3})\.(?: |$)')
+_MAX_PLACE_COUNT = 10
+_FIELD_LABELS = ("date_labels.due_date", "amounts.due_labels", "amounts.amount_words")
 
 
-def find_creditor_name(pages: Sequence[TokenPage]) -> str | None:
-    """Return the account holder, else the first company, else the first name in the letterhead."""
-    if account_holder := next(_iterate_account_holders(pages), None):
-        return account_holder
-    letterhead_cells = pages[0].page_text.cells[:_MAX_LETTERHEAD_CELLS]
-    names = [name for cell in letterhead_cells if (name := _read_leading_name(cell.text))]
-    # Further down, a company is more likely the recipient or the bank.
-    companies = [name for name in names[:2] if _is_company(name)]
-    return next(iter(companies or names), None)
+def add_creditor(
+    slip: PaymentSlip, pages: Sequence[TokenPage], recipient_names: Collection[str] = ()
+) -> PaymentSlip:
+    """Return `slip` with the creditor's name and address, where it lacks them.
 
-
-def guess_creditor_name(page: TokenPage, recipient_names: Collection[str]) -> str | None:
-    """Return the account holder, else the name in a return address, else the first company.
-
-    `page` is stored text, whose order does not show the letterhead. A name that contains every
-    word of one of `recipient_names` is skipped.
+    A name that has every word of one of `recipient_names` is never the creditor.
     """
-    lines = [cell.text for cell in page.page_text.cells]
-    return_addresses = [
-        line for line in lines if any(map(is_town_line, _SEPARATOR.split(line)[2:]))
-    ]
-    names = filter(None, map(_read_leading_name, lines))
-    candidates = [
-        *_iterate_account_holders([page]),
-        *filter(None, map(_read_leading_name, return_addresses)),
-        *(name for name in names if _is_company(name)),
-    ]
-    return next((name for name in candidates if not _is_recipient(name, recipient_names)), None)
+    letter = None if slip.creditor_address.town else create_letter(pages)
+    if letter is None:
+        return slip
+    sender = find_sender(letter, is_excluded=lambda name: _is_recipient(name, recipient_names))
+    if slip.creditor_name is None:
+        name = (
+            _find_account_holder(pages, recipient_names)
+            or sender
+            or _find_only_company(letter, recipient_names)
+        )
+        if name is None:
+            return slip
+        origins = {**slip.origins, SlipField.CREDITOR_NAME: name.origin}
+        slip = replace(slip, creditor_name=name.value, origins=origins)
+    return _add_address(slip, letter, pages, sender)
 
 
-def find_creditor_address(
-    pages: Sequence[TokenPage], creditor_name: str, country: str | None
-) -> Address:
-    """Return the address that follows `creditor_name` on its line or on the lines below."""
-    addresses = [
-        parse_address_lines(lines[index - 1] if index else "", line, country)
-        for lines in _iterate_lines_after(pages, creditor_name)
-        for index, line in enumerate(lines)
-        if is_town_line(line)
-    ]
-    return max(addresses, key=lambda address: bool(address.building_number), default=Address())
-
-
-def _iterate_account_holders(pages: Sequence[TokenPage]) -> Iterator[str]:
+def _find_account_holder(
+    pages: Sequence[TokenPage], recipient_names: Collection[str]
+) -> Finding[str] | None:
+    """As in "Kontoinhaber: Urs Egli" or "auf das Konto CH93 …, lautend auf Urs Egli"."""
     for label in (label for page in pages for label in page.find("accounts.payee_words")):
-        for span in iterate_value_spans(label):
-            name = _NAME.match(span.text.lstrip(' :;,"'))
-            if name and not name[0][0].islower() and not span.find(*_LABELS):
-                yield name[0].strip()
+        for name in filter(None, map(read_name, _iterate_label_values(label))):
+            is_name = name.text[0].isupper() and not name.span.find_leading(*_FIELD_LABELS)
+            if is_name and not _is_recipient(name, recipient_names):
+                return Finding(name.text, name.span.create_origin("_find_account_holder", label))
+    return None
 
 
-def _is_company(name: str) -> bool:
-    return bool(tokenize_text(name).sentences[-1].find_trailing("companies.legal_forms"))
+def _find_only_company(letter: Letter, recipient_names: Collection[str]) -> Finding[str] | None:
+    """Return the one name with a legal form or an address that is no recipient, bank or item."""
+    recipient_cells = list_recipient_cells(letter)
+    names = [
+        name
+        for cell in letter.cells
+        if (name := read_name(cell)) and (name.legal_form or has_town(cell))
+        if not (cell in recipient_cells or _is_recipient(name, recipient_names))
+        if not (_is_bank_line(cell) or has_amount_in_row(cell))
+    ]
+    if not names or not all(name.matches(names[0]) for name in names):
+        return None
+    return Finding(names[0].text, names[0].span.create_origin("_find_only_company"))
 
 
-def _read_leading_name(line: str) -> str | None:
-    """Return the part of `line` before its first separator, if that has the form of a name."""
-    name = _LOGO_INITIAL.sub("", _SEPARATOR.split(line)[0])
-    is_name = (
-        name[:1].isupper()
-        and 0 < name.count(" ") < _MAX_NAME_WORDS
-        and not re.search("[0-9@:]", name)
-        and not tokenize_text(name).find(*_LABELS)
+def _iterate_label_values(label: Phrase) -> Iterator[Span]:
+    page, rest = label.page, label.after
+    if not any(word.folded.isalpha() for word in rest.get_tokens(Word)):
+        yield from list(iterate_label_values(label))[:1] if not label.before.tokens else ()
+        return
+    separator = _NAME_START.match(page.text, rest.start, rest.end)
+    start = separator.end() if separator else rest.start
+    end = _NAME_END.search(page.text, start, rest.end)
+    yield Span(page, start, end.start() if end else rest.end)
+
+
+def _is_recipient(name: Name, recipient_names: Collection[str]) -> bool:
+    return any(_split_words(recipient) <= _split_words(name.text) for recipient in recipient_names)
+
+
+def _split_words(text: str) -> set[str]:
+    return set(re.findall(r"\w+", fold_text(text)))
+
+
+def _add_address(
+    slip: PaymentSlip, letter: Letter, pages: Sequence[TokenPage], sender: Sender | None
+) -> PaymentSlip:
+    """The address of the sender is also that of its owner, but not that of another company."""
+    name = slip.creditor_name or ""
+    recipient_cells = list_recipient_cells(letter)
+    address = _find_address_after_name(pages, name, recipient_cells)
+    if address is None and sender and not _is_other_company(name, sender.name):
+        address = _find_address_after_name(
+            pages, " ".join(sender.name.words), recipient_cells
+        ) or _find_letterhead_address(letter, recipient_cells)
+    if address is None:
+        return slip
+    vat_number = find_vat_number(pages)
+    country = address.value.country or infer_country(
+        address.value.postal_code or "", pages, vat_number.value if vat_number else None, slip.iban
     )
-    return name if is_name else None
+    return replace(
+        slip,
+        creditor_address=replace(address.value, country=country),
+        origins={**slip.origins, SlipField.CREDITOR_ADDRESS: address.origin},
+    )
 
 
-def _is_recipient(name: str, recipient_names: Collection[str]) -> bool:
-    def split_words(text: str) -> set[str]:
-        return set(re.findall(r"\w+", fold_text(text)))
-
-    return any(split_words(recipient) <= split_words(name) for recipient in recipient_names)
+def _is_other_company(name: str, sender: Name) -> bool:
+    parsed_name = read_name(tokenize_text(name).sentences[0])
+    return bool(parsed_name and parsed_name.is_organisation and not parsed_name.matches(sender))
 
 
-def _iterate_lines_after(pages: Sequence[TokenPage], name: str) -> Iterator[list[str]]:
-    for page in pages:
-        for cell in page.page_text.cells:
-            if name in cell.text:
-                below = (other.text for other in islice(page.page_text.iterate_column(cell), 2))
-                texts = [cell.text.partition(name)[2], *below]
-                yield [line for text in texts for line in _SEPARATOR.split(text) if line][:2]
+def _find_address_after_name(
+    pages: Sequence[TokenPage], name: str, recipient_cells: Collection[Cell]
+) -> Finding[Address] | None:
+    """Of the places that print `name`, prefer one that also has the street."""
+    pattern = re.compile(r"\W{1,3}".join(re.findall(r"\w+", fold_text(name))) + r"\b\.?")
+    addresses = (
+        read_address(parts, "_find_address_after_name")
+        for page in pages
+        for match in list(pattern.finditer(fold_text(page.text)))[:_MAX_PLACE_COUNT]
+        if match[0] and page.get_cell(match.start()) not in recipient_cells
+        for parts in iterate_following_parts(Span(page, *match.span()))
+        if not any(part.cell in recipient_cells for part in parts)
+    )
+    return _choose_address(addresses)
+
+
+def _find_letterhead_address(
+    letter: Letter, recipient_cells: Collection[Cell]
+) -> Finding[Address] | None:
+    """Read an address in the head or the footer that stands apart from the sender's name."""
+    cells = [cell for cell in letter.cells if letter.is_in_head(cell) or letter.is_in_footer(cell)]
+    blocks = ([cell, *list_lines_below(cell)] for cell in cells)
+    return _choose_address(
+        read_address(list_parts(lines), "_find_letterhead_address")
+        for lines in blocks
+        if not any(line in recipient_cells or _is_bank_line(line) for line in lines)
+    )
+
+
+def _is_bank_line(line: Cell) -> bool:
+    lines = filter(None, (line, line.cell_above))
+    return any(cell.find("letter.bank_labels") or cell.get_tokens(IbanToken) for cell in lines)
+
+
+def _choose_address(addresses: Iterable[Finding[Address] | None]) -> Finding[Address] | None:
+    return max(
+        filter(None, addresses),
+        key=lambda address: bool(address.value.building_number),
+        default=None,
+    )

@@ -3,15 +3,9 @@
 from collections.abc import Sequence
 
 from couvert.extraction.bills.confidence import CODE_CONFIDENCE, MALFORMED_CODE_CONFIDENCE
-from couvert.extraction.results import Origin, PaymentSlip, SlipField
+from couvert.extraction.bills.printed_values import add_origins
+from couvert.extraction.results import PaymentSlip, SlipField
 from couvert.extraction.tokens.page import TokenPage
-from couvert.extraction.tokens.spans import (
-    AmountToken,
-    CurrencyToken,
-    IbanToken,
-    ReferenceToken,
-    Span,
-)
 from couvert.swiss_payments.iban import is_swiss_iban
 from couvert.swiss_payments.qr_payload import QrBill
 
@@ -28,7 +22,7 @@ def read_qr_slips(
 
 
 def _read_qr_code(bill: QrBill, page: TokenPage) -> PaymentSlip:
-    return PaymentSlip(
+    slip = PaymentSlip(
         page_index=page.index,
         creditor_name=bill.creditor_name,
         creditor_address=bill.creditor_address,
@@ -41,38 +35,7 @@ def _read_qr_code(bill: QrBill, page: TokenPage) -> PaymentSlip:
         confidence=CODE_CONFIDENCE if bill.is_well_formed else MALFORMED_CODE_CONFIDENCE,
         fields_to_check=() if is_swiss_iban(bill.iban or "") else (SlipField.IBAN,),
         billing_information=bill.billing_information,
-        origins=_locate_values(bill, page),
+        debtor_name=bill.debtor_name,
+        debtor_address=bill.debtor_address,
     )
-
-
-def _locate_values(bill: QrBill, page: TokenPage) -> dict[SlipField, Origin]:
-    """Return the origin of each value of the code. Its box is where the page last prints it."""
-    name, town = bill.creditor_name, bill.creditor_address.town
-    prints: dict[SlipField, tuple[object, Sequence[Span]]] = {
-        SlipField.CREDITOR_NAME: (name, [cell for cell in page.cells if cell.text == name]),
-        SlipField.CREDITOR_ADDRESS: (town, _find_town_lines(bill, page)),
-        SlipField.IBAN: (
-            bill.iban,
-            [t for t in page.get_tokens(IbanToken) if t.value == bill.iban],
-        ),
-        SlipField.REFERENCE: (
-            bill.reference,
-            [t for t in page.get_tokens(ReferenceToken) if t.value == bill.reference],
-        ),
-        SlipField.AMOUNT: (
-            bill.amount,
-            [t for t in page.get_tokens(AmountToken) if t.value == bill.amount],
-        ),
-        SlipField.CURRENCY: (bill.currency, page.get_tokens(CurrencyToken)),
-    }
-    unprinted = Origin(page.index, None, "_read_qr_code")
-    return {
-        field: spans[-1].create_origin("_read_qr_code") if spans else unprinted
-        for field, (value, spans) in prints.items()
-        if value
-    }
-
-
-def _find_town_lines(bill: QrBill, page: TokenPage) -> list[Span]:
-    town_line = f"{bill.creditor_address.postal_code} {bill.creditor_address.town}"
-    return [cell for cell in page.cells if cell.text.endswith(town_line)]
+    return add_origins(slip, [page], "_read_qr_code")

@@ -1,16 +1,20 @@
-"""Finds the slips of a document: QR codes, printed payment parts, and bills with only an IBAN."""
+"""Finds the slips of a document: QR codes, payment parts, an e-invoice, and bills with an IBAN."""
 
 from collections.abc import Sequence
 from dataclasses import dataclass, replace
 
 from couvert.extraction.bills.accounts import find_creditor_ibans
+from couvert.extraction.bills.bill_data import add_bill_data_to_each
 from couvert.extraction.bills.confidence import assess_slip, mark_field
 from couvert.extraction.bills.due_dates import assign_due_dates, states_deadline
+from couvert.extraction.bills.e_invoice_slips import apply_to_codes, read_e_invoice
+from couvert.extraction.bills.epc_slips import read_epc_slips
 from couvert.extraction.bills.payment_part import read_payment_parts
 from couvert.extraction.bills.qr_slips import read_qr_slips
 from couvert.extraction.bills.sections import Section, split_into_sections
 from couvert.extraction.bills.settlement import SettlementSignal, find_settlement_signals
 from couvert.extraction.bills.text_slip import read_text_bill
+from couvert.extraction.e_invoices.parser import EInvoice
 from couvert.extraction.layout import PageText
 from couvert.extraction.results import PaymentSlip, SlipField
 from couvert.extraction.tokens.page import TokenPage, tokenize_text
@@ -30,7 +34,11 @@ class PageContent:
 
 
 def find_slips(
-    contents: Sequence[PageContent], pages: Sequence[TokenPage], *, is_text_complete: bool
+    contents: Sequence[PageContent],
+    pages: Sequence[TokenPage],
+    *,
+    is_text_complete: bool,
+    e_invoice: EInvoice | None = None,
 ) -> tuple[PaymentSlip, ...]:
     """Return the distinct payable slips of a document. `pages` are the tokens of `contents`.
 
@@ -41,10 +49,16 @@ def find_slips(
         list(filter(None, map(parse_qr_payload, content.qr_payloads))) for content in contents
     ]
     slips = read_qr_slips(pages, bills_by_page)
+    slips += read_epc_slips(pages, [content.qr_payloads for content in contents], slips)
     text_slips: list[PaymentSlip] = []
     if is_text_complete:
         for page, bills in zip(pages, bills_by_page, strict=True):
             slips += _read_undecoded_parts(page, len(bills), slips)
+    if e_invoice and slips:
+        slips = apply_to_codes(slips, e_invoice)
+    elif e_invoice and is_text_complete:
+        text_slips = _read_embedded_slips(e_invoice, _select_summary_pages(pages, []))
+    elif is_text_complete:
         text_sections = _select_text_sections(pages, slips)
         text_slips = _read_text_slips(text_sections)
         text_indexes = {page.index for section in text_sections for page in section}
@@ -52,7 +66,8 @@ def find_slips(
     if slips:
         can_drop = not any(content.needs_ocr for content in contents)
         slips = _select_payable(slips, pages[0], can_drop)
-        slips = assign_due_dates(slips, _select_summary_pages(pages, slips))
+        pages = _select_summary_pages(pages, slips)
+        slips = add_bill_data_to_each(assign_due_dates(slips, pages), pages)
     return tuple(map(assess_slip, slips + text_slips))
 
 
@@ -70,6 +85,11 @@ def _get_identity(slip: PaymentSlip) -> tuple[object, ...]:
     """Instalments can differ only in a number in the message, whose letters OCR may misread."""
     message_digits = "".join(filter(str.isdigit, slip.message or ""))
     return (slip.iban, slip.reference, slip.amount, message_digits)
+
+
+def _read_embedded_slips(e_invoice: EInvoice, pages: list[TokenPage]) -> list[PaymentSlip]:
+    slip = read_e_invoice(e_invoice, pages)
+    return add_bill_data_to_each(assign_due_dates([slip], pages), pages) if slip else []
 
 
 def _select_text_sections(pages: Sequence[TokenPage], slips: list[PaymentSlip]) -> list[Section]:

@@ -8,13 +8,10 @@ from couvert.extraction.bills.accounts import (
     find_message,
     find_reference,
 )
+from couvert.extraction.bills.bill_data import add_bill_data
 from couvert.extraction.bills.bill_evidence import find_bill_evidence
 from couvert.extraction.bills.confidence import TEXT_CONFIDENCE, assess_slip
-from couvert.extraction.bills.creditor import (
-    find_creditor_address,
-    find_creditor_name,
-    guess_creditor_name,
-)
+from couvert.extraction.bills.creditor import add_creditor
 from couvert.extraction.bills.due_dates import assign_due_dates
 from couvert.extraction.bills.payable_amount import (
     PrintedAmount,
@@ -38,7 +35,9 @@ def read_text_bill(pages: Sequence[TokenPage]) -> PaymentSlip | None:
     if amount and amount.value <= 0:
         return None
     evidence = find_bill_evidence(pages, amount.value if amount else None)
-    return _read_details(pages, find_creditor_name(pages), amount, evidence) if evidence else None
+    if not evidence:
+        return None
+    return add_bill_data(add_creditor(_read_details(pages, amount, evidence), pages), pages)
 
 
 def guess_slip(text: str, recipient_names: Collection[str] = ()) -> PaymentSlip:
@@ -48,14 +47,13 @@ def guess_slip(text: str, recipient_names: Collection[str] = ()) -> PaymentSlip:
     """
     page = tokenize_text(text[:_MAX_GUESS_LENGTH])
     amount = find_payable_amount([page])
-    name = guess_creditor_name(page, recipient_names)
-    slip = _read_details([page], name, amount if amount and amount.value > 0 else None)
+    slip = _read_details([page], amount if amount and amount.value > 0 else None)
+    slip = add_bill_data(add_creditor(slip, [page], recipient_names), [page])
     return assess_slip(assign_due_dates([slip], [page])[0])
 
 
 def _read_details(
     pages: Sequence[TokenPage],
-    name: str | None,
     amount: PrintedAmount | None,
     evidence: Phrase | None = None,
 ) -> PaymentSlip:
@@ -66,12 +64,8 @@ def _read_details(
     reference = find_reference(pages, iban.value if iban else None)
     return PaymentSlip(
         page_index=iban.origin.page_index if iban else 0,
-        creditor_name=name,
-        creditor_address=(
-            find_creditor_address(pages, name, iban.value[:2] if iban else None)
-            if name
-            else Address()
-        ),
+        creditor_name=None,
+        creditor_address=Address(),
         iban=iban.value if iban else None,
         reference=reference.value if reference else None,
         amount=amount.value if amount else None,

@@ -44,10 +44,10 @@ def iterate_recipient_names(letter: Letter, blocks: Sequence[AddressBlock]) -> I
     for cell in letter.cells:
         if label := find_label(cell, "letter.recipient_labels"):
             lines += list(iterate_label_values(label))[:1]
-    yield from filter(None, map(_read_addressee, lines))
+    yield from filter(None, map(read_addressee, lines))
 
 
-def _read_addressee(line: Span) -> Name | None:
+def read_addressee(line: Span) -> Name | None:
     form = line.find_leading("letter.forms_of_address")
     return read_name(Span(line.page, min(form.end + 1, line.end), line.end) if form else line)
 

@@ -2,7 +2,7 @@
 
 import re
 from collections import Counter
-from collections.abc import Sequence
+from collections.abc import Callable, Sequence
 from dataclasses import dataclass
 
 from couvert.extraction.details import sender_candidates as rules
@@ -26,9 +26,14 @@ class Sender(Finding[str]):
     name: Name
 
 
-def find_sender(letter: Letter, *, is_contract: bool = False) -> Sender | None:
+def find_sender(
+    letter: Letter, *, is_contract: bool = False, is_excluded: Callable[[Name], bool] | None = None
+) -> Sender | None:
     """Return the fullest form of the name with the highest score, the topmost among equals."""
-    return _choose_sender(letter, _list_candidates(letter, is_contract))
+    candidates = _list_candidates(letter, is_contract)
+    if is_excluded:
+        candidates = [candidate for candidate in candidates if not is_excluded(candidate.name)]
+    return _choose_sender(letter, candidates)
 
 
 def _list_candidates(letter: Letter, is_contract: bool) -> list[Candidate]:

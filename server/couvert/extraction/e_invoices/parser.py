@@ -13,7 +13,7 @@ from defusedxml.ElementTree import fromstring
 from couvert.extraction.e_invoices.syntaxes import SYNTAXES_BY_ROOT_NAME, PartyPaths, Syntax
 from couvert.extraction.results import VatLine
 from couvert.extraction.text_cleanup import clean_line
-from couvert.swiss_payments.address import Address, parse_address_lines
+from couvert.swiss_payments.address import Party, parse_address_lines
 from couvert.swiss_payments.iban import normalize_iban
 from couvert.swiss_payments.vat import normalize_vat_number
 
@@ -27,12 +27,6 @@ _COUNTRY_CODE = re.compile("[A-Z]{2}")
 _MAX_TEXT_LENGTH = 140
 _MAX_VAT_RATE = 100
 _ANY_NAMESPACE = {"": "*"}
-
-
-@dataclass(frozen=True)
-class Party:
-    name: str | None
-    address: Address
 
 
 @dataclass(frozen=True)

@@ -7,6 +7,7 @@ from dataclasses import dataclass
 from cv2.typing import MatLike
 from PIL import Image
 
+from couvert.extraction.e_invoices.parser import EInvoice
 from couvert.extraction.layout import PageText
 
 # An A4 page at 300 dpi.
@@ -68,3 +69,4 @@ class ParsedFile:
     is_truncated: bool
     pages: Iterable[Page]
     create_viewer_pdf: Callable[[], bytes | None]
+    e_invoice: EInvoice | None = None

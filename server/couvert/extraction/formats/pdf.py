@@ -15,6 +15,7 @@ from cv2.typing import MatLike
 from PIL import Image
 
 from couvert.extraction import limits
+from couvert.extraction.e_invoices.embedded import find_e_invoice
 from couvert.extraction.errors import FailureCause, UnreadableFileError
 from couvert.extraction.formats.parsed_file import (
     THUMBNAIL_LONG_EDGE,
@@ -51,15 +52,18 @@ def parse_pdf(content: bytes, *, is_rendition: bool = False) -> ParsedFile:
         if error.err_code in _PASSWORD_ERROR_CODES:
             raise UnreadableFileError(FailureCause.PASSWORD_PROTECTED) from error
         raise UnreadableFileError(FailureCause.DAMAGED) from error
+    e_invoice = find_e_invoice(document)
     # A portfolio is a cover page with embedded PDFs, which the phone's viewer would not show.
     if len(document) == 1 and (attachments := _find_pdf_attachments(document)):
         with suppress(pdfium.PdfiumError):  # With an unreadable attachment, only the cover is read.
-            return parse_pdfs(chain([content], (bytes(file.get_data()) for file in attachments)))
+            contents = chain([content], (bytes(file.get_data()) for file in attachments))
+            return replace(parse_pdfs(contents), e_invoice=e_invoice)
     return ParsedFile(
         page_count=len(document),
         is_truncated=len(document) > limits.MAX_EXTRACTED_PAGES,
         pages=_iterate_pages(document, is_rendition),
         create_viewer_pdf=lambda: None,
+        e_invoice=e_invoice,
     )
 
 

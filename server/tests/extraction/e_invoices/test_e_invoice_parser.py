@@ -3,9 +3,9 @@ from decimal import Decimal
 
 import pytest
 
-from couvert.extraction.e_invoices.parser import EInvoice, Party, parse_e_invoice
+from couvert.extraction.e_invoices.parser import EInvoice, parse_e_invoice
 from couvert.extraction.results import VatLine
-from couvert.swiss_payments.address import Address
+from couvert.swiss_payments.address import Address, Party
 from tests.factories.e_invoices import create_cii, create_ubl, create_zugferd_1
 
 
