@@ -23,12 +23,17 @@ _REDUCTION = 4
 _MAX_STROKE_WIDTH = 7
 _EDGE_CONTEXT = 9
 _MIN_PRINTED_SIZE = 12
+_MIN_STRAIGHT_LENGTH = 21
+_MAX_GAP = 61
+_MAX_FOLD_COUNT = 3
+_MIN_PICTURE_EDGE_SHARE = 0.3
 
 # Steps are differences of the natural logarithm of brightness.
 _MIN_EDGE_STEP = 0.045
 _MIN_EDGE_SHARPNESS = 0.68
 _MAX_SHADOW_HUE_STEP = 0.3
-_MAX_PAPER_STEP = 0.2
+_MAX_PAPER_STEP = 0.17
+_MIN_SHADOW_BRIGHTNESS = 0.2
 
 # The white point is just below the paper, which removes its noise and keeps pencil marks.
 _WHITE_POINT = 0.95
@@ -57,7 +62,8 @@ def correct_lighting(page: MatLike) -> LitPage:
     if not is_paper.any():
         return LitPage(page, paper_share=0)
     light = _interpolate(background, is_paper) / _get_paper_tint(background[is_paper])
-    light = np.clip(light * _WHITE_POINT, 1, WHITE).astype(np.uint8)
+    # Where the estimate is too dark, it would bleach the text.
+    light = np.clip(np.maximum(light, background) * _WHITE_POINT, 1, WHITE).astype(np.uint8)
     lit = cv2.divide(page, cv2.resize(light, page.shape[1::-1]), scale=WHITE)
     levels = np.interp(np.arange(WHITE + 1), (_BLACK_POINT * WHITE, WHITE), (0, WHITE))
     return LitPage(cv2.LUT(lit, levels.astype(np.uint8)), float(is_paper.mean()))
@@ -67,21 +73,42 @@ def _find_paper(background: MatLike) -> Mask:
     """Return where `background`, a page without its text, shows paper in light or shadow."""
     brightness = convert_to_gray(background).astype(np.float32)
     logarithm = np.log(np.atleast_3d(background) + np.float32(16))
-    edges = _find_sharp_edges(logarithm)
+    edges = _bridge_gaps(_find_sharp_edges(logarithm))
     labels = np.asarray(cv2.connectedComponents(1 - edges, connectivity=4)[1], np.intp)
-    labels[_fill_printed_areas(edges) > 0] = 0
     weights = np.bincount(labels.ravel(), np.square(brightness).ravel())
     if not weights[1:].any():
         return np.zeros(labels.shape, bool)
-    is_main_region = labels == weights[1:].argmax() + 1
+    main_label = weights[1:].argmax() + 1
+    labels[_fill_printed_areas(edges, labels == main_label) > 0] = 0
+    is_main_region = labels == main_label
+    if not is_main_region.any():
+        return np.asarray(is_main_region)
 
     hue = logarithm - logarithm.mean(axis=2, keepdims=True)
     paper_hue = np.median(hue[is_main_region][::16], axis=0)
     has_paper_hue = np.abs(hue - paper_hue).max(axis=2) <= _MAX_SHADOW_HUE_STEP
-    # A banner can divide the paper into several regions.
-    steps = np.log((_interpolate(brightness, is_main_region) + 1) / (brightness + 1))
-    mean_steps = np.bincount(labels.ravel(), steps.ravel()) / np.bincount(labels.ravel()).clip(1)
-    return np.asarray((mean_steps <= _MAX_PAPER_STEP)[labels] & (labels > 0) & has_paper_hue)
+    is_light_enough = brightness >= _MIN_SHADOW_BRIGHTNESS * np.median(brightness[is_main_region])
+    is_in_paper_region = _add_similar_regions(is_main_region, labels, brightness)
+    return np.asarray(is_in_paper_region & has_paper_hue & is_light_enough)
+
+
+def _add_similar_regions(is_paper: Mask, labels: NDArray[np.intp], brightness: MatLike) -> Mask:
+    """Add the regions beyond folds and banners that are as bright as the paper where they meet."""
+    for _ in range(_MAX_FOLD_COUNT):
+        is_candidate = (labels > 0) & ~is_paper
+        steps = np.log((_interpolate(brightness, is_paper) + 1) / (brightness + 1))
+        distances = cv2.distanceTransform(np.asarray(~is_paper, np.uint8), cv2.DIST_L1, 3)
+        # Only the part of a region that is nearest to the paper counts, since shadows differ.
+        weights = (distances[is_candidate] + 1.0) ** -3
+        step_sums, weight_sums = (
+            np.bincount(labels[is_candidate], values, minlength=labels.max() + 1)
+            for values in (steps[is_candidate] * weights, weights)
+        )
+        is_similar = (step_sums < _MAX_PAPER_STEP * weight_sums)[labels]
+        if not is_similar.any():
+            break
+        is_paper = is_paper | is_similar
+    return is_paper
 
 
 def _find_sharp_edges(logarithm: MatLike) -> MatLike:
@@ -94,18 +121,34 @@ def _find_sharp_edges(logarithm: MatLike) -> MatLike:
     return apply_morphology(np.asarray(is_edge.any(axis=2), np.uint8), cv2.MORPH_DILATE, 3, 3)
 
 
-def _fill_printed_areas(edges: MatLike) -> MatLike:
+def _bridge_gaps(edges: MatLike) -> MatLike:
+    """Continue straight edges where the border of a shadow crosses and hides them."""
+    for along, gap in (
+        ((_MIN_STRAIGHT_LENGTH, 1), (_MAX_GAP, 3)),
+        ((1, _MIN_STRAIGHT_LENGTH), (3, _MAX_GAP)),
+    ):
+        straight_edges = apply_morphology(edges, cv2.MORPH_OPEN, *along)
+        straight_edges = apply_morphology(straight_edges, cv2.MORPH_DILATE, 3, 3)
+        edges = cv2.max(edges, apply_morphology(straight_edges, cv2.MORPH_CLOSE, *gap))
+    return edges
+
+
+def _fill_printed_areas(edges: MatLike, is_main_region: Mask) -> MatLike:
     """Fill the convex hull of each edge, so that a gap in a photograph's outline does no harm."""
     height, width = edges.shape
     filled = edges.copy()
     connected_edges = apply_morphology(edges, cv2.MORPH_CLOSE, _EDGE_CONTEXT, _EDGE_CONTEXT)
     for outline in cv2.findContours(connected_edges, cv2.RETR_LIST, cv2.CHAIN_APPROX_SIMPLE)[0]:
         left, top, outline_width, outline_height = cv2.boundingRect(outline)
-        # An outline that reaches the border can be the edge of the sheet or of a hard shadow.
+        if outline_width < _MIN_PRINTED_SIZE:
+            continue
+        hull = cv2.fillConvexPoly(np.zeros_like(edges), cv2.convexHull(outline), [1])
+        # The edge of the sheet, and a frame around the page, enclose mostly bare paper.
+        if np.count_nonzero(hull & is_main_region) > np.count_nonzero(is_main_region) / 2:
+            continue
         margin = min(left, top, width - left - outline_width, height - top - outline_height)
-        is_page_sized = outline_width * outline_height > edges.size / 2
-        if margin > 1 and not is_page_sized and outline_width >= _MIN_PRINTED_SIZE:
-            cv2.fillConvexPoly(filled, cv2.convexHull(outline), [1])
+        if margin > 1 or cv2.mean(edges, hull)[0] >= _MIN_PICTURE_EDGE_SHARE:
+            filled = cv2.max(filled, hull)
     return filled
 
 

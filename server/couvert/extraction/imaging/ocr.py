@@ -7,13 +7,18 @@ import cv2
 import numpy as np
 from cv2.typing import MatLike
 
-from couvert.extraction.imaging.filters import convert_to_gray, get_scale_for_area, scale_image
+from couvert.extraction.imaging.filters import (
+    WHITE,
+    convert_to_gray,
+    get_scale_for_area,
+    scale_image,
+)
 from couvert.extraction.imaging.lighting import LitPage, correct_lighting
 from couvert.extraction.imaging.orientation import turn_upright
 from couvert.extraction.imaging.page_cleanup import is_dark_mode, isolate_text, limit_text_size
 from couvert.extraction.imaging.qr_decoding import QrCode
 from couvert.extraction.imaging.recognition import recognize_text
-from couvert.extraction.imaging.sheet import cut_out_sheet, find_sheet
+from couvert.extraction.imaging.sheet import Corners, cut_out_sheet, find_sheet
 from couvert.extraction.imaging.skew import rotate_page
 from couvert.extraction.imaging.tesseract import Word
 from couvert.extraction.imaging.type_metrics import mark_bold_words, split_into_runs
@@ -24,6 +29,7 @@ _MAX_UPSCALE = 2
 
 _MIN_LEGIBLE_CONFIDENCE = 70
 _MIN_LEGIBLE_LENGTH = 3
+_MIN_LEGIBLE_SHARE = 0.15
 # A picture is paper if it has one of these pairs: legible words, and share of bare paper.
 _MIN_PAPER_EVIDENCE = ((25, 0.15), (8, 0.4))
 _MIN_BLANK_PAPER_SHARE = 0.8
@@ -35,7 +41,7 @@ class PageReading:
     """What OCR makes of a picture.
 
     Attributes:
-        page_text: Its boxes fit `clean_image`, or the picture if that is None.
+        page_text: Its boxes are those of the upright, straight sheet.
         clean_image: The sheet, upright, straight and evenly lit. None if the picture is not paper.
         quarter_turns: The counter-clockwise turns that made the picture upright.
     """
@@ -48,31 +54,24 @@ class PageReading:
 def read_page_image(picture: MatLike, codes: Sequence[QrCode]) -> PageReading:
     """Read the RGB or grayscale `picture`. `codes` are its decoded QR codes."""
     corners = find_sheet(picture)
-    sheet, matrix = (picture, np.eye(3)) if corners is None else cut_out_sheet(picture, corners)
-    scale = min(_MAX_UPSCALE, round(get_scale_for_area(sheet, _PAGE_PIXELS), 2))
-    sheet = scale_image(sheet, scale)
-    gray_sheet = convert_to_gray(sheet)
-    is_inverted = is_dark_mode(gray_sheet)
+    sheet, matrix = _extract_sheet(picture, corners)
+    is_inverted = is_dark_mode(convert_to_gray(sheet))
     lit_page = correct_lighting(cv2.bitwise_not(sheet) if is_inverted else sheet)
 
-    page = _erase_codes(
-        convert_to_gray(lit_page.pixels), codes, np.diag([scale, scale, 1]) @ matrix
-    )
-    upright = turn_upright(
-        limit_text_size(isolate_text(page)), codes[-1].quarter_turns if codes else 0
-    )
+    text_image = isolate_text(_erase_codes(convert_to_gray(lit_page.pixels), codes, matrix))
+    upright = turn_upright(limit_text_size(text_image), codes[-1].quarter_turns if codes else 0)
     lines = recognize_text(upright.pixels, upright.sample_text)
-    page_text = _lay_out_lines(upright.pixels, lines)
+    legible_count = sum(_is_legible(word) for line in lines for word in line)
 
-    is_white = (
-        np.percentile(np.asarray(sheet[::8, ::8], np.uint8), 25) >= _MIN_BLANK_PAPER_BRIGHTNESS
-    )
-    may_be_blank = bool(corners is not None or is_white or codes)
-    if is_inverted or not _is_paper(lit_page, lines, may_be_blank):
+    may_be_blank = corners is not None or bool(codes) or _is_white(sheet)
+    if is_inverted or not _is_paper(lit_page, legible_count, may_be_blank):
+        # Grass, gravel and the like are read as hundreds of illegible words.
+        has_text = legible_count >= _MIN_LEGIBLE_SHARE * sum(map(len, lines))
+        page_text = _lay_out_lines(upright.pixels, lines if has_text else [])
         return PageReading(page_text, None, upright.quarter_turns)
     turned_page = np.ascontiguousarray(np.rot90(lit_page.pixels, upright.quarter_turns))
-    clean_image = rotate_page(turned_page, upright.skew_degrees if lines else 0)
-    return PageReading(page_text, clean_image, upright.quarter_turns)
+    clean_image = rotate_page(turned_page, upright.skew_degrees) if legible_count else turned_page
+    return PageReading(_lay_out_lines(upright.pixels, lines), clean_image, upright.quarter_turns)
 
 
 def read_image_text(image: MatLike) -> PageText:
@@ -81,25 +80,36 @@ def read_image_text(image: MatLike) -> PageText:
     return _lay_out_lines(page, recognize_text(page, sample_text=""))
 
 
+def _extract_sheet(picture: MatLike, corners: Corners | None) -> tuple[MatLike, MatLike]:
+    """Return the sheet at about 200 dpi, and the matrix that maps points of `picture` onto it."""
+    sheet, matrix = (picture, np.eye(3)) if corners is None else cut_out_sheet(picture, corners)
+    scale = min(_MAX_UPSCALE, round(get_scale_for_area(sheet, _PAGE_PIXELS), 2))
+    return scale_image(sheet, scale), np.diag([scale, scale, 1]) @ matrix
+
+
 def _erase_codes(page: MatLike, codes: Sequence[QrCode], matrix: MatLike) -> MatLike:
     """Return `page` without `codes`, whose corners `matrix` maps onto it."""
     page = page.copy()
     for code in codes:
         corners = cv2.perspectiveTransform(np.array([code.corners], np.float32), matrix)[0]
         center = corners.mean(axis=0)
-        cv2.fillConvexPoly(page, (center + 1.04 * (corners - center)).astype(np.int32), [255])
+        cv2.fillConvexPoly(page, (center + 1.04 * (corners - center)).astype(np.int32), [WHITE])
     return page
 
 
-def _is_paper(lit_page: LitPage, lines: Sequence[list[Word]], may_be_blank: bool) -> bool:
-    word_count = sum(
-        word.confidence >= _MIN_LEGIBLE_CONFIDENCE and len(word.box.text) >= _MIN_LEGIBLE_LENGTH
-        for line in lines
-        for word in line
-    )
+def _is_legible(word: Word) -> bool:
+    return word.confidence >= _MIN_LEGIBLE_CONFIDENCE and len(word.box.text) >= _MIN_LEGIBLE_LENGTH
+
+
+def _is_white(sheet: MatLike) -> bool:
+    sample = np.asarray(sheet[::8, ::8], np.uint8)
+    return bool(np.percentile(sample, 25) >= _MIN_BLANK_PAPER_BRIGHTNESS)
+
+
+def _is_paper(lit_page: LitPage, legible_count: int, may_be_blank: bool) -> bool:
     share = lit_page.paper_share
     return (may_be_blank and share >= _MIN_BLANK_PAPER_SHARE) or any(
-        word_count >= min_count and share >= min_share
+        legible_count >= min_count and share >= min_share
         for min_count, min_share in _MIN_PAPER_EVIDENCE
     )
 

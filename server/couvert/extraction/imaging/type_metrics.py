@@ -1,5 +1,6 @@
 """Estimates the font size and the weight of recognised words from their image."""
 
+import math
 import statistics
 import unicodedata
 from collections.abc import Iterator, Sequence
@@ -26,9 +27,8 @@ _DESCENDING_LETTERS = frozenset("gjpqyç()[]@")
 # Words with a wider gap, in their own height, can have different sizes.
 _MAX_RUN_GAP = 1.5
 
-# A regular stroke is this part of the font size. Blur adds the same width to every stroke.
-_STROKE_WIDTH = 0.07
-_MIN_BOLD_RATIO = 1.2
+_REGULAR_WEIGHT_PERCENTILE = 40
+_MIN_BOLD_RATIO = 1.18
 _MIN_MEASURABLE_LENGTH = 4
 
 
@@ -45,29 +45,19 @@ def split_into_runs(line: Sequence[TextBox]) -> Iterator[list[TextBox]]:
 
 
 def mark_bold_words(page: MatLike, runs: Sequence[list[TextBox]]) -> list[list[TextBox]]:
-    """Return `runs` with `is_bold` set where the strokes are wider than is usual on `page`."""
-    widths = {word: _measure_stroke_width(page, word) for run in runs for word in run}
-    if not widths:
+    """Return `runs` with `is_bold` set on the words that are heavier than is usual on `page`."""
+    weights = {word: _measure_weight(page, word) for run in runs for word in run}
+    if not weights:
         return []
-    blur_widths = [width - _STROKE_WIDTH * word.font_size for word, width in widths.items()]
-    blur_width = float(np.percentile(blur_widths, 40))
+    regular_weight = float(np.percentile(list(weights.values()), _REGULAR_WEIGHT_PERCENTILE))
 
-    def has_wide_strokes(words: Sequence[TextBox]) -> bool:
-        width = np.average([widths[word] for word in words], weights=[len(w.text) for w in words])
-        return bool(width >= _MIN_BOLD_RATIO * (blur_width + _STROKE_WIDTH * words[0].font_size))
+    def is_bold(word: TextBox, run: list[TextBox]) -> bool:
+        words = [word] if len(word.text) >= _MIN_MEASURABLE_LENGTH else run
+        lengths = [len(other.text) for other in words]
+        weight = statistics.fmean([weights[other] for other in words], lengths)
+        return weight > _MIN_BOLD_RATIO * regular_weight
 
-    return [
-        [
-            replace(
-                word,
-                is_bold=has_wide_strokes(
-                    [word] if len(word.text) >= _MIN_MEASURABLE_LENGTH else run
-                ),
-            )
-            for word in run
-        ]
-        for run in runs
-    ]
+    return [[replace(word, is_bold=is_bold(word, run)) for word in run] for run in runs]
 
 
 def _align_run(run: list[TextBox]) -> list[TextBox]:
@@ -94,10 +84,13 @@ def _get_descent(text: str) -> float:
     return _COMMA_DESCENT if "," in text or ";" in text else 0
 
 
-def _measure_stroke_width(page: MatLike, word: TextBox) -> float:
-    """Return twice the area of the ink of `word` over the length of its outline."""
+def _measure_weight(page: MatLike, word: TextBox) -> float:
+    """Return the geometric mean of the ink density of `word` and its relative stroke width."""
     top, left = max(0, round(word.top)), max(0, round(word.left) - 2)
-    ink = WHITE - page[top : round(word.bottom), left : round(word.right) + 2].astype(np.float32)
-    if min(ink.shape) < 2:
+    ink = 1 - page[top : round(word.bottom), left : round(word.right) + 2] / WHITE
+    if min(ink.shape) < 2 or word.font_size <= 0:
         return 0
-    return float(2 * ink.sum() / max(1, np.hypot(*np.gradient(ink)).sum()))
+    outline_length = max(1, np.hypot(*np.gradient(ink)).sum())
+    # Blur widens thin strokes, so the measured width grows more slowly than the font size.
+    stroke_width = 2 * ink.sum() / outline_length / math.sqrt(word.font_size)
+    return math.sqrt(stroke_width * ink.mean())
