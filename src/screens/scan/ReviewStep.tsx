@@ -15,6 +15,7 @@ import { TextField } from '../../components/ui/TextField';
 import { useToast } from '../../context/ToastContext';
 import type { FilePath } from '../../services/types';
 import type { ScanPage } from '../../store/uploadQueueSlice';
+import { useStarterAllowance } from '../../sync/uploadHooks';
 import { maxFontScales, spacing } from '../../theme/tokens';
 import { PageGrid } from './PageGrid';
 import { PageSheet } from './PageSheet';
@@ -30,6 +31,7 @@ interface ReviewStepProps {
   onChangeName(name: string): void;
   onOpenCamera(): void;
   onSave(): void;
+  onSaveAndScanNext(): void;
 }
 
 export function ReviewStep({
@@ -42,11 +44,13 @@ export function ReviewStep({
   onChangeName,
   onOpenCamera,
   onSave,
+  onSaveAndScanNext,
 }: ReviewStepProps) {
   const { t } = useTranslation();
   const { showToast } = useToast();
   const scrollRef = useAnimatedRef<ScrollView>();
   const [openedPath, setOpenedPath] = useState<FilePath | null>(null);
+  const remainingCount = useStarterAllowance()?.remainingCount ?? Infinity;
   const openedIndex = pages.findIndex(({ path }) => path === openedPath);
 
   function deletePage(page: ScanPage, index: number) {
@@ -107,6 +111,20 @@ export function ReviewStep({
         )}
       </ScrollContent>
       <ActionBar>
+        {remainingCount > 1 && (
+          <Button
+            variant="tinted"
+            icon="scan-outline"
+            label={t('scan.review.saveAndScanNext')}
+            disabled={pages.length === 0 || isSaving}
+            onPress={onSaveAndScanNext}
+          />
+        )}
+        {remainingCount === 1 && (
+          <AppText variant="label" color="tertiary" align="center">
+            {t('scan.allowance.lastDocument')}
+          </AppText>
+        )}
         <Button
           label={t('common.save')}
           disabled={pages.length === 0}

@@ -18,20 +18,21 @@ export function ScanScreen() {
 
   // Captured pages stay reachable when the allowance has run out since.
   return isResumed ? (
-    <ScanSteps isResumed />
+    <ScanSteps startsWithDraft />
   ) : (
     <AllowanceGuard title={t('scan.title')}>
-      <ScanSteps isResumed={false} />
+      <ScanSteps startsWithDraft={false} />
     </AllowanceGuard>
   );
 }
 
 interface ScanStepsProps {
-  isResumed: boolean;
+  startsWithDraft: boolean;
 }
 
-function ScanSteps({ isResumed }: ScanStepsProps) {
+function ScanSteps({ startsWithDraft }: ScanStepsProps) {
   const { t } = useTranslation();
+  const [isResumed, setIsResumed] = useState(startsWithDraft);
   const [step, setStep] = useState<'camera' | 'review'>(
     isResumed ? 'review' : 'camera',
   );
@@ -54,6 +55,11 @@ function ScanSteps({ isResumed }: ScanStepsProps) {
     }
   }
 
+  function startNextScan() {
+    setIsResumed(false);
+    setStep('camera');
+  }
+
   return step === 'camera' ? (
     <CameraStep
       pages={pages}
@@ -70,7 +76,8 @@ function ScanSteps({ isResumed }: ScanStepsProps) {
       dispatch={draft.changePages}
       onChangeName={draft.setName}
       onOpenCamera={() => setStep('camera')}
-      onSave={saveDocuments}
+      onSave={() => saveDocuments()}
+      onSaveAndScanNext={() => saveDocuments(startNextScan)}
     />
   );
 }

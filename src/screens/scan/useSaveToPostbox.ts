@@ -13,7 +13,10 @@ interface SaveOptions {
   onDiscard?(): void;
 }
 
-/** Guards the screen while it has documents. `saveDocuments` queues them and opens the Postbox. */
+/**
+ * Guards the screen while it has documents. `saveDocuments` queues them and opens the Postbox, or
+ * calls `onSaved` if it is given.
+ */
 export function useSaveToPostbox({
   documentCount,
   enqueueDocuments,
@@ -29,11 +32,15 @@ export function useSaveToPostbox({
     onDiscard,
   );
 
+  function openPostbox() {
+    allowLeave();
+    navigation.navigate('Tabs', { screen: 'Postbox' }, { pop: true });
+  }
+
   const { runAction: saveDocuments, isPending: isSaving } = useDeviceAction(
-    async () => {
+    async (onSaved: () => void = openPostbox) => {
       await enqueueDocuments();
-      allowLeave();
-      navigation.navigate('Tabs', { screen: 'Postbox' }, { pop: true });
+      onSaved();
       showToast(t('scan.saved', { count: documentCount }));
     },
     t('scan.saveFailed'),
