@@ -9,6 +9,7 @@ from couvert.core.task_names import TaskName
 from couvert.deletion import tasks as deletion_tasks
 from couvert.documents import tasks as documents_tasks
 from couvert.ingestion import tasks as ingestion_tasks
+from couvert.invoices import tasks as invoices_tasks
 from couvert.payments import tasks as payments_tasks
 from couvert.reminders import tasks as reminders_tasks
 from couvert.subscriptions import tasks as subscriptions_tasks
@@ -21,6 +22,7 @@ TASK_MODULES = (
     deletion_tasks,
     documents_tasks,
     ingestion_tasks,
+    invoices_tasks,
     payments_tasks,
     reminders_tasks,
     subscriptions_tasks,
@@ -31,6 +33,7 @@ INTERVAL_BY_TASK_NAME = {
     TaskName.ENQUEUE_DUE_MAILS: timedelta(seconds=30),
     TaskName.RECOVER_STALE_JOBS: timedelta(seconds=30),
     TaskName.ENQUEUE_DUE_REMINDERS: timedelta(minutes=1),
+    TaskName.ENQUEUE_DUE_REPEATS: timedelta(minutes=1),
     TaskName.ENQUEUE_UNDELIVERED_BILLS: timedelta(minutes=5),
     TaskName.ENQUEUE_UNPRINTED_LETTERS: timedelta(minutes=5),
     TaskName.REFRESH_TERM_LISTS: timedelta(minutes=5),

@@ -109,6 +109,9 @@ export function buildInvoiceDetail(
     canMarkPaid: invoice.canEdit ?? true,
     canMarkUnpaid: invoice.isMarkedPaid ?? false,
     canDismiss: invoice.canEdit ?? true,
+    canPayAgain: false,
+    canRepeat: false,
+    repeat: null,
     ...overrides,
   };
 }
@@ -175,6 +178,7 @@ export function buildEarlierInvoice(
     id: 'invoice-0',
     status: 'paid',
     statusDate: '2026-12-18',
+    repeatInterval: null,
     creditorName: 'Aarlicht Energie AG',
     iban: 'CH9300762011623852957',
     reference: '210000000003139471430009017',

@@ -31,6 +31,10 @@ class TaskName(StrEnum):
     IMPORT_MAIL_BODY = auto()
     RECOVER_STALE_JOBS = auto()
 
+    # invoices/tasks.py
+    CREATE_REPEAT_INVOICES = auto()
+    ENQUEUE_DUE_REPEATS = auto()
+
     # payments/tasks.py
     PROCESS_PAYMENT = auto()
     ENQUEUE_DUE_PAYMENTS = auto()

@@ -91,7 +91,7 @@ def dismiss_invoice(membership: Membership, invoice_id: UUID, *, should_archive:
 def restore_invoice(membership: Membership, invoice_id: UUID) -> None:
     """Reverse `dismiss_invoice` for this invoice only."""
     invoice = lock_invoice(membership.account_id, invoice_id, include_dismissed=True)
-    if invoice.document is None:
+    if invoice.document is None and not invoice.is_manual:
         raise NotFoundError(f"The document of invoice {invoice_id} is purged")
     require_not_in_trash(invoice)
     _set_dismissed(invoice, membership, is_dismissed=False)

@@ -2,6 +2,7 @@
 
 from collections.abc import Callable, Mapping
 from datetime import date
+from uuid import UUID
 
 from couvert.accounts.events import AccountEvent, emit_account_event
 from couvert.core.database import db
@@ -51,6 +52,10 @@ def publish_change(invoice: Invoice) -> None:
         emit_account_event(invoice.account_id, AccountEvent.DOCUMENT_CHANGED, invoice.document_id)
 
 
+def hash_iban(account_id: UUID, iban: str) -> bytes:
+    return compute_keyed_hash("invoice-iban", account_id, iban)
+
+
 def _normalize_value(field: InvoiceField, value: object) -> object:
     if isinstance(value, str) and field in NORMALIZERS:
         value = NORMALIZERS[field](value)
@@ -63,5 +68,5 @@ def _update_lookup_hashes(invoice: Invoice) -> None:
 
     reference_key = remove_separators(invoice.reference or "")
     invoice.creditor_hash = compute_hash("invoice-creditor", invoice.creditor_name)
-    invoice.iban_hash = compute_hash("invoice-iban", invoice.iban)
+    invoice.iban_hash = hash_iban(invoice.account_id, invoice.iban) if invoice.iban else None
     invoice.reference_hash = compute_hash("invoice-reference", reference_key)

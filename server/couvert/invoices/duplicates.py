@@ -47,10 +47,13 @@ def build_same_bill_condition(is_within_period: ColumnElement[bool]) -> ColumnEl
     )
 
 
+def select_arrival_date(invoice: type[Invoice]) -> ColumnElement[date]:
+    return cast(func.timezone(ZURICH.key, invoice.created_at), Date)
+
+
 def _select_due_date(invoice: type[Invoice]) -> ColumnElement[date]:
     """Without a due date, use the day of the payment, or else of the arrival."""
-    arrival_date = cast(func.timezone(ZURICH.key, invoice.created_at), Date)
-    return func.coalesce(invoice.due_date, invoice.status_date, arrival_date)
+    return func.coalesce(invoice.due_date, invoice.status_date, select_arrival_date(invoice))
 
 
 def _select_half_period(invoice: type[Invoice]) -> ColumnElement[int]:

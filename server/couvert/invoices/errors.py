@@ -10,6 +10,12 @@ class InvoiceFieldError(FieldErrorCode):
     INVALID_CREDITOR_REFERENCE = "invalid_creditor_reference"
     AMOUNT_OUT_OF_RANGE = "amount_out_of_range"
     INVALID_COUNTRY = "invalid_country"
+    IBAN_OUTDATED = "iban_outdated"
+
+
+class RepeatFieldError(FieldErrorCode):
+    NEXT_DUE_DATE_OUT_OF_RANGE = "next_due_date_out_of_range"
+    END_BEFORE_NEXT_DUE_DATE = "end_before_next_due_date"
 
 
 class InvoiceChangedError(ConflictError):
@@ -26,3 +32,7 @@ class InvoiceStatusError(ConflictError):
 
 class InvoiceInTrashError(ConflictError):
     code = "invoice_in_trash"
+
+
+class InvoiceNotRepeatableError(ConflictError):
+    code = "invoice_not_repeatable"

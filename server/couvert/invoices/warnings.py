@@ -5,13 +5,18 @@ from dataclasses import dataclass
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import Date, cast, func, select
+from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import distinct_on
+from sqlalchemy.orm import undefer
 
-from couvert.core.clock import ZURICH
 from couvert.core.database import db
 from couvert.documents.models import Document, DocumentSource
-from couvert.invoices.duplicates import DUPLICATE_PERIOD, OtherInvoice, build_same_bill_condition
+from couvert.invoices.duplicates import (
+    DUPLICATE_PERIOD,
+    OtherInvoice,
+    build_same_bill_condition,
+    select_arrival_date,
+)
 from couvert.invoices.field_changes import NetFieldChange, get_changes_by_other_users
 from couvert.invoices.models import UNPAID_STATUSES, Invoice
 from couvert.invoices.paid_creditors import (
@@ -54,7 +59,7 @@ def find_warnings(invoice: Invoice, user_id: UUID | None) -> list[InvoiceWarning
 def find_warnings_by_invoice(
     invoices: Sequence[Invoice], user_id: UUID | None
 ) -> dict[UUID, list[InvoiceWarning]]:
-    """Return `find_warnings` for the unpaid `invoices` of one account, in at most four statements.
+    """Return `find_warnings` for the unpaid `invoices` of one account, in at most five statements.
 
     An invoice without an IBAN has no entry.
     """
@@ -64,6 +69,7 @@ def find_warnings_by_invoice(
     paid_creditors = list_paid_creditors(invoices[0].account_id)
     duplicates = _find_paid_duplicates(invoices)
     other_iban_invoices = _find_other_iban_invoices(invoices, paid_creditors)
+    mailed_documents = _find_mails_of_unpaid_ibans(invoices, paid_creditors)
     changes = get_changes_by_other_users(invoices, user_id)
 
     def generate_warnings(invoice: Invoice) -> Iterator[InvoiceWarning]:
@@ -71,8 +77,8 @@ def find_warnings_by_invoice(
             yield InvoiceWarning(WarningKind.POSSIBLE_DUPLICATE, duplicates.get(invoice.id))
         if invoice.id in other_iban_invoices:
             yield InvoiceWarning(WarningKind.NEW_IBAN, other_iban_invoices[invoice.id])
-        if _is_first_mailed_payment(invoice, paid_creditors):
-            yield InvoiceWarning(WarningKind.FIRST_PAYMENT, mailed_document=invoice.document)
+        if document := mailed_documents.get(invoice.id):
+            yield InvoiceWarning(WarningKind.FIRST_PAYMENT, mailed_document=document)
         if changes[invoice.id]:
             yield InvoiceWarning(WarningKind.CHANGED_DETAILS, changes=changes[invoice.id])
 
@@ -82,8 +88,7 @@ def find_warnings_by_invoice(
 def _find_paid_duplicates(invoices: Collection[Invoice]) -> dict[UUID, Invoice]:
     """Return the latest paid duplicate of each of `invoices` that has one."""
     # Counted from the arrival, so that the warning does not expire while the invoice is unpaid.
-    arrival_date = cast(func.timezone(ZURICH.key, Invoice.created_at), Date)
-    is_paid_recently = OtherInvoice.status_date >= arrival_date - DUPLICATE_PERIOD
+    is_paid_recently = OtherInvoice.status_date >= select_arrival_date(Invoice) - DUPLICATE_PERIOD
     rows = db.session.execute(
         select(Invoice.id, OtherInvoice)
         .join_from(Invoice, OtherInvoice, build_same_bill_condition(is_paid_recently))
@@ -122,6 +127,34 @@ def _find_other_iban_invoice_id(
     return None
 
 
-def _is_first_mailed_payment(invoice: Invoice, paid_creditors: Sequence[PaidCreditor]) -> bool:
-    is_mailed = invoice.document is not None and invoice.document.source is DocumentSource.EMAIL
-    return is_mailed and not any(creditor.confirms_iban(invoice) for creditor in paid_creditors)
+def _find_mails_of_unpaid_ibans(
+    invoices: Collection[Invoice], paid_creditors: Sequence[PaidCreditor]
+) -> dict[UUID, Document]:
+    """Return the e-mailed document that states the IBAN, for each invoice with a never paid one.
+
+    For a manual invoice that is any such document, since a mailed bill can create a partner.
+    """
+    invoices = [
+        invoice
+        for invoice in invoices
+        if not any(creditor.confirms_iban(invoice) for creditor in paid_creditors)
+    ]
+    documents = {
+        invoice.id: invoice.document
+        for invoice in invoices
+        if invoice.document is not None and invoice.document.source is DocumentSource.EMAIL
+    }
+    manual_ids = [invoice.id for invoice in invoices if invoice.is_manual]
+    if not manual_ids:
+        return documents
+    rows = db.session.execute(
+        select(Invoice.id, Document)
+        .join_from(Invoice, OtherInvoice, OtherInvoice.iban_hash == Invoice.iban_hash)
+        .join(Document, Document.id == OtherInvoice.document_id)
+        .where(Invoice.id.in_(manual_ids), Document.account_id == Invoice.account_id)
+        .where(Document.source == DocumentSource.EMAIL)
+        .options(undefer(Document.mail_from_address))
+        .ext(distinct_on(Invoice.id))
+        .order_by(Invoice.id, Document.received_at)
+    )
+    return documents | dict(rows.all())

@@ -15,6 +15,8 @@ from couvert.documents.models import Document
 from couvert.invoices.models import Invoice, InvoiceStatus
 from couvert.invoices.origins import FieldOrigin, list_origins_to_check
 from couvert.invoices.queries import get_invoice, list_sibling_invoices
+from couvert.invoices.repeat_models import InvoiceRepeat
+from couvert.invoices.repeats import is_repeatable
 from couvert.invoices.validation import find_field_errors
 from couvert.invoices.warnings import InvoiceWarning, find_warnings
 from couvert.payments.errors import PaymentFieldError
@@ -46,6 +48,9 @@ class InvoiceDetail:
     can_mark_paid: bool
     can_mark_unpaid: bool
     can_dismiss: bool
+    can_pay_again: bool
+    can_repeat: bool
+    repeat: InvoiceRepeat | None
 
 
 def get_invoice_detail(membership: Membership, invoice_id: UUID) -> InvoiceDetail:
@@ -53,6 +58,7 @@ def get_invoice_detail(membership: Membership, invoice_id: UUID) -> InvoiceDetai
     payment = _find_current_payment(invoice)
     warnings = find_warnings(invoice, membership.user_id)
     field_errors = find_field_errors(invoice) if invoice.is_unpaid else {}
+    repeat = invoice.repeat if invoice.repeat and invoice.repeat.is_active else None
     may_pay = has_permission(membership, Permission.PAY_INVOICES)
     return InvoiceDetail(
         invoice=invoice,
@@ -73,6 +79,9 @@ def get_invoice_detail(membership: Membership, invoice_id: UUID) -> InvoiceDetai
         can_mark_paid=may_pay and invoice.can_edit,
         can_mark_unpaid=may_pay and invoice.is_marked_paid and not invoice.is_in_trash,
         can_dismiss=may_pay and invoice.can_edit,
+        can_pay_again=may_pay and invoice.status is InvoiceStatus.PAID,
+        can_repeat=may_pay and (repeat is not None or is_repeatable(invoice)),
+        repeat=repeat,
     )
 
 

@@ -18,13 +18,14 @@ from couvert.api.schemas.invoices import (
     InvoicePageQuerySchema,
     InvoicePageSchema,
     InvoiceSummarySchema,
+    extract_details,
 )
 from couvert.api.schemas.payments import InvoiceDetailSchema
 from couvert.core.pagination import Page
 from couvert.documents.queries import get_document
 from couvert.invoices import actions, checks, editing, queries
 from couvert.invoices.dismissed import list_dismissed_invoices
-from couvert.invoices.models import Invoice, InvoiceField
+from couvert.invoices.models import Invoice
 from couvert.invoices.summary import InvoiceSummary, summarize_invoices
 from couvert.invoices.totals import InvoiceTotals, compute_invoice_totals
 from couvert.payments.invoice_detail import InvoiceDetail, get_invoice_detail
@@ -71,16 +72,11 @@ def get_invoice(invoice_id: UUID) -> InvoiceDetail:
 @blueprint.response(200, InvoiceDetailSchema)
 def edit_invoice(body: InvoiceEdit, invoice_id: UUID) -> InvoiceDetail:
     """Change the details of an open or failed invoice. A refused edit stores nothing."""
-    details = {
-        InvoiceField[name.upper()]: value
-        for name, value in body.items()
-        if name.upper() in InvoiceField.__members__
-    }
     editing.edit_invoice(
         get_current_membership(),
         invoice_id,
         body["version"],
-        details,
+        extract_details(body),
         is_checked=body["is_checked"],
         must_be_payable=body["must_be_payable"],
     )

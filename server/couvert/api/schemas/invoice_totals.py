@@ -27,3 +27,15 @@ class InvoiceTotalsSchema(ResponseSchema):
     paid_years = fields.List(
         fields.Nested(PaidYearSchema), metadata={"description": "The latest year first."}
     )
+
+
+class MatchTotalsSchema(ResponseSchema):
+    paid = fields.Nested(InvoiceTotalSchema)
+    scheduled = fields.Nested(InvoiceTotalSchema)
+    unpaid = fields.Nested(InvoiceTotalSchema)
+    uncounted_slip_count = fields.Integer(
+        metadata={"description": "Unpaid slips that can be alternatives. No total has them."}
+    )
+    documentless_count = fields.Integer(
+        metadata={"description": "The invoices in the totals that have no document."}
+    )

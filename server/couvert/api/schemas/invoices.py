@@ -1,6 +1,6 @@
 from datetime import MAXYEAR, MINYEAR, date
 from decimal import Decimal
-from typing import Required, TypedDict
+from typing import TypedDict
 
 from marshmallow import fields, validate
 
@@ -15,6 +15,7 @@ from couvert.api.schemas.base import (
 )
 from couvert.api.schemas.comments import CommentSchema
 from couvert.api.schemas.personal_details import SingleLineText
+from couvert.invoices.changes import InvoiceDetails
 from couvert.invoices.models import InvoiceField, InvoiceStatus
 from couvert.invoices.repeat_models import RepeatInterval
 from couvert.invoices.summary import DuePeriod
@@ -169,10 +170,7 @@ class InvoiceSummarySchema(ResponseSchema):
     period_totals = fields.List(fields.Nested(PeriodTotalSchema))
 
 
-class InvoiceEdit(TypedDict, total=False):
-    version: Required[int]
-    is_checked: Required[bool]
-    must_be_payable: Required[bool]
+class InvoiceDetailsInput(TypedDict, total=False):
     creditor_name: str | None
     creditor_street: str | None
     creditor_building_number: str | None
@@ -187,16 +185,7 @@ class InvoiceEdit(TypedDict, total=False):
     due_date: date | None
 
 
-class InvoiceEditSchema(RequestSchema):
-    """An omitted field stays unchanged. Null or blank text empties it."""
-
-    version = fields.Integer(required=True, strict=True)
-    is_checked = fields.Boolean(
-        load_default=False, metadata={"description": "The user has checked the omitted fields too."}
-    )
-    must_be_payable = fields.Boolean(
-        load_default=False, metadata={"description": "Refuse the edit if any field is invalid."}
-    )
+class InvoiceDetailsSchema(RequestSchema):
     creditor_name = _create_text_field()
     creditor_street = _create_text_field()
     creditor_building_number = _create_text_field()
@@ -209,6 +198,32 @@ class InvoiceEditSchema(RequestSchema):
     amount = Money(allow_none=True)
     currency = EnumField(Currency, allow_none=True)
     due_date = fields.Date(allow_none=True)
+
+
+def extract_details(body: InvoiceDetailsInput) -> InvoiceDetails:
+    return {
+        InvoiceField[name.upper()]: value
+        for name, value in body.items()
+        if name.upper() in InvoiceField.__members__
+    }
+
+
+class InvoiceEdit(InvoiceDetailsInput):
+    version: int
+    is_checked: bool
+    must_be_payable: bool
+
+
+class InvoiceEditSchema(InvoiceDetailsSchema):
+    """An omitted field stays unchanged. Null or blank text empties it."""
+
+    version = fields.Integer(required=True, strict=True)
+    is_checked = fields.Boolean(
+        load_default=False, metadata={"description": "The user has checked the omitted fields too."}
+    )
+    must_be_payable = fields.Boolean(
+        load_default=False, metadata={"description": "Refuse the edit if any field is invalid."}
+    )
 
 
 class InvoiceCheck(TypedDict):

@@ -9,9 +9,11 @@ from couvert.api.schemas.base import EnumField, Money, RequestSchema, ResponseSc
 from couvert.api.schemas.bills import BillSchema
 from couvert.api.schemas.invoices import InvoiceSchema
 from couvert.api.schemas.page_excerpts import FieldOriginSchema
+from couvert.api.schemas.repeats import RepeatSchema
 from couvert.core.errors import CommonFieldError
 from couvert.invoices.errors import InvoiceFieldError
 from couvert.invoices.models import InvoiceField, InvoiceStatus
+from couvert.invoices.repeat_models import RepeatInterval
 from couvert.invoices.warnings import WarningKind
 from couvert.payments.errors import PaymentFieldError
 from couvert.payments.gateway import PaymentStatus
@@ -82,6 +84,7 @@ class EarlierInvoiceSchema(ResponseSchema):
     id = fields.UUID()
     status = EnumField(InvoiceStatus)
     status_date = fields.Date()
+    repeat_interval = EnumField(RepeatInterval, allow_none=True)
     creditor_name = fields.String(allow_none=True)
     iban = fields.String()
     reference = fields.String(allow_none=True)
@@ -137,6 +140,11 @@ class InvoiceDetailSchema(ResponseSchema):
     can_mark_paid = fields.Boolean()
     can_mark_unpaid = fields.Boolean()
     can_dismiss = fields.Boolean()
+    can_pay_again = fields.Boolean()
+    can_repeat = fields.Boolean()
+    repeat = fields.Nested(
+        RepeatSchema, allow_none=True, metadata={"description": "Null unless it is active."}
+    )
 
 
 class BusinessDayQuery(TypedDict):
