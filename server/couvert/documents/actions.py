@@ -1,4 +1,4 @@
-"""Changing the status, the tags and the title of documents."""
+"""Changing the status, the tags, the tax year and the title of documents."""
 
 from collections.abc import Sequence
 from dataclasses import dataclass
@@ -6,6 +6,7 @@ from uuid import UUID
 
 from couvert.accounts.events import AccountEvent, emit_account_event
 from couvert.core.clock import get_now
+from couvert.documents.detail_edits import record_edits
 from couvert.documents.events import emit_document_changed, emit_documents_changed
 from couvert.documents.history import record_event
 from couvert.documents.models import Document, DocumentEventKind, DocumentStatus
@@ -16,12 +17,14 @@ from couvert.documents.term_lists import index_document
 
 @dataclass(frozen=True)
 class DocumentChange:
-    """A change of one document. A `status` of None keeps the current one."""
+    """A change of one document. A `status` or `tax_year` of None keeps the current one."""
 
     document_id: UUID
     status: DocumentStatus | None = None
     add_tag_ids: Sequence[UUID] = ()
     remove_tag_ids: Sequence[UUID] = ()
+    tax_year: int | None = None
+    clears_tax_year: bool = False
 
 
 def apply_changes(
@@ -69,7 +72,10 @@ def rename_document(document: Document, actor_id: UUID, title: str) -> None:
 
 def _apply_change(document: Document, change: DocumentChange, actor_id: UUID) -> DocumentChange:
     check_not_in_trash(document)
-    previous_status = document.status
+    previous_status, previous_tax_year = document.status, document.tax_year
+    is_tax_year_changed = False
+    if change.tax_year or change.clears_tax_year:
+        is_tax_year_changed = record_edits(document, actor_id, {"tax_year": change.tax_year})
     if change.status is not None:
         _set_status(document, change.status, actor_id)
     removed_tag_ids = remove_tags(document.id, set(change.remove_tag_ids) - set(change.add_tag_ids))
@@ -81,6 +87,8 @@ def _apply_change(document: Document, change: DocumentChange, actor_id: UUID) ->
         status=None if document.status is previous_status else previous_status,
         add_tag_ids=removed_tag_ids,
         remove_tag_ids=added_tag_ids,
+        tax_year=previous_tax_year if is_tax_year_changed else None,
+        clears_tax_year=is_tax_year_changed and previous_tax_year is None,
     )
 
 

@@ -18,4 +18,8 @@ def get_shared_file(document: Document) -> SharedFile:
     file_key, size_bytes = document.viewer_file_key, document.viewer_size_bytes
     if document.source is DocumentSource.SCAN and file_key and size_bytes:
         return SharedFile(file_key, size_bytes, FileType.PDF)
+    return get_original_file(document)
+
+
+def get_original_file(document: Document) -> SharedFile:
     return SharedFile(document.file_key, document.size_bytes, FileType(document.mime_type))

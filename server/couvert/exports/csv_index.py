@@ -9,6 +9,7 @@ from io import StringIO
 from couvert.core.clock import ZURICH
 from couvert.core.translations import Language, translate
 from couvert.documents.models import Document
+from couvert.documents.shared_files import SharedFile
 from couvert.invoices.models import Invoice
 
 _COLUMNS = (
@@ -21,6 +22,7 @@ _COLUMNS = (
     "currency",
     "due_date",
     "invoice_status",
+    "document_date",
 )
 _FORMULA_PREFIXES = ("=", "+", "-", "@")
 
@@ -28,6 +30,7 @@ _FORMULA_PREFIXES = ("=", "+", "-", "@")
 @dataclass(frozen=True)
 class ExportEntry:
     file_name: str
+    file: SharedFile
     document: Document
     invoices: Sequence[Invoice]
 
@@ -54,6 +57,7 @@ def _describe_entry(entry: ExportEntry) -> dict[str, str]:
         "title": _escape_text(document.title),
         "sender": _escape_text(document.sender_display_name or ""),
         "tags": _escape_text(", ".join(tag.name for tag in document.tags)),
+        "document_date": _format_date(document.document_date) if document.document_date else "",
     }
 
 

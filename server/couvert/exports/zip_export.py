@@ -12,7 +12,7 @@ from sqlalchemy import ColumnElement, select
 from sqlalchemy.orm import load_only, selectinload
 from zipstream import ZipStream
 
-from couvert.core.clock import ZURICH, get_today
+from couvert.core.clock import get_today
 from couvert.core.database import db
 from couvert.core.file_storage import StoredFile, get_stored_file
 from couvert.core.translations import Language, translate
@@ -21,8 +21,8 @@ from couvert.documents.models import Document
 from couvert.documents.queries import DATE_ORDER_COLUMNS
 from couvert.documents.search import resolve_criteria
 from couvert.documents.search_criteria import SearchCriteria
+from couvert.documents.shared_files import SharedFile, get_original_file, get_shared_file
 from couvert.exports.csv_index import ExportEntry, render_index
-from couvert.extraction.file_types import FileType
 from couvert.invoices.models import Invoice
 
 logger = logging.getLogger(__name__)
@@ -37,6 +37,11 @@ _DOCUMENT_COLUMNS = load_only(
     Document.sender_name,
     Document.sender_partner_id,
     Document.received_at,
+    Document.document_date,
+    Document.sort_date,
+    Document.source,
+    Document.viewer_file_key,
+    Document.viewer_size_bytes,
     Document.mime_type,
     Document.size_bytes,
     Document.file_key,
@@ -53,21 +58,24 @@ class ExportSummary:
     unreadable_titles: list[str]
 
 
-def get_export_file_name() -> str:
+def get_export_file_name(criteria: SearchCriteria, language: Language) -> str:
+    if tax_year := criteria.filters.tax_year:
+        return translate("couvert.exports", language, "tax_return_file_name", year=tax_year)
     return f"Couvert-{get_today()}.zip"
 
 
 def summarize_export(account_id: UUID, criteria: SearchCriteria) -> ExportSummary:
     """Count the originals that meet `criteria`, and verify them for `MAX_VERIFICATION_SECONDS`."""
     documents = _list_documents(resolve_criteria(account_id, criteria))
+    files = [_choose_file(document, criteria) for document in documents]
     deadline = time.monotonic() + MAX_VERIFICATION_SECONDS
     return ExportSummary(
         document_count=len(documents),
-        size_bytes=sum(document.size_bytes for document in documents),
+        size_bytes=sum(file.size_bytes for file in files),
         unreadable_titles=[
             document.title
-            for document in documents
-            if time.monotonic() < deadline and not get_stored_file(document.file_key).is_readable()
+            for document, file in zip(documents, files, strict=True)
+            if time.monotonic() < deadline and not get_stored_file(file.file_key).is_readable()
         ],
     )
 
@@ -77,7 +85,7 @@ def stream_export(
 ) -> Iterator[bytes]:
     """Return the chunks of the ZIP file. Iterating needs no application context."""
     entries = _list_entries(account_id, criteria)
-    files = [get_stored_file(entry.document.file_key) for entry in entries]
+    files = [get_stored_file(entry.file.file_key) for entry in entries]
     return _stream_archive(entries, files, language)
 
 
@@ -89,7 +97,7 @@ def _stream_archive(
     written_entries = []
     for entry, file in zip(entries, files, strict=True):
         if file.is_readable():
-            archive.add(file.stream_segments(), entry.file_name, size=entry.document.size_bytes)
+            archive.add(file.stream_segments(), entry.file_name, size=entry.file.size_bytes)
             written_entries.append(entry)
         else:
             written_entries.append(_add_notice(archive, entry, language))
@@ -121,12 +129,17 @@ def _list_entries(account_id: UUID, criteria: SearchCriteria) -> list[ExportEntr
         invoices_by_document[invoice.document_id].append(invoice)
 
     used_names: set[str] = set()
-    return [
-        ExportEntry(
-            _reserve_name(document, used_names), document, invoices_by_document[document.id]
-        )
-        for document in _list_documents(conditions)
-    ]
+    entries = []
+    for document in _list_documents(conditions):
+        file = _choose_file(document, criteria)
+        name = _reserve_name(document, file.file_type.extension, used_names)
+        entries.append(ExportEntry(name, file, document, invoices_by_document[document.id]))
+    return entries
+
+
+def _choose_file(document: Document, criteria: SearchCriteria) -> SharedFile:
+    """The export of a tax year holds the clean PDF of a camera scan."""
+    return get_shared_file(document) if criteria.filters.tax_year else get_original_file(document)
 
 
 def _list_documents(conditions: Sequence[ColumnElement[bool]]) -> Sequence[Document]:
@@ -139,12 +152,10 @@ def _list_documents(conditions: Sequence[ColumnElement[bool]]) -> Sequence[Docum
     ).all()
 
 
-def _reserve_name(document: Document, used_names: set[str]) -> str:
+def _reserve_name(document: Document, extension: str, used_names: set[str]) -> str:
     """Return a name that is distinct also on a file system that ignores letter case."""
-    received_date = document.received_at.astimezone(ZURICH).date()
     description = " - ".join(filter(None, [document.sender_display_name, document.title]))
-    stem = sanitize_stem(f"{received_date} {description}")
-    extension = FileType(document.mime_type).extension
+    stem = sanitize_stem(f"{document.sort_date} {description}")
     name = stem + extension
     numbers = count(2)
     while name.casefold() in used_names:

@@ -44,6 +44,11 @@ def compare_company_names(first_name: str, second_name: str) -> NameMatch:
     return NameMatch.DIFFERENT
 
 
+def get_name_key(name: str) -> frozenset[str]:
+    """Return a value that is equal for two names exactly if they are `NameMatch.SAME`."""
+    return frozenset(_split_words(name))
+
+
 def _split_words(name: str) -> list[str]:
     """Return the folded words that identify a company or, if none does, the whole `name`."""
     visible_name = "".join(letter for letter in name if unicodedata.category(letter) != "Cf")

@@ -29,6 +29,8 @@ ADDRESS = {"street": "Rue du Lac 3", "postcode": "1800", "town": "Vevey"}
 class Scenario:
     """Resources of `account`, for a request by `user`. Per-member ones belong to `membership`."""
 
+    year = 2026
+
     def __init__(self, account, user, membership=None):
         self.account = account
         self.user = user

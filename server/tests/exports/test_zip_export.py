@@ -7,8 +7,9 @@ from zipfile import ZipFile
 
 import pytest
 
-from couvert.core.file_storage import get_file_path
+from couvert.core.file_storage import get_file_path, store_file
 from couvert.core.translations import Language
+from couvert.documents.models import DocumentSource
 from tests.factories.accounts import create_account, create_client, create_user
 from tests.factories.documents import create_document, create_export_token, create_tag
 from tests.factories.payments import create_invoice, create_invoices, create_slip
@@ -164,3 +165,29 @@ def test_token_of_another_account_is_not_found(client):
 @pytest.mark.parametrize("token", ["x", "AQAB", "ä"])
 def test_malformed_token_is_not_found(client, token):
     assert client.get(f"/exports/{token}").status_code == 404
+
+
+def test_file_name_starts_with_the_date_of_the_document(account, client):
+    create_document(account, title="Lease", document_date=date(2019, 3, 4))
+
+    assert download_archive(client).namelist() == ["2019-03-04 Lease.pdf", "index.csv"]
+
+
+@pytest.mark.parametrize(
+    ("filters", "expected"), [({"taxYear": 2026}, b"%PDF-clean"), ({}, b"%PDF-camera photo")]
+)
+def test_only_the_tax_export_holds_the_clean_pdf_of_a_scan(account, client, filters, expected):
+    clean_pdf = {"viewer_file_key": store_file(account.id, b"%PDF-clean"), "viewer_size_bytes": 10}
+    create_document(
+        account, b"%PDF-camera photo", source=DocumentSource.SCAN, tax_year=2026, **clean_pdf
+    )
+
+    archive = download_archive(client, filters=filters)
+
+    assert archive.read(archive.namelist()[0]) == expected
+
+
+def test_tax_export_is_named_for_its_year(client):
+    response = client.post("/exports", json={"filters": {"taxYear": 2026}})
+
+    assert response.json["fileName"] == "Couvert-Tax-return-2026.zip"

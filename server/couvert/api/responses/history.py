@@ -15,6 +15,7 @@ def describe_history(document_id: UUID) -> list[dict[str, object]]:
             "actor_name": event.actor_name,
             "detail": event.detail,
             "changes": [change for change in changes if change.event_id == event.id],
+            "detail_changes": event.detail_changes or [],
             "created_at": event.created_at,
         }
         for event in events

@@ -20,6 +20,7 @@ from couvert.api.schemas.documents import (
     UnreadCountSchema,
 )
 from couvert.documents import actions, comments, queries
+from couvert.documents.detail_edits import edit_details
 from couvert.documents.models import Comment
 from couvert.documents.partner_changes import change_partner
 from couvert.documents.read_receipts import mark_opened
@@ -43,7 +44,7 @@ def list_documents(query: DocumentListQuery) -> dict[str, object]:
 @blueprint.arguments(DocumentChangesSchema)
 @blueprint.response(200, UndoChangesSchema)
 def change_documents(body: DocumentChanges) -> dict[str, object]:
-    """Set the status and tags of all the documents, or of none. Send the response to undo it."""
+    """Set the status, tags and tax year of all the documents, or of none. The response undoes it."""
     account_id = get_current_membership().account_id
     changes = [actions.DocumentChange(**change) for change in body["changes"]]
     return {"undo_changes": actions.apply_changes(account_id, get_current_user().id, changes)}
@@ -70,10 +71,11 @@ def get_document(document_id: UUID) -> dict[str, object]:
 @blueprint.arguments(DocumentEditSchema)
 @blueprint.response(200, DocumentDetailSchema)
 def edit_document(body: DocumentEdit, document_id: UUID) -> dict[str, object]:
-    """Rename a document or change its partner."""
+    """Edit the title, details or partner of a document. Extraction keeps each edited value."""
     document = queries.lock_editable_document(get_current_membership().account_id, document_id)
     if "title" in body:
         actions.rename_document(document, get_current_user().id, body["title"])
+    edit_details(document, get_current_user().id, body)
     if "sender_partner_id" in body:
         change_partner(document, get_current_user().id, body["sender_partner_id"])
     return _load_detail(document_id)

@@ -30,7 +30,7 @@ def prepare_export(body: SearchCriteriaInput) -> dict[str, object]:
     token = encode_export_token(account_id, criteria)
     return {
         "download_path": url_for(".download_export", token=token),
-        "file_name": get_export_file_name(),
+        "file_name": get_export_file_name(criteria, get_current_user().language),
         **asdict(summary),
     }
 
@@ -42,7 +42,8 @@ def download_export(token: str) -> Response:
     """Stream a ZIP file of the originals with a CSV index."""
     account_id = get_current_membership().account_id
     criteria = decode_export_token(account_id, token)
-    chunks = stream_export(account_id, criteria, get_current_user().language)
+    language = get_current_user().language
+    chunks = stream_export(account_id, criteria, language)
     return create_download_response(
-        chunks, ZIP_MIME_TYPE, size_bytes=None, file_name=get_export_file_name()
+        chunks, ZIP_MIME_TYPE, size_bytes=None, file_name=get_export_file_name(criteria, language)
     )

@@ -1,6 +1,6 @@
 """Documents as the API returns them."""
 
-from marshmallow import fields
+from marshmallow import fields, validate
 
 from couvert.api.schemas.base import (
     EnumField,
@@ -20,7 +20,7 @@ from couvert.documents.models import (
     ExtractionStatus,
 )
 from couvert.documents.queries import DocumentView
-from couvert.extraction.results import DocumentCategory
+from couvert.extraction.results import DetailField, DocumentCategory
 
 
 class DocumentListQuery(PageQuery):
@@ -102,6 +102,12 @@ class DocumentMailSchema(ResponseSchema):
     )
 
 
+class DetailChangeSchema(ResponseSchema):
+    field = fields.String(validate=validate.OneOf([field.value for field in DetailField]))
+    previous_value = fields.String(allow_none=True)
+    new_value = fields.String(allow_none=True)
+
+
 class DocumentEventSchema(ResponseSchema):
     id = fields.UUID()
     kind = EnumField(DocumentEventKind)
@@ -111,6 +117,7 @@ class DocumentEventSchema(ResponseSchema):
         metadata={"description": "The new title, the recipient, or the invoice's amount."},
     )
     changes = fields.List(fields.Nested(InvoiceFieldChangeSchema))
+    detail_changes = fields.List(fields.Nested(DetailChangeSchema))
     created_at = fields.DateTime()
 
 

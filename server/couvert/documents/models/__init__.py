@@ -2,6 +2,7 @@
 
 from couvert.documents.models.activity import (
     Comment,
+    DetailChange,
     DocumentEvent,
     DocumentEventKind,
     Forwarding,
@@ -18,9 +19,12 @@ from couvert.documents.models.original_file import OriginalFile
 from couvert.documents.models.reminder import DocumentReminder
 from couvert.documents.models.search import RecentSearch, TermList
 from couvert.documents.models.tags import DocumentTag, Tag
+from couvert.documents.models.tax_returns import DismissedTaxHint
 
 __all__ = [
     "Comment",
+    "DetailChange",
+    "DismissedTaxHint",
     "Document",
     "DocumentEvent",
     "DocumentEventKind",

@@ -1,6 +1,7 @@
 """What members do with a document."""
 
 from enum import StrEnum
+from typing import TypedDict
 from uuid import UUID
 
 from sqlalchemy import ForeignKey, UniqueConstraint
@@ -8,7 +9,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from couvert.auth.models import User
 from couvert.core.database import AccountId, Base, CreatedAt, PrimaryKey
-from couvert.core.encrypted_types import EncryptedText
+from couvert.core.encrypted_types import EncryptedJson, EncryptedText
 from couvert.documents.models.columns import DocumentId, OptionalUserId, SequenceNumber, UserId
 
 
@@ -89,6 +90,14 @@ class Forwarding(Base):
     author: Mapped[User | None] = relationship()
 
 
+class DetailChange(TypedDict):
+    """`field` is a `DetailField` value. Dates are in ISO format."""
+
+    field: str
+    previous_value: str | None
+    new_value: str | None
+
+
 class DocumentEvent(Base):
     """One entry of a document's history."""
 
@@ -99,6 +108,7 @@ class DocumentEvent(Base):
     kind: Mapped[DocumentEventKind]
     actor_id: Mapped[OptionalUserId]
     detail: Mapped[str | None] = mapped_column(EncryptedText)
+    detail_changes: Mapped[list[DetailChange] | None] = mapped_column(EncryptedJson)
     sequence_number: Mapped[SequenceNumber]
     created_at: Mapped[CreatedAt]
 

@@ -1,0 +1,22 @@
+from tests.support.documents import list_items
+from tests.support.reprocessing import reprocess_documents
+
+__all__ = ["reprocess_documents"]
+
+
+def list_documents(client):
+    return list_items(client) + list_items(client, "archive")
+
+
+def describe_titles_and_invoices(client):
+    titles = {document["id"]: document["title"] for document in list_documents(client)}
+    return titles, [client.get(f"/documents/{id_}/invoices").json for id_ in sorted(titles)]
+
+
+def test_reprocessing_keeps_titles_and_invoices(release, reprocess_documents):
+    client = release.create_client()
+    expected = describe_titles_and_invoices(client)
+
+    reprocess_documents()
+
+    assert describe_titles_and_invoices(client) == expected
