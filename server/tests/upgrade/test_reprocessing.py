@@ -1,5 +1,12 @@
+from sqlalchemy import update
+
+from couvert.core.clock import get_now
+from couvert.core.database import db
+from couvert.ingestion.jobs import STALE_JOB_AGE, enqueue_stale_jobs
+from couvert.ingestion.models import ExtractionJob
 from tests.support.documents import list_items
 from tests.support.reprocessing import reprocess_documents
+from tests.support.tasks import run_queued_tasks
 
 __all__ = ["reprocess_documents"]
 
@@ -15,6 +22,9 @@ def describe_titles_and_invoices(client):
 
 def test_reprocessing_keeps_titles_and_invoices(release, reprocess_documents):
     client = release.create_client()
+    db.session.execute(update(ExtractionJob).values(enqueued_at=get_now() - STALE_JOB_AGE))
+    enqueue_stale_jobs()
+    run_queued_tasks()
     expected = describe_titles_and_invoices(client)
 
     reprocess_documents()

@@ -44,7 +44,7 @@ def list_documents(query: DocumentListQuery) -> dict[str, object]:
 @blueprint.arguments(DocumentChangesSchema)
 @blueprint.response(200, UndoChangesSchema)
 def change_documents(body: DocumentChanges) -> dict[str, object]:
-    """Set the status, tags and tax year of all the documents, or of none. The response undoes it."""
+    """Set the status, tags and tax year of all documents, or of none. The response undoes it."""
     account_id = get_current_membership().account_id
     changes = [actions.DocumentChange(**change) for change in body["changes"]]
     return {"undo_changes": actions.apply_changes(account_id, get_current_user().id, changes)}
