@@ -6,6 +6,9 @@ export const DEVICE_SWITCHES = {
   deviceAuthentication: ['succeeds', 'fails'],
 } as const;
 
+/** The performance mark that each simulated biometric prompt leaves. */
+export const AUTHENTICATION_MARK = 'device-authentication';
+
 export type SwitchName = keyof typeof DEVICE_SWITCHES;
 export type SwitchValue<Name extends SwitchName> =
   (typeof DEVICE_SWITCHES)[Name][number];

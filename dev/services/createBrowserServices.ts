@@ -5,7 +5,12 @@ import type {
   SecureStore,
   Sharing,
 } from '../../src/services/types';
-import { getSwitch, setSwitch, subscribeToSwitches } from '../deviceSwitches';
+import {
+  AUTHENTICATION_MARK,
+  getSwitch,
+  setSwitch,
+  subscribeToSwitches,
+} from '../deviceSwitches';
 import { getBlobUri, loadBlobs } from './blobStore';
 import { CameraView } from './CameraView';
 import { DatePicker } from './DatePicker';
@@ -64,8 +69,10 @@ export async function createBrowserServices(): Promise<DeviceServices> {
         navigator.languages.map(tag => tag.slice(0, 2)),
     },
     deviceAuthentication: {
-      authenticateUser: async () =>
-        getSwitch('deviceAuthentication') === 'succeeds',
+      authenticateUser: async () => {
+        performance.mark(AUTHENTICATION_MARK);
+        return getSwitch('deviceAuthentication') === 'succeeds';
+      },
     },
     crashReporter: { recordError: error => console.error(error) },
     pickers,

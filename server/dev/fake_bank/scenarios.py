@@ -38,11 +38,9 @@ def expire_consent(bank_account: BankAccount) -> None:
     db.session.commit()
 
 
-def pay_invoice(
-    membership: Membership, invoice: Invoice, bank_account: BankAccount | None = None
-) -> Payment:
-    """Confirm a payment from `bank_account`, or else the transaction account, and commit."""
-    request = PaymentRequest(
+def build_payment_request(invoice: Invoice, bank_account: BankAccount | None) -> PaymentRequest:
+    """Return a request that pays from `bank_account`, or else the transaction account."""
+    return PaymentRequest(
         client_id=uuid4(),
         invoice_version=invoice.version,
         source_type=SourceType.BANK if bank_account else SourceType.TRANSACTION,
@@ -50,7 +48,13 @@ def pay_invoice(
         bank_account_id=bank_account.id if bank_account else None,
         confirmed_warnings=list(WarningKind),
     )
-    payment = confirm_payment(membership, invoice.id, request)
+
+
+def pay_invoice(
+    membership: Membership, invoice: Invoice, bank_account: BankAccount | None = None
+) -> Payment:
+    """Confirm the payment of `build_payment_request`, and commit."""
+    payment = confirm_payment(membership, invoice.id, build_payment_request(invoice, bank_account))
     db.session.commit()
     return payment
 

@@ -1,6 +1,7 @@
 """The test logins of dev/README.md."""
 
 from decimal import Decimal
+from uuid import uuid4
 
 from sqlalchemy import delete
 
@@ -10,8 +11,10 @@ from couvert.accounts.models import Membership, Plan, Role
 from couvert.auth.models import User
 from couvert.core.database import db
 from couvert.core.models import OutboxMail
+from couvert.documents.assignments import forward_to_member
 from couvert.documents.recent_searches import record_search
 from couvert.documents.search_criteria import SearchCriteria
+from couvert.invoices.checks import mark_invoice_checked
 from couvert.invoices.editing import edit_invoice
 from couvert.invoices.models import InvoiceField, InvoiceStatus
 from couvert.invoices.queries import list_invoices
@@ -51,19 +54,31 @@ def _seed_business(admin: User) -> None:
     seed_private_account(owner, AccountState())
     state = AccountState(plan=Plan.STANDARD, bank_ids=("firnbank",))
     ownership = seed_business_account(owner, "Atelier Lindhorn GmbH", state)
-    add_member(ownership.account, admin, Role.ADMIN, may_pay_invoices=True)
+    admin_membership = add_member(ownership.account, admin, Role.ADMIN, may_pay_invoices=True)
     employee = seed_user("nadia@lindhorn.example", "Nadia Caflisch")
     membership = add_member(ownership.account, employee, Role.MEMBER, may_pay_invoices=True)
     fill_postbox(ownership)
-    _change_open_invoice(membership)
+    _change_open_invoice(membership, admin_membership, owner)
     # The notifications about the seeded letters would hide the invitation in the dev console.
     db.session.execute(delete(OutboxMail))
     invite_member(ownership, "eva@lindhorn.example", Role.MEMBER, may_pay_invoices=True)
 
 
-def _change_open_invoice(membership: Membership) -> None:
-    [invoice] = list_invoices(membership.account_id, InvoiceStatus.OPEN, cursor=None, limit=1).items
-    edit_invoice(membership, invoice.id, invoice.version, {InvoiceField.AMOUNT: Decimal("1625.00")})
+def _change_open_invoice(employee: Membership, checker: Membership, owner: User) -> None:
+    """Let `employee` change the invoice and forward it to `owner`, and `checker` check it."""
+    [invoice] = list_invoices(employee.account_id, InvoiceStatus.OPEN, cursor=None, limit=1).items
+    assert invoice.document_id is not None
+    assert employee.user_id is not None
+    edit_invoice(employee, invoice.id, invoice.version, {InvoiceField.AMOUNT: Decimal("1625.00")})
+    mark_invoice_checked(checker, invoice.id, invoice.version)
+    forward_to_member(
+        employee.account_id,
+        invoice.document_id,
+        employee.user_id,
+        client_id=uuid4(),
+        user_id=owner.id,
+        message="I changed the amount as agreed with Papyra. Can you pay it?",
+    )
 
 
 def _seed_starter_user() -> None:

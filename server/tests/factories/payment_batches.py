@@ -1,20 +1,20 @@
 """Bills of distinct creditors, and the requests that review and pay several invoices."""
 
-from couvert.swiss_payments.iban import is_valid_iban
+from couvert.swiss_payments.iban import create_iban
 from tests.factories.payments import build_pay_body, create_invoice
 
+NAME_LETTERS = "cdfghkpqtz"
 
-def create_iban(account_number):
-    """Return a valid Swiss IBAN that is not a QR-IBAN."""
-    candidates = (f"CH{digits:02}00762{account_number:012}" for digits in range(2, 99))
-    return next(filter(is_valid_iban, candidates))
+
+def create_regular_iban(account_number):
+    return create_iban("CH", f"00762{account_number:012}")
 
 
 def create_bill(account, index, **values):
     """Create an invoice whose creditor and IBAN differ from those of every other `index`."""
-    name = " ".join(f"{letter * 3}{position}" for position, letter in enumerate(f"{index:03}"))
-    name = name.translate(str.maketrans("0123456789", "cdfghkpqtz"))
-    defaults = {"creditor_name": name, "iban": create_iban(index), "reference": None}
+    # Names that differ in one letter count as similar, so each digit becomes three letters.
+    name = "".join(NAME_LETTERS[int(digit)] * 3 for digit in f"{index:03}")
+    defaults = {"creditor_name": name, "iban": create_regular_iban(index), "reference": None}
     return create_invoice(account, **defaults | values)
 
 

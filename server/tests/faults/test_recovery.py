@@ -9,21 +9,13 @@ from couvert.core.task_queue import Queue
 from dev.deployment.client import register_user
 from dev.deployment.processes import wait_until
 from dev.deployment.stack import Topology, start_temporary_stack
-from tests.factories.camt import build_camt, build_details, build_entry
-from tests.faults.workload import RECOVERY_TIMEOUT_SECONDS, Workload
+from tests.faults.workload import RECOVERY_TIMEOUT_SECONDS, Workload, import_top_up
 
 TOPOLOGY = Topology(
     api_process_count=2,
     gunicorn_worker_count=1,
     worker_queues=(Queue.MAIL, Queue.DEFAULT, Queue.DEFAULT, Queue.PAYMENTS, Queue.PAYMENTS),
 )
-
-
-def import_top_up(user, amount):
-    reference = user.get_json("/transaction-account/top-up-instructions")["reference"]
-    path = user.stack.directory / "camt.xml"
-    path.write_bytes(build_camt(build_entry(build_details(reference, amount), amount=amount)))
-    user.stack.run_command("ledger", "import", str(path))
 
 
 def list_documents(user):

@@ -12,6 +12,7 @@ import requests
 from dev.deployment.client import build_message, send_message
 from dev.deployment.processes import wait_until
 from dev.letters.rendering import render_sample_bill
+from tests.factories.camt import build_camt, build_details, build_entry
 from tests.faults.injection import FAULTS
 
 DOCUMENT_COUNT = 500
@@ -84,6 +85,13 @@ class Workload:
             self.retry_count += 1
             return False
         return True
+
+
+def import_top_up(user, amount):
+    reference = user.get_json("/transaction-account/top-up-instructions")["reference"]
+    path = user.stack.directory / "camt.xml"
+    path.write_bytes(build_camt(build_entry(build_details(reference, amount), amount=amount)))
+    user.stack.run_command("ledger", "import", str(path))
 
 
 def is_permanent_refusal(error):

@@ -1,7 +1,7 @@
 from datetime import date
 
 from tests.factories.documents import create_document
-from tests.factories.payment_batches import create_bill, create_iban
+from tests.factories.payment_batches import create_bill, create_regular_iban
 from tests.factories.payments import create_invoice, create_invoices, create_payment, create_slip
 
 
@@ -49,7 +49,9 @@ def test_slip_is_selected_after_its_alternative_is_removed(account, owner_client
 
 
 def test_bills_of_two_creditors_in_one_document_are_selected(account, owner_client):
-    other_slip = create_slip(creditor_name="Fonaris AG", iban=create_iban(1), reference=None)
+    other_slip = create_slip(
+        creditor_name="Fonaris AG", iban=create_regular_iban(1), reference=None
+    )
     create_invoices(create_document(account), [create_slip(), other_slip])
 
     assert len(select_all(owner_client)["invoiceIds"]) == 2

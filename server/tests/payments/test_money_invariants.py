@@ -22,6 +22,7 @@ from couvert.core.database import db
 from couvert.invoices.errors import InvoiceStatusError
 from couvert.ledger.errors import InsufficientBalanceError
 from couvert.ledger.movements import credit_top_up, find_unbalanced_account_ids
+from couvert.payments.batch import confirm_payments
 from couvert.payments.cancellation import cancel_payment
 from couvert.payments.confirmation import PaymentRequest, confirm_payment
 from couvert.payments.errors import (
@@ -32,7 +33,7 @@ from couvert.payments.errors import (
 from couvert.payments.models import Payment
 from dev.fake_bank.gateway import get_fake_bank
 from dev.fake_bank.records import Behavior
-from dev.fake_bank.scenarios import poll_payment
+from dev.fake_bank.scenarios import build_payment_request, poll_payment
 from tests.factories.accounts import get_owner_membership
 from tests.factories.payments import (
     create_bank_account,
@@ -76,6 +77,26 @@ class PaymentMachine(RuleBasedStateMachine):
             self.bank.controls.set_next_behavior(behavior)
             poll_payment(payment)
         return payment
+
+    @rule(
+        target=payments,
+        indexes=st.lists(st.integers(0, 2), min_size=2, max_size=4),
+        is_from_bank=st.booleans(),
+        interrupted_count=st.integers(0, 4),
+    )
+    def pay_several_invoices(self, indexes, is_from_bank, interrupted_count):
+        """A first request ends after `interrupted_count` payments, and the retry sends all."""
+        membership = get_owner_membership(self.account)
+        source = self.bank_account if is_from_bank else None
+        invoices = [self.invoices[index] for index in indexes]
+        requests = [(invoice.id, build_payment_request(invoice, source)) for invoice in invoices]
+        first_results = confirm_payments(membership, requests[:interrupted_count])
+
+        results = confirm_payments(membership, requests)
+
+        payments = [result.payment for result in results]
+        assert [result.payment for result in first_results] == payments[:interrupted_count]
+        return multiple(*filter(None, payments))
 
     @rule(payment=payments)
     def retry_pay_request(self, payment):

@@ -13,7 +13,7 @@ from tests.factories.accounts import (
     create_member,
 )
 from tests.factories.documents import create_document
-from tests.factories.payment_batches import create_bill, create_iban, post_review
+from tests.factories.payment_batches import create_bill, create_regular_iban, post_review
 from tests.factories.payments import (
     QR_REFERENCE,
     create_invoice,
@@ -165,7 +165,7 @@ def test_more_than_500_invoices_are_refused(owner_client):
 
 def test_review_of_100_invoices_takes_as_many_statements_as_one_of_two(account, owner_client):
     create_paid_invoice(account)
-    invoices = [create_invoice(account, iban=create_iban(999), reference=None)] + [
+    invoices = [create_invoice(account, iban=create_regular_iban(999), reference=None)] + [
         create_bill(account, index, document=create_document(account, source=DocumentSource.EMAIL))
         for index in range(99)
     ]
