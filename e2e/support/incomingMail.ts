@@ -41,7 +41,9 @@ export interface DeliveredLetter {
   reference: string;
 }
 
-export async function renderLetterPdf(options: LetterOptions = {}) {
+export async function renderLetterPdf(
+  options: LetterOptions & { password?: string } = {},
+) {
   const config = { responseType: 'arraybuffer' } as const;
   return (await devApi.post<Buffer>('/letter-pdf', options, config)).data;
 }

@@ -16,6 +16,7 @@ from couvert.invoices.queries import list_document_invoices
 from dev.console.codes import find_letter_code, find_mail_code, find_mail_url
 from dev.letters.catalog import SampleLetter, load_letter
 from dev.letters.delivery import complete_extraction, deliver_sample_letter
+from dev.letters.pdf_files import encrypt_pdf
 from dev.letters.rendering import DEFAULT_RECIPIENT, render_letter_pdf
 from dev.outbox import get_outbox
 from dev.seed.accounts import CamelCaseModel
@@ -41,6 +42,10 @@ class LetterOptions(CamelCaseModel):
         return load_letter(self.letter, self.sender_name, rows=rows, **overrides)
 
 
+class PdfOptions(LetterOptions):
+    password: str | None = None
+
+
 class Delivery(LetterOptions):
     source: DocumentSource = DocumentSource.EMAIL
     days_ago: int = 0
@@ -50,8 +55,10 @@ class Delivery(LetterOptions):
 
 @blueprint.post("/letter-pdf")
 def render_pdf() -> Response:
-    letter = LetterOptions.model_validate(request.json).build_letter()
-    pdf = render_letter_pdf(letter, DEFAULT_RECIPIENT, get_today())
+    options = PdfOptions.model_validate(request.json)
+    pdf = render_letter_pdf(options.build_letter(), DEFAULT_RECIPIENT, get_today())
+    if options.password:
+        pdf = encrypt_pdf(pdf, options.password)
     return Response(pdf, mimetype="application/pdf")
 
 

@@ -30,8 +30,7 @@ def deliver_sample_letter(
 ) -> Document:
     """Ingest `letter` as if it had arrived `days_ago`, and commit. `is_signed` adds DKIM."""
     issue_date = get_today() - timedelta(days=days_ago)
-    address = get_postal_address(account)
-    recipient = QrBillParty(account.name, address.postal_code, address.town, address.street)
+    recipient = get_recipient(account)
     if source is DocumentSource.EMAIL:
         message = render_letter_mail(letter, recipient, issue_date)
         [document] = deliver_message(account.id, sign_message(message) if is_signed else message)
@@ -46,6 +45,11 @@ def deliver_sample_letter(
     db.session.execute(events.values(created_at=document.received_at))
     db.session.commit()
     return document
+
+
+def get_recipient(account: Account) -> QrBillParty:
+    address = get_postal_address(account)
+    return QrBillParty(account.name, address.postal_code, address.town, address.street)
 
 
 def complete_extraction(document: Document) -> None:

@@ -22,6 +22,7 @@ from couvert.partners.directory import PartnerDetails, create_partner
 from couvert.partners.models import PartnerKind
 from dev.fake_bank.scenarios import expire_consent, link_bank_account
 from dev.seed.accounts import AccountState, seed_business_account, seed_private_account, seed_user
+from dev.seed.paperwork import add_paperwork
 from dev.seed.postboxes import fill_postbox
 
 CONTACTS = (
@@ -41,6 +42,7 @@ def _seed_private_user() -> User:
     user = seed_user("lena@braendli.example", "Lena Brändli")
     membership = seed_private_account(user, AccountState(balance_chf=Decimal("50.00")))
     fill_postbox(membership)
+    add_paperwork(membership.account, user.id)
     expire_consent(link_bank_account(membership, "lindtal"))
     for contact in CONTACTS:
         create_partner(membership.account_id, contact)

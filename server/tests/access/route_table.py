@@ -113,6 +113,7 @@ RECIPIENT = {"email": "eva@example.ch"}
 FORWARDING = RECIPIENT | {"clientId": uuid4()}
 SENDER = {"address": "offers@wohnwerk.example"}
 COMMENT = {"clientId": uuid4(), "text": "Checked"}
+PAGE_EDIT = RETRYABLE | {"renditionVersion": 0, "rotations": [90, 0], "splitAfterPages": [1]}
 PARTNER = RETRYABLE | {"name": "Firnova", "kind": "company"}
 BUSINESS = RETRYABLE | {"name": "Velowerk AG", "address": ADDRESS}
 
@@ -171,6 +172,10 @@ ROUTES = [
     Route("GET /documents/{document_id}/file", MEMBERS, 200),
     Route("GET /documents/{document_id}/pdf", MEMBERS, 200),
     Route("GET /documents/{document_id}/thumbnail", MEMBERS, 200),
+    Route("GET /documents/{document_id}/original", MEMBERS, 200),
+    Route("GET /documents/{document_id}/pages/{page_number}/thumbnail", MEMBERS, 200),
+    Route("POST /documents/{document_id}/page-edits", MEMBERS, 204, PAGE_EDIT),
+    Route("POST /documents/{document_id}/unlock", MEMBERS, 204, {"password": "example"}),
     Route("POST /documents/{document_id}/read", MEMBERS, 204),
     Route("PUT /documents/{document_id}/reminder", MEMBERS, 204, {"dueDate": "2099-01-20"}),
     Route("DELETE /documents/{document_id}/reminder", MEMBERS, 204),

@@ -21,6 +21,7 @@ from couvert.invoices.actions import mark_invoice_paid
 from couvert.invoices.models import Invoice
 from couvert.payments.consents import start_consent
 from tests.factories import accounts, documents, payments
+from tests.factories.incoming import create_blank_pdf
 from tests.support.mailbox import read_invitation_token, read_letter_code, read_mail_code
 
 ADDRESS = {"street": "Rue du Lac 3", "postcode": "1800", "town": "Vevey"}
@@ -36,11 +37,14 @@ class Scenario:
         self.user = user
         self.owner = accounts.get_owner_membership(account)
         self.membership = membership or self.owner
+        self.page_number = 1
         self.new_email = f"new.{user.email}"
 
     @cached_property
     def document_id(self):
-        return documents.create_document(self.account, mail_from_address="eva@example.ch").id
+        return documents.create_document(
+            self.account, create_blank_pdf(2), page_count=2, mail_from_address="eva@example.ch"
+        ).id
 
     @cached_property
     def tag_id(self):

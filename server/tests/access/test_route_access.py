@@ -44,6 +44,7 @@ PATH_REFERENCES = [
     (operation, name)
     for operation in ROUTES_BY_OPERATION
     for name in re.findall(r"{(\w+)}", operation)
+    if name != "page_number"
     if name != "year"
 ]
 BODY_REFERENCES = [

@@ -7,7 +7,6 @@ from email.utils import make_msgid
 from functools import cache
 from io import BytesIO
 
-import pikepdf
 import pypdfium2
 from weasyprint import HTML
 
@@ -46,16 +45,6 @@ def scan_pdf(pdf):
     with pypdfium2.PdfDocument(pdf) as document:
         image = document[0].render(scale=200 / 72, grayscale=True).to_pil()
         image.save(output, "PDF", resolution=200)
-    return output.getvalue()
-
-
-def encrypt_pdf(pdf, password, revision=6):
-    """Revision 6 is AES-256, and revision 3 is RC4."""
-    output = BytesIO()
-    uses_aes = revision > 3
-    encryption = pikepdf.Encryption("owner", password, R=revision, aes=uses_aes, metadata=uses_aes)
-    with pikepdf.open(BytesIO(pdf)) as document:
-        document.save(output, encryption=encryption)
     return output.getvalue()
 
 

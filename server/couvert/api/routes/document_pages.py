@@ -1,0 +1,76 @@
+from uuid import UUID
+
+from flask import Response
+from pypdfium2 import PdfiumError
+
+from couvert.api.access import get_current_membership, get_current_user, require_membership
+from couvert.api.blueprint import ApiBlueprint
+from couvert.api.file_transfers import BINARY_SCHEMA, create_download_response
+from couvert.api.schemas.document_pages import (
+    DocumentPassword,
+    DocumentPasswordSchema,
+    PageEdit,
+    PageEditSchema,
+)
+from couvert.core.errors import NotFoundError
+from couvert.core.file_storage import read_file, stream_file
+from couvert.documents.originals import get_original_name
+from couvert.documents.queries import get_document, lock_editable_document
+from couvert.extraction.pdf_pages import render_page_thumbnail
+from couvert.extraction.results import THUMBNAIL_MIME_TYPE
+from couvert.ingestion import page_editing, unlocking
+
+PAGE_THUMBNAIL_LONG_EDGE = 480
+
+blueprint = ApiBlueprint("document_pages", __name__)
+
+
+@blueprint.post("/documents/<uuid:document_id>/page-edits")
+@require_membership()
+@blueprint.arguments(PageEditSchema)
+@blueprint.response(204)
+def edit_pages(body: PageEdit, document_id: UUID) -> None:
+    """Rotate pages and split a document, which keeps the first part. Each part is read again."""
+    document = lock_editable_document(get_current_membership().account_id, document_id)
+    page_editing.edit_pages(document, get_current_user().id, **body)
+
+
+@blueprint.post("/documents/<uuid:document_id>/unlock")
+@require_membership()
+@blueprint.arguments(DocumentPasswordSchema)
+@blueprint.response(204)
+def unlock_document(body: DocumentPassword, document_id: UUID) -> None:
+    """Store and read an unlocked copy of a password-protected PDF. The password is not stored."""
+    document = lock_editable_document(get_current_membership().account_id, document_id)
+    unlocking.unlock_document(document, get_current_user().id, body["password"])
+
+
+@blueprint.get("/documents/<uuid:document_id>/pages/<int:page_number>/thumbnail")
+@require_membership()
+@blueprint.response(200, BINARY_SCHEMA, content_type=THUMBNAIL_MIME_TYPE)
+def download_page_thumbnail(document_id: UUID, page_number: int) -> Response:
+    """Download the thumbnail of a page of the viewer PDF. Pages count from 1."""
+    document = get_document(get_current_membership().account_id, document_id)
+    if document.viewer_file_key is None or not 1 <= page_number <= (document.page_count or 0):
+        raise NotFoundError(f"Document {document_id} has no page {page_number}")
+    pdf = read_file(document.viewer_file_key)
+    try:
+        thumbnail = render_page_thumbnail(pdf, page_number - 1, PAGE_THUMBNAIL_LONG_EDGE)
+    except PdfiumError as error:
+        raise NotFoundError(f"Page {page_number} of document {document_id} is damaged") from error
+    return Response(thumbnail, content_type=THUMBNAIL_MIME_TYPE)
+
+
+@blueprint.get("/documents/<uuid:document_id>/original")
+@require_membership()
+@blueprint.response(200, BINARY_SCHEMA, content_type="*/*")
+def download_whole_original(document_id: UUID) -> Response:
+    """Download the file as it arrived, byte for byte, also after it was unlocked or split."""
+    document = get_document(get_current_membership().account_id, document_id)
+    original = document.original or document
+    return create_download_response(
+        stream_file(original.file_key),
+        original.mime_type,
+        original.size_bytes,
+        get_original_name(document),
+    )

@@ -1,0 +1,3 @@
+from tests.support.document_fixtures import account, client
+
+__all__ = ["account", "client"]
