@@ -32,7 +32,8 @@ _ACCENT_LANGUAGES = ("fr", "de")
 # Bounds the time for a page of noise.
 _MAX_REREAD_COUNT = 150
 _MARGIN = 8
-_AMOUNT = re.compile(r"-?[\d'’]+[.,]\d\d")
+# The models read a number with a Swiss apostrophe correctly, but with almost no confidence.
+_SWISS_NUMBER = re.compile(r"\d['’]\d{3}")
 
 
 def recognize_text(page: MatLike, sample_text: str) -> list[list[Word]]:
@@ -61,12 +62,13 @@ def _recognize_blocks(blocks: Sequence[TextBlock], language: str) -> list[list[W
 
 
 def _is_plausible(word: Word) -> bool:
-    # The models give an amount with a Swiss apostrophe almost no confidence.
-    return word.confidence > _MAX_NOISE_CONFIDENCE or bool(_AMOUNT.fullmatch(word.box.text))
+    return word.confidence > _MAX_NOISE_CONFIDENCE or bool(_SWISS_NUMBER.search(word.box.text))
 
 
 def _is_doubtful(page: MatLike, word: Word) -> bool:
     text = word.box.text
+    if _SWISS_NUMBER.search(text):
+        return False
     if word.confidence < _MIN_CERTAIN_CONFIDENCE or _MISREAD_UMLAUT in text:
         return any(map(str.isalnum, text))
     if _count_accents(text) and word.confidence < _MIN_CERTAIN_ACCENT_CONFIDENCE:

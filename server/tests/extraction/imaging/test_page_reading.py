@@ -43,6 +43,14 @@ def test_foreign_name_keeps_its_accents(html, name):
     assert read_scan(f"{html * 2}<p>{name}</p>").text.splitlines()[-1] == name
 
 
+def test_amounts_keep_their_apostrophes():
+    amounts = ["7'976.00", "4'458.15", "3'000.00"]
+
+    lines = read_scan(GERMAN + "".join(f"<p>{amount}</p>" for amount in amounts)).text.splitlines()
+
+    assert [line.replace("’", "'") for line in lines[1:]] == amounts
+
+
 @pytest.mark.parametrize("degrees", [90, 180, 270])
 def test_turned_till_receipt_is_read_upright(degrees):
     receipt = render_page(render_pages(RECEIPT), dpi=400).crop((250, 280, 1100, 1000))
