@@ -19,6 +19,11 @@ export function useSelection() {
       ),
     [],
   );
+  const extendSelection = useCallback(
+    (addedIds: string[]) =>
+      setSelectedIds(ids => [...new Set([...(ids ?? []), ...addedIds])]),
+    [],
+  );
   useHardwareBack(useIsFocused() && selectedIds !== null, endSelection);
 
   return {
@@ -26,7 +31,7 @@ export function useSelection() {
     startSelection,
     endSelection,
     toggleSelection,
-    replaceSelection: setSelectedIds,
+    extendSelection,
   };
 }
 

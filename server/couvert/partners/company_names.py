@@ -4,6 +4,7 @@ import re
 import unicodedata
 from difflib import SequenceMatcher
 from enum import Enum, auto
+from functools import lru_cache
 
 from couvert.search_terms.folding import collapse_umlauts, fold_letters
 
@@ -49,21 +50,24 @@ def get_name_key(name: str) -> frozenset[str]:
     return frozenset(_split_words(name))
 
 
-def _split_words(name: str) -> list[str]:
+# A review compares each of its invoices with every creditor that the account has paid.
+@lru_cache(maxsize=2048)
+def _split_words(name: str) -> tuple[str, ...]:
     """Return the folded words that identify a company or, if none does, the whole `name`."""
     visible_name = "".join(letter for letter in name if unicodedata.category(letter) != "Cf")
     folded_name = collapse_umlauts(fold_letters(visible_name)).replace(".", "")
     words = [word for word in re.findall(r"[^\W_]+", folded_name) if word not in IGNORED_WORDS]
-    return words or [folded_name]
+    return tuple(words) or (folded_name,)
 
 
-def _replace_homoglyphs(words: list[str]) -> list[str]:
-    return [
+@lru_cache(maxsize=2048)
+def _replace_homoglyphs(words: tuple[str, ...]) -> tuple[str, ...]:
+    return tuple(
         word.replace("rn", "m").replace("vv", "w").translate(ASCII_HOMOGLYPHS) for word in words
-    ]
+    )
 
 
-def _contains_name(words: list[str], name_words: list[str]) -> bool:
+def _contains_name(words: tuple[str, ...], name_words: tuple[str, ...]) -> bool:
     """Return whether `words` hold a lookalike of `name_words`, word by word or without spaces."""
     joined_words, joined_name = "".join(words), "".join(name_words)
     if _are_lookalikes(joined_words, joined_name, allow_misspelling=True):

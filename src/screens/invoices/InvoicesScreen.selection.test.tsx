@@ -102,6 +102,19 @@ it('says that alternative slips were left out', async () => {
   expect(await screen.findByText(/2 slips were left out/)).toBeOnTheScreen();
 });
 
+it('keeps a slip that the user has selected before "Select all"', async () => {
+  const { server } = await renderInvoices();
+  server.respond('get', '/invoices/selection', {
+    invoiceIds: [HOTEL.id],
+    alternativeSlipCount: 2,
+  });
+  await userEvent.longPress(screen.getByRole('button', { name: /Fonaris/ }));
+
+  await pressButton('Select all');
+
+  expect(await screen.findByText('2 of 3 selected')).toBeOnTheScreen();
+});
+
 it('marks the selection as paid, without what a colleague has paid since', async () => {
   const { server } = await renderInvoices();
   server.respond('post', '/invoices/mark-paid', undefined);

@@ -59,6 +59,7 @@ it('does not call a payment failed when the response is lost', async () => {
   expect(
     await screen.findByText('2 payments are not confirmed'),
   ).toBeOnTheScreen();
+  expect(screen.getByText('0 of 2 payments confirmed')).toBeOnTheScreen();
 });
 
 it('retries only the unconfirmed payment, with its client id', async () => {

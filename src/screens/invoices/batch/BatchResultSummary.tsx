@@ -33,15 +33,22 @@ export function BatchResultSummary({
   const { colors } = useTheme();
   const getErrorMessage = useErrorMessage();
   const count = batch.items.length;
-  const resultText =
-    payments.length === count
-      ? t('paySeveral.result.allScheduled', { count })
-      : t('paySeveral.result.someScheduled', {
-          count,
-          scheduledCount: payments.length,
-        });
-  const heading = isSending ? t('paySeveral.result.sending') : resultText;
-  const unconfirmedKind = hasLostResponse ? 'unconfirmed' : 'unsent';
+  const isOutcomeUnknown = hasLostResponse && unconfirmedItems.length > 0;
+  const heading = getHeading();
+
+  function getHeading() {
+    if (isSending) {
+      return t('paySeveral.result.sending');
+    }
+    if (payments.length === count) {
+      return t('paySeveral.result.allScheduled', { count });
+    }
+    const counts = { count, scheduledCount: payments.length };
+    return isOutcomeUnknown
+      ? t('paySeveral.result.someConfirmed', counts)
+      : t('paySeveral.result.someScheduled', counts);
+  }
+
   useAnnouncement(heading);
 
   return (
@@ -93,11 +100,16 @@ export function BatchResultSummary({
       {unconfirmedItems.length > 0 && !isSending && (
         <InlineAlert
           tone="warning"
-          title={t(`paySeveral.result.${unconfirmedKind}`, {
-            count: unconfirmedItems.length,
-          })}
+          title={t(
+            isOutcomeUnknown
+              ? 'paySeveral.result.unconfirmed'
+              : 'paySeveral.result.unsent',
+            {
+              count: unconfirmedItems.length,
+            },
+          )}
           message={
-            hasLostResponse
+            isOutcomeUnknown
               ? t('paySeveral.result.unconfirmedBody')
               : getErrorMessage(error)
           }

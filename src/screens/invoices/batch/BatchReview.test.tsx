@@ -8,7 +8,7 @@ import {
   PHONE,
 } from '../../../../test/factories/paymentReviews';
 import { buildInvoiceWarning } from '../../../../test/factories/payments';
-import { pressButton } from '../../../../test/formActions';
+import { fillFields, pressButton } from '../../../../test/formActions';
 import { renderPaymentReview } from '../../../../test/renderPaymentReview';
 
 it('totals each currency separately', async () => {
@@ -107,6 +107,21 @@ it('moves only one payment to the business day before', async () => {
     '2099-01-14',
     '2099-01-15',
   ]);
+});
+
+it('notes a chosen date that is after the due date', async () => {
+  const { server } = await renderPaymentReview();
+  server.respond('get', '/business-day', {
+    isBusinessDay: true,
+    earlierBusinessDay: null,
+  });
+  await pressButton(/Execution date, Fonaris/);
+
+  await fillFields({ 'Execution date': '2099-01-20' });
+  await pressButton('Done');
+
+  expect(screen.getByText('20.01.2099')).toBeOnTheScreen();
+  expect(screen.getByText('· after the due date')).toBeOnTheScreen();
 });
 
 it('leaves EUR out when the transaction account pays', async () => {

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { ACCOUNT_ID } from '../../../../test/factories/accounts';
+import { ACCOUNT_ID, USER_ID } from '../../../../test/factories/accounts';
 import { buildDocument } from '../../../../test/factories/documents';
 import {
   buildInvoice,
@@ -97,6 +97,21 @@ it('lets a member who may not pay check the shown version', async () => {
   expect(server.getRequests('post', CHECK_PATH)[0].body).toEqual({
     version: 4,
   });
+});
+
+it('leaves the form of uncertain details once the user has checked them', async () => {
+  const { server, storeDetail } = await renderInvoiceDetail({
+    detail: buildInvoiceDetail({ needsCheck: true }, { canCheck: true }),
+  });
+  const checkedBy = { id: USER_ID, name: 'Lena Brändli' };
+  server.respond('post', CHECK_PATH, () =>
+    storeDetail(buildInvoiceDetail({ ...CHECK, checkedBy })),
+  );
+  await pressButton('More actions');
+
+  await pressButton('Mark as checked');
+
+  expect(await screen.findByText('Pay from')).toBeOnTheScreen();
 });
 
 it('reports a check of details that have just changed', async () => {

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { InvoiceDetail } from '../../../api/invoices';
 import { ActionBar } from '../../../components/ui/ActionBar';
 import { Button } from '../../../components/ui/Button';
+import { useUserId } from '../../../context/SessionContext';
 import { InvoiceForm, type InvoiceFormMode } from '../form/InvoiceForm';
 import { PaymentActions } from '../payment/PaymentActions';
 import { PaymentConfirmationSheet } from '../payment/PaymentConfirmationSheet';
@@ -38,6 +39,11 @@ export function UnpaidInvoiceFlow({
   } | null>(null);
   const { resolveDraft, setChosenSourceId, setChosenDate } =
     usePaymentDraft(detail);
+  // "Mark as checked" in the menu completes the check of the details.
+  const isCheckedByUser = invoice.checkedBy?.id === useUserId();
+  if (isCheckedByUser && requestedStep === 'check') {
+    setRequestedStep('payment');
+  }
   const step =
     requestedStep === 'payment' && invoice.needsCheck ? 'check' : requestedStep;
 

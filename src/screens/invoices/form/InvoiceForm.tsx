@@ -20,6 +20,7 @@ import { useToast } from '../../../context/ToastContext';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { spacing } from '../../../theme/tokens';
 import { useIsNarrowLayout } from '../../../theme/useIsNarrowLayout';
+import { InvoiceCollaboration } from '../detail/InvoiceCollaboration';
 import { OriginalThumbnail } from '../detail/OriginalThumbnail';
 import { useOpenOriginal } from '../detail/useOpenOriginal';
 import { CreditorAddressFields } from './CreditorAddressFields';
@@ -122,6 +123,7 @@ export function InvoiceForm({
                   }
                 />
               )}
+              {mode === 'check' && <InvoiceCollaboration invoice={invoice} />}
               <PaymentFields invoice={invoice} />
               {openOriginal && (
                 <Button

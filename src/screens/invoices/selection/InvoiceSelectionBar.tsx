@@ -29,7 +29,7 @@ export function InvoiceSelectionBar({
   function selectAllInvoices() {
     selectAll.mutate(status, {
       onSuccess: ({ invoiceIds, alternativeSlipCount }) => {
-        selection.replaceSelection(invoiceIds);
+        selection.extendSelection(invoiceIds);
         if (alternativeSlipCount > 0) {
           showInfoToast(
             t('paySeveral.selection.alternativeSlips', {
