@@ -105,7 +105,8 @@ def declare_invoice(membership: Membership, document_id: UUID) -> None:
         raise InvoiceInTrashError(f"Document {document_id} is in the trash")
     if not invoices:
         recipient_names = _list_recipient_names(membership.account)
-        save_slips(document, [guess_slip(document.text_content, recipient_names)])
+        slip = guess_slip(document.text_content, recipient_names, document.sender_name)
+        save_slips(document, [slip])
         [invoice] = list_document_invoices(document.account_id, document.id)
         record_invoice_event(invoice, DocumentEventKind.INVOICE_DECLARED, membership.user_id)
     elif all(invoice.is_dismissed for invoice in invoices):

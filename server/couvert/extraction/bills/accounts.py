@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 
+from couvert.extraction.bills.bill_number import find_bill_number
 from couvert.extraction.bills.context import get_words, iterate_labels
 from couvert.extraction.details.finding import Finding
 from couvert.extraction.tokens.labels import iterate_value_spans
@@ -9,17 +10,13 @@ from couvert.extraction.tokens.page import TokenPage
 from couvert.extraction.tokens.spans import (
     CurrencyToken,
     IbanToken,
-    NumberToken,
     Phrase,
     ReferenceToken,
     Span,
-    Word,
 )
 from couvert.swiss_payments.currency import Currency
 from couvert.swiss_payments.iban import is_qr_iban, is_valid_iban
 from couvert.swiss_payments.references import is_valid_creditor_reference, is_valid_qr_reference
-
-_MIN_NUMBER_LENGTH = 3
 
 
 def find_creditor_ibans(pages: Sequence[TokenPage]) -> list[IbanToken]:
@@ -76,20 +73,6 @@ def find_message(pages: Sequence[TokenPage]) -> str | None:
     is_one_line = label.sentence == number.sentence
     prefix = Span(label.page, label.start, number.start if is_one_line else label.sentence.end)
     return f"{prefix.text} {number.text}"
-
-
-def find_bill_number(pages: Sequence[TokenPage]) -> tuple[Phrase, Span] | None:
-    """Return the first word for an invoice that a number follows, and that number."""
-    for page in pages:
-        for label in page.find("accounts.number_labels", "accounts.invoice_words"):
-            spans = iterate_value_spans(label)
-            for span in spans if label.entry.key == "accounts.number_labels" else [label.after]:
-                first = next((token for token in span.tokens if token.text[0].isalnum()), None)
-                is_code = isinstance(first, Word) and not first.text.isalpha()
-                is_number = is_code or type(first) is NumberToken
-                if first and is_number and len(first.text) >= _MIN_NUMBER_LENGTH:
-                    return label, first
-    return None
 
 
 def _is_debtor_account(iban: IbanToken) -> bool:

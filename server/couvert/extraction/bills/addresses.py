@@ -65,11 +65,13 @@ def read_address(parts: Sequence[Span], rule: str) -> Finding[Address] | None:
 
 
 def _find_town_line(part: Span) -> Span | None:
-    if any(isinstance(token, DateToken | AmountToken | IbanToken) for token in part.tokens):
+    if any(isinstance(token, DateToken | IbanToken) for token in part.tokens):
         return None
     if _BRITISH_TOWN_LINE.fullmatch(part.text):
         return part
-    codes = list(_POSTAL_CODE.finditer(part.page.text, part.start, part.end))
+    amounts = part.get_tokens(AmountToken)
+    end = amounts[0].start if amounts else part.end
+    codes = list(_POSTAL_CODE.finditer(part.page.text, part.start, end))
     # The last match counts, since the number of a post office box looks like a postal code.
     return Span(part.page, codes[-1].start(), part.end) if codes else None
 

@@ -4,13 +4,14 @@ from collections.abc import Sequence
 from dataclasses import replace
 from decimal import Decimal
 
-from couvert.extraction.bills.accounts import find_bill_number
+from couvert.extraction.bills.bill_number import find_bill_number
 from couvert.extraction.bills.creditor import add_creditor
 from couvert.extraction.bills.debtor import find_debtor
 from couvert.extraction.bills.due_dates import select_own_pages
 from couvert.extraction.bills.issue_date import find_issue_date
 from couvert.extraction.bills.titles import find_largest_titles
-from couvert.extraction.bills.vat import find_vat_lines, find_vat_number
+from couvert.extraction.bills.vat_lines import find_vat_lines
+from couvert.extraction.bills.vat_number import find_vat_number
 from couvert.extraction.details.finding import Finding, collect_origins
 from couvert.extraction.results import Origin, PaymentSlip, SlipField, VatLine
 from couvert.extraction.tokens.page import TokenPage

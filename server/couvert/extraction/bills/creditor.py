@@ -3,6 +3,7 @@
 import re
 from collections.abc import Collection, Iterable, Iterator, Sequence
 from dataclasses import replace
+from itertools import takewhile
 
 from couvert.extraction.bills.addresses import (
     iterate_following_parts,
@@ -12,7 +13,7 @@ from couvert.extraction.bills.addresses import (
 )
 from couvert.extraction.bills.countries import infer_country
 from couvert.extraction.bills.debtor import list_recipient_cells
-from couvert.extraction.bills.vat import find_vat_number
+from couvert.extraction.bills.vat_number import find_vat_number
 from couvert.extraction.details.address_blocks import has_town
 from couvert.extraction.details.finding import Finding
 from couvert.extraction.details.letter import Letter, create_letter
@@ -32,19 +33,24 @@ _FIELD_LABELS = ("date_labels.due_date", "amounts.due_labels", "amounts.amount_w
 
 
 def add_creditor(
-    slip: PaymentSlip, pages: Sequence[TokenPage], recipient_names: Collection[str] = ()
+    slip: PaymentSlip,
+    pages: Sequence[TokenPage],
+    recipient_names: Collection[str] = (),
+    sender_name: str | None = None,
 ) -> PaymentSlip:
     """Return `slip` with the creditor's name and address, where it lacks them.
 
-    A name that has every word of one of `recipient_names` is never the creditor.
+    A name that has every word of one of `recipient_names` is never the creditor. `sender_name`
+    is the stored sender of a document whose `pages` are only its text, without the layout.
     """
     letter = None if slip.creditor_address.town else create_letter(pages)
     if letter is None:
         return slip
-    sender = find_sender(letter, is_excluded=lambda name: _is_recipient(name, recipient_names))
+    sender = find_sender(letter, is_excluded=lambda name: _is_recipient(name.text, recipient_names))
     if slip.creditor_name is None:
         name = (
             _find_account_holder(pages, recipient_names)
+            or _find_stored_sender(letter, sender_name, recipient_names)
             or sender
             or _find_only_company(letter, recipient_names)
         )
@@ -62,9 +68,23 @@ def _find_account_holder(
     for label in (label for page in pages for label in page.find("accounts.payee_words")):
         for name in filter(None, map(read_name, _iterate_label_values(label))):
             is_name = name.text[0].isupper() and not name.span.find_leading(*_FIELD_LABELS)
-            if is_name and not _is_recipient(name, recipient_names):
+            if is_name and not _is_recipient(name.text, recipient_names):
                 return Finding(name.text, name.span.create_origin("_find_account_holder", label))
     return None
+
+
+def _find_stored_sender(
+    letter: Letter, sender_name: str | None, recipient_names: Collection[str]
+) -> Finding[str] | None:
+    """A sender that the page does not print is the person who has passed the document on."""
+    page = letter.first_page
+    if not sender_name or _is_recipient(sender_name, recipient_names):
+        return None
+    start = page.text.find(sender_name)
+    span = Span(page, start, start + len(sender_name))
+    if start < 0 or span.cell in list_recipient_cells(letter):
+        return None
+    return Finding(sender_name, span.create_origin("_find_stored_sender"))
 
 
 def _find_only_company(letter: Letter, recipient_names: Collection[str]) -> Finding[str] | None:
@@ -74,7 +94,7 @@ def _find_only_company(letter: Letter, recipient_names: Collection[str]) -> Find
         name
         for cell in letter.cells
         if (name := read_name(cell)) and (name.legal_form or has_town(cell))
-        if not (cell in recipient_cells or _is_recipient(name, recipient_names))
+        if not (cell in recipient_cells or _is_recipient(name.text, recipient_names))
         if not (_is_bank_line(cell) or has_amount_in_row(cell))
     ]
     if not names or not all(name.matches(names[0]) for name in names):
@@ -93,8 +113,8 @@ def _iterate_label_values(label: Phrase) -> Iterator[Span]:
     yield Span(page, start, end.start() if end else rest.end)
 
 
-def _is_recipient(name: Name, recipient_names: Collection[str]) -> bool:
-    return any(_split_words(recipient) <= _split_words(name.text) for recipient in recipient_names)
+def _is_recipient(name: str, recipient_names: Collection[str]) -> bool:
+    return any(_split_words(recipient) <= _split_words(name) for recipient in recipient_names)
 
 
 def _split_words(text: str) -> set[str]:
@@ -134,14 +154,17 @@ def _find_address_after_name(
     pages: Sequence[TokenPage], name: str, recipient_cells: Collection[Cell]
 ) -> Finding[Address] | None:
     """Of the places that print `name`, prefer one that also has the street."""
+
+    def is_outside_recipient(span: Span) -> bool:
+        return span.cell not in recipient_cells
+
     pattern = re.compile(r"\W{1,3}".join(re.findall(r"\w+", fold_text(name))) + r"\b\.?")
     addresses = (
-        read_address(parts, "_find_address_after_name")
+        read_address(list(takewhile(is_outside_recipient, parts)), "_find_address_after_name")
         for page in pages
         for match in list(pattern.finditer(fold_text(page.text)))[:_MAX_PLACE_COUNT]
-        if match[0] and page.get_cell(match.start()) not in recipient_cells
+        if match[0] and is_outside_recipient(Span(page, *match.span()))
         for parts in iterate_following_parts(Span(page, *match.span()))
-        if not any(part.cell in recipient_cells for part in parts)
     )
     return _choose_address(addresses)
 

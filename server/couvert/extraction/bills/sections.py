@@ -3,7 +3,8 @@
 from collections.abc import Iterator, Sequence
 from itertools import chain, pairwise
 
-from couvert.extraction.bills.accounts import find_bill_number, find_creditor_ibans
+from couvert.extraction.bills.accounts import find_creditor_ibans
+from couvert.extraction.bills.bill_number import find_bill_number
 from couvert.extraction.bills.issue_date import find_issue_date
 from couvert.extraction.bills.payable_amount import find_total
 from couvert.extraction.bills.titles import TitleKind, find_largest_titles, find_title_kind

@@ -40,7 +40,9 @@ def read_text_bill(pages: Sequence[TokenPage]) -> PaymentSlip | None:
     return add_bill_data(add_creditor(_read_details(pages, amount, evidence), pages), pages)
 
 
-def guess_slip(text: str, recipient_names: Collection[str] = ()) -> PaymentSlip:
+def guess_slip(
+    text: str, recipient_names: Collection[str] = (), sender_name: str | None = None
+) -> PaymentSlip:
     """Return whatever payment details `text` has, for a document that the user calls a bill.
 
     None of `recipient_names` becomes the creditor.
@@ -48,7 +50,7 @@ def guess_slip(text: str, recipient_names: Collection[str] = ()) -> PaymentSlip:
     page = tokenize_text(text[:_MAX_GUESS_LENGTH])
     amount = find_payable_amount([page])
     slip = _read_details([page], amount if amount and amount.value > 0 else None)
-    slip = add_bill_data(add_creditor(slip, [page], recipient_names), [page])
+    slip = add_bill_data(add_creditor(slip, [page], recipient_names, sender_name), [page])
     return assess_slip(assign_due_dates([slip], [page])[0])
 
 

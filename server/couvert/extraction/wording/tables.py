@@ -12,7 +12,7 @@ from typing import Any
 
 LANGUAGES = ("de", "fr", "it", "en")
 # These subjects apply in every language on any page: a Sàrl also writes in German.
-MULTILINGUAL_SUBJECTS = ("companies", "payment_part")
+MULTILINGUAL_SUBJECTS = ("companies", "payment_part", "vat")
 
 
 @cache

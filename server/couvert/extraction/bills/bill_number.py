@@ -1,0 +1,61 @@
+"""The number of a bill."""
+
+import re
+from collections.abc import Iterator, Sequence
+
+from couvert.extraction.tokens.labels import iterate_value_spans
+from couvert.extraction.tokens.page import TokenPage
+from couvert.extraction.tokens.spans import (
+    AmountToken,
+    DateToken,
+    DurationToken,
+    IbanToken,
+    MonthToken,
+    Phrase,
+    Span,
+)
+
+_NUMBER = re.compile(r"[\s:.#°\u2013-]*(?P<number>(?=[\w./-]{0,20}[0-9])\w(?:[\w./-]{0,38}\w)?)")
+_BRACKETS = re.compile(r" ?\([^()]{1,30}\)")
+_YEAR = re.compile(r"20[0-9]{2}(?:[/-](?:20)?[0-9]{2})?")
+_OTHER_VALUES = (AmountToken, DateToken, DurationToken, IbanToken, MonthToken)
+_MIN_UNLABELLED_LENGTH = 3
+
+
+def find_bill_number(pages: Sequence[TokenPage]) -> tuple[Phrase, Span] | None:
+    """Return the first label or word for an invoice that a number follows, and that number."""
+    for page in pages:
+        for label in page.find("accounts.number_labels", "accounts.invoice_words"):
+            if number := next(_iterate_numbers(label), None):
+                return label, number
+    return None
+
+
+def _iterate_numbers(label: Phrase) -> Iterator[Span]:
+    if label.entry.key == "accounts.number_labels":
+        yield from filter(None, map(_read_number, iterate_value_spans(label)))
+        return
+    # As in "Handelsrechnung (380) Nr. 471102".
+    brackets = _BRACKETS.match(label.page.text, label.end, label.after.end)
+    rest = Span(label.page, brackets.end(), label.after.end) if brackets else label.after
+    number_word = rest.find_leading("letter.number_labels")
+    number = _read_number(number_word.after if number_word else rest)
+    # Without "Nr.", a year names the period, as in "Jahresrechnung 2026".
+    if number and (
+        number_word
+        or (len(number.text) >= _MIN_UNLABELLED_LENGTH and not _YEAR.fullmatch(number.text))
+    ):
+        yield number
+
+
+def _read_number(span: Span) -> Span | None:
+    """Return the printed word with which `span` starts, if it has a digit and is no other value."""
+    match = _NUMBER.match(span.page.text, span.start, span.end)
+    if match is None:
+        return None
+    number = Span(span.page, *match.span("number"))
+    values = (token for token in span.tokens if isinstance(token, _OTHER_VALUES))
+    is_other_value = any(
+        value.start <= number.start and number.end <= value.end for value in values
+    )
+    return None if is_other_value else number
