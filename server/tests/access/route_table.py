@@ -11,6 +11,7 @@ from couvert.core.clock import get_today
 from couvert.core.database import db
 from tests.access.scenario import ADDRESS, Scenario
 from tests.factories.accounts import PASSWORD
+from tests.factories.repeats import RENT
 
 Audience = Enum("Audience", "ANYONE USERS MEMBERS PAYERS ADMINS OWNER INITIATOR SCANNING_CENTRE")
 ANYONE, USERS, MEMBERS, PAYERS, ADMINS, OWNER, INITIATOR, SCANNING_CENTRE = Audience
@@ -105,6 +106,10 @@ def build_payment(scenario):
         "sourceType": "bank",
         "bankAccountId": scenario.bank_account_id,
     }
+
+
+def build_repeat_settings(_scenario):
+    return {"interval": "monthly", "nextDueDate": get_today().isoformat()}
 
 
 RETRYABLE = {"clientId": uuid4()}
@@ -233,6 +238,16 @@ ROUTES = [
     Route("POST /payments/review", PAYERS, 200, build_invoice_ids),
     Route("POST /payments/{payment_id}/cancel", PAYERS, 200),
     Route("GET /business-day", MEMBERS, 200, query="date=2027-01-09"),
+    # New payments and repeats
+    Route("GET /invoices/recently-paid", MEMBERS, 200),
+    Route("GET /invoices/template", PAYERS, 200),
+    Route("POST /invoices", PAYERS, 201, RETRYABLE | RENT),
+    Route("PUT /invoices/{invoice_id}/repeat", PAYERS, 200, build_repeat_settings),
+    Route("GET /repeats", MEMBERS, 200),
+    Route("PATCH /repeats/{repeat_id}", PAYERS, 200, {"amount": "1720.00"}),
+    Route("DELETE /repeats/{repeat_id}", PAYERS, 204),
+    Route("POST /search/invoice-totals", MEMBERS, 200, {"query": "rent"}),
+    Route("POST /search/documentless-invoices", MEMBERS, 200, {"query": "rent"}),
     # Banking
     Route("GET /banks", MEMBERS, 200),
     Route("GET /bank-accounts", MEMBERS, 200),

@@ -13,14 +13,14 @@ from couvert.accounts.models import Role
 from couvert.accounts.queries import list_owned_accounts, lock_account
 from couvert.auth.challenges import RESEND_DELAY
 from couvert.auth.models import Challenge
-from couvert.core.clock import get_now
+from couvert.core.clock import get_now, get_today
 from couvert.core.database import db
 from couvert.deletion.scheduling import DELETION_DELAY
 from couvert.documents.models import Document
 from couvert.invoices.actions import mark_invoice_paid
 from couvert.invoices.models import Invoice
 from couvert.payments.consents import start_consent
-from tests.factories import accounts, documents, payments
+from tests.factories import accounts, documents, payments, repeats
 from tests.factories.incoming import create_blank_pdf
 from tests.support.mailbox import read_invitation_token, read_letter_code, read_mail_code
 
@@ -69,6 +69,11 @@ class Scenario:
     @cached_property
     def invoice_id(self):
         return payments.create_invoice(self.account).id
+
+    @cached_property
+    def repeat_id(self):
+        invoice = payments.create_invoice(self.account)
+        return repeats.create_repeat(self.account, invoice, get_today()).id
 
     @cached_property
     def bank_account_id(self):
