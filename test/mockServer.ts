@@ -170,12 +170,12 @@ export function createMockServer() {
     },
 
     /** Answers reads of the route with `body`, unless it has another registration. */
-    respondByDefault<Path extends ApiPath<'get'>>(
-      template: Path,
-      body: ResponseBody<'get', Path>,
-    ) {
+    respondByDefault<
+      Path extends ApiPath<Method>,
+      Method extends 'get' | 'post' = 'get',
+    >(template: Path, body: ResponseBody<Method, Path>, method?: Method) {
       routes.push({
-        method: 'get',
+        method: method ?? 'get',
         template,
         handler: async () => [200, body],
       });

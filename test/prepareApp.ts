@@ -7,6 +7,7 @@ import { createAppStore } from '../src/store/store';
 import { createTestServices, type TestServices } from './createTestServices';
 import { buildAccount, buildProfile, SESSION } from './factories/accounts';
 import { buildInvoiceSummary } from './factories/payments';
+import { buildMatchTotals, buildTotal } from './factories/repeats';
 import { createMockServer, type MockServer } from './mockServer';
 
 export interface AppOptions {
@@ -32,9 +33,10 @@ function serveEmptyTabs(server: MockServer) {
   });
   server.respondByDefault('/invoices/summary', buildInvoiceSummary());
   server.respondByDefault('/invoices/totals', {
-    scheduled: { invoiceCount: 0, sums: [] },
+    scheduled: buildTotal(),
     paidYears: [],
   });
+  server.respondByDefault('/search/invoice-totals', buildMatchTotals(), 'post');
   server.respondByDefault('/bank-accounts', { items: [] });
   server.respondByDefault('/partners', { items: [] });
   server.respondByDefault('/tags', { items: [] });

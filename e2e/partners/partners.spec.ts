@@ -42,7 +42,7 @@ test('a new creditor becomes a partner with the bill linked', async ({
   await openPartners(page);
   await getRow(page, 'Aarlicht Energie AG').click();
 
-  await expect(getRow(page, 'Electricity bill')).toContainText('Open invoice');
+  await expect(getRow(page, 'Electricity bill')).toContainText('Open');
 });
 
 test('mail from the address of an added partner is linked to them', async ({

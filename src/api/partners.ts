@@ -1,12 +1,11 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { useRef } from 'react';
 
 import { useActiveAccountId } from '../context/ActiveAccountIdContext';
-import { pickChangedValues } from '../utils/changedValues';
 import { useApi } from './ApiContext';
 import { useInvalidateAfterEvent } from './invalidation';
 import { createAccountKey } from './queryKeys';
 import type { RequestBody, ResponseBody } from './types';
+import { useChangeCollector } from './useChangeCollector';
 import { useClientId } from './useClientId';
 
 export type Partner = ResponseBody<'get', '/partners/{partner_id}'>;
@@ -81,20 +80,7 @@ export function useSavePartner(savedPartner: Partial<Partner>) {
   const sendWithClientId = useClientId();
   const accountId = useActiveAccountId();
   const invalidateAfterEvent = useInvalidateAfterEvent();
-  // `savedPartner` can change while the form is open, and the form keeps its initial values.
-  const initialValues = useRef({ ...savedPartner });
-
-  function collectChanges(values: PartnerInput) {
-    const changes = pickChangedValues<PartnerInput>(
-      initialValues.current,
-      values,
-    );
-    // A failed request may have stored its fields, so every retry sends them.
-    for (const name of Object.keys(changes)) {
-      delete initialValues.current[name as keyof Partner];
-    }
-    return changes;
-  }
+  const collectChanges = useChangeCollector<PartnerInput>(savedPartner);
 
   return useMutation({
     mutationFn: (values: PartnerInput) =>

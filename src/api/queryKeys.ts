@@ -4,6 +4,7 @@ export type AccountResource =
   | 'blockedSenders'
   | 'documents'
   | 'files'
+  | 'invoiceMatches'
   | 'invoices'
   | 'members'
   | 'partners'

@@ -7,6 +7,7 @@ import type { TextSegment } from '../../api/search';
 import { spacing } from '../../theme/tokens';
 import { useHasLargeText } from '../../theme/useHasLargeText';
 import { formatDate } from '../../utils/dates';
+import { DocumentInvoiceLine } from '../invoices/DocumentInvoiceLine';
 import { AppText } from '../ui/AppText';
 import { StatusPill } from '../ui/StatusPill';
 import { HighlightedText } from './HighlightedText';
@@ -83,6 +84,7 @@ function DocumentCardContent({
             <HighlightedText segments={highlights.snippet} />
           </AppText>
         )}
+        {document.invoice && <DocumentInvoiceLine invoice={document.invoice} />}
         {document.tags.length > 0 && (
           <View style={styles.tags}>
             {document.tags.map(tag => (

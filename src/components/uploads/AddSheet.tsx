@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { RootStackParamList } from '../../navigation/types';
 import { useStarterAllowance } from '../../sync/uploadHooks';
 import { spacing } from '../../theme/tokens';
+import { useCanPayInvoices } from '../invoices/useCanPayInvoices';
 import { AppText } from '../ui/AppText';
 import { BottomSheet, type SheetProps } from '../ui/BottomSheet';
 import { IconTile } from '../ui/IconTile';
@@ -19,6 +20,7 @@ export function AddSheet({ onClose }: SheetProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const allowance = useStarterAllowance();
+  const canPay = useCanPayInvoices();
 
   function openScan() {
     onClose();
@@ -30,10 +32,26 @@ export function AddSheet({ onClose }: SheetProps) {
     navigation.navigate('Upload', { picker });
   }
 
+  function openNewPayment() {
+    onClose();
+    navigation.navigate('NewPayment');
+  }
+
+  // A plan's limit blocks only new documents.
+  const paymentOption = canPay && (
+    <OptionCard
+      title={t('newPayment.title')}
+      subtitle={t('newPayment.hint')}
+      leading={<IconTile icon="card-outline" size={ICON_TILE_SIZE} />}
+      onPress={openNewPayment}
+    />
+  );
+
   if (allowance?.remainingCount === 0) {
     return (
       <BottomSheet onClose={onClose} title={t('scan.add.title')} isHeaderHidden>
         <AllowanceMessage allowance={allowance} />
+        {paymentOption}
         <SheetFooter>
           <AllowanceButtons onClose={onClose} />
         </SheetFooter>
@@ -66,6 +84,7 @@ export function AddSheet({ onClose }: SheetProps) {
           }
           onPress={() => openUpload('files')}
         />
+        {paymentOption}
       </View>
       {allowance && (
         <View style={styles.meter}>

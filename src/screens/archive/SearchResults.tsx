@@ -1,4 +1,4 @@
-import { useCallback, useEffect } from 'react';
+import { useCallback, useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -8,6 +8,7 @@ import { DocumentCard } from '../../components/documents/DocumentCard';
 import { DocumentListPlaceholder } from '../../components/documents/DocumentListPlaceholder';
 import { DocumentSelectionBar } from '../../components/documents/DocumentSelectionBar';
 import { useOpenDocument } from '../../components/documents/useOpenDocument';
+import { MatchTotals } from '../../components/invoices/MatchTotals';
 import { Button } from '../../components/ui/Button';
 import { PagedList } from '../../components/ui/PagedList';
 import { QueryState } from '../../components/ui/QueryState';
@@ -92,7 +93,9 @@ export function SearchResults({
         <QueryState query={search} placeholder={<DocumentListPlaceholder />}>
           {hits =>
             hits.length === 0 ? (
-              <NoResults reason="noMatches" onReset={onReset} />
+              <NoResults reason="noMatches" onReset={onReset}>
+                <MatchTotals criteria={debouncedCriteria} />
+              </NoResults>
             ) : (
               <PagedList
                 // A new search starts at the top.
@@ -111,19 +114,22 @@ export function SearchResults({
                 )}
                 maintainVisibleContentPosition={{ disabled: true }}
                 ListHeaderComponent={
-                  <SectionHeader
-                    title={
-                      search.hasNextPage
-                        ? t('archive.search.minimumResultCount', {
-                            minimum: hits.length,
-                          })
-                        : t('archive.search.resultCount', {
-                            count: hits.length,
-                          })
-                    }
-                    {...(!selectedIds && listActions)}
-                    style={styles.header}
-                  />
+                  <>
+                    <SectionHeader
+                      title={
+                        search.hasNextPage
+                          ? t('archive.search.minimumResultCount', {
+                              minimum: hits.length,
+                            })
+                          : t('archive.search.resultCount', {
+                              count: hits.length,
+                            })
+                      }
+                      {...(!selectedIds && listActions)}
+                      style={styles.header}
+                    />
+                    <MatchTotals criteria={debouncedCriteria} />
+                  </>
                 }
               />
             )
@@ -142,14 +148,16 @@ export function SearchResults({
 interface NoResultsProps {
   reason: 'offline' | 'noMatches';
   onReset: () => void;
+  children?: ReactNode;
 }
 
-function NoResults({ reason, onReset }: NoResultsProps) {
+function NoResults({ reason, onReset, children }: NoResultsProps) {
   const { t } = useTranslation();
   const isOffline = reason === 'offline';
 
   return (
     <ScrollContent keyboardDismissMode="on-drag">
+      {children}
       <StateMessage
         badge={
           isOffline

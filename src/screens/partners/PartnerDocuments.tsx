@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,6 +10,9 @@ import { DocumentCard } from '../../components/documents/DocumentCard';
 import { DOCUMENT_ROW_HEIGHT } from '../../components/documents/DocumentListItem';
 import { joinDetails } from '../../components/documents/documentStatus';
 import { useOpenDocument } from '../../components/documents/useOpenDocument';
+import { MatchTotals } from '../../components/invoices/MatchTotals';
+import { useCanPayInvoices } from '../../components/invoices/useCanPayInvoices';
+import { Button } from '../../components/ui/Button';
 import { InlineAlert } from '../../components/ui/InlineAlert';
 import {
   LoadingPlaceholder,
@@ -30,6 +34,8 @@ export function PartnerDocuments({ partner }: PartnerDocumentsProps) {
   const { t } = useTranslation();
   const query = usePartnerDocuments(partner.id);
   const openDocument = useOpenDocument();
+  const navigation = useNavigation();
+  const canPay = useCanPayInvoices();
 
   return (
     <PagedList
@@ -49,6 +55,20 @@ export function PartnerDocuments({ partner }: PartnerDocumentsProps) {
       ListHeaderComponent={
         <View style={styles.header}>
           <PartnerProfile partner={partner} />
+          {canPay && (
+            <Button
+              variant="tinted"
+              size="small"
+              icon="add"
+              label={t('newPayment.title')}
+              onPress={() =>
+                navigation.navigate('NewPaymentForm', { partnerId: partner.id })
+              }
+            />
+          )}
+          <MatchTotals
+            criteria={{ query: '', filters: { partnerId: partner.id } }}
+          />
           <SectionHeader
             title={t('partners.detail.linkedDocuments', {
               total: partner.documentCount,
@@ -82,9 +102,6 @@ function EmptyListState({ query }: EmptyListStateProps) {
 }
 
 function describeStatus(t: TFunction, document: DocumentSummary): string {
-  if (document.invoice?.status === 'open') {
-    return t('partners.detail.openInvoice');
-  }
   return document.status === 'archived'
     ? t('postbox.archived')
     : t('partners.detail.inPostbox');

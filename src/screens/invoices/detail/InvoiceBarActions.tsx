@@ -137,7 +137,9 @@ function useMenuActions(
   }
   if (canDismiss) {
     actions.push({
-      label: t('invoices.actions.dismiss'),
+      label: t(
+        invoice.isManual ? 'newPayment.remove' : 'invoices.actions.dismiss',
+      ),
       icon: 'close-circle-outline',
       onPress: () => closeFormAndRun(onDismiss),
       isDestructive: true,

@@ -42,7 +42,8 @@ export function useInvoiceDismissal(
       // The callbacks of `mutate` no longer fire once the screen has closed.
       onPress: () => restoration.mutateAsync().catch(showErrorToast),
     };
-    const canRestore = Boolean(detailQuery.data?.invoice.documentId);
+    const invoice = detailQuery.data?.invoice;
+    const canRestore = Boolean(invoice?.documentId || invoice?.isManual);
     navigation.goBack();
     if (variables?.archiveDocument) {
       showToast(t('invoices.duplicate.archived'));

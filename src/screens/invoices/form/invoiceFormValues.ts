@@ -71,17 +71,22 @@ export function listChangedNames(
   return INVOICE_FIELD_NAMES.filter(name => values[name] !== baseValues[name]);
 }
 
-/** Returns the fields of `values` that differ from `savedValues`, in the API's notation. */
-export function toChangedDetails(
-  values: InvoiceFormValues,
-  savedValues: InvoiceFormValues,
-): Pick<InvoiceEdit, InvoiceFieldName> {
-  const details = {
+/** Returns `values` in the API's notation. */
+export function toDetails(values: InvoiceFormValues) {
+  return {
     ...values,
     ...parseMoney(values),
     iban: normalizeIban(values.iban),
     dueDate: values.dueDate || null,
   };
+}
+
+/** Returns the fields of `values` that differ from `savedValues`, in the API's notation. */
+export function toChangedDetails(
+  values: InvoiceFormValues,
+  savedValues: InvoiceFormValues,
+): Pick<InvoiceEdit, InvoiceFieldName> {
+  const details = toDetails(values);
   return Object.fromEntries(
     listChangedNames(values, savedValues).map(name => [name, details[name]]),
   );

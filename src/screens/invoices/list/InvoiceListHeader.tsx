@@ -8,6 +8,7 @@ import { spacing } from '../../../theme/tokens';
 import type { InvoiceSelection } from '../selection/useInvoiceSelection';
 import { SegmentTotalCard } from '../totals/SegmentTotalCard';
 import type { SegmentTotals } from '../totals/useSegmentTotals';
+import { InvoiceShortcuts } from './InvoiceShortcuts';
 import { InvoiceSummaryCard } from './InvoiceSummaryCard';
 
 const STATUSES: InvoiceStatus[] = ['open', 'scheduled', 'paid', 'failed'];
@@ -36,6 +37,7 @@ export function InvoiceListHeader({
 
   return (
     <View style={styles.header}>
+      {!selection.isSelecting && <InvoiceShortcuts />}
       {status === 'scheduled' || status === 'paid' ? (
         <SegmentTotalCard totals={totals} />
       ) : (

@@ -55,11 +55,19 @@ export function PaymentActions({
       )}
       {isDuplicate && detail.canDismiss && (
         <Button
-          icon="archive-outline"
-          label={t('invoices.duplicate.archive')}
+          icon={invoice.isManual ? 'close-circle-outline' : 'archive-outline'}
+          label={t(
+            invoice.isManual
+              ? 'newPayment.removeWithoutPaying'
+              : 'invoices.duplicate.archive',
+          )}
           isConfirmation
           isPending={dismissal.isPending}
-          onPress={dismissal.archiveWithoutPaying}
+          onPress={
+            invoice.isManual
+              ? dismissal.removeInvoice
+              : dismissal.archiveWithoutPaying
+          }
         />
       )}
       <Button

@@ -7,6 +7,7 @@ import { InlineAlert } from '../../../components/ui/InlineAlert';
 import { ScrollContent } from '../../../components/ui/ScrollContent';
 import { spacing } from '../../../theme/tokens';
 import { BillDetails } from '../detail/BillDetails';
+import { FollowUpActions } from '../detail/FollowUpActions';
 import { InvoiceCollaboration } from '../detail/InvoiceCollaboration';
 import { InvoiceHeaderCard } from '../detail/InvoiceHeaderCard';
 import { SiblingInvoices } from '../detail/SiblingInvoices';
@@ -87,6 +88,7 @@ export function PaymentView({
       ) : (
         <InlineAlert message={t('invoices.pay.notPermitted')} />
       )}
+      <FollowUpActions detail={detail} />
       <BillDetails detail={detail} />
       <SiblingInvoices invoices={detail.siblingInvoices} />
     </ScrollContent>

@@ -2,10 +2,10 @@ import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useLayoutEffect } from 'react';
 
-import { useActiveAccount } from '../../../api/ActiveAccountContext';
 import type { InvoiceStatus, InvoiceSummary } from '../../../api/invoices';
 import { usePaymentReview } from '../../../api/invoiceSelection';
 import { useIsPayingInvoices } from '../../../api/paymentBatches';
+import { useCanPayInvoices } from '../../../components/invoices/useCanPayInvoices';
 import { useSelection } from '../../../hooks/useSelection';
 import type { TabParamList } from '../../../navigation/types';
 
@@ -17,13 +17,12 @@ export function useInvoiceSelection(
   summary: InvoiceSummary | undefined,
 ) {
   const navigation = useNavigation<BottomTabNavigationProp<TabParamList>>();
-  const { permissions } = useActiveAccount();
   const selection = useSelection();
   const { selectedIds, endSelection } = selection;
   const reviewQuery = usePaymentReview(selectedIds ?? []);
   const isPaying = useIsPayingInvoices();
   const isSelecting = selectedIds !== null;
-  const mayPay = permissions.includes('pay_invoices');
+  const mayPay = useCanPayInvoices();
   const totalCount = countSelectable(status, summary);
   const unavailableIds = reviewQuery.data?.unavailableInvoiceIds ?? [];
 

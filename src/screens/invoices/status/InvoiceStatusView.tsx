@@ -9,6 +9,7 @@ import { PropertyRow } from '../../../components/ui/PropertyRow';
 import { ScrollContent } from '../../../components/ui/ScrollContent';
 import { Section } from '../../../components/ui/Section';
 import { BillDetails } from '../detail/BillDetails';
+import { FollowUpActions } from '../detail/FollowUpActions';
 import { InvoiceCollaboration } from '../detail/InvoiceCollaboration';
 import { InvoiceHeaderCard } from '../detail/InvoiceHeaderCard';
 import { listPaymentProperties } from '../detail/paymentProperties';
@@ -55,9 +56,14 @@ export function InvoiceStatusView({ detail }: InvoiceStatusViewProps) {
             bankAccount={payment.bankAccount}
           />
         )}
+      <FollowUpActions detail={detail} />
       {payment && (
         <Section title={t('invoices.timeline.title')}>
-          <PaymentTimeline payment={payment} canCancel={detail.canCancel} />
+          <PaymentTimeline
+            payment={payment}
+            statusDate={invoice.statusDate}
+            canCancel={detail.canCancel}
+          />
         </Section>
       )}
       <InvoiceCollaboration invoice={invoice} />

@@ -20,14 +20,25 @@ const STATE_APPEARANCES = {
 
 interface PaymentTimelineProps {
   payment: Payment;
+  /** The invoice's. For an executed payment, it is the bank's date. */
+  statusDate: string | null;
   canCancel: boolean;
 }
 
-export function PaymentTimeline({ payment, canCancel }: PaymentTimelineProps) {
+export function PaymentTimeline({
+  payment,
+  statusDate,
+  canCancel,
+}: PaymentTimelineProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const userId = useUserId();
-  const steps = buildTimelineSteps(payment, { userId, canCancel }, t);
+  const steps = buildTimelineSteps(
+    payment,
+    statusDate,
+    { userId, canCancel },
+    t,
+  );
 
   return (
     <Card role="list">

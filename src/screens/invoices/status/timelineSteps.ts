@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 
 import type { Payment } from '../../../api/payments';
 import type { IconName } from '../../../components/ui/Icon';
-import { formatDate, formatDateTime } from '../../../utils/dates';
+import { formatDate, formatDateTime, toZurichDate } from '../../../utils/dates';
 
 export type TimelineStep = {
   title: string;
@@ -75,6 +75,7 @@ function createPendingSteps(
 
 function createOutcomeStep(
   { status, settledAt }: Payment,
+  statusDate: string | null,
   t: TFunction,
 ): TimelineStep {
   if (settledAt === null) {
@@ -86,7 +87,11 @@ function createOutcomeStep(
     };
   }
   if (status === 'executed') {
-    return createDoneStep(t('invoices.timeline.paid'), settledAt);
+    const step = createDoneStep(t('invoices.timeline.paid'), settledAt);
+    // `settledAt` is the time of the bank's report, which can follow days later.
+    return statusDate === null || statusDate === toZurichDate(settledAt)
+      ? step
+      : { ...step, subtitle: formatDate(statusDate) };
   }
   return {
     title: t('invoices.timeline.rejected'),
@@ -98,6 +103,7 @@ function createOutcomeStep(
 
 export function buildTimelineSteps(
   payment: Payment,
+  statusDate: string | null,
   viewer: Viewer,
   t: TFunction,
 ): TimelineStep[] {
@@ -117,5 +123,5 @@ export function buildTimelineSteps(
       ),
     );
   }
-  return [...steps, createOutcomeStep(payment, t)];
+  return [...steps, createOutcomeStep(payment, statusDate, t)];
 }

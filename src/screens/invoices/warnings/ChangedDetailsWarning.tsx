@@ -7,6 +7,7 @@ import { InlineAlert } from '../../../components/ui/InlineAlert';
 import { formatDateTime } from '../../../utils/dates';
 import { formatMoney } from '../../../utils/money';
 import { BriefWarning } from './BriefWarning';
+import { EnteredDetailsWarning, type Entry } from './EnteredDetailsWarning';
 import { WarningValues } from './WarningValues';
 
 type Change = Schemas['WarningChange'];
@@ -23,16 +24,35 @@ export function ChangedDetailsWarning({
   isBrief,
 }: ChangedDetailsWarningProps) {
   const hasCurrencyChanged = changes.some(({ field }) => field === 'currency');
+  const entries = invoice.isManual ? changes.filter(isFirstEntry) : [];
+  const authorNames = new Set(entries.map(entry => entry.authorName));
 
-  return changes.map(change => (
-    <ChangeNotice
-      key={change.field}
-      change={change}
-      extractedValues={invoice.extractedValues}
-      currency={hasCurrencyChanged ? null : invoice.currency}
-      isBrief={isBrief}
-    />
-  ));
+  return (
+    <>
+      {[...authorNames].map(authorName => (
+        <EnteredDetailsWarning
+          key={authorName}
+          entries={entries.filter(entry => entry.authorName === authorName)}
+          isBrief={isBrief}
+        />
+      ))}
+      {changes
+        .filter(change => !invoice.isManual || !isFirstEntry(change))
+        .map(change => (
+          <ChangeNotice
+            key={change.field}
+            change={change}
+            extractedValues={invoice.isManual ? {} : invoice.extractedValues}
+            currency={hasCurrencyChanged ? null : invoice.currency}
+            isBrief={isBrief}
+          />
+        ))}
+    </>
+  );
+}
+
+function isFirstEntry(change: Change): change is Entry {
+  return change.field !== null && change.previousValue === null;
 }
 
 interface ChangeNoticeProps {

@@ -45,7 +45,11 @@ export function DuplicateWarning({
 }: DuplicateWarningProps) {
   const { t } = useTranslation();
   const title = t('invoices.duplicate.title');
-  const cause = t(`invoices.duplicate.match.${getMatchKey(invoice, warning)}`);
+  const { earlierInvoice } = warning;
+  const cause =
+    earlierInvoice && (invoice.repeatInterval || earlierInvoice.repeatInterval)
+      ? t('repeats.samePeriod')
+      : t(`invoices.duplicate.match.${getMatchKey(invoice, warning)}`);
 
   if (isBrief) {
     return <BriefWarning title={title} cause={cause} />;

@@ -40,9 +40,14 @@ export function FirstPaymentWarning({
       tone="warning"
       icon="shield-half"
       title={title}
-      message={t(`invoices.firstPayment.body.${verification}`, {
-        date: formatDate(mail.receivedAt),
-      })}
+      message={t(
+        invoice.isManual
+          ? `newPayment.mailedIban.${verification}`
+          : `invoices.firstPayment.body.${verification}`,
+        {
+          date: formatDate(mail.receivedAt),
+        },
+      )}
     >
       <WarningValues
         plain={{

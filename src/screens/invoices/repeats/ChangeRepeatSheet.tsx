@@ -1,0 +1,106 @@
+import { useTranslation } from 'react-i18next';
+
+import {
+  useChangeRepeat,
+  useEndRepeat,
+  type Repeat,
+} from '../../../api/repeats';
+import { FormTextField } from '../../../components/forms/FormFields';
+import { SubmitFooter } from '../../../components/forms/SubmitFooter';
+import {
+  BottomSheet,
+  type SheetProps,
+} from '../../../components/ui/BottomSheet';
+import { Button } from '../../../components/ui/Button';
+import { Footnote } from '../../../components/ui/Footnote';
+import { MutationSheet } from '../../../components/ui/MutationSheet';
+import { useDisclosure } from '../../../hooks/useDisclosure';
+import { useFormSubmission } from '../../../hooks/useFormSubmission';
+import { useSheetCompletion } from '../../../hooks/useSheetCompletion';
+import { useSheetDiscardGuard } from '../../../hooks/useSheetDiscardGuard';
+import { formatAmount } from '../../../utils/money';
+import { RepeatFields } from './RepeatFields';
+import { useRepeatForm } from './useRepeatForm';
+
+interface ChangeRepeatSheetProps extends SheetProps {
+  repeat: Repeat;
+}
+
+export function ChangeRepeatSheet({ repeat, onClose }: ChangeRepeatSheetProps) {
+  const { t } = useTranslation();
+  const endingSheet = useDisclosure();
+  const ending = useEndRepeat(repeat.id);
+
+  if (endingSheet.isOpen) {
+    return (
+      <MutationSheet
+        onClose={onClose}
+        icon="stop-circle-outline"
+        title={t('repeats.ending.title')}
+        body={t('repeats.ending.body', { name: repeat.creditorName })}
+        confirmLabel={t('repeats.ending.confirm')}
+        mutation={ending}
+        successMessage={t('repeats.ending.done')}
+      />
+    );
+  }
+  return (
+    <BottomSheet
+      onClose={onClose}
+      title={t('repeats.title')}
+      subtitle={repeat.creditorName}
+    >
+      <ChangeRepeatForm
+        repeat={repeat}
+        onClose={onClose}
+        onEnd={endingSheet.open}
+      />
+    </BottomSheet>
+  );
+}
+
+interface ChangeRepeatFormProps extends ChangeRepeatSheetProps {
+  onEnd: () => void;
+}
+
+function ChangeRepeatForm({ repeat, onClose, onEnd }: ChangeRepeatFormProps) {
+  const { t } = useTranslation();
+  const change = useChangeRepeat(repeat);
+  const completeSheet = useSheetCompletion(onClose, t('repeats.changed'));
+  const form = useRepeatForm(
+    {
+      interval: repeat.interval,
+      nextDueDate: repeat.nextDueDate,
+      endDate: repeat.endDate ?? '',
+      amount: formatAmount(repeat.amount),
+    },
+    repeat.currency,
+  );
+  const submission = useFormSubmission(form, settings =>
+    change.mutateAsync(settings).then(completeSheet),
+  );
+  useSheetDiscardGuard(form.formState.isDirty);
+
+  return (
+    <>
+      <RepeatFields form={form} dayOfMonth={repeat.dayOfMonth} />
+      <FormTextField
+        control={form.control}
+        name="amount"
+        label={t('repeats.amount', { currency: repeat.currency })}
+        inputMode="decimal"
+        autoComplete="off"
+        returnKeyType="done"
+      />
+      <Footnote text={t('repeats.changeNote')} />
+      <SubmitFooter submission={submission} label={t('common.save')}>
+        <Button
+          variant="destructiveTinted"
+          label={t('repeats.ending.action')}
+          disabled={submission.isSubmitting}
+          onPress={onEnd}
+        />
+      </SubmitFooter>
+    </>
+  );
+}
