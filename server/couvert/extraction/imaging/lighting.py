@@ -123,14 +123,17 @@ def _find_sharp_edges(logarithm: MatLike) -> MatLike:
 
 def _bridge_gaps(edges: MatLike) -> MatLike:
     """Continue straight edges where the border of a shadow crosses and hides them."""
-    for along, gap in (
-        ((_MIN_STRAIGHT_LENGTH, 1), (_MAX_GAP, 3)),
-        ((1, _MIN_STRAIGHT_LENGTH), (3, _MAX_GAP)),
-    ):
-        straight_edges = apply_morphology(edges, cv2.MORPH_OPEN, *along)
-        straight_edges = apply_morphology(straight_edges, cv2.MORPH_DILATE, 3, 3)
-        edges = cv2.max(edges, apply_morphology(straight_edges, cv2.MORPH_CLOSE, *gap))
-    return edges
+    # The padding keeps an edge from being continued to the border of the page.
+    padded = np.pad(edges, _MAX_GAP)
+    horizontal = _bridge_horizontal_gaps(padded)
+    vertical = cv2.transpose(_bridge_horizontal_gaps(cv2.transpose(padded)))
+    return cv2.max(edges, cv2.max(horizontal, vertical)[_MAX_GAP:-_MAX_GAP, _MAX_GAP:-_MAX_GAP])
+
+
+def _bridge_horizontal_gaps(edges: MatLike) -> MatLike:
+    straight_edges = apply_morphology(edges, cv2.MORPH_OPEN, _MIN_STRAIGHT_LENGTH, 1)
+    straight_edges = apply_morphology(straight_edges, cv2.MORPH_DILATE, 3, 3)
+    return apply_morphology(straight_edges, cv2.MORPH_CLOSE, _MAX_GAP, 3)
 
 
 def _fill_printed_areas(edges: MatLike, is_main_region: Mask) -> MatLike:

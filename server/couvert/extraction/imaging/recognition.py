@@ -29,10 +29,13 @@ _MIN_ACCENT_GAIN = 1.5
 _MISREAD_UMLAUT = "ii"
 # These two models know every accent of the four languages but the Italian ì and ò.
 _ACCENT_LANGUAGES = ("fr", "de")
+# The English model reads separators in numbers best.
+_NUMBER_LANGUAGE = "en"
 # Bounds the time for a page of noise.
 _MAX_REREAD_COUNT = 150
 _MARGIN = 8
-# The models read a number with a Swiss apostrophe correctly, but with almost no confidence.
+# A Swiss apostrophe leaves a number almost no confidence, whether it is read or skipped.
+_AMOUNT = re.compile(r"\d{3}[.,]\d\d|\d['’]\d{3}")
 _SWISS_NUMBER = re.compile(r"\d['’]\d{3}")
 
 
@@ -62,7 +65,7 @@ def _recognize_blocks(blocks: Sequence[TextBlock], language: str) -> list[list[W
 
 
 def _is_plausible(word: Word) -> bool:
-    return word.confidence > _MAX_NOISE_CONFIDENCE or bool(_SWISS_NUMBER.search(word.box.text))
+    return word.confidence > _MAX_NOISE_CONFIDENCE or bool(_AMOUNT.search(word.box.text))
 
 
 def _is_doubtful(page: MatLike, word: Word) -> bool:
@@ -81,7 +84,8 @@ def _reread_word(page: MatLike, word: Word, languages: Sequence[str]) -> list[Wo
     """Return the best reading of `word`, which can turn out to be several words."""
     block = _crop_word(page, word.box)
     best = [word]
-    for language in languages:
+    is_number = not any(map(str.isalpha, word.box.text))
+    for language in [_NUMBER_LANGUAGE] if is_number else languages:
         lines = recognize_lines(block, language)
         if len(lines) == 1 and _is_better(lines[0], best):
             best = lines[0]
