@@ -119,6 +119,7 @@ FORWARDING = RECIPIENT | {"clientId": uuid4()}
 SENDER = {"address": "offers@wohnwerk.example"}
 COMMENT = {"clientId": uuid4(), "text": "Checked"}
 PAGE_EDIT = RETRYABLE | {"renditionVersion": 0, "rotations": [90, 0], "splitAfterPages": [1]}
+WHOLE_PAGE = "pageNumber=1&left=0&top=0&right=1&bottom=1"
 PARTNER = RETRYABLE | {"name": "Firnova", "kind": "company"}
 BUSINESS = RETRYABLE | {"name": "Velowerk AG", "address": ADDRESS}
 
@@ -176,6 +177,7 @@ ROUTES = [
     Route("DELETE /documents/{document_id}", MEMBERS, 204),
     Route("GET /documents/{document_id}/file", MEMBERS, 200),
     Route("GET /documents/{document_id}/pdf", MEMBERS, 200),
+    Route("GET /documents/{document_id}/excerpt", MEMBERS, 200, query=WHOLE_PAGE),
     Route("GET /documents/{document_id}/thumbnail", MEMBERS, 200),
     Route("GET /documents/{document_id}/original", MEMBERS, 200),
     Route("GET /documents/{document_id}/pages/{page_number}/thumbnail", MEMBERS, 200),
