@@ -5,8 +5,11 @@ const LINK_CONFIG = {
   screens: {
     InvitationJoin: 'invitation/:token',
     BankConsent: 'bank-consent',
+    DocumentDetail: 'accounts/:accountId/documents/:documentId',
   },
 };
+
+const idSchema = z.string().regex(/^[\w-]+$/);
 
 const appLinkSchema = z.discriminatedUnion('name', [
   z.object({
@@ -20,6 +23,10 @@ const appLinkSchema = z.discriminatedUnion('name', [
       code: z.string().optional(),
       error: z.string().optional(),
     }),
+  }),
+  z.object({
+    name: z.literal('DocumentDetail'),
+    params: z.object({ accountId: idSchema, documentId: idSchema }),
   }),
 ]);
 

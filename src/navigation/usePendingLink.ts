@@ -1,5 +1,10 @@
-import { CommonActions } from '@react-navigation/native';
+import { CommonActions, StackActions } from '@react-navigation/native';
 import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAccounts } from '../api/accounts';
+import { useOptionalActiveAccountId } from '../context/ActiveAccountIdContext';
+import { useToast } from '../context/ToastContext';
+import { accountSelected } from '../store/activeAccountSlice';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { linkHandled } from '../store/pendingLinkSlice';
 import { navigationRef } from './navigationRef';
@@ -8,10 +13,12 @@ import { navigationRef } from './navigationRef';
 export function usePendingLink(isNavigatorReady: boolean): void {
   const link = useAppSelector(state => state.pendingLink.link);
   const dispatch = useAppDispatch();
+  useDocumentLink(isNavigatorReady);
 
   useEffect(() => {
     if (
       !link ||
+      link.name === 'DocumentDetail' ||
       !isNavigatorReady ||
       !navigationRef.getRootState()?.routeNames.includes(link.name)
     ) {
@@ -25,4 +32,38 @@ export function usePendingLink(isNavigatorReady: boolean): void {
       dispatch(linkHandled());
     }
   }, [link, isNavigatorReady, dispatch]);
+}
+
+/** Opens a link to a document, after switching to its account, which remounts the navigator. */
+function useDocumentLink(isNavigatorReady: boolean): void {
+  const { t } = useTranslation();
+  const { showErrorToast } = useToast();
+  const link = useAppSelector(state => state.pendingLink.link);
+  const dispatch = useAppDispatch();
+  const activeAccountId = useOptionalActiveAccountId();
+  const { data: accounts } = useAccounts();
+
+  useEffect(() => {
+    if (link?.name !== 'DocumentDetail' || !isNavigatorReady || !accounts) {
+      return;
+    }
+    const { accountId, documentId } = link.params;
+    if (accountId === activeAccountId) {
+      navigationRef.dispatch(StackActions.push(link.name, { documentId }));
+      dispatch(linkHandled());
+    } else if (accounts.some(({ id }) => id === accountId)) {
+      dispatch(accountSelected(accountId));
+    } else {
+      showErrorToast(t('errors.codes.account_not_found'));
+      dispatch(linkHandled());
+    }
+  }, [
+    link,
+    isNavigatorReady,
+    accounts,
+    activeAccountId,
+    dispatch,
+    showErrorToast,
+    t,
+  ]);
 }

@@ -25,6 +25,11 @@ def get_open_app_page_url() -> str:
     return _get_page_url("open")
 
 
+def get_document_page_url(account_id: UUID, document_id: UUID) -> str:
+    """Return the page that opens `document_id` in the phone app."""
+    return _get_page_url(f"open/accounts/{account_id}/documents/{document_id}")
+
+
 def add_page_language(page_url: str, language: Language) -> str:
     separator = "&" if urlsplit(page_url).query else "?"
     return f"{page_url}{separator}language={language}"

@@ -24,10 +24,16 @@ from couvert.core.mail import queue_mail
 NEW_MAIL_INTERVAL = timedelta(hours=1)
 
 
-def notify_members(account_id: UUID, kind: NotificationKind, user_id: UUID | None = None) -> None:
+def notify_members(
+    account_id: UUID,
+    kind: NotificationKind,
+    user_id: UUID | None = None,
+    page_url: str | None = None,
+) -> None:
     """E-mail the active members who have `kind` switched on, or only `user_id` among them.
 
     Each of them gets at most one new-mail notification for the account in `NEW_MAIL_INTERVAL`.
+    The mail links to `page_url`, or else to the app.
     """
     opted_out_ids = select(NotificationOptOut.user_id).where(NotificationOptOut.kind == kind)
     recipients = select_member_users(account_id).where(User.id.not_in(opted_out_ids))
@@ -39,7 +45,11 @@ def notify_members(account_id: UUID, kind: NotificationKind, user_id: UUID | Non
         users = [user for user in users if _reserve_new_mail_notification(account_id, user.id)]
     for user in users:
         mail = build_account_mail(
-            user.email, user.language, kind, get_open_app_page_url(), account=account.name
+            user.email,
+            user.language,
+            kind,
+            page_url or get_open_app_page_url(),
+            account=account.name,
         )
         queue_mail(mail, account_id)
 

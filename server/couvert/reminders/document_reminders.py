@@ -6,6 +6,7 @@ from uuid import UUID
 from dateutil.relativedelta import relativedelta
 from sqlalchemy import Select, select
 
+from couvert.accounts.links import get_document_page_url
 from couvert.accounts.models import Membership, MembershipStatus, NotificationKind
 from couvert.accounts.notifications import notify_members
 from couvert.core.clock import get_now, get_today
@@ -23,7 +24,7 @@ def list_account_ids_with_due_reminders() -> Sequence[UUID]:
 
 
 def send_document_reminders(account_id: UUID) -> None:
-    """Apply the due reminders of `account_id`, and send each of their authors one e-mail."""
+    """Apply the due reminders of `account_id`, and notify the author of each."""
     due_reminders = _select_due_reminders().where(Document.account_id == account_id)
     document_ids = db.session.scalars(due_reminders.with_only_columns(Document.id)).all()
     documents = {document.id: document for document in lock_documents(account_id, document_ids)}
@@ -34,8 +35,8 @@ def send_document_reminders(account_id: UUID) -> None:
     for reminder in reminders:
         _return_to_postbox(documents[reminder.document_id], reminder.author_id)
         _advance_reminder(reminder)
-    for author_id in {reminder.author_id for reminder in reminders}:
-        notify_members(account_id, NotificationKind.DOCUMENT_REMINDER, user_id=author_id)
+        page_url = get_document_page_url(account_id, reminder.document_id)
+        notify_members(account_id, NotificationKind.DOCUMENT_REMINDER, reminder.author_id, page_url)
     emit_documents_changed(account_id, list(documents.values()))
 
 

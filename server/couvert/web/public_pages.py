@@ -1,6 +1,7 @@
 """The pages that need no sign-in: the start page, and the targets of links in e-mails."""
 
 from urllib.parse import quote
+from uuid import UUID
 
 from flask import Blueprint, redirect, render_template, url_for
 from flask.typing import ResponseReturnValue
@@ -29,7 +30,13 @@ def show_invitation(token: str) -> str:
 
 @blueprint.get("/open")
 def show_app_link() -> str:
-    return render_template("web/open_app.html")
+    return render_template("web/open_app.html", app_path="")
+
+
+@blueprint.get("/open/accounts/<uuid:account_id>/documents/<uuid:document_id>")
+def show_document_link(account_id: UUID, document_id: UUID) -> str:
+    app_path = f"accounts/{account_id}/documents/{document_id}"
+    return render_template("web/open_app.html", app_path=app_path)
 
 
 @blueprint.get("/app/<path:app_path>")

@@ -1,11 +1,18 @@
 from functools import partial
+from io import BytesIO
+from zipfile import ZipFile
 
 import pytest
+from sqlalchemy import select
 
 from couvert.accounts.models import Account
+from couvert.core.clock import get_now
 from couvert.core.database import db
+from couvert.core.encryption import KeyRing
 from couvert.core.file_storage import list_file_keys
-from couvert.documents.models import Document, ExtractionStatus
+from couvert.deletion.account_purge import purge_account
+from couvert.documents.models import Document, ExtractionStatus, OriginalFile
+from couvert.maintenance.key_rotation import rotate_keys
 from couvert.maintenance.storage_checks import delete_orphaned_files
 from dev.letters.pdf_files import join_pdfs
 from tests.extraction.builders import create_docx
@@ -27,6 +34,7 @@ from tests.support.documents import (
     receive_message,
     search_items,
 )
+from tests.support.tasks import run_queued_tasks
 
 THREE_LETTERS = join_pdfs(*map(render_letter, ["Mietvertrag", "Police", "Zeugnis"]))
 
@@ -184,6 +192,39 @@ def test_original_is_not_an_orphaned_file(client, document_id, time_machine):
     time_machine.move_to("2099-01-01")
 
     assert delete_orphaned_files() == 0
+
+
+def test_export_holds_each_part_once(client, document_id):
+    part_ids = edit_and_read(client, document_id, splitAfterPages=[1])
+
+    download_path = client.post("/exports", json={}).json["downloadPath"]
+
+    archive = ZipFile(BytesIO(client.get(download_path).data))
+    exported_files = [archive.read(name) for name in archive.namelist() if name.endswith(".pdf")]
+    part_files = [client.get(f"/documents/{part_id}/file").data for part_id in part_ids]
+    assert sorted(exported_files) == sorted(part_files)
+
+
+def test_key_rotation_reaches_the_original(app, settings, client, document_id):
+    edit_and_read(client, document_id, splitAfterPages=[1])
+    new_keys = {2: b"n" * 32}
+    app.extensions["key_ring"] = KeyRing(settings.encryption_keys | new_keys, active_version=2)
+
+    rotate_keys()
+
+    app.extensions["key_ring"] = KeyRing(new_keys, active_version=2)
+    assert client.get(f"/documents/{document_id}/original").data == THREE_LETTERS
+
+
+def test_account_purge_removes_the_original(account, client, document_id):
+    edit_and_read(client, document_id, splitAfterPages=[1])
+    get_stored_account(account).deletion_due_at = get_now()
+    db.session.commit()
+
+    purge_account(account.id)
+    run_queued_tasks()
+
+    assert (db.session.scalar(select(OriginalFile.id)), list(list_file_keys())) == (None, [])
 
 
 def test_page_thumbnail_is_a_jpeg(client, document_id):

@@ -14,6 +14,7 @@ from tests.factories.accounts import (
     create_member,
 )
 from tests.factories.documents import create_document
+from tests.factories.incoming import render_letter
 from tests.support.concurrency import run_concurrently
 from tests.support.documents import (
     change_documents,
@@ -21,6 +22,7 @@ from tests.support.documents import (
     get_error,
     list_titles,
     put_reminder,
+    upload_file,
 )
 from tests.support.senders import get_mail_body
 from tests.support.tasks import run_queued_tasks
@@ -145,6 +147,25 @@ def test_mail_has_neither_title_nor_note(client, document, run_beat, mail_sender
     body = get_mail_body(mail_sender.messages[0])
     assert "Household policy" not in body
     assert "Sign the form" not in body
+
+
+def test_mail_links_to_the_document(account, client, document, run_beat, mail_sender):
+    put_reminder(client, document.id, "2027-01-20")
+
+    run_beat(2027, 1, 20)
+
+    expected_path = f"/web/open/accounts/{account.id}/documents/{document.id}"
+    assert expected_path in get_mail_body(mail_sender.messages[0])
+
+
+def test_deadline_is_quoted_but_sets_no_reminder(client):
+    text = "<p>Bern, 5. Januar 2027<p>Bitte senden Sie uns das Formular bis 27. Januar 2027 zurück."
+    document_id = upload_file(client, render_letter(text), "letter.pdf").json["id"]
+    run_queued_tasks()
+
+    detail = get_detail(client, document_id)
+
+    assert (detail["deadlineQuote"]["deadline"], detail["reminder"]) == ("27. Januar 2027", None)
 
 
 def test_document_returns_although_the_mail_is_off(client, document, run_beat, mail_sender):

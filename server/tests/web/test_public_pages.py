@@ -1,5 +1,6 @@
 import re
 from datetime import timedelta
+from uuid import uuid4
 
 import pytest
 
@@ -97,6 +98,14 @@ def test_page_behind_notification_mails_links_to_the_app(browser):
     browser.open_url("/web/open")
 
     assert browser.get_link_url("Open the Couvert app") == "couvert://"
+
+
+def test_page_behind_a_reminder_links_to_its_document(browser):
+    app_path = f"accounts/{uuid4()}/documents/{uuid4()}"
+
+    browser.open_url(f"/web/open/{app_path}")
+
+    assert browser.get_link_url("Open the Couvert app") == f"couvert://{app_path}"
 
 
 def test_unknown_path_gets_an_error_page(browser):
