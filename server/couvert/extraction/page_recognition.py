@@ -16,8 +16,8 @@ from couvert.extraction.limits import MAX_EXTRACTED_PAGES
 
 # Leaves 50 kB of a page's 500 kB for its text layer.
 _MAX_IMAGE_BYTES = 450_000
-# Bounds the worker's memory. Beyond about 200 pages, each gets an equal share.
-_MAX_TOTAL_IMAGE_BYTES = 90_000_000
+# Bounds the worker's memory. Beyond 133 pages, each gets an equal share.
+_MAX_TOTAL_IMAGE_BYTES = 60_000_000
 _JPEG_QUALITIES = (75, 55, 35)
 _SHRINK_FACTOR = 0.8
 
