@@ -38,6 +38,7 @@ export function createDocumentServer({
     partners.find(({ id }) => path.endsWith(id))!,
   );
   server.respond('get', '/recent-recipients', { items: [] });
+  server.respond('get', '/tax-returns', { currentYear: 2026, items: [] });
   server.respond('get', '/senders', { items: [] });
   server.respond('get', '/recent-searches', { items: [] });
   server.respond('post', '/recent-searches');

@@ -20,7 +20,7 @@ test.beforeEach(async ({ page }) => {
 test('search finds a document by its new title', async ({ page }) => {
   await getRow(page, 'Warranty').click();
   await chooseDocumentMenuItem(page, 'Rename');
-  await getField(page, 'Name').fill('Tandem receipt');
+  await getField(page, 'Title').fill('Tandem receipt');
   await getButton(page, 'Save').click();
   await expect(getSheet(page)).toBeHidden();
   await getButton(page, 'Back').click();

@@ -73,7 +73,7 @@ function useOptimisticMutation<Body, Result>(
   });
 }
 
-/** Changes the status and tags of any number of documents. */
+/** Changes the status, tags and tax year of any number of documents. */
 export function useChangeDocuments() {
   const api = useApi();
   return useOptimisticMutation(
@@ -115,7 +115,10 @@ export function useEditDocument(documentId: string) {
         path: { document_id: documentId },
         body,
       }),
-    body => ('senderPartnerId' in body ? ['partner_list_changed'] : []),
+    body =>
+      'senderPartnerId' in body || 'senderName' in body
+        ? ['partner_list_changed']
+        : [],
   );
 }
 

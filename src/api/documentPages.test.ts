@@ -49,22 +49,18 @@ it('leaves out a document that belongs to a page that is not loaded', () => {
   ]);
 });
 
-it('sorts the archive by the time of archiving', () => {
-  const archivedFirst = buildDocument({
+it('sorts the archive by the date of the document, else by its arrival', () => {
+  const undated = buildDocument({ ...oldest, status: 'archived' });
+  const dated = buildDocument({
     ...newest,
     status: 'archived',
-    archivedAt: '2027-01-09T09:00:00Z',
-  });
-  const archivedLast = buildDocument({
-    ...oldest,
-    status: 'archived',
-    archivedAt: '2027-01-09T10:00:00Z',
+    documentDate: '2019-03-04',
   });
 
   const pages = mergeIntoPages(
-    [{ items: [archivedFirst], nextCursor: null }],
+    [{ items: [undated], nextCursor: null }],
     'archive',
-    [archivedLast],
+    [dated],
   );
 
   expect(listIds(pages)).toEqual([['oldest', 'newest']]);

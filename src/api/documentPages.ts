@@ -1,8 +1,15 @@
 import type { DocumentPage, DocumentSummary } from './documents';
-import { getPostboxTime, isInView, type DocumentView } from './documentViews';
+import {
+  getPostboxTime,
+  getSortDate,
+  isInView,
+  type DocumentView,
+} from './documentViews';
 
-/** The server sorts by `time`, then by `id`. Only the reminders are in ascending order. */
+/** The server sorts by `date`, `time` and `id`. Only the reminders are in ascending order. */
 interface SortKey {
+  /** Only in the archive. */
+  date?: string;
   time: string;
   id: string;
 }
@@ -83,8 +90,15 @@ function getSortKey(document: DocumentSummary, view: DocumentView): SortKey {
   if (view === 'reminders' && document.reminder) {
     return { time: document.reminder.dueDate, id: document.id };
   }
+  if (view === 'archive') {
+    return {
+      date: getSortDate(document),
+      time: document.receivedAt,
+      id: document.id,
+    };
+  }
   return {
-    time: document.deletedAt ?? document.archivedAt ?? getPostboxTime(document),
+    time: document.deletedAt ?? getPostboxTime(document),
     id: document.id,
   };
 }
@@ -97,7 +111,8 @@ function compareKeys(
   const direction = view === 'reminders' ? -1 : 1;
   return (
     direction *
-    (Date.parse(second.time) - Date.parse(first.time) ||
+    (compareDescending(first.date ?? '', second.date ?? '') ||
+      Date.parse(second.time) - Date.parse(first.time) ||
       // `Date.parse` drops the microseconds.
       compareDescending(first.time, second.time) ||
       compareDescending(first.id, second.id))

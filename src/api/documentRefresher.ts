@@ -9,6 +9,7 @@ import {
 } from './documentCache';
 import {
   createDocumentKey,
+  createTaxReturnsKey,
   createUnreadCountKey,
   type DocumentDetail,
 } from './documents';
@@ -121,6 +122,7 @@ export function createDocumentRefresher(
     }
     const refetchedKeys = [
       createUnreadCountKey(accountId),
+      createTaxReturnsKey(accountId),
       ...deletedIds.map(id => createDocumentKey(accountId, id)),
       ...listInvoiceDetailKeys(documentIds),
       ...listOutdatedInvoiceListKeys(existingDocuments),

@@ -1,3 +1,4 @@
+import { toZurichDate } from '../utils/dates';
 import type { DocumentSummary } from './documents';
 
 export const POSTBOX_FILTERS = [
@@ -48,4 +49,9 @@ export function getReminderState({
     return 'due';
   }
   return reminder.dueDate === reminder.lastDueDate ? null : 'pending';
+}
+
+/** Returns the ISO date by which the archive sorts: that of the document, else of its arrival. */
+export function getSortDate(document: DocumentSummary): string {
+  return document.documentDate ?? toZurichDate(document.receivedAt);
 }

@@ -36,6 +36,10 @@ export function createUnreadCountKey(accountId: string) {
   return createAccountKey(accountId, 'documents', 'unreadCount');
 }
 
+export function createTaxReturnsKey(accountId: string) {
+  return createAccountKey(accountId, 'documents', 'taxReturns');
+}
+
 /** Returns the API path of a document's original (`file`), viewer PDF or thumbnail. */
 export function getDocumentFilePath(
   documentId: string,

@@ -61,7 +61,9 @@ const VERSION_1_MIGRATIONS: Record<string, z.ZodType | undefined> = {
   ),
   'documents/detail': z
     .looseObject({
-      history: z.array(createExtendingSchema({ changes: [] })),
+      history: z.array(
+        createExtendingSchema({ changes: [], detailChanges: [] }),
+      ),
       mail: version1MailSchema.nullable(),
     })
     .transform(({ canDelete, ...document }) => ({

@@ -11,6 +11,7 @@ import { flattenPages } from './documents';
 import { createAccountKey } from './queryKeys';
 import type { RequestBody, ResponseBody } from './types';
 
+export const TYPING_DEBOUNCE_MS = 200;
 /** Every pause in typing creates a query, so unused results are released early. */
 const UNUSED_RESULT_LIFETIME_MS = 60_000;
 

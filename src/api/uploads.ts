@@ -8,7 +8,7 @@ interface UploadRequest {
     clientId: string;
     accountId: string;
     name: string;
-    content: { source: 'scan' | 'upload' };
+    content: { source: 'scan' | 'upload'; hasDefaultName?: boolean };
   };
   file: NamedFile;
   signal: AbortSignal;
@@ -29,7 +29,8 @@ export async function postDocument(
   form.append('source', upload.content.source);
   // React Native percent-encodes the name of a file part.
   form.append('fileName', file.fileName);
-  if (upload.content.source === 'scan') {
+  // Without a title, the server reads one from the scan.
+  if (upload.content.source === 'scan' && !upload.content.hasDefaultName) {
     form.append('title', upload.name);
   }
   files.appendToForm(form, 'file', file);

@@ -1,4 +1,5 @@
 import { TagsScreen } from '../screens/archive/TagsScreen';
+import { TaxReturnScreen } from '../screens/archive/taxReturn/TaxReturnScreen';
 import { TrashScreen } from '../screens/archive/TrashScreen';
 import { PartnerDetailScreen } from '../screens/partners/PartnerDetailScreen';
 import { PartnersScreen } from '../screens/partners/PartnersScreen';
@@ -11,6 +12,7 @@ export type DocumentParamList = {
   DocumentViewer: { documentId: string; pageNumber?: number };
   Trash: undefined;
   Tags: undefined;
+  TaxReturn: { year: number };
   Partners: undefined;
   PartnerDetail: { partnerId: string };
 };
@@ -25,6 +27,7 @@ export const documentScreens = (
     />
     <Stack.Screen name="Trash" component={TrashScreen} />
     <Stack.Screen name="Tags" component={TagsScreen} />
+    <Stack.Screen name="TaxReturn" component={TaxReturnScreen} />
     <Stack.Screen name="Partners" component={PartnersScreen} />
     <Stack.Screen name="PartnerDetail" component={PartnerDetailScreen} />
   </Stack.Group>

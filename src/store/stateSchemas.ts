@@ -19,7 +19,11 @@ const queuedUploadSchema = identitySchema.extend({
   sizeBytes: z.number(),
   content: z.discriminatedUnion('source', [
     z.object({ source: z.literal('upload'), mimeType: z.string() }),
-    z.object({ source: z.literal('scan'), pages: z.array(pageSchema) }),
+    z.object({
+      source: z.literal('scan'),
+      pages: z.array(pageSchema),
+      hasDefaultName: z.boolean().optional(),
+    }),
   ]),
   mayHaveArrived: z.boolean(),
   failureCount: z.number(),

@@ -13,7 +13,7 @@ export type ScanPage = PageImage & StoredFile;
 
 export type UploadContent =
   | { source: 'upload'; mimeType: string }
-  | { source: 'scan'; pages: PageImage[] };
+  | { source: 'scan'; pages: PageImage[]; hasDefaultName?: boolean };
 
 /** `recovered` marks an upload that `recoverUploads` has rebuilt from its files. */
 export type UploadErrorCode = ApiErrorCode | 'recovered';

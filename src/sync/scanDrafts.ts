@@ -21,7 +21,7 @@ export function convertDraftToUpload({
     ...ids,
     name: name.trim() || getDefaultScanName(),
     sizeBytes: pages.reduce((sum, page) => sum + page.sizeBytes, 0),
-    content: { source: 'scan', pages },
+    content: { source: 'scan', pages, hasDefaultName: name.trim() === '' },
     ...INITIAL_TRANSFER_STATE,
   };
 }

@@ -30,7 +30,7 @@ function createRecoveredUpload(
     sizeBytes: parts.reduce((sum, part) => sum + part.sizeBytes, 0),
     content:
       mimeType === null
-        ? { source: 'scan', pages }
+        ? { source: 'scan', pages, hasDefaultName: name === '' }
         : { source: 'upload', mimeType },
     mayHaveArrived: true,
     failureCount: 0,

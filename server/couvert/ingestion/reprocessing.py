@@ -16,7 +16,7 @@ def count_remaining_documents() -> int:
     """Count the documents of the current run that wait, are queued or are being read."""
     waiting_count = select(func.count()).where(_IS_WAITING).scalar_subquery()
     job_count = select(func.count()).where(ExtractionJob.is_reprocessing).scalar_subquery()
-    return db.session.scalars(select(waiting_count + job_count)).one()
+    return sum(db.session.execute(select(waiting_count, job_count)).one())
 
 
 def mark_all_documents() -> None:

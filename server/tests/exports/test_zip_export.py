@@ -97,7 +97,8 @@ def test_index_has_the_format_of_a_swiss_excel():
     index = download_archive(create_client(account)).read("index.csv")
 
     assert index.decode() == (
-        "\ufeffDatei;Erhalten;Titel;Absender;Tags;Betrag;Währung;Fällig am;Rechnungsstatus;Dokumentdatum\r\n"
+        "\ufeffDatei;Erhalten;Titel;Absender;Tags;Betrag;Währung;Fällig am;Rechnungsstatus;"
+        "Dokumentdatum\r\n"
         '"2026-01-01 Alvetta - Prämie; Januar.pdf";01.01.2026;"Prämie; Januar";Alvetta;'
         "Steuern, Ärzte;1234.50;CHF;31.01.2026;Offen;\r\n"
     )

@@ -7,9 +7,11 @@ import { useSheetDiscardGuard } from '../../hooks/useSheetDiscardGuard';
 import { useSheetFailure } from '../../hooks/useSheetFailure';
 import { BottomSheet, type SheetProps } from '../ui/BottomSheet';
 import { Button } from '../ui/Button';
+import { Checkbox } from '../ui/Checkbox';
 import { SheetFooter } from '../ui/SheetFooter';
 import { containsTag, diffTags, findCommonTags } from './documentChanges';
 import { TagPicker } from './TagPicker';
+import { findOfferedTaxYear } from './taxTags';
 import { useDocumentActions } from './useDocumentActions';
 import { useTagSelection } from './useTagSelection';
 
@@ -63,6 +65,15 @@ function TagForm({
   const keepsInitialTag = initialTags.some(tag =>
     containsTag(selection.selectedTags, tag),
   );
+  const [acceptedTaxYear, setAcceptedTaxYear] = useState<number | null>(null);
+  const offeredTaxYear = findOfferedTaxYear(
+    [...selection.selectedTags.map(tag => tag.name), selection.query],
+    documents,
+  );
+  const taxYear =
+    offeredTaxYear && offeredTaxYear === acceptedTaxYear
+      ? offeredTaxYear
+      : undefined;
   const submitSelection = () => selection.selectTypedName(submitTags);
   useSheetDiscardGuard(
     selection.query.trim() !== '' || selection.selectedTags !== initialTags,
@@ -76,6 +87,7 @@ function TagForm({
     try {
       await submitChange(documents, {
         ...diffTags(initialTags, tags),
+        taxYear,
         status: mode === 'archive' ? 'archived' : undefined,
       });
       failure.closeSheet();
@@ -90,6 +102,15 @@ function TagForm({
     <>
       <TagPicker selection={selection} suggestedTags={suggestedTags} />
       <SheetFooter error={selection.creationError ?? failure.error}>
+        {offeredTaxYear !== null && (
+          <Checkbox
+            label={t('details.offerTaxYear', { year: offeredTaxYear })}
+            isChecked={taxYear !== undefined}
+            onChange={isChecked =>
+              setAcceptedTaxYear(isChecked ? offeredTaxYear : null)
+            }
+          />
+        )}
         {mode === 'edit' ? (
           <Button
             label={t('common.save')}

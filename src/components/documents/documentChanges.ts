@@ -8,6 +8,7 @@ export interface TagChange {
 
 export interface DocumentChange extends TagChange {
   status?: DocumentStatus;
+  taxYear?: number;
 }
 
 export function excludeTags<Item extends TagReference>(
@@ -49,11 +50,13 @@ export function applyChange(
     status = document.status,
     addedTags = [],
     removedTags = [],
+    taxYear,
   }: DocumentChange,
 ): DocumentSummary {
   return {
     ...document,
     status,
+    taxYear: taxYear ?? document.taxYear,
     archivedAt:
       status === 'archived'
         ? (document.archivedAt ?? new Date().toISOString())

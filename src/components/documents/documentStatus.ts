@@ -3,7 +3,7 @@ import type { TFunction } from 'i18next';
 import type { DocumentSummary } from '../../api/documents';
 import { getReminderState } from '../../api/documentViews';
 import type { Tone } from '../../theme/themes';
-import { formatShortDate } from '../../utils/dates';
+import { formatDate, formatShortDate, getToday } from '../../utils/dates';
 import { formatMoney } from '../../utils/money';
 import { getStatusPill } from '../invoices/invoiceTexts';
 import type { IconName } from '../ui/Icon';
@@ -37,7 +37,7 @@ export function formatPageCount(
   return pageCount ? t('postbox.pageCount', { count: pageCount }) : null;
 }
 
-/** Returns the third line of a postbox row: its pills, or else its source and page count. */
+/** Returns the third line of a postbox row: its pills, or else its source, pages and date. */
 export function getStatusLabels(
   t: TFunction,
   document: DocumentSummary,
@@ -69,15 +69,41 @@ export function getStatusLabels(
     });
   }
   if (labels.length === 0) {
+    labels.push(...getDetailLabels(t, document));
+  }
+  if (labels.length === 0) {
     labels.push({
       label: joinDetails(
         t(`postbox.sources.${source}`),
         formatPageCount(t, document.pageCount),
+        document.documentDate && formatDate(document.documentDate),
       ),
       icon: SOURCE_ICONS[source],
     });
   }
   return labels;
+}
+
+export function getTaxYearLabel(t: TFunction, year: number): StatusLabel {
+  return {
+    label: t('details.taxYearPill', { year }),
+    icon: 'calculator-outline',
+    tone: 'neutral',
+  };
+}
+
+/** Returns the pill of a deadline that has not passed, else that of the tax year. */
+function getDetailLabels(
+  t: TFunction,
+  { deadline, taxYear }: DocumentSummary,
+): StatusLabel[] {
+  if (deadline && deadline >= getToday()) {
+    const label = t('details.deadlinePill', {
+      date: formatShortDate(deadline),
+    });
+    return [{ label, icon: 'calendar-outline', tone: 'warning' }];
+  }
+  return taxYear ? [getTaxYearLabel(t, taxYear)] : [];
 }
 
 function getReminderLabels(

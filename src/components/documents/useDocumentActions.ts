@@ -41,12 +41,16 @@ export function useDocumentActions() {
       const changes = documents.map(document => ({
         documentId: document.id,
         status: change.status,
+        taxYear: change.taxYear,
         addTagIds: change.addedTags?.map(tag => tag.id),
         removeTagIds: change.removedTags?.map(tag => tag.id),
       }));
-      const message = t(`postbox.toasts.${classifyChange(documents, change)}`, {
-        count: documents.length,
-      });
+      const message =
+        change.taxYear && !change.status
+          ? t('details.taxYearSet', { year: change.taxYear })
+          : t(`postbox.toasts.${classifyChange(documents, change)}`, {
+              count: documents.length,
+            });
 
       const { undoChanges } = await sendChanges({
         body: { changes },
@@ -55,8 +59,12 @@ export function useDocumentActions() {
       });
       // A repeated request changes nothing, so it has nothing to undo.
       const canUndo = undoChanges.some(
-        ({ status, addTagIds, removeTagIds }) =>
-          status || addTagIds?.length || removeTagIds?.length,
+        ({ status, taxYear, clearsTaxYear, addTagIds, removeTagIds }) =>
+          status ||
+          taxYear ||
+          clearsTaxYear ||
+          addTagIds?.length ||
+          removeTagIds?.length,
       );
       if (!canUndo) {
         showToast(message);

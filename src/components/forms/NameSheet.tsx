@@ -20,7 +20,7 @@ interface NameSheetProps extends SheetProps {
   onSave: (name: string) => Promise<unknown>;
 }
 
-/** Asks for the name of a document or a tag. */
+/** Asks for the name of a tag. */
 export function NameSheet(props: NameSheetProps) {
   return (
     <BottomSheet onClose={props.onClose} title={props.title}>

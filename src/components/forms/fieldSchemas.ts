@@ -18,6 +18,15 @@ const INVALID_BIRTH_DATE = createValidationMessage(
 
 export const requiredTextSchema = z.string().trim().min(1, REQUIRED);
 
+export const optionalDateSchema = z
+  .string()
+  .transform(text => text.trim() || null)
+  .pipe(
+    z.iso
+      .date(createValidationMessage('archive.filter.invalidDate'))
+      .nullable(),
+  );
+
 function createTextSchema(maxLength: number) {
   return requiredTextSchema.max(maxLength, TOO_LONG);
 }

@@ -7,6 +7,7 @@ import business from './de/business.json';
 import collaboration from './de/collaboration.json';
 import common from './de/common.json';
 import controls from './de/controls.json';
+import details from './de/details.json';
 import errors from './de/errors.json';
 import invoices from './de/invoices.json';
 import newPayment from './de/newPayment.json';
@@ -19,6 +20,7 @@ import reminders from './de/reminders.json';
 import scan from './de/scan.json';
 import settings from './de/settings.json';
 import totals from './de/totals.json';
+import taxReturn from './de/taxReturn.json';
 import ui from './de/ui.json';
 
 export const de = {
@@ -31,6 +33,7 @@ export const de = {
   collaboration,
   common,
   controls,
+  details,
   errors,
   invoices,
   newPayment,
@@ -43,5 +46,6 @@ export const de = {
   scan,
   settings,
   totals,
+  taxReturn,
   ui,
 };

@@ -7,6 +7,7 @@ import business from './en/business.json';
 import collaboration from './en/collaboration.json';
 import common from './en/common.json';
 import controls from './en/controls.json';
+import details from './en/details.json';
 import errors from './en/errors.json';
 import invoices from './en/invoices.json';
 import newPayment from './en/newPayment.json';
@@ -19,6 +20,7 @@ import reminders from './en/reminders.json';
 import scan from './en/scan.json';
 import settings from './en/settings.json';
 import totals from './en/totals.json';
+import taxReturn from './en/taxReturn.json';
 import ui from './en/ui.json';
 
 export const en = {
@@ -31,6 +33,7 @@ export const en = {
   collaboration,
   common,
   controls,
+  details,
   errors,
   invoices,
   newPayment,
@@ -43,5 +46,6 @@ export const en = {
   scan,
   settings,
   totals,
+  taxReturn,
   ui,
 };

@@ -7,6 +7,7 @@ import business from './fr/business.json';
 import collaboration from './fr/collaboration.json';
 import common from './fr/common.json';
 import controls from './fr/controls.json';
+import details from './fr/details.json';
 import errors from './fr/errors.json';
 import invoices from './fr/invoices.json';
 import newPayment from './fr/newPayment.json';
@@ -19,6 +20,7 @@ import reminders from './fr/reminders.json';
 import scan from './fr/scan.json';
 import settings from './fr/settings.json';
 import totals from './fr/totals.json';
+import taxReturn from './fr/taxReturn.json';
 import ui from './fr/ui.json';
 
 export const fr = {
@@ -31,6 +33,7 @@ export const fr = {
   collaboration,
   common,
   controls,
+  details,
   errors,
   invoices,
   newPayment,
@@ -43,5 +46,6 @@ export const fr = {
   scan,
   settings,
   totals,
+  taxReturn,
   ui,
 };

@@ -7,6 +7,7 @@ import business from './it/business.json';
 import collaboration from './it/collaboration.json';
 import common from './it/common.json';
 import controls from './it/controls.json';
+import details from './it/details.json';
 import errors from './it/errors.json';
 import invoices from './it/invoices.json';
 import newPayment from './it/newPayment.json';
@@ -19,6 +20,7 @@ import reminders from './it/reminders.json';
 import scan from './it/scan.json';
 import settings from './it/settings.json';
 import totals from './it/totals.json';
+import taxReturn from './it/taxReturn.json';
 import ui from './it/ui.json';
 
 export const it = {
@@ -31,6 +33,7 @@ export const it = {
   collaboration,
   common,
   controls,
+  details,
   errors,
   invoices,
   newPayment,
@@ -43,5 +46,6 @@ export const it = {
   scan,
   settings,
   totals,
+  taxReturn,
   ui,
 };

@@ -3,7 +3,9 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useActiveAccount } from '../../api/ActiveAccountContext';
 import { useDocuments, type DocumentSummary } from '../../api/documents';
+import { getSortDate } from '../../api/documentViews';
 import { useOfflineDocuments } from '../../api/offlineDocuments';
 import type { SearchCriteria } from '../../api/search';
 import { DocumentCard } from '../../components/documents/DocumentCard';
@@ -19,9 +21,12 @@ import { QueryState } from '../../components/ui/QueryState';
 import { Section } from '../../components/ui/Section';
 import { SectionHeader } from '../../components/ui/SectionHeader';
 import { StateMessage } from '../../components/ui/StateMessage';
+import { useLanguage } from '../../hooks/useLanguage';
 import type { Selection } from '../../hooks/useSelection';
 import { spacing } from '../../theme/tokens';
+import { formatMonth, getMonthKey } from '../../utils/dates';
 import { RecentSearches } from './RecentSearches';
+import { TaxReturnCard } from './taxReturn/TaxReturnCard';
 
 const MAX_VISIBLE_TAGS = 6;
 
@@ -48,12 +53,14 @@ function prependDocuments(
 }
 
 /**
- * The Archive tab without a search: recent searches, the most used tags and the archived documents.
- * Offline, the documents that can be opened come first.
+ * The Archive tab without a search: the tax return, recent searches, the most used tags and the
+ * archived documents by month. Offline, the documents that can be opened come first.
  */
 export function ArchiveOverview({ selection, onSearch }: ArchiveOverviewProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const language = useLanguage();
+  const account = useActiveAccount();
   const query = useDocuments('archive');
   const offlineDocuments = useOfflineDocuments();
   const openDocument = useOpenDocument();
@@ -63,6 +70,26 @@ export function ArchiveOverview({ selection, onSearch }: ArchiveOverviewProps) {
     () => prependDocuments(offlineDocuments, query.data),
     [offlineDocuments, query.data],
   );
+
+  /** Returns the title of the group that starts at `index`, if one does. */
+  function findGroupTitle(documents: DocumentSummary[], index: number) {
+    if (index < offlineCount) {
+      return index === 0 ? t('archive.onThisPhone') : null;
+    }
+    const date = getSortDate(documents[index]);
+    const isFirstOfMonth =
+      index === offlineCount ||
+      getMonthKey(date) !== getMonthKey(getSortDate(documents[index - 1]));
+    return isFirstOfMonth ? formatMonth(date, language) : null;
+  }
+
+  /** The title of the first group is in the list's header, beside its actions. */
+  function renderGroupHeader(documents: DocumentSummary[], index: number) {
+    const title = index > 0 && findGroupTitle(documents, index);
+    return (
+      title && <SectionHeader title={title} style={styles.sectionHeader} />
+    );
+  }
 
   return (
     <>
@@ -84,12 +111,7 @@ export function ArchiveOverview({ selection, onSearch }: ArchiveOverviewProps) {
             keyExtractor={document => document.id}
             renderItem={({ item, index }) => (
               <>
-                {offlineCount > 0 && index === offlineCount && (
-                  <SectionHeader
-                    title={t('archive.recentlyArchived')}
-                    style={styles.sectionHeader}
-                  />
-                )}
+                {renderGroupHeader(documents, index)}
                 <DocumentCard
                   document={item}
                   isSelected={selectedIds?.includes(item.id)}
@@ -100,13 +122,13 @@ export function ArchiveOverview({ selection, onSearch }: ArchiveOverviewProps) {
             )}
             ListHeaderComponent={
               <View style={styles.header}>
+                {account.type === 'private' && <TaxReturnCard />}
                 <RecentSearches onSearch={onSearch} />
                 <TagShortcuts onSearch={onSearch} />
                 <SectionHeader
                   title={
-                    offlineCount > 0
-                      ? t('archive.onThisPhone')
-                      : t('archive.recentlyArchived')
+                    (documents.length > 0 && findGroupTitle(documents, 0)) ||
+                    t('archive.documents')
                   }
                   secondaryAction={
                     documents.length > 0 && !selectedIds

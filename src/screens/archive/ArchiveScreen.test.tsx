@@ -54,6 +54,21 @@ function waitForSearch(server: MockServer, expectedBody: object) {
   );
 }
 
+it('groups the documents by the month of their date', async () => {
+  const lease = buildDocument({
+    ...policy,
+    id: 'lease',
+    documentDate: '2019-03-04',
+  });
+  const server = createDocumentServer({ documents: [policy, lease] });
+
+  await renderComponent(<ArchiveScreen />, { server });
+
+  expect(
+    await screen.findByRole('heading', { name: 'March 2019' }),
+  ).toBeOnTheScreen();
+});
+
 describe('search', () => {
   it('highlights the match in the snippet', async () => {
     const { user, server } = await renderArchive();
@@ -179,6 +194,30 @@ describe('filters', () => {
     await waitForSearch(server, { filters });
   });
 
+  it('searches for a quarter of the chosen year', async () => {
+    const { user, server } = await openFilterSheet();
+
+    await fillFields({ From: '1.1.19' });
+    await user.press(screen.getByRole('checkbox', { name: 'Q3 2019' }));
+    await pressButton('Show results');
+
+    await waitForSearch(server, {
+      filters: { dateFrom: '2019-07-01', dateTo: '2019-09-30' },
+    });
+  });
+
+  it('replaces the type Invoice by a chosen category', async () => {
+    const { user, server } = await openFilterSheet();
+
+    await user.press(await screen.findByRole('tab', { name: 'Invoice' }));
+    await user.press(screen.getByRole('checkbox', { name: 'Contract' }));
+    await pressButton('Show results');
+
+    await waitForSearch(server, {
+      filters: { category: 'contract', type: null },
+    });
+  });
+
   it('rejects an end date before the start date', async () => {
     await openFilterSheet();
 
@@ -197,7 +236,7 @@ describe('filters', () => {
 
     await pressButton('Remove filter Tax');
 
-    expect(await screen.findByText('Recently archived')).toBeOnTheScreen();
+    expect(await screen.findByText('January 2026')).toBeOnTheScreen();
   });
 });
 

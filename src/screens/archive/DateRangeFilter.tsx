@@ -1,4 +1,3 @@
-import type { TFunction } from 'i18next';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,7 +7,12 @@ import { Chip } from '../../components/ui/Chip';
 import { ChipGroup } from '../../components/ui/ChipGroup';
 import { FieldRow } from '../../components/ui/FieldRow';
 import { spacing } from '../../theme/tokens';
-import { addCalendarDays, getToday, getYear } from '../../utils/dates';
+import { getToday, getYear, parseTypedDate } from '../../utils/dates';
+import {
+  listPeriodPresets,
+  listQuarterPresets,
+  type DatePreset,
+} from './datePresets';
 import type { FilterFormValues } from './filterForm';
 
 /** Sets `dateFrom` and `dateTo` in the filter form. */
@@ -19,11 +23,36 @@ export function DateRangeFilter() {
     control,
     name: ['dateFrom', 'dateTo'],
   });
+  const today = getToday();
+  const periods = listPeriodPresets(t, today);
+  const latestQuarters = listQuarterPresets(t, today, null);
+  const isSelected = ({ start, end }: DatePreset) =>
+    dateFrom === start && dateTo === end;
+  // The quarters follow the chosen year, but do not move when one of the latest is chosen.
+  const quarters =
+    parseTypedDate(dateFrom) && !latestQuarters.some(isSelected)
+      ? listQuarterPresets(t, today, getYear(dateFrom))
+      : latestQuarters;
 
   function setRange(start: string, end: string) {
     setValue('dateFrom', start);
     setValue('dateTo', end);
     clearErrors(['dateFrom', 'dateTo']);
+  }
+
+  function renderPreset(preset: DatePreset) {
+    return (
+      <Chip
+        key={preset.label}
+        label={preset.label}
+        isSelected={isSelected(preset)}
+        onPress={() =>
+          isSelected(preset)
+            ? setRange('', '')
+            : setRange(preset.start, preset.end)
+        }
+      />
+    );
   }
 
   return (
@@ -40,41 +69,10 @@ export function DateRangeFilter() {
           label={t('archive.filter.dateTo')}
         />
       </FieldRow>
-      <ChipGroup>
-        {listPresets(t).map(({ label, start, end }) => {
-          const isSelected = dateFrom === start && dateTo === end;
-          return (
-            <Chip
-              key={label}
-              label={label}
-              isSelected={isSelected}
-              onPress={() =>
-                isSelected ? setRange('', '') : setRange(start, end)
-              }
-            />
-          );
-        })}
-      </ChipGroup>
+      <ChipGroup>{periods.map(renderPreset)}</ChipGroup>
+      <ChipGroup>{quarters.map(renderPreset)}</ChipGroup>
     </View>
   );
-}
-
-function listPresets(t: TFunction) {
-  const today = getToday();
-  const currentYear = getYear(today);
-
-  return [
-    {
-      label: t('archive.filter.last30Days'),
-      start: addCalendarDays(today, -29),
-      end: today,
-    },
-    ...[currentYear, currentYear - 1, currentYear - 2].map(year => ({
-      label: String(year),
-      start: `${year}-01-01`,
-      end: `${year}-12-31`,
-    })),
-  ];
 }
 
 const styles = StyleSheet.create({

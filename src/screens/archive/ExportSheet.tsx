@@ -22,11 +22,12 @@ interface ExportSheetProps extends SheetProps {
 
 export function ExportSheet({ criteria, ...sheetProps }: ExportSheetProps) {
   const { t } = useTranslation();
+  const year = criteria.filters.taxYear;
 
   return (
     <BottomSheet
       {...sheetProps}
-      title={t('archive.export.title')}
+      title={year ? t('taxReturn.title', { year }) : t('archive.export.title')}
       subtitle={t('archive.export.subtitle')}
     >
       <ExportContent criteria={criteria} onClose={sheetProps.onClose} />
@@ -63,7 +64,11 @@ function ExportContent({ criteria, onClose }: ExportContentProps) {
               ? t('archive.documentCount', { count: summary.documentCount })
               : t('archive.export.documents')
           }
-          subtitle={t('archive.export.originals')}
+          subtitle={
+            criteria.filters.taxYear
+              ? t('taxReturn.exportedFiles')
+              : t('archive.export.originals')
+          }
           value={summary && formatFileSize(summary.sizeBytes, language)}
         />
         <ListRow

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { SearchFilters } from '../../api/search';
+import { CategoryChips } from '../../components/documents/CategoryChips';
 import { BottomSheet, type SheetProps } from '../../components/ui/BottomSheet';
 import { Button } from '../../components/ui/Button';
 import { Field } from '../../components/ui/Field';
@@ -45,6 +46,25 @@ function FilterForm({ filters, onApply, onClose }: FilterSheetProps) {
     control: form.control,
     name: 'type',
   });
+  const { field: category } = useController({
+    control: form.control,
+    name: 'category',
+  });
+
+  // An invoice has no other category, so the two filters exclude each other.
+  function selectType(value: typeof type.value) {
+    type.onChange(value);
+    if (value === 'invoice') {
+      category.onChange(null);
+    }
+  }
+
+  function selectCategory(value: typeof category.value) {
+    category.onChange(value);
+    if (type.value === 'invoice') {
+      type.onChange('all');
+    }
+  }
 
   const applyFilters = form.handleSubmit(values => {
     onClose();
@@ -64,8 +84,11 @@ function FilterForm({ filters, onApply, onClose }: FilterSheetProps) {
             label: t(`archive.filter.types.${value}`),
           }))}
           value={type.value}
-          onChange={type.onChange}
+          onChange={selectType}
         />
+      </Field>
+      <Field label={t('details.fields.category')}>
+        <CategoryChips value={category.value} onChange={selectCategory} />
       </Field>
       <SheetFooter>
         <View style={styles.buttons}>

@@ -1,21 +1,20 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { compareByName } from '../../components/documents/compareByName';
 import {
   SenderSheet,
   type SenderOption,
 } from '../../components/documents/SenderSheet';
+import { useSenderOptions } from '../../components/documents/useSenderOptions';
 import { SelectField } from '../../components/ui/SelectField';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import type { FilterFormValues } from './filterForm';
-import { useFilterOptions } from './useFilterOptions';
 
 /** Sets either `partnerId` or, for a sender without a partner, `senderKey` in the filter form. */
 export function SenderFilter() {
   const { t } = useTranslation();
   const sheet = useDisclosure();
-  const { partners, senders } = useFilterOptions();
+  const options = useSenderOptions();
   const { field: partnerId } = useController<FilterFormValues, 'partnerId'>({
     name: 'partnerId',
   });
@@ -23,11 +22,6 @@ export function SenderFilter() {
     name: 'senderKey',
   });
 
-  const options: SenderOption[] = [
-    ...partners,
-    ...senders.map(({ key, name }) => ({ id: key, name })),
-  ];
-  options.sort(compareByName);
   const selectedId = partnerId.value ?? senderKey.value;
 
   function selectOption(option: SenderOption | null) {

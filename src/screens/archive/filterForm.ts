@@ -1,18 +1,11 @@
 import { z } from 'zod';
 
 import type { SearchFilters } from '../../api/search';
+import { SELECTABLE_CATEGORIES } from '../../components/documents/CategoryChips';
+import { optionalDateSchema } from '../../components/forms/fieldSchemas';
 import { createValidationMessage } from '../../i18n/validationMessage';
 
 export const TYPE_CHOICES = ['all', 'invoice', 'other'] as const;
-
-const optionalDateSchema = z
-  .string()
-  .transform(text => text.trim() || null)
-  .pipe(
-    z.iso
-      .date(createValidationMessage('archive.filter.invalidDate'))
-      .nullable(),
-  );
 
 export const filterSchema = z
   .object({
@@ -21,6 +14,7 @@ export const filterSchema = z
     senderKey: z.string().nullable(),
     dateFrom: optionalDateSchema,
     dateTo: optionalDateSchema,
+    category: z.enum(SELECTABLE_CATEGORIES).nullable(),
     type: z
       .enum(TYPE_CHOICES)
       .transform(type => (type === 'all' ? null : type)),
@@ -43,6 +37,8 @@ export function toFormValues(filters: SearchFilters): FilterFormValues {
     senderKey: filters.senderKey ?? null,
     dateFrom: filters.dateFrom ?? '',
     dateTo: filters.dateTo ?? '',
+    category:
+      filters.category === 'invoice' ? null : (filters.category ?? null),
     type: filters.type ?? 'all',
   };
 }

@@ -26,7 +26,7 @@ export function listActiveFilters(
   filters: SearchFilters,
   { tags, partners, senders, isComplete }: FilterOptions,
 ): ActiveFilter[] {
-  const { tagIds = [], partnerId, senderKey, type } = filters;
+  const { tagIds = [], partnerId, senderKey, type, category } = filters;
   const activeFilters: ActiveFilter[] = [];
 
   function addFilter(
@@ -66,6 +66,11 @@ export function listActiveFilters(
   }
   if (type) {
     addFilter('type', t(`archive.filter.types.${type}`), { type: null });
+  }
+  if (category) {
+    addFilter('category', t(`details.categories.${category}`), {
+      category: null,
+    });
   }
   return activeFilters;
 }

@@ -41,6 +41,7 @@ describe('content', () => {
           actorName: 'Reto Zumbühl',
           detail: 'Nadia',
           changes: [],
+          detailChanges: [],
           createdAt: '2027-01-09T08:31:00Z',
         },
       ],
@@ -97,7 +98,7 @@ describe('content', () => {
     expect(
       screen.getByText('In the trash. Deleted for good on 08.02.2027.'),
     ).toBeOnTheScreen();
-    expect(screen.queryByText(/^(Archive|Rename|Delete|Add tag)$/)).toBeNull();
+    expect(screen.queryByText(/^(Archive|Edit|Delete|Add tag)$/)).toBeNull();
   });
 });
 
@@ -154,12 +155,13 @@ describe('actions', () => {
     const { server } = await renderDetail();
     server.fail('patch', '/documents/{document_id}', 409, 'document_in_trash');
 
+    await pressButton('More actions');
     await pressButton('Rename');
-    await fillFields({ Name: 'Policy 2027' });
+    await fillFields({ Title: 'Policy 2027' });
     await pressButton('Save');
 
     await screen.findByText(/Restore it first/);
-    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Policy 2027');
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Policy 2027');
   });
 
   it('shows the chosen partner as the sender before the server answers', async () => {

@@ -24,7 +24,6 @@ import { MAX_PAGE_COUNT, type PageAction } from './scanPages';
 interface ReviewStepProps {
   pages: ScanPage[];
   name: string;
-  defaultName: string;
   isResumed: boolean;
   isSaving: boolean;
   dispatch: Dispatch<PageAction>;
@@ -37,7 +36,6 @@ interface ReviewStepProps {
 export function ReviewStep({
   pages,
   name,
-  defaultName,
   isResumed,
   isSaving,
   dispatch,
@@ -87,7 +85,7 @@ export function ReviewStep({
         <TextField
           label={t('scan.review.name')}
           value={name}
-          placeholder={defaultName}
+          placeholder={t('details.scanNamePlaceholder')}
           maxLength={MAX_TITLE_LENGTH}
           autoComplete="off"
           returnKeyType="done"

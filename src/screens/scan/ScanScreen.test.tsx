@@ -81,10 +81,10 @@ it('saves all pages as one PDF under the typed name', async () => {
   });
 });
 
-it('names a scan by its date when no name is typed', async () => {
+it('leaves the title to the server when no name is typed', async () => {
   const { saveScan } = await reviewPages(1);
 
-  expect((await saveScan()).title).toMatch(/^Scan \d\d\.\d\d\.\d{4}$/);
+  expect((await saveScan()).title).toBeUndefined();
 });
 
 it('saves a rotated page at the index that it was moved to', async () => {

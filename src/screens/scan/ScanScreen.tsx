@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { useHardwareBack } from '../../hooks/useHardwareBack';
 import type { StoredFile } from '../../services/types';
-import { getDefaultScanName } from '../../sync/scanDrafts';
 import { useUnsentDocuments } from '../../sync/uploadHooks';
 import { AllowanceGuard } from './AllowanceGuard';
 import { CameraStep } from './CameraStep';
@@ -70,7 +69,6 @@ function ScanSteps({ startsWithDraft }: ScanStepsProps) {
     <ReviewStep
       pages={pages}
       name={draft.name}
-      defaultName={getDefaultScanName()}
       isResumed={isResumed}
       isSaving={isSaving}
       dispatch={draft.changePages}

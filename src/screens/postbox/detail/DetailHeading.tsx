@@ -5,6 +5,8 @@ import type { DocumentDetail } from '../../../api/documents';
 import { usePartners } from '../../../api/partners';
 import { IconLabel } from '../../../components/documents/IconLabel';
 import { PartnerAvatar } from '../../../components/documents/PartnerAvatar';
+import { findOfferedTaxYear } from '../../../components/documents/taxTags';
+import { useDocumentActions } from '../../../components/documents/useDocumentActions';
 import { AppText } from '../../../components/ui/AppText';
 import { Chip } from '../../../components/ui/Chip';
 import { ChipGroup } from '../../../components/ui/ChipGroup';
@@ -28,6 +30,11 @@ export function DetailHeading({ document, onEditTags }: DetailHeadingProps) {
   const forwarderAddress = document.mail && getForwarderAddress(document.mail);
   const partner = usePartners().data?.find(
     ({ id }) => id === document.senderPartnerId,
+  );
+  const { changeDocuments } = useDocumentActions();
+  const taxYear = findOfferedTaxYear(
+    document.tags.map(tag => tag.name),
+    [document],
   );
 
   return (
@@ -73,6 +80,13 @@ export function DetailHeading({ document, onEditTags }: DetailHeadingProps) {
               icon="add"
               label={t('postbox.detail.addTag')}
               onPress={onEditTags}
+            />
+          )}
+          {onEditTags && taxYear !== null && (
+            <Chip
+              icon="calculator-outline"
+              label={t('details.offerTaxYear', { year: taxYear })}
+              onPress={() => changeDocuments([document], { taxYear })}
             />
           )}
         </ChipGroup>

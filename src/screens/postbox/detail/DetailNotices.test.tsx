@@ -10,6 +10,7 @@ const FAILURE: DocumentDetail['history'][number] = {
   actorName: null,
   detail: 'eva@mail.example',
   changes: [],
+  detailChanges: [],
   createdAt: '2027-01-09T13:05:00Z',
 };
 

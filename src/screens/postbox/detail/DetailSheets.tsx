@@ -1,21 +1,16 @@
 import { useTranslation } from 'react-i18next';
 
 import { useActiveAccount } from '../../../api/ActiveAccountContext';
-import {
-  useEditDocument,
-  type DocumentEdit,
-} from '../../../api/documentMutations';
+import { useEditDocument } from '../../../api/documentMutations';
 import type { DocumentDetail } from '../../../api/documents';
 import { usePartners, type Partner } from '../../../api/partners';
 import { BlockSenderSheet } from '../../../components/documents/BlockSenderSheet';
 import { DeleteDocumentsSheet } from '../../../components/documents/DeleteDocumentsSheet';
 import { ForwardSheet } from '../../../components/documents/ForwardSheet';
-import { MAX_TITLE_LENGTH } from '../../../components/documents/inputLimits';
 import { SenderPartnerSheet } from '../../../components/documents/PartnerFormSheet';
 import { PurgeDocumentsSheet } from '../../../components/documents/PurgeDocumentsSheet';
 import { SenderSheet } from '../../../components/documents/SenderSheet';
 import { TagSheet } from '../../../components/documents/TagSheet';
-import { NameSheet } from '../../../components/forms/NameSheet';
 import { useDeclareInvoiceAction } from '../../../components/invoices/useDeclareInvoiceAction';
 import {
   ActionSheet,
@@ -24,6 +19,7 @@ import {
 import { Button } from '../../../components/ui/Button';
 import { Footnote } from '../../../components/ui/Footnote';
 import { useToast } from '../../../context/ToastContext';
+import { EditDetailsSheet } from '../editDetails/EditDetailsSheet';
 import { ReminderSheet } from '../reminders/ReminderSheet';
 import { getForwarderAddress } from './documentMail';
 
@@ -33,7 +29,7 @@ export type DetailSheetName =
   | 'tags'
   | 'forward'
   | 'reminder'
-  | 'rename'
+  | 'details'
   | 'partner'
   | 'newPartner'
   | 'blockSender'
@@ -82,18 +78,16 @@ export function DetailSheets({
     onOpenSheet(null);
   }
 
-  function saveEdit(body: DocumentEdit, senderName = document.senderName) {
-    return editDocument.mutateAsync({
-      body,
-      previous: [document],
-      expected: [{ ...document, ...body, senderName }],
-    });
-  }
-
   function linkPartner(partner: Partner | null) {
-    saveEdit({ senderPartnerId: partner?.id ?? null }, partner?.name).catch(
-      showErrorToast,
-    );
+    const body = { senderPartnerId: partner?.id ?? null };
+    const senderName = partner?.name ?? document.senderName;
+    editDocument
+      .mutateAsync({
+        body,
+        previous: [document],
+        expected: [{ ...document, ...body, senderName }],
+      })
+      .catch(showErrorToast);
   }
 
   return (
@@ -106,7 +100,7 @@ export function DetailSheets({
             {
               icon: 'text-outline',
               label: t('postbox.actions.rename'),
-              onPress: () => onOpenSheet('rename'),
+              onPress: () => onOpenSheet('details'),
             },
             {
               icon: 'alarm-outline',
@@ -146,14 +140,8 @@ export function DetailSheets({
       {openSheet === 'reminder' && (
         <ReminderSheet onClose={closeSheet} document={document} />
       )}
-      {openSheet === 'rename' && (
-        <NameSheet
-          onClose={closeSheet}
-          title={t('postbox.actions.rename')}
-          initialName={document.title}
-          maxLength={MAX_TITLE_LENGTH}
-          onSave={title => saveEdit({ title })}
-        />
+      {openSheet === 'details' && (
+        <EditDetailsSheet onClose={closeSheet} document={document} />
       )}
       {openSheet === 'partner' && (
         <SenderSheet

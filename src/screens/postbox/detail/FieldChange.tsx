@@ -1,31 +1,31 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { Schemas } from '../../../api/types';
-import { formatFieldValue } from '../../../components/invoices/formatFieldValue';
 import { AppText } from '../../../components/ui/AppText';
 import { spacing } from '../../../theme/tokens';
 
 interface FieldChangeProps {
-  change: Schemas['InvoiceFieldChange'];
+  label: string;
+  previousText: string;
+  newText: string;
 }
 
-/** Both values of a changed invoice field. Long values, such as IBANs, get a line each. */
-export function FieldChange({ change }: FieldChangeProps) {
-  const { t } = useTranslation();
-  const { field, previousValue, newValue } = change;
-
+/** Both values of a changed field. Long values, such as IBANs, get a line each. */
+export function FieldChange({
+  label,
+  previousText,
+  newText,
+}: FieldChangeProps) {
   return (
     <View style={styles.change}>
       <AppText variant="caption" color="tertiary">
-        {t(`invoices.fields.${field}`)}
+        {label}
       </AppText>
       <View style={styles.values}>
         <AppText variant="label" color="tertiary" style={styles.previousValue}>
-          {formatFieldValue(field, previousValue, t)}
+          {previousText}
         </AppText>
         <AppText variant="label" style={styles.newValue}>
-          {`→ ${formatFieldValue(field, newValue, t)}`}
+          {`→ ${newText}`}
         </AppText>
       </View>
     </View>

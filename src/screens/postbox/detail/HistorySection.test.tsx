@@ -11,6 +11,7 @@ function renderEvent(overrides: Partial<Schemas['DocumentEvent']>) {
     actorName: 'Nadia Caflisch',
     detail: 'CHF 80.00',
     changes: [],
+    detailChanges: [],
     createdAt: '2027-01-08T15:20:00Z',
     ...overrides,
   };

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import type { DocumentDetail } from '../../../api/documents';
 import { joinDetails } from '../../../components/documents/documentStatus';
+import { formatFieldValue } from '../../../components/invoices/formatFieldValue';
 import { AppText } from '../../../components/ui/AppText';
 import { Card } from '../../../components/ui/Card';
 import type { IconName } from '../../../components/ui/Icon';
@@ -11,6 +12,7 @@ import { Section } from '../../../components/ui/Section';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { formatDateTime } from '../../../utils/dates';
 import { FieldChange } from './FieldChange';
+import { formatDetail } from './formatDetail';
 import { useCollapse } from './useCollapse';
 
 const COLLAPSED_EVENT_COUNT = 4;
@@ -95,8 +97,21 @@ export function HistorySection({ events }: HistorySectionProps) {
                   detail: event.detail,
                 })}
               </AppText>
-              {event.changes.map(change => (
-                <FieldChange key={change.field} change={change} />
+              {event.changes.map(({ field, previousValue, newValue }) => (
+                <FieldChange
+                  key={field}
+                  label={t(`invoices.fields.${field}`)}
+                  previousText={formatFieldValue(field, previousValue, t)}
+                  newText={formatFieldValue(field, newValue, t)}
+                />
+              ))}
+              {event.detailChanges.map(({ field, previousValue, newValue }) => (
+                <FieldChange
+                  key={field}
+                  label={t(`details.fields.${field}`)}
+                  previousText={formatDetail(t, field, previousValue)}
+                  newText={formatDetail(t, field, newValue)}
+                />
               ))}
               <AppText variant="caption" color="tertiary">
                 {joinDetails(

@@ -14,13 +14,24 @@ import { formatFileSize } from '../../../i18n/fileSize';
 import { getExtension } from '../../../services/filePaths';
 import { formatDateTime } from '../../../utils/dates';
 import type { DetailSheetName } from './DetailSheets';
+import { formatDetail } from './formatDetail';
 
-const MAX_INLINE_SENDER_LENGTH = 32;
+const MAX_INLINE_LENGTH = 32;
+const OPTIONAL_DETAILS = [
+  'documentDate',
+  'category',
+  'taxYear',
+  'deadline',
+] as const;
 
 interface PropertySectionProps {
   document: DocumentDetail;
   /** Undefined if the document is read-only. */
   onOpenSheet: ((sheet: DetailSheetName) => void) | undefined;
+}
+
+function chooseLayout(value: string) {
+  return value.length > MAX_INLINE_LENGTH ? 'stacked' : 'inline';
 }
 
 export function PropertySection({
@@ -40,8 +51,8 @@ export function PropertySection({
       title={t('postbox.detail.details')}
       action={
         onOpenSheet && {
-          label: t('postbox.actions.rename'),
-          onPress: () => onOpenSheet('rename'),
+          label: t('details.edit'),
+          onPress: () => onOpenSheet('details'),
         }
       }
     >
@@ -49,15 +60,22 @@ export function PropertySection({
         <PropertyRow
           label={t('postbox.detail.sender')}
           value={senderName}
-          layout={
-            senderName.length > MAX_INLINE_SENDER_LENGTH ? 'stacked' : 'inline'
-          }
+          layout={chooseLayout(senderName)}
           onPress={
             partnerId
               ? () => navigation.navigate('PartnerDetail', { partnerId })
               : chooseSender
           }
         />
+        {OPTIONAL_DETAILS.filter(field => document[field] !== null).map(
+          field => (
+            <PropertyRow
+              key={field}
+              label={t(`details.fields.${field}`)}
+              value={formatDetail(t, field, document[field])}
+            />
+          ),
+        )}
         <PropertyRow
           label={t('postbox.detail.received')}
           value={formatDateTime(document.receivedAt)}
@@ -77,6 +95,11 @@ export function PropertySection({
         <PropertyRow
           label={t('postbox.detail.source')}
           value={t(`postbox.sources.${document.source}`)}
+        />
+        <PropertyRow
+          label={t('details.fileName')}
+          value={document.originalFileName}
+          layout={chooseLayout(document.originalFileName)}
         />
         <PropertyRow
           label={t('postbox.detail.file')}
