@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import {
   buildPayableInvoice,
@@ -118,7 +118,7 @@ it('notes a chosen date that is after the due date', async () => {
   await pressButton(/Execution date, Fonaris/);
 
   await fillFields({ 'Execution date': '2099-01-20' });
-  await pressButton('Done');
+  fireEvent.press(screen.getByRole('button', { name: 'Done' }));
 
   expect(screen.getByText('20.01.2099')).toBeOnTheScreen();
   expect(screen.getByText('· after the due date')).toBeOnTheScreen();
