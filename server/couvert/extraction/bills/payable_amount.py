@@ -18,6 +18,7 @@ from couvert.swiss_payments.currency import Currency
 _DUE_LABELS = ("amounts.due_labels", "amounts.balance_labels")
 _TOTAL_LABELS = ("amounts.grand_total_labels", "amounts.total_labels")
 _PARTIAL_WORDS = ("amounts.partial_words", "topics.discount_words")
+_MAX_WORDS_BEFORE_AMOUNT = 4
 # Bounds the search for sums in a long list.
 _MAX_SUM_START_COUNT = 60
 
@@ -42,6 +43,7 @@ def find_payable_amount(pages: Sequence[TokenPage]) -> PrintedAmount | None:
         _read_labelled_amounts(pages, "amounts.grand_total_labels"),
         sorted(_read_labelled_amounts(pages, "amounts.total_labels"), key=lambda a: -abs(a.value)),
         _read_largest_sum(rows),
+        _read_sum_of_two(pages),
         _read_amounts_in_clause(payment_verbs),
         _read_labelled_amounts(pages, "amounts.amount_words", "amounts.price_labels"),
         _read_only_amount(pages, rows),
@@ -112,6 +114,10 @@ def _find_value(label: Phrase) -> NumberToken | None:
     )
     if name.find(*_PARTIAL_WORDS) or label.sentence.find("grammar.condition_words"):
         return None
+    # In running text, an amount far from the label belongs to another noun.
+    gap = Span(label.page, label.end, name.end)
+    if get_words(label.before) and amounts and len(get_words(gap)) > _MAX_WORDS_BEFORE_AMOUNT:
+        return None
     cell = label.cell
     row_amounts = [amount for other in cell.right_cells for amount in other.get_tokens(AmountToken)]
     if amounts := row_amounts[-1:] if row_amounts and not amounts else amounts:
@@ -156,6 +162,14 @@ def _read_largest_sum(rows: list[AmountRow]) -> Iterator[PrintedAmount]:
     results = [rows[index].amount for start in starts for index, _ in iterate_results(rows, start)]
     if results:
         yield _create_amount(max(results, key=lambda token: token.value), "_read_largest_sum")
+
+
+def _read_sum_of_two(pages: Sequence[TokenPage]) -> Iterator[PrintedAmount]:
+    """The largest amount, if two others add up to it anywhere, like a debt and a reminder fee."""
+    tokens = {token.value: token for page in pages for token in page.get_tokens(AmountToken)}
+    total = max(tokens, default=Decimal(0))
+    if any(0 < 2 * value < total and total - value in tokens for value in tokens):
+        yield _create_amount(tokens[total], "_read_sum_of_two")
 
 
 def _read_only_amount(pages: Sequence[TokenPage], rows: list[AmountRow]) -> Iterator[PrintedAmount]:

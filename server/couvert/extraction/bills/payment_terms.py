@@ -56,6 +56,8 @@ def find_grace_period(reminder: TokenPage) -> PaymentTerm | None:
 def _read_stated_terms(page: TokenPage) -> Iterator[PaymentTerm]:
     """As in "zahlbar innert 30 Tagen", "30 jours net" or "30 days from the invoice date"."""
     for duration in _iterate_durations(page):
+        if duration.sentence.find("terms.default_words"):
+            continue
         following = _get_following(duration)
         suffixes = following.find("topics.net_words", "terms.bill_starts", "terms.month_end_words")
         is_introduced = not duration.before.tokens or _find_introduction(duration)
@@ -87,7 +89,7 @@ def _read_terms_in_words(page: TokenPage) -> Iterator[PaymentTerm]:
 def _read_implied_terms(page: TokenPage) -> Iterator[PaymentTerm]:
     """As in "Den Betrag erwarten wir innert 30 Tagen" or "our 30-day payment terms"."""
     for duration in _iterate_durations(page):
-        if _find_introduction(duration):
+        if _find_introduction(duration) and not duration.sentence.find("terms.default_words"):
             cue = find_bill_subject(duration)
         else:
             # Without a preposition, months are the period that the bill charges.

@@ -4,9 +4,10 @@ from collections.abc import Sequence
 
 from couvert.extraction.bills.context import get_clause, get_deadlines
 from couvert.extraction.tokens.page import TokenPage
-from couvert.extraction.tokens.spans import AmountToken, Phrase
+from couvert.extraction.tokens.spans import AmountToken, DateToken, MonthToken, Phrase, Span
+from couvert.extraction.wording.tables import get_mapping
 
-_LATER_PAYMENT_WORDS = ("topics.later_bill_words", "claims.future_payment_words")
+_MONTH_NAMES = get_mapping("values.months")
 
 
 def find_payment_requests(pages: Sequence[TokenPage]) -> list[Phrase]:
@@ -26,8 +27,18 @@ def concerns_later_payment(pages: Sequence[TokenPage]) -> bool:
         cue.sentence.find("topics.payment_verbs")
         or any(span.get_tokens(AmountToken) for span in (cue.sentence, *cue.cell.right_cells))
         for page in pages
-        for cue in page.find(*_LATER_PAYMENT_WORDS)
+        for cue in _find_later_cues(page)
     )
+
+
+def _find_later_cues(scope: Span | TokenPage) -> list[Phrase]:
+    starts = [
+        word
+        for word in scope.find("claims.start_words")
+        for token in word.after.tokens[:1]
+        if isinstance(token, DateToken | MonthToken) or token.text in _MONTH_NAMES
+    ]
+    return starts + scope.find("topics.later_bill_words", "claims.future_payment_words")
 
 
 def _is_requested(action: Phrase) -> bool:
@@ -49,5 +60,6 @@ def _is_conditional(action: Phrase) -> bool:
     return bool(
         courtesy.before.find("grammar.condition_words")
         or get_clause(action).find("grammar.negations")
-        or sentence.find("settlement.do_not_pay_statements", *_LATER_PAYMENT_WORDS)
+        or sentence.find("settlement.do_not_pay_statements")
+        or _find_later_cues(sentence)
     )

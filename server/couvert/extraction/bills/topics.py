@@ -31,7 +31,7 @@ _MAX_WORDS_BEFORE_SUBJECT = 2
 def find_payment_cue(deadline: Span) -> Phrase | None:
     """Return a word for a payment in the clause, the sentence or a label of `deadline`."""
     clause, sentence = get_clause(deadline), deadline.sentence
-    if cues := clause.find(*_PAYMENT_CUES):
+    if cues := clause.find(*_PAYMENT_CUES) or _find_in_next_cell(deadline, "topics.net_words"):
         return cues[0]
     if label := deadline.before.find_trailing("date_labels.term"):
         return label
@@ -75,7 +75,7 @@ def has_other_topic(deadline: Span) -> bool:
     is_event = measure_distance("topics.event_words") < measure_distance(*_PAYMENT_CUES)
     return (
         measure_distance("topics.discount_words") < measure_distance("topics.net_words")
-        or _has_discount_in_next_cell(deadline)
+        or bool(_find_in_next_cell(deadline, "topics.discount_words"))
         # A noun is no counter-evidence here: "payments until 5 January are taken into account".
         or measure_distance("topics.other_deadline_words") < measure_distance(*_PAYMENT_VERBS)
         or (is_event and not is_payment_clause)
@@ -91,10 +91,9 @@ def _find_topic_label(deadline: Span) -> Span | None:
     return next((label for label in iterate_labels(deadline) if label.find(*keys)), None)
 
 
-def _has_discount_in_next_cell(deadline: Span) -> bool:
-    if deadline.after.tokens or deadline.sentence.find("topics.net_words"):
-        return False
-    return any(
-        cell.find("topics.discount_words") and not get_deadlines(cell)
-        for cell in deadline.cell.right_cells[:1]
-    )
+def _find_in_next_cell(deadline: Span, key: str) -> list[Phrase]:
+    """A table of terms has the discount, or "net", in the column after the deadline."""
+    if get_words(deadline.after) or deadline.sentence.find("topics.net_words"):
+        return []
+    cells = (cell for cell in deadline.cell.right_cells[:1] if not get_deadlines(cell))
+    return [phrase for cell in cells for phrase in cell.find(key)]

@@ -59,7 +59,7 @@ def _compile_formats(languages: tuple[str, ...]) -> list[re.Pattern[str]]:
         rf"(?P<month>{join_words(get_folded_mapping('values.months', scope))})(?![a-z])"
         for scope in (LANGUAGES, languages)
     )
-    year = r"\.?[ ,-]{0,2}" + _YEAR
+    year = r"\.?[ ,-]{0,3}" + _YEAR
     formats = (
         *_NUMERIC_FORMATS,
         day_and_gap + any_month + year,

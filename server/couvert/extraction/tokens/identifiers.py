@@ -18,7 +18,11 @@ if TYPE_CHECKING:
 _IBAN = re.compile(r"(?:\b|(?<=iban))(?=([a-z]{2} ?[0-9oil][0-9oilsb](?:[\s-]?[a-z0-9]){11,32}))")
 _CREDITOR_REFERENCE = re.compile(r"\b(?=(rf ?[0-9oilsb]{2}(?:\s?[a-z0-9]){1,23}))")
 _QR_REFERENCE = re.compile(r"(?<![0-9] )\b(?=([0-9o](?: ?[0-9oilsb]){26})(?![0-9]))")
-_SWISS_IBAN_SHAPE = re.compile(r"(?:CH|LI)[0-9]{7}[A-Z0-9]{12}")
+# An IBAN of these countries is kept despite wrong check digits, for the user to correct.
+_IBAN_SHAPE = re.compile(
+    r"(?:CH|LI)[0-9]{7}[A-Z0-9]{12}|DE[0-9]{20}|AT[0-9]{18}|FR[0-9]{12}[A-Z0-9]{11}[0-9]{2}"
+    r"|IT[0-9]{2}[A-Z][0-9]{10}[A-Z0-9]{12}|GB[0-9]{2}[A-Z]{4}[0-9]{14}"
+)
 _CREDITOR_REFERENCE_SHAPE = re.compile(r"RF[0-9]{4,23}")
 _QR_REFERENCE_SHAPE = re.compile(r"[0-9]{27}")
 # A following word would pass the mod-97 check of a creditor reference once in 97 times.
@@ -28,7 +32,7 @@ _OCR_CONFUSIONS = str.maketrans("OILSB", "01158")
 
 def scan_ibans(page: TokenPage, text: str) -> Iterator[IbanToken]:
     for match in _IBAN.finditer(text):
-        if reading := _read_value(page, match, is_valid_iban, _SWISS_IBAN_SHAPE):
+        if reading := _read_value(page, match, is_valid_iban, _IBAN_SHAPE):
             yield IbanToken(page, match.start(), *reading)
 
 

@@ -200,7 +200,7 @@ class PercentToken(Token):
 
 @dataclass(frozen=True, slots=True)
 class IbanToken(Token):
-    """A valid IBAN, or a Swiss one with wrong check digits. `value` has no spaces."""
+    """An IBAN without its spaces. Its check digits can be wrong."""
 
     value: str
 
