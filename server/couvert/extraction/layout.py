@@ -114,9 +114,6 @@ class PageText:
     def get_cells_to_right(self, cell: TextBox) -> list[TextBox]:
         return [other for other in self.get_row(cell) if other.left > cell.left]
 
-    def find_cell_to_left(self, cell: TextBox) -> TextBox | None:
-        return next((other for other in self.get_row(cell)[::-1] if other.left < cell.left), None)
-
     def find_cell_below(self, cell: TextBox) -> TextBox | None:
         candidates = self._get_cells_between(
             cell.center_y + _MAX_LINE_OFFSET * cell.height,
@@ -130,13 +127,6 @@ class PageText:
             cell.center_y - _MAX_LINE_OFFSET * cell.height,
         )
         return _find_closest_in_column(cell, candidates[::-1])
-
-    def iterate_column(self, heading: TextBox) -> Iterator[TextBox]:
-        """Yield the cells below `heading`, until a gap of several lines."""
-        cell = self.find_cell_below(heading)
-        while cell:
-            yield cell
-            cell = self.find_cell_below(cell)
 
     def _get_cells_between(self, top: float, bottom: float) -> list[TextBox]:
         start, end = bisect_left(self._centers, top), bisect_right(self._centers, bottom)

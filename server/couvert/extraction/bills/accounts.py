@@ -18,6 +18,8 @@ from couvert.swiss_payments.currency import Currency
 from couvert.swiss_payments.iban import is_qr_iban, is_valid_iban
 from couvert.swiss_payments.references import is_valid_creditor_reference, is_valid_qr_reference
 
+_MAX_IBAN_COUNT = 30
+
 
 def find_creditor_ibans(pages: Sequence[TokenPage]) -> list[IbanToken]:
     ibans = (iban for page in pages for iban in page.get_tokens(IbanToken))
@@ -41,7 +43,7 @@ def choose_iban(pages: Sequence[TokenPage], currency: Currency | None) -> IbanTo
             is_valid_iban(iban.value),
         )
 
-    return max(find_creditor_ibans(pages), key=rank_iban, default=None)
+    return max(find_creditor_ibans(pages)[:_MAX_IBAN_COUNT], key=rank_iban, default=None)
 
 
 def find_payment_instruction(iban: IbanToken) -> Phrase | None:

@@ -17,7 +17,8 @@ _FILLERS = ("grammar.fillers", "grammar.deadline_prepositions", "topics.net_word
 _MAX_LABEL_WORDS = 10
 _MAX_WORDS_AFTER_LABEL = 4
 _MAX_WORDS_BEFORE_VALUE = 2
-_MAX_COLUMN_LENGTH = 24
+# A schedule has up to twelve monthly instalments.
+_MAX_COLUMN_LENGTH = 12
 
 
 def get_words(span: Span) -> list[Word]:

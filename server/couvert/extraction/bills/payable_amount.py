@@ -19,7 +19,8 @@ _DUE_LABELS = ("amounts.due_labels", "amounts.balance_labels")
 _TOTAL_LABELS = ("amounts.grand_total_labels", "amounts.total_labels")
 _PARTIAL_WORDS = ("amounts.partial_words", "topics.discount_words")
 _MAX_WORDS_BEFORE_AMOUNT = 4
-# Bounds the search for sums in a long list.
+# These bound the search in a long list.
+_MAX_LABEL_COUNT = 40
 _MAX_SUM_START_COUNT = 60
 
 
@@ -63,11 +64,15 @@ def find_total(pages: Sequence[TokenPage]) -> PrintedAmount | None:
     return next(_read_labelled_amounts(pages, *_DUE_LABELS, *_TOTAL_LABELS), None)
 
 
+def may_have_total(page: TokenPage) -> bool:
+    return page.may_contain(*_DUE_LABELS, *_TOTAL_LABELS)
+
+
 def precedes_total(span: Span) -> bool:
     """Return whether a total or an amount due is printed below `span`."""
     return any(
         label.cell.box.center_y > span.cell.box.bottom and _find_value(label)
-        for label in span.page.find(*_DUE_LABELS, *_TOTAL_LABELS)
+        for label in span.page.find(*_DUE_LABELS, *_TOTAL_LABELS)[-_MAX_LABEL_COUNT:]
     )
 
 
@@ -95,7 +100,7 @@ def _create_amount(token: NumberToken, rule: str, cue: Phrase | None = None) -> 
 def _read_labelled_amounts(pages: Sequence[TokenPage], *keys: str) -> Iterator[PrintedAmount]:
     """Yield the amounts with a label of `keys`, page by page and from the bottom of each."""
     for page in pages:
-        for label in reversed(page.find(*keys)):
+        for label in reversed(page.find(*keys)[-_MAX_LABEL_COUNT:]):
             token = _find_value(label)
             if token is None or (
                 label.entry.key == "amounts.balance_labels" and precedes_total(label)

@@ -22,6 +22,8 @@ _MAX_MESSAGE_LINES = 3
 
 def read_payment_parts(page: TokenPage, decoded_count: int) -> list[PaymentSlip]:
     """Return each part with a legible IBAN, unless `decoded_count` codes account for all parts."""
+    if not page.may_contain("payment_part.account_headings"):
+        return []
     tops: list[float] = []
     for heading in page.find("payment_part.account_headings"):
         box = heading.cell.box
@@ -104,6 +106,7 @@ def _read_message(part: TokenPage) -> str | None:
 
 
 def _iterate_column(heading: Cell) -> Iterator[Cell]:
-    return (
-        heading.page.cells_by_box[box] for box in heading.page.page_text.iterate_column(heading.box)
-    )
+    cell = heading.cell_below
+    while cell:
+        yield cell
+        cell = cell.cell_below

@@ -1,33 +1,44 @@
 """Splits a file into the bills that it holds."""
 
 from collections.abc import Iterator, Sequence
-from itertools import chain, pairwise
+from itertools import pairwise
 
 from couvert.extraction.bills.accounts import find_creditor_ibans
 from couvert.extraction.bills.bill_number import find_bill_number
 from couvert.extraction.bills.issue_date import find_issue_date
-from couvert.extraction.bills.payable_amount import find_total
+from couvert.extraction.bills.payable_amount import find_total, may_have_total
 from couvert.extraction.bills.titles import TitleKind, find_largest_titles, find_title_kind
 from couvert.extraction.layout import group_into_rows
 from couvert.extraction.tokens.page import TokenPage
 
 Section = list[TokenPage]
 
+# A bill has its title and number on its first pages, and its total there or on its last ones.
+_EDGE_PAGE_COUNT = 3
+_MAX_BILLS_ON_PAGE = 4
+
 
 def split_into_sections(pages: Sequence[TokenPage]) -> list[Section]:
     """Return the pages of each document in the file. Two bills on a page get a part each."""
+    has_totals = [may_have_total(page) for page in pages]
     runs: list[Section] = []
-    for part in chain.from_iterable(map(_split_page, pages)):
-        if not runs or find_largest_titles(part):
-            runs.append([])
-        runs[-1].append(part)
+    for index, page in enumerate(pages):
+        can_start = any(has_totals[index : index + _EDGE_PAGE_COUNT])
+        for part in _split_page(page) if has_totals[index] else [page]:
+            if not runs or (can_start and find_largest_titles(part)):
+                runs.append([])
+            runs[-1].append(part)
     sections = runs[:1]
     for run in runs[1:]:
-        if _is_another_bill(sections[-1], run):
+        if _is_another_bill(_select_edges(sections[-1]), _select_edges(run)):
             sections.append(run)
         else:
             sections[-1] += run
     return sections
+
+
+def _select_edges(section: Section) -> Section:
+    return section[:_EDGE_PAGE_COUNT] + section[_EDGE_PAGE_COUNT:][-_EDGE_PAGE_COUNT:]
 
 
 def _split_page(page: TokenPage) -> list[TokenPage]:
@@ -38,7 +49,7 @@ def _split_page(page: TokenPage) -> list[TokenPage]:
 
 def _iterate_cuts(page: TokenPage) -> Iterator[float]:
     """Yield the widest gap between each further title and the IBAN or the total above it."""
-    for previous, title in pairwise(find_largest_titles(page)):
+    for previous, title in pairwise(find_largest_titles(page)[:_MAX_BILLS_ON_PAGE]):
         top, bottom = previous.cell.box.bottom, title.cell.box.center_y
         values = [*find_creditor_ibans([page]), *page.find("amounts.total_labels")]
         ends = [value.cell.box.top for value in values if top < value.cell.box.center_y < bottom]
@@ -53,12 +64,16 @@ def _iterate_cuts(page: TokenPage) -> Iterator[float]:
 def _is_another_bill(first: Section, second: Section) -> bool:
     """Return whether each has a total, and they differ in the number, the IBAN or the date."""
     totals = find_total(first), find_total(second)
+    kinds = find_title_kind(first[:1]), find_title_kind(second[:1])
+    # A delivery note or an order confirmation can precede the bill.
+    if kinds == (TitleKind.OTHER, TitleKind.INVOICE) and totals[1]:
+        return bool(find_creditor_ibans(second))
     if not (totals[0] and totals[1]):
         return False
     ibans = [{iban.value for iban in find_creditor_ibans(pages)} for pages in (first, second)]
     has_other_iban = all(ibans) and ibans[0].isdisjoint(ibans[1])
     # A reminder encloses the bills that it is about.
-    if find_title_kind(first) is TitleKind.REMINDER and not has_other_iban:
+    if kinds[0] is TitleKind.REMINDER and not has_other_iban:
         return False
     numbers = find_bill_number(first), find_bill_number(second)
     if numbers[0] and numbers[1] and not has_other_iban:

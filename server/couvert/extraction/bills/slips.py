@@ -98,6 +98,8 @@ def _select_text_sections(pages: Sequence[TokenPage], slips: list[PaymentSlip]) 
     if len(slip_indexes) == len(pages):
         return []
     sections = split_into_sections(pages)
+    if slips and len(sections) == 1:
+        return []
     slip_sections = [s for s in sections if any(page.index in slip_indexes for page in s)]
     slip_ibans = {slip.iban for slip in slips}
     slip_ibans |= {iban.value for section in slip_sections for iban in find_creditor_ibans(section)}
@@ -105,7 +107,7 @@ def _select_text_sections(pages: Sequence[TokenPage], slips: list[PaymentSlip]) 
         section
         for section in sections
         if section not in slip_sections
-        and slip_ibans.isdisjoint(iban.value for iban in find_creditor_ibans(section))
+        and not (slips and slip_ibans & {iban.value for iban in find_creditor_ibans(section)})
     ]
 
 

@@ -3,7 +3,7 @@
 import re
 from bisect import bisect_right
 from collections.abc import Iterator, Sequence
-from functools import cached_property
+from functools import cache, cached_property
 from itertools import pairwise
 from math import inf
 from operator import attrgetter
@@ -18,7 +18,7 @@ from couvert.extraction.tokens.paragraphs import group_into_paragraphs
 from couvert.extraction.tokens.spans import Cell, Phrase, Span, SpanT, Token, Word
 from couvert.extraction.tokens.words import find_sentence_starts, scan_words
 from couvert.extraction.wording import fold_text
-from couvert.extraction.wording.matching import match_entries
+from couvert.extraction.wording.matching import fold_word, match_entries
 from couvert.extraction.wording.tables import LANGUAGES, MULTILINGUAL_SUBJECTS, load_table
 
 # Each scanner sees only the text that the scanners before it have left.
@@ -32,6 +32,7 @@ _SCANNERS = (
     scan_currencies,
     scan_words,
 )
+_PLAIN_WORD = re.compile(r"[a-z]\w*")
 _MASK = "\0"
 _get_start = attrgetter("start")
 
@@ -58,6 +59,10 @@ class TokenPage:
         self.index = index
         self.page_text = page_text
         self.is_month_first = is_month_first
+        # Many rules ask for the neighbours of the same cells.
+        self.find_row = cache(page_text.get_row)
+        self.find_box_above = cache(page_text.find_cell_above)
+        self.find_box_below = cache(page_text.find_cell_below)
         self._phrases_by_key: dict[str, list[Phrase]] = {}
 
     @cached_property
@@ -68,7 +73,7 @@ class TokenPage:
     @cached_property
     def languages(self) -> tuple[str, ...]:
         """The languages whose wording applies, the main one first."""
-        return detect_languages(self.text) or LANGUAGES
+        return detect_languages(self.page_text.text) or LANGUAGES
 
     @cached_property
     def tokens(self) -> list[Token]:
@@ -116,6 +121,14 @@ class TokenPage:
     def find(self, *keys: str) -> list[Phrase]:
         """Return the phrases of the wording lists `keys`, from top to bottom."""
         return Span(self, 0, len(self.text)).find(*keys)
+
+    def may_contain(self, *keys: str) -> bool:
+        """A fast check before `find`, which spares the inner pages of a long file their tokens."""
+        return any(
+            entry.key in keys
+            for subject in {key.partition(".")[0] for key in keys}
+            for _, entry in match_entries(self._plain_words, subject, self._get_languages(subject))
+        )
 
     def get_phrases(self, key: str) -> list[Phrase]:
         """Return the phrases of one list.
@@ -169,10 +182,16 @@ class TokenPage:
         tokens = [token for sentence in self.sentences for token in (*sentence.tokens, None)]
         return tokens, [token.folded if isinstance(token, Word) else "" for token in tokens]
 
+    @cached_property
+    def _plain_words(self) -> list[str]:
+        return _PLAIN_WORD.findall(fold_word(self.page_text.text))
+
+    def _get_languages(self, subject: str) -> tuple[str, ...]:
+        return LANGUAGES if subject in MULTILINGUAL_SUBJECTS else self.languages
+
     def _match_phrases(self, subject: str) -> Iterator[Phrase]:
         tokens, words = self._sentence_words
-        languages = LANGUAGES if subject in MULTILINGUAL_SUBJECTS else self.languages
-        for index, entry in match_entries(words, subject, languages):
+        for index, entry in match_entries(words, subject, self._get_languages(subject)):
             first, last = tokens[index], tokens[index + len(entry.words) - 1]
             if first and last:
                 yield Phrase(self, first.start, last.end, entry)

@@ -1,5 +1,7 @@
 """Joins the lines that wrap one paragraph."""
 
+from math import inf
+
 from couvert.extraction.layout import PageText, TextBox, group_into_rows
 
 _MIN_WRAPPED_LINE_LENGTH = 55
@@ -10,17 +12,26 @@ def group_into_paragraphs(page_text: PageText) -> list[list[TextBox]]:
     """Return the cells of the page, row by row, with each wrapped line after its predecessor."""
     paragraphs: list[list[TextBox]] = []
     open_paragraphs: dict[TextBox, list[TextBox]] = {}
+    wrap_limit = -inf
     for row in group_into_rows(page_text.cells):
         for cell in row:
-            above = page_text.find_cell_above(cell)
-            if above in open_paragraphs and above and _is_wrapped(page_text, above, cell):
+            # Only running text wraps, so the numbers of a table need no neighbour search.
+            can_continue = cell.text[0].islower() or cell.top <= wrap_limit
+            above = page_text.find_cell_above(cell) if can_continue else None
+            if above and above in open_paragraphs and _is_wrapped(page_text, above, cell):
                 paragraph = open_paragraphs.pop(above)
             else:
                 paragraph = []
                 paragraphs.append(paragraph)
             paragraph.append(cell)
             open_paragraphs[cell] = paragraph
+            if len(cell.text) >= _MIN_WRAPPED_LINE_LENGTH or _ends_in_lower_case(cell):
+                wrap_limit = max(wrap_limit, cell.bottom + cell.height)
     return paragraphs
+
+
+def _ends_in_lower_case(line: TextBox) -> bool:
+    return line.text.rpartition(" ")[2].islower()
 
 
 def _is_wrapped(page_text: PageText, line: TextBox, next_line: TextBox) -> bool:
@@ -32,4 +43,4 @@ def _is_wrapped(page_text: PageText, line: TextBox, next_line: TextBox) -> bool:
     if starts_in_sentence or len(line.text) >= _MIN_WRAPPED_LINE_LENGTH:
         return not is_table_row or (starts_in_sentence and len(line.text) > _MAX_ROW_LABEL_LENGTH)
     is_row_label = len(line.text) <= _MAX_ROW_LABEL_LENGTH and next_line.text[:2].istitle()
-    return line.text.split(" ")[-1].islower() and not (is_row_label or is_table_row)
+    return _ends_in_lower_case(line) and not (is_row_label or is_table_row)

@@ -68,7 +68,8 @@ class Span:
 
     def find(self, *keys: str) -> list[Phrase]:
         """Return the phrases of the wording lists `keys` that start in the span, in order."""
-        phrases = [phrase for key in keys for phrase in self._select(self.page.get_phrases(key))]
+        lists = filter(None, map(self.page.get_phrases, keys))
+        phrases = [phrase for phrase_list in lists for phrase in self._select(phrase_list)]
         return sorted(phrases, key=_get_start)
 
     def find_leading(self, *keys: str) -> Phrase | None:
@@ -100,7 +101,7 @@ class Cell(Span):
     @property
     def row(self) -> list[Cell]:
         """The cells on the same line, including this one, from left to right."""
-        return [self.page.cells_by_box[box] for box in self.page.page_text.get_row(self.box)]
+        return [self.page.cells_by_box[box] for box in self.page.find_row(self.box)]
 
     @property
     def right_cells(self) -> list[Cell]:
@@ -108,15 +109,15 @@ class Cell(Span):
 
     @property
     def left_cell(self) -> Cell | None:
-        return self._get_cell(self.page.page_text.find_cell_to_left(self.box))
+        return next((cell for cell in self.row[::-1] if cell.box.left < self.box.left), None)
 
     @property
     def cell_above(self) -> Cell | None:
-        return self._get_cell(self.page.page_text.find_cell_above(self.box))
+        return self._get_cell(self.page.find_box_above(self.box))
 
     @property
     def cell_below(self) -> Cell | None:
-        return self._get_cell(self.page.page_text.find_cell_below(self.box))
+        return self._get_cell(self.page.find_box_below(self.box))
 
     def _get_cell(self, box: TextBox | None) -> Cell | None:
         return self.page.cells_by_box[box] if box else None

@@ -22,6 +22,8 @@ _WORD = re.compile(
 )
 _ABBREVIATIONS = frozenset(map(fold_word, get_entries("language.abbreviations")))
 _MAX_ORDINAL = 31
+# Several rules compare each value of a sentence with each other one.
+_MAX_SENTENCE_TOKENS = 80
 
 
 def scan_words(page: TokenPage, text: str) -> Iterator[Word]:
@@ -33,15 +35,22 @@ def scan_words(page: TokenPage, text: str) -> Iterator[Word]:
 
 def find_sentence_starts(page: TokenPage) -> Iterator[int]:
     """Yield the offset of each sentence after the first. A paragraph or a cell starts one too."""
+    token_count = 0
     for previous, token in pairwise(page.tokens):
         gap = page.text[previous.end : token.start]
+        token_count += 1
         if "\n" in gap:
             yield previous.end + gap.rindex("\n") + 1
-        elif " " in gap and page.text[token.start].isupper() and _ends_sentence(previous, gap):
+        elif token_count > _MAX_SENTENCE_TOKENS or _ends_sentence(previous, gap, token):
             yield token.start
+        else:
+            continue
+        token_count = 0
 
 
-def _ends_sentence(token: Token, gap: str) -> bool:
+def _ends_sentence(token: Token, gap: str, next_token: Token) -> bool:
+    if " " not in gap or not token.page.text[next_token.start].isupper():
+        return False
     if token.text in ("!", "?"):
         return True
     # Several points are a leader between a label and its value.

@@ -44,7 +44,7 @@ def fold_word(word: str) -> str:
 
 
 def match_entries(
-    words: Sequence[str], subject: str, languages: Sequence[str]
+    words: Sequence[str], subject: str, languages: tuple[str, ...]
 ) -> Iterator[tuple[int, Entry]]:
     """Yield the longest matches in the folded `words` with their index, from left to right.
 
@@ -52,10 +52,12 @@ def match_entries(
     """
     covered_end = 0
     for index, word in enumerate(words):
+        candidates = _find_entries_starting_with(word, subject, languages)
+        if not candidates:
+            continue
         entries = [
             entry
-            for language in languages
-            for entry in _find_entries_starting_with(word, subject, language)
+            for entry in candidates
             if index + len(entry.words) > covered_end and _continues(entry, words, index)
         ]
         if entries:
@@ -74,25 +76,28 @@ def _continues(entry: Entry, words: Sequence[str], index: int) -> bool:
 
 
 @lru_cache(maxsize=5 * _CACHED_WORD_COUNT)
-def _find_entries_starting_with(word: str, subject: str, language: str) -> tuple[Entry, ...]:
-    entries_by_stem = _index_entries(subject, language)
-    compounds = entries_by_stem.get("*", [])
-    return (
-        *entries_by_stem.get(_get_stem(word, language) if word != "*" else "", []),
-        *(entry for entry in compounds if _matches_word(entry.words[0], word, language)),
-    )
+def _find_entries_starting_with(word: str, subject: str, languages: tuple[str, ...]) -> list[Entry]:
+    entries = []
+    for language in languages:
+        entries_by_stem, compounds = _index_entries(subject, language)
+        entries += entries_by_stem.get(_get_stem(word, language), [])
+        entries += [entry for entry in compounds if _matches_word(entry.words[0], word, language)]
+    return entries
 
 
 @cache
-def _index_entries(subject: str, language: str) -> dict[str, list[Entry]]:
-    """Return the entries by the stem of their first word, and those with an asterisk under "*"."""
-    entries_by_stem = defaultdict(list)
+def _index_entries(subject: str, language: str) -> tuple[dict[str, list[Entry]], list[Entry]]:
+    """Return the entries by the stem of their first word, and those where it has an asterisk."""
+    entries_by_stem, compounds = defaultdict(list), []
     for name, texts in load_table(subject, language).items():
         for text in texts:
             words = tuple(_ENTRY_WORD.findall(fold_word(text)))
-            stem = "*" if "*" in words[0] else _get_stem(words[0], language)
-            entries_by_stem[stem].append(Entry(language, f"{subject}.{name}", text, words))
-    return entries_by_stem
+            entry = Entry(language, f"{subject}.{name}", text, words)
+            if "*" in words[0]:
+                compounds.append(entry)
+            else:
+                entries_by_stem[_get_stem(words[0], language)].append(entry)
+    return entries_by_stem, compounds
 
 
 def _matches_word(pattern: str, word: str, language: str) -> bool:
