@@ -70,6 +70,7 @@ const VERSION_1_MIGRATIONS: Record<string, z.ZodType | undefined> = {
       ...document,
       ...NEW_DOCUMENT_FIELDS,
       canBlockSender: false,
+      receiptAmount: null,
       canEditPages: false,
       deadlineQuote: null,
       original: null,

@@ -59,6 +59,7 @@ export function buildDocument(
     comments: [],
     history: [],
     suggestedTags: [],
+    receiptAmount: null,
     canBlockSender: false,
     ...overrides,
   };

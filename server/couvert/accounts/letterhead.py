@@ -16,16 +16,25 @@ _environment.filters.update(chf=format_chf, date=format_date)
 
 
 def render_letter(feature: str, template_name: str, language: Language, **values: object) -> bytes:
+    return convert_to_pdf(render_letter_html(feature, template_name, language, **values))
+
+
+def render_letter_html(
+    feature: str, template_name: str, language: Language, **values: object
+) -> str:
     """Render `template_name` from the package `feature`, with that package's texts as `t`.
 
     The template extends `letterhead.html`, which needs `recipient_name`, `address` and
     `letter_date` in `values`.
     """
-    html = _environment.get_template(f"{feature}/templates/{template_name}").render(
+    return _environment.get_template(f"{feature}/templates/{template_name}").render(
         t=partial(translate, f"couvert.{feature}", language),
         language=language,
         settings=get_settings(),
         **values,
     )
+
+
+def convert_to_pdf(html: str) -> bytes:
     pdf: bytes = HTML(string=html).write_pdf()
     return pdf

@@ -2,80 +2,125 @@
 
 import csv
 from collections.abc import Sequence
-from dataclasses import dataclass
 from datetime import date
+from decimal import Decimal
 from io import StringIO
 
+from couvert.accounts.formats import format_date
 from couvert.core.clock import ZURICH
 from couvert.core.translations import Language, translate
-from couvert.documents.models import Document
-from couvert.documents.shared_files import SharedFile
-from couvert.invoices.models import Invoice
+from couvert.exports.confirmations import describe_source
+from couvert.exports.entries import ExportEntry, ExportInvoice
+from couvert.extraction.results import DocumentCategory, VatLine
+from couvert.invoices.models import InvoiceStatus
+from couvert.swiss_payments.iban import format_iban
+from couvert.swiss_payments.references import format_reference
 
 _COLUMNS = (
-    "file",
-    "received",
-    "title",
-    "sender",
-    "tags",
-    "amount",
-    "currency",
-    "due_date",
-    "invoice_status",
-    "document_date",
+    *("file", "received", "title", "sender", "tags"),
+    *("amount", "currency", "due_date", "invoice_status"),
+    *("document_date", "category", "invoice_number", "vat_number", "vat_rate", "vat_amount"),
+    *("iban", "reference", "paid_date", "source", "payer", "checker"),
 )
 _FORMULA_PREFIXES = ("=", "+", "-", "@")
 
-
-@dataclass(frozen=True)
-class ExportEntry:
-    file_name: str
-    file: SharedFile
-    document: Document
-    invoices: Sequence[Invoice]
+Cells = dict[str, str | Decimal | date | None]
 
 
-def render_index(entries: Sequence[ExportEntry], language: Language) -> bytes:
-    """Return one row per entry, or one per invoice for a document with several invoices."""
-    output = StringIO()
-    writer = csv.DictWriter(output, _COLUMNS, delimiter=";")
-    writer.writerow(
-        {column: translate("couvert.exports", language, f"column.{column}") for column in _COLUMNS}
-    )
+def render_index(
+    entries: Sequence[ExportEntry],
+    documentless_invoices: Sequence[ExportInvoice],
+    language: Language,
+) -> bytes:
+    """Return one row per invoice, and one per document without an invoice."""
+    rows: list[Cells] = [{name: _translate(language, f"column.{name}") for name in _COLUMNS}]
     for entry in entries:
-        invoice_cells = [_describe_invoice(invoice, language) for invoice in entry.invoices]
-        writer.writerows(_describe_entry(entry) | cells for cells in invoice_cells or [{}])
+        invoice_cells = [_describe_invoice(item, language) for item in entry.invoices]
+        rows += [_describe_entry(entry, language) | cells for cells in invoice_cells or [{}]]
+    rows += [
+        _describe_missing_document(item, language) | _describe_invoice(item, language)
+        for item in documentless_invoices
+    ]
+    output = StringIO()
+    writer = csv.writer(output, delimiter=";")
+    writer.writerows([_format_cell(row.get(name)) for name in _COLUMNS] for row in rows)
     # Excel reads UTF-8 only after a byte order mark.
     return output.getvalue().encode("utf-8-sig")
 
 
-def _describe_entry(entry: ExportEntry) -> dict[str, str]:
+def _describe_entry(entry: ExportEntry, language: Language) -> Cells:
     document = entry.document
+    category = document.effective_category
     return {
         "file": entry.file_name,
-        "received": _format_date(document.received_at.astimezone(ZURICH)),
-        "title": _escape_text(document.title),
-        "sender": _escape_text(document.sender_display_name or ""),
-        "tags": _escape_text(", ".join(tag.name for tag in document.tags)),
-        "document_date": _format_date(document.document_date) if document.document_date else "",
+        "received": document.received_at.astimezone(ZURICH).date(),
+        "title": document.title,
+        "sender": document.sender_display_name,
+        "tags": ", ".join(tag.name for tag in document.tags),
+        "amount": document.receipt_amount,
+        "currency": document.receipt_currency,
+        "document_date": document.document_date,
+        "category": category and _translate(language, f"category.{category}"),
     }
 
 
-def _describe_invoice(invoice: Invoice, language: Language) -> dict[str, str]:
-    status_key = f"invoice_status.{invoice.status}"
+def _describe_missing_document(item: ExportInvoice, language: Language) -> Cells:
     return {
-        "amount": "" if invoice.amount is None else f"{invoice.amount:.2f}",
-        "currency": invoice.currency or "",
-        "due_date": _format_date(invoice.due_date) if invoice.due_date else "",
-        "invoice_status": translate("couvert.exports", language, status_key),
+        "title": item.invoice.message,
+        "sender": item.invoice.creditor_name,
+        "document_date": item.invoice.invoice_date,
+        "category": _translate(language, f"category.{DocumentCategory.INVOICE}"),
     }
 
 
-def _format_date(value: date) -> str:
-    return f"{value:%d.%m.%Y}"
+def _describe_invoice(item: ExportInvoice, language: Language) -> Cells:
+    invoice = item.invoice
+    return {
+        "amount": invoice.amount,
+        "currency": invoice.currency,
+        "due_date": invoice.due_date,
+        "invoice_status": _translate(language, f"invoice_status.{invoice.status}"),
+        "invoice_number": invoice.invoice_number,
+        "vat_number": invoice.vat_number,
+        # Without its spaces, Excel would round a reference to 15 digits.
+        "reference": invoice.reference and format_reference(invoice.reference),
+        "iban": invoice.iban and format_iban(invoice.iban),
+        "paid_date": invoice.status_date if invoice.status is InvoiceStatus.PAID else None,
+        "checker": invoice.checked_by.name if invoice.checked_by else None,
+        **_describe_vat(invoice.vat_lines or ()),
+        **_describe_payment(item, language),
+    }
 
 
-def _escape_text(text: str) -> str:
-    """Return `text` on one line, after an apostrophe if a spreadsheet would evaluate it."""
-    line = " ".join(text.split())
+def _describe_vat(lines: Sequence[VatLine]) -> Cells:
+    """The amount is the sum over all rates, and empty if one of them has none."""
+    amounts = [line.amount for line in lines if line.amount is not None]
+    return {
+        "vat_rate": ", ".join(f"{line.rate.normalize():f}%" for line in lines),
+        "vat_amount": sum(amounts, Decimal()) if lines and len(amounts) == len(lines) else None,
+    }
+
+
+def _describe_payment(item: ExportInvoice, language: Language) -> Cells:
+    if item.payment is None:
+        is_marked_paid = item.invoice.is_marked_paid
+        return {"source": _translate(language, "source.marked_paid") if is_marked_paid else None}
+    payer = item.payment.confirmed_by
+    return {
+        "source": describe_source(item.payment, language),
+        "payer": payer.name if payer else None,
+    }
+
+
+def _translate(language: Language, key: str) -> str:
+    return translate("couvert.exports", language, key)
+
+
+def _format_cell(value: str | Decimal | date | None) -> str:
+    """Return text on one line, after an apostrophe if a spreadsheet would evaluate it."""
+    if isinstance(value, Decimal):
+        return f"{value:.2f}"
+    if isinstance(value, date):
+        return format_date(value)
+    line = " ".join((value or "").split())
     return f"'{line}" if line.startswith(_FORMULA_PREFIXES) else line

@@ -30,10 +30,14 @@ def set_details(invoice: Invoice, details: InvoiceDetails) -> set[InvoiceField]:
             setattr(invoice, field.attribute_name, normalized_value)
             changed_fields.add(field)
     if changed_fields:
-        invoice.checked_by_id = invoice.checked_version = invoice.checked_at = None
+        clear_check(invoice)
         _update_lookup_hashes(invoice)
         publish_change(invoice)
     return changed_fields
+
+
+def clear_check(invoice: Invoice) -> None:
+    invoice.checked_by_id = invoice.checked_version = invoice.checked_at = None
 
 
 def set_status(invoice: Invoice, status: InvoiceStatus, status_date: date | None = None) -> None:

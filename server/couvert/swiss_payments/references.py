@@ -2,6 +2,7 @@
 
 import re
 from enum import StrEnum
+from textwrap import wrap
 
 from stdnum.ch import esr
 from stdnum.iso7064 import mod_97_10
@@ -33,6 +34,13 @@ def normalize_reference(value: str) -> str:
     if _QR_REFERENCE.fullmatch(compact_value) or _CREDITOR_REFERENCE_PREFIX.match(compact_value):
         return compact_value
     return value.strip()
+
+
+def format_reference(reference: str) -> str:
+    """Return a normalised QR reference in fives from the right, a creditor reference in fours."""
+    if _QR_REFERENCE.fullmatch(reference):
+        return " ".join([reference[:2], *wrap(reference[2:], 5)])
+    return " ".join(wrap(reference, 4)) if _CREDITOR_REFERENCE.fullmatch(reference) else reference
 
 
 def is_valid_qr_reference(value: str) -> bool:

@@ -216,6 +216,11 @@ ROUTES = [
     Route("PATCH /partners/{partner_id}", MEMBERS, 200, PARTNER),
     Route("POST /partners/{partner_id}/merge", MEMBERS, 200, build_partner_merge),
     Route("GET /documents/{document_id}/partner-suggestion", MEMBERS, 200),
+    Route(
+        "GET /payments/{payment_id}/confirmation", MEMBERS, 200, arrange=Scenario.execute_payment
+    ),
+    Route("PUT /invoices/{invoice_id}/vat", MEMBERS, 204, {"vatLines": [{"rate": "8.1"}]}),
+    Route("PUT /documents/{document_id}/receipt-amount", MEMBERS, 204, {"amount": "12.50"}),
     Route("GET /recent-recipients", MEMBERS, 200),
     Route("DELETE /partners/{partner_id}", MEMBERS, 204),
     # Invoices and payments

@@ -20,6 +20,8 @@ from couvert.documents.models import Document
 from couvert.invoices.actions import mark_invoice_paid
 from couvert.invoices.models import Invoice
 from couvert.payments.consents import start_consent
+from couvert.payments.gateway import PaymentStatus
+from couvert.payments.models import Payment
 from tests.factories import accounts, documents, payments, repeats
 from tests.factories.incoming import create_blank_pdf
 from tests.support.mailbox import read_invitation_token, read_letter_code, read_mail_code
@@ -144,6 +146,9 @@ class Scenario:
 
     def trash_document(self):
         db.session.get_one(Document, self.document_id).deleted_at = get_now()
+
+    def execute_payment(self):
+        db.session.get_one(Payment, self.payment_id).status = PaymentStatus.EXECUTED
 
     def mark_paid(self):
         account = lock_account(db.session.get_one(Invoice, self.invoice_id).account_id)

@@ -92,15 +92,23 @@ def test_index_has_the_format_of_a_swiss_excel():
         tags=[create_tag(account, "Steuern"), create_tag(account, "Ärzte")],
         received_at=RECEIVED_AT,
     )
-    create_invoice(account, document, amount="1234.50", due_date=date(2026, 1, 31))
+    create_invoice(
+        account,
+        document,
+        amount="1234.50",
+        due_date=date(2026, 1, 31),
+        reference="210000000003139471430009017",
+    )
 
     index = download_archive(create_client(account)).read("index.csv")
 
     assert index.decode() == (
         "\ufeffDatei;Erhalten;Titel;Absender;Tags;Betrag;Währung;Fällig am;Rechnungsstatus;"
-        "Dokumentdatum\r\n"
+        "Dokumentdatum;Kategorie;Rechnungsnummer;MWST-Nummer;MWST-Satz;MWST-Betrag;IBAN;Referenz;"
+        "Bezahlt am;Bezahlt von Konto;Bezahlt durch;Geprüft durch\r\n"
         '"2026-01-01 Alvetta - Prämie; Januar.pdf";01.01.2026;"Prämie; Januar";Alvetta;'
-        "Steuern, Ärzte;1234.50;CHF;31.01.2026;Offen;\r\n"
+        "Steuern, Ärzte;1234.50;CHF;31.01.2026;Offen;;Rechnung;;;;;CH44 3199 9123 0008 8901 2;"
+        "21 00000 00003 13947 14300 09017;;;;\r\n"
     )
 
 

@@ -3,6 +3,7 @@ import archive from './de/archive.json';
 import auth from './de/auth.json';
 import banking from './de/banking.json';
 import bills from './de/bills.json';
+import bookkeeping from './de/bookkeeping.json';
 import business from './de/business.json';
 import collaboration from './de/collaboration.json';
 import common from './de/common.json';
@@ -29,6 +30,7 @@ export const de = {
   auth,
   banking,
   bills,
+  bookkeeping,
   business,
   collaboration,
   common,

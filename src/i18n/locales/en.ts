@@ -3,6 +3,7 @@ import archive from './en/archive.json';
 import auth from './en/auth.json';
 import banking from './en/banking.json';
 import bills from './en/bills.json';
+import bookkeeping from './en/bookkeeping.json';
 import business from './en/business.json';
 import collaboration from './en/collaboration.json';
 import common from './en/common.json';
@@ -29,6 +30,7 @@ export const en = {
   auth,
   banking,
   bills,
+  bookkeeping,
   business,
   collaboration,
   common,

@@ -3,6 +3,7 @@ import archive from './fr/archive.json';
 import auth from './fr/auth.json';
 import banking from './fr/banking.json';
 import bills from './fr/bills.json';
+import bookkeeping from './fr/bookkeeping.json';
 import business from './fr/business.json';
 import collaboration from './fr/collaboration.json';
 import common from './fr/common.json';
@@ -29,6 +30,7 @@ export const fr = {
   auth,
   banking,
   bills,
+  bookkeeping,
   business,
   collaboration,
   common,

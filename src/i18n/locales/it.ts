@@ -3,6 +3,7 @@ import archive from './it/archive.json';
 import auth from './it/auth.json';
 import banking from './it/banking.json';
 import bills from './it/bills.json';
+import bookkeeping from './it/bookkeeping.json';
 import business from './it/business.json';
 import collaboration from './it/collaboration.json';
 import common from './it/common.json';
@@ -29,6 +30,7 @@ export const it = {
   auth,
   banking,
   bills,
+  bookkeeping,
   business,
   collaboration,
   common,

@@ -72,6 +72,7 @@ def describe_document_detail(document: Document) -> dict[str, object]:
         "original": _describe_original(document),
         "can_edit_pages": can_edit_pages(document),
         "deadline_quote": _describe_deadline_quote(document),
+        "receipt_amount": _describe_receipt_amount(document),
         "has_viewer_pdf": document.viewer_file_key is not None,
         "shared_file": _describe_shared_file(document),
         "extracted_page_limit": MAX_EXTRACTED_PAGES if document.is_truncated else None,
@@ -82,6 +83,12 @@ def describe_document_detail(document: Document) -> dict[str, object]:
         "suggested_tags": suggest_tags(document),
         "can_block_sender": can_block_sender(document.account_id, document.mail_from_address),
     }
+
+
+def _describe_receipt_amount(document: Document) -> dict[str, object] | None:
+    if document.receipt_amount is None:
+        return None
+    return {"amount": document.receipt_amount, "currency": document.receipt_currency}
 
 
 def _describe_shared_file(document: Document) -> dict[str, object]:

@@ -4,6 +4,7 @@ from marshmallow import fields, validate
 
 from couvert.api.schemas.base import (
     EnumField,
+    Money,
     PageQuery,
     PageQuerySchema,
     PageSchema,
@@ -21,6 +22,7 @@ from couvert.documents.models import (
 )
 from couvert.documents.queries import DocumentView
 from couvert.extraction.results import DetailField, DocumentCategory
+from couvert.swiss_payments.currency import Currency
 
 
 class DocumentListQuery(PageQuery):
@@ -140,6 +142,11 @@ class OriginalFileSchema(ResponseSchema):
     size_bytes = fields.Integer()
 
 
+class ReceiptAmountSchema(ResponseSchema):
+    amount = Money()
+    currency = EnumField(Currency)
+
+
 class DocumentDetailSchema(DocumentSummarySchema):
     file_name = fields.String(metadata={"description": "A safe name for the downloaded original."})
     original_file_name = fields.String()
@@ -151,6 +158,7 @@ class DocumentDetailSchema(DocumentSummarySchema):
     )
     can_edit_pages = fields.Boolean()
     deadline_quote = fields.Nested(DeadlineQuoteSchema, allow_none=True)
+    receipt_amount = fields.Nested(ReceiptAmountSchema, allow_none=True)
     has_viewer_pdf = fields.Boolean()
     shared_file = fields.Nested(SharedFileSchema)
     extracted_page_limit = fields.Integer(

@@ -19,6 +19,8 @@ class DocumentEventKind(StrEnum):
     FORWARDED = "forwarded"
     FORWARDING_FAILED = "forwarding_failed"
     EDITED = "edited"
+    VAT_EDITED = "vat_edited"
+    AMOUNT_EDITED = "amount_edited"
     INVOICE_DECLARED = "invoice_declared"
     INVOICE_DISMISSED = "invoice_dismissed"
     INVOICE_RESTORED = "invoice_restored"

@@ -1,4 +1,5 @@
 from datetime import date, datetime
+from decimal import Decimal
 from enum import StrEnum
 from uuid import UUID
 
@@ -14,6 +15,7 @@ from couvert.documents.models.reminder import DocumentReminder
 from couvert.documents.models.tags import Tag
 from couvert.extraction.results import DocumentCategory
 from couvert.partners.models import Partner
+from couvert.swiss_payments.currency import Currency
 
 
 class DocumentSource(StrEnum):
@@ -119,6 +121,9 @@ class Document(Base):
     category: Mapped[DocumentCategory | None]
     tax_year: Mapped[int | None]
     deadline: Mapped[date | None]
+    # Entered by a user. Both are set, or neither.
+    receipt_amount: Mapped[Decimal | None]
+    receipt_currency: Mapped[Currency | None]
     # The text before the deadline, the deadline as printed, and the text after it.
     deadline_quote: Mapped[tuple[str, str, str] | None] = mapped_column(
         EncryptedJson, deferred=True

@@ -5,9 +5,11 @@ import type { InvoiceDetail } from '../../../api/invoices';
 import { ListGroup } from '../../../components/ui/ListGroup';
 import { PropertyRow } from '../../../components/ui/PropertyRow';
 import { Section } from '../../../components/ui/Section';
+import { useDisclosure } from '../../../hooks/useDisclosure';
 import { formatDate } from '../../../utils/dates';
 import { formatMoney } from '../../../utils/money';
 import type { Property } from './paymentProperties';
+import { VatSheet } from './VatSheet';
 
 interface BillDetailsProps {
   detail: InvoiceDetail;
@@ -41,17 +43,35 @@ function listBillProperties(
 export function BillDetails({ detail }: BillDetailsProps) {
   const { t } = useTranslation();
   const properties = listBillProperties(detail, t);
+  const sheet = useDisclosure();
+  const hasVat = Boolean(detail.bill.vatNumber || detail.bill.vatLines?.length);
+  const canEdit = !detail.invoice.isInTrash;
 
-  if (properties.length === 0) {
+  if (properties.length === 0 && !canEdit) {
     return null;
   }
   return (
-    <Section title={t('bills.details.title')}>
+    <Section
+      title={t('bills.details.title')}
+      action={
+        canEdit && hasVat
+          ? { label: t('bookkeeping.vat.edit'), onPress: sheet.open }
+          : undefined
+      }
+    >
       <ListGroup>
         {properties.map(property => (
           <PropertyRow key={property.label + property.value} {...property} />
         ))}
+        {canEdit && !hasVat && (
+          <PropertyRow
+            label={t('bookkeeping.vat.title')}
+            value={t('bookkeeping.vat.add')}
+            onPress={sheet.open}
+          />
+        )}
       </ListGroup>
+      {sheet.isOpen && <VatSheet detail={detail} onClose={sheet.close} />}
     </Section>
   );
 }

@@ -7,6 +7,7 @@ import { ListGroup } from '../../../components/ui/ListGroup';
 import { ListRow } from '../../../components/ui/ListRow';
 import { ChangeRepeatSheet } from '../repeats/ChangeRepeatSheet';
 import { StartRepeatSheet } from '../repeats/StartRepeatSheet';
+import { PaymentConfirmationRow } from '../status/PaymentConfirmationRow';
 
 interface FollowUpActionsProps {
   detail: InvoiceDetail;
@@ -17,13 +18,14 @@ export function FollowUpActions({ detail }: FollowUpActionsProps) {
   const navigation = useNavigation();
   // A copy of the detail, so that a live update does not exchange the open sheet.
   const [sheetDetail, setSheetDetail] = useState<InvoiceDetail | null>(null);
-  const { invoice, repeat, canPayAgain, canRepeat } = detail;
+  const { invoice, payment, repeat, canPayAgain, canRepeat } = detail;
   const hasRepeatRow = canRepeat || Boolean(repeat);
+  const isExecuted = payment?.status === 'executed';
   const closeSheet = () => setSheetDetail(null);
 
   return (
     <>
-      {(canPayAgain || hasRepeatRow) && (
+      {(canPayAgain || hasRepeatRow || isExecuted) && (
         <ListGroup>
           {canPayAgain && (
             <ListRow
@@ -47,6 +49,9 @@ export function FollowUpActions({ detail }: FollowUpActionsProps) {
               }
               onPress={canRepeat ? () => setSheetDetail(detail) : undefined}
             />
+          )}
+          {isExecuted && (
+            <PaymentConfirmationRow invoice={invoice} paymentId={payment.id} />
           )}
         </ListGroup>
       )}

@@ -25,6 +25,8 @@ const EVENT_ICONS: Record<DocumentEvent['kind'], IconName> = {
   forwarded: 'arrow-redo-outline',
   forwarding_failed: 'alert-circle-outline',
   edited: 'create-outline',
+  vat_edited: 'create-outline',
+  amount_edited: 'create-outline',
   invoice_declared: 'receipt-outline',
   invoice_dismissed: 'close-circle-outline',
   invoice_restored: 'receipt-outline',
@@ -50,6 +52,8 @@ const EVENT_ICONS: Record<DocumentEvent['kind'], IconName> = {
 
 /** The `detail` of these events is the amount, which identifies one of several invoices. */
 const INVOICE_EVENT_KINDS: DocumentEvent['kind'][] = [
+  'vat_edited',
+  'amount_edited',
   'invoice_dismissed',
   'invoice_restored',
   'marked_paid',

@@ -14,6 +14,7 @@ import { formatFileSize } from '../../../i18n/fileSize';
 import { getExtension } from '../../../services/filePaths';
 import { formatDateTime } from '../../../utils/dates';
 import type { DetailSheetName } from './DetailSheets';
+import { hasReceiptAmountRow, ReceiptAmountRow } from './ReceiptAmountRow';
 import { formatDetail } from './formatDetail';
 
 const MAX_INLINE_LENGTH = 32;
@@ -75,6 +76,12 @@ export function PropertySection({
               value={formatDetail(t, field, document[field])}
             />
           ),
+        )}
+        {hasReceiptAmountRow(document) && (
+          <ReceiptAmountRow
+            document={document}
+            isEditable={Boolean(onOpenSheet)}
+          />
         )}
         <PropertyRow
           label={t('postbox.detail.received')}

@@ -1,0 +1,23 @@
+"""The amount that a user gives a receipt, for the export's index."""
+
+from decimal import Decimal
+from uuid import UUID
+
+from couvert.accounts.formats import format_money
+from couvert.documents.events import emit_document_changed
+from couvert.documents.history import record_event
+from couvert.documents.models import Document, DocumentEventKind
+from couvert.swiss_payments.currency import Currency
+
+
+def set_receipt_amount(
+    document: Document, actor_id: UUID, amount: Decimal | None, currency: Currency
+) -> None:
+    """Store `amount` on the locked `document`, or remove it if it is None."""
+    values = (None, None) if amount is None else (amount, currency)
+    if values == (document.receipt_amount, document.receipt_currency):
+        return
+    document.receipt_amount, document.receipt_currency = values
+    detail = None if amount is None else format_money(amount, currency)
+    record_event(document.id, DocumentEventKind.AMOUNT_EDITED, actor_id, detail)
+    emit_document_changed(document)
