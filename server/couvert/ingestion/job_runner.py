@@ -67,7 +67,9 @@ def _run_text_layer_stage(job: ExtractionJob, document: Document, content: bytes
     except OSError:
         _record_storage_failure(job)
         return
-    save_content(job, document, extraction)
+    # The stored text of a reprocessed scan stays until OCR has replaced it.
+    if not (job.is_reprocessing and extraction.needs_ocr):
+        save_content(job, document, extraction)
     if extraction.needs_ocr:
         start_stage(job, ExtractionStage.OCR)
         emit_content_changed(document.account_id, [document])

@@ -18,6 +18,7 @@ from couvert.documents.comments import add_comment
 from couvert.documents.models import Document, DocumentSource, DocumentStatus
 from couvert.documents.read_receipts import mark_read
 from couvert.documents.tags import get_or_create_tag
+from couvert.documents.tax_returns import get_current_tax_year
 from couvert.invoices.changes import set_details
 from couvert.invoices.models import Invoice, InvoiceField
 from couvert.invoices.queries import list_document_invoices
@@ -41,6 +42,8 @@ class PostboxEntry(BaseModel):
     is_signed: bool = True
     status: DocumentStatus | None = None
     tags: list[str] = []
+    # Whether the owner has added it to the current tax return.
+    is_deductible: bool = False
     comments: list[str] = []
     details: dict[InvoiceField, str] = {}
     top_up_chf: Decimal | None = None
@@ -99,7 +102,8 @@ def _settle_invoice(
 
 def _process_document(document: Document, entry: PostboxEntry, user_id: UUID) -> None:
     tag_ids = [get_or_create_tag(document.account_id, name).id for name in entry.tags]
-    change = DocumentChange(document.id, entry.status, add_tag_ids=tag_ids)
+    tax_year = get_current_tax_year() if entry.is_deductible else None
+    change = DocumentChange(document.id, entry.status, add_tag_ids=tag_ids, tax_year=tax_year)
     apply_changes(document.account_id, user_id, [change])
     if document.archived_at:
         document.archived_at = document.received_at + PROCESSING_DELAY

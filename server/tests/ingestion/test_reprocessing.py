@@ -1,13 +1,16 @@
+import pypdfium2
 import pytest
 
 from couvert.core.database import db
+from couvert.core.task_queue import Queue
+from couvert.documents.models import DocumentSource
 from couvert.documents.queries import get_document
 from couvert.ingestion import cli
 from couvert.ingestion.jobs import restart_extraction
 from couvert.ingestion.reprocessing import queue_next_documents
 from tests.factories.documents import create_document
-from tests.factories.incoming import render_bill, render_letter
-from tests.support.documents import get_detail, list_items, upload_file
+from tests.factories.incoming import render_bill, render_letter, scan_pdf
+from tests.support.documents import get_detail, list_items, search_titles, upload_file
 from tests.support.tasks import pop_queued_tasks, run_queued_tasks
 
 
@@ -65,6 +68,25 @@ def test_failure_leaves_the_document_completed(account, client, reprocess_docume
     reprocess_documents()
 
     assert list_items(client)[0]["extractionStatus"] == "completed"
+
+
+def test_scan_keeps_its_text_until_ocr_has_run(account, client):
+    scan = scan_pdf(render_letter())
+    create_document(account, scan, text_content="Kontrabass", needs_reprocessing=True)
+    queue_next_documents(max_job_count=1)
+
+    run_queued_tasks([Queue.DEFAULT])
+
+    assert search_titles(client, "kontrabass") == ["Household policy"]
+
+
+def test_scan_gets_a_clean_page(account, client, reprocess_documents):
+    document = create_document(account, scan_pdf(render_letter()), source=DocumentSource.SCAN)
+
+    reprocess_documents()
+
+    with pypdfium2.PdfDocument(client.get(f"/documents/{document.id}/pdf").data) as pdf:
+        assert "Vertrauen" in pdf[0].get_textpage().get_text_range()
 
 
 def test_interrupted_run_resumes(app, account, monkeypatch, reprocess_documents):

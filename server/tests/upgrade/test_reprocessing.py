@@ -1,3 +1,4 @@
+import pytest
 from sqlalchemy import update
 
 from couvert.core.clock import get_now
@@ -20,11 +21,22 @@ def describe_titles_and_invoices(client):
     return titles, [client.get(f"/documents/{id_}/invoices").json for id_ in sorted(titles)]
 
 
-def test_reprocessing_keeps_titles_and_invoices(release, reprocess_documents):
-    client = release.create_client()
+@pytest.fixture
+def client(release):
+    """The owner's client, once the extraction that the release had begun has ended."""
     db.session.execute(update(ExtractionJob).values(enqueued_at=get_now() - STALE_JOB_AGE))
     enqueue_stale_jobs()
     run_queued_tasks()
+    return release.create_client()
+
+
+def test_reprocessing_reads_the_dates(client, reprocess_documents):
+    reprocess_documents()
+
+    assert all(document["documentDate"] for document in list_items(client, "archive"))
+
+
+def test_reprocessing_keeps_titles_and_invoices(client, reprocess_documents):
     expected = describe_titles_and_invoices(client)
 
     reprocess_documents()

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { DocumentSummary } from '../../api/documents';
+import { getSortDate } from '../../api/documentViews';
 import type { TextSegment } from '../../api/search';
 import { spacing } from '../../theme/tokens';
 import { useHasLargeText } from '../../theme/useHasLargeText';
@@ -10,6 +11,7 @@ import { formatDate } from '../../utils/dates';
 import { DocumentInvoiceLine } from '../invoices/DocumentInvoiceLine';
 import { AppText } from '../ui/AppText';
 import { StatusPill } from '../ui/StatusPill';
+import { getTaxYearLabel } from './documentStatus';
 import { HighlightedText } from './HighlightedText';
 import { ThumbnailCard } from './ThumbnailCard';
 
@@ -85,8 +87,11 @@ function DocumentCardContent({
           </AppText>
         )}
         {document.invoice && <DocumentInvoiceLine invoice={document.invoice} />}
-        {document.tags.length > 0 && (
+        {(document.tags.length > 0 || document.taxYear !== null) && (
           <View style={styles.tags}>
+            {document.taxYear !== null && (
+              <StatusPill {...getTaxYearLabel(t, document.taxYear)} />
+            )}
             {document.tags.map(tag => (
               <StatusPill key={tag.id} label={tag.name} />
             ))}
@@ -119,7 +124,7 @@ function SenderAndDate({
       </AppText>
       <AppText variant="caption" color="tertiary" style={styles.date}>
         {document.senderName && !isStacked ? ' · ' : ''}
-        {formatDate(document.receivedAt)}
+        {formatDate(getSortDate(document))}
       </AppText>
     </View>
   );

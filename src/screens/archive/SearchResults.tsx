@@ -2,7 +2,11 @@ import { useCallback, useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useSearch, type SearchCriteria } from '../../api/search';
+import {
+  TYPING_DEBOUNCE_MS,
+  useSearch,
+  type SearchCriteria,
+} from '../../api/search';
 import { useIsOnline } from '../../api/useIsOnline';
 import { DocumentCard } from '../../components/documents/DocumentCard';
 import { DocumentListPlaceholder } from '../../components/documents/DocumentListPlaceholder';
@@ -21,7 +25,6 @@ import type { Selection } from '../../hooks/useSelection';
 import { spacing } from '../../theme/tokens';
 import { ExportSheet } from './ExportSheet';
 
-const TYPING_DEBOUNCE_MS = 200;
 const MIN_READING_TIME_MS = 1000;
 
 interface SearchResultsProps {
