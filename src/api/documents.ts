@@ -40,10 +40,10 @@ export function createTaxReturnsKey(accountId: string) {
   return createAccountKey(accountId, 'documents', 'taxReturns');
 }
 
-/** Returns the API path of a document's original (`file`), viewer PDF or thumbnail. */
+/** Returns the API path of a document's file, unedited original, viewer PDF or thumbnail. */
 export function getDocumentFilePath(
   documentId: string,
-  rendition: 'file' | 'pdf' | 'thumbnail',
+  rendition: 'file' | 'original' | 'pdf' | 'thumbnail',
 ): string {
   return `/documents/${documentId}/${rendition}`;
 }

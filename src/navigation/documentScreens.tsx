@@ -5,11 +5,13 @@ import { PartnerDetailScreen } from '../screens/partners/PartnerDetailScreen';
 import { PartnersScreen } from '../screens/partners/PartnersScreen';
 import { DocumentDetailScreen } from '../screens/postbox/DocumentDetailScreen';
 import { DocumentViewerScreen } from '../screens/postbox/DocumentViewerScreen';
+import { EditPagesScreen } from '../screens/postbox/pages/EditPagesScreen';
 import { Stack } from './stack';
 
 export type DocumentParamList = {
   DocumentDetail: { documentId: string };
   DocumentViewer: { documentId: string; pageNumber?: number };
+  EditPages: { documentId: string };
   Trash: undefined;
   Tags: undefined;
   TaxReturn: { year: number };
@@ -25,6 +27,7 @@ export const documentScreens = (
       component={DocumentViewerScreen}
       options={{ animation: 'fade' }}
     />
+    <Stack.Screen name="EditPages" component={EditPagesScreen} />
     <Stack.Screen name="Trash" component={TrashScreen} />
     <Stack.Screen name="Tags" component={TagsScreen} />
     <Stack.Screen name="TaxReturn" component={TaxReturnScreen} />

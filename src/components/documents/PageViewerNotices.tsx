@@ -13,7 +13,7 @@ import { IconTile } from '../ui/IconTile';
 import { EXTRACTION_ICONS } from './documentStatus';
 import { useShareDocument } from './useShareDocument';
 
-const SYMBOL_SIZE = 56;
+export const SYMBOL_SIZE = 56;
 
 interface PagesUnavailableProps {
   document: DocumentDetail;
@@ -30,7 +30,7 @@ export function PagesUnavailable({ document }: PagesUnavailableProps) {
       : document.extractionStatus;
 
   return (
-    <Notice
+    <PageNotice
       symbol={
         status === 'pending' ? (
           <ActivityIndicator
@@ -58,7 +58,7 @@ export function PagesUnavailable({ document }: PagesUnavailableProps) {
         isPending={isPending}
         onPress={shareOriginal}
       />
-    </Notice>
+    </PageNotice>
   );
 }
 
@@ -72,7 +72,7 @@ export function PageDownloadError({ error, onRetry }: PageDownloadErrorProps) {
   const getErrorMessage = useErrorMessage();
 
   return (
-    <Notice
+    <PageNotice
       symbol={
         <IconTile
           icon="cloud-offline-outline"
@@ -91,18 +91,18 @@ export function PageDownloadError({ error, onRetry }: PageDownloadErrorProps) {
         label={t('common.tryAgain')}
         onPress={onRetry}
       />
-    </Notice>
+    </PageNotice>
   );
 }
 
-interface NoticeProps {
+interface PageNoticeProps {
   symbol: ReactNode;
   title: string;
   body: string;
   children: ReactNode;
 }
 
-function Notice({ symbol, title, body, children }: NoticeProps) {
+export function PageNotice({ symbol, title, body, children }: PageNoticeProps) {
   return (
     <View style={styles.notice}>
       {symbol}

@@ -12,6 +12,7 @@ import details from './de/details.json';
 import errors from './de/errors.json';
 import invoices from './de/invoices.json';
 import newPayment from './de/newPayment.json';
+import editPages from './de/editPages.json';
 import partners from './de/partners.json';
 import paySeveral from './de/paySeveral.json';
 import postbox from './de/postbox.json';
@@ -39,6 +40,7 @@ export const de = {
   errors,
   invoices,
   newPayment,
+  editPages,
   partners,
   paySeveral,
   postbox,

@@ -12,6 +12,7 @@ import details from './en/details.json';
 import errors from './en/errors.json';
 import invoices from './en/invoices.json';
 import newPayment from './en/newPayment.json';
+import editPages from './en/editPages.json';
 import partners from './en/partners.json';
 import paySeveral from './en/paySeveral.json';
 import postbox from './en/postbox.json';
@@ -39,6 +40,7 @@ export const en = {
   errors,
   invoices,
   newPayment,
+  editPages,
   partners,
   paySeveral,
   postbox,

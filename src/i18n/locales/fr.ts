@@ -12,6 +12,7 @@ import details from './fr/details.json';
 import errors from './fr/errors.json';
 import invoices from './fr/invoices.json';
 import newPayment from './fr/newPayment.json';
+import editPages from './fr/editPages.json';
 import partners from './fr/partners.json';
 import paySeveral from './fr/paySeveral.json';
 import postbox from './fr/postbox.json';
@@ -39,6 +40,7 @@ export const fr = {
   errors,
   invoices,
   newPayment,
+  editPages,
   partners,
   paySeveral,
   postbox,

@@ -12,6 +12,7 @@ import details from './it/details.json';
 import errors from './it/errors.json';
 import invoices from './it/invoices.json';
 import newPayment from './it/newPayment.json';
+import editPages from './it/editPages.json';
 import partners from './it/partners.json';
 import paySeveral from './it/paySeveral.json';
 import postbox from './it/postbox.json';
@@ -39,6 +40,7 @@ export const it = {
   errors,
   invoices,
   newPayment,
+  editPages,
   partners,
   paySeveral,
   postbox,

@@ -10,6 +10,8 @@ import { Button } from '../../../components/ui/Button';
 import { FormContent } from '../../../components/ui/FormContent';
 import type { RefreshHandler } from '../../../components/ui/useRefreshControl';
 import { spacing, typography } from '../../../theme/tokens';
+import { OriginalFileRow } from '../pages/OriginalFileRow';
+import { UnlockForm } from '../pages/UnlockForm';
 import { ReminderNotice } from '../reminders/ReminderNotice';
 import { CommentSection } from './CommentSection';
 import { DetailHeading } from './DetailHeading';
@@ -65,15 +67,19 @@ export function DetailContent({
             previewHeight.current = nativeEvent.layout.height;
           }}
         >
-          <PageViewer
-            document={document}
-            onExpand={pageNumber =>
-              navigation.navigate('DocumentViewer', {
-                documentId: document.id,
-                pageNumber,
-              })
-            }
-          />
+          {isEditable && document.extractionStatus === 'password_protected' ? (
+            <UnlockForm document={document} />
+          ) : (
+            <PageViewer
+              document={document}
+              onExpand={pageNumber =>
+                navigation.navigate('DocumentViewer', {
+                  documentId: document.id,
+                  pageNumber,
+                })
+              }
+            />
+          )}
         </PreviewFrame>
         <View style={styles.sections}>
           <DetailHeading
@@ -94,6 +100,12 @@ export function DetailContent({
             document={document}
             onOpenSheet={isEditable ? onOpenSheet : undefined}
           />
+          {document.original && (
+            <OriginalFileRow
+              documentId={document.id}
+              original={document.original}
+            />
+          )}
           {document.mail && <MailSection mail={document.mail} />}
           <CommentSection document={document} inputRef={commentInputRef} />
           <HistorySection events={document.history} />

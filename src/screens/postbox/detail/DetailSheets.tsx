@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useActiveAccount } from '../../../api/ActiveAccountContext';
@@ -55,6 +56,13 @@ export function DetailSheets({
   const { data: partners = [] } = usePartners();
   const editDocument = useEditDocument(document.id);
   const declareInvoiceAction = useDeclareInvoiceAction(document.id);
+  const navigation = useNavigation();
+  const editPagesAction: SheetAction = {
+    icon: 'cut-outline',
+    label: t('editPages.title'),
+    onPress: () =>
+      navigation.navigate('EditPages', { documentId: document.id }),
+  };
   const deleteAction: SheetAction = {
     icon: 'trash-outline',
     label: t('common.delete'),
@@ -117,6 +125,7 @@ export function DetailSheets({
               label: t('postbox.actions.changePartner'),
               onPress: () => onOpenSheet('partner'),
             },
+            ...(document.canEditPages ? [editPagesAction] : []),
             ...(document.isInvoice ? [] : [declareInvoiceAction]),
             ...(canBlockSender ? [blockSenderAction] : []),
             ...(document.mayDelete ? [deleteAction] : []),
