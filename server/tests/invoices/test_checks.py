@@ -55,6 +55,14 @@ def test_check_records_the_member_and_the_version(owner_client, member_client, i
     assert (row["checkedBy"]["name"], row["checkedVersion"]) == ("Nadia Caflisch", 1)
 
 
+def test_check_is_in_the_history(member_client, invoice):
+    post_check(member_client, invoice)
+
+    event = member_client.get(f"/documents/{invoice.document_id}").json["history"][-1]
+
+    assert (event["kind"], event["actorName"]) == ("invoice_checked", "Nadia Caflisch")
+
+
 def test_edit_clears_the_check(owner_client, member_client, invoice):
     post_check(member_client, invoice)
 

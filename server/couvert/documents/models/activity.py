@@ -22,6 +22,7 @@ class DocumentEventKind(StrEnum):
     VAT_EDITED = "vat_edited"
     AMOUNT_EDITED = "amount_edited"
     INVOICE_DECLARED = "invoice_declared"
+    INVOICE_CHECKED = "invoice_checked"
     INVOICE_DISMISSED = "invoice_dismissed"
     INVOICE_RESTORED = "invoice_restored"
     MARKED_PAID = "marked_paid"

@@ -28,6 +28,7 @@ const EVENT_ICONS: Record<DocumentEvent['kind'], IconName> = {
   vat_edited: 'create-outline',
   amount_edited: 'create-outline',
   invoice_declared: 'receipt-outline',
+  invoice_checked: 'shield-checkmark-outline',
   invoice_dismissed: 'close-circle-outline',
   invoice_restored: 'receipt-outline',
   marked_paid: 'checkmark-circle-outline',
@@ -54,6 +55,7 @@ const EVENT_ICONS: Record<DocumentEvent['kind'], IconName> = {
 const INVOICE_EVENT_KINDS: DocumentEvent['kind'][] = [
   'vat_edited',
   'amount_edited',
+  'invoice_checked',
   'invoice_dismissed',
   'invoice_restored',
   'marked_paid',
