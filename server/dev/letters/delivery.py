@@ -12,7 +12,7 @@ from couvert.core.database import db
 from couvert.documents.models import Document, DocumentEvent, DocumentSource, ExtractionStatus
 from couvert.ingestion.intake import IncomingDocument, ingest_document
 from couvert.ingestion.mail_intake import deliver_message
-from couvert.ingestion.tasks import extract_text_layer
+from couvert.ingestion.tasks import extract_text_layer, recognize_text
 from couvert.swiss_payments.qr_bill_image import QrBillParty
 from dev.deployment.processes import wait_until
 from dev.letters.catalog import SampleLetter
@@ -56,6 +56,7 @@ def complete_extraction(document: Document) -> None:
     """Run the extraction in this process or, if a worker has taken the job, wait for its end."""
     with pdf_lock:
         extract_text_layer(document.id)
+        recognize_text(document.id)
     status = select(Document.extraction_status).filter_by(id=document.id)
     wait_until(lambda: db.session.scalar(status) is not ExtractionStatus.PENDING)
     db.session.refresh(document)

@@ -1,4 +1,4 @@
-"""Documents that show a deadline, reminders, Edit pages and Unlock."""
+"""Documents that show a deadline, reminders, a clean page, Edit pages and Unlock."""
 
 from datetime import timedelta
 from uuid import UUID
@@ -13,6 +13,7 @@ from couvert.reminders.document_reminders import send_document_reminders
 from dev.letters.catalog import load_letter
 from dev.letters.delivery import complete_extraction, deliver_sample_letter, get_recipient
 from dev.letters.pdf_files import encrypt_pdf, join_pdfs
+from dev.letters.photos import photograph_pdf
 from dev.letters.rendering import render_letter_pdf
 
 DOCUMENT_PASSWORD = "14031988"
@@ -29,6 +30,8 @@ def add_paperwork(account: Account, user_id: UUID) -> None:
     _add_reminder(offer, user_id, 0, "Book the service", repeats_yearly=False)
     send_document_reminders(account.id)
 
+    photo = photograph_pdf(_render_letter(account, "club_outing"))
+    _upload_file(account, user_id, photo, "IMG_0412.jpg")
     stack = join_pdfs(*(_render_letter(account, key) for key in ("lift_notice", "club_meeting")))
     _upload_file(account, user_id, stack, "Papierstapel.pdf")
     locked_pdf = encrypt_pdf(_render_letter(account, "account_conditions"), DOCUMENT_PASSWORD)
@@ -58,8 +61,8 @@ def _render_letter(account: Account, key: str) -> bytes:
     return render_letter_pdf(load_letter(key), get_recipient(account), get_today())
 
 
-def _upload_file(account: Account, user_id: UUID, pdf: bytes, file_name: str) -> None:
-    incoming = IncomingDocument(pdf, file_name, DocumentSource.UPLOAD, uploader_id=user_id)
+def _upload_file(account: Account, user_id: UUID, content: bytes, file_name: str) -> None:
+    incoming = IncomingDocument(content, file_name, DocumentSource.UPLOAD, uploader_id=user_id)
     document = ingest_document(account.id, incoming)
     db.session.commit()
     complete_extraction(document)

@@ -147,7 +147,7 @@ def _fill_printed_areas(edges: MatLike, is_main_region: Mask) -> MatLike:
             continue
         hull = cv2.fillConvexPoly(np.zeros_like(edges), cv2.convexHull(outline), [1])
         # The edge of the sheet, and a frame around the page, enclose mostly bare paper.
-        if np.count_nonzero(hull & is_main_region) > np.count_nonzero(is_main_region) / 2:
+        if np.count_nonzero(hull[is_main_region]) > np.count_nonzero(is_main_region) / 2:
             continue
         margin = min(left, top, width - left - outline_width, height - top - outline_height)
         if margin > 1 or cv2.mean(edges, hull)[0] >= _MIN_PICTURE_EDGE_SHARE:
