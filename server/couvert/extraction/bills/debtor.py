@@ -7,7 +7,8 @@ from couvert.extraction.details.address_blocks import AddressBlock
 from couvert.extraction.details.finding import Finding
 from couvert.extraction.details.letter import Letter, create_letter
 from couvert.extraction.details.lines import find_label, iterate_label_values
-from couvert.extraction.details.recipient import find_recipient_blocks, read_addressee
+from couvert.extraction.details.recipient import find_recipient_blocks
+from couvert.extraction.details.roles import read_party_name
 from couvert.extraction.tokens.page import TokenPage
 from couvert.extraction.tokens.spans import Cell, Phrase, Span
 from couvert.swiss_payments.address import Address, Party
@@ -55,7 +56,7 @@ def _read_debtor(
 ) -> Finding[Party] | None:
     """Read the name on the first line, or on the second below a form of address."""
     name_lines = (line for line in lines[:2] if not line.find_leading("letter.number_labels"))
-    name = next(filter(None, map(read_addressee, name_lines)), None)
+    name = next(filter(None, map(read_party_name, name_lines)), None)
     if name is None:
         return None
     parts = [part for part in list_parts(lines) if part.start != name.span.start]

@@ -23,7 +23,9 @@ _TOWN = re.compile(rf"(?<![\w.'/-])(?:{_POSTAL_CODE_AND_TOWN}|{_TOWN_AND_POSTAL_
 _TOWN_LINE = re.compile(
     rf"{_POSTAL_CODE_AND_TOWN}[^0-9:]{{0,30}}[0-9]{{0,2}}|[^0-9:]{{0,30}}(?:{_TOWN_AND_POSTAL_CODE})"
 )
-_STREET_AND_TOWN_LINE = re.compile(rf"[^,:]{{3,40}}, ?{_POSTAL_CODE_AND_TOWN}[^0-9:]{{0,30}}")
+_STREET_AND_TOWN_LINE = re.compile(
+    rf"[^,:]{{3,40}}(?:,| [·•|-]) ?{_POSTAL_CODE_AND_TOWN}[^0-9:]{{0,30}}"
+)
 _MAX_LINE_COUNT = 7
 _MAX_LINE_LENGTH = 70
 _MIN_SMALL_PRINT_RATIO = 0.8

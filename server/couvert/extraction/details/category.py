@@ -19,28 +19,28 @@ _CATEGORIES_BY_VOCABULARY_KEY = {
     "categories.contract_words": DocumentCategory.CONTRACT,
     "categories.statement_words": DocumentCategory.STATEMENT,
 }
+_SUMMARY_TITLE_KEYS = ("categories.attestation_titles", "categories.statement_titles")
 _MIN_VOCABULARY_SIZE = 3
 _MIN_TABLE_ROW_COUNT = 2
-_MAX_RECEIPT_LINE_WORD_COUNT = 6
+_MAX_SHORT_LINE_WORD_COUNT = 6
 # Less text than this is noise, or the caption of a picture.
 _MIN_LETTER_WORD_COUNT = 12
 
 
 def find_category(letter: Letter, title: Title | None) -> Finding[DocumentCategory] | None:
     by_title = classify_by_title(letter, title) if title else None
-    can_be_certificate = not by_title or by_title.value is DocumentCategory.STATEMENT
     return (
-        (classify_by_tax_purpose(letter, title) if can_be_certificate else None)
+        classify_by_tax_purpose(letter, title, by_title.value if by_title else None)
         or by_title
         or classify_till_receipt(letter)
         or classify_by_vocabulary(letter)
-        or classify_as_letter(letter)
+        or classify_as_letter(letter, title)
     )
 
 
 def classify_by_title(letter: Letter, title: Title) -> Finding[DocumentCategory] | None:
     """The first document that the title names counts, unless the title is only about it."""
-    phrases = [phrase for line in title.lines for phrase in line.find(*DOCUMENT_NAME_KEYS)]
+    phrases = title.find(*DOCUMENT_NAME_KEYS)
     named = [phrase for phrase in phrases if phrase.entry.key in _CATEGORIES_BY_TITLE_KEY]
     if not named:
         return None
@@ -52,24 +52,17 @@ def classify_by_title(letter: Letter, title: Title) -> Finding[DocumentCategory]
 
 
 def classify_by_tax_purpose(
-    letter: Letter, title: Title | None
+    letter: Letter, title: Title | None, title_category: DocumentCategory | None
 ) -> Finding[DocumentCategory] | None:
     """A document that certifies or lists amounts for the tax return is a certificate."""
-    purposes = [
-        phrase
-        for page in letter.pages[:2]
-        for phrase in page.find("categories.tax_purposes")
-        if not phrase.sentence.find("categories.tax_purpose_exclusions")
-    ]
     page = letter.first_page
     has_sum = any(amount.currency for amount in page.get_tokens(AmountToken)) or _has_table(letter)
-    lines = title.lines if title else ()
-    if not purposes or not has_sum or any(line.find("categories.bill_titles") for line in lines):
+    if not has_sum or (title and title.find("categories.bill_titles")):
         return None
-    keys = ("categories.attestation_titles", "categories.statement_titles")
-    names = [phrase for line in lines for phrase in line.find(*keys)]
+    purposes = _list_tax_purposes(letter, title, title_category)
+    names = title.find(*_SUMMARY_TITLE_KEYS) if title else []
     evidence = names or page.find("categories.certifying_words")
-    if not evidence and not _has_table(letter):
+    if not purposes or not (evidence or _has_table(letter)):
         return None
     origin = purposes[0].create_origin("classify_by_tax_purpose", purposes[0], *evidence[:1])
     return Finding(DocumentCategory.CERTIFICATE, origin)
@@ -81,12 +74,12 @@ def classify_till_receipt(letter: Letter) -> Finding[DocumentCategory] | None:
     totals = [total for total in page.find("categories.totals") if has_amount_in_row(total.cell)]
     if letter.salutation or not totals or _find_vocabulary(letter, "categories.statement_words"):
         return None
-    means = [
-        phrase
-        for phrase in page.find("categories.payment_means")
-        if phrase.start > totals[0].start
-        and len(list_words(phrase.sentence)) <= _MAX_RECEIPT_LINE_WORD_COUNT
-    ]
+    key = "categories.payment_means"
+    cells = (cell for cell in page.cells if cell.start > totals[0].start)
+    short_cells = (
+        cell for cell in cells if len(list_words(cell.sentence)) <= _MAX_SHORT_LINE_WORD_COUNT
+    )
+    means = [p for cell in short_cells if (p := cell.find_leading(key) or cell.find_trailing(key))]
     if not means:
         return None
     origin = totals[0].create_origin("classify_till_receipt", totals[0], means[0])
@@ -103,12 +96,39 @@ def classify_by_vocabulary(letter: Letter) -> Finding[DocumentCategory] | None:
     return None
 
 
-def classify_as_letter(letter: Letter) -> Finding[DocumentCategory] | None:
+def classify_as_letter(letter: Letter, title: Title | None) -> Finding[DocumentCategory] | None:
     """Any other text is a letter."""
     page = letter.first_page
-    if len(list_words(Span(page, 0, len(page.text)))) < _MIN_LETTER_WORD_COUNT:
+    if not title and len(list_words(Span(page, 0, len(page.text)))) < _MIN_LETTER_WORD_COUNT:
         return None
     return Finding(DocumentCategory.LETTER, Origin(page.index, None, "classify_as_letter"))
+
+
+def _list_tax_purposes(
+    letter: Letter, title: Title | None, title_category: DocumentCategory | None
+) -> list[Phrase]:
+    """The more clearly the title names another category, the more explicit the purpose must be."""
+    if title_category in (DocumentCategory.CERTIFICATE, DocumentCategory.CONTRACT):
+        return []
+    if title and title_category is DocumentCategory.LETTER:
+        return title.find("categories.tax_purposes")
+    purposes = [
+        phrase
+        for page in letter.pages[:2]
+        for phrase in page.find("categories.tax_purposes")
+        if not phrase.sentence.find("categories.tax_purpose_exclusions")
+    ]
+    if title_category:
+        return [phrase for phrase in purposes if _describes_document(phrase.sentence)]
+    if title and title.find("categories.attestation_titles"):
+        return purposes + title.find("categories.tax_subjects")
+    return purposes
+
+
+def _describes_document(sentence: Span) -> bool:
+    """Return whether `sentence` is a subtitle or about this document, and not a piece of advice."""
+    keys = (*_SUMMARY_TITLE_KEYS, "categories.receipt_titles", "categories.self_references")
+    return len(list_words(sentence)) <= _MAX_SHORT_LINE_WORD_COUNT or bool(sentence.find(*keys))
 
 
 def _is_only_topic(letter: Letter, phrase: Phrase, title_phrases: list[Phrase]) -> bool:
@@ -116,10 +136,10 @@ def _is_only_topic(letter: Letter, phrase: Phrase, title_phrases: list[Phrase]) 
     before = Span(phrase.page, phrase.cell.start, phrase.start)
     if before.find("categories.topic_markers"):
         return True
+    if letter.salutation and any(p.entry.key == "categories.letter_titles" for p in title_phrases):
+        return True
     if not (letter.salutation and letter.closing):
         return False
-    if any(other.entry.key == "categories.letter_titles" for other in title_phrases):
-        return True
     has_amount = any(page.get_tokens(AmountToken) for page in letter.pages)
     return not has_amount and not _find_vocabulary(letter, "categories.contract_words")
 

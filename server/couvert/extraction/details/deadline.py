@@ -1,25 +1,26 @@
 """The printed date by which the reader is asked to do something other than pay."""
 
+import re
 from collections.abc import Collection, Iterator
 from dataclasses import dataclass
 from datetime import date
 
+from couvert.extraction.details.finding import Finding
 from couvert.extraction.details.letter import Letter
-from couvert.extraction.results import DeadlineQuote, Origin
+from couvert.extraction.results import DeadlineQuote
 from couvert.extraction.tokens.labels import find_heading
 from couvert.extraction.tokens.spans import DateToken, NumberToken, Phrase, Span
 
 _MAX_DAY = 31
 _MAX_QUOTE_PREFIX_LENGTH = 60
 _MAX_QUOTE_SUFFIX_LENGTH = 30
+_CLAUSE_MARK = re.compile("[,;]")
 _TASK_KEYS = ("requests.actions", "requests.replies")
 _OTHER_KEYS = ("requests.payments", "requests.other_topics")
 
 
 @dataclass(frozen=True)
-class Deadline:
-    value: date
-    origin: Origin
+class Deadline(Finding[date]):
     quote: DeadlineQuote
 
 
@@ -37,15 +38,23 @@ def find_deadline(
 
 def find_deadline_label(token: DateToken) -> list[Phrase]:
     """Return the label in "Anmeldeschluss: 15. Mai 2026", also if it is beside or above."""
-    before = _strip_fillers(token.before, "requests.prepositions")
     cell = token.cell
-    spans = [before] if before.tokens else filter(None, (cell.left_cell, find_heading(cell)))
-    for span in spans:
-        label = _strip_fillers(span, "requests.prepositions").find_trailing(
-            "requests.deadline_labels"
+    has_own_label = _strip_fillers(token.before, "requests.prepositions").tokens
+    for span in (
+        [token.before] if has_own_label else filter(None, (cell.left_cell, find_heading(cell)))
+    ):
+        name = _strip_fillers(span, "requests.prepositions")
+        # As in "The deadline for your reply is".
+        is_qualified = (
+            name.end < span.end and name.find(*_TASK_KEYS) and not name.get_tokens(DateToken)
         )
-        if label and not span.find(*_OTHER_KEYS):
-            return [label]
+        labels = name.find("requests.deadline_labels")
+        if (
+            labels
+            and (name.find_trailing("requests.deadline_labels") or is_qualified)
+            and not span.find(*_OTHER_KEYS)
+        ):
+            return labels[-1:]
     return []
 
 
@@ -60,20 +69,20 @@ def find_request(token: DateToken, *, is_bill: bool) -> list[Phrase]:
     sentence = token.sentence
     # In a table, the task is the label to the left of "bis 15. Mai".
     label = token.cell.left_cell if preposition.start == sentence.start else None
-    topics = [
-        *sentence.find(*_TASK_KEYS, *_OTHER_KEYS),
-        *(label.find(*_TASK_KEYS) if label else []),
-    ]
-    topic = min(topics, key=lambda phrase: _measure_distance(phrase, token), default=None)
-    if (topic and topic.entry.key in _OTHER_KEYS) or (is_bill and not topic):
+    if label and not label.find(*_OTHER_KEYS) and (tasks := label.find(*_TASK_KEYS)):
+        return [tasks[0], preposition]
+    cues = sentence.find("requests.requests", *_TASK_KEYS, *_OTHER_KEYS)
+    topic = min(cues, key=lambda phrase: _rank_cue(phrase, token), default=None)
+    if topic is None or topic.entry.key in _OTHER_KEYS:
         return []
     if requests := sentence.find("requests.requests"):
-        return [requests[0], preposition, *filter(None, [topic])]
-    if topic is None or sentence.find(*_OTHER_KEYS):
+        is_request_to_pay = is_bill and not sentence.find(*_TASK_KEYS)
+        return [] if is_request_to_pay else [requests[0], preposition, topic]
+    if sentence.find(*_OTHER_KEYS) and not _is_imperative(topic):
         return []
-    is_imperative = topic.start == sentence.start or topic.entry.key == "requests.replies"
     obligations = sentence.find("requests.obligations")
-    return [*obligations[:1], preposition, topic] if is_imperative or obligations else []
+    is_asked = obligations or _is_imperative(topic) or topic.entry.key == "requests.replies"
+    return [*obligations[:1], preposition, topic] if is_asked else []
 
 
 def _iterate_deadlines(
@@ -99,12 +108,21 @@ def _ends_period(preposition: Phrase) -> bool:
     )
 
 
-def _measure_distance(phrase: Phrase, token: DateToken) -> tuple[int, int]:
-    """Return the commas and the characters between the two, so that the same clause is nearest."""
-    start, end = (
-        (phrase.end, token.start) if phrase.start < token.start else (token.end, phrase.start)
-    )
-    return token.page.text.count(",", start, end), end - start
+def _is_imperative(phrase: Phrase) -> bool:
+    """Return whether `phrase` is an action that starts its clause, as in "Senden Sie uns"."""
+    starts_clause = all(token.text in ",;" for token in phrase.before.tokens[-1:])
+    is_sender = phrase.after.find_leading("requests.senders")
+    return phrase.entry.key == "requests.actions" and starts_clause and not is_sender
+
+
+def _rank_cue(phrase: Phrase, token: DateToken) -> tuple[int, bool, int]:
+    """The nearest clause decides. Within it, what is asked for outranks the words that ask."""
+    start, end = sorted((phrase.start, token.start))
+    clause_distance = len(_CLAUSE_MARK.findall(token.page.text, start, end))
+    # The comma after a weekday does not end a clause.
+    if start < token.start and token.before.text.endswith(","):
+        clause_distance -= 1
+    return clause_distance, phrase.entry.key == "requests.requests", end - start
 
 
 def _strip_fillers(span: Span, *more_keys: str) -> Span:

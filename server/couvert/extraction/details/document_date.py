@@ -1,12 +1,14 @@
 """The date of issue. Each public function is one rule."""
 
 import re
+import statistics
 from collections.abc import Iterable, Iterator
 from datetime import date
 
 from couvert.extraction.details.finding import Finding
 from couvert.extraction.details.letter import Letter
 from couvert.extraction.details.lines import (
+    get_size,
     get_top,
     has_amount_in_row,
     is_close_beside,
@@ -26,53 +28,74 @@ _TOWN = re.compile(
 # The initials of the author can follow the date, and so can a page number.
 _DATELINE_END = re.compile(r"\.?|\s?[/|·•–-].{0,25}")
 _TIME = re.compile(r"(?<![0-9:])[0-2]?[0-9]:[0-5][0-9]")
+_TIME_AFTER_DATE = re.compile(r"[ ,/-]{1,3}[0-2]?[0-9][:.h][0-5][0-9](?![0-9])")
 _MAX_HEAD_TOP = 0.45
+# A date to the right of this fraction of the page's width is in a margin column.
+_TEXT_COLUMN_END = 0.7
+_MAX_SIZE_RATIO = 1.25
+# An older date is that of a birth, or of the form's edition.
+_MAX_AGE_YEARS = 5
 
 
 def find_document_date(letter: Letter) -> Finding[date] | None:
-    """Return the first result of the rules, from the strongest evidence to the weakest."""
-    return next(_iterate_findings(letter), None)
+    """Return the first result of the rules that is not much older than the page's other dates."""
+    years = [token.year for token in letter.first_page.get_tokens(DateToken) if token.year]
+    min_year = max(statistics.multimode(years), default=0) - _MAX_AGE_YEARS
+    findings = filter(None, _iterate_findings(letter))
+    return next((finding for finding in findings if finding.value.year >= min_year), None)
 
 
-def _iterate_findings(letter: Letter) -> Iterator[Finding[date]]:
+def get_token_date(token: Token) -> date | None:
+    """Return the day that `token` states in full, or the first day of the month that it states."""
+    if isinstance(token, MonthToken):
+        return token.value
+    return token.get_date() if isinstance(token, DateToken) else None
+
+
+def _iterate_findings(letter: Letter) -> Iterator[Finding[date] | None]:
+    """Run the rules from the strongest evidence to the weakest."""
     head_cells = [
         cell
         for cell in letter.cells
         if letter.is_above_salutation(cell) and (letter.salutation or get_top(cell) < _MAX_HEAD_TOP)
     ]
     outer_cells = [cell for cell in letter.cells if not _is_in_letter_text(letter, cell)]
-    later_pages = dict.fromkeys([*letter.pages[1:], letter.last_page])
-    later_cells = (cell for page in later_pages for cell in page.cells)
-
-    yield from filter(None, map(find_dateline, head_cells))
+    yield from map(find_dateline, head_cells)
     yield from find_labelled_dates(outer_cells, "dating.issue_labels")
-    yield from filter(None, map(find_dateline, letter.cells))
-    yield from filter(None, map(find_title_date, head_cells))
-    yield from filter(None, map(find_lone_date, head_cells))
+    yield from map(find_dateline, letter.cells)
+    yield from map(find_title_date, head_cells)
+    yield from (find_lone_date(letter, cell) for cell in head_cells)
     if letter.salutation is None:
-        yield from filter(None, map(find_time_stamp, letter.cells))
-    later_cells_list = list(later_cells)
-    yield from filter(None, map(find_dateline, later_cells_list))
+        yield from map(find_time_stamp, letter.cells)
+    for page in dict.fromkeys([*letter.pages[1:], letter.last_page]):
+        yield from map(find_dateline, page.cells)
     yield from find_labelled_dates(outer_cells, "dating.secondary_labels")
-    yield from find_labelled_dates(
-        letter.last_page.cells if letter.salutation is None else [], "dating.issue_labels"
-    )
+    if letter.salutation is None:
+        yield from find_labelled_dates(letter.last_page.cells, "dating.issue_labels")
+    yield from (find_lone_date(letter, cell) for cell in filter(letter.is_in_footer, letter.cells))
 
 
 def find_dateline(cell: Cell) -> Finding[date] | None:
     """Read "Bern, 6. Mai 2026", "Olten, im Oktober 2026" or "Fait à Sion le 4 mai 2026"."""
     token = _find_first_date(cell)
-    if token is None or not _DATELINE_END.fullmatch(cell.page.text[token.end : cell.end]):
+    if token is None or cell.sentence.start != cell.start or has_amount_in_row(cell):
         return None
+    text = cell.page.text
     opening = cell.find_leading("dating.dateline_openings")
-    prefix = _strip_fillers(Span(cell.page, opening.end if opening else cell.start, token.start))
-    printed_gap = cell.page.text[prefix.end : token.start]
-    is_separated = "," in printed_gap or opening or printed_gap.strip() in ("le", "den", "lì")
-    is_town = _TOWN.fullmatch(prefix.text.strip(" :")) and not prefix.find(*DOCUMENT_NAME_KEYS)
-    starts_sentence = cell.sentence.start == cell.start
-    if is_town and is_separated and starts_sentence and not has_amount_in_row(cell):
-        return _create_finding(token, "find_dateline", opening)
-    return None
+    if not (opening or _DATELINE_END.fullmatch(text[token.end : cell.end])):
+        return None
+    start = (
+        opening.end
+        if opening
+        else max(text.rfind(mark, cell.start, token.start) + 1 for mark in "|·•")
+    )
+    town = _strip_fillers(Span(cell.page, max(start, cell.start), token.start))
+    if not _TOWN.fullmatch(town.text.strip(" :")) or town.find(*DOCUMENT_NAME_KEYS):
+        return None
+    # Without a comma, only an address shows that the word is a town and not a label.
+    is_in_address = re.search(rf"[0-9]{{4}} {re.escape(town.text)}\b", text)
+    is_town = opening or "," in text[town.end : token.start] or is_in_address
+    return _create_finding(token, "find_dateline", opening) if is_town else None
 
 
 def find_labelled_dates(cells: Iterable[Cell], key: str) -> Iterator[Finding[date]]:
@@ -96,27 +119,30 @@ def find_title_date(cell: Cell) -> Finding[date] | None:
     return _create_finding(token, "find_title_date", name) if is_dated else None
 
 
-def find_lone_date(cell: Cell) -> Finding[date] | None:
-    """Read a date in the head of the page that has no label and is in no table."""
+def find_lone_date(letter: Letter, cell: Cell) -> Finding[date] | None:
+    """Read a date that has no label and is in no table. An emphasised one is an event's."""
     for part in split_parts(cell) if "," not in cell.text else [cell]:
         token = _find_first_date(part)
         if token is None or len(cell.get_tokens(DateToken)) > 1 or token.end < part.end:
             continue
         is_alone = not _strip_fillers(Span(cell.page, part.start, token.start)).text
-        is_month_heading = isinstance(token, MonthToken) and cell.box.is_bold
-        if is_alone and not (is_month_heading or _has_label(cell) or _is_in_table(cell)):
+        is_heading = cell.box.is_bold or get_size(cell) > _MAX_SIZE_RATIO * letter.body_size
+        is_event = is_heading and (isinstance(token, MonthToken) or not letter.address_blocks)
+        if is_alone and not (is_event or _has_label(cell) or _is_in_table(cell)):
             return _create_finding(token, "find_lone_date")
     return None
 
 
 def find_time_stamp(cell: Cell) -> Finding[date] | None:
-    """Read a date with the time of day, as a till prints it."""
+    """Read a date in digits with the time of day, as a till prints it."""
     token = _find_first_date(cell)
-    has_time = token and any(_TIME.search(other.text) for other in cell.row)
-    if not token or not has_time or has_amount_in_row(cell) or token.before.text.endswith(":"):
+    if token is None or re.search(r"[^\W\d]", token.text) or token.before.text.endswith(":"):
         return None
-    is_numeric = not re.search(r"[^\W\d]", token.text)
-    return _create_finding(token, "find_time_stamp") if is_numeric else None
+    is_before_time = _TIME_AFTER_DATE.match(cell.page.text, token.end, cell.end)
+    is_beside_time = any(_TIME.search(other.text) for other in cell.row) and not has_amount_in_row(
+        cell
+    )
+    return _create_finding(token, "find_time_stamp") if is_before_time or is_beside_time else None
 
 
 def _is_in_letter_text(letter: Letter, cell: Cell) -> bool:
@@ -127,7 +153,7 @@ def _is_in_letter_text(letter: Letter, cell: Cell) -> bool:
     if closing and closing.page is cell.page and cell.box.top > closing.box.top:
         return False
     page_width = cell.page.page_text.width or cell.box.right
-    return salutation.box.left < cell.box.right and cell.box.left < 0.7 * page_width
+    return salutation.box.left < cell.box.right and cell.box.left < _TEXT_COLUMN_END * page_width
 
 
 def _starts_label(label: Phrase) -> bool:
@@ -174,10 +200,7 @@ def _is_in_table(cell: Cell) -> bool:
 
 def _find_first_date(span: Span) -> Token | None:
     """Return the first date with a year, or the first month with a year."""
-    for token in span.tokens:
-        if isinstance(token, MonthToken) or (isinstance(token, DateToken) and token.year):
-            return token
-    return None
+    return next(filter(get_token_date, span.tokens), None)
 
 
 def _strip_fillers(span: Span) -> Span:
@@ -192,5 +215,5 @@ def _strip_fillers(span: Span) -> Span:
 
 
 def _create_finding(token: Token, rule: str, phrase: Phrase | None = None) -> Finding[date] | None:
-    value = token.get_date() if isinstance(token, DateToken) else getattr(token, "value", None)
+    value = get_token_date(token)
     return Finding(value, token.create_origin(rule, phrase)) if value else None

@@ -15,7 +15,9 @@ _MAX_SALUTATION_TOP = 0.7
 _MAX_SALUTATION_LENGTH = 60
 _MAX_WORDS_AFTER_CLOSING = 8
 
-# Fractions of the page's height. SN 010130 and DIN 5008 put the address between 40 and 100 mm.
+# Fractions of the page's height. The envelope's window, left or right, is 35 to 100 mm down.
+WINDOW_START = 0.12
+WINDOW_END = 0.34
 _HEAD_END = 0.14
 _FIRST_LINE_END = 0.2
 _FOOTER_START = 0.88

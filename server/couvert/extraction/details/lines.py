@@ -8,7 +8,11 @@ from couvert.extraction.wording.matching import fold_word
 
 # OCR reads a middle dot as a hyphen, an asterisk, a plus sign or a point.
 _SEPARATOR = re.compile(r"\s*[,;·•|∙●▪■]\s*|\s[-–—−*+/.]+\s")
+_CENTS = re.compile(r"[0-9][.,](?:[0-9]{2}|[-–])(?![0-9.])")
 _WEB_OR_PHONE = re.compile(r"www\.|https?:|\w@\w|(?<![\d.])(?:\+\d\d|0\d\d)[ /]\(?\d[\d )]{7}")
+
+# OCR measures the size of equal type within this ratio.
+SIMILAR_SIZE_RATIO = 0.88
 
 # In line heights.
 _MAX_LINE_GAP = 0.9
@@ -24,6 +28,11 @@ def get_top(cell: Cell) -> float:
 
 def get_size(cell: Cell) -> float:
     return cell.box.font_size or cell.box.height
+
+
+def is_same_size(cell: Cell, other: Cell) -> bool:
+    smaller, larger = sorted((get_size(cell), get_size(other)))
+    return smaller >= SIMILAR_SIZE_RATIO * larger
 
 
 def is_next_line(cell: Cell, below: Cell) -> bool:
@@ -63,6 +72,14 @@ def find_label(cell: Span, *keys: str) -> Phrase | None:
     return phrase if not rest or rest[0] in ":/(" else None
 
 
+def has_label(cell: Cell, *keys: str) -> bool:
+    """Return whether a label of `keys` starts `cell`, or is to its left or above it."""
+    neighbours = filter(None, (cell.left_cell, cell.cell_above))
+    # A label with a value after its colon belongs to no other cell.
+    bare_labels = (other for other in neighbours if not other.text.partition(":")[2])
+    return any(find_label(other, *keys) for other in (cell, *bare_labels))
+
+
 def iterate_label_values(label: Phrase) -> Iterator[Span]:
     """Yield the rest of the cell of `label` after a colon, else the cells beside and below it."""
     cell = label.cell
@@ -90,7 +107,7 @@ def has_contact_data(span: Span) -> bool:
 def has_amount_in_row(cell: Cell) -> bool:
     """Return whether `cell` is a row of a table of amounts, or a line item."""
     return any(
-        len(other.tokens) == 1 or other is cell
+        len(other.tokens) == 1 or (other is cell and _CENTS.search(cell.text))
         for other in (cell, *cell.right_cells)
         if other.get_tokens(AmountToken)
     )

@@ -5,7 +5,12 @@ from dataclasses import dataclass
 from difflib import SequenceMatcher
 from functools import cached_property
 
-from couvert.extraction.details.lines import has_contact_data, is_verbatim, split_parts
+from couvert.extraction.details.lines import (
+    has_contact_data,
+    is_same_size,
+    is_verbatim,
+    split_parts,
+)
 from couvert.extraction.tokens.spans import NumberToken, Phrase, Span, Word
 from couvert.extraction.wording.matching import fold_word
 
@@ -29,11 +34,13 @@ _OTHER_LINE_KEYS = (
     "letter.recipient_labels",
     "letter.bank_labels",
     "letter.countries",
+    "letter.courtesies",
     "dating.issue_labels",
     "dating.dateline_openings",
 )
 # OCR reads the emblem before a name as punctuation or as one or two letters.
 _EMBLEM = re.compile(r"(?:(?:\S?[^\w\s.'’]\S?|[a-z]{1,2}|\w) )*(?:© ?)?")
+_CAPITALISED_WORDS = re.compile(r"(?<!\S)(?:(?:[A-ZÀ-Ý][^\s,:;]*|&) ){1,5}$")
 _MAX_WORD_COUNT = 9
 _MAX_PERSON_WORD_COUNT = 5
 _MAX_PARTICLE_LENGTH = 3
@@ -56,6 +63,14 @@ class Name:
     @property
     def is_organisation(self) -> bool:
         return bool(self.legal_form or self.organisation_word)
+
+    @property
+    def is_distinctive(self) -> bool:
+        """Whether this names one organisation, unlike "Die Verwaltung"."""
+        has_own_word = len(self.words) > 2 or (
+            len(self.words) == 2 and not self.span.find_leading("letter.articles")
+        )
+        return bool(self.legal_form or (self.organisation_word and has_own_word))
 
     @cached_property
     def words(self) -> list[str]:
@@ -81,10 +96,33 @@ def read_name(line: Span) -> Name | None:
     parts = split_parts(Span(line.page, emblem.end() if emblem else line.start, line.end))
     if not parts:
         return None
-    span, legal_form = _cut_after_legal_form(parts)
+    span, legal_form = _cut_after_legal_form([_include_wrapped_line(parts[0]), *parts[1:]])
     organisation_words = filter(is_verbatim, span.find("companies.organisation_words"))
     name = Name(span, legal_form, next(organisation_words, None))
     return name if _has_name_form(name) and not _is_other_line(name) else None
+
+
+def read_company_in_sentence(span: Span) -> Name | None:
+    """Return the capitalised words before the first legal form, as in "émise par Cartalis SA"."""
+    legal_form = next(filter(_is_legal_form, span.find("companies.legal_forms")), None)
+    if legal_form is None:
+        return None
+    words = _CAPITALISED_WORDS.search(span.page.text[span.start : legal_form.start])
+    return read_name(Span(span.page, span.start + words.start(), span.end)) if words else None
+
+
+def _include_wrapped_line(span: Span) -> Span:
+    """Extend a name such as "Administration cantonale" by its second line, "des impôts"."""
+    cell = span.cell
+    below = cell.cell_below
+    is_wrapped = below and span.end == cell.end and below.sentence == cell.sentence
+    if not below or not is_wrapped or len(below.text.split()) > _MAX_PERSON_WORD_COUNT:
+        return span
+    is_same_type = is_same_size(cell, below) and cell.box.is_bold == below.box.is_bold
+    has_only_words = all(isinstance(token, Word) for token in below.tokens)
+    is_continued = below.text.split()[0].islower() or cell.text.split()[-1].islower()
+    is_name = is_same_type and has_only_words and is_continued and not has_contact_data(below)
+    return Span(span.page, span.start, below.end) if is_name else span
 
 
 def _cut_after_legal_form(parts: list[Span]) -> tuple[Span, Phrase | None]:
@@ -112,17 +150,21 @@ def _has_name_form(name: Name) -> bool:
     words = text.split()
     if sum(map(str.isalpha, text)) < _MIN_LETTER_COUNT or re.search(r"[:!?=@]|www", text):
         return False
-    # A brand can have digits, but only a company's name has a number.
-    token_types = (Word, NumberToken) if name.legal_form and text[0].isalpha() else (Word,)
+    # A number at either end is a postal code or a house number.
+    allows_number = name.is_organisation and text[0].isalpha() and not words[-1].isdecimal()
+    token_types = (Word, NumberToken) if allows_number else (Word,)
     if any(type(token) not in token_types for token in tokens) or not name.words:
         return False
-    long_words = [word for word in words[1:] if len(word) > _MAX_PARTICLE_LENGTH]
+    long_words = [word for word in words[1:] if len(word.strip(".")) > _MAX_PARTICLE_LENGTH]
     lower_case_count = sum(word.islower() for word in long_words)
     if not name.is_organisation:
         is_capitalised = text[0].isupper() or (len(words) == 1 and text.isalpha())
         has_number = any(word[0].isdigit() for word in words) or re.search("[0-9]{3}", text)
         is_short = len(words) <= _MAX_PERSON_WORD_COUNT
-        return is_capitalised and is_short and not (lower_case_count or has_number)
+        # As in "Chœur mixte Les Alouettes".
+        max_lower_case_count = int(len(words) > 3 and words[-1][0].isupper())
+        is_cased = is_capitalised and lower_case_count <= max_lower_case_count
+        return is_cased and is_short and not has_number
     # French and Italian names have lower-case words, as in "Caisse cantonale de compensation".
     word = name.organisation_word
     allows_lower_case = word and word.start == name.span.start and text[0].isupper()

@@ -6,7 +6,7 @@ from datetime import date
 from couvert.extraction.details.category import find_category
 from couvert.extraction.details.deadline import find_deadline
 from couvert.extraction.details.document_date import find_document_date
-from couvert.extraction.details.finding import Finding
+from couvert.extraction.details.finding import Finding, collect_origins
 from couvert.extraction.details.letter import create_letter
 from couvert.extraction.details.sender import find_sender
 from couvert.extraction.details.tax_year import find_tax_year
@@ -40,7 +40,7 @@ def read_details(pages: Sequence[TokenPage], slips: Sequence[PaymentSlip]) -> Do
     tax_year = find_tax_year(letter, title, document_date) if is_certificate else None
     deadline = find_deadline(letter, document_date, [slip.due_date for slip in slips])
 
-    findings = {
+    findings: dict[DetailField, Finding[object] | None] = {
         DetailField.SENDER_NAME: sender_name,
         DetailField.TITLE: title,
         DetailField.DOCUMENT_DATE: issue,
@@ -50,13 +50,13 @@ def read_details(pages: Sequence[TokenPage], slips: Sequence[PaymentSlip]) -> Do
     }
     return DocumentDetails(
         sender_name=sender_name.value if sender_name else None,
-        title=title.text if title else None,
+        title=title.value if title else None,
         document_date=document_date,
         category=category.value if category else None,
         tax_year=tax_year.value if tax_year else None,
         deadline=deadline.value if deadline else None,
         deadline_quote=deadline.quote if deadline else None,
-        origins={field: finding.origin for field, finding in findings.items() if finding},
+        origins=collect_origins(findings),
     )
 
 

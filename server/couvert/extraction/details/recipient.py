@@ -1,22 +1,18 @@
 """Finds the addressee, whose name must never become the sender."""
 
-from collections.abc import Iterator, Sequence
+from collections.abc import Sequence
 
 from couvert.extraction.details.address_blocks import AddressBlock, has_town
-from couvert.extraction.details.letter import Letter
-from couvert.extraction.details.lines import (
-    find_label,
-    get_top,
-    iterate_label_values,
-    list_words,
-)
+from couvert.extraction.details.letter import WINDOW_END, WINDOW_START, Letter
+from couvert.extraction.details.lines import get_top, has_label, list_words
 from couvert.extraction.details.names import Name, read_name
-from couvert.extraction.details.sender_candidates import find_names_outside_addresses
-from couvert.extraction.tokens.spans import Cell, Span
+from couvert.extraction.details.roles import iterate_names_in_role, read_party_name
+from couvert.extraction.details.sender_candidates import (
+    find_labelled_names,
+    find_names_outside_addresses,
+)
+from couvert.extraction.tokens.spans import Cell
 
-# The envelope's window, left or right, in fractions of the page's height.
-_WINDOW_START = 0.12
-_WINDOW_END = 0.34
 _MIN_SURNAME_LENGTH = 3
 
 
@@ -26,40 +22,38 @@ def find_recipient_blocks(letter: Letter) -> list[AddressBlock]:
     blocks = [block for block in letter.address_blocks if _can_be_addressee(letter, block)]
     if any(block in blocks for block in marked_blocks):
         return marked_blocks
-    sender_names = [candidate.name for candidate in find_names_outside_addresses(letter)]
+    candidates = [
+        *find_names_outside_addresses(letter),
+        *find_labelled_names(letter, is_contract=True),
+    ]
+    sender_names = [candidate.name for candidate in candidates]
     unsigned_blocks = [
         block
         for block in blocks
         if not any(name.matches(other) for name in block.names for other in sender_names)
     ]
-    in_window = [block for block in unsigned_blocks if get_top(block.lines[0]) >= _WINDOW_START]
+    in_window = [block for block in unsigned_blocks if get_top(block.lines[0]) >= WINDOW_START]
     # Without the geometry of a letter, as in a text file, the addressee follows the sender.
     later_blocks = [block for block in unsigned_blocks if not _is_first(letter, block)]
     return marked_blocks + (in_window or later_blocks)[-1:]
 
 
-def iterate_recipient_names(letter: Letter, blocks: Sequence[AddressBlock]) -> Iterator[Name]:
-    """Yield the names in `blocks`, and those that a label gives to the recipient."""
-    lines: list[Span] = [line for block in blocks for line in block.lines[:-1]]
-    for cell in letter.cells:
-        if label := find_label(cell, "letter.recipient_labels"):
-            lines += list(iterate_label_values(label))[:1]
-    yield from filter(None, map(read_addressee, lines))
-
-
-def read_addressee(line: Span) -> Name | None:
-    form = line.find_leading("letter.forms_of_address")
-    return read_name(Span(line.page, min(form.end + 1, line.end), line.end) if form else line)
+def list_recipient_names(
+    letter: Letter, blocks: Sequence[AddressBlock], *, is_contract: bool
+) -> list[Name]:
+    """Return the names in `blocks`, and those that a label gives to the recipient."""
+    addressees = (read_party_name(line) for block in blocks for line in block.lines[:-1])
+    roles = iterate_names_in_role(letter, "letter.recipient_labels", is_contract=is_contract)
+    return [*filter(None, addressees), *(name for name, _ in roles)]
 
 
 def _is_marked(letter: Letter, block: AddressBlock) -> bool:
     first_line = block.lines[0]
-    neighbours = filter(None, (first_line, first_line.cell_above, first_line.left_cell))
-    if any(find_label(cell, "letter.recipient_labels") for cell in neighbours):
+    if has_label(first_line, "letter.recipient_labels"):
         return True
-    if block.is_followed_by_contact_data:
-        return False
-    return (
+    if first_line.find_leading("letter.forms_of_address"):
+        return True
+    return not block.is_followed_by_contact_data and (
         any(line.find_leading("letter.forms_of_address") for line in block.lines)
         or _is_greeted(letter.salutation, block)
         or (_can_be_addressee(letter, block) and _follows_postal_line(first_line))
@@ -78,19 +72,17 @@ def _follows_postal_line(first_line: Cell) -> bool:
     above = first_line.cell_above
     if not above:
         return False
-    is_return_address = has_town(above) and read_name(above) and get_top(above) >= _WINDOW_START
+    is_return_address = has_town(above) and read_name(above) and get_top(above) >= WINDOW_START
     return bool(is_return_address or above.find_leading("letter.postal_marks"))
 
 
 def _can_be_addressee(letter: Letter, block: AddressBlock) -> bool:
     first_line = block.lines[0]
-    neighbours = filter(None, (first_line.cell_above, first_line.left_cell))
-    sender_keys = ("letter.sender_labels", "letter.issuing_party_labels")
     return (
-        get_top(first_line) < _WINDOW_END
+        get_top(first_line) < WINDOW_END
         and letter.is_above_salutation(first_line)
         and not block.is_followed_by_contact_data
-        and not any(find_label(cell, *sender_keys) for cell in neighbours)
+        and not has_label(first_line, "letter.sender_labels", "letter.issuing_party_labels")
     )
 
 

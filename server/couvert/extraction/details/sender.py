@@ -9,7 +9,7 @@ from couvert.extraction.details import sender_candidates as rules
 from couvert.extraction.details.finding import Finding
 from couvert.extraction.details.letter import Letter
 from couvert.extraction.details.names import Name
-from couvert.extraction.details.recipient import find_recipient_blocks, iterate_recipient_names
+from couvert.extraction.details.recipient import find_recipient_blocks, list_recipient_names
 from couvert.extraction.details.sender_candidates import Candidate
 from couvert.extraction.wording.matching import fold_word
 
@@ -47,7 +47,7 @@ def _list_candidates(letter: Letter, is_contract: bool) -> list[Candidate]:
         *rules.find_names_outside_addresses(letter),
         *rules.find_labelled_names(letter, is_contract=is_contract),
     ][:_MAX_CANDIDATE_COUNT]
-    recipient_names = list(iterate_recipient_names(letter, recipient_blocks))
+    recipient_names = list_recipient_names(letter, recipient_blocks, is_contract=is_contract)
     return [
         candidate
         for candidate in candidates
@@ -72,11 +72,12 @@ def _choose_sender(letter: Letter, candidates: Sequence[Candidate]) -> Sender | 
 
 
 def _is_same_party(name: Name, recipient: Name) -> bool:
-    """A company can bear the recipient's surname or town, so a shorter name must be a person's."""
-    is_same_length = len(name.words) == len(recipient.words)
-    return name.matches(recipient) and (
-        is_same_length or not (name.is_organisation and len(name.words) > len(recipient.words))
-    )
+    """An organisation can bear the recipient's surname, or be the pension fund of its firm."""
+    if not name.matches(recipient):
+        return False
+    if name.is_organisation and not recipient.is_organisation:
+        return len(name.words) == len(recipient.words)
+    return not (name.is_organisation and len(name.words) > len(recipient.words))
 
 
 def _compute_score(group: Sequence[Candidate], domains: Sequence[str]) -> int:
@@ -100,6 +101,7 @@ def _rank_form(candidate: Candidate, spelling_counts: Counter[str]) -> tuple[int
     return (
         bool(name.legal_form),
         name.is_organisation,
+        len(name.words) > 1,
         spelling_counts[name.text],
         candidate.weight,
         not name.text.isupper(),

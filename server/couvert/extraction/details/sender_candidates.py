@@ -2,20 +2,30 @@
 
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
+from itertools import pairwise
 
 from couvert.extraction.details.address_blocks import AddressBlock, has_town
 from couvert.extraction.details.letter import Letter
 from couvert.extraction.details.lines import (
+    SIMILAR_SIZE_RATIO,
     find_label,
     get_rest_of_cell,
     get_size,
     get_top,
     has_contact_data,
+    has_label,
+    is_close_beside,
     is_next_line,
-    iterate_label_values,
+    is_same_size,
     split_parts,
 )
-from couvert.extraction.details.names import DOCUMENT_NAME_KEYS, Name, read_name
+from couvert.extraction.details.names import (
+    DOCUMENT_NAME_KEYS,
+    Name,
+    read_company_in_sentence,
+    read_name,
+)
+from couvert.extraction.details.roles import iterate_names_in_role
 from couvert.extraction.tokens.spans import Cell, DateToken, IbanToken, Phrase, Span
 
 STRONG, MEDIUM, WEAK = 3, 2, 1
@@ -46,9 +56,11 @@ def find_return_addresses(letter: Letter) -> Iterator[Candidate]:
         is_above_text = get_top(cell) < _RETURN_ADDRESS_END and letter.is_above_salutation(cell)
         if not is_above_text or cell in letter.address_cells or _is_labelled_recipient(cell):
             continue
-        if (has_town(cell) or cell.find_leading("letter.postal_marks")) and (
-            name := _read_name_beside_address(cell)
-        ):
+        # Wide gaps split the small print of a return address into cells.
+        is_small = get_size(cell) < SIMILAR_SIZE_RATIO * letter.body_size
+        starts_address = is_small and _continues_with_town(cell)
+        is_address = has_town(cell) or starts_address or cell.find_leading("letter.postal_marks")
+        if is_address and (name := _read_name_beside_address(cell)):
             yield Candidate(name, "find_return_addresses", STRONG)
 
 
@@ -64,10 +76,10 @@ def find_signatures(letter: Letter) -> Iterator[Candidate]:
         and cell.box.right > closing.box.left
         and cell.box.top > closing.box.center_y
     ]
-    names = list(filter(None, map(read_name, lines[:_MAX_SIGNATURE_LINE_COUNT])))
+    names = list(filter(None, map(_read_signature_name, lines[:_MAX_SIGNATURE_LINE_COUNT])))
     companies = [name for name in names if name.legal_form]
     # Below a person's name, a word such as "Verwaltung" belongs to the job title.
-    if companies or (names and names[0].is_organisation):
+    if companies or (names and names[0].is_distinctive):
         yield Candidate((companies or names)[0], "find_signatures", STRONG)
     elif names:
         yield Candidate(names[0], "find_signatures", WEAK)
@@ -76,7 +88,7 @@ def find_signatures(letter: Letter) -> Iterator[Candidate]:
 def find_footer_names(letter: Letter) -> Iterator[Candidate]:
     """Yield the organisations in the footer of the first page, apart from the sender's bank."""
     for cell in filter(letter.is_in_footer, letter.cells):
-        name = read_name(cell)
+        name = read_name(cell) or (read_company_in_sentence(cell) if has_town(cell) else None)
         if name and not _is_bank_detail(name) and not _is_labelled_recipient(cell):
             has_address = has_town(cell) or has_contact_data(cell) or _heads_contact_data(cell)
             yield Candidate(name, "find_footer_names", WEAK + bool(name.legal_form) + has_address)
@@ -97,7 +109,7 @@ def find_letterhead_names(letter: Letter, address_cells: set[Cell]) -> Iterator[
         name = read_name(cell)
         if not name or cell in address_cells or _is_field_value(cell):
             continue
-        if name.legal_form or (name.is_organisation and len(name.words) > 1):
+        if name.is_distinctive:
             yield Candidate(name, "find_letterhead_names", MEDIUM + bool(name.legal_form))
         elif has_contact_data(cell) or _heads_contact_data(cell) or _is_logo(letter, cell):
             yield Candidate(name, "find_letterhead_names", MEDIUM)
@@ -108,11 +120,13 @@ def find_letterhead_names(letter: Letter, address_cells: set[Cell]) -> Iterator[
 def find_labelled_names(letter: Letter, *, is_contract: bool) -> Iterator[Candidate]:
     """Yield the names after a label such as "Absender" or, in a contract, "Vermieterin"."""
     keys = ["letter.sender_labels", *(["letter.issuing_party_labels"] if is_contract else [])]
-    for cell in letter.cells:
-        if label := find_label(cell, *keys):
-            names = filter(None, map(read_name, iterate_label_values(label)))
-            if name := next(names, None):
-                yield Candidate(name, "find_labelled_names", MEDIUM, label)
+    for name, label in iterate_names_in_role(letter, *keys, is_contract=is_contract):
+        yield Candidate(name, "find_labelled_names", STRONG, label)
+
+
+def _read_signature_name(line: Cell) -> Name | None:
+    possessive = line.find_leading("letter.possessives")
+    return read_name(get_rest_of_cell(possessive) if possessive else line)
 
 
 def _read_name_beside_address(cell: Cell) -> Name | None:
@@ -131,7 +145,7 @@ def _is_logo(letter: Letter, cell: Cell) -> bool:
     """Return whether `cell` is large, at the very top, and leaves another line to be the title."""
     is_large = get_size(cell) >= _MIN_LOGO_SIZE_RATIO * letter.body_size
     has_other_title = (letter.salutation and letter.address_blocks) or any(
-        other.find_leading(*DOCUMENT_NAME_KEYS) and get_size(other) > letter.body_size
+        other.find(*DOCUMENT_NAME_KEYS) and get_size(other) > letter.body_size
         for other in letter.cells
     )
     return is_large and get_top(cell) < _MAX_LOGO_TOP and bool(has_other_title)
@@ -140,8 +154,7 @@ def _is_logo(letter: Letter, cell: Cell) -> bool:
 def _is_bank_detail(name: Name) -> bool:
     """Return whether `name` is the bank that keeps the sender's account."""
     cell = name.span.cell
-    neighbours = filter(None, (cell.cell_above, cell.left_cell))
-    if any(find_label(other, "letter.bank_labels") for other in neighbours):
+    if has_label(cell, "letter.bank_labels"):
         return True
     word = name.organisation_word
     is_bank = word and word.entry.text in ("*bank", "banque", "banca", "*kasse")
@@ -150,8 +163,16 @@ def _is_bank_detail(name: Name) -> bool:
 
 
 def _is_labelled_recipient(cell: Cell) -> bool:
-    cells = filter(None, (cell, cell.left_cell, cell.cell_above))
-    return any(find_label(other, "letter.recipient_labels") for other in cells)
+    return has_label(cell, "letter.recipient_labels")
+
+
+def _continues_with_town(cell: Cell) -> bool:
+    for left_cell, right_cell in pairwise([cell, *cell.right_cells]):
+        if not (is_close_beside(left_cell, right_cell) and is_same_size(cell, right_cell)):
+            return False
+        if has_town(right_cell):
+            return True
+    return False
 
 
 def _is_field_value(cell: Cell) -> bool:

@@ -4,11 +4,12 @@ from collections import Counter
 from collections.abc import Iterator
 from datetime import date
 
+from couvert.extraction.details.document_date import get_token_date
 from couvert.extraction.details.finding import Finding
 from couvert.extraction.details.letter import Letter
 from couvert.extraction.details.title import Title
 from couvert.extraction.tokens.labels import iterate_value_spans
-from couvert.extraction.tokens.spans import DateToken, MonthToken, NumberToken, Span, Token
+from couvert.extraction.tokens.spans import DateToken, NumberToken, Span, Token
 
 _YEARS = range(1990, 2100)
 # A duplicate can be issued years later. An older year is that of a birth or of a contract's start.
@@ -27,6 +28,7 @@ def find_tax_year(
     return (
         (find_year_in_title(title, years) if title else None)
         or find_labelled_year(letter, years)
+        or find_year_end(letter, years, document_date)
         or find_most_frequent_year(letter, years, document_date)
     )
 
@@ -47,6 +49,21 @@ def find_labelled_year(letter: Letter, years: range) -> Finding[int] | None:
     return None
 
 
+def find_year_end(letter: Letter, years: range, document_date: date | None) -> Finding[int] | None:
+    """Balances are stated as of 31 December. The latest one that has passed counts."""
+    tokens = [
+        token
+        for token in letter.first_page.get_tokens(DateToken)
+        if (token.month, token.day) == (12, 31)
+        and token.year in years
+        and (token.get_date() or date.max) <= (document_date or date.max)
+    ]
+    token = max(tokens, key=lambda token: token.year or 0, default=None)
+    return (
+        Finding(token.year, token.create_origin("find_year_end")) if token and token.year else None
+    )
+
+
 def find_most_frequent_year(
     letter: Letter, years: range, document_date: date | None
 ) -> Finding[int] | None:
@@ -55,7 +72,7 @@ def find_most_frequent_year(
     mentions = [
         (year, token)
         for year, token in _iterate_years(Span(page, 0, len(page.text)), years)
-        if not (isinstance(token, DateToken) and token.get_date() == document_date)
+        if document_date is None or get_token_date(token) != document_date
     ]
     if not mentions:
         return None
@@ -71,11 +88,6 @@ def _iterate_years(span: Span, years: range) -> Iterator[tuple[int, Token]]:
 
 
 def _get_year(token: Token) -> int | None:
-    match token:
-        case DateToken():
-            return token.year
-        case MonthToken():
-            return token.value.year
-        case NumberToken() if token.text.isdecimal():
-            return int(token.text)
-    return None
+    if value := get_token_date(token):
+        return value.year
+    return int(token.text) if isinstance(token, NumberToken) and token.text.isdecimal() else None

@@ -29,6 +29,8 @@ _NUMERIC_FORMATS = (
 _SLASHED_DATE = re.compile(
     r"(?<![0-9/-])([0-3]?[0-9])([/-])([0-3]?[0-9])\2(?:20)?[0-9]{2}(?![0-9])"
 )
+# OCR reads the French "1er" as "ler", "Ier" or "rer".
+_MISREAD_FIRST = re.compile(r"(?<![a-z])[lir](?=er )")
 _MONTH_COUNT = 12
 _LEAP_YEAR = 2000
 # A two-digit year above this is in the 20th century.
@@ -43,6 +45,7 @@ def is_month_first(text: str) -> bool:
 
 
 def scan_dates(page: TokenPage, text: str) -> Iterator[Token]:
+    text = _MISREAD_FIRST.sub("1", text)
     for pattern in _compile_formats(page.languages):
         for match in pattern.finditer(text):
             if token := _create_token(page, match):

@@ -1,0 +1,174 @@
+import pytest
+
+from tests.extraction.details.builders import read_letter
+
+RECIPIENT = """
+@12
+Velowerk Tannrüti GmbH
+Sägeweg 14
+8636 Wald
+"""
+TEXT = """
+@24
+Sehr geehrte Damen und Herren
+
+Besten Dank für Ihre Nachricht. Wir haben die Adresse in unseren Unterlagen geändert.
+"""
+
+
+def read_sender(*parts):
+    details = read_letter("".join(parts))
+    origin = details.origins.get("senderName")
+    return details.sender_name, origin and origin.rule
+
+
+@pytest.mark.parametrize(
+    "line",
+    [
+        "~Aarmatt Bank AG, Postfach, 3011 Bern",
+        "~P.P. CH-3011 Bern · Aarmatt Bank AG",
+        "~Aarmatt Bank AG Münzrain 1 3011 Bern",
+        "~Aarmatt Bank AG   ~Postfach   ~3011 Bern",
+    ],
+)
+def test_return_address_names_the_sender(line):
+    assert read_sender(f"@11\n{line}", RECIPIENT, TEXT) == (
+        "Aarmatt Bank AG",
+        "find_return_addresses",
+    )
+
+
+def test_postal_operator_in_the_franking_mark_is_not_the_sender():
+    assert read_sender("@11\n~P.P. 3011 Bern · Post CH AG", RECIPIENT, TEXT) == (None, None)
+
+
+def test_organisation_below_the_closing_is_the_sender():
+    signature = "\nFreundliche Grüsse\n\nGemeinde Oberrietlen\n\nMonika Bachofner"
+
+    assert read_sender(RECIPIENT, TEXT, signature) == ("Gemeinde Oberrietlen", "find_signatures")
+
+
+@pytest.mark.parametrize("signer", ["Monika Bachofner", "Die Verwaltung"])
+def test_signer_alone_is_not_the_sender(signer):
+    assert read_sender(RECIPIENT, TEXT, f"\nFreundliche Grüsse\n\n{signer}") == (None, None)
+
+
+@pytest.mark.parametrize(
+    "footer",
+    [
+        "~Cartalis SA · 021 000 11 22",
+        "~Une carte émise par Cartalis SA, Rue Neuve 2, 1005 Lausanne",
+    ],
+)
+def test_company_in_the_footer_is_the_sender(footer):
+    assert read_sender(RECIPIENT, TEXT, f"@58\n{footer}") == ("Cartalis SA", "find_footer_names")
+
+
+def test_bank_in_the_footer_is_not_the_sender():
+    footer = "@58\n~Bankverbindung\n~Aarmatt Bank AG\n~IBAN CH94 0839 1000 4711 2036 5"
+
+    assert read_sender(RECIPIENT, TEXT, footer) == (None, None)
+
+
+def test_address_with_a_telephone_number_is_the_sender_also_in_the_window_zone():
+    address = "@17\nPraxis am Bach\nBachweg 2\n8610 Uster\nTel. 044 000 11 22\n"
+
+    assert read_sender(RECIPIENT, address, TEXT) == ("Praxis am Bach", "find_address_names")
+
+
+def test_organisation_at_the_top_is_the_sender():
+    assert read_sender("Turnverein Oberwil", RECIPIENT, TEXT) == (
+        "Turnverein Oberwil",
+        "find_letterhead_names",
+    )
+
+
+def test_large_brand_at_the_top_is_the_sender():
+    assert read_sender("#fibrano", RECIPIENT, TEXT)[0] == "fibrano"
+
+
+def test_emblem_that_ocr_read_is_not_part_of_the_name():
+    assert read_sender("#©) salvenda", RECIPIENT, TEXT)[0] == "salvenda"
+
+
+def test_legal_name_replaces_the_brand():
+    footer = "@58\n~Fibrano Telecom AG"
+
+    assert read_sender("#fibrano", RECIPIENT, TEXT, footer)[0] == "Fibrano Telecom AG"
+
+
+def test_web_domain_confirms_a_name():
+    assert read_sender("Lumina", RECIPIENT, TEXT, "@58\n~www.lumina.example")[0] == "Lumina"
+
+
+def test_repeated_spelling_outvotes_an_ocr_error():
+    signature = "\nFreundliche Grüsse\nFibrano Telecom AG\n@58\n~Fibrano Telecom AG"
+
+    assert read_sender("Fihrano Telecom AG", RECIPIENT, TEXT, signature)[0] == "Fibrano Telecom AG"
+
+
+def test_name_continues_on_a_second_line():
+    head = "*Administration cantonale\n*des impôts\nRoute de Berne 46\n1014 Lausanne"
+
+    assert read_sender(head, RECIPIENT, TEXT)[0] == "Administration cantonale des impôts"
+
+
+def test_label_names_the_sender():
+    assert read_sender(RECIPIENT, "@18\nAbsender: Eva Roth", TEXT) == (
+        "Eva Roth",
+        "find_labelled_names",
+    )
+
+
+def test_company_in_the_window_is_not_the_sender():
+    assert read_sender(RECIPIENT, TEXT) == (None, None)
+
+
+def test_recipient_is_not_the_sender_although_the_footer_repeats_it():
+    recipient = "@12\nVelowerk Tannrüti GmbH\nHerr Urs Tann\nSägeweg 14\n8636 Wald\n"
+
+    assert read_sender(recipient, TEXT, "@58\n~Velowerk Tannrüti GmbH") == (None, None)
+
+
+def test_labelled_recipient_at_the_top_is_not_the_sender():
+    assert read_sender("Rechnungsadresse\nVelowerk GmbH\nSägeweg 14\n8636 Wald") == (None, None)
+
+
+def test_greeted_person_at_the_top_is_not_the_sender():
+    assert read_sender("Nora Zurflüh\nAmselweg 14\n3007 Bern\n\nLiebe Nora") == (None, None)
+
+
+def test_second_address_of_a_text_file_is_the_recipient():
+    text = "Eva Roth\nRebweg 1\n5000 Aarau\n\nVelowerk GmbH\nSägeweg 14\n8636 Wald\n"
+
+    assert read_sender(text, TEXT)[0] == "Eva Roth"
+
+
+def test_company_can_bear_the_surname_of_the_recipient():
+    recipient = "\n@12\nHerr Beat Imhof\nGitschenweg 5\n6460 Altdorf\n"
+
+    assert read_sender("Imhof AG", recipient, TEXT)[0] == "Imhof AG"
+
+
+def test_landlord_after_the_tenant_is_the_sender_of_a_contract():
+    text = """
+    #Mietvertrag
+
+    zwischen
+
+    Velowerk Tannrüti GmbH, Sägeweg 14, 8636 Wald
+    (nachfolgend Mieterin)
+
+    und
+
+    Immobilien Sonnhalde AG, Marktgasse 40, 3011 Bern
+    (nachfolgend Vermieterin)
+    """
+
+    assert read_sender(text)[0] == "Immobilien Sonnhalde AG"
+
+
+def test_employer_is_not_the_sender_of_a_pension_statement():
+    text = "@20\n#Vorsorgeausweis\n\nArbeitgeber    Drehtechnik AG\n\n" + "Zins    2'368.40\n" * 5
+
+    assert read_sender(text) == (None, None)
