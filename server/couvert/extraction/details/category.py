@@ -16,8 +16,8 @@ _CATEGORIES_BY_TITLE_KEY = {
     "categories.letter_titles": DocumentCategory.LETTER,
 }
 _CATEGORIES_BY_VOCABULARY_KEY = {
-    "categories.contract_words": DocumentCategory.CONTRACT,
-    "categories.statement_words": DocumentCategory.STATEMENT,
+    "contents.contract_words": DocumentCategory.CONTRACT,
+    "contents.statement_words": DocumentCategory.STATEMENT,
 }
 _SUMMARY_TITLE_KEYS = ("categories.attestation_titles", "categories.statement_titles")
 _MIN_VOCABULARY_SIZE = 3
@@ -61,7 +61,7 @@ def classify_by_tax_purpose(
         return None
     purposes = _list_tax_purposes(letter, title, title_category)
     names = title.find(*_SUMMARY_TITLE_KEYS) if title else []
-    evidence = names or page.find("categories.certifying_words")
+    evidence = names or page.find("contents.certifying_words")
     if not purposes or not (evidence or _has_table(letter)):
         return None
     origin = purposes[0].create_origin("classify_by_tax_purpose", purposes[0], *evidence[:1])
@@ -71,10 +71,10 @@ def classify_by_tax_purpose(
 def classify_till_receipt(letter: Letter) -> Finding[DocumentCategory] | None:
     """A total and the means of payment, on a page that greets nobody, make a receipt."""
     page = letter.first_page
-    totals = [total for total in page.find("categories.totals") if has_amount_in_row(total.cell)]
-    if letter.salutation or not totals or _find_vocabulary(letter, "categories.statement_words"):
+    totals = [total for total in page.find("contents.totals") if has_amount_in_row(total.cell)]
+    if letter.salutation or not totals or _find_vocabulary(letter, "contents.statement_words"):
         return None
-    key = "categories.payment_means"
+    key = "contents.payment_means"
     cells = (cell for cell in page.cells if cell.start > totals[0].start)
     short_cells = (
         cell for cell in cells if len(list_words(cell.sentence)) <= _MAX_SHORT_LINE_WORD_COUNT
@@ -111,37 +111,37 @@ def _list_tax_purposes(
     if title_category in (DocumentCategory.CERTIFICATE, DocumentCategory.CONTRACT):
         return []
     if title and title_category is DocumentCategory.LETTER:
-        return title.find("categories.tax_purposes")
+        return title.find("contents.tax_purposes")
     purposes = [
         phrase
         for page in letter.pages[:2]
-        for phrase in page.find("categories.tax_purposes")
-        if not phrase.sentence.find("categories.tax_purpose_exclusions")
+        for phrase in page.find("contents.tax_purposes")
+        if not phrase.sentence.find("contents.tax_purpose_exclusions")
     ]
     if title_category:
         return [phrase for phrase in purposes if _describes_document(phrase.sentence)]
     if title and title.find("categories.attestation_titles"):
-        return purposes + title.find("categories.tax_subjects")
+        return purposes + title.find("contents.tax_subjects")
     return purposes
 
 
 def _describes_document(sentence: Span) -> bool:
     """Return whether `sentence` is a subtitle or about this document, and not a piece of advice."""
-    keys = (*_SUMMARY_TITLE_KEYS, "categories.receipt_titles", "categories.self_references")
+    keys = (*_SUMMARY_TITLE_KEYS, "categories.receipt_titles", "contents.self_references")
     return len(list_words(sentence)) <= _MAX_SHORT_LINE_WORD_COUNT or bool(sentence.find(*keys))
 
 
 def _is_only_topic(letter: Letter, phrase: Phrase, title_phrases: list[Phrase]) -> bool:
     """Return whether the document is a letter about the one that `phrase` names."""
     before = Span(phrase.page, phrase.cell.start, phrase.start)
-    if before.find("categories.topic_markers"):
+    if before.find("contents.topic_markers"):
         return True
     if letter.salutation and any(p.entry.key == "categories.letter_titles" for p in title_phrases):
         return True
     if not (letter.salutation and letter.closing):
         return False
     has_amount = any(page.get_tokens(AmountToken) for page in letter.pages)
-    return not has_amount and not _find_vocabulary(letter, "categories.contract_words")
+    return not has_amount and not _find_vocabulary(letter, "contents.contract_words")
 
 
 def _find_vocabulary(letter: Letter, key: str) -> list[Phrase]:

@@ -4,7 +4,6 @@ import re
 from collections.abc import Iterator
 
 from couvert.extraction.tokens.spans import AmountToken, Cell, Phrase, Span, Word
-from couvert.extraction.wording.matching import fold_word
 
 # OCR reads a middle dot as a hyphen, an asterisk, a plus sign or a point.
 _SEPARATOR = re.compile(r"\s*[,;·•|∙●▪■]\s*|\s[-–—−*+/.]+\s")
@@ -116,10 +115,3 @@ def has_amount_in_row(cell: Cell) -> bool:
 def list_words(span: Span) -> list[str]:
     """Return the folded words of `span`, without punctuation."""
     return [word.folded for word in span.get_tokens(Word) if word.folded[0].isalnum()]
-
-
-def is_verbatim(phrase: Phrase) -> bool:
-    """Return whether `phrase` matches its entry without the stemmer."""
-    letters = re.sub(r"\W", "", fold_word(phrase.text))
-    entry = re.sub(r"[^\w*]", "", "".join(phrase.entry.words))
-    return letters.endswith(entry[1:]) if entry[0] == "*" else "*" in entry or letters == entry

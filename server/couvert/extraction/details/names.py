@@ -8,10 +8,9 @@ from functools import cached_property
 from couvert.extraction.details.lines import (
     has_contact_data,
     is_same_size,
-    is_verbatim,
     split_parts,
 )
-from couvert.extraction.tokens.spans import NumberToken, Phrase, Span, Word
+from couvert.extraction.tokens.spans import DateToken, MonthToken, NumberToken, Phrase, Span, Word
 from couvert.extraction.wording.matching import fold_word
 
 DOCUMENT_NAME_KEYS = (
@@ -94,11 +93,15 @@ def read_name(line: Span) -> Name | None:
     """Return the name with which `line` starts. An address or a slogan can follow a separator."""
     emblem = _EMBLEM.match(line.page.text, line.start, line.end)
     parts = split_parts(Span(line.page, emblem.end() if emblem else line.start, line.end))
-    if not parts:
+    # The first part of a dateline is its town.
+    if not parts or any(
+        isinstance(token, DateToken | MonthToken)
+        for part in parts[1:2]
+        for token in part.tokens[:2]
+    ):
         return None
     span, legal_form = _cut_after_legal_form([_include_wrapped_line(parts[0]), *parts[1:]])
-    organisation_words = filter(is_verbatim, span.find("companies.organisation_words"))
-    name = Name(span, legal_form, next(organisation_words, None))
+    name = Name(span, legal_form, next(iter(span.find("companies.organisation_words")), None))
     return name if _has_name_form(name) and not _is_other_line(name) else None
 
 
@@ -142,7 +145,7 @@ def _cut_after_legal_form(parts: list[Span]) -> tuple[Span, Phrase | None]:
 
 def _is_legal_form(phrase: Phrase) -> bool:
     """The capital tells "SA" and "Limited" from the words "sa" and "limited"."""
-    return is_verbatim(phrase) and (phrase.text[0].isupper() or phrase.text == phrase.entry.text)
+    return phrase.text[0].isupper() or phrase.text == phrase.entry.text
 
 
 def _has_name_form(name: Name) -> bool:

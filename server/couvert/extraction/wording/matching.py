@@ -4,6 +4,7 @@ import re
 from collections import defaultdict
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
+from fnmatch import fnmatchcase
 from functools import cache, lru_cache
 
 from Stemmer import Stemmer
@@ -13,6 +14,8 @@ from couvert.extraction.wording.tables import get_entries, load_table
 
 # Points, apostrophes and hyphens only separate words, in an entry as on a page.
 _ENTRY_WORD = re.compile(r"\*?[^\W_]+\*?|[^\w\s.'\"-]")
+# Labels and names do not inflect, and their stems collide: "insurer", "insured", "insurance".
+_UNSTEMMED_SUBJECTS = ("companies", "letter")
 _MIN_STEMMED_LENGTH = 4
 # OCR confuses "i", "l" and "1", as in "Zahibar". Short words would collide.
 _MIN_OCR_TOLERANT_LENGTH = 5
@@ -58,13 +61,19 @@ def match_entries(
         entries = [
             entry
             for entry in candidates
-            if index + len(entry.words) > covered_end and _continues(entry, words, index)
+            if index + len(entry.words) > covered_end
+            and _continues(entry, words, index)
+            and (subject not in _UNSTEMMED_SUBJECTS or _is_verbatim(entry, words, index))
         ]
         if entries:
             specificity = max(entry.specificity for entry in entries)
             covered_end = index + specificity[0]
             best = {entry.key: entry for entry in entries[::-1] if entry.specificity == specificity}
             yield from ((index, entry) for entry in best.values())
+
+
+def _is_verbatim(entry: Entry, words: Sequence[str], index: int) -> bool:
+    return all(map(fnmatchcase, words[index : index + len(entry.words)], entry.words))
 
 
 def _continues(entry: Entry, words: Sequence[str], index: int) -> bool:

@@ -56,7 +56,7 @@ def test_prose_without_amounts_about_a_contract_is_a_letter():
         f"#Bestätigung{TABLE}\nBitte legen Sie sie der Steuererklärung bei.",
         f"#Jahresauszug\n\nFür Ihre Steuererklärung{TABLE}",
         f"#Informationen für Ihre Steuererklärung{TABLE}",
-        f"#Bescheinigung für die Säule 3a{TABLE}",
+        f"#Bescheinigung Säule 3a{TABLE}",
     ],
 )
 def test_tax_purpose_makes_a_certificate(text):

@@ -64,6 +64,16 @@ def test_company_in_the_footer_is_the_sender(footer):
     assert read_sender(RECIPIENT, TEXT, f"@58\n{footer}") == ("Cartalis SA", "find_footer_names")
 
 
+def test_town_of_a_dateline_above_the_footer_is_not_the_sender():
+    footer = "@57\nBern, 14. Dezember 2026\n~Tel. 031 000 11 22"
+
+    assert read_sender(RECIPIENT, TEXT, footer) == (None, None)
+
+
+def test_insured_object_is_not_the_insurer():
+    assert read_sender("@20\n#Police für Sie\n\nVersicherung: Hausrat Plus") == (None, None)
+
+
 def test_bank_in_the_footer_is_not_the_sender():
     footer = "@58\n~Bankverbindung\n~Aarmatt Bank AG\n~IBAN CH94 0839 1000 4711 2036 5"
 
