@@ -27,6 +27,8 @@ class SampleSender(BaseModel):
     logo: str
     signer: str
     bank_code: str
+    # The Swico data in the codes of its bills.
+    billing_information: str = ""
     has_banner: bool = False
     language: Language = Language.DE
 

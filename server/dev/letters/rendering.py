@@ -81,6 +81,7 @@ def _render_payment_part(letter: SampleLetter, recipient: QrBillParty) -> str:
         amount=letter.total,
         currency=letter.currency,
         reference=letter.reference,
+        billing_information=letter.sender.billing_information,
         debtor=recipient,
     )
     return render_payment_part_svg(content, letter.sender.language)
