@@ -16,7 +16,7 @@ from couvert.ingestion.tasks import extract_text_layer, recognize_text
 from couvert.swiss_payments.qr_bill_image import QrBillParty
 from dev.deployment.processes import wait_until
 from dev.letters.catalog import SampleLetter
-from dev.letters.rendering import insert_years, pdf_lock, render_letter_mail, render_letter_pdf
+from dev.letters.rendering import insert_dates, pdf_lock, render_letter_mail, render_letter_pdf
 from dev.mail_signing import sign_message
 
 
@@ -35,7 +35,7 @@ def deliver_sample_letter(
         message = render_letter_mail(letter, recipient, issue_date)
         [document] = deliver_message(account.id, sign_message(message) if is_signed else message)
     else:
-        title = insert_years(letter.subject, issue_date)
+        title = insert_dates(letter.subject, issue_date)
         pdf = render_letter_pdf(letter, recipient, issue_date)
         incoming = IncomingDocument(pdf, f"{slugify(title)}.pdf", source, title, letter.sender.name)
         document = ingest_document(account.id, incoming)

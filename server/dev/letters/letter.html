@@ -47,10 +47,10 @@
       </address>
       <h1>{{ subject }}</h1>
       <p>{{ translate("greeting") }}</p>
-      {% for paragraph in letter.paragraphs %}<p>{{ insert_years(paragraph) }}</p>{% endfor %}
+      {% for paragraph in letter.paragraphs %}<p>{{ insert_dates(paragraph) }}</p>{% endfor %}
       <table>
         {% for label, amount in letter.rows %}
-          <tr><td>{{ insert_years(label) }}</td><td>{{ letter.currency }} {{ format_amount(amount) }}</td></tr>
+          <tr><td>{{ insert_dates(label) }}</td><td>{{ letter.currency }} {{ format_amount(amount) }}</td></tr>
         {% endfor %}
         {% if due_date %}
           <tr class="total"><td>{{ translate("total") }}</td><td>{{ letter.currency }} {{ format_amount(letter.total) }}</td></tr>

@@ -35,6 +35,8 @@ export function DetailToolbar({
       <TrashBar document={document} onPurge={() => onOpenSheet('purge')} />
     );
   }
+  // Unlock is the main action of a password-protected document.
+  const isLocked = document.extractionStatus === 'password_protected';
   const mainAction: SheetAction =
     document.status === 'archived'
       ? {
@@ -77,9 +79,16 @@ export function DetailToolbar({
           onPress={onComment}
         />
         {width / fontScale >= MIN_WIDTH_FOR_INLINE_LABEL ? (
-          <Button {...mainAction} style={styles.mainButton} />
+          <Button
+            {...mainAction}
+            variant={isLocked ? 'tinted' : 'filled'}
+            style={styles.mainButton}
+          />
         ) : (
-          <ToolbarButton {...mainAction} variant="filled" />
+          <ToolbarButton
+            {...mainAction}
+            variant={isLocked ? 'plain' : 'filled'}
+          />
         )}
       </View>
     </ActionBar>
