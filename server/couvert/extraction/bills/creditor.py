@@ -12,7 +12,7 @@ from couvert.extraction.bills.addresses import (
     read_address,
 )
 from couvert.extraction.bills.countries import infer_country
-from couvert.extraction.bills.debtor import list_recipient_cells
+from couvert.extraction.bills.debtor import find_labelled_debtor, list_recipient_cells
 from couvert.extraction.bills.vat_number import find_vat_number
 from couvert.extraction.details.address_blocks import has_town
 from couvert.extraction.details.finding import Finding
@@ -46,6 +46,9 @@ def add_creditor(
     letter = None if slip.creditor_address.town else create_letter(pages)
     if letter is None:
         return slip
+    debtor = find_labelled_debtor(pages)
+    if debtor and debtor.value.name:
+        recipient_names = [*recipient_names, debtor.value.name]
     sender = find_sender(letter, is_excluded=lambda name: _is_recipient(name.text, recipient_names))
     if slip.creditor_name is None:
         name = (

@@ -18,20 +18,20 @@ _LABEL_KEYS = ("payment_part.debtor_headings", "parties.debtor_labels")
 
 def find_debtor(pages: Sequence[TokenPage]) -> Finding[Party] | None:
     letter = create_letter(pages)
-    return _find_labelled_debtor(pages) or (_find_addressee(letter) if letter else None)
+    return find_labelled_debtor(pages) or (_find_addressee(letter) if letter else None)
 
 
 def list_recipient_cells(letter: Letter) -> set[Cell]:
     return {line for block in find_recipient_blocks(letter) for line in block.lines}
 
 
-def _find_labelled_debtor(pages: Sequence[TokenPage]) -> Finding[Party] | None:
+def find_labelled_debtor(pages: Sequence[TokenPage]) -> Finding[Party] | None:
     for phrase in (phrase for page in pages for phrase in page.find(*_LABEL_KEYS)):
         # "Zahlbar durch (Name/Adresse)" heads the empty field of a payment part.
         if find_label(phrase.cell, *_LABEL_KEYS) and "(" not in phrase.cell.text:
             for value in list(iterate_label_values(phrase))[:1]:
                 lines = [value, *list_lines_below(value.cell)]
-                if debtor := _read_debtor(lines, "_find_labelled_debtor", phrase):
+                if debtor := _read_debtor(lines, "find_labelled_debtor", phrase):
                     return debtor
     return None
 

@@ -45,7 +45,7 @@ def test_number_follows_its_label(text, expected):
     ("text", "rule"),
     [
         (f"Frau\n{ANNA}", "_find_addressee"),
-        (f"Rechnungsadresse:\n{ANNA}", "_find_labelled_debtor"),
+        (f"Rechnungsadresse:\n{ANNA}", "find_labelled_debtor"),
     ],
 )
 def test_debtor_is_the_labelled_party_or_the_addressee(text, rule):

@@ -110,3 +110,9 @@ def test_company_outside_the_letterhead_counts_only_if_it_is_the_only_one(lines,
 )
 def test_stored_sender_is_the_creditor_only_if_the_text_names_it(sender_name, expected):
     assert guess_slip("Ricevuta Cicli Rossi 80.00", (), sender_name).creditor_name == expected
+
+
+def test_labelled_debtor_is_not_the_creditor():
+    text = "Total CHF 80.00\n" * 8 + "Zahlbar durch\nSolvia AG" + "\nTotal CHF 80.00" * 8
+
+    assert guess_slip(text).creditor_name is None
