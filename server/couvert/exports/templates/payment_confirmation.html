@@ -3,19 +3,20 @@
 {% block title %}{{ t("confirmation.title") }}{% endblock %}
 
 {% block style %}
-  table { width: 100%; margin-bottom: 6mm; border-collapse: collapse; }
-  th, td { padding: 2.5mm 4mm; border-top: 0.3mm solid #E1E7EF; text-align: left; vertical-align: top; }
-  th { width: 42mm; color: #5C6B7F; font-weight: 400; }
-  td { white-space: pre-line; }
-  tr:first-child { background: #E8F0FE; font-weight: 700; }
+  /* The layout of a table would double the rendering time. */
+  dl { margin: 0 0 6mm; }
+  dl div { position: relative; padding: 2.5mm 4mm 2.5mm 54mm; border-top: 0.3mm solid #E1E7EF; }
+  dl div:first-child { background: #E8F0FE; font-weight: 700; }
+  dt { position: absolute; left: 4mm; width: 48mm; color: #5C6B7F; font-weight: 400; }
+  dd { margin: 0; white-space: pre-line; }
 {% endblock %}
 
 {% block content %}
   <p>{{ t("confirmation.introduction") }}</p>
-  <table>
+  <dl>
     {% for key, value in rows.items() if value %}
-      <tr><th>{{ t("column." ~ key) }}</th><td>{{ value }}</td></tr>
+      <div><dt>{{ t("column." ~ key) }}</dt><dd>{{ value }}</dd></div>
     {% endfor %}
-  </table>
+  </dl>
   <p class="note">{{ t("confirmation.note", id=payment_id) }}</p>
 {% endblock %}
