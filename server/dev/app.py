@@ -12,7 +12,7 @@ from couvert.app import Gateways, create_app
 from dev import environment
 from dev.console import page
 from dev.databases import build_database_url
-from dev.e2e_api import accounts, bank, commands, mail, reminders
+from dev.e2e_api import accounts, bank, commands, mail, reminders, repeats
 from dev.fake_bank import consent_page
 from dev.fake_bank.gateway import FakeBankGateway
 from dev.mail_signing import LocalTxtResolver
@@ -47,7 +47,7 @@ def create_dev_app() -> Flask:
     app = create_app(settings, gateways)
     app.register_blueprint(consent_page.blueprint)
     app.register_blueprint(page.blueprint)
-    for module in (accounts, bank, commands, mail, reminders):
+    for module in (accounts, bank, commands, mail, reminders, repeats):
         app.register_blueprint(module.blueprint, url_prefix="/dev/api")
     app.after_request(mark_unhandled_request)
     CORS(

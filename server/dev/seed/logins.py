@@ -24,6 +24,7 @@ from dev.fake_bank.scenarios import expire_consent, link_bank_account
 from dev.seed.accounts import AccountState, seed_business_account, seed_private_account, seed_user
 from dev.seed.paperwork import add_paperwork
 from dev.seed.postboxes import fill_postbox
+from dev.seed.repeats import add_expense_refund, add_repeats
 
 CONTACTS = (
     PartnerDetails("Flurina Cadalbert", PartnerKind.PERSON, email="flurina@cadalbert.example"),
@@ -43,6 +44,7 @@ def _seed_private_user() -> User:
     membership = seed_private_account(user, AccountState(balance_chf=Decimal("50.00")))
     fill_postbox(membership)
     add_paperwork(membership.account, user.id)
+    add_repeats(membership)
     expire_consent(link_bank_account(membership, "lindtal"))
     for contact in CONTACTS:
         create_partner(membership.account_id, contact)
@@ -61,6 +63,7 @@ def _seed_business(admin: User) -> None:
     membership = add_member(ownership.account, employee, Role.MEMBER, may_pay_invoices=True)
     fill_postbox(ownership)
     _change_open_invoice(membership, admin_membership, owner)
+    add_expense_refund(membership)
     # The notifications about the seeded letters would hide the invitation in the dev console.
     db.session.execute(delete(OutboxMail))
     invite_member(ownership, "eva@lindhorn.example", Role.MEMBER, may_pay_invoices=True)

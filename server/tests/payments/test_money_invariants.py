@@ -2,8 +2,10 @@
 
 from collections import Counter
 from contextlib import suppress
+from datetime import timedelta
 from decimal import Decimal
 
+from dateutil.relativedelta import relativedelta
 from hypothesis import seed, settings
 from hypothesis import strategies as st
 from hypothesis.stateful import (
@@ -17,9 +19,12 @@ from hypothesis.stateful import (
 )
 from sqlalchemy import select
 
-from couvert.core.clock import get_now
+from couvert.core.clock import get_now, get_today
 from couvert.core.database import db
 from couvert.invoices.errors import InvoiceStatusError
+from couvert.invoices.models import Invoice
+from couvert.invoices.repeat_invoices import create_due_invoices, lock_repeat
+from couvert.invoices.repeats import end_repeat
 from couvert.ledger.errors import InsufficientBalanceError
 from couvert.ledger.movements import credit_top_up, find_unbalanced_account_ids
 from couvert.payments.batch import confirm_payments
@@ -30,6 +35,7 @@ from couvert.payments.errors import (
     ConsentExpiredError,
     PaymentNotCancellableError,
 )
+from couvert.payments.gateway import PaymentStatus
 from couvert.payments.models import Payment
 from dev.fake_bank.gateway import get_fake_bank
 from dev.fake_bank.records import Behavior
@@ -41,6 +47,7 @@ from tests.factories.payments import (
     create_invoice,
     create_payment,
 )
+from tests.factories.repeats import create_repeat
 
 EFFECTIVE_STATUSES = ("pending", "sent", "executed")
 TOP_UP_AMOUNTS = [Decimal("0.05"), Decimal("45.50"), Decimal("120.00")]
@@ -59,6 +66,7 @@ class PaymentMachine(RuleBasedStateMachine):
         self.bank_account = create_bank_account(self.account)
         self.invoices = [create_invoice(self.account, amount=value) for value in ("80", "20", "65")]
         self.credited_amounts = {Decimal("100.00")}
+        self.repeat = self.start_repeat()
 
     @initialize(target=payments, is_from_bank=st.booleans(), behavior=behaviors)
     def pay_first_invoice(self, is_from_bank, behavior):
@@ -66,10 +74,13 @@ class PaymentMachine(RuleBasedStateMachine):
 
     @rule(target=payments, index=st.integers(0, 2), is_from_bank=st.booleans(), behavior=behaviors)
     def pay_invoice(self, index, is_from_bank, behavior):
+        return self.attempt_payment(self.invoices[index], is_from_bank, behavior)
+
+    def attempt_payment(self, invoice, is_from_bank, behavior):
         """Without a `behavior` for its first submission, the payment stays unsubmitted."""
         source = self.bank_account if is_from_bank else None
         try:
-            payment = create_payment(self.account, self.invoices[index], source)
+            payment = create_payment(self.account, invoice, source)
         except (InvoiceStatusError, InsufficientBalanceError, ConsentExpiredError):
             db.session.rollback()
             return multiple()
@@ -97,6 +108,27 @@ class PaymentMachine(RuleBasedStateMachine):
         payments = [result.payment for result in results]
         assert [result.payment for result in first_results] == payments[:interrupted_count]
         return multiple(*filter(None, payments))
+
+    @rule(day_count=st.sampled_from([0, 40, 70]), is_interrupted=st.booleans())
+    def run_repeat(self, day_count, is_interrupted):
+        """Run the task as in `day_count` days. It creates open invoices, and never a payment."""
+        payment_count = len(self.list_payments(*PaymentStatus))
+        create_due_invoices(lock_repeat(self.repeat.id), get_today() + timedelta(days=day_count))
+        if is_interrupted:
+            db.session.rollback()
+        db.session.commit()
+        assert len(self.list_payments(*PaymentStatus)) == payment_count
+
+    @rule(should_restart=st.booleans())
+    def end_repeat(self, should_restart):
+        end_repeat(get_owner_membership(self.account), self.repeat.id)
+        db.session.commit()
+        if should_restart:
+            self.start_repeat()
+
+    @rule(target=payments, is_from_bank=st.booleans(), behavior=behaviors)
+    def pay_latest_repeat_invoice(self, is_from_bank, behavior):
+        return self.attempt_payment(self.list_repeat_invoices()[-1], is_from_bank, behavior)
 
     @rule(payment=payments)
     def retry_pay_request(self, payment):
@@ -159,8 +191,9 @@ class PaymentMachine(RuleBasedStateMachine):
     @invariant()
     def check_one_payment_per_scheduled_or_paid_invoice(self):
         payments = self.list_payments(*EFFECTIVE_STATUSES)
+        invoices = [*self.invoices, *self.list_repeat_invoices()]
         assert Counter(payment.invoice_id for payment in payments) == Counter(
-            invoice.id for invoice in self.invoices if not invoice.is_unpaid
+            invoice.id for invoice in invoices if not invoice.is_unpaid
         )
 
     @invariant()
@@ -170,6 +203,21 @@ class PaymentMachine(RuleBasedStateMachine):
             assert bank_statuses[payment.id] == "executed"
         for payment in self.list_payments("rejected", "cancelled"):
             assert bank_statuses.get(payment.id) in (None, payment.status)
+
+    @invariant()
+    def check_one_invoice_per_period(self):
+        due_dates = [invoice.due_date for invoice in self.list_repeat_invoices()]
+        assert due_dates == [
+            get_today() + relativedelta(months=index) for index in range(len(due_dates))
+        ]
+
+    def start_repeat(self):
+        """The first invoice is due today, so it is created at once."""
+        return create_repeat(self.account, self.invoices[1], get_today())
+
+    def list_repeat_invoices(self):
+        statement = select(Invoice).filter_by(account_id=self.account.id, is_manual=True)
+        return db.session.scalars(statement.order_by(Invoice.due_date)).all()
 
     def list_payments(self, *statuses):
         statement = select(Payment).filter_by(account_id=self.account.id)
