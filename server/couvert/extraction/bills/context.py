@@ -5,6 +5,7 @@ from collections.abc import Iterator
 from couvert.extraction.tokens.labels import find_heading
 from couvert.extraction.tokens.spans import (
     AmountToken,
+    Cell,
     DateToken,
     DurationToken,
     Phrase,
@@ -66,16 +67,21 @@ def iterate_labels(value: Span) -> Iterator[Span]:
     """Yield the cell left of `value` and the heading of its column, unless it is in a sentence."""
     if len(get_words(value.before)) > _MAX_WORDS_BEFORE_VALUE:
         return
-    heading = find_heading(value.cell)
-    for _ in range(_MAX_COLUMN_LENGTH):
-        if heading is None or not isinstance(next(iter(heading.tokens), None), DateToken):
-            break
-        heading = find_heading(heading)
-    for cell in filter(None, (value.cell.left_cell, heading)):
+    for cell in filter(None, _iterate_label_cells(value.cell)):
         # A label can wrap.
         label = Span(cell.page, cell.sentence.start, cell.end)
         if _is_label(label):
             yield label
+
+
+def _iterate_label_cells(cell: Cell) -> Iterator[Cell | None]:
+    yield cell.left_cell
+    heading = find_heading(cell)
+    for _ in range(_MAX_COLUMN_LENGTH):
+        if heading is None or not isinstance(heading.first_token, DateToken):
+            break
+        heading = find_heading(heading)
+    yield heading
 
 
 def find_date_label(date: DateToken) -> Phrase | None:

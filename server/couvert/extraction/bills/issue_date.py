@@ -133,4 +133,4 @@ def _is_in_date_column(token: DateToken) -> bool:
     if token.before.tokens or (left_cell and left_cell.find("date_labels.any_date")):
         return False
     neighbours = filter(None, (token.cell.cell_above, token.cell.cell_below))
-    return any(isinstance(first, DateToken) for cell in neighbours for first in cell.tokens[:1])
+    return any(isinstance(cell.first_token, DateToken) for cell in neighbours)

@@ -87,7 +87,7 @@ def _find_amount(part: TokenPage) -> AmountToken | None:
     """Return the amount beside the currency code, preferably that of the payment part."""
     amounts: list[AmountToken] = []
     for cell in sorted(part.cells, key=lambda cell: -cell.box.left):
-        code = next(iter(cell.tokens), None)
+        code = cell.first_token
         if isinstance(code, AmountToken | CurrencyToken) and code.currency:
             spans = (cell, *cell.right_cells[:1])
             amounts += [amount for span in spans for amount in span.get_tokens(AmountToken)][:1]

@@ -24,7 +24,7 @@ def find_vat_number(pages: Sequence[TokenPage]) -> Finding[str] | None:
             for span in (Span(page, *match.span()) for match in pattern.finditer(page.text)):
                 label, suffix = _find_label(span), Span(page, span.end, span.cell.end)
                 names = [*label.find(*keys), *filter(None, [suffix.find_leading(*keys)])]
-                is_other = label.find("vat.debtor_words") or span.get_tokens(IbanToken)
+                is_other = label.find("vat.debtor_words") or bool(span.get_tokens(IbanToken))
                 if names and not is_other and (number := normalize_vat_number(span.text)):
                     return Finding(number, span.create_origin("find_vat_number", names[0]))
     return None

@@ -33,6 +33,8 @@ _SCANNERS = (
     scan_words,
 )
 _PLAIN_WORD = re.compile(r"[a-z]\w*")
+# A form or a till receipt can have too few words to rule a language out.
+_MIN_COMMON_WORD_COUNT = 3
 _MASK = "\0"
 _get_start = attrgetter("start")
 
@@ -73,7 +75,7 @@ class TokenPage:
     @cached_property
     def languages(self) -> tuple[str, ...]:
         """The languages whose wording applies, the main one first."""
-        return detect_languages(self.page_text.text) or LANGUAGES
+        return detect_languages(self.page_text.text, _MIN_COMMON_WORD_COUNT) or LANGUAGES
 
     @cached_property
     def tokens(self) -> list[Token]:

@@ -39,6 +39,10 @@ class Span:
         return self._select(self.page.tokens)
 
     @property
+    def first_token(self) -> Token | None:
+        return next(iter(self.tokens), None)
+
+    @property
     def sentence(self) -> Span:
         """The sentence in which the span starts. It continues over wrapped lines."""
         return self.page.get_sentence(self.start)

@@ -114,9 +114,9 @@ def _matches_word(pattern: str, word: str, language: str) -> bool:
     if part == pattern:
         return _get_stem(word, language) == _get_stem(pattern, language)
     if not pattern.endswith("*"):
-        return word.endswith(part) or (
-            len(word) > len(part) and _get_stem(word, language).endswith(_get_stem(part, language))
-        )
+        # The stemmer cuts more off a long word, so it gets the last part alone.
+        tails = (word[index:] for index, letter in enumerate(word) if letter == part[0])
+        return any(_get_stem(tail, language) == _get_stem(part, language) for tail in tails)
     return part in word if pattern.startswith("*") else word.startswith(part)
 
 

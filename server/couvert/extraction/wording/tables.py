@@ -1,6 +1,6 @@
 """Loads the wording files, `<language>/<subject>.toml`.
 
-A key is written "subject.list", such as "deadlines.due_date_labels". The English file of a subject
+A key is written "subject.list", such as "date_labels.due_date". The English file of a subject
 describes each list, and docs/extraction.md describes the format.
 """
 

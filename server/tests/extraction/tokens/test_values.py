@@ -48,7 +48,7 @@ def test_date_with_points_keeps_day_first():
 
 
 def test_month_of_another_language_needs_a_year():
-    assert read_dates("Wir liefern 2 Set") == []
+    assert read_dates("Wir liefern Ihnen die 2 Set") == []
 
 
 def test_month_with_year_is_not_a_day():
