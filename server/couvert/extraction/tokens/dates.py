@@ -26,6 +26,10 @@ _NUMERIC_FORMATS = (
     r"(?<![0-9][/.])" + _DAY_AND_MONTH.format("[-/.]") + r"[-/.](?P<year>[0-9]{2})(?![/.][0-9])",
     r"(?<![.,'])(?<!chf )(?<!fr\. )" + _DAY_AND_MONTH.format(r"\.") + r"\.(?! ?[0-9]|-(?![ 0-9]))",
 )
+_NUMERIC_PATTERNS = [
+    re.compile(rf"(?=[0-9])(?<![0-9]){text}(?![0-9])") for text in _NUMERIC_FORMATS
+]
+_LETTERS = re.compile("[a-z]+")
 _SLASHED_DATE = re.compile(
     r"(?<![0-9/-])([0-3]?[0-9])([/-])([0-3]?[0-9])\2(?:20)?[0-9]{2}(?![0-9])"
 )
@@ -46,14 +50,17 @@ def is_month_first(text: str) -> bool:
 
 def scan_dates(page: TokenPage, text: str) -> Iterator[Token]:
     text = _MISREAD_FIRST.sub("1", text)
-    for pattern in _compile_formats(page.languages):
-        for match in pattern.finditer(text):
-            if token := _create_token(page, match):
-                yield token
+    matches = [match for pattern in _NUMERIC_PATTERNS for match in pattern.finditer(text)]
+    # The patterns with the names of months are slow, so they see only the lines that have one.
+    for line in re.finditer(".+", text):
+        if not _MONTHS.keys().isdisjoint(_LETTERS.findall(line[0])):
+            patterns = _compile_named_formats(page.languages)
+            matches += [match for p in patterns for match in p.finditer(text, *line.span())]
+    return filter(None, (_create_token(page, match) for match in matches))
 
 
 @cache
-def _compile_formats(languages: tuple[str, ...]) -> list[re.Pattern[str]]:
+def _compile_named_formats(languages: tuple[str, ...]) -> list[re.Pattern[str]]:
     """With a year, a month of any language counts. Without one, "2 Set" could be a quantity."""
     day = rf"(?P<day>[0-3]?[0-9]){join_words(get_entries('values.ordinal_suffixes'))}?"
     day_and_gap = rf"{day}[ .-]{{0,2}}(?:of )?"
@@ -64,7 +71,6 @@ def _compile_formats(languages: tuple[str, ...]) -> list[re.Pattern[str]]:
     )
     year = r"\.?[ ,-]{0,3}" + _YEAR
     formats = (
-        *_NUMERIC_FORMATS,
         day_and_gap + any_month + year,
         rf"{day}[-/]{any_month}[-/](?P<year>[0-9]{{2}})",
         rf"(?<![a-z]){any_month}\.? {day}{year}",

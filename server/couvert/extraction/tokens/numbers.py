@@ -23,7 +23,7 @@ _NUMBER = re.compile(
     # OCR reads the apostrophe between thousands as one of several other marks.
     r"(?P<units>[0-9]{1,3}(?:[' .,°*\"][0-9]{3}){1,2}|[0-9]{1,9})"
     # It can also drop the decimal point, or put a space beside it.
-    r"(?:(?:[.,]|(?: [.,]?|[.,] )(?=[0-9]{2}$))(?P<cents>[0-9]{1,2}|-{1,2}))?"
+    r"(?:(?P<point>[.,]|(?: [.,]?|[.,] )(?=[0-9]{2}$))(?P<cents>[0-9]{1,2}|-{1,2}))?"
     r"(?![0-9]|[.,/'-][0-9])(?P<trailing_sign>(?<=[.,][0-9]{2})-(?!\S))?"
     rf"(?: ?(?P<suffix>{_SYMBOL})(?! ?-?[0-9])|(?![a-z]))",
     re.MULTILINE,
@@ -39,15 +39,18 @@ def scan_amounts(page: TokenPage, text: str) -> Iterator[NumberToken]:
     """Yield the amounts and other numbers, in Swiss, German, French or English notation."""
     for match in _NUMBER.finditer(text):
         symbol, cents = match["prefix"] or match["suffix"], match["cents"] or ""
-        units = re.sub("[^0-9]", "", match["units"])
+        starts_cell = text[match.start() - 1 : match.start()] in ("", "\n")
         # A spaced dash is a sign only where it starts its cell or follows the currency.
-        is_dash = match["sign"] == "- " and not match["prefix"] and text[match.start() - 1] != "\n"
+        is_dash = match["sign"] == "- " and not (match["prefix"] or starts_cell)
         has_sign = (
             match["leading_sign"] or match["trailing_sign"] or (match["sign"] and not is_dash)
         )
+        units = re.sub("[^0-9]", "", match["units"])
         value = Decimal(f"{'-' if has_sign else ''}{units}.{cents.strip('-'):0<2}")
         start = match.start("units") if is_dash else match.start()
-        if symbol or len(cents) == 2 or cents == "-":
+        # Without its point, "58 79" is an amount only as a whole cell, not in a phone number.
+        has_cents = (cents == "-" or len(cents) == 2) and (match["point"] != " " or starts_cell)
+        if symbol or has_cents:
             yield AmountToken(page, start, match.end(), value, _CURRENCIES.get(symbol))
         else:
             yield NumberToken(page, start, match.end(), value)

@@ -88,6 +88,10 @@ def test_amount_has_its_sign_and_currency(text, expected):
     assert (token.value, token.currency) == expected
 
 
+def test_end_of_a_phone_number_is_no_amount():
+    assert tokenize_text("Tel. 041 000 58 79").get_tokens(AmountToken) == []
+
+
 def test_iban_ends_before_the_following_word():
     (token,) = tokenize_text("IBAN CH93 0076 2011 6238 5295 7 BIC UBSWCHZH").get_tokens(IbanToken)
 
