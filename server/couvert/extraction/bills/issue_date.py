@@ -28,6 +28,7 @@ _TITLES = ("titles.invoice", "titles.reminder")
 _FIELD_SEPARATORS = frozenset("|·•/")
 _MAX_WORDS_BEFORE_DATE = 5
 _MAX_TITLE_WORDS = 8
+_MAX_INITIALS_LENGTH = 3
 
 
 def find_issue_date(pages: Sequence[TokenPage], is_reminder: bool = False) -> Finding[date] | None:
@@ -80,7 +81,8 @@ def _read_labelled_dates(fields: list[tuple[DateToken, Phrase]]) -> Iterator[Fin
 def _read_title_dates(tokens: list[DateToken]) -> Iterator[Finding[date]]:
     """As in "Rechnung 12 vom 04.01.2027", but not in a row about an earlier invoice."""
     for token in tokens:
-        title = token.before.find_leading(*_TITLES)
+        titles = (title for title in token.before.find(*_TITLES) if len(title.before.tokens) <= 1)
+        title = None if get_deadlines(token.before) else next(titles, None)
         is_dated = token.before.find_trailing("grammar.dated_words")
         is_short = len(get_words(token.before)) <= _MAX_TITLE_WORDS
         is_period = get_deadlines(token.after) and token.after.find_leading("grammar.period_ends")
@@ -113,7 +115,10 @@ def _has_cue(token: DateToken) -> bool:
 
 
 def _ends_field(token: Span) -> bool:
-    return all(following.text in _FIELD_SEPARATORS for following in token.after.tokens[:1])
+    """Return whether nothing follows `token` but a separator, or the initials of the author."""
+    following = token.after.first_token
+    is_initials = token.after.text.isalpha() and len(token.after.text) <= _MAX_INITIALS_LENGTH
+    return following is None or following.text in _FIELD_SEPARATORS or is_initials
 
 
 def _starts_name(label: Phrase) -> bool:

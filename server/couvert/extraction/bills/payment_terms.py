@@ -6,7 +6,7 @@ from datetime import date
 
 from dateutil.relativedelta import relativedelta
 
-from couvert.extraction.bills.context import get_clause, iterate_labels
+from couvert.extraction.bills.context import get_clause, has_only_fillers, iterate_labels
 from couvert.extraction.bills.topics import find_bill_subject, find_payment_cue, has_other_topic
 from couvert.extraction.results import Origin
 from couvert.extraction.tokens.page import TokenPage
@@ -20,14 +20,18 @@ _START_TOKEN_COUNT = 5
 
 @dataclass(frozen=True)
 class PaymentTerm:
+    """`days_after_month_end` is None unless the term runs to the end of its month, or beyond."""
+
     origin: Origin
     month_count: int = 0
     day_count: int = 0
-    runs_to_month_end: bool = False
+    days_after_month_end: int | None = None
 
     def get_due_date(self, issue_date: date) -> date:
         due_date = issue_date + relativedelta(months=self.month_count, days=self.day_count)
-        return due_date + relativedelta(day=_LAST_DAY_OF_MONTH if self.runs_to_month_end else None)
+        if self.days_after_month_end is None:
+            return due_date
+        return due_date + relativedelta(day=_LAST_DAY_OF_MONTH, days=self.days_after_month_end)
 
 
 def find_payment_term(pages: Sequence[TokenPage]) -> PaymentTerm | None:
@@ -80,22 +84,35 @@ def _read_day_counts(page: TokenPage) -> Iterator[PaymentTerm]:
 
 def _read_terms_in_words(page: TokenPage) -> Iterator[PaymentTerm]:
     """As in "payable à la fin du mois" or "due on receipt"."""
-    for phrase in page.find("terms.month_end_words", "terms.immediate_words"):
-        if (cue := find_payment_cue(phrase)) and not has_other_topic(phrase):
-            origin = phrase.create_origin("_read_terms_in_words", cue, phrase)
-            yield PaymentTerm(origin, runs_to_month_end=phrase.entry.key == "terms.month_end_words")
+    for key, month_count, days_after_month_end in (
+        ("terms.next_month_end_words", 1, 0),
+        ("terms.month_end_words", 0, 0),
+        ("terms.immediate_words", 0, None),
+    ):
+        for phrase in page.find(key):
+            if (cue := find_payment_cue(phrase)) and not has_other_topic(phrase):
+                origin = phrase.create_origin("_read_terms_in_words", cue, phrase)
+                yield PaymentTerm(origin, month_count, 0, days_after_month_end)
 
 
 def _read_implied_terms(page: TokenPage) -> Iterator[PaymentTerm]:
     """As in "Den Betrag erwarten wir innert 30 Tagen" or "our 30-day payment terms"."""
     for duration in _iterate_durations(page):
-        if _find_introduction(duration) and not duration.sentence.find("terms.default_words"):
+        introduction = _find_introduction(duration)
+        if introduction and _stands_alone(introduction, duration):
+            cue: Phrase | None = introduction
+        elif introduction and not duration.sentence.find("terms.default_words"):
             cue = find_bill_subject(duration)
         else:
             # Without a preposition, months are the period that the bill charges.
             cue = None if duration.month_count else find_payment_cue(duration)
         if cue:
             yield _create_term(duration, "_read_implied_terms", cue)
+
+
+def _stands_alone(introduction: Phrase, duration: DurationToken) -> bool:
+    """Return whether the line has only a phrase like "Innert 30 Tagen"."""
+    return len(duration.cell.row) == 1 and not (introduction.before.tokens or duration.after.tokens)
 
 
 def _iterate_durations(page: TokenPage) -> Iterator[DurationToken]:
@@ -131,8 +148,18 @@ def _find_introduction(duration: DurationToken) -> Phrase | None:
 def _create_term(duration: DurationToken, rule: str, cue: Phrase) -> PaymentTerm:
     month_end = next(iter(duration.after.find("terms.month_end_words")), None)
     origin = duration.create_origin(rule, cue, month_end)
-    return PaymentTerm(origin, duration.month_count, duration.day_count, month_end is not None)
+    extra_days = _read_days_after(month_end) if month_end else None
+    return PaymentTerm(origin, duration.month_count, duration.day_count, extra_days)
+
+
+def _read_days_after(month_end: Phrase) -> int:
+    """Return 10 for "30 jours fin de mois le 10", and 0 without such a number."""
+    for number in month_end.after.get_tokens(NumberToken)[:1]:
+        is_day = number.text.isdigit() and number.value < _LAST_DAY_OF_MONTH
+        if is_day and has_only_fillers(Span(number.page, month_end.end, number.start)):
+            return int(number.value)
+    return 0
 
 
 def _get_length(term: PaymentTerm) -> tuple[int, int, bool]:
-    return term.month_count, term.day_count, term.runs_to_month_end
+    return term.month_count, term.day_count, term.days_after_month_end is not None

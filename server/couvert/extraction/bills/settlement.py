@@ -122,7 +122,13 @@ def _states_payment_method(page: TokenPage) -> bool:
 def _has_reservation(cue: Span) -> bool:
     keys = ("grammar.condition_words", "settlement.side_topic_words")
     line = [cue.sentence, *cue.cell.right_cells[:1]]
-    return bool(cue.sentence.find(*keys)) or any(_FORM_MARKS.search(span.text) for span in line)
+    is_advertisement = cue.sentence.find_leading("grammar.means_prepositions") and any(
+        len(name.before.tokens) <= _MAX_METHOD_WORDS
+        for name in cue.sentence.find("settlement.direct_debit_names")
+    )
+    return bool(cue.sentence.find(*keys) or is_advertisement) or any(
+        _FORM_MARKS.search(span.text) for span in line
+    )
 
 
 def _is_fact(cue: Span) -> bool:

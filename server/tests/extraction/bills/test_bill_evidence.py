@@ -59,6 +59,8 @@ def test_confirmation_that_requests_an_amount_is_a_bill():
     [
         "Sie nehmen am Lastschriftverfahren teil.",
         "Saldato alla consegna.",
+        "Der Betrag wird mit LSV belastet.",
+        "The amount will be collected by direct debit on or after 18 January 2027.",
         "Zahlungsart  Lieferart\nMastercard   Post",
         "Visa **** 4242",
         "Die Kosten rechnen wir mit Ihrer Krankenkasse ab.",
@@ -79,6 +81,7 @@ def test_settlement_cue_overrules_invoice_title(note):
         "Beilage: Rechnungskopie für Ihre Krankenkasse",
         "☐ bar bezahlt ☒ auf Rechnung",
         "Régie du Lac",
+        "Mit dem LSV wird der Betrag Ihrem Konto belastet.",
     ],
 )
 def test_small_print_does_not_settle_invoice(note):

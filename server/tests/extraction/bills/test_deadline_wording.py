@@ -31,6 +31,8 @@ def test_duration_near_payment_cue_is_the_term(body):
         ("Zahlbar binnen Monatsfrist.", date(2027, 2, 4)),
         ("Payable sous quinzaine.", date(2027, 1, 19)),
         ("Da pagare entro la fine del mese.", date(2027, 1, 31)),
+        ("Payment is due by the end of the following month.", date(2027, 2, 28)),
+        ("Règlement : 30 jours fin de mois le 10", date(2027, 3, 10)),
     ],
 )
 def test_term_needs_no_day_count(body, expected):

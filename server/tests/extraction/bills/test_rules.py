@@ -25,6 +25,7 @@ IBAN_LINE = "IBAN CH93 0076 2011 6238 5295 7"
         ("_read_stated_terms", "Zahlbar innert 30 Tagen"),
         ("_read_day_counts", "Zahlungsziel (Tage): 30"),
         ("_read_implied_terms", "Den Betrag erwarten wir innert 30 Tagen."),
+        ("_read_implied_terms", "Innert 30 Tagen"),
         ("find_grace_period", "Mahnung\n\nWir warten noch innert 30 Tagen."),
         ("find_likely_due_date", "Ihre Zahlung sollte uns am 03.02.2027 vorliegen."),
     ],
