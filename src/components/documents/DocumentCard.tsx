@@ -13,6 +13,7 @@ import { AppText } from '../ui/AppText';
 import { StatusPill } from '../ui/StatusPill';
 import { getTaxYearLabel } from './documentStatus';
 import { HighlightedText } from './HighlightedText';
+import { parseTaxYear } from './taxTags';
 import { ThumbnailCard } from './ThumbnailCard';
 
 interface DocumentCardProps {
@@ -42,6 +43,10 @@ function DocumentCardContent({
   onToggleSelection,
 }: DocumentCardProps) {
   const { t } = useTranslation();
+  const { taxYear } = document;
+  const isTaggedWithYear = document.tags.some(
+    tag => parseTaxYear(tag.name) === taxYear,
+  );
   const toggleSelection =
     onToggleSelection && (() => onToggleSelection(document.id));
 
@@ -87,10 +92,10 @@ function DocumentCardContent({
           </AppText>
         )}
         {document.invoice && <DocumentInvoiceLine invoice={document.invoice} />}
-        {(document.tags.length > 0 || document.taxYear !== null) && (
+        {(document.tags.length > 0 || taxYear !== null) && (
           <View style={styles.tags}>
-            {document.taxYear !== null && (
-              <StatusPill {...getTaxYearLabel(t, document.taxYear)} />
+            {taxYear !== null && !isTaggedWithYear && (
+              <StatusPill {...getTaxYearLabel(t, taxYear)} />
             )}
             {document.tags.map(tag => (
               <StatusPill key={tag.id} label={tag.name} />

@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { DocumentSummary } from '../../../api/documents';
 import { getSortDate } from '../../../api/documentViews';
@@ -115,7 +116,7 @@ function DocumentPicker({ year, tag, onClose }: AddDocumentsSheetProps) {
         <RetryAlert error={search.error} onRetry={search.refetch} />
       )}
       {search.isPending && (
-        <LoadingPlaceholder>
+        <LoadingPlaceholder style={styles.placeholder}>
           <ListGroupPlaceholder rowCount={3} />
         </LoadingPlaceholder>
       )}
@@ -145,3 +146,7 @@ function DocumentPicker({ year, tag, onClose }: AddDocumentsSheetProps) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  placeholder: { padding: 0 },
+});

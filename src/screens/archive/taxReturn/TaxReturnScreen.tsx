@@ -9,7 +9,6 @@ import { ListGroupPlaceholder } from '../../../components/ui/ListGroupPlaceholde
 import { LoadingPlaceholder } from '../../../components/ui/LoadingPlaceholder';
 import { QueryState } from '../../../components/ui/QueryState';
 import { Screen } from '../../../components/ui/Screen';
-import { ScrollContent } from '../../../components/ui/ScrollContent';
 import { TextLink } from '../../../components/ui/TextLink';
 import { useDisclosure } from '../../../hooks/useDisclosure';
 import type { RootScreenProps } from '../../../navigation/types';
@@ -33,7 +32,7 @@ export function TaxReturnScreen({
   return (
     <Screen>
       <AppBar
-        title={t('taxReturn.title', { year })}
+        title={t('taxReturn.shortTitle', { year })}
         actions={
           summaries.some(summary => summary.year !== year) && (
             <TextLink
@@ -47,12 +46,10 @@ export function TaxReturnScreen({
       <QueryState
         query={query}
         placeholder={
-          <ScrollContent>
-            <LoadingPlaceholder>
-              <ListGroupPlaceholder rowCount={3} />
-              <ListGroupPlaceholder rowCount={2} />
-            </LoadingPlaceholder>
-          </ScrollContent>
+          <LoadingPlaceholder>
+            <ListGroupPlaceholder rowCount={3} />
+            <ListGroupPlaceholder rowCount={2} />
+          </LoadingPlaceholder>
         }
       >
         {taxReturn => (
