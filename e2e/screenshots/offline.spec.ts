@@ -89,7 +89,7 @@ test('offline Archive', async ({ page, t, captureWithText }) => {
   await expect(page.getByAltText('PDF page 1')).toBeVisible();
   await getButton(page, t('common.back')).click();
   await openTab(page, t('common.tabs.archive'));
-  await expect(page.getByText(t('archive.recentlyArchived'))).toBeVisible();
+  await expect(getButton(page, t('archive.trash.title'))).toBeVisible();
 
   await setDeviceSwitch(page, 'connectivity', 'offline');
 

@@ -69,9 +69,8 @@ test('postbox and document', async ({
   await closeSheet(page, t('postbox.actions.changePartner'));
   await captureLoaded('document-partner-sheet');
   await closeSheet(page, t('common.close'));
-  await getButton(page, t('postbox.actions.rename')).click();
-  await captureLoaded('document-rename-sheet');
-  await getSheet(page).getByRole('textbox').fill('Police');
+  await getButton(page, t('details.edit')).click();
+  await getSheet(page).getByRole('textbox').first().fill('Police');
   await closeSheet(page, t('common.close'));
   await captureLoaded('document-discard-sheet');
   await closeSheet(page, t('ui.discard.confirm'));

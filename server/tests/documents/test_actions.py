@@ -30,13 +30,13 @@ def test_archiving_moves_the_document_to_the_archive_with_its_tags(account, clie
     assert list_items(client, "postbox") == []
 
 
-def test_archive_lists_the_last_archived_document_first(account, client):
+def test_order_of_archiving_does_not_affect_the_archive(account, client):
     older, newer = create_document(account, title="Older"), create_document(account, title="Newer")
 
     change_documents(client, newer, status="archived")
     change_documents(client, older, status="archived")
 
-    assert list_titles(client, "archive") == ["Older", "Newer"]
+    assert list_titles(client, "archive") == ["Newer", "Older"]
 
 
 def test_archiving_keeps_the_invoice_open(account, client):
