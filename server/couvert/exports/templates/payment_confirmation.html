@@ -5,10 +5,11 @@
 {% block style %}
   /* The layout of a table would double the rendering time. */
   dl { margin: 0 0 6mm; }
-  dl div { position: relative; padding: 2.5mm 4mm 2.5mm 54mm; border-top: 0.3mm solid #E1E7EF; }
+  dl div { padding: 2.5mm 4mm; border-top: 0.3mm solid #E1E7EF; }
   dl div:first-child { background: #E8F0FE; font-weight: 700; }
-  dt { position: absolute; left: 4mm; width: 48mm; color: #5C6B7F; font-weight: 400; }
-  dd { margin: 0; white-space: pre-line; }
+  dt, dd { display: inline-block; vertical-align: top; }
+  dt { width: 50mm; color: #5C6B7F; font-weight: 400; }
+  dd { width: 107mm; margin: 0; white-space: pre-line; }
 {% endblock %}
 
 {% block content %}
