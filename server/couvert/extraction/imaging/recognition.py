@@ -19,6 +19,7 @@ from couvert.extraction.layout import TextBox
 from couvert.extraction.tokens.languages import detect_languages
 
 _DEFAULT_LANGUAGE = "de"
+_MIN_FORM_LANGUAGE_COUNT = 3
 _MAX_NOISE_CONFIDENCE = 20
 _MIN_CERTAIN_CONFIDENCE = 80
 _MIN_FOREIGN_CONFIDENCE = 60
@@ -42,11 +43,11 @@ _SWISS_NUMBER = re.compile(r"\d['’]\d{3}")
 def recognize_text(page: MatLike, sample_text: str) -> list[list[Word]]:
     """Return the lines of the upright `page`. `sample_text` is a part that is already known."""
     blocks = list(find_text_blocks(page))
-    language = next(iter(detect_languages(sample_text)), _DEFAULT_LANGUAGE)
+    language = _choose_language(detect_languages(sample_text))
     lines = _recognize_blocks(blocks, language)
     languages = detect_languages(" ".join(word.box.text for line in lines for word in line))
-    if languages and languages[0] != language:
-        language = languages[0]
+    if languages and _choose_language(languages) != language:
+        language = _choose_language(languages)
         lines = _recognize_blocks(blocks, language)
 
     other_languages = dict.fromkeys((*languages, *_ACCENT_LANGUAGES))
@@ -58,6 +59,13 @@ def recognize_text(page: MatLike, sample_text: str) -> list[list[Word]]:
     }
     lines = [[new for word in line for new in corrections.get(word, [word])] for line in lines]
     return [line for line in lines if any(map(_is_plausible, line))]
+
+
+def _choose_language(languages: Sequence[str]) -> str:
+    # On a multilingual form, the French model loses fewer accents than any other.
+    if len(languages) >= _MIN_FORM_LANGUAGE_COUNT and "fr" in languages:
+        return "fr"
+    return languages[0] if languages else _DEFAULT_LANGUAGE
 
 
 def _recognize_blocks(blocks: Sequence[TextBlock], language: str) -> list[list[Word]]:
@@ -85,7 +93,7 @@ def _reread_word(page: MatLike, word: Word, languages: Sequence[str]) -> list[Wo
     block = _crop_word(page, word.box)
     best = [word]
     is_number = not any(map(str.isalpha, word.box.text))
-    for language in [_NUMBER_LANGUAGE] if is_number else languages:
+    for language in [_NUMBER_LANGUAGE, *languages] if is_number else languages:
         lines = recognize_lines(block, language)
         if len(lines) == 1 and _is_better(lines[0], best):
             best = lines[0]
