@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createDocumentServer } from '../../../../test/documentServer';
 import {
@@ -98,14 +98,9 @@ it('sends a changed edit with a new client id', async () => {
   expect(second.clientId).not.toBe(first.clientId);
 });
 
-it('keeps the edit when saving fails offline', async () => {
-  const { services } = await openEditor();
-  await pressButton('Split after page 1');
-  act(() => services.connectivity.setConnected(false));
+it('keeps the edit when saving fails', async () => {
+  await failToSaveSplit();
 
-  await pressButton('Save as 2 documents');
-
-  await screen.findByText("You're offline");
   expect(screen.getByText('Document 2')).toBeOnTheScreen();
 });
 

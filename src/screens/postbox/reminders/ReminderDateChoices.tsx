@@ -7,9 +7,12 @@ import { AppText } from '../../../components/ui/AppText';
 import { ListGroup } from '../../../components/ui/ListGroup';
 import { RadioCard } from '../../../components/ui/RadioCard';
 import { RadioRow } from '../../../components/ui/RadioRow';
+import { useServices } from '../../../context/ServicesContext';
+import { useDisclosure } from '../../../hooks/useDisclosure';
 import { useLanguage } from '../../../hooks/useLanguage';
 import { spacing } from '../../../theme/tokens';
 import {
+  addCalendarDays,
   formatDate,
   formatWeekdayAndDate,
   getToday,
@@ -19,9 +22,8 @@ import { isDeadlineAhead, type ReminderChoice } from './reminderChoices';
 interface ReminderDateChoicesProps {
   document: DocumentDetail;
   choices: ReminderChoice[];
-  /** Null stands for "Choose a date". */
-  selectedDate: string | null;
-  onSelect: (date: string | null) => void;
+  selectedDate: string;
+  onSelect: (date: string) => void;
 }
 
 export function ReminderDateChoices({
@@ -32,12 +34,20 @@ export function ReminderDateChoices({
 }: ReminderDateChoicesProps) {
   const { t } = useTranslation();
   const language = useLanguage();
+  const { DatePicker } = useServices();
+  const picker = useDisclosure();
+  const isCustomDate = choices.every(({ date }) => date !== selectedDate);
   const hasDeadline = isDeadlineAhead(deadline, getToday());
   const getRadioProps = ({ kind, date }: ReminderChoice) => ({
     title: t(`reminders.choices.${kind}`),
     isSelected: date === selectedDate,
     onPress: () => onSelect(date),
   });
+
+  function confirmDate(date: string) {
+    picker.close();
+    onSelect(date);
+  }
 
   return (
     <View
@@ -79,10 +89,20 @@ export function ReminderDateChoices({
         ))}
         <RadioRow
           title={t('reminders.choices.custom')}
-          isSelected={selectedDate === null}
-          onPress={() => onSelect(null)}
+          value={isCustomDate ? formatDate(selectedDate) : undefined}
+          isSelected={isCustomDate}
+          onPress={picker.open}
         />
       </ListGroup>
+      {picker.isOpen && (
+        <DatePicker
+          title={t('reminders.choices.custom')}
+          value={selectedDate}
+          minimumDate={addCalendarDays(getToday(), 1)}
+          onConfirm={confirmDate}
+          onCancel={picker.close}
+        />
+      )}
     </View>
   );
 }

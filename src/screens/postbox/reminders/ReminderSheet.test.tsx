@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor, within } from '@testing-library/react-native';
 
 import { createDocumentServer } from '../../../../test/documentServer';
 import {
@@ -63,26 +63,42 @@ it('saves the chosen date, the note and the repeat', async () => {
   });
 });
 
-it('refuses a date in the past', async () => {
+it('takes a date from the calendar', async () => {
   const { user } = await openSheetForDeadline();
   await user.press(await screen.findByRole('radio', { name: 'Choose a date' }));
-  await fillFields({ Date: '01.01.2020' });
+  const picker = within(await screen.findByTestId('date-picker'));
 
-  await pressButton('Remind me on 01.01.2020');
+  await user.paste(picker.getByLabelText('Choose a date'), '2099-03-01');
+  await pressButton('Done');
+
+  expect(await screen.findByText('Remind me on 01.03.2099')).toBeOnTheScreen();
+});
+
+it('shows that the server refuses the date', async () => {
+  const { server } = await openSheetForDeadline();
+  server.fail('put', REMINDER_PATH, 422, 'invalid_input', {
+    dueDate: 'date_not_in_future',
+  });
+
+  await pressButton(/Remind me on/);
 
   expect(
     await screen.findByText('Choose tomorrow or a later date.'),
   ).toBeOnTheScreen();
 });
 
-it('keeps the note when saving fails offline', async () => {
-  const { services } = await openSheetForDeadline();
+it('keeps the note when saving fails', async () => {
+  const { server } = await openSheetForDeadline();
   await fillFields({ 'Note (optional)': 'Sign the form' });
-  act(() => services.connectivity.setConnected(false));
+  server.fail('put', REMINDER_PATH, 500, 'internal_error');
 
   await pressButton(/Remind me on/);
 
-  expect(await screen.findByText("You're offline")).toBeOnTheScreen();
+  expect(
+    await screen.findByText(
+      'Something went wrong on our side. Please try again.',
+    ),
+  ).toBeOnTheScreen();
   expect(screen.getByDisplayValue('Sign the form')).toBeOnTheScreen();
 });
 
@@ -91,7 +107,7 @@ it('opens an existing reminder with its values', async () => {
 
   await pressButton(/Reminder on 15\.09\.2099/);
 
-  expect(await screen.findByDisplayValue('15.09.2099')).toBeOnTheScreen();
+  expect(await screen.findByText('Remind me on 15.09.2099')).toBeOnTheScreen();
   expect(screen.getByDisplayValue('Cancel')).toBeOnTheScreen();
 });
 

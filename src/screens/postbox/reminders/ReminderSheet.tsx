@@ -1,15 +1,9 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 
 import { useSetReminder } from '../../../api/documentReminders';
 import type { DocumentDetail } from '../../../api/documents';
-import {
-  FormDateField,
-  FormTextField,
-} from '../../../components/forms/FormFields';
+import { FormTextField } from '../../../components/forms/FormFields';
 import { SubmitFooter } from '../../../components/forms/SubmitFooter';
 import {
   BottomSheet,
@@ -20,28 +14,11 @@ import { SwitchRow } from '../../../components/ui/SwitchRow';
 import { useToast } from '../../../context/ToastContext';
 import { useFormSubmission } from '../../../hooks/useFormSubmission';
 import { useSheetDiscardGuard } from '../../../hooks/useSheetDiscardGuard';
-import { createValidationMessage } from '../../../i18n/validationMessage';
-import {
-  addCalendarDays,
-  formatDate,
-  getToday,
-  parseTypedDate,
-} from '../../../utils/dates';
+import { formatDate, getToday } from '../../../utils/dates';
 import { listReminderChoices } from './reminderChoices';
 import { ReminderDateChoices } from './ReminderDateChoices';
 
 const MAX_NOTE_LENGTH = 200;
-
-const reminderSchema = z.object({
-  dueDate: z.iso
-    .date(createValidationMessage('reminders.invalidDate'))
-    .refine(
-      date => date > getToday(),
-      createValidationMessage('errors.fields.date_not_in_future'),
-    ),
-  note: z.string(),
-  repeatsYearly: z.boolean(),
-});
 
 interface ReminderSheetProps extends SheetProps {
   document: DocumentDetail;
@@ -69,11 +46,7 @@ function ReminderForm({ document, onClose }: ReminderSheetProps) {
   const choices = listReminderChoices(document.deadline, today);
   const initialDate =
     reminder && reminder.dueDate > today ? reminder.dueDate : choices[0].date;
-  const [isCustomDate, setIsCustomDate] = useState(
-    choices.every(({ date }) => date !== initialDate),
-  );
   const form = useForm({
-    resolver: zodResolver(reminderSchema),
     defaultValues: {
       dueDate: initialDate,
       note: reminder?.note ?? '',
@@ -90,30 +63,17 @@ function ReminderForm({ document, onClose }: ReminderSheetProps) {
     showToast(t('reminders.saved', { date: formatDate(values.dueDate) }));
   });
   useSheetDiscardGuard(form.formState.dirtyFields.note === true);
-  const validDate = parseTypedDate(dueDate.value);
-
-  function selectDate(date: string | null) {
-    setIsCustomDate(date === null);
-    dueDate.onChange(date ?? dueDate.value);
-  }
+  // The server refuses the date if the day has changed since the sheet opened.
+  const error = submission.error ?? form.formState.errors.dueDate?.message;
 
   return (
     <>
       <ReminderDateChoices
         document={document}
         choices={choices}
-        selectedDate={isCustomDate ? null : dueDate.value}
-        onSelect={selectDate}
+        selectedDate={dueDate.value}
+        onSelect={dueDate.onChange}
       />
-      {/* A choice is refused if the day has changed since the sheet opened. */}
-      {(isCustomDate || form.formState.errors.dueDate) && (
-        <FormDateField
-          control={control}
-          name="dueDate"
-          label={t('reminders.date')}
-          minimumDate={addCalendarDays(today, 1)}
-        />
-      )}
       <FormTextField
         control={control}
         name="note"
@@ -130,13 +90,9 @@ function ReminderForm({ document, onClose }: ReminderSheetProps) {
         />
       </ListGroup>
       <SubmitFooter
-        submission={submission}
+        submission={{ ...submission, error }}
         icon="alarm-outline"
-        label={
-          validDate
-            ? t('reminders.remindMeOn', { date: formatDate(validDate) })
-            : t('reminders.remindMe')
-        }
+        label={t('reminders.remindMeOn', { date: formatDate(dueDate.value) })}
       />
     </>
   );
