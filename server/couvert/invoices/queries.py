@@ -33,7 +33,7 @@ IS_PAYABLE = Invoice.status.in_(UNPAID_STATUSES) & ~Invoice.is_dismissed & ~_IS_
 
 _IS_SIBLING = IS_LINKED_SLIP & (OtherInvoice.id != Invoice.id) & ~OtherInvoice.is_dismissed
 _sibling_count = select(func.count()).select_from(OtherInvoice).where(_IS_SIBLING)
-SLIP_COUNT = _sibling_count.scalar_subquery() + 1
+_SLIP_COUNT = _sibling_count.scalar_subquery() + 1
 _SLIP_NUMBER = (
     _sibling_count.where(OtherInvoice.slip_index < Invoice.slip_index).scalar_subquery() + 1
 )
@@ -76,7 +76,7 @@ def select_invoices(account_id: UUID) -> Select[Invoice]:
             joinedload(Invoice.latest_comment),
             with_expression(Invoice.comment_count, _COMMENT_COUNT),
             with_expression(Invoice.slip_number, _SLIP_NUMBER),
-            with_expression(Invoice.slip_count, SLIP_COUNT),
+            with_expression(Invoice.slip_count, _SLIP_COUNT),
             with_expression(Invoice.unpaid_copy_id, _UNPAID_COPY_ID),
         )
         .execution_options(populate_existing=True)

@@ -17,18 +17,19 @@ from couvert.documents.senders import hash_sender_name
 from couvert.extraction.results import DocumentCategory
 from couvert.invoices.duplicates import select_arrival_date
 from couvert.invoices.models import UNPAID_STATUSES, Invoice, InvoiceStatus, serialize_value
-from couvert.invoices.queries import SLIP_COUNT, select_invoices
+from couvert.invoices.queries import select_invoices
+from couvert.invoices.selection import HAS_ALTERNATIVE_SLIP
 from couvert.invoices.totals import InvoiceGroup, InvoiceTotal, sum_groups
 from couvert.partners.identifiers import Identifier, filter_identifiers, load_identifiers
 from couvert.partners.models import IdentifierKind
-from couvert.search_terms.term_sets import TermTable, create_term_set
+from couvert.search_terms.term_sets import find_matching_texts
 
 _DATE = func.coalesce(Invoice.status_date, Invoice.due_date, select_arrival_date(Invoice))
 
 
 @dataclass(frozen=True)
 class MatchTotals:
-    """`unpaid` omits the slips of a document that has several, since they can be alternatives.
+    """`unpaid` omits slips of one document and creditor, since they can be alternatives.
 
     Attributes:
         uncounted_slip_count: The number of those slips.
@@ -52,7 +53,9 @@ class _SearchedValues(NamedTuple):
 
 def sum_matching_invoices(account_id: UUID, criteria: SearchCriteria) -> MatchTotals:
     document_ids = select(Document.id).where(*resolve_criteria(account_id, criteria))
-    is_uncounted = (Invoice.status.in_(UNPAID_STATUSES) & (SLIP_COUNT > 1)).label("is_uncounted")
+    is_uncounted = (Invoice.status.in_(UNPAID_STATUSES) & HAS_ALTERNATIVE_SLIP).label(
+        "is_uncounted"
+    )
     rows = db.session.execute(
         select(
             Invoice.status,
@@ -161,9 +164,8 @@ def _filter_by_partner(
 
 
 def _filter_by_query(candidates: Collection[_SearchedValues], query: str) -> set[_SearchedValues]:
-    values_by_key = dict(enumerate(candidates))
-    term_sets = {
-        key: create_term_set(" ; ".join(filter(None, map(serialize_value, values))))
-        for key, values in values_by_key.items()
+    texts = {
+        values: " ; ".join(filter(None, map(serialize_value, values))) for values in candidates
     }
-    return {values_by_key[key] for key in TermTable(term_sets).find_matching_keys(query)}
+    matching_texts = find_matching_texts(texts.values(), query)
+    return {values for values, text in texts.items() if text in matching_texts}

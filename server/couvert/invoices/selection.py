@@ -16,7 +16,7 @@ MAX_SELECTION_SIZE = 500
 _HAS_OTHER_CREDITOR = (OtherInvoice.iban_hash != Invoice.iban_hash) & (
     OtherInvoice.creditor_hash != Invoice.creditor_hash
 )
-_HAS_ALTERNATIVE_SLIP = exists().where(
+HAS_ALTERNATIVE_SLIP = exists().where(
     IS_LINKED_SLIP,
     OtherInvoice.id != Invoice.id,
     ~OtherInvoice.is_dismissed,
@@ -37,7 +37,7 @@ def select_all_invoices(account_id: UUID, status: InvoiceStatus) -> InvoiceSelec
     amount in two currencies, are alternatives.
     """
     rows = db.session.execute(
-        select(Invoice.id, _HAS_ALTERNATIVE_SLIP)
+        select(Invoice.id, HAS_ALTERNATIVE_SLIP)
         .where(Invoice.account_id == account_id, Invoice.status == status, IS_PAYABLE)
         .order_by(Invoice.sort_date, Invoice.created_at, Invoice.id)
     ).all()

@@ -24,6 +24,17 @@ def create_term_set(text: str) -> bytes:
     return _compute_signature(terms) + b" ".join(terms)
 
 
+def find_matching_texts(texts: Iterable[str], query: str) -> set[str]:
+    """Return the `texts` that match `query` as in `TermTable`, without computing signatures."""
+    terms = [get_variants(term) for term in split_query(query)]
+
+    def is_match(text: str) -> bool:
+        term_set = bytes(SIGNATURE_BYTES) + " ".join(extract_terms(text)).encode()
+        return all(_contains_any(term_set, variants) for variants in terms)
+
+    return set(filter(is_match, texts)) if terms else set()
+
+
 class TermTable:
     """Term sets by key, with their signatures as the rows of one matrix."""
 

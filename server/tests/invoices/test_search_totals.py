@@ -73,6 +73,13 @@ def test_unpaid_alternative_slips_are_counted_and_not_summed(account, owner_clie
     assert totals["uncountedSlipCount"] == 2
 
 
+def test_bills_of_two_creditors_in_one_document_are_summed(account, owner_client):
+    other_slip = create_slip("20.00", creditor_name="Fonaris", iban=REGULAR_IBAN, reference=None)
+    create_invoices(create_document(account), [create_slip("1.00"), other_slip])
+
+    assert get_sums(get_totals(owner_client)["unpaid"]) == {"CHF": "21.00"}
+
+
 def test_date_filter_selects_last_years_documents(account, owner_client):
     set_paid(create_premium(account, "472.10", document_date=date(2026, 12, 4)))
     set_paid(create_premium(account, "495.85", document_date=date(2027, 1, 4)))

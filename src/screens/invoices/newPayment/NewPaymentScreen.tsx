@@ -5,6 +5,7 @@ import { usePartners } from '../../../api/partners';
 import { AppBar } from '../../../components/ui/AppBar';
 import { QueryState } from '../../../components/ui/QueryState';
 import { Screen } from '../../../components/ui/Screen';
+import { useBottomToasts } from '../../../hooks/useBottomToasts';
 import { CreditorPicker } from './CreditorPicker';
 
 export function NewPaymentScreen() {
@@ -13,6 +14,7 @@ export function NewPaymentScreen() {
   const partnersQuery = usePartners();
   const { data: invoices } = invoicesQuery;
   const { data: partners } = partnersQuery;
+  useBottomToasts();
 
   const query = {
     data: invoices && partners && { invoices, partners },

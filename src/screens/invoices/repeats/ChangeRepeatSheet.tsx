@@ -93,14 +93,14 @@ function ChangeRepeatForm({ repeat, onClose, onEnd }: ChangeRepeatFormProps) {
         returnKeyType="done"
       />
       <Footnote text={t('repeats.changeNote')} />
-      <SubmitFooter submission={submission} label={t('common.save')}>
-        <Button
-          variant="destructiveTinted"
-          label={t('repeats.ending.action')}
-          disabled={submission.isSubmitting}
-          onPress={onEnd}
-        />
-      </SubmitFooter>
+      <Button
+        variant="destructiveTinted"
+        size="small"
+        label={t('repeats.ending.action')}
+        disabled={submission.isSubmitting}
+        onPress={onEnd}
+      />
+      <SubmitFooter submission={submission} label={t('common.save')} />
     </>
   );
 }

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '../../../api/types';
-import { formatFieldValue } from '../../../components/invoices/formatFieldValue';
 import { InlineAlert } from '../../../components/ui/InlineAlert';
 import { formatDateTime } from '../../../utils/dates';
 import { BriefWarning } from './BriefWarning';
@@ -25,23 +24,18 @@ export function EnteredDetailsWarning({
   const title = t('newPayment.enteredBy', {
     name: authorName ?? t('invoices.changedDetails.formerMember'),
   });
-  const values = entries.map(({ field, newValue }) => {
-    const label = t(
+  const fieldNames = entries.map(({ field }) =>
+    t(
       field === 'iban'
         ? 'invoices.properties.iban'
         : `invoices.fields.${field}`,
-    );
-    return `${label} ${formatFieldValue(field, newValue, t)}`;
-  });
+    ),
+  );
+  const cause = `${fieldNames.join(', ')} · ${formatDateTime(changedAt)}`;
 
   return isBrief ? (
-    <BriefWarning title={title} cause={values.join(' · ')} />
+    <BriefWarning title={title} cause={cause} />
   ) : (
-    <InlineAlert
-      tone="warning"
-      icon="create"
-      title={title}
-      message={[...values, formatDateTime(changedAt)].join('\n')}
-    />
+    <InlineAlert tone="warning" icon="create" title={title} message={cause} />
   );
 }
