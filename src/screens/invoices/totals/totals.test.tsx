@@ -60,6 +60,7 @@ async function searchWithTotals(totals: Partial<Schemas['MatchTotals']>) {
   server.respond('post', '/search', { items: [], nextCursor: null });
   server.respond('post', '/search/invoice-totals', buildMatchTotals(totals));
   server.respond('get', '/recent-searches', { items: [] });
+  server.respond('get', '/tax-returns', { currentYear: 2026, items: [] });
   server.respond('get', '/senders', { items: [] });
   await renderApp({ server, route: ['Tabs', { screen: 'Archive' }] });
   await fillFields({ 'Search all documents': 'rent' });
