@@ -79,8 +79,9 @@ def find_address_blocks(page: TokenPage) -> list[AddressBlock]:
 def _ends_address(cell: Cell) -> bool:
     if _TOWN_LINE.fullmatch(cell.text):
         return not cell.text.split()[-1].islower()
-    starts_with_street = not read_name(cell) and not cell.find_leading("letter.postal_marks")
-    return bool(_STREET_AND_TOWN_LINE.fullmatch(cell.text)) and starts_with_street
+    if not _STREET_AND_TOWN_LINE.fullmatch(cell.text):
+        return False
+    return not read_name(cell) and not cell.find_leading("letter.postal_marks")
 
 
 def _collect_block(town_line: Cell) -> AddressBlock:

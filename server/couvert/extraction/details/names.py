@@ -2,7 +2,7 @@
 
 import re
 from dataclasses import dataclass
-from difflib import SequenceMatcher
+from difflib import get_close_matches
 from functools import cached_property
 
 from couvert.extraction.details.lines import (
@@ -75,18 +75,13 @@ class Name:
     def words(self) -> list[str]:
         """The folded words before the legal form."""
         end = self.legal_form.start if self.legal_form else self.span.end
-        return re.findall(r"\w+", fold_word(self.span.page.text[self.span.start : end]))
+        return _split_words(self.span.page.text[self.span.start : end])
 
     def matches(self, other: "Name") -> bool:
-        """Return whether one name has all words of the other, allowing for OCR errors."""
-        shorter, longer = sorted((self.words, other.words), key=len)
-        return all(
-            any(
-                SequenceMatcher(None, word, rival).ratio() >= _MIN_WORD_SIMILARITY
-                for rival in longer
-            )
-            for word in shorter
-        )
+        return _have_same_words(self.words, other.words)
+
+    def matches_text(self, text: str) -> bool:
+        return _have_same_words(self.words, _split_words(text))
 
 
 def read_name(line: Span) -> Name | None:
@@ -112,6 +107,19 @@ def read_company_in_sentence(span: Span) -> Name | None:
         return None
     words = _CAPITALISED_WORDS.search(span.page.text[span.start : legal_form.start])
     return read_name(Span(span.page, span.start + words.start(), span.end)) if words else None
+
+
+def _split_words(text: str) -> list[str]:
+    return re.findall(r"\w+", fold_word(text))
+
+
+def _have_same_words(words: list[str], other_words: list[str]) -> bool:
+    """Return whether one list has all words of the other, allowing for OCR errors."""
+    shorter, longer = sorted((words, other_words), key=len)
+    return all(
+        word in longer or get_close_matches(word, longer, 1, _MIN_WORD_SIMILARITY)
+        for word in shorter
+    )
 
 
 def _include_wrapped_line(span: Span) -> Span:

@@ -28,12 +28,11 @@ def read_details(pages: Sequence[TokenPage], slips: Sequence[PaymentSlip]) -> Do
     if letter is None:
         return DocumentDetails()
 
-    sender = find_sender(letter)
-    title = find_title(letter, [sender.name] if sender else [])
+    sender = _find_creditor(slips) or find_sender(letter)
+    title = find_title(letter, sender.value if sender else None)
     category = _classify_bill(slips) or find_category(letter, title)
     if category and category.value is DocumentCategory.CONTRACT:
         sender = find_sender(letter, is_contract=True)
-    sender_name = _find_creditor(slips) or sender
     issue = find_document_date(letter) or _find_invoice_date(slips)
     document_date = issue.value if issue else None
     is_certificate = category and category.value is DocumentCategory.CERTIFICATE
@@ -41,7 +40,7 @@ def read_details(pages: Sequence[TokenPage], slips: Sequence[PaymentSlip]) -> Do
     deadline = find_deadline(letter, document_date, [slip.due_date for slip in slips])
 
     findings: dict[DetailField, Finding[object] | None] = {
-        DetailField.SENDER_NAME: sender_name,
+        DetailField.SENDER_NAME: sender,
         DetailField.TITLE: title,
         DetailField.DOCUMENT_DATE: issue,
         DetailField.CATEGORY: category,
@@ -49,7 +48,7 @@ def read_details(pages: Sequence[TokenPage], slips: Sequence[PaymentSlip]) -> Do
         DetailField.DEADLINE: deadline,
     }
     return DocumentDetails(
-        sender_name=sender_name.value if sender_name else None,
+        sender_name=sender.value if sender else None,
         title=title.value if title else None,
         document_date=document_date,
         category=category.value if category else None,

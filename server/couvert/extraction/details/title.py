@@ -15,7 +15,7 @@ from couvert.extraction.details.lines import (
     iterate_label_values,
     list_words,
 )
-from couvert.extraction.details.names import DOCUMENT_NAME_KEYS, Name
+from couvert.extraction.details.names import DOCUMENT_NAME_KEYS
 from couvert.extraction.details.title_lines import (
     can_be_title,
     find_document_name,
@@ -55,7 +55,7 @@ class Title(Finding[str]):
         return [phrase for line in self.lines for phrase in line.find(*keys)]
 
 
-def find_title(letter: Letter, sender_names: Sequence[Name]) -> Title | None:
+def find_title(letter: Letter, sender_name: str | None) -> Title | None:
     """Return the result of the first rule that has one."""
     upper_cells = [
         cell
@@ -65,9 +65,7 @@ def find_title(letter: Letter, sender_names: Sequence[Name]) -> Title | None:
     ]
     return (
         find_labelled_subject(letter, upper_cells)
-        or find_prominent_line(
-            letter, [c for c in upper_cells if can_be_title(letter, c, sender_names)]
-        )
+        or find_prominent_line(letter, upper_cells, sender_name)
         or find_subject_below_salutation(letter)
         or find_numbered_title(letter, upper_cells)
     )
@@ -83,8 +81,20 @@ def find_labelled_subject(letter: Letter, cells: Sequence[Cell]) -> Title | None
     return None
 
 
-def find_prominent_line(letter: Letter, cells: Sequence[Cell]) -> Title | None:
+def find_prominent_line(
+    letter: Letter, upper_cells: Sequence[Cell], sender_name: str | None
+) -> Title | None:
     """Size, weight, the name of a document and the position above the salutation add up."""
+    cells = [
+        cell
+        for cell in upper_cells
+        if (
+            is_emphasised(letter, cell)
+            or _is_in_subject_position(letter, cell)
+            or find_document_name(cell)
+        )
+        and can_be_title(letter, cell, sender_name)
+    ]
     subject_cells = _list_subject_cells(letter, cells)
     prominences = {cell: _compute_prominence(letter, cell, subject_cells) for cell in cells}
     prominent_cells = [cell for cell in cells if prominences[cell] >= _MIN_PROMINENCE]

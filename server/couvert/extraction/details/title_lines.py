@@ -1,7 +1,6 @@
 """Which lines can be a title, and which of them belong together."""
 
 import re
-from collections.abc import Sequence
 
 from couvert.extraction.details.address_blocks import has_town
 from couvert.extraction.details.document_date import find_dateline
@@ -17,7 +16,7 @@ from couvert.extraction.details.lines import (
     is_same_size,
     list_words,
 )
-from couvert.extraction.details.names import DOCUMENT_NAME_KEYS, Name, read_name
+from couvert.extraction.details.names import DOCUMENT_NAME_KEYS, read_name
 from couvert.extraction.tokens.spans import Cell, Phrase, Span
 
 _MIN_SIZE_RATIO = 0.85
@@ -29,13 +28,13 @@ _MIN_TABLE_COLUMN_COUNT = 3
 _SENTENCE = re.compile(r"(?:\S+ ){4,}\w{3,}[.:,]")
 
 
-def can_be_title(letter: Letter, cell: Cell, sender_names: Sequence[Name] = ()) -> bool:
+def can_be_title(letter: Letter, cell: Cell, sender_name: str | None = None) -> bool:
     """Return whether `cell` is a short text that is no name, address, date, field or table cell."""
     if not _has_title_form(letter, cell) or _is_address_line(letter, cell):
         return False
     name = read_name(cell)
     is_name = name and name.span.end >= cell.end - 1 and name.legal_form
-    is_sender = name and any(map(name.matches, sender_names))
+    is_sender = name and sender_name and name.matches_text(sender_name)
     return not (is_name or is_sender or find_dateline(cell) or _is_field(letter, cell))
 
 

@@ -6,6 +6,7 @@ import re
 import statistics
 import sys
 import unicodedata
+from collections.abc import Iterable, Iterator
 from functools import cache, partial
 
 import pypdfium2 as pdfium
@@ -69,7 +70,7 @@ def read_text_layer(page: pdfium.PdfPage) -> PageText:
     page_edges = left, top, right, bottom = _turn_upright(page.get_bbox(), quarter_turns)
     return PageText(
         clean_text(characters),
-        (_read_word(text_page, match, quarter_turns, page_edges) for match in matches),
+        _read_words(text_page, matches, quarter_turns, page_edges),
         width=right - left,
         height=bottom - top,
         quarter_turns=(quarter_turns + page.get_rotation() // 90) % 4,
@@ -113,24 +114,34 @@ def _combine_diacritics(text_page: pdfium.PdfTextPage, characters: str) -> str:
     return "".join(combined)
 
 
-def _read_word(
-    text_page: pdfium.PdfTextPage, match: re.Match[str], quarter_turns: int, page_edges: _Edges
-) -> TextBox:
-    first_box = text_page.get_charbox(match.start(), loose=True)
-    last_box = text_page.get_charbox(match.end() - 1, loose=True)
-    lefts, bottoms, rights, tops = zip(first_box, last_box, strict=True)
-    pdf_box = (min(lefts), min(bottoms), max(rights), max(tops))
-    left, top, right, bottom = _turn_upright(pdf_box, quarter_turns)
+def _read_words(
+    text_page: pdfium.PdfTextPage,
+    matches: Iterable[re.Match[str]],
+    quarter_turns: int,
+    page_edges: _Edges,
+) -> Iterator[TextBox]:
     page_left, page_top, _, _ = page_edges
-    return TextBox(
-        text=clean_text(match[0].replace(_LINE_END_HYPHEN, "-")),
-        left=left - page_left,
-        top=top - page_top,
-        right=right - page_left,
-        bottom=bottom - page_top,
-        font_size=_get_font_size(text_page, match.start()),
-        is_bold=_is_bold(text_page, match.start()),
-    )
+    first, last = pdfium_raw.FS_RECTF(), pdfium_raw.FS_RECTF()
+    # A text object has one font and one size, and usually holds a whole line.
+    styles_by_object: dict[bytes, tuple[float, bool]] = {}
+    for match in matches:
+        index = match.start()
+        pdfium_raw.FPDFText_GetLooseCharBox(text_page.raw, index, first)
+        pdfium_raw.FPDFText_GetLooseCharBox(text_page.raw, match.end() - 1, last)
+        pdf_box = (
+            min(first.left, last.left),
+            min(first.bottom, last.bottom),
+            max(first.right, last.right),
+            max(first.top, last.top),
+        )
+        left, top, right, bottom = _turn_upright(pdf_box, quarter_turns)
+        object_address = bytes(pdfium_raw.FPDFText_GetTextObject(text_page.raw, index))
+        if object_address not in styles_by_object:
+            style = _get_font_size(text_page, index), _is_bold(text_page, index)
+            styles_by_object[object_address] = style
+        text = clean_text(match[0].replace(_LINE_END_HYPHEN, "-"))
+        edges = (left - page_left, top - page_top, right - page_left, bottom - page_top)
+        yield TextBox(text, *edges, *styles_by_object[object_address])
 
 
 def _turn_upright(pdf_box: tuple[float, float, float, float], quarter_turns: int) -> _Edges:
