@@ -7,12 +7,14 @@ from couvert.extraction.__main__ import main
 from tests.extraction.builders import create_message, read_fixture
 from tests.factories import incoming
 
+LETTER = b"Stiftung Bergwiesen\n\nDatum: 08.01.2027\n\nSpendenbescheinigung 2026"
+
 
 @pytest.fixture
 def run_command(tmp_path, capsys):
-    def run_on_file(file_name, content):
+    def run_on_file(file_name, content, *options):
         (tmp_path / file_name).write_bytes(content)
-        main([str(tmp_path / file_name)])
+        main([*options, str(tmp_path / file_name)])
         return json.loads(capsys.readouterr().out)
 
     return run_on_file
@@ -82,3 +84,27 @@ def test_missing_file_is_named(capsys):
         main(["missing.pdf"])
 
     assert "not a file: missing.pdf" in capsys.readouterr().err
+
+
+def test_letter_is_printed_with_its_details(run_command):
+    (document,) = run_command("letter.txt", LETTER)["documents"]
+
+    assert document.items() >= {
+        ("senderName", "Stiftung Bergwiesen"),
+        ("title", "Spendenbescheinigung 2026"),
+        ("documentDate", "2027-01-08"),
+        ("category", "certificate"),
+        ("taxYear", 2026),
+        ("deadline", None),
+    }
+
+
+def test_explain_prints_the_origin_of_a_value(run_command):
+    (document,) = run_command("letter.txt", LETTER, "--explain")["documents"]
+
+    assert document["origins"]["documentDate"] == {
+        "page": 1,
+        "box": pytest.approx([0.15, 0.09, 0.24, 0.1], abs=0.01),
+        "rule": "find_labelled_dates",
+        "phrases": ["de/dating.issue_labels: Datum"],
+    }

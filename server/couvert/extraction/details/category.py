@@ -12,6 +12,7 @@ _CATEGORIES_BY_TITLE_KEY = {
     "categories.certificate_titles": DocumentCategory.CERTIFICATE,
     "categories.statement_titles": DocumentCategory.STATEMENT,
     "categories.contract_titles": DocumentCategory.CONTRACT,
+    "categories.insurance_titles": DocumentCategory.CONTRACT,
     "categories.receipt_titles": DocumentCategory.RECEIPT,
     "categories.letter_titles": DocumentCategory.LETTER,
 }
@@ -46,6 +47,10 @@ def classify_by_title(letter: Letter, title: Title) -> Finding[DocumentCategory]
         return None
     phrase = named[0]
     category = _CATEGORIES_BY_TITLE_KEY[phrase.entry.key]
+    if phrase.entry.key == "categories.insurance_titles" and phrase.page.find(
+        "contents.pension_words"
+    ):
+        category = DocumentCategory.STATEMENT
     if category is not DocumentCategory.CERTIFICATE and _is_only_topic(letter, phrase, phrases):
         category = DocumentCategory.LETTER
     return Finding(category, phrase.create_origin("classify_by_title", phrase))

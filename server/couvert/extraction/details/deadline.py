@@ -73,14 +73,17 @@ def find_request(token: DateToken, *, is_bill: bool) -> list[Phrase]:
         return [tasks[0], preposition]
     cues = sentence.find("requests.requests", *_TASK_KEYS, *_OTHER_KEYS)
     topic = min(cues, key=lambda phrase: _rank_cue(phrase, token), default=None)
-    if topic is None or topic.entry.key in _OTHER_KEYS:
+    duties = sentence.find("requests.duties")
+    if topic is None:
+        return [duties[0], preposition] if duties and not is_bill else []
+    if topic.entry.key in _OTHER_KEYS:
         return []
     if requests := sentence.find("requests.requests"):
         is_request_to_pay = is_bill and not sentence.find(*_TASK_KEYS)
         return [] if is_request_to_pay else [requests[0], preposition, topic]
     if sentence.find(*_OTHER_KEYS) and not _is_imperative(topic):
         return []
-    obligations = sentence.find("requests.obligations")
+    obligations = duties or sentence.find("requests.obligations")
     is_asked = obligations or _is_imperative(topic) or topic.entry.key == "requests.replies"
     return [*obligations[:1], preposition, topic] if is_asked else []
 

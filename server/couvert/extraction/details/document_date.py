@@ -78,7 +78,8 @@ def _iterate_findings(letter: Letter) -> Iterator[Finding[date] | None]:
 def find_dateline(cell: Cell) -> Finding[date] | None:
     """Read "Bern, 6. Mai 2026", "Olten, im Oktober 2026" or "Fait à Sion le 4 mai 2026"."""
     token = _find_first_date(cell)
-    if token is None or cell.sentence.start != cell.start or has_amount_in_row(cell):
+    ends_sentence = cell.sentence.start != cell.start and cell.text.endswith(".")
+    if token is None or ends_sentence or has_amount_in_row(cell):
         return None
     text = cell.page.text
     opening = cell.find_leading("dating.dateline_openings")
@@ -108,7 +109,10 @@ def find_labelled_dates(cells: Iterable[Cell], key: str) -> Iterator[Finding[dat
 
 def find_title_date(cell: Cell) -> Finding[date] | None:
     """Read "Verfügung vom 3. März 2026" or "Facture n° 12 du 03.03.2026"."""
-    name, token = cell.find_leading(*DOCUMENT_NAME_KEYS), _find_first_date(cell)
+    name, token = (
+        cell.find_leading(*DOCUMENT_NAME_KEYS, "letter.number_labels"),
+        _find_first_date(cell),
+    )
     if not name or not isinstance(token, DateToken) or token.end < cell.end:
         return None
     gap = Span(cell.page, name.end, token.start)
@@ -128,7 +132,7 @@ def find_lone_date(letter: Letter, cell: Cell) -> Finding[date] | None:
         is_alone = not _strip_fillers(Span(cell.page, part.start, token.start)).text
         is_heading = cell.box.is_bold or get_size(cell) > _MAX_SIZE_RATIO * letter.body_size
         is_event = is_heading and (isinstance(token, MonthToken) or not letter.address_blocks)
-        if is_alone and not (is_event or _has_label(cell) or _is_in_table(cell)):
+        if is_alone and not (is_event or _has_label(letter, cell) or _is_in_table(cell)):
             return _create_finding(token, "find_lone_date")
     return None
 
@@ -178,13 +182,26 @@ def _find_label_value(label: Phrase) -> Token | None:
     return None
 
 
-def _has_label(cell: Cell) -> bool:
+def _has_label(letter: Letter, cell: Cell) -> bool:
     left_cell, heading = cell.left_cell, find_heading(cell)
-    if left_cell and (left_cell.text.endswith(":") or is_close_beside(left_cell, cell)):
+    if left_cell and _is_row_label(letter, left_cell, cell):
         return True
     if heading is None or not is_next_line(heading, cell) or re.search("[0-9]", heading.text):
         return False
     return len(cell.row) > 1 or read_name(heading) is None
+
+
+def _is_row_label(letter: Letter, left_cell: Cell, cell: Cell) -> bool:
+    """A date of issue can also be level with the letterhead, an address or the title."""
+    if left_cell.text.endswith(":") or is_close_beside(left_cell, cell):
+        return True
+    return not (
+        left_cell in letter.address_cells
+        or letter.is_in_head(left_cell)
+        or letter.is_emphasised(left_cell)
+        or re.search("[0-9]", left_cell.text)
+        or left_cell.find_leading("letter.postal_marks", "letter.forms_of_address")
+    )
 
 
 def _heads_table(label: Cell, value: Cell) -> bool:

@@ -5,7 +5,13 @@ from collections.abc import Sequence
 from functools import cached_property
 
 from couvert.extraction.details.address_blocks import AddressBlock, find_address_blocks
-from couvert.extraction.details.lines import get_size, get_top, has_amount_in_row
+from couvert.extraction.details.lines import (
+    SIMILAR_SIZE_RATIO,
+    get_size,
+    get_top,
+    has_amount_in_row,
+)
+from couvert.extraction.details.names import DOCUMENT_NAME_KEYS
 from couvert.extraction.tokens.page import TokenPage
 from couvert.extraction.tokens.spans import Cell
 
@@ -56,6 +62,12 @@ class Letter:
         return {line for block in self.address_blocks for line in block.lines}
 
     @cached_property
+    def has_document_heading(self) -> bool:
+        """Whether a line in larger type names a kind of document."""
+        names = self.first_page.find(*DOCUMENT_NAME_KEYS)
+        return any(get_size(name.cell) > self.body_size for name in names)
+
+    @cached_property
     def salutation(self) -> Cell | None:
         return next(filter(self._is_salutation, self.cells), None)
 
@@ -65,6 +77,12 @@ class Letter:
         phrases = (phrase for page in self.pages for phrase in page.find("letter.closings"))
         closings = (p.cell for p in phrases if len(p.after.tokens) <= _MAX_WORDS_AFTER_CLOSING)
         return next(closings, None)
+
+    def is_large(self, cell: Cell) -> bool:
+        return get_size(cell) > self.body_size / SIMILAR_SIZE_RATIO
+
+    def is_emphasised(self, cell: Cell) -> bool:
+        return cell.box.is_bold or self.is_large(cell)
 
     def is_above_salutation(self, cell: Cell) -> bool:
         """Return whether `cell` precedes the text. Without a salutation, every cell does."""
@@ -82,7 +100,10 @@ class Letter:
             return True
         line_item_cells = filter(has_amount_in_row, filter(None, (cell, cell.cell_above)))
         is_last = cell.box in cell.page.page_text.cells[-_FOOTER_CELL_COUNT:]
-        return is_last and not any(line_item_cells) and not self.is_in_head(cell)
+        is_above_text = self.is_in_head(cell) or (
+            self.salutation and self.is_above_salutation(cell)
+        )
+        return is_last and not is_above_text and not any(line_item_cells)
 
     def _is_salutation(self, cell: Cell) -> bool:
         if cell in self.address_cells or not cell.text[0].isupper():

@@ -34,6 +34,10 @@ def is_same_size(cell: Cell, other: Cell) -> bool:
     return smaller >= SIMILAR_SIZE_RATIO * larger
 
 
+def is_same_type(cell: Cell, other: Cell) -> bool:
+    return is_same_size(cell, other) and cell.box.is_bold == other.box.is_bold
+
+
 def is_next_line(cell: Cell, below: Cell) -> bool:
     """Return whether `below` continues the block of `cell`: flush left, flush right or centred."""
     upper, lower = cell.box, below.box
@@ -67,8 +71,11 @@ def find_label(cell: Span, *keys: str) -> Phrase | None:
     """Return the phrase of `keys` that is the whole `cell`, or all of it before a colon."""
     phrase = cell.find_leading(*keys)
     rest = cell.page.text[phrase.end : cell.end].lstrip(" .") if phrase else ""
-    # A slash or a bracket starts a translation or a second form, as in "Mieter/in".
-    return phrase if not rest or rest[0] in ":/(" else None
+    # A translation or a second form can follow, as in "Mieter/in" or "Bailleur ou gérance".
+    if not phrase or not rest or rest[0] in ":/(":
+        return phrase
+    has_alternative = Span(cell.page, phrase.end, cell.end).find_leading("letter.alternatives")
+    return phrase if has_alternative else None
 
 
 def has_label(cell: Cell, *keys: str) -> bool:

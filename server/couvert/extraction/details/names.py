@@ -7,7 +7,7 @@ from functools import cached_property
 
 from couvert.extraction.details.lines import (
     has_contact_data,
-    is_same_size,
+    is_same_type,
     split_parts,
 )
 from couvert.extraction.tokens.spans import DateToken, MonthToken, NumberToken, Phrase, Span, Word
@@ -18,6 +18,7 @@ DOCUMENT_NAME_KEYS = (
     "categories.attestation_titles",
     "categories.statement_titles",
     "categories.contract_titles",
+    "categories.insurance_titles",
     "categories.receipt_titles",
     "categories.letter_titles",
     "categories.bill_titles",
@@ -38,7 +39,7 @@ _OTHER_LINE_KEYS = (
     "dating.dateline_openings",
 )
 # OCR reads the emblem before a name as punctuation or as one or two letters.
-_EMBLEM = re.compile(r"(?:(?:\S?[^\w\s.'’]\S?|[a-z]{1,2}|\w) )*(?:© ?)?")
+_EMBLEM = re.compile(r"(?:(?:\S?[^\w\s.'’&+]\S?|[&+]|[a-z]{1,2}|\w) )*(?:© ?)?")
 _CAPITALISED_WORDS = re.compile(r"(?<!\S)(?:(?:[A-ZÀ-Ý][^\s,:;]*|&) ){1,5}$")
 _MAX_WORD_COUNT = 9
 _MAX_PERSON_WORD_COUNT = 5
@@ -49,15 +50,20 @@ _MIN_WORD_SIMILARITY = 0.8
 
 @dataclass(frozen=True)
 class Name:
-    """A printed name. A person's name and a bare brand have neither of the two phrases."""
+    """A printed name. A person's name and a bare brand have neither of the two phrases.
+
+    Attributes:
+        first_line: The line above `span`, if a logo sets the name on two lines.
+    """
 
     span: Span
     legal_form: Phrase | None
     organisation_word: Phrase | None
+    first_line: Span | None = None
 
     @property
     def text(self) -> str:
-        return self.span.text
+        return f"{self.first_line.text} {self.span.text}" if self.first_line else self.span.text
 
     @property
     def is_organisation(self) -> bool:
@@ -71,11 +77,17 @@ class Name:
         )
         return bool(self.legal_form or (self.organisation_word and has_own_word))
 
+    @property
+    def is_generic(self) -> bool:
+        """Whether this names only a kind of body, such as "Einwohnerdienste"."""
+        return self.is_organisation and not self.is_distinctive
+
     @cached_property
     def words(self) -> list[str]:
         """The folded words before the legal form."""
         end = self.legal_form.start if self.legal_form else self.span.end
-        return _split_words(self.span.page.text[self.span.start : end])
+        first_words = _split_words(self.first_line.text) if self.first_line else []
+        return first_words + _split_words(self.span.page.text[self.span.start : end])
 
     def matches(self, other: "Name") -> bool:
         return _have_same_words(self.words, other.words)
@@ -129,10 +141,14 @@ def _include_wrapped_line(span: Span) -> Span:
     is_wrapped = below and span.end == cell.end and below.sentence == cell.sentence
     if not below or not is_wrapped or len(below.text.split()) > _MAX_PERSON_WORD_COUNT:
         return span
-    is_same_type = is_same_size(cell, below) and cell.box.is_bold == below.box.is_bold
     has_only_words = all(isinstance(token, Word) for token in below.tokens)
     is_continued = below.text.split()[0].islower() or cell.text.split()[-1].islower()
-    is_name = is_same_type and has_only_words and is_continued and not has_contact_data(below)
+    is_name = (
+        is_same_type(cell, below)
+        and has_only_words
+        and is_continued
+        and not has_contact_data(below)
+    )
     return Span(span.page, span.start, below.end) if is_name else span
 
 
@@ -159,7 +175,7 @@ def _is_legal_form(phrase: Phrase) -> bool:
 def _has_name_form(name: Name) -> bool:
     text, tokens = name.text, name.span.tokens
     words = text.split()
-    if sum(map(str.isalpha, text)) < _MIN_LETTER_COUNT or re.search(r"[:!?=@]|www", text):
+    if sum(map(str.isalpha, text)) < _MIN_LETTER_COUNT or re.search(r"[:!?=@]|www|-[0-9]{4}", text):
         return False
     # A number at either end is a postal code or a house number.
     allows_number = name.is_organisation and text[0].isalpha() and not words[-1].isdecimal()
@@ -178,13 +194,17 @@ def _has_name_form(name: Name) -> bool:
         return is_cased and is_short and not has_number
     # French and Italian names have lower-case words, as in "Caisse cantonale de compensation".
     word = name.organisation_word
-    allows_lower_case = word and word.start == name.span.start and text[0].isupper()
-    return len(words) <= _MAX_WORD_COUNT and bool(allows_lower_case or lower_case_count <= 1)
+    allows_lower_case = word and word.start == name.span.start and word.entry.language != "de"
+    return len(words) <= _MAX_WORD_COUNT and bool(
+        (allows_lower_case and text[0].isupper()) or lower_case_count <= 1
+    )
 
 
 def _is_other_line(name: Name) -> bool:
     span = name.span
     if span.find("companies.carriers") and len(name.words) <= 2:
+        return True
+    if span.find("letter.attributions"):
         return True
     if name.legal_form:
         return False

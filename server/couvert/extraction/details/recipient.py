@@ -35,7 +35,9 @@ def find_recipient_blocks(letter: Letter) -> list[AddressBlock]:
     in_window = [block for block in unsigned_blocks if get_top(block.lines[0]) >= WINDOW_START]
     # Without the geometry of a letter, as in a text file, the addressee follows the sender.
     later_blocks = [block for block in unsigned_blocks if not _is_first(letter, block)]
-    return marked_blocks + (in_window or later_blocks)[-1:]
+    rivals = in_window or later_blocks
+    persons = [block for block in rivals if block.name and not block.name.is_organisation]
+    return marked_blocks + (persons or rivals)[-1:]
 
 
 def list_recipient_names(

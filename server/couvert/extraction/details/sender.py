@@ -3,7 +3,7 @@
 import re
 from collections import Counter
 from collections.abc import Callable, Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 from couvert.extraction.details import sender_candidates as rules
 from couvert.extraction.details.finding import Finding
@@ -68,7 +68,11 @@ def _choose_sender(letter: Letter, candidates: Sequence[Candidate]) -> Sender | 
     best = max(group, key=lambda candidate: _rank_form(candidate, spelling_counts))
     name = best.name
     phrases = (best.label, name.legal_form, name.organisation_word)
-    return Sender(name.text, name.span.create_origin(best.rule, *phrases), name)
+    origin = name.span.create_origin(best.rule, *phrases)
+    if name.first_line:
+        box = name.span.page.page_text.get_viewer_box(name.first_line.boxes + name.span.boxes)
+        origin = replace(origin, box=box)
+    return Sender(name.text, origin, name)
 
 
 def _is_same_party(name: Name, recipient: Name) -> bool:
@@ -87,7 +91,9 @@ def _compute_score(group: Sequence[Candidate], domains: Sequence[str]) -> int:
         for candidate in sorted(group, key=lambda candidate: candidate.weight)
     }
     has_domain = any(_is_in_domain(item.name, domain) for item in group for domain in domains)
-    return sum(weights_by_cell.values()) + _DOMAIN_WEIGHT * has_domain
+    score = sum(weights_by_cell.values()) + _DOMAIN_WEIGHT * has_domain
+    # A department counts only if the document names no organisation.
+    return min(score, _MIN_SCORE) if all(item.name.is_generic for item in group) else score
 
 
 def _is_in_domain(name: Name, domain: str) -> bool:

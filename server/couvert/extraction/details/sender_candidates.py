@@ -1,11 +1,11 @@
 """The places where a document names its sender. Each function is one rule."""
 
 from collections.abc import Iterator, Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from itertools import pairwise
 
 from couvert.extraction.details.address_blocks import AddressBlock, has_town
-from couvert.extraction.details.letter import Letter
+from couvert.extraction.details.letter import WINDOW_START, Letter
 from couvert.extraction.details.lines import (
     SIMILAR_SIZE_RATIO,
     find_label,
@@ -17,10 +17,10 @@ from couvert.extraction.details.lines import (
     is_close_beside,
     is_next_line,
     is_same_size,
+    is_same_type,
     split_parts,
 )
 from couvert.extraction.details.names import (
-    DOCUMENT_NAME_KEYS,
     Name,
     read_company_in_sentence,
     read_name,
@@ -61,7 +61,12 @@ def find_return_addresses(letter: Letter) -> Iterator[Candidate]:
         starts_address = is_small and _continues_with_town(cell)
         is_address = has_town(cell) or starts_address or cell.find_leading("letter.postal_marks")
         if is_address and (name := _read_name_beside_address(cell)):
-            yield Candidate(name, "find_return_addresses", STRONG)
+            # A party of a contract or of a lawsuit also has its address on one line.
+            is_in_position = (
+                is_small or get_top(cell) < WINDOW_START or cell.cell_below in letter.address_cells
+            )
+            weight = WEAK + name.is_organisation + is_in_position
+            yield Candidate(name, "find_return_addresses", weight)
 
 
 def find_signatures(letter: Letter) -> Iterator[Candidate]:
@@ -109,11 +114,13 @@ def find_letterhead_names(letter: Letter, address_cells: set[Cell]) -> Iterator[
         name = read_name(cell)
         if not name or cell in address_cells or _is_field_value(cell):
             continue
+        name = _include_first_logo_line(letter, name)
         if name.is_distinctive:
-            yield Candidate(name, "find_letterhead_names", MEDIUM + bool(name.legal_form))
+            is_certain = name.legal_form or letter.is_emphasised(cell)
+            yield Candidate(name, "find_letterhead_names", MEDIUM + bool(is_certain))
         elif has_contact_data(cell) or _heads_contact_data(cell) or _is_logo(letter, cell):
             yield Candidate(name, "find_letterhead_names", MEDIUM)
-        elif cell.box.is_bold or get_size(cell) > letter.body_size or cell is letter.cells[0]:
+        elif letter.is_emphasised(cell) or cell is letter.cells[0]:
             yield Candidate(name, "find_letterhead_names", WEAK)
 
 
@@ -141,13 +148,20 @@ def _read_name_beside_address(cell: Cell) -> Name | None:
     return read_name(cell)
 
 
+def _include_first_logo_line(letter: Letter, name: Name) -> Name:
+    """Join "Gebäudeversicherung" to the line "Aargauer" above it, if both are in the same type."""
+    cell, above = name.span.cell, name.span.cell.cell_above
+    if not above or not letter.is_emphasised(above) or not is_same_type(above, cell):
+        return name
+    first = read_name(above) if is_next_line(above, cell) else None
+    is_incomplete = first and not first.is_distinctive and 1 in (len(first.words), len(name.words))
+    return replace(name, first_line=first.span) if first and is_incomplete else name
+
+
 def _is_logo(letter: Letter, cell: Cell) -> bool:
     """Return whether `cell` is large, at the very top, and leaves another line to be the title."""
     is_large = get_size(cell) >= _MIN_LOGO_SIZE_RATIO * letter.body_size
-    has_other_title = (letter.salutation and letter.address_blocks) or any(
-        other.find(*DOCUMENT_NAME_KEYS) and get_size(other) > letter.body_size
-        for other in letter.cells
-    )
+    has_other_title = letter.has_document_heading or (letter.salutation and letter.address_blocks)
     return is_large and get_top(cell) < _MAX_LOGO_TOP and bool(has_other_title)
 
 

@@ -19,7 +19,6 @@ from couvert.extraction.details.names import DOCUMENT_NAME_KEYS
 from couvert.extraction.details.title_lines import (
     can_be_title,
     find_document_name,
-    is_emphasised,
     is_second_title_line,
     is_wrapped_title,
 )
@@ -89,7 +88,7 @@ def find_prominent_line(
         cell
         for cell in upper_cells
         if (
-            is_emphasised(letter, cell)
+            letter.is_emphasised(cell)
             or _is_in_subject_position(letter, cell)
             or find_document_name(cell)
         )
@@ -118,7 +117,7 @@ def find_subject_below_salutation(letter: Letter) -> Title | None:
         return None
     if label := find_label(cell, "letter.subject_labels"):
         return find_labelled_subject(letter, [cell])
-    if is_emphasised(letter, cell) and can_be_title(letter, cell) and not cell.text.endswith("."):
+    if letter.is_emphasised(cell) and can_be_title(letter, cell) and not cell.text.endswith("."):
         return _create_title(letter, cell, "find_subject_below_salutation", label)
     return None
 

@@ -6,14 +6,13 @@ from couvert.extraction.details.address_blocks import has_town
 from couvert.extraction.details.document_date import find_dateline
 from couvert.extraction.details.letter import Letter
 from couvert.extraction.details.lines import (
-    SIMILAR_SIZE_RATIO,
     find_label,
     get_size,
     has_amount_in_row,
     has_contact_data,
     is_close_beside,
     is_next_line,
-    is_same_size,
+    is_same_type,
     list_words,
 )
 from couvert.extraction.details.names import DOCUMENT_NAME_KEYS, read_name
@@ -38,10 +37,6 @@ def can_be_title(letter: Letter, cell: Cell, sender_name: str | None = None) -> 
     return not (is_name or is_sender or find_dateline(cell) or _is_field(letter, cell))
 
 
-def is_emphasised(letter: Letter, cell: Cell) -> bool:
-    return cell.box.is_bold or _is_large(letter, cell)
-
-
 def find_document_name(cell: Cell) -> Phrase | None:
     """Return the name of a kind of document among the first words of `cell`."""
     phrase = next(iter(cell.find(*DOCUMENT_NAME_KEYS)), None)
@@ -59,7 +54,7 @@ def is_wrapped_title(letter: Letter, line: Cell, below: Cell) -> bool:
 
 def is_second_title_line(letter: Letter, line: Cell, below: Cell) -> bool:
     """A form's second option, as on the salary certificate, names a document of its own."""
-    is_set_apart = is_emphasised(letter, below) or letter.salutation is not None
+    is_set_apart = letter.is_emphasised(below) or letter.salutation is not None
     is_other_option = find_document_name(line) and below.find(*DOCUMENT_NAME_KEYS)
     return (
         _follows_in_same_type(letter, line, below)
@@ -70,16 +65,13 @@ def is_second_title_line(letter: Letter, line: Cell, below: Cell) -> bool:
 
 
 def _follows_in_same_type(letter: Letter, line: Cell, below: Cell) -> bool:
-    is_same_type = is_same_size(line, below) and line.box.is_bold == below.box.is_bold
-    return is_same_type and is_next_line(line, below) and below is not letter.salutation
-
-
-def _is_large(letter: Letter, cell: Cell) -> bool:
-    return get_size(cell) > letter.body_size / SIMILAR_SIZE_RATIO
+    return (
+        is_same_type(line, below) and is_next_line(line, below) and below is not letter.salutation
+    )
 
 
 def _has_title_form(letter: Letter, cell: Cell) -> bool:
-    is_sentence = _SENTENCE.fullmatch(cell.text) and not is_emphasised(letter, cell)
+    is_sentence = _SENTENCE.fullmatch(cell.text) and not letter.is_emphasised(cell)
     return bool(
         sum(map(len, list_words(cell))) >= _MIN_LETTER_COUNT
         and len(cell.text.split()) <= _MAX_WORD_COUNT
@@ -93,11 +85,11 @@ def _is_address_line(letter: Letter, cell: Cell) -> bool:
     """A subject can name a property's address, and then stands directly above the salutation."""
     if has_contact_data(cell):
         return True
-    if find_document_name(cell) and (is_emphasised(letter, cell) or not has_town(cell)):
+    if find_document_name(cell) and (letter.is_emphasised(cell) or not has_town(cell)):
         return False
     return bool(
         cell in letter.address_cells
-        or (has_town(cell) and not is_emphasised(letter, cell))
+        or (has_town(cell) and not letter.is_emphasised(cell))
         or cell.find_leading("letter.postal_marks", "letter.forms_of_address")
     )
 
@@ -108,7 +100,7 @@ def _is_field(letter: Letter, cell: Cell) -> bool:
         return True
     if any(has_amount_in_row(other) for other in cell.right_cells):
         return True
-    if _is_large(letter, cell):
+    if letter.is_large(cell):
         return False
     left_cell, row = cell.left_cell, cell.row
     is_column_heading = len(row) >= _MIN_TABLE_COLUMN_COUNT or (

@@ -46,6 +46,10 @@ def test_title_gives_the_category(title, expected_category):
     )
 
 
+def test_insurance_certificate_of_a_pension_fund_is_a_statement():
+    assert read_category("#Versicherungsausweis\n\nAltersguthaben   128'845.20")[0] == "statement"
+
+
 def test_prose_without_amounts_about_a_contract_is_a_letter():
     assert read_category("*Ihr Mietvertrag" + PROSE)[0] == "letter"
 

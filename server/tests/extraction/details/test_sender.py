@@ -74,6 +74,14 @@ def test_insured_object_is_not_the_insurer():
     assert read_sender("@20\n#Police für Sie\n\nVersicherung: Hausrat Plus") == (None, None)
 
 
+def test_parent_company_in_a_slogan_is_not_the_sender():
+    assert read_sender("Ein Unternehmen der Alpina Holding AG", RECIPIENT, TEXT) == (None, None)
+
+
+def test_only_address_on_one_line_is_not_a_return_address():
+    assert read_sender("@12\nNora Zurflüh, Amselweg 14, 3007 Bern", TEXT) == (None, None)
+
+
 def test_bank_in_the_footer_is_not_the_sender():
     footer = "@58\n~Bankverbindung\n~Aarmatt Bank AG\n~IBAN CH94 0839 1000 4711 2036 5"
 
@@ -146,6 +154,13 @@ def test_labelled_recipient_at_the_top_is_not_the_sender():
 
 def test_greeted_person_at_the_top_is_not_the_sender():
     assert read_sender("Nora Zurflüh\nAmselweg 14\n3007 Bern\n\nLiebe Nora") == (None, None)
+
+
+def test_person_beside_a_company_in_the_window_zone_is_the_recipient():
+    lines = ["@12", "Nora Zurflüh      Velowerk GmbH", "Amselweg 14       Sägeweg 14"]
+    text = "\n".join([*lines, "3007 Bern         8636 Wald"])
+
+    assert read_sender(text, TEXT)[0] == "Velowerk GmbH"
 
 
 def test_second_address_of_a_text_file_is_the_recipient():
