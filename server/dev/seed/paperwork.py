@@ -35,7 +35,7 @@ def add_paperwork(account: Account, user_id: UUID) -> None:
     stack = join_pdfs(*(_render_letter(account, key) for key in ("lift_notice", "club_meeting")))
     _upload_file(account, user_id, stack, "Papierstapel.pdf")
     locked_pdf = encrypt_pdf(_render_letter(account, "account_conditions"), DOCUMENT_PASSWORD)
-    _upload_file(account, user_id, locked_pdf, "Konditionen Bank Aarhorn.pdf")
+    _upload_file(account, user_id, locked_pdf, "Konditionen Sparkonto.pdf")
 
 
 def _deliver_letter(account: Account, key: str, days_ago: int) -> Document:
