@@ -68,7 +68,9 @@ class PageText:
         self.width = width
         self.height = height
         self.quarter_turns = quarter_turns
-        self.cells = sorted(merge_words(self.words), key=lambda cell: (cell.center_y, cell.left))
+        # Some programs print a line twice to make it bold.
+        cells = dict.fromkeys(cell for cell in merge_words(self.words) if cell.text)
+        self.cells = sorted(cells, key=lambda cell: (cell.center_y, cell.left))
         self._centers = [cell.center_y for cell in self.cells]
 
     @classmethod
@@ -181,7 +183,7 @@ def _is_adjacent(previous: TextBox, word: TextBox) -> bool:
 def _join_words(words: list[TextBox]) -> TextBox:
     # The mean keeps the height of a slightly skewed line close to its font size.
     return TextBox(
-        text=unicodedata.normalize("NFKC", " ".join(word.text for word in words)),
+        text=unicodedata.normalize("NFKC", " ".join(word.text for word in words)).strip(),
         left=words[0].left,
         top=sum(word.top for word in words) / len(words),
         right=words[-1].right,

@@ -31,8 +31,8 @@ def choose_iban(pages: Sequence[TokenPage], currency: Currency | None) -> IbanTo
 
     def rank_iban(iban: IbanToken) -> tuple[bool, ...]:
         line = [token for cell in iban.cell.row for token in cell.tokens]
-        index = line.index(iban)
-        nearby = line[max(0, index - 4) : index] + line[index + 1 : index + 3]
+        index = line.index(iban) if iban in line else 0
+        nearby = line[max(0, index - 4) : index + 3]
         return (
             is_qr_iban(iban.value) and find_reference(pages, iban.value) is not None,
             not is_qr_iban(iban.value),

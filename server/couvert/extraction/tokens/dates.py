@@ -62,7 +62,9 @@ def scan_dates(page: TokenPage, text: str) -> Iterator[Token]:
 @cache
 def _compile_named_formats(languages: tuple[str, ...]) -> list[re.Pattern[str]]:
     """With a year, a month of any language counts. Without one, "2 Set" could be a quantity."""
-    day = rf"(?P<day>[0-3]?[0-9]){join_words(get_entries('values.ordinal_suffixes'))}?"
+    suffix = join_words(get_entries("values.ordinal_suffixes"))
+    # OCR reads a raised suffix as marks.
+    day = rf"(?P<day>[0-3]?[0-9])(?:{suffix}|[%\"'*°]{{1,2}})?"
     day_and_gap = rf"{day}[ .-]{{0,2}}(?:of )?"
     month_end = rf"(?<![a-z])(?P<end>{join_words(get_entries('values.month_end_words'))}) "
     any_month, own_month = (

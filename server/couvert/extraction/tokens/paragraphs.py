@@ -6,6 +6,8 @@ from couvert.extraction.layout import PageText, TextBox, group_into_rows
 
 _MIN_WRAPPED_LINE_LENGTH = 55
 _MAX_ROW_LABEL_LENGTH = 28
+# In line heights.
+_MAX_WORD_GAP = 1.5
 
 
 def group_into_paragraphs(page_text: PageText) -> list[list[TextBox]]:
@@ -14,11 +16,13 @@ def group_into_paragraphs(page_text: PageText) -> list[list[TextBox]]:
     open_paragraphs: dict[TextBox, list[TextBox]] = {}
     wrap_limit = -inf
     for row in group_into_rows(page_text.cells):
-        for cell in row:
+        for left_cell, cell in zip([None, *row], row, strict=False):
             # Only running text wraps, so the numbers of a table need no neighbour search.
             can_continue = cell.text[0].islower() or cell.top <= wrap_limit
             above = page_text.find_cell_above(cell) if can_continue else None
-            if above and above in open_paragraphs and _is_wrapped(page_text, above, cell):
+            if left_cell and _is_word_gap(left_cell, cell):
+                paragraph = open_paragraphs[left_cell]
+            elif above and above in open_paragraphs and _is_wrapped(page_text, above, cell):
                 paragraph = open_paragraphs.pop(above)
             else:
                 paragraph = []
@@ -32,6 +36,13 @@ def group_into_paragraphs(page_text: PageText) -> list[list[TextBox]]:
 
 def _ends_in_lower_case(line: TextBox) -> bool:
     return line.text.rpartition(" ")[2].islower()
+
+
+def _is_word_gap(left_cell: TextBox, cell: TextBox) -> bool:
+    """Justified text and OCR can leave a gap inside a sentence that is wide enough for a table."""
+    is_sentence = len(left_cell.text) > _MAX_ROW_LABEL_LENGTH and _ends_in_lower_case(left_cell)
+    is_close = cell.left - left_cell.right <= _MAX_WORD_GAP * cell.height
+    return is_sentence and is_close and " " in cell.text and left_cell.text[-1].isalpha()
 
 
 def _is_wrapped(page_text: PageText, line: TextBox, next_line: TextBox) -> bool:

@@ -1,7 +1,8 @@
 import pytest
 
+from couvert.extraction.layout import PageText
 from couvert.extraction.tokens.languages import detect_languages
-from couvert.extraction.tokens.page import tokenize_text
+from couvert.extraction.tokens.page import TokenPage, tokenize_text
 
 ENGLISH = "Thank you for your order.\n\n"
 GERMAN = "Wir danken Ihnen für den Auftrag.\n\n"
@@ -69,6 +70,18 @@ def test_point_of_an_abbreviation_does_not_end_a_sentence():
     sentences = tokenize_text("Preis inkl. Versand. Danke.").sentences
 
     assert [sentence.text for sentence in sentences] == ["Preis inkl. Versand.", "Danke."]
+
+
+def test_sentence_continues_over_a_wide_word_gap():
+    (sentence,) = tokenize_text("Bei Zahlung bis 16.01.2027 gewähren wir  3% Skonto").sentences
+
+    assert sentence.text == "Bei Zahlung bis 16.01.2027 gewähren wir 3% Skonto"
+
+
+def test_line_that_is_printed_twice_is_one_cell():
+    words = PageText.from_plain_text("Total  80.00").words
+
+    assert TokenPage(0, PageText("", words * 2)).text == "Total\n80.00"
 
 
 def test_main_language_of_a_bilingual_text_is_first():

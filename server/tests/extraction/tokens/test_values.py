@@ -31,6 +31,7 @@ def read_dates(*texts):
         "3rd of May 2027",
         "May 3, 2027",
         "3-May-27",
+        '3" May 2027',
         "bis 3.5.",
         "entro il 3 maggio",
     ],
