@@ -29,6 +29,7 @@ _STREET_AND_TOWN_LINE = re.compile(
 _MAX_LINE_COUNT = 7
 _MAX_LINE_LENGTH = 70
 _MIN_SMALL_PRINT_RATIO = 0.8
+_MIN_LOGO_RATIO = 1.5
 PARTY_LABEL_KEYS = (
     "letter.recipient_labels",
     "letter.sender_labels",
@@ -94,12 +95,18 @@ def _collect_block(town_line: Cell) -> AddressBlock:
     return AddressBlock(tuple(lines))
 
 
+def _is_logo_above_company(cell: Cell, first_line: Cell) -> bool:
+    is_logo = get_size(cell) > _MIN_LOGO_RATIO * get_size(first_line)
+    return is_logo and bool(first_line.find("companies.legal_forms"))
+
+
 def _precedes_address(cell: Cell, first_line: Cell) -> bool:
-    """Return whether `cell` is a return address, a postal mark, a label or text."""
+    """Return whether `cell` is a return address, a logo, a postal mark, a label or text."""
     return bool(
         has_town(cell)
         or len(cell.text) > _MAX_LINE_LENGTH
         or get_size(cell) < _MIN_SMALL_PRINT_RATIO * get_size(first_line)
+        or _is_logo_above_company(cell, first_line)
         or cell.find_leading("letter.postal_marks")
         or (find_label(cell, *PARTY_LABEL_KEYS) and not cell.text.partition(":")[2])
     )

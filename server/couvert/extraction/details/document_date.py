@@ -28,7 +28,7 @@ _TOWN = re.compile(
 # The initials of the author can follow the date, and so can a page number.
 _DATELINE_END = re.compile(r"\.?|\s?[/|·•–-].{0,25}")
 _TIME = re.compile(r"(?<![0-9:])[0-2]?[0-9]:[0-5][0-9]")
-_TIME_AFTER_DATE = re.compile(r"[ ,/-]{1,3}[0-2]?[0-9][:.h][0-5][0-9](?![0-9])")
+_TIME_AFTER_DATE = re.compile(r"[ ,/-]{1,3}[0-2]?[0-9][:.h][0-5][0-9](?![0-9]|\.[0-9])")
 _MAX_HEAD_TOP = 0.45
 # A date to the right of this fraction of the page's width is in a margin column.
 _TEXT_COLUMN_END = 0.7
@@ -63,6 +63,7 @@ def _iterate_findings(letter: Letter) -> Iterator[Finding[date] | None]:
     yield from map(find_dateline, head_cells)
     yield from find_labelled_dates(outer_cells, "dating.issue_labels")
     yield from map(find_dateline, letter.cells)
+    yield from find_labelled_dates(outer_cells, "date_labels.invoice_date")
     yield from map(find_title_date, head_cells)
     yield from (find_lone_date(letter, cell) for cell in head_cells)
     if letter.salutation is None:
@@ -162,7 +163,10 @@ def _is_in_letter_text(letter: Letter, cell: Cell) -> bool:
 
 def _starts_label(label: Phrase) -> bool:
     """Return whether no word qualifies `label`, as "Delivery" does in "Delivery date"."""
-    text_before = label.page.text[label.cell.start : label.start].rstrip()
+    before = Span(label.page, label.cell.start, label.start)
+    if before.find_trailing("categories.bill_titles", "categories.statement_titles"):
+        return True
+    text_before = before.text
     return not text_before[-1:].isalpha() and not re.search(r"[^\W\d]-$", text_before)
 
 
@@ -188,7 +192,8 @@ def _has_label(letter: Letter, cell: Cell) -> bool:
         return True
     if heading is None or not is_next_line(heading, cell) or re.search("[0-9]", heading.text):
         return False
-    return len(cell.row) > 1 or read_name(heading) is None
+    is_title = heading.find(*DOCUMENT_NAME_KEYS) and letter.is_emphasised(heading)
+    return not is_title and (len(cell.row) > 1 or read_name(heading) is None)
 
 
 def _is_row_label(letter: Letter, left_cell: Cell, cell: Cell) -> bool:
@@ -206,7 +211,8 @@ def _is_row_label(letter: Letter, left_cell: Cell, cell: Cell) -> bool:
 
 def _heads_table(label: Cell, value: Cell) -> bool:
     """A label in a margin column can be level with a table that it has no part in."""
-    return len(label.row) > 1 and _is_in_table(value)
+    is_bare_label = len(list_words(label)) == 1
+    return len(label.row) > 1 and is_bare_label and _is_in_table(value)
 
 
 def _is_in_table(cell: Cell) -> bool:

@@ -163,7 +163,9 @@ def _cut_after_legal_form(parts: list[Span]) -> tuple[Span, Phrase | None]:
     if not forms:
         return first, None
     end = forms[-1].end
-    keeps_point = page.text[end : end + 1] == "." and forms[-1].text not in ("AG", "GmbH", "SA")
+    # The point belongs to "S.A." and "Inc.", but after "AG" it ends a sentence.
+    is_abbreviated = "." in forms[-1].text or forms[-1].text.istitle()
+    keeps_point = is_abbreviated and page.text[end : end + 1] == "."
     return Span(page, first.start, end + keeps_point), forms[0]
 
 

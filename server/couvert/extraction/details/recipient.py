@@ -89,9 +89,19 @@ def _can_be_addressee(letter: Letter, block: AddressBlock) -> bool:
 
 
 def _is_first(letter: Letter, block: AddressBlock) -> bool:
-    """Return whether no other address precedes `block`, nor stands to its left."""
+    """Return whether no other address or organisation precedes `block`, above it or to its left."""
+    first_line, last_line = block.lines[0].box, block.lines[-1].box
     return not any(
-        has_town(cell) and cell.box.top <= block.lines[-1].box.bottom and cell not in block.lines
+        has_town(cell) or _names_other_organisation(cell, block)
         for cell in letter.cells
-        if cell.box.top < block.lines[0].box.top or cell.box.right < block.lines[0].box.left
+        if cell.box.top <= last_line.bottom
+        and cell not in block.lines
+        and (cell.box.top < first_line.top or cell.box.right < first_line.left)
     )
+
+
+def _names_other_organisation(cell: Cell, block: AddressBlock) -> bool:
+    name = read_name(cell)
+    if name is None or not name.is_distinctive or not block.names:
+        return False
+    return not any(map(name.matches, block.names))

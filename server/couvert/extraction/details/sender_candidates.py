@@ -170,8 +170,7 @@ def _is_bank_detail(name: Name) -> bool:
     cell = name.span.cell
     if has_label(cell, "letter.bank_labels"):
         return True
-    word = name.organisation_word
-    is_bank = word and word.entry.text in ("*bank", "banque", "banca", "*kasse")
+    is_bank = name.span.find("companies.banks")
     lines = filter(None, (cell, cell.cell_below, cell.cell_above))
     return bool(is_bank) and not has_town(cell) and any(x.get_tokens(IbanToken) for x in lines)
 

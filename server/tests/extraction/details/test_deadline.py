@@ -75,6 +75,7 @@ def test_label_gives_the_deadline(text):
         "Unser Angebot gilt bis 27. Januar 2027, bitte rufen Sie uns an.",
         "Sie können den Vertrag bis 27. Januar 2027 kündigen.",
         "Bitte melden Sie sich am 27. Januar 2027 um 9 Uhr am Empfang.",
+        "Abmeldungen sind bis 27.01.2027 kostenlos.",
         "Bitte antworten Sie innert 30 Tagen.",
         "Wir hatten Sie gebeten, das Formular bis 15.12.2026 einzureichen.",
         "Umtausch und Rückgabe mit Kassenbon bis 27.01.2027 möglich",

@@ -41,6 +41,8 @@ def test_dateline_gives_the_date(line):
         "Datum: 01.05.2026",
         "Datum     01.05.2026",
         "Ihr Schreiben vom     Datum\n28.04.2026            01.05.2026",
+        "Datum des Auszugs   Saldo\n01.05.2026          376.90",
+        "Kontoauszug erstellt am 1. Mai 2026",
         "Gültig ab 01.06.2026, erstellt am 01.05.2026",
         "Geburtsdatum: 02.03.1980\nDruckdatum: 01.05.2026",
     ],
@@ -81,6 +83,7 @@ def test_dateline_on_the_last_page_gives_the_date():
         "Reto Hablützel, 17.05.1984" + TEXT,
         TEXT + "\nDatum: 14.10.2026\nZeit: 09:20\n" + "\nWir freuen uns auf Sie.\n" * 4,
         "Datum        Text     Betrag\n02.08.2026   Miete    42.00\n09.08.2026   Strom    10.00",
+        "Prämie    500.00\n@40\nLaufzeit 01.03.2027 - 29.02.2028",
         "#Sommerfest\n\n*Samstag, 4. Juli 2026",
     ],
 )

@@ -163,6 +163,18 @@ def test_person_beside_a_company_in_the_window_zone_is_the_recipient():
     assert read_sender(text, TEXT)[0] == "Velowerk GmbH"
 
 
+def test_only_address_beside_another_company_is_the_recipient():
+    lines = ["*Datakade B.V.      Northlake GmbH", " " * 20 + "Seeweg 1", " " * 20 + "8005 Zürich"]
+
+    assert read_sender("\n".join(lines), TEXT)[0] == "Datakade B.V."
+
+
+def test_company_directly_below_a_logo_is_the_recipient():
+    text = "@6\n#elin vogler\nKessler Planwerk GmbH\nIndustriestrasse 21\n6010 Kriens"
+
+    assert read_sender(text, TEXT) == (None, None)
+
+
 def test_second_address_of_a_text_file_is_the_recipient():
     text = "Eva Roth\nRebweg 1\n5000 Aarau\n\nVelowerk GmbH\nSägeweg 14\n8636 Wald\n"
 
