@@ -14,8 +14,9 @@ from couvert.documents.sender_links import link_earlier_documents
 from couvert.documents.senders import get_sender_identifiers, hash_sender_name
 from couvert.documents.term_lists import index_document, schedule_indexing
 from couvert.partners import directory
+from couvert.partners.company_names import NameMatch, compare_company_names
 from couvert.partners.directory import PartnerDetails
-from couvert.partners.identifiers import set_alias
+from couvert.partners.identifiers import is_same_value, set_alias
 from couvert.partners.models import IdentifierKind, Partner
 
 
@@ -35,10 +36,12 @@ def change_partner(document: Document, actor_id: UUID, partner_id: UUID | None) 
         emit_document_changed(document)
         emit_account_event(account_id, AccountEvent.PARTNER_LIST_CHANGED)
 
-    for kind, value in get_sender_identifiers(document).items():
-        # The address of a bill can be that of a service that mails for many creditors.
-        if kind is IdentifierKind.NAME or not document.is_invoice:
-            set_alias(account_id, kind, value, partner)
+    identifiers = get_sender_identifiers(document)
+    if document.is_invoice or _is_passed_on(account_id, identifiers):
+        # A service can mail the bills of many creditors, and a partner the letters of others.
+        identifiers.pop(IdentifierKind.EMAIL, None)
+    for kind, value in identifiers.items():
+        set_alias(account_id, kind, value, partner)
     if partner:
         link_earlier_documents(partner)
 
@@ -111,6 +114,18 @@ def delete_partner(partner: Partner) -> None:
     _schedule_term_list_refresh(partner)
     db.session.delete(partner)
     emit_account_event(partner.account_id, AccountEvent.PARTNER_CHANGED, partner.id)
+
+
+def _is_passed_on(account_id: UUID, identifiers: dict[IdentifierKind, str]) -> bool:
+    """Return whether the sender's address is saved on a partner that has another name."""
+    name, address = identifiers.get(IdentifierKind.NAME), identifiers.get(IdentifierKind.EMAIL)
+    if not name or not address or name == address:
+        return False
+    return any(
+        is_same_value(IdentifierKind.EMAIL, partner.email or "", address)
+        and compare_company_names(partner.name, name) is NameMatch.DIFFERENT
+        for partner in directory.list_partners(account_id)
+    )
 
 
 def _schedule_term_list_refresh(partner: Partner) -> None:

@@ -23,6 +23,11 @@ from couvert.partners.models import IdentifierKind, Partner, PartnerKind
 from couvert.swiss_payments.iban import is_valid_iban
 
 
+def is_sender_edited(document: Document) -> bool:
+    """A partner's name replaces the sender's in lists, so only that name can link an edited one."""
+    return DetailField.SENDER_NAME in document.edited_details
+
+
 def link_sender(document: Document, iban: str | None = None) -> None:
     """Link `document` to the partner with its sender's name, else with `iban`, else its address.
 
@@ -31,8 +36,8 @@ def link_sender(document: Document, iban: str | None = None) -> None:
     if document.is_partner_set_by_user:
         return
     identifiers = load_identifiers(document.account_id)
-    matches = filter_identifiers(identifiers, IdentifierKind.NAME, document.sender_name)
-    if not _is_sender_edited(document):
+    matches = _match_name(identifiers, document.sender_name, document)
+    if not is_sender_edited(document):
         matches += filter_identifiers(identifiers, IdentifierKind.IBAN, iban)
         matches += filter_identifiers(
             identifiers, IdentifierKind.EMAIL, document.mail_sender_address
@@ -46,7 +51,7 @@ def link_creditor(document: Document, name: str, iban: str | None) -> None:
 
     An existing partner is never changed, since anyone can mail a bill to a postbox.
     """
-    if document.is_partner_set_by_user or _is_sender_edited(document):
+    if document.is_partner_set_by_user or is_sender_edited(document):
         return
     # Two workers that read bills of one new creditor must not both create it.
     lock_partner_creation(document.account_id)
@@ -57,6 +62,15 @@ def link_creditor(document: Document, name: str, iban: str | None) -> None:
         details = PartnerDetails(name, PartnerKind.COMPANY, valid_iban)
         document.sender_partner = create_partner(document.account_id, details)
         link_earlier_documents(document.sender_partner)
+
+
+def can_be_creditor(partner: Partner, name: str, document: Document) -> bool:
+    """Return whether `partner`, which has the IBAN of the bill `document`, is its creditor `name`.
+
+    Until it has a bill, a partner can have any name that the user gave it.
+    """
+    first_name = _get_first_creditors(document).get(partner)
+    return first_name is None or _is_similar(first_name, name) or _is_similar(partner.name, name)
 
 
 def link_earlier_documents(partner: Partner) -> None:
@@ -90,40 +104,56 @@ def link_documents(partner: Partner, condition: ColumnElement[bool]) -> None:
         emit_account_event(partner.account_id, AccountEvent.PARTNER_CHANGED, partner.id)
 
 
-def _is_sender_edited(document: Document) -> bool:
-    """A partner's name replaces the sender's in lists, so only that name can link an edited one."""
-    return DetailField.SENDER_NAME in document.edited_details
+def _match_name(
+    identifiers: list[Identifier], name: str | None, document: Document
+) -> list[Identifier]:
+    """Release 1.0.0 stored no former names, but a partner's first bill has its original one."""
+    matches = filter_identifiers(identifiers, IdentifierKind.NAME, name)
+    if matches or not name:
+        return matches
+    original_names = [
+        Identifier(IdentifierKind.NAME, creditor_name, partner)
+        for partner, creditor_name in _get_first_creditors(document).items()
+        if partner.is_from_bill
+    ]
+    return filter_identifiers(original_names, IdentifierKind.NAME, name)
 
 
 def _find_creditor(document: Document, name: str, iban: str | None) -> Identifier | None:
     """Creditors can share an IBAN or a mailing service, so neither overrules another name."""
     identifiers = load_identifiers(document.account_id)
-    if matches := filter_identifiers(identifiers, IdentifierKind.NAME, name):
+    if matches := _match_name(identifiers, name, document):
         return matches[0]
     for match in filter_identifiers(identifiers, IdentifierKind.IBAN, iban):
-        # Until it has a bill, a partner can have any name that the user gave it.
-        creditor_names = _list_creditor_names(match, document.id)
-        if not creditor_names or _has_similar_name(match, name, creditor_names):
+        if match.partner and can_be_creditor(match.partner, name, document):
             return match
-    matches = filter_identifiers(identifiers, IdentifierKind.EMAIL, document.mail_sender_address)
-    return next((match for match in matches if _has_similar_name(match, name, [])), None)
+    address = document.mail_sender_address
+    for match in filter_identifiers(identifiers, IdentifierKind.EMAIL, address):
+        if match.partner and _is_similar(match.partner.name, name):
+            return match
+    return None
 
 
-def _has_similar_name(match: Identifier, name: str, creditor_names: list[str]) -> bool:
-    return match.partner is not None and any(
-        compare_company_names(known_name, name) is not NameMatch.DIFFERENT
-        for known_name in [match.partner.name, *creditor_names]
+def _is_similar(first_name: str, second_name: str) -> bool:
+    return compare_company_names(first_name, second_name) is not NameMatch.DIFFERENT
+
+
+def _get_first_creditors(excluded_document: Document) -> dict[Partner, str]:
+    """Return the creditor of each partner's first bill. Release 1.0.0 added others by IBAN."""
+    first_bills = (
+        select(Document.sender_partner_id, Document.sender_name)
+        .filter_by(account_id=excluded_document.account_id, is_invoice=True)
+        .where(Document.id != excluded_document.id, Document.sender_name.is_not(None))
+        .order_by(Document.sender_partner_id, Document.received_at)
+        .ext(distinct_on(Document.sender_partner_id))
+        .subquery()
     )
-
-
-def _list_creditor_names(match: Identifier, excluded_document_id: UUID) -> list[str]:
-    names = db.session.scalars(
-        select(Document.sender_name)
-        .filter_by(sender_partner=match.partner, is_invoice=True)
-        .where(Document.id != excluded_document_id)
-        .ext(distinct_on(Document.sender_hash))
+    rows = db.session.execute(
+        select(Partner, first_bills.c.sender_name).join(
+            first_bills, first_bills.c.sender_partner_id == Partner.id
+        )
     )
-    return [name for name in names if name]
+    return dict(rows.all())
 
 
 def _list_sender_hashes(account_id: UUID, names: list[str]) -> list[bytes]:

@@ -10,6 +10,7 @@ from couvert.documents.term_lists import index_document
 from couvert.extraction.results import DocumentContent, Extraction, PaymentSlip, Renditions
 from couvert.ingestion.models import ExtractionJob
 from couvert.ingestion.renditions import save_renditions
+from couvert.invoices.creditors import get_edited_creditor
 from couvert.invoices.part_slips import save_part_slips
 from couvert.invoices.slips import save_slips
 
@@ -30,19 +31,27 @@ def save_content(job: ExtractionJob, document: Document, content: DocumentConten
         document.is_title_provisional = False
     document.text_content = content.text
     slips = () if document.is_blocked or job.is_reprocessing else content.slips
-    creditor_name = next((slip.creditor_name for slip in slips if slip.creditor_name), None)
+    creditor_name = _get_creditor_name(document, slips)
     apply_details(document, content.details, creditor_name)
     if document.has_edited_pages:
         save_part_slips(document, slips)
     else:
         save_slips(document, slips)
-    _link_partner(document, slips)
+    _link_partner(document, slips, creditor_name)
     index_document(document)
 
 
-def _link_partner(document: Document, slips: Sequence[PaymentSlip]) -> None:
-    named_slip = next((slip for slip in slips if slip.creditor_name), None)
-    if named_slip and named_slip.creditor_name:
-        link_creditor(document, named_slip.creditor_name, named_slip.iban)
+def _get_creditor_name(document: Document, slips: Sequence[PaymentSlip]) -> str | None:
+    if slips and (invoice := get_edited_creditor(document)):
+        return invoice.creditor_name
+    return next((slip.creditor_name for slip in slips if slip.creditor_name), None)
+
+
+def _link_partner(
+    document: Document, slips: Sequence[PaymentSlip], creditor_name: str | None
+) -> None:
+    if creditor_name:
+        named_slip = next((slip for slip in slips if slip.creditor_name), slips[0])
+        link_creditor(document, creditor_name, named_slip.iban)
     elif slips or not document.is_invoice:
         link_sender(document, slips[0].iban if slips else None)

@@ -8,6 +8,7 @@ from couvert.core.errors import FieldErrorCode, InvalidInputError
 from couvert.documents.events import emit_document_changed
 from couvert.documents.models import DocumentEventKind
 from couvert.invoices.changes import InvoiceDetails, publish_change, set_details
+from couvert.invoices.creditors import apply_edited_creditor
 from couvert.invoices.errors import InvoiceChangedError
 from couvert.invoices.field_changes import record_field_changes
 from couvert.invoices.history import record_invoice_event
@@ -62,6 +63,8 @@ def edit_invoice(
     if changed_fields:
         event = record_invoice_event(invoice, DocumentEventKind.EDITED, membership.user_id)
         record_field_changes(invoice, previous_values, membership.user_id, event)
+    if InvoiceField.CREDITOR_NAME in changed_fields:
+        apply_edited_creditor(invoice)
 
 
 def _is_as_extracted(invoice: Invoice, field: str) -> bool:

@@ -46,6 +46,11 @@ class Partner(Base):
     created_at: Mapped[CreatedAt]
 
     @property
+    def is_from_bill(self) -> bool:
+        """Whether it was created for the creditor of a bill, and not by a user's request."""
+        return self.client_id is None
+
+    @property
     def identifiers(self) -> dict[IdentifierKind, str]:
         values = {
             IdentifierKind.NAME: self.name,

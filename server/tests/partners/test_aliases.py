@@ -185,3 +185,13 @@ def test_partner_cannot_be_merged_into_itself(account, client):
     partner = create_partner(account)
 
     assert get_error(merge_partners(client, partner, partner)) == (422, "invalid_input")
+
+
+def test_changed_partner_leaves_the_address_with_the_partner_that_passed_the_letter_on(
+    account, client
+):
+    fiduciary = create_partner(account, "Treuhand Frei", email=ADDRESS)
+
+    change_partner(client, receive_letter(account, "Seeholm", ADDRESS), create_partner(account))
+
+    assert receive_letter(account, "Steueramt", ADDRESS).sender_partner == fiduciary
