@@ -1,6 +1,7 @@
 """The export's index, in the CSV dialect that Excel expects with Swiss regional settings."""
 
 import csv
+import re
 from collections.abc import Sequence
 from datetime import date
 from decimal import Decimal
@@ -20,9 +21,13 @@ _COLUMNS = (
     *("file", "received", "title", "sender", "tags"),
     *("amount", "currency", "due_date", "invoice_status"),
     *("document_date", "category", "invoice_number", "vat_number", "vat_rate", "vat_amount"),
-    *("iban", "reference", "paid_date", "source", "payer", "checker"),
+    *("iban", "reference", "paid_date", "source", "payer", "checker", "note"),
 )
 _FORMULA_PREFIXES = ("=", "+", "-", "@")
+_IDENTIFIER_COLUMNS = ("invoice_number", "reference")
+# Excel reads such text as a number or a date, which changes all but a short integer.
+_NUMERIC_TEXT = re.compile(r"[0-9][0-9.,:/eE-]*")
+_SHORT_INTEGER = re.compile(r"[1-9][0-9]{0,10}")
 
 Cells = dict[str, str | Decimal | date | None]
 
@@ -35,7 +40,10 @@ def render_index(
     """Return one row per invoice, and one per document without an invoice."""
     rows: list[Cells] = [{name: _translate(language, f"column.{name}") for name in _COLUMNS}]
     for entry in entries:
-        invoice_cells = [_describe_invoice(item, language) for item in entry.invoices]
+        invoice_cells = [
+            _describe_invoice(item, language) | _describe_other_bill(item, entry)
+            for item in entry.invoices
+        ]
         rows += [_describe_entry(entry, language) | cells for cells in invoice_cells or [{}]]
     rows += [
         _describe_missing_document(item, language) | _describe_invoice(item, language)
@@ -43,7 +51,7 @@ def render_index(
     ]
     output = StringIO()
     writer = csv.writer(output, delimiter=";")
-    writer.writerows([_format_cell(row.get(name)) for name in _COLUMNS] for row in rows)
+    writer.writerows([_format_cell(name, row.get(name)) for name in _COLUMNS] for row in rows)
     # Excel reads UTF-8 only after a byte order mark.
     return output.getvalue().encode("utf-8-sig")
 
@@ -64,8 +72,17 @@ def _describe_entry(entry: ExportEntry, language: Language) -> Cells:
     }
 
 
+def _describe_other_bill(item: ExportInvoice, entry: ExportEntry) -> Cells:
+    """A document has the sender and date of its first bill, and can hold those of others."""
+    invoice = item.invoice
+    if invoice.creditor_name in (None, entry.invoices[0].invoice.creditor_name):
+        return {}
+    return {"sender": invoice.creditor_name, "document_date": invoice.invoice_date}
+
+
 def _describe_missing_document(item: ExportInvoice, language: Language) -> Cells:
     return {
+        "received": item.invoice.created_at.astimezone(ZURICH).date(),
         "title": item.invoice.message,
         "sender": item.invoice.creditor_name,
         "document_date": item.invoice.invoice_date,
@@ -87,6 +104,7 @@ def _describe_invoice(item: ExportInvoice, language: Language) -> Cells:
         "iban": invoice.iban and format_iban(invoice.iban),
         "paid_date": invoice.status_date if invoice.status is InvoiceStatus.PAID else None,
         "checker": invoice.checked_by.name if invoice.checked_by else None,
+        "note": _translate(language, "note.alternative") if item.has_alternative_slip else None,
         **_describe_vat(invoice.vat_lines or ()),
         **_describe_payment(item, language),
     }
@@ -116,11 +134,14 @@ def _translate(language: Language, key: str) -> str:
     return translate("couvert.exports", language, key)
 
 
-def _format_cell(value: str | Decimal | date | None) -> str:
+def _format_cell(column: str, value: str | Decimal | date | None) -> str:
     """Return text on one line, after an apostrophe if a spreadsheet would evaluate it."""
     if isinstance(value, Decimal):
         return f"{value:.2f}"
     if isinstance(value, date):
         return format_date(value)
     line = " ".join((value or "").split())
+    is_converted = _NUMERIC_TEXT.fullmatch(line) and not _SHORT_INTEGER.fullmatch(line)
+    if is_converted and column in _IDENTIFIER_COLUMNS:
+        return f'="{line}"'
     return f"'{line}" if line.startswith(_FORMULA_PREFIXES) else line

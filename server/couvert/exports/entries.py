@@ -21,6 +21,7 @@ from couvert.exports.confirmations import select_executed_payments, write_confir
 from couvert.extraction.file_types import FileType
 from couvert.invoices.models import Invoice
 from couvert.invoices.search import match_documentless
+from couvert.invoices.selection import HAS_ALTERNATIVE_SLIP
 from couvert.payments.models import Payment
 
 # An export can cover a whole account, so only the columns that it uses are held in memory.
@@ -50,6 +51,7 @@ class ExportInvoice:
 
     invoice: Invoice
     payment: Payment | None
+    has_alternative_slip: bool
 
 
 @dataclass(frozen=True)
@@ -119,12 +121,15 @@ def _list_invoices(account_id: UUID, condition: ColumnElement[bool]) -> list[Exp
         )
     )
     payments_by_invoice = {payment.invoice_id: payment for payment in payments}
-    invoices = db.session.scalars(
-        statement.order_by(Invoice.slip_index, Invoice.sort_date).options(
-            joinedload(Invoice.checked_by)
-        )
+    rows = db.session.execute(
+        statement.add_columns(HAS_ALTERNATIVE_SLIP)
+        .order_by(Invoice.slip_index, Invoice.sort_date)
+        .options(joinedload(Invoice.checked_by))
     )
-    return [ExportInvoice(invoice, payments_by_invoice.get(invoice.id)) for invoice in invoices]
+    return [
+        ExportInvoice(invoice, payments_by_invoice.get(invoice.id), has_alternative_slip)
+        for invoice, has_alternative_slip in rows
+    ]
 
 
 def _reserve_name(stem: str, file_type: FileType, used_names: set[str]) -> str:

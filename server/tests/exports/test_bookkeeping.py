@@ -1,7 +1,8 @@
-from datetime import date
+from datetime import UTC, date, datetime
 from decimal import Decimal
 
 import pypdfium2
+import pytest
 
 from couvert.accounts.queries import get_owner
 from couvert.core.database import db
@@ -9,11 +10,15 @@ from couvert.extraction.results import DocumentCategory, VatLine
 from tests.exports.test_zip_export import download_archive, read_index
 from tests.factories.documents import create_document
 from tests.factories.payments import (
+    REGULAR_IBAN,
     create_accepted_payment,
     create_bank_account,
     create_invoice,
+    create_invoices,
     create_paid_invoice,
+    create_slip,
 )
+from tests.factories.repeats import create_manual_invoice
 
 REFERENCE = "210000000003139471430009017"
 
@@ -45,7 +50,7 @@ def test_new_columns_follow_those_of_release_1_0_0(account, client):
     assert list(export_row(client))[8:] == [
         *("Invoice status", "Document date", "Category", "Invoice number"),
         *("VAT number", "VAT rate", "VAT amount", "IBAN", "Reference"),
-        *("Paid on", "Paid from", "Paid by", "Checked by"),
+        *("Paid on", "Paid from", "Paid by", "Checked by", "Note"),
     ]
 
 
@@ -108,6 +113,65 @@ def test_invoice_number_is_never_a_formula(account, client):
     create_invoice(account, invoice_number="=1+1")
 
     assert export_row(client)["Invoice number"] == "'=1+1"
+
+
+@pytest.mark.parametrize("number", ["004711", "2026-04", "12.10", "3E5", "2026000000004711"])
+def test_invoice_number_that_excel_would_convert_stays_text(account, client, number):
+    create_invoice(account, invoice_number=number)
+
+    assert export_row(client)["Invoice number"] == f'="{number}"'
+
+
+@pytest.mark.parametrize("number", ["4711", "R-2026-04"])
+def test_other_invoice_numbers_are_plain(account, client, number):
+    create_invoice(account, invoice_number=number)
+
+    assert export_row(client)["Invoice number"] == number
+
+
+def test_free_reference_keeps_its_leading_zeros(account, client):
+    create_invoice(account, iban=REGULAR_IBAN, reference="000815")
+
+    assert export_row(client)["Reference"] == '="000815"'
+
+
+def export_two_bills(account, client):
+    document = create_document(
+        account, sender_name="Aarlicht Energie AG", document_date=date(2026, 3, 1)
+    )
+    other_bill = create_slip(
+        creditor_name="Garage Rietwyl", iban=REGULAR_IBAN, invoice_date=date(2026, 4, 2)
+    )
+    create_invoices(document, [create_slip(), other_bill])
+    return read_index(download_archive(client))
+
+
+def test_each_bill_of_a_document_has_its_own_creditor_and_date(account, client):
+    rows = export_two_bills(account, client)
+
+    assert [(row["Sender"], row["Document date"]) for row in rows] == [
+        ("Aarlicht Energie AG", "01.03.2026"),
+        ("Garage Rietwyl", "02.04.2026"),
+    ]
+
+
+def test_bills_of_different_creditors_have_no_note(account, client):
+    assert [row["Note"] for row in export_two_bills(account, client)] == ["", ""]
+
+
+def test_instalment_slips_have_a_note(account, client):
+    create_invoices(create_document(account), [create_slip("900.00"), create_slip("450.00")])
+
+    assert [row["Note"] for row in read_index(download_archive(client))] == [
+        "One of several slips, which can be alternatives"
+    ] * 2
+
+
+def test_new_payment_has_the_date_of_its_creation(account, client):
+    create_manual_invoice(account).created_at = datetime(2025, 12, 31, 23, 30, tzinfo=UTC)
+    db.session.commit()
+
+    assert export_row(client)["Received"] == "01.01.2026"
 
 
 def test_receipt_has_the_amount_that_the_user_gave_it(account, client):

@@ -105,10 +105,10 @@ def test_index_has_the_format_of_a_swiss_excel():
     assert index.decode() == (
         "\ufeffDatei;Erhalten;Titel;Absender;Tags;Betrag;Währung;Fällig am;Rechnungsstatus;"
         "Dokumentdatum;Kategorie;Rechnungsnummer;MWST-Nummer;MWST-Satz;MWST-Betrag;IBAN;Referenz;"
-        "Bezahlt am;Bezahlt von Konto;Bezahlt durch;Geprüft durch\r\n"
+        "Bezahlt am;Bezahlt von Konto;Bezahlt durch;Geprüft durch;Hinweis\r\n"
         '"2026-01-01 Alvetta - Prämie; Januar.pdf";01.01.2026;"Prämie; Januar";Alvetta;'
         "Steuern, Ärzte;1234.50;CHF;31.01.2026;Offen;;Rechnung;;;;;CH44 3199 9123 0008 8901 2;"
-        "21 00000 00003 13947 14300 09017;;;;\r\n"
+        "21 00000 00003 13947 14300 09017;;;;;\r\n"
     )
 
 
