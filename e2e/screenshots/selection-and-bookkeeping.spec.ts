@@ -109,7 +109,15 @@ test('VAT and the amount of a receipt', async ({
   await getRow(page, title).click();
   await page.getByText(t('bookkeeping.receipt.add')).click();
   await captureLoaded('receipt-amount');
+  await getSheet(page).getByRole('textbox').fill('1242,5');
+  await getButton(page, t('common.save')).click();
+  await getSheet(page).waitFor({ state: 'hidden' });
   await page.reload();
+  await captureLoaded('postbox-receipt');
+  await openTab(page, t('common.tabs.archive'));
+  await page.getByRole('searchbox').fill('1242.50');
+  await getRow(page, title).waitFor();
+  await captureLoaded('search-receipt');
 
   await openTab(page, t('common.tabs.invoices'));
   await getRow(page, 'Papyra Druck AG').click();

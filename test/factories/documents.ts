@@ -27,6 +27,7 @@ export function buildDocument(
     renditionVersion: 0,
     isInvoice: false,
     hasScheduledPayment: false,
+    receiptAmount: null,
     mayDelete: true,
     isUnread: false,
     commentCount: 0,
@@ -59,7 +60,6 @@ export function buildDocument(
     comments: [],
     history: [],
     suggestedTags: [],
-    receiptAmount: null,
     canBlockSender: false,
     ...overrides,
   };

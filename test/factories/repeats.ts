@@ -35,6 +35,7 @@ export function buildMatchTotals(
     paid: buildTotal(),
     scheduled: buildTotal(),
     unpaid: buildTotal(),
+    receipts: buildTotal(),
     uncountedSlipCount: 0,
     documentlessCount: 0,
     ...overrides,

@@ -1,12 +1,14 @@
-"""The amount that a user gives a receipt, for the export's index."""
+"""The amount that a user gives a receipt."""
 
 from decimal import Decimal
 from uuid import UUID
 
+from couvert.accounts.events import AccountEvent, emit_account_event
 from couvert.accounts.formats import format_money
 from couvert.documents.events import emit_document_changed
 from couvert.documents.history import record_event
 from couvert.documents.models import Document, DocumentEventKind
+from couvert.documents.term_lists import index_document
 from couvert.swiss_payments.currency import Currency
 
 
@@ -20,4 +22,7 @@ def set_receipt_amount(
     document.receipt_amount, document.receipt_currency = values
     detail = None if amount is None else format_money(amount, currency)
     record_event(document.id, DocumentEventKind.AMOUNT_EDITED, actor_id, detail)
+    index_document(document)
     emit_document_changed(document)
+    # The totals of a search are refreshed with the invoices.
+    emit_account_event(document.account_id, AccountEvent.INVOICE_CHANGED)

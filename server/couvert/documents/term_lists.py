@@ -30,6 +30,7 @@ def index_document(document: Document) -> None:
         document.text_content,
         document.mail_body,
         document.mail_cover_note,
+        None if document.receipt_amount is None else f"{document.receipt_amount:.2f}",
         *comment_texts,
         *tag_names,
     ]

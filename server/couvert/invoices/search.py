@@ -1,6 +1,6 @@
 """The invoices that a search matches: those of its documents, and those without a document."""
 
-from collections.abc import Collection
+from collections.abc import Collection, Sequence
 from dataclasses import dataclass
 from decimal import Decimal
 from typing import NamedTuple
@@ -32,6 +32,7 @@ class MatchTotals:
     """`unpaid` omits slips of one document and creditor, since they can be alternatives.
 
     Attributes:
+        receipts: The documents without an invoice that a user gave an amount.
         uncounted_slip_count: The number of those slips.
         documentless_count: The number of invoices in the totals that have no document.
     """
@@ -39,6 +40,7 @@ class MatchTotals:
     paid: InvoiceTotal
     scheduled: InvoiceTotal
     unpaid: InvoiceTotal
+    receipts: InvoiceTotal
     uncounted_slip_count: int
     documentless_count: int
 
@@ -52,7 +54,8 @@ class _SearchedValues(NamedTuple):
 
 
 def sum_matching_invoices(account_id: UUID, criteria: SearchCriteria) -> MatchTotals:
-    document_ids = select(Document.id).where(*resolve_criteria(account_id, criteria))
+    conditions = resolve_criteria(account_id, criteria)
+    document_ids = select(Document.id).where(*conditions)
     is_uncounted = (Invoice.status.in_(UNPAID_STATUSES) & HAS_ALTERNATIVE_SLIP).label(
         "is_uncounted"
     )
@@ -83,6 +86,7 @@ def sum_matching_invoices(account_id: UUID, criteria: SearchCriteria) -> MatchTo
         paid=sum_statuses(InvoiceStatus.PAID),
         scheduled=sum_statuses(InvoiceStatus.SCHEDULED),
         unpaid=sum_statuses(*UNPAID_STATUSES),
+        receipts=_sum_receipts(conditions),
         uncounted_slip_count=sum(row.invoice_count for row in rows if row.is_uncounted),
         documentless_count=sum(row.invoice_count - row.document_count for row in rows),
     )
@@ -124,6 +128,15 @@ def match_documentless(account_id: UUID, criteria: SearchCriteria) -> ColumnElem
         matches = _filter_by_query(matches, query)
     ids = [invoice_id for invoice_id, values in values_by_id.items() if values in matches]
     return Invoice.id == any_(literal(ids, ARRAY(Uuid)))
+
+
+def _sum_receipts(conditions: Sequence[ColumnElement[bool]]) -> InvoiceTotal:
+    rows = db.session.execute(
+        select(Document.receipt_currency, func.count(), func.sum(Document.receipt_amount))
+        .where(*conditions, ~Document.is_invoice, Document.receipt_amount.is_not(None))
+        .group_by(Document.receipt_currency)
+    )
+    return sum_groups([InvoiceGroup(*row) for row in rows])
 
 
 def _requires_document(filters: SearchFilters) -> bool:

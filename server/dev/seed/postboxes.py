@@ -17,6 +17,7 @@ from couvert.documents.actions import DocumentChange, apply_changes
 from couvert.documents.comments import add_comment
 from couvert.documents.models import Document, DocumentSource, DocumentStatus
 from couvert.documents.read_receipts import mark_read
+from couvert.documents.receipts import set_receipt_amount
 from couvert.documents.tags import get_or_create_tag
 from couvert.documents.tax_returns import get_current_tax_year
 from couvert.invoices.changes import set_details
@@ -25,6 +26,7 @@ from couvert.invoices.queries import list_document_invoices
 from couvert.ledger.models import TransactionMovement
 from couvert.ledger.movements import credit_top_up
 from couvert.payments.models import BankAccount
+from couvert.swiss_payments.currency import Currency
 from dev.fake_bank import scenarios
 from dev.fake_bank.controls import REJECTION_MESSAGE
 from dev.letters.catalog import load_letter
@@ -47,6 +49,7 @@ class PostboxEntry(BaseModel):
     comments: list[str] = []
     details: dict[InvoiceField, str] = {}
     top_up_chf: Decimal | None = None
+    receipt_chf: Decimal | None = None
     payment: PaymentOutcome | None = None
 
 
@@ -107,6 +110,7 @@ def _process_document(document: Document, entry: PostboxEntry, user_id: UUID) ->
     apply_changes(document.account_id, user_id, [change])
     if document.archived_at:
         document.archived_at = document.received_at + PROCESSING_DELAY
+    set_receipt_amount(document, user_id, entry.receipt_chf, Currency.CHF)
     for text in entry.comments:
         add_comment(document, user_id, uuid4(), text)
     if entry.days_ago > 0:

@@ -9,6 +9,7 @@ import { spacing } from '../../theme/tokens';
 import { useHasLargeText } from '../../theme/useHasLargeText';
 import { formatDate } from '../../utils/dates';
 import { DocumentInvoiceLine } from '../invoices/DocumentInvoiceLine';
+import { InvoiceAmount } from '../invoices/InvoiceAmount';
 import { AppText } from '../ui/AppText';
 import { StatusPill } from '../ui/StatusPill';
 import { getTaxYearLabel } from './documentStatus';
@@ -92,6 +93,11 @@ function DocumentCardContent({
           </AppText>
         )}
         {document.invoice && <DocumentInvoiceLine invoice={document.invoice} />}
+        {!document.invoice && document.receiptAmount && (
+          <View style={styles.receiptAmount}>
+            <InvoiceAmount invoice={document.receiptAmount} variant="body" />
+          </View>
+        )}
         {(document.tags.length > 0 || taxYear !== null) && (
           <View style={styles.tags}>
             {taxYear !== null && !isTaggedWithYear && (
@@ -142,6 +148,7 @@ const styles = StyleSheet.create({
   sender: { flexShrink: 1 },
   date: { flexShrink: 0 },
   snippet: { marginTop: spacing.xs },
+  receiptAmount: { alignItems: 'flex-end', marginTop: spacing.xs },
   tags: {
     flexDirection: 'row',
     flexWrap: 'wrap',

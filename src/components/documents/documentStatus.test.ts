@@ -16,6 +16,7 @@ it.each<[string, Partial<DocumentSummary>]>([
   ['Password-protected', { extractionStatus: 'password_protected' }],
   ['Invoice · CHF 248.65', { invoice: buildInvoiceChip() }],
   ['Invoice', { invoice: buildInvoiceChip({ amount: null }) }],
+  ['CHF 42.50', { receiptAmount: { amount: '42.50', currency: 'CHF' } }],
   ['3 invoices', { invoice: buildInvoiceChip({ invoiceCount: 3 }) }],
   [
     'Paid · CHF 248.65, Processed',

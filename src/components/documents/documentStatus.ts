@@ -43,7 +43,9 @@ export function getStatusLabels(
   document: DocumentSummary,
 ): StatusLabel[] {
   const { extractionStatus, assignee, source, invoice } = document;
-  const labels = invoice ? [getInvoiceLabel(t, invoice)] : [];
+  const labels = invoice
+    ? [getInvoiceLabel(t, invoice)]
+    : getReceiptLabels(document);
 
   if (extractionStatus !== 'completed' && labels.length === 0) {
     labels.push({
@@ -125,6 +127,14 @@ function getReminderLabels(
         },
       ]
     : [{ label: t('reminders.reminderOn', { date }), icon: 'alarm-outline' }];
+}
+
+function getReceiptLabels({ receiptAmount }: DocumentSummary): StatusLabel[] {
+  if (!receiptAmount) {
+    return [];
+  }
+  const label = formatMoney(receiptAmount.amount, receiptAmount.currency);
+  return [{ label, icon: 'cash-outline', tone: 'neutral' }];
 }
 
 function getInvoiceLabel(

@@ -11,13 +11,13 @@ import { ListRow } from '../ui/ListRow';
 import { RetryAlert } from '../ui/RetryAlert';
 import { formatTotal } from './formatTotal';
 
-const TOTAL_NAMES = ['paid', 'scheduled', 'unpaid'] as const;
+const TOTAL_NAMES = ['paid', 'scheduled', 'unpaid', 'receipts'] as const;
 
 interface MatchTotalsProps {
   criteria: SearchCriteria;
 }
 
-/** The sums of all invoices that meet `criteria`, and a link to those without a document. */
+/** The sums of all invoices and receipts that meet `criteria`, and a link to those without a document. */
 export function MatchTotals({ criteria }: MatchTotalsProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -92,7 +92,7 @@ function ExportContent({ criteria, onClose }: ExportContentProps) {
             <View style={styles.progress}>
               <ProgressBar
                 label={t('archive.export.title')}
-                progress={exportedBytes / summary.sizeBytes}
+                progress={exportedBytes / Math.max(summary.sizeBytes, 1)}
               />
               <AppText variant="caption" color="tertiary">
                 {t('archive.export.progress', {

@@ -2,6 +2,7 @@ import { useCallback, useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useMatchTotals } from '../../api/invoiceTotals';
 import {
   TYPING_DEBOUNCE_MS,
   useSearch,
@@ -98,6 +99,10 @@ export function SearchResults({
             hits.length === 0 ? (
               <NoResults reason="noMatches" onReset={onReset}>
                 <MatchTotals criteria={debouncedCriteria} />
+                <DocumentlessExportButton
+                  criteria={debouncedCriteria}
+                  onPress={startExport}
+                />
               </NoResults>
             ) : (
               <PagedList
@@ -145,6 +150,32 @@ export function SearchResults({
         <ExportSheet onClose={exportSheet.close} criteria={debouncedCriteria} />
       )}
     </>
+  );
+}
+
+interface DocumentlessExportButtonProps {
+  criteria: SearchCriteria;
+  onPress: () => void;
+}
+
+/** Invoices without a document have rows and confirmations in an export. */
+function DocumentlessExportButton({
+  criteria,
+  onPress,
+}: DocumentlessExportButtonProps) {
+  const { t } = useTranslation();
+  const { data: totals } = useMatchTotals(criteria);
+
+  if (!totals?.documentlessCount) {
+    return null;
+  }
+  return (
+    <Button
+      variant="outlined"
+      icon="share-outline"
+      label={t('archive.export.action')}
+      onPress={onPress}
+    />
   );
 }
 

@@ -38,6 +38,11 @@ class AssigneeSchema(ResponseSchema):
     name = fields.String()
 
 
+class ReceiptAmountSchema(ResponseSchema):
+    amount = Money()
+    currency = EnumField(Currency)
+
+
 class DocumentSummarySchema(ResponseSchema):
     id = fields.UUID()
     title = fields.String()
@@ -47,6 +52,7 @@ class DocumentSummarySchema(ResponseSchema):
     category = EnumField(DocumentCategory, allow_none=True)
     tax_year = fields.Integer(allow_none=True)
     deadline = fields.Date(allow_none=True, metadata={"description": "Never that of a payment."})
+    receipt_amount = fields.Nested(ReceiptAmountSchema, allow_none=True)
     source = EnumField(DocumentSource)
     status = EnumField(DocumentStatus)
     mime_type = fields.String()
@@ -142,11 +148,6 @@ class OriginalFileSchema(ResponseSchema):
     size_bytes = fields.Integer()
 
 
-class ReceiptAmountSchema(ResponseSchema):
-    amount = Money()
-    currency = EnumField(Currency)
-
-
 class DocumentDetailSchema(DocumentSummarySchema):
     file_name = fields.String(metadata={"description": "A safe name for the downloaded original."})
     original_file_name = fields.String()
@@ -158,7 +159,6 @@ class DocumentDetailSchema(DocumentSummarySchema):
     )
     can_edit_pages = fields.Boolean()
     deadline_quote = fields.Nested(DeadlineQuoteSchema, allow_none=True)
-    receipt_amount = fields.Nested(ReceiptAmountSchema, allow_none=True)
     has_viewer_pdf = fields.Boolean()
     shared_file = fields.Nested(SharedFileSchema)
     extracted_page_limit = fields.Integer(

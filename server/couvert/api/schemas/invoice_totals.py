@@ -33,6 +33,10 @@ class MatchTotalsSchema(ResponseSchema):
     paid = fields.Nested(InvoiceTotalSchema)
     scheduled = fields.Nested(InvoiceTotalSchema)
     unpaid = fields.Nested(InvoiceTotalSchema)
+    receipts = fields.Nested(
+        InvoiceTotalSchema,
+        metadata={"description": "The documents with an amount and without an invoice."},
+    )
     uncounted_slip_count = fields.Integer(
         metadata={"description": "Unpaid slips that can be alternatives. No total has them."}
     )

@@ -112,6 +112,31 @@ describe('a search', () => {
     ).toBeOnTheScreen();
   });
 
+  it('sums its receipts', async () => {
+    await searchWithTotals({ receipts: buildTotal(2, { CHF: '50.10' }) });
+
+    expect(await screen.findByText('2 receipts · CHF 50.10')).toBeOnTheScreen();
+  });
+
+  it('exports invoices without a document when no document matches', async () => {
+    const server = await searchWithTotals({
+      paid: buildTotal(1),
+      documentlessCount: 1,
+    });
+    server.respond('post', '/recent-searches');
+    server.respond('post', '/exports', {
+      documentCount: 0,
+      sizeBytes: 0,
+      unreadableTitles: [],
+      downloadPath: '/exports/token',
+      fileName: 'Couvert.zip',
+    });
+
+    await pressButton('Export');
+
+    expect(await screen.findByText('0 documents')).toBeOnTheScreen();
+  });
+
   it('updates its total when an invoice changes', async () => {
     const server = await searchWithTotals({
       unpaid: buildTotal(1, { CHF: '80.00' }),
