@@ -146,3 +146,16 @@ def test_slips_from_text_follow_those_from_codes(is_text_complete, expected):
     slips = read_slips(*pages, is_text_complete=is_text_complete)
 
     assert [slip.message for slip in slips] == expected
+
+
+def test_each_value_of_a_printed_payment_part_has_an_origin():
+    (slip,) = read_slips(create_page(PAYMENT_PART))
+
+    assert {field: origin.rule for field, origin in slip.origins.items()} == {
+        "creditorName": "_read_payment_part",
+        "creditorAddress": "_read_payment_part",
+        "iban": "_read_payment_part",
+        "amount": "_read_payment_part",
+        "reference": "find_reference",
+        "currency": "find_currency",
+    }
