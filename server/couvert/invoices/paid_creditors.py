@@ -1,6 +1,6 @@
 """The creditors and IBANs that an account has paid. "Paid" includes scheduled."""
 
-from collections.abc import Iterable
+from collections.abc import Collection, Iterable
 from dataclasses import dataclass
 from uuid import UUID
 
@@ -9,7 +9,7 @@ from sqlalchemy.dialects.postgresql import distinct_on
 
 from couvert.core.database import db
 from couvert.invoices.models import UNPAID_STATUSES, Invoice, InvoiceField
-from couvert.partners.company_names import NameMatch, compare_company_names
+from couvert.partners.company_names import find_similar_names
 
 
 @dataclass(frozen=True)
@@ -21,9 +21,9 @@ class PaidCreditor:
     iban_hash: bytes | None
     is_marked_paid: bool
 
-    def confirms_iban(self, invoice: Invoice) -> bool:
+    def confirms_iban(self, iban_hash: bytes | None) -> bool:
         """An invoice that is only marked as paid has confirmed no warning."""
-        return self.iban_hash == invoice.iban_hash and not self.is_marked_paid
+        return self.iban_hash == iban_hash and not self.is_marked_paid
 
 
 def list_paid_creditors(account_id: UUID) -> list[PaidCreditor]:
@@ -47,18 +47,18 @@ def list_paid_creditors(account_id: UUID) -> list[PaidCreditor]:
 
 def is_known_creditor_iban(invoice: Invoice, paid_creditors: Iterable[PaidCreditor]) -> bool:
     """Return whether the creditor of `invoice`, or a similar one, was paid to its IBAN."""
-    return any(
-        creditor.confirms_iban(invoice) and has_similar_creditor(invoice, creditor.name)
-        for creditor in paid_creditors
-    )
+    iban_hash = invoice.iban_hash
+    names = [creditor.name for creditor in paid_creditors if creditor.confirms_iban(iban_hash)]
+    return bool(find_similar_creditor_names(invoice, names))
 
 
-def has_similar_creditor(invoice: Invoice, name: str | None) -> bool:
+def find_similar_creditor_names(invoice: Invoice, names: Collection[str | None]) -> set[str]:
     """The extracted name of `invoice` counts too, so that an edit of it removes no warning."""
     own_names = {invoice.creditor_name}
     if InvoiceField.CREDITOR_NAME in invoice.edited_fields:
         own_names.add(invoice.extracted_values[InvoiceField.CREDITOR_NAME])
-    return any(
-        name and own_name and compare_company_names(name, own_name) is not NameMatch.DIFFERENT
-        for own_name in own_names
-    )
+    return {
+        name
+        for own_name in filter(None, own_names)
+        for name in find_similar_names(own_name, filter(None, names))
+    }

@@ -21,7 +21,7 @@ from couvert.invoices.field_changes import NetFieldChange, get_changes_by_other_
 from couvert.invoices.models import UNPAID_STATUSES, Invoice
 from couvert.invoices.paid_creditors import (
     PaidCreditor,
-    has_similar_creditor,
+    find_similar_creditor_names,
     is_known_creditor_iban,
     list_paid_creditors,
 )
@@ -121,8 +121,9 @@ def _find_other_iban_invoice_id(
 ) -> UUID | None:
     if is_known_creditor_iban(invoice, paid_creditors):
         return None
+    names = find_similar_creditor_names(invoice, [creditor.name for creditor in paid_creditors])
     for creditor in paid_creditors:
-        if creditor.iban_hash != invoice.iban_hash and has_similar_creditor(invoice, creditor.name):
+        if creditor.name in names and creditor.iban_hash != invoice.iban_hash:
             return creditor.invoice_id
     return None
 
@@ -137,7 +138,7 @@ def _find_mails_of_unpaid_ibans(
     invoices = [
         invoice
         for invoice in invoices
-        if not any(creditor.confirms_iban(invoice) for creditor in paid_creditors)
+        if not any(creditor.confirms_iban(invoice.iban_hash) for creditor in paid_creditors)
     ]
     documents = {
         invoice.id: invoice.document

@@ -2,6 +2,7 @@
 
 import re
 import unicodedata
+from collections.abc import Iterable
 from difflib import SequenceMatcher
 from enum import Enum, auto
 from functools import lru_cache
@@ -45,12 +46,45 @@ def compare_company_names(first_name: str, second_name: str) -> NameMatch:
     return NameMatch.DIFFERENT
 
 
+def find_similar_names(name: str, other_names: Iterable[str]) -> set[str]:
+    """Return the `other_names` that are not `NameMatch.DIFFERENT` from `name`."""
+    keys = _get_spelling_keys(name)
+
+    def is_candidate(other_name: str) -> bool:
+        other_keys = _get_spelling_keys(other_name)
+        return keys is None or other_keys is None or not keys.isdisjoint(other_keys)
+
+    return {
+        other_name
+        for other_name in filter(is_candidate, other_names)
+        if compare_company_names(name, other_name) is not NameMatch.DIFFERENT
+    }
+
+
 def get_name_key(name: str) -> frozenset[str]:
     """Return a value that is equal for two names exactly if they are `NameMatch.SAME`."""
     return frozenset(_split_words(name))
 
 
 # A review compares each of its invoices with every creditor that the account has paid.
+@lru_cache(maxsize=2048)
+def _get_spelling_keys(name: str) -> frozenset[str] | None:
+    """Return keys of which two matching names share at least one, or None unless `name` is ASCII.
+
+    Two words that differ in one letter become equal when each loses at most one letter.
+    """
+    words = _replace_homoglyphs(_split_words(name))
+    joined_words = "".join(words)
+    if not joined_words.isascii():
+        return None
+    variants = (
+        word[:index] + word[index + 1 :]
+        for word in (*words, joined_words)
+        for index in range(len(word) + 1)
+    )
+    return frozenset({*variants, joined_words[:MIN_DISTINCTIVE_LENGTH]})
+
+
 @lru_cache(maxsize=2048)
 def _split_words(name: str) -> tuple[str, ...]:
     """Return the folded words that identify a company or, if none does, the whole `name`."""
@@ -85,6 +119,8 @@ def _contains_name(words: tuple[str, ...], name_words: tuple[str, ...]) -> bool:
 
 
 def _are_lookalikes(first_word: str, second_word: str, *, allow_misspelling: bool) -> bool:
+    if first_word == second_word:
+        return True
     length = max(len(first_word), len(second_word))
     misspelling_count = 1 if allow_misspelling and length >= MIN_MISSPELLED_LENGTH else 0
     if abs(len(first_word) - len(second_word)) > misspelling_count:

@@ -16,7 +16,7 @@ from couvert.documents.models import Document
 from couvert.invoices.duplicates import OtherInvoice, build_same_bill_condition
 from couvert.invoices.models import Invoice
 from couvert.invoices.paid_creditors import (
-    has_similar_creditor,
+    find_similar_creditor_names,
     is_known_creditor_iban,
     list_paid_creditors,
 )
@@ -120,15 +120,17 @@ def _find_iban_conflicts(account_id: UUID, invoices: Sequence[Invoice]) -> list[
     Both of a pair are returned, since their order does not show which IBAN is genuine.
     """
     paid_creditors = list_paid_creditors(account_id)
+    selected_creditors = {(invoice.creditor_name, invoice.iban_hash) for invoice in invoices}
+
+    def has_conflict(invoice: Invoice) -> bool:
+        own_iban_hash = invoice.iban_hash
+        names = [name for name, iban_hash in selected_creditors if iban_hash != own_iban_hash]
+        return bool(find_similar_creditor_names(invoice, names))
+
     return [
         invoice
         for invoice in invoices
-        if not is_known_creditor_iban(invoice, paid_creditors)
-        and any(
-            other.iban_hash != invoice.iban_hash
-            and has_similar_creditor(invoice, other.creditor_name)
-            for other in invoices
-        )
+        if not is_known_creditor_iban(invoice, paid_creditors) and has_conflict(invoice)
     ]
 
 

@@ -1,6 +1,8 @@
 import pytest
+from hypothesis import given
+from hypothesis import strategies as st
 
-from couvert.partners.company_names import NameMatch, compare_company_names
+from couvert.partners.company_names import NameMatch, compare_company_names, find_similar_names
 
 
 def compare_in_both_orders(first_name, second_name):
@@ -71,3 +73,21 @@ def test_lookalikes_and_added_words_are_similar(first_name, second_name):
 )
 def test_other_companies_are_different(first_name, second_name):
     assert compare_in_both_orders(first_name, second_name) == {NameMatch.DIFFERENT}
+
+
+@st.composite
+def draw_name_pairs(draw):
+    """Return a name, and that name with a few characters replaced."""
+    alphabet = "abrnm1l .\N{CYRILLIC SMALL LETTER A}"
+    name = draw(st.text(alphabet, min_size=1, max_size=16))
+    start = draw(st.integers(0, len(name)))
+    end = start + draw(st.integers(0, 2))
+    return name, name[:start] + draw(st.text(alphabet, max_size=3)) + name[end:]
+
+
+@given(draw_name_pairs())
+def test_search_finds_each_name_that_the_comparison_matches(names):
+    name, other_name = names
+    is_match = compare_company_names(name, other_name) is not NameMatch.DIFFERENT
+
+    assert (other_name in find_similar_names(name, [other_name])) == is_match
