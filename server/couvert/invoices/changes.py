@@ -1,12 +1,13 @@
 """The two ways in which an invoice changes: its details and its status. Callers hold its lock."""
 
-from collections.abc import Callable, Mapping
+from collections.abc import Callable, Mapping, Sequence
 from datetime import date
 from uuid import UUID
 
 from couvert.accounts.events import AccountEvent, emit_account_event
 from couvert.core.database import db
 from couvert.core.encryption import compute_keyed_hash
+from couvert.documents.events import emit_documents_changed
 from couvert.invoices.models import Invoice, InvoiceField, InvoiceStatus
 from couvert.swiss_payments.iban import normalize_iban
 from couvert.swiss_payments.references import normalize_reference
@@ -41,19 +42,34 @@ def clear_check(invoice: Invoice) -> None:
 
 
 def set_status(invoice: Invoice, status: InvoiceStatus, status_date: date | None = None) -> None:
-    invoice.status = status
-    invoice.status_date = status_date
-    publish_change(invoice)
+    set_statuses([invoice], status, status_date)
 
 
-def publish_change(invoice: Invoice) -> None:
-    """Increment the version of `invoice`, and emit its events after the commit."""
-    invoice.version += 1
+def set_statuses(
+    invoices: Sequence[Invoice], status: InvoiceStatus, status_date: date | None = None
+) -> None:
+    for invoice in invoices:
+        invoice.status = status
+        invoice.status_date = status_date
+    publish_change(*invoices)
+
+
+def publish_change(*invoices: Invoice) -> None:
+    """Increment the versions of `invoices`, which share an account, and emit their events.
+
+    An event names no resource if several changed.
+    """
+    if not invoices:
+        return
+    for invoice in invoices:
+        invoice.version += 1
     db.session.flush()
-    emit_account_event(invoice.account_id, AccountEvent.INVOICE_CHANGED, invoice.id)
-    if invoice.document_id:
-        # The document's row shows the invoice's amount and status.
-        emit_account_event(invoice.account_id, AccountEvent.DOCUMENT_CHANGED, invoice.document_id)
+    account_id = invoices[0].account_id
+    invoice_id = invoices[0].id if len(invoices) == 1 else None
+    emit_account_event(account_id, AccountEvent.INVOICE_CHANGED, invoice_id)
+    # The document's row shows the invoice's amount and status.
+    if documents := [invoice.document for invoice in invoices if invoice.document]:
+        emit_documents_changed(account_id, documents)
 
 
 def hash_iban(account_id: UUID, iban: str) -> bytes:

@@ -12,7 +12,16 @@ from couvert.invoices.models import Invoice
 def record_invoice_event(
     invoice: Invoice, kind: DocumentEventKind, actor_id: UUID | None
 ) -> DocumentEvent | None:
-    """Add an entry to the history of the invoice's document. Return None if that is purged.
+    """Call `add_history_entry`, and emit the document's event."""
+    if invoice.document is not None:
+        emit_document_changed(invoice.document)
+    return add_history_entry(invoice, kind, actor_id)
+
+
+def add_history_entry(
+    invoice: Invoice, kind: DocumentEventKind, actor_id: UUID | None
+) -> DocumentEvent | None:
+    """Add an entry to the history of the invoice's document. Return None if it has none.
 
     The entry's `detail` is the invoice's amount, since a document can have several invoices.
     """
@@ -20,5 +29,4 @@ def record_invoice_event(
         return None
     amount, currency = invoice.amount, invoice.currency
     detail = format_money(amount, currency) if amount and currency else None
-    emit_document_changed(invoice.document)
     return record_event(invoice.document.id, kind, actor_id, detail)

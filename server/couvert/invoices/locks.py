@@ -8,6 +8,8 @@ from collections.abc import Collection, Sequence
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, select
+from sqlalchemy.orm import selectinload
+from sqlalchemy.orm.interfaces import ORMOption
 
 from couvert.core.database import db
 from couvert.core.errors import NotFoundError
@@ -32,7 +34,7 @@ def lock_invoices(account_id: UUID, invoice_ids: Collection[UUID]) -> Sequence[I
     """Lock and reload the invoices and their documents, each in the order of their ids."""
     is_requested = Invoice.id.in_(invoice_ids) & (Invoice.account_id == account_id)
     _lock_documents(Document.id.in_(select(Invoice.document_id).where(is_requested)))
-    invoices = _lock_invoices(is_requested & ~Invoice.is_dismissed)
+    invoices = _lock_invoices(is_requested & ~Invoice.is_dismissed, selectinload(Invoice.document))
     if missing_ids := set(invoice_ids) - {invoice.id for invoice in invoices}:
         raise NotFoundError(f"Invoice {min(missing_ids)} does not exist")
     return invoices
@@ -80,7 +82,7 @@ def _lock_documents(condition: ColumnElement[bool]) -> None:
     db.session.scalars(statement.execution_options(populate_existing=True)).all()
 
 
-def _lock_invoices(condition: ColumnElement[bool]) -> Sequence[Invoice]:
-    statement = select(Invoice).where(condition).order_by(Invoice.id)
+def _lock_invoices(condition: ColumnElement[bool], *options: ORMOption) -> Sequence[Invoice]:
+    statement = select(Invoice).where(condition).options(*options).order_by(Invoice.id)
     statement = statement.with_for_update(key_share=True)
     return db.session.scalars(statement.execution_options(populate_existing=True)).all()

@@ -15,7 +15,7 @@ from couvert.core.errors import CommonFieldError, ConflictError, InvalidInputErr
 from couvert.core.task_names import TaskName
 from couvert.core.task_queue import enqueue_after_commit
 from couvert.documents.models import DocumentEventKind
-from couvert.invoices.actions import mark_document_read
+from couvert.invoices.actions import mark_documents_read
 from couvert.invoices.changes import set_status
 from couvert.invoices.history import record_invoice_event
 from couvert.invoices.locks import lock_unpaid_invoice
@@ -77,7 +77,7 @@ def confirm_payment(membership: Membership, invoice_id: UUID, request: PaymentRe
         )
     set_status(invoice, InvoiceStatus.SCHEDULED, payment.execution_date)
     record_invoice_event(invoice, DocumentEventKind.PAYMENT_SCHEDULED, membership.user_id)
-    mark_document_read(invoice, membership)
+    mark_documents_read([invoice], membership)
     enqueue_after_commit(TaskName.PROCESS_PAYMENT, payment.id)
     return payment
 

@@ -3,13 +3,19 @@ from datetime import timedelta
 import pytest
 
 from couvert.core.clock import get_today
-from tests.factories.accounts import create_business_account, create_client, create_member
+from tests.factories.accounts import (
+    create_business_account,
+    create_client,
+    create_member,
+    get_owner_membership,
+)
 from tests.factories.payments import (
     create_bank_account,
     create_invoice,
     create_payment,
     post_payment,
 )
+from tests.support.events import capture_events
 
 
 @pytest.fixture
@@ -56,6 +62,19 @@ def test_date_after_today_is_refused(owner_client, invoice):
     response = mark_paid(owner_client, [invoice], (get_today() + timedelta(days=1)).isoformat())
 
     assert (response.status_code, response.json["fields"]) == (422, {"paidDate": "invalid"})
+
+
+def test_mistyped_year_is_refused(owner_client, invoice):
+    response = mark_paid(owner_client, [invoice], "1026-12-18")
+
+    assert (response.status_code, response.json["fields"]) == (422, {"paidDate": "invalid"})
+
+
+def test_selection_emits_one_event_of_each_type(account, owner_client, invoices):
+    with capture_events(get_owner_membership(account).user) as events:
+        mark_paid(owner_client, invoices)
+
+    assert sorted(event["type"] for event in events) == ["document_changed", "invoice_changed"]
 
 
 def test_selection_with_a_scheduled_invoice_marks_none(account, owner_client, invoices):

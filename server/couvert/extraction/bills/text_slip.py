@@ -1,6 +1,7 @@
 """The payment details of a bill that gives its IBAN in the text."""
 
 from collections.abc import Collection, Sequence
+from dataclasses import replace
 
 from couvert.extraction.bills.accounts import (
     choose_iban,
@@ -19,12 +20,13 @@ from couvert.extraction.bills.payable_amount import (
     find_payable_amount,
 )
 from couvert.extraction.details.finding import Finding, collect_origins
+from couvert.extraction.layout import PageText
 from couvert.extraction.results import PaymentSlip, SlipField
-from couvert.extraction.tokens.page import TokenPage, tokenize_text
+from couvert.extraction.tokens.page import TokenPage, tokenize_pages, tokenize_text
 from couvert.extraction.tokens.spans import Phrase
 from couvert.swiss_payments.address import Address
 
-_MAX_GUESS_LENGTH = 20_000
+MAX_GUESS_LENGTH = 20_000
 
 
 def read_text_bill(pages: Sequence[TokenPage]) -> PaymentSlip | None:
@@ -47,11 +49,42 @@ def guess_slip(
 
     None of `recipient_names` becomes the creditor.
     """
-    page = tokenize_text(text[:_MAX_GUESS_LENGTH])
-    amount = find_payable_amount([page])
-    slip = _read_details([page], amount if amount and amount.value > 0 else None)
-    slip = add_bill_data(add_creditor(slip, [page], recipient_names, sender_name), [page])
-    return assess_slip(assign_due_dates([slip], [page])[0])
+    return _guess_from_pages([tokenize_text(text[:MAX_GUESS_LENGTH])], recipient_names, sender_name)
+
+
+def locate_slip(
+    slip: PaymentSlip, page_texts: Sequence[PageText], recipient_names: Collection[str]
+) -> PaymentSlip:
+    """Return the guessed `slip` with the origins of those values that `page_texts` state too.
+
+    The values stay, since a text layer can lack text that OCR has read.
+    """
+    if not page_texts:
+        return slip
+    printed = _guess_from_pages(tokenize_pages(page_texts), recipient_names)
+    is_same_value = {
+        SlipField.CREDITOR_NAME: printed.creditor_name == slip.creditor_name,
+        SlipField.CREDITOR_ADDRESS: printed.creditor_address.town == slip.creditor_address.town,
+        SlipField.IBAN: printed.iban == slip.iban,
+        SlipField.REFERENCE: printed.reference == slip.reference,
+        SlipField.AMOUNT: printed.amount == slip.amount,
+        SlipField.CURRENCY: printed.currency == slip.currency,
+        SlipField.DUE_DATE: printed.due_date == slip.due_date,
+    }
+    origins = {
+        field: origin for field, origin in printed.origins.items() if is_same_value.get(field)
+    }
+    page_index = printed.page_index if SlipField.IBAN in origins else slip.page_index
+    return replace(slip, page_index=page_index, origins=origins)
+
+
+def _guess_from_pages(
+    pages: Sequence[TokenPage], recipient_names: Collection[str], sender_name: str | None = None
+) -> PaymentSlip:
+    amount = find_payable_amount(pages)
+    slip = _read_details(pages, amount if amount and amount.value > 0 else None)
+    slip = add_bill_data(add_creditor(slip, pages, recipient_names, sender_name), pages)
+    return assess_slip(assign_due_dates([slip], pages)[0])
 
 
 def _read_details(
