@@ -18,6 +18,7 @@ export function TextField({
   isLabelHidden,
   hint,
   warning,
+  warningPosition,
   error,
   containerStyle,
   leadingIcon,
@@ -36,6 +37,7 @@ export function TextField({
       isLabelHidden={isLabelHidden}
       hint={hint}
       warning={warning}
+      warningPosition={warningPosition}
       error={error}
       containerStyle={containerStyle}
     >

@@ -5,6 +5,7 @@ import { buildDocument } from '../../../../test/factories/documents';
 import {
   buildPaymentReview,
   ELECTRICITY,
+  HOTEL,
   PHONE,
 } from '../../../../test/factories/paymentReviews';
 import { pressButton } from '../../../../test/formActions';
@@ -106,17 +107,43 @@ it('sends 26 payments in two requests', async () => {
 });
 
 it('counts the invoices that were left out', async () => {
-  await renderPaymentReview({
-    review: buildPaymentReview([ELECTRICITY], {
-      excluded: [{ invoice: PHONE, reason: 'needs_check' }],
-    }),
+  const excluded = [{ invoice: PHONE, reason: 'needs_check' as const }];
+  const { server } = await renderPaymentReview({
+    review: buildPaymentReview([ELECTRICITY], { excluded }),
   });
+  server.respond(
+    'post',
+    '/payments/review',
+    buildPaymentReview([], { excluded }),
+  );
 
   await pressButton('Confirm and pay');
 
   expect(
     await screen.findByText('1 invoice still needs a check'),
   ).toBeOnTheScreen();
+});
+
+it('asks for no check of an invoice that only lacked a bank account', async () => {
+  const { server } = await renderPaymentReview({
+    review: buildPaymentReview([ELECTRICITY, HOTEL]),
+    bankAccounts: [],
+    account: { balanceChf: '80.00' },
+  });
+  server.respond('post', '/payments/review', buildPaymentReview([HOTEL]));
+
+  await pressButton('Confirm and pay');
+
+  expect(await screen.findByText('1 invoice is still open')).toBeOnTheScreen();
+});
+
+it('asks to keep the app open while it sends', async () => {
+  const { server } = await renderPaymentReview();
+  server.hold('post', '/payments');
+
+  await pressButton('Confirm and pay');
+
+  expect(await screen.findByText(/^Keep Couvert open/)).toBeOnTheScreen();
 });
 
 it('archives the documents of the paid invoices', async () => {

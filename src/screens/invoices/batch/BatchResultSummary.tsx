@@ -79,6 +79,7 @@ export function BatchResultSummary({
           </AppText>
         </View>
       </View>
+      {isSending && <InlineAlert message={t('paySeveral.result.keepOpen')} />}
       {failures.length > 0 && (
         <InlineAlert
           tone="danger"

@@ -73,6 +73,39 @@ it('shows a first payment, and confirms it only for its invoice', async () => {
   ]);
 });
 
+describe('warnings of later payments', () => {
+  function renderWarnings() {
+    const payable = [
+      buildPayableInvoice(ELECTRICITY),
+      buildPayableInvoice(PHONE, {
+        warnings: [buildInvoiceWarning('first_payment')],
+      }),
+      buildPayableInvoice(HOTEL, {
+        warnings: [buildInvoiceWarning('changed_details')],
+      }),
+    ];
+    return renderPaymentReview({ review: buildPaymentReview([], { payable }) });
+  }
+
+  it('are listed first, changed details before first payments', async () => {
+    await renderWarnings();
+
+    const names = screen.getAllByText(/^(Aarlicht|Fonaris|Hôtel) /);
+
+    expect(names.map(name => name.children[0])).toEqual([
+      'Hôtel Belrive SA',
+      'Fonaris Telecom AG',
+      'Aarlicht Energie AG',
+    ]);
+  });
+
+  it('are counted beside the confirmation', async () => {
+    await renderWarnings();
+
+    expect(screen.getByText('2 payments have a warning')).toBeOnTheScreen();
+  });
+});
+
 it('names an invoice that is left out, with the reason', async () => {
   await renderPaymentReview({
     review: buildPaymentReview([ELECTRICITY], {

@@ -16,7 +16,7 @@ import { SectionHeader } from '../../../components/ui/SectionHeader';
 import { StateMessage } from '../../../components/ui/StateMessage';
 import { spacing } from '../../../theme/tokens';
 import { PaymentSourcePicker } from '../payment/PaymentSourcePicker';
-import { resolveBatchDraft } from './batchDraft';
+import { resolveBatchDraft, sortByWarnings } from './batchDraft';
 import { BatchReviewActions } from './BatchReviewActions';
 import { BatchReviewAlerts } from './BatchReviewAlerts';
 import { ExclusionSection } from './ExclusionSection';
@@ -75,7 +75,7 @@ export function BatchReview({ review, submission }: BatchReviewProps) {
   return (
     <>
       <RefreshableList
-        data={payments}
+        data={sortByWarnings(payments)}
         keyExtractor={({ invoice }) => invoice.id}
         renderItem={({ item, index }) => (
           <ListGroupItem

@@ -22,6 +22,9 @@ export function BatchReviewActions({
 }: BatchReviewActionsProps) {
   const { t } = useTranslation();
   const totals = formatCurrencyTotals(payments.map(({ invoice }) => invoice));
+  const warnedCount = payments.filter(
+    ({ warnings }) => warnings.length > 0,
+  ).length;
   // A new key restarts the double-tap guard, so a tap cannot confirm what a live update has just changed.
   const contentKey = [
     sourceId,
@@ -34,9 +37,16 @@ export function BatchReviewActions({
     <ActionBar>
       {blocker && <PaymentBlockerHint blocker={blocker} />}
       <View accessible style={styles.totals}>
-        <AppText color="secondary" style={styles.label}>
-          {t('paySeveral.review.total', { count: payments.length })}
-        </AppText>
+        <View style={styles.label}>
+          <AppText color="secondary">
+            {t('paySeveral.review.total', { count: payments.length })}
+          </AppText>
+          {warnedCount > 0 && (
+            <AppText variant="label" weight="medium" color="warning">
+              {t('paySeveral.review.warned', { count: warnedCount })}
+            </AppText>
+          )}
+        </View>
         <View>
           {totals.map(total => (
             <AppText key={total} weight="bold" align="right">

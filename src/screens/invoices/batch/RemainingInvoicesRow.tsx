@@ -20,6 +20,7 @@ export function RemainingInvoicesRow({
   const navigation = useNavigation();
   const { data: review } = usePaymentReview(invoiceIds);
   const count = invoiceIds.length - (review?.unavailableInvoiceIds.length ?? 0);
+  const needsCheck = review?.excluded.length === count;
 
   if (count === 0) {
     return null;
@@ -28,7 +29,11 @@ export function RemainingInvoicesRow({
     <ListGroup style={styles.group}>
       <ListRow
         leading={<Icon name="warning" color="warning" />}
-        title={t('paySeveral.result.remaining', { count })}
+        title={
+          needsCheck
+            ? t('paySeveral.result.remaining', { count })
+            : t('paySeveral.result.stillOpen', { count })
+        }
         onPress={() =>
           navigation.dispatch(
             StackActions.push('PaymentReview', { invoiceIds }),

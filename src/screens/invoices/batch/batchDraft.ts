@@ -81,6 +81,19 @@ export function resolveBatchDraft({
   };
 }
 
+/** Puts payments with a warning first, since the confirmation is reachable without scrolling. */
+export function sortByWarnings(payments: DraftPayment[]): DraftPayment[] {
+  return [...payments].sort(
+    (first, second) => getWarningRank(second) - getWarningRank(first),
+  );
+}
+
+function getWarningRank({ warnings }: DraftPayment): number {
+  return warnings.some(({ kind }) => kind === 'changed_details')
+    ? 2
+    : Math.min(warnings.length, 1);
+}
+
 /** The server's default is outdated once the review has been open over midnight. */
 function getDefaultDate({ defaultExecutionDate }: Invoice): string {
   const today = getToday();

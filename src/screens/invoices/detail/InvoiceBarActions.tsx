@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useContext } from 'react';
+import { useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { InvoiceDetail } from '../../../api/invoices';
@@ -31,10 +31,11 @@ export function InvoiceBarActions({
 }: InvoiceBarActionsProps) {
   const { t } = useTranslation();
   const { invoice } = detail;
-  const menu = useDisclosure();
+  // A copy of the detail, so that the menu cannot check a version that arrived behind it.
+  const [menuDetail, setMenuDetail] = useState<InvoiceDetail | null>(null);
   const markPaidSheet = useDisclosure();
   const forwardSheet = useDocumentSheet();
-  const menuActions = useMenuActions(detail, {
+  const menuActions = useMenuActions(menuDetail ?? detail, {
     onForward: forwardSheet.open,
     onMarkPaid: markPaidSheet.open,
     onDismiss,
@@ -54,12 +55,12 @@ export function InvoiceBarActions({
         <IconButton
           icon="ellipsis-horizontal"
           label={t('invoices.actions.more')}
-          onPress={menu.open}
+          onPress={() => setMenuDetail(detail)}
         />
       )}
-      {menu.isOpen && (
+      {menuDetail && (
         <ActionSheet
-          onClose={menu.close}
+          onClose={() => setMenuDetail(null)}
           title={getCreditorName(invoice, t)}
           subtitle={describeAmount(invoice, t)}
           actions={menuActions}

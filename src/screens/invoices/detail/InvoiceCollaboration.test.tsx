@@ -114,6 +114,27 @@ it('leaves the form of uncertain details once the user has checked them', async 
   expect(await screen.findByText('Pay from')).toBeOnTheScreen();
 });
 
+it('checks the version that was shown when the menu opened', async () => {
+  const { server, emitChange } = await renderInvoiceDetail({
+    detail: buildInvoiceDetail({ version: 4 }, { canCheck: true }),
+  });
+  server.fail('post', CHECK_PATH, 409, 'invoice_changed');
+  await pressButton('More actions');
+  await emitChange(
+    buildInvoiceDetail({ version: 5, ...COMMENT }, { canCheck: true }),
+  );
+  await screen.findByText(COMMENT.latestComment.text, {
+    includeHiddenElements: true,
+  });
+
+  await pressButton('Mark as checked');
+
+  await screen.findByText(/has just been changed/);
+  expect(server.getRequests('post', CHECK_PATH)[0].body).toEqual({
+    version: 4,
+  });
+});
+
 it('reports a check of details that have just changed', async () => {
   const { server } = await renderInvoiceDetail({
     detail: buildInvoiceDetail({}, { canCheck: true }),

@@ -21,7 +21,7 @@ export function CurrencyField({ invoice }: CurrencyFieldProps) {
   const { field, fieldState } = useController<InvoiceFormValues, 'currency'>({
     name: 'currency',
   });
-  const warning = useCheckWarning(invoice, 'currency');
+  const { warning } = useCheckWarning(invoice, 'currency');
   const sheet = useDisclosure();
   const label = t('invoices.fields.currency');
 
@@ -36,6 +36,7 @@ export function CurrencyField({ invoice }: CurrencyFieldProps) {
         label={label}
         value={field.value}
         warning={warning && t('invoices.form.checkCurrency')}
+        warningPosition="icon"
         error={field.value ? undefined : fieldState.error?.message}
         onPress={sheet.open}
       />

@@ -38,14 +38,24 @@ async function renderForm(
   return context;
 }
 
+describe('a QR-bill with an uncertain due date', () => {
+  it('marks that field after a tap on the notice', async () => {
+    await renderForm(buildInvoiceDetail({ fieldsToCheck: ['dueDate'] }));
+
+    await pressButton(/Please check the due date/);
+
+    expect(screen.getByHintText('Please check')).toHaveDisplayValue(
+      '15.01.2099',
+    );
+  });
+});
+
 describe('an uncertain invoice', () => {
   it('asks for a check and marks the uncertain field', async () => {
     await renderForm(UNCERTAIN_DETAIL);
 
     expect(screen.getByText('Please check the details')).toBeOnTheScreen();
-    expect(
-      screen.getByHintText('Compare with the original'),
-    ).toHaveDisplayValue('80.00');
+    expect(screen.getByHintText('Please check')).toHaveDisplayValue('80.00');
   });
 
   it('is saved by Pay, which leads to the source and the date', async () => {

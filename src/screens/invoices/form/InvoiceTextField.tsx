@@ -5,6 +5,7 @@ import type { TextInputProps } from 'react-native';
 import type { Invoice } from '../../../api/invoices';
 import { FormTextField } from '../../../components/forms/FormFields';
 import { createNextKeyProps } from '../../../components/forms/inputProps';
+import type { LabeledControlProps } from '../../../components/ui/Field';
 import {
   toFormValues,
   type InvoiceFieldName,
@@ -23,23 +24,22 @@ interface InvoiceTextFieldProps extends Pick<
   formatOnBlur?: (text: string) => string;
 }
 
-/** Returns the warning of a field that extraction marked as uncertain, until the user edits it. */
+/** Returns the warning props of a field that extraction marked as uncertain, until the user edits it. */
 export function useCheckWarning(
   invoice: Invoice | undefined,
   name: InvoiceFieldName,
-): string | undefined {
+): Pick<LabeledControlProps, 'warning' | 'warningPosition'> {
   const { t } = useTranslation();
   const value = useWatch<InvoiceFormValues>({ name });
-  const isMarked = invoice?.needsCheck && invoice.fieldsToCheck.includes(name);
+  const isMarked = invoice?.fieldsToCheck.includes(name);
 
-  if (!isMarked || value !== toFormValues(invoice)[name]) {
-    return undefined;
+  if (!invoice || !isMarked || value !== toFormValues(invoice)[name]) {
+    return {};
   }
-  return t(
-    value === ''
-      ? 'invoices.form.notFound'
-      : 'invoices.form.compareWithOriginal',
-  );
+  // A value's page excerpt follows its field directly.
+  return value === ''
+    ? { warning: t('invoices.form.notFound') }
+    : { warning: t('bills.check.field'), warningPosition: 'label' };
 }
 
 export function InvoiceTextField({
@@ -50,14 +50,14 @@ export function InvoiceTextField({
 }: InvoiceTextFieldProps) {
   const { t } = useTranslation();
   const { control, setFocus } = useFormContext<InvoiceFormValues>();
-  const warning = useCheckWarning(invoice, name);
+  const warningProps = useCheckWarning(invoice, name);
 
   return (
     <FormTextField
       control={control}
       name={name}
       label={t(`invoices.fields.${name}`)}
-      warning={warning}
+      {...warningProps}
       autoComplete="off"
       autoCorrect={false}
       returnKeyType="done"

@@ -22,7 +22,7 @@ export function PaymentFields({ invoice }: PaymentFieldsProps) {
   const { t } = useTranslation();
   const isNarrow = useIsNarrowLayout();
   const { control, getValues } = useFormContext<InvoiceFormValues>();
-  const dueDateWarning = useCheckWarning(invoice, 'dueDate');
+  const dueDateWarningProps = useCheckWarning(invoice, 'dueDate');
 
   function formatTypedAmount(text: string) {
     const { amount } = parseMoney({
@@ -81,7 +81,7 @@ export function PaymentFields({ invoice }: PaymentFieldsProps) {
           control={control}
           name="dueDate"
           label={t('invoices.fields.dueDate')}
-          warning={dueDateWarning}
+          {...dueDateWarningProps}
         />
       </InvoiceFieldRow>
     </>

@@ -58,6 +58,13 @@ export function PaymentView({
         {invoice.unpaidCopyId ? (
           <UnpaidCopyNotice copyId={invoice.unpaidCopyId} />
         ) : null}
+        {invoice.fieldsToCheck.includes('dueDate') && (
+          <InlineAlert
+            tone="warning"
+            title={t('bills.check.dueDate')}
+            onPress={onEdit}
+          />
+        )}
         <InvoiceCollaboration invoice={invoice} />
         <PaymentDetailsCard invoice={invoice} onEdit={onEdit} />
         {invoice.slipCount > 1 && (
