@@ -4,7 +4,7 @@ from functools import partial
 from pathlib import PurePath
 from uuid import UUID
 
-from sqlalchemy import exists, select
+from sqlalchemy import exists, func, select
 
 from couvert.accounts.plans import release_storage
 from couvert.core.database import db, run_after_commit
@@ -22,6 +22,20 @@ def can_edit_pages(document: Document) -> bool:
         and not document.is_truncated
         and document.deleted_at is None
     )
+
+
+def is_part(document: Document) -> bool:
+    return document.original is not None and document.original.part_count > 1
+
+
+def has_purged_part(document: Document) -> bool:
+    """Return whether another document that was made from the original of `document` is purged."""
+    stored_count = select(func.count()).where(Document.original_id == document.original_id)
+    is_incomplete = exists().where(
+        OriginalFile.id == document.original_id,
+        OriginalFile.part_count > stored_count.scalar_subquery(),
+    )
+    return db.session.scalars(select(is_incomplete)).one()
 
 
 def get_original_name(document: Document) -> str:

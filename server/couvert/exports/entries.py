@@ -85,12 +85,12 @@ def load_content(account_id: UUID, criteria: SearchCriteria, language: Language)
         file = choose_file(document, criteria)
         description = " - ".join(filter(None, [document.sender_display_name, document.title]))
         stem = sanitize_stem(f"{document.sort_date} {description}")
-        name = _reserve_name(stem, file.file_type, used_names)
+        name = reserve_name(stem, file.file_type, used_names)
         entries.append(ExportEntry(name, file, document, invoices_by_document[document.id]))
 
     payments = [(item.invoice, item.payment) for item in invoices if item.payment]
     confirmations = {
-        _reserve_name(confirmation.file_stem, FileType.PDF, used_names): confirmation.html
+        reserve_name(confirmation.file_stem, FileType.PDF, used_names): confirmation.html
         for confirmation in write_confirmations(account_id, payments, language)
     }
     return ExportContent(entries, invoices_by_document[None], confirmations)
@@ -132,7 +132,7 @@ def _list_invoices(account_id: UUID, condition: ColumnElement[bool]) -> list[Exp
     ]
 
 
-def _reserve_name(stem: str, file_type: FileType, used_names: set[str]) -> str:
+def reserve_name(stem: str, file_type: FileType, used_names: set[str]) -> str:
     """Return a name that is distinct also on a file system that ignores letter case."""
     name = stem + file_type.extension
     numbers = count(2)

@@ -2,7 +2,7 @@
 
 import logging
 import time
-from collections.abc import Iterator, Sequence
+from collections.abc import Iterator, Mapping, Sequence
 from dataclasses import dataclass, replace
 from uuid import UUID
 
@@ -17,11 +17,11 @@ from couvert.documents.search_criteria import SearchCriteria
 from couvert.exports.csv_index import render_index
 from couvert.exports.entries import (
     ExportContent,
-    ExportEntry,
     choose_file,
     list_documents,
     load_content,
 )
+from couvert.exports.originals import list_originals
 
 logger = logging.getLogger(__name__)
 
@@ -47,10 +47,12 @@ def summarize_export(account_id: UUID, criteria: SearchCriteria) -> ExportSummar
     """Count the originals that meet `criteria`, and verify them for `MAX_VERIFICATION_SECONDS`."""
     documents = list_documents(resolve_criteria(account_id, criteria))
     files = [choose_file(document, criteria) for document in documents]
+    originals = list_originals(account_id, criteria).values()
     deadline = time.monotonic() + MAX_VERIFICATION_SECONDS
     return ExportSummary(
         document_count=len(documents),
-        size_bytes=sum(file.size_bytes for file in files),
+        size_bytes=sum(file.size_bytes for file in files)
+        + sum(item.size_bytes for item in originals),
         unreadable_titles=[
             document.title
             for document, file in zip(documents, files, strict=True)
@@ -65,11 +67,18 @@ def stream_export(
     """Return the chunks of the ZIP file. Iterating needs no application context."""
     content = load_content(account_id, criteria, language)
     files = [get_stored_file(entry.file.file_key) for entry in content.entries]
-    return _stream_archive(content, files, language)
+    originals = {
+        path: get_stored_file(original.file_key)
+        for path, original in list_originals(account_id, criteria).items()
+    }
+    return _stream_archive(content, files, originals, language)
 
 
 def _stream_archive(
-    content: ExportContent, files: Sequence[StoredFile], language: Language
+    content: ExportContent,
+    files: Sequence[StoredFile],
+    originals: Mapping[str, StoredFile],
+    language: Language,
 ) -> Iterator[bytes]:
     """Write the index last, since it names the notices that replace unreadable originals."""
     archive = ZipStream()
@@ -79,7 +88,16 @@ def _stream_archive(
             archive.add(file.stream_segments(), entry.file_name, size=entry.file.size_bytes)
             written_entries.append(entry)
         else:
-            written_entries.append(_add_notice(archive, entry, language))
+            logger.error("The original of document %s is unreadable", entry.document.id)
+            notice_name = _add_notice(archive, entry.file_name, language)
+            written_entries.append(replace(entry, file_name=notice_name))
+        yield from archive.all_files()
+    for path, file in originals.items():
+        if file.is_readable():
+            archive.add(file.stream_segments(), path)
+        else:
+            logger.error("The original with file key %s is unreadable", file.file_key)
+            _add_notice(archive, path, language)
         yield from archive.all_files()
     for file_name, html in content.confirmations.items():
         archive.add(convert_to_pdf(html), file_name)
@@ -89,10 +107,9 @@ def _stream_archive(
     yield from archive.finalize()
 
 
-def _add_notice(archive: ZipStream, entry: ExportEntry, language: Language) -> ExportEntry:
-    """Add a text file in place of the original of `entry`, and return the entry with its name."""
-    logger.error("The original of document %s is unreadable", entry.document.id)
+def _add_notice(archive: ZipStream, file_name: str, language: Language) -> str:
+    """Add a text file in place of the unreadable `file_name`, and return its name."""
     suffix = translate("couvert.exports", language, "unreadable.suffix")
-    file_name = f"{entry.file_name} - {suffix}.txt"
-    archive.add(translate("couvert.exports", language, "unreadable.notice"), file_name)
-    return replace(entry, file_name=file_name)
+    notice_name = f"{file_name} - {suffix}.txt"
+    archive.add(translate("couvert.exports", language, "unreadable.notice"), notice_name)
+    return notice_name

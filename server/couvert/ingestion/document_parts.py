@@ -4,13 +4,19 @@ from collections.abc import Sequence
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import select, update
 
 from couvert.accounts.events import AccountEvent, emit_account_event
 from couvert.core.database import db
 from couvert.core.file_storage import store_file
 from couvert.documents.history import record_event
-from couvert.documents.models import Document, DocumentEventKind, DocumentSource, ReadReceipt
+from couvert.documents.models import (
+    Document,
+    DocumentEventKind,
+    DocumentSource,
+    OriginalFile,
+    ReadReceipt,
+)
 from couvert.documents.read_receipts import mark_read
 from couvert.documents.senders import set_sender_name
 from couvert.documents.tags import add_tags
@@ -48,6 +54,11 @@ def create_parts(document: Document, actor_id: UUID, files: Sequence[bytes]) -> 
     parts = [_build_part(document, number, pdf) for number, pdf in enumerate(files, start=2)]
     db.session.add_all(parts)
     db.session.flush()
+    db.session.execute(
+        update(OriginalFile)
+        .filter_by(id=document.original_id)
+        .values(part_count=OriginalFile.part_count + len(parts))
+    )
     for part in parts:
         add_tags(part.id, tag_ids)
         record_event(part.id, DocumentEventKind.SPLIT_OFF, actor_id, detail=document.title)

@@ -29,4 +29,6 @@ def add_history_entry(
         return None
     amount, currency = invoice.amount, invoice.currency
     detail = format_money(amount, currency) if amount and currency else None
-    return record_event(invoice.document.id, kind, actor_id, detail)
+    event = record_event(invoice.document.id, kind, actor_id, detail)
+    event.invoice_id = invoice.id
+    return event

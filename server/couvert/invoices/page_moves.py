@@ -5,13 +5,13 @@ from dataclasses import dataclass, replace
 from itertools import combinations
 from uuid import uuid4
 
-from sqlalchemy import select, update
+from sqlalchemy import update
 
 from couvert.accounts.events import AccountEvent, emit_account_event
 from couvert.core.database import db
 from couvert.documents.models import Document, DocumentEvent
 from couvert.invoices.locks import lock_document_invoices
-from couvert.invoices.models import Invoice, InvoiceFieldChange
+from couvert.invoices.models import Invoice
 from couvert.invoices.queries import list_document_invoices
 
 
@@ -43,11 +43,10 @@ def move_invoices(document: Document, targets: Mapping[int, PageTarget]) -> None
 
 
 def move_to_document(invoice: Invoice, document: Document) -> None:
-    """Move the locked `invoice`, and the history entries of its edits, to `document`."""
+    """Move the locked `invoice`, and its history entries, to `document`."""
     invoice.document = document
-    event_ids = select(InvoiceFieldChange.event_id).filter_by(invoice_id=invoice.id)
     db.session.execute(
-        update(DocumentEvent).where(DocumentEvent.id.in_(event_ids)).values(document_id=document.id)
+        update(DocumentEvent).filter_by(invoice_id=invoice.id).values(document_id=document.id)
     )
 
 

@@ -23,15 +23,15 @@ def save_slips(document: Document, slips: Sequence[PaymentSlip]) -> None:
         return
     invoices = {invoice.slip_index: invoice for invoice in lock_document_invoices(document.id)}
     for slip_index, slip in enumerate(slips):
-        _update_invoice(invoices.get(slip_index) or _add_empty_invoice(document, slip_index), slip)
+        update_invoice(invoices.get(slip_index) or _add_empty_invoice(document, slip_index), slip)
     db.session.flush()
 
 
 def add_invoice(document: Document, slip_index: int, slip: PaymentSlip) -> None:
-    _update_invoice(_add_empty_invoice(document, slip_index), slip)
+    update_invoice(_add_empty_invoice(document, slip_index), slip)
 
 
-def _update_invoice(invoice: Invoice, slip: PaymentSlip) -> None:
+def update_invoice(invoice: Invoice, slip: PaymentSlip) -> None:
     if invoice.status is InvoiceStatus.OPEN:
         _apply_slip(invoice, slip)
     if _is_read_from(invoice, slip):

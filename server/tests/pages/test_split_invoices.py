@@ -1,23 +1,21 @@
-from sqlalchemy import select, update
+from sqlalchemy import select
 
 from couvert.core.database import db
 from couvert.invoices.models import Invoice
 from dev.letters.pdf_files import join_pdfs
-from tests.factories.incoming import render_bill, render_letter
-from tests.factories.payments import REGULAR_IBAN, create_payment, create_top_up
-from tests.pages.helpers import edit_and_read, upload_and_read
-from tests.support.documents import get_detail
-
-OTHER_IBAN = "CH5604835012345678009"
-LETTER_AND_BILL = join_pdfs(render_letter(), render_bill())
-COVER_PAGE = render_letter(
-    "<h1>Rechnung</h1><p>Aarlicht Energie AG<p>Rechnungsbetrag CHF 248.65"
-    f"<p>Zahlbar bis 15.03.2027<p>IBAN {REGULAR_IBAN}"
+from tests.factories.incoming import render_bill, render_letter, scan_pdf
+from tests.factories.payments import create_payment, create_top_up
+from tests.pages.helpers import (
+    COVER_PAGE,
+    LETTER_AND_BILL,
+    OTHER_IBAN,
+    edit_and_read,
+    list_field_values,
+    list_invoices,
+    purge_document,
+    upload_and_read,
 )
-
-
-def list_invoices(client, document_id):
-    return client.get(f"/documents/{document_id}/invoices").json["items"]
+from tests.support.documents import get_detail
 
 
 def list_invoice_ids(client, part_ids):
@@ -95,17 +93,6 @@ def test_rotation_keeps_the_one_invoice(client):
     assert list_invoice_ids(client, part_ids) == [[invoice["id"]]]
 
 
-def test_invoice_without_a_page_index_moves_when_its_part_is_read(client):
-    document_id, invoice = upload_with_invoice(client)
-    db.session.execute(update(Invoice).values(page_index=None))
-    db.session.commit()
-
-    part_ids = edit_and_read(client, document_id, splitAfterPages=[1])
-
-    assert list_invoice_ids(client, part_ids) == [[], [invoice["id"]]]
-    assert [get_detail(client, part_id)["isInvoice"] for part_id in part_ids] == [False, True]
-
-
 def test_bill_that_only_the_part_reveals_gets_an_invoice(client):
     document_id, _ = upload_with_invoice(client)
     db.session.delete(db.session.scalars(select(Invoice)).one())
@@ -137,3 +124,55 @@ def test_bills_of_two_creditors_are_separate_after_a_split(client):
         "Aarlicht Energie AG",
         "Velowerk AG",
     ]
+
+
+def test_payment_history_moves_with_its_invoice(client):
+    document_id, invoice = upload_with_invoice(client)
+    client.post(f"/invoices/{invoice['id']}/mark-paid")
+
+    part_ids = edit_and_read(client, document_id, splitAfterPages=[1])
+
+    histories = [get_detail(client, part_id)["history"] for part_id in part_ids]
+    assert [[event["kind"] for event in history] for history in histories] == [
+        ["received", "split"],
+        ["marked_paid", "split_off"],
+    ]
+
+
+def test_cover_page_gets_no_invoice_after_its_bill_was_purged(client):
+    document_id, invoice = upload_with_invoice(client, join_pdfs(COVER_PAGE, render_bill()))
+    client.post(f"/invoices/{invoice['id']}/mark-paid")
+    purge_document(client, edit_and_read(client, document_id, splitAfterPages=[1])[1])
+
+    edit_and_read(client, document_id, rotations=[180])
+
+    assert list_field_values(client, "id") == [[]]
+
+
+def test_invoice_follows_its_page_through_two_splits(client):
+    document_id, invoice = upload_with_invoice(client, join_pdfs(render_letter(), LETTER_AND_BILL))
+    part_ids = edit_and_read(client, document_id, splitAfterPages=[1])
+
+    edit_and_read(client, part_ids[1], splitAfterPages=[1])
+
+    assert list_field_values(client, "id") == [[], [], [invoice["id"]]]
+
+
+def test_invoice_of_a_scan_moves_with_its_page(client):
+    scan = join_pdfs(scan_pdf(COVER_PAGE), scan_pdf(render_bill()))
+    document_id, invoice = upload_with_invoice(client, scan)
+
+    edit_and_read(client, document_id, splitAfterPages=[1])
+
+    assert list_field_values(client, "id") == [[], [invoice["id"]]]
+
+
+def test_declared_invoice_moves_to_the_part_with_its_values(client):
+    document_id, _ = upload_with_invoice(client, join_pdfs(render_letter(), COVER_PAGE))
+    db.session.delete(db.session.scalars(select(Invoice)).one())
+    db.session.commit()
+    [invoice] = client.post(f"/documents/{document_id}/invoices").json["items"]
+
+    edit_and_read(client, document_id, splitAfterPages=[1])
+
+    assert list_field_values(client, "id") == [[], [invoice["id"]]]

@@ -108,6 +108,10 @@ class DocumentEvent(Base):
 
     id: Mapped[PrimaryKey]
     document_id: Mapped[DocumentId] = mapped_column(index=True)
+    # The invoice that it concerns. A split moves the entry with it.
+    invoice_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("invoices.id", ondelete="SET NULL"), index=True
+    )
     kind: Mapped[DocumentEventKind]
     actor_id: Mapped[OptionalUserId]
     detail: Mapped[str | None] = mapped_column(EncryptedText)

@@ -13,3 +13,5 @@ class OriginalFile(Base):
     file_key: Mapped[str]
     mime_type: Mapped[str]
     size_bytes: Mapped[int]
+    # The number of documents that were made from it, purged ones included.
+    part_count: Mapped[int] = mapped_column(server_default="1")
