@@ -36,7 +36,7 @@ test('"This is an invoice" sends typed details to the bank in normalised form', 
   await getField(page, 'Amount').fill('1 234,50');
   await getButton(page, 'Currency, CHF').click();
   await getRadio(page, 'EUR').click();
-  await page.getByLabel('Town').fill('Rietwyl');
+  await getField(page, 'Town').fill('Rietwyl');
   await page.getByLabel('Country code').fill('ch');
   await getPayButton(page).click();
   await expect(getRadio(page, /Bank Aarhorn/)).toBeVisible();
