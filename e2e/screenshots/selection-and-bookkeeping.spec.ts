@@ -21,11 +21,7 @@ test('selection in the archive, a search and the trash', async ({
   await openSignedIn(page, user);
 
   async function selectFirstRow() {
-    await page
-      .getByText(t('postbox.selection.start'), { exact: true })
-      .filter({ visible: true })
-      .last()
-      .click();
+    await getButton(page, t('postbox.selection.start')).click();
     await page.getByRole('checkbox').first().click();
   }
 
