@@ -3,6 +3,7 @@
 from collections.abc import Sequence
 from datetime import date
 
+from couvert.extraction.details.capitalisation import normalize_name_case, normalize_title_case
 from couvert.extraction.details.category import find_category
 from couvert.extraction.details.deadline import find_deadline
 from couvert.extraction.details.document_date import find_document_date
@@ -48,8 +49,8 @@ def read_details(pages: Sequence[TokenPage], slips: Sequence[PaymentSlip]) -> Do
         DetailField.DEADLINE: deadline,
     }
     return DocumentDetails(
-        sender_name=sender.value if sender else None,
-        title=title.value if title else None,
+        sender_name=normalize_name_case(sender.value, letter.first_page) if sender else None,
+        title=normalize_title_case(title.value, letter.first_page) if title else None,
         document_date=document_date,
         category=category.value if category else None,
         tax_year=tax_year.value if tax_year else None,

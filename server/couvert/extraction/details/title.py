@@ -1,6 +1,5 @@
 """The subject of a letter, or the heading of another document. Each public function is one rule."""
 
-import re
 from collections.abc import Sequence
 from dataclasses import dataclass, replace
 
@@ -22,7 +21,7 @@ from couvert.extraction.details.title_lines import (
     is_second_title_line,
     is_wrapped_title,
 )
-from couvert.extraction.naming import MAX_NAME_LENGTH, remove_subject_prefixes
+from couvert.extraction.details.title_text import compose_title
 from couvert.extraction.tokens.spans import Cell, Phrase, Span
 
 # Factors by which a property raises the prominence of a line, whose base is its relative size.
@@ -37,11 +36,6 @@ _MAX_LINE_COUNT = 3
 # In line heights.
 _MAX_SUBJECT_DISTANCE = 6
 _MAX_SUBJECT_INDENT = 2
-
-# The letter and the check box of a form's row, as on the salary certificate, or a bullet.
-_LEADING_MARKS = re.compile(r"(?:[A-Z] (?=[Xx☒☑⊠✓✔] ))?(?:[Xx] (?=\w{8})|[^\w\s«\"„“(]+ ?)*")
-_SPACED_LETTERS = re.compile(r"(?<!\S)(?:[^\W\d] ){4,}[^\W\d](?!\S)")
-_HYPHENATION = re.compile(r"(?<=[a-zäöü])-\n(?=[a-zäöüéè])(?!und |oder )")
 
 
 @dataclass(frozen=True)
@@ -179,10 +173,4 @@ def _create_title(letter: Letter, first_line: Span, rule: str, phrase: Phrase | 
         cell = below
     box = cell.page.page_text.get_viewer_box([box for line in lines for box in line.boxes])
     origin = replace(first_line.create_origin(rule, phrase), box=box)
-    return Title(_join_lines(lines), origin, tuple(lines))
-
-
-def _join_lines(lines: Sequence[Span]) -> str:
-    text = _HYPHENATION.sub("", "\n".join(line.text for line in lines)).replace("\n", " ")
-    text = _SPACED_LETTERS.sub(lambda match: match[0].replace(" ", ""), text)
-    return _LEADING_MARKS.sub("", remove_subject_prefixes(text), count=1)[:MAX_NAME_LENGTH]
+    return Title(compose_title(letter, lines), origin, tuple(lines))
