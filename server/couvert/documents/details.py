@@ -1,7 +1,7 @@
 """The details of a document: what extraction has read, and what users have edited."""
 
 from couvert.documents.models import Document, DocumentSource
-from couvert.documents.senders import set_sender_name
+from couvert.documents.senders import find_usual_spelling, set_sender_name
 from couvert.extraction.file_types import FileType
 from couvert.extraction.naming import MAX_NAME_LENGTH
 from couvert.extraction.results import DetailField, DocumentCategory, DocumentDetails
@@ -17,7 +17,9 @@ def apply_details(
     edited_fields = document.edited_details
     if details.title and document.is_title_provisional:
         document.title = details.title[:MAX_NAME_LENGTH]
-    sender_name = creditor_name or _get_stated_sender(document) or details.sender_name
+    sender_name = creditor_name or _get_stated_sender(document)
+    if not sender_name and details.sender_name:
+        sender_name = find_usual_spelling(document.account_id, details.sender_name)
     if sender_name and DetailField.SENDER_NAME not in edited_fields:
         set_sender_name(document, sender_name[:MAX_NAME_LENGTH])
     if DetailField.DOCUMENT_DATE not in edited_fields:

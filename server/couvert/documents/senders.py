@@ -46,6 +46,19 @@ def list_senders(account_id: UUID) -> list[Sender]:
     return sorted(senders, key=lambda sender: fold_letters(sender.name))
 
 
+def find_usual_spelling(account_id: UUID, name: str) -> str:
+    """Return the account's most frequent spelling of the sender `name`, else `name`.
+
+    Letters of one sender print its name with and without the legal form, and OCR loses accents.
+    """
+    senders = [
+        sender
+        for sender in list_senders(account_id)
+        if not sender.name.isupper() and compare_company_names(sender.name, name) is NameMatch.SAME
+    ]
+    return max(senders, key=lambda sender: sender.document_count).name if senders else name
+
+
 def count_documents_by_partner(account_id: UUID) -> dict[UUID | None, int]:
     rows = db.session.execute(
         select(Document.sender_partner_id, func.count())

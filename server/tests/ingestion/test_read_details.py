@@ -4,6 +4,7 @@ import pytest
 
 from couvert.extraction.results import DocumentCategory
 from couvert.ingestion.mail_intake import deliver_message
+from tests.factories.documents import create_document
 from tests.factories.incoming import create_message, render_bill, render_letter
 from tests.support.documents import get_detail, list_items, list_titles, search_titles, upload_file
 from tests.support.tasks import run_queued_tasks
@@ -123,3 +124,23 @@ def test_several_attachments_are_not_named_for_the_subject(account, client):
     run_queued_tasks()
 
     assert sorted(list_titles(client)) == ["Interest statement", "Savings"]
+
+
+def test_sender_gets_the_most_frequent_spelling_of_the_account(account, client):
+    for name in ("Sparkasse Rietlen AG", *["Sparkasse Rietlen Genossenschaft"] * 2):
+        create_document(account, sender_name=name)
+    document_id = upload_file(client).json["id"]
+
+    run_queued_tasks()
+
+    assert get_detail(client, document_id)["senderName"] == "Sparkasse Rietlen Genossenschaft"
+
+
+@pytest.mark.parametrize("stored_name", ["SPARKASSE RIETLEN", "Sparkasse Rietlen Immobilien"])
+def test_sender_gets_no_spelling_in_capitals_or_with_other_words(account, client, stored_name):
+    create_document(account, sender_name=stored_name)
+    document_id = upload_file(client).json["id"]
+
+    run_queued_tasks()
+
+    assert get_detail(client, document_id)["senderName"] == "Sparkasse Rietlen"
