@@ -1,5 +1,6 @@
 """The documents of a tax year, and the certificates that have not arrived for it yet."""
 
+import re
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date
@@ -17,17 +18,23 @@ from couvert.documents.queries import DATE_ORDER_COLUMNS, IS_NOT_IN_TRASH, selec
 from couvert.extraction.results import DocumentCategory
 from couvert.partners.company_names import get_name_key
 from couvert.partners.models import Partner
+from couvert.search_terms.folding import fold_letters
 
 _NEWEST_FIRST = [column.desc() for column in DATE_ORDER_COLUMNS]
 
 
 @dataclass(frozen=True)
 class MissingCertificate:
-    """A sender without a certificate for a year. `document_id` is its latest of the year before."""
+    """A sender with fewer certificates for a year than for the year before.
+
+    `document_id` is its latest certificate of the year before that has no successor.
+    """
 
     document_id: UUID
     sender_name: str
     last_date: date
+    received_count: int
+    expected_count: int
     is_dismissed: bool
 
 
@@ -70,7 +77,7 @@ def list_tax_documents(account_id: UUID, user_id: UUID, year: int) -> Sequence[D
 
 
 def list_missing_certificates(account_id: UUID, year: int) -> list[MissingCertificate]:
-    """Return the senders with a certificate for the year before `year`, and none for `year`."""
+    """Return the senders with fewer certificates for `year` than for the year before."""
     return _Certificates.load(account_id).list_missing(year)
 
 
@@ -102,7 +109,9 @@ class _Certificates:
             .where(IS_NOT_IN_TRASH, Document.tax_year.is_not(None), ~Document.is_invoice)
             .order_by(*_NEWEST_FIRST)
             .options(
-                load_only(Document.sender_name, Document.tax_year, Document.sort_date),
+                load_only(
+                    Document.title, Document.sender_name, Document.tax_year, Document.sort_date
+                ),
                 joinedload(Document.sender_partner).load_only(Partner.name),
             )
         ).all()
@@ -117,28 +126,47 @@ class _Certificates:
         # Certificates are issued after the end of their year.
         if year > get_current_tax_year():
             return []
-        listed_senders = {
-            key
-            for document in self.documents
-            if document.tax_year == year
-            for key in _list_sender_keys(document)
-        }
-        predecessors = [document for document in self.documents if document.tax_year == year - 1]
-        # A dismissed certificate represents its sender, so that restoring the hint finds it.
-        predecessors.sort(key=lambda document: (document.id, year) not in self.dismissals)
         missing = []
-        for document in predecessors:
-            sender_name, keys = document.sender_display_name, _list_sender_keys(document)
-            if sender_name and listed_senders.isdisjoint(keys):
-                is_dismissed = (document.id, year) in self.dismissals
-                missing.append(
-                    MissingCertificate(document.id, sender_name, document.sort_date, is_dismissed)
+        documents = [item for item in self.documents if item.tax_year in (year - 1, year)]
+        for group in _group_by_sender(documents):
+            predecessors = [document for document in group if document.tax_year != year]
+            expected_titles = set(map(_get_title_key, predecessors))
+            received_titles = {_get_title_key(item) for item in group if item.tax_year == year}
+            if len(received_titles) >= len(expected_titles):
+                continue
+            # A dismissed certificate represents its sender, so that restoring the hint finds it.
+            dismissed = [item for item in predecessors if (item.id, year) in self.dismissals]
+            pending = [item for item in predecessors if _get_title_key(item) not in received_titles]
+            document = (dismissed or pending)[0]
+            missing.append(
+                MissingCertificate(
+                    document.id,
+                    document.sender_display_name or "",
+                    document.sort_date,
+                    received_count=len(received_titles),
+                    expected_count=len(expected_titles),
+                    is_dismissed=bool(dismissed),
                 )
-            listed_senders.update(keys)
-        return missing
+            )
+        return sorted(missing, key=lambda certificate: certificate.last_date, reverse=True)
 
 
-def _list_sender_keys(document: Document) -> set[frozenset[str]]:
+def _group_by_sender(documents: Sequence[Document]) -> list[list[Document]]:
     """A sender is identified by the name that was read, and by the name of its partner."""
-    names = (document.sender_name, document.sender_display_name)
-    return {get_name_key(name) for name in names if name}
+    groups: dict[frozenset[str], list[Document]] = {}
+    partner_keys = {
+        get_name_key(document.sender_name): get_name_key(document.sender_partner.name)
+        for document in documents
+        if document.sender_name and document.sender_partner
+    }
+    for document in documents:
+        if name := document.sender_display_name:
+            key = get_name_key(name)
+            key = key if document.sender_partner else partner_keys.get(key, key)
+            groups.setdefault(key, []).append(document)
+    return list(groups.values())
+
+
+def _get_title_key(document: Document) -> tuple[str, ...]:
+    """Return the words of the title without numbers, which a copy and a successor share."""
+    return tuple(re.findall(r"[^\W\d_]+", fold_letters(document.title)))

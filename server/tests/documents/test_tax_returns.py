@@ -46,9 +46,37 @@ def test_sender_is_missing_once_with_its_latest_certificate(account, client):
             "documentId": str(latest.id),
             "senderName": "Bank Aarhorn",
             "lastDate": "2025-02-03",
+            "receivedCount": 0,
+            "expectedCount": 1,
             "isDismissed": False,
         }
     ]
+
+
+def test_second_certificate_of_a_sender_is_missing_after_the_first(account, client):
+    pillar = create_certificate(account, 2024, title="Säule 3a 2024")
+    create_certificate(account, 2024, title="Zinsausweis 2024")
+    create_certificate(account, 2025, title="Zinsausweis 2025")
+
+    [hint] = list_hints(client)
+
+    assert hint["documentId"] == str(pillar.id)
+    assert (hint["receivedCount"], hint["expectedCount"]) == (1, 2)
+
+
+def test_copy_of_a_certificate_needs_no_successor_of_its_own(account, client):
+    create_certificate(account, 2024, title="Zinsausweis 2024")
+    create_certificate(account, 2024, title="ZINSAUSWEIS")
+    create_certificate(account, 2025, title="Zinsausweis 2025")
+
+    assert list_hints(client) == []
+
+
+def test_successor_can_have_another_title(account, client):
+    create_certificate(account, 2024, title="Zinsausweis")
+    create_certificate(account, 2025, title="Steuerbescheinigung")
+
+    assert list_hints(client) == []
 
 
 def test_successor_can_spell_the_sender_differently(account, client):

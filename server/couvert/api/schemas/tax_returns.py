@@ -19,6 +19,8 @@ class MissingCertificateSchema(ResponseSchema):
     document_id = fields.UUID(metadata={"description": "The certificate of the year before."})
     sender_name = fields.String()
     last_date = fields.Date()
+    received_count = fields.Integer(metadata={"description": "The sender's certificates so far."})
+    expected_count = fields.Integer(metadata={"description": "Those of the year before."})
     is_dismissed = fields.Boolean()
 
 

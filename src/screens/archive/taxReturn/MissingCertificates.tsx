@@ -25,7 +25,7 @@ interface MissingCertificatesProps {
   isDismissed: boolean;
 }
 
-/** The senders with a certificate for the year before `year`, and none for `year`. */
+/** The senders with fewer certificates for `year` than for the year before. */
 export function MissingCertificates({
   year,
   certificates,
@@ -70,9 +70,16 @@ export function MissingCertificates({
           <ListRow
             key={item.documentId}
             title={item.senderName}
-            subtitle={t('taxReturn.missing.lastDate', {
-              date: formatDate(item.lastDate),
-            })}
+            subtitle={
+              item.receivedCount > 0
+                ? t('taxReturn.missing.partial', {
+                    received: item.receivedCount,
+                    expected: item.expectedCount,
+                  })
+                : t('taxReturn.missing.lastDate', {
+                    date: formatDate(item.lastDate),
+                  })
+            }
             leading={
               <View
                 style={[styles.placeholder, !isDismissed && styles.warning]}

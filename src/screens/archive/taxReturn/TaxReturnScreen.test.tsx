@@ -22,6 +22,8 @@ const hint = {
   documentId: 'certificate',
   senderName: 'Bank Aarhorn',
   lastDate: '2026-01-14',
+  receivedCount: 0,
+  expectedCount: 1,
   isDismissed: false,
 };
 
@@ -82,6 +84,15 @@ it('says how documents get into an empty year', async () => {
 
   expect(await screen.findByText('Nothing for 2026 yet')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /^Export/ })).toBeNull();
+});
+
+it('says how many of the certificates of one sender have arrived', async () => {
+  const partialHint = { ...hint, receivedCount: 1, expectedCount: 2 };
+  await renderTaxReturn(createServer({ missingCertificates: [partialHint] }));
+
+  expect(
+    await screen.findByText('1 of 2 certificates received'),
+  ).toBeOnTheScreen();
 });
 
 it('exports the year although a certificate is missing', async () => {
