@@ -77,7 +77,9 @@ def update_partner(partner: Partner, details: PartnerDetails, actor_id: UUID) ->
     link_earlier_documents(partner)
 
 
-def merge_partners(account_id: UUID, target_id: UUID, source_id: UUID, client_id: UUID) -> Partner:
+def merge_partners(
+    account_id: UUID, target_id: UUID, source_id: UUID, client_id: UUID, actor_id: UUID
+) -> Partner:
     """Move the documents and identifiers of `source_id` to `target_id`, and delete the source.
 
     Raises:
@@ -99,7 +101,7 @@ def merge_partners(account_id: UUID, target_id: UUID, source_id: UUID, client_id
         update(Document).filter_by(sender_partner_id=source.id).values(sender_partner_id=target.id)
     )
     target.merge_client_id = client_id
-    directory.absorb_partner(target, source)
+    directory.absorb_partner(target, source, actor_id)
     return target
 
 

@@ -111,12 +111,15 @@ def set_partner_details(partner: Partner, details: PartnerDetails, actor_id: UUI
     emit_account_event(partner.account_id, AccountEvent.PARTNER_CHANGED, partner.id)
 
 
-def absorb_partner(target: Partner, source: Partner) -> None:
+def absorb_partner(target: Partner, source: Partner, actor_id: UUID) -> None:
     """Delete `source`. Its values fill the empty ones of `target`, or become its aliases."""
     if target.iban is None:
         target.iban = source.iban
         target.iban_changed_by_id = source.iban_changed_by_id
         target.iban_changed_at = source.iban_changed_at
+        if source.iban and source.iban_changed_at is None:
+            # An IBAN that was read from another creditor's bill counts as the actor's entry.
+            target.iban_changed_by_id, target.iban_changed_at = actor_id, get_now()
     target.email = target.email or source.email
     db.session.execute(
         update(PartnerAlias).filter_by(partner_id=source.id).values(partner_id=target.id)

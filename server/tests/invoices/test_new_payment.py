@@ -176,6 +176,17 @@ def test_iban_that_another_member_entered_on_the_partner_causes_a_warning(
     assert list_changes(owner_client, response) == [("iban", None, REGULAR_IBAN, "Nadia Caflisch")]
 
 
+def test_iban_that_another_member_merged_into_the_partner_causes_a_warning(
+    account, owner_client, member_client
+):
+    partner, source = create_partner(account), create_partner(account, "Other", iban=REGULAR_IBAN)
+    member_client.post(f"/partners/{partner.id}/merge", json={"sourcePartnerId": source.id})
+
+    response = post_new_payment(owner_client, partnerId=str(partner.id))
+
+    assert list_changes(owner_client, response) == [("iban", None, REGULAR_IBAN, "Nadia Caflisch")]
+
+
 def test_own_iban_in_place_of_the_partners_causes_no_warning(account, owner_client, member_client):
     partner = create_partner(account)
     member_client.patch(f"/partners/{partner.id}", json={"iban": OTHER_IBAN})

@@ -82,6 +82,7 @@ def merge_partner(body: PartnerMerge, partner_id: UUID) -> dict[str, object]:
         partner_id,
         body["source_partner_id"],
         body["client_id"],
+        get_current_user().id,
     )
     return _describe_partners([partner])[0]
 
