@@ -27,11 +27,11 @@ test('paid totals, a repeat and a new payment', async ({
     : RENT;
   // The repeat's first invoice follows a month later, so the test creates none.
   const dueDate = addCalendarDays(getToday(), 1);
-  for (const month of ['03', '06', '11', '12']) {
+  for (const month of ['2024-12', '2025-03', '2025-06', '2025-11', '2025-12']) {
     await markPaid(
       api,
       await createNewPayment(api, { ...rent, dueDate }),
-      `2025-${month}-01`,
+      `${month}-01`,
     );
   }
   const { invoiceId } = await deliverLetter(user, {
@@ -81,7 +81,7 @@ test('paid totals, a repeat and a new payment', async ({
 
   await openTab(page, t('common.tabs.archive'));
   await page.getByRole('searchbox').fill(rent.creditorName);
-  const linkText = t('totals.documentless.link', { count: 4 });
+  const linkText = t('totals.documentless.link', { count: 5 });
   await captureWithText('search-totals', linkText);
   await getButton(page, linkText).click();
   await captureWithText('documentless-invoices', '01.12.2025');

@@ -101,7 +101,7 @@ const VERSION_1_MIGRATIONS: Record<string, z.ZodType | undefined> = {
         unpaidCopyId: null,
       })),
   ),
-  'invoices/summary': z.looseObject({}),
+  'invoices/summary': createExtendingSchema({ uncountedSlipCount: 0 }),
 };
 
 /** Returns `data` in the format of `CACHE_VERSION`, or undefined if it cannot be converted. */

@@ -1,6 +1,7 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 
 import { useActiveAccountId } from '../context/ActiveAccountIdContext';
+import { formatReference } from '../utils/iban';
 import { useApi } from './ApiContext';
 import { useInvalidateAfterEvent } from './invalidation';
 import { createAccountKey } from './queryKeys';
@@ -49,7 +50,10 @@ export function useStartRepeat(invoiceId: string) {
 /** Sends only the changed settings, since the next due date can advance while the form is open. */
 export function useChangeRepeat(repeat: Repeat) {
   const api = useApi();
-  const collectChanges = useChangeCollector<RepeatSettings>(repeat);
+  const collectChanges = useChangeCollector<RepeatSettings>({
+    ...repeat,
+    reference: repeat.reference && formatReference(repeat.reference),
+  });
   return useRepeatMutation((settings: RepeatSettings, accountId) =>
     api.patch('/repeats/{repeat_id}', {
       accountId,

@@ -137,6 +137,7 @@ export function buildInvoiceSummary(
     openCount: 0,
     failedCount: 0,
     overdueCount: 0,
+    uncountedSlipCount: 0,
     openChf: '0.00',
     overdueChf: '0.00',
     openEur: '0.00',

@@ -7,6 +7,8 @@ export function buildRepeat(overrides: Partial<Repeat> = {}): Repeat {
     id: 'repeat-1',
     creditorName: 'Immobiliare Ceresiana SA',
     iban: 'CH9300762011623852957',
+    reference: null,
+    message: null,
     amount: '1670.00',
     currency: 'CHF',
     interval: 'monthly',
@@ -33,6 +35,7 @@ export function buildMatchTotals(
 ): Schemas['MatchTotals'] {
   return {
     paid: buildTotal(),
+    paidYears: [],
     scheduled: buildTotal(),
     unpaid: buildTotal(),
     receipts: buildTotal(),

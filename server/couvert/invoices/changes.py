@@ -26,7 +26,7 @@ def set_details(invoice: Invoice, details: InvoiceDetails) -> set[InvoiceField]:
     """Normalise and store `details`, and return the changed fields. A change clears the check."""
     changed_fields = set()
     for field, value in details.items():
-        normalized_value = _normalize_value(field, value)
+        normalized_value = normalize_value(field, value)
         if normalized_value != getattr(invoice, field.attribute_name):
             setattr(invoice, field.attribute_name, normalized_value)
             changed_fields.add(field)
@@ -76,7 +76,7 @@ def hash_iban(account_id: UUID, iban: str) -> bytes:
     return compute_keyed_hash("invoice-iban", account_id, iban)
 
 
-def _normalize_value(field: InvoiceField, value: object) -> object:
+def normalize_value(field: InvoiceField, value: object) -> object:
     if isinstance(value, str) and field in NORMALIZERS:
         value = NORMALIZERS[field](value)
     return None if value == "" else value

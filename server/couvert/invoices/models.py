@@ -202,10 +202,14 @@ class Invoice(Base):
 
     @property
     def needs_check(self) -> bool:
+        return self.is_unpaid and self.has_unchecked_details
+
+    @property
+    def has_unchecked_details(self) -> bool:
         """Whether the details are uncertain, and the user has not yet saved all marked fields."""
         is_checked = bool(self.edited_fields) and not self.fields_to_check
         is_uncertain = self.extraction_confidence < CONFIDENCE_THRESHOLD
-        return self.is_unpaid and is_uncertain and not is_checked
+        return is_uncertain and not is_checked
 
     @property
     def serialized_values(self) -> dict[str, str | None]:

@@ -8,7 +8,6 @@ from uuid import UUID
 from sqlalchemy import exists, select
 
 from couvert.core.database import db
-from couvert.invoices.changes import InvoiceDetails
 from couvert.invoices.manual import add_manual_invoice
 from couvert.invoices.models import Invoice, InvoiceField, InvoiceFieldChange
 from couvert.invoices.repeat_dates import add_interval
@@ -56,13 +55,12 @@ def _add_invoice(repeat: InvoiceRepeat, due_date: date) -> None:
         repeat_date=due_date,
     )
     template = Template(repeat.details, list_changes(InvoiceFieldChange.repeat_id == repeat.id))
-    add_manual_invoice(invoice, _parse_details(repeat, due_date), template)
+    add_manual_invoice(invoice, parse_details(repeat) | {InvoiceField.DUE_DATE: due_date}, template)
 
 
-def _parse_details(repeat: InvoiceRepeat, due_date: date) -> InvoiceDetails:
+def parse_details(repeat: InvoiceRepeat) -> dict[InvoiceField, object]:
     return {
         **{InvoiceField(name): value for name, value in repeat.details.items()},
         InvoiceField.AMOUNT: Decimal(str(repeat.details[InvoiceField.AMOUNT])),
         InvoiceField.CURRENCY: Currency(str(repeat.details[InvoiceField.CURRENCY])),
-        InvoiceField.DUE_DATE: due_date,
     }

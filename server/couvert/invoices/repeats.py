@@ -14,14 +14,15 @@ from couvert.accounts.models import Membership
 from couvert.core.clock import get_today
 from couvert.core.database import db
 from couvert.core.errors import FieldErrorCode, InvalidInputError, NotFoundError
-from couvert.invoices.errors import InvoiceFieldError, InvoiceNotRepeatableError, RepeatFieldError
+from couvert.invoices.changes import InvoiceDetails, normalize_value
+from couvert.invoices.errors import InvoiceNotRepeatableError, RepeatFieldError
 from couvert.invoices.locks import lock_invoice
 from couvert.invoices.models import Invoice, InvoiceField, InvoiceFieldChange, serialize_value
 from couvert.invoices.repeat_dates import choose_day_of_month
-from couvert.invoices.repeat_invoices import create_due_invoices, lock_repeat
+from couvert.invoices.repeat_invoices import create_due_invoices, lock_repeat, parse_details
 from couvert.invoices.repeat_models import InvoiceRepeat, RepeatInterval
 from couvert.invoices.templates import copy_changes, create_invoice_template
-from couvert.invoices.validation import MAX_AMOUNT, find_field_errors
+from couvert.invoices.validation import find_field_errors
 
 MAX_DELAY = relativedelta(years=2)
 
@@ -31,11 +32,16 @@ class RepeatSettings(TypedDict, total=False):
     next_due_date: date
     end_date: date | None
     amount: Decimal
+    iban: str | None
+    reference: str | None
+    message: str | None
 
 
 def is_repeatable(invoice: Invoice) -> bool:
     """Return whether a copy of `invoice` could be paid without a check."""
-    return not (invoice.is_in_trash or invoice.needs_check or find_field_errors(invoice))
+    # Unlike a payment, "Mark as paid" confirms no detail.
+    is_unchecked = invoice.has_unchecked_details and (invoice.is_unpaid or invoice.is_marked_paid)
+    return not (invoice.is_in_trash or is_unchecked or find_field_errors(invoice))
 
 
 def list_repeats(account_id: UUID) -> Sequence[InvoiceRepeat]:
@@ -120,21 +126,20 @@ def _reset_repeat(
 def _apply_settings(
     membership: Membership, repeat: InvoiceRepeat, settings: RepeatSettings
 ) -> None:
-    if errors := _find_setting_errors(repeat, settings):
+    details = _extract_details(settings)
+    if errors := _find_date_errors(repeat, settings) | _find_detail_errors(repeat, details):
         raise InvalidInputError(f"Invalid repeat settings: {', '.join(errors)}", errors)
     repeat.interval = settings.get("interval", repeat.interval)
     repeat.next_due_date = settings.get("next_due_date", repeat.next_due_date)
     repeat.day_of_month = choose_day_of_month(repeat.next_due_date, repeat.day_of_month)
     repeat.end_date = settings.get("end_date", repeat.end_date)
-    if "amount" in settings:
-        _set_amount(repeat, settings["amount"], membership.user_id)
+    for field, value in details.items():
+        _set_detail(repeat, field, value, membership.user_id)
     create_due_invoices(repeat, get_today())
     emit_account_event(repeat.account_id, AccountEvent.INVOICE_CHANGED)
 
 
-def _find_setting_errors(
-    repeat: InvoiceRepeat, settings: RepeatSettings
-) -> dict[str, FieldErrorCode]:
+def _find_date_errors(repeat: InvoiceRepeat, settings: RepeatSettings) -> dict[str, FieldErrorCode]:
     errors: dict[str, FieldErrorCode] = {}
     today = get_today()
     next_due_date = settings.get("next_due_date", repeat.next_due_date)
@@ -143,20 +148,37 @@ def _find_setting_errors(
         errors["nextDueDate"] = RepeatFieldError.NEXT_DUE_DATE_OUT_OF_RANGE
     if end_date is not None and end_date < next_due_date:
         errors["endDate"] = RepeatFieldError.END_BEFORE_NEXT_DUE_DATE
-    if "amount" in settings and not 0 < settings["amount"] <= MAX_AMOUNT:
-        errors["amount"] = InvoiceFieldError.AMOUNT_OUT_OF_RANGE
     return errors
 
 
-def _set_amount(repeat: InvoiceRepeat, amount: Decimal, author_id: UUID | None) -> None:
-    previous_value, new_value = repeat.details[InvoiceField.AMOUNT], serialize_value(amount)
+def _extract_details(settings: RepeatSettings) -> InvoiceDetails:
+    values: dict[str, object] = dict(settings)
+    return {
+        field: normalize_value(field, values[field.attribute_name])
+        for field in InvoiceField
+        if field.attribute_name in values
+    }
+
+
+def _find_detail_errors(
+    repeat: InvoiceRepeat, details: InvoiceDetails
+) -> dict[str, FieldErrorCode]:
+    """Return the errors that an invoice of `repeat` would have with the changed `details`."""
+    values = {**parse_details(repeat), **details}
+    return find_field_errors(Invoice(**{field.attribute_name: values[field] for field in values}))
+
+
+def _set_detail(
+    repeat: InvoiceRepeat, field: InvoiceField, value: object, author_id: UUID | None
+) -> None:
+    previous_value, new_value = repeat.details[field], serialize_value(value)
     if new_value == previous_value:
         return
-    repeat.details = repeat.details | {InvoiceField.AMOUNT: new_value}
+    repeat.details = repeat.details | {field: new_value}
     db.session.add(
         InvoiceFieldChange(
             repeat_id=repeat.id,
-            field=InvoiceField.AMOUNT,
+            field=field,
             previous_value=previous_value,
             new_value=new_value,
             author_id=author_id,

@@ -6,7 +6,7 @@ from decimal import Decimal
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ARRAY, ColumnElement, Uuid, any_, false, func, literal, select
+from sqlalchemy import ARRAY, ColumnElement, Integer, Uuid, any_, cast, false, func, literal, select
 
 from couvert.core.database import db
 from couvert.core.pagination import Page, fetch_page
@@ -15,10 +15,10 @@ from couvert.documents.search import resolve_criteria
 from couvert.documents.search_criteria import DocumentType, SearchCriteria, SearchFilters
 from couvert.documents.senders import hash_sender_name
 from couvert.extraction.results import DocumentCategory
+from couvert.invoices.alternative_slips import list_uncounted_slip_ids
 from couvert.invoices.duplicates import select_arrival_date
 from couvert.invoices.models import UNPAID_STATUSES, Invoice, InvoiceStatus, serialize_value
 from couvert.invoices.queries import select_invoices
-from couvert.invoices.selection import HAS_ALTERNATIVE_SLIP
 from couvert.invoices.totals import InvoiceGroup, InvoiceTotal, sum_groups
 from couvert.partners.identifiers import Identifier, filter_identifiers, load_identifiers
 from couvert.partners.models import IdentifierKind
@@ -28,16 +28,24 @@ _DATE = func.coalesce(Invoice.status_date, Invoice.due_date, select_arrival_date
 
 
 @dataclass(frozen=True)
+class YearTotal:
+    year: int
+    total: InvoiceTotal
+
+
+@dataclass(frozen=True)
 class MatchTotals:
-    """`unpaid` omits slips of one document and creditor, since they can be alternatives.
+    """`unpaid` omits the slips that are an alternative to a counted one.
 
     Attributes:
+        paid_years: `paid` by the year of the paid date, the latest first.
         receipts: The documents without an invoice that a user gave an amount.
         uncounted_slip_count: The number of those slips.
         documentless_count: The number of invoices in the totals that have no document.
     """
 
     paid: InvoiceTotal
+    paid_years: list[YearTotal]
     scheduled: InvoiceTotal
     unpaid: InvoiceTotal
     receipts: InvoiceTotal
@@ -56,34 +64,37 @@ class _SearchedValues(NamedTuple):
 def sum_matching_invoices(account_id: UUID, criteria: SearchCriteria) -> MatchTotals:
     conditions = resolve_criteria(account_id, criteria)
     document_ids = select(Document.id).where(*conditions)
-    is_uncounted = (Invoice.status.in_(UNPAID_STATUSES) & HAS_ALTERNATIVE_SLIP).label(
-        "is_uncounted"
-    )
+    is_uncounted = Invoice.id.in_(list_uncounted_slip_ids(account_id)).label("is_uncounted")
+    year = cast(func.extract("year", Invoice.status_date), Integer).label("year")
+    group_columns = (Invoice.status, is_uncounted, year, Invoice.currency)
     rows = db.session.execute(
         select(
-            Invoice.status,
-            is_uncounted,
-            Invoice.currency,
+            *group_columns,
             func.count().label("invoice_count"),
             func.count(Invoice.document_id).label("document_count"),
             func.sum(Invoice.amount).label("amount"),
         )
         .where(Invoice.account_id == account_id, ~Invoice.is_dismissed)
         .where(Invoice.document_id.in_(document_ids) | match_documentless(account_id, criteria))
-        .group_by(Invoice.status, is_uncounted, Invoice.currency)
+        .group_by(*group_columns)
     ).all()
 
-    def sum_statuses(*statuses: InvoiceStatus) -> InvoiceTotal:
+    def sum_statuses(*statuses: InvoiceStatus, year: int | None = None) -> InvoiceTotal:
         return sum_groups(
             [
                 InvoiceGroup(row.currency, row.invoice_count, row.amount)
                 for row in rows
-                if row.status in statuses and not row.is_uncounted
+                if row.status in statuses and not row.is_uncounted and year in (None, row.year)
             ]
         )
 
+    paid_years = {row.year for row in rows if row.status is InvoiceStatus.PAID}
     return MatchTotals(
         paid=sum_statuses(InvoiceStatus.PAID),
+        paid_years=[
+            YearTotal(year, sum_statuses(InvoiceStatus.PAID, year=year))
+            for year in sorted(paid_years, reverse=True)
+        ],
         scheduled=sum_statuses(InvoiceStatus.SCHEDULED),
         unpaid=sum_statuses(*UNPAID_STATUSES),
         receipts=_sum_receipts(conditions),

@@ -10,13 +10,14 @@ from couvert.deletion.trash import move_to_trash, purge_from_trash
 from couvert.invoices.models import Invoice
 from couvert.invoices.tasks import create_repeat_invoices, enqueue_due_repeats
 from couvert.payments.models import Payment
+from couvert.payments.review import review_payments
 from tests.factories.accounts import (
     create_business_account,
     create_client,
     create_member,
     get_owner_membership,
 )
-from tests.factories.payments import REGULAR_IBAN, create_invoice, create_payment
+from tests.factories.payments import QR_IBAN, REGULAR_IBAN, create_invoice, create_payment
 from tests.factories.repeats import create_repeat
 from tests.support.concurrency import run_concurrently
 from tests.support.events import capture_events
@@ -287,3 +288,42 @@ def test_created_invoice_is_a_duplicate_of_the_creditors_paid_bill(
 
     [warning] = list_warnings(account, list_created_invoices()[0])
     assert warning["earlierInvoice"]["id"] == str(bill.id)
+
+
+def test_next_months_rent_with_the_same_qr_reference_is_no_duplicate(
+    account, bank_account, run_beat_on
+):
+    rent = create_invoice(account, iban=QR_IBAN, due_date=date(2026, 12, 1))
+    create_payment(account, rent, bank_account)
+    create_repeat(account, rent, "2027-01-01")
+
+    run_beat_on("2026-12-22")
+
+    assert list_warnings(account, list_created_invoices()[0]) == []
+
+
+def test_repeat_of_an_invoice_without_a_due_date_can_start_today(account):
+    create_repeat(account, create_invoice(account, due_date=None), "2026-12-01")
+
+    assert list_due_dates() == ["2026-12-01"]
+
+
+@pytest.mark.parametrize("reference", [None, "Flat 3b"])
+def test_two_periods_can_be_paid_together(account, run_beat_on, reference):
+    rent = create_rent_bill(account, "2026-12-01", reference)
+    create_repeat(account, rent, "2027-01-01")
+    run_beat_on("2026-12-22")
+    invoice_ids = [rent.id, list_created_invoices()[0].id]
+
+    review = review_payments(get_owner_membership(account), invoice_ids)
+
+    assert [item.invoice.id for item in review.payable] == invoice_ids
+
+
+def test_marking_an_unchecked_invoice_as_paid_does_not_make_it_repeatable(account, owner_client):
+    invoice = create_invoice(account, confidence=0.5)
+    owner_client.post(
+        "/invoices/mark-paid", json={"invoiceIds": [invoice.id], "paidDate": "2026-12-01"}
+    )
+
+    assert owner_client.get(f"/invoices/{invoice.id}").json["canRepeat"] is False

@@ -89,6 +89,25 @@ def test_date_filter_selects_last_years_documents(account, owner_client):
     assert get_sums(totals["paid"]) == {"CHF": "472.10"}
 
 
+def test_paid_total_is_split_by_the_year_of_the_paid_date(account, owner_client):
+    set_paid(create_premium(account, "472.10", document_date=date(2026, 11, 4)), "2026-12-31")
+    set_paid(create_premium(account, "495.85", document_date=date(2026, 12, 4)), "2027-01-01")
+    set_paid(create_manual_invoice(account, amount="20.00", message="Premium"), "2026-01-01")
+
+    paid_years = get_totals(owner_client, "premium")["paidYears"]
+
+    assert [(item["year"], get_sums(item["total"])) for item in paid_years] == [
+        (2027, {"CHF": "495.85"}),
+        (2026, {"CHF": "492.10"}),
+    ]
+
+
+def test_instalments_without_a_total_are_summed(account, owner_client):
+    create_invoices(create_document(account), [create_slip("450.00"), create_slip("450.00")])
+
+    assert get_sums(get_totals(owner_client)["unpaid"]) == {"CHF": "900.00"}
+
+
 def test_document_in_the_trash_is_not_summed(account, owner_client):
     invoice = create_premium(account, "472.10")
     invoice.document.deleted_at = get_now()

@@ -53,6 +53,15 @@ export function MatchTotals({ criteria }: MatchTotalsProps) {
             />
           </AppText>
         ))}
+        {totals.paidYears.length > 1 &&
+          totals.paidYears.map(({ year, total }) => (
+            <AppText key={year} variant="label" color="tertiary">
+              {t('totals.paidInYear', {
+                year,
+                total: formatTotal(total) || t('invoices.noAmount'),
+              })}
+            </AppText>
+          ))}
         {totals.uncountedSlipCount > 0 && (
           <AppText variant="caption" color="tertiary">
             {t('totals.uncountedSlips', { count: totals.uncountedSlipCount })}

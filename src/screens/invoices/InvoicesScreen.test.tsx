@@ -74,6 +74,14 @@ it('shows the EUR total apart from the CHF total', async () => {
   expect(screen.getByText('EUR 354.00')).toBeOnTheScreen();
 });
 
+it('names the slips that the open total omits', async () => {
+  await renderInvoices([], { openCount: 3, uncountedSlipCount: 2 });
+
+  expect(
+    await screen.findByText(/^2 unpaid slips are not added up/),
+  ).toBeOnTheScreen();
+});
+
 it('describes the chart to a screen reader', async () => {
   await renderInvoices([], {
     openCount: 2,

@@ -14,9 +14,12 @@ class InvoiceTotalSchema(ResponseSchema):
     sums = fields.List(fields.Nested(CurrencySumSchema))
 
 
-class PaidYearSchema(ResponseSchema):
+class YearTotalSchema(ResponseSchema):
     year = fields.Integer()
     total = fields.Nested(InvoiceTotalSchema)
+
+
+class PaidYearSchema(YearTotalSchema):
     months = fields.List(
         fields.Nested(InvoiceTotalSchema), metadata={"description": "January to December."}
     )
@@ -31,6 +34,9 @@ class InvoiceTotalsSchema(ResponseSchema):
 
 class MatchTotalsSchema(ResponseSchema):
     paid = fields.Nested(InvoiceTotalSchema)
+    paid_years = fields.List(
+        fields.Nested(YearTotalSchema), metadata={"description": "By paid date, the latest first."}
+    )
     scheduled = fields.Nested(InvoiceTotalSchema)
     unpaid = fields.Nested(InvoiceTotalSchema)
     receipts = fields.Nested(
@@ -38,7 +44,7 @@ class MatchTotalsSchema(ResponseSchema):
         metadata={"description": "The documents with an amount and without an invoice."},
     )
     uncounted_slip_count = fields.Integer(
-        metadata={"description": "Unpaid slips that can be alternatives. No total has them."}
+        metadata={"description": "Unpaid slips that are an alternative. No total has them."}
     )
     documentless_count = fields.Integer(
         metadata={"description": "The invoices in the totals that have no document."}

@@ -25,7 +25,7 @@ from couvert.swiss_payments.currency import Currency
 MAX_STORED_LENGTH = 500
 
 
-def _create_text_field() -> SingleLineText:
+def create_detail_field() -> SingleLineText:
     return SingleLineText(max_length=MAX_STORED_LENGTH, allow_none=True)
 
 
@@ -163,6 +163,9 @@ class InvoiceSummarySchema(ResponseSchema):
     open_count = fields.Integer()
     failed_count = fields.Integer()
     overdue_count = fields.Integer(metadata={"description": "Open and failed invoices."})
+    uncounted_slip_count = fields.Integer(
+        metadata={"description": "Open slips that are an alternative. No amount includes them."}
+    )
     open_chf = Money()
     overdue_chf = Money()
     open_eur = Money()
@@ -186,15 +189,15 @@ class InvoiceDetailsInput(TypedDict, total=False):
 
 
 class InvoiceDetailsSchema(RequestSchema):
-    creditor_name = _create_text_field()
-    creditor_street = _create_text_field()
-    creditor_building_number = _create_text_field()
-    creditor_postal_code = _create_text_field()
-    creditor_town = _create_text_field()
-    creditor_country = _create_text_field()
-    iban = _create_text_field()
-    reference = _create_text_field()
-    message = _create_text_field()
+    creditor_name = create_detail_field()
+    creditor_street = create_detail_field()
+    creditor_building_number = create_detail_field()
+    creditor_postal_code = create_detail_field()
+    creditor_town = create_detail_field()
+    creditor_country = create_detail_field()
+    iban = create_detail_field()
+    reference = create_detail_field()
+    message = create_detail_field()
     amount = Money(allow_none=True)
     currency = EnumField(Currency, allow_none=True)
     due_date = fields.Date(allow_none=True)

@@ -1,6 +1,7 @@
 from marshmallow import fields
 
 from couvert.api.schemas.base import EnumField, Money, RequestSchema, ResponseSchema
+from couvert.api.schemas.invoices import create_detail_field
 from couvert.invoices.repeat_models import RepeatInterval
 from couvert.swiss_payments.currency import Currency
 
@@ -9,6 +10,8 @@ class RepeatSchema(ResponseSchema):
     id = fields.UUID()
     creditor_name = fields.String(attribute="details.creditorName")
     iban = fields.String(attribute="details.iban")
+    reference = fields.String(attribute="details.reference", allow_none=True)
+    message = fields.String(attribute="details.message", allow_none=True)
     amount = fields.String(attribute="details.amount")
     currency = fields.String(
         attribute="details.currency", metadata={"enum": list(map(str, Currency))}
@@ -30,10 +33,13 @@ class RepeatChangeSchema(RequestSchema):
     next_due_date = fields.Date()
     end_date = fields.Date(allow_none=True)
     amount = Money()
+    iban = create_detail_field()
+    reference = create_detail_field()
+    message = create_detail_field()
 
 
 class RepeatStartSchema(RepeatChangeSchema):
-    """The amount defaults to that of the invoice."""
+    """The details default to those of the invoice."""
 
     interval = EnumField(RepeatInterval, required=True)
     next_due_date = fields.Date(required=True)

@@ -57,6 +57,11 @@ export function InvoiceSummaryCard({ summary }: InvoiceSummaryCardProps) {
           </View>
         )}
       </View>
+      {summary.uncountedSlipCount > 0 && (
+        <AppText variant="caption" color="tertiary">
+          {t('totals.uncountedSlips', { count: summary.uncountedSlipCount })}
+        </AppText>
+      )}
       {toCents(summary.openChf) > 0 && (
         <DueByWeekChart periodTotals={summary.periodTotals} />
       )}

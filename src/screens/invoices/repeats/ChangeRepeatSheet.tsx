@@ -5,7 +5,6 @@ import {
   useEndRepeat,
   type Repeat,
 } from '../../../api/repeats';
-import { FormTextField } from '../../../components/forms/FormFields';
 import { SubmitFooter } from '../../../components/forms/SubmitFooter';
 import {
   BottomSheet,
@@ -18,9 +17,9 @@ import { useDisclosure } from '../../../hooks/useDisclosure';
 import { useFormSubmission } from '../../../hooks/useFormSubmission';
 import { useSheetCompletion } from '../../../hooks/useSheetCompletion';
 import { useSheetDiscardGuard } from '../../../hooks/useSheetDiscardGuard';
-import { formatAmount } from '../../../utils/money';
+import { RepeatDetailFields } from './RepeatDetailFields';
 import { RepeatFields } from './RepeatFields';
-import { useRepeatForm } from './useRepeatForm';
+import { toDetailValues, useRepeatForm } from './useRepeatForm';
 
 interface ChangeRepeatSheetProps extends SheetProps {
   repeat: Repeat;
@@ -72,7 +71,7 @@ function ChangeRepeatForm({ repeat, onClose, onEnd }: ChangeRepeatFormProps) {
       interval: repeat.interval,
       nextDueDate: repeat.nextDueDate,
       endDate: repeat.endDate ?? '',
-      amount: formatAmount(repeat.amount),
+      ...toDetailValues(repeat),
     },
     repeat.currency,
   );
@@ -84,14 +83,7 @@ function ChangeRepeatForm({ repeat, onClose, onEnd }: ChangeRepeatFormProps) {
   return (
     <>
       <RepeatFields form={form} dayOfMonth={repeat.dayOfMonth} />
-      <FormTextField
-        control={form.control}
-        name="amount"
-        label={t('repeats.amount', { currency: repeat.currency })}
-        inputMode="decimal"
-        autoComplete="off"
-        returnKeyType="done"
-      />
+      <RepeatDetailFields form={form} currency={repeat.currency} />
       <Footnote text={t('repeats.changeNote')} />
       <Button
         variant="destructiveTinted"

@@ -15,7 +15,7 @@ import { useSheetDiscardGuard } from '../../../hooks/useSheetDiscardGuard';
 import { getToday } from '../../../utils/dates';
 import { getDayOfMonth, suggestNextDueDate } from './repeatDates';
 import { RepeatFields, RepeatNotice } from './RepeatFields';
-import { useRepeatForm } from './useRepeatForm';
+import { toDetailValues, useRepeatForm } from './useRepeatForm';
 
 interface StartRepeatSheetProps extends SheetProps {
   invoice: Invoice;
@@ -46,7 +46,7 @@ function StartRepeatForm({ invoice, onClose }: StartRepeatSheetProps) {
       interval: 'monthly',
       nextDueDate: suggestNextDueDate(startDate, 'monthly'),
       endDate: '',
-      amount: invoice.amount ?? '',
+      ...toDetailValues(invoice),
     },
     invoice.currency ?? 'CHF',
   );

@@ -94,6 +94,21 @@ describe('the list of repeats', () => {
     );
   });
 
+  it('sends a changed IBAN without the unchanged reference', async () => {
+    const { server } = await renderRepeats([
+      buildRepeat({ reference: 'RF18539007547034' }),
+    ]);
+    await pressButton(REPEAT_ROW_NAME);
+
+    await fillFields({ 'IBAN / QR-IBAN': 'ch56 0483 5012 3456 7800 9' });
+    await pressButton('Save');
+
+    await screen.findByText('Repeat saved');
+    expect(server.getRequests('patch', '/repeats/{repeat_id}')[0].body).toEqual(
+      { iban: 'CH5604835012345678009' },
+    );
+  });
+
   it('ends a repeat after a confirmation', async () => {
     const { server } = await renderRepeats();
     await pressButton(REPEAT_ROW_NAME);

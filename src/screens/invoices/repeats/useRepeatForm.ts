@@ -2,9 +2,12 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 
-import type { RepeatSettings } from '../../../api/repeats';
+import type { Invoice } from '../../../api/invoices';
+import type { Repeat, RepeatSettings } from '../../../api/repeats';
 import { createValidationMessage } from '../../../i18n/validationMessage';
+import { formatReference, normalizeIban } from '../../../utils/iban';
 import { parseAmount, type Currency } from '../../../utils/money';
+import { toFormValues } from '../form/invoiceFormValues';
 
 export function isIsoDate(text: string): boolean {
   return z.iso.date().safeParse(text).success;
@@ -26,6 +29,9 @@ function createRepeatSchema(currency: Currency) {
         amount => amount !== undefined,
         createValidationMessage('invoices.form.invalidAmount'),
       ),
+    iban: z.string().transform(normalizeIban),
+    reference: z.string().transform(text => formatReference(text) || null),
+    message: z.string().transform(text => text.trim() || null),
   });
 }
 
@@ -36,7 +42,12 @@ export type RepeatForm = UseFormReturn<
   RepeatSettings
 >;
 
-/** The server checks the ranges of the dates and of the amount. */
+export function toDetailValues(source: Invoice | Repeat) {
+  const { amount, iban, reference, message } = toFormValues(source);
+  return { amount, iban, reference, message };
+}
+
+/** The server checks the ranges of the dates, and that the details are payable. */
 export function useRepeatForm(
   defaultValues: RepeatFormValues,
   currency: Currency,

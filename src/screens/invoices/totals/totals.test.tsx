@@ -137,6 +137,20 @@ describe('a search', () => {
     expect(await screen.findByText('0 documents')).toBeOnTheScreen();
   });
 
+  it('shows what was paid in each year', async () => {
+    await searchWithTotals({
+      paid: buildTotal(3, { CHF: '1440.05' }),
+      paidYears: [
+        { year: 2027, total: buildTotal(1, { CHF: '495.85' }) },
+        { year: 2026, total: buildTotal(2, { CHF: '944.20' }) },
+      ],
+    });
+
+    expect(
+      await screen.findByText('Paid in 2026: CHF 944.20'),
+    ).toBeOnTheScreen();
+  });
+
   it('updates its total when an invoice changes', async () => {
     const server = await searchWithTotals({
       unpaid: buildTotal(1, { CHF: '80.00' }),
