@@ -5,7 +5,13 @@ import {
   mailStack,
   moveRemindersToToday,
 } from '../actions/pages';
-import { addMember, createUser, openSignedIn } from '../support/accounts';
+import {
+  addMember,
+  createApiClient,
+  createUser,
+  openSignedIn,
+} from '../support/accounts';
+import { fulfillAsApi } from '../support/apiResponses';
 import { deliverLetter } from '../support/incomingMail';
 import {
   getButton,
@@ -15,7 +21,8 @@ import {
   getRow,
   getSheet,
 } from '../support/locators';
-import { test } from './documentFixtures';
+import { ROUTE_HANDLERS } from './commonFixtures';
+import { interceptApi, test } from './documentFixtures';
 
 test('reminders and filters', async ({ page, t, captureLoaded }) => {
   const user = await createUser({ name: 'Lena Brändli' });
@@ -68,6 +75,38 @@ test('edit pages', async ({ page, t, captureLoaded }) => {
   await getButton(page, t('editPages.save', { count: 2 })).click();
   await page.getByRole('alert').waitFor();
   await captureLoaded('edit-pages-offline');
+});
+
+test('edit pages without previews', async ({ page, t, captureScreen }) => {
+  const user = await createUser();
+  const { documentId, title } = await deliverLetter(user, {
+    letter: 'household_policy',
+  });
+  await interceptApi(page, /\/pages\/1\/thumbnail$/, ROUTE_HANDLERS.loading);
+  await interceptApi(page, /\/pages\/2\/thumbnail$/, ROUTE_HANDLERS.forbidden);
+  await openSignedIn(page, user);
+  await getRow(page, title).click();
+
+  await getButton(page, t('postbox.actions.more')).click();
+  await getButton(getSheet(page), t('editPages.title')).click();
+  await getButton(page, t('editPages.reloadPage', { number: 2 })).waitFor();
+  await captureScreen('edit-pages-loading');
+
+  await interceptApi(
+    page,
+    new RegExp(`/documents/${documentId}$`),
+    async route => {
+      const document = await (await route.fetch()).json();
+      await fulfillAsApi(route, {
+        json: { ...document, extractionStatus: 'pending', canEditPages: false },
+      });
+    },
+  );
+  await createApiClient(user).patch('/documents', {
+    changes: [{ documentId, status: 'processed' }],
+  });
+  await page.getByText(t('editPages.pending')).waitFor();
+  await captureScreen('edit-pages-being-read');
 });
 
 test('unlock', async ({ page, t, captureLoaded }) => {

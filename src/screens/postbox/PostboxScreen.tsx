@@ -25,8 +25,9 @@ export function PostboxScreen() {
   );
   const [chosenFilter, setChosenFilter] = useState<PostboxFilter>('postbox');
   const filter = filters.includes(chosenFilter) ? chosenFilter : 'postbox';
-  // The whole postbox stays up to date behind a filter, since the filters read it while offline.
+  // These two lists stay up to date behind any filter, since the filters read them while offline.
   useDocuments('postbox');
+  useDocuments('reminders');
   const query = useDocuments(filter);
   const selection = useSelection();
   const hasUploads = !useUnsentDocuments().isEmpty;
