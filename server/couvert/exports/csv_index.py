@@ -25,9 +25,10 @@ _COLUMNS = (
 )
 _FORMULA_PREFIXES = ("=", "+", "-", "@")
 _IDENTIFIER_COLUMNS = ("invoice_number", "reference")
-# Excel reads such text as a number or a date, which changes all but a short integer.
-_NUMERIC_TEXT = re.compile(r"[0-9][0-9.,:/eE-]*")
-_SHORT_INTEGER = re.compile(r"[1-9][0-9]{0,10}")
+# Excel would drop the leading zeros of such text, round it, or read a decimal number or a date.
+_CONVERTED_TEXT = re.compile(
+    r"0\d+|\d{12,}|\d+[.,eE]\d+|\d{1,4}[-/:]\d{1,2}|\d{1,2}[-/]\d{4}|\d{1,4}([-./]\d{1,4}){2}"
+)
 
 Cells = dict[str, str | Decimal | date | None]
 
@@ -135,13 +136,11 @@ def _translate(language: Language, key: str) -> str:
 
 
 def _format_cell(column: str, value: str | Decimal | date | None) -> str:
-    """Return text on one line, after an apostrophe if a spreadsheet would evaluate it."""
+    """Return text on one line, after an apostrophe if a spreadsheet would evaluate or convert it."""
     if isinstance(value, Decimal):
         return f"{value:.2f}"
     if isinstance(value, date):
         return format_date(value)
     line = " ".join((value or "").split())
-    is_converted = _NUMERIC_TEXT.fullmatch(line) and not _SHORT_INTEGER.fullmatch(line)
-    if is_converted and column in _IDENTIFIER_COLUMNS:
-        return f'="{line}"'
-    return f"'{line}" if line.startswith(_FORMULA_PREFIXES) else line
+    is_converted = column in _IDENTIFIER_COLUMNS and _CONVERTED_TEXT.fullmatch(line)
+    return f"'{line}" if is_converted or line.startswith(_FORMULA_PREFIXES) else line

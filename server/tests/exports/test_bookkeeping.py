@@ -119,7 +119,7 @@ def test_invoice_number_is_never_a_formula(account, client):
 def test_invoice_number_that_excel_would_convert_stays_text(account, client, number):
     create_invoice(account, invoice_number=number)
 
-    assert export_row(client)["Invoice number"] == f'="{number}"'
+    assert export_row(client)["Invoice number"] == f"'{number}"
 
 
 @pytest.mark.parametrize("number", ["4711", "R-2026-04"])
@@ -132,7 +132,7 @@ def test_other_invoice_numbers_are_plain(account, client, number):
 def test_free_reference_keeps_its_leading_zeros(account, client):
     create_invoice(account, iban=REGULAR_IBAN, reference="000815")
 
-    assert export_row(client)["Reference"] == '="000815"'
+    assert export_row(client)["Reference"] == "'000815"
 
 
 def export_two_bills(account, client):
