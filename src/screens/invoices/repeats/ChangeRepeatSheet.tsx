@@ -83,8 +83,6 @@ function ChangeRepeatForm({ repeat, onClose, onEnd }: ChangeRepeatFormProps) {
   return (
     <>
       <RepeatFields form={form} dayOfMonth={repeat.dayOfMonth} />
-      <RepeatDetailFields form={form} currency={repeat.currency} />
-      <Footnote text={t('repeats.changeNote')} />
       <Button
         variant="destructiveTinted"
         size="small"
@@ -92,6 +90,8 @@ function ChangeRepeatForm({ repeat, onClose, onEnd }: ChangeRepeatFormProps) {
         disabled={submission.isSubmitting}
         onPress={onEnd}
       />
+      <RepeatDetailFields form={form} currency={repeat.currency} />
+      <Footnote text={t('repeats.changeNote')} />
       <SubmitFooter submission={submission} label={t('common.save')} />
     </>
   );
