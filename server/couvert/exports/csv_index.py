@@ -136,7 +136,7 @@ def _translate(language: Language, key: str) -> str:
 
 
 def _format_cell(column: str, value: str | Decimal | date | None) -> str:
-    """Return text on one line, after an apostrophe if a spreadsheet would evaluate or convert it."""
+    """Return text on one line, after an apostrophe if Excel would evaluate or convert it."""
     if isinstance(value, Decimal):
         return f"{value:.2f}"
     if isinstance(value, date):
