@@ -78,6 +78,9 @@ def _describe_document(extraction: Reading, explain: bool) -> JsonObject:
         "deadline": details.deadline,
         "invoices": [_describe_slip(slip, explain) for slip in extraction.slips],
     }
+    if explain and (rejection := extraction.rejection):
+        origin = _describe_origin(rejection.origin) if rejection.origin else {}
+        document["notABill"] = {"reason": rejection.reason, **origin}
     return document | _describe_origins(details.origins) if explain else document
 
 
@@ -117,16 +120,16 @@ def _describe_address(address: Address) -> JsonObject | None:
 def _describe_origins(
     origins: Mapping[DetailField, Origin] | Mapping[SlipField, Origin],
 ) -> JsonObject:
-    descriptions = {
-        field: {
-            "page": origin.page_index + 1,
-            "box": astuple(origin.box) if origin.box else None,
-            "rule": origin.rule,
-            "phrases": origin.phrases,
-        }
-        for field, origin in origins.items()
+    return {"origins": {field: _describe_origin(origin) for field, origin in origins.items()}}
+
+
+def _describe_origin(origin: Origin) -> JsonObject:
+    return {
+        "page": origin.page_index + 1,
+        "box": astuple(origin.box) if origin.box else None,
+        "rule": origin.rule,
+        "phrases": origin.phrases,
     }
-    return {"origins": descriptions}
 
 
 def main(arguments: list[str]) -> None:
@@ -135,7 +138,7 @@ def main(arguments: list[str]) -> None:
     parser.add_argument(
         "--explain",
         action="store_true",
-        help='add "origins": the page, box, rule and wording phrases of each value',
+        help='add the page, box, rule and wording of each value, and the reason for "notABill"',
     )
     options = parser.parse_args(arguments)
     if missing_paths := [str(path) for path in options.paths if not path.is_file()]:

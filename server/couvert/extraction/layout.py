@@ -2,8 +2,10 @@
 
 import unicodedata
 from bisect import bisect_left, bisect_right
+from collections import defaultdict
 from collections.abc import Iterable, Iterator, Sequence
 from dataclasses import dataclass, field
+from itertools import pairwise
 
 from couvert.extraction.results import Box
 
@@ -11,6 +13,9 @@ from couvert.extraction.results import Box
 _MAX_WORD_GAP = 0.9
 _MAX_LINE_OFFSET = 0.6
 _MAX_LINE_DISTANCE = 3.5
+_MIN_COLUMN_GAP = 0.4
+# In character widths. The space of a monospaced font has 1.
+_MAX_SPACE_WIDTH = 1.05
 
 # Bounds the neighbour search on a page with thousands of overlapping cells.
 _MAX_NEIGHBOUR_COUNT = 200
@@ -163,16 +168,37 @@ def _is_on_same_line(first: TextBox, second: TextBox) -> bool:
 
 def merge_words(words: Iterable[TextBox]) -> Iterator[TextBox]:
     """Join each run of consecutive `words` that has no wide gap into one box."""
+    words = [word for word in words if word.text and word.height > 0]
+    column_starts = _find_column_starts(words)
     run: list[TextBox] = []
-    for word in words:
-        if not word.text or word.height <= 0:
-            continue
-        if run and not _is_adjacent(run[-1], word):
+    for index, word in enumerate(words):
+        if run and (index in column_starts or not _is_adjacent(run[-1], word)):
             yield _join_words(run)
             run = []
         run.append(word)
     if run:
         yield _join_words(run)
+
+
+def _find_column_starts(words: Sequence[TextBox]) -> set[int]:
+    """Return the index of each word that starts a column after a narrow gap.
+
+    Such a gap is wider than a space, and ends exactly where one on a neighbouring line does.
+    """
+    indexes_by_left = defaultdict(list)
+    for index, (previous, word) in enumerate(pairwise(words), 1):
+        gap = word.left - previous.right
+        if gap > _MIN_COLUMN_GAP * word.height:
+            width = previous.right - previous.left + word.right - word.left
+            if gap > _MAX_SPACE_WIDTH * width / len(previous.text + word.text):
+                indexes_by_left[round(word.left, 1)].append(index)
+    return {
+        index
+        for indexes in indexes_by_left.values()
+        for first, second in pairwise(indexes)
+        if 0 < words[second].top - words[first].top <= _MAX_LINE_DISTANCE * words[first].height
+        for index in (first, second)
+    }
 
 
 def _is_adjacent(previous: TextBox, word: TextBox) -> bool:

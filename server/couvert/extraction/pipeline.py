@@ -7,7 +7,7 @@ from io import BytesIO
 
 from PIL import Image
 
-from couvert.extraction.bills.slips import PageContent, find_slips
+from couvert.extraction.bills.slips import PageContent, find_rejection, find_slips
 from couvert.extraction.details.reading import read_details
 from couvert.extraction.file_types import FileType
 from couvert.extraction.formats.clean_pdf import CleanPdf
@@ -64,6 +64,7 @@ def extract_document(content: bytes, file_type: FileType) -> Extraction:
         text=result.text,
         slips=result.slips,
         details=result.details,
+        rejection=result.rejection,
         page_count=parsed_file.page_count,
         thumbnail=thumbnail,
         viewer_pdf=parsed_file.create_viewer_pdf(),
@@ -104,7 +105,13 @@ def recognize_document(
             renditions = Renditions(thumbnail, viewer_pdf)
     token_pages = tokenize_pages([page.page_text for page in pages])
     recognized = _read_content(parsed_file, pages, token_pages, is_text_complete=True)
-    return Recognition(recognized.text, recognized.slips, renditions, details=recognized.details)
+    return Recognition(
+        recognized.text,
+        recognized.slips,
+        renditions,
+        details=recognized.details,
+        rejection=recognized.rejection,
+    )
 
 
 def read_document(content: bytes, file_type: FileType) -> Extraction:
@@ -119,6 +126,7 @@ def read_document(content: bytes, file_type: FileType) -> Extraction:
         text=recognized.text,
         slips=recognized.slips,
         details=recognized.details,
+        rejection=recognized.rejection,
         thumbnail=renditions.thumbnail,
         viewer_pdf=renditions.viewer_pdf,
     )
@@ -144,7 +152,9 @@ def _read_content(
     )
     # The text layer of a page that waits for OCR is at most a stamp.
     awaits_ocr = not is_text_complete and any(page.needs_ocr for page in pages[:1])
+    is_rejected = is_text_complete and not slips
     return DocumentContent(
+        rejection=find_rejection(token_pages, parsed_file.e_invoice) if is_rejected else None,
         text="\n\n".join(page.page_text.text for page in pages).strip(),
         slips=slips,
         details=read_details([] if awaits_ocr else token_pages, slips),

@@ -116,6 +116,7 @@ class PaymentSlip:
     Attributes:
         confidence: At least `CONFIDENCE_THRESHOLD` only if the details are from a valid QR code.
         fields_to_check: Values that the user should compare with the document, or enter.
+        has_unsupported_currency: Whether `currency` is None because the bill is in another one.
         billing_information: The Swico data of the QR code.
     """
 
@@ -130,6 +131,7 @@ class PaymentSlip:
     due_date: date | None
     confidence: float
     fields_to_check: tuple[SlipField, ...]
+    has_unsupported_currency: bool = False
     invoice_number: str | None = None
     invoice_date: date | None = None
     vat_number: str | None = None
@@ -145,12 +147,21 @@ class PaymentSlip:
 
 
 @dataclass(frozen=True)
+class Rejection:
+    """Why a document is not a bill. `origin` is None if evidence is missing, not contradicted."""
+
+    reason: str
+    origin: Origin | None = None
+
+
+@dataclass(frozen=True)
 class DocumentContent:
     """What was read from a document. A slip's position in `slips` is its slip index."""
 
     text: str
     slips: tuple[PaymentSlip, ...]
     details: DocumentDetails = field(default_factory=DocumentDetails, kw_only=True)
+    rejection: Rejection | None = field(default=None, kw_only=True)
 
 
 @dataclass(frozen=True)

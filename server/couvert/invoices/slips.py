@@ -80,6 +80,7 @@ def _apply_bill_details(invoice: Invoice, slip: PaymentSlip) -> None:
 
 
 def get_slip_details(slip: PaymentSlip) -> InvoiceDetails:
+    default_currency = None if slip.has_unsupported_currency else Currency.CHF
     return {
         InvoiceField.CREDITOR_NAME: slip.creditor_name,
         InvoiceField.CREDITOR_STREET: slip.creditor_address.street,
@@ -92,6 +93,6 @@ def get_slip_details(slip: PaymentSlip) -> InvoiceDetails:
         InvoiceField.MESSAGE: slip.message,
         InvoiceField.AMOUNT: slip.amount,
         # `slip.fields_to_check` names a missing currency, so the user confirms the default.
-        InvoiceField.CURRENCY: slip.currency or Currency.CHF,
+        InvoiceField.CURRENCY: slip.currency or default_currency,
         InvoiceField.DUE_DATE: slip.due_date,
     }

@@ -108,3 +108,30 @@ def test_explain_prints_the_origin_of_a_value(run_command):
         "rule": "find_labelled_dates",
         "phrases": ["de/dating.issue_labels: Datum"],
     }
+
+
+@pytest.mark.parametrize(
+    ("text", "reason", "phrases"),
+    [
+        (
+            "Quittung\n\nTotal  CHF 80.00",
+            "settled: title_or_stamp",
+            ["de/titles.settled: *quittung"],
+        ),
+        (
+            "Kostenvoranschlag\n\nTotal  CHF 80.00",
+            "the title of another kind of document",
+            ["de/titles.other: *voranschlag"],
+        ),
+        ("Guten Tag", "neither a bill's title nor an amount", None),
+    ],
+)
+def test_explain_prints_why_a_document_is_not_a_bill(run_command, text, reason, phrases):
+    content = f"{text}\n\nIBAN CH93 0076 2011 6238 5295 7".encode()
+
+    (document,) = run_command("letter.txt", content, "--explain")["documents"]
+
+    assert (document["notABill"]["reason"], document["notABill"].get("phrases")) == (
+        reason,
+        phrases,
+    )

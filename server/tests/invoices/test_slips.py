@@ -105,3 +105,12 @@ def test_uncertain_slip_marks_its_fields(document):
     )
 
     assert (invoice.needs_check, invoice.fields_to_check) == (True, ["amount", "creditorTown"])
+
+
+@pytest.mark.parametrize(("is_unsupported", "expected"), [(False, "CHF"), (True, None)])
+def test_currency_defaults_to_chf_unless_the_bill_is_in_another(document, is_unsupported, expected):
+    slip = create_slip(currency=None, has_unsupported_currency=is_unsupported)
+
+    (invoice,) = create_invoices(document, [slip])
+
+    assert invoice.currency == expected

@@ -15,8 +15,10 @@ _COUNTRIES = get_folded_mapping("parties.countries")
 _POSTAL_CODE = re.compile(
     r"(?<![\w.'/+-])(?:(?:[A-Z]{1,2}) ?[-\u2013] ?|(?:CH|DE|AT|FR|FL) )?[0-9]{4,5} +(?=[A-ZÀ-Ý'])"
 )
-_BRITISH_TOWN_LINE = re.compile(
-    r"(?P<town>\D+?),? (?P<code>[A-Z]{1,2}[0-9][0-9A-Z]? [0-9][A-Z]{2})"
+# British and American postal codes follow the town, also on the next line.
+_TRAILING_CODE = re.compile(
+    r"(?:(?P<town>\D+?),? )?(?P<GB>[A-Z]{1,2}[0-9][0-9A-Z]? [0-9][A-Z]{2})"
+    r"|(?!DE|FR|IT)[A-Z]{2} (?P<US>[0-9]{5}(?:-[0-9]{4})?)"
 )
 # What follows a town without a separator: a province, a postal district, or contact data.
 _TOWN_SUFFIX = re.compile(r" (?:\(|[0-9+]|(?i:cedex|tel|fon|www)\b|[TF]:? [0-9+]|\S*@).*")
@@ -50,6 +52,8 @@ def list_parts(lines: Sequence[Span]) -> list[Span]:
 def read_address(parts: Sequence[Span], rule: str) -> Finding[Address] | None:
     """Return the address around the first postal code and town in `parts`."""
     for index, part in enumerate(parts):
+        if finding := _read_address_before_code(parts[: index + 1], rule):
+            return finding
         if (town_line := _find_town_line(part)) and (address := _read_town(town_line)):
             same_line = Span(part.page, part.start, town_line.start)
             street = _read_street([*parts[:index], same_line])
@@ -64,11 +68,24 @@ def read_address(parts: Sequence[Span], rule: str) -> Finding[Address] | None:
     return None
 
 
+def _read_address_before_code(parts: Sequence[Span], rule: str) -> Finding[Address] | None:
+    """As in "14 Calls Wharf, Leeds, LS2 7EW", where the last of `parts` has the postal code."""
+    match = _TRAILING_CODE.fullmatch(parts[-1].text)
+    if match is None or not (match["town"] or parts[:-1]):
+        return None
+    *street_parts, town_part = parts if match["town"] else parts[:-1]
+    town, country = match["town"] or town_part.text, "GB" if match["GB"] else "US"
+    if any(map(str.isdigit, town)) or len(town) > _MAX_TOWN_LENGTH:
+        return None
+    address = replace(
+        _read_street(street_parts), postal_code=match[country], town=town, country=country
+    )
+    return Finding(address, town_part.create_origin(rule))
+
+
 def _find_town_line(part: Span) -> Span | None:
     if any(isinstance(token, DateToken | IbanToken) for token in part.tokens):
         return None
-    if _BRITISH_TOWN_LINE.fullmatch(part.text):
-        return part
     amounts = part.get_tokens(AmountToken)
     end = amounts[0].start if amounts else part.end
     codes = list(_POSTAL_CODE.finditer(part.page.text, part.start, end))
@@ -77,8 +94,6 @@ def _find_town_line(part: Span) -> Span | None:
 
 
 def _read_town(line: Span) -> Address | None:
-    if british := _BRITISH_TOWN_LINE.fullmatch(line.text):
-        return Address(postal_code=british["code"], town=british["town"], country="GB")
     address = parse_address_lines("", line.text, None)
     town = _TOWN_SUFFIX.sub("", address.town or "").rstrip(" .")
     leading_words, _, last_word = town.rpartition(" ")

@@ -11,48 +11,89 @@ from decimal import Decimal
 from couvert.extraction.bills.accounts import find_payment_instruction
 from couvert.extraction.bills.context import get_words
 from couvert.extraction.bills.due_dates import states_deadline
-from couvert.extraction.bills.requests import concerns_later_payment, find_payment_requests
+from couvert.extraction.bills.payable_amount import find_total
+from couvert.extraction.bills.requests import find_later_payment_cue, find_payment_requests
 from couvert.extraction.bills.settlement import (
+    find_settlement_cue,
+    find_settlement_hint,
     find_settlement_signals,
-    has_settlement_cue,
-    has_settlement_hint,
 )
 from couvert.extraction.bills.titles import BILL_KINDS, TitleKind, find_title, get_title_kind
+from couvert.extraction.results import Rejection
 from couvert.extraction.tokens.page import TokenPage
-from couvert.extraction.tokens.spans import AmountToken, DateToken, IbanToken, PercentToken, Phrase
+from couvert.extraction.tokens.spans import (
+    AmountToken,
+    DateToken,
+    IbanToken,
+    PercentToken,
+    Phrase,
+    Span,
+)
 
 
-def find_bill_evidence(pages: Sequence[TokenPage], amount: Decimal | None) -> Phrase | None:
-    """Return the phrase which shows that `pages` ask for a payment of `amount`, if they do."""
+def find_bill_evidence(pages: Sequence[TokenPage], amount: Decimal | None) -> Phrase | Rejection:
+    """Return the phrase which shows that `pages` ask for `amount`, or the reason that none does."""
     title = find_title(pages)
     title_kind = get_title_kind(title)
     total_pages = _select_total_pages(pages, amount)
-    if not (title_kind in BILL_KINDS or amount) or find_settlement_signals(total_pages, amount):
-        return None
+    if not (title_kind in BILL_KINDS or amount):
+        return Rejection("neither a bill's title nor an amount")
+    if signals := find_settlement_signals(total_pages, amount):
+        signal, statement = next(iter(signals.items()))
+        return _reject(f"settled: {signal.name.lower()}", statement, "find_settlement_signals")
     has_deadline = states_deadline(pages, amount)
-    if requests := find_payment_requests(pages):
-        specific_requests = (request for request in requests if _is_specific(request, has_deadline))
-        return next(specific_requests, None) if title_kind is TitleKind.OTHER else requests[0]
-    if has_settlement_cue(total_pages, amount):
-        return None
-    if title_kind is TitleKind.OTHER:
-        is_prepayment = any(page.find("claims.prepayment_words") for page in pages)
-        return next(_iterate_payment_instructions(pages), None) if is_prepayment else None
-    if title_kind in BILL_KINDS and has_deadline:
+    requests = find_payment_requests(pages)
+    if title and title_kind is TitleKind.OTHER:
+        evidence = _find_request_despite_title(pages, requests, has_deadline)
+        if evidence and (requests or not find_settlement_cue(total_pages, amount)):
+            return evidence
+        return _reject("the title of another kind of document", title, "find_title")
+    if requests:
+        return requests[0]
+    if cue := find_settlement_cue(total_pages, amount):
+        return _reject("paid, debited or billed to a third party", cue, "find_settlement_cue")
+    if title and has_deadline:
         return title
-    if has_settlement_hint(total_pages, amount):
-        return None
-    if title_kind in BILL_KINDS:
+    if hint := find_settlement_hint(total_pages, amount):
+        return _reject("a means of payment, or a payout", hint, "find_settlement_hint")
+    if title:
         return title
-    if concerns_later_payment(pages):
-        return None
-    # A deadline alone is not enough, since an offer states payment terms too.
-    labels = (
-        label
-        for page in pages
-        for label in page.find("amounts.due_labels", "accounts.number_labels")
+    if cue := find_later_payment_cue(pages):
+        return _reject("a future or recurring payment", cue, "find_later_payment_cue")
+    claim = _find_claim_without_title(pages, has_deadline)
+    return claim or Rejection("no request to pay, title of a bill or charge with a deadline")
+
+
+def _reject(reason: str, cue: Span, rule: str) -> Rejection:
+    return Rejection(reason, cue.create_origin(rule, cue if isinstance(cue, Phrase) else None))
+
+
+def _find_request_despite_title(
+    pages: Sequence[TokenPage], requests: list[Phrase], has_deadline: bool
+) -> Phrase | None:
+    """An order confirmation or a policy can ask for a payment too."""
+    if requests:
+        return next((request for request in requests if _is_specific(request, has_deadline)), None)
+    is_prepayment = any(page.find("claims.prepayment_words") for page in pages)
+    return next(_iterate_payment_instructions(pages), None) if is_prepayment else None
+
+
+def _find_claim_without_title(pages: Sequence[TokenPage], has_deadline: bool) -> Phrase | None:
+    """A deadline alone is not enough, since an offer states payment terms too."""
+    for page in pages:
+        if labels := page.find("amounts.due_labels", "accounts.number_labels"):
+            return labels[0]
+    is_awaited = has_deadline or _thanks_for_payment_below_total(pages[0])
+    return next(_iterate_claims(pages), None) if is_awaited else None
+
+
+def _thanks_for_payment_below_total(page: TokenPage) -> bool:
+    """A club's bill often has no deadline. A confirmation would begin with its thanks."""
+    total = find_total([page])
+    return total is not None and any(
+        noun.start > total.token.start and noun.before.find("claims.thanks_words")
+        for noun in page.find("claims.payment_nouns")
     )
-    return next(labels, None) or (next(_iterate_claims(pages), None) if has_deadline else None)
 
 
 def _select_total_pages(pages: Sequence[TokenPage], amount: Decimal | None) -> list[TokenPage]:

@@ -3,6 +3,7 @@
 import re
 from collections.abc import Iterator, Sequence
 
+from couvert.extraction.bills.titles import BILL_KINDS, find_title, get_title_kind
 from couvert.extraction.tokens.labels import iterate_value_spans
 from couvert.extraction.tokens.page import TokenPage
 from couvert.extraction.tokens.spans import (
@@ -15,7 +16,10 @@ from couvert.extraction.tokens.spans import (
     Span,
 )
 
-_NUMBER = re.compile(r"[\s:.#°\u2013-]*(?P<number>(?=[\w./-]{0,20}[0-9])\w(?:[\w./-]{0,38}\w)?)")
+_NUMBER = re.compile(
+    r"[\s:.#°\u2013-]*"
+    r"(?P<number>(?:[A-Z]{1,2} (?=[0-9]{2}))?(?=[\w./-]{0,20}[0-9])\w(?:[\w./-]{0,38}\w)?)"
+)
 _BRACKETS = re.compile(r" ?\([^()]{1,30}\)")
 _YEAR = re.compile(r"20[0-9]{2}(?:[/-](?:20)?[0-9]{2})?")
 _OTHER_VALUES = (AmountToken, DateToken, DurationToken, IbanToken, MonthToken)
@@ -28,12 +32,34 @@ def find_bill_number(pages: Sequence[TokenPage]) -> tuple[Phrase, Span] | None:
         for label in page.find("accounts.number_labels", "accounts.invoice_words"):
             if number := next(_iterate_numbers(label), None):
                 return label, number
-    return None
+    return next(_iterate_document_numbers(pages[:1]), None)
+
+
+def _iterate_document_numbers(pages: Sequence[TokenPage]) -> Iterator[tuple[Phrase, Span]]:
+    """As in the title "Note d'honoraires n° 412", or in a field whose name is only "Nr."."""
+    title = find_title(pages)
+    title_cell = title.cell if title and get_title_kind(title) in BILL_KINDS else None
+    for page in pages:
+        for label in page.find("accounts.document_number_labels"):
+            is_heading = label.cell == title_cell or label.cell.find_leading("claims.charge_words")
+            if is_heading or label.start == label.cell.start:
+                for number in _iterate_field_values(label):
+                    is_line_item = any(cell.get_tokens(AmountToken) for cell in number.cell.row)
+                    if len(number.text) >= _MIN_UNLABELLED_LENGTH and not is_line_item:
+                        yield label, number
+    if title and title_cell:
+        yield from ((title, number) for number in _iterate_numbers(title))
+
+
+def _iterate_field_values(label: Phrase) -> Iterator[Span]:
+    """Yield the numbers beside and below `label`. One in another cell should fill that cell."""
+    numbers = filter(None, map(_read_number, iterate_value_spans(label)))
+    yield from sorted(numbers, key=lambda n: n.cell != label.cell and n.end < n.cell.end)
 
 
 def _iterate_numbers(label: Phrase) -> Iterator[Span]:
     if label.entry.key == "accounts.number_labels":
-        yield from filter(None, map(_read_number, iterate_value_spans(label)))
+        yield from _iterate_field_values(label)
         return
     # As in "Handelsrechnung (380) Nr. 471102".
     brackets = _BRACKETS.match(label.page.text, label.end, label.after.end)
@@ -55,7 +81,6 @@ def _read_number(span: Span) -> Span | None:
         return None
     number = Span(span.page, *match.span("number"))
     values = (token for token in span.tokens if isinstance(token, _OTHER_VALUES))
-    is_other_value = any(
-        value.start <= number.start and number.end <= value.end for value in values
-    )
+    start = number.end - len(number.text.split()[-1])
+    is_other_value = any(value.start <= start and number.end <= value.end for value in values)
     return None if is_other_value else number

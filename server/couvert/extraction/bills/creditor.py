@@ -108,7 +108,10 @@ def _find_only_company(letter: Letter, recipient_names: Collection[str]) -> Find
 def _iterate_label_values(label: Phrase) -> Iterator[Span]:
     page, rest = label.page, label.after
     if not any(word.folded.isalpha() for word in rest.get_tokens(Word)):
-        yield from list(iterate_label_values(label))[:1] if not label.before.tokens else ()
+        values = [] if label.before.tokens else list(iterate_label_values(label))
+        # A single word below the label with a value beside it, such as "Bank", is the next label.
+        is_list = len(values) > 1 and " " not in values[0].text and values[0].cell.right_cells
+        yield from values[1:] if is_list else values[:1]
         return
     separator = _NAME_START.match(page.text, rest.start, rest.end)
     start = separator.end() if separator else rest.start
@@ -161,9 +164,12 @@ def _find_address_after_name(
     def is_outside_recipient(span: Span) -> bool:
         return span.cell not in recipient_cells
 
+    def is_own_part(span: Span) -> bool:
+        return is_outside_recipient(span) and not span.find("accounts.bank_names")
+
     pattern = re.compile(r"\W{1,3}".join(re.findall(r"\w+", fold_text(name))) + r"\b\.?")
     addresses = (
-        read_address(list(takewhile(is_outside_recipient, parts)), "_find_address_after_name")
+        read_address(list(takewhile(is_own_part, parts)), "_find_address_after_name")
         for page in pages
         for match in list(pattern.finditer(fold_text(page.text)))[:_MAX_PLACE_COUNT]
         if match[0] and is_outside_recipient(Span(page, *match.span()))

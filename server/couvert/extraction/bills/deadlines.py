@@ -19,6 +19,7 @@ from couvert.extraction.tokens.spans import AmountToken, DateToken, NumberToken,
 
 _LAST_DAY_WORDS = ("grammar.deadline_prepositions", "grammar.last_day_words")
 _MAX_LIKELY_TERM = timedelta(days=120)
+_CUSTOMARY_DAY_COUNTS = (7, 10, 14, 15, 20, 30, 60)
 
 
 @dataclass(frozen=True)
@@ -63,6 +64,17 @@ def find_likely_due_date(
         names_bill = (subject or has_amount) and not token.cell.right_cells
         if cue or (_is_last_day(token) and (is_reminder or names_bill)):
             return Finding(value, token.create_origin("find_likely_due_date", cue or subject))
+    return None
+
+
+def find_customary_due_date(page: TokenPage, issue_date: date) -> Finding[date] | None:
+    """Return the date of a field that lies a customary term after `issue_date`, by any name."""
+    for token, value in _iterate_dates([page], issue_date):
+        is_field = not token.after.tokens and token.before.text[-1:] in ("", ":")
+        is_line_item = any(cell.get_tokens(AmountToken) for cell in token.cell.row)
+        is_customary = (value - issue_date).days in _CUSTOMARY_DAY_COUNTS
+        if is_customary and is_field and not (is_line_item or has_other_topic(token)):
+            return Finding(value, token.create_origin("find_customary_due_date"))
     return None
 
 

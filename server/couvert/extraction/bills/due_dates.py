@@ -8,6 +8,7 @@ from decimal import Decimal
 from couvert.extraction.bills.confidence import mark_field
 from couvert.extraction.bills.deadlines import (
     PrintedDueDate,
+    find_customary_due_date,
     find_likely_due_date,
     find_printed_due_dates,
 )
@@ -151,6 +152,8 @@ def _choose_due_date(slip: PaymentSlip, bill: _BillDates) -> PaymentSlip:
     # A reminder can repeat the term of the original bill beside an earlier new deadline.
     if term_date and not (likely_date and likely_date.value < term_date.value):
         return _set_due_date(slip, term_date)
+    if likely_date is None and bill.issue_date:
+        likely_date = find_customary_due_date(bill.pages[0], bill.issue_date)
     return _set_due_date(slip, likely_date or _get_latest(bill.all_due_dates), is_ambiguous=True)
 
 

@@ -16,7 +16,7 @@ from couvert.extraction.e_invoices.parser import EInvoice
 from couvert.extraction.results import Origin, PaymentSlip, SlipField
 from couvert.extraction.tokens.page import TokenPage
 from couvert.extraction.tokens.spans import IbanToken
-from couvert.swiss_payments.currency import Currency
+from couvert.swiss_payments.currency import parse_currency
 from couvert.swiss_payments.references import split_remittance_text
 
 
@@ -25,7 +25,7 @@ def read_e_invoice(e_invoice: EInvoice, pages: Sequence[TokenPage]) -> PaymentSl
     if not e_invoice.is_payable:
         return None
     # The smaller profiles have no payment means, so only the print shows a direct debit.
-    signals = set() if e_invoice.ibans else find_settlement_signals(pages[:1], e_invoice.amount)
+    signals = {} if e_invoice.ibans else find_settlement_signals(pages[:1], e_invoice.amount)
     if SettlementSignal.DIRECT_DEBIT in signals or len(signals) > 1:
         return None
     slip = _create_slip(e_invoice, _choose_account(e_invoice, pages))
@@ -81,7 +81,7 @@ def _choose_account(e_invoice: EInvoice, pages: Sequence[TokenPage]) -> str | No
 
 def _create_slip(e_invoice: EInvoice, iban: str | None) -> PaymentSlip:
     reference, message = split_remittance_text(iban, e_invoice.remittance_text or "")
-    currencies = (currency for currency in Currency if currency == e_invoice.currency_code)
+    currency = parse_currency(e_invoice.currency_code)
     return PaymentSlip(
         page_index=0,
         creditor_name=e_invoice.creditor.name,
@@ -89,7 +89,8 @@ def _create_slip(e_invoice: EInvoice, iban: str | None) -> PaymentSlip:
         iban=iban,
         reference=reference,
         amount=e_invoice.amount,
-        currency=next(currencies, None),
+        currency=currency,
+        has_unsupported_currency=e_invoice.currency_code is not None and currency is None,
         message=message or (None if reference else e_invoice.number),
         due_date=None,
         confidence=E_INVOICE_CONFIDENCE,

@@ -13,7 +13,6 @@ from couvert.extraction.details.finding import Finding
 from couvert.extraction.tokens.labels import iterate_value_spans
 from couvert.extraction.tokens.page import TokenPage
 from couvert.extraction.tokens.spans import AmountToken, CurrencyToken, NumberToken, Phrase, Span
-from couvert.swiss_payments.currency import Currency
 
 _DUE_LABELS = ("amounts.due_labels", "amounts.balance_labels")
 _TOTAL_LABELS = ("amounts.grand_total_labels", "amounts.total_labels")
@@ -41,8 +40,8 @@ def find_payable_amount(pages: Sequence[TokenPage]) -> PrintedAmount | None:
     payment_verbs = (verb for page in pages for verb in page.find("topics.payment_verbs"))
     # From the strongest evidence to the weakest.
     totals = chain(
-        _read_labelled_amounts(pages, "amounts.grand_total_labels"),
-        sorted(_read_labelled_amounts(pages, "amounts.total_labels"), key=lambda a: -abs(a.value)),
+        _read_totals(pages, "amounts.grand_total_labels"),
+        sorted(_read_totals(pages, "amounts.total_labels"), key=lambda total: -abs(total.value)),
         _read_largest_sum(rows),
         _read_sum_of_two(pages),
         _read_amounts_in_clause(payment_verbs),
@@ -56,7 +55,7 @@ def find_payable_amount(pages: Sequence[TokenPage]) -> PrintedAmount | None:
 
 def find_amount_due(pages: Sequence[TokenPage]) -> PrintedAmount | None:
     """Return the amount that is labelled as outstanding."""
-    return next(_read_labelled_amounts(pages, *_DUE_LABELS), None)
+    return next(iter(_read_totals(pages, *_DUE_LABELS)), None)
 
 
 def find_total(pages: Sequence[TokenPage]) -> PrintedAmount | None:
@@ -76,21 +75,32 @@ def precedes_total(span: Span) -> bool:
     )
 
 
-def find_currency(amount: Span | None, pages: Sequence[TokenPage]) -> Finding[Currency] | None:
-    """Return the currency on the line of `amount`, else the most frequent one of `pages`.
-
-    The result is None for a currency in which the product cannot pay.
-    """
+def find_currency(amount: Span | None, pages: Sequence[TokenPage]) -> Finding[str] | None:
+    """Return the ISO code on the line of `amount`, else the most frequent one of `pages`."""
     row = [token for cell in amount.cell.row[::-1] for token in cell.tokens] if amount else []
-    all_tokens = [token for page in pages for token in page.tokens]
+    all_tokens = (token for page in pages for token in page.tokens)
     for scope in ([amount], row, all_tokens):
         tokens = [t for t in scope if isinstance(t, AmountToken | CurrencyToken) and t.currency]
         if tokens:
-            code = statistics.mode(token.currency for token in tokens)
+            code = statistics.mode(token.currency for token in tokens if token.currency)
             token = next(token for token in tokens if token.currency == code)
-            currency = next((currency for currency in Currency if currency == code), None)
-            return Finding(currency, token.create_origin("find_currency")) if currency else None
+            return Finding(code, token.create_origin("find_currency"))
     return None
+
+
+def _read_totals(pages: Sequence[TokenPage], *keys: str) -> list[PrintedAmount]:
+    """Return the labelled amounts in the main currency of `pages`. The others are conversions."""
+    amounts = list(_read_labelled_amounts(pages, *keys))
+    if len(amounts) <= 1:
+        return amounts
+    main_currency = find_currency(None, pages)
+    main_amounts = [
+        amount
+        for amount in amounts
+        if (currency := find_currency(amount.token, [])) is None
+        or (main_currency and currency.value == main_currency.value)
+    ]
+    return main_amounts or amounts
 
 
 def _create_amount(token: NumberToken, rule: str, cue: Phrase | None = None) -> PrintedAmount:

@@ -12,6 +12,7 @@ from couvert.extraction.results import PaymentSlip, SlipField
 from couvert.extraction.tokens.page import TokenPage
 from couvert.extraction.tokens.spans import AmountToken, Cell, CurrencyToken, IbanToken, Span
 from couvert.swiss_payments.address import Address, is_town_line, parse_address_lines
+from couvert.swiss_payments.currency import parse_currency
 from couvert.swiss_payments.iban import is_swiss_iban, is_valid_iban
 
 # The receipt and the payment part repeat the heading within this many line heights.
@@ -58,7 +59,7 @@ def _read_payment_part(part: TokenPage) -> PaymentSlip:
         iban=iban.value,
         reference=reference.value if reference else None,
         amount=amount.value if amount else None,
-        currency=currency.value if currency else None,
+        currency=parse_currency(currency.value) if currency else None,
         message=_read_message(part),
         due_date=None,
         confidence=PAYMENT_PART_CONFIDENCE,

@@ -1,5 +1,6 @@
 """The payment term that pages state, such as "30 days net" or "on receipt"."""
 
+import re
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
 from datetime import date
@@ -16,6 +17,7 @@ _MAX_DAY_COUNT = 180
 _LAST_DAY_OF_MONTH = 31
 # How many tokens after a duration can name its start.
 _START_TOKEN_COUNT = 5
+_FINAL_ORDINAL = re.compile(r"\b(?P<day>[12]?[0-9])(?:\.|[a-z]{2})?$")
 
 
 @dataclass(frozen=True)
@@ -36,7 +38,13 @@ class PaymentTerm:
 
 def find_payment_term(pages: Sequence[TokenPage]) -> PaymentTerm | None:
     """Return the net term of the first page that states one. Later pages hold general terms."""
-    rules = (_read_stated_terms, _read_day_counts, _read_terms_in_words, _read_implied_terms)
+    rules = (
+        _read_stated_terms,
+        _read_day_counts,
+        _read_days_of_next_month,
+        _read_terms_in_words,
+        _read_implied_terms,
+    )
     for page in pages:
         for rule in rules:
             if terms := list(rule(page)):
@@ -80,6 +88,15 @@ def _read_day_counts(page: TokenPage) -> Iterator[PaymentTerm]:
                 cue = label.find("date_labels.term")[0]
         if cue and not has_other_topic(number):
             yield PaymentTerm(number.create_origin("_read_day_counts", cue), 0, int(number.value))
+
+
+def _read_days_of_next_month(page: TokenPage) -> Iterator[PaymentTerm]:
+    """As in "zahlbar bis zum 15. des Folgemonats"."""
+    for phrase in page.find("terms.next_month_words"):
+        ordinal, cue = _FINAL_ORDINAL.search(phrase.before.text), find_payment_cue(phrase)
+        if ordinal and cue and not has_other_topic(phrase):
+            origin = phrase.create_origin("_read_days_of_next_month", cue, phrase)
+            yield PaymentTerm(origin, days_after_month_end=int(ordinal["day"]))
 
 
 def _read_terms_in_words(page: TokenPage) -> Iterator[PaymentTerm]:

@@ -20,15 +20,18 @@ def find_payment_requests(pages: Sequence[TokenPage]) -> list[Phrase]:
     ]
 
 
-def concerns_later_payment(pages: Sequence[TokenPage]) -> bool:
-    """Return whether `pages` describe a future bill, or a recurring or contingent payment."""
-    announcements = (cue for page in pages for cue in page.find("claims.announcement_words"))
-    return any(get_clause(cue).find("titles.invoice") for cue in announcements) or any(
-        cue.sentence.find("topics.payment_verbs")
-        or any(span.get_tokens(AmountToken) for span in (cue.sentence, *cue.cell.right_cells))
-        for page in pages
-        for cue in _find_later_cues(page)
-    )
+def find_later_payment_cue(pages: Sequence[TokenPage]) -> Phrase | None:
+    """Return a phrase that describes a future bill, or a recurring or contingent payment."""
+    for page in pages:
+        for cue in page.find("claims.announcement_words"):
+            if get_clause(cue).find("titles.invoice"):
+                return cue
+        for cue in _find_later_cues(page):
+            line = (cue.sentence, *cue.cell.right_cells)
+            has_amount = any(span.get_tokens(AmountToken) for span in line)
+            if has_amount or cue.sentence.find("topics.payment_verbs"):
+                return cue
+    return None
 
 
 def _find_later_cues(scope: Span | TokenPage) -> list[Phrase]:

@@ -7,7 +7,12 @@ from couvert.extraction.bills.accounts import find_creditor_ibans
 from couvert.extraction.bills.bill_number import find_bill_number
 from couvert.extraction.bills.issue_date import find_issue_date
 from couvert.extraction.bills.payable_amount import find_total, may_have_total
-from couvert.extraction.bills.titles import TitleKind, find_largest_titles, find_title_kind
+from couvert.extraction.bills.titles import (
+    TitleKind,
+    find_largest_titles,
+    find_title_kind,
+    may_have_title,
+)
 from couvert.extraction.layout import group_into_rows
 from couvert.extraction.tokens.page import TokenPage
 
@@ -23,8 +28,8 @@ def split_into_sections(pages: Sequence[TokenPage]) -> list[Section]:
     has_totals = [may_have_total(page) for page in pages]
     runs: list[Section] = []
     for index, page in enumerate(pages):
-        can_start = any(has_totals[index : index + _EDGE_PAGE_COUNT])
-        for part in _split_page(page) if has_totals[index] else [page]:
+        can_start = any(has_totals[index : index + _EDGE_PAGE_COUNT]) and may_have_title(page)
+        for part in _split_page(page) if can_start and has_totals[index] else [page]:
             if not runs or (can_start and find_largest_titles(part)):
                 runs.append([])
             runs[-1].append(part)

@@ -12,7 +12,7 @@ from enum import Enum, auto
 from couvert.extraction.bills.context import get_clause, get_words
 from couvert.extraction.bills.payable_amount import find_amount_due, precedes_total
 from couvert.extraction.bills.requests import find_payment_requests
-from couvert.extraction.bills.titles import TitleKind, find_title_kind
+from couvert.extraction.bills.titles import TitleKind, find_title, get_title_kind
 from couvert.extraction.tokens.labels import iterate_value_spans
 from couvert.extraction.tokens.page import TokenPage
 from couvert.extraction.tokens.spans import AmountToken, Phrase, Span
@@ -35,43 +35,46 @@ class SettlementSignal(Enum):
 
 def find_settlement_signals(
     pages: Sequence[TokenPage], amount: Decimal | None
-) -> set[SettlementSignal]:
-    """Return the kinds of statement in `pages` which say that `amount` is not to be paid."""
+) -> dict[SettlementSignal, Span]:
+    """Return the first statement of each kind which says that `amount` is not to be paid."""
 
-    def has_statement(key: str) -> bool:
-        return any(map(_is_statement, _find_facts(pages, amount, key)))
+    def find_statement(key: str) -> Span | None:
+        return next(filter(_is_statement, _find_facts(pages, amount, key)), None)
 
-    amount_due = find_amount_due(pages)
+    title, amount_due = find_title(pages), find_amount_due(pages)
+    is_settled_title = get_title_kind(title) is TitleKind.SETTLED
     is_open = amount_due is not None and amount_due.value > 0
-    is_requested = bool(find_payment_requests(pages))
-    notices = (cue for page in pages for cue in page.find("settlement.do_not_pay_statements"))
-    signals = {
-        SettlementSignal.TITLE_OR_STAMP: (
-            find_title_kind(pages) is TitleKind.SETTLED or _has_paid_stamp(pages[0])
-        ),
-        SettlementSignal.ZERO_BALANCE: amount_due is not None and not is_open,
-        SettlementSignal.DO_NOT_PAY: any(
-            not _has_reservation(cue) and _covers_amount(cue, amount) for cue in notices
-        ),
-        SettlementSignal.PAID: not is_requested and has_statement("settlement.paid_words"),
-        SettlementSignal.DIRECT_DEBIT: not is_requested
-        and (has_statement("settlement.debit_words") or any(map(_states_payment_method, pages))),
-        # Beside an open balance, a refund concerns a part or an earlier bill.
-        SettlementSignal.REFUND: not (is_requested or is_open)
-        and has_statement("settlement.refund_words"),
+    notices = (
+        cue
+        for page in pages
+        for cue in page.find("settlement.do_not_pay_statements")
+        if not _has_reservation(cue) and _covers_amount(cue, amount)
+    )
+    statements: dict[SettlementSignal, Span | None] = {
+        SettlementSignal.TITLE_OR_STAMP: title if is_settled_title else _find_paid_stamp(pages[0]),
+        SettlementSignal.ZERO_BALANCE: amount_due.token if amount_due and not is_open else None,
+        SettlementSignal.DO_NOT_PAY: next(notices, None),
     }
-    return {signal for signal, is_present in signals.items() if is_present}
+    if not find_payment_requests(pages):
+        methods = (means for page in pages for means in _iterate_payment_methods(page))
+        debit = find_statement("settlement.debit_words") or next(methods, None)
+        statements[SettlementSignal.DIRECT_DEBIT] = debit
+        statements[SettlementSignal.PAID] = find_statement("settlement.paid_words")
+        # Beside an open balance, a refund concerns a part or an earlier bill.
+        if not is_open:
+            statements[SettlementSignal.REFUND] = find_statement("settlement.refund_words")
+    return {signal: statement for signal, statement in statements.items() if statement}
 
 
-def has_settlement_cue(pages: Sequence[TokenPage], amount: Decimal | None) -> bool:
-    """Return whether a word says that `amount` is paid, debited or billed to a third party."""
+def find_settlement_cue(pages: Sequence[TokenPage], amount: Decimal | None) -> Span | None:
+    """Return a word which says that `amount` is paid, debited or billed to a third party."""
     cues = (cue for page in pages for cue in _iterate_cues(page))
-    return any(_is_fact(cue) and _covers_amount(cue, amount) for cue in cues)
+    return next((cue for cue in cues if _is_fact(cue) and _covers_amount(cue, amount)), None)
 
 
-def has_settlement_hint(pages: Sequence[TokenPage], amount: Decimal | None) -> bool:
-    """Return whether `pages` name a means of payment, or a payment to the reader."""
-    return any(_find_facts(pages, amount, "settlement.hints", "settlement.payment_means"))
+def find_settlement_hint(pages: Sequence[TokenPage], amount: Decimal | None) -> Phrase | None:
+    """Return the name of a means of payment, or of a payment to the reader."""
+    return next(_find_facts(pages, amount, "settlement.hints", "settlement.payment_means"), None)
 
 
 def _iterate_cues(page: TokenPage) -> Iterator[Span]:
@@ -107,15 +110,15 @@ def _is_statement(cue: Phrase) -> bool:
     return _names_bill(cue) and (len(cue.entry.words) > 1 or bool(cue.sentence.find(*keys)))
 
 
-def _states_payment_method(page: TokenPage) -> bool:
+def _iterate_payment_methods(page: TokenPage) -> Iterator[Phrase]:
     """As in "Zahlungsart: Kreditkarte"."""
-    return any(
-        len(get_words(means.before)) - len(get_words(label.before)) <= _MAX_METHOD_WORDS
-        and _is_fact(means)
+    return (
+        means
         for label in page.find("settlement.payment_method_labels")
         if not label.before.tokens and label.after.text[:1] in ("", ":")
         for value in iterate_value_spans(label)
         for means in value.find("settlement.payment_means", "settlement.direct_debit_names")
+        if len(get_words(means.before)) <= _MAX_METHOD_WORDS and _is_fact(means)
     )
 
 
@@ -126,7 +129,10 @@ def _has_reservation(cue: Span) -> bool:
         len(name.before.tokens) <= _MAX_METHOD_WORDS
         for name in cue.sentence.find("settlement.direct_debit_names")
     )
-    return bool(cue.sentence.find(*keys) or is_advertisement) or any(
+    # A narrow cell can wrap between "NON" and "ACQUITTÉS".
+    above = None if cue.before.tokens else cue.cell.cell_above
+    is_negated = above and above.find_trailing("grammar.negations") and not above.text.endswith(".")
+    return bool(cue.sentence.find(*keys) or is_advertisement or is_negated) or any(
         _FORM_MARKS.search(span.text) for span in line
     )
 
@@ -156,12 +162,12 @@ def _covers_amount(cue: Span, amount: Decimal | None) -> bool:
     return not values or (amount in values and not (row_tokens and precedes_total(cue)))
 
 
-def _has_paid_stamp(page: TokenPage) -> bool:
-    """Return whether "paid" stands alone, rather than as the label of a row or a column."""
+def _find_paid_stamp(page: TokenPage) -> Phrase | None:
+    """Return a "paid" that stands alone, rather than as the label of a row or a column."""
     for cue in page.find("settlement.paid_words"):
         is_alone = not get_words(cue.after) and cue.before.text[-1:] in ("", ":", "*")
         values = filter(None, (cue.cell, *cue.cell.right_cells, cue.cell.cell_below))
         has_amount = any(value.get_tokens(AmountToken) for value in values)
         if is_alone and not (has_amount or cue.cell.text.islower() or _has_reservation(cue)):
-            return True
-    return False
+            return cue
+    return None

@@ -16,7 +16,7 @@ from couvert.extraction.bills.settlement import SettlementSignal, find_settlemen
 from couvert.extraction.bills.text_slip import read_text_bill
 from couvert.extraction.e_invoices.parser import EInvoice
 from couvert.extraction.layout import PageText
-from couvert.extraction.results import PaymentSlip, SlipField
+from couvert.extraction.results import PaymentSlip, Rejection, SlipField
 from couvert.extraction.tokens.page import TokenPage, tokenize_text
 from couvert.swiss_payments.qr_payload import parse_qr_payload
 
@@ -71,6 +71,16 @@ def find_slips(
     return tuple(map(assess_slip, slips + text_slips))
 
 
+def find_rejection(pages: Sequence[TokenPage], e_invoice: EInvoice | None) -> Rejection:
+    """Return the reason that `find_slips` has no result for the complete text of `pages`."""
+    if e_invoice and not e_invoice.is_payable:
+        return Rejection("the embedded e-invoice is not payable by transfer")
+    result = read_text_bill(_select_summary_pages(pages, []))
+    if isinstance(result, Rejection):
+        return result
+    return Rejection("the payment part or the e-invoice is a notice, or stated to be settled")
+
+
 def _read_undecoded_parts(
     page: TokenPage, decoded_count: int, known_slips: list[PaymentSlip]
 ) -> list[PaymentSlip]:
@@ -115,7 +125,7 @@ def _read_text_slips(sections: list[Section]) -> list[PaymentSlip]:
     slips_by_identity: dict[tuple[object, ...], PaymentSlip] = {}
     for section in sections:
         pages = _select_summary_pages(section, [])
-        if slip := read_text_bill(pages):
+        if isinstance(slip := read_text_bill(pages), PaymentSlip):
             slips_by_identity.setdefault(_get_identity(slip), assign_due_dates([slip], pages)[0])
     return list(slips_by_identity.values())
 
@@ -137,7 +147,7 @@ def _select_payable(
     slips = [slip for slip in slips if not _is_notice(slip)]
     # The first page says nothing about the other bills of a merged file.
     is_one_bill = len({slip.iban for slip in slips}) == 1
-    signals = find_settlement_signals([first_page], slips[0].amount) if is_one_bill else set()
+    signals = set(find_settlement_signals([first_page], slips[0].amount) if is_one_bill else ())
     if can_drop and len(slips) == 1 and _is_overruled(slips[0], first_page, signals):
         return []
     # Some billing software writes 0.00 for an amount that the payer chooses.

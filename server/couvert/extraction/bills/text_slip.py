@@ -21,24 +21,25 @@ from couvert.extraction.bills.payable_amount import (
 )
 from couvert.extraction.details.finding import Finding, collect_origins
 from couvert.extraction.layout import PageText
-from couvert.extraction.results import PaymentSlip, SlipField
+from couvert.extraction.results import PaymentSlip, Rejection, SlipField
 from couvert.extraction.tokens.page import TokenPage, tokenize_pages, tokenize_text
 from couvert.extraction.tokens.spans import Phrase
 from couvert.swiss_payments.address import Address
+from couvert.swiss_payments.currency import parse_currency
 
 MAX_GUESS_LENGTH = 20_000
 
 
-def read_text_bill(pages: Sequence[TokenPage]) -> PaymentSlip | None:
-    """Return the details of `pages` if they ask for a payment to an IBAN."""
+def read_text_bill(pages: Sequence[TokenPage]) -> PaymentSlip | Rejection:
+    """Return the details of `pages` if they ask for a payment to an IBAN, else the reason."""
     if not find_creditor_ibans(pages):
-        return None
+        return Rejection("no IBAN of a creditor")
     amount = find_payable_amount(pages)
     if amount and amount.value <= 0:
-        return None
+        return Rejection("an amount of zero or a credit", amount.origin)
     evidence = find_bill_evidence(pages, amount.value if amount else None)
-    if not evidence:
-        return None
+    if isinstance(evidence, Rejection):
+        return evidence
     return add_bill_data(add_creditor(_read_details(pages, amount, evidence), pages), pages)
 
 
@@ -93,8 +94,9 @@ def _read_details(
     evidence: Phrase | None = None,
 ) -> PaymentSlip:
     """The origin of the IBAN names `evidence`, the phrase that makes the document a bill."""
-    currency = find_currency(amount.token if amount else None, pages)
-    token = choose_iban(pages, currency.value if currency else None)
+    currency_code = find_currency(amount.token if amount else None, pages)
+    currency = parse_currency(currency_code.value) if currency_code else None
+    token = choose_iban(pages, currency)
     iban = Finding(token.value, token.create_origin("choose_iban", evidence)) if token else None
     reference = find_reference(pages, iban.value if iban else None)
     return PaymentSlip(
@@ -104,7 +106,8 @@ def _read_details(
         iban=iban.value if iban else None,
         reference=reference.value if reference else None,
         amount=amount.value if amount else None,
-        currency=currency.value if currency else None,
+        currency=currency,
+        has_unsupported_currency=currency_code is not None and currency is None,
         message=find_message(pages),
         due_date=None,
         confidence=TEXT_CONFIDENCE,
@@ -114,7 +117,7 @@ def _read_details(
                 SlipField.IBAN: iban,
                 SlipField.REFERENCE: reference,
                 SlipField.AMOUNT: amount,
-                SlipField.CURRENCY: currency,
+                SlipField.CURRENCY: currency_code,
             }
         ),
     )

@@ -46,6 +46,10 @@ def find_title(pages: Sequence[TokenPage]) -> Phrase | None:
     return None
 
 
+def may_have_title(page: TokenPage) -> bool:
+    return page.may_contain(*_KEYS)
+
+
 def find_largest_titles(page: TokenPage) -> list[Phrase]:
     cells = dict.fromkeys(phrase.cell for phrase in page.find(*_KEYS))
     titles = list(filter(None, map(_read_title, cells)))

@@ -114,6 +114,9 @@ def _iterate_pages(document: pdfium.PdfDocument, is_rendition: bool) -> Iterator
 def _load_flattened_page(document: pdfium.PdfDocument, page_index: int) -> pdfium.PdfPage:
     """Load a page with its form values and annotations merged into the text layer."""
     page = document[page_index]
+    # Flattening also succeeds on an empty list of annotations, and the page would load twice.
+    if pdfium_raw.FPDFPage_GetAnnotCount(page) == 0:
+        return page
     result = pdfium_raw.FPDFPage_Flatten(page, pdfium_raw.FLAT_NORMALDISPLAY)
     if result != pdfium_raw.FLATTEN_SUCCESS:
         return page
@@ -123,7 +126,7 @@ def _load_flattened_page(document: pdfium.PdfDocument, page_index: int) -> pdfiu
 
 def _read_page(page: pdfium.PdfPage, is_rendition: bool) -> Page:
     text_layer = read_text_layer(page)
-    images = list(page.get_objects(filter=[pdfium_raw.FPDF_PAGEOBJ_IMAGE]))
+    images = _list_images(page)
     is_scan = False
     if not is_rendition and is_garbled(text_layer.text):
         text_layer, needs_ocr = PageText(), True
@@ -143,6 +146,21 @@ def _read_page(page: pdfium.PdfPage, is_rendition: bool) -> Page:
         render_scan=partial(_render_scan, page, scale) if is_scan else None,
         render_for_ocr=partial(_render_for_ocr, page) if images and not needs_ocr else None,
     )
+
+
+def _list_images(page: pdfium.PdfPage) -> list[pdfium.PdfImage]:
+    """`get_objects` wraps every object, which is slow for a QR code of a thousand paths."""
+    count = pdfium_raw.FPDFPage_CountObjects(page)
+    objects = [pdfium_raw.FPDFPage_GetObject(page.raw, index) for index in range(count)]
+    while objects:
+        page_object = objects.pop()
+        object_type = pdfium_raw.FPDFPageObj_GetType(page_object)
+        if object_type == pdfium_raw.FPDF_PAGEOBJ_IMAGE:
+            return list(page.get_objects(filter=[pdfium_raw.FPDF_PAGEOBJ_IMAGE]))
+        if object_type == pdfium_raw.FPDF_PAGEOBJ_FORM:
+            indexes = range(pdfium_raw.FPDFFormObj_CountObjects(page_object))
+            objects += [pdfium_raw.FPDFFormObj_GetObject(page_object, index) for index in indexes]
+    return []
 
 
 def _render_for_ocr(page: pdfium.PdfPage) -> MatLike:

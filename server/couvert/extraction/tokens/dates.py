@@ -33,6 +33,8 @@ _LETTERS = re.compile("[a-z]+")
 _SLASHED_DATE = re.compile(
     r"(?<![0-9/-])([0-3]?[0-9])([/-])([0-3]?[0-9])\2(?:20)?[0-9]{2}(?![0-9])"
 )
+# As in "Salem, OR 97301". DE, FR and IT are the prefixes of European postal codes.
+_US_TOWN_LINE = re.compile(r"[a-z], (?!DE|FR|IT)[A-Z]{2} [0-9]{5}(?:-[0-9]{4})?\b(?! [A-Z][a-z])")
 # OCR reads the French "1er" as "ler", "Ier" or "rer".
 _MISREAD_FIRST = re.compile(r"(?<![a-z])[lir](?=er )")
 _MONTH_COUNT = 12
@@ -42,10 +44,16 @@ _MAX_SHORT_YEAR = 98
 
 
 def is_month_first(text: str) -> bool:
-    """Return whether most unambiguous dates of `text` are like 01/31/2027, not 31/01/2027."""
+    """Return whether most unambiguous dates of `text` are like 01/31/2027, not 31/01/2027.
+
+    Without such dates, an address in the United States decides.
+    """
     pairs = [(int(first), int(second)) for first, _, second in _SLASHED_DATE.findall(text)]
     month_first_count = sum(first <= _MONTH_COUNT < second for first, second in pairs)
-    return month_first_count > sum(second <= _MONTH_COUNT < first for first, second in pairs)
+    day_first_count = sum(second <= _MONTH_COUNT < first for first, second in pairs)
+    if pairs and month_first_count == day_first_count:
+        return bool(_US_TOWN_LINE.search(text))
+    return month_first_count > day_first_count
 
 
 def scan_dates(page: TokenPage, text: str) -> Iterator[Token]:

@@ -30,6 +30,9 @@ def scan_durations(page: TokenPage, text: str) -> Iterator[DurationToken]:
             yield DurationToken(page, *match.span(), month_count=_read_count(match["count"]))
         else:
             day_count = _read_count(match["count"]) * (7 if match["weeks"] else 1)
+            if match["working_days"]:
+                # A weekend for every five. With a remainder or a holiday, the date is early.
+                day_count += 2 * (day_count // 5)
             yield DurationToken(page, *match.span(), day_count)
 
 
@@ -51,7 +54,8 @@ def _compile_duration(languages: tuple[str, ...]) -> re.Pattern[str]:
     return re.compile(
         rf"(?<![a-z0-9])(?<![0-9][.,'])(?:(?P<count>[0-9]{{1,3}}|{compound_number})"
         rf"(?: \([\w -]{{1,20}}\))?[ -]?(?:{join_list('duration_fillers')} )?"
-        rf"(?:{join_list('day_units')}|(?P<weeks>{join_list('week_units')})"
+        rf"(?:(?P<working_days>{join_list('working_day_units')})"
+        rf"|{join_list('day_units')}|(?P<weeks>{join_list('week_units')})"
         rf"|(?P<months>{join_list('month_units')}))"
         rf"|(?P<named_days>{named_days})|(?P<named_month>{join_list('named_months')}))(?![a-z0-9])"
     )

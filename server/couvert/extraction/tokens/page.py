@@ -18,7 +18,7 @@ from couvert.extraction.tokens.paragraphs import group_into_paragraphs
 from couvert.extraction.tokens.spans import Cell, Phrase, Span, SpanT, Token, Word
 from couvert.extraction.tokens.words import find_sentence_starts, scan_words
 from couvert.extraction.wording import fold_text
-from couvert.extraction.wording.matching import fold_word, match_entries
+from couvert.extraction.wording.matching import fold_word, has_entry, match_entries
 from couvert.extraction.wording.tables import LANGUAGES, MULTILINGUAL_SUBJECTS, load_table
 
 # Each scanner sees only the text that the scanners before it have left.
@@ -66,6 +66,7 @@ class TokenPage:
         self.find_box_above = cache(page_text.find_cell_above)
         self.find_box_below = cache(page_text.find_cell_below)
         self._phrases_by_key: dict[str, list[Phrase]] = {}
+        self._phrases_by_keys: dict[tuple[str, ...], list[Phrase]] = {}
 
     @cached_property
     def text(self) -> str:
@@ -126,24 +127,18 @@ class TokenPage:
 
     def may_contain(self, *keys: str) -> bool:
         """A fast check before `find`, which spares the inner pages of a long file their tokens."""
-        return any(
-            entry.key in keys
-            for subject in {key.partition(".")[0] for key in keys}
-            for _, entry in match_entries(self._plain_words, subject, self._get_languages(subject))
-        )
+        return has_entry(self._plain_words, keys, self.languages)
 
-    def get_phrases(self, key: str) -> list[Phrase]:
-        """Return the phrases of one list.
+    def get_phrases(self, keys: tuple[str, ...]) -> list[Phrase]:
+        """Return the phrases of the lists `keys`, from top to bottom. The result is shared.
 
         Raises:
-            KeyError: If the wording files have no list `key`.
+            KeyError: If the wording files lack one of the lists.
         """
-        if key not in self._phrases_by_key:
-            subject = key.partition(".")[0]
-            self._phrases_by_key |= {f"{subject}.{name}": [] for name in load_table(subject, "en")}
-            for phrase in self._match_phrases(subject):
-                self._phrases_by_key[phrase.entry.key].append(phrase)
-        return self._phrases_by_key[key]
+        if keys not in self._phrases_by_keys:
+            phrases = (phrase for key in keys for phrase in self._get_list_phrases(key))
+            self._phrases_by_keys[keys] = sorted(phrases, key=_get_start)
+        return self._phrases_by_keys[keys]
 
     def split(self, cuts: Sequence[float]) -> list["TokenPage"]:
         """Return the parts of the page between the ascending vertical positions `cuts`."""
@@ -187,6 +182,14 @@ class TokenPage:
     @cached_property
     def _plain_words(self) -> list[str]:
         return _PLAIN_WORD.findall(fold_word(self.page_text.text))
+
+    def _get_list_phrases(self, key: str) -> list[Phrase]:
+        if key not in self._phrases_by_key:
+            subject = key.partition(".")[0]
+            self._phrases_by_key |= {f"{subject}.{name}": [] for name in load_table(subject, "en")}
+            for phrase in self._match_phrases(subject):
+                self._phrases_by_key[phrase.entry.key].append(phrase)
+        return self._phrases_by_key[key]
 
     def _get_languages(self, subject: str) -> tuple[str, ...]:
         return LANGUAGES if subject in MULTILINGUAL_SUBJECTS else self.languages

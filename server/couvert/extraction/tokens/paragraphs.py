@@ -1,13 +1,16 @@
 """Joins the lines that wrap one paragraph."""
 
+import re
 from math import inf
 
 from couvert.extraction.layout import PageText, TextBox, group_into_rows
+from couvert.swiss_payments.iban import is_valid_iban
 
 _MIN_WRAPPED_LINE_LENGTH = 55
 _MAX_ROW_LABEL_LENGTH = 28
 # In line heights.
 _MAX_WORD_GAP = 1.5
+_FINAL_IBAN_GROUPS = re.compile(r"\b[A-Z]{2}[0-9]{2}(?: [0-9A-Z]{4}){1,7}$")
 
 
 def group_into_paragraphs(page_text: PageText) -> list[list[TextBox]]:
@@ -29,13 +32,19 @@ def group_into_paragraphs(page_text: PageText) -> list[list[TextBox]]:
                 paragraphs.append(paragraph)
             paragraph.append(cell)
             open_paragraphs[cell] = paragraph
-            if len(cell.text) >= _MIN_WRAPPED_LINE_LENGTH or _ends_in_lower_case(cell):
+            is_long = len(cell.text) >= _MIN_WRAPPED_LINE_LENGTH
+            if is_long or _ends_in_lower_case(cell) or _ends_inside_iban(cell):
                 wrap_limit = max(wrap_limit, cell.bottom + cell.height)
     return paragraphs
 
 
 def _ends_in_lower_case(line: TextBox) -> bool:
     return line.text.rpartition(" ")[2].islower()
+
+
+def _ends_inside_iban(line: TextBox) -> bool:
+    groups = _FINAL_IBAN_GROUPS.search(line.text)
+    return groups is not None and not is_valid_iban(groups[0].replace(" ", ""))
 
 
 def _is_word_gap(left_cell: TextBox, cell: TextBox) -> bool:
@@ -46,6 +55,8 @@ def _is_word_gap(left_cell: TextBox, cell: TextBox) -> bool:
 
 
 def _is_wrapped(page_text: PageText, line: TextBox, next_line: TextBox) -> bool:
+    if next_line.text[0].isdigit() and _ends_inside_iban(line):
+        return True
     starts_in_sentence = next_line.text[0].islower()
     is_aligned = starts_in_sentence or abs(line.left - next_line.left) <= line.height
     if not is_aligned or next_line.top - line.bottom > line.height:

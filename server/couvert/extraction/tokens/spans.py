@@ -72,9 +72,7 @@ class Span:
 
     def find(self, *keys: str) -> list[Phrase]:
         """Return the phrases of the wording lists `keys` that start in the span, in order."""
-        lists = filter(None, map(self.page.get_phrases, keys))
-        phrases = [phrase for phrase_list in lists for phrase in self._select(phrase_list)]
-        return sorted(phrases, key=_get_start)
+        return list(self._select(self.page.get_phrases(keys)))
 
     def find_leading(self, *keys: str) -> Phrase | None:
         """Return the phrase of `keys` with which the span starts."""

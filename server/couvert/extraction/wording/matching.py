@@ -72,6 +72,16 @@ def match_entries(
             yield from ((index, entry) for entry in best.values())
 
 
+def has_entry(words: Sequence[str], keys: Sequence[str], languages: tuple[str, ...]) -> bool:
+    """Return whether the folded `words` match an entry of `keys`, even inside a longer match."""
+    return any(
+        entry.key in keys and _continues(entry, words, index)
+        for subject in {key.partition(".")[0] for key in keys}
+        for index, word in enumerate(words)
+        for entry in _find_entries_starting_with(word, subject, languages)
+    )
+
+
 def _is_verbatim(entry: Entry, words: Sequence[str], index: int) -> bool:
     return all(map(fnmatchcase, words[index : index + len(entry.words)], entry.words))
 
