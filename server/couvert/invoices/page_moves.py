@@ -10,9 +10,11 @@ from sqlalchemy import update
 from couvert.accounts.events import AccountEvent, emit_account_event
 from couvert.core.database import db
 from couvert.documents.models import Document, DocumentEvent
+from couvert.extraction.results import SlipField
 from couvert.invoices.locks import lock_document_invoices
 from couvert.invoices.models import Invoice
 from couvert.invoices.queries import list_document_invoices
+from couvert.invoices.slip_matching import is_unverified
 
 
 @dataclass(frozen=True)
@@ -34,7 +36,8 @@ def move_invoices(document: Document, targets: Mapping[int, PageTarget]) -> None
         return
     for invoice in invoices:
         if invoice.page_index is not None:
-            _move_to_page(invoice, targets[invoice.page_index], targets)
+            target = _choose_target(invoice, targets[invoice.page_index], targets)
+            _move_to_page(invoice, target, targets)
     link_alternative_slips(invoices)
     for changed_document in {document, *(invoice.document for invoice in invoices)}:
         if changed_document:
@@ -60,6 +63,16 @@ def link_alternative_slips(invoices: Sequence[Invoice]) -> None:
 
 def update_invoice_flag(document: Document) -> None:
     document.is_invoice = bool(list_document_invoices(document.account_id, document.id))
+
+
+def _choose_target(
+    invoice: Invoice, target: PageTarget, targets: Mapping[int, PageTarget]
+) -> PageTarget:
+    """An unverified invoice follows its amount, since a letter beside a bill can state an IBAN."""
+    origin = (invoice.origins or {}).get(SlipField.AMOUNT)
+    amount_target = targets.get(origin.page_index, target) if origin else target
+    is_separated = amount_target.document is not target.document
+    return amount_target if is_separated and is_unverified(invoice) else target
 
 
 def _move_to_page(invoice: Invoice, target: PageTarget, targets: Mapping[int, PageTarget]) -> None:

@@ -15,7 +15,7 @@ from couvert.documents.originals import has_purged_part, is_part
 from couvert.extraction.results import PaymentSlip
 from couvert.invoices.changes import set_details
 from couvert.invoices.locks import lock_document_invoices, lock_invoice
-from couvert.invoices.models import Invoice, InvoiceStatus
+from couvert.invoices.models import Invoice, InvoiceField, InvoiceStatus
 from couvert.invoices.page_moves import (
     link_alternative_slips,
     move_to_document,
@@ -28,6 +28,7 @@ from couvert.invoices.slip_matching import (
     is_same_bill,
     is_same_slip,
     is_slip_certain,
+    is_unverified,
 )
 from couvert.invoices.slips import add_invoice, get_slip_details, update_invoice
 
@@ -59,10 +60,10 @@ def _list_invoices_of_original(document: Document) -> Sequence[Invoice]:
 def _pair_invoices(
     document: Document, slips: Sequence[PaymentSlip], invoices: Sequence[Invoice]
 ) -> list[Invoice | None]:
-    """Return the invoice of each slip: first by its values, and then by its page."""
+    """Return the invoice of each slip: first by its values, and then by its part and page."""
     unpaired = list(invoices)
     paired: list[Invoice | None] = [None] * len(slips)
-    for is_candidate in (_matches_by_values, _matches_by_page):
+    for is_candidate in (_matches_by_values, _matches_by_location):
         for index, slip in enumerate(slips):
             candidates = [item for item in unpaired if is_candidate(document, slip, item)]
             if candidates and paired[index] is None:
@@ -78,11 +79,13 @@ def _matches_by_values(document: Document, slip: PaymentSlip, invoice: Invoice) 
     return is_available and not is_cover_page and is_same_slip(invoice, slip)
 
 
-def _matches_by_page(document: Document, slip: PaymentSlip, invoice: Invoice) -> bool:
+def _matches_by_location(document: Document, slip: PaymentSlip, invoice: Invoice) -> bool:
     if invoice.document_id != document.id:
         return False
     if is_invoice_certain(invoice) and is_slip_certain(slip):
         return False
+    if is_unverified(invoice) and InvoiceField.AMOUNT in find_equal_fields(invoice, slip):
+        return True
     if invoice.page_index is not None:
         return invoice.page_index == slip.page_index
     # After a split, the page of such an invoice can be in another part.
@@ -128,11 +131,9 @@ def _take_over_invoice(
 
 
 def _apply_reading(invoice: Invoice, slip: PaymentSlip) -> None:
-    """Correct an invoice that nobody has verified, since the earlier reading can mix two bills."""
-    is_verified = is_invoice_certain(invoice) or invoice.edited_fields or invoice.checked_at
     is_correction = is_slip_certain(slip) or has_conflict(invoice, slip)
     invoice.page_index = slip.page_index
-    if is_correction and not is_verified:
+    if is_correction and is_unverified(invoice):
         update_invoice(invoice, slip)
     elif not has_conflict(invoice, slip):
         _complete_invoice(invoice, slip)

@@ -1,7 +1,7 @@
 """Compares a slip that was read from edited pages with an invoice of an earlier reading."""
 
 from couvert.extraction.results import CONFIDENCE_THRESHOLD, PaymentSlip
-from couvert.invoices.models import Invoice, InvoiceField, serialize_value
+from couvert.invoices.models import Invoice, InvoiceField, InvoiceStatus, serialize_value
 from couvert.invoices.slips import get_slip_details
 from couvert.partners.company_names import NameMatch, compare_company_names
 
@@ -15,6 +15,12 @@ def is_slip_certain(slip: PaymentSlip) -> bool:
 
 def is_invoice_certain(invoice: Invoice) -> bool:
     return invoice.extraction_confidence >= CONFIDENCE_THRESHOLD
+
+
+def is_unverified(invoice: Invoice) -> bool:
+    """Return whether neither a code nor a user has confirmed it. It can mix two documents."""
+    is_confirmed = is_invoice_certain(invoice) or invoice.edited_fields or invoice.checked_at
+    return invoice.status is InvoiceStatus.OPEN and not is_confirmed
 
 
 def find_equal_fields(invoice: Invoice, slip: PaymentSlip) -> set[InvoiceField]:

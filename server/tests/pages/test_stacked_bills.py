@@ -45,6 +45,22 @@ def test_each_of_two_merged_bills_gets_its_own_values(client, read_parts):
     assert list_field_values(client, "iban") == [[OTHER_IBAN], [REGULAR_IBAN]]
 
 
+@pytest.mark.parametrize("read_parts", [run_queued_tasks, read_parts_in_reverse])
+def test_invoice_with_the_iban_of_another_letter_is_corrected(client, read_parts):
+    bill = render_letter(
+        f"<p>Velowerk AG<p>IBAN {OTHER_IBAN}<h1>Rechnung</h1><p>Total CHF 80.00"
+        "<p>Zahlbar bis 15.03.2027"
+    )
+    letter = render_letter(f"<p>Ihr Lohn wird künftig überwiesen auf das Konto {REGULAR_IBAN}.")
+    document_id = upload_and_read(client, join_pdfs(letter, bill))
+    assert list_field_values(client, "iban") == [[REGULAR_IBAN]]
+
+    post_page_edit(client, document_id, build_page_edit(client, document_id, splitAfterPages=[1]))
+    read_parts()
+
+    assert list_field_values(client, "iban") == [[], [OTHER_IBAN]]
+
+
 def test_second_bill_of_one_creditor_gets_an_invoice(client):
     text_bill = render_text_bill("Aarlicht Energie AG", 1002, "80.00", REGULAR_IBAN)
     document_id = upload_and_read(client, join_pdfs(QR_BILL, text_bill))
