@@ -1,8 +1,9 @@
-"""Reads a logo or a footer that is an image on a page with a text layer."""
+"""Reads a logo or a footer that a text layer lacks: an image, or vector outlines."""
 
 from collections.abc import Sequence
 from dataclasses import replace
 
+import cv2
 import numpy as np
 from cv2.typing import MatLike
 
@@ -18,6 +19,10 @@ _HEAD_END = 0.2
 _FOOTER_START = 0.85
 _WHITE = 255
 _MASK_MARGIN_PIXELS = 2
+# A row of pixels through a word crosses many edges. One through a rule or a frame crosses few.
+_MIN_EDGE_CONTRAST = 30
+_MIN_EDGES_IN_ROW = 12
+_MIN_LETTERING_ROW_COUNT = 5
 
 
 def lacks_margin_text(content: DocumentContent, pages: Sequence[TokenPage]) -> bool:
@@ -31,14 +36,25 @@ def lacks_margin_text(content: DocumentContent, pages: Sequence[TokenPage]) -> b
     return bool(page.find("categories.bill_titles")) and has_amount and not has_iban
 
 
+def may_have_margin_text(page: Page) -> bool:
+    """Return whether `page` has images, or marks like letters in its head or footer."""
+    if page.render_for_ocr is None or not page.text_layer.words:
+        return False
+    if page.has_raster_content:
+        return True
+    margins = _isolate_margins(page.pixels, page.text_layer)
+    is_edge = cv2.absdiff(margins[:, 1:], margins[:, :-1]) >= _MIN_EDGE_CONTRAST
+    edge_counts = np.count_nonzero(is_edge, axis=1)
+    return bool(np.count_nonzero(edge_counts >= _MIN_EDGES_IN_ROW) >= _MIN_LETTERING_ROW_COUNT)
+
+
 def add_margin_text(page: Page) -> PageText:
     """Return the text layer of `page` with the words that OCR finds above and below it."""
     layer = page.text_layer
-    if page.render_for_ocr is None or not layer.words:
+    if page.render_for_ocr is None or not may_have_margin_text(page):
         return layer
-    pixels = np.rot90(page.render_for_ocr(), layer.quarter_turns).copy()
+    pixels = _isolate_margins(page.render_for_ocr(), layer)
     scale = len(pixels) / layer.height
-    _erase_text_and_illustrations(pixels, layer, scale)
     image_text = read_image_text(pixels)
     return PageText(
         f"{layer.text}\n{image_text.text}".rstrip(),
@@ -49,7 +65,10 @@ def add_margin_text(page: Page) -> PageText:
     )
 
 
-def _erase_text_and_illustrations(pixels: MatLike, layer: PageText, scale: float) -> None:
+def _isolate_margins(page_pixels: MatLike, layer: PageText) -> MatLike:
+    """Return an upright copy of `page_pixels` without the text of `layer` and its illustrations."""
+    pixels = np.rot90(page_pixels, layer.quarter_turns).copy()
+    scale = len(pixels) / layer.height
     for cell in (_scale_box(cell, scale) for cell in layer.cells):
         top, left = (max(0, int(edge) - _MASK_MARGIN_PIXELS) for edge in (cell.top, cell.left))
         bottom, right = (
@@ -59,6 +78,7 @@ def _erase_text_and_illustrations(pixels: MatLike, layer: PageText, scale: float
     # The footer of a short page can directly follow its text.
     text_end = min(layer.cells[-1].bottom * scale, _FOOTER_START * len(pixels))
     pixels[int(_HEAD_END * len(pixels)) : max(0, int(text_end))] = _WHITE
+    return pixels
 
 
 def _scale_box(box: TextBox, scale: float) -> TextBox:

@@ -7,6 +7,7 @@ from functools import cached_property
 from couvert.extraction.details.lines import (
     find_label,
     get_size,
+    get_top,
     has_contact_data,
     is_next_line,
 )
@@ -29,7 +30,8 @@ _STREET_AND_TOWN_LINE = re.compile(
 _MAX_LINE_COUNT = 7
 _MAX_LINE_LENGTH = 70
 _MIN_SMALL_PRINT_RATIO = 0.8
-_MIN_LOGO_RATIO = 1.5
+MIN_LOGO_RATIO = 1.4
+MAX_LOGO_TOP = 0.1
 PARTY_LABEL_KEYS = (
     "letter.recipient_labels",
     "letter.sender_labels",
@@ -56,6 +58,11 @@ class AddressBlock:
         return max(
             self.names, key=lambda name: (bool(name.legal_form), name.is_organisation), default=None
         )
+
+    @property
+    def starts_with_logo(self) -> bool:
+        first, last = self.lines[0], self.lines[-1]
+        return get_top(first) < MAX_LOGO_TOP and get_size(first) >= MIN_LOGO_RATIO * get_size(last)
 
     @property
     def is_followed_by_contact_data(self) -> bool:
@@ -95,9 +102,12 @@ def _collect_block(town_line: Cell) -> AddressBlock:
     return AddressBlock(tuple(lines))
 
 
-def _is_logo_above_company(cell: Cell, first_line: Cell) -> bool:
-    is_logo = get_size(cell) > _MIN_LOGO_RATIO * get_size(first_line)
-    return is_logo and bool(first_line.find("companies.legal_forms"))
+def _is_heading_above_name(cell: Cell, first_line: Cell) -> bool:
+    is_large = get_size(cell) > MIN_LOGO_RATIO * get_size(first_line)
+    return is_large and bool(
+        first_line.find("companies.legal_forms")
+        or (first_line.find_leading("letter.forms_of_address") and get_top(cell) >= MAX_LOGO_TOP)
+    )
 
 
 def _precedes_address(cell: Cell, first_line: Cell) -> bool:
@@ -106,7 +116,7 @@ def _precedes_address(cell: Cell, first_line: Cell) -> bool:
         has_town(cell)
         or len(cell.text) > _MAX_LINE_LENGTH
         or get_size(cell) < _MIN_SMALL_PRINT_RATIO * get_size(first_line)
-        or _is_logo_above_company(cell, first_line)
+        or _is_heading_above_name(cell, first_line)
         or cell.find_leading("letter.postal_marks")
         or (find_label(cell, *PARTY_LABEL_KEYS) and not cell.text.partition(":")[2])
     )

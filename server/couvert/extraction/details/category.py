@@ -1,5 +1,7 @@
 """The category of a document that has nothing to pay. Each public function is one rule."""
 
+import re
+
 from couvert.extraction.details.finding import Finding
 from couvert.extraction.details.letter import Letter
 from couvert.extraction.details.lines import has_amount_in_row, list_words
@@ -21,6 +23,7 @@ _CATEGORIES_BY_VOCABULARY_KEY = {
     "contents.statement_words": DocumentCategory.STATEMENT,
 }
 _SUMMARY_TITLE_KEYS = ("categories.attestation_titles", "categories.statement_titles")
+_YEAR = re.compile(r"(?<![0-9.])20[0-9]{2}")
 _MIN_VOCABULARY_SIZE = 3
 _MIN_TABLE_ROW_COUNT = 2
 _MAX_SHORT_LINE_WORD_COUNT = 6
@@ -28,8 +31,13 @@ _MAX_SHORT_LINE_WORD_COUNT = 6
 _MIN_LETTER_WORD_COUNT = 12
 
 
-def find_category(letter: Letter, title: Title | None) -> Finding[DocumentCategory] | None:
+def find_category(
+    letter: Letter, title: Title | None, *, has_deadline: bool
+) -> Finding[DocumentCategory] | None:
     by_title = classify_by_title(letter, title) if title else None
+    # A letter that asks for records mentions the tax return too.
+    if has_deadline and letter.salutation and not (title and title.find(*_SUMMARY_TITLE_KEYS)):
+        return by_title or classify_by_vocabulary(letter) or classify_as_letter(letter, title)
     return (
         classify_by_tax_purpose(letter, title, by_title.value if by_title else None)
         or by_title
@@ -123,6 +131,8 @@ def _list_tax_purposes(
         for phrase in page.find("contents.tax_purposes")
         if not phrase.sentence.find("contents.tax_purpose_exclusions")
     ]
+    if title and title_category is DocumentCategory.STATEMENT and not _YEAR.search(title.value):
+        purposes = [phrase for phrase in purposes if not phrase.sentence.find("contents.keeping")]
     if title_category:
         return [phrase for phrase in purposes if _describes_document(phrase.sentence)]
     if title and title.find("categories.attestation_titles"):

@@ -16,7 +16,7 @@ _MAX_QUOTE_PREFIX_LENGTH = 60
 _MAX_QUOTE_SUFFIX_LENGTH = 30
 _CLAUSE_MARK = re.compile("[,;]")
 _TASK_KEYS = ("requests.actions", "requests.replies")
-_OTHER_KEYS = ("requests.payments", "requests.other_topics")
+_OTHER_KEYS = ("requests.payments", "requests.other_topics", "requests.circumstances")
 
 
 @dataclass(frozen=True)
@@ -71,7 +71,7 @@ def find_request(token: DateToken, *, is_bill: bool) -> list[Phrase]:
     label = token.cell.left_cell if preposition.start == sentence.start else None
     if label and not label.find(*_OTHER_KEYS) and (tasks := label.find(*_TASK_KEYS)):
         return [tasks[0], preposition]
-    cues = sentence.find("requests.requests", *_TASK_KEYS, *_OTHER_KEYS)
+    cues = _list_cues(sentence)
     topic = min(cues, key=lambda phrase: _rank_cue(phrase, token), default=None)
     duties = sentence.find("requests.duties")
     if topic is None:
@@ -81,11 +81,15 @@ def find_request(token: DateToken, *, is_bill: bool) -> list[Phrase]:
     if requests := sentence.find("requests.requests"):
         is_request_to_pay = is_bill and not sentence.find(*_TASK_KEYS)
         return [] if is_request_to_pay else [requests[0], preposition, topic]
-    if sentence.find(*_OTHER_KEYS) and not _is_imperative(topic):
-        return []
+    other_topics = [cue for cue in cues if cue.entry.key in _OTHER_KEYS]
+    if _is_imperative(topic) or (not other_topics and any(map(_is_imperative, cues))):
+        return [preposition, topic]
+    # Another clause can give the reason for an obligation, as in "Damit die Auszahlung …, ist …".
     obligations = duties or sentence.find("requests.obligations")
-    is_asked = obligations or _is_imperative(topic) or topic.entry.key == "requests.replies"
-    return [*obligations[:1], preposition, topic] if is_asked else []
+    if obligations and all(_count_clause_marks(other, token) for other in other_topics):
+        return [obligations[0], preposition, topic]
+    is_reply = topic.entry.key == "requests.replies" and not other_topics
+    return [preposition, topic] if is_reply else []
 
 
 def _iterate_deadlines(
@@ -101,6 +105,14 @@ def _iterate_deadlines(
         else:
             continue
         yield Deadline(value, origin, _create_quote(token))
+
+
+def _list_cues(sentence: Span) -> list[Phrase]:
+    """In a request to act, a word such as "Angebot" or "Ferien" only describes the task."""
+    cues = sentence.find("requests.requests", *_TASK_KEYS, *_OTHER_KEYS)
+    if sentence.find("requests.requests") and sentence.find("requests.actions"):
+        return [cue for cue in cues if cue.entry.key != "requests.circumstances"]
+    return cues
 
 
 def _ends_period(preposition: Phrase) -> bool:
@@ -120,12 +132,15 @@ def _is_imperative(phrase: Phrase) -> bool:
 
 def _rank_cue(phrase: Phrase, token: DateToken) -> tuple[int, bool, int]:
     """The nearest clause decides. Within it, what is asked for outranks the words that ask."""
+    is_request = phrase.entry.key == "requests.requests"
+    return _count_clause_marks(phrase, token), is_request, abs(phrase.start - token.start)
+
+
+def _count_clause_marks(phrase: Phrase, token: DateToken) -> int:
+    """Count the commas and semicolons between the two, except for the comma after a weekday."""
     start, end = sorted((phrase.start, token.start))
-    clause_distance = len(_CLAUSE_MARK.findall(token.page.text, start, end))
-    # The comma after a weekday does not end a clause.
-    if start < token.start and token.before.text.endswith(","):
-        clause_distance -= 1
-    return clause_distance, phrase.entry.key == "requests.requests", end - start
+    is_after_weekday = start < token.start and token.before.text.endswith(",")
+    return len(_CLAUSE_MARK.findall(token.page.text, start, end)) - is_after_weekday
 
 
 def _strip_fillers(span: Span, *more_keys: str) -> Span:

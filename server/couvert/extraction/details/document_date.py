@@ -3,8 +3,10 @@
 import re
 import statistics
 from collections.abc import Iterable, Iterator
+from dataclasses import dataclass
 from datetime import date
 
+from couvert.extraction.bills.titles import TitleKind, find_title_kind
 from couvert.extraction.details.finding import Finding
 from couvert.extraction.details.letter import Letter
 from couvert.extraction.details.lines import (
@@ -26,23 +28,40 @@ _TOWN = re.compile(
     rf"(?:[0-9]{{4,5}} )?{_TOWN_WORD}(?: (?:[a-z/.]{{1,4}} ){{0,2}}{_TOWN_WORD}){{0,2}}"
 )
 # The initials of the author can follow the date, and so can a page number.
-_DATELINE_END = re.compile(r"\.?|\s?[/|·•–-].{0,25}")
+_DATELINE_END = re.compile(r"\.?|\s?[/–-].{0,25}|\s?[|·•].*")
 _TIME = re.compile(r"(?<![0-9:])[0-2]?[0-9]:[0-5][0-9]")
 _TIME_AFTER_DATE = re.compile(r"[ ,/-]{1,3}[0-2]?[0-9][:.h][0-5][0-9](?![0-9]|\.[0-9])")
+_DATED_DOCUMENT_KEYS = (
+    "categories.bill_titles",
+    "categories.statement_titles",
+    "categories.contract_titles",
+)
 _MAX_HEAD_TOP = 0.45
 # A date to the right of this fraction of the page's width is in a margin column.
 _TEXT_COLUMN_END = 0.7
 _MAX_SIZE_RATIO = 1.25
+_MAX_LABEL_WORD_COUNT = 6
 # An older date is that of a birth, or of the form's edition.
 _MAX_AGE_YEARS = 5
 
 
-def find_document_date(letter: Letter) -> Finding[date] | None:
+@dataclass(frozen=True)
+class DocumentDate(Finding[date]):
+    """If `is_month`, no day is printed, and `value` is the first of the month."""
+
+    is_month: bool
+
+
+def find_document_date(letter: Letter) -> DocumentDate | None:
     """Return the first result of the rules that is not much older than the page's other dates."""
     years = [token.year for token in letter.first_page.get_tokens(DateToken) if token.year]
     min_year = max(statistics.multimode(years), default=0) - _MAX_AGE_YEARS
     findings = filter(None, _iterate_findings(letter))
-    return next((finding for finding in findings if finding.value.year >= min_year), None)
+    recent_findings = (finding for finding in findings if finding.value.year >= min_year)
+    # A reminder also prints the date of the bill that it is about.
+    if find_title_kind(letter.pages[:1]) is TitleKind.REMINDER:
+        return max(recent_findings, key=lambda finding: finding.value, default=None)
+    return next(recent_findings, None)
 
 
 def get_token_date(token: Token) -> date | None:
@@ -52,7 +71,7 @@ def get_token_date(token: Token) -> date | None:
     return token.get_date() if isinstance(token, DateToken) else None
 
 
-def _iterate_findings(letter: Letter) -> Iterator[Finding[date] | None]:
+def _iterate_findings(letter: Letter) -> Iterator[DocumentDate | None]:
     """Run the rules from the strongest evidence to the weakest."""
     head_cells = [
         cell
@@ -68,6 +87,8 @@ def _iterate_findings(letter: Letter) -> Iterator[Finding[date] | None]:
     yield from (find_lone_date(letter, cell) for cell in head_cells)
     if letter.salutation is None:
         yield from map(find_time_stamp, letter.cells)
+    elif letter.closing and (above := letter.closing.cell_above):
+        yield find_lone_date(letter, above) if _is_own_paragraph(above) else None
     for page in dict.fromkeys([*letter.pages[1:], letter.last_page]):
         yield from map(find_dateline, page.cells)
     yield from find_labelled_dates(outer_cells, "dating.secondary_labels")
@@ -76,7 +97,7 @@ def _iterate_findings(letter: Letter) -> Iterator[Finding[date] | None]:
     yield from (find_lone_date(letter, cell) for cell in filter(letter.is_in_footer, letter.cells))
 
 
-def find_dateline(cell: Cell) -> Finding[date] | None:
+def find_dateline(cell: Cell) -> DocumentDate | None:
     """Read "Bern, 6. Mai 2026", "Olten, im Oktober 2026" or "Fait à Sion le 4 mai 2026"."""
     token = _find_first_date(cell)
     ends_sentence = cell.sentence.start != cell.start and cell.text.endswith(".")
@@ -100,7 +121,7 @@ def find_dateline(cell: Cell) -> Finding[date] | None:
     return _create_finding(token, "find_dateline", opening) if is_town else None
 
 
-def find_labelled_dates(cells: Iterable[Cell], key: str) -> Iterator[Finding[date]]:
+def find_labelled_dates(cells: Iterable[Cell], key: str) -> Iterator[DocumentDate]:
     """Yield the dates after, beside or below a label of the list `key`."""
     for cell in cells:
         for label in cell.find(key):
@@ -108,7 +129,7 @@ def find_labelled_dates(cells: Iterable[Cell], key: str) -> Iterator[Finding[dat
                 yield from filter(None, [_create_finding(token, "find_labelled_dates", label)])
 
 
-def find_title_date(cell: Cell) -> Finding[date] | None:
+def find_title_date(cell: Cell) -> DocumentDate | None:
     """Read "Verfügung vom 3. März 2026" or "Facture n° 12 du 03.03.2026"."""
     name, token = (
         cell.find_leading(*DOCUMENT_NAME_KEYS, "letter.number_labels"),
@@ -117,18 +138,26 @@ def find_title_date(cell: Cell) -> Finding[date] | None:
     if not name or not isinstance(token, DateToken) or token.end < cell.end:
         return None
     gap = Span(cell.page, name.end, token.start)
-    words = [word for word in list_words(_strip_fillers(gap)) if word.isalpha()]
+    words = [
+        word
+        for word in _strip_fillers(gap).tokens
+        if word.text.isalpha() and not word.text.isupper()
+    ]
     is_dated = gap.find_trailing("dating.fillers") and len(words) <= len(
         gap.find("letter.number_labels")
     )
     return _create_finding(token, "find_title_date", name) if is_dated else None
 
 
-def find_lone_date(letter: Letter, cell: Cell) -> Finding[date] | None:
+def find_lone_date(letter: Letter, cell: Cell) -> DocumentDate | None:
     """Read a date that has no label and is in no table. An emphasised one is an event's."""
-    for part in split_parts(cell) if "," not in cell.text else [cell]:
+    is_first_sentence = cell.start == cell.sentence.start and cell.sentence.end < cell.end
+    line = cell.sentence if is_first_sentence else cell
+    if len(line.get_tokens(DateToken)) > 1:
+        return None
+    for part in split_parts(line) if "," not in line.text else [line]:
         token = _find_first_date(part)
-        if token is None or len(cell.get_tokens(DateToken)) > 1 or token.end < part.end:
+        if token is None or token is not part.tokens[-1]:
             continue
         is_alone = not _strip_fillers(Span(cell.page, part.start, token.start)).text
         is_heading = cell.box.is_bold or get_size(cell) > _MAX_SIZE_RATIO * letter.body_size
@@ -138,10 +167,13 @@ def find_lone_date(letter: Letter, cell: Cell) -> Finding[date] | None:
     return None
 
 
-def find_time_stamp(cell: Cell) -> Finding[date] | None:
-    """Read a date in digits with the time of day, as a till prints it."""
+def find_time_stamp(cell: Cell) -> DocumentDate | None:
+    """Read a date with the time of day, as a till prints it."""
     token = _find_first_date(cell)
-    if token is None or re.search(r"[^\W\d]", token.text) or token.before.text.endswith(":"):
+    if token is None or token.before.text.endswith(":"):
+        return None
+    # An invitation also names a month and a time, but has no total.
+    if re.search(r"[^\W\d]", token.text) and not cell.page.find("contents.totals"):
         return None
     is_before_time = _TIME_AFTER_DATE.match(cell.page.text, token.end, cell.end)
     is_beside_time = any(_TIME.search(other.text) for other in cell.row) and not has_amount_in_row(
@@ -161,10 +193,15 @@ def _is_in_letter_text(letter: Letter, cell: Cell) -> bool:
     return salutation.box.left < cell.box.right and cell.box.left < _TEXT_COLUMN_END * page_width
 
 
+def _is_own_paragraph(cell: Cell) -> bool:
+    above = cell.cell_above
+    return cell.sentence.start == cell.start or bool(above and above.text.endswith("."))
+
+
 def _starts_label(label: Phrase) -> bool:
     """Return whether no word qualifies `label`, as "Delivery" does in "Delivery date"."""
     before = Span(label.page, label.cell.start, label.start)
-    if before.find_trailing("categories.bill_titles", "categories.statement_titles"):
+    if before.find_trailing(*_DATED_DOCUMENT_KEYS):
         return True
     text_before = before.text
     return not text_before[-1:].isalpha() and not re.search(r"[^\W\d]-$", text_before)
@@ -176,7 +213,7 @@ def _find_label_value(label: Phrase) -> Token | None:
     if token := _find_first_date(rest):
         return token if not _strip_fillers(Span(cell.page, label.end, token.start)).text else None
     if _strip_fillers(rest).text and not rest.text.startswith(("/", "–", "-")):
-        return None
+        return _find_value_in_merged_columns(label)
     beside = cell.right_cells[:1]
     below = [other for other in [cell.cell_below] if other and not _heads_table(cell, other)]
     for other in (*beside, *below):
@@ -186,11 +223,23 @@ def _find_label_value(label: Phrase) -> Token | None:
     return None
 
 
+def _find_value_in_merged_columns(label: Phrase) -> Token | None:
+    """Two close columns form one cell, as in "Datum Kunde" above "04.11.2026 K-18"."""
+    below = label.cell.cell_below
+    if label.start != label.cell.start or below is None or len(label.cell.row) == 1:
+        return None
+    token = _find_first_date(below)
+    is_merged = token and token.start == below.start and token.end < below.end
+    return token if is_merged and not _is_in_table(below) else None
+
+
 def _has_label(letter: Letter, cell: Cell) -> bool:
     left_cell, heading = cell.left_cell, find_heading(cell)
     if left_cell and _is_row_label(letter, left_cell, cell):
         return True
     if heading is None or not is_next_line(heading, cell) or re.search("[0-9]", heading.text):
+        return False
+    if len(list_words(heading)) > _MAX_LABEL_WORD_COUNT:
         return False
     is_title = heading.find(*DOCUMENT_NAME_KEYS) and letter.is_emphasised(heading)
     return not is_title and (len(cell.row) > 1 or read_name(heading) is None)
@@ -198,11 +247,12 @@ def _has_label(letter: Letter, cell: Cell) -> bool:
 
 def _is_row_label(letter: Letter, left_cell: Cell, cell: Cell) -> bool:
     """A date of issue can also be level with the letterhead, an address or the title."""
+    if left_cell in letter.address_cells:
+        return False
     if left_cell.text.endswith(":") or is_close_beside(left_cell, cell):
         return True
     return not (
-        left_cell in letter.address_cells
-        or letter.is_in_head(left_cell)
+        letter.is_in_head(left_cell)
         or letter.is_emphasised(left_cell)
         or re.search("[0-9]", left_cell.text)
         or left_cell.find_leading("letter.postal_marks", "letter.forms_of_address")
@@ -237,6 +287,8 @@ def _strip_fillers(span: Span) -> Span:
     return Span(span.page, span.start, ends[-1] if ends else span.start)
 
 
-def _create_finding(token: Token, rule: str, phrase: Phrase | None = None) -> Finding[date] | None:
+def _create_finding(token: Token, rule: str, phrase: Phrase | None = None) -> DocumentDate | None:
     value = get_token_date(token)
-    return Finding(value, token.create_origin(rule, phrase)) if value else None
+    if value is None:
+        return None
+    return DocumentDate(value, token.create_origin(rule, phrase), isinstance(token, MonthToken))

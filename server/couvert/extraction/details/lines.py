@@ -5,8 +5,11 @@ from collections.abc import Iterator
 
 from couvert.extraction.tokens.spans import AmountToken, Cell, Phrase, Span, Word
 
-# OCR reads a middle dot as a hyphen, an asterisk, a plus sign or a point.
-_SEPARATOR = re.compile(r"\s*[,;·•|∙●▪■]\s*|\s[-–—−*+/.]+\s")
+# OCR reads a middle dot as a hyphen, an asterisk, a point or a plus sign. The plus sign also joins
+# the partners of a firm, so it separates only before a street or a postal code.
+_SEPARATOR = re.compile(
+    r"\s*[,;·•|∙●▪■]\s*|\s[-–—−*/.][-–—−*+/.]*\s|\s\+\s(?=(?:[^\s,·]+ ){0,3}\d)|(?<=\d) \+ "
+)
 _CENTS = re.compile(r"[0-9][.,](?:[0-9]{2}|[-–])(?![0-9.])")
 _WEB_OR_PHONE = re.compile(r"www\.|https?:|\w@\w|(?<![\d.])(?:\+\d\d|0\d\d)[ /]\(?\d[\d )]{7}")
 

@@ -41,6 +41,7 @@ _OTHER_LINE_KEYS = (
 # OCR reads the emblem before a name as punctuation or as one or two letters.
 _EMBLEM = re.compile(r"(?:(?:\S?[^\w\s.'’&+]\S?|[&+]|[a-z]{1,2}|\w) )*(?:© ?)?")
 _CAPITALISED_WORDS = re.compile(r"(?<!\S)(?:(?:[A-ZÀ-Ý][^\s,:;]*|&) ){1,5}$")
+_POSTAL_CODE = re.compile(r"\b[0-9]{4,5} [A-ZÀ-Ý]")
 _MAX_WORD_COUNT = 9
 _MAX_PERSON_WORD_COUNT = 5
 _MAX_PARTICLE_LENGTH = 3
@@ -107,7 +108,8 @@ def read_name(line: Span) -> Name | None:
         for token in part.tokens[:2]
     ):
         return None
-    span, legal_form = _cut_after_legal_form([_include_wrapped_line(parts[0]), *parts[1:]])
+    first_part = _cut_before_street(_include_wrapped_line(parts[0]))
+    span, legal_form = _cut_after_legal_form([first_part, *parts[1:]])
     name = Name(span, legal_form, next(iter(span.find("companies.organisation_words")), None))
     return name if _has_name_form(name) and not _is_other_line(name) else None
 
@@ -150,6 +152,16 @@ def _include_wrapped_line(span: Span) -> Span:
         and not has_contact_data(below)
     )
     return Span(span.page, span.start, below.end) if is_name else span
+
+
+def _cut_before_street(span: Span) -> Span:
+    """OCR can lose the separators of "Stiftung Provisa · Lindenweg 42 · 8400 Winterthur"."""
+    streets = span.find("letter.street_words") if _POSTAL_CODE.search(span.text) else []
+    if not streets:
+        return span
+    text = span.page.text[span.start : streets[0].start].rstrip(" .:")
+    name = Span(span.page, span.start, span.start + len(text))
+    return name if name.find("companies.organisation_words") else span
 
 
 def _cut_after_legal_form(parts: list[Span]) -> tuple[Span, Phrase | None]:

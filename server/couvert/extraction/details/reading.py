@@ -31,14 +31,19 @@ def read_details(pages: Sequence[TokenPage], slips: Sequence[PaymentSlip]) -> Do
 
     sender = _find_creditor(slips) or find_sender(letter)
     title = find_title(letter, sender.value if sender else None)
-    category = _classify_bill(slips) or find_category(letter, title)
-    if category and category.value is DocumentCategory.CONTRACT:
-        sender = find_sender(letter, is_contract=True)
     issue = find_document_date(letter) or _find_invoice_date(slips)
     document_date = issue.value if issue else None
-    is_certificate = category and category.value is DocumentCategory.CERTIFICATE
-    tax_year = find_tax_year(letter, title, document_date) if is_certificate else None
     deadline = find_deadline(letter, document_date, [slip.due_date for slip in slips])
+    category = _classify_bill(slips) or find_category(letter, title, has_deadline=bool(deadline))
+    tax_year = None
+    match category.value if category else None:
+        case DocumentCategory.CONTRACT:
+            sender = find_sender(letter, is_contract=True)
+        case DocumentCategory.CERTIFICATE:
+            tax_year = find_tax_year(letter, title, document_date)
+        case DocumentCategory.RECEIPT if letter.salutation is None:
+            # A till receipt grants a right of return, and asks for nothing.
+            deadline = None
 
     findings: dict[DetailField, Finding[object] | None] = {
         DetailField.SENDER_NAME: sender,

@@ -55,11 +55,15 @@ def _is_marked(letter: Letter, block: AddressBlock) -> bool:
         return True
     if first_line.find_leading("letter.forms_of_address"):
         return True
-    return not block.is_followed_by_contact_data and (
+    return not _is_letterhead(block) and (
         any(line.find_leading("letter.forms_of_address") for line in block.lines)
         or _is_greeted(letter.salutation, block)
         or (_can_be_addressee(letter, block) and _follows_postal_line(first_line))
     )
+
+
+def _is_letterhead(block: AddressBlock) -> bool:
+    return block.starts_with_logo or block.is_followed_by_contact_data
 
 
 def _is_greeted(salutation: Cell | None, block: AddressBlock) -> bool:
@@ -83,7 +87,7 @@ def _can_be_addressee(letter: Letter, block: AddressBlock) -> bool:
     return (
         get_top(first_line) < WINDOW_END
         and letter.is_above_salutation(first_line)
-        and not block.is_followed_by_contact_data
+        and not _is_letterhead(block)
         and not has_label(first_line, "letter.sender_labels", "letter.issuing_party_labels")
     )
 

@@ -8,6 +8,7 @@ from dataclasses import dataclass, replace
 from couvert.extraction.details import sender_candidates as rules
 from couvert.extraction.details.finding import Finding
 from couvert.extraction.details.letter import Letter
+from couvert.extraction.details.logos import is_logo
 from couvert.extraction.details.names import Name
 from couvert.extraction.details.recipient import find_recipient_blocks, list_recipient_names
 from couvert.extraction.details.sender_candidates import Candidate
@@ -29,7 +30,7 @@ class Sender(Finding[str]):
 def find_sender(
     letter: Letter, *, is_contract: bool = False, is_excluded: Callable[[Name], bool] | None = None
 ) -> Sender | None:
-    """Return the fullest form of the name with the highest score, the topmost among equals."""
+    """Return the fullest form of the name with the highest score."""
     candidates = _list_candidates(letter, is_contract)
     if is_excluded:
         candidates = [candidate for candidate in candidates if not is_excluded(candidate.name)]
@@ -61,8 +62,8 @@ def _choose_sender(letter: Letter, candidates: Sequence[Candidate]) -> Sender | 
         [other for other in candidates if other.name.matches(candidate.name)]
         for candidate in candidates
     ]
-    group = max(groups, key=lambda group: _compute_score(group, domains), default=[])
-    if _compute_score(group, domains) < _MIN_SCORE:
+    group = max(groups, key=lambda group: _rank_group(letter, group, domains), default=[])
+    if _compute_score(letter, group, domains) < _MIN_SCORE:
         return None
     spelling_counts = Counter(text for text, _ in {(c.name.text, c.name.span) for c in group})
     best = max(group, key=lambda candidate: _rank_form(candidate, spelling_counts))
@@ -84,7 +85,19 @@ def _is_same_party(name: Name, recipient: Name) -> bool:
     return not (name.is_organisation and len(name.words) > len(recipient.words))
 
 
-def _compute_score(group: Sequence[Candidate], domains: Sequence[str]) -> int:
+def _rank_group(
+    letter: Letter, group: Sequence[Candidate], domains: Sequence[str]
+) -> tuple[int, bool]:
+    """Among equal scores, the logo outranks the branch or department beside it."""
+    return _compute_score(letter, group, domains), _has_logo(letter, group)
+
+
+def _has_logo(letter: Letter, group: Sequence[Candidate]) -> bool:
+    cells = (candidate.name.span.cell for candidate in group)
+    return any(cell.page is letter.first_page and is_logo(letter, cell) for cell in cells)
+
+
+def _compute_score(letter: Letter, group: Sequence[Candidate], domains: Sequence[str]) -> int:
     """Add the weights of the places that print the name, and one for the document's web domain."""
     weights_by_cell = {
         candidate.name.span.cell: candidate.weight
@@ -93,7 +106,8 @@ def _compute_score(group: Sequence[Candidate], domains: Sequence[str]) -> int:
     has_domain = any(_is_in_domain(item.name, domain) for item in group for domain in domains)
     score = sum(weights_by_cell.values()) + _DOMAIN_WEIGHT * has_domain
     # A department counts only if the document names no organisation.
-    return min(score, _MIN_SCORE) if all(item.name.is_generic for item in group) else score
+    is_department = all(item.name.is_generic for item in group) and not _has_logo(letter, group)
+    return min(score, _MIN_SCORE) if is_department else score
 
 
 def _is_in_domain(name: Name, domain: str) -> bool:

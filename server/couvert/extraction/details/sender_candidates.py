@@ -1,7 +1,7 @@
 """The places where a document names its sender. Each function is one rule."""
 
 from collections.abc import Iterator, Sequence
-from dataclasses import dataclass, replace
+from dataclasses import dataclass
 from itertools import pairwise
 
 from couvert.extraction.details.address_blocks import AddressBlock, has_town
@@ -17,9 +17,9 @@ from couvert.extraction.details.lines import (
     is_close_beside,
     is_next_line,
     is_same_size,
-    is_same_type,
     split_parts,
 )
+from couvert.extraction.details.logos import is_logo, join_logo_lines
 from couvert.extraction.details.names import (
     Name,
     read_company_in_sentence,
@@ -33,8 +33,6 @@ STRONG, MEDIUM, WEAK = 3, 2, 1
 _RETURN_ADDRESS_END = 0.3
 _MAX_SIGNATURE_LINE_COUNT = 3
 _MAX_SIGNATURE_HEIGHT = 0.15
-_MIN_LOGO_SIZE_RATIO = 1.4
-_MAX_LOGO_TOP = 0.09
 
 
 @dataclass(frozen=True)
@@ -103,6 +101,7 @@ def find_address_names(letter: Letter, blocks: Sequence[AddressBlock]) -> Iterat
     """Yield the name of each of `blocks`, which are not the recipient's."""
     for block in blocks:
         if (name := block.name) and not _is_bank_detail(name):
+            name = join_logo_lines(letter, name)
             is_letterhead = letter.is_in_head(block.lines[0]) or block.is_followed_by_contact_data
             weight = WEAK + is_letterhead + name.is_organisation
             yield Candidate(name, "find_address_names", weight)
@@ -114,11 +113,11 @@ def find_letterhead_names(letter: Letter, address_cells: set[Cell]) -> Iterator[
         name = read_name(cell)
         if not name or cell in address_cells or _is_field_value(cell):
             continue
-        name = _include_first_logo_line(letter, name)
-        if name.is_distinctive:
+        name = join_logo_lines(letter, name)
+        if name.is_distinctive or (name.is_organisation and is_logo(letter, cell)):
             is_certain = name.legal_form or letter.is_emphasised(cell)
             yield Candidate(name, "find_letterhead_names", MEDIUM + bool(is_certain))
-        elif has_contact_data(cell) or _heads_contact_data(cell) or _is_logo(letter, cell):
+        elif has_contact_data(cell) or _heads_contact_data(cell) or is_logo(letter, cell):
             yield Candidate(name, "find_letterhead_names", MEDIUM)
         elif letter.is_emphasised(cell) or cell is letter.cells[0]:
             yield Candidate(name, "find_letterhead_names", WEAK)
@@ -146,23 +145,6 @@ def _read_name_beside_address(cell: Cell) -> Name | None:
     if prefix:
         return next(organisations, None) or (read_name(parts[0]) if has_town(cell) else None)
     return read_name(cell)
-
-
-def _include_first_logo_line(letter: Letter, name: Name) -> Name:
-    """Join "Gebäudeversicherung" to the line "Aargauer" above it, if both are in the same type."""
-    cell, above = name.span.cell, name.span.cell.cell_above
-    if not above or not letter.is_emphasised(above) or not is_same_type(above, cell):
-        return name
-    first = read_name(above) if is_next_line(above, cell) else None
-    is_incomplete = first and not first.is_distinctive and 1 in (len(first.words), len(name.words))
-    return replace(name, first_line=first.span) if first and is_incomplete else name
-
-
-def _is_logo(letter: Letter, cell: Cell) -> bool:
-    """Return whether `cell` is large, at the very top, and leaves another line to be the title."""
-    is_large = get_size(cell) >= _MIN_LOGO_SIZE_RATIO * letter.body_size
-    has_other_title = letter.has_document_heading or (letter.salutation and letter.address_blocks)
-    return is_large and get_top(cell) < _MAX_LOGO_TOP and bool(has_other_title)
 
 
 def _is_bank_detail(name: Name) -> bool:

@@ -1,15 +1,16 @@
 """The subject of a letter, or the heading of another document. Each public function is one rule."""
 
-from collections.abc import Sequence
+from collections.abc import Iterator, Sequence
 from dataclasses import dataclass, replace
 
 from couvert.extraction.details.finding import Finding
-from couvert.extraction.details.letter import WINDOW_END, Letter
+from couvert.extraction.details.letter import WINDOW_END, WINDOW_START, Letter
 from couvert.extraction.details.lines import (
     SIMILAR_SIZE_RATIO,
     find_label,
     get_size,
     get_top,
+    has_amount_in_row,
     is_next_line,
     iterate_label_values,
     list_words,
@@ -24,6 +25,8 @@ from couvert.extraction.details.title_lines import (
 from couvert.extraction.details.title_text import compose_title
 from couvert.extraction.tokens.spans import Cell, Phrase, Span
 
+_HEADING_KEYS = ("categories.bill_titles", "categories.receipt_titles")
+
 # Factors by which a property raises the prominence of a line, whose base is its relative size.
 _BOLD_FACTOR = 1.2
 _DOCUMENT_NAME_FACTOR = 1.35
@@ -33,6 +36,7 @@ _MIN_PROMINENCE = 1.15
 
 _MAX_TITLE_TOP = 0.55
 _MAX_LINE_COUNT = 3
+_MIN_TABLE_ROW_COUNT = 3
 # In line heights.
 _MAX_SUBJECT_DISTANCE = 6
 _MAX_SUBJECT_INDENT = 2
@@ -50,12 +54,7 @@ class Title(Finding[str]):
 
 def find_title(letter: Letter, sender_name: str | None) -> Title | None:
     """Return the result of the first rule that has one."""
-    upper_cells = [
-        cell
-        for cell in letter.cells
-        if letter.is_above_salutation(cell)
-        and (letter.salutation or get_top(cell) <= _MAX_TITLE_TOP)
-    ]
+    upper_cells = list(_iterate_upper_cells(letter))
     return (
         find_labelled_subject(letter, upper_cells)
         or find_prominent_line(letter, upper_cells, sender_name)
@@ -65,10 +64,13 @@ def find_title(letter: Letter, sender_name: str | None) -> Title | None:
 
 
 def find_labelled_subject(letter: Letter, cells: Sequence[Cell]) -> Title | None:
-    """Read "Betreff: …", "Concerne : …" or "Oggetto: …"."""
+    """Read "Betreff: …", "Concerne : …" or "Oggetto: …", unless a heading names the document."""
     for cell in cells:
+        if letter.is_emphasised(cell) and cell.find_leading(*_HEADING_KEYS):
+            return None
         if label := find_label(cell, "letter.subject_labels"):
-            subject = next(iterate_label_values(label), None)
+            values = iterate_label_values(label)
+            subject = next((value for value in values if value is not letter.salutation), None)
             if subject and list_words(subject):
                 return _create_title(letter, subject, "find_labelled_subject", label)
     return None
@@ -106,7 +108,7 @@ def find_prominent_line(
 
 def find_subject_below_salutation(letter: Letter) -> Title | None:
     """British letters put the subject after "Dear …"."""
-    cell = letter.salutation.cell_below if letter.salutation else None
+    cell = _find_first_text_line(letter)
     if cell is None:
         return None
     if label := find_label(cell, "letter.subject_labels"):
@@ -125,8 +127,43 @@ def find_numbered_title(letter: Letter, cells: Sequence[Cell]) -> Title | None:
     return None
 
 
+def _iterate_upper_cells(letter: Letter) -> Iterator[Cell]:
+    """Yield the cells above the text. Below a table, only the name of a document is a title."""
+    if letter.salutation:
+        yield from filter(letter.is_above_salutation, letter.cells)
+        return
+    amount_row_count = 0
+    for row in letter.first_page.rows:
+        if get_top(row[0]) > _MAX_TITLE_TOP:
+            return
+        if amount_row_count < _MIN_TABLE_ROW_COUNT:
+            yield from row
+            amount_row_count += len(row) > 1 and has_amount_in_row(row[0])
+        else:
+            yield from (cell for cell in row if _is_document_heading(letter, cell))
+
+
+def _find_first_text_line(letter: Letter) -> Cell | None:
+    if letter.salutation is None:
+        return None
+    salutation = letter.salutation.box
+    lines = (
+        cell
+        for cell in letter.cells
+        if cell.box.center_y > salutation.bottom and cell.box.right > salutation.left
+    )
+    return letter.salutation.cell_below or next(lines, None)
+
+
+def _is_document_heading(letter: Letter, cell: Cell) -> bool:
+    name = cell.find_leading(*DOCUMENT_NAME_KEYS)
+    return bool(name and (letter.is_large(cell) or name.entry.key != "categories.letter_titles"))
+
+
 def _is_part_of_letterhead(letter: Letter, cell: Cell) -> bool:
     """Return whether `cell` is above an address, where a logo or a slogan is, and names no kind."""
+    if letter.is_large(cell) and cell.box.is_bold and get_top(cell) >= WINDOW_START:
+        return False
     addresses = [block for block in letter.address_blocks if get_top(block.lines[0]) < WINDOW_END]
     is_above_address = any(cell.box.top < block.lines[-1].box.top for block in addresses)
     return is_above_address and not (

@@ -60,6 +60,7 @@ def is_second_title_line(letter: Letter, line: Cell, below: Cell) -> bool:
         _follows_in_same_type(letter, line, below)
         and is_set_apart
         and not is_other_option
+        and ": " not in below.text
         and can_be_title(letter, below)
     )
 
@@ -101,7 +102,7 @@ def _is_field(letter: Letter, cell: Cell) -> bool:
     if any(has_amount_in_row(other) for other in cell.right_cells):
         return True
     if letter.is_large(cell):
-        return False
+        return bool(cell.find_leading("contents.totals") and has_amount_in_row(cell))
     left_cell, row = cell.left_cell, cell.row
     is_column_heading = len(row) >= _MIN_TABLE_COLUMN_COUNT or (
         len(row) > 1 and all(map(_heads_amounts, row))

@@ -15,6 +15,7 @@ _LEADING_MARKS = re.compile(r"(?:[A-Z] (?=[Xx☒☑⊠✓✔] ))?(?:[Xx] (?=\w{8
 _SPACED_LETTERS = re.compile(r"(?<!\S)(?:[^\W\d] ){4,}[^\W\d](?!\S)")
 _HYPHENATION = re.compile(r"(?<=[a-zäöü])-\n(?=[a-zäöüéè])(?!und |oder )")
 _WORD = re.compile(r"\w+")
+_TWO_WORDS = re.compile(r"\w+ \w+")
 
 
 def compose_title(letter: Letter, lines: Sequence[Span]) -> str:
@@ -22,7 +23,8 @@ def compose_title(letter: Letter, lines: Sequence[Span]) -> str:
     text = lines[0].text
     for above, line in pairwise(lines):
         text += (" – " if _starts_new_phrase(letter, above.cell, line.cell) else "\n") + line.text
-    text = _HYPHENATION.sub("", text).replace("\n", " ")
+    # The page's text is in Unicode's form NFKC, which turns "3½" into "31⁄2".
+    text = _HYPHENATION.sub("", text).replace("\n", " ").replace("1⁄2", "½")
     text = _SPACED_LETTERS.sub(lambda match: match[0].replace(" ", ""), text)
     text = _LEADING_MARKS.sub("", remove_subject_prefixes(text), count=1)
     return (_choose_translation(letter, lines, text) or text)[:MAX_NAME_LENGTH]
@@ -39,6 +41,9 @@ def _starts_new_phrase(letter: Letter, above: Cell, line: Cell) -> bool:
 
 def _choose_translation(letter: Letter, lines: Sequence[Span], text: str) -> str | None:
     """If `text` only names a document in several languages, return the recipient's or the first."""
+    # "Portfolio statement" is one name, although its first word is also German.
+    if _TWO_WORDS.fullmatch(text):
+        return None
     phrases = [phrase for line in lines for phrase in line.find(*DOCUMENT_NAME_KEYS)]
     names: dict[str, str] = {}
     for phrase in sorted(phrases, key=lambda phrase: (phrase.start, -phrase.end)):

@@ -59,10 +59,12 @@ def test_swico_term_has_no_box():
 @pytest.mark.parametrize(
     ("rule", "text"),
     [
-        ("_read_labelled_dates", "Lieferdatum  02.01.2027\nRechnungsdatum  04.01.2027"),
+        ("_find_labelled_date", "Lieferdatum  02.01.2027\nRechnungsdatum  04.01.2027"),
         ("find_dateline", "Chur, 4. Januar 2027"),
-        ("_read_title_dates", "Rechnung 12 vom 04.01.2027"),
-        ("_read_lone_dates", "Nr. 12 | 04.01.2027"),
+        ("find_title_date", "Rechnung 12 vom 04.01.2027"),
+        ("find_lone_date", "Nr. 12 | 04.01.2027"),
+        ("_find_quoted_dates", "Mahnung\nChur, 8.3.2027\nDie Rechnung 12 vom 4.1.2027 ist offen."),
+        ("_find_remaining_dates", "Lugano 4.1.2027"),
     ],
 )
 def test_rule_gives_issue_date(rule, text):

@@ -117,3 +117,16 @@ def test_year_of_issue_is_not_the_tax_year():
 
 def test_statement_has_no_tax_year():
     assert read_tax_year("#Kontoauszug 2026" + TABLE) == (None, None)
+
+
+def test_request_for_tax_records_is_a_letter():
+    request = "\nWir bestätigen den Eingang Ihrer Steuererklärung mit Abzügen von CHF 900.00.\n"
+    deadline = "\nBitte senden Sie uns die Belege bis 14.12.2026."
+
+    assert read_category("*Aktenauflage\n\nGuten Tag\n" + request + deadline)[0] == "letter"
+
+
+def test_advice_to_keep_a_statement_does_not_make_it_a_certificate():
+    advice = "\nBewahren Sie diese Abrechnung für die Steuererklärung auf."
+
+    assert read_category("#Leistungsabrechnung" + TABLE + advice)[0] == "statement"

@@ -42,6 +42,10 @@ def read_deadline(text):
         "Let us know by January 27 if you are coming.",
         "The signed copy must reach us on or before 27 January 2027.",
         "Please note that the form must be returned by 27 January 2027.",
+        "Sign the form and return it in the envelope by 27 January 2027.",
+        "Damit die Auszahlung weiterläuft, ist uns der Vertrag bis 27.01.2027 einzureichen.",
+        "Bitte melden Sie Ihr Kind für die Herbstferien bis 27. Januar 2027 an.",
+        "Please send us proof of payment by 27 January 2027.",
         "We therefore ask you to vacate the garage by 27 January 2027.",
     ],
 )
@@ -117,3 +121,18 @@ def test_quote_is_cut_at_words_around_the_date():
         "27 January 2027",
         " in the prepaid envelope that …",
     )
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "Die Arbeiten müssen bis 27. Januar 2027 abgeschlossen sein.",
+        "Please do not park in the yard until 27 January 2027.",
+    ],
+)
+def test_end_of_a_disruption_is_no_deadline(text):
+    assert read_deadline(text) == (None, None)
+
+
+def test_right_of_return_on_a_till_receipt_is_no_deadline():
+    assert read_deadline("#Kassenbon\n\nToner    89.90\n\nRückgabe bis 27.01.2027") == (None, None)

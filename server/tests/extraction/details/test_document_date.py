@@ -1,8 +1,11 @@
+from dataclasses import replace
 from datetime import date
 
 import pytest
 
+from tests.extraction.builders import create_page, read_slips
 from tests.extraction.details.builders import read_letter
+from tests.swiss_payments.payloads import create_payload
 
 TEXT = """
 
@@ -89,3 +92,36 @@ def test_dateline_on_the_last_page_gives_the_date():
 )
 def test_other_date_is_not_the_date_of_issue(text):
     assert read_date(text) == (None, None)
+
+
+def test_time_stamp_of_a_till_can_name_the_month():
+    assert read_date("Brot    5.40\nTotal   5.40\n1. Mai 2026 11:52")[0] == date(2026, 5, 1)
+
+
+def test_time_of_an_event_is_no_time_stamp():
+    assert read_date("Sommerfest im Hof\n\nWir feiern am 4. Juli 2026 14:00") == (None, None)
+
+
+def test_date_above_the_closing_is_the_date():
+    assert read_date(TEXT + "\n1. Mai 2026\n\nFreundliche Grüsse")[0] == date(2026, 5, 1)
+
+
+def test_date_in_two_merged_columns_is_the_date():
+    table = "Beleg     Datum Kontrollschild\nW 58820   01.05.2026 LU 184 220"
+
+    assert read_date(table)[0] == date(2026, 5, 1)
+
+
+def test_reminder_has_its_own_date_and_not_that_of_the_bill():
+    text = "1. Mai 2026\n\n#Mahnung\n\nRechnungsdatum: 02.03.2026"
+
+    assert read_date(text)[0] == date(2026, 5, 1)
+
+
+def test_bill_without_a_printed_date_has_its_invoice_date():
+    slip = replace(read_slips(create_page("", create_payload()))[0], invoice_date=date(2026, 5, 1))
+
+    details = read_letter("Besten Dank", slips=[slip])
+
+    assert details.document_date == date(2026, 5, 1)
+    assert details.origins["documentDate"].rule == "_find_invoice_date"

@@ -1,4 +1,4 @@
-from dataclasses import astuple
+from dataclasses import astuple, replace
 from datetime import date
 from io import BytesIO
 
@@ -12,6 +12,7 @@ from couvert.extraction.file_types import FileType
 from couvert.extraction.formats.html_rendering import create_image_url
 from couvert.extraction.pipeline import extract_document
 from tests.extraction.builders import create_message, extract_file, read_with_ocr, save_office_file
+from tests.extraction.details.builders import read_letter
 from tests.extraction.details.labelled_documents import render_html
 
 TEXT = """Bern, 6. Mai 2026
@@ -97,6 +98,15 @@ def test_bill_is_an_invoice_from_its_creditor():
     details = extract_file(create_bill_pdf()).details
 
     assert (details.sender_name, details.category) == ("Sanitär Brunner AG", "invoice")
+
+
+def test_bill_without_layout_names_the_rules_of_its_sender_and_category():
+    slip = replace(extract_file(create_bill_pdf()).slips[0], origins={})
+
+    origins = read_letter("Besten Dank", slips=[slip]).origins
+
+    assert origins["senderName"].rule == "_find_creditor"
+    assert origins["category"].rule == "_classify_bill"
 
 
 def test_logo_image_gives_the_missing_sender():

@@ -209,3 +209,43 @@ def test_employer_is_not_the_sender_of_a_pension_statement():
     text = "@20\n#Vorsorgeausweis\n\nArbeitgeber    Drehtechnik AG\n\n" + "Zins    2'368.40\n" * 5
 
     assert read_sender(text) == (None, None)
+
+
+@pytest.mark.parametrize(
+    ("logo", "expected"),
+    [
+        ("#Commune de\n#Montbrelaz", "Commune de Montbrelaz"),
+        ("#Geomatik Rüfenacht\n#AG", "Geomatik Rüfenacht AG"),
+        ("#Fondation Épargne\n#Trois Lacs", "Fondation Épargne Trois Lacs"),
+    ],
+)
+def test_logo_on_two_lines_is_one_name(logo, expected):
+    assert read_sender(logo, RECIPIENT, TEXT)[0] == expected
+
+
+def test_department_below_the_logo_is_not_part_of_the_name():
+    assert read_sender("*Gemeinde Oberwil\n*Steueramt", RECIPIENT, TEXT)[0] == "Gemeinde Oberwil"
+
+
+def test_logo_outranks_the_branch_beside_it():
+    head = " " * 60 + "Agence de Delémont\n#La Jurassienne"
+
+    assert read_sender(head, RECIPIENT, TEXT)[0] == "La Jurassienne"
+
+
+def test_plus_sign_between_partners_is_part_of_the_name():
+    head = "#Malerei Fankhauser + Söhne"
+
+    assert read_sender(head, RECIPIENT, TEXT)[0] == "Malerei Fankhauser + Söhne"
+
+
+def test_name_ends_before_a_street_without_a_separator():
+    head = "Stiftung Provisa Lindenweg 42 8400 Winterthur"
+
+    assert read_sender(head, RECIPIENT, TEXT)[0] == "Stiftung Provisa"
+
+
+def test_hosts_below_a_logo_are_not_the_recipient():
+    till = "#Café du Tilleul\nFamille Rime\nPlace du Marché 3, 1630 Bulle\n\nThé noir    8.40"
+
+    assert read_sender(till)[0] == "Café du Tilleul"

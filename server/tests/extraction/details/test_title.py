@@ -1,6 +1,8 @@
 import pytest
 
+from tests.extraction.builders import extract_file
 from tests.extraction.details.builders import read_letter
+from tests.extraction.details.labelled_documents import render_html
 
 HEAD = """
 #Mehr Energie
@@ -113,3 +115,29 @@ def test_multilingual_title_with_other_words_stays_whole():
     heading = "Lohnausweis / Certificat de salaire 2026"
 
     assert read_title(f"#{heading}", TABLE)[0] == heading
+
+
+def test_large_heading_above_the_address_is_the_title():
+    html = """<div class="head">Elektra Gürbematt AG</div>
+    <h2 style="position: absolute; top: 38mm; left: 22mm">Geplanter Stromunterbruch</h2>
+    <div class="window">Frau<br>Nora Zurflüh<br>Amselweg 14<br>3007 Bern</div>
+    <div class="text"><p>Guten Tag<p>Wegen Arbeiten unterbrechen wir am Montag den Strom.</div>"""
+
+    assert extract_file(render_html(html)).details.title == "Geplanter Stromunterbruch"
+
+
+def test_heading_of_a_bill_outranks_its_labelled_subject():
+    text = "*Rechnung Nr. 1094\n*Betreff: Herbstarbeiten"
+
+    assert read_title(HEAD, text, TABLE)[0] == "Rechnung Nr. 1094"
+
+
+def test_subject_beside_its_label_outranks_the_salutation_below_it():
+    text = "*Betreff   *Räumung der Keller\nGuten Tag\n\nDie Keller werden geräumt."
+
+    assert read_title(HEAD, text)[0] == "Räumung der Keller"
+
+
+@pytest.mark.parametrize("line", ["*Angaben zur Überweisung", "#Total EUR 1'539.00"])
+def test_heading_below_a_table_is_not_the_title(line):
+    assert read_title("@20", TABLE, f"\n\n{line}") == (None, None)
