@@ -47,7 +47,7 @@ test('tax return and details', async ({
 
   await getRow(page, 'Zins- und Kapitalausweis').click();
   await captureWithText('document-details', t('details.fileName'));
-  await getButton(page, t('details.edit')).click();
+  await getButton(page, t('common.edit')).click();
   await captureLoaded('edit-details-sheet');
   await getTab(page, t('details.otherTaxYear')).click();
   await getField(page, t('details.year')).fill('26');

@@ -73,7 +73,7 @@ test('paid totals, a repeat and a new payment', async ({
   await getButton(page, t('newPayment.title')).click();
   await captureWithText('new-payment', t('newPayment.recentlyPaid'));
   await getRow(page, t('newPayment.newIban')).click();
-  await getButton(page, t('newPayment.continue')).click();
+  await getButton(page, t('common.continue')).click();
   await captureWithText('new-payment-invalid', t('invoices.fields.iban'));
   await goBack();
   await getButton(page, t('common.close')).click();

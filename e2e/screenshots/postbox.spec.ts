@@ -69,7 +69,7 @@ test('postbox and document', async ({
   await closeSheet(page, t('postbox.actions.changePartner'));
   await captureLoaded('document-partner-sheet');
   await closeSheet(page, t('common.close'));
-  await getButton(page, t('details.edit')).click();
+  await getButton(page, t('common.edit')).click();
   await getSheet(page).getByRole('textbox').first().fill('Police');
   await closeSheet(page, t('common.close'));
   await captureLoaded('document-discard-sheet');

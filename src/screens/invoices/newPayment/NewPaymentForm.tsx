@@ -99,7 +99,7 @@ export function NewPaymentForm({
       </FormContent>
       <ActionBar>
         <Button
-          label={t('newPayment.continue')}
+          label={t('common.continue')}
           isPending={creation.isPending}
           onPress={createInvoice}
         />

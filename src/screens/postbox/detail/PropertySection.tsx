@@ -52,7 +52,7 @@ export function PropertySection({
       title={t('postbox.detail.details')}
       action={
         onOpenSheet && {
-          label: t('details.edit'),
+          label: t('common.edit'),
           onPress: () => onOpenSheet('details'),
         }
       }
