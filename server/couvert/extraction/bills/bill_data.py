@@ -2,7 +2,6 @@
 
 from collections.abc import Sequence
 from dataclasses import replace
-from datetime import date
 from decimal import Decimal
 
 from couvert.extraction.bills.bill_number import find_bill_number
@@ -10,13 +9,12 @@ from couvert.extraction.bills.creditor import add_creditor
 from couvert.extraction.bills.debtor import find_debtor
 from couvert.extraction.bills.due_dates import select_own_pages
 from couvert.extraction.bills.issue_date import find_issue_date
-from couvert.extraction.bills.titles import TitleKind, find_largest_titles, find_title_kind
+from couvert.extraction.bills.titles import find_largest_titles
 from couvert.extraction.bills.vat_lines import find_vat_lines
 from couvert.extraction.bills.vat_number import find_vat_number
 from couvert.extraction.details.finding import Finding, collect_origins
 from couvert.extraction.results import Origin, PaymentSlip, SlipField, VatLine
 from couvert.extraction.tokens.page import TokenPage
-from couvert.extraction.tokens.spans import DateToken
 from couvert.swiss_payments.swico import VatRate
 from couvert.swiss_payments.vat import compute_vat_in_gross, compute_vat_on_net
 
@@ -71,7 +69,7 @@ def add_bill_data(
     if not pages:
         return slip
     number = None if slip.invoice_number else _find_invoice_number(pages)
-    issue_date = None if slip.invoice_date else _find_invoice_date(pages)
+    issue_date = None if slip.invoice_date else find_issue_date(pages)
     vat_number = None if slip.vat_number else find_vat_number(pages)
     vat_lines = None if slip.vat_lines else find_vat_lines(pages)
     debtor = None if slip.debtor_name else find_debtor(pages)
@@ -130,17 +128,3 @@ def _find_invoice_number(pages: Sequence[TokenPage]) -> Finding[str] | None:
         return None
     label, number = found
     return Finding(number.text, number.create_origin("find_bill_number", label))
-
-
-def _find_invoice_date(pages: Sequence[TokenPage]) -> Finding[date] | None:
-    """A reminder names the invoice by its number and its date, as in "Rechnung 12 vom 3.1.2027"."""
-    if find_title_kind(pages) is TitleKind.REMINDER and (found := find_bill_number(pages)):
-        label, number = found
-        for span in (number.after, *number.cell.right_cells[:1]):
-            for token in span.get_tokens(DateToken)[:1]:
-                is_dated = not token.before.tokens or token.before.find_trailing(
-                    "grammar.dated_words"
-                )
-                if is_dated and (value := token.get_date()):
-                    return Finding(value, token.create_origin("_find_invoice_date", label))
-    return find_issue_date(pages)

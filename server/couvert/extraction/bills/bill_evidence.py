@@ -9,6 +9,7 @@ from collections.abc import Iterator, Sequence
 from decimal import Decimal
 
 from couvert.extraction.bills.accounts import find_payment_instruction
+from couvert.extraction.bills.bill_number import find_bill_number
 from couvert.extraction.bills.context import get_words
 from couvert.extraction.bills.due_dates import states_deadline
 from couvert.extraction.bills.payable_amount import find_total
@@ -83,14 +84,16 @@ def _find_claim_without_title(pages: Sequence[TokenPage], has_deadline: bool) ->
     for page in pages:
         if labels := page.find("amounts.due_labels", "accounts.number_labels"):
             return labels[0]
-    is_awaited = has_deadline or _thanks_for_payment_below_total(pages[0])
+    is_awaited = has_deadline or _is_numbered_with_thanks(pages[0])
     return next(_iterate_claims(pages), None) if is_awaited else None
 
 
-def _thanks_for_payment_below_total(page: TokenPage) -> bool:
-    """A club's bill often has no deadline. A confirmation would begin with its thanks."""
+def _is_numbered_with_thanks(page: TokenPage) -> bool:
+    """A club's bill can have no deadline, only a number and thanks below its total."""
     total = find_total([page])
-    return total is not None and any(
+    if total is None or find_bill_number([page]) is None:
+        return False
+    return any(
         noun.start > total.token.start and noun.before.find("claims.thanks_words")
         for noun in page.find("claims.payment_nouns")
     )

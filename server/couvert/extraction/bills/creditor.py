@@ -29,6 +29,7 @@ from couvert.swiss_payments.address import Address
 _NAME_START = re.compile(r"[ :;,\"]*")
 _NAME_END = re.compile(r'[("]| IBAN\b|(?<=\w{3})\.(?: |$)')
 _MAX_PLACE_COUNT = 10
+_STREET_AND_TOWN_LINE_COUNT = 2
 _FIELD_LABELS = ("date_labels.due_date", "amounts.due_labels", "amounts.amount_words")
 
 
@@ -135,9 +136,11 @@ def _add_address(
     recipient_cells = list_recipient_cells(letter)
     address = _find_address_after_name(pages, name, recipient_cells)
     if address is None and sender and not _is_other_company(name, sender.name):
-        address = _find_address_after_name(
-            pages, " ".join(sender.name.words), recipient_cells
-        ) or _find_letterhead_address(letter, recipient_cells)
+        address = (
+            _find_address_after_name(pages, " ".join(sender.name.words), recipient_cells)
+            or _find_address_in_column(sender.name.span.cell, recipient_cells)
+            or _find_letterhead_address(letter, recipient_cells)
+        )
     if address is None:
         return slip
     vat_number = find_vat_number(pages)
@@ -176,6 +179,21 @@ def _find_address_after_name(
         for parts in iterate_following_parts(Span(page, *match.span()))
     )
     return _choose_address(addresses)
+
+
+def _find_address_in_column(
+    name_cell: Cell, recipient_cells: Collection[Cell]
+) -> Finding[Address] | None:
+    """Read the two lines that are aligned below `name_cell`, also after a gap."""
+    box = name_cell.box
+    column = (
+        cell
+        for cell in name_cell.page.cells
+        if cell.box.top > box.top and abs(cell.box.left - box.left) <= box.height
+    )
+    cells = sorted(column, key=lambda cell: cell.box.top)[:_STREET_AND_TOWN_LINE_COUNT]
+    lines = takewhile(lambda cell: not (cell in recipient_cells or _is_bank_line(cell)), cells)
+    return read_address(list_parts(list(lines)), "_find_address_in_column")
 
 
 def _find_letterhead_address(

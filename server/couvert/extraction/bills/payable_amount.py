@@ -43,7 +43,6 @@ def find_payable_amount(pages: Sequence[TokenPage]) -> PrintedAmount | None:
         _read_totals(pages, "amounts.grand_total_labels"),
         sorted(_read_totals(pages, "amounts.total_labels"), key=lambda total: -abs(total.value)),
         _read_largest_sum(rows),
-        _read_sum_of_two(pages),
         _read_amounts_in_clause(payment_verbs),
         _read_labelled_amounts(pages, "amounts.amount_words", "amounts.price_labels"),
         _read_only_amount(pages, rows),
@@ -177,14 +176,6 @@ def _read_largest_sum(rows: list[AmountRow]) -> Iterator[PrintedAmount]:
     results = [rows[index].amount for start in starts for index, _ in iterate_results(rows, start)]
     if results:
         yield _create_amount(max(results, key=lambda token: token.value), "_read_largest_sum")
-
-
-def _read_sum_of_two(pages: Sequence[TokenPage]) -> Iterator[PrintedAmount]:
-    """The largest amount, if two others add up to it anywhere, like a debt and a reminder fee."""
-    tokens = {token.value: token for page in pages for token in page.get_tokens(AmountToken)}
-    total = max(tokens, default=Decimal(0))
-    if any(0 < 2 * value < total and total - value in tokens for value in tokens):
-        yield _create_amount(tokens[total], "_read_sum_of_two")
 
 
 def _read_only_amount(pages: Sequence[TokenPage], rows: list[AmountRow]) -> Iterator[PrintedAmount]:

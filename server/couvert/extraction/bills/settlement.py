@@ -149,6 +149,9 @@ def _is_fact(cue: Span) -> bool:
 def _names_bill(cue: Span) -> bool:
     """Return whether `cue` is about the bill: "The amount is paid", not "The duty is paid"."""
     keys = ("settlement.objects", "settlement.payment_means", "settlement.direct_debit_names")
+    # In "Zahlung erhalten", the object is a part of the cue.
+    if cue.find("claims.payment_nouns"):
+        return True
     has_object = bool(cue.sentence.find(*keys)) or bool(cue.sentence.get_tokens(AmountToken))
     subject = Span(cue.page, get_clause(cue).start, cue.start)
     has_subject = len(get_words(subject)) > len(subject.find("grammar.auxiliaries"))

@@ -67,11 +67,17 @@ def _iterate_percentages(page: TokenPage) -> Iterator[_PrintedRate]:
         labels = [cell, *filter(None, [cell.left_cell]), *cell.right_cells[:1]]
         heading = None if any(map(_has_text, cell.row)) else _find_column_heading(cell)
         if name := _find_name([*labels, *(heading.row if heading else [])]):
-            # In a row of headings, the amount is below its rate.
-            amounts = _list_amounts(cell.row) or _list_amounts(
-                list(filter(None, [cell.cell_below]))
-            )
-            yield _PrintedRate(token, name, amounts)
+            yield _PrintedRate(token, name, _list_rate_amounts(token))
+
+
+def _list_rate_amounts(rate: PercentToken) -> list[Decimal]:
+    """Return the amounts of the line. Of several rates in one cell, each has the one after it."""
+    cell = rate.cell
+    following = Span(rate.page, rate.end, cell.end).get_tokens(AmountToken)
+    if following and len(cell.get_tokens(PercentToken)) > 1:
+        return [following[0].value]
+    # In a row of headings, the amount is below its rate.
+    return _list_amounts(cell.row) or _list_amounts(list(filter(None, [cell.cell_below])))
 
 
 def _iterate_table_rates(page: TokenPage) -> Iterator[_PrintedRate]:

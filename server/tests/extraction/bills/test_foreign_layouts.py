@@ -109,3 +109,24 @@ def test_town_of_the_bank_is_not_that_of_the_account_holder():
     slip = read_bill("Total  CHF 80.00\n\nKontoinhaber: Urs Egli, Birstal Bank, 4410 Liestal")
 
     assert (slip.creditor_name, slip.creditor_address.town) == ("Urs Egli", None)
+
+
+@pytest.mark.parametrize(
+    ("heading", "slip_count"), [("Cotisation 2027 n° 1075", 1), ("Cotisations 2026", 0)]
+)
+def test_charge_with_thanks_and_no_deadline_is_a_bill_only_with_a_number(heading, slip_count):
+    text = f"{heading}\n\nTotal  CHF 75.00\n\nMerci de votre versement.\n\n\n{IBAN_LINE}"
+
+    assert len(read_slips(create_page(text))) == slip_count
+
+
+def test_two_vat_rates_in_one_line_have_their_own_amounts():
+    text = "Total  CHF 340.80\n\ninkl. 8.1 % MWST CHF 22.48 / inkl. 2.6 % MWST CHF 1.03"
+
+    assert [str(line.amount) for line in read_bill(text).vat_lines] == ["22.48", "1.03"]
+
+
+def test_bill_that_confirms_the_receipt_of_its_payment_is_settled():
+    text = f"Rechnung\n\nTotal  CHF 80.00\n\nWir haben Ihre Zahlung erhalten.\n\n\n{IBAN_LINE}"
+
+    assert read_slips(create_page(text)) == ()

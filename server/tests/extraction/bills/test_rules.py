@@ -80,7 +80,6 @@ def test_rule_gives_issue_date(rule, text):
         ("_read_amounts_in_clause", "Preis  CHF 3000.00\n\nBitte überweisen Sie CHF 960.00."),
         ("_read_largest_sum", "Stimmen  900.00\nReparatur  60.00\nMacht  960.00"),
         ("_read_largest_sum", "Stimmen  888.07\nSteuer  71.94\nMacht  960.00"),
-        ("_read_sum_of_two", "Aus 940.00 werden mit 20.00 Spesen nun 960.00."),
         ("_read_only_amount", "Stimmen  960.00"),
         ("_read_product", "12 Lektionen à Fr. 80.– macht Fr. 960.–"),
         ("_apply_adjustments", "Total  900.00\nA  20.00\nB  40.00\nA und B  60.00\nMacht  960.00"),
