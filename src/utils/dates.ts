@@ -63,11 +63,11 @@ export function formatDate(dateOrTimestamp: string): string {
   return lightFormat(toLocalMidnight(dateOrTimestamp), 'dd.MM.yyyy');
 }
 
-export function formatDayAndMonth(dateOrTimestamp: string): string {
+function formatDayAndMonth(dateOrTimestamp: string): string {
   return lightFormat(toLocalMidnight(dateOrTimestamp), 'dd.MM.');
 }
 
-export function formatTime(timestamp: string): string {
+function formatTime(timestamp: string): string {
   return getZurichFields(parseISO(timestamp)).time;
 }
 

@@ -50,8 +50,8 @@ def record_edits(document: Document, actor_id: UUID, edits: DetailEdits) -> bool
     changes = [
         DetailChange(
             field=DetailField(to_camel(name)),
-            previous_value=_serialize(previous_values[name]),
-            new_value=_serialize(new_values[name]),
+            previous_value=_serialize_value(previous_values[name]),
+            new_value=_serialize_value(new_values[name]),
         )
         for name in changed_names
     ]
@@ -82,5 +82,5 @@ def _replace_sender(document: Document, name: str | None) -> None:
     document.is_partner_set_by_user = False
 
 
-def _serialize(value: object) -> str | None:
+def _serialize_value(value: object) -> str | None:
     return None if value is None else str(value)

@@ -101,7 +101,7 @@ def merge_partners(
         update(Document).filter_by(sender_partner_id=source.id).values(sender_partner_id=target.id)
     )
     target.merge_client_id = client_id
-    directory.absorb_partner(target, source, actor_id)
+    directory.merge_into_partner(target, source, actor_id)
     return target
 
 

@@ -39,7 +39,7 @@ def render_index(
     language: Language,
 ) -> bytes:
     """Return one row per invoice, and one per document without an invoice."""
-    rows: list[Cells] = [{name: _translate(language, f"column.{name}") for name in _COLUMNS}]
+    rows: list[Cells] = [{name: _translate_label(language, f"column.{name}") for name in _COLUMNS}]
     for entry in entries:
         invoice_cells = [
             _describe_invoice(item, language) | _describe_other_bill(item, entry)
@@ -69,7 +69,7 @@ def _describe_entry(entry: ExportEntry, language: Language) -> Cells:
         "amount": document.receipt_amount,
         "currency": document.receipt_currency,
         "document_date": document.document_date,
-        "category": category and _translate(language, f"category.{category}"),
+        "category": category and _translate_label(language, f"category.{category}"),
     }
 
 
@@ -87,7 +87,7 @@ def _describe_missing_document(item: ExportInvoice, language: Language) -> Cells
         "title": item.invoice.message,
         "sender": item.invoice.creditor_name,
         "document_date": item.invoice.invoice_date,
-        "category": _translate(language, f"category.{DocumentCategory.INVOICE}"),
+        "category": _translate_label(language, f"category.{DocumentCategory.INVOICE}"),
     }
 
 
@@ -97,7 +97,7 @@ def _describe_invoice(item: ExportInvoice, language: Language) -> Cells:
         "amount": invoice.amount,
         "currency": invoice.currency,
         "due_date": invoice.due_date,
-        "invoice_status": _translate(language, f"invoice_status.{invoice.status}"),
+        "invoice_status": _translate_label(language, f"invoice_status.{invoice.status}"),
         "invoice_number": invoice.invoice_number,
         "vat_number": invoice.vat_number,
         # Without its spaces, Excel would round a reference to 15 digits.
@@ -105,7 +105,9 @@ def _describe_invoice(item: ExportInvoice, language: Language) -> Cells:
         "iban": invoice.iban and format_iban(invoice.iban),
         "paid_date": invoice.status_date if invoice.status is InvoiceStatus.PAID else None,
         "checker": invoice.checked_by.name if invoice.checked_by else None,
-        "note": _translate(language, "note.alternative") if item.has_alternative_slip else None,
+        "note": _translate_label(language, "note.alternative")
+        if item.has_alternative_slip
+        else None,
         **_describe_vat(invoice.vat_lines or ()),
         **_describe_payment(item, language),
     }
@@ -123,7 +125,9 @@ def _describe_vat(lines: Sequence[VatLine]) -> Cells:
 def _describe_payment(item: ExportInvoice, language: Language) -> Cells:
     if item.payment is None:
         is_marked_paid = item.invoice.is_marked_paid
-        return {"source": _translate(language, "source.marked_paid") if is_marked_paid else None}
+        return {
+            "source": _translate_label(language, "source.marked_paid") if is_marked_paid else None
+        }
     payer = item.payment.confirmed_by
     return {
         "source": describe_source(item.payment, language),
@@ -131,7 +135,7 @@ def _describe_payment(item: ExportInvoice, language: Language) -> Cells:
     }
 
 
-def _translate(language: Language, key: str) -> str:
+def _translate_label(language: Language, key: str) -> str:
     return translate("couvert.exports", language, key)
 
 

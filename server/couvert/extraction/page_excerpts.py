@@ -42,7 +42,9 @@ def render_excerpt(content: bytes, page_index: int, box: Box) -> bytes:
             strip = _render_strip(page, (width, height), offset, context_width + EXCERPT_WIDTH)
     value_bounds = (context_width, value_top, context_width + value_width, value_top + value_height)
     left = max(0, _find_first_ink(strip, context_width) - _MARGIN)
-    excerpt = _highlight(strip, value_bounds).crop((left, 0, left + EXCERPT_WIDTH, EXCERPT_HEIGHT))
+    excerpt = _draw_highlight(strip, value_bounds).crop(
+        (left, 0, left + EXCERPT_WIDTH, EXCERPT_HEIGHT)
+    )
     output = BytesIO()
     excerpt.save(output, "JPEG", quality=85)
     return output.getvalue()
@@ -87,7 +89,7 @@ def _find_first_ink(strip: Image.Image, value_left: int) -> int:
     return ink_bounds[0] if ink_bounds else value_left
 
 
-def _highlight(strip: Image.Image, bounds: tuple[int, int, int, int]) -> Image.Image:
+def _draw_highlight(strip: Image.Image, bounds: tuple[int, int, int, int]) -> Image.Image:
     left, top, right, bottom = bounds
     padding = _HIGHLIGHT_PADDING
     marker = Image.new("RGB", strip.size, "white")

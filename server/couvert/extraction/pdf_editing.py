@@ -55,7 +55,7 @@ def remove_password(content: bytes, password: str) -> bytes:
         UnreadableFileError: If `password` does not open `content`, or it is damaged.
     """
     with _open_pdf(content, password) as pdf:
-        return _serialize(pdf)
+        return _serialize_pdf(pdf)
 
 
 @contextmanager
@@ -75,10 +75,10 @@ def _copy_pages(source: pikepdf.Pdf, pages: Sequence[PageSelection]) -> bytes:
         for copied_page, page in zip(target.pages, pages, strict=True):
             copied_page.rotate(page.rotation, relative=True)
         target.remove_unreferenced_resources()
-        return _serialize(target)
+        return _serialize_pdf(target)
 
 
-def _serialize(pdf: pikepdf.Pdf) -> bytes:
+def _serialize_pdf(pdf: pikepdf.Pdf) -> bytes:
     output = BytesIO()
     pdf.save(output)
     return output.getvalue()

@@ -29,7 +29,7 @@ def retry_failed() -> None:
     show_default=True,
     help="Queue a document only while there are fewer extraction jobs, new mail included.",
 )
-def reprocess(max_job_count: int) -> None:
+def reprocess_documents(max_job_count: int) -> None:
     """Let the workers read the stored documents again. Titles, edits and invoices are kept.
 
     An unfinished run is resumed, and an upgrade that reads more starts one. Otherwise every

@@ -1,4 +1,4 @@
-"""What the invoices of a document tell about its partner."""
+"""Derives partner data from the invoices of a document."""
 
 from collections import defaultdict
 

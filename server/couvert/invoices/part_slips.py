@@ -48,7 +48,7 @@ def save_part_slips(document: Document, slips: Sequence[PaymentSlip]) -> None:
         elif invoice.document_id == document.id:
             _apply_reading(invoice, slip)
         else:
-            _take_over_invoice(document, invoice, slip, invoices)
+            _reassign_invoice(document, invoice, slip, invoices)
     db.session.flush()
 
 
@@ -114,7 +114,7 @@ def _is_new_bill(document: Document, slip: PaymentSlip, invoices: Sequence[Invoi
     return is_slip_certain(slip) or not has_purged_part(document)
 
 
-def _take_over_invoice(
+def _reassign_invoice(
     document: Document, invoice: Invoice, slip: PaymentSlip, invoices: Sequence[Invoice]
 ) -> None:
     """Move `invoice`, which stayed with the first part for lack of a page index, to `document`."""

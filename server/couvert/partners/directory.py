@@ -111,7 +111,7 @@ def set_partner_details(partner: Partner, details: PartnerDetails, actor_id: UUI
     emit_account_event(partner.account_id, AccountEvent.PARTNER_CHANGED, partner.id)
 
 
-def absorb_partner(target: Partner, source: Partner, actor_id: UUID) -> None:
+def merge_into_partner(target: Partner, source: Partner, actor_id: UUID) -> None:
     """Delete `source`. Its values fill the empty ones of `target`, or become its aliases."""
     if target.iban is None:
         target.iban = source.iban

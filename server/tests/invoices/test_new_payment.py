@@ -26,6 +26,7 @@ from tests.factories.payments import (
     create_payment,
 )
 from tests.factories.repeats import create_manual_invoice, post_new_payment
+from tests.support.invoices import list_warning_kinds
 
 OTHER_IBAN = "CH5604835012345678009"
 
@@ -50,10 +51,6 @@ def count_invoices():
 
 def list_open_ids(client):
     return [item["id"] for item in client.get("/invoices?status=open").json["items"]]
-
-
-def list_warning_kinds(response):
-    return [warning["kind"] for warning in response.json["warnings"]]
 
 
 def list_changes(client, response):
@@ -187,7 +184,7 @@ def test_iban_that_another_member_merged_into_the_partner_causes_a_warning(
     assert list_changes(owner_client, response) == [("iban", None, REGULAR_IBAN, "Nadia Caflisch")]
 
 
-def test_own_iban_in_place_of_the_partners_causes_no_warning(account, owner_client, member_client):
+def test_own_iban_instead_of_the_partners_causes_no_warning(account, owner_client, member_client):
     partner = create_partner(account)
     member_client.patch(f"/partners/{partner.id}", json={"iban": OTHER_IBAN})
 

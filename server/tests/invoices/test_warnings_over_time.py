@@ -4,12 +4,9 @@ from datetime import timedelta
 
 from tests.factories.accounts import create_client
 from tests.factories.payments import QR_IBAN, REGULAR_IBAN, create_invoice, create_paid_invoice
+from tests.support.invoices import list_warning_kinds
 
 WITHOUT_REFERENCE = {"iban": REGULAR_IBAN, "reference": None}
-
-
-def list_warning_kinds(response):
-    return [warning["kind"] for warning in response.json["warnings"]]
 
 
 def test_renaming_the_creditor_keeps_the_new_iban_warning(account, owner_client):

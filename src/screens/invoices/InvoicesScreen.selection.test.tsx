@@ -90,7 +90,7 @@ it('counts only what can be paid now', async () => {
   expect(screen.getByText('1 needs a check first')).toBeOnTheScreen();
 });
 
-it('says that alternative slips were left out', async () => {
+it('reports the excluded alternative slips', async () => {
   const { server } = await renderInvoices();
   server.respond('get', '/invoices/selection', {
     invoiceIds: [ELECTRICITY.id],

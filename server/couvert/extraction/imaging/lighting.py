@@ -61,7 +61,7 @@ def correct_lighting(page: MatLike) -> LitPage:
     is_paper = _find_paper(background)
     if not is_paper.any():
         return LitPage(page, paper_share=0)
-    light = _interpolate(background, is_paper) / _get_paper_tint(background[is_paper])
+    light = _interpolate_pixels(background, is_paper) / _get_paper_tint(background[is_paper])
     # Where the estimate is too dark, it would bleach the text.
     light = np.clip(np.maximum(light, background) * _WHITE_POINT, 1, WHITE).astype(np.uint8)
     lit = cv2.divide(page, cv2.resize(light, page.shape[1::-1]), scale=WHITE)
@@ -96,7 +96,7 @@ def _add_similar_regions(is_paper: Mask, labels: NDArray[np.intp], brightness: M
     """Add the regions beyond folds and banners that are as bright as the paper where they meet."""
     for _ in range(_MAX_FOLD_COUNT):
         is_candidate = (labels > 0) & ~is_paper
-        steps = np.log((_interpolate(brightness, is_paper) + 1) / (brightness + 1))
+        steps = np.log((_interpolate_pixels(brightness, is_paper) + 1) / (brightness + 1))
         distances = cv2.distanceTransform(np.asarray(~is_paper, np.uint8), cv2.DIST_L1, 3)
         # Only the part of a region that is nearest to the paper counts, since shadows differ.
         weights = (distances[is_candidate] + 1.0) ** -3
@@ -155,7 +155,7 @@ def _fill_printed_areas(edges: MatLike, is_main_region: Mask) -> MatLike:
     return filled
 
 
-def _interpolate(image: MatLike, is_known: Mask) -> NDArray[np.float32]:
+def _interpolate_pixels(image: MatLike, is_known: Mask) -> NDArray[np.float32]:
     """Return `image` with the pixels outside `is_known` filled in smoothly from those inside."""
     weights = is_known.astype(np.float32)
     weights = np.dstack([weights] * 3) if image.ndim == 3 else weights

@@ -16,7 +16,7 @@ _SAMPLE_WIDTH = 440
 _SAMPLE_HEIGHT = 42
 _MIN_SAMPLE_WIDTH = 110
 _SAMPLE_COUNT = 5
-# The French model knows the most accents, so that it reads every language fairly well.
+# The French model covers the most accents, so that it reads every language fairly well.
 _SAMPLE_LANGUAGE = "fr"
 
 _MIN_LEGIBLE_CONFIDENCE = 70

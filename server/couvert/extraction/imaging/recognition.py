@@ -28,7 +28,7 @@ _MIN_CONFIDENCE_GAIN = 10
 _MIN_ACCENT_GAIN = 1.5
 # What a model without umlauts makes of "ü".
 _MISREAD_UMLAUT = "ii"
-# These two models know every accent of the four languages but the Italian ì and ò.
+# These two models cover every accent of the four languages but the Italian ì and ò.
 _ACCENT_LANGUAGES = ("fr", "de")
 # The English model reads separators in numbers best.
 _NUMBER_LANGUAGE = "en"

@@ -77,7 +77,7 @@ describe('the card in the Archive', () => {
   });
 });
 
-it('says how documents get into an empty year', async () => {
+it('explains how documents are added to an empty year', async () => {
   await renderTaxReturn(
     createServer({ documents: [], missingCertificates: [] }),
   );
@@ -86,7 +86,7 @@ it('says how documents get into an empty year', async () => {
   expect(screen.queryByRole('button', { name: /^Export/ })).toBeNull();
 });
 
-it('says how many of the certificates of one sender have arrived', async () => {
+it('shows the received and the expected certificate count of a sender', async () => {
   const partialHint = { ...hint, receivedCount: 1, expectedCount: 2 };
   await renderTaxReturn(createServer({ missingCertificates: [partialHint] }));
 

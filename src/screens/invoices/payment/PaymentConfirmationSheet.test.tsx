@@ -1,35 +1,18 @@
-import { act, screen } from '@testing-library/react-native';
-import { AxiosError } from 'axios';
+import { screen } from '@testing-library/react-native';
 
 import {
   buildInvoiceDetail,
   buildInvoiceWarning,
-  buildPayment,
-  buildScheduledDetail,
 } from '../../../../test/factories/payments';
 import { pressButton } from '../../../../test/formActions';
+import {
+  openPaymentConfirmation,
+  PAYMENTS_PATH,
+} from '../../../../test/openPaymentConfirmation';
 import { renderInvoiceDetail } from '../../../../test/renderInvoiceDetail';
-import { ApiError } from '../../../api/ApiError';
-
-const PAYMENTS_PATH = '/invoices/{invoice_id}/payments';
-
-async function openConfirmation(
-  options: Parameters<typeof renderInvoiceDetail>[0] = {},
-) {
-  const context = await renderInvoiceDetail(options);
-  context.server.respond('post', PAYMENTS_PATH, () =>
-    context.storeDetail(buildScheduledDetail()),
-  );
-  await pressButton(/^Pay (CHF|anyway)/);
-  const getPaymentBodies = () =>
-    context.server
-      .getRequests('post', PAYMENTS_PATH)
-      .map(request => request.body);
-  return { ...context, getPaymentBodies };
-}
 
 it('shows everything that is sent to the bank', async () => {
-  await openConfirmation({
+  await openPaymentConfirmation({
     detail: buildInvoiceDetail({ message: 'Contract 7712' }),
   });
 
@@ -48,7 +31,7 @@ it('shows everything that is sent to the bank', async () => {
 });
 
 it('schedules the payment from the bank account for the due date', async () => {
-  const { getPaymentBodies } = await openConfirmation();
+  const { getPaymentBodies } = await openPaymentConfirmation();
 
   await pressButton('Confirm and pay');
 
@@ -66,7 +49,7 @@ it('schedules the payment from the bank account for the due date', async () => {
 });
 
 it('pays from the transaction account without a bank account id', async () => {
-  const { getPaymentBodies } = await openConfirmation({
+  const { getPaymentBodies } = await openPaymentConfirmation({
     bankAccounts: [],
     account: { balanceChf: '80.00' },
   });
@@ -80,7 +63,7 @@ it('pays from the transaction account without a bank account id', async () => {
 
 it('confirms the duplicate warning after "Pay anyway"', async () => {
   const warnings = [buildInvoiceWarning('possible_duplicate')];
-  const { getPaymentBodies } = await openConfirmation({
+  const { getPaymentBodies } = await openPaymentConfirmation({
     detail: buildInvoiceDetail({}, { warnings }),
   });
 
@@ -99,7 +82,7 @@ it('confirms a first payment and changed details without another step', async ()
     buildInvoiceWarning('first_payment'),
     buildInvoiceWarning('changed_details'),
   ];
-  const { getPaymentBodies } = await openConfirmation({
+  const { getPaymentBodies } = await openPaymentConfirmation({
     detail: buildInvoiceDetail({}, { warnings }),
   });
 
@@ -134,50 +117,13 @@ it('repeats every warning', async () => {
   }
 });
 
-it('names an execution date that has become past while it was open', async () => {
-  const { server } = await openConfirmation();
-  server.fail('post', PAYMENTS_PATH, 422, 'invalid_input', {
-    executionDate: 'execution_date_in_past',
-  });
-
-  await pressButton('Confirm and pay');
-
-  expect(
-    await screen.findByText(/This execution date has passed/),
-  ).toBeOnTheScreen();
-});
-
-it('shows the rejection that a retry of "Pay again" returns', async () => {
-  const buildFailedDetail = (id: string, bankMessage: string) =>
-    buildInvoiceDetail(
-      { status: 'failed' },
-      { payment: buildPayment({ id, status: 'rejected', bankMessage }) },
-    );
-  const { server, storeDetail } = await renderInvoiceDetail({
-    detail: buildFailedDetail('payment-1', 'Limit exceeded.'),
-  });
-  server.timeOut('post', PAYMENTS_PATH);
-  await pressButton('Pay again');
-  await pressButton('Pay CHF 80.00');
-  await pressButton('Confirm and pay');
-  await screen.findByText(/will not be paid twice/);
-  server.respond('post', PAYMENTS_PATH, () =>
-    storeDetail(buildFailedDetail('payment-2', 'Account closed.')),
-  );
-
-  await pressButton('Confirm and pay');
-
-  expect(await screen.findByText('Account closed.')).toBeOnTheScreen();
-  expect(screen.getByText('The payment was rejected')).toBeOnTheScreen();
-});
-
 it.each([
   ['The invoice has been paid', { status: 'paid', canEdit: false }],
   ['The payment has been cancelled in the meantime', { status: 'open' }],
 ] as const)(
   'closes with "%s" if the response has that status',
   async (expected, invoice) => {
-    const { server, storeDetail } = await openConfirmation();
+    const { server, storeDetail } = await openPaymentConfirmation();
     server.respond('post', PAYMENTS_PATH, () =>
       storeDetail(buildInvoiceDetail(invoice)),
     );
@@ -189,41 +135,8 @@ it.each([
   },
 );
 
-it('reports no failure once a payment with a lost response shows as scheduled', async () => {
-  const { server, emitChange } = await openConfirmation();
-  server.timeOut('post', PAYMENTS_PATH);
-  await pressButton('Confirm and pay');
-  await screen.findByText(/We got no confirmation/);
-
-  await emitChange(buildScheduledDetail());
-
-  await screen.findByRole('button', { name: 'Cancel payment' });
-  expect(screen.queryByText(/We got no confirmation/)).not.toBeOnTheScreen();
-});
-
-it('reports a payment that a live update showed before its response was lost', async () => {
-  const { server, emitChange } = await openConfirmation();
-  let loseResponse = () => {};
-  server.respond(
-    'post',
-    PAYMENTS_PATH,
-    () =>
-      new Promise((_resolve, reject) => {
-        loseResponse = () =>
-          reject(new AxiosError('Timeout', AxiosError.ECONNABORTED));
-      }),
-  );
-  await pressButton('Confirm and pay');
-  await emitChange(buildScheduledDetail());
-  await screen.findByRole('button', { name: 'Cancel payment' });
-
-  await act(async () => loseResponse());
-
-  expect(await screen.findByText('Payment scheduled')).toBeOnTheScreen();
-});
-
 it('sends nothing when device authentication is cancelled', async () => {
-  const { services, getPaymentBodies } = await openConfirmation();
+  const { services, getPaymentBodies } = await openPaymentConfirmation();
   services.deviceAuthentication.authenticateUser.mockResolvedValue(false);
 
   await pressButton('Confirm and pay');
@@ -235,20 +148,8 @@ it('sends nothing when device authentication is cancelled', async () => {
   expect(getPaymentBodies()).toEqual([]);
 });
 
-it('repeats the same request after a timeout', async () => {
-  const { server, getPaymentBodies } = await openConfirmation();
-  server.timeOut('post', PAYMENTS_PATH);
-  await pressButton('Confirm and pay');
-  await screen.findByText(/will not be paid twice/);
-
-  await pressButton('Confirm and pay');
-
-  const [firstBody, secondBody] = getPaymentBodies();
-  expect(secondBody).toEqual(firstBody);
-});
-
 it('confirms neither a version nor a warning that arrives while it is open', async () => {
-  const { emitChange, getPaymentBodies } = await openConfirmation();
+  const { emitChange, getPaymentBodies } = await openPaymentConfirmation();
   await emitChange(
     buildInvoiceDetail(
       { version: 2 },
@@ -264,48 +165,4 @@ it('confirms neither a version nor a warning that arrives while it is open', asy
   expect(getPaymentBodies()).toMatchObject([
     { invoiceVersion: 1, confirmedWarnings: [] },
   ]);
-});
-
-it('cannot be confirmed again after the server has refused it', async () => {
-  const { server } = await openConfirmation();
-  server.fail('post', PAYMENTS_PATH, 409, 'consent_expired');
-
-  await pressButton('Confirm and pay');
-
-  expect(
-    await screen.findByText(/connection to your bank has expired/),
-  ).toBeOnTheScreen();
-  expect(
-    screen.getByRole('button', { name: 'Confirm and pay' }),
-  ).toBeDisabled();
-});
-
-it('reports a failure that arrives after it was closed', async () => {
-  const { server } = await openConfirmation();
-  let rejectRequest = (_error: ApiError) => {};
-  server.respond(
-    'post',
-    PAYMENTS_PATH,
-    () =>
-      new Promise((_resolve, reject) => {
-        rejectRequest = reject;
-      }),
-  );
-  await pressButton('Confirm and pay');
-  await pressButton('Back');
-
-  await act(async () => rejectRequest(new ApiError('timeout')));
-
-  expect(await screen.findByText(/payment may be scheduled/)).toBeOnTheScreen();
-});
-
-it('does not claim that nothing was paid after the connection dropped', async () => {
-  const { server, services } = await openConfirmation();
-  server.disconnect('post', PAYMENTS_PATH);
-  await pressButton('Confirm and pay');
-  act(() => services.connectivity.setConnected(false));
-
-  await pressButton('Confirm and pay');
-
-  expect(await screen.findByText(/payment may be scheduled/)).toBeOnTheScreen();
 });

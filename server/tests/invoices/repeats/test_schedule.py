@@ -1,74 +1,23 @@
-from datetime import date, datetime
+from datetime import date
 from functools import partial
 
 import pytest
 from sqlalchemy import select
 
-from couvert.core.clock import ZURICH
 from couvert.core.database import db
 from couvert.deletion.trash import move_to_trash, purge_from_trash
-from couvert.invoices.models import Invoice
-from couvert.invoices.tasks import create_repeat_invoices, enqueue_due_repeats
+from couvert.invoices.tasks import create_repeat_invoices
 from couvert.payments.models import Payment
-from couvert.payments.review import review_payments
-from tests.factories.accounts import (
-    create_business_account,
-    create_client,
-    create_member,
-    get_owner_membership,
-)
-from tests.factories.payments import QR_IBAN, REGULAR_IBAN, create_invoice, create_payment
+from tests.factories.accounts import create_client, get_owner_membership
+from tests.factories.payments import create_invoice
 from tests.factories.repeats import create_repeat
+from tests.invoices.repeats.helpers import create_rent_bill, list_created_invoices
 from tests.support.concurrency import run_concurrently
 from tests.support.events import capture_events
-from tests.support.tasks import run_queued_tasks
-
-
-@pytest.fixture
-def move_to(time_machine):
-    return lambda day: time_machine.move_to(datetime.fromisoformat(day).replace(tzinfo=ZURICH))
-
-
-@pytest.fixture
-def account(move_to):
-    move_to("2026-12-01")
-    return create_business_account()
-
-
-@pytest.fixture
-def run_beat_on(move_to):
-    def run_beat(day):
-        move_to(day)
-        enqueue_due_repeats()
-        run_queued_tasks()
-
-    return run_beat
-
-
-@pytest.fixture
-def rent(account):
-    return create_rent_bill(account, "2026-12-01")
-
-
-def create_rent_bill(account, due_date, reference="Flat 3b"):
-    due_date = date.fromisoformat(due_date)
-    return create_invoice(
-        account, amount="1670.00", iban=REGULAR_IBAN, reference=reference, due_date=due_date
-    )
-
-
-def list_created_invoices():
-    db.session.rollback()
-    statement = select(Invoice).where(Invoice.is_manual).order_by(Invoice.due_date)
-    return db.session.scalars(statement).all()
 
 
 def list_due_dates():
     return [str(invoice.due_date) for invoice in list_created_invoices()]
-
-
-def list_warnings(account, invoice):
-    return create_client(account).get(f"/invoices/{invoice.id}").json["warnings"]
 
 
 @pytest.mark.parametrize(
@@ -92,7 +41,7 @@ def test_created_invoice_is_an_open_copy_without_a_payment(account, rent, run_be
     assert (invoice.status, db.session.scalars(select(Payment)).all()) == ("open", [])
 
 
-def test_members_are_told_of_the_created_invoice(account, rent, run_beat_on, move_to):
+def test_created_invoice_emits_an_event(account, rent, run_beat_on, move_to):
     create_repeat(account, rent, "2027-01-01")
     move_to("2026-12-22")
 
@@ -196,19 +145,6 @@ def test_changed_amount_applies_to_later_invoices_only(account, owner_client, re
     assert [str(invoice.amount) for invoice in list_created_invoices()] == ["1670.00", "1720.00"]
 
 
-def test_amount_that_another_member_changed_causes_a_warning(account, rent, run_beat_on):
-    repeat = create_repeat(account, rent, "2027-01-01")
-    member_client = create_client(account, create_member(account).user)
-    member_client.patch(f"/repeats/{repeat.id}", json={"amount": "1720.00"})
-
-    run_beat_on("2027-01-01")
-
-    [warning] = list_warnings(account, list_created_invoices()[0])
-    assert [(change["previousValue"], change["newValue"]) for change in warning["changes"]] == [
-        ("1670.00", "1720.00")
-    ]
-
-
 @pytest.mark.parametrize(
     ("values", "expected"),
     [
@@ -248,76 +184,10 @@ def test_repeat_outlives_the_document_of_its_invoice(account, rent, run_beat_on)
     assert list_due_dates() == ["2027-01-01"]
 
 
-def test_next_months_rent_is_no_duplicate(account, rent, bank_account, run_beat_on):
-    create_payment(account, rent, bank_account)
-    create_repeat(account, rent, "2027-01-01")
-
-    run_beat_on("2026-12-22")
-
-    assert list_warnings(account, list_created_invoices()[0]) == []
-
-
-@pytest.mark.parametrize(
-    ("due_date", "expected_kinds"),
-    [
-        ("2026-12-17", ["possible_duplicate"]),
-        ("2027-01-16", ["possible_duplicate"]),
-        ("2027-01-17", []),
-    ],
-)
-def test_creditors_bill_is_a_duplicate_within_half_a_period_whatever_its_reference(
-    account, rent, bank_account, run_beat_on, due_date, expected_kinds
-):
-    create_repeat(account, rent, "2027-01-01")
-    run_beat_on("2026-12-22")
-    create_payment(account, list_created_invoices()[0], bank_account)
-
-    bill = create_rent_bill(account, due_date, reference="Rent 2027-01")
-
-    assert [warning["kind"] for warning in list_warnings(account, bill)] == expected_kinds
-
-
-def test_created_invoice_is_a_duplicate_of_the_creditors_paid_bill(
-    account, rent, bank_account, run_beat_on
-):
-    create_repeat(account, rent, "2027-01-01")
-    bill = create_rent_bill(account, "2026-12-31", reference="Rent 2027-01")
-    create_payment(account, bill, bank_account)
-
-    run_beat_on("2026-12-22")
-
-    [warning] = list_warnings(account, list_created_invoices()[0])
-    assert warning["earlierInvoice"]["id"] == str(bill.id)
-
-
-def test_next_months_rent_with_the_same_qr_reference_is_no_duplicate(
-    account, bank_account, run_beat_on
-):
-    rent = create_invoice(account, iban=QR_IBAN, due_date=date(2026, 12, 1))
-    create_payment(account, rent, bank_account)
-    create_repeat(account, rent, "2027-01-01")
-
-    run_beat_on("2026-12-22")
-
-    assert list_warnings(account, list_created_invoices()[0]) == []
-
-
 def test_repeat_of_an_invoice_without_a_due_date_can_start_today(account):
     create_repeat(account, create_invoice(account, due_date=None), "2026-12-01")
 
     assert list_due_dates() == ["2026-12-01"]
-
-
-@pytest.mark.parametrize("reference", [None, "Flat 3b"])
-def test_two_periods_can_be_paid_together(account, run_beat_on, reference):
-    rent = create_rent_bill(account, "2026-12-01", reference)
-    create_repeat(account, rent, "2027-01-01")
-    run_beat_on("2026-12-22")
-    invoice_ids = [rent.id, list_created_invoices()[0].id]
-
-    review = review_payments(get_owner_membership(account), invoice_ids)
-
-    assert [item.invoice.id for item in review.payable] == invoice_ids
 
 
 def test_marking_an_unchecked_invoice_as_paid_does_not_make_it_repeatable(account, owner_client):
