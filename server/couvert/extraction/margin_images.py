@@ -25,7 +25,12 @@ _MIN_EDGES_IN_ROW = 12
 _MIN_LETTERING_ROW_COUNT = 5
 
 
-def lacks_margin_text(content: DocumentContent, pages: Sequence[TokenPage]) -> bool:
+def needs_margin_ocr(page: Page, content: DocumentContent, pages: Sequence[TokenPage]) -> bool:
+    """Return whether OCR of the first `page` could add a value that `content` lacks."""
+    return _lacks_margin_text(content, pages) and _may_have_margin_text(page)
+
+
+def _lacks_margin_text(content: DocumentContent, pages: Sequence[TokenPage]) -> bool:
     """Return whether the sender, or the IBAN of a bill, was not found in `pages`."""
     if content.details.sender_name is None:
         return True
@@ -36,7 +41,7 @@ def lacks_margin_text(content: DocumentContent, pages: Sequence[TokenPage]) -> b
     return bool(page.find("categories.bill_titles")) and has_amount and not has_iban
 
 
-def may_have_margin_text(page: Page) -> bool:
+def _may_have_margin_text(page: Page) -> bool:
     """Return whether `page` has images, or marks like letters in its head or footer."""
     if page.render_for_ocr is None or not page.text_layer.words:
         return False
@@ -51,7 +56,7 @@ def may_have_margin_text(page: Page) -> bool:
 def add_margin_text(page: Page) -> PageText:
     """Return the text layer of `page` with the words that OCR finds above and below it."""
     layer = page.text_layer
-    if page.render_for_ocr is None or not may_have_margin_text(page):
+    if page.render_for_ocr is None or not _may_have_margin_text(page):
         return layer
     pixels = _isolate_margins(page.render_for_ocr(), layer)
     scale = len(pixels) / layer.height

@@ -21,7 +21,7 @@ from couvert.extraction.formats.word import parse_word_document
 from couvert.extraction.imaging.qr_decoding import QrCode
 from couvert.extraction.imaging.qr_search import find_qr_codes
 from couvert.extraction.layout import PageText
-from couvert.extraction.margin_images import add_margin_text, lacks_margin_text
+from couvert.extraction.margin_images import add_margin_text, needs_margin_ocr
 from couvert.extraction.page_recognition import get_max_image_bytes, recognize_page
 from couvert.extraction.results import DocumentContent, Extraction, Recognition, Renditions
 from couvert.extraction.tokens.page import TokenPage, tokenize_pages
@@ -48,16 +48,15 @@ def extract_document(content: bytes, file_type: FileType) -> Extraction:
     parsed_file = _PARSERS[file_type](content)
     thumbnail = b""
     pages: list[PageContent] = []
-    has_margin_images = False
+    first_page = None
     for page in parsed_file.pages:
-        if not pages:
-            has_margin_images = page.render_for_ocr is not None
+        first_page = first_page or page
         thumbnail = thumbnail or _encode_thumbnail(page.render_thumbnail())
         pages.append(_describe_page(page, page.text_layer, _find_codes(page)))
     needs_ocr = any(page.needs_ocr for page in pages)
     token_pages = tokenize_pages([page.page_text for page in pages])
     result = _read_content(parsed_file, pages, token_pages, is_text_complete=not needs_ocr)
-    if has_margin_images and not needs_ocr and lacks_margin_text(result, token_pages):
+    if first_page and not needs_ocr and needs_margin_ocr(first_page, result, token_pages):
         needs_ocr = True
         result = _read_content(parsed_file, pages, token_pages, is_text_complete=False)
     return Extraction(
@@ -97,8 +96,8 @@ def recognize_document(
             if result.clean_jpeg:
                 clean_pdf.add_page(page_index, result.clean_jpeg, result.page_text)
             thumbnail = thumbnail or _encode_thumbnail(result.render_thumbnail())
-            has_margin_images = page_index == 0 and page.render_for_ocr
-            page_text = add_margin_text(page) if has_margin_images else result.page_text
+            has_margins = page_index == 0 and page.render_for_ocr
+            page_text = add_margin_text(page) if has_margins else result.page_text
             pages.append(_describe_page(page, page_text, codes))
         if clean_pdf.page_indexes:
             viewer_pdf = clean_pdf.save(lambda: parsed_file.create_viewer_pdf() or content)

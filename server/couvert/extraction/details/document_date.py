@@ -7,19 +7,24 @@ from dataclasses import dataclass
 from datetime import date
 
 from couvert.extraction.bills.titles import TitleKind, find_title_kind
+from couvert.extraction.details.date_fields import (
+    find_first_date,
+    find_label_value,
+    get_token_date,
+    has_date_label,
+    is_in_table,
+    starts_label,
+    strip_fillers,
+)
 from couvert.extraction.details.finding import Finding
 from couvert.extraction.details.letter import Letter
 from couvert.extraction.details.lines import (
     get_size,
     get_top,
     has_amount_in_row,
-    is_close_beside,
-    is_next_line,
-    list_words,
     split_parts,
 )
-from couvert.extraction.details.names import DOCUMENT_NAME_KEYS, read_name
-from couvert.extraction.tokens.labels import find_heading
+from couvert.extraction.details.names import DOCUMENT_NAME_KEYS
 from couvert.extraction.tokens.spans import Cell, DateToken, MonthToken, Phrase, Span, Token
 
 # Capitalised words and particles, as in "Yverdon-les-Bains" or "Wangen an der Aare".
@@ -31,16 +36,10 @@ _TOWN = re.compile(
 _DATELINE_END = re.compile(r"\.?|\s?[/–-].{0,25}|\s?[|·•].*")
 _TIME = re.compile(r"(?<![0-9:])[0-2]?[0-9]:[0-5][0-9]")
 _TIME_AFTER_DATE = re.compile(r"[ ,/-]{1,3}[0-2]?[0-9][:.h][0-5][0-9](?![0-9]|\.[0-9])")
-_DATED_DOCUMENT_KEYS = (
-    "categories.bill_titles",
-    "categories.statement_titles",
-    "categories.contract_titles",
-)
 _MAX_HEAD_TOP = 0.45
 # A date to the right of this fraction of the page's width is in a margin column.
 _TEXT_COLUMN_END = 0.7
 _MAX_SIZE_RATIO = 1.25
-_MAX_LABEL_WORD_COUNT = 6
 # An older date is that of a birth, or of the form's edition.
 _MAX_AGE_YEARS = 5
 
@@ -62,13 +61,6 @@ def find_document_date(letter: Letter) -> DocumentDate | None:
     if find_title_kind(letter.pages[:1]) is TitleKind.REMINDER:
         return max(recent_findings, key=lambda finding: finding.value, default=None)
     return next(recent_findings, None)
-
-
-def get_token_date(token: Token) -> date | None:
-    """Return the day that `token` states in full, or the first day of the month that it states."""
-    if isinstance(token, MonthToken):
-        return token.value
-    return token.get_date() if isinstance(token, DateToken) else None
 
 
 def _iterate_findings(letter: Letter) -> Iterator[DocumentDate | None]:
@@ -99,7 +91,7 @@ def _iterate_findings(letter: Letter) -> Iterator[DocumentDate | None]:
 
 def find_dateline(cell: Cell) -> DocumentDate | None:
     """Read "Bern, 6. Mai 2026", "Olten, im Oktober 2026" or "Fait à Sion le 4 mai 2026"."""
-    token = _find_first_date(cell)
+    token = find_first_date(cell)
     ends_sentence = cell.sentence.start != cell.start and cell.text.endswith(".")
     if token is None or ends_sentence or has_amount_in_row(cell):
         return None
@@ -112,7 +104,7 @@ def find_dateline(cell: Cell) -> DocumentDate | None:
         if opening
         else max(text.rfind(mark, cell.start, token.start) + 1 for mark in "|·•")
     )
-    town = _strip_fillers(Span(cell.page, max(start, cell.start), token.start))
+    town = strip_fillers(Span(cell.page, max(start, cell.start), token.start))
     if not _TOWN.fullmatch(town.text.strip(" :")) or town.find(*DOCUMENT_NAME_KEYS):
         return None
     # Without a comma, only an address shows that the word is a town and not a label.
@@ -125,7 +117,7 @@ def find_labelled_dates(cells: Iterable[Cell], key: str) -> Iterator[DocumentDat
     """Yield the dates after, beside or below a label of the list `key`."""
     for cell in cells:
         for label in cell.find(key):
-            if _starts_label(label) and (token := _find_label_value(label)):
+            if starts_label(label) and (token := find_label_value(label)):
                 yield from filter(None, [_create_finding(token, "find_labelled_dates", label)])
 
 
@@ -133,14 +125,14 @@ def find_title_date(cell: Cell) -> DocumentDate | None:
     """Read "Verfügung vom 3. März 2026" or "Facture n° 12 du 03.03.2026"."""
     name, token = (
         cell.find_leading(*DOCUMENT_NAME_KEYS, "letter.number_labels"),
-        _find_first_date(cell),
+        find_first_date(cell),
     )
     if not name or not isinstance(token, DateToken) or token.end < cell.end:
         return None
     gap = Span(cell.page, name.end, token.start)
     words = [
         word
-        for word in _strip_fillers(gap).tokens
+        for word in strip_fillers(gap).tokens
         if word.text.isalpha() and not word.text.isupper()
     ]
     is_dated = gap.find_trailing("dating.fillers") and len(words) <= len(
@@ -156,20 +148,20 @@ def find_lone_date(letter: Letter, cell: Cell) -> DocumentDate | None:
     if len(line.get_tokens(DateToken)) > 1:
         return None
     for part in split_parts(line) if "," not in line.text else [line]:
-        token = _find_first_date(part)
+        token = find_first_date(part)
         if token is None or token is not part.tokens[-1]:
             continue
-        is_alone = not _strip_fillers(Span(cell.page, part.start, token.start)).text
+        is_alone = not strip_fillers(Span(cell.page, part.start, token.start)).text
         is_heading = cell.box.is_bold or get_size(cell) > _MAX_SIZE_RATIO * letter.body_size
         is_event = is_heading and (isinstance(token, MonthToken) or not letter.address_blocks)
-        if is_alone and not (is_event or _has_label(letter, cell) or _is_in_table(cell)):
+        if is_alone and not (is_event or has_date_label(letter, cell) or is_in_table(cell)):
             return _create_finding(token, "find_lone_date")
     return None
 
 
 def find_time_stamp(cell: Cell) -> DocumentDate | None:
     """Read a date with the time of day, as a till prints it."""
-    token = _find_first_date(cell)
+    token = find_first_date(cell)
     if token is None or token.before.text.endswith(":"):
         return None
     # An invitation also names a month and a time, but has no total.
@@ -196,95 +188,6 @@ def _is_in_letter_text(letter: Letter, cell: Cell) -> bool:
 def _is_own_paragraph(cell: Cell) -> bool:
     above = cell.cell_above
     return cell.sentence.start == cell.start or bool(above and above.text.endswith("."))
-
-
-def _starts_label(label: Phrase) -> bool:
-    """Return whether no word qualifies `label`, as "Delivery" does in "Delivery date"."""
-    before = Span(label.page, label.cell.start, label.start)
-    if before.find_trailing(*_DATED_DOCUMENT_KEYS):
-        return True
-    text_before = before.text
-    return not text_before[-1:].isalpha() and not re.search(r"[^\W\d]-$", text_before)
-
-
-def _find_label_value(label: Phrase) -> Token | None:
-    cell = label.cell
-    rest = Span(cell.page, label.end, cell.end)
-    if token := _find_first_date(rest):
-        return token if not _strip_fillers(Span(cell.page, label.end, token.start)).text else None
-    if _strip_fillers(rest).text and not rest.text.startswith(("/", "–", "-")):
-        return _find_value_in_merged_columns(label)
-    beside = cell.right_cells[:1]
-    below = [other for other in [cell.cell_below] if other and not _heads_table(cell, other)]
-    for other in (*beside, *below):
-        token = _find_first_date(other)
-        if token and not _strip_fillers(Span(cell.page, other.start, token.start)).text:
-            return token
-    return None
-
-
-def _find_value_in_merged_columns(label: Phrase) -> Token | None:
-    """Two close columns form one cell, as in "Datum Kunde" above "04.11.2026 K-18"."""
-    below = label.cell.cell_below
-    if label.start != label.cell.start or below is None or len(label.cell.row) == 1:
-        return None
-    token = _find_first_date(below)
-    is_merged = token and token.start == below.start and token.end < below.end
-    return token if is_merged and not _is_in_table(below) else None
-
-
-def _has_label(letter: Letter, cell: Cell) -> bool:
-    left_cell, heading = cell.left_cell, find_heading(cell)
-    if left_cell and _is_row_label(letter, left_cell, cell):
-        return True
-    if heading is None or not is_next_line(heading, cell) or re.search("[0-9]", heading.text):
-        return False
-    if len(list_words(heading)) > _MAX_LABEL_WORD_COUNT:
-        return False
-    is_title = heading.find(*DOCUMENT_NAME_KEYS) and letter.is_emphasised(heading)
-    return not is_title and (len(cell.row) > 1 or read_name(heading) is None)
-
-
-def _is_row_label(letter: Letter, left_cell: Cell, cell: Cell) -> bool:
-    """A date of issue can also be level with the letterhead, an address or the title."""
-    if left_cell in letter.address_cells:
-        return False
-    if left_cell.text.endswith(":") or is_close_beside(left_cell, cell):
-        return True
-    return not (
-        letter.is_in_head(left_cell)
-        or letter.is_emphasised(left_cell)
-        or re.search("[0-9]", left_cell.text)
-        or left_cell.find_leading("letter.postal_marks", "letter.forms_of_address")
-    )
-
-
-def _heads_table(label: Cell, value: Cell) -> bool:
-    """A label in a margin column can be level with a table that it has no part in."""
-    is_bare_label = len(list_words(label)) == 1
-    return len(label.row) > 1 and is_bare_label and _is_in_table(value)
-
-
-def _is_in_table(cell: Cell) -> bool:
-    below = cell.cell_below
-    is_above_date = below and below.tokens and isinstance(below.tokens[0], DateToken)
-    return bool(is_above_date) or has_amount_in_row(cell)
-
-
-def _find_first_date(span: Span) -> Token | None:
-    """Return the first date with a year, or the first month with a year."""
-    return next(filter(get_token_date, span.tokens), None)
-
-
-def _strip_fillers(span: Span) -> Span:
-    """Return `span` without the fillers, weekdays and punctuation at its end."""
-    filler_starts = {phrase.start for phrase in span.find("dating.fillers", "dating.weekdays")}
-    ends = [
-        token.end
-        for token in span.tokens
-        if token.start not in filler_starts and token.text[0].isalnum()
-    ]
-    return Span(span.page, span.start, ends[-1] if ends else span.start)
 
 
 def _create_finding(token: Token, rule: str, phrase: Phrase | None = None) -> DocumentDate | None:

@@ -10,6 +10,7 @@ from couvert.extraction.details.lines import (
     get_size,
     get_top,
     has_amount_in_row,
+    is_next_line,
 )
 from couvert.extraction.details.names import DOCUMENT_NAME_KEYS
 from couvert.extraction.tokens.page import TokenPage
@@ -69,7 +70,9 @@ class Letter:
 
     @cached_property
     def salutation(self) -> Cell | None:
-        return next(filter(self._is_salutation, self.cells), None)
+        openings = self.first_page.find("letter.salutations", "letter.forms_of_address")
+        cells = {opening.cell for opening in openings}
+        return next((c for c in self.cells if c in cells and self._is_salutation(c)), None)
 
     @cached_property
     def closing(self) -> Cell | None:
@@ -106,7 +109,15 @@ class Letter:
         return is_last and not is_above_text and not any(line_item_cells)
 
     def _is_salutation(self, cell: Cell) -> bool:
-        if cell in self.address_cells or not cell.text[0].isupper():
+        return self._has_salutation_form(cell) and not self._is_address_line(cell)
+
+    def _is_address_line(self, cell: Cell) -> bool:
+        """A blank line after `cell` spares the search for addresses."""
+        below = cell.cell_below
+        return bool(below and is_next_line(cell, below)) and cell in self.address_cells
+
+    def _has_salutation_form(self, cell: Cell) -> bool:
+        if not cell.text[0].isupper():
             return False
         if cell.page.page_text.height and get_top(cell) > _MAX_SALUTATION_TOP:
             return False

@@ -91,7 +91,9 @@ def find_signatures(letter: Letter) -> Iterator[Candidate]:
 def find_footer_names(letter: Letter) -> Iterator[Candidate]:
     """Yield the organisations in the footer of the first page, apart from the sender's bank."""
     for cell in filter(letter.is_in_footer, letter.cells):
-        name = read_name(cell) or (read_company_in_sentence(cell) if has_town(cell) else None)
+        name = _read_signature_name(cell) or (
+            read_company_in_sentence(cell) if has_town(cell) else None
+        )
         if name and not (_is_bank_detail(name) or _is_labelled_recipient(cell)):
             has_address = has_town(cell) or has_contact_data(cell) or _heads_contact_data(cell)
             yield Candidate(name, "find_footer_names", WEAK + bool(name.legal_form) + has_address)

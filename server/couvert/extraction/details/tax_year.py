@@ -4,7 +4,7 @@ from collections import Counter
 from collections.abc import Iterator
 from datetime import date
 
-from couvert.extraction.details.document_date import get_token_date
+from couvert.extraction.details.date_fields import get_token_date
 from couvert.extraction.details.finding import Finding
 from couvert.extraction.details.letter import Letter
 from couvert.extraction.details.title import Title

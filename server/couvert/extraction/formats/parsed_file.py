@@ -44,7 +44,7 @@ class Page:
         render_scan: Returns `pixels` in RGB if they have colour, and is valid as long. None unless
             the page is one picture, which a clean page may replace.
         render_for_ocr: Returns `pixels` at a resolution for OCR, and is valid as long. None unless
-            the page has both a text layer and images.
+            the page is a PDF page with a usable text layer.
     """
 
     pixels: MatLike

@@ -144,7 +144,7 @@ def _read_page(page: pdfium.PdfPage, is_rendition: bool) -> Page:
         has_raster_content=bool(images),
         needs_ocr=needs_ocr,
         render_scan=partial(_render_scan, page, scale) if is_scan else None,
-        render_for_ocr=partial(_render_for_ocr, page) if images and not needs_ocr else None,
+        render_for_ocr=None if needs_ocr else partial(_render_for_ocr, page),
     )
 
 

@@ -103,7 +103,9 @@ def test_time_of_an_event_is_no_time_stamp():
 
 
 def test_date_above_the_closing_is_the_date():
-    assert read_date(TEXT + "\n1. Mai 2026\n\nFreundliche Grüsse")[0] == date(2026, 5, 1)
+    signature = "Freundliche Grüsse\n\nSeematt AG\nEva Roth\nLeiterin\nKundendienst"
+
+    assert read_date(f"{TEXT}\n1. Mai 2026\n\n{signature}")[0] == date(2026, 5, 1)
 
 
 def test_date_in_two_merged_columns_is_the_date():

@@ -2,7 +2,9 @@ from dataclasses import astuple, replace
 from datetime import date
 from io import BytesIO
 
+import cv2
 import docx
+import numpy as np
 import pypdfium2 as pdfium
 import pytest
 
@@ -50,13 +52,27 @@ def list_values(extraction):
     return astuple(extraction.details)[:6]
 
 
-def create_text_image(text):
-    """Return an image element that shows `text` in 12 pt type."""
+def render_text(text):
+    """Return an image of `text` in 12 pt type, 160 mm wide."""
     pdf = render_html(
         f"<style>@page {{ size: 160mm 12mm }}</style><p style='font-size:12pt;margin:3mm'>{text}"
     )
-    url = create_image_url(encode_image(render_page(pdf, dpi=300), "PNG"))
+    return render_page(pdf, dpi=300)
+
+
+def create_text_image(text):
+    url = create_image_url(encode_image(render_text(text), "PNG"))
     return f'<img src="{url}" style="width: 160mm">'
+
+
+def create_text_outlines(text):
+    """Return an SVG element that draws `text` as paths."""
+    image = render_text(text)
+    is_ink = (np.asarray(image) < 128).astype(np.uint8)
+    contours, _ = cv2.findContours(is_ink, cv2.RETR_LIST, cv2.CHAIN_APPROX_SIMPLE)
+    path = "".join(f"M{' '.join(map(str, contour.flat))}Z" for contour in contours)
+    return f"""<svg width="160mm" height="12mm" viewBox="0 0 {image.width} {image.height}">
+    <path d="{path}" fill-rule="evenodd" stroke="black"/></svg>"""
 
 
 def create_pdf_with_logo(body_html=BODY_HTML):
@@ -111,6 +127,18 @@ def test_bill_without_layout_names_the_rules_of_its_sender_and_category():
 
 def test_logo_image_gives_the_missing_sender():
     assert read_with_ocr(create_pdf_with_logo()).details.sender_name == "Verwaltung Seematt AG"
+
+
+def test_logo_drawn_as_outlines_gives_the_missing_sender():
+    logo = f'<div class="head">{create_text_outlines("Verwaltung Seematt AG")}</div>'
+
+    details = read_with_ocr(render_html(logo + BODY_HTML)).details
+
+    assert details.sender_name == "Verwaltung Seematt AG"
+
+
+def test_rule_in_the_head_needs_no_ocr():
+    assert not extract_file(render_html(f'<div class="head"><hr></div>{BODY_HTML}')).needs_ocr
 
 
 def test_logo_image_is_located_on_a_rotated_page():

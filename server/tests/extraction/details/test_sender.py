@@ -223,6 +223,12 @@ def test_logo_on_two_lines_is_one_name(logo, expected):
     assert read_sender(logo, RECIPIENT, TEXT)[0] == expected
 
 
+def test_signature_on_behalf_of_a_company_names_only_the_company():
+    signature = "\nFreundliche Grüsse\n\nFür die Seematt AG"
+
+    assert read_sender(RECIPIENT, TEXT, signature)[0] == "Seematt AG"
+
+
 def test_department_below_the_logo_is_not_part_of_the_name():
     assert read_sender("*Gemeinde Oberwil\n*Steueramt", RECIPIENT, TEXT)[0] == "Gemeinde Oberwil"
 

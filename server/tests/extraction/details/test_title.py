@@ -126,6 +126,10 @@ def test_large_heading_above_the_address_is_the_title():
     assert extract_file(render_html(html)).details.title == "Geplanter Stromunterbruch"
 
 
+def test_title_keeps_the_fraction_of_a_room_count():
+    assert read_title(HEAD, "*Ihre 3½-Zimmerwohnung", TEXT)[0] == "Ihre 3½-Zimmerwohnung"
+
+
 def test_heading_of_a_bill_outranks_its_labelled_subject():
     text = "*Rechnung Nr. 1094\n*Betreff: Herbstarbeiten"
 
