@@ -33,6 +33,10 @@ def build_same_bill_condition(is_within_period: ColumnElement[bool]) -> ColumnEl
     is_same_period = func.abs(_select_due_date(OtherInvoice) - _select_due_date(Invoice)) <= (
         func.least(_select_half_period(OtherInvoice), _select_half_period(Invoice))
     )
+    # The invoice that started a repeat can lack a due date, and precedes all its periods.
+    is_start_of_repeat = (OtherInvoice.repeat_id == Invoice.repeat_id) & (
+        OtherInvoice.due_date.is_(None) | Invoice.due_date.is_(None)
+    )
     # NULL if either reference is missing.
     has_same_reference = OtherInvoice.reference_hash == Invoice.reference_hash
     has_same_amount = (OtherInvoice.amount == Invoice.amount) & (
@@ -43,6 +47,7 @@ def build_same_bill_condition(is_within_period: ColumnElement[bool]) -> ColumnEl
         & (OtherInvoice.iban_hash == Invoice.iban_hash)
         & (OtherInvoice.id != Invoice.id)
         & IS_LINKED_SLIP.is_not(True)
+        & is_start_of_repeat.is_not(True)
         & func.coalesce(is_same_period, has_same_reference, has_same_amount & is_within_period)
     )
 

@@ -35,6 +35,18 @@ def test_next_months_rent_is_no_duplicate(account, rent, bank_account, run_beat_
     assert list_warnings(account, list_created_invoices()[0]) == []
 
 
+def test_undated_rent_that_was_paid_late_is_no_duplicate_of_the_next(
+    account, bank_account, run_beat_on
+):
+    undated_rent = create_invoice(account)
+    create_payment(account, undated_rent, bank_account)
+    create_repeat(account, undated_rent, "2026-12-12")
+
+    run_beat_on("2026-12-02")
+
+    assert list_warnings(account, list_created_invoices()[0]) == []
+
+
 @pytest.mark.parametrize(
     ("due_date", "expected_kinds"),
     [
