@@ -42,7 +42,7 @@ def iterate_results(rows: Sequence[AmountRow], start: int) -> Iterator[tuple[int
     for index, row in enumerate(rows[start + 1 :], start + 1):
         value = row.amount.value
         result = total + sum(addends)
-        if addends and _equals(value, result):
+        if addends and _is_equal_after_rounding(value, result):
             total, addends = abs(value).copy_sign(result), []
             yield index, total
         elif len(addends) > _MAX_ADDEND_COUNT:
@@ -51,7 +51,7 @@ def iterate_results(rows: Sequence[AmountRow], start: int) -> Iterator[tuple[int
             addends.append(-abs(value) if row.has_phrase("amounts.deduction_words") else value)
 
 
-def _equals(printed: Decimal, result: Decimal) -> bool:
+def _is_equal_after_rounding(printed: Decimal, result: Decimal) -> bool:
     difference = abs(abs(printed) - abs(result))
     return difference == 0 or (difference <= _MAX_ROUNDING and printed % _CASH_UNIT == 0)
 

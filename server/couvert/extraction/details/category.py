@@ -82,7 +82,7 @@ def classify_by_tax_purpose(
 
 
 def classify_till_receipt(letter: Letter) -> Finding[DocumentCategory] | None:
-    """A total and the means of payment, on a page that greets nobody, make a receipt."""
+    """A total and the means of payment, on a page without a salutation, make a receipt."""
     page = letter.first_page
     totals = [total for total in page.find("contents.totals") if has_amount_in_row(total.cell)]
     if letter.salutation or not totals or _find_vocabulary(letter, "contents.statement_words"):

@@ -1,4 +1,4 @@
-"""A value with the place and the rule that gave it."""
+"""A value with its location and the rule that chose it."""
 
 from collections.abc import Mapping
 from dataclasses import dataclass

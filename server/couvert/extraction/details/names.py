@@ -182,7 +182,7 @@ def _cut_after_legal_form(parts: list[Span]) -> tuple[Span, Phrase | None]:
 
 
 def _is_legal_form(phrase: Phrase) -> bool:
-    """The capital tells "SA" and "Limited" from the words "sa" and "limited"."""
+    """The case distinguishes "SA" and "Limited" from the words "sa" and "limited"."""
     return phrase.text[0].isupper() or phrase.text == phrase.entry.text
 
 

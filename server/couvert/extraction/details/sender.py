@@ -1,4 +1,4 @@
-"""Chooses the sender: the name that the most places of the document agree on."""
+"""Chooses the sender: the name whose occurrences have the highest total weight."""
 
 import re
 from collections import Counter
@@ -98,7 +98,7 @@ def _has_logo(letter: Letter, group: Sequence[Candidate]) -> bool:
 
 
 def _compute_score(letter: Letter, group: Sequence[Candidate], domains: Sequence[str]) -> int:
-    """Add the weights of the places that print the name, and one for the document's web domain."""
+    """Add the weights of the name's occurrences, and one for the document's web domain."""
     weights_by_cell = {
         candidate.name.span.cell: candidate.weight
         for candidate in sorted(group, key=lambda candidate: candidate.weight)

@@ -34,7 +34,7 @@ class Entry:
 
     @property
     def specificity(self) -> tuple[int, bool, int]:
-        """More words win, then whole words over compounds, then the longer part of a compound."""
+        """Rank by word count, then whole words before compounds, then by the matched length."""
         is_whole = "*" not in self.text
         return len(self.words), is_whole, 0 if is_whole else len(self.text.replace("*", ""))
 
@@ -62,7 +62,7 @@ def match_entries(
             entry
             for entry in candidates
             if index + len(entry.words) > covered_end
-            and _continues(entry, words, index)
+            and _matches_following_words(entry, words, index)
             and (subject not in _UNSTEMMED_SUBJECTS or _is_verbatim(entry, words, index))
         ]
         if entries:
@@ -75,7 +75,7 @@ def match_entries(
 def has_entry(words: Sequence[str], keys: Sequence[str], languages: tuple[str, ...]) -> bool:
     """Return whether the folded `words` match an entry of `keys`, even inside a longer match."""
     return any(
-        entry.key in keys and _continues(entry, words, index)
+        entry.key in keys and _matches_following_words(entry, words, index)
         for subject in {key.partition(".")[0] for key in keys}
         for index, word in enumerate(words)
         for entry in _find_entries_starting_with(word, subject, languages)
@@ -86,7 +86,7 @@ def _is_verbatim(entry: Entry, words: Sequence[str], index: int) -> bool:
     return all(map(fnmatchcase, words[index : index + len(entry.words)], entry.words))
 
 
-def _continues(entry: Entry, words: Sequence[str], index: int) -> bool:
+def _matches_following_words(entry: Entry, words: Sequence[str], index: int) -> bool:
     following = words[index + 1 : index + len(entry.words)]
     return len(following) == len(entry.words) - 1 and all(
         _matches_word(pattern, word, entry.language)
