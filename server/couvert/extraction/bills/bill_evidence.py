@@ -41,31 +41,35 @@ def find_bill_evidence(pages: Sequence[TokenPage], amount: Decimal | None) -> Ph
         return Rejection("neither a bill's title nor an amount")
     if signals := find_settlement_signals(total_pages, amount):
         signal, statement = next(iter(signals.items()))
-        return _reject(f"settled: {signal.name.lower()}", statement, "find_settlement_signals")
+        return _build_rejection(
+            f"settled: {signal.name.lower()}", statement, "find_settlement_signals"
+        )
     has_deadline = states_deadline(pages, amount)
     requests = find_payment_requests(pages)
     if title and title_kind is TitleKind.OTHER:
         evidence = _find_request_despite_title(pages, requests, has_deadline)
         if evidence and (requests or not find_settlement_cue(total_pages, amount)):
             return evidence
-        return _reject("the title of another kind of document", title, "find_title")
+        return _build_rejection("the title of another kind of document", title, "find_title")
     if requests:
         return requests[0]
     if cue := find_settlement_cue(total_pages, amount):
-        return _reject("paid, debited or billed to a third party", cue, "find_settlement_cue")
+        return _build_rejection(
+            "paid, debited or billed to a third party", cue, "find_settlement_cue"
+        )
     if title and has_deadline:
         return title
     if hint := find_settlement_hint(total_pages, amount):
-        return _reject("a means of payment, or a payout", hint, "find_settlement_hint")
+        return _build_rejection("a means of payment, or a payout", hint, "find_settlement_hint")
     if title:
         return title
     if cue := find_later_payment_cue(pages):
-        return _reject("a future or recurring payment", cue, "find_later_payment_cue")
+        return _build_rejection("a future or recurring payment", cue, "find_later_payment_cue")
     claim = _find_claim_without_title(pages, has_deadline)
     return claim or Rejection("no request to pay, title of a bill or charge with a deadline")
 
 
-def _reject(reason: str, cue: Span, rule: str) -> Rejection:
+def _build_rejection(reason: str, cue: Span, rule: str) -> Rejection:
     return Rejection(reason, cue.create_origin(rule, cue if isinstance(cue, Phrase) else None))
 
 
