@@ -74,8 +74,9 @@ def test_iban_continues_on_the_next_line_of_its_column():
 
 def test_narrow_gap_separates_aligned_columns():
     table = (
-        '<table style="border-spacing:0.7em 0"><tr><td align="right">Zahlbar bis<td>Lieferung'
-        '<tr><td align="right">03.02.2027<td>Paketpost</table>'
+        "<style>table { border-spacing: 0; width: auto } table td { padding: 0 0.35em }"
+        "td:first-child { text-align: right }</style>"
+        "<table><tr><td>Zahlbar bis<td>Lieferung<tr><td>03.02.2027<td>Paketpost</table>"
     )
 
     page = next(iter(parse_pdf(render_pages(table)).pages))
