@@ -79,7 +79,7 @@ test('saving an incomplete invoice scrolls to its missing value', async ({
   await getButton(page, 'Save without paying').click();
 
   await expect(page.getByText('Details saved')).toBeVisible();
-  await expect(page.getByLabel('IBAN / QR-IBAN')).toBeInViewport();
+  await expect(getField(page, 'IBAN / QR-IBAN')).toBeInViewport();
 });
 
 test('saving again after a lost response succeeds', async ({ page }) => {
