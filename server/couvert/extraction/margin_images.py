@@ -7,11 +7,12 @@ import cv2
 import numpy as np
 from cv2.typing import MatLike
 
+from couvert.extraction.details.names import read_name
 from couvert.extraction.formats.parsed_file import Page
 from couvert.extraction.imaging.ocr import read_image_text
 from couvert.extraction.layout import PageText, TextBox
 from couvert.extraction.results import DocumentContent
-from couvert.extraction.tokens.page import TokenPage
+from couvert.extraction.tokens.page import TokenPage, tokenize_text
 from couvert.extraction.tokens.spans import AmountToken, IbanToken
 
 # Fractions of the page's height. Pictures between the two are illustrations.
@@ -36,9 +37,16 @@ def _lacks_margin_text(content: DocumentContent, pages: Sequence[TokenPage]) -> 
         return True
     if content.slips:
         return False
+    if _is_department(content.details.sender_name):
+        return True
     page = pages[0]
     has_amount, has_iban = bool(page.get_tokens(AmountToken)), bool(page.get_tokens(IbanToken))
     return bool(page.find("categories.bill_titles")) and has_amount and not has_iban
+
+
+def _is_department(sender_name: str) -> bool:
+    name = read_name(tokenize_text(sender_name).sentences[0])
+    return name is not None and name.is_generic
 
 
 def _may_have_margin_text(page: Page) -> bool:

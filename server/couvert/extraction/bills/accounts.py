@@ -1,14 +1,18 @@
 """The creditor's IBAN, and the reference and the message that go with it."""
 
+import re
 from collections.abc import Sequence
 
 from couvert.extraction.bills.bill_number import find_bill_number
 from couvert.extraction.bills.context import get_words, iterate_labels
 from couvert.extraction.details.finding import Finding
+from couvert.extraction.details.lines import get_rest_of_cell, split_parts
 from couvert.extraction.tokens.labels import iterate_value_spans
 from couvert.extraction.tokens.page import TokenPage
 from couvert.extraction.tokens.spans import (
+    AmountToken,
     CurrencyToken,
+    DateToken,
     IbanToken,
     Phrase,
     ReferenceToken,
@@ -19,6 +23,9 @@ from couvert.swiss_payments.iban import is_qr_iban, is_valid_iban
 from couvert.swiss_payments.references import is_valid_creditor_reference, is_valid_qr_reference
 
 _MAX_IBAN_COUNT = 30
+# One word with a digit. ISO 20022 allows a reference of 35 characters.
+_REFERENCE_CODE = re.compile(r"[:. ]*(?P<code>(?=\S*[0-9])\w[\w./-]{2,33}\w)\.?")
+_OTHER_VALUES = (AmountToken, DateToken, IbanToken, ReferenceToken)
 
 
 def find_creditor_ibans(pages: Sequence[TokenPage]) -> list[IbanToken]:
@@ -62,9 +69,30 @@ def find_reference(pages: Sequence[TokenPage], iban: str | None) -> Finding[str]
     return Finding(token.value, token.create_origin("find_reference")) if token else None
 
 
+def find_labelled_reference(pages: Sequence[TokenPage], iban: str | None) -> Finding[str] | None:
+    """Return the code in "Payment reference: K7PX42". A QR-IBAN takes no such reference."""
+    if is_qr_iban(iban or ""):
+        return None
+    for label in (label for page in pages for label in page.find("accounts.reference_labels")):
+        rest = get_rest_of_cell(label)
+        spans = [rest] if rest.text else iterate_value_spans(label)
+        if code := next(filter(None, map(_read_reference_code, spans)), None):
+            return Finding(code.text, code.create_origin("find_labelled_reference", label))
+    return None
+
+
+def _read_reference_code(span: Span) -> Span | None:
+    for part in split_parts(span)[:1]:
+        match = _REFERENCE_CODE.fullmatch(part.page.text, part.start, part.end)
+        if match and not any(isinstance(token, _OTHER_VALUES) for token in part.tokens):
+            return Span(part.page, *match.span("code"))
+    return None
+
+
 def find_message(pages: Sequence[TokenPage]) -> str | None:
     """Return the stated payment purpose, else the invoice number with its label."""
-    for label in (label for page in pages for label in page.find("accounts.message_labels")):
+    keys = ("accounts.message_labels", "accounts.reference_labels")
+    for label in (label for page in pages for label in page.find(*keys)):
         if label.after.text.startswith(":") or not (label.after.tokens or label.before.tokens):
             texts = (span.text.strip(": ") for span in iterate_value_spans(label))
             return next(filter(None, texts), None)

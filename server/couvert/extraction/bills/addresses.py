@@ -65,7 +65,23 @@ def read_address(parts: Sequence[Span], rule: str) -> Finding[Address] | None:
                 country=address.country or _COUNTRIES.get(next_line),
             )
             return Finding(address, town_line.create_origin(rule))
+    return _read_address_without_code(parts, rule)
+
+
+def _read_address_without_code(parts: Sequence[Span], rule: str) -> Finding[Address] | None:
+    """As in "3 Lapps Quay, Cork, Ireland"."""
+    for street_part, town, country_part in zip(parts, parts[1:], parts[2:], strict=False):
+        country = _COUNTRIES.get(fold_text(country_part.text))
+        if country and _is_town_name(town.text):
+            street = _read_street([street_part])
+            if street.building_number:
+                address = replace(street, town=town.text, country=country)
+                return Finding(address, town.create_origin(rule))
     return None
+
+
+def _is_town_name(text: str) -> bool:
+    return len(text) <= _MAX_TOWN_LENGTH and not any(map(str.isdigit, text))
 
 
 def _read_address_before_code(parts: Sequence[Span], rule: str) -> Finding[Address] | None:
@@ -75,7 +91,7 @@ def _read_address_before_code(parts: Sequence[Span], rule: str) -> Finding[Addre
         return None
     *street_parts, town_part = parts if match["town"] else parts[:-1]
     town, country = match["town"] or town_part.text, "GB" if match["GB"] else "US"
-    if any(map(str.isdigit, town)) or len(town) > _MAX_TOWN_LENGTH:
+    if not _is_town_name(town):
         return None
     address = replace(
         _read_street(street_parts), postal_code=match[country], town=town, country=country

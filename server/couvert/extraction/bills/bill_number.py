@@ -58,7 +58,8 @@ def _iterate_field_values(label: Phrase) -> Iterator[Span]:
 
 
 def _iterate_numbers(label: Phrase) -> Iterator[Span]:
-    if label.entry.key == "accounts.number_labels":
+    is_field_name = label.cell.text == f"{label.text}:"
+    if label.entry.key == "accounts.number_labels" or (is_field_name and label.cell.right_cells):
         yield from _iterate_field_values(label)
         return
     # As in "Handelsrechnung (380) Nr. 471102".

@@ -19,6 +19,7 @@ from couvert.extraction.tokens.spans import AmountToken, DateToken, NumberToken,
 
 _LAST_DAY_WORDS = ("grammar.deadline_prepositions", "grammar.last_day_words")
 _MAX_LIKELY_TERM = timedelta(days=120)
+_MAX_OVERDUE_TIME = timedelta(days=240)
 _CUSTOMARY_DAY_COUNTS = (7, 10, 14, 15, 20, 30, 60)
 
 
@@ -35,11 +36,15 @@ class PrintedDueDate(Finding[date]):
 
 
 def find_printed_due_dates(
-    pages: Sequence[TokenPage], issue_date: date | None
+    pages: Sequence[TokenPage], issue_date: date | None, is_reminder: bool = False
 ) -> list[PrintedDueDate]:
-    """Return the due dates without discount, from top to bottom. A date can occur repeatedly."""
+    """Return the due dates without discount, from top to bottom. A date can occur repeatedly.
+
+    A reminder also names the missed due date, so its dates without a year can precede `issue_date`.
+    """
+    earliest_date = issue_date - _MAX_OVERDUE_TIME if issue_date and is_reminder else issue_date
     due_dates = []
-    for token, value in _iterate_dates(pages, issue_date):
+    for token, value in _iterate_dates(pages, earliest_date):
         origin = _read_due_date_label(token) or _read_payment_deadline(token, value == issue_date)
         if origin and not has_other_topic(token):
             amounts = [amount for cell in token.cell.row for amount in cell.get_tokens(AmountToken)]
@@ -79,11 +84,11 @@ def find_customary_due_date(page: TokenPage, issue_date: date) -> Finding[date] 
 
 
 def _iterate_dates(
-    pages: Sequence[TokenPage], issue_date: date | None
+    pages: Sequence[TokenPage], earliest_date: date | None
 ) -> Iterator[tuple[DateToken, date]]:
     for page in pages:
         for token in page.get_tokens(DateToken):
-            if value := token.get_date(issue_date):
+            if value := token.get_date(earliest_date):
                 yield token, value
 
 

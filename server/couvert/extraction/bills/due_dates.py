@@ -32,7 +32,7 @@ class _BillDates:
         issue_date = find_issue_date(pages, self.is_reminder)
         self.issue_date = issue_date.value if issue_date else None
         self.earliest_date = self.issue_date or find_issue_month(pages[0])
-        self.all_due_dates = find_printed_due_dates(pages, self.earliest_date)
+        self.all_due_dates = find_printed_due_dates(pages, self.earliest_date, self.is_reminder)
         # A date before the bill's own is the due date of an earlier bill.
         self.due_dates = [
             due for due in self.all_due_dates if due.value >= (self.issue_date or date.min)

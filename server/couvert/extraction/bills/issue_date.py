@@ -65,7 +65,8 @@ def _iterate_issue_dates(pages: Sequence[TokenPage]) -> Iterator[Finding[date]]:
 def _find_quoted_dates(page: TokenPage) -> Iterator[Finding[date]]:
     """Read the "Rechnung Nr. 12 vom 04.01.2027" that a reminder is about."""
     for token in page.get_tokens(DateToken):
-        titles, value = token.before.find("titles.invoice"), token.get_date()
+        titles = token.before.find("titles.invoice") or token.before.find("accounts.invoice_words")
+        value = token.get_date()
         if not (titles and value and token.before.find_trailing("grammar.dated_words")):
             continue
         gap = Span(page, titles[-1].end, token.start)

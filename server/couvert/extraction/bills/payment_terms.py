@@ -9,14 +9,16 @@ from dateutil.relativedelta import relativedelta
 
 from couvert.extraction.bills.context import get_clause, has_only_fillers, iterate_labels
 from couvert.extraction.bills.topics import find_bill_subject, find_payment_cue, has_other_topic
+from couvert.extraction.details.lines import has_amount_in_row
 from couvert.extraction.results import Origin
 from couvert.extraction.tokens.page import TokenPage
-from couvert.extraction.tokens.spans import DurationToken, NumberToken, Phrase, Span
+from couvert.extraction.tokens.spans import DurationToken, NumberToken, Phrase, Span, Word
 
 _MAX_DAY_COUNT = 180
 _LAST_DAY_OF_MONTH = 31
 # How many tokens after a duration can name its start.
 _START_TOKEN_COUNT = 5
+_TERM_CODE = re.compile(r"(?:net-?|n/)(?P<days>[0-9]{1,2})", re.IGNORECASE)
 _FINAL_ORDINAL = re.compile(r"\b(?P<day>[12]?[0-9])(?:\.|[a-z]{2})?$")
 
 
@@ -41,6 +43,7 @@ def find_payment_term(pages: Sequence[TokenPage]) -> PaymentTerm | None:
     rules = (
         _read_stated_terms,
         _read_day_counts,
+        _read_term_codes,
         _read_days_of_next_month,
         _read_terms_in_words,
         _read_implied_terms,
@@ -88,6 +91,14 @@ def _read_day_counts(page: TokenPage) -> Iterator[PaymentTerm]:
                 cue = label.find("date_labels.term")[0]
         if cue and not has_other_topic(number):
             yield PaymentTerm(number.create_origin("_read_day_counts", cue), 0, int(number.value))
+
+
+def _read_term_codes(page: TokenPage) -> Iterator[PaymentTerm]:
+    """As in "NET30" or "2/10 n/30". Beside an amount, such a code is an article number."""
+    for word in page.get_tokens(Word):
+        code = _TERM_CODE.fullmatch(word.text)
+        if code and not has_amount_in_row(word.cell):
+            yield PaymentTerm(word.create_origin("_read_term_codes"), day_count=int(code["days"]))
 
 
 def _read_days_of_next_month(page: TokenPage) -> Iterator[PaymentTerm]:

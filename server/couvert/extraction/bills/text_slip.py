@@ -6,6 +6,7 @@ from dataclasses import replace
 from couvert.extraction.bills.accounts import (
     choose_iban,
     find_creditor_ibans,
+    find_labelled_reference,
     find_message,
     find_reference,
 )
@@ -40,7 +41,11 @@ def read_text_bill(pages: Sequence[TokenPage]) -> PaymentSlip | Rejection:
     evidence = find_bill_evidence(pages, amount.value if amount else None)
     if isinstance(evidence, Rejection):
         return evidence
-    return add_bill_data(add_creditor(_read_details(pages, amount, evidence), pages), pages)
+    slip = add_creditor(_read_details(pages, amount, evidence), pages)
+    if slip.creditor_name is None and slip.page_index > pages[0].index:
+        # A cover sheet or a worksheet of line items can precede the bill.
+        slip = add_creditor(slip, [page for page in pages if page.index >= slip.page_index])
+    return add_bill_data(slip, pages)
 
 
 def guess_slip(
@@ -98,12 +103,13 @@ def _read_details(
     currency = parse_currency(currency_code.value) if currency_code else None
     token = choose_iban(pages, currency)
     iban = Finding(token.value, token.create_origin("choose_iban", evidence)) if token else None
-    reference = find_reference(pages, iban.value if iban else None)
+    iban_value = iban.value if iban else None
+    reference = find_reference(pages, iban_value) or find_labelled_reference(pages, iban_value)
     return PaymentSlip(
         page_index=iban.origin.page_index if iban else 0,
         creditor_name=None,
         creditor_address=Address(),
-        iban=iban.value if iban else None,
+        iban=iban_value,
         reference=reference.value if reference else None,
         amount=amount.value if amount else None,
         currency=currency,

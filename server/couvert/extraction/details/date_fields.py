@@ -45,6 +45,11 @@ def strip_fillers(span: Span) -> Span:
     return Span(span.page, span.start, ends[-1] if ends else span.start)
 
 
+def follows_postal_code(span: Span) -> bool:
+    """Return whether the page also prints the text of `span` as the town of an address."""
+    return bool(re.search(rf"[0-9]{{4}} {re.escape(span.text)}\b", span.page.text))
+
+
 def starts_label(label: Phrase) -> bool:
     """Return whether no word qualifies `label`, as "Delivery" does in "Delivery date"."""
     before = Span(label.page, label.cell.start, label.start)
@@ -100,7 +105,7 @@ def _find_value_in_merged_columns(label: Phrase) -> Token | None:
 
 def _is_row_label(letter: Letter, left_cell: Cell, cell: Cell) -> bool:
     """A date of issue can also be level with the letterhead, an address or the title."""
-    if left_cell in letter.address_cells:
+    if left_cell in letter.address_cells or follows_postal_code(left_cell):
         return False
     if left_cell.text.endswith(":") or is_close_beside(left_cell, cell):
         return True

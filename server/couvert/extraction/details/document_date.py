@@ -10,6 +10,7 @@ from couvert.extraction.bills.titles import TitleKind, find_title_kind
 from couvert.extraction.details.date_fields import (
     find_first_date,
     find_label_value,
+    follows_postal_code,
     get_token_date,
     has_date_label,
     is_in_table,
@@ -32,8 +33,8 @@ _TOWN_WORD = r"[A-ZÀ-Ý][^\s\d,:;]*"
 _TOWN = re.compile(
     rf"(?:[0-9]{{4,5}} )?{_TOWN_WORD}(?: (?:[a-z/.]{{1,4}} ){{0,2}}{_TOWN_WORD}){{0,2}}"
 )
-# The initials of the author can follow the date, and so can a page number.
-_DATELINE_END = re.compile(r"\.?|\s?[/–-].{0,25}|\s?[|·•].*")
+# The initials of the author can follow the date, and so can a page number or another field.
+_DATELINE_END = re.compile(r"\.?|\s?[/–-].{0,25}|(?:\s?[|·•]| [–-] ).*")
 _TIME = re.compile(r"(?<![0-9:])[0-2]?[0-9]:[0-5][0-9]")
 _TIME_AFTER_DATE = re.compile(r"[ ,/-]{1,3}[0-2]?[0-9][:.h][0-5][0-9](?![0-9]|\.[0-9])")
 _MAX_HEAD_TOP = 0.45
@@ -108,8 +109,7 @@ def find_dateline(cell: Cell) -> DocumentDate | None:
     if not _TOWN.fullmatch(town.text.strip(" :")) or town.find(*DOCUMENT_NAME_KEYS):
         return None
     # Without a comma, only an address shows that the word is a town and not a label.
-    is_in_address = re.search(rf"[0-9]{{4}} {re.escape(town.text)}\b", text)
-    is_town = opening or "," in text[town.end : token.start] or is_in_address
+    is_town = opening or "," in text[town.end : token.start] or follows_postal_code(town)
     return _create_finding(token, "find_dateline", opening) if is_town else None
 
 

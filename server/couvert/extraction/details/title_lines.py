@@ -25,6 +25,8 @@ _MAX_WORDS_BEFORE_DOCUMENT_NAME = 3
 _MAX_PARTICLE_LENGTH = 4
 _MIN_TABLE_COLUMN_COUNT = 3
 _SENTENCE = re.compile(r"(?:\S+ ){4,}\w{3,}[.:,]")
+# The numbered fields of a till, as in "Ticket 8841 Pompe 3".
+_TILL_FIELDS = re.compile(r"[^\W\d]+ [0-9]{3,}(?: [^\W\d]{4,} [0-9]{1,2})+")
 
 
 def can_be_title(letter: Letter, cell: Cell, sender_name: str | None = None) -> bool:
@@ -72,13 +74,13 @@ def _follows_in_same_type(letter: Letter, line: Cell, below: Cell) -> bool:
 
 
 def _has_title_form(letter: Letter, cell: Cell) -> bool:
-    is_sentence = _SENTENCE.fullmatch(cell.text) and not letter.is_emphasised(cell)
+    is_body_text = _SENTENCE.fullmatch(cell.text) or _TILL_FIELDS.fullmatch(cell.text)
     return bool(
         sum(map(len, list_words(cell))) >= _MIN_LETTER_COUNT
         and len(cell.text.split()) <= _MAX_WORD_COUNT
         and get_size(cell) >= _MIN_SIZE_RATIO * letter.body_size
         and cell is not letter.salutation
-        and not is_sentence
+        and (letter.is_emphasised(cell) or not is_body_text)
     )
 
 

@@ -38,6 +38,7 @@ _US_TOWN_LINE = re.compile(r"[a-z], (?!DE|FR|IT)[A-Z]{2} [0-9]{5}(?:-[0-9]{4})?\
 # OCR reads the French "1er" as "ler", "Ier" or "rer".
 _MISREAD_FIRST = re.compile(r"(?<![a-z])[lir](?=er )")
 _MONTH_COUNT = 12
+_MIDDLE_DAY = 15
 _LEAP_YEAR = 2000
 # A two-digit year above this is in the 20th century.
 _MAX_SHORT_YEAR = 98
@@ -74,7 +75,9 @@ def _compile_named_formats(languages: tuple[str, ...]) -> list[re.Pattern[str]]:
     # OCR reads a raised suffix as marks.
     day = rf"(?P<day>[0-3]?[0-9])(?:{suffix}|[%\"'*°]{{1,2}})?"
     day_and_gap = rf"{day}[ .-]{{0,2}}(?:of )?"
-    month_end = rf"(?<![a-z])(?P<end>{join_words(get_entries('values.month_end_words'))}) "
+    end = join_words(get_entries("values.month_end_words"))
+    middle = join_words(get_entries("values.month_middle_words"))
+    month_part = rf"(?<![a-z])(?:(?P<end>{end})|(?P<middle>{middle}))[ -]"
     any_month, own_month = (
         rf"(?P<month>{join_words(get_folded_mapping('values.months', scope))})(?![a-z])"
         for scope in (LANGUAGES, languages)
@@ -84,11 +87,11 @@ def _compile_named_formats(languages: tuple[str, ...]) -> list[re.Pattern[str]]:
         day_and_gap + any_month + year,
         rf"{day}[-/]{any_month}[-/](?P<year>[0-9]{{2}})",
         rf"(?<![a-z]){any_month}\.? {day}{year}",
-        month_end + any_month + year,
+        month_part + any_month + year,
         rf"(?<![a-z]){any_month}{year}",
         r"(?<![0-9][.,])" + day_and_gap + own_month,
         rf"(?<![a-z]){own_month}\.? {day}(?![.,'][0-9])",
-        month_end + own_month,
+        month_part + own_month,
     )
     return [re.compile(rf"(?<![0-9]){date_format}(?![0-9])") for date_format in formats]
 
@@ -97,6 +100,8 @@ def _create_token(page: TokenPage, match: re.Match[str]) -> Token | None:
     groups = match.groupdict()
     month = _MONTHS.get(groups["month"]) or int(groups["month"])
     day = int(groups["day"]) if "day" in groups else None
+    if groups.get("middle"):
+        day = _MIDDLE_DAY
     year = int(groups["year"]) if "year" in groups else None
     if year is not None and year < 100:
         year += 2000 if year <= _MAX_SHORT_YEAR else 1900

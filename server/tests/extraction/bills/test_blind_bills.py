@@ -1,4 +1,4 @@
-"""The bills and look-alikes of three authors who had not seen the rules."""
+"""The bills and look-alikes of authors who had not seen the rules."""
 
 import pytest
 

@@ -30,12 +30,23 @@ def read_date(*page_texts):
         "Yverdon-les-Bains, le 1er mai 2026",
         "Lausanne, le ler mai 2026",
         "Fait à Sion le 1er mai 2026, en deux exemplaires. Il est signé par les parties.",
+        "Fait en deux exemplaires à Sion, le 1er mai 2026.",
+        "Fatto in duplice copia a Lugano, il 1 maggio 2026.",
+        "Im Doppel ausgefertigt in Bern, am 1. Mai 2026.",
+        "Signed in duplicate at Zug, 1 May 2026.",
+        "Chamoson, 01.05.2026 – votre commande du 21.04.2026",
         "Ort und Datum: Bern, 1.5.2026",
         "3011 Bern\n\nBern 1. Mai 2026",
     ],
 )
 def test_dateline_gives_the_date(line):
     assert read_date(line) == (date(2026, 5, 1), "find_dateline")
+
+
+def test_town_beside_a_date_is_no_label():
+    text = f"Werke AG, Seeweg 2, 8712 Stäfa\n\nZähler  881 204\nStäfa   1. Mai 2026{TEXT}"
+
+    assert read_date(text) == (date(2026, 5, 1), "find_lone_date")
 
 
 @pytest.mark.parametrize(

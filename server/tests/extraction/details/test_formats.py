@@ -157,6 +157,12 @@ def test_logo_image_needs_no_ocr_if_the_text_names_the_sender():
     assert not extract_file(create_pdf_with_logo(footer + BODY_HTML)).needs_ocr
 
 
+def test_logo_image_outranks_a_department_in_the_text():
+    pdf = create_pdf_with_logo(BODY_HTML.replace("Grüsse\n", "Grüsse\n\nEinwohnerdienste\n"))
+
+    assert read_with_ocr(pdf).details.sender_name == "Verwaltung Seematt AG"
+
+
 def test_footer_image_gives_the_missing_iban():
     footer = create_text_image("Bankverbindung: IBAN CH94 0839 1000 4711 2036 5")
     html = f"""<div class="head">Velowerk Tannrüti GmbH</div><div class="footer">{footer}</div>

@@ -145,3 +145,8 @@ def test_subject_beside_its_label_outranks_the_salutation_below_it():
 @pytest.mark.parametrize("line", ["*Angaben zur Überweisung", "#Total EUR 1'539.00"])
 def test_heading_below_a_table_is_not_the_title(line):
     assert read_title("@20", TABLE, f"\n\n{line}") == (None, None)
+
+
+@pytest.mark.parametrize("line", ["Ticket 008841 Pompe 3", "Quittung 4412 Kasse 2"])
+def test_numbered_fields_of_a_till_are_not_the_title(line):
+    assert read_title(f"@20\n{line}", TABLE) == (None, None)
