@@ -31,13 +31,13 @@ test('"This is an invoice" sends typed details to the bank in normalised form', 
   await getButton(page, 'This is an invoice').click();
 
   await page.getByLabel('Creditor', { exact: true }).fill('Velowerk Rietwyl');
-  await page.getByLabel('IBAN / QR-IBAN').fill('ch93 0076 2011 6238 5295 7');
-  await page.getByLabel('Reference').fill(reference);
+  await getField(page, 'IBAN / QR-IBAN').fill('ch93 0076 2011 6238 5295 7');
+  await getField(page, 'Reference').fill(reference);
   await getField(page, 'Amount').fill('1 234,50');
   await getButton(page, 'Currency, CHF').click();
   await getRadio(page, 'EUR').click();
   await getField(page, 'Town').fill('Rietwyl');
-  await page.getByLabel('Country code').fill('ch');
+  await getField(page, 'Country code').fill('ch');
   await getPayButton(page).click();
   await expect(getRadio(page, /Bank Aarhorn/)).toBeVisible();
   await payInvoice(page);
@@ -59,7 +59,7 @@ test('Pay shows the error of a wrong QR reference on its field', async ({
   await getPayButton(page).click();
 
   await expect(page.getByText('This QR reference is not valid.')).toBeVisible();
-  await expect(page.getByLabel('Reference')).toBeFocused();
+  await expect(getField(page, 'Reference')).toBeFocused();
 });
 
 test('"Mark as paid" is reversible', async ({ page }) => {

@@ -60,9 +60,9 @@ test('source, confirmation and form', async ({
 
   await getButton(page, t('common.edit')).click();
   await captureWithText('invoice-edit', t('invoices.fields.iban'));
-  await page
-    .getByLabel(t('invoices.fields.iban'))
-    .fill('CH65 3099 9000 4527 8730 1');
+  await getField(page, t('invoices.fields.iban')).fill(
+    'CH65 3099 9000 4527 8730 1',
+  );
   await getField(page, t('invoices.fields.amount')).fill('1,234');
   await getButton(page, t('common.save')).click();
   await captureWithText(
