@@ -77,10 +77,13 @@ export function SearchResults({
 
   const listActions = {
     secondaryAction: {
+      label: t('archive.export.action'),
+      onPress: startExport,
+    },
+    action: {
       label: t('postbox.selection.start'),
       onPress: selection.startSelection,
     },
-    action: { label: t('archive.export.action'), onPress: startExport },
   };
 
   return (
