@@ -4,8 +4,8 @@ import unicodedata
 from bisect import bisect_left, bisect_right
 from collections import defaultdict
 from collections.abc import Iterable, Iterator, Sequence
-from dataclasses import dataclass, field
-from itertools import pairwise
+from dataclasses import dataclass, field, replace
+from itertools import groupby, pairwise
 
 from couvert.extraction.results import Box
 
@@ -16,6 +16,7 @@ _MAX_LINE_DISTANCE = 3.5
 _MIN_COLUMN_GAP = 0.4
 # In character widths. The space of a monospaced font has 1.
 _MAX_SPACE_WIDTH = 1.05
+_MIN_SPACED_LETTER_COUNT = 5
 
 # Bounds the neighbour search on a page with thousands of overlapping cells.
 _MAX_NEIGHBOUR_COUNT = 200
@@ -173,11 +174,11 @@ def merge_words(words: Iterable[TextBox]) -> Iterator[TextBox]:
     run: list[TextBox] = []
     for index, word in enumerate(words):
         if run and (index in column_starts or not _is_adjacent(run[-1], word)):
-            yield _join_words(run)
+            yield _join_words(_join_spaced_letters(run))
             run = []
         run.append(word)
     if run:
-        yield _join_words(run)
+        yield _join_words(_join_spaced_letters(run))
 
 
 def _find_column_starts(words: Sequence[TextBox]) -> set[int]:
@@ -204,6 +205,21 @@ def _find_column_starts(words: Sequence[TextBox]) -> set[int]:
 def _is_adjacent(previous: TextBox, word: TextBox) -> bool:
     max_gap = _MAX_WORD_GAP * max(previous.height, word.height)
     return _is_on_same_line(previous, word) and abs(word.left - previous.right) <= max_gap
+
+
+def _join_spaced_letters(words: list[TextBox]) -> list[TextBox]:
+    """Return `words` with each run of single letters, such as "R E C H N U N G", as one word."""
+    joined_words = []
+    for is_letter, group in groupby(words, _is_single_letter):
+        run = list(group)
+        if is_letter and len(run) >= _MIN_SPACED_LETTER_COUNT:
+            run = [replace(run[0], text="".join(word.text for word in run), right=run[-1].right)]
+        joined_words += run
+    return joined_words
+
+
+def _is_single_letter(word: TextBox) -> bool:
+    return len(word.text) == 1 and word.text.isalpha()
 
 
 def _join_words(words: list[TextBox]) -> TextBox:

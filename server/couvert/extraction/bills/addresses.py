@@ -3,6 +3,7 @@
 import re
 from collections.abc import Iterator, Sequence
 from dataclasses import replace
+from itertools import pairwise
 
 from couvert.extraction.details.finding import Finding
 from couvert.extraction.details.lines import has_contact_data, is_next_line, split_parts
@@ -15,9 +16,10 @@ _COUNTRIES = get_folded_mapping("parties.countries")
 _POSTAL_CODE = re.compile(
     r"(?<![\w.'/+-])(?:(?:[A-Z]{1,2}) ?[-\u2013] ?|(?:CH|DE|AT|FR|FL) )?[0-9]{4,5} +(?=[A-ZÀ-Ý'])"
 )
-# British and American postal codes follow the town, also on the next line.
+# British, Irish and American postal codes follow the town, also on the next line.
 _TRAILING_CODE = re.compile(
     r"(?:(?P<town>\D+?),? )?(?P<GB>[A-Z]{1,2}[0-9][0-9A-Z]? [0-9][A-Z]{2})"
+    r"|(?P<IE>[A-Z][0-9][0-9W] [A-Z][0-9A-Z]{3})"
     r"|(?!DE|FR|IT)[A-Z]{2} (?P<US>[0-9]{5}(?:-[0-9]{4})?)"
 )
 # What follows a town without a separator: a province, a postal district, or contact data.
@@ -70,10 +72,10 @@ def read_address(parts: Sequence[Span], rule: str) -> Finding[Address] | None:
 
 def _read_address_without_code(parts: Sequence[Span], rule: str) -> Finding[Address] | None:
     """As in "3 Lapps Quay, Cork, Ireland"."""
-    for street_part, town, country_part in zip(parts, parts[1:], parts[2:], strict=False):
+    for index, (town, country_part) in enumerate(pairwise(parts)):
         country = _COUNTRIES.get(fold_text(country_part.text))
         if country and _is_town_name(town.text):
-            street = _read_street([street_part])
+            street = _read_street(parts[:index])
             if street.building_number:
                 address = replace(street, town=town.text, country=country)
                 return Finding(address, town.create_origin(rule))
@@ -90,7 +92,8 @@ def _read_address_before_code(parts: Sequence[Span], rule: str) -> Finding[Addre
     if match is None or not (match["town"] or parts[:-1]):
         return None
     *street_parts, town_part = parts if match["town"] else parts[:-1]
-    town, country = match["town"] or town_part.text, "GB" if match["GB"] else "US"
+    town = match["town"] or town_part.text
+    country = next(code for code in ("GB", "IE", "US") if match[code])
     if not _is_town_name(town):
         return None
     address = replace(

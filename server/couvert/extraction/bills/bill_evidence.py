@@ -1,8 +1,9 @@
 """Decides whether a document without a payment part is a bill.
 
 An IBAN is no evidence, since most letterheads have one. From the strongest to the weakest, evidence
-is a request to pay, a bill's title with a deadline, that title alone, and a charge with a deadline.
-The weaker the evidence, the weaker the sign of a settlement that overrules it.
+is a request to pay or a reminder with a deadline, a bill's title with a deadline, that title alone,
+and a charge with a deadline. The weaker the evidence, the weaker the sign of a settlement that
+overrules it.
 """
 
 from collections.abc import Iterator, Sequence
@@ -53,6 +54,8 @@ def find_bill_evidence(pages: Sequence[TokenPage], amount: Decimal | None) -> Ph
         return _build_rejection("the title of another kind of document", title, "find_title")
     if requests:
         return requests[0]
+    if title_kind is TitleKind.REMINDER and title and has_deadline:
+        return title
     if cue := find_settlement_cue(total_pages, amount):
         return _build_rejection(
             "paid, debited or billed to a third party", cue, "find_settlement_cue"

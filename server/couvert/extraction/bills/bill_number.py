@@ -24,6 +24,8 @@ _BRACKETS = re.compile(r" ?\([^()]{1,30}\)")
 _YEAR = re.compile(r"20[0-9]{2}(?:[/-](?:20)?[0-9]{2})?")
 _OTHER_VALUES = (AmountToken, DateToken, DurationToken, IbanToken, MonthToken)
 _MIN_UNLABELLED_LENGTH = 3
+# In a row of this many cells, "Invoice" is a column heading.
+_MIN_COLUMN_COUNT = 3
 
 
 def find_bill_number(pages: Sequence[TokenPage]) -> tuple[Phrase, Span] | None:
@@ -49,6 +51,9 @@ def _iterate_document_numbers(pages: Sequence[TokenPage]) -> Iterator[tuple[Phra
                         yield label, number
     if title and title_cell:
         yield from ((title, number) for number in _iterate_numbers(title))
+        below = title_cell.cell_below
+        if below and (reference := below.find_leading("accounts.title_reference_labels")):
+            yield from ((title, number) for number in _iterate_field_values(reference))
 
 
 def _iterate_field_values(label: Phrase) -> Iterator[Span]:
@@ -61,6 +66,9 @@ def _iterate_numbers(label: Phrase) -> Iterator[Span]:
     is_field_name = label.cell.text == f"{label.text}:"
     if label.entry.key == "accounts.number_labels" or (is_field_name and label.cell.right_cells):
         yield from _iterate_field_values(label)
+        return
+    if label.cell.text == label.text and len(label.cell.row) >= _MIN_COLUMN_COUNT:
+        yield from (n for n in _iterate_field_values(label) if n.text == n.cell.text)
         return
     # As in "Handelsrechnung (380) Nr. 471102".
     brackets = _BRACKETS.match(label.page.text, label.end, label.after.end)

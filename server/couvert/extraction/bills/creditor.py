@@ -1,10 +1,11 @@
 """The creditor of a bill that has no payment part: the account holder, else the sender."""
 
 import re
-from collections.abc import Collection, Iterable, Iterator, Sequence
+from collections.abc import Collection, Iterable, Sequence
 from dataclasses import replace
 from itertools import takewhile
 
+from couvert.extraction.bills.account_holder import iterate_account_holders
 from couvert.extraction.bills.addresses import (
     iterate_following_parts,
     list_lines_below,
@@ -17,20 +18,17 @@ from couvert.extraction.bills.vat_number import find_vat_number
 from couvert.extraction.details.address_blocks import has_town
 from couvert.extraction.details.finding import Finding
 from couvert.extraction.details.letter import Letter, create_letter
-from couvert.extraction.details.lines import has_amount_in_row, iterate_label_values
+from couvert.extraction.details.lines import has_amount_in_row
 from couvert.extraction.details.names import Name, read_name
 from couvert.extraction.details.sender import Sender, find_sender
 from couvert.extraction.results import PaymentSlip, SlipField
 from couvert.extraction.tokens.page import TokenPage, tokenize_text
-from couvert.extraction.tokens.spans import Cell, IbanToken, Phrase, Span, Word
+from couvert.extraction.tokens.spans import Cell, IbanToken, Span
 from couvert.extraction.wording import fold_text
 from couvert.swiss_payments.address import Address
 
-_NAME_START = re.compile(r"[ :;,\"]*")
-_NAME_END = re.compile(r'[("]| IBAN\b|(?<=\w{3})\.(?: |$)')
 _MAX_PLACE_COUNT = 10
 _STREET_AND_TOWN_LINE_COUNT = 2
-_FIELD_LABELS = ("date_labels.due_date", "amounts.due_labels", "amounts.amount_words")
 
 
 def add_creditor(
@@ -52,8 +50,13 @@ def add_creditor(
         recipient_names = [*recipient_names, debtor.value.name]
     sender = find_sender(letter, is_excluded=lambda name: _is_recipient(name.text, recipient_names))
     if slip.creditor_name is None:
+        holders = (
+            holder
+            for holder in iterate_account_holders(pages)
+            if not _is_recipient(holder.value, recipient_names)
+        )
         name = (
-            _find_account_holder(pages, recipient_names)
+            next(holders, None)
             or _find_stored_sender(letter, sender_name, recipient_names)
             or sender
             or _find_only_company(letter, recipient_names)
@@ -63,18 +66,6 @@ def add_creditor(
         origins = {**slip.origins, SlipField.CREDITOR_NAME: name.origin}
         slip = replace(slip, creditor_name=name.value, origins=origins)
     return _add_address(slip, letter, pages, sender)
-
-
-def _find_account_holder(
-    pages: Sequence[TokenPage], recipient_names: Collection[str]
-) -> Finding[str] | None:
-    """As in "Kontoinhaber: Urs Egli" or "auf das Konto CH93 …, lautend auf Urs Egli"."""
-    for label in (label for page in pages for label in page.find("accounts.payee_words")):
-        for name in filter(None, map(read_name, _iterate_label_values(label))):
-            is_name = name.text[0].isupper() and not name.span.find_leading(*_FIELD_LABELS)
-            if is_name and not _is_recipient(name.text, recipient_names):
-                return Finding(name.text, name.span.create_origin("_find_account_holder", label))
-    return None
 
 
 def _find_stored_sender(
@@ -106,20 +97,6 @@ def _find_only_company(letter: Letter, recipient_names: Collection[str]) -> Find
     return Finding(names[0].text, names[0].span.create_origin("_find_only_company"))
 
 
-def _iterate_label_values(label: Phrase) -> Iterator[Span]:
-    page, rest = label.page, label.after
-    if not any(word.folded.isalpha() for word in rest.get_tokens(Word)):
-        values = [] if label.before.tokens else list(iterate_label_values(label))
-        # A single word below the label with a value beside it, such as "Bank", is the next label.
-        is_list = len(values) > 1 and " " not in values[0].text and values[0].cell.right_cells
-        yield from values[1:] if is_list else values[:1]
-        return
-    separator = _NAME_START.match(page.text, rest.start, rest.end)
-    start = separator.end() if separator else rest.start
-    end = _NAME_END.search(page.text, start, rest.end)
-    yield Span(page, start, end.start() if end else rest.end)
-
-
 def _is_recipient(name: str, recipient_names: Collection[str]) -> bool:
     return any(_split_words(recipient) <= _split_words(name) for recipient in recipient_names)
 
@@ -141,6 +118,8 @@ def _add_address(
             or _find_address_in_column(sender.name.span.cell, recipient_cells)
             or _find_letterhead_address(letter, recipient_cells)
         )
+    if address is None and sender is None:
+        address = _find_address_beside_tax_name(letter)
     if address is None:
         return slip
     vat_number = find_vat_number(pages)
@@ -168,7 +147,10 @@ def _find_address_after_name(
         return span.cell not in recipient_cells
 
     def is_own_part(span: Span) -> bool:
-        return is_outside_recipient(span) and not span.find("accounts.bank_names")
+        company = read_name(span) if span.start == span.cell.start else None
+        is_other_company = company and company.legal_form and not company.matches_text(name)
+        is_bank = span.find("accounts.bank_names")
+        return is_outside_recipient(span) and not (is_other_company or is_bank)
 
     pattern = re.compile(r"\W{1,3}".join(re.findall(r"\w+", fold_text(name))) + r"\b\.?")
     addresses = (
@@ -206,6 +188,14 @@ def _find_letterhead_address(
         read_address(list_parts(lines), "_find_letterhead_address")
         for lines in blocks
         if not any(line in recipient_cells or _is_bank_line(line) for line in lines)
+    )
+
+
+def _find_address_beside_tax_name(letter: Letter) -> Finding[Address] | None:
+    """Read a footer such as "Mekelpad 8, 2628 CD Delft · VAT ID NL…", which has no name."""
+    lines = (cell for cell in letter.cells if letter.is_in_footer(cell) and cell.find("vat.names"))
+    return _choose_address(
+        read_address(list_parts([line]), "_find_address_beside_tax_name") for line in lines
     )
 
 

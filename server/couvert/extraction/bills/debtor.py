@@ -3,10 +3,10 @@
 from collections.abc import Sequence
 
 from couvert.extraction.bills.addresses import list_lines_below, list_parts, read_address
-from couvert.extraction.details.address_blocks import AddressBlock
+from couvert.extraction.details.address_blocks import AddressBlock, has_town
 from couvert.extraction.details.finding import Finding
 from couvert.extraction.details.letter import Letter, create_letter
-from couvert.extraction.details.lines import find_label, iterate_label_values
+from couvert.extraction.details.lines import find_label, has_label, iterate_label_values
 from couvert.extraction.details.recipient import find_recipient_blocks
 from couvert.extraction.details.roles import read_party_name
 from couvert.extraction.tokens.page import TokenPage
@@ -22,7 +22,13 @@ def find_debtor(pages: Sequence[TokenPage]) -> Finding[Party] | None:
 
 
 def list_recipient_cells(letter: Letter) -> set[Cell]:
-    return {line for block in find_recipient_blocks(letter) for line in block.lines}
+    """Return the lines of the recipient's address, also a single one such as "To: Anna, …"."""
+    block_lines = {line for block in find_recipient_blocks(letter) for line in block.lines}
+    return block_lines | {
+        cell
+        for cell in letter.cells
+        if has_town(cell) and has_label(cell, "letter.recipient_labels", *_LABEL_KEYS)
+    }
 
 
 def find_labelled_debtor(pages: Sequence[TokenPage]) -> Finding[Party] | None:

@@ -2,8 +2,9 @@
 
 from collections.abc import Iterator, Sequence
 from datetime import date
-from itertools import islice
+from itertools import chain, islice
 
+from couvert.extraction.bills.bill_number import find_bill_number
 from couvert.extraction.bills.context import (
     find_date_label,
     get_deadlines,
@@ -51,19 +52,20 @@ def find_issue_month(page: TokenPage) -> date | None:
 def _iterate_issue_dates(pages: Sequence[TokenPage]) -> Iterator[Finding[date]]:
     """Yield the date of each label that only a bill has, then the date of the document."""
     if find_title_kind(pages) is TitleKind.REMINDER:
-        yield from islice(_find_quoted_dates(pages[0]), 1)
+        yield from islice(chain(_find_quoted_dates(pages[0]), _find_dates_in_row(pages)), 1)
     yield from filter(None, (_find_labelled_date(pages, key) for key in _LABEL_KEYS))
     if (letter := create_letter(pages)) is None:
         return
     finding = find_document_date(letter)
     if finding is None:
-        yield from islice(_find_remaining_dates(letter.first_page), 1)
+        page = letter.first_page
+        yield from islice(chain(_find_remaining_dates(page), _find_quoted_dates(page)), 1)
     elif not finding.is_month:
         yield finding
 
 
 def _find_quoted_dates(page: TokenPage) -> Iterator[Finding[date]]:
-    """Read the "Rechnung Nr. 12 vom 04.01.2027" that a reminder is about."""
+    """Read the date in "Rechnung Nr. 12 vom 04.01.2027"."""
     for token in page.get_tokens(DateToken):
         titles = token.before.find("titles.invoice") or token.before.find("accounts.invoice_words")
         value = token.get_date()
@@ -72,6 +74,16 @@ def _find_quoted_dates(page: TokenPage) -> Iterator[Finding[date]]:
         gap = Span(page, titles[-1].end, token.start)
         if len(get_words(gap)) <= _MAX_WORDS_AFTER_TITLE and not get_deadlines(gap):
             yield Finding(value, token.create_origin("_find_quoted_dates", titles[-1]))
+
+
+def _find_dates_in_row(pages: Sequence[TokenPage]) -> Iterator[Finding[date]]:
+    """Read the date beside the bill's number in a reminder's table of open items."""
+    bill_number = find_bill_number(pages)
+    for cell in bill_number[1].cell.right_cells if bill_number else []:
+        for token in cell.get_tokens(DateToken):
+            label, value = find_date_label(token), token.get_date()
+            if label and value and label.entry.key == "date_labels.any_date":
+                yield Finding(value, token.create_origin("_find_dates_in_row", label))
 
 
 def _find_labelled_date(pages: Sequence[TokenPage], key: str) -> Finding[date] | None:

@@ -123,9 +123,10 @@ def _read_labelled_amounts(pages: Sequence[TokenPage], *keys: str) -> Iterator[P
 def _find_value(label: Phrase) -> NumberToken | None:
     """Return the amount after `label`, else the last of its row, else the one left or below."""
     amounts = label.after.get_tokens(AmountToken)
-    name = Span(
-        label.page, get_clause(label).start, amounts[0].start if amounts else label.after.end
-    )
+    # The words before an earlier amount of the clause name that amount.
+    earlier_ends = (amount.end for amount in label.before.get_tokens(AmountToken) if amounts)
+    start = max([get_clause(label).start, *earlier_ends])
+    name = Span(label.page, start, amounts[0].start if amounts else label.after.end)
     if name.find(*_PARTIAL_WORDS) or label.sentence.find("grammar.condition_words"):
         return None
     # In running text, an amount far from the label belongs to another noun.

@@ -15,7 +15,7 @@ from couvert.extraction.bills.requests import find_payment_requests
 from couvert.extraction.bills.titles import TitleKind, find_title, get_title_kind
 from couvert.extraction.tokens.labels import iterate_value_spans
 from couvert.extraction.tokens.page import TokenPage
-from couvert.extraction.tokens.spans import AmountToken, Phrase, Span
+from couvert.extraction.tokens.spans import AmountToken, Cell, Phrase, Span
 
 # A question, a line to fill in or a row of checkboxes states nothing.
 _FORM_MARKS = re.compile(r"\?|___|\[ \]|[☐□]")
@@ -160,9 +160,17 @@ def _names_bill(cue: Span) -> bool:
 
 def _covers_amount(cue: Span, amount: Decimal | None) -> bool:
     """Return whether `cue` names no amount, or all of `amount` other than as a line item."""
+    if column_amounts := _get_column_amounts(cue.cell):
+        return any(abs(token.value) == amount for token in column_amounts)
     row_tokens = [token for cell in cue.cell.right_cells for token in cell.get_tokens(AmountToken)]
     values = [abs(token.value) for token in (*cue.sentence.get_tokens(AmountToken), *row_tokens)]
     return not values or (amount in values and not (row_tokens and precedes_total(cue)))
+
+
+def _get_column_amounts(cell: Cell) -> list[AmountToken]:
+    """Return the amounts below `cell`, if it is in a row of column headings."""
+    is_heading = len(cell.row) > 1 and not any(other.get_tokens(AmountToken) for other in cell.row)
+    return cell.cell_below.get_tokens(AmountToken) if is_heading and cell.cell_below else []
 
 
 def _find_paid_stamp(page: TokenPage) -> Phrase | None:

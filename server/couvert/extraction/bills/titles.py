@@ -60,8 +60,14 @@ def find_largest_titles(page: TokenPage) -> list[Phrase]:
 def _rank_title(title: Phrase) -> tuple[bool, bool]:
     """Sort a bare "Invoice" first, and a field such as "Offer no.: 12" last."""
     cell = title.cell
-    is_field = ":" in cell.text or len(cell.row) > 1 or bool(cell.find("date_labels.any_date"))
     is_bare_invoice = get_title_kind(title) is TitleKind.INVOICE and title.text == cell.text
+    # A title can stand beside the address, but a column heading has more than one neighbour.
+    max_row_length = 2 if is_bare_invoice and not cell.right_cells else 1
+    is_field = (
+        ":" in cell.text
+        or len(cell.row) > max_row_length
+        or bool(cell.find("date_labels.any_date"))
+    )
     return is_field, is_field or not is_bare_invoice
 
 

@@ -12,7 +12,6 @@ from couvert.extraction.tokens.spans import Cell, Span
 
 # The letter and the check box of a form's row, as on the salary certificate, or a bullet.
 _LEADING_MARKS = re.compile(r"(?:[A-Z] (?=[Xx☒☑⊠✓✔] ))?(?:[Xx] (?=\w{8})|[^\w\s«\"„“(]+ ?)*")
-_SPACED_LETTERS = re.compile(r"(?<!\S)(?:[^\W\d] ){4,}[^\W\d](?!\S)")
 _HYPHENATION = re.compile(r"(?<=[a-zäöü])-\n(?=[a-zäöüéè])(?!und |oder )")
 _WORD = re.compile(r"\w+")
 _TWO_WORDS = re.compile(r"\w+ \w+")
@@ -25,7 +24,6 @@ def compose_title(letter: Letter, lines: Sequence[Span]) -> str:
         text += (" – " if _starts_new_phrase(letter, above.cell, line.cell) else "\n") + line.text
     # The page's text is in Unicode's form NFKC, which turns "3½" into "31⁄2".
     text = _HYPHENATION.sub("", text).replace("\n", " ").replace("1⁄2", "½")
-    text = _SPACED_LETTERS.sub(lambda match: match[0].replace(" ", ""), text)
     text = _LEADING_MARKS.sub("", remove_subject_prefixes(text), count=1)
     return (_choose_translation(letter, lines, text) or text)[:MAX_NAME_LENGTH]
 

@@ -20,7 +20,7 @@ class BlindDocument:
         return f"{self.path.parent.name}/{self.path.stem}"
 
     def render_pdf(self):
-        return HTML(self.path, encoding="utf-8").write_pdf()
+        return HTML(self.path, encoding="utf-8").write_pdf(presentational_hints=True)
 
 
 def load_blind_documents(directory_name):

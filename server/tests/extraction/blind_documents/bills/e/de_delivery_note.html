@@ -1,0 +1,2 @@
+<!doctype html><html lang=de><meta charset=utf-8>
+<body style="font:10pt Liberation Mono"><b>GETRÄNKE WIDMER AG</b><br>Lagerweg 1, 8570 Weinfelden<br>IBAN CH83 0079 0747 1527 8171 5<p>Restaurant Traube<br>Dorfplatz 2<br>8560 Märstetten<h2>Lieferschein 770412</h2>Lieferdatum 15.12.2026, Tour 4<table width=100% border=1 cellspacing=0><tr><td>6 Har.<td>Mineral 12 x 100 cl<td>14.40<td>86.40<tr><td>2 Fass<td>Lager 20 l<td>71.00<td>142.00<tr><td colspan=3>Warenwert CHF exkl. MWST<td>228.40</table><p>Verrechnung mit der Monatsrechnung.<p>Ware erhalten: __________

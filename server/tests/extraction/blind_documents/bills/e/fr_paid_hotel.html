@@ -1,0 +1,2 @@
+<!doctype html><html lang=fr><meta charset=utf-8>
+<body style="font:10pt Liberation Serif"><center><h2>Hôtel des Tanneurs</h2>14 quai du Doubs, 25000 Besançon</center><p>M. Alain Droz, 2300 La Chaux-de-Fonds<h3>Facture n° 26-9021 du 22/11/2026</h3><table width=100%><tr><td>2 nuits, chambre 12<td>236,00 €<tr><td>Taxe de séjour<td>6,60 €<tr><td>Total TTC<td>242,60 €<tr><td>Carte bancaire 22/11/2026<td>-242,60 €<tr><td><b>Reste dû<td>0,00 €</table><p>Dont TVA 10 % : 21,45 €. Au plaisir de vous revoir.<p><small>TVA FR48495493181 – IBAN FR76 1027 8861 7424 1537 2761 620

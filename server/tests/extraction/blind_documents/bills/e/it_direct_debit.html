@@ -1,0 +1,2 @@
+<!doctype html><html lang=it><meta charset=utf-8>
+<body style="font:10pt Liberation Sans"><h2 style="color:#d50">Ceresio Net SA</h2>Via Trevano 140, 6900 Lugano<p style="margin-left:100mm">Sara Fontana<br>Via Ronco 4<br>6942 Savosa<h3>Fattura dicembre 2026</h3>N. 7710452 del 04.12.2026<p>Internet fibra 59.00<br>Mobile 29.90<br><b>Totale CHF 88.90</b>, IVA inclusa<br>Scadenza 28.12.2026<p>L'importo sarà addebitato sul suo conto tramite LSV+ alla scadenza. Può contestare l'addebito presso la sua banca entro 30 giorni.<p><small>CHE-123.148.163 IVA · CH76 0076 7255 1358 5546 8
