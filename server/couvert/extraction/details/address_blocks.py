@@ -11,7 +11,7 @@ from couvert.extraction.details.lines import (
     has_contact_data,
     is_next_line,
 )
-from couvert.extraction.details.names import Name, read_name
+from couvert.extraction.details.names import Name, is_fragment, read_name
 from couvert.extraction.tokens.page import TokenPage
 from couvert.extraction.tokens.spans import Cell, Span
 
@@ -55,8 +55,11 @@ class AddressBlock:
     @property
     def name(self) -> Name | None:
         """The first company, else the first other organisation, else the first name."""
+        whole_names = (name for name in self.names if not is_fragment(name))
         return max(
-            self.names, key=lambda name: (bool(name.legal_form), name.is_organisation), default=None
+            whole_names,
+            key=lambda name: (bool(name.legal_form), name.is_organisation),
+            default=None,
         )
 
     @property

@@ -47,7 +47,8 @@ def strip_fillers(span: Span) -> Span:
 
 def follows_postal_code(span: Span) -> bool:
     """Return whether the page also prints the text of `span` as the town of an address."""
-    return bool(re.search(rf"[0-9]{{4}} {re.escape(span.text)}\b", span.page.text))
+    postal_code = r"(?<![0-9][./])\b[0-9]{4,5}"
+    return bool(re.search(rf"{postal_code} {re.escape(span.text)}\b", span.page.text))
 
 
 def starts_label(label: Phrase) -> bool:

@@ -88,6 +88,9 @@ def _iterate_findings(letter: Letter) -> Iterator[DocumentDate | None]:
     if letter.salutation is None:
         yield from find_labelled_dates(letter.last_page.cells, "dating.issue_labels")
     yield from (find_lone_date(letter, cell) for cell in filter(letter.is_in_footer, letter.cells))
+    # A receipt that greets its reader has the date of the payment in its text.
+    if any(cell.find_leading("categories.receipt_titles") for cell in head_cells):
+        yield from find_labelled_dates(letter.cells, "dating.secondary_labels")
 
 
 def find_dateline(cell: Cell) -> DocumentDate | None:

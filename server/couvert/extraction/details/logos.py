@@ -49,7 +49,7 @@ def _read_two_lines(letter: Letter, upper: Cell, lower: Cell) -> Name | None:
 
 def _is_one_name(letter: Letter, first: Name, second: Name) -> bool:
     """The second line can also be a department, an owner, or the first line's name in full."""
-    if not second.words:
+    if not second.words or first.span.find_trailing("name_parts.connectives"):
         return True
     if first.matches(second) or (first.is_distinctive and second.is_organisation):
         return False

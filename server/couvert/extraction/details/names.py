@@ -6,11 +6,21 @@ from difflib import get_close_matches
 from functools import cached_property
 
 from couvert.extraction.details.lines import (
+    get_rest_of_cell,
     has_contact_data,
+    is_next_line,
     is_same_type,
     split_parts,
 )
-from couvert.extraction.tokens.spans import DateToken, MonthToken, NumberToken, Phrase, Span, Word
+from couvert.extraction.tokens.spans import (
+    Cell,
+    DateToken,
+    MonthToken,
+    NumberToken,
+    Phrase,
+    Span,
+    Word,
+)
 from couvert.extraction.wording.matching import fold_word
 
 DOCUMENT_NAME_KEYS = (
@@ -64,7 +74,8 @@ class Name:
 
     @property
     def text(self) -> str:
-        return f"{self.first_line.text} {self.span.text}" if self.first_line else self.span.text
+        text = self.span.text.replace("\n", " ")
+        return f"{self.first_line.text} {text}" if self.first_line else text
 
     @property
     def is_organisation(self) -> bool:
@@ -82,6 +93,13 @@ class Name:
     def is_generic(self) -> bool:
         """Whether this names only a kind of body, such as "Einwohnerdienste"."""
         return self.is_organisation and not self.is_distinctive
+
+    @property
+    def is_branch(self) -> bool:
+        """Whether this names a company's local office, such as "Ihre Generalagentur Aarau"."""
+        possessive = self.span.find_leading("letter.possessives")
+        rest = get_rest_of_cell(possessive) if possessive else self.span
+        return not self.legal_form and bool(rest.find_leading("name_parts.branches"))
 
     @cached_property
     def words(self) -> list[str]:
@@ -140,18 +158,22 @@ def _include_wrapped_line(span: Span) -> Span:
     """Extend a name such as "Administration cantonale" by its second line, "des impôts"."""
     cell = span.cell
     below = cell.cell_below
-    is_wrapped = below and span.end == cell.end and below.sentence == cell.sentence
+    is_wrapped = below and span.end == cell.end and _continues_line(cell, below)
     if not below or not is_wrapped or len(below.text.split()) > _MAX_PERSON_WORD_COUNT:
         return span
     has_only_words = all(isinstance(token, Word) for token in below.tokens)
-    is_continued = below.text.split()[0].islower() or cell.text.split()[-1].islower()
-    is_name = (
-        is_same_type(cell, below)
-        and has_only_words
-        and is_continued
-        and not has_contact_data(below)
-    )
+    is_name = is_same_type(cell, below) and has_only_words and not has_contact_data(below)
     return Span(span.page, span.start, below.end) if is_name else span
+
+
+def _continues_line(cell: Cell, below: Cell) -> bool:
+    """Return whether the break is at a lower-case word or, between capitals, at a connective."""
+    if cell.text.isupper() and below.text.isupper():
+        key = "name_parts.connectives"
+        has_connective = cell.find_trailing(key) or below.find_leading(key)
+        return bool(has_connective) and cell.end < below.start and is_next_line(cell, below)
+    is_lower_case = below.text.split()[0].islower() or cell.text.split()[-1].islower()
+    return is_lower_case and below.sentence == cell.sentence
 
 
 def _cut_before_street(span: Span) -> Span:
@@ -212,6 +234,15 @@ def _has_name_form(name: Name) -> bool:
     return len(words) <= _MAX_WORD_COUNT and bool(
         (allows_lower_case and text[0].isupper()) or lower_case_count <= 1
     )
+
+
+def is_fragment(name: Name) -> bool:
+    """Return whether `name` is only a part of a name, such as "Commune de" or "Genossenschaft"."""
+    if name.legal_form:
+        return False
+    entity_type = name.span.find_leading("name_parts.entity_types")
+    is_entity_type = entity_type and entity_type.text == name.text
+    return bool(is_entity_type or name.span.find_trailing("name_parts.connectives"))
 
 
 def _is_other_line(name: Name) -> bool:

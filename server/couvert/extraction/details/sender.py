@@ -9,7 +9,7 @@ from couvert.extraction.details import sender_candidates as rules
 from couvert.extraction.details.finding import Finding
 from couvert.extraction.details.letter import Letter
 from couvert.extraction.details.logos import is_logo
-from couvert.extraction.details.names import Name
+from couvert.extraction.details.names import Name, is_fragment
 from couvert.extraction.details.recipient import find_recipient_blocks, list_recipient_names
 from couvert.extraction.details.sender_candidates import Candidate
 from couvert.extraction.wording.matching import fold_word
@@ -46,13 +46,16 @@ def _list_candidates(letter: Letter, is_contract: bool) -> list[Candidate]:
         *rules.find_letterhead_names(letter, recipient_cells),
         *rules.find_address_names(letter, other_blocks),
         *rules.find_names_outside_addresses(letter),
+        *rules.find_contact_names(letter),
+        *rules.find_names_below_dateline(letter),
         *rules.find_labelled_names(letter, is_contract=is_contract),
     ][:_MAX_CANDIDATE_COUNT]
     recipient_names = list_recipient_names(letter, recipient_blocks, is_contract=is_contract)
     return [
         candidate
         for candidate in candidates
-        if not any(_is_same_party(candidate.name, name) for name in recipient_names)
+        if not is_fragment(candidate.name)
+        and not any(_is_same_party(candidate.name, name) for name in recipient_names)
     ]
 
 
@@ -105,9 +108,9 @@ def _compute_score(letter: Letter, group: Sequence[Candidate], domains: Sequence
     }
     has_domain = any(_is_in_domain(item.name, domain) for item in group for domain in domains)
     score = sum(weights_by_cell.values()) + _DOMAIN_WEIGHT * has_domain
-    # A department counts only if the document names no organisation.
-    is_department = all(item.name.is_generic for item in group) and not _has_logo(letter, group)
-    return min(score, _MIN_SCORE) if is_department else score
+    # A department or a branch counts only if the document names no organisation.
+    is_subunit = all(item.name.is_generic or item.name.is_branch for item in group)
+    return min(score, _MIN_SCORE) if is_subunit and not _has_logo(letter, group) else score
 
 
 def _is_in_domain(name: Name, domain: str) -> bool:

@@ -5,7 +5,8 @@ from dataclasses import dataclass
 from itertools import pairwise
 
 from couvert.extraction.details.address_blocks import AddressBlock, has_town
-from couvert.extraction.details.letter import WINDOW_START, Letter
+from couvert.extraction.details.document_date import find_dateline
+from couvert.extraction.details.letter import WINDOW_END, WINDOW_START, Letter
 from couvert.extraction.details.lines import (
     SIMILAR_SIZE_RATIO,
     find_label,
@@ -33,6 +34,7 @@ STRONG, MEDIUM, WEAK = 3, 2, 1
 _RETURN_ADDRESS_END = 0.3
 _MAX_SIGNATURE_LINE_COUNT = 3
 _MAX_SIGNATURE_HEIGHT = 0.15
+_MAX_CONTACT_LINE_COUNT = 4
 
 
 @dataclass(frozen=True)
@@ -88,6 +90,30 @@ def find_signatures(letter: Letter) -> Iterator[Candidate]:
         yield Candidate(names[0], "find_signatures", WEAK)
 
 
+def find_names_below_dateline(letter: Letter) -> Iterator[Candidate]:
+    """Yield the organisation that signs a policy or a certificate below its place and date."""
+    if letter.closing:
+        return
+    lower_cells = [cell for cell in letter.cells if get_top(cell) > WINDOW_END]
+    later_cells = [cell for page in letter.pages[1:] for cell in page.cells]
+    for dateline in filter(find_dateline, lower_cells + later_cells):
+        below = dateline.cell_below
+        name = _read_signature_name(below) if below else None
+        if name and name.is_distinctive:
+            yield Candidate(name, "find_names_below_dateline", MEDIUM)
+
+
+def find_contact_names(letter: Letter) -> Iterator[Candidate]:
+    """Yield a company above its contact data, where the address has no known postal code."""
+    for cell in letter.cells:
+        is_above_text = get_top(cell) < WINDOW_END and letter.is_above_salutation(cell)
+        if not is_above_text or cell in letter.address_cells or _is_labelled_recipient(cell):
+            continue
+        name = read_name(cell) if cell.find("companies.legal_forms") else None
+        if name and name.legal_form and any(map(has_contact_data, _iterate_next_lines(cell))):
+            yield Candidate(name, "find_contact_names", MEDIUM)
+
+
 def find_footer_names(letter: Letter) -> Iterator[Candidate]:
     """Yield the organisations in the footer of the first page, apart from the sender's bank."""
     for cell in filter(letter.is_in_footer, letter.cells):
@@ -130,6 +156,15 @@ def find_labelled_names(letter: Letter, *, is_contract: bool) -> Iterator[Candid
     keys = ["letter.sender_labels", *(["letter.issuing_party_labels"] if is_contract else [])]
     for name, label in iterate_names_in_role(letter, *keys, is_contract=is_contract):
         yield Candidate(name, "find_labelled_names", STRONG, label)
+
+
+def _iterate_next_lines(cell: Cell) -> Iterator[Cell]:
+    for _ in range(_MAX_CONTACT_LINE_COUNT):
+        below = cell.cell_below
+        if not below or not is_next_line(cell, below):
+            return
+        yield below
+        cell = below
 
 
 def _read_signature_name(line: Cell) -> Name | None:

@@ -15,7 +15,7 @@ from couvert.extraction.wording.tables import get_entries, load_table
 # Points, apostrophes and hyphens only separate words, in an entry as on a page.
 _ENTRY_WORD = re.compile(r"\*?[^\W_]+\*?|[^\w\s.'\"-]")
 # Labels and names do not inflect, and their stems collide: "insurer", "insured", "insurance".
-_UNSTEMMED_SUBJECTS = ("companies", "letter")
+_UNSTEMMED_SUBJECTS = ("companies", "letter", "name_parts")
 _MIN_STEMMED_LENGTH = 4
 # OCR confuses "i", "l" and "1", as in "Zahibar". Short words would collide.
 _MIN_OCR_TOLERANT_LENGTH = 5

@@ -138,3 +138,16 @@ def test_bill_without_a_printed_date_has_its_invoice_date():
 
     assert details.document_date == date(2026, 5, 1)
     assert details.origins["documentDate"].rule == "_find_invoice_date"
+
+
+def test_label_after_a_year_is_not_a_town():
+    text = "#Police\n\nErsetzt die Police vom 03.05.2021\nBeginn: 01.11.2026"
+
+    assert read_letter(text).document_date is None
+
+
+def test_receipt_with_a_salutation_has_the_date_of_its_payment():
+    text = "#Zahlungsbestätigung\n\nHallo Eva Roth\n\nBezahlt am    01.05.2026\n"
+    items = "Saisonabo    CHF 790.00\nDepot    CHF 5.00\nTotal    CHF 795.00"
+
+    assert read_letter(text + items).document_date == date(2026, 5, 1)

@@ -255,3 +255,42 @@ def test_hosts_below_a_logo_are_not_the_recipient():
     till = "#Café du Tilleul\nFamille Rime\nPlace du Marché 3, 1630 Bulle\n\nThé noir    8.40"
 
     assert read_sender(till)[0] == "Café du Tilleul"
+
+
+@pytest.mark.parametrize(
+    ("head", "expected"),
+    [
+        ("*COMMUNE DE\n*VILLARS-LE-GRAND", "Commune de Villars-le-Grand"),
+        ("*CAISSE DE PENSIONS\n*DU NORD VAUDOIS", "Caisse de Pensions du Nord Vaudois"),
+    ],
+)
+def test_connective_joins_two_lines_in_capitals(head, expected):
+    text = "\n@24\nMadame, Monsieur,\n\nNous vous remercions de votre message et de votre visite."
+
+    assert read_sender(head, RECIPIENT, text)[0] == expected
+
+
+@pytest.mark.parametrize("head", ["*Amt für", "*Genossenschaft"])
+def test_fragment_of_a_name_is_no_sender(head):
+    assert read_sender(head, RECIPIENT, TEXT)[0] is None
+
+
+def test_company_outranks_its_general_agency():
+    head = "#Alpsteina\n\n~Generalagentur Wil, Marktgasse 3, 9500 Wil"
+
+    assert read_sender(head, RECIPIENT, TEXT)[0] == "Alpsteina"
+
+
+def test_organisation_below_the_closing_dateline_is_the_sender():
+    last_page = "Es gelten die Bedingungen.\n\nChur, 4. Mai 2026\nCalanda Versicherungen AG"
+
+    details = read_letter("#Police\n@12\nFrau\nEva Roth\nSägeweg 14\n8636 Wald", last_page)
+
+    assert details.sender_name == "Calanda Versicherungen AG"
+
+
+def test_company_above_contact_data_needs_no_postal_code():
+    block = "#Receipt\n@12\nInkwell Ltd\n3 Quay Lane\nCork, Ireland\nhelp@example.ie"
+    text = "\n@24\nYour plan\nrenews every year.\nYou can cancel it\nin your account."
+
+    assert read_sender(block, text) == ("Inkwell Ltd", "find_contact_names")

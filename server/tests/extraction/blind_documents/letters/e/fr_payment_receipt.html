@@ -1,0 +1,2 @@
+<!doctype html><html lang=fr><meta charset=utf-8>
+<style>@page{size:A5 landscape;margin:12mm}</style><body style="font:11pt Liberation Serif"><b>École de natation Aquarive</b><br>Quai des Bains 3, 1400 Yverdon-les-Bains<h2 align=center>Quittance n° 0877</h2>Reçu de Mme Fanny Golay la somme de <b>CHF 220.–</b> (deux cent vingt francs), en espèces, pour le cours « Dauphin » de Tom, du 26 octobre 2026 au 25 janvier 2027.<p>Les leçons manquées ne sont pas remboursées.<p>Yverdon, le 5 octobre 2026 <span style="float:right">Pour acquit : S. Jaccard</span>
