@@ -64,12 +64,15 @@ test('a changed password works at the next sign-in', async ({ page }) => {
   const user = await createUser({ name: 'Lena Brändli' });
   await openSignedIn(page, user);
 
-  await openSettingsRow(page, 'Change password');
+  await openSettingsRow(page, 'Security');
+  await getRow(page, 'Change password').click();
   await fillFields(page, {
     'Current password': user.password,
     'New password': NEW_PASSWORD,
   });
   await getButton(page, 'Save').click();
+  await expect(getHeading(page, 'Security')).toBeVisible();
+  await getButton(page, 'Back').click();
   await getButton(page, 'Sign out').click();
   await getButton(page, 'Sign in').click();
   await submitSignIn(page, { ...user, password: NEW_PASSWORD });

@@ -6,6 +6,7 @@ import { ChangeAddressScreen } from '../screens/settings/ChangeAddressScreen';
 import { ChangePasswordScreen } from '../screens/settings/ChangePasswordScreen';
 import { NotificationsScreen } from '../screens/settings/NotificationsScreen';
 import { PostboxAddressScreen } from '../screens/settings/postboxAddress/PostboxAddressScreen';
+import { SecurityScreen } from '../screens/settings/security/SecurityScreen';
 import type { PostalAddress } from '../api/addressVerification';
 import { Stack } from './stack';
 
@@ -18,6 +19,7 @@ export type AccountParamList = {
   ChangePassword: undefined;
   Notifications: undefined;
   PostboxAddress: undefined;
+  Security: undefined;
 };
 
 /** These screens need no active account, so the Account Picker can open them too. */
@@ -45,5 +47,6 @@ export const settingsScreens = (
     <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
     <Stack.Screen name="Notifications" component={NotificationsScreen} />
     <Stack.Screen name="PostboxAddress" component={PostboxAddressScreen} />
+    <Stack.Screen name="Security" component={SecurityScreen} />
   </Stack.Group>
 );

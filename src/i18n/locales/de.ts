@@ -20,6 +20,7 @@ import postboxAddress from './de/postboxAddress.json';
 import repeats from './de/repeats.json';
 import reminders from './de/reminders.json';
 import scan from './de/scan.json';
+import security from './de/security.json';
 import settings from './de/settings.json';
 import totals from './de/totals.json';
 import taxReturn from './de/taxReturn.json';
@@ -48,6 +49,7 @@ export const de = {
   repeats,
   reminders,
   scan,
+  security,
   settings,
   totals,
   taxReturn,

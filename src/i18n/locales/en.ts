@@ -20,6 +20,7 @@ import postboxAddress from './en/postboxAddress.json';
 import repeats from './en/repeats.json';
 import reminders from './en/reminders.json';
 import scan from './en/scan.json';
+import security from './en/security.json';
 import settings from './en/settings.json';
 import totals from './en/totals.json';
 import taxReturn from './en/taxReturn.json';
@@ -48,6 +49,7 @@ export const en = {
   repeats,
   reminders,
   scan,
+  security,
   settings,
   totals,
   taxReturn,

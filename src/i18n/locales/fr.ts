@@ -20,6 +20,7 @@ import postboxAddress from './fr/postboxAddress.json';
 import repeats from './fr/repeats.json';
 import reminders from './fr/reminders.json';
 import scan from './fr/scan.json';
+import security from './fr/security.json';
 import settings from './fr/settings.json';
 import totals from './fr/totals.json';
 import taxReturn from './fr/taxReturn.json';
@@ -48,6 +49,7 @@ export const fr = {
   repeats,
   reminders,
   scan,
+  security,
   settings,
   totals,
   taxReturn,

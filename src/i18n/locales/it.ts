@@ -20,6 +20,7 @@ import postboxAddress from './it/postboxAddress.json';
 import repeats from './it/repeats.json';
 import reminders from './it/reminders.json';
 import scan from './it/scan.json';
+import security from './it/security.json';
 import settings from './it/settings.json';
 import totals from './it/totals.json';
 import taxReturn from './it/taxReturn.json';
@@ -48,6 +49,7 @@ export const it = {
   repeats,
   reminders,
   scan,
+  security,
   settings,
   totals,
   taxReturn,

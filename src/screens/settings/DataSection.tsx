@@ -51,11 +51,6 @@ export function DataSection() {
             onPress={() => navigation.navigate('AddPrivateAccount')}
           />
         )}
-        <ListRow
-          icon="key-outline"
-          title={t('settings.password.title')}
-          onPress={() => navigation.navigate('ChangePassword')}
-        />
         {account.permissions.includes('delete_account') &&
           !account.deletionDueAt && (
             <ListRow

@@ -16,6 +16,7 @@ import { ScrollContent } from '../../components/ui/ScrollContent';
 import { DataSection } from './DataSection';
 import { IdentityCard } from './IdentityCard';
 import { ManagementSections } from './ManagementSections';
+import { PersonalSection } from './PersonalSection';
 import { PlanSection } from './PlanSection';
 import { PreferencesSection } from './PreferencesSection';
 
@@ -47,6 +48,7 @@ export function SettingsScreen() {
         <PlanSection />
         <ManagementSections />
         <PreferencesSection />
+        <PersonalSection />
         <DataSection />
         <SignOutButton variant="outlined" />
       </ScrollContent>
