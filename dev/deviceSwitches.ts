@@ -2,12 +2,15 @@
 export const DEVICE_SWITCHES = {
   connectivity: ['online', 'offline'],
   cameraPermission: ['undetermined', 'granted', 'denied'],
-  camera: ['present', 'missing'],
+  camera: ['present', 'missing', 'interrupted'],
   deviceAuthentication: ['succeeds', 'fails'],
 } as const;
 
 /** The performance mark that each simulated biometric prompt leaves. */
 export const AUTHENTICATION_MARK = 'device-authentication';
+
+/** The performance mark that each haptic feedback leaves, with its kind as the detail. */
+export const HAPTICS_MARK = 'haptic-feedback';
 
 export type SwitchName = keyof typeof DEVICE_SWITCHES;
 export type SwitchValue<Name extends SwitchName> =

@@ -9,6 +9,7 @@ import type {
   DatePickerProps,
   DeviceServices,
   FilePath,
+  HapticFeedback,
   PdfViewProps,
   PickerResult,
   StoredFile,
@@ -151,6 +152,7 @@ export function createTestServices() {
     links: createLinks(),
     locale: { getPreferredLanguages: jest.fn(() => ['en']) },
     deviceAuthentication: { authenticateUser: jest.fn(async () => true) },
+    haptics: { playFeedback: jest.fn((_feedback: HapticFeedback) => {}) },
     crashReporter: { recordError: jest.fn((_error: unknown) => {}) },
     pickers: {
       pickPhotos: jest.fn(async () => EMPTY_PICKER_RESULT),

@@ -20,6 +20,7 @@ const VALUE_LABELS: Record<SwitchValue<SwitchName>, string> = {
   denied: 'Denied',
   present: 'Present',
   missing: 'Missing',
+  interrupted: 'Interrupted',
   succeeds: 'Succeeds',
   fails: 'Fails',
 };

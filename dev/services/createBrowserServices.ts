@@ -8,6 +8,7 @@ import type {
 import {
   AUTHENTICATION_MARK,
   getSwitch,
+  HAPTICS_MARK,
   setSwitch,
   subscribeToSwitches,
 } from '../deviceSwitches';
@@ -72,6 +73,11 @@ export async function createBrowserServices(): Promise<DeviceServices> {
       authenticateUser: async () => {
         performance.mark(AUTHENTICATION_MARK);
         return getSwitch('deviceAuthentication') === 'succeeds';
+      },
+    },
+    haptics: {
+      playFeedback(feedback) {
+        performance.mark(HAPTICS_MARK, { detail: feedback });
       },
     },
     crashReporter: { recordError: error => console.error(error) },

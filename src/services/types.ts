@@ -118,6 +118,13 @@ export interface DeviceAuthentication {
   }): Promise<boolean>;
 }
 
+export type HapticFeedback = 'capture' | 'selection' | 'reorder' | 'success';
+
+export interface Haptics {
+  /** Does nothing on a phone that has no haptics or has them turned off. */
+  playFeedback(feedback: HapticFeedback): void;
+}
+
 export interface CrashReporter {
   /** Reports the type and stack of `error`, never its message. */
   recordError(error: unknown): void;
@@ -216,6 +223,7 @@ export interface DeviceServices {
   links: Links;
   locale: Locale;
   deviceAuthentication: DeviceAuthentication;
+  haptics: Haptics;
   crashReporter: CrashReporter;
   pickers: Pickers;
   cameraPermission: CameraPermission;

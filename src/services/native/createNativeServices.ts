@@ -9,6 +9,7 @@ import { createCrashReporter } from './crashReporter';
 import { DatePicker } from './DatePicker';
 import { deviceAuthentication } from './deviceAuthentication';
 import { files, initializeFiles } from './files';
+import { haptics } from './haptics';
 import { imageCompressor } from './imageCompressor';
 import { createKeyValueStore } from './keyValueStore';
 import { links } from './links';
@@ -36,6 +37,7 @@ export async function createNativeServices(
         getLocales().map(({ languageCode }) => languageCode),
     },
     deviceAuthentication,
+    haptics,
     crashReporter,
     pickers,
     cameraPermission,
