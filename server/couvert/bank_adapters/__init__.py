@@ -1,0 +1,1 @@
+"""The adapters behind `BankGateway` that production uses."""
