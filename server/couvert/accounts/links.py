@@ -1,5 +1,6 @@
 """Addresses of the web app's pages, for e-mails and the phone app."""
 
+from typing import Literal
 from urllib.parse import urlsplit
 from uuid import UUID
 
@@ -28,6 +29,18 @@ def get_open_app_page_url() -> str:
 def get_document_page_url(account_id: UUID, document_id: UUID) -> str:
     """Return the page that opens `document_id` in the phone app."""
     return _get_page_url(f"open/accounts/{account_id}/documents/{document_id}")
+
+
+def get_invoice_page_url(account_id: UUID, invoice_id: UUID) -> str:
+    """Return the page that opens `invoice_id` in the phone app."""
+    return _get_page_url(f"open/accounts/{account_id}/invoices/{invoice_id}")
+
+
+def get_account_list_page_url(
+    account_id: UUID, list_name: Literal["postbox", "invoices", "bank-accounts"]
+) -> str:
+    """Return the page that opens the list `list_name` of `account_id` in the phone app."""
+    return _get_page_url(f"open/accounts/{account_id}/{list_name}")
 
 
 def add_page_language(page_url: str, language: Language) -> str:

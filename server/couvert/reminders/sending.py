@@ -7,6 +7,7 @@ from uuid import UUID
 from sqlalchemy import Date, Select, Subquery, cast, exists, literal, select, union_all
 from sqlalchemy.dialects.postgresql import insert
 
+from couvert.accounts.links import get_account_list_page_url, get_invoice_page_url
 from couvert.accounts.models import NotificationKind
 from couvert.accounts.notifications import notify_members
 from couvert.core.clock import get_now, get_today
@@ -37,14 +38,26 @@ def send_reminders(account_id: UUID) -> None:
     The `SentReminder` rows and the outbox rows share a transaction.
     """
     reminders = select(_select_reminders()).filter_by(account_id=account_id)
-    kinds = db.session.scalars(
+    new_reminders = db.session.execute(
         insert(SentReminder)
         .from_select(["account_id", "subject_id", "event_date", "kind"], reminders)
         .on_conflict_do_nothing()
-        .returning(SentReminder.kind)
-    )
-    for kind in set(kinds):
-        notify_members(account_id, kind)
+        .returning(SentReminder.kind, SentReminder.subject_id)
+    ).all()
+    for kind in {reminder.kind for reminder in new_reminders}:
+        subject_ids = [reminder.subject_id for reminder in new_reminders if reminder.kind == kind]
+        notify_members(account_id, kind, page_url=_get_page_url(account_id, kind, subject_ids))
+
+
+def _get_page_url(account_id: UUID, kind: NotificationKind, subject_ids: Sequence[UUID]) -> str:
+    """Return the page that opens the one item of `subject_ids` in the app, or else their list."""
+    if kind is NotificationKind.CONSENT_EXPIRING:
+        return get_account_list_page_url(account_id, "bank-accounts")
+    if len(subject_ids) > 1:
+        return get_account_list_page_url(account_id, "invoices")
+    if kind is NotificationKind.INVOICE_DUE:
+        return get_invoice_page_url(account_id, subject_ids[0])
+    return get_invoice_page_url(account_id, db.session.get_one(Payment, subject_ids[0]).invoice_id)
 
 
 def _select_reminders() -> Subquery:

@@ -33,9 +33,14 @@ def show_app_link() -> str:
     return render_template("web/open_app.html", app_path="")
 
 
-@blueprint.get("/open/accounts/<uuid:account_id>/documents/<uuid:document_id>")
-def show_document_link(account_id: UUID, document_id: UUID) -> str:
-    app_path = f"accounts/{account_id}/documents/{document_id}"
+@blueprint.get("/open/accounts/<uuid:account_id>/<any(postbox,invoices,'bank-accounts'):list_name>")
+def show_list_link(account_id: UUID, list_name: str) -> str:
+    return render_template("web/open_app.html", app_path=f"accounts/{account_id}/{list_name}")
+
+
+@blueprint.get("/open/accounts/<uuid:account_id>/<any(documents,invoices):resource>/<uuid:item_id>")
+def show_item_link(account_id: UUID, resource: str, item_id: UUID) -> str:
+    app_path = f"accounts/{account_id}/{resource}/{item_id}"
     return render_template("web/open_app.html", app_path=app_path)
 
 

@@ -1,6 +1,6 @@
 import re
 from datetime import timedelta
-from uuid import uuid4
+from uuid import UUID, uuid4
 
 import pytest
 
@@ -102,6 +102,17 @@ def test_page_behind_notification_mails_links_to_the_app(browser):
 
 def test_page_behind_a_reminder_links_to_its_document(browser):
     app_path = f"accounts/{uuid4()}/documents/{uuid4()}"
+
+    browser.open_url(f"/web/open/{app_path}")
+
+    assert browser.get_link_url("Open the Couvert app") == f"couvert://{app_path}"
+
+
+@pytest.mark.parametrize(
+    "path", ["postbox", "invoices", "bank-accounts", f"invoices/{UUID(int=1)}"]
+)
+def test_page_behind_a_notification_links_to_its_screen(browser, path):
+    app_path = f"accounts/{uuid4()}/{path}"
 
     browser.open_url(f"/web/open/{app_path}")
 
