@@ -94,6 +94,7 @@ const VERSION_1_MIGRATIONS: Record<string, z.ZodType | undefined> = {
         checkedBy: null,
         checkedVersion: null,
         commentCount: 0,
+        exportDate: null,
         extractedValues: {},
         isManual: false,
         latestComment: null,

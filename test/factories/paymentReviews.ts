@@ -31,6 +31,7 @@ export function buildPayableInvoice(
     earlierBusinessDay: null,
     transactionAccountError:
       invoice.currency === 'EUR' ? 'transaction_account_chf_only' : null,
+    qrBillError: null,
     ...overrides,
   };
 }

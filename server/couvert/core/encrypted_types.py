@@ -19,6 +19,17 @@ class EncryptedText(TypeDecorator[str]):
         return None if value is None else get_key_ring().decrypt(value).decode()
 
 
+class EncryptedBytes(TypeDecorator[bytes]):
+    impl = LargeBinary
+    cache_ok = True
+
+    def process_bind_param(self, value: bytes | None, dialect: Dialect) -> bytes | None:
+        return None if value is None else get_key_ring().encrypt(value)
+
+    def process_result_value(self, value: bytes | None, dialect: Dialect) -> bytes | None:
+        return None if value is None else get_key_ring().decrypt(value)
+
+
 class EncryptedJson(TypeDecorator[object]):
     """A JSON value. Assign a new value to change it: in-place mutation is not tracked."""
 

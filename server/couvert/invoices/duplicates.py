@@ -6,7 +6,7 @@ from sqlalchemy import ColumnElement, Date, case, cast, func
 from sqlalchemy.orm import aliased
 
 from couvert.core.clock import ZURICH
-from couvert.invoices.models import Invoice
+from couvert.invoices.models import UNPAID_STATUSES, Invoice
 from couvert.invoices.repeat_models import RepeatInterval
 
 DUPLICATE_PERIOD = timedelta(days=60)
@@ -52,13 +52,22 @@ def build_same_bill_condition(is_within_period: ColumnElement[bool]) -> ColumnEl
     )
 
 
+def select_payment_date(invoice: type[Invoice]) -> ColumnElement[date | None]:
+    """NULL unless `invoice` is scheduled, paid or exported for e-banking."""
+    return case(
+        (invoice.status.in_(UNPAID_STATUSES), invoice.export_date), else_=invoice.status_date
+    )
+
+
 def select_arrival_date(invoice: type[Invoice]) -> ColumnElement[date]:
     return cast(func.timezone(ZURICH.key, invoice.created_at), Date)
 
 
 def _select_due_date(invoice: type[Invoice]) -> ColumnElement[date]:
     """Without a due date, use the day of the payment, or else of the arrival."""
-    return func.coalesce(invoice.due_date, invoice.status_date, select_arrival_date(invoice))
+    return func.coalesce(
+        invoice.due_date, invoice.status_date, invoice.export_date, select_arrival_date(invoice)
+    )
 
 
 def _select_half_period(invoice: type[Invoice]) -> ColumnElement[int]:

@@ -52,11 +52,15 @@ def lock_unpaid_invoice(
     """
     invoice = lock_invoice(account_id, invoice_id)
     require_editable(invoice)
+    require_version(invoice, expected_version)
+    return invoice
+
+
+def require_version(invoice: Invoice, expected_version: int | None) -> None:
     if expected_version not in (None, invoice.version):
         raise InvoiceChangedError(
-            f"Invoice {invoice_id} has version {invoice.version}, not {expected_version}"
+            f"Invoice {invoice.id} has version {invoice.version}, not {expected_version}"
         )
-    return invoice
 
 
 def require_editable(invoice: Invoice) -> None:

@@ -103,6 +103,9 @@ class Invoice(Base):
     is_marked_paid: Mapped[bool] = mapped_column(default=False)
     # Set when a payment was settled as unpaid without the confirmation of its bank.
     has_unknown_payment_outcome: Mapped[bool] = mapped_column(server_default="f")
+    # The day of the last export for the user's own e-banking, and the IBAN that it named.
+    export_date: Mapped[date | None]
+    exported_iban_hash: Mapped[bytes | None]
     # Set by "Not an invoice". The row stays, so that extraction does not create it again.
     is_dismissed: Mapped[bool] = mapped_column(default=False)
     created_at: Mapped[CreatedAt]
@@ -187,6 +190,11 @@ class Invoice(Base):
     @property
     def is_unpaid(self) -> bool:
         return self.status in UNPAID_STATUSES
+
+    @property
+    def payment_date(self) -> date | None:
+        """The day on which warnings count it as paid. `select_payment_date` is the same in SQL."""
+        return self.export_date if self.is_unpaid else self.status_date
 
     @property
     def is_overdue(self) -> bool:

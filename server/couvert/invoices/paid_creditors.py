@@ -1,4 +1,4 @@
-"""The creditors and IBANs that an account has paid. "Paid" includes scheduled."""
+"""The creditors and IBANs that an account has paid. "Paid" includes scheduled and exported."""
 
 from collections.abc import Collection, Iterable
 from dataclasses import dataclass
@@ -8,8 +8,14 @@ from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import distinct_on
 
 from couvert.core.database import db
+from couvert.invoices.duplicates import select_payment_date
 from couvert.invoices.models import UNPAID_STATUSES, Invoice, InvoiceField
 from couvert.partners.company_names import find_similar_names
+
+# An IBAN that was entered after the export has passed no warning.
+_HAS_EXPORTED_IBAN = Invoice.exported_iban_hash.is_not_distinct_from(Invoice.iban_hash)
+_IS_PAID = Invoice.status.not_in(UNPAID_STATUSES) | (_HAS_EXPORTED_IBAN & ~Invoice.is_dismissed)
+_IS_ONLY_MARKED_PAID = Invoice.is_marked_paid & ~_HAS_EXPORTED_IBAN
 
 
 @dataclass(frozen=True)
@@ -19,26 +25,26 @@ class PaidCreditor:
     invoice_id: UUID
     name: str | None
     iban_hash: bytes | None
-    is_marked_paid: bool
+    is_only_marked_paid: bool
 
     def confirms_iban(self, iban_hash: bytes | None) -> bool:
         """An invoice that is only marked as paid has confirmed no warning."""
-        return self.iban_hash == iban_hash and not self.is_marked_paid
+        return self.iban_hash == iban_hash and not self.is_only_marked_paid
 
 
 def list_paid_creditors(account_id: UUID) -> list[PaidCreditor]:
     """Return the latest first. Names are encrypted, so callers compare them in Python."""
-    creditor_key = (Invoice.creditor_hash, Invoice.iban_hash, Invoice.is_marked_paid)
-    latest_first = (Invoice.status_date.desc(), Invoice.created_at.desc())
+    creditor_key = (Invoice.creditor_hash, Invoice.iban_hash, _IS_ONLY_MARKED_PAID)
+    latest_first = (select_payment_date(Invoice).desc(), Invoice.created_at.desc())
     latest_id_by_creditor = (
         select(Invoice.id)
-        .where(Invoice.account_id == account_id, Invoice.status.not_in(UNPAID_STATUSES))
+        .where(Invoice.account_id == account_id, _IS_PAID)
         .where(Invoice.iban_hash.is_not(None))
         .ext(distinct_on(*creditor_key))
         .order_by(*creditor_key, *latest_first)
     )
     rows = db.session.execute(
-        select(Invoice.id, Invoice.creditor_name, Invoice.iban_hash, Invoice.is_marked_paid)
+        select(Invoice.id, Invoice.creditor_name, Invoice.iban_hash, _IS_ONLY_MARKED_PAID)
         .where(Invoice.id.in_(latest_id_by_creditor))
         .order_by(*latest_first)
     )

@@ -9,6 +9,7 @@ from couvert.core.clock import get_today
 from couvert.core.errors import CommonFieldError, FieldErrorCode
 from couvert.invoices.errors import InvoiceFieldError
 from couvert.invoices.models import Invoice, InvoiceField
+from couvert.swiss_payments.character_set import transliterate_text
 from couvert.swiss_payments.currency import Currency
 from couvert.swiss_payments.iban import is_qr_iban, is_valid_iban
 from couvert.swiss_payments.references import find_reference_violation
@@ -46,6 +47,10 @@ def find_field_errors(invoice: Invoice) -> dict[str, FieldErrorCode]:
         if len(getattr(invoice, field.attribute_name) or "") > max_length:
             errors[field] = CommonFieldError.TOO_LONG
 
+    for field in (InvoiceField.CREDITOR_NAME, InvoiceField.CREDITOR_TOWN):
+        text = getattr(invoice, field.attribute_name)
+        if text and not transliterate_text(text):
+            errors[field] = CommonFieldError.INVALID
     if invoice.iban and not is_valid_iban(invoice.iban):
         errors[InvoiceField.IBAN] = InvoiceFieldError.INVALID_IBAN
     if violation := find_reference_violation(invoice.iban, invoice.reference):

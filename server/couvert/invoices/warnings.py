@@ -1,4 +1,4 @@
-"""The four warnings that a user has to confirm before paying. "Paid" includes scheduled."""
+"""The four warnings that a user confirms before paying. "Paid" includes scheduled and exported."""
 
 from collections.abc import Collection, Iterator, Sequence
 from dataclasses import dataclass
@@ -16,9 +16,10 @@ from couvert.invoices.duplicates import (
     OtherInvoice,
     build_same_bill_condition,
     select_arrival_date,
+    select_payment_date,
 )
 from couvert.invoices.field_changes import NetFieldChange, get_changes_by_other_users
-from couvert.invoices.models import UNPAID_STATUSES, Invoice
+from couvert.invoices.models import Invoice
 from couvert.invoices.paid_creditors import (
     PaidCreditor,
     find_similar_creditor_names,
@@ -40,7 +41,7 @@ class InvoiceWarning:
 
     Attributes:
         earlier_invoice: The possible duplicate, or the creditor's last invoice with another IBAN.
-            None for a possible duplicate of this invoice's own payment with an unknown outcome.
+            None for a possible duplicate of this invoice's own export or unconfirmed payment.
         mailed_document: For a first payment, the document that came by e-mail.
         changes: The changed details.
     """
@@ -73,7 +74,7 @@ def find_warnings_by_invoice(
     changes = get_changes_by_other_users(invoices, user_id)
 
     def generate_warnings(invoice: Invoice) -> Iterator[InvoiceWarning]:
-        if invoice.id in duplicates or invoice.has_unknown_payment_outcome:
+        if invoice.id in duplicates or invoice.has_unknown_payment_outcome or invoice.export_date:
             yield InvoiceWarning(WarningKind.POSSIBLE_DUPLICATE, duplicates.get(invoice.id))
         if invoice.id in other_iban_invoices:
             yield InvoiceWarning(WarningKind.NEW_IBAN, other_iban_invoices[invoice.id])
@@ -87,15 +88,16 @@ def find_warnings_by_invoice(
 
 def _find_paid_duplicates(invoices: Collection[Invoice]) -> dict[UUID, Invoice]:
     """Return the latest paid duplicate of each of `invoices` that has one."""
+    payment_date = select_payment_date(OtherInvoice)
     # Counted from the arrival, so that the warning does not expire while the invoice is unpaid.
-    is_paid_recently = OtherInvoice.status_date >= select_arrival_date(Invoice) - DUPLICATE_PERIOD
+    is_paid_recently = payment_date >= select_arrival_date(Invoice) - DUPLICATE_PERIOD
     rows = db.session.execute(
         select(Invoice.id, OtherInvoice)
         .join_from(Invoice, OtherInvoice, build_same_bill_condition(is_paid_recently))
         .where(Invoice.id.in_([invoice.id for invoice in invoices]))
-        .where(OtherInvoice.status.not_in(UNPAID_STATUSES))
+        .where(payment_date.is_not(None))
         .ext(distinct_on(Invoice.id))
-        .order_by(Invoice.id, OtherInvoice.status_date.desc(), OtherInvoice.created_at.desc())
+        .order_by(Invoice.id, payment_date.desc(), OtherInvoice.created_at.desc())
     )
     return dict(rows.all())
 

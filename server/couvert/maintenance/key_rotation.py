@@ -21,12 +21,12 @@ from sqlalchemy import (
 )
 
 from couvert.core.database import Base, db
-from couvert.core.encrypted_types import EncryptedJson, EncryptedText, RowCiphertext
+from couvert.core.encrypted_types import EncryptedBytes, EncryptedJson, EncryptedText, RowCiphertext
 from couvert.core.encryption import HEADER, DecryptionError, get_key_ring
 from couvert.core.file_storage import get_file_path, list_file_keys, stream_file, write_segments
 
 BATCH_SIZE = 200
-ENCRYPTED_TYPES = (EncryptedJson, EncryptedText, RowCiphertext)
+ENCRYPTED_TYPES = (EncryptedBytes, EncryptedJson, EncryptedText, RowCiphertext)
 
 
 @dataclass

@@ -17,6 +17,7 @@ from couvert.invoices import models as invoices_models
 from couvert.ledger import models as ledger_models
 from couvert.partners import models as partners_models
 from couvert.payments import models as payments_models
+from couvert.payments.ebanking import models as ebanking_models
 from couvert.reminders import models as reminders_models
 from couvert.subscriptions import models as subscriptions_models
 
@@ -27,6 +28,7 @@ MODEL_MODULES = (
     core_models,
     deletion_models,
     documents_models,
+    ebanking_models,
     ingestion_models,
     invoices_models,
     ledger_models,

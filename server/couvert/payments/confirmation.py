@@ -11,7 +11,7 @@ from couvert.accounts.models import Membership
 from couvert.accounts.permissions import require_verified_address
 from couvert.core.clock import get_now
 from couvert.core.database import db
-from couvert.core.errors import CommonFieldError, ConflictError, InvalidInputError
+from couvert.core.errors import CommonFieldError, ConflictError, FieldErrorCode, InvalidInputError
 from couvert.core.task_names import TaskName
 from couvert.core.task_queue import enqueue_after_commit
 from couvert.documents.models import DocumentEventKind
@@ -58,13 +58,17 @@ def confirm_payment(membership: Membership, invoice_id: UUID, request: PaymentRe
         InsufficientBalanceError: If the transaction account does not cover the amount.
     """
     require_verified_address(membership)
-    _lock_confirmations(membership.account_id)
+    lock_confirmations(membership.account_id)
     if payment := _find_retried_payment(membership.account_id, invoice_id, request):
         return payment
 
     invoice = lock_unpaid_invoice(membership.account_id, invoice_id, request.invoice_version)
     _validate_fields(invoice, request)
-    _require_confirmed_warnings(find_warnings(invoice, membership.user_id), request)
+    require_confirmed_warnings(
+        find_warnings(invoice, membership.user_id),
+        request.confirmed_warnings,
+        request.duplicate_invoice_id,
+    )
     payment = _add_payment(membership, invoice, request)
     if payment.source_type is SourceType.TRANSACTION:
         debit_payment(
@@ -82,7 +86,7 @@ def confirm_payment(membership: Membership, invoice_id: UUID, request: PaymentRe
     return payment
 
 
-def _lock_confirmations(account_id: UUID) -> None:
+def lock_confirmations(account_id: UUID) -> None:
     """Serialise an account's confirmations, so that a concurrent duplicate gets its warning."""
     lock_key = func.hashtextextended(f"confirm-payment:{account_id}", 0)
     db.session.execute(select(func.pg_advisory_xact_lock(lock_key)))
@@ -106,10 +110,16 @@ def _find_retried_payment(
     return payment
 
 
-def _validate_fields(invoice: Invoice, request: PaymentRequest) -> None:
+def find_payment_errors(invoice: Invoice, execution_date: date) -> dict[str, FieldErrorCode]:
+    """Return the errors that prevent paying `invoice` on `execution_date` from any source."""
     errors = find_field_errors(invoice)
-    if date_error := find_execution_date_error(invoice, request.execution_date):
+    if date_error := find_execution_date_error(invoice, execution_date):
         errors["executionDate"] = date_error
+    return errors
+
+
+def _validate_fields(invoice: Invoice, request: PaymentRequest) -> None:
+    errors = find_payment_errors(invoice, request.execution_date)
     if request.source_type is SourceType.BANK and request.bank_account_id is None:
         errors["bankAccountId"] = CommonFieldError.REQUIRED
     if request.source_type is SourceType.TRANSACTION:
@@ -121,14 +131,18 @@ def _validate_fields(invoice: Invoice, request: PaymentRequest) -> None:
         raise InvalidInputError(f"Invalid payment details: {', '.join(errors)}", errors)
 
 
-def _require_confirmed_warnings(warnings: list[InvoiceWarning], request: PaymentRequest) -> None:
+def require_confirmed_warnings(
+    warnings: list[InvoiceWarning],
+    confirmed_kinds: Collection[WarningKind],
+    duplicate_invoice_id: UUID | None,
+) -> None:
     for warning in warnings:
-        if warning.kind not in request.confirmed_warnings:
+        if warning.kind not in confirmed_kinds:
             raise WarningNotConfirmedError(f"confirmedWarnings must contain {warning.kind}")
         if (
             warning.kind is WarningKind.POSSIBLE_DUPLICATE
             and warning.earlier_invoice is not None
-            and request.duplicate_invoice_id not in (None, warning.earlier_invoice.id)
+            and duplicate_invoice_id not in (None, warning.earlier_invoice.id)
         ):
             raise WarningNotConfirmedError("duplicateInvoiceId is not the latest duplicate")
 

@@ -19,6 +19,10 @@ from couvert.invoices.repeat_models import InvoiceRepeat
 from couvert.invoices.repeats import is_repeatable
 from couvert.invoices.validation import find_field_errors
 from couvert.invoices.warnings import InvoiceWarning, find_warnings
+from couvert.payments.ebanking.errors import QrBillError
+from couvert.payments.ebanking.models import PaymentFile
+from couvert.payments.ebanking.qr_bills import find_qr_bill_error
+from couvert.payments.ebanking.queries import find_current_file
 from couvert.payments.errors import PaymentFieldError
 from couvert.payments.gateway import PaymentStatus
 from couvert.payments.limits import find_transaction_account_error, get_latest_execution_date
@@ -41,6 +45,8 @@ class InvoiceDetail:
     cancelled_payment: Payment | None
     latest_execution_date: date
     transaction_account_error: PaymentFieldError | None
+    qr_bill_error: QrBillError | None
+    payment_file: PaymentFile | None
     can_pay: bool
     can_cancel: bool
     can_check: bool
@@ -70,6 +76,8 @@ def get_invoice_detail(membership: Membership, invoice_id: UUID) -> InvoiceDetai
         cancelled_payment=_find_cancelled_payment(invoice),
         latest_execution_date=get_latest_execution_date(invoice),
         transaction_account_error=find_transaction_account_error(invoice),
+        qr_bill_error=find_qr_bill_error(invoice),
+        payment_file=find_current_file(membership, invoice) if may_pay else None,
         can_pay=may_pay and invoice.can_edit,
         can_cancel=may_pay and payment is not None and payment.status is PaymentStatus.PENDING,
         can_check=(
@@ -109,5 +117,6 @@ def _find_last_payment(invoice: Invoice) -> Payment | None:
 
 def _add_earlier_payment(warning: InvoiceWarning) -> WarningDetail:
     earlier_invoice = warning.earlier_invoice
-    earlier_payment = _find_current_payment(earlier_invoice) if earlier_invoice else None
-    return WarningDetail(**vars(warning), earlier_payment=earlier_payment)
+    if earlier_invoice is None or earlier_invoice.is_unpaid:
+        return WarningDetail(**vars(warning))
+    return WarningDetail(**vars(warning), earlier_payment=_find_current_payment(earlier_invoice))

@@ -23,6 +23,8 @@ from couvert.invoices.paid_creditors import (
 from couvert.invoices.queries import IS_PAYABLE, select_invoices
 from couvert.invoices.validation import find_field_errors
 from couvert.invoices.warnings import InvoiceWarning, WarningKind, find_warnings_by_invoice
+from couvert.payments.ebanking.errors import QrBillError
+from couvert.payments.ebanking.qr_bills import find_qr_bill_error
 from couvert.payments.errors import PaymentFieldError
 from couvert.payments.limits import find_transaction_account_error, get_latest_execution_date
 from couvert.swiss_payments.business_days import find_earlier_business_day
@@ -48,6 +50,7 @@ class PayableInvoice:
     latest_execution_date: date
     earlier_business_day: date | None
     transaction_account_error: PaymentFieldError | None
+    qr_bill_error: QrBillError | None
 
 
 @dataclass(frozen=True)
@@ -78,11 +81,7 @@ def review_payments(membership: Membership, invoice_ids: Collection[UUID]) -> Pa
     def list_remaining() -> list[Invoice]:
         return [invoice for invoice in invoices if invoice.id not in reasons]
 
-    for invoice in _find_iban_conflicts(membership.account_id, list_remaining()):
-        reasons[invoice.id] = ExclusionReason.OTHER_IBAN_IN_SELECTION
-    for invoice_id in _find_later_copy_ids(list_remaining()):
-        reasons[invoice_id] = ExclusionReason.DUPLICATE_IN_SELECTION
-
+    reasons |= find_selection_conflicts(membership.account_id, list_remaining())
     return PaymentReview(
         payable=[_describe_payable(invoice, warnings[invoice.id]) for invoice in list_remaining()],
         excluded=[
@@ -92,6 +91,18 @@ def review_payments(membership: Membership, invoice_ids: Collection[UUID]) -> Pa
         ],
         unavailable_invoice_ids=sorted(set(invoice_ids) - {invoice.id for invoice in invoices}),
     )
+
+
+def find_selection_conflicts(
+    account_id: UUID, invoices: Sequence[Invoice]
+) -> dict[UUID, ExclusionReason]:
+    """Return the reason for each of `invoices` that gets a warning from another one of them."""
+    reasons = {
+        invoice.id: ExclusionReason.OTHER_IBAN_IN_SELECTION
+        for invoice in _find_iban_conflicts(account_id, invoices)
+    }
+    copy_ids = _find_later_copy_ids([invoice for invoice in invoices if invoice.id not in reasons])
+    return reasons | dict.fromkeys(copy_ids, ExclusionReason.DUPLICATE_IN_SELECTION)
 
 
 def _list_unpaid_invoices(account_id: UUID, invoice_ids: Collection[UUID]) -> Sequence[Invoice]:
@@ -161,4 +172,5 @@ def _describe_payable(invoice: Invoice, warnings: list[InvoiceWarning]) -> Payab
         latest_execution_date=get_latest_execution_date(invoice),
         earlier_business_day=find_earlier_business_day(invoice.default_execution_date, get_today()),
         transaction_account_error=find_transaction_account_error(invoice),
+        qr_bill_error=find_qr_bill_error(invoice),
     )

@@ -11,6 +11,7 @@ from couvert.core.clock import get_today
 from couvert.core.database import db
 from tests.access.scenario import ADDRESS, Scenario
 from tests.factories.accounts import PASSWORD
+from tests.factories.payment_files import DEBTOR_IBAN
 from tests.factories.repeats import RENT
 
 Audience = Enum("Audience", "ANYONE USERS MEMBERS PAYERS ADMINS OWNER INITIATOR SCANNING_CENTRE")
@@ -92,6 +93,10 @@ def build_invoice_ids(scenario):
 
 def build_paid_marking(scenario):
     return build_invoice_ids(scenario) | {"paidDate": "2026-12-18"}
+
+
+def build_invoice_export(scenario):
+    return RETRYABLE | build_invoice_ids(scenario) | {"debtorIban": DEBTOR_IBAN}
 
 
 def build_payment_batch(scenario):
@@ -244,6 +249,10 @@ ROUTES = [
     Route("POST /payments/lookup", PAYERS, 200, {"clientIds": [uuid4()]}),
     Route("POST /payments/review", PAYERS, 200, build_invoice_ids),
     Route("POST /payments/{payment_id}/cancel", PAYERS, 200),
+    Route("POST /payment-files", PAYERS, 201, build_invoice_export),
+    Route("POST /payment-files/qr-bills", PAYERS, 201, build_invoice_export),
+    Route("GET /payment-files/defaults", PAYERS, 200),
+    Route("GET /payment-files/{payment_file_id}", PAYERS, 200),
     Route("GET /business-day", MEMBERS, 200, query="date=2027-01-09"),
     # New payments and repeats
     Route("GET /invoices/recently-paid", MEMBERS, 200),

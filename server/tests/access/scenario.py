@@ -22,7 +22,7 @@ from couvert.invoices.models import Invoice
 from couvert.payments.consents import start_consent
 from couvert.payments.gateway import PaymentStatus
 from couvert.payments.models import Payment
-from tests.factories import accounts, documents, payments, repeats
+from tests.factories import accounts, documents, payment_files, payments, repeats
 from tests.factories.incoming import create_blank_pdf
 from tests.support.mailbox import read_invitation_token, read_letter_code, read_mail_code
 
@@ -85,6 +85,11 @@ class Scenario:
     def payment_id(self):
         payments.create_top_up(self.account, "80.00")
         return payments.create_payment(self.account).id
+
+    @cached_property
+    def payment_file_id(self):
+        invoice = payments.create_invoice(self.account)
+        return payment_files.create_payment_file(self.owner, invoice).id
 
     @cached_property
     def member_id(self):

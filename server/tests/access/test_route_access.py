@@ -58,6 +58,8 @@ BODY_REFERENCES = [
     ("POST /invoices/mark-paid", "invoice_id"),
     ("POST /invoices/mark-unpaid", "invoice_id"),
     ("POST /invoices/{invoice_id}/payments", "bank_account_id"),
+    ("POST /payment-files", "invoice_id"),
+    ("POST /payment-files/qr-bills", "invoice_id"),
     ("POST /bank-consents", "bank_account_id"),
 ]
 

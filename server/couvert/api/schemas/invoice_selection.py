@@ -18,6 +18,7 @@ from couvert.api.schemas.payments import (
 from couvert.invoices.models import InvoiceStatus
 from couvert.invoices.selection import MAX_SELECTION_SIZE
 from couvert.invoices.warnings import WarningKind
+from couvert.payments.ebanking.errors import QrBillError
 from couvert.payments.errors import PaymentFieldError
 from couvert.payments.review import REVIEWABLE_WARNING_KINDS, ExclusionReason
 
@@ -65,6 +66,7 @@ class PayableInvoiceSchema(ResponseSchema):
         metadata={"description": "Set if banks are closed on the default execution date."},
     )
     transaction_account_error = EnumField(PaymentFieldError, allow_none=True)
+    qr_bill_error = EnumField(QrBillError, allow_none=True)
 
 
 class ExcludedInvoiceSchema(ResponseSchema):

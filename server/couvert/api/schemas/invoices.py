@@ -51,6 +51,9 @@ class InvoiceSchema(ResponseSchema):
         allow_none=True,
         metadata={"description": "The day it is scheduled for, or was paid or failed on."},
     )
+    export_date = fields.Date(
+        allow_none=True, metadata={"description": "The day of the last export for e-banking."}
+    )
     document_id = fields.UUID(allow_none=True)
     document = fields.Nested(InvoiceDocumentSchema, allow_none=True)
     is_manual = fields.Boolean(metadata={"description": "It never had a document."})

@@ -9,12 +9,14 @@ from couvert.api.schemas.base import EnumField, Money, RequestSchema, ResponseSc
 from couvert.api.schemas.bills import BillSchema
 from couvert.api.schemas.invoices import InvoiceSchema
 from couvert.api.schemas.page_excerpts import FieldOriginSchema
+from couvert.api.schemas.payment_files import PaymentFileSchema
 from couvert.api.schemas.repeats import RepeatSchema
 from couvert.core.errors import CommonFieldError
 from couvert.invoices.errors import InvoiceFieldError
 from couvert.invoices.models import InvoiceField, InvoiceStatus
 from couvert.invoices.repeat_models import RepeatInterval
 from couvert.invoices.warnings import WarningKind
+from couvert.payments.ebanking.errors import QrBillError
 from couvert.payments.errors import PaymentFieldError
 from couvert.payments.gateway import PaymentStatus
 from couvert.payments.models import SourceType
@@ -82,8 +84,9 @@ class PaymentSchema(ResponseSchema):
 
 class EarlierInvoiceSchema(ResponseSchema):
     id = fields.UUID()
-    status = EnumField(InvoiceStatus)
-    status_date = fields.Date()
+    status = EnumField(InvoiceStatus, metadata={"description": "If unpaid, it was exported."})
+    status_date = fields.Date(attribute="payment_date")
+    is_dismissed = fields.Boolean()
     repeat_interval = EnumField(RepeatInterval, allow_none=True)
     creditor_name = fields.String(allow_none=True)
     iban = fields.String()
@@ -133,6 +136,12 @@ class InvoiceDetailSchema(ResponseSchema):
     cancelled_payment = fields.Nested(PaymentSchema, allow_none=True)
     latest_execution_date = fields.Date()
     transaction_account_error = EnumField(PaymentFieldError, allow_none=True)
+    qr_bill_error = EnumField(QrBillError, allow_none=True)
+    payment_file = fields.Nested(
+        PaymentFileSchema,
+        allow_none=True,
+        metadata={"description": "The last export, while none of its invoices has changed."},
+    )
     can_pay = fields.Boolean()
     can_cancel = fields.Boolean()
     can_check = fields.Boolean()

@@ -27,6 +27,8 @@ class DocumentEventKind(StrEnum):
     INVOICE_RESTORED = "invoice_restored"
     MARKED_PAID = "marked_paid"
     MARKED_UNPAID = "marked_unpaid"
+    PAYMENT_FILE_EXPORTED = "payment_file_exported"
+    QR_BILL_EXPORTED = "qr_bill_exported"
     PAYMENT_SCHEDULED = "payment_scheduled"
     PAYMENT_CANCELLED = "payment_cancelled"
     PAYMENT_REJECTED = "payment_rejected"
