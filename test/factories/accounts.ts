@@ -17,6 +17,13 @@ export const CHALLENGE: Challenge = {
   resendAfterSeconds: 30,
 };
 
+/** What a member may do without "May pay invoices". */
+export const FULL_ACCESS_PERMISSIONS: Account['permissions'] = [
+  'change_content',
+  'manage_directory',
+  'view_all_mail',
+];
+
 /** A private account on the free plan, with a verified address. */
 export function buildAccount(overrides: Partial<Account> = {}): Account {
   return {
@@ -25,10 +32,14 @@ export function buildAccount(overrides: Partial<Account> = {}): Account {
     name: 'Lena Brändli',
     postboxEmail: 'lena.braendli.k7m2x9@couvert.example',
     role: 'owner',
+    access: 'full',
+    visibilityVersion: 0,
     permissions: [
+      ...FULL_ACCESS_PERMISSIONS,
       'block_senders',
       'delete_account',
       'manage_bank_accounts',
+      'manage_members',
       'manage_plan',
       'manage_redirecting',
       'pay_invoices',
@@ -66,6 +77,8 @@ export function buildBusinessAccount(
     postboxEmail: 'atelier.lindhorn.p4t8w3@couvert.example',
     role: 'admin',
     permissions: [
+      ...FULL_ACCESS_PERMISSIONS,
+      'edit_account',
       'manage_bank_accounts',
       'manage_members',
       'manage_plan',
@@ -113,6 +126,7 @@ export function buildMember(overrides: Partial<Member> = {}): Member {
     name: 'Nadia Caflisch',
     email: 'nadia@lindhorn.example',
     role: 'member',
+    access: 'full',
     status: 'active',
     mayPayInvoices: true,
     invitedAt: '2027-01-07T09:00:00Z',
@@ -129,7 +143,9 @@ export function buildInvitation(
   return {
     accountName: 'Atelier Lindhorn GmbH',
     email: 'nadia@lindhorn.example',
+    accountType: 'business',
     role: 'member',
+    access: 'full',
     hasLogin: false,
     ...overrides,
   };

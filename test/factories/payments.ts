@@ -170,6 +170,7 @@ export function buildInvoiceWarning(
     earlierPayment: null,
     mail: null,
     changes: [],
+    isCauseHidden: false,
     ...causes[kind],
     ...overrides,
   };

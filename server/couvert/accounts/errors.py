@@ -35,6 +35,10 @@ class PrivateAccountExistsError(ConflictError):
     code = "private_account_exists"
 
 
+class HouseholdFullError(ConflictError):
+    code = "household_full"
+
+
 class LetterLimitReachedError(RateLimitedError):
     code = "letter_limit_reached"
 

@@ -1,11 +1,13 @@
 """Live updates for the app. Events cross Redis unencrypted, so they carry ids only."""
 
+from collections.abc import Collection
 from enum import StrEnum
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, select
 
 from couvert.accounts.models import Membership, MembershipStatus
+from couvert.accounts.queries import build_viewer_condition
 from couvert.auth.models import UserSession
 from couvert.auth.sessions import is_session_live
 from couvert.core.database import db
@@ -39,13 +41,28 @@ class AccountEvent(StrEnum):
     MEMBERSHIP_REVOKED = "membership_revoked"
 
 
+# The events that reveal nothing about the account's mail.
+ACCOUNT_WIDE_EVENTS = frozenset(
+    {AccountEvent.ACCOUNT_CHANGED, AccountEvent.BANK_ACCOUNT_CHANGED, AccountEvent.MEMBER_CHANGED}
+)
+
+
 def emit_account_event(
-    account_id: UUID, event: AccountEvent, resource_id: UUID | None = None
+    account_id: UUID,
+    event: AccountEvent,
+    resource_id: UUID | None = None,
+    viewer_ids: Collection[UUID] | None = None,
 ) -> None:
-    """Send `event` to the users who are active members once the transaction has committed."""
+    """Send `event` to the users who are active members once the transaction has committed.
+
+    Members with assigned access get it if they are in `viewer_ids`. Without `viewer_ids`, they get
+    only the `ACCOUNT_WIDE_EVENTS`.
+    """
     member_ids = select(Membership.user_id).where(
         Membership.account_id == account_id, Membership.status == MembershipStatus.ACTIVE
     )
+    if viewer_ids is not None or event not in ACCOUNT_WIDE_EVENTS:
+        member_ids = member_ids.where(build_viewer_condition(viewer_ids or ()))
     _emit_after_commit(UserSession.user_id.in_(member_ids), account_id, event, resource_id)
 
 

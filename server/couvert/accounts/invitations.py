@@ -1,4 +1,4 @@
-"""Inviting a person to a business account, and accepting the invitation."""
+"""Inviting a person to a business or a household, and accepting the invitation."""
 
 from dataclasses import dataclass
 from datetime import timedelta
@@ -10,6 +10,7 @@ from sqlalchemy import select
 
 from couvert.accounts.errors import (
     AccountFieldError,
+    HouseholdFullError,
     InvitationEmailMismatchError,
     InvitationExpiredError,
     InvitationNotFoundError,
@@ -20,8 +21,14 @@ from couvert.accounts.errors import (
 from couvert.accounts.events import AccountEvent, emit_account_event
 from couvert.accounts.links import get_invitation_page_url
 from couvert.accounts.mails import build_account_mail
-from couvert.accounts.members import lock_managed_member, lock_member_list, revoke_member
-from couvert.accounts.models import Membership, MembershipStatus, Role
+from couvert.accounts.members import (
+    list_members,
+    lock_managed_member,
+    lock_member_list,
+    revoke_member,
+    set_rights,
+)
+from couvert.accounts.models import AccountType, MemberAccess, Membership, MembershipStatus, Role
 from couvert.accounts.queries import find_membership
 from couvert.auth.models import User, UserSession
 from couvert.auth.passwords import hash_password, verify_password
@@ -38,6 +45,8 @@ from couvert.core.translations import Language
 INVITATION_LIFETIME = timedelta(days=7)
 INVITATION_LIMIT = RateLimitItemPerDay(100)
 TOKEN_LENGTH = 32
+# Beside the owner, invitations included.
+MAX_HOUSEHOLD_MEMBER_COUNT = 4
 
 
 @dataclass(frozen=True)
@@ -50,14 +59,20 @@ class Invitation:
 
 
 def invite_member(
-    actor: Membership, email: str, role: Role, may_pay_invoices: bool, client_id: UUID | None = None
+    actor: Membership,
+    email: str,
+    role: Role,
+    may_pay_invoices: bool,
+    client_id: UUID | None = None,
+    access: MemberAccess = MemberAccess.FULL,
 ) -> Membership:
     """Invite `email` to the account of `actor`, replacing a pending invitation of `email`.
 
     A repeat of `client_id` sends no second link. With another `email`, it revokes the first one.
 
     Raises:
-        InvalidInputError: If `email` belongs to an active member.
+        InvalidInputError: If `email` belongs to an active member, or `set_rights` refuses `access`.
+        HouseholdFullError: If a private account would exceed `MAX_HOUSEHOLD_MEMBER_COUNT`.
     """
     lock_member_list(actor)
     identity = {
@@ -73,13 +88,14 @@ def invite_member(
         )
     membership = pending or Membership(**identity)
     membership.invited_email = normalize_email(email)
-    membership.role = role
-    membership.may_pay_invoices = may_pay_invoices
+    set_rights(membership, role, access, may_pay_invoices)
     db.session.add(membership)
     db.session.flush()
-    _send_invitation(actor, membership, membership.invited_email, client_id)
     if client_id is not None:
-        _revoke_earlier_attempts(actor, membership)
+        _revoke_earlier_attempts(actor, membership, client_id)
+    if actor.account.type == AccountType.PRIVATE:
+        _check_household_size(actor)
+    _send_invitation(actor, membership, membership.invited_email, client_id)
     return membership
 
 
@@ -192,7 +208,7 @@ def _send_invitation(
     mail = build_account_mail(
         email,
         language,
-        "invitation",
+        "household_invitation" if actor.account.type == AccountType.PRIVATE else "invitation",
         get_invitation_page_url(token),
         account=actor.account.name,
         inviter=inviter.name,
@@ -201,11 +217,17 @@ def _send_invitation(
     emit_account_event(actor.account_id, AccountEvent.MEMBER_CHANGED, membership.id)
 
 
-def _revoke_earlier_attempts(actor: Membership, invitation: Membership) -> None:
+def _check_household_size(owner: Membership) -> None:
+    """An expired invitation counts too, since it can be sent again."""
+    if len(list_members(owner)) - 1 > MAX_HOUSEHOLD_MEMBER_COUNT:
+        raise HouseholdFullError(f"A household has at most {MAX_HOUSEHOLD_MEMBER_COUNT} members")
+
+
+def _revoke_earlier_attempts(actor: Membership, invitation: Membership, client_id: UUID) -> None:
     earlier_ids = select(Membership.id).where(
         Membership.account_id == invitation.account_id,
         Membership.status == MembershipStatus.INVITED,
-        Membership.client_id == invitation.client_id,
+        Membership.client_id == client_id,
         Membership.id != invitation.id,
     )
     for member_id in db.session.scalars(earlier_ids).all():

@@ -7,11 +7,11 @@ from sqlalchemy.orm import joinedload
 
 from couvert.accounts.errors import AccountNotFoundError, RoleForbiddenError
 from couvert.accounts.events import AccountEvent, emit_account_event, emit_membership_revoked
-from couvert.accounts.models import Membership, MembershipStatus, Role
+from couvert.accounts.models import MemberAccess, Membership, MembershipStatus, Role
 from couvert.accounts.permissions import Permission, has_permission, require_permission
 from couvert.accounts.queries import lock_account
 from couvert.core.database import db
-from couvert.core.errors import NotFoundError
+from couvert.core.errors import CommonFieldError, InvalidInputError, NotFoundError
 
 
 def list_members(actor: Membership) -> list[Membership]:
@@ -70,18 +70,39 @@ def update_member(
     member_id: UUID,
     role: Role | None = None,
     may_pay_invoices: bool | None = None,
+    access: MemberAccess | None = None,
 ) -> Membership:
-    """Change `role` and `may_pay_invoices`; None leaves a value unchanged."""
+    """Change the rights of a member. None leaves a value unchanged, but an admin sees all mail."""
     member = lock_managed_member(actor, member_id)
     if role == Role.MEMBER:
         revoke_invitations_by(member)
-    if role is not None:
-        member.role = role
-    if may_pay_invoices is not None:
-        member.may_pay_invoices = may_pay_invoices
+    role = role or member.role
+    access = access or (member.access if role == Role.MEMBER else MemberAccess.FULL)
+    if access == MemberAccess.ASSIGNED != member.access:
+        member.visibility_version += 1
+    if may_pay_invoices is None:
+        may_pay_invoices = member.may_pay_invoices
+    set_rights(member, role, access, may_pay_invoices)
     emit_account_event(actor.account_id, AccountEvent.MEMBER_CHANGED, member.id)
     emit_account_event(actor.account_id, AccountEvent.ACCOUNT_CHANGED)
     return member
+
+
+def set_rights(
+    member: Membership, role: Role, access: MemberAccess, may_pay_invoices: bool
+) -> None:
+    """Store the rights of `member`. Read-only access switches `may_pay_invoices` off.
+
+    Raises:
+        InvalidInputError: If `role` is admin and `access` is not full.
+    """
+    if role != Role.MEMBER and access != MemberAccess.FULL:
+        raise InvalidInputError(
+            "access must be full for an admin", fields={"access": CommonFieldError.INVALID}
+        )
+    member.role = role
+    member.access = access
+    member.may_pay_invoices = may_pay_invoices and access != MemberAccess.READ_ONLY
 
 
 def revoke_member(actor: Membership, member_id: UUID) -> None:
@@ -89,7 +110,7 @@ def revoke_member(actor: Membership, member_id: UUID) -> None:
     member = _lock_member(actor, member_id)
     if member.status != MembershipStatus.REVOKED:
         revoke_invitations_by(member)
-        _mark_revoked(member)
+        mark_revoked(member)
 
 
 def revoke_invitations_by(member: Membership) -> None:
@@ -106,7 +127,7 @@ def revoke_invitations_by(member: Membership) -> None:
         .with_for_update()
     )
     for invitation in db.session.scalars(invitations).all():
-        _mark_revoked(invitation)
+        mark_revoked(invitation)
 
 
 def _lock_member(actor: Membership, member_id: UUID) -> Membership:
@@ -121,7 +142,7 @@ def _lock_member(actor: Membership, member_id: UUID) -> Membership:
     return member
 
 
-def _mark_revoked(member: Membership) -> None:
+def mark_revoked(member: Membership) -> None:
     member.status = MembershipStatus.REVOKED
     member.invited_email = member.invited_email_hash = None
     emit_account_event(member.account_id, AccountEvent.MEMBER_CHANGED, member.id)

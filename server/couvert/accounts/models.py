@@ -37,6 +37,12 @@ class Role(StrEnum):
     MEMBER = "member"
 
 
+class MemberAccess(StrEnum):
+    FULL = "full"
+    ASSIGNED = "assigned"
+    READ_ONLY = "read_only"
+
+
 class MembershipStatus(StrEnum):
     INVITED = "invited"
     ACTIVE = "active"
@@ -91,6 +97,7 @@ class Membership(Base):
 
     __tablename__ = "memberships"
     __table_args__ = (
+        CheckConstraint("role = 'member' OR access = 'full'", name="admin_has_full_access"),
         Index("ix_memberships_account_id", "account_id"),
         Index(
             "uq_memberships_active_user",
@@ -114,6 +121,9 @@ class Membership(Base):
     role: Mapped[Role]
     status: Mapped[MembershipStatus]
     may_pay_invoices: Mapped[bool] = mapped_column(default=False)
+    access: Mapped[MemberAccess] = mapped_column(default=MemberAccess.FULL, server_default="full")
+    # Grows when the member loses sight of a document. The app then erases its copy of the account.
+    visibility_version: Mapped[int] = mapped_column(default=0, server_default="0")
     # The request and the member that sent the latest link. Release 1.0.0 stored neither.
     client_id: Mapped[UUID | None]
     inviter_id: Mapped[UUID | None] = mapped_column(

@@ -11,6 +11,8 @@ from couvert.accounts.links import get_open_app_page_url
 from couvert.accounts.mails import build_account_mail
 from couvert.accounts.models import (
     Account,
+    MemberAccess,
+    Membership,
     NewMailNotification,
     NotificationKind,
     NotificationOptOut,
@@ -32,12 +34,15 @@ def notify_members(
 ) -> None:
     """E-mail the active members who have `kind` switched on, or only `user_id` among them.
 
+    A member with assigned access is notified only as `user_id`.
     Each of them gets at most one new-mail notification for the account in `NEW_MAIL_INTERVAL`.
     The mail links to `page_url`, or else to the app.
     """
     opted_out_ids = select(NotificationOptOut.user_id).where(NotificationOptOut.kind == kind)
     recipients = select_member_users(account_id).where(User.id.not_in(opted_out_ids))
-    if user_id is not None:
+    if user_id is None:
+        recipients = recipients.where(Membership.access != MemberAccess.ASSIGNED)
+    else:
         recipients = recipients.where(User.id == user_id)
     account = db.session.get_one(Account, account_id)
     users = db.session.scalars(recipients).all()

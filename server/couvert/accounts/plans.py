@@ -61,7 +61,7 @@ def reserve_quota(account_id: UUID, size_bytes: int, document_count: int = 1) ->
         if db.session.execute(select(fits_allowance).where(Account.id == account_id)).scalar_one():
             raise StorageLimitReachedError(f"{size_bytes} bytes exceed the remaining storage")
         raise StarterAllowanceUsedError("Starter allowance used")
-    emit_account_event(account_id, AccountEvent.ACCOUNT_CHANGED)
+    _emit_usage_changed(account_id)
 
 
 def add_storage(account_id: UUID, size_bytes: int) -> None:
@@ -71,9 +71,14 @@ def add_storage(account_id: UUID, size_bytes: int) -> None:
         .where(Account.id == account_id)
         .values(storage_used_bytes=Account.storage_used_bytes + size_bytes)
     )
-    emit_account_event(account_id, AccountEvent.ACCOUNT_CHANGED)
+    _emit_usage_changed(account_id)
 
 
 def release_storage(account_id: UUID, size_bytes: int) -> None:
     """Free the `size_bytes` of a deleted document. The starter counter never decreases."""
     add_storage(account_id, -size_bytes)
+
+
+def _emit_usage_changed(account_id: UUID) -> None:
+    # The event would tell a member with assigned access that a hidden document has arrived.
+    emit_account_event(account_id, AccountEvent.ACCOUNT_CHANGED, viewer_ids=())

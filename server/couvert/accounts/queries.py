@@ -1,13 +1,21 @@
 """Finding accounts and memberships."""
 
+from collections.abc import Collection, Sequence
 from uuid import UUID
 
-from sqlalchemy import Select, select
+from sqlalchemy import ColumnElement, Select, select
 from sqlalchemy.orm import joinedload
 
 from couvert.accounts.errors import AccountNotFoundError
 from couvert.accounts.identifiers import hash_postbox_email, normalize_redirect_code
-from couvert.accounts.models import Account, AccountType, Membership, MembershipStatus, Role
+from couvert.accounts.models import (
+    Account,
+    AccountType,
+    MemberAccess,
+    Membership,
+    MembershipStatus,
+    Role,
+)
 from couvert.auth.models import User
 from couvert.auth.postal_address import PostalAddress
 from couvert.core.database import db
@@ -32,11 +40,12 @@ def get_membership(user_id: UUID, account_id: UUID) -> Membership:
 
 
 def list_memberships(user_id: UUID) -> list[Membership]:
-    """Return the active memberships of `user_id`: the private account first, then by name."""
+    """Return the active memberships: their own private account, shared ones, businesses."""
     return sorted(
         db.session.scalars(_select_memberships(user_id)),
         key=lambda membership: (
             membership.account.type != AccountType.PRIVATE,
+            membership.account.type == AccountType.PRIVATE and membership.role != Role.OWNER,
             membership.account.name.casefold(),
         ),
     )
@@ -61,6 +70,16 @@ def select_member_users(account_id: UUID) -> Select[User]:
         .join(Membership)
         .where(Membership.account_id == account_id, Membership.status == MembershipStatus.ACTIVE)
     )
+
+
+def build_viewer_condition(viewer_ids: Collection[UUID]) -> ColumnElement[bool]:
+    """Return the condition for the memberships that see all mail, and those of `viewer_ids`."""
+    return (Membership.access != MemberAccess.ASSIGNED) | Membership.user_id.in_(viewer_ids)
+
+
+def list_assigned_access_user_ids(account_id: UUID) -> Sequence[UUID]:
+    members = select_member_users(account_id).where(Membership.access == MemberAccess.ASSIGNED)
+    return db.session.scalars(members.with_only_columns(User.id)).all()
 
 
 def get_owner(account_id: UUID) -> User:

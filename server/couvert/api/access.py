@@ -19,8 +19,10 @@ from couvert.api.schemas.base import RequestSchema
 from couvert.auth.models import User, UserSession
 from couvert.auth.sessions import resume_session
 from couvert.core.errors import UnauthenticatedError
+from couvert.visibility import restrict_queries
 
 MAX_HOST_CLOCK_SKEW_SECONDS = 60
+SAFE_METHODS = ("GET", "HEAD")
 SESSION_SECURITY: list[dict[str, list[str]]] = [{"sessionToken": []}]
 SECURITY_SCHEMES = {
     "sessionToken": {"type": "http", "scheme": "bearer", "bearerFormat": "JWT"},
@@ -85,10 +87,14 @@ def require_user(view: ViewT) -> ViewT:
     return ApiBlueprint.doc(security=SESSION_SECURITY)(cast(ViewT, authenticate_request))
 
 
-def require_membership(permission: Permission | None = None) -> Callable[[ViewT], ViewT]:
+def require_membership(
+    permission: Permission | None = None, *, allows_read_only: bool = False
+) -> Callable[[ViewT], ViewT]:
     """Require a signed-in, active member of the account in the `X-Account-Id` header.
 
-    Any other user gets 404, and a member who lacks `permission` gets 403.
+    Any other user gets 404, and a member who lacks `permission` gets 403. A read-only member gets
+    403 for every method but GET, unless `allows_read_only`. The view's queries return only the
+    rows that the member may see.
     """
 
     def decorate_view(view: ViewT) -> ViewT:
@@ -97,6 +103,9 @@ def require_membership(permission: Permission | None = None) -> Callable[[ViewT]
             g.membership = get_membership(get_current_user().id, selected_account_id)
             if permission is not None:
                 require_permission(g.membership, permission)
+            if request.method not in SAFE_METHODS and not allows_read_only:
+                require_permission(g.membership, Permission.CHANGE_CONTENT)
+            restrict_queries(g.membership)
             return view(*args, **kwargs)
 
         return require_user(_parse_account_header(cast(ViewT, check_membership)))

@@ -4,10 +4,10 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
-from couvert.accounts.events import AccountEvent, emit_account_event
+from couvert.accounts.events import AccountEvent
 from couvert.core.clock import get_now
 from couvert.documents.detail_edits import record_edits
-from couvert.documents.events import emit_document_changed, emit_documents_changed
+from couvert.documents.events import emit_document_changed, emit_documents_changed, emit_to_viewers
 from couvert.documents.history import record_event
 from couvert.documents.models import Document, DocumentEventKind, DocumentStatus
 from couvert.documents.queries import check_not_in_trash, lock_documents
@@ -45,7 +45,7 @@ def apply_changes(
     ]
     emit_documents_changed(account_id, documents)
     if any(change.add_tag_ids or change.remove_tag_ids for change in undo_changes):
-        emit_account_event(account_id, AccountEvent.TAG_LIST_CHANGED)
+        emit_to_viewers(account_id, documents, AccountEvent.TAG_LIST_CHANGED)
     return undo_changes[::-1]
 
 

@@ -7,8 +7,8 @@ from uuid import UUID
 
 from pydantic.alias_generators import to_camel
 
-from couvert.accounts.events import AccountEvent, emit_account_event
-from couvert.documents.events import emit_document_changed
+from couvert.accounts.events import AccountEvent
+from couvert.documents.events import emit_document_changed, emit_to_viewers
 from couvert.documents.history import record_event
 from couvert.documents.models import DetailChange, Document, DocumentEventKind
 from couvert.documents.sender_links import link_sender
@@ -61,7 +61,7 @@ def record_edits(document: Document, actor_id: UUID, edits: DetailEdits) -> bool
     if DetailField.SENDER_NAME in edited_fields:
         link_sender(document)
         index_document(document)
-        emit_account_event(document.account_id, AccountEvent.PARTNER_LIST_CHANGED)
+        emit_to_viewers(document.account_id, [document], AccountEvent.PARTNER_LIST_CHANGED)
     return True
 
 

@@ -6,6 +6,8 @@ from uuid import UUID
 
 from sqlalchemy import exists, func, select
 
+from couvert.accounts.models import Membership
+from couvert.accounts.permissions import Permission, has_permission
 from couvert.accounts.plans import release_storage
 from couvert.core.database import db, run_after_commit
 from couvert.core.file_storage import delete_file
@@ -26,6 +28,11 @@ def can_edit_pages(document: Document) -> bool:
 
 def is_part(document: Document) -> bool:
     return document.original is not None and document.original.part_count > 1
+
+
+def may_see_original(membership: Membership, document: Document) -> bool:
+    """Return whether `membership` may open the original, which holds the pages of every part."""
+    return has_permission(membership, Permission.VIEW_ALL_MAIL) or not is_part(document)
 
 
 def has_purged_part(document: Document) -> bool:

@@ -3,9 +3,9 @@
 from decimal import Decimal
 from uuid import UUID
 
-from couvert.accounts.events import AccountEvent, emit_account_event
+from couvert.accounts.events import AccountEvent
 from couvert.accounts.formats import format_money
-from couvert.documents.events import emit_document_changed
+from couvert.documents.events import emit_document_changed, emit_to_viewers
 from couvert.documents.history import record_event
 from couvert.documents.models import Document, DocumentEventKind
 from couvert.documents.term_lists import index_document
@@ -25,4 +25,4 @@ def set_receipt_amount(
     index_document(document)
     emit_document_changed(document)
     # The totals of a search are refreshed with the invoices.
-    emit_account_event(document.account_id, AccountEvent.INVOICE_CHANGED)
+    emit_to_viewers(document.account_id, [document], AccountEvent.INVOICE_CHANGED)

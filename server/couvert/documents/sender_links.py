@@ -1,4 +1,4 @@
-"""Decides which partner a document belongs to."""
+"""Decides which partner a document belongs to, from all partners and documents of the account."""
 
 from uuid import UUID
 
@@ -7,6 +7,7 @@ from sqlalchemy.dialects.postgresql import distinct_on
 
 from couvert.accounts.events import AccountEvent, emit_account_event
 from couvert.core.database import db
+from couvert.core.row_filters import include_hidden_rows
 from couvert.documents.models import Document
 from couvert.documents.senders import hash_sender_name, list_senders
 from couvert.documents.term_lists import schedule_indexing
@@ -28,6 +29,7 @@ def is_sender_edited(document: Document) -> bool:
     return DetailField.SENDER_NAME in document.edited_details
 
 
+@include_hidden_rows()
 def link_sender(document: Document, iban: str | None = None) -> None:
     """Link `document` to the partner with its sender's name, else with `iban`, else its address.
 
@@ -46,6 +48,7 @@ def link_sender(document: Document, iban: str | None = None) -> None:
         document.sender_partner = matches[0].partner
 
 
+@include_hidden_rows()
 def link_creditor(document: Document, name: str, iban: str | None) -> None:
     """Link the bill `document` to its creditor `name`, which becomes a partner if it is none.
 
@@ -73,6 +76,7 @@ def can_be_creditor(partner: Partner, name: str, document: Document) -> bool:
     return first_name is None or _is_similar(first_name, name) or _is_similar(partner.name, name)
 
 
+@include_hidden_rows()
 def link_earlier_documents(partner: Partner) -> None:
     """Link the documents without a partner whose sender has a name or an address of `partner`."""
     identifiers = load_identifiers(partner.account_id)

@@ -12,8 +12,9 @@ from sqlalchemy.orm import with_expression
 from couvert.accounts.events import AccountEvent, emit_account_event
 from couvert.core.database import db
 from couvert.core.encryption import compute_keyed_hash
+from couvert.core.row_filters import include_hidden_rows, match_visible_ids
 from couvert.documents.errors import TagFieldError, TagNameTakenError, TagNotFoundError
-from couvert.documents.models import Document, DocumentTag, Tag
+from couvert.documents.models import Document, DocumentTag, Tag, TagAuthor
 from couvert.documents.queries import IS_NOT_IN_TRASH
 from couvert.documents.term_lists import schedule_indexing
 from couvert.search_terms.folding import fold_letters
@@ -25,7 +26,7 @@ def list_tags(account_id: UUID) -> list[Tag]:
     return sorted(tags, key=lambda tag: fold_letters(tag.name))
 
 
-def get_or_create_tag(account_id: UUID, name: str) -> Tag:
+def get_or_create_tag(account_id: UUID, name: str, author_id: UUID | None = None) -> Tag:
     """Return the tag called `name`, ignoring case and outer spaces. Create it if there is none."""
     name_hash = _hash_name(account_id, name)
     db.session.execute(
@@ -33,9 +34,15 @@ def get_or_create_tag(account_id: UUID, name: str) -> Tag:
         .values(account_id=account_id, name=name.strip(), name_hash=name_hash)
         .on_conflict_do_nothing()
     )
-    tag = db.session.scalars(_select_tags(account_id).where(Tag.name_hash == name_hash)).one()
+    with include_hidden_rows():
+        tag_id = db.session.scalars(
+            select(Tag.id).filter_by(account_id=account_id, name_hash=name_hash)
+        ).one()
+    if author_id:
+        authorship = insert(TagAuthor).values(tag_id=tag_id, user_id=author_id)
+        db.session.execute(authorship.on_conflict_do_nothing())
     emit_account_event(account_id, AccountEvent.TAG_LIST_CHANGED)
-    return tag
+    return _get_tag(account_id, tag_id)
 
 
 def rename_tag(account_id: UUID, tag_id: UUID, name: str) -> Tag:
@@ -69,8 +76,11 @@ def delete_tag(account_id: UUID, tag_id: UUID) -> None:
     emit_account_event(account_id, AccountEvent.TAG_CHANGED, tag_id)
 
 
+@include_hidden_rows()
 def check_tags_exist(account_id: UUID, tag_ids: set[UUID]) -> None:
     """Verify `tag_ids`, and keep them from being deleted until the transaction ends.
+
+    Hidden tags count, since Undo restores a tag that was on the member's only such document.
 
     Raises:
         TagNotFoundError: If one of them is not a tag of `account_id`.
@@ -129,9 +139,11 @@ def _get_tag(account_id: UUID, tag_id: UUID) -> Tag:
 def _select_tags(account_id: UUID) -> Select[Tag]:
     # Excluding the few documents in the trash is much faster than joining all the others.
     trashed_ids = select(Document.id).where(Document.account_id == account_id, ~IS_NOT_IN_TRASH)
+    document_ids = select(Document.id).filter_by(account_id=account_id)
     document_count = (
         select(func.count())
         .where(DocumentTag.tag_id == Tag.id, DocumentTag.document_id.not_in(trashed_ids))
+        .where(match_visible_ids(DocumentTag.document_id, document_ids))
         .scalar_subquery()
     )
     return (

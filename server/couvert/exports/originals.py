@@ -8,6 +8,7 @@ from sqlalchemy import select
 from sqlalchemy.orm import contains_eager, load_only
 
 from couvert.core.database import db
+from couvert.core.row_filters import get_row_filters
 from couvert.documents.models import Document, OriginalFile
 from couvert.documents.originals import get_original_name
 from couvert.documents.search import resolve_criteria
@@ -36,10 +37,11 @@ def list_originals(account_id: UUID, criteria: SearchCriteria) -> dict[str, Orig
     for original, document in rows:
         parts_by_original[original].append(document)
 
+    is_whole_account = criteria == SearchCriteria() and not get_row_filters()
     used_names: set[str] = set()
     originals = {}
     for original, parts in parts_by_original.items():
-        if len(parts) == original.part_count or criteria == SearchCriteria():
+        if len(parts) == original.part_count or is_whole_account:
             stem = PurePath(get_original_name(parts[0])).stem
             name = reserve_name(stem, FileType(original.mime_type), used_names)
             originals[f"{ORIGINALS_DIRECTORY}/{name}"] = original

@@ -32,6 +32,7 @@ _INHERITED_ATTRIBUTES = (
     "status",
     "archived_at",
     "assignee_id",
+    "added_by_id",
     "file_name",
     "mime_type",
     "original_id",

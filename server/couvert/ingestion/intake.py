@@ -133,6 +133,7 @@ def _store_document(account_id: UUID, incoming: IncomingDocument, file_type: Fil
         account_id=account_id,
         client_id=incoming.client_id,
         source=incoming.source,
+        added_by_id=incoming.uploader_id,
         title=title,
         is_title_provisional=chosen_title.is_provisional,
         received_at=get_now(),

@@ -64,12 +64,17 @@ def publish_change(*invoices: Invoice) -> None:
     for invoice in invoices:
         invoice.version += 1
     db.session.flush()
-    account_id = invoices[0].account_id
-    invoice_id = invoices[0].id if len(invoices) == 1 else None
-    emit_account_event(account_id, AccountEvent.INVOICE_CHANGED, invoice_id)
+    emit_invoices_changed(*invoices)
     # The document's row shows the invoice's amount and status.
     if documents := [invoice.document for invoice in invoices if invoice.document]:
-        emit_documents_changed(account_id, documents)
+        emit_documents_changed(invoices[0].account_id, documents)
+
+
+def emit_invoices_changed(*invoices: Invoice) -> None:
+    """Emit one event to the members who see one of `invoices`, which share an account."""
+    invoice_id = invoices[0].id if len(invoices) == 1 else None
+    viewer_ids = {user_id for invoice in invoices for user_id in invoice.viewer_ids}
+    emit_account_event(invoices[0].account_id, AccountEvent.INVOICE_CHANGED, invoice_id, viewer_ids)
 
 
 def hash_iban(account_id: UUID, iban: str) -> bytes:

@@ -2,11 +2,11 @@
 
 from uuid import UUID
 
-from couvert.accounts.events import AccountEvent, emit_account_event
 from couvert.accounts.models import Membership
 from couvert.core.clock import get_now
 from couvert.core.errors import InvalidInputError
 from couvert.documents.models import DocumentEventKind
+from couvert.invoices.changes import emit_invoices_changed
 from couvert.invoices.editing import edit_invoice
 from couvert.invoices.history import record_invoice_event
 from couvert.invoices.locks import lock_invoice, lock_unpaid_invoice
@@ -33,4 +33,4 @@ def mark_invoice_checked(membership: Membership, invoice_id: UUID, version: int)
     invoice.checked_version = invoice.version
     invoice.checked_at = get_now()
     record_invoice_event(invoice, DocumentEventKind.INVOICE_CHECKED, membership.user_id)
-    emit_account_event(invoice.account_id, AccountEvent.INVOICE_CHANGED, invoice.id)
+    emit_invoices_changed(invoice)

@@ -6,6 +6,7 @@ from sqlalchemy import exists, select
 
 from couvert.accounts.events import AccountEvent, emit_account_event
 from couvert.core.database import db
+from couvert.core.row_filters import include_hidden_rows
 from couvert.documents.models import Document
 from couvert.documents.partner_changes import delete_partner
 from couvert.documents.sender_links import (
@@ -23,6 +24,7 @@ from couvert.partners.models import IdentifierKind, Partner, PartnerKind
 from couvert.swiss_payments.iban import is_valid_iban
 
 
+@include_hidden_rows()
 def link_earlier_bills(partner: Partner) -> None:
     """Link the bills without a partner that have the IBAN of `partner` and no other creditor."""
     if partner.iban is None:
@@ -55,6 +57,7 @@ def get_edited_creditor(document: Document) -> Invoice | None:
     return invoice if invoice and InvoiceField.CREDITOR_NAME in invoice.edited_fields else None
 
 
+@include_hidden_rows()
 def apply_edited_creditor(invoice: Invoice) -> None:
     """Make the creditor of the locked `invoice` the sender and the partner of its document."""
     document, name = invoice.document, invoice.creditor_name

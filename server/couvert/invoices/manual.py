@@ -38,7 +38,9 @@ def create_new_payment(
         _correct_details(membership, invoice, details)
         return invoice
 
-    invoice = Invoice(account_id=membership.account_id, client_id=client_id)
+    invoice = Invoice(
+        account_id=membership.account_id, client_id=client_id, added_by_id=membership.user_id
+    )
     add_manual_invoice(invoice, details, template)
     errors = find_field_errors(invoice)
     # The outdated IBAN would count as this user's entry, although another user entered it.

@@ -113,6 +113,8 @@ class Invoice(Base):
     # Whether "New payment", "Pay again" or a repeat created it. It never had a document.
     is_manual: Mapped[bool] = mapped_column(default=False, server_default="f")
     client_id: Mapped[UUID | None]
+    # Set only if `is_manual`.
+    added_by_id: Mapped[OptionalUserId]
     # The repeat that created it or was started from it, with the interval of that time.
     repeat_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("invoice_repeats.id", ondelete="SET NULL")
@@ -186,6 +188,11 @@ class Invoice(Base):
     @property
     def assignee(self) -> User | None:
         return self.document.assignee if self.document else None
+
+    @property
+    def viewer_ids(self) -> set[UUID]:
+        """The users who see it even with assigned access."""
+        return self.document.viewer_ids if self.document else set(filter(None, [self.added_by_id]))
 
     @property
     def is_unpaid(self) -> bool:

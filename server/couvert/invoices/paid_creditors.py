@@ -8,6 +8,7 @@ from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import distinct_on
 
 from couvert.core.database import db
+from couvert.core.row_filters import include_hidden_rows
 from couvert.invoices.duplicates import select_payment_date
 from couvert.invoices.models import UNPAID_STATUSES, Invoice, InvoiceField
 from couvert.partners.company_names import find_similar_names
@@ -32,6 +33,7 @@ class PaidCreditor:
         return self.iban_hash == iban_hash and not self.is_only_marked_paid
 
 
+@include_hidden_rows()
 def list_paid_creditors(account_id: UUID) -> list[PaidCreditor]:
     """Return the latest first. Names are encrypted, so callers compare them in Python."""
     creditor_key = (Invoice.creditor_hash, Invoice.iban_hash, _IS_ONLY_MARKED_PAID)

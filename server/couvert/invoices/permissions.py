@@ -13,7 +13,7 @@ from couvert.invoices.queries import InvoiceChip, get_invoice_chips
 def may_delete_document(membership: Membership, chip: InvoiceChip | None) -> bool:
     """Return whether `membership` may delete the document of `chip`. None means no invoice."""
     if chip is None:
-        return True
+        return has_permission(membership, Permission.CHANGE_CONTENT)
     if membership.role is Role.MEMBER and InvoiceStatus.PAID in chip.statuses:
         return False
     return has_permission(membership, Permission.PAY_INVOICES)

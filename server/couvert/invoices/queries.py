@@ -13,6 +13,7 @@ from couvert.auth.models import User
 from couvert.core.database import db
 from couvert.core.errors import NotFoundError
 from couvert.core.pagination import Page, fetch_page
+from couvert.core.row_filters import match_visible_ids
 from couvert.documents.models import Comment, Document
 from couvert.invoices.duplicates import (
     DUPLICATE_PERIOD,
@@ -32,11 +33,8 @@ _IS_IN_TRASH = (
 IS_PAYABLE = Invoice.status.in_(UNPAID_STATUSES) & ~Invoice.is_dismissed & ~_IS_IN_TRASH
 
 _IS_SIBLING = IS_LINKED_SLIP & (OtherInvoice.id != Invoice.id) & ~OtherInvoice.is_dismissed
-_sibling_count = select(func.count()).select_from(OtherInvoice).where(_IS_SIBLING)
-_SLIP_COUNT = _sibling_count.scalar_subquery() + 1
-_SLIP_NUMBER = (
-    _sibling_count.where(OtherInvoice.slip_index < Invoice.slip_index).scalar_subquery() + 1
-)
+_SIBLING_COUNT = select(func.count()).select_from(OtherInvoice).where(_IS_SIBLING)
+_EARLIER_SIBLING_COUNT = _SIBLING_COUNT.where(OtherInvoice.slip_index < Invoice.slip_index)
 _COMMENT_COUNT = (
     select(func.count()).where(Comment.document_id == Invoice.document_id).scalar_subquery()
 )
@@ -51,7 +49,6 @@ _UNPAID_COPY_ID = (
     .where(OtherInvoice.is_manual | OtherInvoice.document.has(Document.deleted_at.is_(None)))
     .order_by(OtherInvoice.created_at)
     .limit(1)
-    .scalar_subquery()
 )
 
 
@@ -66,6 +63,13 @@ class InvoiceChip:
 
 def select_invoices(account_id: UUID) -> Select[Invoice]:
     """Select the account's invoices with everything that the API returns, in one statement."""
+    is_visible = match_visible_ids(
+        OtherInvoice.id, select(Invoice.id).filter_by(account_id=account_id)
+    )
+    earlier_sibling_count, sibling_count, unpaid_copy_id = (
+        subquery.where(is_visible).scalar_subquery()
+        for subquery in (_EARLIER_SIBLING_COUNT, _SIBLING_COUNT, _UNPAID_COPY_ID)
+    )
     return (
         select(Invoice)
         .outerjoin(Invoice.document)
@@ -75,9 +79,9 @@ def select_invoices(account_id: UUID) -> Select[Invoice]:
             joinedload(Invoice.checked_by).load_only(User.name),
             joinedload(Invoice.latest_comment),
             with_expression(Invoice.comment_count, _COMMENT_COUNT),
-            with_expression(Invoice.slip_number, _SLIP_NUMBER),
-            with_expression(Invoice.slip_count, _SLIP_COUNT),
-            with_expression(Invoice.unpaid_copy_id, _UNPAID_COPY_ID),
+            with_expression(Invoice.slip_number, earlier_sibling_count + 1),
+            with_expression(Invoice.slip_count, sibling_count + 1),
+            with_expression(Invoice.unpaid_copy_id, unpaid_copy_id),
         )
         .execution_options(populate_existing=True)
     )

@@ -8,6 +8,7 @@ from uuid import UUID
 from sqlalchemy import exists, select
 
 from couvert.core.database import db
+from couvert.core.row_filters import include_hidden_rows
 from couvert.invoices.manual import add_manual_invoice
 from couvert.invoices.models import Invoice, InvoiceField, InvoiceFieldChange
 from couvert.invoices.repeat_dates import add_interval
@@ -29,6 +30,7 @@ def lock_repeat(repeat_id: UUID) -> InvoiceRepeat | None:
     )
 
 
+@include_hidden_rows()
 def create_due_invoices(repeat: InvoiceRepeat, today: date) -> None:
     """Create each invoice of the locked `repeat` that is due by `today` plus `LEAD_TIME`.
 
@@ -50,6 +52,7 @@ def _has_invoice(repeat: InvoiceRepeat, due_date: date) -> bool:
 def _add_invoice(repeat: InvoiceRepeat, due_date: date) -> None:
     invoice = Invoice(
         account_id=repeat.account_id,
+        added_by_id=repeat.added_by_id,
         repeat_id=repeat.id,
         repeat_interval=repeat.interval,
         repeat_date=due_date,

@@ -7,6 +7,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from couvert.core.database import AccountId, Base, CreatedAt, PrimaryKey
 from couvert.core.encrypted_types import EncryptedJson
+from couvert.documents.models import OptionalUserId
 
 
 class RepeatInterval(StrEnum):
@@ -22,6 +23,7 @@ class InvoiceRepeat(Base):
 
     id: Mapped[PrimaryKey]
     account_id: Mapped[AccountId] = mapped_column(index=True)
+    added_by_id: Mapped[OptionalUserId]
     # The serialised value of each `InvoiceField` but the due date.
     details: Mapped[dict[str, str | None]] = mapped_column(EncryptedJson)
     interval: Mapped[RepeatInterval]

@@ -9,6 +9,7 @@ from uuid import UUID
 from dateutil.relativedelta import relativedelta
 from sqlalchemy import delete, select
 
+from couvert.accounts.errors import RoleForbiddenError
 from couvert.accounts.events import AccountEvent, emit_account_event
 from couvert.accounts.models import Membership
 from couvert.core.clock import get_today
@@ -59,13 +60,17 @@ def start_repeat(
     """Repeat the invoice, or change its active repeat. `settings` needs the interval and date.
 
     Raises:
+        RoleForbiddenError: If the invoice has a repeat that the member does not see.
         InvoiceNotRepeatableError: Unless `is_repeatable` holds.
         InvalidInputError: If one of `settings` is invalid. The caller must roll back.
     """
     invoice = lock_invoice(membership.account_id, invoice_id)
     repeat = lock_repeat(invoice.repeat_id) if invoice.repeat_id else None
+    if invoice.repeat_id and repeat is None:
+        raise RoleForbiddenError(f"The repeat of invoice {invoice_id} is hidden from the member")
     if repeat is None or not repeat.is_active:
-        repeat = _reset_repeat(repeat or InvoiceRepeat(), invoice, settings)
+        repeat = repeat or InvoiceRepeat(added_by_id=membership.user_id)
+        _reset_repeat(repeat, invoice, settings)
     _apply_settings(membership, repeat, settings)
     return repeat
 
@@ -87,8 +92,14 @@ def change_repeat(
 
 
 def end_repeat(membership: Membership, repeat_id: UUID) -> None:
-    _lock_own_repeat(membership, repeat_id).is_ended = True
-    emit_account_event(membership.account_id, AccountEvent.INVOICE_CHANGED)
+    repeat = _lock_own_repeat(membership, repeat_id)
+    repeat.is_ended = True
+    _emit_repeat_changed(repeat)
+
+
+def _emit_repeat_changed(repeat: InvoiceRepeat) -> None:
+    viewer_ids = [repeat.added_by_id] if repeat.added_by_id else []
+    emit_account_event(repeat.account_id, AccountEvent.INVOICE_CHANGED, viewer_ids=viewer_ids)
 
 
 def _lock_own_repeat(membership: Membership, repeat_id: UUID) -> InvoiceRepeat:
@@ -98,9 +109,7 @@ def _lock_own_repeat(membership: Membership, repeat_id: UUID) -> InvoiceRepeat:
     return repeat
 
 
-def _reset_repeat(
-    repeat: InvoiceRepeat, invoice: Invoice, settings: RepeatSettings
-) -> InvoiceRepeat:
+def _reset_repeat(repeat: InvoiceRepeat, invoice: Invoice, settings: RepeatSettings) -> None:
     """Give the new or inactive `repeat` the details of `invoice`, which then belongs to it."""
     if not is_repeatable(invoice):
         raise InvoiceNotRepeatableError(f"Invoice {invoice.id} is unchecked, invalid or deleted")
@@ -120,7 +129,6 @@ def _reset_repeat(
         invoice.repeat = repeat
         invoice.repeat_date = invoice.due_date
     invoice.repeat_interval = repeat.interval
-    return repeat
 
 
 def _apply_settings(
@@ -136,7 +144,7 @@ def _apply_settings(
     for field, value in details.items():
         _set_detail(repeat, field, value, membership.user_id)
     create_due_invoices(repeat, get_today())
-    emit_account_event(repeat.account_id, AccountEvent.INVOICE_CHANGED)
+    _emit_repeat_changed(repeat)
 
 
 def _find_date_errors(repeat: InvoiceRepeat, settings: RepeatSettings) -> dict[str, FieldErrorCode]:

@@ -2,11 +2,10 @@
 
 from uuid import UUID
 
-from couvert.accounts.events import AccountEvent, emit_account_event
 from couvert.accounts.models import Membership
 from couvert.documents.models import DocumentEventKind
 from couvert.extraction.results import VatLine
-from couvert.invoices.changes import clear_check
+from couvert.invoices.changes import clear_check, emit_invoices_changed
 from couvert.invoices.history import record_invoice_event
 from couvert.invoices.locks import lock_invoice, require_not_in_trash
 from couvert.swiss_payments.vat import normalize_vat_number
@@ -30,4 +29,4 @@ def edit_vat(
     if invoice.is_unpaid:
         clear_check(invoice)
     record_invoice_event(invoice, DocumentEventKind.VAT_EDITED, membership.user_id)
-    emit_account_event(invoice.account_id, AccountEvent.INVOICE_CHANGED, invoice.id)
+    emit_invoices_changed(invoice)

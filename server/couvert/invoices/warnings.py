@@ -5,11 +5,12 @@ from dataclasses import dataclass
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import select, union_all
 from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.orm import undefer
 
 from couvert.core.database import db
+from couvert.core.row_filters import get_row_filters, include_hidden_rows
 from couvert.documents.models import Document, DocumentSource
 from couvert.invoices.duplicates import (
     DUPLICATE_PERIOD,
@@ -44,12 +45,14 @@ class InvoiceWarning:
             None for a possible duplicate of this invoice's own export or unconfirmed payment.
         mailed_document: For a first payment, the document that came by e-mail.
         changes: The changed details.
+        is_cause_hidden: Whether the invoice or document is omitted, since the user may not see it.
     """
 
     kind: WarningKind
     earlier_invoice: Invoice | None = None
     mailed_document: Document | None = None
     changes: Sequence[NetFieldChange] = ()
+    is_cause_hidden: bool = False
 
 
 def find_warnings(invoice: Invoice, user_id: UUID | None) -> list[InvoiceWarning]:
@@ -62,8 +65,44 @@ def find_warnings_by_invoice(
 ) -> dict[UUID, list[InvoiceWarning]]:
     """Return `find_warnings` for the unpaid `invoices` of one account, in at most five statements.
 
-    An invoice without an IBAN has no entry.
+    An invoice without an IBAN has no entry. Warnings compare the whole account, so a member with
+    assigned access needs one more statement to omit the hidden causes.
     """
+    warnings_by_invoice = _compare_with_account(invoices, user_id)
+    cause_ids = {
+        cause.id
+        for warnings in warnings_by_invoice.values()
+        for warning in warnings
+        if (cause := warning.earlier_invoice or warning.mailed_document)
+    }
+    hidden_ids = _find_hidden_ids(cause_ids)
+    return {
+        invoice_id: [_omit_hidden_cause(warning, hidden_ids) for warning in warnings]
+        for invoice_id, warnings in warnings_by_invoice.items()
+    }
+
+
+def _find_hidden_ids(ids: set[UUID]) -> set[UUID]:
+    """`ids` belong to invoices and documents."""
+    if not ids or not get_row_filters():
+        return set()
+    visible_ids = union_all(
+        select(Invoice.id).where(Invoice.id.in_(ids)),
+        select(Document.id).where(Document.id.in_(ids)),
+    )
+    return ids.difference(db.session.scalars(visible_ids))
+
+
+def _omit_hidden_cause(warning: InvoiceWarning, hidden_ids: set[UUID]) -> InvoiceWarning:
+    cause = warning.earlier_invoice or warning.mailed_document
+    is_hidden = cause is not None and cause.id in hidden_ids
+    return InvoiceWarning(warning.kind, is_cause_hidden=True) if is_hidden else warning
+
+
+@include_hidden_rows()
+def _compare_with_account(
+    invoices: Sequence[Invoice], user_id: UUID | None
+) -> dict[UUID, list[InvoiceWarning]]:
     invoices = [invoice for invoice in invoices if invoice.is_unpaid and invoice.iban_hash]
     if not invoices:
         return {}

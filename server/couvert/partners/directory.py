@@ -85,7 +85,7 @@ def create_partner(
     actor_id: UUID | None = None,
     client_id: UUID | None = None,
 ) -> Partner:
-    partner = Partner(account_id=account_id, client_id=client_id)
+    partner = Partner(account_id=account_id, client_id=client_id, added_by_id=actor_id)
     db.session.add(partner)
     set_partner_details(partner, details, actor_id)
     return partner

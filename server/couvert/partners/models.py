@@ -34,6 +34,10 @@ class Partner(Base):
     client_id: Mapped[UUID | None]
     # The request that last merged another partner into this one.
     merge_client_id: Mapped[UUID | None]
+    # None if it was read from a bill, or entered with release 1.0.0.
+    added_by_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("users.id", ondelete="SET NULL"), index=True
+    )
     kind: Mapped[PartnerKind]
     name: Mapped[str] = mapped_column(EncryptedText)
     iban: Mapped[str | None] = mapped_column(EncryptedText)

@@ -65,6 +65,8 @@ def get_invoice_detail(membership: Membership, invoice_id: UUID) -> InvoiceDetai
     warnings = find_warnings(invoice, membership.user_id)
     field_errors = find_field_errors(invoice) if invoice.is_unpaid else {}
     repeat = invoice.repeat if invoice.repeat and invoice.repeat.is_active else None
+    has_hidden_repeat = invoice.repeat_id is not None and invoice.repeat is None
+    may_change = has_permission(membership, Permission.CHANGE_CONTENT)
     may_pay = has_permission(membership, Permission.PAY_INVOICES)
     return InvoiceDetail(
         invoice=invoice,
@@ -81,14 +83,21 @@ def get_invoice_detail(membership: Membership, invoice_id: UUID) -> InvoiceDetai
         can_pay=may_pay and invoice.can_edit,
         can_cancel=may_pay and payment is not None and payment.status is PaymentStatus.PENDING,
         can_check=(
-            invoice.can_edit and not field_errors and invoice.checked_by_id != membership.user_id
+            may_change
+            and invoice.can_edit
+            and not field_errors
+            and invoice.checked_by_id != membership.user_id
         ),
-        can_archive_document=not invoice.is_unpaid and _is_in_postbox(invoice.document),
+        can_archive_document=may_change
+        and not invoice.is_unpaid
+        and _is_in_postbox(invoice.document),
         can_mark_paid=may_pay and invoice.can_edit,
         can_mark_unpaid=may_pay and invoice.is_marked_paid and not invoice.is_in_trash,
         can_dismiss=may_pay and invoice.can_edit,
         can_pay_again=may_pay and invoice.status is InvoiceStatus.PAID,
-        can_repeat=may_pay and (repeat is not None or is_repeatable(invoice)),
+        can_repeat=may_pay
+        and not has_hidden_repeat
+        and (repeat is not None or is_repeatable(invoice)),
         repeat=repeat,
     )
 

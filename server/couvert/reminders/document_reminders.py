@@ -7,7 +7,7 @@ from dateutil.relativedelta import relativedelta
 from sqlalchemy import Select, select
 
 from couvert.accounts.links import get_document_page_url
-from couvert.accounts.models import Membership, MembershipStatus, NotificationKind
+from couvert.accounts.models import MemberAccess, Membership, MembershipStatus, NotificationKind
 from couvert.accounts.notifications import notify_members
 from couvert.core.clock import get_now, get_today
 from couvert.core.database import db
@@ -41,7 +41,7 @@ def send_document_reminders(account_id: UUID) -> None:
 
 
 def _select_due_reminders() -> Select[DocumentReminder]:
-    """Select the unsent reminders up to today. One on a document in the trash waits."""
+    """Select the unsent reminders up to today. One on a deleted or hidden document waits."""
     return (
         select(DocumentReminder)
         .select_from(DocumentReminder)
@@ -51,6 +51,10 @@ def _select_due_reminders() -> Select[DocumentReminder]:
         .where(Membership.status == MembershipStatus.ACTIVE)
         .where(DocumentReminder.is_pending, DocumentReminder.due_date <= get_today())
         .where(IS_NOT_IN_TRASH)
+        .where(
+            (Membership.access != MemberAccess.ASSIGNED)
+            | Document.is_visible_to(DocumentReminder.author_id)
+        )
     )
 
 

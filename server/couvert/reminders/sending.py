@@ -6,10 +6,12 @@ from uuid import UUID
 
 from sqlalchemy import Date, Select, Subquery, cast, exists, literal, select, union_all
 from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.orm import selectinload
 
 from couvert.accounts.links import get_account_list_page_url, get_invoice_page_url
 from couvert.accounts.models import NotificationKind
 from couvert.accounts.notifications import notify_members
+from couvert.accounts.queries import list_assigned_access_user_ids
 from couvert.core.clock import get_now, get_today
 from couvert.core.database import db
 from couvert.invoices.models import Invoice, InvoiceStatus
@@ -46,18 +48,36 @@ def send_reminders(account_id: UUID) -> None:
     ).all()
     for kind in {reminder.kind for reminder in new_reminders}:
         subject_ids = [reminder.subject_id for reminder in new_reminders if reminder.kind == kind]
-        notify_members(account_id, kind, page_url=_get_page_url(account_id, kind, subject_ids))
+        if kind is NotificationKind.CONSENT_EXPIRING:
+            page_url = get_account_list_page_url(account_id, "bank-accounts")
+            notify_members(account_id, kind, page_url=page_url)
+        else:
+            _notify_of_invoices(account_id, kind, _list_invoices(subject_ids))
 
 
-def _get_page_url(account_id: UUID, kind: NotificationKind, subject_ids: Sequence[UUID]) -> str:
-    """Return the page that opens the one item of `subject_ids` in the app, or else their list."""
-    if kind is NotificationKind.CONSENT_EXPIRING:
-        return get_account_list_page_url(account_id, "bank-accounts")
-    if len(subject_ids) > 1:
-        return get_account_list_page_url(account_id, "invoices")
-    if kind is NotificationKind.INVOICE_DUE:
-        return get_invoice_page_url(account_id, subject_ids[0])
-    return get_invoice_page_url(account_id, db.session.get_one(Payment, subject_ids[0]).invoice_id)
+def _list_invoices(subject_ids: Sequence[UUID]) -> Sequence[Invoice]:
+    """Return the invoices of `subject_ids`, which are ids of invoices or of payments."""
+    payment_invoice_ids = select(Payment.invoice_id).where(Payment.id.in_(subject_ids))
+    invoice_ids = [*subject_ids, *db.session.scalars(payment_invoice_ids)]
+    return db.session.scalars(
+        select(Invoice).where(Invoice.id.in_(invoice_ids)).options(selectinload(Invoice.document))
+    ).all()
+
+
+def _notify_of_invoices(
+    account_id: UUID, kind: NotificationKind, invoices: Sequence[Invoice]
+) -> None:
+    notify_members(account_id, kind, page_url=_get_page_url(account_id, invoices))
+    for user_id in list_assigned_access_user_ids(account_id):
+        if visible_invoices := [invoice for invoice in invoices if user_id in invoice.viewer_ids]:
+            notify_members(account_id, kind, user_id, _get_page_url(account_id, visible_invoices))
+
+
+def _get_page_url(account_id: UUID, invoices: Sequence[Invoice]) -> str:
+    """Return the page that opens the one item of `invoices` in the app, or else their list."""
+    if len(invoices) == 1:
+        return get_invoice_page_url(account_id, invoices[0].id)
+    return get_account_list_page_url(account_id, "invoices")
 
 
 def _select_reminders() -> Subquery:

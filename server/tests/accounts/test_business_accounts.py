@@ -95,19 +95,33 @@ def test_business_membership_needs_no_address_verification():
 @pytest.mark.parametrize(
     ("role", "may_pay_invoices", "expected_permissions"),
     [
-        (Role.MEMBER, True, ["block_senders", "pay_invoices"]),
-        (Role.MEMBER, False, []),
+        (
+            Role.MEMBER,
+            True,
+            [
+                "block_senders",
+                "change_content",
+                "manage_directory",
+                "pay_invoices",
+                "view_all_mail",
+            ],
+        ),
+        (Role.MEMBER, False, ["change_content", "manage_directory", "view_all_mail"]),
         (
             Role.ADMIN,
             False,
             [
                 "block_senders",
+                "change_content",
+                "edit_account",
                 "manage_bank_accounts",
+                "manage_directory",
                 "manage_members",
                 "manage_plan",
                 "manage_redirecting",
                 "purge_documents",
                 "replace_postbox_address",
+                "view_all_mail",
             ],
         ),
     ],

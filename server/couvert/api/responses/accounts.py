@@ -17,6 +17,8 @@ def describe_account(membership: Membership) -> dict[str, object]:
         "name": account.name,
         "postbox_email": account.postbox_email,
         "role": membership.role,
+        "access": membership.access,
+        "visibility_version": membership.visibility_version,
         "permissions": get_permissions(membership),
         "needs_address_verification": needs_address_verification(membership),
         "plan": account.plan,

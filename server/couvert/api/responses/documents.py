@@ -8,7 +8,7 @@ from couvert.deletion.trash import get_purge_time
 from couvert.documents.comments import list_comments
 from couvert.documents.file_names import get_download_name, get_shared_name
 from couvert.documents.models import Document
-from couvert.documents.originals import can_edit_pages, get_original_name
+from couvert.documents.originals import can_edit_pages, get_original_name, may_see_original
 from couvert.documents.shared_files import get_shared_file
 from couvert.documents.tags import suggest_tags
 from couvert.extraction.limits import MAX_EXTRACTED_PAGES
@@ -102,7 +102,7 @@ def _describe_shared_file(document: Document) -> dict[str, object]:
 
 
 def _describe_original(document: Document) -> dict[str, object] | None:
-    if document.original is None:
+    if document.original is None or not may_see_original(get_current_membership(), document):
         return None
     return {
         "file_name": get_original_name(document),

@@ -11,6 +11,7 @@ def describe_member(member: Membership, viewer: Membership) -> dict[str, object]
         "name": member.user.name if member.user else None,
         "email": member.user.email if member.user else member.invited_email,
         "role": member.role,
+        "access": member.access,
         "status": member.status,
         "may_pay_invoices": member.may_pay_invoices,
         "invited_at": member.invited_at,

@@ -82,7 +82,7 @@ def edit_document(body: DocumentEdit, document_id: UUID) -> dict[str, object]:
 
 
 @blueprint.post("/documents/<uuid:document_id>/read")
-@require_membership()
+@require_membership(allows_read_only=True)
 @blueprint.response(204)
 def mark_document_read(document_id: UUID) -> None:
     """Record that the user has opened a document."""

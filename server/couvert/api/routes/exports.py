@@ -20,7 +20,7 @@ blueprint = ApiBlueprint("exports", __name__)
 
 
 @blueprint.post("/exports")
-@require_membership()
+@require_membership(allows_read_only=True)
 @blueprint.arguments(SearchCriteriaSchema)
 @blueprint.response(201, ExportSchema)
 def prepare_export(body: SearchCriteriaInput) -> dict[str, object]:

@@ -19,7 +19,7 @@ blueprint = ApiBlueprint("invoice_search", __name__)
 
 
 @blueprint.post("/search/invoice-totals")
-@require_membership()
+@require_membership(allows_read_only=True)
 @blueprint.arguments(SearchCriteriaSchema)
 @blueprint.response(200, MatchTotalsSchema)
 def sum_matching_invoices(body: SearchCriteriaInput) -> search.MatchTotals:
@@ -28,7 +28,7 @@ def sum_matching_invoices(body: SearchCriteriaInput) -> search.MatchTotals:
 
 
 @blueprint.post("/search/documentless-invoices")
-@require_membership()
+@require_membership(allows_read_only=True)
 @blueprint.arguments(SearchRequestSchema)
 @blueprint.response(200, InvoicePageSchema)
 def list_documentless_invoices(body: SearchRequest) -> Page[Invoice]:

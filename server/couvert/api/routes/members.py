@@ -37,7 +37,12 @@ def invite_member(body: NewInvitation) -> dict[str, object]:
     """Invite a person by e-mail."""
     actor = get_current_membership()
     member = invitations.invite_member(
-        actor, body["email"], Role(body["role"]), body["may_pay_invoices"], body["client_id"]
+        actor,
+        body["email"],
+        Role(body["role"]),
+        body["may_pay_invoices"],
+        body["client_id"],
+        body["access"],
     )
     return describe_member(member, actor)
 
@@ -47,10 +52,12 @@ def invite_member(body: NewInvitation) -> dict[str, object]:
 @blueprint.arguments(MemberChangeSchema)
 @blueprint.response(200, MemberSchema)
 def update_member(body: MemberChange, member_id: UUID) -> dict[str, object]:
-    """Change the role of a member or invitation, or whether it may pay invoices."""
+    """Change the role or access of a member or invitation, or whether it may pay invoices."""
     actor = get_current_membership()
     role = Role(body["role"]) if "role" in body else None
-    member = members.update_member(actor, member_id, role, body.get("may_pay_invoices"))
+    member = members.update_member(
+        actor, member_id, role, body.get("may_pay_invoices"), body.get("access")
+    )
     return describe_member(member, actor)
 
 

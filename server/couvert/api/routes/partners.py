@@ -2,6 +2,7 @@ from collections.abc import Sequence
 from dataclasses import replace
 from uuid import UUID
 
+from couvert.accounts.permissions import Permission
 from couvert.api.access import get_current_membership, get_current_user, require_membership
 from couvert.api.blueprint import ApiBlueprint
 from couvert.api.responses.partners import describe_partner
@@ -59,7 +60,7 @@ def get_partner(partner_id: UUID) -> dict[str, object]:
 
 
 @blueprint.patch("/partners/<uuid:partner_id>")
-@require_membership()
+@require_membership(Permission.MANAGE_DIRECTORY)
 @blueprint.arguments(PartnerChangeSchema)
 @blueprint.response(200, PartnerSchema)
 def update_partner(body: PartnerChange, partner_id: UUID) -> dict[str, object]:
@@ -72,7 +73,7 @@ def update_partner(body: PartnerChange, partner_id: UUID) -> dict[str, object]:
 
 
 @blueprint.post("/partners/<uuid:partner_id>/merge")
-@require_membership()
+@require_membership(Permission.MANAGE_DIRECTORY)
 @blueprint.arguments(PartnerMergeSchema)
 @blueprint.response(200, PartnerSchema)
 def merge_partner(body: PartnerMerge, partner_id: UUID) -> dict[str, object]:
@@ -88,7 +89,7 @@ def merge_partner(body: PartnerMerge, partner_id: UUID) -> dict[str, object]:
 
 
 @blueprint.delete("/partners/<uuid:partner_id>")
-@require_membership()
+@require_membership(Permission.MANAGE_DIRECTORY)
 @blueprint.response(204)
 def delete_partner(partner_id: UUID) -> None:
     """Delete a partner. Its documents stay."""

@@ -35,7 +35,7 @@ def replace_postbox_address(body: PostboxAddressReplacement) -> dict[str, object
 
 
 @blueprint.get("/blocked-senders")
-@require_membership()
+@require_membership(Permission.VIEW_ALL_MAIL)
 @blueprint.response(200, BlockedSenderListSchema)
 def list_blocked_senders() -> dict[str, object]:
     """List the blocked From addresses."""

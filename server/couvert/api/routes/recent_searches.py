@@ -23,7 +23,7 @@ def list_recent_searches() -> dict[str, object]:
 
 
 @blueprint.post("/recent-searches")
-@require_membership()
+@require_membership(allows_read_only=True)
 @blueprint.arguments(SearchCriteriaSchema)
 @blueprint.response(204)
 def record_search(body: SearchCriteriaInput) -> None:
@@ -33,7 +33,7 @@ def record_search(body: SearchCriteriaInput) -> None:
 
 
 @blueprint.delete("/recent-searches")
-@require_membership()
+@require_membership(allows_read_only=True)
 @blueprint.response(204)
 def clear_recent_searches() -> None:
     """Clear the user's search history in this account."""
@@ -42,7 +42,7 @@ def clear_recent_searches() -> None:
 
 
 @blueprint.delete("/recent-searches/<uuid:search_id>")
-@require_membership()
+@require_membership(allows_read_only=True)
 @blueprint.response(204)
 def delete_recent_search(search_id: UUID) -> None:
     """Remove one search from the history."""

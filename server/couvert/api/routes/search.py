@@ -14,7 +14,7 @@ blueprint = ApiBlueprint("search", __name__)
 
 
 @blueprint.post("/search")
-@require_membership()
+@require_membership(allows_read_only=True)
 @blueprint.arguments(SearchRequestSchema)
 @blueprint.response(200, SearchPageSchema)
 def search_documents(body: SearchRequest) -> dict[str, object]:

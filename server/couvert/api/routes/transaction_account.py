@@ -2,6 +2,7 @@ from io import BytesIO
 
 from flask import Response, send_file
 
+from couvert.accounts.permissions import Permission
 from couvert.api.access import get_current_membership, get_current_user, require_membership
 from couvert.api.blueprint import ApiBlueprint
 from couvert.api.responses.transaction_account import describe_movement_page
@@ -17,7 +18,7 @@ blueprint = ApiBlueprint("transaction_account", __name__)
 
 
 @blueprint.get("/transaction-account/movements")
-@require_membership()
+@require_membership(Permission.VIEW_ALL_MAIL)
 @blueprint.arguments(PageQuerySchema, location="query")
 @blueprint.response(200, MovementPageSchema)
 def list_movements(query: PageQuery) -> dict[str, object]:

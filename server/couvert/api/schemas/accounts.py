@@ -1,7 +1,14 @@
 from marshmallow import fields
 
 from couvert.accounts.events import AccountEvent
-from couvert.accounts.models import AccountType, MailRefusalCause, Plan, RedirectStatus, Role
+from couvert.accounts.models import (
+    AccountType,
+    MailRefusalCause,
+    MemberAccess,
+    Plan,
+    RedirectStatus,
+    Role,
+)
 from couvert.accounts.permissions import Permission
 from couvert.api.schemas.base import (
     EnumField,
@@ -32,6 +39,10 @@ class AccountSchema(ResponseSchema):
     name = fields.String()
     postbox_email = fields.String()
     role = EnumField(Role)
+    access = EnumField(MemberAccess)
+    visibility_version = fields.Integer(
+        metadata={"description": "When it changes, a client erases what it stored of the account."}
+    )
     permissions = fields.List(EnumField(Permission))
     needs_address_verification = fields.Boolean()
     plan = EnumField(Plan)

@@ -2,7 +2,7 @@ from typing import TypedDict
 
 from marshmallow import fields
 
-from couvert.accounts.models import Role
+from couvert.accounts.models import AccountType, MemberAccess, Role
 from couvert.api.schemas.base import (
     EnumField,
     RequestSchema,
@@ -31,6 +31,8 @@ class InvitationTokenSchema(RequestSchema):
 
 class InvitationSchema(ResponseSchema):
     account_name = fields.String(attribute="membership.account.name")
+    account_type = EnumField(AccountType, attribute="membership.account.type")
+    access = EnumField(MemberAccess, attribute="membership.access")
     role = EnumField(Role, attribute="membership.role")
     email = fields.String()
     has_login = fields.Boolean()

@@ -3,7 +3,7 @@ from typing import TypedDict
 
 from marshmallow import fields
 
-from couvert.accounts.models import MembershipStatus, Role
+from couvert.accounts.models import MemberAccess, MembershipStatus, Role
 from couvert.api.schemas.base import (
     EnumField,
     RequestSchema,
@@ -25,6 +25,7 @@ class MemberSchema(ResponseSchema):
     name = fields.String(allow_none=True)
     email = fields.String()
     role = EnumField(Role)
+    access = EnumField(MemberAccess)
     status = EnumField(MembershipStatus)
     may_pay_invoices = fields.Boolean()
     invited_at = fields.DateTime()
@@ -40,20 +41,24 @@ class MemberListSchema(ResponseSchema):
 class NewInvitation(RetryableRequest):
     email: str
     role: AssignableRole
+    access: MemberAccess
     may_pay_invoices: bool
 
 
 class NewInvitationSchema(RetryableRequestSchema):
     email = EmailAddress(required=True)
     role = EnumField(AssignableRole, required=True)
+    access = EnumField(MemberAccess, load_default=MemberAccess.FULL)
     may_pay_invoices = fields.Boolean(load_default=False)
 
 
 class MemberChange(TypedDict, total=False):
     role: AssignableRole
+    access: MemberAccess
     may_pay_invoices: bool
 
 
 class MemberChangeSchema(RequestSchema):
     role = EnumField(AssignableRole)
+    access = EnumField(MemberAccess)
     may_pay_invoices = fields.Boolean()

@@ -119,6 +119,9 @@ class InvoiceWarningSchema(ResponseSchema):
     earlier_payment = fields.Nested(PaymentSchema, allow_none=True, dump_default=None)
     mail = fields.Nested(WarningMailSchema, attribute="mailed_document", allow_none=True)
     changes = fields.List(fields.Nested(WarningChangeSchema))
+    is_cause_hidden = fields.Boolean(
+        metadata={"description": "Whether the cause is mail that the member may not see."}
+    )
 
 
 class InvoiceDetailSchema(ResponseSchema):

@@ -18,7 +18,7 @@ from couvert.documents.models.document import (
 from couvert.documents.models.original_file import OriginalFile
 from couvert.documents.models.reminder import DocumentReminder
 from couvert.documents.models.search import RecentSearch, TermList
-from couvert.documents.models.tags import DocumentTag, Tag
+from couvert.documents.models.tags import DocumentTag, Tag, TagAuthor
 from couvert.documents.models.tax_returns import DismissedTaxHint
 
 __all__ = [
@@ -41,6 +41,7 @@ __all__ = [
     "RecentSearch",
     "SequenceNumber",
     "Tag",
+    "TagAuthor",
     "TermList",
     "UserId",
 ]

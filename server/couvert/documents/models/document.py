@@ -3,7 +3,17 @@ from decimal import Decimal
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ARRAY, BigInteger, Computed, ForeignKey, Index, Text, UniqueConstraint, text
+from sqlalchemy import (
+    ARRAY,
+    BigInteger,
+    ColumnElement,
+    Computed,
+    ForeignKey,
+    Index,
+    Text,
+    UniqueConstraint,
+    text,
+)
 from sqlalchemy.orm import Mapped, mapped_column, query_expression, relationship
 
 from couvert.auth.models import User
@@ -103,6 +113,7 @@ class Document(Base):
     status: Mapped[DocumentStatus] = mapped_column(default=DocumentStatus.NEW)
     is_invoice: Mapped[bool] = mapped_column(default=False)
     assignee_id: Mapped[OptionalUserId]
+    added_by_id: Mapped[OptionalUserId]
     received_at: Mapped[datetime]
     # When a reminder last returned it to the postbox.
     returned_at: Mapped[datetime | None]
@@ -182,7 +193,7 @@ class Document(Base):
     )
 
     sender_partner: Mapped[Partner | None] = relationship()
-    assignee: Mapped[User | None] = relationship()
+    assignee: Mapped[User | None] = relationship(foreign_keys="Document.assignee_id")
     original: Mapped[OriginalFile | None] = relationship()
     tags: Mapped[list[Tag]] = relationship(
         secondary="document_tags", order_by="DocumentTag.sequence_number", viewonly=True
@@ -194,6 +205,16 @@ class Document(Base):
     reminder: Mapped[DocumentReminder | None] = relationship(viewonly=True, lazy="raise")
     # Loaded by a search, for its snippets.
     comment_texts: Mapped[list[str] | None] = query_expression()
+
+    @classmethod
+    def is_visible_to(cls, user_id: UUID | Mapped[UUID] | None) -> ColumnElement[bool]:
+        """Return the SQL condition that `user_id` is one of the `viewer_ids`."""
+        return (cls.assignee_id == user_id) | (cls.added_by_id == user_id)
+
+    @property
+    def viewer_ids(self) -> set[UUID]:
+        """The users who see it even with assigned access."""
+        return set(filter(None, [self.assignee_id, self.added_by_id]))
 
     @property
     def has_edited_pages(self) -> bool:

@@ -5,7 +5,7 @@ from sqlalchemy.orm import Mapped, mapped_column, query_expression
 
 from couvert.core.database import AccountId, Base, PrimaryKey
 from couvert.core.encrypted_types import EncryptedText
-from couvert.documents.models.columns import DocumentId, SequenceNumber
+from couvert.documents.models.columns import DocumentId, SequenceNumber, UserId
 
 
 class Tag(Base):
@@ -29,3 +29,14 @@ class DocumentTag(Base):
         ForeignKey("tags.id", ondelete="CASCADE"), primary_key=True
     )
     sequence_number: Mapped[SequenceNumber]
+
+
+class TagAuthor(Base):
+    """A user who has entered the name of a tag, and so sees it even with assigned access."""
+
+    __tablename__ = "tag_authors"
+
+    tag_id: Mapped[UUID] = mapped_column(
+        ForeignKey("tags.id", ondelete="CASCADE"), primary_key=True
+    )
+    user_id: Mapped[UserId] = mapped_column(primary_key=True)

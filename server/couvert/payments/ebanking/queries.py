@@ -5,6 +5,7 @@ from uuid import UUID
 from sqlalchemy import Select, select
 
 from couvert.accounts.models import Membership
+from couvert.accounts.permissions import Permission, has_permission
 from couvert.core.database import db
 from couvert.core.errors import NotFoundError
 from couvert.invoices.models import Invoice
@@ -14,7 +15,7 @@ from couvert.payments.ebanking.models import PaymentFile
 
 def get_payment_file(membership: Membership, file_id: UUID) -> PaymentFile:
     payment_file = db.session.scalar(_select_latest_file(membership).filter_by(id=file_id))
-    if payment_file is None:
+    if payment_file is None or _has_hidden_invoice(membership, payment_file):
         raise NotFoundError(f"Payment file {file_id} does not exist")
     return payment_file
 
@@ -47,6 +48,13 @@ def find_last_debtor_iban(membership: Membership) -> str | None:
         )
     )
     return payment_file.debtor_iban if payment_file else None
+
+
+def _has_hidden_invoice(membership: Membership, payment_file: PaymentFile) -> bool:
+    if has_permission(membership, Permission.VIEW_ALL_MAIL):
+        return False
+    visible_ids = select(Invoice.id).where(Invoice.id.in_(payment_file.invoice_ids))
+    return set(db.session.scalars(visible_ids)) != payment_file.invoice_ids
 
 
 def _select_latest_file(membership: Membership) -> Select[PaymentFile]:
