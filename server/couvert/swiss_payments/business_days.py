@@ -19,15 +19,20 @@ def is_business_day(day: date) -> bool:
     )
 
 
+def get_previous_business_day(day: date) -> date:
+    """Return the last business day before `day`."""
+    day -= timedelta(days=1)
+    while not is_business_day(day):
+        day -= timedelta(days=1)
+    return day
+
+
 def find_earlier_business_day(day: date, today: date) -> date | None:
     """Return the last business day before `day`, if banks are closed on `day`.
 
     The result is None if banks are open on `day`, or if that business day is before `today`.
     """
-    if is_business_day(day):
+    if is_business_day(day) or day <= today:
         return None
-    while day > today:
-        day -= timedelta(days=1)
-        if is_business_day(day):
-            return day
-    return None
+    previous_day = get_previous_business_day(day)
+    return previous_day if previous_day >= today else None
