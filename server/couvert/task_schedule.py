@@ -32,6 +32,7 @@ INTERVAL_BY_TASK_NAME = {
     TaskName.ENQUEUE_DUE_PAYMENTS: timedelta(seconds=2),
     TaskName.ENQUEUE_DUE_MAILS: timedelta(seconds=30),
     TaskName.RECOVER_STALE_JOBS: timedelta(seconds=30),
+    TaskName.ENQUEUE_DUE_INDEX_MERGES: timedelta(minutes=1),
     TaskName.ENQUEUE_DUE_REMINDERS: timedelta(minutes=1),
     TaskName.ENQUEUE_DUE_REPEATS: timedelta(minutes=1),
     TaskName.ENQUEUE_UNDELIVERED_BILLS: timedelta(minutes=5),

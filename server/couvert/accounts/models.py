@@ -77,6 +77,7 @@ class Account(Base):
     postbox_email_hash: Mapped[bytes] = mapped_column(unique=True)
     plan: Mapped[Plan]
     starter_uploads_used: Mapped[int] = mapped_column(default=0)
+    last_index_number: Mapped[int] = mapped_column(default=0, server_default="0")
     storage_used_bytes: Mapped[int] = mapped_column(BigInteger, default=0)
     # The latest incoming message that a limit refused, and the storage that was free then.
     mail_refusal_cause: Mapped[MailRefusalCause | None]

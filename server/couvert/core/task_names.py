@@ -23,6 +23,8 @@ class TaskName(StrEnum):
     PURGE_EXPIRED_DOCUMENTS = auto()
 
     # documents/tasks.py
+    ENQUEUE_DUE_INDEX_MERGES = auto()
+    MERGE_INDEX = auto()
     REFRESH_TERM_LISTS = auto()
 
     # ingestion/tasks.py

@@ -23,6 +23,7 @@ from couvert.documents.history import record_event
 from couvert.documents.models import Document, DocumentEventKind
 from couvert.documents.originals import delete_unused_original
 from couvert.documents.queries import lock_documents
+from couvert.documents.term_lists import remove_from_index
 from couvert.ingestion.blocked_mail import unblock_document
 from couvert.invoices.permissions import require_deletion_permission
 from couvert.invoices.queries import has_scheduled_payment
@@ -107,6 +108,7 @@ def purge_expired_documents() -> None:
 
 def _purge_document(document: Document) -> None:
     delete_document_invoices(document.id)
+    remove_from_index(document)
     db.session.delete(document)
     if document.original_id:
         delete_unused_original(document.original_id)

@@ -1,32 +1,22 @@
-"""Full-text search: SQL applies the filters, and the decrypted term lists are tested in memory."""
+"""Full-text search: the decrypted index finds the matches, and SQL filters and orders them."""
 
+from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
-from itertools import islice
 from uuid import UUID
 
-from sqlalchemy import ARRAY, BigInteger, ColumnElement, any_, func, literal, select
-from sqlalchemy.orm import undefer, with_expression
+from sqlalchemy import ARRAY, ColumnElement, Integer, Uuid, func, literal, select, tuple_
 
-from couvert.core.encrypted_types import EncryptedText
+from couvert.core.database import db
 from couvert.core.pagination import Page, apply_cursor, fetch_page
-from couvert.documents.models import Comment, Document
+from couvert.documents.index_lookup import build_match_condition, find_matches
+from couvert.documents.models import Document, Passage
 from couvert.documents.queries import DATE_ORDER_COLUMNS, select_documents
 from couvert.documents.search_criteria import SearchCriteria, build_conditions
-from couvert.documents.term_cache import load_term_table
 from couvert.search_terms.snippets import (
     TextSegment,
     compile_query_pattern,
     create_snippet,
     highlight_matches,
-)
-
-_COMMENT_TEXTS = select(Comment.text).where(Comment.document_id == Document.id).scalar_subquery()
-_SNIPPET_OPTIONS = (
-    undefer(Document.text_content),
-    undefer(Document.mail_body),
-    undefer(Document.mail_cover_note),
-    undefer(Document.mail_subject),
-    with_expression(Document.comment_texts, func.array(_COMMENT_TEXTS, type_=ARRAY(EncryptedText))),
 )
 
 
@@ -42,50 +32,56 @@ def search_documents(
     account_id: UUID, user_id: UUID, criteria: SearchCriteria, cursor: str | None, limit: int
 ) -> Page[SearchResult]:
     """Return a page of the documents that meet `criteria`, newest first, with highlights."""
-    conditions = resolve_criteria(account_id, criteria, cursor, max_count=limit + 1)
-    statement = select_documents(account_id, user_id).where(*conditions)
+    conditions, matches = _find_candidates(account_id, criteria)
+    # On its own, this query reads only an index, also when it has to skip most documents.
+    page_ids = apply_cursor(
+        select(Document.id).where(*conditions), DATE_ORDER_COLUMNS, cursor, descending=True
+    ).limit(limit + 1)
+    statement = select_documents(account_id, user_id).where(
+        Document.id.in_(page_ids.correlate(None))
+    )
+    page = fetch_page(statement, DATE_ORDER_COLUMNS, None, limit, descending=True)
+
     pattern = compile_query_pattern(criteria.query)
-    if pattern:
-        statement = statement.options(*_SNIPPET_OPTIONS)
-    page = fetch_page(statement, DATE_ORDER_COLUMNS, cursor, limit, descending=True)
+    passages = _load_passages(page.items, matches) if matches else {}
     results = [
         SearchResult(
             document,
             title=highlight_matches(document.title, pattern),
             sender=highlight_matches(document.sender_display_name or "", pattern),
-            snippet=create_snippet(_list_snippet_sources(document), pattern) if pattern else [],
+            snippet=create_snippet(passages.get(document.id, ""), pattern) if pattern else [],
         )
         for document in page.items
     ]
     return Page(results, page.next_cursor)
 
 
-def resolve_criteria(
-    account_id: UUID,
-    criteria: SearchCriteria,
-    cursor: str | None = None,
-    max_count: int | None = None,
-) -> list[ColumnElement[bool]]:
-    """Return SQL conditions for the documents that meet `criteria`.
+def resolve_criteria(account_id: UUID, criteria: SearchCriteria) -> list[ColumnElement[bool]]:
+    """Return SQL conditions for the documents that meet `criteria`."""
+    conditions, _ = _find_candidates(account_id, criteria)
+    return conditions
 
-    With a query, they cover only the newest `max_count` matches that follow `cursor`.
-    """
+
+def _find_candidates(
+    account_id: UUID, criteria: SearchCriteria
+) -> tuple[list[ColumnElement[bool]], dict[int, int]]:
+    """Return the conditions for `criteria`, and the result of `find_matches` for its query."""
     conditions = build_conditions(account_id, criteria.filters)
     if not criteria.query.strip():
-        return conditions
-    version_query = apply_cursor(
-        select(Document.term_list_version).where(*conditions),
-        DATE_ORDER_COLUMNS,
-        cursor,
-        descending=True,
+        return conditions, {}
+    matches = find_matches(account_id, criteria.query)
+    return [*conditions, build_match_condition(matches)], matches
+
+
+def _load_passages(documents: Sequence[Document], matches: Mapping[int, int]) -> dict[UUID, str]:
+    """A document that matches only by its title, sender or tags has no passage."""
+    document_ids = [document.id for document in documents]
+    passage_indexes = [matches[document.index_number] for document in documents]
+    keys = select(
+        func.unnest(literal(document_ids, ARRAY(Uuid))),
+        func.unnest(literal(passage_indexes, ARRAY(Integer))),
     )
-    matches = load_term_table(account_id, version_query).find_matching_keys(criteria.query)
-    versions = literal(list(islice(matches, max_count)), ARRAY(BigInteger))
-    return [*conditions, Document.term_list_version == any_(versions)]
-
-
-def _list_snippet_sources(document: Document) -> list[str]:
-    subject = None if document.mail_subject == document.title else document.mail_subject
-    mail_texts = [document.mail_body, document.mail_cover_note, subject]
-    texts = [document.text_content, *(document.comment_texts or ()), *mail_texts]
-    return list(filter(None, texts))
+    statement = select(Passage.document_id, Passage.text).where(
+        tuple_(Passage.document_id, Passage.passage_index).in_(keys)
+    )
+    return dict(db.session.execute(statement).all())

@@ -22,7 +22,7 @@ from couvert.invoices.queries import select_invoices
 from couvert.invoices.totals import InvoiceGroup, InvoiceTotal, sum_groups
 from couvert.partners.identifiers import Identifier, filter_identifiers, load_identifiers
 from couvert.partners.models import IdentifierKind
-from couvert.search_terms.term_sets import find_matching_texts
+from couvert.search_terms.segments import find_matching_texts
 
 _DATE = func.coalesce(Invoice.status_date, Invoice.due_date, select_arrival_date(Invoice))
 
@@ -62,7 +62,13 @@ class _SearchedValues(NamedTuple):
 
 
 def sum_matching_invoices(account_id: UUID, criteria: SearchCriteria) -> MatchTotals:
-    conditions = resolve_criteria(account_id, criteria)
+    return sum_invoices(account_id, criteria, resolve_criteria(account_id, criteria))
+
+
+def sum_invoices(
+    account_id: UUID, criteria: SearchCriteria, conditions: Sequence[ColumnElement[bool]]
+) -> MatchTotals:
+    """`conditions` select the documents, and `criteria` the invoices without a document."""
     document_ids = select(Document.id).where(*conditions)
     is_uncounted = Invoice.id.in_(list_uncounted_slip_ids(account_id)).label("is_uncounted")
     year = cast(func.extract("year", Invoice.status_date), Integer).label("year")

@@ -6,7 +6,6 @@ query is unfolded into a pattern for the spellings that remain.
 
 import re
 import unicodedata
-from collections.abc import Sequence
 from dataclasses import dataclass
 
 from couvert.search_terms.folding import (
@@ -73,12 +72,11 @@ def highlight_matches(text: str, pattern: re.Pattern[str] | None) -> list[TextSe
     return [segment for segment in segments if segment.text]
 
 
-def create_snippet(texts: Sequence[str], pattern: re.Pattern[str]) -> list[TextSegment]:
-    """Return one highlighted line around the first match in `texts`. Without one it is empty."""
-    for text in texts:
-        composed_text = unicodedata.normalize("NFKC", text)
-        if match := pattern.search(_simplify_text(composed_text)):
-            return highlight_matches(_extract_context(composed_text, *match.span()), pattern)
+def create_snippet(text: str, pattern: re.Pattern[str]) -> list[TextSegment]:
+    """Return one highlighted line around the first match in `text`. Without one it is empty."""
+    composed_text = unicodedata.normalize("NFKC", text)
+    if match := pattern.search(_simplify_text(composed_text)):
+        return highlight_matches(_extract_context(composed_text, *match.span()), pattern)
     return []
 
 

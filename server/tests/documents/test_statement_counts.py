@@ -31,10 +31,9 @@ def test_list_page_takes_at_most_eight_statements(client, view):
     assert len(statements) <= 8
 
 
-def test_uncached_search_takes_at_most_eight_statements(client):
+def test_search_takes_at_most_eight_statements(client):
     with record_statements() as statements:
         items = search_items(client, "checked")
 
     assert len(items) == 8
-    # The term lists are read by one more statement, on a psycopg cursor that is not recorded.
-    assert len(statements) + 1 <= 8
+    assert len(statements) <= 8

@@ -3,6 +3,8 @@
 from io import BytesIO
 from uuid import uuid4
 
+from couvert.core.database import db
+from couvert.documents.index_merging import merge_next_segment
 from couvert.ingestion.mail_intake import deliver_message
 from tests.support.tasks import run_queued_tasks
 
@@ -55,3 +57,10 @@ def search_titles(client, query="", **filters):
 
 def get_error(response):
     return response.status_code, response.json["code"]
+
+
+def merge_index(account):
+    """Move all term lists of `account` into segments, whether or not they are due."""
+    while merge_next_segment(account.id):
+        db.session.commit()
+    db.session.commit()

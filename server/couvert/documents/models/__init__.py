@@ -17,7 +17,13 @@ from couvert.documents.models.document import (
 )
 from couvert.documents.models.original_file import OriginalFile
 from couvert.documents.models.reminder import DocumentReminder
-from couvert.documents.models.search import RecentSearch, TermList
+from couvert.documents.models.search import (
+    IndexSegment,
+    IndexSegmentPart,
+    Passage,
+    RecentSearch,
+    TermList,
+)
 from couvert.documents.models.tags import DocumentTag, Tag, TagAuthor
 from couvert.documents.models.tax_returns import DismissedTaxHint
 
@@ -35,8 +41,11 @@ __all__ = [
     "DocumentTag",
     "ExtractionStatus",
     "Forwarding",
+    "IndexSegment",
+    "IndexSegmentPart",
     "OptionalUserId",
     "OriginalFile",
+    "Passage",
     "ReadReceipt",
     "RecentSearch",
     "SequenceNumber",

@@ -5,7 +5,6 @@ from uuid import UUID
 
 from sqlalchemy import (
     ARRAY,
-    BigInteger,
     ColumnElement,
     Computed,
     ForeignKey,
@@ -22,6 +21,7 @@ from couvert.core.encrypted_types import EncryptedJson, EncryptedText
 from couvert.documents.models.columns import OptionalUserId
 from couvert.documents.models.original_file import OriginalFile
 from couvert.documents.models.reminder import DocumentReminder
+from couvert.documents.models.search import allocate_index_number
 from couvert.documents.models.tags import Tag
 from couvert.extraction.results import DocumentCategory
 from couvert.partners.models import Partner
@@ -83,7 +83,7 @@ class Document(Base):
             "sort_date",
             "received_at",
             "id",
-            postgresql_include=["term_list_version"],
+            postgresql_include=["index_number"],
             postgresql_where=text("deleted_at IS NULL"),
         ),
         Index(
@@ -100,6 +100,11 @@ class Document(Base):
         ),
         Index(
             "ix_documents_reprocessing", "received_at", postgresql_where=text("needs_reprocessing")
+        ),
+        Index(
+            "ix_documents_receipts",
+            "account_id",
+            postgresql_where=text("receipt_amount IS NOT NULL"),
         ),
         Index("ix_documents_sender", "account_id", "sender_hash"),
         Index("ix_documents_outdated", "id", postgresql_where=text("is_term_list_outdated")),
@@ -171,8 +176,8 @@ class Document(Base):
     page_count: Mapped[int | None]
     is_truncated: Mapped[bool] = mapped_column(default=False)
     text_content: Mapped[str] = mapped_column(EncryptedText, default="", deferred=True)
-    # A copy of `TermList.version`, so that a search reads its candidates from one index.
-    term_list_version: Mapped[int | None] = mapped_column(BigInteger, index=True)
+    # Identifies the document in the search index of its account. Never reused.
+    index_number: Mapped[int] = mapped_column(default=allocate_index_number)
     is_term_list_outdated: Mapped[bool] = mapped_column(default=False)
 
     # The From header of the received message. None if it has none, or was received by 1.0.0.
@@ -203,8 +208,6 @@ class Document(Base):
     comment_count: Mapped[int] = query_expression()
     is_unread: Mapped[bool] = query_expression()
     reminder: Mapped[DocumentReminder | None] = relationship(viewonly=True, lazy="raise")
-    # Loaded by a search, for its snippets.
-    comment_texts: Mapped[list[str] | None] = query_expression()
 
     @classmethod
     def is_visible_to(cls, user_id: UUID | Mapped[UUID] | None) -> ColumnElement[bool]:
