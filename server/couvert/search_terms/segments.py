@@ -104,4 +104,5 @@ def _find_positions(text: NDArray[np.uint8], pattern: bytes) -> NDArray[np.intp]
 
 def _concatenate_ranges(starts: NDArray[np.intp], lengths: NDArray[np.intp]) -> NDArray[np.intp]:
     output_starts = np.cumsum(lengths) - lengths
-    return np.repeat(starts - output_starts, lengths) + np.arange(lengths.sum())
+    shifts: NDArray[np.intp] = np.repeat(starts - output_starts, lengths)
+    return shifts + np.arange(len(shifts), dtype=np.intp)

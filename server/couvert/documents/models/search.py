@@ -14,12 +14,13 @@ from couvert.documents.models.columns import DocumentId, UserId
 def allocate_index_number(context: DefaultExecutionContext) -> int:
     """Return the next `Document.index_number` in the account of the row that is inserted."""
     assert context.current_parameters is not None
-    return context.connection.scalars(
+    index_number: int = context.connection.scalars(
         update(Account)
         .filter_by(id=context.current_parameters["account_id"])
         .values(last_index_number=Account.last_index_number + 1)
         .returning(Account.last_index_number)
     ).one()
+    return index_number
 
 
 class TermList(Base):

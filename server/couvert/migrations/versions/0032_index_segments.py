@@ -82,14 +82,10 @@ def _number_documents() -> None:
 def _detach_term_lists() -> None:
     op.drop_constraint("fk_term_lists_id", "term_lists")
     op.drop_constraint("uq_term_lists_version", "term_lists")
-    columns = {
-        "account_id": sa.Uuid(),
-        "document_number": sa.Integer(),
-        "terms_offset": sa.Integer(),
-        "created_at": sa.DateTime(timezone=True),
-    }
-    for name, column_type in columns.items():
-        op.add_column("term_lists", sa.Column(name, column_type))
+    op.add_column("term_lists", sa.Column("account_id", sa.Uuid()))
+    op.add_column("term_lists", sa.Column("document_number", sa.Integer()))
+    op.add_column("term_lists", sa.Column("terms_offset", sa.Integer()))
+    op.add_column("term_lists", sa.Column("created_at", sa.DateTime(timezone=True)))
     op.execute(
         f"""
         UPDATE term_lists
@@ -98,7 +94,7 @@ def _detach_term_lists() -> None:
         FROM documents WHERE documents.id = term_lists.id
         """
     )
-    for name in columns:
+    for name in ("account_id", "document_number", "terms_offset", "created_at"):
         op.alter_column("term_lists", name, nullable=False)
     op.create_foreign_key(
         None, "term_lists", "accounts", ["account_id"], ["id"], ondelete="CASCADE"
