@@ -20,6 +20,7 @@ import {
   describeAmount,
   describeAssignee,
   describeCheck,
+  describeExport,
   describeInvoiceDate,
   describeSlipPosition,
   getCreditorName,
@@ -118,6 +119,7 @@ function InvoiceRow({
 
 function listNotes(invoice: Invoice, t: TFunction) {
   const notes: { icon: IconName; text: string | null | undefined }[] = [
+    { icon: 'share-outline', text: describeExport(invoice, t) },
     { icon: 'layers-outline', text: describeSlipPosition(invoice, t) },
     { icon: 'checkmark-circle-outline', text: describeCheck(invoice, t) },
     { icon: 'person-outline', text: describeAssignee(invoice, t) },

@@ -85,6 +85,20 @@ export function describeSlipPosition(
     : null;
 }
 
+/** Returns null unless `invoice` is unpaid and was exported for e-banking. */
+export function describeExport(
+  { status, exportDate }: Invoice,
+  t: TFunction,
+): string | null {
+  return exportDate && isUnpaid(status)
+    ? t('ebanking.exportedOn', { date: formatDate(exportDate) })
+    : null;
+}
+
+export function isUnpaid(status: InvoiceStatus): boolean {
+  return status === 'open' || status === 'failed';
+}
+
 export function describeCheck(
   { checkedAt, checkedBy }: Invoice,
   t: TFunction,
@@ -111,6 +125,10 @@ export function describeAmount(
   return amount === null
     ? t('invoices.noAmount')
     : formatMoney(amount, currency ?? '').trim();
+}
+
+export function describeInvoice(invoice: Invoice, t: TFunction): string {
+  return `${getCreditorName(invoice, t)} · ${describeAmount(invoice, t)}`;
 }
 
 export function getPayLabel(

@@ -1,9 +1,10 @@
 import { View, type ViewProps } from 'react-native';
 
 import { createThemedStyles } from '../../theme/createThemedStyles';
-import { Touchable } from './Touchable';
+import { Touchable, type TouchableProps } from './Touchable';
 
-export interface CardProps extends ViewProps {
+export interface CardProps
+  extends ViewProps, Pick<TouchableProps, 'isConfirmation'> {
   variant?: 'default' | 'form' | 'listItem' | 'dashed';
   onPress?: () => void;
   onLongPress?: () => void;
@@ -15,6 +16,7 @@ export function Card({
   onPress,
   onLongPress,
   disabled,
+  isConfirmation,
   style,
   ...viewProps
 }: CardProps) {
@@ -27,6 +29,7 @@ export function Card({
         onPress={() => onPress()}
         onLongPress={onLongPress}
         disabled={disabled}
+        isConfirmation={isConfirmation}
         style={cardStyle}
         {...viewProps}
       />

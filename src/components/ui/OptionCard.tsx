@@ -1,15 +1,20 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 
+import { useTheme } from '../../theme/ThemeProvider';
 import { spacing } from '../../theme/tokens';
-import { Card } from './Card';
+import { Card, type CardProps } from './Card';
 import { Icon } from './Icon';
 import { joinLabels, RowText } from './RowText';
 
-interface OptionCardProps {
+interface OptionCardProps extends Pick<
+  CardProps,
+  'disabled' | 'isConfirmation'
+> {
   title: string;
   subtitle?: string;
   leading: ReactNode;
+  isPending?: boolean;
   onPress: () => void;
 }
 
@@ -17,18 +22,32 @@ export function OptionCard({
   title,
   subtitle,
   leading,
-  onPress,
+  isPending = false,
+  disabled = false,
+  ...cardProps
 }: OptionCardProps) {
+  const { textColors } = useTheme();
+
   return (
     <Card
       variant="listItem"
       aria-label={joinLabels(title, subtitle)}
-      onPress={onPress}
+      aria-busy={isPending}
+      disabled={disabled || isPending}
       style={styles.card}
+      {...cardProps}
     >
       {leading}
-      <RowText title={title} subtitle={subtitle} titleWeight="semibold" />
-      <Icon name="chevron-forward" size={18} color="tertiary" />
+      <RowText
+        title={title}
+        subtitle={subtitle}
+        titleWeight="semibold"
+        titleColor={disabled ? 'tertiary' : 'primary'}
+      />
+      {isPending && <ActivityIndicator aria-hidden color={textColors.accent} />}
+      {!isPending && !disabled && (
+        <Icon name="chevron-forward" size={18} color="tertiary" />
+      )}
     </Card>
   );
 }

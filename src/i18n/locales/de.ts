@@ -10,6 +10,7 @@ import common from './de/common.json';
 import controls from './de/controls.json';
 import details from './de/details.json';
 import errors from './de/errors.json';
+import ebanking from './de/ebanking.json';
 import invoices from './de/invoices.json';
 import newPayment from './de/newPayment.json';
 import editPages from './de/editPages.json';
@@ -39,6 +40,7 @@ export const de = {
   controls,
   details,
   errors,
+  ebanking,
   invoices,
   newPayment,
   editPages,

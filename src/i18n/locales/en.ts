@@ -10,6 +10,7 @@ import common from './en/common.json';
 import controls from './en/controls.json';
 import details from './en/details.json';
 import errors from './en/errors.json';
+import ebanking from './en/ebanking.json';
 import invoices from './en/invoices.json';
 import newPayment from './en/newPayment.json';
 import editPages from './en/editPages.json';
@@ -39,6 +40,7 @@ export const en = {
   controls,
   details,
   errors,
+  ebanking,
   invoices,
   newPayment,
   editPages,

@@ -10,6 +10,7 @@ import common from './fr/common.json';
 import controls from './fr/controls.json';
 import details from './fr/details.json';
 import errors from './fr/errors.json';
+import ebanking from './fr/ebanking.json';
 import invoices from './fr/invoices.json';
 import newPayment from './fr/newPayment.json';
 import editPages from './fr/editPages.json';
@@ -39,6 +40,7 @@ export const fr = {
   controls,
   details,
   errors,
+  ebanking,
   invoices,
   newPayment,
   editPages,

@@ -10,6 +10,7 @@ import common from './it/common.json';
 import controls from './it/controls.json';
 import details from './it/details.json';
 import errors from './it/errors.json';
+import ebanking from './it/ebanking.json';
 import invoices from './it/invoices.json';
 import newPayment from './it/newPayment.json';
 import editPages from './it/editPages.json';
@@ -39,6 +40,7 @@ export const it = {
   controls,
   details,
   errors,
+  ebanking,
   invoices,
   newPayment,
   editPages,

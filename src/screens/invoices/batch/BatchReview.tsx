@@ -15,6 +15,9 @@ import { ScrollContent } from '../../../components/ui/ScrollContent';
 import { SectionHeader } from '../../../components/ui/SectionHeader';
 import { StateMessage } from '../../../components/ui/StateMessage';
 import { spacing } from '../../../theme/tokens';
+import { EbankingOption } from '../ebanking/EbankingOption';
+import { EbankingSheet } from '../ebanking/EbankingSheet';
+import { createExportItem, type ExportItem } from '../ebanking/exportItems';
 import { PaymentSourcePicker } from '../payment/PaymentSourcePicker';
 import { resolveBatchDraft, sortByWarnings } from './batchDraft';
 import { BatchReviewActions } from './BatchReviewActions';
@@ -30,6 +33,7 @@ interface BatchReviewProps {
 
 export function BatchReview({ review, submission }: BatchReviewProps) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const invalidate = useInvalidateAfterEvent();
   const account = useActiveAccount();
   const { data: bankAccounts } = useBankAccounts();
@@ -37,6 +41,7 @@ export function BatchReview({ review, submission }: BatchReviewProps) {
   const [chosenDatesByInvoiceId, setChosenDatesByInvoiceId] = useState<
     Record<string, string>
   >({});
+  const [exportItems, setExportItems] = useState<ExportItem[] | null>(null);
   const draft = resolveBatchDraft({
     review,
     account,
@@ -57,6 +62,21 @@ export function BatchReview({ review, submission }: BatchReviewProps) {
     submission.submitItems(batch, batch.items);
   }
 
+  function openEbankingSheet() {
+    setExportItems(
+      review.payable.map(item =>
+        createExportItem(item, chosenDatesByInvoiceId[item.invoice.id]),
+      ),
+    );
+  }
+
+  function closeEbankingSheet(hasExported: boolean) {
+    setExportItems(null);
+    if (hasExported) {
+      navigation.goBack();
+    }
+  }
+
   if (!hasPayments && exclusions.length === 0) {
     return <EmptyReviewMessage />;
   }
@@ -68,6 +88,7 @@ export function BatchReview({ review, submission }: BatchReviewProps) {
         onSelect={setChosenSourceId}
         isCollapsible
       />
+      <EbankingOption onPress={openEbankingSheet} />
       <BatchReviewAlerts draft={draft} />
       <SectionHeader title={t('paySeveral.review.payments')} />
     </View>
@@ -115,6 +136,9 @@ export function BatchReview({ review, submission }: BatchReviewProps) {
           isPending={submission.isPending}
           onConfirm={confirmDraft}
         />
+      )}
+      {exportItems && (
+        <EbankingSheet items={exportItems} onClose={closeEbankingSheet} />
       )}
     </>
   );

@@ -6,6 +6,7 @@ import type { InvoiceDetail } from '../../../api/invoices';
 import { ForwardSheet } from '../../../components/documents/ForwardSheet';
 import {
   describeAmount,
+  describeInvoice,
   getCreditorName,
 } from '../../../components/invoices/invoiceTexts';
 import {
@@ -70,7 +71,7 @@ export function InvoiceBarActions({
         <MarkPaidSheet
           onClose={markPaidSheet.close}
           invoiceIds={[invoice.id]}
-          subtitle={`${getCreditorName(invoice, t)} · ${describeAmount(invoice, t)}`}
+          subtitle={describeInvoice(invoice, t)}
         />
       )}
       {forwardSheet.document && (

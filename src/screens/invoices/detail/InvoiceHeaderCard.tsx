@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Invoice } from '../../../api/invoices';
 import { InvoiceAmount } from '../../../components/invoices/InvoiceAmount';
 import {
+  describeExport,
   describeInvoiceDate,
   getCreditorName,
   getOverduePill,
@@ -25,6 +26,7 @@ interface InvoiceHeaderCardProps {
 export function InvoiceHeaderCard({ invoice }: InvoiceHeaderCardProps) {
   const { t } = useTranslation();
   const isNarrow = useIsNarrowLayout();
+  const exportText = describeExport(invoice, t);
   const pill =
     invoice.status === 'open' && invoice.isOverdue
       ? getOverduePill(t)
@@ -46,6 +48,11 @@ export function InvoiceHeaderCard({ invoice }: InvoiceHeaderCardProps) {
             {describeInvoiceDate(invoice, t)}
           </AppText>
         </View>
+        {exportText && (
+          <AppText variant="label" color="tertiary">
+            {exportText}
+          </AppText>
+        )}
       </View>
       {!isNarrow && (
         <OriginalThumbnail invoice={invoice} width={THUMBNAIL_WIDTH} />

@@ -5,6 +5,8 @@ import type { InvoiceDetail } from '../../../api/invoices';
 import { ActionBar } from '../../../components/ui/ActionBar';
 import { Button } from '../../../components/ui/Button';
 import { useUserId } from '../../../context/SessionContext';
+import { EbankingSheet } from '../ebanking/EbankingSheet';
+import { createExportItem, type ExportItem } from '../ebanking/exportItems';
 import { InvoiceForm, type InvoiceFormMode } from '../form/InvoiceForm';
 import { PaymentActions } from '../payment/PaymentActions';
 import { PaymentConfirmationSheet } from '../payment/PaymentConfirmationSheet';
@@ -37,6 +39,7 @@ export function UnpaidInvoiceFlow({
     detail: InvoiceDetail;
     draft: PaymentDraft;
   } | null>(null);
+  const [exportItem, setExportItem] = useState<ExportItem | null>(null);
   const { resolveDraft, setChosenSourceId, setChosenDate } =
     usePaymentDraft(detail);
   // "Mark as checked" in the menu completes the check of the details.
@@ -47,12 +50,22 @@ export function UnpaidInvoiceFlow({
   const step =
     requestedStep === 'payment' && invoice.needsCheck ? 'check' : requestedStep;
 
-  function handlePay() {
+  function runIfValid(action: () => void) {
     if (Object.keys(detail.fieldErrors).length > 0) {
       setRequestedStep('correct');
     } else {
-      setSnapshot({ detail, draft: resolveDraft() });
+      action();
     }
+  }
+
+  function handlePay() {
+    runIfValid(() => setSnapshot({ detail, draft: resolveDraft() }));
+  }
+
+  function handlePayInEbanking() {
+    runIfValid(() =>
+      setExportItem(createExportItem(detail, resolveDraft().executionDate)),
+    );
   }
 
   if (step === 'failure') {
@@ -86,6 +99,7 @@ export function UnpaidInvoiceFlow({
           onSourceChange={setChosenSourceId}
           onDateChange={setChosenDate}
           onEdit={() => setRequestedStep('edit')}
+          onPayInEbanking={handlePayInEbanking}
         />
         {detail.canPay && (
           <PaymentActions
@@ -97,6 +111,12 @@ export function UnpaidInvoiceFlow({
         )}
         {!detail.canPay && detail.canCheck && (
           <CheckActions invoice={invoice} />
+        )}
+        {exportItem && (
+          <EbankingSheet
+            items={[exportItem]}
+            onClose={() => setExportItem(null)}
+          />
         )}
         {snapshot?.draft.blocker === null && (
           <PaymentConfirmationSheet

@@ -2,10 +2,15 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { InvoiceDetail } from '../../../api/invoices';
-import { getPayLabel } from '../../../components/invoices/invoiceTexts';
+import {
+  describeInvoice,
+  getPayLabel,
+} from '../../../components/invoices/invoiceTexts';
 import { ActionBar } from '../../../components/ui/ActionBar';
 import { Button } from '../../../components/ui/Button';
 import { Checkbox } from '../../../components/ui/Checkbox';
+import { useDisclosure } from '../../../hooks/useDisclosure';
+import { MarkPaidSheet } from '../detail/MarkPaidSheet';
 import type { InvoiceDismissal } from '../detail/useInvoiceDismissal';
 import { PaymentBlockerHint } from './PaymentBlockerHint';
 import type { PaymentDraft } from './paymentDraft';
@@ -27,6 +32,8 @@ export function PaymentActions({
   const { invoice, warnings, fieldErrors } = detail;
   // Holds the IBAN rather than a flag, so that a concurrent edit withdraws the confirmation.
   const [checkedIban, setCheckedIban] = useState<string | null>(null);
+  const markPaidSheet = useDisclosure();
+  const isExported = invoice.exportDate !== null;
   const isIbanChecked = checkedIban === invoice.iban;
   const hasNewIban = warnings.some(warning => warning.kind === 'new_iban');
   const isDuplicate = warnings.some(
@@ -42,7 +49,7 @@ export function PaymentActions({
 
   return (
     <ActionBar>
-      {blocker && <PaymentBlockerHint blocker={blocker} />}
+      {blocker && !isExported && <PaymentBlockerHint blocker={blocker} />}
       {hasNewIban && (
         <Checkbox
           label={t('invoices.newIban.confirm')}
@@ -53,7 +60,22 @@ export function PaymentActions({
           }
         />
       )}
-      {isDuplicate && detail.canDismiss && (
+      {isExported && (
+        <Button
+          icon="checkmark-circle-outline"
+          label={t('invoices.actions.markPaid')}
+          isConfirmation
+          onPress={markPaidSheet.open}
+        />
+      )}
+      {markPaidSheet.isOpen && (
+        <MarkPaidSheet
+          onClose={markPaidSheet.close}
+          invoiceIds={[invoice.id]}
+          subtitle={describeInvoice(invoice, t)}
+        />
+      )}
+      {isDuplicate && !isExported && detail.canDismiss && (
         <Button
           icon={invoice.isManual ? 'close-circle-outline' : 'archive-outline'}
           label={t(

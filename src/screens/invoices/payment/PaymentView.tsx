@@ -11,6 +11,8 @@ import { FollowUpActions } from '../detail/FollowUpActions';
 import { InvoiceCollaboration } from '../detail/InvoiceCollaboration';
 import { InvoiceHeaderCard } from '../detail/InvoiceHeaderCard';
 import { SiblingInvoices } from '../detail/SiblingInvoices';
+import { EbankingOption } from '../ebanking/EbankingOption';
+import { ExportedFileRow } from '../ebanking/ExportedFileRow';
 import { InvoiceWarningNotice } from '../warnings/InvoiceWarningNotice';
 import { UnpaidCopyNotice } from '../warnings/UnpaidCopyNotice';
 import { ExecutionDateField } from './ExecutionDateField';
@@ -24,6 +26,7 @@ interface PaymentViewProps {
   onSourceChange: (sourceId: string) => void;
   onDateChange: (date: string) => void;
   onEdit: () => void;
+  onPayInEbanking: () => void;
 }
 
 export function PaymentView({
@@ -32,6 +35,7 @@ export function PaymentView({
   onSourceChange,
   onDateChange,
   onEdit,
+  onPayInEbanking,
 }: PaymentViewProps) {
   const { t } = useTranslation();
   const invalidate = useInvalidateAfterEvent();
@@ -55,6 +59,7 @@ export function PaymentView({
             warning={warning}
           />
         ))}
+        {detail.paymentFile && <ExportedFileRow file={detail.paymentFile} />}
         {invoice.unpaidCopyId ? (
           <UnpaidCopyNotice copyId={invoice.unpaidCopyId} />
         ) : null}
@@ -86,6 +91,7 @@ export function PaymentView({
             onSelect={onSourceChange}
             isCollapsible={hasWarningStep}
           />
+          <EbankingOption onPress={onPayInEbanking} />
           <ExecutionDateField
             detail={detail}
             draft={draft}

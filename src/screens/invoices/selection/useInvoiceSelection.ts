@@ -5,6 +5,7 @@ import { useEffect, useLayoutEffect } from 'react';
 import type { InvoiceStatus, InvoiceSummary } from '../../../api/invoices';
 import { usePaymentReview } from '../../../api/invoiceSelection';
 import { useIsPayingInvoices } from '../../../api/paymentBatches';
+import { useIsExportingInvoices } from '../../../api/paymentFiles';
 import { useCanPayInvoices } from '../../../components/invoices/useCanPayInvoices';
 import { useSelection } from '../../../hooks/useSelection';
 import type { TabParamList } from '../../../navigation/types';
@@ -21,12 +22,16 @@ export function useInvoiceSelection(
   const { selectedIds, endSelection } = selection;
   const reviewQuery = usePaymentReview(selectedIds ?? []);
   const isPaying = useIsPayingInvoices();
+  const isExporting = useIsExportingInvoices();
   const isSelecting = selectedIds !== null;
   const mayPay = useCanPayInvoices();
   const totalCount = countSelectable(status, summary);
   const unavailableIds = reviewQuery.data?.unavailableInvoiceIds ?? [];
 
-  useEffect(() => endSelection(), [status, isPaying, mayPay, endSelection]);
+  useEffect(
+    () => endSelection(),
+    [status, isPaying, isExporting, mayPay, endSelection],
+  );
   useLayoutEffect(() => {
     navigation.setOptions({
       tabBarStyle: { display: isSelecting ? 'none' : 'flex' },

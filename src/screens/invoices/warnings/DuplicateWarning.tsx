@@ -8,6 +8,7 @@ import {
   describeAmount,
   describeSource,
   getStatusPill,
+  isUnpaid,
 } from '../../../components/invoices/invoiceTexts';
 import { useOpenInvoice } from '../../../components/invoices/useOpenInvoice';
 import { AppText } from '../../../components/ui/AppText';
@@ -21,7 +22,10 @@ import { BriefWarning } from './BriefWarning';
 
 function getMatchKey(invoice: Invoice, { earlierInvoice }: InvoiceWarning) {
   if (earlierInvoice === null) {
-    return 'unknownOutcome';
+    return invoice.exportDate ? 'exported' : 'unknownOutcome';
+  }
+  if (isUnpaid(earlierInvoice.status)) {
+    return 'exportedCopy';
   }
   if (invoice.reference === null || earlierInvoice.reference === null) {
     return 'amount';
@@ -56,9 +60,9 @@ export function DuplicateWarning({
   }
   return (
     <InlineAlert tone="warning" icon="copy" title={title} message={cause}>
-      {warning.earlierInvoice && (
+      {earlierInvoice && !earlierInvoice.isDismissed && (
         <EarlierInvoiceLink
-          invoice={warning.earlierInvoice}
+          invoice={earlierInvoice}
           payment={warning.earlierPayment}
         />
       )}
@@ -76,7 +80,11 @@ function EarlierInvoiceLink({ invoice, payment }: EarlierInvoiceLinkProps) {
   const openInvoice = useOpenInvoice();
   const sourceText = payment
     ? describeSource(payment.bankAccount, t)
-    : t('invoices.actions.markedPaid');
+    : t(
+        isUnpaid(invoice.status)
+          ? 'ebanking.exported'
+          : 'invoices.actions.markedPaid',
+      );
   const { label, tone } = getStatusPill(invoice.status, t);
 
   return (

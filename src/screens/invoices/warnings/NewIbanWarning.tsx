@@ -8,6 +8,14 @@ import { formatIban } from '../../../utils/iban';
 import { BriefWarning } from './BriefWarning';
 import { WarningValues } from './WarningValues';
 
+/** An unpaid invoice causes the warning only if it was exported. */
+const DATE_KEYS = {
+  open: 'ebanking.exportedOn',
+  failed: 'ebanking.exportedOn',
+  scheduled: 'invoices.newIban.scheduled',
+  paid: 'invoices.newIban.lastPaid',
+} as const;
+
 interface NewIbanWarningProps {
   invoice: Invoice;
   earlierInvoice: Schemas['EarlierInvoice'];
@@ -22,12 +30,9 @@ export function NewIbanWarning({
   const { t } = useTranslation();
   const title = t('invoices.newIban.title');
   const earlierIban = formatIban(earlierInvoice.iban);
-  const dateText = t(
-    earlierInvoice.status === 'scheduled'
-      ? 'invoices.newIban.scheduled'
-      : 'invoices.newIban.lastPaid',
-    { date: formatDate(earlierInvoice.statusDate) },
-  );
+  const dateText = t(DATE_KEYS[earlierInvoice.status], {
+    date: formatDate(earlierInvoice.statusDate),
+  });
   const earlierLabel =
     earlierInvoice.creditorName === invoice.creditorName
       ? dateText
