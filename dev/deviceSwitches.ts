@@ -1,6 +1,7 @@
 /** The values of each simulated device state. The first value is the default. */
 export const DEVICE_SWITCHES = {
-  connectivity: ['online', 'offline'],
+  connectivity: ['online', 'offline', 'stale'],
+  keychain: ['succeeds', 'fails'],
   cameraPermission: ['undetermined', 'granted', 'denied'],
   camera: ['present', 'missing', 'interrupted'],
   deviceAuthentication: ['succeeds', 'fails'],

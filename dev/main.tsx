@@ -11,8 +11,8 @@ async function startPreview() {
     const { PreviewPage } = await import('./frame/PreviewPage');
     root.render(<PreviewPage />);
   } else {
-    const { createPhoneScreen } = await import('./phoneScreen');
-    root.render(await createPhoneScreen());
+    const { PhoneScreen } = await import('./phoneScreen');
+    root.render(<PhoneScreen />);
   }
 }
 

@@ -1,8 +1,13 @@
 import { Appearance, TextInput } from 'react-native';
 
 import { App } from '../App';
+import { AppLoader } from '../src/providers/AppLoader';
 import './phoneScreen.css';
-import { createBrowserServices } from './services/createBrowserServices';
+import {
+  crashReporter,
+  createBrowserServices,
+  locale,
+} from './services/createBrowserServices';
 
 // BottomSheetTextInput calls this function on blur, and react-native-web lacks it.
 Object.assign(TextInput.State, {
@@ -12,6 +17,14 @@ Object.assign(TextInput.State, {
 // This restyles the keyboard and system dialogs, which the preview does not have.
 Object.assign(Appearance, { setColorScheme() {} });
 
-export async function createPhoneScreen() {
-  return <App services={await createBrowserServices()} />;
+export function PhoneScreen() {
+  return (
+    <AppLoader
+      loadServices={createBrowserServices}
+      crashReporter={crashReporter}
+      locale={locale}
+    >
+      {services => <App services={services} />}
+    </AppLoader>
+  );
 }

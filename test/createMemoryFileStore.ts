@@ -18,6 +18,10 @@ export function createMemoryFileStore() {
     return bytes;
   }
 
+  function appendBytes(path: FilePath, bytes: Buffer) {
+    contents.set(path, Buffer.concat([readBytes(path), bytes]));
+  }
+
   function listPaths(root: FilePath): FilePath[] {
     return [...contents.keys()].filter(
       path => path === root || path.startsWith(`${root}/`),
@@ -33,12 +37,14 @@ export function createMemoryFileStore() {
       ),
     getSizeBytes: async path => readBytes(path).length,
     readText: async path => readBytes(path).toString(),
-    readBase64: async path => readBytes(path).toString('base64'),
     readFirstBytes: async (path, byteCount) =>
-      readBytes(path).subarray(0, byteCount),
+      new Uint8Array(readBytes(path).subarray(0, byteCount)),
     async writeBytes(path, bytes) {
       contents.set(path, Buffer.from(bytes));
     },
+    appendText: async (path, text) => appendBytes(path, Buffer.from(text)),
+    appendFile: async (source, destination) =>
+      appendBytes(destination, readBytes(source)),
     async copyFile(source, destination) {
       contents.set(destination, readBytes(source));
     },

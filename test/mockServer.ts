@@ -75,8 +75,12 @@ export function createMockServer() {
   const routes: { method: HttpMethod; template: string; handler: Handler }[] =
     [];
   const requests: AxiosRequestConfig[] = [];
+  let hasNetwork = true;
 
   new MockAdapter(axios).onAny().reply(async config => {
+    if (!hasNetwork) {
+      throw new AxiosError('Network Error', AxiosError.ERR_NETWORK);
+    }
     const apiHeaders = {
       [RESPONSE_MARKER_HEADER]: config.method?.toUpperCase(),
     };
@@ -162,6 +166,11 @@ export function createMockServer() {
       addRoute(method, template, () =>
         Promise.reject(new AxiosError('Network Error', AxiosError.ERR_NETWORK)),
       );
+    },
+
+    /** While `isAvailable` is false, every request fails and none is recorded. */
+    setNetworkAvailable(isAvailable: boolean) {
+      hasNetwork = isAvailable;
     },
 
     /** Leaves the route's requests pending until they are aborted. */

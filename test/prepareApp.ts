@@ -56,6 +56,7 @@ export async function prepareApp({
   server.respondByDefault('/me', profile);
   server.respondByDefault('/accounts', { items: accounts });
   serveEmptyTabs(server);
+  services.connectivity.subscribe(server.setNetworkAvailable);
   if (signedIn) {
     await saveSession(services, { token: SESSION.token, userId: profile.id });
     createAppStore(services.keyValueStore).dispatch(

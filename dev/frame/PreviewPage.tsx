@@ -19,6 +19,7 @@ const VALUE_LABELS: Record<SwitchValue<SwitchName>, string> = {
   granted: 'Granted',
   denied: 'Denied',
   present: 'Present',
+  stale: 'Stale',
   missing: 'Missing',
   interrupted: 'Interrupted',
   succeeds: 'Succeeds',
@@ -81,6 +82,7 @@ export function PreviewPage() {
           <small>Sign-in codes, letters, sample bills and the fake bank</small>
         </a>
         <DeviceSwitch name="connectivity" label="Connectivity" />
+        <DeviceSwitch name="keychain" label="Keychain at launch" />
         <DeviceSwitch name="cameraPermission" label="Camera permission" />
         <DeviceSwitch name="camera" label="Camera" />
         <DeviceSwitch

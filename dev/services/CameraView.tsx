@@ -2,7 +2,7 @@ import { useEffect, useImperativeHandle, useRef } from 'react';
 import { View } from 'react-native';
 
 import type { CameraViewProps } from '../../src/services/types';
-import { getSwitch } from '../deviceSwitches';
+import { getSwitch, subscribeToSwitches } from '../deviceSwitches';
 import { writeJpeg } from './imageCompressor';
 import { loadPdf, renderPdfPage } from './pdfRendering';
 import sampleLettersUrl from './sampleLetters.pdf?url';
@@ -45,6 +45,7 @@ export function CameraView({
   isTorchOn,
   style,
   onReady,
+  onInterruptionChange,
   onUnavailable,
 }: CameraViewProps) {
   const canvasRef = useRef<HTMLCanvasElement>(null);
@@ -60,6 +61,13 @@ export function CameraView({
       );
     }
   }, [onReady, onUnavailable]);
+
+  useEffect(() => {
+    const reportInterruption = () =>
+      onInterruptionChange(getSwitch('camera') === 'interrupted');
+    reportInterruption();
+    return subscribeToSwitches(reportInterruption);
+  }, [onInterruptionChange]);
 
   useImperativeHandle(ref, () => ({
     async capturePhoto() {

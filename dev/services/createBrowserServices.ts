@@ -1,7 +1,8 @@
 import { getBaseName } from '../../src/services/filePaths';
 import type {
-  Connectivity,
+  CrashReporter,
   DeviceServices,
+  Locale,
   SecureStore,
   Sharing,
 } from '../../src/services/types';
@@ -14,6 +15,7 @@ import {
 } from '../deviceSwitches';
 import { getBlobUri, loadBlobs } from './blobStore';
 import { CameraView } from './CameraView';
+import { createConnectivity } from './connectivity';
 import { DatePicker } from './DatePicker';
 import { files } from './files';
 import { imageCompressor } from './imageCompressor';
@@ -21,27 +23,23 @@ import { createLinks } from './links';
 import { PdfView } from './PdfView';
 import { pickers } from './pickers';
 
-const CONNECTIVITY_EVENTS = ['online', 'offline', 'storage'];
-
 const secureStore: SecureStore = {
-  getItem: async key => localStorage.getItem(`secure:${key}`),
+  async getItem(key) {
+    if (getSwitch('keychain') === 'fails') {
+      throw new Error('The keychain is not available');
+    }
+    return localStorage.getItem(`secure:${key}`);
+  },
   setItem: async (key, value) => localStorage.setItem(`secure:${key}`, value),
   removeItem: async key => localStorage.removeItem(`secure:${key}`),
 };
 
-const connectivity: Connectivity = {
-  subscribe(listener) {
-    const notifyListener = () =>
-      listener(navigator.onLine && getSwitch('connectivity') === 'online');
-    notifyListener();
-    CONNECTIVITY_EVENTS.forEach(type =>
-      window.addEventListener(type, notifyListener),
-    );
-    return () =>
-      CONNECTIVITY_EVENTS.forEach(type =>
-        window.removeEventListener(type, notifyListener),
-      );
-  },
+export const locale: Locale = {
+  getPreferredLanguages: () => navigator.languages.map(tag => tag.slice(0, 2)),
+};
+
+export const crashReporter: CrashReporter = {
+  recordError: error => console.error(error),
 };
 
 const sharing: Sharing = {
@@ -61,14 +59,11 @@ export async function createBrowserServices(): Promise<DeviceServices> {
     secureStore,
     keyValueStore: localStorage,
     files,
-    connectivity,
+    connectivity: createConnectivity(),
     clipboard: { copyText: text => navigator.clipboard.writeText(text) },
     sharing,
     links: createLinks(),
-    locale: {
-      getPreferredLanguages: () =>
-        navigator.languages.map(tag => tag.slice(0, 2)),
-    },
+    locale,
     deviceAuthentication: {
       authenticateUser: async () => {
         performance.mark(AUTHENTICATION_MARK);
@@ -80,7 +75,7 @@ export async function createBrowserServices(): Promise<DeviceServices> {
         performance.mark(HAPTICS_MARK, { detail: feedback });
       },
     },
-    crashReporter: { recordError: error => console.error(error) },
+    crashReporter,
     pickers,
     cameraPermission: {
       getStatus: () => getSwitch('cameraPermission'),

@@ -1,5 +1,4 @@
 import axios from 'axios';
-import { encodeToBase64 } from 'pdf-lib';
 
 import { getParentDirectory } from '../../src/services/filePaths';
 import type { FileStore } from '../../src/services/types';
@@ -20,11 +19,13 @@ export const files: FileStore = {
     ),
   getSizeBytes: async path => readBlob(path).size,
   readText: async path => readBlob(path).text(),
-  readBase64: async path =>
-    encodeToBase64(new Uint8Array(await readBlob(path).arrayBuffer())),
   readFirstBytes: async (path, byteCount) =>
     new Uint8Array(await readBlob(path).slice(0, byteCount).arrayBuffer()),
   writeBytes: (path, bytes) => writeBlob(path, new Blob([bytes.slice()])),
+  appendText: async (path, text) =>
+    writeBlob(path, new Blob([readBlob(path), text])),
+  appendFile: async (source, destination) =>
+    writeBlob(destination, new Blob([readBlob(destination), readBlob(source)])),
   copyFile: async (source, destination) =>
     writeBlob(destination, readBlob(source)),
   async moveFile(source, destination) {

@@ -5,7 +5,12 @@ import { capturePages, listDocuments, saveScan } from '../actions/scan';
 import { createUser, openSignedIn } from '../support/accounts';
 import { API_URL } from '../support/addresses';
 import { deliverLetter } from '../support/incomingMail';
-import { getButton, getHeading, getRow } from '../support/locators';
+import {
+  getButton,
+  getHeading,
+  getPageImage,
+  getRow,
+} from '../support/locators';
 import { expect, test } from '../support/test';
 
 /** Restarts the app once its throttled cache write has stored `cachedText`. */
@@ -53,7 +58,7 @@ test('an opened document stays readable after a restart without a server', async
   await deliverLetter(user, { subject: 'Household policy' });
   await openSignedIn(page, user);
   const row = getRow(page, 'Household policy');
-  const firstPage = page.getByAltText('PDF page 1');
+  const firstPage = getPageImage(page);
   await row.click();
   await expect(firstPage).toBeVisible();
 
@@ -85,7 +90,7 @@ test('an opened document is shared from the offline Archive after a restart', as
   await deliverLetter(user, { subject: 'Household policy' });
   await openSignedIn(page, user);
   await getRow(page, 'Household policy').click();
-  await expect(page.getByAltText('PDF page 1')).toBeVisible();
+  await expect(getPageImage(page)).toBeVisible();
   await setDeviceSwitch(page, 'connectivity', 'offline');
   await restartApp(page, 'hasViewerPdf\\":true');
 

@@ -9,7 +9,7 @@ import {
   openSignedIn,
 } from '../support/accounts';
 import { deliverLetter } from '../support/incomingMail';
-import { getButton, getRow } from '../support/locators';
+import { getButton, getPageImage, getRow } from '../support/locators';
 import { expect } from '../support/test';
 import { test } from './documentFixtures';
 
@@ -86,7 +86,7 @@ test('offline Archive', async ({ page, t, captureWithText }) => {
   const { title } = await deliverLetter(user, { subject: 'Household policy' });
   await openSignedIn(page, user);
   await getRow(page, title).click();
-  await expect(page.getByAltText('PDF page 1')).toBeVisible();
+  await expect(getPageImage(page)).toBeVisible();
   await getButton(page, t('common.back')).click();
   await openTab(page, t('common.tabs.archive'));
   await expect(getButton(page, t('archive.trash.title'))).toBeVisible();

@@ -39,3 +39,8 @@ export function getHeading(scope: Scope, name: Name) {
 export function getSheet(page: Page) {
   return page.getByRole('dialog');
 }
+
+/** Locates the image of the first page on Document Detail. */
+export function getPageImage(page: Page) {
+  return page.getByTestId('page-images').locator('img').first();
+}

@@ -46,8 +46,8 @@ interface ApiClientOptions {
   /** Receives the error of every request that was sent and failed. */
   onError: (error: ApiError) => void;
   onSuccess?: () => void;
-  /** While it returns false, requests fail without being sent. Defaults to the online state. */
-  hasNetwork?: () => boolean;
+  /** If it resolves to false, a request fails without being sent. Defaults to the online state. */
+  confirmNetwork?: () => Promise<boolean>;
 }
 
 function expandPathTemplate(
@@ -77,7 +77,7 @@ export function createApiClient({
   token,
   onError,
   onSuccess,
-  hasNetwork = () => onlineManager.isOnline(),
+  confirmNetwork = async () => onlineManager.isOnline(),
 }: ApiClientOptions) {
   const http = axios.create({
     baseURL: baseUrl,
@@ -99,7 +99,7 @@ export function createApiClient({
     template: string,
     { accountId, path, query, body, ...transferOptions }: RequestOptions = {},
   ): Promise<Result> {
-    if (!hasNetwork()) {
+    if (!(await confirmNetwork())) {
       throw new UnsentRequestError();
     }
     const startedAt = Date.now();
@@ -152,7 +152,7 @@ export function createApiClient({
     put: bindMethod('put'),
     patch: bindMethod('patch'),
     delete: bindMethod('delete'),
-    hasNetwork,
+    confirmNetwork,
     /** Returns the URL and headers for a download that the file service performs. */
     createRequestTarget: (urlPath: string, accountId: string) => ({
       url: http.getUri({ url: urlPath }),

@@ -34,7 +34,7 @@ export async function downloadApiFile(
   files: FileStore,
   { accountId, apiPath, destination, signal, onProgress }: ApiDownload,
 ): Promise<number> {
-  if (!api.hasNetwork()) {
+  if (!(await api.confirmNetwork())) {
     throw new UnsentRequestError();
   }
   const partialPath: FilePath = `temporary/${createUuid()}`;

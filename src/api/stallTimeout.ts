@@ -3,7 +3,8 @@ import { REQUEST_TIMEOUT_MS } from './client';
 
 interface TransferControls {
   signal: AbortSignal;
-  restartTimeout(): void;
+  /** `extensionMs` is added to the timeout, for progress that the transfer cannot observe. */
+  restartTimeout(extensionMs?: number): void;
 }
 
 /**
@@ -23,9 +24,9 @@ export async function runWithStallTimeout<Result>(
   const abortTransfer = () => controller.abort();
   let timer = setTimeout(abortTransfer, REQUEST_TIMEOUT_MS);
 
-  function restartTimeout() {
+  function restartTimeout(extensionMs = 0) {
     clearTimeout(timer);
-    timer = setTimeout(abortTransfer, REQUEST_TIMEOUT_MS);
+    timer = setTimeout(abortTransfer, REQUEST_TIMEOUT_MS + extensionMs);
   }
 
   cancelSignal.addEventListener('abort', abortTransfer);

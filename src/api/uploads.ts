@@ -1,7 +1,15 @@
+import type { AxiosProgressEvent } from 'axios';
+import { Platform } from 'react-native';
+
 import type { FileStore, NamedFile } from '../services/types';
 import { ApiError } from './ApiError';
 import type { ApiClient } from './client';
 import { runWithStallTimeout } from './stallTimeout';
+
+const SOCKET_BUFFER_BYTES = 1024 * 1024;
+
+/** 64 kbit/s, the speed of a throttled mobile plan. */
+const MIN_BYTES_PER_MS = 8;
 
 interface UploadRequest {
   upload: {
@@ -13,6 +21,22 @@ interface UploadRequest {
   file: NamedFile;
   signal: AbortSignal;
   onProgress(percent: number): void;
+}
+
+/** A byte counts as sent once it is in the socket buffer, which then drains without an event. */
+function getDrainTimeMs({ total = 0 }: AxiosProgressEvent): number {
+  return Math.min(total, SOCKET_BUFFER_BYTES) / MIN_BYTES_PER_MS;
+}
+
+function getSentFraction({
+  progress = 0,
+  total,
+  event,
+}: AxiosProgressEvent): number {
+  // React Native's ProgressRequestBody counts each byte twice, and axios caps `progress` at 1.
+  return Platform.OS === 'android' && total
+    ? event.loaded / (2 * total)
+    : progress;
 }
 
 /**
@@ -42,9 +66,9 @@ export async function postDocument(
       signal: transfer.signal,
       // On Android, `timeout` limits the duration of the whole transfer.
       timeout: 0,
-      onUploadProgress({ progress = 0 }) {
-        transfer.restartTimeout();
-        onProgress(Math.floor(progress * 100));
+      onUploadProgress(progressEvent) {
+        transfer.restartTimeout(getDrainTimeMs(progressEvent));
+        onProgress(Math.floor(getSentFraction(progressEvent) * 100));
       },
     }),
   );

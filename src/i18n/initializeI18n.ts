@@ -5,6 +5,7 @@ import { de } from './locales/de';
 import { en } from './locales/en';
 import { fr } from './locales/fr';
 import { it } from './locales/it';
+import { addZeroForms } from './zeroForms';
 
 /** Initialises the global i18next instance. Bundled resources make this synchronous. */
 export function initializeI18n(language: Language): void {
@@ -14,7 +15,7 @@ export function initializeI18n(language: Language): void {
     resources: {
       de: { translation: de },
       en: { translation: en },
-      fr: { translation: fr },
+      fr: { translation: addZeroForms(fr) },
       it: { translation: it },
     },
     // Text components render no markup, so HTML entities would show literally.

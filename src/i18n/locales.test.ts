@@ -21,7 +21,7 @@ function flattenTexts(
   );
 }
 
-/** `_zero` forms are optional: French needs them where the other languages do not. */
+/** `_zero` forms are optional. */
 function listRequiredKeys(tree: object): string[] {
   return flattenTexts(tree)
     .map(([key]) => key)

@@ -84,7 +84,7 @@ function SessionClients({ monitor, persister, children }: SessionClientsProps) {
       token: session?.token ?? null,
       onError: handleError,
       onSuccess: monitor.reportSuccess,
-      hasNetwork: monitor.hasNetwork,
+      confirmNetwork: monitor.confirmNetwork,
     }),
   );
 

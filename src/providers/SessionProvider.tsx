@@ -22,16 +22,20 @@ interface SessionProviderProps {
   children: ReactNode;
 }
 
-/** Renders `children` once the stored session has been read from the keychain. */
+/**
+ * Renders `children` once the stored session has been read from the keychain. Throws if that read
+ * fails, because a signed-out start would erase the cached documents.
+ */
 export function SessionProvider({ children }: SessionProviderProps) {
   const services = useServices();
   const dispatch = useAppDispatch();
   const [session, setSession] = useState<Session | null>(null);
   const [isLoaded, setIsLoaded] = useState(false);
+  const [loadError, setLoadError] = useState<Error>();
 
   useEffect(() => {
     loadSession(services)
-      .then(setSession, services.crashReporter.recordError)
+      .then(setSession, setLoadError)
       .finally(() => setIsLoaded(true));
   }, [services]);
 
@@ -61,5 +65,8 @@ export function SessionProvider({ children }: SessionProviderProps) {
     };
   }, [session, services, dispatch]);
 
+  if (loadError) {
+    throw loadError;
+  }
   return isLoaded && <SessionContext value={value}>{children}</SessionContext>;
 }

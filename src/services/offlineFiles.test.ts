@@ -93,3 +93,11 @@ it.each([
     expect(await services.files.hasFile(path)).toBe(expected);
   },
 );
+
+it('evicts no thumbnail for a page image', async () => {
+  await openFile('offline/a/_documents_1_thumbnail.jpg', 15);
+
+  await openFile('offline/a/_documents_1_pages_1_image.jpg', 15);
+
+  expect(await openFile('offline/a/_documents_1_thumbnail.jpg')).toBe(false);
+});

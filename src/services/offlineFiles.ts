@@ -27,11 +27,18 @@ const DOCUMENTS: Partition = {
   maxFileCount: 100,
   maxSizeBytes: 200 * MEGABYTE,
 };
+const PAGE_IMAGES: Partition = {
+  indexKey: 'offlinePageImages',
+  maxFileCount: 300,
+  maxSizeBytes: 50 * MEGABYTE,
+};
 const IMAGES: Partition = {
   indexKey: 'offlineImages',
   maxFileCount: 300,
   maxSizeBytes: 20 * MEGABYTE,
 };
+
+const PAGE_IMAGE_PATH = /_pages_\d+_image/;
 
 const indexSchema = z
   .array(
@@ -41,6 +48,13 @@ const indexSchema = z
     }),
   )
   .catch([]);
+
+function selectPartition(path: FilePath): Partition {
+  if (path.endsWith('.pdf')) {
+    return DOCUMENTS;
+  }
+  return PAGE_IMAGE_PATH.test(path) ? PAGE_IMAGES : IMAGES;
+}
 
 /** Returns the files of `partition`, most recently used first. */
 function readIndex(
@@ -116,7 +130,7 @@ export async function cacheOfflineFile(
   path: FilePath,
   download: () => Promise<number>,
 ) {
-  const partition = path.endsWith('.pdf') ? DOCUMENTS : IMAGES;
+  const partition = selectPartition(path);
   const indexedFile = readIndex(storage, partition).find(
     file => file.path === path,
   );
@@ -130,7 +144,7 @@ export async function cacheOfflineFile(
 /** Erases the cached and temporary files of `accountId`, or all of them if it is omitted. */
 export async function eraseOfflineFiles(storage: Storage, accountId?: string) {
   const directory = getDirectory('offline', accountId);
-  for (const partition of [DOCUMENTS, IMAGES]) {
+  for (const partition of [DOCUMENTS, PAGE_IMAGES, IMAGES]) {
     const otherFiles = readIndex(storage, partition).filter(
       ({ path }) => !path.startsWith(`${directory}/`),
     );

@@ -5,6 +5,7 @@ export type Unsubscribe = () => void;
 
 /** Holds secrets, such as the session token, in the keychain. */
 export interface SecureStore {
+  /** Resolves to null if the entry is missing or lost for good. Rejects if a retry may succeed. */
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;
   removeItem(key: string): Promise<void>;
@@ -60,9 +61,12 @@ export interface FileStore {
   listFiles(directory: FilePath): Promise<FilePath[]>;
   getSizeBytes(path: FilePath): Promise<number>;
   readText(path: FilePath): Promise<string>;
-  readBase64(path: FilePath): Promise<string>;
   readFirstBytes(path: FilePath, byteCount: number): Promise<Uint8Array>;
   writeBytes(path: FilePath, bytes: Uint8Array): Promise<void>;
+  /** Appends `text` in UTF-8 to the existing file `path`. */
+  appendText(path: FilePath, text: string): Promise<void>;
+  /** Appends `source` to the existing file `destination`. Its bytes do not pass through JavaScript. */
+  appendFile(source: FilePath, destination: FilePath): Promise<void>;
   copyFile(source: FilePath, destination: FilePath): Promise<void>;
   moveFile(source: FilePath, destination: FilePath): Promise<void>;
   /** Deletes a file or a directory tree. A missing `path` is not an error. */
@@ -181,6 +185,8 @@ export interface CameraViewProps {
   isTorchOn: boolean;
   style?: StyleProp<ViewStyle>;
   onReady(capabilities: { hasTorch: boolean }): void;
+  /** The camera has paused or resumed, for example because another app uses it. */
+  onInterruptionChange(isInterrupted: boolean): void;
   /** The phone has no back camera, or the camera failed to start. */
   onUnavailable(): void;
 }
@@ -197,6 +203,8 @@ export interface PdfViewProps {
   onLoad?(pageCount: number): void;
   onPageChange?(pageNumber: number): void;
   onPress?(): void;
+  /** Receives the address of a link as the PDF states it. */
+  onLinkPress?(url: string): void;
   onError?(): void;
 }
 

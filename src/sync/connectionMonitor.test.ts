@@ -89,14 +89,47 @@ it('goes offline after a timeout if the health check times out too', async () =>
   expect(onlineManager.isOnline()).toBe(false);
 });
 
-it('sends no health check without a network', async () => {
-  const { server, services, monitor } = startMonitor();
-  monitor.reportError(new ApiError('offline'));
+it('stays offline while the network is down', async () => {
+  const { server, services } = startMonitor();
+  server.setNetworkAvailable(false);
 
   services.connectivity.setConnected(false);
   await jest.advanceTimersByTimeAsync(10_000);
 
-  expect(server.getRequests('get', '/health')).toEqual([]);
+  expect(onlineManager.isOnline()).toBe(false);
+});
+
+it('goes online when the server responds although the device reports no network', async () => {
+  startMonitor().services.connectivity.setConnected(false);
+
+  await jest.advanceTimersByTimeAsync(3000);
+
+  expect(onlineManager.isOnline()).toBe(true);
+});
+
+it('stays online when the device repeats its stale state', async () => {
+  const { services } = startMonitor();
+  services.connectivity.setConnected(false);
+  await jest.advanceTimersByTimeAsync(3000);
+
+  services.connectivity.setConnected(false);
+
+  expect(onlineManager.isOnline()).toBe(true);
+});
+
+it('allows a request at once if the state of the device is stale', async () => {
+  const { services, monitor } = startMonitor();
+  services.connectivity.setConnected(false);
+
+  expect(await monitor.confirmNetwork()).toBe(true);
+});
+
+it('refuses a request while the network is down', async () => {
+  const { server, services, monitor } = startMonitor();
+  server.setNetworkAvailable(false);
+  services.connectivity.setConnected(false);
+
+  expect(await monitor.confirmNetwork()).toBe(false);
 });
 
 it('checks the server as soon as the network returns', async () => {

@@ -22,8 +22,9 @@ function fetchIsReachable(
 }
 
 /**
- * Creates the source of React Query's online state: the device has a network and the server is
- * reachable. An unreachable server is polled until it answers.
+ * Creates the source of React Query's online state. A failed request or the loss of the network
+ * sets it offline. The server is then polled, and its response alone sets it online, because the
+ * device's network state can be stale.
  */
 export function createConnectionMonitor({
   apiUrl,
@@ -32,16 +33,15 @@ export function createConnectionMonitor({
   let isRunning = false;
   let isDeviceConnected = true;
   let isServerReachable = true;
-  let pendingCheck: AbortController | null = null;
+  let pendingCheck: {
+    controller: AbortController;
+    completion: Promise<void>;
+  } | null = null;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
-
-  function publishState() {
-    onlineManager.setOnline(isDeviceConnected && isServerReachable);
-  }
 
   function cancelChecks() {
     clearTimeout(retryTimer);
-    pendingCheck?.abort();
+    pendingCheck?.controller.abort();
     pendingCheck = null;
   }
 
@@ -52,18 +52,33 @@ export function createConnectionMonitor({
       // Recovery refetches the failed query. The delay keeps one failing route from looping.
       retryTimer = setTimeout(checkServer, HEALTH_CHECK_INTERVAL_MS);
     }
-    publishState();
+    onlineManager.setOnline(isReachable);
   }
 
-  async function checkServer() {
-    if (pendingCheck || !isDeviceConnected) {
-      return;
+  function checkServer(): Promise<void> {
+    if (!pendingCheck) {
+      const controller = new AbortController();
+      const completion = fetchIsReachable(apiUrl, controller.signal).then(
+        isReachable => {
+          if (!controller.signal.aborted) {
+            setServerReachable(isReachable);
+          }
+        },
+      );
+      pendingCheck = { controller, completion };
     }
-    pendingCheck = new AbortController();
-    const { signal } = pendingCheck;
-    const isReachable = await fetchIsReachable(apiUrl, signal);
-    if (!signal.aborted) {
-      setServerReachable(isReachable);
+    return pendingCheck.completion;
+  }
+
+  function handleConnectivityChange(isConnected: boolean) {
+    const hasLostNetwork = isDeviceConnected && !isConnected;
+    isDeviceConnected = isConnected;
+    if (hasLostNetwork) {
+      setServerReachable(false);
+    } else if (!isServerReachable) {
+      // A check on the previous network can stay pending until its timeout.
+      cancelChecks();
+      checkServer();
     }
   }
 
@@ -71,13 +86,8 @@ export function createConnectionMonitor({
     /** Starts monitoring and returns the function that stops it. */
     startMonitoring(): () => void {
       isRunning = true;
-      const unsubscribe = connectivity.subscribe(isConnected => {
-        isDeviceConnected = isConnected;
-        publishState();
-        if (!isServerReachable) {
-          checkServer();
-        }
-      });
+      onlineManager.setOnline(isServerReachable);
+      const unsubscribe = connectivity.subscribe(handleConnectivityChange);
       return () => {
         isRunning = false;
         cancelChecks();
@@ -85,8 +95,13 @@ export function createConnectionMonitor({
       };
     },
 
-    /** Requests are sent whenever the device has a network, even while the server is unreachable. */
-    hasNetwork: () => isDeviceConnected,
+    /** Resolves to false only if the device reports no network and a health check fails too. */
+    async confirmNetwork(): Promise<boolean> {
+      if (isRunning && !isDeviceConnected && !isServerReachable) {
+        await checkServer();
+      }
+      return isDeviceConnected || isServerReachable;
+    },
 
     reportSuccess(): void {
       // A health check that began during an outage can stay pending until its timeout.

@@ -3,15 +3,19 @@ import { PDFDocument } from 'pdf-lib';
 
 import { createMemoryFileStore } from '../../test/createMemoryFileStore';
 import { JPEG_BYTES } from '../../test/createTestServices';
-import { createScanPdf } from './scanPdf';
+import { writeScanPdf } from './scanPdf';
 
-async function mergePages(rotations: number[]) {
-  const files = createMemoryFileStore();
+async function mergePages(
+  rotations: number[],
+  files = createMemoryFileStore(),
+) {
   await files.writeBytes('uploads/page', JPEG_BYTES);
-  return createScanPdf(
+  await writeScanPdf(
     files,
     rotations.map(rotation => ({ path: 'uploads/page', rotation })),
+    'temporary/scan.pdf',
   );
+  return new Uint8Array(files.readBytes('temporary/scan.pdf'));
 }
 
 it('creates one page per image, with its rotation', async () => {
@@ -30,4 +34,22 @@ it('gives a page the height of A4 and the shape of its image', async () => {
 
 it('embeds the JPEG unchanged', async () => {
   expect(Buffer.from(await mergePages([0])).includes(JPEG_BYTES)).toBe(true);
+});
+
+it('lists the offset of every object in the cross-reference table', async () => {
+  const pdf = Buffer.from(await mergePages([0, 0])).toString('latin1');
+
+  const table = pdf.slice(Number(/startxref\n(\d+)/.exec(pdf)![1]));
+  const objectNumbers = [...table.matchAll(/^(\d{10}) 00000 n $/gm)].map(
+    ([, offset]) => /^(\d+) 0 obj/.exec(pdf.slice(Number(offset)))?.[1],
+  );
+
+  expect(objectNumbers).toEqual(['1', '2', '3', '4', '5', '6', '7', '8']);
+});
+
+it('rejects when an image is not written, as on a full iPhone', async () => {
+  const files = createMemoryFileStore();
+  jest.spyOn(files, 'appendFile').mockResolvedValue();
+
+  await expect(mergePages([0], files)).rejects.toThrow('PDF is incomplete');
 });

@@ -10,7 +10,7 @@ import type {
 } from '../services/types';
 import type { QueuedUpload, ScanDraft } from '../store/uploadQueueSlice';
 import { parseJson } from '../utils/parseJson';
-import { createScanPdf } from './scanPdf';
+import { writeScanPdf } from './scanPdf';
 
 /**
  * An upload or draft has a descriptor, its parts and, once a scan was sent or shared, the merged
@@ -126,10 +126,7 @@ export async function prepareUploadFile(
   if (!(await files.hasFile(path))) {
     // The rename keeps a partial PDF from being sent after a process kill.
     const partialPath = createTemporaryPath('scan.pdf');
-    await files.writeBytes(
-      partialPath,
-      await createScanPdf(files, content.pages),
-    );
+    await writeScanPdf(files, content.pages, partialPath);
     await files.moveFile(partialPath, path);
   }
   return { path, fileName: `${name}.pdf`, mimeType: 'application/pdf' };

@@ -30,7 +30,9 @@ it('merges the scan of release 1.0.0 with its rotations', async () => {
 
   const { path } = await prepareUploadFile(services.files, scan);
 
-  const pdf = await PDFDocument.load(await services.files.readBase64(path));
+  const pdf = await PDFDocument.load(
+    services.files.readBytes(path).toString('base64'),
+  );
   expect(pdf.getPages().map(page => page.getRotation().angle)).toEqual([0, 90]);
 });
 

@@ -185,6 +185,7 @@ ROUTES = [
     Route("GET /documents/{document_id}/excerpt", MEMBERS, 200, query=WHOLE_PAGE),
     Route("GET /documents/{document_id}/thumbnail", MEMBERS, 200),
     Route("GET /documents/{document_id}/original", MEMBERS, 200),
+    Route("GET /documents/{document_id}/pages/{page_number}/image", MEMBERS, 200),
     Route("GET /documents/{document_id}/pages/{page_number}/thumbnail", MEMBERS, 200),
     Route("POST /documents/{document_id}/page-edits", MEMBERS, 204, PAGE_EDIT),
     Route("POST /documents/{document_id}/unlock", MEMBERS, 204, {"password": "example"}),

@@ -1,6 +1,8 @@
 from functools import partial
+from io import BytesIO
 
 import pytest
+from PIL import Image
 from sqlalchemy import select
 
 from couvert.accounts.models import Account
@@ -217,3 +219,9 @@ def test_page_thumbnail_is_a_jpeg(client, document_id):
 @pytest.mark.parametrize("page_number", [0, 4])
 def test_missing_page_has_no_thumbnail(client, document_id, page_number):
     assert client.get(f"/documents/{document_id}/pages/{page_number}/thumbnail").status_code == 404
+
+
+def test_page_image_has_a_long_edge_of_1400_pixels(client, document_id):
+    response = client.get(f"/documents/{document_id}/pages/2/image")
+
+    assert Image.open(BytesIO(response.data)).height == pytest.approx(1400, abs=1)

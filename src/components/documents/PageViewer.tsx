@@ -2,40 +2,33 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { getDocumentFilePath, type DocumentDetail } from '../../api/documents';
+import type { DocumentDetail } from '../../api/documents';
 import { useServices } from '../../context/ServicesContext';
-import { useOfflineFile } from '../../hooks/useOfflineFile';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { PageControls } from './PageControls';
-import { PageFrame } from './PageFrame';
+import { useViewerPdf } from './pageFiles';
 import { PagePlaceholder } from './PagePlaceholder';
 import { PageDownloadError, PagesUnavailable } from './PageViewerNotices';
 
 interface PageViewerProps {
   document: DocumentDetail;
   initialPageNumber?: number;
-  /** Makes this a horizontal preview with a full-screen button. Without it, the pages zoom. */
-  onExpand?: (pageNumber: number) => void;
+  onLinkPress(url: string): void;
 }
 
-/** Fills its parent with the pages of `document`, or with the reason why there are none. */
+/** Fills its parent with the zoomable pages of `document`, or with the reason why there are none. */
 export function PageViewer({
   document,
   initialPageNumber = 1,
-  onExpand,
+  onLinkPress,
 }: PageViewerProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { PdfView } = useServices();
-  const pdfQuery = useOfflineFile(
-    document.hasViewerPdf ? getDocumentFilePath(document.id, 'pdf') : null,
-    'pdf',
-    document.renditionVersion,
-  );
+  const pdfQuery = useViewerPdf(document);
   const [pageNumber, setPageNumber] = useState(initialPageNumber);
   const [pageCount, setPageCount] = useState<number | null>(null);
   const [hasRenderError, setHasRenderError] = useState(false);
-  const expandViewer = onExpand && (() => onExpand(pageNumber));
 
   if (!document.hasViewerPdf || hasRenderError) {
     return <PagesUnavailable document={document} />;
@@ -49,39 +42,27 @@ export function PageViewer({
     return <PagePlaceholder />;
   }
 
-  const pages = (
-    <>
+  return (
+    <View style={styles.pages}>
       <PdfView
         uri={pdfQuery.data}
-        layout={onExpand ? 'paged' : 'zoomable'}
+        layout="zoomable"
         initialPageNumber={initialPageNumber}
         onLoad={setPageCount}
         onPageChange={setPageNumber}
-        onPress={expandViewer}
+        onLinkPress={onLinkPress}
         onError={() => setHasRenderError(true)}
-        style={onExpand ? styles.preview : styles.fullScreen}
+        style={styles.pages}
       />
       <PageControls
         pageNumber={pageNumber}
         pageCount={pageCount}
-        onExpand={expandViewer}
-        style={!onExpand && { marginBottom: insets.bottom }}
+        style={{ marginBottom: insets.bottom }}
       />
-    </>
-  );
-  return onExpand ? (
-    <PageFrame
-      hasPreviousPage={pageNumber > 1}
-      hasNextPage={pageCount !== null && pageNumber < pageCount}
-    >
-      {pages}
-    </PageFrame>
-  ) : (
-    <View style={styles.fullScreen}>{pages}</View>
+    </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  preview: { flex: 1, backgroundColor: colors.paper },
-  fullScreen: { flex: 1, backgroundColor: colors.surfaceMuted },
+  pages: { flex: 1, backgroundColor: colors.surfaceMuted },
 }));

@@ -154,7 +154,6 @@ export function SheetFrame({
         // Over-drag and its padding would lift a pinned footer off the bottom edge.
         enableOverDrag={false}
         overDragResistanceFactor={0}
-        enableBlurKeyboardOnGesture
         keyboardBlurBehavior="restore"
         maxDynamicContentSize={maxHeight}
         topInset={insets.top}

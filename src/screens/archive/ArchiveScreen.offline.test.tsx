@@ -21,7 +21,7 @@ async function openOldDocument() {
     server,
     route: ['DocumentDetail', { documentId: DOCUMENT_ID }],
   });
-  await screen.findByTestId('pdf-view');
+  await screen.findByRole('button', { name: 'Page 1 of 3' });
   await waitFor(() =>
     expect(services.keyValueStore.getItem(QUERY_CACHE_STORAGE_KEY)).toContain(
       'Lease 2019',
@@ -42,7 +42,9 @@ it('lists and opens a document that is on the phone', async () => {
 
   await pressButton(/Lease 2019/);
 
-  expect(await screen.findByTestId('pdf-view')).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('button', { name: 'Page 1 of 3' }),
+  ).toBeOnTheScreen();
 });
 
 it('shares the cached PDF', async () => {

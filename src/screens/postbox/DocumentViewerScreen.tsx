@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -7,9 +8,12 @@ import { PageViewer } from '../../components/documents/PageViewer';
 import { AppBar } from '../../components/ui/AppBar';
 import { QueryState } from '../../components/ui/QueryState';
 import { Screen } from '../../components/ui/Screen';
+import { useToast } from '../../context/ToastContext';
 import type { RootScreenProps } from '../../navigation/types';
 import { createThemedStyles } from '../../theme/createThemedStyles';
+import { parseWebLink, type WebLink } from '../../utils/webLinks';
 import { DetailActions } from './detail/DetailActions';
+import { OpenLinkSheet } from './detail/OpenLinkSheet';
 
 export function DocumentViewerScreen({
   route,
@@ -18,6 +22,17 @@ export function DocumentViewerScreen({
   const styles = useStyles();
   const { documentId, pageNumber } = route.params;
   const query = useDocument(documentId);
+  const { showInfoToast } = useToast();
+  const [pressedLink, setPressedLink] = useState<WebLink | null>(null);
+
+  function handleLinkPress(address: string) {
+    const link = parseWebLink(address);
+    if (link) {
+      setPressedLink(link);
+    } else {
+      showInfoToast(t('postbox.viewer.unsupportedLink'));
+    }
+  }
 
   return (
     <Screen>
@@ -29,10 +44,20 @@ export function DocumentViewerScreen({
       <View style={styles.content}>
         <QueryState query={query} placeholder={<PagePlaceholder />}>
           {document => (
-            <PageViewer document={document} initialPageNumber={pageNumber} />
+            <PageViewer
+              document={document}
+              initialPageNumber={pageNumber}
+              onLinkPress={handleLinkPress}
+            />
           )}
         </QueryState>
       </View>
+      {pressedLink && (
+        <OpenLinkSheet
+          link={pressedLink}
+          onClose={() => setPressedLink(null)}
+        />
+      )}
     </Screen>
   );
 }

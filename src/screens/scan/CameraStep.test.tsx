@@ -74,3 +74,16 @@ it('keeps captured pages reachable when access is withdrawn', async () => {
 
   expect(await screen.findByText('1 of 30')).toBeOnTheScreen();
 });
+
+it('explains an interruption and disables the shutter', async () => {
+  await renderScan('granted');
+
+  fireEvent(
+    screen.getByTestId('camera-view', { includeHiddenElements: true }),
+    'interruptionChange',
+    true,
+  );
+
+  expect(screen.getByText(/^The camera is paused/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Capture page' })).toBeDisabled();
+});

@@ -39,18 +39,21 @@ export function PageCamera({
   const cameraRef = useRef<CameraHandle>(null);
   const [capabilities, setCapabilities] = useState<{ hasTorch: boolean }>();
   const [isTorchOn, setIsTorchOn] = useState(false);
+  const [isInterrupted, setIsInterrupted] = useState(false);
   const isFull = pages.length >= MAX_PAGE_COUNT;
   const pageLabel = t('scan.page', {
     number: Math.min(pages.length + 1, MAX_PAGE_COUNT),
   });
-  useAnnouncement(pageLabel);
+  const captureHint = isFull ? t('scan.pageLimit') : t('scan.camera.hint');
+  const interruptionHint = isInterrupted ? t('scan.camera.interrupted') : null;
+  useAnnouncement(interruptionHint ?? pageLabel);
 
   const { runAction: capturePage, isPending: isCapturing } = useDeviceAction(
     async () => {
       if (cameraRef.current) {
-        await onCapture(
-          await compressPage(services, await cameraRef.current.capturePhoto()),
-        );
+        const photoPath = await cameraRef.current.capturePhoto();
+        services.haptics.playFeedback('capture');
+        await onCapture(await compressPage(services, photoPath));
       }
     },
     t('scan.camera.captureFailed'),
@@ -104,6 +107,7 @@ export function PageCamera({
           ref={cameraRef}
           isTorchOn={isTorchOn}
           onReady={setCapabilities}
+          onInterruptionChange={setIsInterrupted}
           onUnavailable={onUnavailable}
           style={StyleSheet.absoluteFill}
         />
@@ -116,12 +120,12 @@ export function PageCamera({
           align="center"
           maxFontSizeMultiplier={maxFontScales.bar}
         >
-          {isFull ? t('scan.pageLimit') : t('scan.camera.hint')}
+          {interruptionHint ?? captureHint}
         </AppText>
       </View>
       <CaptureControls
         pages={pages}
-        canCapture={capabilities !== undefined && !isFull}
+        canCapture={capabilities !== undefined && !isFull && !isInterrupted}
         isCapturing={isCapturing}
         onCapture={capturePage}
         onReview={onReview}

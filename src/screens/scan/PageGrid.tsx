@@ -6,6 +6,7 @@ import Sortable from 'react-native-sortables';
 import { AppText } from '../../components/ui/AppText';
 import { Card } from '../../components/ui/Card';
 import { IconTile } from '../../components/ui/IconTile';
+import { useServices } from '../../context/ServicesContext';
 import type { ScanPage } from '../../store/uploadQueueSlice';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { maxFontScales, spacing } from '../../theme/tokens';
@@ -35,6 +36,7 @@ export function PageGrid({
 }: PageGridProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { haptics } = useServices();
   const isMotionReduced = useReducedMotion();
   const cardWidth =
     (useWindowDimensions().width - (COLUMN_COUNT + 1) * spacing.md) /
@@ -89,6 +91,8 @@ export function PageGrid({
       itemExiting={null}
       keyExtractor={getItemKey}
       renderItem={renderItem}
+      onDragStart={() => haptics.playFeedback('reorder')}
+      onOrderChange={() => haptics.playFeedback('reorder')}
       onDragEnd={({ fromIndex, toIndex }) =>
         handlers.dispatch({
           type: 'move',

@@ -16,6 +16,7 @@ export function CameraView({
   isTorchOn,
   style,
   onReady,
+  onInterruptionChange,
   onUnavailable,
 }: CameraViewProps) {
   const { crashReporter } = useServices();
@@ -25,6 +26,10 @@ export function CameraView({
   const [sessionState, setSessionState] = useState<
     'starting' | 'running' | 'stopped'
   >('starting');
+  const [hasInterruption, setHasInterruption] = useState(false);
+  // A runtime error stops the session without an interruption event.
+  const isInterrupted =
+    isInForeground && (hasInterruption || sessionState === 'stopped');
   const torchMode = isTorchOn ? 'on' : 'off';
 
   useEffect(() => {
@@ -33,9 +38,16 @@ export function CameraView({
     }
   }, [sessionState, hasTorch, onReady]);
 
+  useEffect(() => {
+    onInterruptionChange(isInterrupted);
+  }, [isInterrupted, onInterruptionChange]);
+
   useImperativeHandle(ref, () => ({
     async capturePhoto() {
-      const photo = await photoOutput.capturePhoto({ flashMode: 'off' }, {});
+      const photo = await photoOutput.capturePhoto(
+        { flashMode: 'off', enableShutterSound: false },
+        {},
+      );
       const path = createTemporaryPath('photo.jpg');
       try {
         await photo.saveToFileAsync(await prepareDestination(path));
@@ -68,10 +80,16 @@ export function CameraView({
       implementationMode="compatible"
       resizeMode="cover"
       enableNativeTapToFocusGesture
-      onStarted={() => setSessionState('running')}
+      allowHapticsAndSystemSoundsPlayback
+      onStarted={() => {
+        setSessionState('running');
+        setHasInterruption(false);
+      }}
       onStopped={() =>
         setSessionState(state => (state === 'running' ? 'stopped' : state))
       }
+      onInterruptionStarted={() => setHasInterruption(true)}
+      onInterruptionEnded={() => setHasInterruption(false)}
       onError={handleError}
       style={style}
     />

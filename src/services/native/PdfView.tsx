@@ -15,6 +15,7 @@ export function PdfView({
   onLoad,
   onPageChange,
   onPress,
+  onLinkPress,
   onError,
 }: PdfViewProps) {
   const isPaged = layout === 'paged';
@@ -34,6 +35,7 @@ export function PdfView({
       onLoadComplete={pageCount => onLoad?.(pageCount)}
       onPageChanged={pageNumber => onPageChange?.(pageNumber)}
       onPageSingleTap={() => onPress?.()}
+      onPressLink={url => onLinkPress?.(url)}
       onError={() => onError?.()}
       style={style}
     />

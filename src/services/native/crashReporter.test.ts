@@ -15,6 +15,8 @@ jest.mock('@react-native-firebase/crashlytics', () => ({
   recordError: jest.fn(),
 }));
 
+const enablePromiseRejectionTracker = jest.fn();
+
 function getReportedError() {
   const { message, stack } = jest.mocked(recordError).mock.calls[0][1];
   return { message, stack };
@@ -22,7 +24,10 @@ function getReportedError() {
 
 beforeEach(() => {
   jest.clearAllMocks();
-  Object.assign(globalThis, { __DEV__: false });
+  Object.assign(globalThis, {
+    __DEV__: false,
+    HermesInternal: { enablePromiseRejectionTracker },
+  });
 });
 
 it('reports only the type and the stack frames of an error', () => {
@@ -62,6 +67,15 @@ it('redacts an uncaught error before Crashlytics receives it', () => {
     expect.objectContaining({ message: 'RangeError' }),
     true,
   );
+});
+
+it('reports an unhandled rejection without its message', () => {
+  createCrashReporter();
+  const [{ onUnhandled }] = enablePromiseRejectionTracker.mock.calls[0];
+
+  onUnhandled(0, new SyntaxError('Salary statement.pdf'));
+
+  expect(getReportedError().message).toBe('SyntaxError');
 });
 
 it('does not call Crashlytics without a Firebase configuration', () => {

@@ -7,6 +7,14 @@ import {
 import { ApiError } from '../../api/ApiError';
 import type { CrashReporter } from '../types';
 
+// React Native declares this global as an empty object.
+declare const HermesInternal: {
+  enablePromiseRejectionTracker(options: {
+    allRejections: boolean;
+    onUnhandled(id: number, rejection: unknown): void;
+  }): void;
+};
+
 const STACK_FRAME = /^\s+at /;
 
 /** Keeps the type and the stack frames of `error`. Its message can quote a title or a file name. */
@@ -39,5 +47,12 @@ export function createCrashReporter(): CrashReporter {
   ErrorUtils.setGlobalHandler((error, isFatal) =>
     reportUncaughtError(redactError(error), isFatal),
   );
-  return { recordError: error => recordError(crashlytics, redactError(error)) };
+  const reportError = (error: unknown) =>
+    recordError(crashlytics, redactError(error));
+  // Crashlytics tracks only the `promise` package, which Hermes does not use.
+  HermesInternal.enablePromiseRejectionTracker({
+    allRejections: true,
+    onUnhandled: (_id, rejection) => reportError(rejection),
+  });
+  return { recordError: reportError };
 }

@@ -1,11 +1,9 @@
 import Clipboard from '@react-native-clipboard/clipboard';
-import { getLocales } from 'react-native-localize';
 
-import type { DeviceServices } from '../types';
+import type { CrashReporter, DeviceServices } from '../types';
 import { cameraPermission } from './cameraPermission';
 import { CameraView } from './CameraView';
 import { createConnectivity } from './connectivity';
-import { createCrashReporter } from './crashReporter';
 import { DatePicker } from './DatePicker';
 import { deviceAuthentication } from './deviceAuthentication';
 import { files, initializeFiles } from './files';
@@ -13,6 +11,7 @@ import { haptics } from './haptics';
 import { imageCompressor } from './imageCompressor';
 import { createKeyValueStore } from './keyValueStore';
 import { links } from './links';
+import { locale } from './locale';
 import { PdfView } from './PdfView';
 import { pickers } from './pickers';
 import { secureStore } from './secureStore';
@@ -20,22 +19,19 @@ import { sharing } from './sharing';
 
 export async function createNativeServices(
   apiUrl: string,
+  crashReporter: CrashReporter,
 ): Promise<DeviceServices> {
-  const crashReporter = createCrashReporter();
   await initializeFiles();
   return {
     apiUrl,
     secureStore,
-    keyValueStore: await createKeyValueStore(secureStore, crashReporter),
+    keyValueStore: await createKeyValueStore(secureStore),
     files,
     connectivity: createConnectivity(),
     clipboard: { copyText: text => Clipboard.setString(text) },
     sharing,
     links,
-    locale: {
-      getPreferredLanguages: () =>
-        getLocales().map(({ languageCode }) => languageCode),
-    },
+    locale,
     deviceAuthentication,
     haptics,
     crashReporter,

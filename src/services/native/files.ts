@@ -13,8 +13,7 @@ export const PERMANENT_DIRECTORY = `${fs.dirs.DocumentDir}/couvert`;
 /** react-native-share's FileProvider serves only files below the cache directory. */
 const CACHE_DIRECTORY = `${fs.dirs.CacheDir}/couvert`;
 
-/** Limits the memory and the time on the JavaScript thread that one base64 string takes. */
-const WRITE_CHUNK_BYTES = 48 * 1024;
+const PICKER_FILE_PREFIX = 'rn_image_picker_lib_temp_';
 
 function resolvePath(path: FilePath): string {
   return `${path.startsWith('uploads') ? PERMANENT_DIRECTORY : CACHE_DIRECTORY}/${path}`;
@@ -52,21 +51,26 @@ export const files: FileStore = {
   },
   getSizeBytes: async path => (await fs.stat(resolvePath(path))).size,
   readText: path => fs.readFile(resolvePath(path), 'utf8'),
-  readBase64: path => fs.readFile(resolvePath(path), 'base64'),
   async readFirstBytes(path, byteCount) {
     const slicePath = createTemporaryPath('slice');
     const destination = await prepareDestination(slicePath);
     await fs.slice(resolvePath(path), destination, 0, byteCount);
-    const bytes = decodeFromBase64(await files.readBase64(slicePath));
+    const bytes = decodeFromBase64(await fs.readFile(destination, 'base64'));
     await files.deletePath(slicePath);
     return bytes;
   },
   async writeBytes(path, bytes) {
-    const absolutePath = await prepareDestination(path);
-    for (let offset = 0; offset < bytes.length; offset += WRITE_CHUNK_BYTES) {
-      const chunk = bytes.subarray(offset, offset + WRITE_CHUNK_BYTES);
-      await fs.appendFile(absolutePath, encodeToBase64(chunk), 'base64');
-    }
+    await fs.writeFile(
+      await prepareDestination(path),
+      encodeToBase64(bytes),
+      'base64',
+    );
+  },
+  async appendText(path, text) {
+    await fs.appendFile(resolvePath(path), text, 'utf8');
+  },
+  async appendFile(source, destination) {
+    await fs.appendFile(resolvePath(destination), resolvePath(source), 'uri');
   },
   async copyFile(source, destination) {
     await fs.cp(resolvePath(source), await prepareDestination(destination));
@@ -126,10 +130,21 @@ export async function importFile(
   return { path, sizeBytes: await files.getSizeBytes(path) };
 }
 
+/** On Android, react-native-image-picker writes two copies of each photo and returns one. */
+export async function deletePickerCopies() {
+  const fileNames = await fs.ls(fs.dirs.CacheDir);
+  await Promise.all(
+    fileNames
+      .filter(fileName => fileName.startsWith(PICKER_FILE_PREFIX))
+      .map(fileName => fs.unlink(`${fs.dirs.CacheDir}/${fileName}`)),
+  );
+}
+
 /** Deletes the previous run's temporary files and keeps the permanent ones out of iOS backups. */
 export async function initializeFiles() {
   await Promise.all([
     files.deletePath('temporary'),
+    deletePickerCopies(),
     createDirectory(PERMANENT_DIRECTORY),
   ]);
   if (Platform.OS === 'ios') {

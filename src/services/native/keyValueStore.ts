@@ -1,9 +1,7 @@
 import { encodeToBase64 } from 'pdf-lib';
-import { ERROR_CODE } from 'react-native-keychain';
 import { createMMKV } from 'react-native-mmkv';
 
-import type { CrashReporter, KeyValueStore, SecureStore } from '../types';
-import { getErrorCode } from './errorCodes';
+import type { KeyValueStore, SecureStore } from '../types';
 import { PERMANENT_DIRECTORY } from './files';
 
 // react-native-get-random-values installs this global and ships no types.
@@ -22,21 +20,14 @@ async function createEncryptionKey(secureStore: SecureStore): Promise<string> {
   return newKey;
 }
 
-/** Starts empty if the key is missing or unreadable. `recoverUploads` then rebuilds the queue. */
+/**
+ * Starts empty if the key is missing or lost; `recoverUploads` then rebuilds the queue.
+ * Rejects, and leaves the stored data untouched, if the keychain fails.
+ */
 export async function createKeyValueStore(
   secureStore: SecureStore,
-  crashReporter: CrashReporter,
 ): Promise<KeyValueStore> {
-  const storedKey = await secureStore
-    .getItem(ENCRYPTION_KEY_NAME)
-    .catch(error => {
-      // A locked iPhone refuses the read, but the key is intact and must not be replaced.
-      if (getErrorCode(error) === ERROR_CODE.AUTH_INTERACTION_NOT_ALLOWED) {
-        throw error;
-      }
-      crashReporter.recordError(error);
-      return null;
-    });
+  const storedKey = await secureStore.getItem(ENCRYPTION_KEY_NAME);
   const storage = createMMKV({
     id: 'couvert',
     path: PERMANENT_DIRECTORY,

@@ -3,6 +3,7 @@ import {
   pick,
   type DocumentPickerResponse,
 } from '@react-native-documents/picker';
+import BlobUtil from 'react-native-blob-util';
 import { launchImageLibrary } from 'react-native-image-picker';
 
 import { initializeI18n } from '../../i18n/initializeI18n';
@@ -21,7 +22,9 @@ jest.mock('react-native-image-picker', () => ({
 }));
 jest.mock('react-native-blob-util', () => ({
   fs: {
-    dirs: {},
+    dirs: { CacheDir: '/cache' },
+    ls: async () => ['rn_image_picker_lib_temp_1c2d.jpg'],
+    unlink: jest.fn(),
     exists: async () => false,
     mkdir: jest.fn(),
     mv: jest.fn(),
@@ -100,4 +103,25 @@ it('names a photo that failed to load and returns the others', async () => {
     files: [{ fileName: 'Photo 09.01.2027 (2).png' }],
     unreadableFileNames: ['Photo 09.01.2027 (1).jpg'],
   });
+});
+
+it('deletes the second copy that Android makes of a photo', async () => {
+  jest.mocked(BlobUtil.fs.unlink).mockClear();
+  jest.mocked(launchImageLibrary).mockResolvedValue({
+    assets: [
+      { uri: 'file:///cache/rn_image_picker_lib_temp_8f3a.jpg', fileSize: 1 },
+    ],
+  });
+
+  await pickers.pickPhotos();
+
+  expect(BlobUtil.fs.unlink).toHaveBeenCalledWith(
+    '/cache/rn_image_picker_lib_temp_1c2d.jpg',
+  );
+});
+
+it('rejects when the photo library reports an error', async () => {
+  jest.mocked(launchImageLibrary).mockResolvedValue({ errorCode: 'others' });
+
+  await expect(pickers.pickPhotos()).rejects.toThrow('errorCode=others');
 });

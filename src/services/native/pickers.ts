@@ -12,7 +12,7 @@ import { formatDate, getToday } from '../../utils/dates';
 import { getExtension } from '../filePaths';
 import type { PickerResult, Pickers } from '../types';
 import { getErrorCode } from './errorCodes';
-import { importFile } from './files';
+import { deletePickerCopies, importFile } from './files';
 
 interface Selection {
   /** Undefined if the system could not deliver the file. */
@@ -76,7 +76,7 @@ export const pickers: Pickers = {
           getExtension(fileName),
         mimeType: type,
       })),
-    );
+    ).finally(deletePickerCopies);
   },
 
   async pickFiles() {

@@ -8,16 +8,32 @@ import {
 
 import type { SecureStore } from '../types';
 
+/** Android's Keystore has replaced the key of the entry, or iOS reports `errSecDecode`. */
+const LOST_ENTRY_MESSAGE =
+  /Authentication tag verification failed|Unable to decode the provided data/;
+
 function getKeychainService(key: string): string {
   return `ch.couvert.app.${key}`;
 }
 
+/** The library gives transient and permanent errors the same codes, so the message decides. */
+function isEntryLost(error: unknown): boolean {
+  return error instanceof Error && LOST_ENTRY_MESSAGE.test(error.message);
+}
+
 export const secureStore: SecureStore = {
   async getItem(key) {
-    const credentials = await getGenericPassword({
-      service: getKeychainService(key),
-    });
-    return credentials ? credentials.password : null;
+    try {
+      const credentials = await getGenericPassword({
+        service: getKeychainService(key),
+      });
+      return credentials ? credentials.password : null;
+    } catch (error) {
+      if (isEntryLost(error)) {
+        return null;
+      }
+      throw error;
+    }
   },
   async setItem(key, value) {
     await setGenericPassword(key, value, {

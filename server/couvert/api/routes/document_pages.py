@@ -21,6 +21,8 @@ from couvert.extraction.results import THUMBNAIL_MIME_TYPE
 from couvert.ingestion import page_editing, unlocking
 
 PAGE_THUMBNAIL_LONG_EDGE = 480
+# The page preview is about 450 pt high on a display with three pixels per point.
+PAGE_IMAGE_LONG_EDGE = 1400
 
 blueprint = ApiBlueprint("document_pages", __name__)
 
@@ -50,15 +52,15 @@ def unlock_document(body: DocumentPassword, document_id: UUID) -> None:
 @blueprint.response(200, BINARY_SCHEMA, content_type=THUMBNAIL_MIME_TYPE)
 def download_page_thumbnail(document_id: UUID, page_number: int) -> Response:
     """Download the thumbnail of a page of the viewer PDF. Pages count from 1."""
-    document = get_document(get_current_membership().account_id, document_id)
-    if document.viewer_file_key is None or not 1 <= page_number <= (document.page_count or 0):
-        raise NotFoundError(f"Document {document_id} has no page {page_number}")
-    pdf = read_file(document.viewer_file_key)
-    try:
-        thumbnail = render_page_thumbnail(pdf, page_number - 1, PAGE_THUMBNAIL_LONG_EDGE)
-    except PdfiumError as error:
-        raise NotFoundError(f"Page {page_number} of document {document_id} is damaged") from error
-    return Response(thumbnail, content_type=THUMBNAIL_MIME_TYPE)
+    return _create_page_response(document_id, page_number, PAGE_THUMBNAIL_LONG_EDGE)
+
+
+@blueprint.get("/documents/<uuid:document_id>/pages/<int:page_number>/image")
+@require_membership()
+@blueprint.response(200, BINARY_SCHEMA, content_type=THUMBNAIL_MIME_TYPE)
+def download_page_image(document_id: UUID, page_number: int) -> Response:
+    """Download a page of the viewer PDF in a readable size. Pages count from 1."""
+    return _create_page_response(document_id, page_number, PAGE_IMAGE_LONG_EDGE)
 
 
 @blueprint.get("/documents/<uuid:document_id>/original")
@@ -74,3 +76,15 @@ def download_whole_original(document_id: UUID) -> Response:
         original.size_bytes,
         get_original_name(document),
     )
+
+
+def _create_page_response(document_id: UUID, page_number: int, long_edge: int) -> Response:
+    document = get_document(get_current_membership().account_id, document_id)
+    if document.viewer_file_key is None or not 1 <= page_number <= (document.page_count or 0):
+        raise NotFoundError(f"Document {document_id} has no page {page_number}")
+    pdf = read_file(document.viewer_file_key)
+    try:
+        image = render_page_thumbnail(pdf, page_number - 1, long_edge)
+    except PdfiumError as error:
+        raise NotFoundError(f"Page {page_number} of document {document_id} is damaged") from error
+    return Response(image, content_type=THUMBNAIL_MIME_TYPE)

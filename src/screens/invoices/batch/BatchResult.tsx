@@ -1,4 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -15,6 +16,7 @@ import { ListGroupItem } from '../../../components/ui/ListGroupItem';
 import { ListRow } from '../../../components/ui/ListRow';
 import { RefreshableList } from '../../../components/ui/RefreshableList';
 import { SectionHeader } from '../../../components/ui/SectionHeader';
+import { useServices } from '../../../context/ServicesContext';
 import { useDisclosure } from '../../../hooks/useDisclosure';
 import { spacing } from '../../../theme/tokens';
 import { formatDate } from '../../../utils/dates';
@@ -33,6 +35,7 @@ interface BatchResultProps {
 export function BatchResult({ batch, submission }: BatchResultProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { haptics } = useServices();
   const tagSheet = useDisclosure();
   const { isPending } = submission;
   const { data, refetch } = useConfirmedPayments(
@@ -48,10 +51,16 @@ export function BatchResult({ batch, submission }: BatchResultProps) {
   const documents = data?.documentsToArchive ?? [];
   const canRetry = unconfirmedItems.length > 0;
   const isSending = isPending && canRetry;
-  const isComplete =
-    payments.length === batch.items.length && batch.excludedIds.length === 0;
+  const areAllScheduled = payments.length === batch.items.length;
+  const isComplete = areAllScheduled && batch.excludedIds.length === 0;
   // A failure of a later request could not be shown.
   usePreventRemove(isSending, () => {});
+
+  useEffect(() => {
+    if (areAllScheduled) {
+      haptics.playFeedback('success');
+    }
+  }, [areAllScheduled, haptics]);
 
   return (
     <>

@@ -38,7 +38,7 @@ export function usePaymentSubmission(
 ) {
   const { t } = useTranslation();
   const { showToast, showInfoToast, showErrorToast } = useToast();
-  const { deviceAuthentication } = useServices();
+  const { deviceAuthentication, haptics } = useServices();
   const payment = usePayInvoice(detail.invoice.id);
   const { error, reportFailure, closeSheet } = useSheetFailure(onClose);
   const hasSentRequestRef = useRef(false);
@@ -51,6 +51,9 @@ export function usePaymentSubmission(
       failed: showErrorToast,
       open: showInfoToast,
     }[status];
+    if (status === 'scheduled' || status === 'paid') {
+      haptics.playFeedback('success');
+    }
     showStatusToast(t(`invoices.confirmation.result.${status}`));
     closeSheet();
   }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
 
 import type { DocumentDetail } from '../../../api/documents';
-import { PageViewer } from '../../../components/documents/PageViewer';
+import { PagePreview } from '../../../components/documents/PagePreview';
 import { DocumentInvoices } from '../../../components/invoices/DocumentInvoices';
 import { Button } from '../../../components/ui/Button';
 import { FormContent } from '../../../components/ui/FormContent';
@@ -70,7 +70,8 @@ export function DetailContent({
           {isEditable && document.extractionStatus === 'password_protected' ? (
             <UnlockForm document={document} />
           ) : (
-            <PageViewer
+            <PagePreview
+              key={document.renditionVersion}
               document={document}
               onExpand={pageNumber =>
                 navigation.navigate('DocumentViewer', {

@@ -6,10 +6,10 @@ import { ListGroup } from '../../../components/ui/ListGroup';
 import { PropertyRow } from '../../../components/ui/PropertyRow';
 import { useServices } from '../../../context/ServicesContext';
 import { useSheetFailure } from '../../../hooks/useSheetFailure';
-import type { MailLink } from './documentMail';
+import type { WebLink } from '../../../utils/webLinks';
 
 interface OpenLinkSheetProps extends SheetProps {
-  link: MailLink;
+  link: WebLink;
 }
 
 /** Names the host of `link`, which its text can conceal, before the browser opens it. */

@@ -31,7 +31,9 @@ it('shows the pages once the password is accepted', async () => {
 
   await pressButton('Unlock');
 
-  expect(await screen.findByTestId('pdf-view')).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('button', { name: 'Page 1 of 3' }),
+  ).toBeOnTheScreen();
   expect(server.getRequests('post', UNLOCK_PATH)[0].body).toEqual({
     password: ' 1988',
   });
