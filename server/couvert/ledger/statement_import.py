@@ -76,7 +76,7 @@ def _add_row(
         value_date=transaction.value_date or get_today(),
         review_reason=review_reason,
         reference=transaction.reference,
-        end_to_end_id=transaction.end_to_end_id,
+        end_to_end_id=next(iter(transaction.order_ids), None),
         description=transaction.description,
     )
     db.session.add(row)

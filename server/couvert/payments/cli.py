@@ -30,9 +30,10 @@ from couvert.payments.reconciliation import (
     reconcile_debits,
     refund_returned_payments,
 )
-from couvert.swiss_payments.camt.parser import InvalidCamtError, parse_camt
+from couvert.swiss_payments.camt.parser import parse_camt
 from couvert.swiss_payments.camt.transactions import CamtTransaction
 from couvert.swiss_payments.references import normalize_reference
+from couvert.swiss_payments.xml_messages import InvalidMessageError
 
 FINAL_STATUSES = [status for status in PaymentStatus if status not in UNSETTLED_STATUSES]
 
@@ -153,7 +154,7 @@ def _print_row(*columns: object) -> None:
 def _parse_file(path: Path) -> list[CamtTransaction]:
     try:
         return parse_camt(path.read_bytes())
-    except (OSError, InvalidCamtError) as error:
+    except (OSError, InvalidMessageError) as error:
         raise click.ClickException(f"{path}: {error}") from error
 
 

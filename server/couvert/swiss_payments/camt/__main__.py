@@ -4,8 +4,9 @@ import argparse
 import json
 from pathlib import Path
 
-from couvert.swiss_payments.camt.parser import InvalidCamtError, parse_camt
+from couvert.swiss_payments.camt.parser import parse_camt
 from couvert.swiss_payments.camt.transactions import CamtTransaction, Direction
+from couvert.swiss_payments.xml_messages import InvalidMessageError
 
 TransactionJson = dict[str, str | None]
 
@@ -37,7 +38,7 @@ def main() -> None:
     path = parser.parse_args().file
     try:
         transactions = parse_camt(path.read_bytes())
-    except (OSError, InvalidCamtError) as error:
+    except (OSError, InvalidMessageError) as error:
         raise SystemExit(f"{path}: {error}") from error
     print(json.dumps(group_transactions(transactions), indent=2))
 

@@ -38,6 +38,7 @@ class CamtTransaction:
         reference: The structured reference, else one in the free text; upper case, no spaces.
         entry_id: The entry's `AcctSvcrRef`.
         transaction_id: The transaction's `AcctSvcrRef`, else its `UETR`.
+        order_ids: The `EndToEndId`, `InstrId`, `PmtInfId` and `MsgId` of the payer's order.
         description: The other party's name and the free text, for the operator's review.
         is_batch_total: Whether this is the sum of several transactions without details.
         has_sum_mismatch: Whether the entry's transactions differ from the entry's amount.
@@ -52,12 +53,13 @@ class CamtTransaction:
     is_booked: bool
     is_reversal: bool
     reference: str | None
+    booking_date: date | None
     value_date: date | None
     entry_id: str | None
     transaction_id: str | None
     uetr: str | None
     detail_level: DetailLevel
-    end_to_end_id: str | None
+    order_ids: tuple[str, ...]
     description: str
     is_batch_total: bool
     has_sum_mismatch: bool

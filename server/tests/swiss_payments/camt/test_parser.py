@@ -3,8 +3,9 @@ from datetime import date
 import pytest
 
 from couvert.swiss_payments.camt.free_text import find_reference_in_text
-from couvert.swiss_payments.camt.parser import InvalidCamtError, parse_camt
+from couvert.swiss_payments.camt.parser import parse_camt
 from couvert.swiss_payments.camt.transactions import iterate_booked_transactions
+from couvert.swiss_payments.xml_messages import InvalidMessageError
 from tests.factories.camt import build_camt, build_details, build_entry
 
 QR_REFERENCE = "210000000003139471430009017"
@@ -28,7 +29,7 @@ QR_REFERENCE = "210000000003139471430009017"
     ],
 )
 def test_invalid_file_is_refused_with_its_cause(content, expected_message):
-    with pytest.raises(InvalidCamtError, match=expected_message):
+    with pytest.raises(InvalidMessageError, match=expected_message):
         parse_camt(content)
 
 

@@ -1,4 +1,4 @@
-"""For any input, the parser returns well-formed transactions or raises `InvalidCamtError`."""
+"""For any input, the parser returns well-formed transactions or raises `InvalidMessageError`."""
 
 from xml.etree import ElementTree
 
@@ -6,9 +6,10 @@ from hypothesis import given, settings
 from hypothesis import strategies as st
 
 from couvert.swiss_payments.camt.free_text import find_reference_in_text
-from couvert.swiss_payments.camt.parser import InvalidCamtError, parse_camt
+from couvert.swiss_payments.camt.parser import parse_camt
 from couvert.swiss_payments.references import create_qr_reference
 from couvert.swiss_payments.separators import group_characters
+from couvert.swiss_payments.xml_messages import InvalidMessageError
 from tests.factories.camt import CAMT_DIRECTORY, build_camt, build_entry
 
 samples = st.sampled_from(sorted(CAMT_DIRECTORY.glob("*.xml"))).map(lambda path: path.read_bytes())
@@ -19,7 +20,7 @@ indexes = st.integers(min_value=0, max_value=10_000)
 def assert_parsed_or_refused(content):
     try:
         transactions = parse_camt(content)
-    except InvalidCamtError:
+    except InvalidMessageError:
         return
     for transaction in transactions:
         assert 0 <= transaction.amount < 10**10

@@ -1,0 +1,1 @@
+"""Checks what Couvert and its test banks exchange against the published schemas."""
