@@ -112,6 +112,7 @@ export function buildProfile(overrides: Partial<Profile> = {}): Profile {
       documentReminder: true,
       invoiceDue: true,
       paymentFailed: true,
+      paymentOverdue: true,
       consentExpiring: true,
     },
     deletionDueAt: null,

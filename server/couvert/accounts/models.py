@@ -55,6 +55,7 @@ class NotificationKind(StrEnum):
     DOCUMENT_REMINDER = "document_reminder"
     INVOICE_DUE = "invoice_due"
     PAYMENT_FAILED = "payment_failed"
+    PAYMENT_OVERDUE = "payment_overdue"
     CONSENT_EXPIRING = "consent_expiring"
 
 

@@ -40,6 +40,8 @@ class TaskName(StrEnum):
     # payments/tasks.py
     PROCESS_PAYMENT = auto()
     ENQUEUE_DUE_PAYMENTS = auto()
+    POLL_BANK = auto()
+    REVOKE_CONSENT = auto()
     DELETE_EXPIRED_CONSENT_STATES = auto()
 
     # reminders/tasks.py

@@ -35,8 +35,12 @@ QUEUE_BY_TASK_NAME = {
     TaskName.RECOGNIZE_TEXT: Queue.OCR,
     TaskName.PROCESS_PAYMENT: Queue.PAYMENTS,
     TaskName.ENQUEUE_DUE_PAYMENTS: Queue.PAYMENTS,
+    TaskName.POLL_BANK: Queue.PAYMENTS,
+    TaskName.REVOKE_CONSENT: Queue.PAYMENTS,
     TaskName.DELETE_EXPIRED_CONSENT_STATES: Queue.PAYMENTS,
 }
+# Within a queue, a worker takes the lowest number first. Any other task has 0.
+PRIORITY_BY_TASK_NAME = {TaskName.POLL_BANK: 9, TaskName.REVOKE_CONSENT: 9}
 
 
 class TransactionalTask(Task):  # type: ignore[type-arg]  # Task is generic only in its stubs.
@@ -80,7 +84,10 @@ def init_task_queue(app: Flask, settings: Settings, beat_schedule: Mapping[str, 
         **build_broker_options(settings),
         broker_connection_max_retries=None,
         task_default_queue=Queue.DEFAULT.value,
-        task_routes={name: {"queue": queue.value} for name, queue in QUEUE_BY_TASK_NAME.items()},
+        task_routes={
+            name: {"queue": queue.value, "priority": PRIORITY_BY_TASK_NAME.get(name, 0)}
+            for name, queue in QUEUE_BY_TASK_NAME.items()
+        },
         task_publish_retry_policy={"max_retries": 1},
         task_ignore_result=True,
         task_time_limit=DEFAULT_TIME_LIMIT_SECONDS,

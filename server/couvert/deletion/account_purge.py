@@ -20,6 +20,7 @@ from couvert.core.task_queue import enqueue_after_commit
 from couvert.deletion.login_purge import erase_private_details
 from couvert.deletion.models import PendingFilePurge
 from couvert.payments.retention import has_unsettled_payment
+from couvert.payments.revocations import revoke_account_consents
 
 DELAY_NOTIFICATION_INTERVAL = timedelta(days=7)
 
@@ -65,6 +66,7 @@ def purge_account(account_id: UUID) -> None:
         return
 
     stop_redirecting(account_id)
+    revoke_account_consents(account_id)
     for user in db.session.scalars(select_member_users(account_id)).all():
         emit_membership_revoked(account_id, user.id)
         queue_mail(

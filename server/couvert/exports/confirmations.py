@@ -49,7 +49,7 @@ def write_confirmations(
     return [
         Confirmation(
             sanitize_stem(f"{invoice.status_date} {title} - {payment.creditor_name}"),
-            render_html(payment_id=payment.id, rows=_list_rows(invoice, payment, language)),
+            render_html(payment=payment, rows=_list_rows(invoice, payment, language)),
         )
         for invoice, payment in payments
     ]

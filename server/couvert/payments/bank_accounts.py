@@ -10,7 +10,8 @@ from couvert.core.clock import get_now
 from couvert.core.database import db
 from couvert.core.errors import NotFoundError
 from couvert.payments.errors import BankAccountInUseError
-from couvert.payments.models import UNSETTLED_STATUSES, BankAccount, BankAccountStatus, Payment
+from couvert.payments.models import UNSETTLED_STATUSES, BankAccount, Payment
+from couvert.payments.revocations import release_consent
 
 
 def list_bank_accounts(account_id: UUID) -> Sequence[BankAccount]:
@@ -31,7 +32,9 @@ def lock_bank_account(account_id: UUID, bank_account_id: UUID) -> BankAccount:
 
 
 def remove_bank_account(account_id: UUID, bank_account_id: UUID) -> None:
-    """Unlink the bank account and erase its consent token. A repetition does nothing.
+    """Unlink the bank account, and revoke its consent unless another one shares that.
+
+    A repetition does nothing.
 
     Raises:
         BankAccountInUseError: If it has a pending or sent payment.
@@ -45,19 +48,25 @@ def remove_bank_account(account_id: UUID, bank_account_id: UUID) -> None:
     )
     if db.session.scalar(select(is_in_use)):
         raise BankAccountInUseError(f"Bank account {bank_account_id} has an unsettled payment")
+    consent_id = bank_account.consent.id
     bank_account.is_removed = True
-    bank_account.consent_token = ""
+    bank_account.bank_consent = None
     publish_bank_account(bank_account)
+    release_consent(consent_id)
 
 
 def mark_consent_expired(bank_account: BankAccount) -> None:
-    """Record that the bank refused the loaded consent, unless it has been renewed since."""
-    refused_token = bank_account.consent_token
-    db.session.refresh(bank_account, with_for_update={"key_share": True})
-    is_renewed = bank_account.consent_token != refused_token
-    if not is_renewed and bank_account.status is BankAccountStatus.ACTIVE:
-        bank_account.consent_expires_at = get_now()
-        publish_bank_account(bank_account)
+    """Record that the bank refused the loaded consent, for the bank accounts that still use it."""
+    active_bank_accounts = db.session.scalars(
+        _select_bank_accounts(bank_account.account_id)
+        .where(BankAccount.bank_consent_id == bank_account.bank_consent_id)
+        .where(BankAccount.consent_expires_at > get_now())
+        .order_by(BankAccount.id)
+        .with_for_update(key_share=True)
+    ).all()
+    for active_bank_account in active_bank_accounts:
+        active_bank_account.consent_expires_at = get_now()
+        publish_bank_account(active_bank_account)
 
 
 def publish_bank_account(bank_account: BankAccount) -> None:

@@ -24,10 +24,12 @@ from couvert.invoices.validation import find_field_errors
 from couvert.invoices.warnings import InvoiceWarning, WarningKind, find_warnings
 from couvert.ledger.movements import debit_payment
 from couvert.payments.bank_accounts import lock_bank_account
+from couvert.payments.bank_schedules import TASK_LEASE
+from couvert.payments.debtors import get_ultimate_debtor
 from couvert.payments.errors import ConsentExpiredError, WarningNotConfirmedError
 from couvert.payments.limits import find_execution_date_error, find_transaction_account_error
 from couvert.payments.models import BankAccount, BankAccountStatus, Payment, SourceType
-from couvert.payments.tasks import TASK_LEASE
+from couvert.payments.user_devices import find_request_device
 
 
 @dataclass(frozen=True)
@@ -173,6 +175,8 @@ def _add_payment(membership: Membership, invoice: Invoice, request: PaymentReque
         amount=invoice.amount,
         currency=invoice.currency,
         execution_date=request.execution_date,
+        ultimate_debtor=get_ultimate_debtor(invoice),
+        user_device=find_request_device() if request.bank_account_id else None,
         next_poll_at=get_now() + TASK_LEASE,
     )
     db.session.add(payment)

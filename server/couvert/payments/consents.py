@@ -1,13 +1,13 @@
 """Links a bank account through OAuth 2.0 with a single-use state and PKCE."""
 
+from collections.abc import Collection
 from dataclasses import dataclass
 from datetime import timedelta
 from uuid import UUID
 
 from authlib.common.security import generate_token
 from authlib.oauth2.rfc7636 import create_s256_code_challenge
-from sqlalchemy import delete, select, update
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import delete, select
 
 from couvert.accounts.models import Membership
 from couvert.accounts.permissions import Permission, require_permission, require_verified_address
@@ -18,21 +18,37 @@ from couvert.core.database import db
 from couvert.core.encryption import compute_keyed_hash
 from couvert.core.errors import CommonFieldError, InvalidInputError
 from couvert.core.translations import Language
-from couvert.payments.bank_accounts import lock_bank_account, publish_bank_account
+from couvert.payments.bank_accounts import list_bank_accounts, lock_bank_account
+from couvert.payments.bank_linking import link_bank_accounts
 from couvert.payments.errors import InvalidConsentError
-from couvert.payments.gateway import Bank, Consent, ConsentRequest, get_bank_gateway
-from couvert.payments.models import UNSETTLED_STATUSES, BankAccount, Payment, PendingConsent
+from couvert.payments.gateway import Bank, ConsentRequest, ConsentResponse, get_bank_gateway
+from couvert.payments.models import BankAccount, BankConsent, PendingConsent
+from couvert.payments.user_devices import find_request_device
 
 CONSENT_TIMEOUT = timedelta(minutes=30)
 TOKEN_LENGTH = 48
 
 
 @dataclass(frozen=True)
+class OfferedAccount:
+    iban: str
+    name: str | None
+    is_linked: bool
+
+
+@dataclass(frozen=True)
 class ConsentResult:
-    """`bank_account` is None if the user declined."""
+    """A declined consent has neither `bank_account` nor `offered_accounts`.
+
+    Attributes:
+        bank_account: The first of the bank accounts that the consent has linked.
+        offered_accounts: The accounts to select from, while the consent has linked none.
+    """
 
     account_id: UUID
+    bank_name: str
     bank_account: BankAccount | None
+    offered_accounts: list[OfferedAccount] | None
 
 
 def start_consent(
@@ -62,15 +78,19 @@ def start_consent(
     )
     db.session.flush()
     code_challenge = create_s256_code_challenge(code_verifier)
-    request = ConsentRequest(bank.id, state, code_challenge, _get_redirect_uri(), language, iban)
+    request = ConsentRequest(
+        bank.id, state, code_challenge, get_bank_return_url(), language, iban, find_request_device()
+    )
     return get_bank_gateway().start_consent(request)
 
 
-def complete_consent(user_id: UUID, state: str, code: str | None) -> ConsentResult:
-    """Link the bank account, or renew it if its IBAN is known. Without `code`, the user declined.
+def complete_consent(
+    user_id: UUID, state: str, code: str | None, issuer: str | None = None
+) -> ConsentResult:
+    """Store the consent, and link its account if it covers one. Without `code`, the user declined.
 
     `state` selects the account, since the app can have switched to another one meanwhile.
-    A repetition with the same `code` returns the first result.
+    A repetition with the same `code` does not call the bank again.
 
     Raises:
         InvalidConsentError: If `state` is used, expired or another user's, or `code` is wrong.
@@ -78,11 +98,32 @@ def complete_consent(user_id: UUID, state: str, code: str | None) -> ConsentResu
     pending = _lock_pending_consent(user_id, state)
     code_hash = compute_keyed_hash("consent-code", pending.id, code or "")
     if pending.code_hash is None:
-        pending.bank_account = _link_bank_account(pending, code) if code else None
+        if code:
+            _exchange_code(pending, state, code, issuer)
         pending.code_hash = code_hash
     elif pending.code_hash != code_hash:
         raise InvalidConsentError("state was used with another code")
-    return ConsentResult(pending.account_id, pending.bank_account)
+    return _build_result(pending)
+
+
+def select_accounts(user_id: UUID, state: str, ibans: Collection[str]) -> ConsentResult:
+    """Link `ibans`, of the accounts that the consent offers. A repetition returns the first result.
+
+    Raises:
+        InvalidConsentError: If `state` is expired or another user's, or has no consent.
+        InvalidInputError: If the consent does not offer each of `ibans`.
+    """
+    pending = _lock_pending_consent(user_id, state)
+    if pending.bank_account is None:
+        if pending.bank_consent is None:
+            raise InvalidConsentError("state has no completed consent")
+        selected = [item.iban for item in pending.granted_accounts or [] if item.iban in ibans]
+        if set(selected) != set(ibans):
+            raise InvalidInputError(
+                "ibans has an account that is not offered", {"ibans": CommonFieldError.INVALID}
+            )
+        _link_accounts(pending, pending.bank_consent, selected)
+    return _build_result(pending)
 
 
 def delete_expired_states() -> None:
@@ -103,43 +144,45 @@ def _lock_pending_consent(user_id: UUID, state: str) -> PendingConsent:
     return pending
 
 
-def _link_bank_account(pending: PendingConsent, code: str) -> BankAccount:
-    consent = get_bank_gateway().complete_consent(
-        pending.bank_id, code, pending.code_verifier, _get_redirect_uri()
+def _exchange_code(pending: PendingConsent, state: str, code: str, issuer: str | None) -> None:
+    response = ConsentResponse(
+        bank_id=pending.bank_id,
+        state=state,
+        code=code,
+        code_verifier=pending.code_verifier,
+        redirect_uri=get_bank_return_url(),
+        issuer=issuer,
+        user_device=find_request_device(),
     )
-    bank_account = _save_bank_account(pending.account_id, pending.bank_name, consent)
-    _resume_polling(bank_account.id)
-    publish_bank_account(bank_account)
-    return bank_account
-
-
-def _save_bank_account(account_id: UUID, bank_name: str, consent: Consent) -> BankAccount:
-    consent_values = {
-        "bank_id": consent.bank_id,
-        "bank_name": bank_name,
-        "consent_token": consent.token,
-        "consent_expires_at": consent.expires_at,
-        "is_removed": False,
-    }
-    iban_hash = compute_keyed_hash("bank-account-iban", account_id, consent.iban)
-    return db.session.scalars(
-        insert(BankAccount)
-        .values(account_id=account_id, iban=consent.iban, iban_hash=iban_hash, **consent_values)
-        .on_conflict_do_update(index_elements=["account_id", "iban_hash"], set_=consent_values)
-        .returning(BankAccount)
-        .execution_options(populate_existing=True)
-    ).one()
-
-
-def _resume_polling(bank_account_id: UUID) -> None:
-    """Poll now the payments that waited for a new consent. Locked ones are being polled."""
-    waiting_ids = (
-        select(Payment.id)
-        .where(Payment.bank_account_id == bank_account_id, Payment.status.in_(UNSETTLED_STATUSES))
-        .with_for_update(key_share=True, skip_locked=True)
+    grant = get_bank_gateway().complete_consent(response)
+    pending.granted_accounts = list(grant.accounts)
+    pending.expires_at = get_now() + CONSENT_TIMEOUT
+    pending.bank_consent = BankConsent(
+        account_id=pending.account_id,
+        bank_id=pending.bank_id,
+        token=grant.token,
+        expires_at=grant.expires_at,
     )
-    db.session.execute(
-        update(Payment).where(Payment.id.in_(waiting_ids)).values(next_poll_at=get_now())
+    db.session.flush()
+    if len(grant.accounts) == 1:
+        _link_accounts(pending, pending.bank_consent, [grant.accounts[0].iban])
+
+
+def _link_accounts(pending: PendingConsent, consent: BankConsent, ibans: list[str]) -> None:
+    pending.bank_account = link_bank_accounts(consent, pending.bank_name, ibans)[0]
+    pending.granted_accounts = None
+
+
+def _build_result(pending: PendingConsent) -> ConsentResult:
+    offered_accounts = None
+    if pending.granted_accounts is not None:
+        linked_ibans = {item.iban for item in list_bank_accounts(pending.account_id)}
+        offered_accounts = [
+            OfferedAccount(item.iban, item.name, is_linked=item.iban in linked_ibans)
+            for item in pending.granted_accounts
+        ]
+    return ConsentResult(
+        pending.account_id, pending.bank_name, pending.bank_account, offered_accounts
     )
 
 
@@ -154,5 +197,6 @@ def _hash_state(state: str) -> bytes:
     return compute_keyed_hash("consent-state", state)
 
 
-def _get_redirect_uri() -> str:
-    return f"{get_settings().app_link_base_url}bank-consent"
+def get_bank_return_url() -> str:
+    """Return the page to which banks redirect. They accept only HTTPS, and it opens the app."""
+    return f"{get_settings().public_base_url}/web/bank-consent"

@@ -14,6 +14,10 @@ class BankUnavailableError(UnavailableError):
     code = "bank_unavailable"
 
 
+class BankNotReachedError(BankUnavailableError):
+    """The request was certainly not sent, so repeating it is safe without an idempotency key."""
+
+
 class ConsentExpiredError(ConflictError):
     """The consent has expired or was revoked. The user has to reconnect the bank account."""
 
@@ -32,6 +36,18 @@ class BankAccountInUseError(ConflictError):
 
 class PaymentNotCancellableError(ConflictError):
     code = "payment_not_cancellable"
+
+
+class PaymentNotSettleableError(ConflictError):
+    """The bank has settled the payment, or can still be expected to."""
+
+    code = "payment_not_settleable"
+
+
+class PaymentOutcomeUnknownError(ConflictError):
+    """Only the user's e-banking shows whether the bank holds the payment."""
+
+    code = "payment_outcome_unknown"
 
 
 class WarningNotConfirmedError(ConflictError):

@@ -24,8 +24,9 @@ from couvert.payments.ebanking.models import PaymentFile
 from couvert.payments.ebanking.qr_bills import find_qr_bill_error
 from couvert.payments.ebanking.queries import find_current_file
 from couvert.payments.errors import PaymentFieldError
-from couvert.payments.gateway import PaymentStatus
+from couvert.payments.gateway import PaymentNotice, PaymentStatus
 from couvert.payments.limits import find_transaction_account_error, get_latest_execution_date
+from couvert.payments.manual_settlement import is_settleable_by_user
 from couvert.payments.models import Payment
 
 
@@ -49,6 +50,7 @@ class InvoiceDetail:
     payment_file: PaymentFile | None
     can_pay: bool
     can_cancel: bool
+    can_settle: bool
     can_check: bool
     can_archive_document: bool
     can_mark_paid: bool
@@ -81,7 +83,8 @@ def get_invoice_detail(membership: Membership, invoice_id: UUID) -> InvoiceDetai
         qr_bill_error=find_qr_bill_error(invoice),
         payment_file=find_current_file(membership, invoice) if may_pay else None,
         can_pay=may_pay and invoice.can_edit,
-        can_cancel=may_pay and payment is not None and payment.status is PaymentStatus.PENDING,
+        can_cancel=may_pay and payment is not None and _is_cancellable(payment),
+        can_settle=may_pay and payment is not None and is_settleable_by_user(payment),
         can_check=(
             may_change
             and invoice.can_edit
@@ -100,6 +103,11 @@ def get_invoice_detail(membership: Membership, invoice_id: UUID) -> InvoiceDetai
         and (repeat is not None or is_repeatable(invoice)),
         repeat=repeat,
     )
+
+
+def _is_cancellable(payment: Payment) -> bool:
+    is_known = payment.notice is not PaymentNotice.OUTCOME_UNKNOWN
+    return is_known and payment.status is PaymentStatus.PENDING
 
 
 def _is_in_postbox(document: Document | None) -> bool:

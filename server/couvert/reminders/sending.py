@@ -85,6 +85,7 @@ def _select_reminders() -> Subquery:
     subjects_by_kind = {
         NotificationKind.INVOICE_DUE: _select_due_invoices(),
         NotificationKind.PAYMENT_FAILED: _select_failed_payments(),
+        NotificationKind.PAYMENT_OVERDUE: _select_overdue_payments(),
         NotificationKind.CONSENT_EXPIRING: _select_expiring_consents(),
     }
     return union_all(
@@ -105,6 +106,10 @@ def _select_failed_payments() -> Select[UUID, UUID, date]:
         .join(Invoice, Invoice.id == Payment.invoice_id)
         .where(Payment.status == PaymentStatus.REJECTED, Invoice.status == InvoiceStatus.FAILED)
     )
+
+
+def _select_overdue_payments() -> Select[UUID, UUID, date]:
+    return select(Payment.account_id, Payment.id, Payment.execution_date).where(Payment.is_overdue)
 
 
 def _select_expiring_consents() -> Select[UUID, UUID, date]:

@@ -4,6 +4,10 @@ from dataclasses import dataclass
 
 from couvert.swiss_payments.iban import create_iban
 
+ACCOUNT_NAMES = ("Current account", "Savings account")
+# In place of an IBAN: a consent for both accounts.
+ALL_ACCOUNTS = "all"
+
 
 @dataclass(frozen=True)
 class FakeBank:

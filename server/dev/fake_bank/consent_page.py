@@ -7,11 +7,11 @@ from flask import Blueprint, abort, redirect, render_template, request
 from pydantic import TypeAdapter, ValidationError
 from werkzeug import Response
 
-from couvert.core.config import get_settings
 from couvert.core.translations import translate
+from couvert.payments.consents import get_bank_return_url
 from couvert.payments.gateway import ConsentRequest
 from couvert.swiss_payments.iban import format_iban
-from dev.fake_bank.banks import BANKS
+from dev.fake_bank.banks import ALL_ACCOUNTS, BANKS
 from dev.fake_bank.gateway import CONSENT_LIFETIME, CONSENT_PAGE_PATH, get_fake_bank
 
 blueprint = Blueprint(
@@ -31,6 +31,7 @@ def show_consent_page() -> str:
         "fake_bank_consent.html",
         bank=bank,
         selected_iban=consent_request.iban or bank.ibans[0],
+        all_accounts=ALL_ACCOUNTS,
         language=consent_request.language,
         lifetime_days=CONSENT_LIFETIME.days,
         translate=partial(translate, "dev.fake_bank", consent_request.language),
@@ -44,7 +45,7 @@ def submit_decision() -> Response:
     query = {"state": consent_request.state}
     if request.form["decision"] != "allow":
         query["error"] = "access_denied"
-    elif request.form["iban"] in BANKS[consent_request.bank_id].ibans:
+    elif request.form["iban"] in (*BANKS[consent_request.bank_id].ibans, ALL_ACCOUNTS):
         query["code"] = get_fake_bank().approve_consent(
             consent_request.bank_id,
             request.form["iban"],
@@ -63,6 +64,6 @@ def _parse_consent_request() -> ConsentRequest:
         abort(400, "the query is not a consent request")
     if parsed.bank_id not in BANKS:
         abort(404, "bank_id is unknown")
-    if not parsed.redirect_uri.startswith(get_settings().app_link_base_url):
-        abort(400, "redirect_uri does not start with APP_LINK_BASE_URL")
+    if parsed.redirect_uri != get_bank_return_url():
+        abort(400, "redirect_uri is not the registered return page")
     return parsed

@@ -1,16 +1,15 @@
-"""`FakeBankGateway`: the six calls of `BankGateway`, answered from an SQLite file."""
+"""`FakeBankGateway`: the calls of `BankGateway`, answered from an SQLite file."""
 
 import secrets
 import time
-from dataclasses import asdict
+from dataclasses import asdict, replace
 from datetime import UTC, datetime, timedelta
 from pathlib import Path
 from urllib.parse import urlencode
-from uuid import UUID
 
 from authlib.oauth2.rfc7636 import create_s256_code_challenge
 from flask import current_app
-from sqlalchemy import select
+from sqlalchemy import delete, select
 from sqlalchemy.orm import Session
 
 from couvert.core.clock import ZURICH
@@ -18,17 +17,22 @@ from couvert.payments.errors import BankUnavailableError, ConsentExpiredError, I
 from couvert.payments.gateway import (
     Bank,
     Consent,
+    ConsentGrant,
     ConsentRequest,
+    ConsentResponse,
+    GrantedAccount,
+    PaymentNotice,
     PaymentOrder,
     PaymentStatus,
     StatusReport,
 )
-from dev.fake_bank.banks import BANKS
+from dev.fake_bank.banks import ACCOUNT_NAMES, ALL_ACCOUNTS, BANKS
 from dev.fake_bank.controls import REJECTION_MESSAGE, FakeBankControls
 from dev.fake_bank.records import (
     Behavior,
     BehaviorRecord,
     ConsentRecord,
+    NoticeRecord,
     PaymentRecord,
     RecordStore,
 )
@@ -38,6 +42,15 @@ CONSENT_LIFETIME = timedelta(days=90)
 REJECTED_REFERENCE = "REJECT"
 # The share of `confirmation_delay` during which a payment is pending, before it is sent.
 PENDING_SHARE = 0.7
+NOTICE_BY_BEHAVIOR: dict[Behavior | None, PaymentNotice] = {
+    Behavior.AWAIT_APPROVAL: PaymentNotice.AWAITING_APPROVAL,
+    Behavior.LOSE_RESPONSE: PaymentNotice.OUTCOME_UNKNOWN,
+}
+TIMEOUT_BEHAVIORS = (
+    Behavior.LOSE_RESPONSE,
+    Behavior.TIME_OUT_BEFORE_ACCEPTING,
+    Behavior.TIME_OUT_AFTER_ACCEPTING,
+)
 
 
 class FakeBankGateway:
@@ -55,16 +68,21 @@ class FakeBankGateway:
         self.controls = FakeBankControls(self._store)
 
     def list_banks(self) -> list[Bank]:
-        return [Bank(bank.id, bank.name) for bank in BANKS.values()]
+        e_banking_url = f"{self._public_base_url}/dev/"
+        return [Bank(bank.id, bank.name, e_banking_url) for bank in BANKS.values()]
 
     def start_consent(self, request: ConsentRequest) -> str:
-        query = {name: value for name, value in asdict(request).items() if value is not None}
+        values = asdict(replace(request, user_device=None))
+        query = {name: value for name, value in values.items() if value is not None}
         return f"{self._public_base_url}{CONSENT_PAGE_PATH}?{urlencode(query)}"
 
     def approve_consent(
         self, bank_id: str, iban: str, code_challenge: str, redirect_uri: str
     ) -> str:
-        """Record the customer's approval on the consent page, and return the authorization code."""
+        """Record the customer's approval on the consent page, and return the authorization code.
+
+        `iban` can also be `ALL_ACCOUNTS`.
+        """
         code = secrets.token_urlsafe()
         with self._store.begin_transaction() as session:
             session.add(
@@ -80,49 +98,58 @@ class FakeBankGateway:
             )
         return code
 
-    def complete_consent(
-        self, bank_id: str, code: str, code_verifier: str, redirect_uri: str
-    ) -> Consent:
+    def complete_consent(self, response: ConsentResponse) -> ConsentGrant:
         statement = select(ConsentRecord).filter_by(
-            bank_id=bank_id,
-            code=code,
-            code_challenge=create_s256_code_challenge(code_verifier),
-            redirect_uri=redirect_uri,
+            bank_id=response.bank_id,
+            code=response.code,
+            code_challenge=create_s256_code_challenge(response.code_verifier),
+            redirect_uri=response.redirect_uri,
         )
         with self._store.begin_transaction() as session:
             record = session.scalar(statement)
             if record is None:
                 raise InvalidConsentError("code is unknown or used, or code_verifier is wrong")
             record.code = None
-        expires_at = datetime.fromtimestamp(record.expires_at, UTC)
-        return Consent(bank_id, record.token, record.iban, expires_at)
+        accounts = [
+            GrantedAccount(iban, name)
+            for iban, name in zip(BANKS[record.bank_id].ibans, ACCOUNT_NAMES, strict=True)
+            if record.iban in (iban, ALL_ACCOUNTS)
+        ]
+        return ConsentGrant(record.token, datetime.fromtimestamp(record.expires_at, UTC), accounts)
+
+    def revoke_consent(self, bank_id: str, token: str) -> None:
+        with self._store.begin_transaction() as session:
+            session.execute(delete(ConsentRecord).filter_by(bank_id=bank_id, token=token))
 
     def create_payment(self, consent: Consent | None, order: PaymentOrder) -> StatusReport:
         consent_token = consent.token if consent else None
         with self._store.begin_transaction() as session:
             _check_consent(session, consent)
             if payment := session.get(PaymentRecord, order.payment_id):
-                return _create_report(payment)
+                return _create_report(session, payment)
             behavior = _pop_behavior(session, order.reference, consent_token)
             payment = self._create_record(order, consent_token, behavior)
             if behavior is not Behavior.TIME_OUT_BEFORE_ACCEPTING:
                 session.add(payment)
-        if behavior in (Behavior.TIME_OUT_BEFORE_ACCEPTING, Behavior.TIME_OUT_AFTER_ACCEPTING):
+            if notice := NOTICE_BY_BEHAVIOR.get(behavior):
+                session.add(NoticeRecord(payment_id=order.payment_id, notice=notice))
+            report = _create_report(session, payment)
+        if behavior in TIMEOUT_BEHAVIORS:
             raise BankUnavailableError(f"create_payment timed out for payment {order.payment_id}")
-        return _create_report(payment)
+        return report
 
-    def cancel_payment(self, consent: Consent | None, payment_id: UUID) -> StatusReport:
+    def cancel_payment(self, consent: Consent | None, order: PaymentOrder) -> StatusReport:
         with self._store.begin_transaction() as session:
             _check_consent(session, consent)
-            payment = session.get_one(PaymentRecord, payment_id)
+            payment = session.get_one(PaymentRecord, order.payment_id)
             if payment.status is PaymentStatus.PENDING:
                 payment.is_cancelled = True
-            return _create_report(payment)
+            return _create_report(session, payment)
 
-    def get_payment_status(self, consent: Consent | None, payment_id: UUID) -> StatusReport:
+    def get_payment_status(self, consent: Consent | None, order: PaymentOrder) -> StatusReport:
         with self._store.begin_transaction() as session:
             _check_consent(session, consent)
-            return _create_report(session.get_one(PaymentRecord, payment_id))
+            return _create_report(session, session.get_one(PaymentRecord, order.payment_id))
 
     def _create_record(
         self, order: PaymentOrder, consent_token: str | None, behavior: Behavior | None
@@ -132,7 +159,7 @@ class FakeBankGateway:
         if behavior is Behavior.EXECUTE_ON_DATE:
             start_of_day = datetime.combine(order.execution_date, datetime.min.time(), ZURICH)
             starts_at = max(now, start_of_day.timestamp())
-        is_held = behavior is Behavior.HOLD
+        is_held = behavior is Behavior.HOLD or behavior in NOTICE_BY_BEHAVIOR
         is_rejected = behavior is Behavior.REJECT or order.reference == REJECTED_REFERENCE
         return PaymentRecord(
             payment_id=order.payment_id,
@@ -175,8 +202,12 @@ def _pop_behavior(
     return None
 
 
-def _create_report(payment: PaymentRecord) -> StatusReport:
+def _create_report(session: Session, payment: PaymentRecord) -> StatusReport:
     status = payment.status
+    if status is PaymentStatus.PENDING and (
+        record := session.get(NoticeRecord, payment.payment_id)
+    ):
+        return StatusReport(status, notice=record.notice)
     if status is PaymentStatus.EXECUTED and payment.settles_at is not None:
         return StatusReport(
             status, booking_date=datetime.fromtimestamp(payment.settles_at, ZURICH).date()

@@ -14,7 +14,7 @@ from uuid import UUID
 from sqlalchemy import NullPool, create_engine, text
 from sqlalchemy.orm import DeclarativeBase, Mapped, Session, mapped_column
 
-from couvert.payments.gateway import PaymentStatus
+from couvert.payments.gateway import PaymentNotice, PaymentStatus
 
 LOCK_TIMEOUT_SECONDS = 30
 
@@ -69,8 +69,20 @@ class PaymentRecord(Record):
         return PaymentStatus.PENDING
 
 
+class NoticeRecord(Record):
+    """The notice that a payment has while it is pending."""
+
+    __tablename__ = "notices"
+
+    payment_id: Mapped[UUID] = mapped_column(primary_key=True)
+    notice: Mapped[PaymentNotice]
+
+
 class Behavior(StrEnum):
     HOLD = "hold"
+    AWAIT_APPROVAL = "await_approval"
+    # Like a bank without an idempotency key: the outcome is unknown after the timeout.
+    LOSE_RESPONSE = "lose_response"
     REJECT = "reject"
     EXECUTE_ON_DATE = "execute_on_date"
     TIME_OUT_BEFORE_ACCEPTING = "time_out_before_accepting"

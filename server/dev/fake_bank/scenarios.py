@@ -18,14 +18,20 @@ from dev.fake_bank.gateway import get_fake_bank
 from dev.fake_bank.records import Behavior
 
 
-def link_bank_account(membership: Membership, bank_id: str = "aarhorn") -> BankAccount:
-    """Allow the consent for the current account at `bank_id`, and commit. Also reconnects."""
+def approve_consent(membership: Membership, bank_id: str, iban: str) -> tuple[str, str]:
+    """Start a consent, allow it at the bank, and return its state and authorization code."""
     query = dict(parse_qsl(urlsplit(start_consent(membership, bank_id, Language.EN)).query))
     code = get_fake_bank().approve_consent(
-        bank_id, BANKS[bank_id].ibans[0], query["code_challenge"], query["redirect_uri"]
+        bank_id, iban, query["code_challenge"], query["redirect_uri"]
     )
+    return query["state"], code
+
+
+def link_bank_account(membership: Membership, bank_id: str = "aarhorn") -> BankAccount:
+    """Allow the consent for the current account at `bank_id`, and commit. Also reconnects."""
+    state, code = approve_consent(membership, bank_id, BANKS[bank_id].ibans[0])
     assert membership.user_id is not None
-    bank_account = complete_consent(membership.user_id, query["state"], code).bank_account
+    bank_account = complete_consent(membership.user_id, state, code).bank_account
     assert bank_account is not None
     db.session.commit()
     return bank_account
@@ -33,7 +39,7 @@ def link_bank_account(membership: Membership, bank_id: str = "aarhorn") -> BankA
 
 def expire_consent(bank_account: BankAccount) -> None:
     """Expire the consent at the bank and in Couvert, and commit."""
-    get_fake_bank().controls.expire_consent(bank_account.consent_token)
+    get_fake_bank().controls.expire_consent(bank_account.consent.token)
     mark_consent_expired(bank_account)
     db.session.commit()
 

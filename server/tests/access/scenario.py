@@ -19,9 +19,11 @@ from couvert.deletion.scheduling import DELETION_DELAY
 from couvert.documents.models import Document
 from couvert.invoices.actions import mark_invoice_paid
 from couvert.invoices.models import Invoice
-from couvert.payments.consents import start_consent
+from couvert.payments.consents import complete_consent, start_consent
 from couvert.payments.gateway import PaymentStatus
-from couvert.payments.models import Payment
+from couvert.payments.models import BankAccount, Payment
+from dev.fake_bank.banks import ALL_ACCOUNTS
+from dev.fake_bank.scenarios import approve_consent
 from tests.factories import accounts, documents, payment_files, payments, repeats
 from tests.factories.incoming import create_blank_pdf
 from tests.support.mailbox import read_invitation_token, read_letter_code, read_mail_code
@@ -133,6 +135,16 @@ class Scenario:
         """Start a consent as the owner, who is the only user who may complete it."""
         url = start_consent(self.owner, "aarhorn", self.user.language)
         return {"state": parse_qs(urlsplit(url).query)["state"][0]}
+
+    def lose_payment_response(self):
+        bank_account = db.session.get_one(BankAccount, self.bank_account_id)
+        self.payment_id = payments.create_unknown_payment(self.account, bank_account).id
+
+    def offer_bank_accounts(self):
+        """Complete a consent of the owner that offers two accounts, and select one."""
+        state, code = approve_consent(self.owner, "aarhorn", ALL_ACCOUNTS)
+        result = complete_consent(self.owner.user_id, state, code)
+        return {"state": state, "ibans": [result.offered_accounts[1].iban]}
 
     def add_verified_address(self):
         accounts.create_account(self.user)

@@ -5,7 +5,7 @@ from authlib.oauth2.rfc7636 import create_s256_code_challenge
 from flask import Flask
 
 from couvert.core.translations import Language
-from couvert.payments.gateway import ConsentRequest
+from couvert.payments.gateway import ConsentRequest, ConsentResponse
 from dev.fake_bank.banks import BANKS
 from dev.fake_bank.consent_page import blueprint
 from dev.fake_bank.records import Behavior
@@ -14,7 +14,7 @@ from tests.factories.payments import create_bank_account, create_payment
 from tests.support.tasks import run_queued_tasks
 
 SAVINGS_IBAN = BANKS["firnbank"].ibans[1]
-REDIRECT_URI = "couvert://bank-consent"
+REDIRECT_URI = "http://localhost/web/bank-consent"
 
 
 @pytest.fixture
@@ -44,13 +44,14 @@ def test_allowing_returns_a_code_for_the_chosen_account(bank, browser):
     link = browser.post(create_consent_url(bank), data=form).location
 
     code = dict(parse_qsl(urlsplit(link).query))["code"]
-    assert bank.complete_consent("firnbank", code, "verifier", REDIRECT_URI).iban == SAVINGS_IBAN
+    grant = bank.complete_consent(ConsentResponse("firnbank", "s1", code, "verifier", REDIRECT_URI))
+    assert [account.iban for account in grant.accounts] == [SAVINGS_IBAN]
 
 
 def test_declining_returns_access_denied(bank, browser):
     response = browser.post(create_consent_url(bank), data={"decision": "decline"})
 
-    assert response.location == "couvert://bank-consent?state=s1&error=access_denied"
+    assert response.location == f"{REDIRECT_URI}?state=s1&error=access_denied"
 
 
 def test_consent_page_returns_only_to_the_app(bank, browser):
@@ -62,7 +63,7 @@ def test_addressed_behavior_skips_other_payments(bank, selector):
     account = create_account()
     create_payment(account, bank_account=create_bank_account(account, "lindtal"))
     payment = create_payment(account, bank_account=create_bank_account(account))
-    values = {"reference": payment.reference, "consent_token": payment.consent.token}
+    values = {"reference": payment.reference, "consent_token": payment.bank_account.consent.token}
 
     bank.controls.set_next_behavior(Behavior.HOLD, **{selector: values[selector]})
     run_queued_tasks()

@@ -17,6 +17,8 @@ from couvert.swiss_payments.camt.parser import parse_camt
 from couvert.swiss_payments.currency import Currency
 from couvert.swiss_payments.references import create_qr_reference
 from dev.fake_bank import scenarios
+from dev.fake_bank.gateway import get_fake_bank
+from dev.fake_bank.records import Behavior
 from tests.factories.accounts import create_account, get_owner_membership
 from tests.factories.documents import create_document
 
@@ -81,6 +83,16 @@ def create_accepted_payment(account, invoice=None, bank_account=None):
     """Create a payment that the bank has accepted and keeps pending."""
     invoice = invoice or create_invoice(account)
     return scenarios.schedule_held_payment(get_owner_membership(account), invoice, bank_account)
+
+
+def create_unknown_payment(account, bank_account=None):
+    """Create a payment whose outcome is unknown, since the bank's response was lost."""
+    invoice = create_invoice(account)
+    get_fake_bank().controls.set_next_behavior(Behavior.LOSE_RESPONSE, invoice.reference)
+    payment = create_payment(account, invoice, bank_account)
+    scenarios.poll_payment(payment)
+    scenarios.poll_payment(payment)
+    return payment
 
 
 def create_paid_invoice(account, **slip_values):

@@ -104,7 +104,7 @@ def test_unanswered_cancellation_refunds_nothing(account, owner_client, bank, mo
 
 def test_cancellation_at_the_bank_is_found_by_the_next_poll(account, bank):
     payment = create_accepted_payment(account)
-    bank.cancel_payment(None, payment.id)
+    bank.cancel_payment(None, payment.order)
 
     poll_payment(payment)
 
@@ -113,7 +113,7 @@ def test_cancellation_at_the_bank_is_found_by_the_next_poll(account, bank):
 
 def test_cancellation_needs_a_valid_consent(account, owner_client, bank_account, bank):
     payment = create_accepted_payment(account, bank_account=bank_account)
-    bank.controls.expire_consent(bank_account.consent_token)
+    bank.controls.expire_consent(bank_account.consent.token)
 
     response = post_cancellation(owner_client, payment)
 

@@ -173,7 +173,7 @@ class PaymentMachine(RuleBasedStateMachine):
 
     @rule(should_reconnect=st.booleans())
     def expire_consent(self, should_reconnect):
-        self.bank.controls.expire_consent(self.bank_account.consent_token)
+        self.bank.controls.expire_consent(self.bank_account.consent.token)
         if should_reconnect:
             create_bank_account(self.account)
 

@@ -9,7 +9,9 @@ import { renderApp, type RenderAppOptions } from '../../../test/renderApp';
 const COMPLETION_PATH = '/bank-consents/complete';
 const CONSENT_RESULT = {
   accountId: ACCOUNT_ID,
+  bankName: 'Bank Aarhorn',
   bankAccount: buildBankAccount(),
+  offeredAccounts: null,
 };
 
 async function renderWithBanks(
@@ -19,8 +21,8 @@ async function renderWithBanks(
   server.respond('get', '/bank-accounts', { items: [] });
   server.respond('get', '/banks', {
     items: [
-      { id: 'aarhorn', name: 'Bank Aarhorn' },
-      { id: 'lindtal', name: 'Sparkasse Lindtal' },
+      { id: 'aarhorn', name: 'Bank Aarhorn', eBankingUrl: null },
+      { id: 'lindtal', name: 'Sparkasse Lindtal', eBankingUrl: null },
     ],
   });
   server.respond('post', '/bank-consents', {
@@ -110,7 +112,7 @@ describe('the link from the bank', () => {
   ])('explains the error %s', async (error, expectedMessage) => {
     const { server, returnFromBank } = await renderWithBanks();
     server.respond('post', COMPLETION_PATH, {
-      accountId: ACCOUNT_ID,
+      ...CONSENT_RESULT,
       bankAccount: null,
     });
 

@@ -10,6 +10,8 @@ from couvert.api.access import (
 )
 from couvert.api.blueprint import ApiBlueprint
 from couvert.api.schemas.bank_accounts import (
+    AccountSelection,
+    AccountSelectionSchema,
     BankAccountListSchema,
     BankListSchema,
     ConsentCompletion,
@@ -20,7 +22,12 @@ from couvert.api.schemas.bank_accounts import (
     ConsentStartSchema,
 )
 from couvert.payments import bank_accounts
-from couvert.payments.consents import ConsentResult, complete_consent, start_consent
+from couvert.payments.consents import (
+    ConsentResult,
+    complete_consent,
+    select_accounts,
+    start_consent,
+)
 from couvert.payments.gateway import Bank, get_bank_gateway
 from couvert.payments.models import BankAccount
 
@@ -70,4 +77,15 @@ def start_bank_consent(body: ConsentStart) -> dict[str, str]:
 @blueprint.response(200, ConsentResultSchema)
 def complete_bank_consent(body: ConsentCompletion) -> ConsentResult:
     """Complete a consent with the parameters of the link by which the bank returns to the app."""
-    return complete_consent(get_current_user().id, body["state"], body.get("code"))
+    return complete_consent(
+        get_current_user().id, body["state"], body.get("code"), body.get("issuer")
+    )
+
+
+@blueprint.post("/bank-consents/accounts")
+@require_user
+@blueprint.arguments(AccountSelectionSchema)
+@blueprint.response(200, ConsentResultSchema)
+def select_bank_accounts(body: AccountSelection) -> ConsentResult:
+    """Link some of the accounts that a completed consent offers."""
+    return select_accounts(get_current_user().id, body["state"], body["ibans"])

@@ -10,9 +10,11 @@ from couvert.api.schemas.payments import (
     InvoiceDetailSchema,
     PaymentInput,
     PaymentRequestSchema,
+    Settlement,
+    SettlementSchema,
 )
 from couvert.core.clock import get_today
-from couvert.payments import cancellation
+from couvert.payments import cancellation, manual_settlement
 from couvert.payments.confirmation import PaymentRequest, confirm_payment
 from couvert.payments.invoice_detail import InvoiceDetail, get_invoice_detail
 from couvert.swiss_payments.business_days import find_earlier_business_day, is_business_day
@@ -37,6 +39,17 @@ def cancel_payment(payment_id: UUID) -> InvoiceDetail:
     """Cancel a pending payment, and return its reopened invoice."""
     membership = get_current_membership()
     payment = cancellation.cancel_payment(membership.account_id, payment_id, membership.user_id)
+    return get_invoice_detail(membership, payment.invoice_id)
+
+
+@blueprint.post("/payments/<uuid:payment_id>/settle")
+@require_membership(Permission.PAY_INVOICES)
+@blueprint.arguments(SettlementSchema)
+@blueprint.response(200, InvoiceDetailSchema)
+def settle_payment(body: Settlement, payment_id: UUID) -> InvoiceDetail:
+    """Record what the user's e-banking shows, for a payment that its bank does not report."""
+    membership = get_current_membership()
+    payment = manual_settlement.settle_payment(membership, payment_id, body["paid_date"])
     return get_invoice_detail(membership, payment.invoice_id)
 
 

@@ -18,7 +18,7 @@ from couvert.invoices.repeat_models import RepeatInterval
 from couvert.invoices.warnings import WarningKind
 from couvert.payments.ebanking.errors import QrBillError
 from couvert.payments.errors import PaymentFieldError
-from couvert.payments.gateway import PaymentStatus
+from couvert.payments.gateway import PaymentNotice, PaymentStatus
 from couvert.payments.models import SourceType
 from couvert.swiss_payments.currency import Currency
 
@@ -51,6 +51,16 @@ class PaymentRequestSchema(RequestSchema):
     )
 
 
+class Settlement(TypedDict):
+    paid_date: date | None
+
+
+class SettlementSchema(RequestSchema):
+    paid_date = fields.Date(
+        required=True, allow_none=True, metadata={"description": "Null if the bank will never pay."}
+    )
+
+
 class PayerSchema(ResponseSchema):
     id = fields.UUID()
     name = fields.String()
@@ -74,6 +84,9 @@ class PaymentSchema(ResponseSchema):
     amount = Money()
     currency = EnumField(Currency)
     execution_date = fields.Date()
+    notice = EnumField(PaymentNotice, allow_none=True)
+    is_overdue = fields.Boolean()
+    is_settled_manually = fields.Boolean()
     bank_message = fields.String(allow_none=True)
     confirmed_by = fields.Nested(PayerSchema, allow_none=True)
     created_at = fields.DateTime()
@@ -147,6 +160,7 @@ class InvoiceDetailSchema(ResponseSchema):
     )
     can_pay = fields.Boolean()
     can_cancel = fields.Boolean()
+    can_settle = fields.Boolean()
     can_check = fields.Boolean()
     can_archive_document = fields.Boolean()
     can_mark_paid = fields.Boolean()

@@ -27,6 +27,7 @@ class NotificationFields:
     document_reminder = fields.Boolean()
     invoice_due = fields.Boolean()
     payment_failed = fields.Boolean()
+    payment_overdue = fields.Boolean()
     consent_expiring = fields.Boolean()
 
 
@@ -40,6 +41,7 @@ class NotificationChange(TypedDict, total=False):
     document_reminder: bool
     invoice_due: bool
     payment_failed: bool
+    payment_overdue: bool
     consent_expiring: bool
 
 

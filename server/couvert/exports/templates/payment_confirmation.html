@@ -13,11 +13,11 @@
 {% endblock %}
 
 {% block content %}
-  <p>{{ t("confirmation.introduction") }}</p>
+  <p>{{ t("confirmation.manual_introduction" if payment.is_settled_manually else "confirmation.introduction") }}</p>
   <dl>
     {% for key, value in rows.items() if value %}
       <div><dt>{{ t("column." ~ key) }}</dt><dd>{{ value }}</dd></div>
     {% endfor %}
   </dl>
-  <p class="note">{{ t("confirmation.note", id=payment_id) }}</p>
+  <p class="note">{{ t("confirmation.note", id=payment.id) }}</p>
 {% endblock %}

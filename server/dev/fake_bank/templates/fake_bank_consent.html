@@ -32,6 +32,10 @@
             </span>
           </label>
           {% endfor %}
+          <label>
+            <input type="radio" name="iban" value="{{ all_accounts }}" />
+            <span><strong>{{ translate("accounts.all") }}</strong></span>
+          </label>
         </fieldset>
         <ul>
           <li class="granted">{{ translate("scope.payments") }}</li>

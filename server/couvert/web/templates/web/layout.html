@@ -29,11 +29,13 @@
     <main>{% block main %}{% endblock %}</main>
     <footer class="site-footer row muted">
       <p class="cluster">{{ render_icon("lock") }}{{ t("layout.hosting") }}</p>
+      {% block languages %}
       <nav aria-label="{{ t('layout.language') }}">
         {% for option, name in language_names.items() %}
           <a href="?language={{ option }}" lang="{{ option }}"{% if option == language %} aria-current="true"{% endif %}>{{ name }}</a>
         {% endfor %}
       </nav>
+      {% endblock %}
     </footer>
   </body>
 </html>

@@ -1,28 +1,35 @@
-from datetime import date, datetime
+from datetime import date, datetime, time
 from decimal import Decimal
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, text
+from sqlalchemy import (
+    CheckConstraint,
+    ColumnElement,
+    ForeignKey,
+    Index,
+    UniqueConstraint,
+    and_,
+    or_,
+    text,
+)
+from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from couvert.auth.models import User
-from couvert.core.clock import get_now
+from couvert.core.clock import ZURICH, get_today
 from couvert.core.database import AccountId, Base, CreatedAt, PrimaryKey
 from couvert.core.encrypted_types import EncryptedJson, EncryptedText
-from couvert.documents.models import OptionalUserId, UserId
-from couvert.payments.gateway import Consent, PaymentOrder, PaymentStatus
-from couvert.swiss_payments.address import Address
+from couvert.documents.models import OptionalUserId
+from couvert.invoices.column_types import EncryptedValue
+from couvert.payments.gateway import PaymentNotice, PaymentOrder, PaymentStatus, UserDevice
+from couvert.payments.models.banks import DEFAULT_BANK_KEY, BankAccount
+from couvert.swiss_payments.address import Address, Party
+from couvert.swiss_payments.business_days import get_previous_business_day
 from couvert.swiss_payments.currency import Currency
 from couvert.swiss_payments.references import get_reference_type
 
 UNSETTLED_STATUSES = (PaymentStatus.PENDING, PaymentStatus.SENT)
-
-
-class BankAccountStatus(StrEnum):
-    ACTIVE = "active"
-    EXPIRED = "expired"
-    REMOVED = "removed"
 
 
 class SourceType(StrEnum):
@@ -30,59 +37,15 @@ class SourceType(StrEnum):
     TRANSACTION = "transaction"
 
 
-class BankAccount(Base):
-    """A linked bank account. A removed one stays, without its token, for the payment records."""
+def _get_last_reported_day(source_type: SourceType) -> datetime:
+    """Return the start of the last business day whose payments should all be reported by now.
 
-    __tablename__ = "bank_accounts"
-    __table_args__ = (UniqueConstraint("account_id", "iban_hash"),)
-
-    id: Mapped[PrimaryKey]
-    account_id: Mapped[AccountId]
-    bank_id: Mapped[str] = mapped_column(EncryptedText)
-    bank_name: Mapped[str] = mapped_column(EncryptedText)
-    iban: Mapped[str] = mapped_column(EncryptedText)
-    iban_hash: Mapped[bytes]
-    consent_token: Mapped[str] = mapped_column(EncryptedText)
-    consent_expires_at: Mapped[datetime] = mapped_column(index=True)
-    is_removed: Mapped[bool]
-    created_at: Mapped[CreatedAt]
-
-    @property
-    def status(self) -> BankAccountStatus:
-        if self.is_removed:
-            return BankAccountStatus.REMOVED
-        is_expired = self.consent_expires_at <= get_now()
-        return BankAccountStatus.EXPIRED if is_expired else BankAccountStatus.ACTIVE
-
-    @property
-    def iban_masked(self) -> str:
-        return f"{self.iban[:2]}•• •••• {self.iban[-4:]}"
-
-    @property
-    def consent(self) -> Consent:
-        return Consent(self.bank_id, self.consent_token, self.iban, self.consent_expires_at)
-
-
-class PendingConsent(Base):
-    """A consent from the redirect to the bank until `expires_at`, with its result once known."""
-
-    __tablename__ = "pending_consents"
-
-    id: Mapped[PrimaryKey]
-    account_id: Mapped[AccountId] = mapped_column(index=True)
-    user_id: Mapped[UserId]
-    state_hash: Mapped[bytes] = mapped_column(unique=True)
-    code_verifier: Mapped[str] = mapped_column(EncryptedText)
-    bank_id: Mapped[str] = mapped_column(EncryptedText)
-    bank_name: Mapped[str] = mapped_column(EncryptedText)
-    expires_at: Mapped[datetime]
-    # Both are set by the completion. A declined consent has no bank account.
-    code_hash: Mapped[bytes | None]
-    bank_account_id: Mapped[UUID | None] = mapped_column(
-        ForeignKey("bank_accounts.id", ondelete="CASCADE"), index=True
-    )
-
-    bank_account: Mapped[BankAccount | None] = relationship()
+    The statement of the collection account arrives on the following business day.
+    """
+    day = get_previous_business_day(get_today())
+    if source_type is SourceType.TRANSACTION:
+        day = get_previous_business_day(day)
+    return datetime.combine(day, time.min, ZURICH)
 
 
 class Payment(Base):
@@ -127,9 +90,14 @@ class Payment(Base):
     amount: Mapped[Decimal]
     currency: Mapped[Currency]
     execution_date: Mapped[date]
+    ultimate_debtor: Mapped[Party | None] = mapped_column(EncryptedValue(Party))
+    # The client that confirmed the payment. It is erased once the bank has the order.
+    user_device: Mapped[UserDevice | None] = mapped_column(EncryptedValue(UserDevice))
 
     status: Mapped[PaymentStatus] = mapped_column(default=PaymentStatus.PENDING)
     bank_message: Mapped[str | None] = mapped_column(EncryptedText)
+    bank_reference: Mapped[str | None] = mapped_column(EncryptedText)
+    notice: Mapped[PaymentNotice | None]
     created_at: Mapped[CreatedAt]
     # Both are committed before the bank is called. From then on the bank may hold the payment.
     submission_attempted_at: Mapped[datetime | None]
@@ -137,8 +105,14 @@ class Payment(Base):
     accepted_at: Mapped[datetime | None]
     sent_at: Mapped[datetime | None]
     settled_at: Mapped[datetime | None]
+    # Whether a person, and not the bank, stated the final status.
+    is_settled_manually: Mapped[bool] = mapped_column(default=False, server_default="false")
     # None once the status is final.
     next_poll_at: Mapped[datetime | None]
+    # Selects the `BankSchedule` that polls the payment.
+    bank_key: Mapped[UUID] = mapped_column(
+        default=DEFAULT_BANK_KEY, server_default=str(DEFAULT_BANK_KEY)
+    )
     # Whether a statement of the collection account has shown this payment's debit.
     is_reconciled: Mapped[bool] = mapped_column(default=False)
 
@@ -149,9 +123,29 @@ class Payment(Base):
     def is_unsettled(self) -> bool:
         return self.status in UNSETTLED_STATUSES
 
+    @hybrid_property
+    def is_overdue(self) -> bool:
+        """Whether the payment is unsettled although its bank should have reported the outcome.
+
+        One that is confirmed on its execution date can miss the cut-off, and gets a day more.
+        """
+        day = _get_last_reported_day(self.source_type)
+        return self.is_unsettled and self.execution_date <= day.date() and self.created_at < day
+
+    @is_overdue.inplace.expression
+    @classmethod
+    def _match_overdue(cls) -> ColumnElement[bool]:
+        days = {source_type: _get_last_reported_day(source_type) for source_type in SourceType}
+        is_late = (
+            and_(cls.source_type == source, cls.execution_date <= day.date(), cls.created_at < day)
+            for source, day in days.items()
+        )
+        # Only an unsettled payment has `next_poll_at`, which is indexed.
+        return and_(cls.next_poll_at.is_not(None), or_(*is_late))
+
     @property
-    def consent(self) -> Consent | None:
-        return self.bank_account.consent if self.bank_account else None
+    def bank_id(self) -> str | None:
+        return self.bank_account.bank_id if self.bank_account else None
 
     @property
     def order(self) -> PaymentOrder:
@@ -166,4 +160,6 @@ class Payment(Base):
             amount=self.amount,
             currency=self.currency,
             execution_date=self.execution_date,
+            ultimate_debtor=self.ultimate_debtor,
+            bank_reference=self.bank_reference,
         )
