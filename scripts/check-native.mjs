@@ -5,6 +5,8 @@ import { existsSync, mkdirSync, readFileSync } from 'node:fs';
 import { join, relative } from 'node:path';
 import { promisify } from 'node:util';
 
+import { checkNativeSources } from './check-native-sources.mjs';
+
 const PLATFORMS = ['ios', 'android'];
 const OUTPUT_DIRECTORY = 'out/native';
 const REACT_NATIVE_CLI = 'node_modules/.bin/react-native';
@@ -113,6 +115,7 @@ async function compileBundle(bundlePath) {
 
 process.chdir(join(import.meta.dirname, '..'));
 mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
+checkNativeSources();
 await checkAutolinking();
 await checkCodegen();
 
