@@ -6,6 +6,7 @@ from flask import Flask
 
 from couvert.accounts.cli import cli as accounts_cli
 from couvert.api.setup import init_api
+from couvert.bank_adapters.files.cli import cli as ledger_cli
 from couvert.core.cli import cli as core_cli
 from couvert.core.config import Settings
 from couvert.core.database import db
@@ -22,7 +23,6 @@ from couvert.documents.forwarding import report_failed_forwarding
 from couvert.ingestion.cli import cli as ingestion_cli
 from couvert.ingestion.txt_resolver import TxtResolver
 from couvert.maintenance.cli import cli as maintenance_cli
-from couvert.payments.cli import cli as payments_cli
 from couvert.payments.gateway import BankGateway
 from couvert.subscriptions.cli import cli as subscriptions_cli
 from couvert.task_schedule import BEAT_SCHEDULE
@@ -33,8 +33,8 @@ CLI_GROUPS = (
     core_cli,
     deletion_cli,
     ingestion_cli,
+    ledger_cli,
     maintenance_cli,
-    payments_cli,
     subscriptions_cli,
 )
 

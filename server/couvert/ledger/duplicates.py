@@ -12,17 +12,21 @@ from couvert.ledger.review import AWAITS_DETAILS
 from couvert.swiss_payments.camt.transactions import CamtTransaction, DetailLevel
 
 
-def find_imported_row(key: str, transaction: CamtTransaction) -> StatementTransaction | None:
-    """Return the row that `key` or the UETR proves equal to `transaction`."""
+def find_imported_row(
+    key: str, transaction: CamtTransaction, excluded_ids: Collection[UUID]
+) -> StatementTransaction | None:
+    """Return the row with `key`, or else one outside `excluded_ids` that has the same UETR."""
     # A reversal repeats the UETR of its transfer, and so does a corrected booking after it.
     is_restated = (
         _has_same_uetr(transaction)
         & _has_same_date(transaction)
         & (StatementTransaction.amount == transaction.signed_amount)
         & (StatementTransaction.message_type != transaction.message_type)
+        & StatementTransaction.id.not_in(excluded_ids)
     )
-    is_equal = (StatementTransaction.deduplication_key == key) | is_restated
-    return db.session.scalar(select(StatementTransaction).where(is_equal).limit(1))
+    has_key = StatementTransaction.deduplication_key == key
+    statement = select(StatementTransaction).where(has_key | is_restated).order_by(has_key.desc())
+    return db.session.scalar(statement.limit(1))
 
 
 def find_possible_duplicate(

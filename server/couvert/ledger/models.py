@@ -1,3 +1,4 @@
+from collections.abc import Iterable
 from datetime import date
 from decimal import Decimal
 from enum import StrEnum
@@ -86,20 +87,33 @@ class StatementTransaction(Base):
     # None in a row that release 1.0.0 imported.
     message_type: Mapped[MessageType | None]
     detail_level: Mapped[DetailLevel]
+    # The SHA-256 of the file. None in a row that release 1.0.0 imported.
+    file_digest: Mapped[str | None]
     is_batch_total: Mapped[bool]
+    is_reversal: Mapped[bool]
     # Negative for a debit.
     amount: Mapped[Decimal]
     currency: Mapped[str]
+    booking_date: Mapped[date | None]
     value_date: Mapped[date] = mapped_column(index=True)
+    # The payment whose debit or return this is.
+    payment_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("payments.id", ondelete="SET NULL"), index=True
+    )
     review_reason: Mapped[ReviewReason | None]
     reference: Mapped[str | None] = mapped_column(EncryptedText)
-    end_to_end_id: Mapped[str | None] = mapped_column(EncryptedText)
+    # `CamtTransaction.order_ids`, one a line.
+    order_ids: Mapped[str | None] = mapped_column(EncryptedText)
     description: Mapped[str | None] = mapped_column(EncryptedText)
     imported_at: Mapped[CreatedAt]
+
+    def add_order_ids(self, order_ids: Iterable[str]) -> None:
+        all_ids = dict.fromkeys([*(self.order_ids or "").splitlines(), *order_ids])
+        self.order_ids = "\n".join(all_ids) or None
 
     def mark_reviewed(self) -> None:
         """Clear `review_reason` and the values that identify the payer."""
         self.review_reason = None
         self.reference = None
-        self.end_to_end_id = None
+        self.order_ids = None
         self.description = None

@@ -8,6 +8,7 @@ from sqlalchemy import Enum, NullPool, TypeDecorator, create_engine
 
 from couvert.accounts import models as accounts_models
 from couvert.auth import models as auth_models
+from couvert.bank_adapters.files import models as spool_models
 from couvert.core import models as core_models
 from couvert.core.database import Base
 from couvert.deletion import models as deletion_models
@@ -35,6 +36,7 @@ MODEL_MODULES = (
     partners_models,
     payments_models,
     reminders_models,
+    spool_models,
     subscriptions_models,
 )
 

@@ -1,15 +1,16 @@
-"""`flask ledger …`. The commands are in this package because an import also settles payments."""
+"""`flask ledger …`, but for the commands that `bank_adapters.files.cli` adds."""
 
 from collections.abc import Iterator
 from contextlib import contextmanager
 from datetime import datetime
-from pathlib import Path
 from uuid import UUID
 
 import click
 from flask.cli import AppGroup
+from sqlalchemy import select
 
 from couvert.accounts.cli import get_account_by_identifier
+from couvert.accounts.models import Account
 from couvert.accounts.queries import get_owner
 from couvert.core.database import db
 from couvert.core.errors import ApplicationError
@@ -19,41 +20,16 @@ from couvert.ledger.review import (
     list_unmatched_transactions,
     lock_unmatched_transaction,
 )
-from couvert.ledger.statement_import import import_transactions
 from couvert.ledger.top_up_instructions import find_account_id
 from couvert.payments.gateway import PaymentStatus, StatusReport
 from couvert.payments.manual_settlement import list_blocked_payments, settle_blocked_payment
 from couvert.payments.models import UNSETTLED_STATUSES
-from couvert.payments.reconciliation import (
-    assign_return,
-    assign_transaction,
-    reconcile_debits,
-    refund_returned_payments,
-)
-from couvert.swiss_payments.camt.parser import parse_camt
-from couvert.swiss_payments.camt.transactions import CamtTransaction
+from couvert.payments.reconciliation import assign_return, assign_transaction
 from couvert.swiss_payments.references import normalize_reference
-from couvert.swiss_payments.xml_messages import InvalidMessageError
 
 FINAL_STATUSES = [status for status in PaymentStatus if status not in UNSETTLED_STATUSES]
 
 cli = AppGroup("ledger", help="Import and review bank statements, and settle blocked payments.")
-
-
-@cli.command("import")
-@click.argument("paths", metavar="FILE...", nargs=-1, required=True, type=Path)
-def import_files(paths: tuple[Path, ...]) -> None:
-    """Credit the top-ups in camt.053 and camt.054 files. If one is invalid, none is imported."""
-    parsed_files = [(path, _parse_file(path)) for path in paths]
-    for path, transactions in parsed_files:
-        outcome_counts = import_transactions(transactions)
-        db.session.commit()
-        summary = ", ".join(f"{count} {outcome}" for outcome, count in outcome_counts.items())
-        click.echo(f"{path}: {summary or 'no transactions'}")
-    with _commit_or_report_error():
-        click.echo(f"Debits matched to payments: {reconcile_debits()}")
-        click.echo(f"Returned payments refunded: {refund_returned_payments()}")
-    click.echo(f"Transactions to review: {len(list_unmatched_transactions())}")
 
 
 @cli.command("list-unmatched")
@@ -81,7 +57,7 @@ def assign_to_account(transaction_id: UUID, identifier: str) -> None:
     account_id = (
         find_account_id(normalize_reference(identifier)) or get_account_by_identifier(identifier).id
     )
-    with _commit_or_report_error():
+    with commit_or_report_error():
         transaction = assign_transaction(transaction_id, account_id)
     if transaction.review_reason:
         click.echo(f"Not booked: the balance of account {account_id} is too low, and now blocked.")
@@ -94,7 +70,7 @@ def assign_to_account(transaction_id: UUID, identifier: str) -> None:
 @click.argument("payment_id", type=click.UUID)
 def assign_to_payment(transaction_id: UUID, payment_id: UUID) -> None:
     """Book an unmatched credit as the return of a payment, which fails and is refunded."""
-    with _commit_or_report_error():
+    with commit_or_report_error():
         assign_return(transaction_id, payment_id)
     click.echo(f"Booked transaction {transaction_id} as the return of payment {payment_id}.")
 
@@ -103,7 +79,7 @@ def assign_to_payment(transaction_id: UUID, payment_id: UUID) -> None:
 @click.argument("transaction_id", type=click.UUID)
 def dismiss_transaction(transaction_id: UUID) -> None:
     """Close an unmatched transaction without booking it, such as a bank fee."""
-    with _commit_or_report_error():
+    with commit_or_report_error():
         close_review(lock_unmatched_transaction(transaction_id))
     click.echo(f"Dismissed transaction {transaction_id}.")
 
@@ -116,9 +92,16 @@ def verify_balances() -> None:
     click.echo("Every balance equals the sum of its movements.")
 
 
+@cli.command("list-balances")
+def print_balances() -> None:
+    """List the accounts with a balance above zero: id, owner and balance in CHF."""
+    for account in db.session.scalars(select(Account).where(Account.balance_chf > 0)).all():
+        _print_row(account.id, get_owner(account.id).email, account.balance_chf)
+
+
 @cli.command("list-blocked-payments")
 def print_blocked_payments() -> None:
-    """List unsettled payments with an expired consent: id, date, amount, status, account, owner."""
+    """List the payments to settle manually: id, date, amount, status, account and owner."""
     for payment in list_blocked_payments():
         _print_row(
             payment.id,
@@ -142,7 +125,7 @@ def print_blocked_payments() -> None:
 def settle_payment(payment_id: UUID, status: PaymentStatus, booked_at: datetime | None) -> None:
     """Record the final status that a blocked payment has at its bank. The bank is not called."""
     report = StatusReport(status, booking_date=booked_at.date() if booked_at else None)
-    with _commit_or_report_error():
+    with commit_or_report_error():
         settle_blocked_payment(payment_id, report)
     click.echo(f"Payment {payment_id} is {status}.")
 
@@ -151,15 +134,8 @@ def _print_row(*columns: object) -> None:
     click.echo("\t".join(map(str, columns)))
 
 
-def _parse_file(path: Path) -> list[CamtTransaction]:
-    try:
-        return parse_camt(path.read_bytes())
-    except (OSError, InvalidMessageError) as error:
-        raise click.ClickException(f"{path}: {error}") from error
-
-
 @contextmanager
-def _commit_or_report_error() -> Iterator[None]:
+def commit_or_report_error() -> Iterator[None]:
     try:
         yield
     except ApplicationError as error:

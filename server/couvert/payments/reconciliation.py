@@ -1,8 +1,6 @@
-"""Matches debits and returns on the collection account to transaction-account payments."""
+"""Matches returns on the collection account to transaction-account payments."""
 
 from uuid import UUID
-
-from sqlalchemy import select
 
 from couvert.core.database import db
 from couvert.core.errors import ConflictError, NotFoundError
@@ -14,28 +12,14 @@ from couvert.ledger.review import (
     lock_unmatched_transaction,
     require_bookable,
 )
-from couvert.payments.gateway import PaymentStatus
-from couvert.payments.models import Payment, SourceType
+from couvert.payments.models import Payment
 from couvert.payments.state_machine import lock_payment, mark_rejected
-from couvert.swiss_payments.references import ReferenceType
-
-REFUNDED_STATUSES = (PaymentStatus.REJECTED, PaymentStatus.CANCELLED)
-# The bank can report a rejection before a statement shows the return that caused it.
-BOOKED_STATUSES = (PaymentStatus.SENT, PaymentStatus.EXECUTED, PaymentStatus.REJECTED)
-
-_PAYMENTS = select(Payment).filter_by(source_type=SourceType.TRANSACTION)
-
-
-def reconcile_debits() -> int:
-    """Close each unexplained debit that a payment explains. Commits, and returns their number."""
-    reconciled_count = 0
-    for transaction in list_unmatched_transactions(ReviewReason.UNEXPLAINED_DEBIT):
-        if payment := _find_debited_payment(transaction):
-            close_review(lock_unmatched_transaction(transaction.id))
-            payment.is_reconciled = True
-            db.session.commit()
-            reconciled_count += 1
-    return reconciled_count
+from couvert.payments.statement_matching import (
+    REFUNDED_STATUSES,
+    TRANSACTION_PAYMENTS,
+    find_named_payment,
+    find_payments_by_reference,
+)
 
 
 def refund_returned_payments() -> int:
@@ -79,7 +63,7 @@ def assign_return(transaction_id: UUID, payment_id: UUID) -> None:
     """
     transaction = lock_unmatched_transaction(transaction_id)
     require_bookable(transaction)
-    payment = db.session.scalar(_PAYMENTS.filter_by(id=payment_id))
+    payment = db.session.scalar(TRANSACTION_PAYMENTS.filter_by(id=payment_id))
     if payment is None:
         raise NotFoundError(f"{payment_id} is not a payment from a transaction account")
     if not 0 < transaction.amount <= payment.amount:
@@ -89,55 +73,19 @@ def assign_return(transaction_id: UUID, payment_id: UUID) -> None:
     lock_payment(payment)
     if payment.status not in REFUNDED_STATUSES:
         mark_rejected(payment, transaction.description or None)
+    transaction.payment_id = payment.id
     close_review(transaction)
-
-
-def _find_debited_payment(transaction: StatementTransaction) -> Payment | None:
-    for payment in _find_payments(transaction):
-        awaits_debit = not payment.is_reconciled and payment.status not in REFUNDED_STATUSES
-        if awaits_debit and payment.amount == -transaction.amount:
-            return payment
-    return None
 
 
 def _find_returned_payments(transaction: StatementTransaction) -> list[Payment]:
     """Without the reversal indicator, only a payment's id marks a credit as its return."""
-    if transaction.review_reason is ReviewReason.UNMATCHED_RETURN:
-        return _find_payments(transaction)
-    return _find_payments_by_id(transaction) if transaction.amount > 0 else []
+    if transaction.amount > 0 and (payment := find_named_payment(transaction)):
+        return [payment]
+    is_return = transaction.review_reason is ReviewReason.UNMATCHED_RETURN
+    return find_payments_by_reference(transaction) if is_return else []
 
 
 def _is_certain_match(transaction: StatementTransaction, payment: Payment) -> bool:
     """The amount alone identifies no payment."""
-    is_identified = bool(transaction.reference) or _parse_payment_id(transaction) == payment.id
+    is_identified = bool(transaction.reference) or payment is find_named_payment(transaction)
     return is_identified and transaction.amount == payment.amount
-
-
-def _find_payments(transaction: StatementTransaction) -> list[Payment]:
-    """Return the payments that `transaction` can belong to, oldest first."""
-    return _find_payments_by_id(transaction) or _find_payments_by_reference(transaction)
-
-
-def _find_payments_by_id(transaction: StatementTransaction) -> list[Payment]:
-    return list(db.session.scalars(_PAYMENTS.filter_by(id=_parse_payment_id(transaction))))
-
-
-def _find_payments_by_reference(transaction: StatementTransaction) -> list[Payment]:
-    payments = db.session.scalars(
-        _PAYMENTS.filter_by(amount=abs(transaction.amount))
-        .where(Payment.status.in_(BOOKED_STATUSES))
-        .order_by(Payment.execution_date, Payment.created_at)
-    )
-    reference = transaction.reference
-    return [payment for payment in payments if _get_structured_reference(payment) == reference]
-
-
-def _parse_payment_id(transaction: StatementTransaction) -> UUID | None:
-    try:
-        return UUID(transaction.end_to_end_id or "")
-    except ValueError:
-        return None
-
-
-def _get_structured_reference(payment: Payment) -> str | None:
-    return None if payment.order.reference_type is ReferenceType.NON else payment.reference

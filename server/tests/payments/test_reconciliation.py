@@ -5,11 +5,8 @@ import pytest
 from couvert.core.errors import ConflictError
 from couvert.ledger.review import list_unmatched_transactions
 from couvert.payments.cancellation import cancel_payment
-from couvert.payments.reconciliation import (
-    assign_transaction,
-    reconcile_debits,
-    refund_returned_payments,
-)
+from couvert.payments.debits import reconcile_debits
+from couvert.payments.reconciliation import assign_transaction, refund_returned_payments
 from dev.fake_bank.scenarios import execute_payment, reject_payment
 from tests.factories.camt import build_camt, build_details, build_entry
 from tests.factories.payments import (

@@ -1,0 +1,73 @@
+"""Adds the commands that exchange files with the bank to `flask ledger`."""
+
+from collections import Counter
+from collections.abc import Mapping
+from pathlib import Path
+from uuid import UUID
+
+import click
+
+from couvert.bank_adapters.files.redelivery import request_redelivery
+from couvert.bank_adapters.files.status_import import StatusOutcome, import_status
+from couvert.core.database import db
+from couvert.ledger.review import list_unmatched_transactions
+from couvert.ledger.statement_import import ImportOutcome, import_transactions
+from couvert.payments.cli import cli, commit_or_report_error
+from couvert.payments.debits import reconcile_debits
+from couvert.payments.reconciliation import refund_returned_payments
+from couvert.swiss_payments.bank_files import BankMessage, read_bank_file
+from couvert.swiss_payments.xml_messages import InvalidMessageError
+
+__all__ = ["cli"]
+
+
+@cli.command("import")
+@click.argument("paths", metavar="FILE...", nargs=-1, required=True, type=Path)
+def import_files(paths: tuple[Path, ...]) -> None:
+    """Import camt.053, camt.054 and pain.002 files, also from ZIP archives.
+
+    Files can be imported in any order, and repeatedly. If one is invalid, none is imported.
+    """
+    try:
+        messages = [message for path in paths for message in read_bank_file(path)]
+    except InvalidMessageError as error:
+        raise click.ClickException(str(error)) from error
+    # Bookings come first, so that a payment with a debit is not refunded for a rejection.
+    _import_bookings([message for message in messages if not message.statuses])
+    _import_statuses([message for message in messages if message.statuses])
+    click.echo(f"Transactions to review: {len(list_unmatched_transactions())}")
+
+
+@cli.command("redeliver")
+@click.argument("payment_id", type=click.UUID)
+def redeliver_file(payment_id: UUID) -> None:
+    """Write the file of a sent payment to the spool again, unchanged."""
+    with commit_or_report_error():
+        request_redelivery(payment_id)
+    click.echo(f"A payments worker will write {payment_id.hex}.xml again.")
+
+
+def _import_bookings(messages: list[BankMessage]) -> None:
+    for message in messages:
+        outcome_counts = import_transactions(message.transactions)
+        db.session.commit()
+        _print_summary(message, outcome_counts)
+    with commit_or_report_error():
+        click.echo(f"Debits matched to payments: {reconcile_debits()}")
+        click.echo(f"Returned payments refunded: {refund_returned_payments()}")
+
+
+def _import_statuses(messages: list[BankMessage]) -> None:
+    for message in messages:
+        outcome_counts: Counter[StatusOutcome] = Counter()
+        for status in message.statuses:
+            outcome_counts[import_status(status)] += 1
+            db.session.commit()
+        _print_summary(message, outcome_counts)
+
+
+def _print_summary(
+    message: BankMessage, outcome_counts: Mapping[ImportOutcome, int] | Mapping[StatusOutcome, int]
+) -> None:
+    summary = ", ".join(f"{count} {outcome}" for outcome, count in outcome_counts.items())
+    click.echo(f"{message.name}: {summary or 'no transactions'}")
