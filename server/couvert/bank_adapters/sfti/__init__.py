@@ -1,0 +1,1 @@
+"""Linked bank accounts, through version 7 of the SFTI Common API."""
