@@ -38,6 +38,7 @@ FLOW_PARAMETERS = frozenset(
 class BankConfig(BaseModel, extra="forbid", frozen=True):
     id: str = Field(pattern=r"^[a-z0-9-]{1,40}$")
     name: str = Field(pattern=r"\S", max_length=70)
+    e_banking_url: HttpsUrl | None = None
 
     api_url: HttpsUrl
     client_id: Identifier

@@ -82,6 +82,7 @@ class SftiBankServer:
 [[banks]]
 id = "{BANK_ID}"
 name = "Bank Rigiblick"
+e_banking_url = "{ISSUER}/e-banking"
 api_url = "{self.url}{api.blueprint.url_prefix}"
 client_id = "{CLIENT_ID}"
 target_id = "{TARGET_ID}"
