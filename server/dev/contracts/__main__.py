@@ -3,9 +3,10 @@
 import argparse
 from pathlib import Path
 
+from dev.contracts.exchanges import check_exchanges
 from dev.contracts.files import check_messages, check_samples
 
-CHECKS = (check_messages, check_samples)
+CHECKS = (check_messages, check_samples, check_exchanges)
 
 
 def main() -> None:
