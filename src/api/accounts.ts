@@ -13,6 +13,15 @@ import { useClientId } from './useClientId';
 
 export type Account = Schemas['Account'];
 
+export function isOwnPrivateAccount({ type, role }: Account): boolean {
+  return type === 'private' && role === 'owner';
+}
+
+/** Returns whether `account` is the private account of another member of the household. */
+export function isSharedWithUser({ type, role }: Account): boolean {
+  return type === 'private' && role !== 'owner';
+}
+
 export function getCachedAccounts(queryClient: QueryClient): Account[] {
   return queryClient.getQueryData<Account[]>(ACCOUNTS_KEY) ?? [];
 }

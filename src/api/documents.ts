@@ -144,3 +144,8 @@ export function usePostboxCounts(): PostboxCounts {
 
   return data ?? NO_COUNTS;
 }
+
+/** Returns whether the active account has another member. Only then does the server count assignments. */
+export function useIsAccountShared(): boolean {
+  return usePostboxCounts().assignedCount !== null;
+}

@@ -9,6 +9,7 @@ import { useClientId } from './useClientId';
 export type Member = Schemas['Member'];
 
 export type AssignableRole = Schemas['NewInvitation']['role'];
+export type MemberAccess = Member['access'];
 
 /** Lists the active members and, for a user who manages members, the open invitations. */
 export function useMembers() {

@@ -45,12 +45,22 @@ const version1MailSchema = z
  */
 const VERSION_1_MIGRATIONS: Record<string, z.ZodType | undefined> = {
   accounts: z.array(
-    createExtendingSchema({
+    z.looseObject({ permissions: z.array(z.string()) }).transform(account => ({
+      ...account,
+      access: 'full',
       forwardingLimitBytes: Number.MAX_SAFE_INTEGER,
       mailRefusal: null,
+      // Every member of release 1.0.0 had these.
+      permissions: [
+        ...account.permissions,
+        'change_content',
+        'manage_directory',
+        'view_all_mail',
+      ],
       redirectAddress: null,
       uncoveredReversalChf: '0.00',
-    }),
+      visibilityVersion: 0,
+    })),
   ),
   profile: z
     .looseObject({

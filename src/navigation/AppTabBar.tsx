@@ -7,6 +7,7 @@ import { IconButton } from '../components/ui/IconButton';
 import { AddSheet } from '../components/uploads/AddSheet';
 import { useBottomToasts } from '../hooks/useBottomToasts';
 import { useDisclosure } from '../hooks/useDisclosure';
+import { useHasPermission } from '../hooks/useHasPermission';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { spacing } from '../theme/tokens';
 import { type TabBadge, TabBarItem } from './TabBarItem';
@@ -47,6 +48,7 @@ export function AppTabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const badges = useTabBadges();
+  const canChange = useHasPermission('change_content');
   const addSheet = useDisclosure();
   const paddingBottom = Math.max(insets.bottom, spacing.sm);
 
@@ -82,19 +84,25 @@ export function AppTabBar({ state, navigation, insets }: BottomTabBarProps) {
   return (
     <View style={[styles.bar, { paddingBottom }]}>
       <View role="tablist" style={styles.tabs}>
-        <View style={styles.half}>{items.slice(0, 2)}</View>
-        <View style={styles.half}>{items.slice(2)}</View>
+        <View style={[styles.half, canChange && styles.besideAddButton]}>
+          {items.slice(0, 2)}
+        </View>
+        <View style={[styles.half, canChange && styles.besideAddButton]}>
+          {items.slice(2)}
+        </View>
       </View>
-      <View style={styles.addButton}>
-        <IconButton
-          icon="add"
-          label={t('common.tabs.add')}
-          variant="filled"
-          size={ADD_BUTTON_SIZE}
-          iconSize={28}
-          onPress={addSheet.open}
-        />
-      </View>
+      {canChange && (
+        <View style={styles.addButton}>
+          <IconButton
+            icon="add"
+            label={t('common.tabs.add')}
+            variant="filled"
+            size={ADD_BUTTON_SIZE}
+            iconSize={28}
+            onPress={addSheet.open}
+          />
+        </View>
+      )}
       {addSheet.isOpen && <AddSheet onClose={addSheet.close} />}
     </View>
   );
@@ -111,7 +119,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexDirection: 'row',
     justifyContent: 'space-between',
   },
-  half: { width: '41%', flexDirection: 'row' },
+  half: { width: '50%', flexDirection: 'row' },
+  besideAddButton: { width: '41%' },
   addButton: {
     position: 'absolute',
     top: (BAR_HEIGHT - ADD_BUTTON_SIZE) / 2,

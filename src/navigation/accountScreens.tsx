@@ -1,5 +1,6 @@
 import { BusinessAccountScreen } from '../screens/business/BusinessAccountScreen';
 import { CreateBusinessAccountScreen } from '../screens/business/CreateBusinessAccountScreen';
+import { HouseholdScreen } from '../screens/business/HouseholdScreen';
 import { AddPrivateAccountScreen } from '../screens/settings/AddPrivateAccountScreen';
 import { AddressVerificationScreen } from '../screens/settings/AddressVerificationScreen';
 import { ChangeAddressScreen } from '../screens/settings/ChangeAddressScreen';
@@ -11,11 +12,13 @@ import type { PostalAddress } from '../api/addressVerification';
 import { Stack } from './stack';
 
 export type AccountParamList = {
-  AddPrivateAccount: undefined;
+  /** For a shared postbox, the user stays in the active account. */
+  AddPrivateAccount: { isForSharedPostbox: true } | undefined;
   AddressVerification: undefined;
   ChangeAddress: { address: PostalAddress };
   CreateBusinessAccount: undefined;
   BusinessAccount: undefined;
+  Household: undefined;
   ChangePassword: undefined;
   Notifications: undefined;
   PostboxAddress: undefined;
@@ -44,6 +47,7 @@ export const userScreens = (
 export const settingsScreens = (
   <Stack.Group>
     <Stack.Screen name="BusinessAccount" component={BusinessAccountScreen} />
+    <Stack.Screen name="Household" component={HouseholdScreen} />
     <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
     <Stack.Screen name="Notifications" component={NotificationsScreen} />
     <Stack.Screen name="PostboxAddress" component={PostboxAddressScreen} />

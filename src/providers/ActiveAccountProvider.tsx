@@ -4,6 +4,7 @@ import { useAccounts } from '../api/accounts';
 import { ActiveAccountContext } from '../api/ActiveAccountContext';
 import { ActiveAccountIdContext } from '../context/ActiveAccountIdContext';
 import { useAppSelector } from '../store/hooks';
+import { useAccessChangeCleanup } from '../sync/useAccessChangeCleanup';
 import { useRemovedAccountCleanup } from '../sync/useRemovedAccountCleanup';
 
 interface ActiveAccountProviderProps {
@@ -20,6 +21,7 @@ export function ActiveAccountProvider({
   const account = accounts?.find(({ id }) => id === selectedId) ?? null;
 
   useRemovedAccountCleanup(accounts);
+  useAccessChangeCleanup(accounts);
 
   if (isRestoringCache) {
     return null;

@@ -91,6 +91,33 @@ export function buildBusinessAccount(
   });
 }
 
+export function buildAssignedAccount(): Account {
+  return buildBusinessAccount({
+    role: 'member',
+    access: 'assigned',
+    permissions: ['change_content'],
+  });
+}
+
+export function buildReadOnlyAccount(): Account {
+  return buildBusinessAccount({
+    role: 'member',
+    access: 'read_only',
+    permissions: ['view_all_mail'],
+  });
+}
+
+/** The private account of another person, in which the user may pay. */
+export function buildSharedAccount(overrides: Partial<Account> = {}): Account {
+  return buildAccount({
+    id: 'account-shared',
+    name: 'Marco Delmenico',
+    role: 'member',
+    permissions: [...FULL_ACCESS_PERMISSIONS, 'pay_invoices'],
+    ...overrides,
+  });
+}
+
 export function buildProfile(overrides: Partial<Profile> = {}): Profile {
   return {
     id: USER_ID,

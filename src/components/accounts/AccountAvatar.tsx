@@ -1,4 +1,4 @@
-import type { Account } from '../../api/accounts';
+import { type Account, isOwnPrivateAccount } from '../../api/accounts';
 import { Avatar } from '../ui/Avatar';
 
 interface AccountAvatarProps {
@@ -7,13 +7,11 @@ interface AccountAvatarProps {
 }
 
 export function AccountAvatar({ account, size }: AccountAvatarProps) {
-  const isPrivate = account.type === 'private';
-
   return (
     <Avatar
       name={account.name}
-      shape={isPrivate ? 'circle' : 'square'}
-      isSolid={isPrivate}
+      shape={account.type === 'private' ? 'circle' : 'square'}
+      isSolid={isOwnPrivateAccount(account)}
       size={size}
     />
   );

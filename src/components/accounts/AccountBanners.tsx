@@ -18,7 +18,11 @@ export function AccountBanners({ style }: AccountBannersProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const account = useActiveAccount();
-  const loginDeletionDueAt = useProfile().data?.deletionDueAt;
+  const { data: profile } = useProfile();
+  const loginDeletionDueAt = profile?.deletionDueAt;
+  const isVerificationRequired =
+    account.needsAddressVerification &&
+    (account.role !== 'member' || account.permissions.includes('pay_invoices'));
   const isLoginDeletedWithAccount =
     account.role === 'owner' &&
     !!account.deletionDueAt &&
@@ -26,7 +30,7 @@ export function AccountBanners({ style }: AccountBannersProps) {
     toZurichDate(account.deletionDueAt) === toZurichDate(loginDeletionDueAt);
 
   if (
-    !account.needsAddressVerification &&
+    !isVerificationRequired &&
     !account.deletionDueAt &&
     !account.mailRefusal &&
     !loginDeletionDueAt
@@ -49,11 +53,15 @@ export function AccountBanners({ style }: AccountBannersProps) {
       {account.mailRefusal && (
         <MailRefusalBanner refusal={account.mailRefusal} />
       )}
-      {account.needsAddressVerification && (
+      {isVerificationRequired && (
         <InlineAlert
           icon="home"
           title={t('accounts.verification.title')}
-          message={t('accounts.verification.bannerMessage')}
+          message={t(
+            profile?.privateAddress === null
+              ? 'business.household.address.reason'
+              : 'accounts.verification.bannerMessage',
+          )}
           onPress={() => navigation.navigate('AddressVerification')}
         />
       )}

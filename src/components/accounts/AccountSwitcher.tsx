@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useAccounts } from '../../api/accounts';
+import { useAccounts, isOwnPrivateAccount } from '../../api/accounts';
 import { useActiveAccount } from '../../api/ActiveAccountContext';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { createThemedStyles } from '../../theme/createThemedStyles';
@@ -26,8 +26,9 @@ export function AccountSwitcher() {
   const otherStatus = getUnsentStatus(
     accounts.map(({ id }) => id).filter(id => id !== account.id),
   );
-  const name =
-    account.type === 'private' ? t('accounts.types.private') : account.name;
+  const name = isOwnPrivateAccount(account)
+    ? t('accounts.types.private')
+    : account.name;
 
   return (
     <>

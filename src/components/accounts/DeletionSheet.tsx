@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { Trans, useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { type Account, useAccounts } from '../../api/accounts';
+import { useIsAccountShared } from '../../api/documents';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { spacing } from '../../theme/tokens';
 import { useIsNarrowLayout } from '../../theme/useIsNarrowLayout';
@@ -92,6 +93,7 @@ export function DeletionSheet({ onClose, account }: DeletionSheetProps) {
       <Section title={t('accounts.deletion.scope.title')}>
         <FactList facts={account ? ACCOUNT_FACTS : LOGIN_FACTS} />
       </Section>
+      {account?.type === 'private' && <HouseholdDeletionAlert />}
       {account && toCents(account.balanceChf) > 0 && (
         <InlineAlert
           icon="wallet"
@@ -113,6 +115,21 @@ export function DeletionSheet({ onClose, account }: DeletionSheetProps) {
         />
       </SheetFooter>
     </BottomSheet>
+  );
+}
+
+function HouseholdDeletionAlert() {
+  const { t } = useTranslation();
+  const isShared = useIsAccountShared();
+
+  return (
+    isShared && (
+      <InlineAlert
+        tone="warning"
+        icon="people"
+        message={t('business.household.deletion')}
+      />
+    )
   );
 }
 

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createDocumentServer } from '../../../test/documentServer';
+import { FULL_ACCESS_PERMISSIONS } from '../../../test/factories/accounts';
 import { buildDocument, DOCUMENT_ID } from '../../../test/factories/documents';
 import { pressButton } from '../../../test/formActions';
 import { renderApp } from '../../../test/renderApp';
@@ -59,7 +60,7 @@ it('is not offered for a sender who cannot be blocked', async () => {
 });
 
 it('is not offered without the permission', async () => {
-  await openMenu(true, { permissions: [] });
+  await openMenu(true, { permissions: FULL_ACCESS_PERMISSIONS });
 
   expect(screen.queryByText('Block sender')).toBeNull();
 });

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { useActiveAccount } from '../../api/ActiveAccountContext';
-import type { DocumentDetail } from '../../api/documents';
+import { type DocumentDetail, useIsAccountShared } from '../../api/documents';
 import { useForwardDocument } from '../../api/forwarding';
 import { useToast } from '../../context/ToastContext';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
@@ -15,6 +15,7 @@ import { FormTextField } from '../forms/FormFields';
 import { createNextKeyProps, EMAIL_INPUT_PROPS } from '../forms/inputProps';
 import { SubmitFooter } from '../forms/SubmitFooter';
 import { BottomSheet, type SheetProps } from '../ui/BottomSheet';
+import { Footnote } from '../ui/Footnote';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { ForwardSizeNotice } from './ForwardSizeNotice';
 import { MAX_COMMENT_LENGTH } from './inputLimits';
@@ -64,7 +65,8 @@ function ForwardForm({ document, onSent }: ForwardFormProps) {
   const { t } = useTranslation();
   const { showToast, showInfoToast } = useToast();
   const account = useActiveAccount();
-  const isBusiness = account.type === 'business';
+  const isShared = useIsAccountShared();
+  const canAssign = account.type === 'business' || isShared;
   const isTooLarge =
     document.sharedFile.sizeBytes > account.forwardingLimitBytes;
   const forwardDocument = useForwardDocument(document.id);
@@ -72,7 +74,7 @@ function ForwardForm({ document, onSent }: ForwardFormProps) {
     resolver: zodResolver(forwardingSchema),
     mode: 'onTouched',
     defaultValues: {
-      channel: isBusiness ? 'member' : 'email',
+      channel: canAssign ? 'member' : 'email',
       email: '',
       message: '',
     },
@@ -102,7 +104,7 @@ function ForwardForm({ document, onSent }: ForwardFormProps) {
     onSent();
   });
 
-  const channelControl = isBusiness && (
+  const channelControl = canAssign && (
     <SegmentedControl
       label={t('postbox.forward.recipient')}
       options={[
@@ -161,6 +163,9 @@ function ForwardForm({ document, onSent }: ForwardFormProps) {
         autoComplete="off"
         multiline
       />
+      {channel.value === 'member' && account.access === 'assigned' && (
+        <Footnote text={t('business.access.forwardingNote')} />
+      )}
       <SubmitFooter
         submission={submission}
         icon="arrow-redo-outline"

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { useMembers, type Member } from '../../api/members';
+import { useMembers } from '../../api/members';
+import { describeRights } from '../accounts/accountTexts';
 import { Avatar } from '../ui/Avatar';
 import { ErrorAlert } from '../ui/ErrorAlert';
 import { Field } from '../ui/Field';
@@ -9,7 +10,7 @@ import { ListGroup } from '../ui/ListGroup';
 import { ListPlaceholder } from '../ui/ListPlaceholder';
 import { RadioRow } from '../ui/RadioRow';
 
-type Recipient = { userId: string; name: string; role: Member['role'] };
+type Recipient = { userId: string; name: string };
 
 interface MemberPickerProps {
   selectedUserId: string | undefined;
@@ -34,9 +35,9 @@ export function MemberPicker({
     );
   }
   const recipients = membersQuery.data.flatMap(
-    ({ userId, name, role, status, isCurrentUser }) =>
+    ({ userId, name, role, access, status, isCurrentUser }) =>
       userId && name && status === 'active' && !isCurrentUser
-        ? [{ userId, name, role }]
+        ? [{ userId, name, role, access }]
         : [],
   );
 
@@ -53,7 +54,7 @@ export function MemberPicker({
             <RadioRow
               key={recipient.userId}
               title={recipient.name}
-              subtitle={t(`common.roles.${recipient.role}`)}
+              subtitle={describeRights(recipient, t)}
               leading={<Avatar name={recipient.name} />}
               isSelected={recipient.userId === selectedUserId}
               onPress={() => onSelect(recipient)}

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { useProfile } from '../../api/profile';
 import { Button } from '../ui/Button';
 import { StateMessage } from '../ui/StateMessage';
 
@@ -13,6 +14,7 @@ export function AddressRequiredMessage({
 }: AddressRequiredMessageProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isAddressMissing = useProfile().data?.privateAddress === null;
 
   function openVerification() {
     onNavigate?.();
@@ -27,7 +29,11 @@ export function AddressRequiredMessage({
       body={t('banking.addressRequired')}
     >
       <Button
-        label={t('accounts.verification.enterCode')}
+        label={t(
+          isAddressMissing
+            ? 'business.household.address.action'
+            : 'accounts.verification.enterCode',
+        )}
         onPress={openVerification}
       />
     </StateMessage>

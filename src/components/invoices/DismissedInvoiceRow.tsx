@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useRestoreInvoice } from '../../api/invoiceMutations';
 import type { Schemas } from '../../api/types';
 import { useToast } from '../../context/ToastContext';
+import { useHasPermission } from '../../hooks/useHasPermission';
 import { formatDate } from '../../utils/dates';
 import { ListRow } from '../ui/ListRow';
 import { TextLink } from '../ui/TextLink';
@@ -14,6 +15,7 @@ interface DismissedInvoiceRowProps {
 
 export function DismissedInvoiceRow({ invoice }: DismissedInvoiceRowProps) {
   const { t } = useTranslation();
+  const canChange = useHasPermission('change_content');
   const { showErrorToast } = useToast();
   const restoration = useRestoreInvoice(invoice.id);
   const amountText = describeAmount(invoice, t);
@@ -27,6 +29,7 @@ export function DismissedInvoiceRow({ invoice }: DismissedInvoiceRowProps) {
           : t('invoices.statusDate.open', { date: formatDate(invoice.dueDate) })
       }
       action={
+        canChange &&
         invoice.canRestore && (
           <TextLink
             label={t('invoices.actions.restore')}

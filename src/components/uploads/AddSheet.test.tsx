@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createTestServices } from '../../../test/createTestServices';
+import { FULL_ACCESS_PERMISSIONS } from '../../../test/factories/accounts';
 import { storeQueuedScan } from '../../../test/factories/uploads';
 import { pressButton } from '../../../test/formActions';
 import { createMockServer } from '../../../test/mockServer';
@@ -81,7 +82,7 @@ it('offers no upgrade to a member who cannot change the plan', async () => {
   await openAddSheet({
     plan: 'starter',
     starterUploadsUsed: 25,
-    permissions: [],
+    permissions: FULL_ACCESS_PERMISSIONS,
   });
 
   expect(await screen.findByText('25 of 25 uploads used')).toBeOnTheScreen();

@@ -21,6 +21,7 @@ import { QueryState } from '../../components/ui/QueryState';
 import { Section } from '../../components/ui/Section';
 import { SectionHeader } from '../../components/ui/SectionHeader';
 import { StateMessage } from '../../components/ui/StateMessage';
+import { useHasPermission } from '../../hooks/useHasPermission';
 import { useLanguage } from '../../hooks/useLanguage';
 import type { Selection } from '../../hooks/useSelection';
 import { spacing } from '../../theme/tokens';
@@ -58,6 +59,7 @@ function prependDocuments(
  */
 export function ArchiveOverview({ selection, onSearch }: ArchiveOverviewProps) {
   const { t } = useTranslation();
+  const canChange = useHasPermission('change_content');
   const navigation = useNavigation();
   const language = useLanguage();
   const account = useActiveAccount();
@@ -116,7 +118,9 @@ export function ArchiveOverview({ selection, onSearch }: ArchiveOverviewProps) {
                   document={item}
                   isSelected={selectedIds?.includes(item.id)}
                   onOpen={openDocument}
-                  onToggleSelection={selection.toggleSelection}
+                  onToggleSelection={
+                    canChange ? selection.toggleSelection : undefined
+                  }
                 />
               </>
             )}
@@ -131,7 +135,7 @@ export function ArchiveOverview({ selection, onSearch }: ArchiveOverviewProps) {
                     t('archive.documents')
                   }
                   secondaryAction={
-                    documents.length > 0 && !selectedIds
+                    canChange && documents.length > 0 && !selectedIds
                       ? {
                           label: t('postbox.selection.start'),
                           onPress: selection.startSelection,
@@ -170,6 +174,7 @@ export function ArchiveOverview({ selection, onSearch }: ArchiveOverviewProps) {
 function TagShortcuts({ onSearch }: SearchShortcutProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const canManage = useHasPermission('manage_directory');
   const tags = useMatchingTags('').slice(0, MAX_VISIBLE_TAGS);
 
   if (tags.length === 0) {
@@ -178,10 +183,14 @@ function TagShortcuts({ onSearch }: SearchShortcutProps) {
   return (
     <Section
       title={t('archive.tags.title')}
-      action={{
-        label: t('archive.tags.manage'),
-        onPress: () => navigation.navigate('Tags'),
-      }}
+      action={
+        canManage
+          ? {
+              label: t('archive.tags.manage'),
+              onPress: () => navigation.navigate('Tags'),
+            }
+          : undefined
+      }
     >
       <ChipGroup>
         {tags.map(tag => (

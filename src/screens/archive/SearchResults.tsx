@@ -22,6 +22,7 @@ import { SectionHeader } from '../../components/ui/SectionHeader';
 import { StateMessage } from '../../components/ui/StateMessage';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useDisclosure } from '../../hooks/useDisclosure';
+import { useHasPermission } from '../../hooks/useHasPermission';
 import type { Selection } from '../../hooks/useSelection';
 import { spacing } from '../../theme/tokens';
 import { ExportSheet } from './ExportSheet';
@@ -43,6 +44,7 @@ export function SearchResults({
   onReset,
 }: SearchResultsProps) {
   const { t } = useTranslation();
+  const canChange = useHasPermission('change_content');
   const isOnline = useIsOnline();
   const openDocument = useOpenDocument();
   const exportSheet = useDisclosure();
@@ -80,10 +82,12 @@ export function SearchResults({
       label: t('archive.export.action'),
       onPress: startExport,
     },
-    action: {
-      label: t('postbox.selection.start'),
-      onPress: selection.startSelection,
-    },
+    action: canChange
+      ? {
+          label: t('postbox.selection.start'),
+          onPress: selection.startSelection,
+        }
+      : undefined,
   };
 
   return (
@@ -120,7 +124,9 @@ export function SearchResults({
                     highlights={hit}
                     isSelected={selectedIds?.includes(hit.document.id)}
                     onOpen={openResult}
-                    onToggleSelection={selection.toggleSelection}
+                    onToggleSelection={
+                      canChange ? selection.toggleSelection : undefined
+                    }
                   />
                 )}
                 maintainVisibleContentPosition={{ disabled: true }}

@@ -24,11 +24,13 @@ import { RefreshableList } from '../../components/ui/RefreshableList';
 import { Screen } from '../../components/ui/Screen';
 import { StateMessage } from '../../components/ui/StateMessage';
 import { useBottomToasts } from '../../hooks/useBottomToasts';
+import { useHasPermission } from '../../hooks/useHasPermission';
 
 type OpenSheet = { name: 'create' } | { name: 'rename' | 'delete'; tag: Tag };
 
 export function TagsScreen() {
   const { t } = useTranslation();
+  const canChange = useHasPermission('change_content');
   const query = useTags();
   const createTag = useCreateTag();
   const renameTag = useRenameTag();
@@ -42,12 +44,14 @@ export function TagsScreen() {
       <AppBar
         title={t('archive.tags.title')}
         actions={
-          <IconButton
-            icon="add"
-            color="accent"
-            label={t('archive.tags.new')}
-            onPress={openCreateSheet}
-          />
+          canChange && (
+            <IconButton
+              icon="add"
+              color="accent"
+              label={t('archive.tags.new')}
+              onPress={openCreateSheet}
+            />
+          )
         }
       />
       <QueryState query={query}>
@@ -71,12 +75,14 @@ export function TagsScreen() {
                 title={t('archive.tags.empty.title')}
                 body={t('archive.tags.empty.body')}
               >
-                <Button
-                  variant="tinted"
-                  icon="add"
-                  label={t('archive.tags.empty.action')}
-                  onPress={openCreateSheet}
-                />
+                {canChange && (
+                  <Button
+                    variant="tinted"
+                    icon="add"
+                    label={t('archive.tags.empty.action')}
+                    onPress={openCreateSheet}
+                  />
+                )}
               </StateMessage>
             }
           />
@@ -114,12 +120,19 @@ interface TagRowProps {
 
 function TagRow({ tag, onOpenSheet }: TagRowProps) {
   const { t } = useTranslation();
+  const canManage = useHasPermission('manage_directory');
+  const rowProps = {
+    icon: 'pricetag-outline',
+    title: tag.name,
+    subtitle: t('archive.documentCount', { count: tag.documentCount }),
+  } as const;
 
+  if (!canManage) {
+    return <ListRow {...rowProps} />;
+  }
   return (
     <ListRow
-      icon="pricetag-outline"
-      title={tag.name}
-      subtitle={t('archive.documentCount', { count: tag.documentCount })}
+      {...rowProps}
       accessibilityHint={t('archive.tags.rename')}
       hasChevron={false}
       indicator={<Icon name="create-outline" size={20} color="tertiary" />}

@@ -11,6 +11,7 @@ import { useOpenDocument } from '../../components/documents/useOpenDocument';
 import { IconButton } from '../../components/ui/IconButton';
 import { ListGroup } from '../../components/ui/ListGroup';
 import { ListRow } from '../../components/ui/ListRow';
+import { useHasPermission } from '../../hooks/useHasPermission';
 import { spacing } from '../../theme/tokens';
 import { useIsNarrowLayout } from '../../theme/useIsNarrowLayout';
 import { countDaysUntil } from '../../utils/dates';
@@ -34,6 +35,7 @@ function TrashRowContent({
   onPurge,
 }: TrashRowProps) {
   const { t } = useTranslation();
+  const canChange = useHasPermission('change_content');
   const openDocument = useOpenDocument();
   const canPurge = useCanPurgeDocuments();
   const isNarrow = useIsNarrowLayout();
@@ -74,28 +76,32 @@ function TrashRowContent({
         hasChevron={false}
         onPress={() => openDocument(document.id)}
         action={
-          <View style={styles.actions}>
-            {canPurge && (
+          canChange && (
+            <View style={styles.actions}>
+              {canPurge && (
+                <IconButton
+                  icon="trash-outline"
+                  iconSize={20}
+                  size={40}
+                  color="danger"
+                  label={t('archive.trash.purge.actionNamed', {
+                    title: document.title,
+                  })}
+                  onPress={() => onPurge([document])}
+                />
+              )}
               <IconButton
-                icon="trash-outline"
+                icon="arrow-undo-outline"
                 iconSize={20}
                 size={40}
-                color="danger"
-                label={t('archive.trash.purge.actionNamed', {
+                variant="tinted"
+                label={t('archive.trash.restoreNamed', {
                   title: document.title,
                 })}
-                onPress={() => onPurge([document])}
+                onPress={() => onRestore([document])}
               />
-            )}
-            <IconButton
-              icon="arrow-undo-outline"
-              iconSize={20}
-              size={40}
-              variant="tinted"
-              label={t('archive.trash.restoreNamed', { title: document.title })}
-              onPress={() => onRestore([document])}
-            />
-          </View>
+            </View>
+          )
         }
       />
     </ListGroup>

@@ -5,6 +5,7 @@ import {
   ACCOUNT_ID,
   buildAccount,
   buildBusinessAccount,
+  FULL_ACCESS_PERMISSIONS,
 } from '../../../test/factories/accounts';
 import { buildDocument, DOCUMENT_ID } from '../../../test/factories/documents';
 import { pressButton } from '../../../test/formActions';
@@ -86,7 +87,12 @@ it('reminds a business of its duty to keep records', async () => {
 });
 
 it('offers a member no "Delete now"', async () => {
-  await renderTrash(buildBusinessAccount({ role: 'member', permissions: [] }));
+  await renderTrash(
+    buildBusinessAccount({
+      role: 'member',
+      permissions: FULL_ACCESS_PERMISSIONS,
+    }),
+  );
 
   await screen.findByText('Household policy');
 
@@ -136,7 +142,9 @@ describe('selection', () => {
   });
 
   it('offers no permanent deletion without the permission', async () => {
-    await selectTwoDocuments(buildBusinessAccount({ permissions: [] }));
+    await selectTwoDocuments(
+      buildBusinessAccount({ permissions: FULL_ACCESS_PERMISSIONS }),
+    );
 
     expect(screen.queryByRole('button', { name: 'Delete now' })).toBeNull();
   });

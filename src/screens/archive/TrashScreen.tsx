@@ -21,12 +21,14 @@ import { QueryState } from '../../components/ui/QueryState';
 import { Screen } from '../../components/ui/Screen';
 import { StateMessage } from '../../components/ui/StateMessage';
 import { useBottomToasts } from '../../hooks/useBottomToasts';
+import { useHasPermission } from '../../hooks/useHasPermission';
 import { useSelection } from '../../hooks/useSelection';
 import { spacing } from '../../theme/tokens';
 import { TrashRow } from './TrashRow';
 
 export function TrashScreen() {
   const { t } = useTranslation();
+  const canChange = useHasPermission('change_content');
   const query = useDocuments('trash');
   const { restoreDocuments } = useDocumentActions();
   const canPurge = useCanPurgeDocuments();
@@ -65,6 +67,7 @@ export function TrashScreen() {
         <AppBar
           title={t('archive.trash.title')}
           actions={
+            canChange &&
             Boolean(query.data?.length) && (
               <Button
                 variant="text"

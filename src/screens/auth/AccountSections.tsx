@@ -1,7 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import type { Account } from '../../api/accounts';
+import {
+  type Account,
+  isOwnPrivateAccount,
+  isSharedWithUser,
+} from '../../api/accounts';
 import { AccountAvatar } from '../../components/accounts/AccountAvatar';
 import { useAccountSubtitle } from '../../components/accounts/useAccountSubtitle';
 import { AppText } from '../../components/ui/AppText';
@@ -21,11 +25,12 @@ interface AccountSectionsProps {
   accounts: Account[];
 }
 
-/** The private and the business section of the Account Picker. */
+/** The private, shared and business sections of the Account Picker. */
 export function AccountSections({ accounts }: AccountSectionsProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const privateAccount = accounts.find(({ type }) => type === 'private');
+  const privateAccount = accounts.find(isOwnPrivateAccount);
+  const sharedAccounts = accounts.filter(isSharedWithUser);
   const businessAccounts = accounts.filter(({ type }) => type === 'business');
 
   return (
@@ -40,6 +45,13 @@ export function AccountSections({ accounts }: AccountSectionsProps) {
           />
         )}
       </Section>
+      {sharedAccounts.length > 0 && (
+        <Section title={t('business.household.sharedWithYou')}>
+          {sharedAccounts.map(account => (
+            <AccountCard key={account.id} account={account} />
+          ))}
+        </Section>
+      )}
       <Section title={t('accounts.types.business')}>
         {businessAccounts.map(account => (
           <AccountCard key={account.id} account={account} />

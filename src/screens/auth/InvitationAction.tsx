@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type Invitation, useAcceptInvitation } from '../../api/invitations';
@@ -16,6 +17,14 @@ import { useIsNarrowLayout } from '../../theme/useIsNarrowLayout';
 import { allowEmailWrapping } from '../../utils/emailWrapping';
 import { NewLoginForm } from './NewLoginForm';
 
+function getJoinLabel({ accountType }: Invitation, t: TFunction): string {
+  return t(
+    accountType === 'private'
+      ? 'business.household.join.submit'
+      : 'auth.invitation.submit',
+  );
+}
+
 interface InvitationActionProps {
   token: string;
   invitation: Invitation;
@@ -31,7 +40,9 @@ export function InvitationAction({ token, invitation }: InvitationActionProps) {
     return <SignedInAction token={token} invitation={invitation} />;
   }
   if (!invitation.hasLogin) {
-    return <NewLoginForm token={token} />;
+    return (
+      <NewLoginForm token={token} submitLabel={getJoinLabel(invitation, t)} />
+    );
   }
   return (
     <ActionCard text={t('errors.codes.invitation_requires_sign_in')}>
@@ -75,7 +86,7 @@ function SignedInAction({ token, invitation }: InvitationActionProps) {
     <ActionCard text={t('auth.invitation.existingLogin')}>
       <ErrorAlert error={acceptance.error} />
       <Button
-        label={t('auth.invitation.submit')}
+        label={getJoinLabel(invitation, t)}
         isPending={acceptance.isPending}
         onPress={acceptInvitation}
       />

@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { type Invitation, useInvitation } from '../../api/invitations';
+import { describeRights } from '../../components/accounts/accountTexts';
 import { FormIntro } from '../../components/forms/FormIntro';
 import { FormPlaceholder } from '../../components/forms/FormPlaceholder';
 import { useIntroMarkSize } from '../../components/forms/IntroIcon';
@@ -88,7 +89,11 @@ export function InvitationJoinScreen({
               <InlineAlert
                 tone="success"
                 icon="shield-checkmark-outline"
-                message={t('auth.invitation.noAddressCheck')}
+                message={t(
+                  invitation.accountType === 'private'
+                    ? 'business.household.join.addressNote'
+                    : 'auth.invitation.noAddressCheck',
+                )}
               />
             </FormContent>
           )}
@@ -105,14 +110,26 @@ interface InvitationIntroProps {
 function InvitationIntro({ invitation }: InvitationIntroProps) {
   const { t } = useTranslation();
   const markSize = useIntroMarkSize();
+  const isHousehold = invitation.accountType === 'private';
 
   return (
     <FormIntro
       mark={
-        <Avatar name={invitation.accountName} shape="square" size={markSize} />
+        <Avatar
+          name={invitation.accountName}
+          shape={isHousehold ? 'circle' : 'square'}
+          size={markSize}
+        />
       }
-      title={t('auth.invitation.title', { name: invitation.accountName })}
-      subtitle={t('auth.invitation.subtitle')}
+      title={t(
+        isHousehold ? 'business.household.join.title' : 'auth.invitation.title',
+        { name: invitation.accountName },
+      )}
+      subtitle={t(
+        isHousehold
+          ? 'business.household.join.subtitle'
+          : 'auth.invitation.subtitle',
+      )}
     >
       <View style={styles.pills}>
         <StatusPill
@@ -122,6 +139,13 @@ function InvitationIntro({ invitation }: InvitationIntroProps) {
             role: t(`common.roles.${invitation.role}`),
           })}
         />
+        {invitation.access !== 'full' && (
+          <StatusPill
+            tone="accent"
+            icon="eye"
+            label={describeRights(invitation, t)}
+          />
+        )}
         <StatusPill label={allowEmailWrapping(invitation.email)} isMultiline />
       </View>
     </FormIntro>

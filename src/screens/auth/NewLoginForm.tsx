@@ -27,10 +27,11 @@ const formSchema = z.object({ name: nameSchema, password: newPasswordSchema });
 
 interface NewLoginFormProps {
   token: string;
+  submitLabel: string;
 }
 
 /** The invitee's short registration, which ends in the postbox of the inviting account. */
-export function NewLoginForm({ token }: NewLoginFormProps) {
+export function NewLoginForm({ token, submitLabel }: NewLoginFormProps) {
   const { t } = useTranslation();
   const language = useLanguage();
   const dispatch = useAppDispatch();
@@ -64,10 +65,7 @@ export function NewLoginForm({ token }: NewLoginFormProps) {
         label={t('auth.invitation.password')}
         {...createSubmitKeyProps(submission.submitForm)}
       />
-      <SubmitButton
-        label={t('auth.invitation.submit')}
-        submission={submission}
-      />
+      <SubmitButton label={submitLabel} submission={submission} />
     </Card>
   );
 }

@@ -16,9 +16,11 @@ import {
 import { PagedList } from '../../components/ui/PagedList';
 import { QueryState } from '../../components/ui/QueryState';
 import { Screen } from '../../components/ui/Screen';
+import { ScrollContent } from '../../components/ui/ScrollContent';
 import { StateMessage } from '../../components/ui/StateMessage';
 import { useBottomToasts } from '../../hooks/useBottomToasts';
 import { useDisclosure } from '../../hooks/useDisclosure';
+import { useHasPermission } from '../../hooks/useHasPermission';
 import { radii, spacing } from '../../theme/tokens';
 import { BalanceCard } from './BalanceCard';
 import { MovementListItem } from './MovementListItem';
@@ -30,48 +32,73 @@ function renderMovement({ item }: ListRenderItemInfo<GroupedMovement>) {
 
 export function TransactionAccountScreen() {
   const { t } = useTranslation();
-  const invalidate = useInvalidateAfterEvent();
-  const topUpSheet = useDisclosure();
-  const movementsQuery = useMovements();
-  const rows = useMemo(
-    () => groupMovementsByMonth(movementsQuery.data ?? []),
-    [movementsQuery.data],
-  );
+  const seesMovements = useHasPermission('view_all_mail');
   useBottomToasts();
 
   return (
     <Screen>
       <AppBar title={t('banking.transactionAccount.title')} />
-      <QueryState
-        query={movementsQuery}
-        placeholder={<TransactionAccountPlaceholder />}
-      >
-        {() => (
-          <PagedList
-            query={movementsQuery}
-            data={rows}
-            renderItem={renderMovement}
-            keyExtractor={row => row.movement.id}
-            onRefresh={() => invalidate('balance_changed')}
-            ItemSeparatorComponent={null}
-            ListHeaderComponent={
-              <View style={styles.header}>
-                <BalanceCard onTopUp={topUpSheet.open} />
-                <BlockedBalanceAlert />
-              </View>
-            }
-            ListEmptyComponent={
-              <StateMessage
-                badge={{ icon: 'wallet-outline', tone: 'accent' }}
-                title={t('banking.transactionAccount.emptyTitle')}
-                body={t('banking.transactionAccount.emptyBody')}
-              />
-            }
+      {seesMovements ? (
+        <MovementList />
+      ) : (
+        <ScrollContent>
+          <BalanceHeader />
+          <StateMessage
+            badge={{ icon: 'eye-off-outline', tone: 'neutral' }}
+            title={t('business.access.hiddenMovements.title')}
+            body={t('business.access.hiddenMovements.body')}
           />
-        )}
-      </QueryState>
-      {topUpSheet.isOpen && <TopUpSheet onClose={topUpSheet.close} />}
+        </ScrollContent>
+      )}
     </Screen>
+  );
+}
+
+function BalanceHeader() {
+  const topUpSheet = useDisclosure();
+
+  return (
+    <View style={styles.header}>
+      <BalanceCard onTopUp={topUpSheet.open} />
+      <BlockedBalanceAlert />
+      {topUpSheet.isOpen && <TopUpSheet onClose={topUpSheet.close} />}
+    </View>
+  );
+}
+
+function MovementList() {
+  const { t } = useTranslation();
+  const invalidate = useInvalidateAfterEvent();
+  const movementsQuery = useMovements();
+  const rows = useMemo(
+    () => groupMovementsByMonth(movementsQuery.data ?? []),
+    [movementsQuery.data],
+  );
+
+  return (
+    <QueryState
+      query={movementsQuery}
+      placeholder={<TransactionAccountPlaceholder />}
+    >
+      {() => (
+        <PagedList
+          query={movementsQuery}
+          data={rows}
+          renderItem={renderMovement}
+          keyExtractor={row => row.movement.id}
+          onRefresh={() => invalidate('balance_changed')}
+          ItemSeparatorComponent={null}
+          ListHeaderComponent={BalanceHeader}
+          ListEmptyComponent={
+            <StateMessage
+              badge={{ icon: 'wallet-outline', tone: 'accent' }}
+              title={t('banking.transactionAccount.emptyTitle')}
+              body={t('banking.transactionAccount.emptyBody')}
+            />
+          }
+        />
+      )}
+    </QueryState>
   );
 }
 

@@ -76,8 +76,26 @@ describe('inviting', () => {
     expect(server.getRequests('post', '/members')[0].body).toEqual({
       email: 'jonas@lindhorn.example',
       role: 'member',
+      access: 'full',
       mayPayInvoices: false,
       clientId: expect.any(String),
+    });
+  });
+
+  it('gives an admin full access, whatever was chosen before', async () => {
+    const { server, user } = await renderBusiness();
+    server.respond('post', '/members', buildMember(INVITEE));
+    await pressButton('Invite by e-mail');
+    await fillFields({ 'E-mail': 'jonas@lindhorn.example' });
+
+    await user.press(screen.getByRole('radio', { name: /^Read only/ }));
+    await user.press(screen.getByRole('tab', { name: 'Admin' }));
+    await pressButton('Send invitation');
+
+    await screen.findByText('Invitation sent');
+    expect(server.getRequests('post', '/members')[0].body).toMatchObject({
+      role: 'admin',
+      access: 'full',
     });
   });
 
@@ -122,10 +140,30 @@ describe('a member', () => {
     ).toBeDisabled();
   });
 
+  it('can be limited to assigned mail', async () => {
+    const { server, user } = await openMemberSheet();
+
+    await user.press(await screen.findByRole('radio', { name: /^Only mail/ }));
+    await pressButton('Save changes');
+
+    await screen.findByText('Changes saved');
+    expect(server.getRequests('patch', '/members/{member_id}')[0].body).toEqual(
+      { access: 'assigned' },
+    );
+  });
+
+  it('cannot be allowed to pay with read-only access', async () => {
+    const { user } = await openMemberSheet();
+
+    await user.press(await screen.findByRole('radio', { name: /^Read only/ }));
+
+    expect(screen.queryByRole('switch')).toBeNull();
+  });
+
   it('can become an admin', async () => {
     const { server, user } = await openMemberSheet();
 
-    await user.press(await screen.findByRole('radio', { name: /Admin/ }));
+    await user.press(await screen.findByRole('tab', { name: 'Admin' }));
     await pressButton('Change role');
 
     await screen.findByText('Changes saved');
@@ -136,7 +174,7 @@ describe('a member', () => {
 
   it('keeps the permission that another admin removed during a role change', async () => {
     const { server, user } = await openMemberSheet();
-    await user.press(await screen.findByRole('radio', { name: /Admin/ }));
+    await user.press(await screen.findByRole('tab', { name: 'Admin' }));
     server.respond('get', '/members', {
       items: [buildMember({ mayPayInvoices: false })],
     });
@@ -157,7 +195,7 @@ describe('a member', () => {
   it('can be saved again after a lost response', async () => {
     const { server, user } = await openMemberSheet();
     server.timeOut('patch', '/members/{member_id}');
-    await user.press(await screen.findByRole('radio', { name: /Admin/ }));
+    await user.press(await screen.findByRole('tab', { name: 'Admin' }));
     await pressButton('Change role');
     const savedMember = buildMember({ role: 'admin', mayPayInvoices: false });
     server.respond('get', '/members', { items: [savedMember] });
@@ -223,7 +261,7 @@ describe('an invitation', () => {
     const { user } = await renderBusiness(INVITEE);
 
     await pressButton(/eva@lindhorn.example/);
-    await user.press(await screen.findByRole('radio', { name: /Admin/ }));
+    await user.press(await screen.findByRole('tab', { name: 'Admin' }));
 
     expect(screen.getByRole('button', { name: 'Change role' })).toBeEnabled();
     expect(screen.queryByText('Resend invitation')).toBeNull();

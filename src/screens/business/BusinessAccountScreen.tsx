@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useActiveAccount } from '../../api/ActiveAccountContext';
@@ -9,12 +8,9 @@ import {
   NAME_BLOCK_AVATAR_SIZE,
   NameBlock,
 } from '../../components/accounts/NameBlock';
-import { ActionBar } from '../../components/ui/ActionBar';
 import { AppBar } from '../../components/ui/AppBar';
-import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { InlineAlert } from '../../components/ui/InlineAlert';
-import { ListGroup } from '../../components/ui/ListGroup';
 import { ListGroupPlaceholder } from '../../components/ui/ListGroupPlaceholder';
 import {
   LoadingPlaceholder,
@@ -23,25 +19,17 @@ import {
 import { QueryState } from '../../components/ui/QueryState';
 import { Screen } from '../../components/ui/Screen';
 import { ScrollContent } from '../../components/ui/ScrollContent';
-import { Section } from '../../components/ui/Section';
-import { useDisclosure } from '../../hooks/useDisclosure';
+import { useHasPermission } from '../../hooks/useHasPermission';
 import { spacing } from '../../theme/tokens';
 import { BusinessBankAccounts } from './BusinessBankAccounts';
-import { InviteSheet } from './InviteSheet';
-import { MemberRow } from './MemberRow';
-import { MemberSheet } from './MemberSheet';
+import { InviteBar } from './InviteBar';
+import { MemberSection } from './MemberSection';
 
 export function BusinessAccountScreen() {
   const { t } = useTranslation();
-  const canManageMembers =
-    useActiveAccount().permissions.includes('manage_members');
+  const canManageMembers = useHasPermission('manage_members');
   const membersQuery = useMembers();
   const invalidateAfterEvent = useInvalidateAfterEvent();
-  const inviteSheet = useDisclosure();
-  const [selectedMemberId, setSelectedMemberId] = useState<string | null>(null);
-  const selectedMember = membersQuery.data?.find(
-    ({ id, canManage }) => canManage && id === selectedMemberId,
-  );
 
   return (
     <Screen>
@@ -61,45 +49,13 @@ export function BusinessAccountScreen() {
               {!canManageMembers && (
                 <InlineAlert message={t('business.readOnly')} />
               )}
-              <Section title={t('business.members.title')}>
-                <ListGroup>
-                  {members.map(member => (
-                    <MemberRow
-                      key={member.id}
-                      member={member}
-                      reservesChevronSpace={members.some(
-                        ({ canManage }) => canManage,
-                      )}
-                      onPress={
-                        member.canManage
-                          ? () => setSelectedMemberId(member.id)
-                          : undefined
-                      }
-                    />
-                  ))}
-                </ListGroup>
-              </Section>
+              <MemberSection members={members} />
               <BusinessBankAccounts />
             </ScrollContent>
-            {canManageMembers && (
-              <ActionBar>
-                <Button
-                  label={t('business.invite.title')}
-                  icon="person-add-outline"
-                  onPress={inviteSheet.open}
-                />
-              </ActionBar>
-            )}
+            {canManageMembers && <InviteBar />}
           </>
         )}
       </QueryState>
-      {inviteSheet.isOpen && <InviteSheet onClose={inviteSheet.close} />}
-      {selectedMember && (
-        <MemberSheet
-          member={selectedMember}
-          onClose={() => setSelectedMemberId(null)}
-        />
-      )}
     </Screen>
   );
 }

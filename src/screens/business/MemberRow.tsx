@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Member } from '../../api/members';
+import { describeRights } from '../../components/accounts/accountTexts';
 import { Avatar } from '../../components/ui/Avatar';
 import { IconTile } from '../../components/ui/IconTile';
 import { ListRow } from '../../components/ui/ListRow';
@@ -76,7 +77,7 @@ export function MemberRow({
         <View style={reservesChevronSpace && !onPress && styles.chevronSpace}>
           <StatusPill
             tone={ROLE_TONES[member.role]}
-            label={t(`common.roles.${member.role}`)}
+            label={describeRights(member, t)}
           />
         </View>
       }

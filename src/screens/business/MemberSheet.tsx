@@ -15,7 +15,11 @@ import { useSheetDiscardGuard } from '../../hooks/useSheetDiscardGuard';
 import { pickChangedValues } from '../../utils/changedValues';
 import { allowEmailWrapping } from '../../utils/emailWrapping';
 import { RevokeSheet } from './RevokeSheet';
-import { type MemberRights, RightsFields } from './RightsFields';
+import {
+  type MemberRights,
+  RightsFields,
+  getEffectiveAccess,
+} from './RightsFields';
 
 interface MemberSheetProps extends SheetProps {
   member: Member;
@@ -60,8 +64,10 @@ function MemberActions({ member, onClose, onRevoke }: MemberActionsProps) {
   const [changes, setChanges] = useState<Partial<MemberRights>>({});
   const savedRights: MemberRights = {
     role: member.role === 'admin' ? 'admin' : 'member',
+    access: member.access,
     mayPayInvoices: member.mayPayInvoices,
   };
+  const rights = { ...savedRights, ...changes };
   const hasChanges = Object.keys(changes).length > 0;
   const isInvited = member.status === 'invited';
 
@@ -70,7 +76,7 @@ function MemberActions({ member, onClose, onRevoke }: MemberActionsProps) {
   return (
     <>
       <RightsFields
-        rights={{ ...savedRights, ...changes }}
+        rights={rights}
         onChange={edit =>
           setChanges(pickChangedValues(savedRights, { ...changes, ...edit }))
         }
@@ -92,14 +98,20 @@ function MemberActions({ member, onClose, onRevoke }: MemberActionsProps) {
         ) : (
           <Button
             label={t(
-              changes.mayPayInvoices !== undefined
+              changes.mayPayInvoices !== undefined || changes.access
                 ? 'business.rights.saveChanges'
                 : 'business.rights.changeRole',
             )}
             disabled={!hasChanges}
             isPending={update.isPending}
             onPress={() =>
-              update.mutate(changes, { onSuccess: completeUpdate })
+              update.mutate(
+                {
+                  ...changes,
+                  access: changes.access && getEffectiveAccess(rights),
+                },
+                { onSuccess: completeUpdate },
+              )
             }
           />
         )}

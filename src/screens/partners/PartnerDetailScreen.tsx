@@ -9,6 +9,7 @@ import { QueryState } from '../../components/ui/QueryState';
 import { Screen } from '../../components/ui/Screen';
 import { useBottomToasts } from '../../hooks/useBottomToasts';
 import { useDisclosure } from '../../hooks/useDisclosure';
+import { useHasPermission } from '../../hooks/useHasPermission';
 import type { RootScreenProps } from '../../navigation/types';
 import { MergePartnerAction } from './MergePartnerAction';
 import { PartnerDocuments } from './PartnerDocuments';
@@ -18,6 +19,7 @@ export function PartnerDetailScreen({
   navigation,
 }: RootScreenProps<'PartnerDetail'>) {
   const { t } = useTranslation();
+  const canManage = useHasPermission('manage_directory');
   const query = usePartner(route.params.partnerId);
   useBottomToasts();
 
@@ -26,6 +28,7 @@ export function PartnerDetailScreen({
       <AppBar
         title={t('partners.detail.title')}
         actions={
+          canManage &&
           query.data && (
             <PartnerActions
               partner={query.data}

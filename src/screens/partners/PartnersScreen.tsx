@@ -11,10 +11,12 @@ import { ScrollContent } from '../../components/ui/ScrollContent';
 import { StateMessage } from '../../components/ui/StateMessage';
 import { useBottomToasts } from '../../hooks/useBottomToasts';
 import { useDisclosure } from '../../hooks/useDisclosure';
+import { useHasPermission } from '../../hooks/useHasPermission';
 import { PartnerList, PartnerListPlaceholder } from './PartnerList';
 
 export function PartnersScreen() {
   const { t } = useTranslation();
+  const canChange = useHasPermission('change_content');
   const query = usePartners();
   const formSheet = useDisclosure();
   useBottomToasts();
@@ -24,12 +26,14 @@ export function PartnersScreen() {
       <AppBar
         title={t('partners.title')}
         actions={
-          <IconButton
-            icon="person-add-outline"
-            color="accent"
-            label={t('partners.add')}
-            onPress={formSheet.open}
-          />
+          canChange && (
+            <IconButton
+              icon="person-add-outline"
+              color="accent"
+              label={t('partners.add')}
+              onPress={formSheet.open}
+            />
+          )
         }
       />
       <QueryState query={query} placeholder={<PartnerListPlaceholder />}>
@@ -44,12 +48,14 @@ export function PartnersScreen() {
                 title={t('partners.empty.title')}
                 body={t('partners.empty.body')}
               >
-                <Button
-                  variant="tinted"
-                  icon="add"
-                  label={t('partners.empty.action')}
-                  onPress={formSheet.open}
-                />
+                {canChange && (
+                  <Button
+                    variant="tinted"
+                    icon="add"
+                    label={t('partners.empty.action')}
+                    onPress={formSheet.open}
+                  />
+                )}
               </StateMessage>
             </ScrollContent>
           )

@@ -8,6 +8,7 @@ import { ScrollContent } from '../../components/ui/ScrollContent';
 import { MessageText, StateMessage } from '../../components/ui/StateMessage';
 import type { RefreshHandler } from '../../components/ui/useRefreshControl';
 import { AddDocumentButtons } from '../../components/uploads/AddDocumentButtons';
+import { useHasPermission } from '../../hooks/useHasPermission';
 import { spacing } from '../../theme/tokens';
 
 /** Below this window height the illustration would push Scan and Upload out of view. */
@@ -19,14 +20,21 @@ interface EmptyPostboxProps {
 
 export function EmptyPostbox({ onRefresh }: EmptyPostboxProps) {
   const { t } = useTranslation();
+  const canChange = useHasPermission('change_content');
   const { height } = useWindowDimensions();
-  const { mailRefusal } = useActiveAccount();
-  const texts = {
-    title: mailRefusal
-      ? t('postboxAddress.refusal.emptyPostbox')
-      : t('postbox.empty.title'),
-    body: t('postbox.empty.body'),
-  };
+  const { mailRefusal, access } = useActiveAccount();
+  const texts =
+    access === 'full'
+      ? {
+          title: mailRefusal
+            ? t('postboxAddress.refusal.emptyPostbox')
+            : t('postbox.empty.title'),
+          body: t('postbox.empty.body'),
+        }
+      : {
+          title: t(`business.access.emptyPostbox.${access}`),
+          body: t(`business.access.notes.${access}`),
+        };
 
   return (
     <ScrollContent onRefresh={onRefresh}>
@@ -39,8 +47,8 @@ export function EmptyPostbox({ onRefresh }: EmptyPostboxProps) {
             <StateMessage illustration="mail" {...texts} />
           )}
         </View>
-        <PostboxAddressCard />
-        <AddDocumentButtons />
+        {access === 'full' && <PostboxAddressCard />}
+        {canChange && <AddDocumentButtons />}
       </View>
     </ScrollContent>
   );

@@ -3,14 +3,17 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useActiveAccount } from '../../api/ActiveAccountContext';
 import type { DocumentSummary, useDocuments } from '../../api/documents';
 import { getPostboxTime, type PostboxFilter } from '../../api/documentViews';
 import { AccountBanners } from '../../components/accounts/AccountBanners';
 import { useDocumentActions } from '../../components/documents/useDocumentActions';
 import { useOpenDocument } from '../../components/documents/useOpenDocument';
+import { Footnote } from '../../components/ui/Footnote';
 import { PagedList } from '../../components/ui/PagedList';
 import { SectionHeader } from '../../components/ui/SectionHeader';
 import { UploadQueueList } from '../../components/uploads/UploadQueueList';
+import { useHasPermission } from '../../hooks/useHasPermission';
 import { useLanguage } from '../../hooks/useLanguage';
 import type { Selection } from '../../hooks/useSelection';
 import { spacing } from '../../theme/tokens';
@@ -32,6 +35,7 @@ export function PostboxList({
   selection,
 }: PostboxListProps) {
   const { t } = useTranslation();
+  const canChange = useHasPermission('change_content');
   const language = useLanguage();
   const openDocument = useOpenDocument();
   const { changeDocuments } = useDocumentActions();
@@ -54,7 +58,9 @@ export function PostboxList({
       return (
         <SectionHeader
           title={item.title}
-          action={index === 0 && !selectedIds ? selectAction : undefined}
+          action={
+            canChange && index === 0 && !selectedIds ? selectAction : undefined
+          }
           style={index === 0 ? styles.firstGroupHeader : styles.groupHeader}
         />
       );
@@ -88,9 +94,20 @@ export function PostboxList({
 }
 
 function PostboxNotices() {
+  const { t } = useTranslation();
+  const { access } = useActiveAccount();
+
   return (
     <>
       <AccountBanners style={styles.notice} />
+      {access !== 'full' && (
+        <View style={styles.notice}>
+          <Footnote
+            icon="eye-outline"
+            text={t(`business.access.notes.${access}`)}
+          />
+        </View>
+      )}
       <UploadQueueList style={styles.notice} />
     </>
   );

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { DocumentSummary } from '../../api/documents';
 import type { DocumentChange } from '../../components/documents/documentChanges';
 import { DocumentListItem } from '../../components/documents/DocumentListItem';
+import { useHasPermission } from '../../hooks/useHasPermission';
 import { SwipeableRow, type SwipeAction } from './SwipeableRow';
 
 interface PostboxRowProps {
@@ -27,6 +28,7 @@ function PostboxRowContent({
   onChange,
 }: PostboxRowProps) {
   const { t } = useTranslation();
+  const canChange = useHasPermission('change_content');
   const isSelecting = isSelected !== undefined;
   const isProcessed = document.status === 'processed';
 
@@ -47,12 +49,12 @@ function PostboxRowContent({
     label: t('postbox.selection.start'),
     onTrigger: () => onToggleSelection(document.id),
   };
-  const actions = [archiveAction, statusAction, selectAction];
+  const actions = canChange ? [archiveAction, statusAction, selectAction] : [];
 
   return (
     <SwipeableRow
       rowId={document.id}
-      isEnabled={!isSelecting}
+      isEnabled={canChange && !isSelecting}
       rightSwipe={archiveAction}
       leftSwipe={statusAction}
       onPress={isSelecting ? selectAction.onTrigger : () => onOpen(document.id)}
@@ -63,7 +65,7 @@ function PostboxRowContent({
           receivedLabel={receivedLabel}
           isSelected={isSelected}
           onPress={onPress}
-          onLongPress={selectAction.onTrigger}
+          onLongPress={canChange ? selectAction.onTrigger : undefined}
           accessibilityActions={actions.map(({ label }) => ({
             name: label,
             label,

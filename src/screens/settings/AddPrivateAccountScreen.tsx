@@ -17,6 +17,7 @@ import { InlineAlert } from '../../components/ui/InlineAlert';
 import { Screen } from '../../components/ui/Screen';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
+import type { RootScreenProps } from '../../navigation/types';
 import { accountSelected } from '../../store/activeAccountSlice';
 import { useAppDispatch } from '../../store/hooks';
 
@@ -25,7 +26,11 @@ const formSchema = z.object({
   address: addressSchema,
 });
 
-export function AddPrivateAccountScreen() {
+export function AddPrivateAccountScreen({
+  navigation,
+  route,
+}: RootScreenProps<'AddPrivateAccount'>) {
+  const isForSharedPostbox = route.params?.isForSharedPostbox;
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const creation = useCreatePrivateAccount();
@@ -34,16 +39,26 @@ export function AddPrivateAccountScreen() {
     mode: 'onTouched',
     defaultValues: { birthDate: '', address: EMPTY_ADDRESS },
   });
+  const allowLeave = useDiscardGuard(form.formState.isDirty);
   const submission = useFormSubmission(form, async values => {
     const account = await creation.mutateAsync(values);
-    dispatch(accountSelected(account.id));
+    if (isForSharedPostbox) {
+      allowLeave();
+      navigation.goBack();
+    } else {
+      dispatch(accountSelected(account.id));
+    }
   });
-
-  useDiscardGuard(form.formState.isDirty);
 
   return (
     <Screen>
-      <AppBar title={t('accounts.addPrivate.title')} />
+      <AppBar
+        title={t(
+          isForSharedPostbox
+            ? 'business.household.address.action'
+            : 'accounts.addPrivate.title',
+        )}
+      />
       <FormContent>
         <FormProvider {...form}>
           <PersonalDetailFields
@@ -52,7 +67,11 @@ export function AddPrivateAccountScreen() {
         </FormProvider>
         <InlineAlert
           icon="lock-closed"
-          message={t('accounts.addPrivate.intro')}
+          message={t(
+            isForSharedPostbox
+              ? 'business.household.address.ownPostbox'
+              : 'accounts.addPrivate.intro',
+          )}
         />
       </FormContent>
       <SubmitBar

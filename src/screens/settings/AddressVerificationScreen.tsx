@@ -57,7 +57,11 @@ export function AddressVerificationScreen({
             {!letterSentAt && nextLetterAt && (
               <PostponedLetterIntro nextLetterAt={nextLetterAt} />
             )}
-            {privateAddress && <AddressSection address={privateAddress} />}
+            {privateAddress ? (
+              <AddressSection address={privateAddress} />
+            ) : (
+              <MissingAddressIntro />
+            )}
             {addressVerified && (
               <Button label={t('common.done')} onPress={navigation.goBack} />
             )}
@@ -65,6 +69,28 @@ export function AddressVerificationScreen({
         )}
       </QueryState>
     </Screen>
+  );
+}
+
+/** A household member who joined by invitation has no address yet. */
+function MissingAddressIntro() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  return (
+    <>
+      <FormIntro
+        mark={<IntroIcon icon="home-outline" />}
+        title={t('accounts.verification.title')}
+        subtitle={t('business.household.address.reason')}
+      />
+      <Button
+        label={t('business.household.address.action')}
+        onPress={() =>
+          navigation.navigate('AddPrivateAccount', { isForSharedPostbox: true })
+        }
+      />
+    </>
   );
 }
 

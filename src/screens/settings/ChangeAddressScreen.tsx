@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { useAccounts } from '../../api/accounts';
+import { useAccounts, isOwnPrivateAccount } from '../../api/accounts';
 import { useChangeAddress } from '../../api/addressVerification';
 import { useProfile } from '../../api/profile';
 import { AddressFields } from '../../components/forms/AddressFields';
@@ -29,8 +29,7 @@ export function ChangeAddressScreen({
   const addressChange = useChangeAddress();
   const nextLetterAt = useProfile().data?.nextLetterAt;
   const redirectStatus =
-    useAccounts().data?.find(({ type }) => type === 'private')
-      ?.redirectStatus ?? 'off';
+    useAccounts().data?.find(isOwnPrivateAccount)?.redirectStatus ?? 'off';
   const form = useForm({
     resolver: zodResolver(formSchema),
     mode: 'onTouched',

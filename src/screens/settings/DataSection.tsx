@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useAccounts } from '../../api/accounts';
+import { useAccounts, isOwnPrivateAccount } from '../../api/accounts';
 import { useActiveAccount } from '../../api/ActiveAccountContext';
 import { useProfile } from '../../api/profile';
 import { DeletionSheet } from '../../components/accounts/DeletionSheet';
@@ -15,9 +15,7 @@ export function DataSection() {
   const navigation = useNavigation();
   const account = useActiveAccount();
   const { data: profile } = useProfile();
-  const privateAccount = useAccounts().data?.find(
-    ({ type }) => type === 'private',
-  );
+  const privateAccount = useAccounts().data?.find(isOwnPrivateAccount);
   const keepsPrivateAccount = !!privateAccount && !privateAccount.deletionDueAt;
   const accountDeletion = useDisclosure();
   const loginDeletion = useDisclosure();

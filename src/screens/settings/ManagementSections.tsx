@@ -40,6 +40,21 @@ export function ManagementSections() {
           </ListGroup>
         </Section>
       )}
+      {account.type === 'private' && (
+        <Section title={t('business.household.section')}>
+          <ListGroup>
+            <ListRow
+              icon="people-circle-outline"
+              title={t(
+                account.role === 'owner'
+                  ? 'business.household.share'
+                  : 'business.household.shared',
+              )}
+              onPress={() => navigation.navigate('Household')}
+            />
+          </ListGroup>
+        </Section>
+      )}
       <Section title={t('settings.manage.title')}>
         <ListGroup>
           <ListRow

@@ -14,6 +14,7 @@ import { ListGroup } from '../../../components/ui/ListGroup';
 import { ListRow } from '../../../components/ui/ListRow';
 import { Section } from '../../../components/ui/Section';
 import { useToast } from '../../../context/ToastContext';
+import { useHasPermission } from '../../../hooks/useHasPermission';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { formatDate } from '../../../utils/dates';
 import { TAX_THUMBNAIL_SIZE } from './TaxDocumentRow';
@@ -32,6 +33,7 @@ export function MissingCertificates({
   isDismissed,
 }: MissingCertificatesProps) {
   const { t } = useTranslation();
+  const canChange = useHasPermission('change_content');
   const styles = useStyles();
   const { showToast, showErrorToast } = useToast();
   const openDocument = useOpenDocument();
@@ -92,10 +94,14 @@ export function MissingCertificates({
               </View>
             }
             indicator={
-              <Icon name="ellipsis-horizontal" size={20} color="tertiary" />
+              canChange && (
+                <Icon name="ellipsis-horizontal" size={20} color="tertiary" />
+              )
             }
-            hasChevron={false}
-            onPress={() => setMenuItem(item)}
+            hasChevron={!canChange}
+            onPress={() =>
+              canChange ? setMenuItem(item) : openDocument(item.documentId)
+            }
           />
         ))}
       </ListGroup>

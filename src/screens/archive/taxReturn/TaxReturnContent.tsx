@@ -15,6 +15,7 @@ import { ScrollContent } from '../../../components/ui/ScrollContent';
 import { Section } from '../../../components/ui/Section';
 import { StateMessage } from '../../../components/ui/StateMessage';
 import type { RefreshHandler } from '../../../components/ui/useRefreshControl';
+import { useHasPermission } from '../../../hooks/useHasPermission';
 import { AddDocumentsSheet } from './AddDocumentsSheet';
 import { MissingCertificates } from './MissingCertificates';
 import { TaxDocumentRow } from './TaxDocumentRow';
@@ -31,6 +32,7 @@ export function TaxReturnContent({
   onRefresh,
 }: TaxReturnContentProps) {
   const { t } = useTranslation();
+  const canChange = useHasPermission('change_content');
   const [addSheet, setAddSheet] = useState<{ tag?: TagReference } | null>(null);
   const openAddSheet = () => setAddSheet({});
   const certificates = documents.filter(isCertificate);
@@ -39,11 +41,13 @@ export function TaxReturnContent({
 
   return (
     <ScrollContent onRefresh={onRefresh}>
-      <TaggedDocumentsOffer
-        year={year}
-        documents={documents}
-        onReview={tag => setAddSheet({ tag })}
-      />
+      {canChange && (
+        <TaggedDocumentsOffer
+          year={year}
+          documents={documents}
+          onReview={tag => setAddSheet({ tag })}
+        />
+      )}
       {certificates.length > 0 && (
         <Section
           title={t('taxReturn.certificates', { total: certificates.length })}
@@ -58,16 +62,22 @@ export function TaxReturnContent({
           title={t('taxReturn.empty.title', { year })}
           body={t('taxReturn.empty.body')}
         >
-          <Button
-            variant="tinted"
-            label={t('taxReturn.add.title')}
-            onPress={openAddSheet}
-          />
+          {canChange && (
+            <Button
+              variant="tinted"
+              label={t('taxReturn.add.title')}
+              onPress={openAddSheet}
+            />
+          )}
         </StateMessage>
       ) : (
         <Section
           title={t('taxReturn.added', { total: addedDocuments.length })}
-          action={{ label: t('taxReturn.add.action'), onPress: openAddSheet }}
+          action={
+            canChange
+              ? { label: t('taxReturn.add.action'), onPress: openAddSheet }
+              : undefined
+          }
         >
           {addedDocuments.length > 0 ? (
             <DocumentGroup documents={addedDocuments} />

@@ -6,6 +6,7 @@ import { ListGroup } from '../../../components/ui/ListGroup';
 import { PropertyRow } from '../../../components/ui/PropertyRow';
 import { Section } from '../../../components/ui/Section';
 import { useDisclosure } from '../../../hooks/useDisclosure';
+import { useHasPermission } from '../../../hooks/useHasPermission';
 import { formatDate } from '../../../utils/dates';
 import { formatMoney } from '../../../utils/money';
 import type { Property } from './paymentProperties';
@@ -42,10 +43,11 @@ function listBillProperties(
 /** What the bill states besides its payment details. */
 export function BillDetails({ detail }: BillDetailsProps) {
   const { t } = useTranslation();
+  const canChange = useHasPermission('change_content');
   const properties = listBillProperties(detail, t);
   const sheet = useDisclosure();
   const hasVat = Boolean(detail.bill.vatNumber || detail.bill.vatLines?.length);
-  const canEdit = !detail.invoice.isInTrash;
+  const canEdit = canChange && !detail.invoice.isInTrash;
 
   if (properties.length === 0 && !canEdit) {
     return null;

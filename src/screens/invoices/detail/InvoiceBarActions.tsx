@@ -15,6 +15,7 @@ import {
 } from '../../../components/ui/ActionSheet';
 import { IconButton } from '../../../components/ui/IconButton';
 import { useDisclosure } from '../../../hooks/useDisclosure';
+import { useHasPermission } from '../../../hooks/useHasPermission';
 import { UnsavedEditContext } from '../form/UnsavedEditContext';
 import { MarkPaidSheet } from './MarkPaidSheet';
 import { useDocumentSheet } from './useDocumentSheet';
@@ -96,6 +97,7 @@ function useMenuActions(
 ): SheetAction[] {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const canChange = useHasPermission('change_content');
   const { markChecked } = useInvoiceCheck(invoice);
   const { documentId } = invoice;
   const editGuard = useContext(UnsavedEditContext);
@@ -116,7 +118,7 @@ function useMenuActions(
       onPress: () => navigation.navigate('DocumentDetail', { documentId }),
     });
   }
-  if (documentId !== null && !invoice.isInTrash) {
+  if (canChange && documentId !== null && !invoice.isInTrash) {
     actions.push({
       label: t('postbox.actions.forward'),
       icon: 'arrow-redo-outline',

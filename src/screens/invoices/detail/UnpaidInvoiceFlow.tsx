@@ -5,6 +5,7 @@ import type { InvoiceDetail } from '../../../api/invoices';
 import { ActionBar } from '../../../components/ui/ActionBar';
 import { Button } from '../../../components/ui/Button';
 import { useUserId } from '../../../context/SessionContext';
+import { useHasPermission } from '../../../hooks/useHasPermission';
 import { EbankingSheet } from '../ebanking/EbankingSheet';
 import { createExportItem, type ExportItem } from '../ebanking/exportItems';
 import { InvoiceForm, type InvoiceFormMode } from '../form/InvoiceForm';
@@ -30,6 +31,7 @@ export function UnpaidInvoiceFlow({
   dismissal,
 }: UnpaidInvoiceFlowProps) {
   const { t } = useTranslation();
+  const canChange = useHasPermission('change_content');
   const { invoice } = detail;
   const [requestedStep, setRequestedStep] = useState<Step>(() =>
     getInitialStep(detail),
@@ -47,8 +49,10 @@ export function UnpaidInvoiceFlow({
   if (isCheckedByUser && requestedStep === 'check') {
     setRequestedStep('payment');
   }
-  const step =
+  const editingStep =
     requestedStep === 'payment' && invoice.needsCheck ? 'check' : requestedStep;
+  const readOnlyStep = invoice.status === 'failed' ? 'failure' : 'payment';
+  const step = canChange ? editingStep : readOnlyStep;
 
   function runIfValid(action: () => void) {
     if (Object.keys(detail.fieldErrors).length > 0) {
@@ -72,20 +76,22 @@ export function UnpaidInvoiceFlow({
     return (
       <>
         <InvoiceStatusView detail={detail} />
-        <ActionBar>
-          {detail.canPay && (
+        {canChange && (
+          <ActionBar>
+            {detail.canPay && (
+              <Button
+                icon="refresh-outline"
+                label={t('invoices.failure.payAgain')}
+                onPress={() => setRequestedStep('payment')}
+              />
+            )}
             <Button
-              icon="refresh-outline"
-              label={t('invoices.failure.payAgain')}
-              onPress={() => setRequestedStep('payment')}
+              variant="text"
+              label={t('invoices.failure.editDetails')}
+              onPress={() => setRequestedStep('edit')}
             />
-          )}
-          <Button
-            variant="text"
-            label={t('invoices.failure.editDetails')}
-            onPress={() => setRequestedStep('edit')}
-          />
-        </ActionBar>
+          </ActionBar>
+        )}
       </>
     );
   }
@@ -98,7 +104,7 @@ export function UnpaidInvoiceFlow({
           draft={draft}
           onSourceChange={setChosenSourceId}
           onDateChange={setChosenDate}
-          onEdit={() => setRequestedStep('edit')}
+          onEdit={canChange ? () => setRequestedStep('edit') : undefined}
           onPayInEbanking={handlePayInEbanking}
         />
         {detail.canPay && (

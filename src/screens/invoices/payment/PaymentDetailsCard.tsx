@@ -12,7 +12,8 @@ import { formatIban, formatReference } from '../../../utils/iban';
 
 interface PaymentDetailsCardProps {
   invoice: Invoice;
-  onEdit: () => void;
+  /** Undefined if the details are read-only. */
+  onEdit: (() => void) | undefined;
 }
 
 export function PaymentDetailsCard({
@@ -43,18 +44,19 @@ export function PaymentDetailsCard({
             : t('invoices.properties.noReference')}
         </AppText>
       </View>
-      {isNarrow ? (
-        <IconButton
-          icon="create-outline"
-          iconSize={20}
-          color="accent"
-          label={t('common.edit')}
-          onPress={onEdit}
-          style={styles.editIcon}
-        />
-      ) : (
-        <TextLink label={t('common.edit')} onPress={onEdit} />
-      )}
+      {onEdit &&
+        (isNarrow ? (
+          <IconButton
+            icon="create-outline"
+            iconSize={20}
+            color="accent"
+            label={t('common.edit')}
+            onPress={onEdit}
+            style={styles.editIcon}
+          />
+        ) : (
+          <TextLink label={t('common.edit')} onPress={onEdit} />
+        ))}
     </Card>
   );
 }

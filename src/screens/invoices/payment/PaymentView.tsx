@@ -25,7 +25,8 @@ interface PaymentViewProps {
   draft: PaymentDraft;
   onSourceChange: (sourceId: string) => void;
   onDateChange: (date: string) => void;
-  onEdit: () => void;
+  /** Undefined for a read-only member. */
+  onEdit: (() => void) | undefined;
   onPayInEbanking: () => void;
 }
 
@@ -99,7 +100,13 @@ export function PaymentView({
           />
         </>
       ) : (
-        <InlineAlert message={t('invoices.pay.notPermitted')} />
+        <InlineAlert
+          message={t(
+            onEdit
+              ? 'invoices.pay.notPermitted'
+              : 'business.access.notes.read_only',
+          )}
+        />
       )}
       <FollowUpActions detail={detail} />
       <BillDetails detail={detail} />

@@ -2,6 +2,7 @@ import type { Invoice, InvoiceWarning } from '../../../api/invoices';
 import { ChangedDetailsWarning } from './ChangedDetailsWarning';
 import { DuplicateWarning } from './DuplicateWarning';
 import { FirstPaymentWarning } from './FirstPaymentWarning';
+import { HiddenCauseWarning } from './HiddenCauseWarning';
 import { NewIbanWarning } from './NewIbanWarning';
 
 interface InvoiceWarningNoticeProps {
@@ -18,6 +19,9 @@ export function InvoiceWarningNotice({
 }: InvoiceWarningNoticeProps) {
   const { earlierInvoice, mail, changes } = warning;
 
+  if (warning.isCauseHidden && warning.kind !== 'changed_details') {
+    return <HiddenCauseWarning kind={warning.kind} isBrief={isBrief} />;
+  }
   switch (warning.kind) {
     case 'possible_duplicate':
       return (

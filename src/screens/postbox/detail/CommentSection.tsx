@@ -5,6 +5,7 @@ import type { TextInput } from 'react-native';
 import type { DocumentDetail } from '../../../api/documents';
 import { CommentBubble } from '../../../components/documents/CommentBubble';
 import { Section } from '../../../components/ui/Section';
+import { useHasPermission } from '../../../hooks/useHasPermission';
 import { CommentComposer } from './CommentComposer';
 
 interface CommentSectionProps {
@@ -14,9 +15,11 @@ interface CommentSectionProps {
 
 export function CommentSection({ document, inputRef }: CommentSectionProps) {
   const { t } = useTranslation();
+  const canChange = useHasPermission('change_content');
   const { comments, deletedAt } = document;
+  const canComment = canChange && !deletedAt;
 
-  if (deletedAt && comments.length === 0) {
+  if (!canComment && comments.length === 0) {
     return null;
   }
   return (
@@ -30,7 +33,7 @@ export function CommentSection({ document, inputRef }: CommentSectionProps) {
       {comments.map(comment => (
         <CommentBubble key={comment.id} comment={comment} />
       ))}
-      {!deletedAt && (
+      {canComment && (
         <CommentComposer document={document} inputRef={inputRef} />
       )}
     </Section>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { DocumentDetail } from '../../../api/documents';
 import { useShareDocument } from '../../../components/documents/useShareDocument';
 import { IconButton } from '../../../components/ui/IconButton';
+import { useHasPermission } from '../../../hooks/useHasPermission';
 
 interface DetailActionsProps {
   document: DocumentDetail;
@@ -12,6 +13,7 @@ interface DetailActionsProps {
 /** The app bar actions of a document. */
 export function DetailActions({ document, onOpenMenu }: DetailActionsProps) {
   const { t } = useTranslation();
+  const canChange = useHasPermission('change_content');
   const { shareDocument, isPending } = useShareDocument(document);
 
   return (
@@ -22,7 +24,7 @@ export function DetailActions({ document, onOpenMenu }: DetailActionsProps) {
         isPending={isPending}
         onPress={shareDocument}
       />
-      {onOpenMenu && !document.deletedAt && (
+      {canChange && onOpenMenu && !document.deletedAt && (
         <IconButton
           icon="ellipsis-horizontal"
           label={t('postbox.actions.more')}

@@ -9,6 +9,7 @@ import { DocumentInvoices } from '../../../components/invoices/DocumentInvoices'
 import { Button } from '../../../components/ui/Button';
 import { FormContent } from '../../../components/ui/FormContent';
 import type { RefreshHandler } from '../../../components/ui/useRefreshControl';
+import { useHasPermission } from '../../../hooks/useHasPermission';
 import { spacing, typography } from '../../../theme/tokens';
 import { OriginalFileRow } from '../pages/OriginalFileRow';
 import { UnlockForm } from '../pages/UnlockForm';
@@ -42,10 +43,11 @@ export function DetailContent({
   onTitleHiddenChange,
 }: DetailContentProps) {
   const { t } = useTranslation();
+  const canChange = useHasPermission('change_content');
   const navigation = useNavigation();
   const commentInputRef = useRef<TextInput>(null);
   const previewHeight = useRef(0);
-  const isEditable = document.deletedAt === null;
+  const isEditable = canChange && document.deletedAt === null;
   useMarkReadOnOpen(document);
 
   return (
@@ -94,7 +96,7 @@ export function DetailContent({
               onEdit={() => onOpenSheet('reminder')}
             />
           )}
-          {isEditable && document.invoice && (
+          {!document.deletedAt && document.invoice && (
             <DocumentInvoices documentId={document.id} />
           )}
           <PropertySection

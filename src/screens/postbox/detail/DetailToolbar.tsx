@@ -6,6 +6,7 @@ import { useDocumentActions } from '../../../components/documents/useDocumentAct
 import { ActionBar } from '../../../components/ui/ActionBar';
 import type { SheetAction } from '../../../components/ui/ActionSheet';
 import { Button } from '../../../components/ui/Button';
+import { useHasPermission } from '../../../hooks/useHasPermission';
 import { spacing } from '../../../theme/tokens';
 import type { DetailSheetName } from './DetailSheets';
 import { TrashBar } from './TrashBar';
@@ -26,10 +27,14 @@ export function DetailToolbar({
   onComment,
 }: DetailToolbarProps) {
   const { t } = useTranslation();
+  const canChange = useHasPermission('change_content');
   const { width, fontScale } = useWindowDimensions();
   const { changeDocuments } = useDocumentActions();
   const markNew = () => changeDocuments([document], { status: 'new' });
 
+  if (!canChange) {
+    return null;
+  }
   if (document.deletedAt) {
     return (
       <TrashBar document={document} onPurge={() => onOpenSheet('purge')} />

@@ -103,9 +103,11 @@ export function HistorySection({ events }: HistorySectionProps) {
             </View>
             <View style={styles.texts}>
               <AppText variant="label" weight="medium">
-                {t(`postbox.history.events.${event.kind}`, {
-                  detail: event.detail,
-                })}
+                {event.kind === 'split_off' && event.detail === null
+                  ? t('business.access.splitOff')
+                  : t(`postbox.history.events.${event.kind}`, {
+                      detail: event.detail,
+                    })}
               </AppText>
               {event.changes.map(({ field, previousValue, newValue }) => (
                 <FieldChange

@@ -1,6 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { createDocumentServer } from '../../../../test/documentServer';
-import { buildAccount } from '../../../../test/factories/accounts';
+import {
+  buildAccount,
+  FULL_ACCESS_PERMISSIONS,
+} from '../../../../test/factories/accounts';
 import { fillFields, pressButton } from '../../../../test/formActions';
 import { renderApp } from '../../../../test/renderApp';
 import type { Account } from '../../../api/accounts';
@@ -96,7 +99,7 @@ it('shows the new address after the confirmation', async () => {
 });
 
 it('is read-only for a member without permissions', async () => {
-  await renderScreen([SENDER], { permissions: [] });
+  await renderScreen([SENDER], { permissions: FULL_ACCESS_PERMISSIONS });
 
   await screen.findByLabelText(SENDER.address);
 

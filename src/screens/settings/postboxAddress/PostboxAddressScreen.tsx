@@ -1,8 +1,7 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
-import { useAccounts } from '../../../api/accounts';
-import { useBlockedSenders } from '../../../api/postboxAddress';
+import { useInvalidateAfterEvent } from '../../../api/invalidation';
 import { PostboxAddressCard } from '../../../components/accounts/PostboxAddressCard';
 import { AppBar } from '../../../components/ui/AppBar';
 import { ListGroup } from '../../../components/ui/ListGroup';
@@ -11,6 +10,7 @@ import { Screen } from '../../../components/ui/Screen';
 import { ScrollContent } from '../../../components/ui/ScrollContent';
 import { Section } from '../../../components/ui/Section';
 import { useBottomToasts } from '../../../hooks/useBottomToasts';
+import { useHasPermission } from '../../../hooks/useHasPermission';
 import { BlockedSenderSection } from './BlockedSenderSection';
 import { NewAddressSection } from './NewAddressSection';
 
@@ -22,8 +22,8 @@ const FORWARDING_METHODS = [
 
 export function PostboxAddressScreen() {
   const { t } = useTranslation();
-  const accountsQuery = useAccounts();
-  const sendersQuery = useBlockedSenders();
+  const seesAllMail = useHasPermission('view_all_mail');
+  const invalidateAfterEvent = useInvalidateAfterEvent();
   const scrollView = useRef<ScrollView>(null);
   useBottomToasts();
 
@@ -33,7 +33,7 @@ export function PostboxAddressScreen() {
       <ScrollContent
         ref={scrollView}
         onRefresh={() =>
-          Promise.all([accountsQuery.refetch(), sendersQuery.refetch()])
+          invalidateAfterEvent('account_changed', 'blocked_sender_changed')
         }
       >
         <PostboxAddressCard buttonVariant="filled" />
@@ -49,7 +49,7 @@ export function PostboxAddressScreen() {
             ))}
           </ListGroup>
         </Section>
-        <BlockedSenderSection />
+        {seesAllMail && <BlockedSenderSection />}
         <NewAddressSection
           onReplaced={() => scrollView.current?.scrollTo({ y: 0 })}
         />
