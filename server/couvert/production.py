@@ -5,11 +5,17 @@ from pkgutil import resolve_name
 from flask import Flask
 
 from couvert.app import Gateways, create_app
+from couvert.bank_adapters.files.gateway import FileBankGateway
+from couvert.bank_adapters.files.spool import PaymentSpool
+from couvert.bank_adapters.gateway import RoutingBankGateway
+from couvert.bank_adapters.sfti.config import load_bank_configs
+from couvert.bank_adapters.sfti.gateway import SftiBankGateway
 from couvert.core.config import ProductionSettings, load_settings
 from couvert.core.letters import SpoolLetterSender
 from couvert.core.logs import configure_logging
 from couvert.core.mail_sender import RelayMailSender
 from couvert.ingestion.txt_resolver import DnsTxtResolver
+from couvert.payments.gateway import BankGateway
 
 
 def create_production_app() -> Flask:
@@ -20,12 +26,8 @@ def create_production_app() -> Flask:
     """
     settings = load_settings(ProductionSettings)
     configure_logging()
-    try:
-        create_bank_gateway = resolve_name(settings.bank_gateway)
-    except (ImportError, AttributeError) as error:
-        raise SystemExit(f"BANK_GATEWAY {settings.bank_gateway} failed to load: {error}") from None
     gateways = Gateways(
-        bank=create_bank_gateway(),
+        bank=_create_bank_gateway(settings),
         mail_sender=RelayMailSender(
             host=settings.mail_relay_host,
             port=settings.mail_relay_port,
@@ -36,3 +38,27 @@ def create_production_app() -> Flask:
         txt_resolver=DnsTxtResolver(),
     )
     return create_app(settings, gateways)
+
+
+def _create_bank_gateway(settings: ProductionSettings) -> BankGateway:
+    if settings.bank_gateway is None:
+        bank_configs = load_bank_configs(settings.banks_file) if settings.banks_file else []
+        return RoutingBankGateway(_create_file_gateway(settings), SftiBankGateway(bank_configs))
+    try:
+        create_gateway = resolve_name(settings.bank_gateway)
+    except (ImportError, AttributeError) as error:
+        raise SystemExit(f"BANK_GATEWAY {settings.bank_gateway} failed to load: {error}") from None
+    gateway: BankGateway = create_gateway()
+    return gateway
+
+
+def _create_file_gateway(settings: ProductionSettings) -> FileBankGateway | None:
+    """Also while the transaction account is disabled: confirmed orders are still delivered."""
+    if settings.payment_spool_directory is None or settings.collection_iban is None:
+        return None
+    return FileBankGateway(
+        spool=PaymentSpool(settings.payment_spool_directory),
+        cut_off_time=settings.payment_cut_off_time,
+        debtor_name=settings.operator_name,
+        debtor_iban=settings.collection_iban,
+    )

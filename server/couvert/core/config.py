@@ -1,5 +1,6 @@
 """Settings, read from environment variables and validated at start."""
 
+from datetime import time
 from decimal import Decimal
 from typing import Annotated, Literal, Self, TypeVar
 
@@ -37,6 +38,7 @@ KeyVersion = Annotated[int, Field(ge=1, le=65535)]
 Secret = Annotated[str, Field(min_length=32, repr=False)]
 Iban = Annotated[str, AfterValidator(lambda value: iban.validate(value))]
 QrIban = Annotated[Iban, Field(pattern=r"^(CH|LI)\d\d3[01]")]
+RegularSwissIban = Annotated[Iban, Field(pattern=r"^(CH|LI)\d\d([^3]|3[^01])")]
 EmailAddress = Annotated[str, Field(pattern=r"^[^@\s]+@[^@\s]+$")]
 RequiredText = Annotated[str, Field(pattern=r"\S")]
 Price = Annotated[Decimal, Field(gt=0, decimal_places=2)]
@@ -78,8 +80,9 @@ class Settings(BaseSettings):
 
     # The collection account holds the users' top-ups. Statements name it by its regular IBAN;
     # payers use its QR-IBAN. Subscription bills are paid to the operator's own QR-IBAN.
-    collection_iban: Iban
-    collection_qr_iban: QrIban
+    transaction_account_enabled: bool = True
+    collection_iban: RegularSwissIban | None = None
+    collection_qr_iban: QrIban | None = None
     billing_iban: QrIban
     standard_price_chf: Price = Decimal("119.00")
     premium_price_chf: Price = Decimal("239.00")
@@ -104,6 +107,16 @@ class Settings(BaseSettings):
         return self
 
     @model_validator(mode="after")
+    def check_collection_account(self) -> Self:
+        has_ibans = self.collection_iban and self.collection_qr_iban
+        if self.transaction_account_enabled and not has_ibans:
+            raise ValueError(
+                "COLLECTION_IBAN and COLLECTION_QR_IBAN are required "
+                "unless TRANSACTION_ACCOUNT_ENABLED is false"
+            )
+        return self
+
+    @model_validator(mode="after")
     def check_price_order(self) -> Self:
         # The bill for an upgrade is the premium price less the unused part of the standard price.
         if self.premium_price_chf <= self.standard_price_chf:
@@ -115,12 +128,25 @@ class ProductionSettings(Settings):
     """Adds the settings of the real gateways, and requires HTTPS."""
 
     public_base_url: str = Field(pattern=r"^https://[^/]+$")
-    bank_gateway: str = Field(pattern=r"^[\w.]+:\w+$")
+    # Replaces the default gateway, which the next three settings configure.
+    bank_gateway: str | None = Field(default=None, pattern=r"^[\w.]+:\w+$")
+    banks_file: FilePath | None = None
+    payment_spool_directory: DirectoryPath | None = None
+    payment_cut_off_time: time = time(18)
     letter_spool_directory: DirectoryPath
     mail_relay_host: str
     mail_relay_port: int = 587
     mail_relay_username: str | None = None
     mail_relay_password: str = Field(default="", repr=False)
+
+    @model_validator(mode="after")
+    def check_payment_spool(self) -> Self:
+        needs_spool = self.transaction_account_enabled and self.bank_gateway is None
+        if needs_spool and self.payment_spool_directory is None:
+            raise ValueError(
+                "PAYMENT_SPOOL_DIRECTORY is required unless TRANSACTION_ACCOUNT_ENABLED is false"
+            )
+        return self
 
 
 class SmtpSettings(BaseSettings):

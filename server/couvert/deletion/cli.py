@@ -11,6 +11,7 @@ from couvert.accounts.cli import get_account_by_identifier
 from couvert.accounts.models import Account
 from couvert.accounts.queries import get_owner, lock_account
 from couvert.core.clock import get_now
+from couvert.core.config import get_settings
 from couvert.core.database import db
 from couvert.deletion.account_purge import find_delay_reason
 from couvert.ledger.movements import pay_out_balance
@@ -40,7 +41,7 @@ def list_delayed_deletions() -> None:
 def record_payout(identifier: str, amount: Decimal) -> None:
     """Record that the whole balance of ACCOUNT, AMOUNT in CHF, was transferred to its owner."""
     account = lock_account(get_account_by_identifier(identifier).id)
-    if account.deletion_due_at is None:
+    if account.deletion_due_at is None and get_settings().transaction_account_enabled:
         raise click.ClickException(f"Account {account.id} has no deletion request")
     # A top-up or refund can arrive between the operator's transfer and this command.
     if amount != account.balance_chf:

@@ -12,6 +12,7 @@ from couvert.accounts.permissions import require_verified_address
 from couvert.core.config import get_settings
 from couvert.core.database import db
 from couvert.core.translations import Language
+from couvert.ledger.errors import TransactionAccountDisabledError
 from couvert.ledger.models import TopUpReference
 from couvert.swiss_payments.qr_bill_image import QrBillContent, QrBillParty, render_payment_part_svg
 from couvert.swiss_payments.references import create_qr_reference
@@ -23,8 +24,10 @@ PAGE_STYLE = "@page { size: 210mm 106mm; margin: 0 } body { margin: 0 } svg { di
 
 def get_top_up_bill(membership: Membership) -> QrBillContent:
     """Return a QR-bill without an amount, which credits the account of `membership`."""
-    require_verified_address(membership)
     settings = get_settings()
+    if not settings.transaction_account_enabled or settings.collection_qr_iban is None:
+        raise TransactionAccountDisabledError("The operator offers no transaction account")
+    require_verified_address(membership)
     return QrBillContent(
         iban=settings.collection_qr_iban,
         creditor=get_operator_party(),

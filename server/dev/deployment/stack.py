@@ -15,14 +15,13 @@ from typing import Self
 import requests
 import trustme
 
-import dev
 from couvert.core.task_queue import Queue
 from dev.databases import create_temporary_database
-from dev.deployment.bank_adapter import open_fake_bank
 from dev.deployment.mail_relay import start_mail_relay
 from dev.deployment.processes import ManagedProcess, find_free_port, is_port_open
 from dev.outbox import DirectoryOutbox
 from dev.settings import FIXED_VALUES
+from dev.test_banks.files.bank import FileBank
 
 CELERY = ("celery", "--app=couvert.worker", "--quiet")
 GUNICORN_CONFIG = "--config=python:couvert.gunicorn_config"
@@ -50,7 +49,11 @@ class ProductionStack:
         self.storage_directory = self._create_directory("storage")
         self.letter_directory = self._create_directory("letters")
         self.outbox = DirectoryOutbox(self._create_directory("outbox"))
-        self.bank = open_fake_bank(directory / "bank.sqlite")
+        self.file_bank = FileBank(
+            spool_directory=self._create_directory("payments"),
+            report_directory=self._create_directory("bank-reports"),
+            iban=str(FIXED_VALUES["collection_iban"]),
+        )
 
         self.api_ports = [find_free_port() for _ in range(topology.api_process_count)]
         self.api_urls = [f"http://127.0.0.1:{port}" for port in self.api_ports]
@@ -107,9 +110,6 @@ class ProductionStack:
         relay = start_mail_relay(self.outbox, certificate)
         self._cleanup.callback(relay.stop)
 
-        # Only `dev` is added to the path, so that `couvert` comes from the installation.
-        adapter_directory = self._create_directory("adapter")
-        (adapter_directory / "dev").symlink_to(dev.__path__[0])
         values = {
             **FIXED_VALUES,
             "encryption_keys": json.dumps(FIXED_VALUES["encryption_keys"]),
@@ -126,9 +126,7 @@ class ProductionStack:
             "smtp_tls_certificate_file": self.directory / "server.pem",
             "smtp_tls_key_file": self.directory / "server.pem",
             "ssl_cert_file": self.directory / "authority.pem",
-            "bank_gateway": "dev.deployment.bank_adapter:create_gateway",
-            "fake_bank_state_file": self.directory / "bank.sqlite",
-            "pythonpath": adapter_directory,
+            "payment_spool_directory": self.file_bank.spool_directory,
         }
         self._environment = {name.upper(): str(value) for name, value in values.items()}
 
