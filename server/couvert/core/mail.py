@@ -5,12 +5,14 @@ from dataclasses import dataclass
 from uuid import UUID
 
 from pydantic import ConfigDict, TypeAdapter, with_config
+from sqlalchemy import select
 
 from couvert.core.config import get_settings
 from couvert.core.database import db
 from couvert.core.errors import AttachmentTooLargeError
 from couvert.core.models import OutboxMail
 from couvert.core.task_names import TaskName
+from couvert.core.task_priorities import Priority, choose_priority
 from couvert.core.task_queue import enqueue_after_commit
 from couvert.core.translations import Language
 
@@ -62,10 +64,13 @@ def check_attachment_size(size_bytes: int) -> None:
 def queue_mail(mail: OutgoingMail, account_id: UUID | None = None) -> UUID:
     """Send `mail` once the transaction commits, and return its id.
 
-    Purging `account_id` drops it if it is still unsent.
+    A mail with a code passes all others. Purging `account_id` drops it if it is still unsent.
     """
-    row = OutboxMail(account_id=account_id, content_json=MAIL_SERIALIZER.dump_json(mail).decode())
+    backlog = select(OutboxMail).filter_by(account_id=account_id)
+    priority = Priority.URGENT if mail.code else choose_priority(backlog)
+    content_json = MAIL_SERIALIZER.dump_json(mail).decode()
+    row = OutboxMail(account_id=account_id, content_json=content_json, priority=priority)
     db.session.add(row)
     db.session.flush()
-    enqueue_after_commit(TaskName.DELIVER_MAIL, row.id)
+    enqueue_after_commit(TaskName.DELIVER_MAIL, row.id, priority=priority)
     return row.id

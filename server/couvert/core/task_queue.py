@@ -14,6 +14,7 @@ from couvert.core.database import db
 from couvert.core.logs import request_id
 from couvert.core.redis_client import REDIS_TIMEOUT_OPTIONS, publish_after_commit
 from couvert.core.task_names import TaskName
+from couvert.core.task_priorities import Priority
 
 DEFAULT_TIME_LIMIT_SECONDS = 600
 # Redis redelivers an unacknowledged task after this time, so it exceeds every task's time limit.
@@ -39,8 +40,13 @@ QUEUE_BY_TASK_NAME = {
     TaskName.REVOKE_CONSENT: Queue.PAYMENTS,
     TaskName.DELETE_EXPIRED_CONSENT_STATES: Queue.PAYMENTS,
 }
-# Within a queue, a worker takes the lowest number first. Any other task has 0.
-PRIORITY_BY_TASK_NAME = {TaskName.POLL_BANK: 9, TaskName.REVOKE_CONSENT: 9}
+# Any other task has `Priority.NORMAL`, unless `enqueue_after_commit` gets another.
+BULK_TASK_NAMES = (
+    TaskName.MERGE_INDEX,
+    TaskName.POLL_BANK,
+    TaskName.REFRESH_TERM_LISTS,
+    TaskName.REVOKE_CONSENT,
+)
 
 
 class TransactionalTask(Task):  # type: ignore[type-arg]  # Task is generic only in its stubs.
@@ -85,8 +91,11 @@ def init_task_queue(app: Flask, settings: Settings, beat_schedule: Mapping[str, 
         broker_connection_max_retries=None,
         task_default_queue=Queue.DEFAULT.value,
         task_routes={
-            name: {"queue": queue.value, "priority": PRIORITY_BY_TASK_NAME.get(name, 0)}
-            for name, queue in QUEUE_BY_TASK_NAME.items()
+            name: {
+                "queue": QUEUE_BY_TASK_NAME.get(name, Queue.DEFAULT).value,
+                "priority": int(Priority.BULK if name in BULK_TASK_NAMES else Priority.NORMAL),
+            }
+            for name in TaskName
         },
         task_publish_retry_policy={"max_retries": 1},
         task_ignore_result=True,
@@ -99,7 +108,10 @@ def init_task_queue(app: Flask, settings: Settings, beat_schedule: Mapping[str, 
     )
 
 
-def enqueue_after_commit(task_name: TaskName, *row_ids: UUID) -> None:
+def enqueue_after_commit(
+    task_name: TaskName, *row_ids: UUID, priority: Priority | None = None
+) -> None:
     """Enqueue the task `task_name` with `row_ids` once the current transaction commits."""
     task = celery.tasks[task_name]
-    publish_after_commit(lambda: task.delay(*row_ids))
+    options = {} if priority is None else {"priority": int(priority)}
+    publish_after_commit(lambda: task.apply_async(row_ids, **options))

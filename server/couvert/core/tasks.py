@@ -13,6 +13,7 @@ from couvert.core.mail_rendering import render_mail
 from couvert.core.mail_sender import MailRejectedError, get_mail_sender, report_mail_failure
 from couvert.core.models import OutboxMail
 from couvert.core.task_names import TaskName
+from couvert.core.task_priorities import Priority
 from couvert.core.task_queue import celery, enqueue_after_commit
 
 logger = logging.getLogger(__name__)
@@ -20,6 +21,8 @@ logger = logging.getLogger(__name__)
 # The delay doubles with each attempt, so the last one is made after about 34 hours.
 FIRST_RETRY_DELAY = timedelta(seconds=30)
 MAX_ATTEMPT_COUNT = 13
+# Bounds the duplicate tasks of a backlog, and the time for which a code waits for the dispatch.
+DISPATCH_BATCH_SIZE = 300
 
 
 @celery.task(name=TaskName.DELIVER_MAIL)
@@ -48,6 +51,11 @@ def deliver_mail(mail_id: UUID) -> None:
 
 @celery.task(name=TaskName.ENQUEUE_DUE_MAILS)
 def enqueue_due_mails() -> None:
-    due_ids = select(OutboxMail.id).where(OutboxMail.next_attempt_at <= get_now())
-    for mail_id in db.session.scalars(due_ids):
-        enqueue_after_commit(TaskName.DELIVER_MAIL, mail_id)
+    due_mails = db.session.execute(
+        select(OutboxMail.id, OutboxMail.priority)
+        .where(OutboxMail.next_attempt_at <= get_now())
+        .order_by(OutboxMail.priority, OutboxMail.next_attempt_at)
+        .limit(DISPATCH_BATCH_SIZE)
+    )
+    for mail_id, priority in due_mails:
+        enqueue_after_commit(TaskName.DELIVER_MAIL, mail_id, priority=Priority(priority))

@@ -25,6 +25,7 @@ from couvert.extraction.margin_images import add_margin_text, needs_margin_ocr
 from couvert.extraction.page_recognition import get_max_image_bytes, recognize_page
 from couvert.extraction.results import DocumentContent, Extraction, Recognition, Renditions
 from couvert.extraction.tokens.page import TokenPage, tokenize_pages
+from couvert.extraction.yield_points import add_yield_points
 
 _PARSERS: dict[FileType, Callable[[bytes], ParsedFile]] = {
     FileType.PDF: parse_pdf,
@@ -49,7 +50,7 @@ def extract_document(content: bytes, file_type: FileType) -> Extraction:
     thumbnail = b""
     pages: list[PageContent] = []
     first_page = None
-    for page in parsed_file.pages:
+    for page in add_yield_points(parsed_file.pages):
         first_page = first_page or page
         thumbnail = thumbnail or _encode_thumbnail(page.render_thumbnail())
         pages.append(_describe_page(page, page.text_layer, _find_codes(page)))
@@ -90,7 +91,7 @@ def recognize_document(
     pages = []
     renditions = None
     with closing(CleanPdf(parsed_file.page_count)) as clean_pdf:
-        for page_index, page in enumerate(parsed_file.pages):
+        for page_index, page in enumerate(add_yield_points(parsed_file.pages)):
             codes = _find_codes(page)
             result = recognize_page(page, codes, max_image_bytes, keeps_orientation)
             if result.clean_jpeg:

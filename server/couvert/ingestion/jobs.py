@@ -8,6 +8,7 @@ from sqlalchemy import select
 from couvert.core.clock import get_now
 from couvert.core.database import db
 from couvert.core.task_names import TaskName
+from couvert.core.task_priorities import choose_priority
 from couvert.core.task_queue import enqueue_after_commit
 from couvert.documents.events import emit_document_changed
 from couvert.documents.models import Document, ExtractionStatus
@@ -25,7 +26,10 @@ _TASK_NAMES = {
 
 
 def create_job(document_id: UUID, *, is_reprocessing: bool = False) -> None:
-    job = ExtractionJob(document_id=document_id, is_reprocessing=is_reprocessing)
+    account_id = db.session.get_one(Document, document_id).account_id
+    job = ExtractionJob(
+        document_id=document_id, account_id=account_id, is_reprocessing=is_reprocessing
+    )
     start_stage(job, ExtractionStage.TEXT_LAYER)
     db.session.add(job)
 
@@ -92,4 +96,5 @@ def retry_failed_extractions() -> int:
 
 def _enqueue_job(job: ExtractionJob) -> None:
     job.enqueued_at = get_now()
-    enqueue_after_commit(_TASK_NAMES[job.stage], job.document_id)
+    backlog = select(ExtractionJob).filter_by(account_id=job.account_id, stage=job.stage)
+    enqueue_after_commit(_TASK_NAMES[job.stage], job.document_id, priority=choose_priority(backlog))

@@ -22,6 +22,7 @@ class ExtractionJob(Base):
     __tablename__ = "extraction_jobs"
 
     document_id: Mapped[DocumentId] = mapped_column(primary_key=True)
+    account_id: Mapped[AccountId] = mapped_column(index=True)
     stage: Mapped[ExtractionStage]
     attempt_count: Mapped[int] = mapped_column(default=0)
     # A job of `flask ingestion reprocess` changes no title, invoice or extraction status.

@@ -11,6 +11,11 @@ from couvert.ingestion.jobs import enqueue_stale_jobs
 from couvert.ingestion.models import ExtractionStage
 from couvert.ingestion.pending_bodies import enqueue_stale_bodies
 
+TEXT_LAYER_TIMEOUT_SECONDS = 9 * 60
+# Allows for 500 pages at several seconds each.
+OCR_TIMEOUT_SECONDS = 59 * 60
+KILL_DELAY_SECONDS = 60
+
 
 @worker_init.connect
 def preload_parsers(**_: object) -> None:
@@ -18,15 +23,22 @@ def preload_parsers(**_: object) -> None:
     import_module("couvert.ingestion.job_runner")
 
 
-@celery.task(name=TaskName.EXTRACT_TEXT_LAYER, soft_time_limit=9 * 60, time_limit=10 * 60)
+@celery.task(
+    name=TaskName.EXTRACT_TEXT_LAYER,
+    soft_time_limit=TEXT_LAYER_TIMEOUT_SECONDS,
+    time_limit=TEXT_LAYER_TIMEOUT_SECONDS + KILL_DELAY_SECONDS,
+)
 def extract_text_layer(document_id: UUID) -> None:
-    _run_stage(document_id, ExtractionStage.TEXT_LAYER)
+    _run_stage(document_id, ExtractionStage.TEXT_LAYER, TEXT_LAYER_TIMEOUT_SECONDS)
 
 
-# The limits allow for 500 pages at several seconds each.
-@celery.task(name=TaskName.RECOGNIZE_TEXT, soft_time_limit=59 * 60, time_limit=60 * 60)
+@celery.task(
+    name=TaskName.RECOGNIZE_TEXT,
+    soft_time_limit=OCR_TIMEOUT_SECONDS,
+    time_limit=OCR_TIMEOUT_SECONDS + KILL_DELAY_SECONDS,
+)
 def recognize_text(document_id: UUID) -> None:
-    _run_stage(document_id, ExtractionStage.OCR)
+    _run_stage(document_id, ExtractionStage.OCR, OCR_TIMEOUT_SECONDS)
 
 
 @celery.task(name=TaskName.IMPORT_MAIL_BODY)
@@ -42,7 +54,7 @@ def recover_stale_jobs() -> None:
     enqueue_stale_bodies()
 
 
-def _run_stage(document_id: UUID, stage: ExtractionStage) -> None:
-    from couvert.ingestion.job_runner import run_stage
+def _run_stage(document_id: UUID, stage: ExtractionStage, timeout_seconds: int) -> None:
+    from couvert.ingestion.preemption import run_preemptible_stage
 
-    run_stage(document_id, stage)
+    run_preemptible_stage(document_id, stage, timeout_seconds)

@@ -13,6 +13,7 @@ from couvert.core.mail import MailAttachment, OutgoingMail, queue_mail
 from couvert.core.models import OutboxMail
 from couvert.core.tasks import enqueue_due_mails
 from couvert.core.translations import Language
+from tests.factories.accounts import create_account
 from tests.support.senders import get_mail_body
 from tests.support.tasks import pop_queued_tasks, run_queued_tasks
 
@@ -117,3 +118,23 @@ def test_attachment_is_the_stored_file(mail_sender):
 
     [part] = mail_sender.messages[0].iter_attachments()
     assert (part.get_filename(), part.get_content()) == ("Zürich.pdf", b"%PDF-1.7")
+
+
+def test_code_passes_waiting_mail(mail_sender):
+    queue_mail(MAIL)
+    queue_mail(replace(MAIL, subject="Code", code="123456"))
+
+    run_queued_tasks()
+
+    assert [message["Subject"] for message in mail_sender.messages] == ["Code", "Neue Post"]
+
+
+def test_mail_passes_the_mailing_of_another_account(mail_sender):
+    mailing_account_id = create_account().id
+    for _ in range(10):
+        queue_mail(MAIL, mailing_account_id)
+    queue_mail(replace(MAIL, subject="Einladung"), create_account().id)
+
+    run_queued_tasks()
+
+    assert mail_sender.messages[3]["Subject"] == "Einladung"

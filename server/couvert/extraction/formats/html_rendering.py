@@ -12,9 +12,11 @@ from weasyprint.urls import URLFetcher
 from couvert.extraction.errors import FailureCause, UnreadableFileError
 from couvert.extraction.file_types import EMBEDDED_IMAGE_FORMATS, IMAGE_DECODE_ERRORS, open_image
 from couvert.extraction.formats.image import decode_frame
+from couvert.extraction.formats.large_images import shrink_large_frame
 from couvert.extraction.formats.page_fitting import fit_pages_to_content
 from couvert.extraction.formats.parsed_file import ParsedFile
 from couvert.extraction.formats.pdf import parse_pdfs
+from couvert.extraction.yield_points import add_yield_points
 
 # WeasyPrint's messages quote the URLs and styles of the document, which must stay out of logs.
 logging.getLogger("weasyprint").propagate = False
@@ -43,7 +45,7 @@ def render_sections(sections: Iterable[str]) -> ParsedFile:
     Raises:
         UnreadableFileError: If a section cannot be laid out.
     """
-    return parse_pdfs(_render_pdfs(iter(sections)), is_rendition=True)
+    return parse_pdfs(add_yield_points(_render_pdfs(iter(sections))), is_rendition=True)
 
 
 def group_blocks(blocks: Iterable[str]) -> Iterator[str]:
@@ -73,7 +75,9 @@ def create_image_url(content: bytes) -> str | None:
     try:
         image = open_image(content, EMBEDDED_IMAGE_FORMATS)
         output_format = "jpeg" if image.format in ("JPEG", "MPO", "HEIF") else "png"
-        decode_frame(image).save(output, output_format, quality=85, compress_level=1)
+        decode_frame(shrink_large_frame(image, content)).save(
+            output, output_format, quality=85, compress_level=1
+        )
     except IMAGE_DECODE_ERRORS:
         return None
     return f"data:image/{output_format};base64,{base64.b64encode(output.getvalue()).decode()}"

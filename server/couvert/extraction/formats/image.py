@@ -12,6 +12,7 @@ from PIL import Image, ImageOps, TiffImagePlugin
 from couvert.extraction import limits
 from couvert.extraction.errors import FailureCause, UnreadableFileError
 from couvert.extraction.file_types import IMAGE_DECODE_ERRORS, open_image
+from couvert.extraction.formats.large_images import shrink_large_frame
 from couvert.extraction.formats.parsed_file import (
     Page,
     ParsedFile,
@@ -42,7 +43,7 @@ def parse_image(content: bytes) -> ParsedFile:
         with _report_damage():
             if page_count > 1:
                 image.seek(page_index)
-            return decode_frame(image)
+            return decode_frame(shrink_large_frame(image, content))
 
     return ParsedFile(
         page_count=page_count,

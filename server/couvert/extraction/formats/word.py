@@ -3,6 +3,7 @@
 from collections.abc import Iterator
 from dataclasses import dataclass
 from html import escape
+from itertools import islice
 
 import docx
 from docx.opc.constants import RELATIONSHIP_TYPE
@@ -24,6 +25,7 @@ from couvert.extraction.formats.word_properties import get_property, is_enabled
 
 _EMUS_PER_POINT = 12_700
 _LIST_INDENT_POINTS = 14
+_ROWS_PER_BLOCK = 100
 _STYLE = "<style>div { min-height: 1em; margin-bottom: 3pt; white-space: pre-wrap }</style>"
 _LANDSCAPE_STYLE = "<style>@page { size: A4 landscape }</style>"
 _HEADING_STYLE_PREFIXES = ("Title", "Titel", "Titre", "Titolo", "Heading", "berschrift")
@@ -78,11 +80,27 @@ def _convert_blocks(body: _Element, main_part: Part) -> Iterator[str]:
     definitions = [part.element for part in definition_parts if isinstance(part, XmlPart)]
     context = _Context(main_part, Numbering(definitions))
     yield from _convert_related_parts(context, RELATIONSHIP_TYPE.HEADER)
-    for element in body:
-        yield _convert_element(element, context)
+    yield from _convert_body(body, context)
     yield from _convert_related_parts(context, RELATIONSHIP_TYPE.FOOTNOTES)
     yield from _convert_related_parts(context, RELATIONSHIP_TYPE.ENDNOTES)
     yield from _convert_related_parts(context, RELATIONSHIP_TYPE.FOOTER)
+
+
+def _convert_body(body: _Element, context: _Context) -> Iterator[str]:
+    """A long table becomes several, since WeasyPrint holds the layout of a whole block."""
+    for element in body:
+        if element.tag in (qn("w:sdt"), qn("w:sdtContent")):
+            yield from _convert_body(element, context)
+        elif element.tag == qn("w:tbl"):
+            rows = filter(None, (_convert_element(row, context) for row in element))
+            while block_rows := "".join(islice(rows, _ROWS_PER_BLOCK)):
+                yield _format_table(block_rows)
+        else:
+            yield _convert_element(element, context)
+
+
+def _format_table(rows_html: str) -> str:
+    return f'<table class="grid" width="100%">{rows_html}</table>'
 
 
 def _list_related_parts(main_part: Part, relationship_type: str) -> list[Part]:
@@ -117,7 +135,7 @@ def _convert_element(element: _Element, context: _Context) -> str:
         case "p":
             html = _convert_paragraph(element, context)
         case "tbl":
-            html = f'<table class="grid" width="100%">{_convert_children(element, context)}</table>'
+            html = _format_table(_convert_children(element, context))
         case "tr":
             html = f"<tr>{_convert_children(element, context)}</tr>"
         case "tc":

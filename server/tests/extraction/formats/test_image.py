@@ -5,6 +5,7 @@ from PIL import ExifTags, Image
 
 from benchmarks.extraction_capture import encode_image
 from couvert.extraction.errors import UnreadableFileError
+from couvert.extraction.formats import large_images
 from couvert.extraction.formats.image import decode_frame
 from tests.extraction.builders import create_image, create_qr_image, extract_file
 from tests.swiss_payments.payloads import create_payload
@@ -74,3 +75,35 @@ def test_large_image_is_reduced_to_a4_at_300_dpi():
 def test_truncated_image_is_reported_as_damaged():
     with pytest.raises(UnreadableFileError, match="damaged"):
         extract_file(create_image("JPEG", (600, 800))[:1000])
+
+
+@pytest.fixture
+def small_decoding_limit(monkeypatch):
+    monkeypatch.setattr(large_images, "MAX_DECODED_PIXELS", 100)
+
+
+@pytest.mark.usefixtures("small_decoding_limit")
+@pytest.mark.parametrize(
+    ("image_format", "mode"), [("PNG", "P"), ("PNG", "LA"), ("TIFF", "1"), ("TIFF", "CMYK")]
+)
+def test_slip_is_found_in_a_large_image(image_format, mode):
+    extraction = extract_file(encode_image(CODE.convert(mode), image_format))
+
+    assert extraction.slips[0].iban == "CH4431999123000889012"
+
+
+@pytest.mark.usefixtures("small_decoding_limit")
+def test_slip_is_found_on_the_second_page_of_a_large_tiff():
+    blank_page = Image.new("L", CODE.size, "white")
+
+    extraction = extract_file(encode_image(blank_page, "TIFF", save_all=True, append_images=[CODE]))
+
+    assert extraction.slips[0].page_index == 1
+
+
+@pytest.mark.usefixtures("small_decoding_limit")
+def test_truncated_large_image_is_damaged():
+    content = encode_image(Image.effect_noise((400, 400), 50), "PNG")
+
+    with pytest.raises(UnreadableFileError):
+        extract_file(content[: len(content) // 2])

@@ -141,3 +141,13 @@ def test_incomplete_package_is_reported_as_damaged(main_part):
 def test_encrypted_package_is_reported():
     with pytest.raises(UnreadableFileError, match="password_protected"):
         extract_file(COMPOUND_FILE_SIGNATURE + "EncryptedPackage".encode("utf-16-le"))
+
+
+def test_long_word_table_keeps_every_row():
+    document = docx.Document()
+    for number, cell in enumerate(document.add_table(250, 1).columns[0].cells):
+        cell.text = f"Zeile{number}"
+
+    words = extract_file(save_office_file(document)).text.split()
+
+    assert words == [f"Zeile{number}" for number in range(250)]

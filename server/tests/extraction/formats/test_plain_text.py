@@ -47,3 +47,7 @@ def test_rendering_stops_at_page_limit(monkeypatch):
     extraction = extract_file(b"Zeile\n" * 1_000_000)
 
     assert (extraction.page_count, extraction.is_truncated) == (2, True)
+
+
+def test_long_lines_fill_their_pages():
+    assert extract_file(b"Versicherung " * 7 * 61 * 4).page_count == 4
