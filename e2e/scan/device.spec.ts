@@ -7,9 +7,10 @@ import {
   listDocuments,
   openScan,
   queueScan,
+  saveScan,
 } from '../actions/scan';
 import { createUser, openSignedIn } from '../support/accounts';
-import { getButton } from '../support/locators';
+import { getButton, getPageImage, getRow } from '../support/locators';
 import { expect, test } from '../support/test';
 
 function listHaptics(page: Page) {
@@ -34,6 +35,28 @@ test('a queued scan is sent although the phone still reports no network', async 
   await expect
     .poll(() => listDocuments(user))
     .toMatchObject([{ title: 'Phone bill' }]);
+});
+
+test('the page images of a scan swipe, and open the viewer on that page', async ({
+  page,
+}) => {
+  const user = await createUser();
+  await openSignedIn(page, user);
+  await capturePages(page, 2);
+  await saveScan(page, 'Phone bill');
+  await expect
+    .poll(() => listDocuments(user))
+    .toMatchObject([
+      { invoice: { status: 'open' }, extractionStatus: 'completed' },
+    ]);
+  await getRow(page, 'Phone bill').click();
+  await expect(getPageImage(page)).toBeVisible();
+
+  await getButton(page, 'Page 2 of 2').scrollIntoViewIfNeeded();
+  await expect(page.getByText('2 / 2')).toBeVisible();
+  await getButton(page, 'Page 2 of 2').click();
+
+  await expect(page.getByAltText('PDF page 2')).toBeInViewport();
 });
 
 test('the camera resumes after an interruption', async ({ page }) => {
