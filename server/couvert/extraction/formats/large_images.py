@@ -24,6 +24,7 @@ def shrink_large_frame(image: Image.Image, content: bytes) -> Image.Image:
     import pyvips
 
     pyvips.cache_set_max(0)
+    pyvips.concurrency_set(1)
     long_edge = max(scale_size(image.size, get_max_scale(*image.size)))
     page_option = f",page={image.tell()}" if image.format == "TIFF" else ""
     try:

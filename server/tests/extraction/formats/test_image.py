@@ -96,7 +96,9 @@ def test_slip_is_found_in_a_large_image(image_format, mode):
 def test_slip_is_found_on_the_second_page_of_a_large_tiff():
     blank_page = Image.new("L", CODE.size, "white")
 
-    extraction = extract_file(encode_image(blank_page, "TIFF", save_all=True, append_images=[CODE]))
+    extraction = extract_file(
+        encode_image(blank_page, "TIFF", save_all=True, append_images=[CODE.copy()])
+    )
 
     assert extraction.slips[0].page_index == 1
 
