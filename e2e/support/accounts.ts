@@ -50,7 +50,11 @@ export async function createBusinessAccount(
 export async function addMember(
   account: TestAccount,
   user: TestUser,
-  options: { role?: 'admin' | 'member'; mayPayInvoices?: boolean } = {},
+  options: {
+    role?: 'admin' | 'member';
+    access?: 'full' | 'assigned' | 'read_only';
+    mayPayInvoices?: boolean;
+  } = {},
 ) {
   const path = `/accounts/${account.accountId}/members`;
   const body = { userId: user.userId, ...options };

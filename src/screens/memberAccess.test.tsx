@@ -31,6 +31,10 @@ function renderAs(
     partners: [PARTNER],
   });
   server.respond('get', '/bank-accounts', { items: [] });
+  server.respond('get', '/business-day', {
+    isBusinessDay: true,
+    earlierBusinessDay: null,
+  });
   if (detail) {
     server.respond('get', '/invoices/{invoice_id}', detail);
   }

@@ -79,7 +79,7 @@ it('erases a closed document at the next start after a change while the app was 
 
 it('keeps a typed comment on a document that stays visible', async () => {
   const { server, services } = await renderDocument();
-  await fillFields({ 'Add a comment': 'Checked' });
+  await fillFields({ 'Write a comment': 'Checked' });
 
   await changeVisibility(server);
 

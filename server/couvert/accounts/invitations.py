@@ -6,7 +6,7 @@ from uuid import UUID
 
 from authlib.common.security import generate_token
 from limits import RateLimitItemPerDay
-from sqlalchemy import select
+from sqlalchemy import func, select
 
 from couvert.accounts.errors import (
     AccountFieldError,
@@ -182,6 +182,12 @@ def _find_join_session(
 
 
 def _activate_membership(membership: Membership, user: User) -> Membership:
+    # An app that was offline since an earlier membership ended still holds its documents.
+    membership.visibility_version = db.session.scalars(
+        select(func.coalesce(func.max(Membership.visibility_version) + 1, 0)).where(
+            Membership.account_id == membership.account_id, Membership.user_id == user.id
+        )
+    ).one()
     membership.user = user
     membership.status = MembershipStatus.ACTIVE
     membership.invited_email = membership.invited_email_hash = None

@@ -18,7 +18,7 @@ from couvert.core.mail import queue_mail
 from couvert.deletion.errors import OwnedAccountExistsError
 
 DELETION_DELAY = timedelta(days=30)
-EMPLOYEE_ROLES = (Role.ADMIN, Role.MEMBER)
+OTHER_ROLES = (Role.ADMIN, Role.MEMBER)
 
 
 def request_account_deletion(
@@ -45,7 +45,7 @@ def cancel_account_deletion(account_id: UUID, owner: User) -> None:
     account.deletion_due_at = None
     account.deletion_delay_notified_at = None
     cancel_login_deletion(owner)
-    queue_member_mails(account, EMPLOYEE_ROLES, "business_deletion_cancelled")
+    queue_member_mails(account, OTHER_ROLES, f"{account.type}_deletion_cancelled")
     emit_account_event(account_id, AccountEvent.ACCOUNT_CHANGED)
 
 
@@ -72,7 +72,9 @@ def _schedule_account_deletion(account: Account) -> None:
     due_date = _format_due_date(account.deletion_due_at)
     url = get_open_app_page_url()
     queue_owner_mail(account, "account_deletion_requested", url, date=due_date)
-    queue_member_mails(account, EMPLOYEE_ROLES, "business_deletion_requested", url, date=due_date)
+    queue_member_mails(
+        account, OTHER_ROLES, f"{account.type}_deletion_requested", url, date=due_date
+    )
     emit_account_event(account.id, AccountEvent.ACCOUNT_CHANGED)
 
 

@@ -9,7 +9,7 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.exc import DBAPIError
 
-from couvert.accounts.events import AccountEvent, emit_account_event
+from couvert.accounts.events import AccountEvent
 from couvert.accounts.plans import release_storage
 from couvert.accounts.queries import get_membership
 from couvert.core.clock import get_now
@@ -18,7 +18,7 @@ from couvert.core.encryption import DecryptionError
 from couvert.core.errors import ConflictError
 from couvert.core.file_storage import delete_file
 from couvert.documents.errors import DocumentHasScheduledPaymentError
-from couvert.documents.events import emit_document_changed, emit_documents_changed
+from couvert.documents.events import emit_document_changed, emit_documents_changed, emit_to_viewers
 from couvert.documents.history import record_event
 from couvert.documents.models import Document, DocumentEventKind
 from couvert.documents.originals import delete_unused_original
@@ -119,13 +119,13 @@ def _purge_document(document: Document) -> None:
         run_after_commit(partial(delete_file, file_key))
     emit_document_changed(document)
     if document.is_invoice:
-        emit_account_event(document.account_id, AccountEvent.INVOICE_CHANGED)
+        emit_to_viewers(document.account_id, [document], AccountEvent.INVOICE_CHANGED)
 
 
 def _emit_visibility_changed(account_id: UUID, documents: Sequence[Document]) -> None:
     """Invoice lists, tag counts and partner counts all leave out the documents in the trash."""
     emit_documents_changed(account_id, documents)
-    emit_account_event(account_id, AccountEvent.TAG_LIST_CHANGED)
-    emit_account_event(account_id, AccountEvent.PARTNER_LIST_CHANGED)
+    emit_to_viewers(account_id, documents, AccountEvent.TAG_LIST_CHANGED)
+    emit_to_viewers(account_id, documents, AccountEvent.PARTNER_LIST_CHANGED)
     if any(document.is_invoice for document in documents):
-        emit_account_event(account_id, AccountEvent.INVOICE_CHANGED)
+        emit_to_viewers(account_id, documents, AccountEvent.INVOICE_CHANGED)

@@ -3,7 +3,10 @@
 from collections.abc import Sequence
 from uuid import UUID
 
+from sqlalchemy import ColumnElement, select
+
 from couvert.accounts.events import AccountEvent, emit_account_event
+from couvert.core.database import db
 from couvert.documents.models import Document
 
 
@@ -32,3 +35,9 @@ def emit_to_viewers(
     """Emit `event` to the members who see one of `documents`."""
     viewer_ids = {user_id for document in documents for user_id in document.viewer_ids}
     emit_account_event(account_id, event, resource_id, viewer_ids)
+
+
+def list_viewer_ids(condition: ColumnElement[bool]) -> set[UUID]:
+    """Return the `viewer_ids` of the documents that meet `condition`."""
+    statement = select(Document.assignee_id, Document.added_by_id).where(condition).distinct()
+    return {user_id for row in db.session.execute(statement) for user_id in row if user_id}

@@ -7,7 +7,7 @@ from sqlalchemy import update
 from couvert.accounts.events import AccountEvent, emit_account_event
 from couvert.core.database import db
 from couvert.core.errors import CommonFieldError, InvalidInputError
-from couvert.documents.events import emit_document_changed
+from couvert.documents.events import emit_document_changed, emit_to_viewers, list_viewer_ids
 from couvert.documents.history import record_event
 from couvert.documents.models import Document, DocumentEventKind
 from couvert.documents.sender_links import link_earlier_documents
@@ -34,7 +34,7 @@ def change_partner(document: Document, actor_id: UUID, partner_id: UUID | None) 
         record_event(document.id, DocumentEventKind.EDITED, actor_id)
         index_document(document)
         emit_document_changed(document)
-        emit_account_event(account_id, AccountEvent.PARTNER_LIST_CHANGED)
+        emit_to_viewers(account_id, [document], AccountEvent.PARTNER_LIST_CHANGED)
 
     identifiers = get_sender_identifiers(document)
     if document.is_invoice or _is_passed_on(account_id, identifiers):
@@ -131,5 +131,7 @@ def _is_passed_on(account_id: UUID, identifiers: dict[IdentifierKind, str]) -> b
 
 
 def _schedule_term_list_refresh(partner: Partner) -> None:
-    schedule_indexing(Document.sender_partner_id == partner.id)
-    emit_account_event(partner.account_id, AccountEvent.DOCUMENT_CHANGED)
+    is_linked = Document.sender_partner_id == partner.id
+    schedule_indexing(is_linked)
+    viewer_ids = list_viewer_ids(is_linked)
+    emit_account_event(partner.account_id, AccountEvent.DOCUMENT_CHANGED, viewer_ids=viewer_ids)

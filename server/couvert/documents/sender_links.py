@@ -8,6 +8,7 @@ from sqlalchemy.dialects.postgresql import distinct_on
 from couvert.accounts.events import AccountEvent, emit_account_event
 from couvert.core.database import db
 from couvert.core.row_filters import include_hidden_rows
+from couvert.documents.events import list_viewer_ids
 from couvert.documents.models import Document
 from couvert.documents.senders import hash_sender_name, list_senders
 from couvert.documents.term_lists import schedule_indexing
@@ -105,7 +106,8 @@ def link_documents(partner: Partner, condition: ColumnElement[bool]) -> None:
     statement = update(Document).where(Document.id.in_(unlinked_ids)).returning(Document.id)
     if linked_ids := db.session.scalars(statement.values(sender_partner_id=partner.id)).all():
         schedule_indexing(Document.id.in_(linked_ids))
-        emit_account_event(partner.account_id, AccountEvent.PARTNER_CHANGED, partner.id)
+        viewer_ids = list_viewer_ids(Document.id.in_(linked_ids))
+        emit_account_event(partner.account_id, AccountEvent.PARTNER_CHANGED, partner.id, viewer_ids)
 
 
 def _match_name(

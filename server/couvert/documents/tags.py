@@ -14,6 +14,7 @@ from couvert.core.database import db
 from couvert.core.encryption import compute_keyed_hash
 from couvert.core.row_filters import include_hidden_rows, match_visible_ids
 from couvert.documents.errors import TagFieldError, TagNameTakenError, TagNotFoundError
+from couvert.documents.events import list_viewer_ids
 from couvert.documents.models import Document, DocumentTag, Tag, TagAuthor
 from couvert.documents.queries import IS_NOT_IN_TRASH
 from couvert.documents.term_lists import schedule_indexing
@@ -64,7 +65,7 @@ def rename_tag(account_id: UUID, tag_id: UUID, name: str) -> Tag:
         raise TagNameTakenError(
             "Another tag has this name", fields={"name": TagFieldError.TAG_NAME_TAKEN}
         ) from error
-    emit_account_event(account_id, AccountEvent.TAG_CHANGED, tag_id)
+    _emit_tag_changed(tag)
     # The flush has discarded `document_count`.
     return _get_tag(account_id, tag_id)
 
@@ -72,8 +73,8 @@ def rename_tag(account_id: UUID, tag_id: UUID, name: str) -> Tag:
 def delete_tag(account_id: UUID, tag_id: UUID) -> None:
     tag = _get_tag(account_id, tag_id)
     schedule_indexing(Document.tags.contains(tag))
+    _emit_tag_changed(tag)
     db.session.delete(tag)
-    emit_account_event(account_id, AccountEvent.TAG_CHANGED, tag_id)
 
 
 @include_hidden_rows()
@@ -127,6 +128,11 @@ def suggest_tags(document: Document) -> list[Tag]:
         .limit(1)
     )
     return last_tagged_document.tags if last_tagged_document else []
+
+
+def _emit_tag_changed(tag: Tag) -> None:
+    viewer_ids = list_viewer_ids(Document.tags.contains(tag))
+    emit_account_event(tag.account_id, AccountEvent.TAG_CHANGED, tag.id, viewer_ids)
 
 
 def _get_tag(account_id: UUID, tag_id: UUID) -> Tag:

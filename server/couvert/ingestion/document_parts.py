@@ -6,9 +6,10 @@ from uuid import UUID
 
 from sqlalchemy import select, update
 
-from couvert.accounts.events import AccountEvent, emit_account_event
+from couvert.accounts.events import AccountEvent
 from couvert.core.database import db
 from couvert.core.file_storage import store_file
+from couvert.documents.events import emit_to_viewers
 from couvert.documents.history import record_event
 from couvert.documents.models import (
     Document,
@@ -67,7 +68,7 @@ def create_parts(document: Document, actor_id: UUID, files: Sequence[bytes]) -> 
         create_job(part.id)
     for reader_id in reader_ids:
         mark_read(reader_id, [part.id for part in parts])
-    emit_account_event(document.account_id, AccountEvent.TAG_LIST_CHANGED)
+    emit_to_viewers(document.account_id, [document], AccountEvent.TAG_LIST_CHANGED)
     return parts
 
 

@@ -4,9 +4,10 @@ from collections import defaultdict
 
 from sqlalchemy import exists, select
 
-from couvert.accounts.events import AccountEvent, emit_account_event
+from couvert.accounts.events import AccountEvent
 from couvert.core.database import db
 from couvert.core.row_filters import include_hidden_rows
+from couvert.documents.events import emit_to_viewers
 from couvert.documents.models import Document
 from couvert.documents.partner_changes import delete_partner
 from couvert.documents.sender_links import (
@@ -73,7 +74,7 @@ def apply_edited_creditor(invoice: Invoice) -> None:
     # An entered IBAN would reach a new partner without the record of who entered it.
     link_creditor(document, name, invoice.extracted_values[InvoiceField.IBAN])
     index_document(document)
-    emit_account_event(document.account_id, AccountEvent.PARTNER_LIST_CHANGED)
+    emit_to_viewers(document.account_id, [document], AccountEvent.PARTNER_LIST_CHANGED)
 
 
 def suggest_partner_details(document: Document) -> PartnerDetails:

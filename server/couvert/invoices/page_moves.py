@@ -7,8 +7,9 @@ from uuid import uuid4
 
 from sqlalchemy import update
 
-from couvert.accounts.events import AccountEvent, emit_account_event
+from couvert.accounts.events import AccountEvent
 from couvert.core.database import db
+from couvert.documents.events import emit_to_viewers
 from couvert.documents.models import Document, DocumentEvent
 from couvert.extraction.results import SlipField
 from couvert.invoices.locks import lock_document_invoices
@@ -42,7 +43,7 @@ def move_invoices(document: Document, targets: Mapping[int, PageTarget]) -> None
     for changed_document in {document, *(invoice.document for invoice in invoices)}:
         if changed_document:
             update_invoice_flag(changed_document)
-    emit_account_event(document.account_id, AccountEvent.INVOICE_CHANGED)
+    emit_to_viewers(document.account_id, [document], AccountEvent.INVOICE_CHANGED)
 
 
 def move_to_document(invoice: Invoice, document: Document) -> None:

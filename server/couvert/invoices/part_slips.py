@@ -7,13 +7,12 @@ from collections.abc import Sequence
 
 from sqlalchemy import select
 
-from couvert.accounts.events import AccountEvent, emit_account_event
 from couvert.core.database import db
 from couvert.documents.events import emit_document_changed
 from couvert.documents.models import Document
 from couvert.documents.originals import has_purged_part, is_part
 from couvert.extraction.results import PaymentSlip
-from couvert.invoices.changes import set_details
+from couvert.invoices.changes import emit_invoices_changed, set_details
 from couvert.invoices.locks import lock_document_invoices, lock_invoice
 from couvert.invoices.models import Invoice, InvoiceField, InvoiceStatus
 from couvert.invoices.page_moves import (
@@ -127,7 +126,7 @@ def _reassign_invoice(
     for changed_document in filter(None, [previous_document, document]):
         update_invoice_flag(changed_document)
         emit_document_changed(changed_document)
-    emit_account_event(document.account_id, AccountEvent.INVOICE_CHANGED, invoice.id)
+    emit_invoices_changed(invoice)
 
 
 def _apply_reading(invoice: Invoice, slip: PaymentSlip) -> None:

@@ -5,7 +5,8 @@ from uuid import UUID, uuid4
 from flask import Blueprint, request
 
 from couvert.accounts.creation import add_member
-from couvert.accounts.models import Account, Membership, Role
+from couvert.accounts.members import set_rights
+from couvert.accounts.models import Account, MemberAccess, Membership, Role
 from couvert.api.access import create_session_token
 from couvert.auth.models import User
 from couvert.auth.sessions import create_session
@@ -42,6 +43,7 @@ class NewBusiness(NewAccount):
 class NewMember(CamelCaseModel):
     user_id: UUID
     role: Role = Role.MEMBER
+    access: MemberAccess = MemberAccess.FULL
     may_pay_invoices: bool = True
 
 
@@ -75,7 +77,9 @@ def create_member(account_id: UUID) -> dict[str, object]:
     body = NewMember.model_validate(request.json)
     account = db.session.get_one(Account, account_id)
     user = db.session.get_one(User, body.user_id)
-    return {"membershipId": add_member(account, user, body.role, body.may_pay_invoices).id}
+    membership = add_member(account, user, body.role)
+    set_rights(membership, body.role, body.access, body.may_pay_invoices)
+    return {"membershipId": membership.id}
 
 
 def _complete_account(membership: Membership, body: NewAccount) -> dict[str, object]:

@@ -7,11 +7,12 @@ from sqlalchemy import delete
 
 from couvert.accounts.creation import add_member
 from couvert.accounts.invitations import invite_member
-from couvert.accounts.models import Membership, Plan, Role
+from couvert.accounts.models import MemberAccess, Membership, Plan, Role
 from couvert.auth.models import User
 from couvert.core.database import db
 from couvert.core.models import OutboxMail
 from couvert.documents.assignments import forward_to_member
+from couvert.documents.models import DocumentSource
 from couvert.documents.recent_searches import record_search
 from couvert.documents.search_criteria import SearchCriteria
 from couvert.invoices.checks import mark_invoice_checked
@@ -21,6 +22,8 @@ from couvert.invoices.queries import list_invoices
 from couvert.partners.directory import PartnerDetails, create_partner
 from couvert.partners.models import PartnerKind
 from dev.fake_bank.scenarios import expire_consent, link_bank_account
+from dev.letters.catalog import load_letter
+from dev.letters.delivery import complete_extraction, deliver_sample_letter
 from dev.seed.accounts import AccountState, seed_business_account, seed_private_account, seed_user
 from dev.seed.paperwork import add_paperwork
 from dev.seed.postboxes import fill_postbox
@@ -45,12 +48,21 @@ def _seed_private_user() -> User:
     fill_postbox(membership)
     add_paperwork(membership.account, user.id)
     add_repeats(membership)
+    _seed_household(membership)
     expire_consent(link_bank_account(membership, "lindtal"))
     for contact in CONTACTS:
         create_partner(membership.account_id, contact)
     for query in ("Garantie E-Bike", "Seeholm", "versicherung"):
         record_search(membership.account_id, user.id, SearchCriteria(query))
     return user
+
+
+def _seed_household(ownership: Membership) -> None:
+    partner = seed_user("jonas@braendli.example", "Jonas Brändli")
+    seed_private_account(partner, AccountState())
+    add_member(ownership.account, partner, Role.MEMBER, may_pay_invoices=True)
+    without_address = seed_user("mia@braendli.example", "Mia Brändli")
+    add_member(ownership.account, without_address, Role.MEMBER, may_pay_invoices=True)
 
 
 def _seed_business(admin: User) -> None:
@@ -64,6 +76,7 @@ def _seed_business(admin: User) -> None:
     fill_postbox(ownership)
     _change_open_invoice(membership, admin_membership, owner)
     add_expense_refund(membership)
+    _seed_limited_members(ownership, owner)
     # The notifications about the seeded letters would hide the invitation in the dev console.
     db.session.execute(delete(OutboxMail))
     invite_member(ownership, "eva@lindhorn.example", Role.MEMBER, may_pay_invoices=True)
@@ -83,6 +96,24 @@ def _change_open_invoice(employee: Membership, checker: Membership, owner: User)
         client_id=uuid4(),
         user_id=owner.id,
         message="I changed the amount as agreed with Papyra. Can you pay it?",
+    )
+
+
+def _seed_limited_members(ownership: Membership, owner: User) -> None:
+    account = ownership.account
+    accountant = seed_user("corinne@amstutz.example", "Corinne Amstutz")
+    add_member(account, accountant, Role.MEMBER).access = MemberAccess.READ_ONLY
+    apprentice = seed_user("luca@lindhorn.example", "Luca Bernasconi")
+    add_member(account, apprentice, Role.MEMBER).access = MemberAccess.ASSIGNED
+    document = deliver_sample_letter(account, load_letter("router"), DocumentSource.EMAIL, 0)
+    complete_extraction(document)
+    forward_to_member(
+        account.id,
+        document.id,
+        owner.id,
+        client_id=uuid4(),
+        user_id=apprentice.id,
+        message="Luca, please check this against the delivery.",
     )
 
 

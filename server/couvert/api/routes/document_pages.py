@@ -3,6 +3,7 @@ from uuid import UUID
 from flask import Response
 from pypdfium2 import PdfiumError
 
+from couvert.accounts.errors import RoleForbiddenError
 from couvert.api.access import get_current_membership, get_current_user, require_membership
 from couvert.api.blueprint import ApiBlueprint
 from couvert.api.file_transfers import BINARY_SCHEMA, create_download_response
@@ -14,7 +15,7 @@ from couvert.api.schemas.document_pages import (
 )
 from couvert.core.errors import NotFoundError
 from couvert.core.file_storage import read_file, stream_file
-from couvert.documents.originals import get_original_name
+from couvert.documents.originals import get_original_name, may_see_original
 from couvert.documents.queries import get_document, lock_editable_document
 from couvert.extraction.pdf_pages import render_page_thumbnail
 from couvert.extraction.results import THUMBNAIL_MIME_TYPE
@@ -69,6 +70,8 @@ def download_page_image(document_id: UUID, page_number: int) -> Response:
 def download_whole_original(document_id: UUID) -> Response:
     """Download the file as it arrived, byte for byte, also after it was unlocked or split."""
     document = get_document(get_current_membership().account_id, document_id)
+    if not may_see_original(get_current_membership(), document):
+        raise RoleForbiddenError(f"The original of document {document_id} has other parts")
     original = document.original or document
     return create_download_response(
         stream_file(original.file_key),
