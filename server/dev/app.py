@@ -17,9 +17,11 @@ from dev.fake_bank import consent_page
 from dev.fake_bank.gateway import FakeBankGateway
 from dev.mail_signing import LocalTxtResolver
 from dev.outbox import DirectoryOutbox
+from dev.sample_pages import pages as sample_pages
 from dev.settings import create_settings
 
 CONFIRMATION_DELAY = timedelta(seconds=10)
+SAMPLE_PAGES_URL = environment.PUBLIC_BASE_URL + "/dev/pages/{language}"
 
 
 def create_dev_app() -> Flask:
@@ -34,6 +36,9 @@ def create_dev_app() -> Flask:
         redis_key_prefix=environment.DATABASE_NAME,
         public_base_url=environment.PUBLIC_BASE_URL,
         app_link_base_url=environment.APP_LINK_BASE_URL,
+        help_url=f"{SAMPLE_PAGES_URL}/help",
+        terms_url=f"{SAMPLE_PAGES_URL}/terms",
+        privacy_url=f"{SAMPLE_PAGES_URL}/privacy",
         # Every developer's and every end-to-end test's sign-in comes from the same address.
         auth_rate_limit_per_client="1000/minute",
     )
@@ -47,6 +52,7 @@ def create_dev_app() -> Flask:
     app = create_app(settings, gateways)
     app.register_blueprint(consent_page.blueprint)
     app.register_blueprint(page.blueprint)
+    app.register_blueprint(sample_pages.blueprint)
     for module in (accounts, bank, commands, mail, reminders, repeats):
         app.register_blueprint(module.blueprint, url_prefix="/dev/api")
     app.after_request(mark_unhandled_request)

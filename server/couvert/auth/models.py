@@ -24,6 +24,9 @@ class User(Base):
     iso_birth_date: Mapped[str | None] = mapped_column(EncryptedText)
     private_address: Mapped[PostalAddress | None] = mapped_column(EncryptedPostalAddress)
     address_verified: Mapped[bool] = mapped_column(default=False)
+    # Both are None for a login of release 1.0.0, which showed no terms.
+    terms_accepted_at: Mapped[datetime | None]
+    terms_version: Mapped[str | None]
     deletion_due_at: Mapped[datetime | None]
     created_at: Mapped[CreatedAt]
 

@@ -7,6 +7,8 @@ from sqlalchemy.dialects.postgresql import insert
 
 from couvert.auth.errors import EmailTakenError
 from couvert.auth.models import User
+from couvert.core.clock import get_now
+from couvert.core.config import get_settings
 from couvert.core.database import db
 from couvert.core.encryption import compute_keyed_hash
 from couvert.core.translations import Language
@@ -26,7 +28,7 @@ def find_user_by_email(email: str) -> User | None:
 
 
 def create_user(email: str, name: str, password_hash: str, language: Language) -> User:
-    """Create a user without an account.
+    """Create a user without an account, and record their acceptance of the current terms.
 
     Raises:
         EmailTakenError: If `email` is registered. Call this only for a caller who has proved
@@ -40,6 +42,8 @@ def create_user(email: str, name: str, password_hash: str, language: Language) -
             name=name,
             password_hash=password_hash,
             language=language,
+            terms_accepted_at=get_now(),
+            terms_version=get_settings().terms_version,
         )
         .on_conflict_do_nothing()
         .returning(User)

@@ -41,6 +41,7 @@ QrIban = Annotated[Iban, Field(pattern=r"^(CH|LI)\d\d3[01]")]
 RegularSwissIban = Annotated[Iban, Field(pattern=r"^(CH|LI)\d\d([^3]|3[^01])")]
 EmailAddress = Annotated[str, Field(pattern=r"^[^@\s]+@[^@\s]+$")]
 RequiredText = Annotated[str, Field(pattern=r"\S")]
+PageUrl = Annotated[str, Field(pattern=r"^https?://[^/\s]+\S*$")]
 Price = Annotated[Decimal, Field(gt=0, decimal_places=2)]
 
 
@@ -77,6 +78,11 @@ class Settings(BaseSettings):
     operator_building_number: str
     operator_postal_code: RequiredText
     operator_town: RequiredText
+    # "{language}" in one of these is replaced by de, fr, it or en.
+    help_url: PageUrl
+    terms_url: PageUrl
+    privacy_url: PageUrl
+    terms_version: RequiredText = "1"
 
     # The collection account holds the users' top-ups. Statements name it by its regular IBAN;
     # payers use its QR-IBAN. Subscription bills are paid to the operator's own QR-IBAN.

@@ -1,16 +1,12 @@
-"""The export's index, in the CSV dialect that Excel expects with Swiss regional settings."""
+"""The export's index: a table of its documents and invoices."""
 
-import csv
-import re
 from collections.abc import Sequence
-from datetime import date
 from decimal import Decimal
-from io import StringIO
 
-from couvert.accounts.formats import format_date
 from couvert.core.clock import ZURICH
-from couvert.core.translations import Language, translate
+from couvert.core.translations import Language
 from couvert.exports.confirmations import describe_source
+from couvert.exports.csv_format import Cells, stream_table, translate_label
 from couvert.exports.entries import ExportEntry, ExportInvoice
 from couvert.extraction.results import DocumentCategory, VatLine
 from couvert.invoices.models import InvoiceStatus
@@ -23,14 +19,6 @@ _COLUMNS = (
     *("document_date", "category", "invoice_number", "vat_number", "vat_rate", "vat_amount"),
     *("iban", "reference", "paid_date", "source", "payer", "checker", "note"),
 )
-_FORMULA_PREFIXES = ("=", "+", "-", "@")
-_IDENTIFIER_COLUMNS = ("invoice_number", "reference")
-# Excel would drop the leading zeros of such text, round it, or read a decimal number or a date.
-_CONVERTED_TEXT = re.compile(
-    r"0\d+|\d{12,}|\d+[.,eE]\d+|\d{1,4}[-/:]\d{1,2}|\d{1,2}[-/]\d{4}|\d{1,4}([-./]\d{1,4}){2}"
-)
-
-Cells = dict[str, str | Decimal | date | None]
 
 
 def render_index(
@@ -39,7 +27,7 @@ def render_index(
     language: Language,
 ) -> bytes:
     """Return one row per invoice, and one per document without an invoice."""
-    rows: list[Cells] = [{name: _translate_label(language, f"column.{name}") for name in _COLUMNS}]
+    rows: list[Cells] = []
     for entry in entries:
         invoice_cells = [
             _describe_invoice(item, language) | _describe_other_bill(item, entry)
@@ -50,11 +38,7 @@ def render_index(
         _describe_missing_document(item, language) | _describe_invoice(item, language)
         for item in documentless_invoices
     ]
-    output = StringIO()
-    writer = csv.writer(output, delimiter=";")
-    writer.writerows([_format_cell(name, row.get(name)) for name in _COLUMNS] for row in rows)
-    # Excel reads UTF-8 only after a byte order mark.
-    return output.getvalue().encode("utf-8-sig")
+    return b"".join(stream_table(_COLUMNS, rows, language))
 
 
 def _describe_entry(entry: ExportEntry, language: Language) -> Cells:
@@ -69,7 +53,7 @@ def _describe_entry(entry: ExportEntry, language: Language) -> Cells:
         "amount": document.receipt_amount,
         "currency": document.receipt_currency,
         "document_date": document.document_date,
-        "category": category and _translate_label(language, f"category.{category}"),
+        "category": category and translate_label(language, f"category.{category}"),
     }
 
 
@@ -87,7 +71,7 @@ def _describe_missing_document(item: ExportInvoice, language: Language) -> Cells
         "title": item.invoice.message,
         "sender": item.invoice.creditor_name,
         "document_date": item.invoice.invoice_date,
-        "category": _translate_label(language, f"category.{DocumentCategory.INVOICE}"),
+        "category": translate_label(language, f"category.{DocumentCategory.INVOICE}"),
     }
 
 
@@ -97,7 +81,7 @@ def _describe_invoice(item: ExportInvoice, language: Language) -> Cells:
         "amount": invoice.amount,
         "currency": invoice.currency,
         "due_date": invoice.due_date,
-        "invoice_status": _translate_label(language, f"invoice_status.{invoice.status}"),
+        "invoice_status": translate_label(language, f"invoice_status.{invoice.status}"),
         "invoice_number": invoice.invoice_number,
         "vat_number": invoice.vat_number,
         # Without its spaces, Excel would round a reference to 15 digits.
@@ -105,7 +89,7 @@ def _describe_invoice(item: ExportInvoice, language: Language) -> Cells:
         "iban": invoice.iban and format_iban(invoice.iban),
         "paid_date": invoice.status_date if invoice.status is InvoiceStatus.PAID else None,
         "checker": invoice.checked_by.name if invoice.checked_by else None,
-        "note": _translate_label(language, "note.alternative")
+        "note": translate_label(language, "note.alternative")
         if item.has_alternative_slip
         else None,
         **_describe_vat(invoice.vat_lines or ()),
@@ -126,25 +110,10 @@ def _describe_payment(item: ExportInvoice, language: Language) -> Cells:
     if item.payment is None:
         is_marked_paid = item.invoice.is_marked_paid
         return {
-            "source": _translate_label(language, "source.marked_paid") if is_marked_paid else None
+            "source": translate_label(language, "source.marked_paid") if is_marked_paid else None
         }
     payer = item.payment.confirmed_by
     return {
         "source": describe_source(item.payment, language),
         "payer": payer.name if payer else None,
     }
-
-
-def _translate_label(language: Language, key: str) -> str:
-    return translate("couvert.exports", language, key)
-
-
-def _format_cell(column: str, value: str | Decimal | date | None) -> str:
-    """Return text on one line, after an apostrophe if Excel would evaluate or convert it."""
-    if isinstance(value, Decimal):
-        return f"{value:.2f}"
-    if isinstance(value, date):
-        return format_date(value)
-    line = " ".join((value or "").split())
-    is_converted = column in _IDENTIFIER_COLUMNS and _CONVERTED_TEXT.fullmatch(line)
-    return f"'{line}" if is_converted or line.startswith(_FORMULA_PREFIXES) else line

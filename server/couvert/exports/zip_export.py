@@ -2,7 +2,7 @@
 
 import logging
 import time
-from collections.abc import Iterator, Mapping, Sequence
+from collections.abc import Iterable, Iterator, Mapping, Sequence
 from dataclasses import dataclass, replace
 from uuid import UUID
 
@@ -43,6 +43,10 @@ def get_export_file_name(criteria: SearchCriteria, language: Language) -> str:
     return f"Couvert-{get_today()}.zip"
 
 
+def get_account_file_name(language: Language) -> str:
+    return translate("couvert.exports", language, "account_file_name", date=get_today())
+
+
 def summarize_export(account_id: UUID, criteria: SearchCriteria) -> ExportSummary:
     """Count the originals that meet `criteria`, and verify them for `MAX_VERIFICATION_SECONDS`."""
     documents = list_documents(resolve_criteria(account_id, criteria))
@@ -62,22 +66,29 @@ def summarize_export(account_id: UUID, criteria: SearchCriteria) -> ExportSummar
 
 
 def stream_export(
-    account_id: UUID, criteria: SearchCriteria, language: Language
+    account_id: UUID,
+    criteria: SearchCriteria,
+    language: Language,
+    tables: Mapping[str, Iterable[bytes]] | None = None,
 ) -> Iterator[bytes]:
-    """Return the chunks of the ZIP file. Iterating needs no application context."""
+    """Return the chunks of the ZIP file, which also holds `tables` under their names.
+
+    Iterating needs no application context.
+    """
     content = load_content(account_id, criteria, language)
     files = [get_stored_file(entry.file.file_key) for entry in content.entries]
     originals = {
         path: get_stored_file(original.file_key)
         for path, original in list_originals(account_id, criteria).items()
     }
-    return _stream_archive(content, files, originals, language)
+    return _stream_archive(content, files, originals, tables or {}, language)
 
 
 def _stream_archive(
     content: ExportContent,
     files: Sequence[StoredFile],
     originals: Mapping[str, StoredFile],
+    tables: Mapping[str, Iterable[bytes]],
     language: Language,
 ) -> Iterator[bytes]:
     """Write the index last, since it names the notices that replace unreadable originals."""
@@ -102,6 +113,8 @@ def _stream_archive(
     for file_name, html in content.confirmations.items():
         archive.add(convert_to_pdf(html), file_name)
         yield from archive.all_files()
+    for file_name, chunks in tables.items():
+        archive.add(chunks, file_name)
     index = render_index(written_entries, content.documentless_invoices, language)
     archive.add(index, INDEX_FILE_NAME)
     yield from archive.finalize()

@@ -208,6 +208,8 @@ ROUTES = [
     Route("DELETE /recent-searches/{search_id}", MEMBERS, 204),
     Route("POST /exports", MEMBERS, 201, {}),
     Route("GET /exports/{token}", MEMBERS, 200),
+    Route("GET /account/export", MEMBERS, 200),
+    Route("GET /account/export/file", MEMBERS, 200),
     Route("GET /tax-returns", MEMBERS, 200),
     Route("GET /tax-returns/{year}", MEMBERS, 200),
     Route("PUT /tax-returns/{year}/dismissed-hints/{document_id}", MEMBERS, 204),

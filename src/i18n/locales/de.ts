@@ -12,6 +12,7 @@ import details from './de/details.json';
 import errors from './de/errors.json';
 import ebanking from './de/ebanking.json';
 import invoices from './de/invoices.json';
+import legal from './de/legal.json';
 import newPayment from './de/newPayment.json';
 import editPages from './de/editPages.json';
 import partners from './de/partners.json';
@@ -42,6 +43,7 @@ export const de = {
   errors,
   ebanking,
   invoices,
+  legal,
   newPayment,
   editPages,
   partners,

@@ -12,6 +12,7 @@ import details from './en/details.json';
 import errors from './en/errors.json';
 import ebanking from './en/ebanking.json';
 import invoices from './en/invoices.json';
+import legal from './en/legal.json';
 import newPayment from './en/newPayment.json';
 import editPages from './en/editPages.json';
 import partners from './en/partners.json';
@@ -42,6 +43,7 @@ export const en = {
   errors,
   ebanking,
   invoices,
+  legal,
   newPayment,
   editPages,
   partners,

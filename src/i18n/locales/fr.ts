@@ -12,6 +12,7 @@ import details from './fr/details.json';
 import errors from './fr/errors.json';
 import ebanking from './fr/ebanking.json';
 import invoices from './fr/invoices.json';
+import legal from './fr/legal.json';
 import newPayment from './fr/newPayment.json';
 import editPages from './fr/editPages.json';
 import partners from './fr/partners.json';
@@ -42,6 +43,7 @@ export const fr = {
   errors,
   ebanking,
   invoices,
+  legal,
   newPayment,
   editPages,
   partners,

@@ -12,6 +12,7 @@ import details from './it/details.json';
 import errors from './it/errors.json';
 import ebanking from './it/ebanking.json';
 import invoices from './it/invoices.json';
+import legal from './it/legal.json';
 import newPayment from './it/newPayment.json';
 import editPages from './it/editPages.json';
 import partners from './it/partners.json';
@@ -42,6 +43,7 @@ export const it = {
   errors,
   ebanking,
   invoices,
+  legal,
   newPayment,
   editPages,
   partners,

@@ -22,6 +22,7 @@ import { useFormSubmission } from '../../hooks/useFormSubmission';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useAppDispatch } from '../../store/hooks';
 import { linkHandled } from '../../store/pendingLinkSlice';
+import { TermsNotice } from './TermsNotice';
 
 const formSchema = z.object({ name: nameSchema, password: newPasswordSchema });
 
@@ -65,6 +66,7 @@ export function NewLoginForm({ token, submitLabel }: NewLoginFormProps) {
         label={t('auth.invitation.password')}
         {...createSubmitKeyProps(submission.submitForm)}
       />
+      <TermsNotice />
       <SubmitButton label={submitLabel} submission={submission} />
     </Card>
   );

@@ -29,6 +29,7 @@ import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
 import { useLanguage } from '../../hooks/useLanguage';
 import type { RootScreenProps } from '../../navigation/types';
+import { TermsNotice } from './TermsNotice';
 
 const formSchema = z.object({
   name: nameSchema,
@@ -90,6 +91,7 @@ export function RegisterScreen({ navigation }: RootScreenProps<'Register'>) {
           label={t('accounts.fields.password')}
           {...createSubmitKeyProps(submission.submitForm)}
         />
+        <TermsNotice />
       </FormContent>
       <SubmitBar
         label={t('auth.register.submit')}

@@ -9,6 +9,7 @@ import { ListRow } from '../../components/ui/ListRow';
 import { Section } from '../../components/ui/Section';
 import { StatusPill } from '../../components/ui/StatusPill';
 import { useDisclosure } from '../../hooks/useDisclosure';
+import { DataDownloadSheet } from './DataDownloadSheet';
 
 export function DataSection() {
   const { t } = useTranslation();
@@ -17,6 +18,7 @@ export function DataSection() {
   const { data: profile } = useProfile();
   const privateAccount = useAccounts().data?.find(isOwnPrivateAccount);
   const keepsPrivateAccount = !!privateAccount && !privateAccount.deletionDueAt;
+  const dataDownload = useDisclosure();
   const accountDeletion = useDisclosure();
   const loginDeletion = useDisclosure();
 
@@ -49,6 +51,11 @@ export function DataSection() {
             onPress={() => navigation.navigate('AddPrivateAccount')}
           />
         )}
+        <ListRow
+          icon="download-outline"
+          title={t('legal.download.title')}
+          onPress={dataDownload.open}
+        />
         {account.permissions.includes('delete_account') &&
           !account.deletionDueAt && (
             <ListRow
@@ -67,6 +74,9 @@ export function DataSection() {
           />
         )}
       </ListGroup>
+      {dataDownload.isOpen && (
+        <DataDownloadSheet onClose={dataDownload.close} />
+      )}
       {accountDeletion.isOpen && (
         <DeletionSheet onClose={accountDeletion.close} account={account} />
       )}

@@ -14,6 +14,7 @@ import { AppBar } from '../../components/ui/AppBar';
 import { Screen } from '../../components/ui/Screen';
 import { ScrollContent } from '../../components/ui/ScrollContent';
 import { DataSection } from './DataSection';
+import { HelpSection } from './HelpSection';
 import { IdentityCard } from './IdentityCard';
 import { ManagementSections } from './ManagementSections';
 import { PersonalSection } from './PersonalSection';
@@ -50,6 +51,7 @@ export function SettingsScreen() {
         <PreferencesSection />
         <PersonalSection />
         <DataSection />
+        <HelpSection />
         <SignOutButton variant="outlined" />
       </ScrollContent>
     </Screen>

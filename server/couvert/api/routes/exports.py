@@ -7,8 +7,11 @@ from couvert.api.blueprint import ApiBlueprint
 from couvert.api.file_transfers import BINARY_SCHEMA, create_download_response
 from couvert.api.schemas.exports import ExportSchema
 from couvert.api.schemas.search import SearchCriteriaInput, SearchCriteriaSchema, create_criteria
+from couvert.documents.search_criteria import SearchCriteria
+from couvert.exports.account_tables import stream_account_tables
 from couvert.exports.tokens import decode_export_token, encode_export_token
 from couvert.exports.zip_export import (
+    get_account_file_name,
     get_export_file_name,
     stream_export,
     summarize_export,
@@ -46,4 +49,32 @@ def download_export(token: str) -> Response:
     chunks = stream_export(account_id, criteria, language)
     return create_download_response(
         chunks, ZIP_MIME_TYPE, size_bytes=None, file_name=get_export_file_name(criteria, language)
+    )
+
+
+@blueprint.get("/account/export")
+@require_membership()
+@blueprint.response(200, ExportSchema)
+def get_account_export() -> dict[str, object]:
+    """Return the size and the download path of "Download all my data"."""
+    return {
+        "download_path": url_for(".download_account_export"),
+        "file_name": get_account_file_name(get_current_user().language),
+        **asdict(summarize_export(get_current_membership().account_id, SearchCriteria())),
+    }
+
+
+@blueprint.get("/account/export/file")
+@require_membership()
+@blueprint.response(200, BINARY_SCHEMA, content_type=ZIP_MIME_TYPE)
+def download_account_export() -> Response:
+    """Stream the export of every document, with comments, partners, payments and movements."""
+    membership, user = get_current_membership(), get_current_user()
+    tables = stream_account_tables(membership, user)
+    chunks = stream_export(membership.account_id, SearchCriteria(), user.language, tables)
+    return create_download_response(
+        chunks,
+        ZIP_MIME_TYPE,
+        size_bytes=None,
+        file_name=get_account_file_name(user.language),
     )

@@ -11,6 +11,7 @@ from couvert.auth.models import User
 from couvert.core.database import AccountId, Base, CreatedAt, PrimaryKey
 from couvert.core.encrypted_types import EncryptedJson, EncryptedText
 from couvert.documents.models.columns import DocumentId, OptionalUserId, SequenceNumber, UserId
+from couvert.documents.models.document import Document
 
 
 class DocumentEventKind(StrEnum):
@@ -69,6 +70,7 @@ class Comment(Base):
     created_at: Mapped[CreatedAt]
 
     author: Mapped[User | None] = relationship(lazy="joined")
+    document: Mapped[Document] = relationship(viewonly=True)
 
     @property
     def author_name(self) -> str | None:

@@ -30,6 +30,11 @@
     <footer class="site-footer row muted">
       <p class="cluster">{{ render_icon("lock") }}{{ t("layout.hosting") }}</p>
       {% block languages %}
+      <nav aria-label="{{ t('operator_pages.title') }}">
+        {% for page in ("help", "terms", "privacy") %}
+          <a href="{{ url_for('web.operator_pages.open_page', page=page) }}">{{ t("operator_pages." ~ page) }}</a>
+        {% endfor %}
+      </nav>
       <nav aria-label="{{ t('layout.language') }}">
         {% for option, name in language_names.items() %}
           <a href="?language={{ option }}" lang="{{ option }}"{% if option == language %} aria-current="true"{% endif %}>{{ name }}</a>

@@ -1,11 +1,15 @@
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, type UseQueryResult } from '@tanstack/react-query';
 
-import { useExportSummary, type SearchCriteria } from '../../api/search';
+import type { Schemas } from '../../api/types';
 import { useShareDownload } from '../../hooks/useShareDownload';
 
-/** Downloads the hits of `criteria` as a ZIP archive into the share sheet. */
-export function useExport(criteria: SearchCriteria, onFinished: () => void) {
-  const summaryQuery = useExportSummary(criteria);
+export type ExportSummaryQuery = UseQueryResult<Schemas['Export']>;
+
+/** Downloads the ZIP archive that `summaryQuery` describes into the share sheet. */
+export function useExport(
+  summaryQuery: ExportSummaryQuery,
+  onFinished: () => void,
+) {
   const { shareDownload, cancelDownload, receivedBytes } = useShareDownload();
 
   const download = useMutation({

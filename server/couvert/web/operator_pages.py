@@ -1,0 +1,16 @@
+"""Stable addresses for the operator's help, terms and privacy pages. The app links to them too."""
+
+from flask import Blueprint, redirect
+from flask.typing import ResponseReturnValue
+
+from couvert.core.config import get_settings
+from couvert.web.page_context import get_page_language
+
+blueprint = Blueprint("operator_pages", __name__)
+
+
+@blueprint.get("/<any(help, terms, privacy):page>")
+def open_page(page: str) -> ResponseReturnValue:
+    settings = get_settings()
+    urls = {"help": settings.help_url, "terms": settings.terms_url, "privacy": settings.privacy_url}
+    return redirect(urls[page].replace("{language}", get_page_language()))

@@ -1,0 +1,1 @@
+"""Samples of the help, terms and privacy pages that an operator publishes."""
