@@ -58,6 +58,7 @@ export function buildAccount(overrides: Partial<Account> = {}): Account {
     redirectStatus: 'off',
     redirectAddress: null,
     redirectCode: 'K7M2X9QF',
+    isTransactionAccountEnabled: true,
     balanceChf: '0.00',
     uncoveredReversalChf: '0.00',
     deletionDueAt: null,

@@ -3,6 +3,7 @@ from couvert.accounts.mail_refusals import find_mail_refusal
 from couvert.accounts.models import Membership
 from couvert.accounts.permissions import get_permissions, needs_address_verification
 from couvert.accounts.plans import PLAN_LIMITS, STARTER_UPLOAD_LIMIT
+from couvert.core.config import get_settings
 from couvert.core.mail import get_attachment_limit_bytes
 from couvert.ledger.reversals import sum_uncovered_reversals
 
@@ -32,6 +33,7 @@ def describe_account(membership: Membership) -> dict[str, object]:
         "redirect_status": account.redirect_status,
         "redirect_address": account.redirect_address,
         "redirect_code": account.redirect_code,
+        "is_transaction_account_enabled": get_settings().transaction_account_enabled,
         "balance_chf": account.balance_chf,
         "uncovered_reversal_chf": sum_uncovered_reversals(account.id),
         "deletion_due_at": account.deletion_due_at,

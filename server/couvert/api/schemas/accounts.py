@@ -56,6 +56,9 @@ class AccountSchema(ResponseSchema):
     redirect_status = EnumField(RedirectStatus)
     redirect_address = fields.Nested(PostalAddressSchema, allow_none=True)
     redirect_code = fields.String()
+    is_transaction_account_enabled = fields.Boolean(
+        metadata={"description": "If false, the balance can be neither topped up nor spent."}
+    )
     balance_chf = Money()
     uncovered_reversal_chf = Money(
         metadata={"description": "Reversed top-ups. The balance is blocked until it covers them."}
