@@ -4,9 +4,10 @@ from couvert.core.clock import get_now
 from couvert.core.task_queue import Queue
 from couvert.payments.tasks import enqueue_due_payments
 from tests.support.payment_fixtures import account, bank_account, invoice, owner_client
+from tests.support.sfti import sfti_server
 from tests.support.tasks import run_queued_tasks
 
-__all__ = ["account", "bank_account", "invoice", "owner_client"]
+__all__ = ["account", "bank_account", "invoice", "owner_client", "sfti_server"]
 
 
 @pytest.fixture

@@ -1,157 +1,50 @@
 """Random sequences of user, bank and worker actions keep every money invariant."""
 
-from collections import Counter
 from contextlib import suppress
-from datetime import timedelta
-from decimal import Decimal
 
-from dateutil.relativedelta import relativedelta
+from flask import current_app
 from hypothesis import seed, settings
 from hypothesis import strategies as st
-from hypothesis.stateful import (
-    Bundle,
-    RuleBasedStateMachine,
-    initialize,
-    invariant,
-    multiple,
-    rule,
-    run_state_machine_as_test,
-)
-from sqlalchemy import select
+from hypothesis.stateful import invariant, rule, run_state_machine_as_test
 
+from couvert.bank_adapters.sfti.config import load_bank_configs
+from couvert.bank_adapters.sfti.gateway import SftiBankGateway
 from couvert.core.clock import get_now, get_today
 from couvert.core.database import db
-from couvert.invoices.errors import InvoiceStatusError
-from couvert.invoices.models import Invoice
-from couvert.invoices.repeat_invoices import create_due_invoices, lock_repeat
-from couvert.invoices.repeats import end_repeat
-from couvert.ledger.errors import InsufficientBalanceError
-from couvert.ledger.movements import credit_top_up, find_unbalanced_account_ids
-from couvert.payments.batch import confirm_payments
-from couvert.payments.cancellation import cancel_payment
-from couvert.payments.confirmation import PaymentRequest, confirm_payment
-from couvert.payments.errors import (
-    BankUnavailableError,
-    ConsentExpiredError,
-    PaymentNotCancellableError,
-)
-from couvert.payments.gateway import PaymentStatus
-from couvert.payments.models import Payment
+from couvert.payments.errors import PaymentNotSettleableError
+from couvert.payments.manual_settlement import settle_payment
+from couvert.payments.submission import advance_payment
 from dev.fake_bank.gateway import get_fake_bank
 from dev.fake_bank.records import Behavior
-from dev.fake_bank.scenarios import build_payment_request, poll_payment
+from dev.fake_bank.scenarios import poll_payment
+from dev.test_banks.sfti.bank import Fault
 from tests.factories.accounts import get_owner_membership
-from tests.factories.payments import (
-    create_bank_account,
-    create_funded_account,
-    create_invoice,
-    create_payment,
-)
-from tests.factories.repeats import create_repeat
+from tests.factories.payments import create_bank_account
+from tests.payments.money_model import PaymentMachine
+from tests.support.file_bank import deliver_file, install_file_bank, run_ledger_command
+from tests.support.sfti import link_sfti_account
 
-EFFECTIVE_STATUSES = ("pending", "sent", "executed")
-TOP_UP_AMOUNTS = [Decimal("0.05"), Decimal("45.50"), Decimal("120.00")]
+payments = PaymentMachine.payments
 
-behaviors = st.sampled_from([*Behavior, None])
+SUBMISSION_FAULTS = {
+    "outage": ("api.list_accounts", Fault(503)),
+    "lost request": ("api.create_payment", Fault()),
+    "lost response": ("api.create_payment", Fault(is_processed=True)),
+    "gateway timeout": ("api.create_payment", Fault(504, is_processed=True)),
+    "expired token": ("api.create_payment", Fault(401)),
+    "refusal": ("api.create_payment", Fault(400)),
+}
+DELETION_FAULTS = [Fault(), Fault(is_processed=True), Fault(201), Fault(404)]
+STATUS_BY_CODE = {"ACCP": "pending", "ACSP": "sent", "ACSC": "executed", "RJCT": "rejected"}
 
 
-class PaymentMachine(RuleBasedStateMachine):
-    payments = Bundle("payments")
+class FakeBankMachine(PaymentMachine):
+    submission_behaviors = tuple(Behavior)
 
     def __init__(self):
-        super().__init__()
         self.bank = get_fake_bank()
         self.bank.controls.clear_state()
-        self.account = create_funded_account("100.00")
-        self.bank_account = create_bank_account(self.account)
-        self.invoices = [create_invoice(self.account, amount=value) for value in ("80", "20", "65")]
-        self.credited_amounts = {Decimal("100.00")}
-        self.repeat = self.start_repeat()
-
-    @initialize(target=payments, is_from_bank=st.booleans(), behavior=behaviors)
-    def pay_first_invoice(self, is_from_bank, behavior):
-        return self.pay_invoice(index=0, is_from_bank=is_from_bank, behavior=behavior)
-
-    @rule(target=payments, index=st.integers(0, 2), is_from_bank=st.booleans(), behavior=behaviors)
-    def pay_invoice(self, index, is_from_bank, behavior):
-        return self.attempt_payment(self.invoices[index], is_from_bank, behavior)
-
-    def attempt_payment(self, invoice, is_from_bank, behavior):
-        """Without a `behavior` for its first submission, the payment stays unsubmitted."""
-        source = self.bank_account if is_from_bank else None
-        try:
-            payment = create_payment(self.account, invoice, source)
-        except (InvoiceStatusError, InsufficientBalanceError, ConsentExpiredError):
-            db.session.rollback()
-            return multiple()
-        if behavior:
-            self.bank.controls.set_next_behavior(behavior)
-            poll_payment(payment)
-        return payment
-
-    @rule(
-        target=payments,
-        indexes=st.lists(st.integers(0, 2), min_size=2, max_size=4),
-        is_from_bank=st.booleans(),
-        interrupted_count=st.integers(0, 4),
-    )
-    def pay_several_invoices(self, indexes, is_from_bank, interrupted_count):
-        """A first request ends after `interrupted_count` payments, and the retry sends all."""
-        membership = get_owner_membership(self.account)
-        source = self.bank_account if is_from_bank else None
-        invoices = [self.invoices[index] for index in indexes]
-        requests = [(invoice.id, build_payment_request(invoice, source)) for invoice in invoices]
-        first_results = confirm_payments(membership, requests[:interrupted_count])
-
-        results = confirm_payments(membership, requests)
-
-        payments = [result.payment for result in results]
-        assert [result.payment for result in first_results] == payments[:interrupted_count]
-        return multiple(*filter(None, payments))
-
-    @rule(day_count=st.sampled_from([0, 40, 70]), is_interrupted=st.booleans())
-    def run_repeat(self, day_count, is_interrupted):
-        """Run the task as in `day_count` days. It creates open invoices, and never a payment."""
-        payment_count = len(self.list_payments(*PaymentStatus))
-        create_due_invoices(lock_repeat(self.repeat.id), get_today() + timedelta(days=day_count))
-        if is_interrupted:
-            db.session.rollback()
-        db.session.commit()
-        assert len(self.list_payments(*PaymentStatus)) == payment_count
-
-    @rule(should_restart=st.booleans())
-    def end_repeat(self, should_restart):
-        end_repeat(get_owner_membership(self.account), self.repeat.id)
-        db.session.commit()
-        if should_restart:
-            self.start_repeat()
-
-    @rule(target=payments, is_from_bank=st.booleans(), behavior=behaviors)
-    def pay_latest_repeat_invoice(self, is_from_bank, behavior):
-        return self.attempt_payment(self.list_repeat_invoices()[-1], is_from_bank, behavior)
-
-    @rule(payment=payments)
-    def retry_pay_request(self, payment):
-        request = PaymentRequest(
-            payment.client_id,
-            payment.invoice_version,
-            payment.source_type,
-            payment.execution_date,
-            payment.bank_account_id,
-        )
-        membership = get_owner_membership(self.account)
-        assert confirm_payment(membership, payment.invoice_id, request) is payment
-        db.session.commit()
-
-    @rule(payment=payments)
-    def request_cancellation(self, payment):
-        with suppress(PaymentNotCancellableError, BankUnavailableError, ConsentExpiredError):
-            cancel_payment(self.account.id, payment.id)
-        db.session.rollback()
-
-    @rule(payment=payments)
-    def run_task(self, payment):
-        poll_payment(payment)
+        super().__init__()
 
     @rule(
         payment=payments,
@@ -164,72 +57,153 @@ class PaymentMachine(RuleBasedStateMachine):
         if not is_poll_delayed:
             poll_payment(payment)
 
-    @rule(amount=st.sampled_from(TOP_UP_AMOUNTS))
-    def import_top_up(self, amount):
-        """Each amount stands for one bank transfer, which can be imported repeatedly."""
-        credit_top_up(self.account.id, amount, deduplication_key=f"{self.account.id}:{amount}")
-        db.session.commit()
-        self.credited_amounts.add(amount)
+    def link_bank_account(self):
+        return create_bank_account(self.account)
 
-    @rule(should_reconnect=st.booleans())
-    def expire_consent(self, should_reconnect):
+    def submit_payment(self, payment, behavior):
+        self.bank.controls.set_next_behavior(behavior)
+        poll_payment(payment)
+
+    def expire_bank_consent(self):
         self.bank.controls.expire_consent(self.bank_account.consent.token)
-        if should_reconnect:
-            create_bank_account(self.account)
-
-    @invariant()
-    def check_balance(self):
-        spent_amount = sum(
-            payment.amount
-            for payment in self.list_payments(*EFFECTIVE_STATUSES)
-            if payment.source_type == "transaction"
-        )
-        db.session.refresh(self.account)
-        assert self.account.balance_chf == sum(self.credited_amounts) - spent_amount >= 0
-        assert find_unbalanced_account_ids() == []
-
-    @invariant()
-    def check_one_payment_per_scheduled_or_paid_invoice(self):
-        payments = self.list_payments(*EFFECTIVE_STATUSES)
-        invoices = [*self.invoices, *self.list_repeat_invoices()]
-        assert Counter(payment.invoice_id for payment in payments) == Counter(
-            invoice.id for invoice in invoices if not invoice.is_unpaid
-        )
-
-    @invariant()
-    def check_final_statuses_against_the_bank(self):
-        bank_statuses = self.get_bank_statuses()
-        for payment in self.list_payments("executed"):
-            assert bank_statuses[payment.id] == "executed"
-        for payment in self.list_payments("rejected", "cancelled"):
-            assert bank_statuses.get(payment.id) in (None, payment.status)
-
-    @invariant()
-    def check_one_invoice_per_period(self):
-        due_dates = [invoice.due_date for invoice in self.list_repeat_invoices()]
-        assert due_dates == [
-            get_today() + relativedelta(months=index) for index in range(len(due_dates))
-        ]
-
-    def start_repeat(self):
-        """The first invoice is due today, so it is created at once."""
-        return create_repeat(self.account, self.invoices[1], get_today())
-
-    def list_repeat_invoices(self):
-        statement = select(Invoice).filter_by(account_id=self.account.id, is_manual=True)
-        return db.session.scalars(statement.order_by(Invoice.due_date)).all()
-
-    def list_payments(self, *statuses):
-        statement = select(Payment).filter_by(account_id=self.account.id)
-        return db.session.scalars(statement.where(Payment.status.in_(statuses))).all()
 
     def get_bank_statuses(self):
         return {record.payment_id: record.status for record in self.bank.controls.list_payments()}
+
+
+class AdapterMachine(PaymentMachine):
+    """Pays from the balance through the file adapter, and from the bank through the SFTI one."""
+
+    submission_behaviors = ("no fault", "killed worker", *SUBMISSION_FAULTS)
+
+    def __init__(self, sfti_server, directory):
+        self.sfti_bank = sfti_server.reset_bank()
+        configs = load_bank_configs(sfti_server.banks_file)
+        current_app.extensions["bank_gateway"] = SftiBankGateway(configs)
+        self.file_bank = install_file_bank(directory)
+        super().__init__()
+
+    @rule(payment=payments)
+    def kill_task_before_its_commit(self, payment):
+        advance_payment(payment)
+        db.session.rollback()
+
+    @rule(rejected_amount=st.sampled_from([None, 80, 20, 65]), is_report_delayed=st.booleans())
+    def settle_at_banks(self, rejected_amount, is_report_delayed):
+        """Deliver each unsettled payment. The banks execute all but those of `rejected_amount`."""
+        unsettled_payments = self.list_payments("pending", "sent")
+        for payment in unsettled_payments:
+            deliver_file(payment)
+            self.settle_at_bank(payment.id, is_executed=payment.amount != rejected_amount)
+        if not is_report_delayed:
+            self.import_bank_files()
+            for payment in unsettled_payments:
+                poll_payment(payment)
+
+    @rule(payment=payments)
+    def return_executed_payment(self, payment):
+        if self.file_bank.statuses.get(payment.id) == "executed":
+            self.file_bank.return_order(payment.id)
+            self.import_bank_files()
+
+    @rule(payment=payments)
+    def redeliver_file(self, payment):
+        """The bank rejects the second copy as a duplicate."""
+        run_ledger_command("redeliver", payment.id)
+        deliver_file(payment)
+        self.file_bank.collect_orders()
+        self.import_bank_files()
+
+    @rule()
+    def import_bank_files(self):
+        """Import every earlier file again, and a statement that repeats all bookings."""
+        self.file_bank.write_statement()
+        assert run_ledger_command("import", self.file_bank.write_archive()).exit_code == 0
+
+    @rule(payment=payments, fault=st.sampled_from(DELETION_FAULTS))
+    def request_cancellation_under_fault(self, payment, fault):
+        self.sfti_bank.add_fault("api.delete_payment", fault)
+        self.request_cancellation(payment)
+        self.sfti_bank.faults.clear()
+
+    @rule(payment=payments)
+    def record_outcome_from_e_banking(self, payment):
+        status = self.get_bank_statuses().get(payment.id)
+        if status not in ("pending", "sent"):
+            paid_date = get_today() if status == "executed" else None
+            with suppress(PaymentNotSettleableError):
+                settle_payment(get_owner_membership(self.account), payment.id, paid_date)
+            db.session.commit()
+
+    @rule()
+    def expire_access_token(self):
+        self.sfti_bank.expire_access_tokens()
+
+    @invariant()
+    def check_one_submission_per_payment(self):
+        payment_ids = [item.payment_id for item in self.sfti_bank.submissions.values()]
+        assert len(payment_ids) == len(set(payment_ids))
+
+    @invariant()
+    def check_one_file_content_per_payment(self):
+        assert len(set(self.file_bank.received_files)) == len(self.file_bank.orders)
+
+    def teardown(self):
+        """Once the faults end, each payment is settled or has an unknown outcome."""
+        self.link_bank_account()
+        self.settle_at_banks(rejected_amount=65, is_report_delayed=False)
+        assert {item.notice for item in self.list_payments("pending", "sent")} <= {
+            "outcome_unknown"
+        }
+        self.check_balance()
+        self.check_final_statuses_against_the_bank()
+        self.check_one_submission_per_payment()
+
+    def settle_at_bank(self, payment_id, is_executed):
+        self.file_bank.collect_orders()
+        if payment_id in self.file_bank.list_open_ids():
+            settle = self.file_bank.execute_order if is_executed else self.file_bank.reject_order
+            settle(payment_id)
+        elif self.sfti_bank.list_submissions(payment_id):
+            self.sfti_bank.set_status(payment_id, "ACSC" if is_executed else "RJCT")
+
+    def link_bank_account(self):
+        return link_sfti_account(self.sfti_bank, self.account)
+
+    def submit_payment(self, payment, behavior):
+        if behavior in SUBMISSION_FAULTS:
+            self.sfti_bank.add_fault(*SUBMISSION_FAULTS[behavior])
+        if behavior == "killed worker":
+            self.kill_task_before_its_commit(payment)
+        poll_payment(payment)
+        self.sfti_bank.faults.clear()
+
+    def expire_bank_consent(self):
+        self.sfti_bank.expire_consents()
+
+    def get_bank_statuses(self):
+        """A file in the spool counts as delivered, so the bank collects the files first."""
+        self.file_bank.collect_orders()
+        return self.file_bank.statuses | {
+            item.payment_id: "cancelled" if item.is_deleted else STATUS_BY_CODE[item.status_code]
+            for item in self.sfti_bank.submissions.values()
+        }
 
 
 def test_random_actions_keep_every_money_invariant(time_machine):
     time_machine.move_to(get_now(), tick=False)
 
     run_state_machine_as_test(
-        seed(20270109)(PaymentMachine), settings=settings(max_examples=60, stateful_step_count=12)
+        seed(20270109)(FakeBankMachine), settings=settings(max_examples=60, stateful_step_count=12)
+    )
+
+
+def test_random_actions_through_both_adapters_keep_every_money_invariant(
+    time_machine, sfti_server, tmp_path_factory
+):
+    time_machine.move_to(get_now(), tick=False)
+
+    run_state_machine_as_test(
+        seed(20270109)(lambda: AdapterMachine(sfti_server, tmp_path_factory.mktemp("files"))),
+        settings=settings(max_examples=16, stateful_step_count=20),
     )
