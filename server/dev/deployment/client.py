@@ -16,8 +16,9 @@ from couvert.invoices.warnings import WarningKind
 from dev.console.codes import find_letter_code, find_mail_code
 from dev.deployment.processes import wait_until
 from dev.deployment.stack import ProductionStack
-from dev.fake_bank.banks import BANKS
 from dev.seed.accounts import PASSWORD
+from dev.test_banks.sfti.bank import DEFAULT_ACCOUNTS
+from dev.test_banks.sfti.server import BANK_ID
 
 Json: TypeAlias = Any  # The API's responses are not typed in Python.
 
@@ -74,26 +75,29 @@ class UserClient:
         return self.send_request("POST", "/documents", data=fields, files=files).json()
 
     def link_bank(self) -> str:
-        """Allow a consent at the fake bank, and return the bank account's id."""
-        url = self.post_json("/bank-consents", bankId="aarhorn")["authorizationUrl"]
-        query = dict(parse_qsl(urlsplit(url).query))
-        code = self.stack.bank.approve_consent(
-            "aarhorn", BANKS["aarhorn"].ibans[0], query["code_challenge"], query["redirect_uri"]
+        """Allow a consent at the SFTI test bank, and return the bank account's id."""
+        url = self.post_json("/bank-consents", bankId=BANK_ID)["authorizationUrl"]
+        redirect_url = self.stack.sfti_bank.approve_consent(url, DEFAULT_ACCOUNTS[:1])
+        query = dict(parse_qsl(urlsplit(redirect_url).query))
+        result = self.post_json(
+            "/bank-consents/complete", state=query["state"], code=query["code"], issuer=query["iss"]
         )
-        result = self.post_json("/bank-consents/complete", state=query["state"], code=code)
         return str(result["bankAccount"]["id"])
 
-    def pay_invoice(self, invoice: Json, bank_account_id: str | None) -> Json:
-        """Pay from the bank account, or else the transaction account. A repetition is a retry."""
-        return self.post_json(
-            f"/invoices/{invoice['id']}/payments",
-            clientId=invoice["id"],
-            invoiceVersion=invoice["version"],
-            sourceType="bank" if bank_account_id else "transaction",
-            bankAccountId=bank_account_id,
-            executionDate=invoice["defaultExecutionDate"],
-            confirmedWarnings=list(WarningKind),
-        )
+    def pay_invoice(self, invoice: Json, bank_account_id: str | None, **values: object) -> Json:
+        """Pay from the bank account, or else the transaction account. A repetition is a retry.
+
+        `values` overrides fields of the request.
+        """
+        body = {
+            "clientId": invoice["id"],
+            "invoiceVersion": invoice["version"],
+            "sourceType": "bank" if bank_account_id else "transaction",
+            "bankAccountId": bank_account_id,
+            "executionDate": invoice["defaultExecutionDate"],
+            "confirmedWarnings": list(WarningKind),
+        }
+        return self.post_json(f"/invoices/{invoice['id']}/payments", **body | values)
 
     def connect_socket(self) -> socketio.SimpleClient:
         socket = socketio.SimpleClient(reconnection=False)

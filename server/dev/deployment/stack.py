@@ -22,6 +22,8 @@ from dev.deployment.processes import ManagedProcess, find_free_port, is_port_ope
 from dev.outbox import DirectoryOutbox
 from dev.settings import FIXED_VALUES
 from dev.test_banks.files.bank import FileBank
+from dev.test_banks.sfti.bank import SftiBank
+from dev.test_banks.sfti.server import SftiBankServer
 
 CELERY = ("celery", "--app=couvert.worker", "--quiet")
 GUNICORN_CONFIG = "--config=python:couvert.gunicorn_config"
@@ -34,6 +36,7 @@ class Topology:
     # One worker process, with a pool of one, for each entry.
     worker_queues: Sequence[Queue] = tuple(Queue)
     python_path: str = sys.executable
+    has_linked_bank: bool = False
 
 
 class ProductionStack:
@@ -54,6 +57,8 @@ class ProductionStack:
             report_directory=self._create_directory("bank-reports"),
             iban=str(FIXED_VALUES["collection_iban"]),
         )
+        # It executes each payment at once. Only `has_linked_bank` serves it.
+        self.sfti_bank = SftiBank(initial_status_code="ACSC")
 
         self.api_ports = [find_free_port() for _ in range(topology.api_process_count)]
         self.api_urls = [f"http://127.0.0.1:{port}" for port in self.api_ports]
@@ -128,6 +133,9 @@ class ProductionStack:
             "ssl_cert_file": self.directory / "authority.pem",
             "payment_spool_directory": self.file_bank.spool_directory,
         }
+        if self.topology.has_linked_bank:
+            bank_server = SftiBankServer(self.directory, self.sfti_bank)
+            values["banks_file"] = self._cleanup.enter_context(bank_server).banks_file
         self._environment = {name.upper(): str(value) for name, value in values.items()}
 
     def _start_processes(self) -> None:

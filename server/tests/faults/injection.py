@@ -5,7 +5,7 @@ import time
 import psycopg
 from redis import Redis
 
-from dev.fake_bank.records import Behavior
+from dev.test_banks.sfti.bank import Fault
 
 STORAGE_OUTAGE_SECONDS = 2
 
@@ -40,19 +40,30 @@ def drop_database_connections(stack, random):
 
 
 def unmount_storage(stack, random):
-    unmounted_directory = stack.storage_directory.rename(stack.directory / "unmounted")
+    unmount_directory(stack.storage_directory)
+
+
+def unmount_payment_spool(stack, random):
+    unmount_directory(stack.file_bank.spool_directory)
+
+
+def unmount_directory(directory):
+    unmounted_directory = directory.rename(directory.with_name("unmounted"))
     time.sleep(STORAGE_OUTAGE_SECONDS)  # The length of the outage, not a wait for a result.
-    unmounted_directory.rename(stack.storage_directory)
+    unmounted_directory.rename(directory)
 
 
-def time_out_bank(stack, random):
-    for _ in range(3):
-        stack.bank.controls.set_next_behavior(Behavior.TIME_OUT_BEFORE_ACCEPTING)
-        stack.bank.controls.set_next_behavior(Behavior.TIME_OUT_AFTER_ACCEPTING)
+def interrupt_linked_bank(stack, random):
+    bank = stack.sfti_bank
+    bank.add_fault("api.list_accounts", Fault(503))
+    bank.add_fault("api.get_payment_status", Fault())
+    bank.add_fault("api.create_payment", Fault())
+    bank.add_fault("api.create_payment", Fault(is_processed=True))
+    bank.add_fault("api.create_payment", Fault(504, is_processed=True))
 
 
 FAULTS = (
-    time_out_bank,
+    interrupt_linked_bank,
     kill_api,
     drop_database_connections,
     kill_extraction_worker,
@@ -60,4 +71,5 @@ FAULTS = (
     kill_smtp,
     flush_redis,
     kill_payment_worker,
+    unmount_payment_spool,
 )

@@ -1,6 +1,5 @@
 """A request that pays ten invoices is interrupted after the fifth, and is then retried."""
 
-from collections import Counter
 from concurrent.futures import ThreadPoolExecutor
 from decimal import Decimal
 from uuid import uuid4
@@ -15,7 +14,7 @@ from dev.deployment.processes import wait_until
 from dev.deployment.stack import Topology, start_temporary_stack
 from dev.letters.catalog import load_letter
 from dev.letters.rendering import DEFAULT_RECIPIENT, render_letter_pdf
-from tests.faults.workload import RECOVERY_TIMEOUT_SECONDS, import_top_up
+from tests.faults.banks import RECOVERY_TIMEOUT_SECONDS, execute_payment_files, import_top_up
 
 TOPOLOGY = Topology(worker_queues=(Queue.MAIL, Queue.DEFAULT, Queue.PAYMENTS))
 BILL_COUNT = 10
@@ -43,7 +42,7 @@ def create_payment_requests(user):
             "invoiceId": invoice["id"],
             "invoiceVersion": invoice["version"],
             "sourceType": "transaction",
-            "executionDate": invoice["defaultExecutionDate"],
+            "executionDate": str(get_today()),
         }
         for invoice in list_invoices(user, "open")
     ]
@@ -81,6 +80,7 @@ def recovery(request):
         client_ids = [payment["clientId"] for payment in payments]
         lookup = user.post_json("/payments/lookup", clientIds=client_ids)
         user.post_json("/payments", payments=payments)
+        execute_payment_files(stack, BILL_COUNT)
         wait_for_all_invoices(user, "paid")
         yield user, len(lookup["payments"])
 
@@ -94,9 +94,10 @@ def test_lookup_returns_the_payments_before_the_interruption(recovery):
 def test_every_payment_reached_the_bank_once(recovery):
     user, _payment_count = recovery
 
-    bank_payments = user.stack.bank.controls.list_payments()
+    bank = user.stack.file_bank
+    bank.collect_orders()
 
-    assert Counter(payment.status for payment in bank_payments) == {"executed": 10}
+    assert len(bank.received_files) == len(bank.orders) == 10
 
 
 def test_balance_is_debited_once_for_each_bill(recovery):

@@ -9,12 +9,14 @@ from couvert.core.task_queue import Queue
 from dev.deployment.client import register_user
 from dev.deployment.processes import wait_until
 from dev.deployment.stack import Topology, start_temporary_stack
-from tests.faults.workload import RECOVERY_TIMEOUT_SECONDS, Workload, import_top_up
+from tests.faults.banks import RECOVERY_TIMEOUT_SECONDS, import_top_up
+from tests.faults.workload import Workload
 
 TOPOLOGY = Topology(
     api_process_count=2,
     gunicorn_worker_count=1,
     worker_queues=(Queue.MAIL, Queue.DEFAULT, Queue.DEFAULT, Queue.PAYMENTS, Queue.PAYMENTS),
+    has_linked_bank=True,
 )
 
 
@@ -34,6 +36,7 @@ def workload():
         import_top_up(user, "20000.00")
         workload = Workload(stack, user)
         workload.run_with_faults()
+        workload.settle_payments()
         wait_until(lambda: is_work_finished(user), RECOVERY_TIMEOUT_SECONDS)
         yield workload
 
@@ -71,10 +74,21 @@ def test_every_confirmed_invoice_is_paid(workload):
     assert {invoice["id"] for invoice in paid_invoices} == workload.paid_invoice_ids
 
 
-def test_every_payment_reached_the_bank_once(workload):
-    bank_payments = workload.stack.bank.controls.list_payments()
+def test_faults_left_outcomes_unknown(workload):
+    assert workload.unknown_payments
 
-    assert Counter(payment.status for payment in bank_payments) == {"executed": 100}
+
+def test_every_payment_from_the_balance_was_delivered_once(workload):
+    bank = workload.stack.file_bank
+    bank.collect_orders()
+
+    assert len(bank.received_files) == len(bank.orders) == 50
+
+
+def test_every_payment_from_the_linked_bank_was_submitted_once(workload):
+    submissions = workload.stack.sfti_bank.submissions.values()
+
+    assert len(submissions) == len({item.payment_id for item in submissions}) == 50
 
 
 def test_balance_equals_its_movements(workload):

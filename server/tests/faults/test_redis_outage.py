@@ -7,7 +7,7 @@ from dev.letters.rendering import render_sample_bill
 
 
 def test_payment_confirmed_while_redis_is_suspended_is_executed_afterwards():
-    with start_temporary_stack(Topology(gunicorn_worker_count=1)) as stack:
+    with start_temporary_stack(Topology(gunicorn_worker_count=1, has_linked_bank=True)) as stack:
         user = register_user(stack)
         user.upload_file(render_sample_bill())
         [invoice] = wait_until(lambda: list(user.list_items("/invoices", status="open")))

@@ -12,8 +12,8 @@ from dev.deployment.client import register_user
 from dev.deployment.processes import wait_until
 from dev.deployment.stack import Topology, start_temporary_stack
 from tests.factories.repeats import RENT
+from tests.faults.banks import RECOVERY_TIMEOUT_SECONDS
 from tests.faults.injection import flush_redis
-from tests.faults.workload import RECOVERY_TIMEOUT_SECONDS
 
 TOPOLOGY = Topology(worker_queues=(Queue.MAIL, Queue.DEFAULT, Queue.DEFAULT, Queue.PAYMENTS))
 MISS_FOUR_PERIODS = """
@@ -65,4 +65,4 @@ def test_each_missed_period_has_one_open_invoice(user):
 
 
 def test_no_payment_reached_the_bank(user):
-    assert user.stack.bank.controls.list_payments() == []
+    assert user.stack.file_bank.collect_orders() == []

@@ -9,16 +9,21 @@ from uuid import uuid4
 
 import requests
 
+from couvert.core.clock import get_today
 from dev.deployment.client import build_message, send_message
 from dev.deployment.processes import wait_until
 from dev.letters.rendering import render_sample_bill
-from tests.factories.camt import build_camt, build_details, build_entry
+from tests.faults.banks import (
+    RECOVERY_TIMEOUT_SECONDS,
+    execute_payment_files,
+    resolve_unknown_outcome,
+    wait_for_unknown_outcomes,
+)
 from tests.faults.injection import FAULTS
 
 DOCUMENT_COUNT = 500
 PAYMENT_COUNT = 100
 ROUND_COUNT = 25
-RECOVERY_TIMEOUT_SECONDS = 600
 
 
 class Workload:
@@ -33,6 +38,7 @@ class Workload:
             for index in range(DOCUMENT_COUNT)
         }
         self.paid_invoice_ids = set()
+        self.unknown_payments = []
         self.retry_count = 0
 
     def run_with_faults(self):
@@ -52,6 +58,15 @@ class Workload:
                 for future in futures:
                     future.result()
                 self.stack.wait_until_ready()
+                self.stack.file_bank.collect_orders()
+
+    def settle_payments(self):
+        """End the faults, let the banks execute, and resolve each unknown outcome."""
+        self.stack.sfti_bank.faults.clear()
+        execute_payment_files(self.stack, PAYMENT_COUNT // 2)
+        self.unknown_payments = wait_for_unknown_outcomes(self.user)
+        for payment in self.unknown_payments:
+            resolve_unknown_outcome(self.user, payment)
 
     def create_delivery(self, title, random):
         content = self.content_by_title[title]
@@ -66,7 +81,9 @@ class Workload:
             invoice = wait_until(self.find_unpaid_invoice, RECOVERY_TIMEOUT_SECONDS)
             self.paid_invoice_ids.add(invoice["id"])
             source = self.bank_account_id if len(self.paid_invoice_ids) % 2 else None
-            operations.append(partial(self.user.pay_invoice, invoice, source))
+            operations.append(
+                partial(self.user.pay_invoice, invoice, source, executionDate=str(get_today()))
+            )
         return operations
 
     def find_unpaid_invoice(self):
@@ -85,13 +102,6 @@ class Workload:
             self.retry_count += 1
             return False
         return True
-
-
-def import_top_up(user, amount):
-    reference = user.get_json("/transaction-account/top-up-instructions")["reference"]
-    path = user.stack.directory / "camt.xml"
-    path.write_bytes(build_camt(build_entry(build_details(reference, amount), amount=amount)))
-    user.stack.run_command("ledger", "import", str(path))
 
 
 def is_permanent_refusal(error):

@@ -25,8 +25,8 @@ class SilentRequestHandler(WSGIRequestHandler):
 class SftiBankServer:
     """A context manager. It writes `banks_file` and the client's certificate into `directory`."""
 
-    def __init__(self, directory: Path) -> None:
-        self.bank = SftiBank()
+    def __init__(self, directory: Path, bank: SftiBank | None = None) -> None:
+        self.bank = bank or SftiBank()
         self.banks_file = directory / "banks.toml"
 
         authority = trustme.CA()
