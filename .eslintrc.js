@@ -12,6 +12,7 @@ const PHONE_ONLY_LIBRARIES = [
   'react-native-localize',
   'react-native-mmkv',
   'react-native-nitro-*',
+  'react-native-notify-kit',
   'react-native-pdf',
   'react-native-share',
   'react-native-vision-camera',

@@ -3,6 +3,7 @@ import 'react-native-get-random-values';
 
 import { useCallback } from 'react';
 import { AppRegistry } from 'react-native';
+import notifee from 'react-native-notify-kit';
 
 import { App } from './App';
 import { name as appName } from './app.json';
@@ -11,6 +12,7 @@ import { AppLoader } from './src/providers/AppLoader';
 import { createCrashReporter } from './src/services/native/crashReporter';
 import { createNativeServices } from './src/services/native/createNativeServices';
 import { locale } from './src/services/native/locale';
+import { handleNotificationEvent } from './src/services/native/notificationPresses';
 
 const crashReporter = createCrashReporter();
 
@@ -44,4 +46,6 @@ function NativeApp({ apiUrl }) {
   );
 }
 
+// Android also starts the bundle without the root component, for a notification's event.
+notifee.onBackgroundEvent(handleNotificationEvent);
 AppRegistry.registerComponent(appName, () => NativeApp);

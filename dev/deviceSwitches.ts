@@ -5,6 +5,8 @@ export const DEVICE_SWITCHES = {
   cameraPermission: ['undetermined', 'granted', 'denied'],
   camera: ['present', 'missing', 'interrupted'],
   deviceAuthentication: ['succeeds', 'fails'],
+  notificationPermission: ['undetermined', 'granted', 'denied'],
+  appState: ['foreground', 'background'],
 } as const;
 
 /** The performance mark that each simulated biometric prompt leaves. */

@@ -3,6 +3,7 @@ import { Appearance, TextInput } from 'react-native';
 import { App } from '../App';
 import { AppLoader } from '../src/providers/AppLoader';
 import './phoneScreen.css';
+import { connectAppStateSwitch } from './services/appState';
 import {
   crashReporter,
   createBrowserServices,
@@ -16,6 +17,8 @@ Object.assign(TextInput.State, {
 
 // This restyles the keyboard and system dialogs, which the preview does not have.
 Object.assign(Appearance, { setColorScheme() {} });
+
+connectAppStateSwitch();
 
 export function PhoneScreen() {
   return (

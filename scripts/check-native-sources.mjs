@@ -4,13 +4,22 @@ import { readFileSync } from 'node:fs';
 
 const LANGUAGES = ['de', 'en', 'fr', 'it'];
 const INFO_PLIST = 'ios/Couvert/Info.plist';
+const MANIFEST = 'android/app/src/main/AndroidManifest.xml';
+const KOTLIN_DIRECTORY = 'android/app/src/main/java/ch/couvert/app';
 
 const PROJECT_SETTINGS = [
   ['ios/Podfile', /ENV\['RCT_USE_PREBUILT_RNCORE'\] = '0'/],
   [INFO_PLIST, /<key>ITSAppUsesNonExemptEncryption<\/key>/],
   [INFO_PLIST, /<key>NSMicrophoneUsageDescription<\/key>/],
   ['ios/Couvert.xcodeproj/project.pbxproj', /export SOURCEMAP_FILE=/],
-  ['android/app/src/main/AndroidManifest.xml', /configChanges="[^"]*fontScale/],
+  [INFO_PLIST, /<key>CFBundleDocumentTypes<\/key>/],
+  [INFO_PLIST, /<key>LSSupportsOpeningDocumentsInPlace<\/key>\s*<false\/>/],
+  [MANIFEST, /configChanges="[^"]*fontScale/],
+  [MANIFEST, /action\.SEND"[^]*action\.SEND_MULTIPLE"/],
+  [MANIFEST, /SCHEDULE_EXACT_ALARM" tools:node="remove"/],
+  [`${KOTLIN_DIRECTORY}/MainApplication.kt`, /add\(AppLockPackage\(\)\)/],
+  [`${KOTLIN_DIRECTORY}/SharedFiles.kt`, /"couvert\/shared"[^]*-descriptor"/],
+  [`${KOTLIN_DIRECTORY}/SharedFiles.kt`, /"sharedFilesReceived"/],
 ];
 
 /** Each entry has a file below node_modules, a text in it, and the file that relies on that text. */
@@ -44,6 +53,16 @@ const LIBRARY_ASSUMPTIONS = [
     'react-native-pdf/android/src/main/java/org/wonday/pdf/PdfView.java',
     'RenderingBarrier.stopRendering',
     'src/services/native/PdfView.tsx',
+  ],
+  [
+    'react-native-notify-kit/android/src/main/java/app/notifee/core/Notifee.java',
+    'intent.hasExtra("notification")',
+    'MainActivity.kt',
+  ],
+  [
+    'react-native-notify-kit/android/src/main/java/app/notifee/core/NotificationManager.java',
+    'TextUtils.fromHtml(notificationModel.getBody())',
+    'src/services/native/notifications.ts',
   ],
 ];
 

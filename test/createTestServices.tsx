@@ -3,6 +3,7 @@ import { useEffect, useImperativeHandle, useState } from 'react';
 import { Button, TextInput, View } from 'react-native';
 
 import type {
+  AuthenticationMethod,
   CameraPermissionStatus,
   CameraViewProps,
   CompressionOptions,
@@ -14,7 +15,9 @@ import type {
   PickerResult,
   StoredFile,
 } from '../src/services/types';
+import { createEmitter } from './createEmitter';
 import { createMemoryFileStore } from './createMemoryFileStore';
+import { createTestNotifications } from './createTestNotifications';
 
 /** A white JPEG of 6 × 8 pixels. */
 export const JPEG_BYTES = Buffer.from(
@@ -26,19 +29,6 @@ const EMPTY_PICKER_RESULT: PickerResult = {
   files: [],
   unreadableFileNames: [],
 };
-
-function createEmitter<Value>() {
-  const listeners = new Set<(value: Value) => void>();
-  return {
-    emit: (value: Value) => listeners.forEach(listener => listener(value)),
-    subscribe(listener: (value: Value) => void) {
-      listeners.add(listener);
-      return () => {
-        listeners.delete(listener);
-      };
-    },
-  };
-}
 
 function createKeyValueStore() {
   const values = new Map<string, string>();
@@ -122,6 +112,7 @@ function DatePicker({ title, value, onConfirm, onCancel }: DatePickerProps) {
 /** Creates in-memory device services. Reuse one instance to simulate a restart. */
 export function createTestServices() {
   const files = createMemoryFileStore();
+  const shares = createEmitter<void>();
   let imageCount = 0;
 
   async function writeImage(): Promise<StoredFile> {
@@ -151,7 +142,16 @@ export function createTestServices() {
     },
     links: createLinks(),
     locale: { getPreferredLanguages: jest.fn(() => ['en']) },
-    deviceAuthentication: { authenticateUser: jest.fn(async () => true) },
+    deviceAuthentication: {
+      getMethod: jest.fn(async (): Promise<AuthenticationMethod> => 'faceId'),
+      authenticateUser: jest.fn(async () => true),
+    },
+    appLock: {
+      getUptimeMs: jest.fn(() => 0),
+      setAppSwitcherCovered: jest.fn((_isCovered: boolean) => {}),
+    },
+    notifications: createTestNotifications(),
+    sharedFiles: { subscribe: shares.subscribe, emitShare: shares.emit },
     haptics: { playFeedback: jest.fn((_feedback: HapticFeedback) => {}) },
     crashReporter: { recordError: jest.fn((_error: unknown) => {}) },
     pickers: {

@@ -24,6 +24,13 @@ export interface AppOptions {
   signedIn?: boolean;
 }
 
+export const NO_UPCOMING_DATES = {
+  dueDates: [],
+  reminders: [],
+  unreadCount: 0,
+  hasOpenInvoices: false,
+};
+
 /** Answers the reads of the tab bar, Postbox and Settings for an account without content. */
 function serveEmptyTabs(server: MockServer) {
   server.respondByDefault('/documents', { items: [], nextCursor: null });
@@ -55,6 +62,7 @@ export async function prepareApp({
   const profile = buildProfile(profileOverrides);
   server.respondByDefault('/me', profile);
   server.respondByDefault('/accounts', { items: accounts });
+  server.respondByDefault('/me/upcoming-dates', NO_UPCOMING_DATES);
   serveEmptyTabs(server);
   services.connectivity.subscribe(server.setNetworkAvailable);
   if (signedIn) {

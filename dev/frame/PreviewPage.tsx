@@ -9,6 +9,7 @@ import {
   type SwitchValue,
 } from '../deviceSwitches';
 import { consumeLocationLink } from '../services/links';
+import { NotificationList, ShareInput } from './DeviceEvents';
 import logoUrl from './logo.svg';
 import './previewPage.css';
 
@@ -24,6 +25,8 @@ const VALUE_LABELS: Record<SwitchValue<SwitchName>, string> = {
   interrupted: 'Interrupted',
   succeeds: 'Succeeds',
   fails: 'Fails',
+  foreground: 'Foreground',
+  background: 'Background',
 };
 
 const phoneUrl = consumeLocationLink() ?? '/';
@@ -89,6 +92,13 @@ export function PreviewPage() {
           name="deviceAuthentication"
           label="Biometrics or passcode"
         />
+        <DeviceSwitch name="appState" label="App" />
+        <DeviceSwitch
+          name="notificationPermission"
+          label="Notification permission"
+        />
+        <NotificationList />
+        <ShareInput />
       </aside>
     </main>
   );

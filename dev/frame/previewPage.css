@@ -52,6 +52,8 @@
   aside {
     display: grid;
     width: 300px;
+    max-height: 100vh;
+    overflow-y: auto;
     gap: 16px;
 
     @media (max-width: 800px) {
@@ -102,6 +104,27 @@
   legend {
     padding: 0 0 4px;
     font-weight: 600;
+  }
+
+  summary {
+    font-weight: 600;
+    cursor: pointer;
+  }
+
+  details button {
+    width: 100%;
+    margin-top: 8px;
+    padding: 8px 12px;
+    border: 0;
+    border-radius: 12px;
+    background: light-dark(#fff, #3a4252);
+    font: inherit;
+    text-align: left;
+    cursor: pointer;
+
+    small {
+      display: block;
+    }
   }
 
   .segments {

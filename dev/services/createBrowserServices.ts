@@ -20,8 +20,10 @@ import { DatePicker } from './DatePicker';
 import { files } from './files';
 import { imageCompressor } from './imageCompressor';
 import { createLinks } from './links';
+import { notifications } from './notifications';
 import { PdfView } from './PdfView';
 import { pickers } from './pickers';
+import { createSharedFiles } from './sharedFiles';
 
 const secureStore: SecureStore = {
   async getItem(key) {
@@ -64,7 +66,15 @@ export async function createBrowserServices(): Promise<DeviceServices> {
     sharing,
     links: createLinks(),
     locale,
+    appLock: {
+      getUptimeMs: () => performance.now(),
+      // A browser has no app switcher, and the app renders its own cover.
+      setAppSwitcherCovered() {},
+    },
+    notifications,
+    sharedFiles: createSharedFiles(),
     deviceAuthentication: {
+      getMethod: async () => 'faceId',
       authenticateUser: async () => {
         performance.mark(AUTHENTICATION_MARK);
         return getSwitch('deviceAuthentication') === 'succeeds';

@@ -69,7 +69,7 @@ test('a notification switch is saved on the server', async ({ page }) => {
     (await createApiClient(user).get('/me')).data.notifications;
   await openSignedIn(page, user);
 
-  await openSettingsRow(page, 'E-mail notifications');
+  await openSettingsRow(page, 'Notifications');
   await page.getByRole('switch', { name: 'Invoice due soon' }).click();
 
   await expect

@@ -70,7 +70,7 @@ function countReads(server: MockServer) {
   ].length;
 }
 
-it('sends two requests for an event, with four pages of a list and of a search loaded', async () => {
+it('sends three requests for an event, with four pages of a list and of a search loaded', async () => {
   const { server, user, letters } = await renderLoadedPages();
   await user.press(screen.getByRole('tab', { name: 'Archive' }));
   await user.paste(await screen.findByRole('searchbox'), 'letter');
@@ -82,8 +82,8 @@ it('sends two requests for an event, with four pages of a list and of a search l
   await screen.findByText('Renamed');
   await waitForLiveUpdates(server);
 
-  // The document and the unread count, and the request of `waitForLiveUpdates`.
-  expect(countReads(server) - earlierRequestCount).toBe(2 + 1);
+  // The document, the unread count and the upcoming dates, and the request of `waitForLiveUpdates`.
+  expect(countReads(server) - earlierRequestCount).toBe(3 + 1);
 });
 
 it('updates the unread dot and the unread count', async () => {

@@ -11,6 +11,7 @@ import {
   type AccountResource,
   ACCOUNTS_KEY,
   createAccountKey,
+  UPCOMING_DATES_KEY,
 } from './queryKeys';
 import type { Schemas } from './types';
 
@@ -62,6 +63,13 @@ const RESOURCES_BY_EVENT_TYPE: Record<
   membership_revoked: ['accounts'],
 };
 
+const UPCOMING_DATE_EVENT_TYPES: AccountEventType[] = [
+  'document_changed',
+  'invoice_changed',
+  'member_changed',
+  'membership_revoked',
+];
+
 export const ACCOUNT_EVENT_TYPES = Object.keys(
   RESOURCES_BY_EVENT_TYPE,
 ) as AccountEventType[];
@@ -92,6 +100,11 @@ export function createInvalidator(
         // A newer server can emit types that this release does not know.
         RESOURCES_BY_EVENT_TYPE[type]?.forEach(name => resources.add(name));
       }
+    }
+
+    // No screen shows these dates, so no mutation waits for them.
+    if (events.some(({ type }) => UPCOMING_DATE_EVENT_TYPES.includes(type))) {
+      restartQueries(queryClient, UPCOMING_DATES_KEY);
     }
 
     const refreshes = [...resources].map(resource =>

@@ -5,7 +5,8 @@ import {
   useQueryClient,
 } from '@tanstack/react-query';
 import { useApi } from './ApiContext';
-import { PROFILE_KEY } from './queryKeys';
+import { restartQueries } from './pendingRequests';
+import { PROFILE_KEY, UPCOMING_DATES_KEY } from './queryKeys';
 import type { Schemas } from './types';
 import { useClientId } from './useClientId';
 
@@ -44,6 +45,7 @@ export function useUpdateProfile() {
 
 export function useUpdateNotifications(onError: (error: unknown) => void) {
   const api = useApi();
+  const queryClient = useQueryClient();
 
   return useMutation({
     mutationKey: NOTIFICATION_MUTATION_KEY,
@@ -53,6 +55,9 @@ export function useUpdateNotifications(onError: (error: unknown) => void) {
       api.patch('/me/notifications', { body }),
     onSuccess: useCacheProfile(),
     onError,
+    onSettled() {
+      restartQueries(queryClient, UPCOMING_DATES_KEY);
+    },
   });
 }
 

@@ -17,6 +17,8 @@ export const PROFILE_KEY = ['profile'] as const;
 
 export const ACCOUNTS_KEY = ['accounts'] as const;
 
+export const UPCOMING_DATES_KEY = ['upcomingDates'] as const;
+
 const ACCOUNT_KEY_ROOT = 'account';
 
 /** Returns the prefix of every query key that holds data of the account `accountId`. */

@@ -4,9 +4,9 @@ import { useAppDispatch } from '../store/hooks';
 import { linkReceived } from '../store/pendingLinkSlice';
 import { parseAppLink } from './appLinks';
 
-/** Stores the link that launched the app, and each later one, as the pending link. */
+/** Stores the link or notification that launched the app, and each later one, as the pending link. */
 export function AppLinkListener() {
-  const { links, crashReporter } = useServices();
+  const { links, notifications, crashReporter } = useServices();
   const dispatch = useAppDispatch();
 
   useEffect(() => {
@@ -17,8 +17,14 @@ export function AppLinkListener() {
       }
     }
     links.getInitialUrl().then(handleUrl, crashReporter.recordError);
-    return links.subscribe(handleUrl);
-  }, [links, crashReporter, dispatch]);
+    const subscriptions = [
+      links.subscribe(handleUrl),
+      notifications.subscribeToPresses(linkPath =>
+        handleUrl(links.prefix + linkPath),
+      ),
+    ];
+    return () => subscriptions.forEach(unsubscribe => unsubscribe());
+  }, [links, notifications, crashReporter, dispatch]);
 
   return null;
 }

@@ -7,10 +7,12 @@ import { type ReactNode, useMemo, useState } from 'react';
 import { ScreenBoundary } from '../components/ScreenBoundary';
 import { SheetProvider } from '../components/ui/SheetProvider';
 import { useOptionalActiveAccountId } from '../context/ActiveAccountIdContext';
+import { useIsContentHidden } from '../context/AppLockContext';
 import { useTheme } from '../theme/ThemeProvider';
 import type { Theme } from '../theme/themes';
 import { navigationRef } from './navigationRef';
 import { usePendingLink } from './usePendingLink';
+import { usePendingShare } from './usePendingShare';
 
 interface AppNavigationContainerProps {
   children: ReactNode;
@@ -38,8 +40,11 @@ function AccountNavigationContainer({
   const theme = useTheme();
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
   const [isReady, setIsReady] = useState(false);
+  // A document that opened behind the lock screen would be marked as read.
+  const canNavigate = !useIsContentHidden() && isReady;
 
-  usePendingLink(isReady);
+  usePendingLink(canNavigate);
+  usePendingShare(canNavigate);
 
   return (
     <NavigationContainer

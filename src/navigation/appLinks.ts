@@ -6,10 +6,29 @@ const LINK_CONFIG = {
     InvitationJoin: 'invitation/:token',
     BankConsent: 'bank-consent',
     DocumentDetail: 'accounts/:accountId/documents/:documentId',
+    InvoiceDetail: 'accounts/:accountId/invoices/:invoiceId',
+    Postbox: 'accounts/:accountId/postbox',
+    Invoices: 'accounts/:accountId/invoices',
+    BankAccounts: 'accounts/:accountId/bank-accounts',
   },
 };
 
 const idSchema = z.string().regex(/^[\w-]+$/);
+
+const accountLinkSchema = z.discriminatedUnion('name', [
+  z.object({
+    name: z.literal('DocumentDetail'),
+    params: z.object({ accountId: idSchema, documentId: idSchema }),
+  }),
+  z.object({
+    name: z.literal('InvoiceDetail'),
+    params: z.object({ accountId: idSchema, invoiceId: idSchema }),
+  }),
+  z.object({
+    name: z.enum(['Postbox', 'Invoices', 'BankAccounts']),
+    params: z.object({ accountId: idSchema }),
+  }),
+]);
 
 const appLinkSchema = z.discriminatedUnion('name', [
   z.object({
@@ -24,14 +43,18 @@ const appLinkSchema = z.discriminatedUnion('name', [
       error: z.string().optional(),
     }),
   }),
-  z.object({
-    name: z.literal('DocumentDetail'),
-    params: z.object({ accountId: idSchema, documentId: idSchema }),
-  }),
+  accountLinkSchema,
 ]);
 
 /** The route that a deep link opens. */
 export type AppLink = z.infer<typeof appLinkSchema>;
+
+/** A link to a screen of one account. */
+export type AccountLink = z.infer<typeof accountLinkSchema>;
+
+export function isAccountLink(link: AppLink): link is AccountLink {
+  return 'accountId' in link.params;
+}
 
 /** Returns the route of `url`, or null if `url` is not a valid link that starts with `prefix`. */
 export function parseAppLink(url: string, prefix: string): AppLink | null {

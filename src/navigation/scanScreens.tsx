@@ -5,7 +5,8 @@ import { Stack } from './stack';
 
 export type ScanParamList = {
   Scan: undefined;
-  Upload: { picker: PickerKind };
+  /** With `isShared`, Upload starts with the files that another app has shared. */
+  Upload: { picker: PickerKind; isShared?: boolean };
 };
 
 export const scanScreens = (

@@ -7,18 +7,19 @@ import { useToast } from '../context/ToastContext';
 import { accountSelected } from '../store/activeAccountSlice';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { linkHandled } from '../store/pendingLinkSlice';
+import { type AccountLink, isAccountLink } from './appLinks';
 import { navigationRef } from './navigationRef';
 
 /** Opens the pending link as soon as the navigator is ready and contains the link's route. */
 export function usePendingLink(isNavigatorReady: boolean): void {
   const link = useAppSelector(state => state.pendingLink.link);
   const dispatch = useAppDispatch();
-  useDocumentLink(isNavigatorReady);
+  useAccountLink(isNavigatorReady);
 
   useEffect(() => {
     if (
       !link ||
-      link.name === 'DocumentDetail' ||
+      isAccountLink(link) ||
       !isNavigatorReady ||
       !navigationRef.getRootState()?.routeNames.includes(link.name)
     ) {
@@ -34,8 +35,28 @@ export function usePendingLink(isNavigatorReady: boolean): void {
   }, [link, isNavigatorReady, dispatch]);
 }
 
-/** Opens a link to a document, after switching to its account, which remounts the navigator. */
-function useDocumentLink(isNavigatorReady: boolean): void {
+function createNavigationAction(link: AccountLink) {
+  switch (link.name) {
+    case 'DocumentDetail':
+      return StackActions.push(link.name, {
+        documentId: link.params.documentId,
+      });
+    case 'InvoiceDetail':
+      return StackActions.push(link.name, { invoiceId: link.params.invoiceId });
+    case 'BankAccounts':
+      return CommonActions.navigate(link.name);
+    case 'Postbox':
+    case 'Invoices':
+      return CommonActions.navigate(
+        'Tabs',
+        { screen: link.name },
+        { pop: true },
+      );
+  }
+}
+
+/** Opens a link into an account, after switching to that account, which remounts the navigator. */
+function useAccountLink(isNavigatorReady: boolean): void {
   const { t } = useTranslation();
   const { showErrorToast } = useToast();
   const link = useAppSelector(state => state.pendingLink.link);
@@ -44,12 +65,12 @@ function useDocumentLink(isNavigatorReady: boolean): void {
   const { data: accounts } = useAccounts();
 
   useEffect(() => {
-    if (link?.name !== 'DocumentDetail' || !isNavigatorReady || !accounts) {
+    if (!link || !isAccountLink(link) || !isNavigatorReady || !accounts) {
       return;
     }
-    const { accountId, documentId } = link.params;
+    const { accountId } = link.params;
     if (accountId === activeAccountId) {
-      navigationRef.dispatch(StackActions.push(link.name, { documentId }));
+      navigationRef.dispatch(createNavigationAction(link));
       dispatch(linkHandled());
     } else if (accounts.some(({ id }) => id === accountId)) {
       dispatch(accountSelected(accountId));

@@ -15,6 +15,7 @@ import type { DeviceServices } from '../services/types';
 import { type AppStore, createAppStore } from '../store/store';
 import { ActiveAccountProvider } from './ActiveAccountProvider';
 import { ApiProvider } from './ApiProvider';
+import { AppLockProvider } from './AppLockProvider';
 import { LiveUpdatesProvider } from './LiveUpdatesProvider';
 import { PreferencesProvider } from './PreferencesProvider';
 import { SessionProvider } from './SessionProvider';
@@ -48,17 +49,19 @@ export function AppProviders({ services, children }: AppProvidersProps) {
               <AppLinkListener />
               <PreferencesProvider>
                 <AppBackground>
-                  <ToastProvider>
-                    <SessionProvider>
-                      <ApiProvider>
-                        <LiveUpdatesProvider>
-                          <ActiveAccountProvider>
-                            {children}
-                          </ActiveAccountProvider>
-                        </LiveUpdatesProvider>
-                      </ApiProvider>
-                    </SessionProvider>
-                  </ToastProvider>
+                  <SessionProvider>
+                    <AppLockProvider>
+                      <ToastProvider>
+                        <ApiProvider>
+                          <LiveUpdatesProvider>
+                            <ActiveAccountProvider>
+                              {children}
+                            </ActiveAccountProvider>
+                          </LiveUpdatesProvider>
+                        </ApiProvider>
+                      </ToastProvider>
+                    </AppLockProvider>
+                  </SessionProvider>
                 </AppBackground>
               </PreferencesProvider>
             </StoreProvider>

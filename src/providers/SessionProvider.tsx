@@ -60,6 +60,9 @@ export function SessionProvider({ children }: SessionProviderProps) {
         if (session) {
           queueRevocation(services.keyValueStore, session.token);
         }
+        services.files
+          .deletePath('shared')
+          .catch(services.crashReporter.recordError);
         endSession();
       },
     };

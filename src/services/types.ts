@@ -19,10 +19,10 @@ export interface KeyValueStore {
 }
 
 /**
- * `uploads` is permanent. The operating system may purge `offline` and
- * `temporary`. No area is part of a device backup.
+ * `uploads` is permanent. The operating system may purge `offline`,
+ * `shared` and `temporary`. No area is part of a device backup.
  */
-export type FileArea = 'uploads' | 'offline' | 'temporary';
+export type FileArea = 'uploads' | 'offline' | 'shared' | 'temporary';
 
 /** Relative, because iOS moves the app's container on every update. */
 export type FilePath = FileArea | `${FileArea}/${string}`;
@@ -110,7 +110,12 @@ export interface Locale {
   getPreferredLanguages(): string[];
 }
 
+/** `none` is a phone without a screen lock. */
+export type AuthenticationMethod =
+  'faceId' | 'touchId' | 'biometrics' | 'passcode' | 'none';
+
 export interface DeviceAuthentication {
+  getMethod(): Promise<AuthenticationMethod>;
   /**
    * Asks for biometrics or the device passcode. Resolves to false when the user
    * cancels, and to true without a prompt on a phone that has no screen lock.
@@ -127,6 +132,50 @@ export type HapticFeedback = 'capture' | 'selection' | 'reorder' | 'success';
 export interface Haptics {
   /** Does nothing on a phone that has no haptics or has them turned off. */
   playFeedback(feedback: HapticFeedback): void;
+}
+
+export interface AppLock {
+  /** Reads a clock that the user cannot set. */
+  getUptimeMs(): number;
+  /** Has the system hide the app's content in the app switcher, where it can. */
+  setAppSwitcherCovered(isCovered: boolean): void;
+}
+
+export interface SharedFiles {
+  /** Calls `listener` after another app's files were stored for `listSharedFiles`. */
+  subscribe(listener: () => void): Unsubscribe;
+}
+
+export type NotificationPermissionStatus =
+  'undetermined' | 'granted' | 'denied';
+
+export interface LocalNotification {
+  /** Identifies one delivery. */
+  id: string;
+  title: string;
+  body: string;
+  /** The link that a press opens, without `Links.prefix`. */
+  linkPath: string;
+  /** Epoch milliseconds. */
+  timestamp: number;
+}
+
+export interface Notifications {
+  /** Calls `listener` with the current status, then whenever it may have changed. */
+  subscribeToPermission(
+    listener: (status: NotificationPermissionStatus) => void,
+  ): Unsubscribe;
+  requestPermission(): Promise<void>;
+  openSettings(): Promise<void>;
+  /**
+   * Schedules those of `notifications` that lie in the future, and withdraws every pending or
+   * displayed notification that is not among them.
+   */
+  replaceNotifications(notifications: LocalNotification[]): Promise<void>;
+  /** Has no effect on Android, whose launchers count the displayed notifications. */
+  setBadgeCount(count: number): Promise<void>;
+  /** Calls `listener` for the press that started the app, and for each later one. */
+  subscribeToPresses(listener: (linkPath: string) => void): Unsubscribe;
 }
 
 export interface CrashReporter {
@@ -231,6 +280,9 @@ export interface DeviceServices {
   links: Links;
   locale: Locale;
   deviceAuthentication: DeviceAuthentication;
+  appLock: AppLock;
+  notifications: Notifications;
+  sharedFiles: SharedFiles;
   haptics: Haptics;
   crashReporter: CrashReporter;
   pickers: Pickers;

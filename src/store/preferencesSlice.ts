@@ -6,9 +6,20 @@ interface PreferencesState {
   appearance: Appearance;
   /** Null follows the phone's language. */
   language: Language | null;
+  isAppLockEnabled: boolean;
+  appLockDelaySeconds: number;
 }
 
-const initialState: PreferencesState = { appearance: 'system', language: null };
+export const DEFAULT_APP_LOCK = {
+  isAppLockEnabled: false,
+  appLockDelaySeconds: 60,
+};
+
+const initialState: PreferencesState = {
+  appearance: 'system',
+  language: null,
+  ...DEFAULT_APP_LOCK,
+};
 
 export const preferencesSlice = createSlice({
   name: 'preferences',
@@ -20,8 +31,18 @@ export const preferencesSlice = createSlice({
     languageSelected(state, action: PayloadAction<Language>) {
       state.language = action.payload;
     },
+    appLockSwitched(state, action: PayloadAction<boolean>) {
+      state.isAppLockEnabled = action.payload;
+    },
+    appLockDelaySelected(state, action: PayloadAction<number>) {
+      state.appLockDelaySeconds = action.payload;
+    },
   },
 });
 
-export const { appearanceSelected, languageSelected } =
-  preferencesSlice.actions;
+export const {
+  appearanceSelected,
+  languageSelected,
+  appLockSwitched,
+  appLockDelaySelected,
+} = preferencesSlice.actions;

@@ -1,8 +1,9 @@
 import { z } from 'zod';
 
+import { DEFAULT_APP_LOCK } from './preferencesSlice';
 import type { PersistedSliceName } from './stateSchemas';
 
-export const STATE_VERSION = 2;
+export const STATE_VERSION = 3;
 
 /** Release 1.0.0 stored no version. */
 const versionSchema = z.object({ version: z.number().default(1) });
@@ -33,13 +34,21 @@ const version1QueueSchema = z
     scanDrafts: [],
   }));
 
+const version2PreferencesSchema = z
+  .looseObject({})
+  .transform(preferences => ({ ...preferences, ...DEFAULT_APP_LOCK }));
+
 /** Converts the `storedState` of a slice to `STATE_VERSION`. The caller validates the result. */
 export function migrateState(
   sliceName: PersistedSliceName,
   storedState: unknown,
 ): unknown {
   const version = versionSchema.safeParse(storedState).data?.version;
-  return version === 1 && sliceName === 'uploadQueue'
-    ? version1QueueSchema.safeParse(storedState).data
-    : storedState;
+  if (sliceName === 'uploadQueue' && version === 1) {
+    return version1QueueSchema.safeParse(storedState).data;
+  }
+  if (sliceName === 'preferences' && (version === 1 || version === 2)) {
+    return version2PreferencesSchema.safeParse(storedState).data;
+  }
+  return storedState;
 }

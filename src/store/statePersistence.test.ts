@@ -16,6 +16,21 @@ it('loads the preferences and the active account of release 1.0.0', async () => 
   });
 });
 
+it('adds the app lock, switched off, to the preferences of version 2', () => {
+  const { keyValueStore } = createTestServices();
+  keyValueStore.setItem(
+    'store.preferences',
+    '{"version":2,"appearance":"dark","language":"fr"}',
+  );
+
+  expect(createAppStore(keyValueStore).getState().preferences).toEqual({
+    appearance: 'dark',
+    language: 'fr',
+    isAppLockEnabled: false,
+    appLockDelaySeconds: 60,
+  });
+});
+
 it('loads the upload queue of release 1.0.0', async () => {
   const { keyValueStore } = await restoreReleaseState();
 
@@ -41,7 +56,7 @@ it('saves a migrated queue in the current format', async () => {
 
   store.dispatch(removeEntry(selectEntries(store.getState())[0].clientId));
 
-  expect(keyValueStore.getItem('store.uploadQueue')).toContain('"version":2');
+  expect(keyValueStore.getItem('store.uploadQueue')).toContain('"version":3');
   expect(createAppStore(keyValueStore).getState()).toEqual(store.getState());
 });
 

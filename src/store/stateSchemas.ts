@@ -52,6 +52,8 @@ export const STATE_SCHEMAS = {
   preferences: z.object({
     appearance: z.enum(['light', 'dark', 'system']),
     language: z.enum(LANGUAGES).nullable(),
+    isAppLockEnabled: z.boolean(),
+    appLockDelaySeconds: z.number(),
   }),
   uploadQueue: z.object({
     uploads: createEntryListSchema(queuedUploadSchema),

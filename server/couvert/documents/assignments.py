@@ -5,6 +5,7 @@ from uuid import UUID
 from sqlalchemy import select, update
 
 from couvert.accounts.events import AccountEvent, emit_user_event
+from couvert.accounts.links import get_document_page_url
 from couvert.accounts.models import Membership, MembershipStatus, NotificationKind
 from couvert.accounts.notifications import notify_members
 from couvert.accounts.queries import list_assigned_access_user_ids, select_member_users
@@ -62,7 +63,8 @@ def forward_to_member(
     if message:
         with include_hidden_rows():
             add_comment(document, actor_id, client_id, message)
-    notify_members(account_id, NotificationKind.DOCUMENT_FORWARDED, user_id=user_id)
+    page_url = get_document_page_url(account_id, document_id)
+    notify_members(account_id, NotificationKind.DOCUMENT_FORWARDED, user_id, page_url)
 
 
 def _is_forwarded(account_id: UUID, document_id: UUID, client_id: UUID) -> bool:

@@ -7,6 +7,7 @@ from uuid import UUID
 from sqlalchemy import select
 
 from couvert.accounts.blocked_senders import find_blocked_sender
+from couvert.accounts.links import get_account_list_page_url, get_document_page_url
 from couvert.accounts.models import NotificationKind
 from couvert.accounts.notifications import notify_members
 from couvert.accounts.plans import add_storage, reserve_quota
@@ -110,7 +111,12 @@ def ingest_documents(account_id: UUID, batch: Sequence[IncomingDocument]) -> lis
     if is_blocked:
         move_to_trash_as_blocked(documents)
     elif any(item.uploader_id is None for item in batch):
-        notify_members(account_id, NotificationKind.NEW_MAIL)
+        page_url = (
+            get_document_page_url(account_id, documents[0].id)
+            if len(documents) == 1
+            else get_account_list_page_url(account_id, "postbox")
+        )
+        notify_members(account_id, NotificationKind.NEW_MAIL, page_url=page_url)
     return documents
 
 

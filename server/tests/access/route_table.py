@@ -146,6 +146,7 @@ ROUTES = [
     Route("GET /me", USERS, 200),
     Route("PATCH /me", USERS, 200, {"language": "de"}),
     Route("PATCH /me/notifications", USERS, 200, {"newMail": False}),
+    Route("GET /me/upcoming-dates", USERS, 200),
     Route("PUT /me/password", USERS, 204, PASSWORDS),
     Route("POST /me/private-account", USERS, 201, Scenario.get_registration_form),
     Route("PUT /me/address", USERS, 200, ADDRESS, arrange=Scenario.add_verified_address),

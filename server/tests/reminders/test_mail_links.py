@@ -1,17 +1,25 @@
 """Each notification e-mail links to the page that opens its item in the app."""
 
 import re
+from uuid import uuid4
 
 import pytest
 
 from couvert.core.clock import get_today
 from couvert.core.database import db
 from couvert.core.task_queue import Queue
+from couvert.documents.assignments import forward_to_member
+from couvert.documents.models import DocumentSource
+from couvert.ingestion.intake import IncomingDocument, ingest_documents
 from couvert.reminders.tasks import send_reminders
 from dev.fake_bank.scenarios import expire_consent, reject_payment
+from tests.factories.accounts import get_owner_membership
+from tests.factories.documents import create_document
 from tests.factories.payments import create_accepted_payment, create_invoice
 from tests.support.senders import get_mail_body
 from tests.support.tasks import run_queued_tasks
+
+LETTER = IncomingDocument(b"Guten Tag", "letter.txt", DocumentSource.EMAIL)
 
 
 @pytest.fixture
@@ -51,3 +59,26 @@ def test_expiring_consent_links_to_the_bank_accounts(bank_account, get_linked_pa
     expire_consent(bank_account)
 
     assert get_linked_path() == "bank-accounts"
+
+
+def test_new_document_links_to_the_document(account, get_linked_path):
+    [document] = ingest_documents(account.id, [LETTER])
+
+    assert get_linked_path() == f"documents/{document.id}"
+
+
+def test_several_new_documents_link_to_the_postbox(account, get_linked_path):
+    ingest_documents(account.id, [LETTER, LETTER])
+
+    assert get_linked_path() == "postbox"
+
+
+def test_forwarded_document_links_to_the_document(account, get_linked_path):
+    document = create_document(account)
+    user_id = get_owner_membership(account).user_id
+
+    forward_to_member(
+        account.id, document.id, user_id, client_id=uuid4(), user_id=user_id, message=None
+    )
+
+    assert get_linked_path() == f"documents/{document.id}"

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
+import { useIsContentHidden } from '../../context/AppLockContext';
 import { useServices } from '../../context/ServicesContext';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { formatDate, getToday, parseTypedDate } from '../../utils/dates';
@@ -30,6 +31,7 @@ export function DateField({
 }: DateFieldProps) {
   const { t } = useTranslation();
   const { DatePicker } = useServices();
+  const isContentHidden = useIsContentHidden();
   const picker = useDisclosure();
   const [typedText, setTypedText] = useState('');
 
@@ -78,7 +80,8 @@ export function DateField({
         }
         {...fieldProps}
       />
-      {picker.isOpen && (
+      {/* A native dialog would stay above the lock screen. */}
+      {picker.isOpen && !isContentHidden && (
         <DatePicker
           title={fieldProps.label}
           value={isoDate ?? maximumDate ?? getToday()}

@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
+import { useIsContentHidden } from '../../context/AppLockContext';
 import type { ToastAction } from '../../context/ToastContext';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { createThemedStyles } from '../../theme/createThemedStyles';
@@ -36,14 +37,18 @@ export function Toast({ content, onHide }: ToastProps) {
   const styles = useStyles();
   const hasLargeText = useHasLargeText();
   const getErrorMessage = useErrorMessage();
+  const isContentHidden = useIsContentHidden();
   const { kind, message, action } = content;
   const text = typeof message === 'string' ? message : getErrorMessage(message);
 
   useEffect(() => {
+    if (isContentHidden) {
+      return;
+    }
     AccessibilityInfo.announceForAccessibility(text);
     const timer = setTimeout(onHide, VISIBLE_DURATION_MS);
     return () => clearTimeout(timer);
-  }, [content, text, onHide]);
+  }, [content, text, onHide, isContentHidden]);
 
   return (
     <Animated.View

@@ -1,4 +1,5 @@
 import accounts from './de/accounts.json';
+import appLock from './de/appLock.json';
 import archive from './de/archive.json';
 import auth from './de/auth.json';
 import banking from './de/banking.json';
@@ -15,6 +16,7 @@ import invoices from './de/invoices.json';
 import legal from './de/legal.json';
 import newPayment from './de/newPayment.json';
 import editPages from './de/editPages.json';
+import notifications from './de/notifications.json';
 import partners from './de/partners.json';
 import paySeveral from './de/paySeveral.json';
 import postbox from './de/postbox.json';
@@ -24,12 +26,14 @@ import reminders from './de/reminders.json';
 import scan from './de/scan.json';
 import security from './de/security.json';
 import settings from './de/settings.json';
+import shareIn from './de/shareIn.json';
 import totals from './de/totals.json';
 import taxReturn from './de/taxReturn.json';
 import ui from './de/ui.json';
 
 export const de = {
   accounts,
+  appLock,
   archive,
   auth,
   banking,
@@ -46,6 +50,7 @@ export const de = {
   legal,
   newPayment,
   editPages,
+  notifications,
   partners,
   paySeveral,
   postbox,
@@ -55,6 +60,7 @@ export const de = {
   scan,
   security,
   settings,
+  shareIn,
   totals,
   taxReturn,
   ui,

@@ -1,4 +1,5 @@
 import accounts from './en/accounts.json';
+import appLock from './en/appLock.json';
 import archive from './en/archive.json';
 import auth from './en/auth.json';
 import banking from './en/banking.json';
@@ -15,6 +16,7 @@ import invoices from './en/invoices.json';
 import legal from './en/legal.json';
 import newPayment from './en/newPayment.json';
 import editPages from './en/editPages.json';
+import notifications from './en/notifications.json';
 import partners from './en/partners.json';
 import paySeveral from './en/paySeveral.json';
 import postbox from './en/postbox.json';
@@ -24,12 +26,14 @@ import reminders from './en/reminders.json';
 import scan from './en/scan.json';
 import security from './en/security.json';
 import settings from './en/settings.json';
+import shareIn from './en/shareIn.json';
 import totals from './en/totals.json';
 import taxReturn from './en/taxReturn.json';
 import ui from './en/ui.json';
 
 export const en = {
   accounts,
+  appLock,
   archive,
   auth,
   banking,
@@ -46,6 +50,7 @@ export const en = {
   legal,
   newPayment,
   editPages,
+  notifications,
   partners,
   paySeveral,
   postbox,
@@ -55,6 +60,7 @@ export const en = {
   scan,
   security,
   settings,
+  shareIn,
   totals,
   taxReturn,
   ui,

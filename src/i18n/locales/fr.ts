@@ -1,4 +1,5 @@
 import accounts from './fr/accounts.json';
+import appLock from './fr/appLock.json';
 import archive from './fr/archive.json';
 import auth from './fr/auth.json';
 import banking from './fr/banking.json';
@@ -15,6 +16,7 @@ import invoices from './fr/invoices.json';
 import legal from './fr/legal.json';
 import newPayment from './fr/newPayment.json';
 import editPages from './fr/editPages.json';
+import notifications from './fr/notifications.json';
 import partners from './fr/partners.json';
 import paySeveral from './fr/paySeveral.json';
 import postbox from './fr/postbox.json';
@@ -24,12 +26,14 @@ import reminders from './fr/reminders.json';
 import scan from './fr/scan.json';
 import security from './fr/security.json';
 import settings from './fr/settings.json';
+import shareIn from './fr/shareIn.json';
 import totals from './fr/totals.json';
 import taxReturn from './fr/taxReturn.json';
 import ui from './fr/ui.json';
 
 export const fr = {
   accounts,
+  appLock,
   archive,
   auth,
   banking,
@@ -46,6 +50,7 @@ export const fr = {
   legal,
   newPayment,
   editPages,
+  notifications,
   partners,
   paySeveral,
   postbox,
@@ -55,6 +60,7 @@ export const fr = {
   scan,
   security,
   settings,
+  shareIn,
   totals,
   taxReturn,
   ui,

@@ -1,4 +1,5 @@
 import accounts from './it/accounts.json';
+import appLock from './it/appLock.json';
 import archive from './it/archive.json';
 import auth from './it/auth.json';
 import banking from './it/banking.json';
@@ -15,6 +16,7 @@ import invoices from './it/invoices.json';
 import legal from './it/legal.json';
 import newPayment from './it/newPayment.json';
 import editPages from './it/editPages.json';
+import notifications from './it/notifications.json';
 import partners from './it/partners.json';
 import paySeveral from './it/paySeveral.json';
 import postbox from './it/postbox.json';
@@ -24,12 +26,14 @@ import reminders from './it/reminders.json';
 import scan from './it/scan.json';
 import security from './it/security.json';
 import settings from './it/settings.json';
+import shareIn from './it/shareIn.json';
 import totals from './it/totals.json';
 import taxReturn from './it/taxReturn.json';
 import ui from './it/ui.json';
 
 export const it = {
   accounts,
+  appLock,
   archive,
   auth,
   banking,
@@ -46,6 +50,7 @@ export const it = {
   legal,
   newPayment,
   editPages,
+  notifications,
   partners,
   paySeveral,
   postbox,
@@ -55,6 +60,7 @@ export const it = {
   scan,
   security,
   settings,
+  shareIn,
   totals,
   taxReturn,
   ui,

@@ -13,6 +13,7 @@ import { useStarterAllowance } from '../../sync/uploadHooks';
 
 interface AllowanceGuardProps {
   title: string;
+  isEnabled?: boolean;
   children: ReactNode;
 }
 
@@ -20,13 +21,17 @@ interface AllowanceGuardProps {
  * Shows the allowance message in place of `children` if the allowance was already used on
  * mount. An allowance that runs out later must not discard the pages captured so far.
  */
-export function AllowanceGuard({ title, children }: AllowanceGuardProps) {
+export function AllowanceGuard({
+  title,
+  isEnabled = true,
+  children,
+}: AllowanceGuardProps) {
   const navigation = useNavigation();
   const allowance = useStarterAllowance();
   const isUsed = allowance?.remainingCount === 0;
   const [wasUsedOnMount] = useState(isUsed);
 
-  if (!isUsed || !wasUsedOnMount) {
+  if (!isEnabled || !isUsed || !wasUsedOnMount) {
     return children;
   }
   return (

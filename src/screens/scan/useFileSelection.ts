@@ -1,12 +1,14 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { v4 as createUuid } from 'uuid';
 
 import { joinDetails } from '../../components/documents/documentStatus';
 import { useServices } from '../../context/ServicesContext';
 import { useLanguage } from '../../hooks/useLanguage';
+import { useSharedFiles } from '../../hooks/useSharedFiles';
 import { formatFileSize } from '../../i18n/fileSize';
 import type { Language } from '../../i18n/languages';
-import type { PickedFile } from '../../services/types';
+import { deleteSharedFile, isSharedPath } from '../../services/sharedFiles';
+import type { FilePath, PickedFile } from '../../services/types';
 import {
   getTypeLabel,
   validateFile,
@@ -29,17 +31,53 @@ export function describeFile(file: PickedFile, language: Language): string {
   );
 }
 
-/** Holds the picked files, divided into those that can be uploaded and those that cannot. */
-export function useFileSelection() {
-  const { pickers, files } = useServices();
+/** Holds the picked and shared files, divided into those that can be uploaded and those that cannot. */
+export function useFileSelection(isShared: boolean) {
+  const { pickers, files, crashReporter } = useServices();
   const language = useLanguage();
   const [acceptedFiles, setAcceptedFiles] = useState<PickedFile[]>([]);
   const [refusedFiles, setRefusedFiles] = useState<RefusedFile[]>([]);
+  const seenSharedPaths = useRef(new Set<FilePath>());
 
   function refuseFile(file: Omit<RefusedFile, 'id'>) {
     const id = createUuid();
     setRefusedFiles(current => [...current, { ...file, id }]);
   }
+
+  function deleteFile({ path }: PickedFile): Promise<void> {
+    const deletion = isSharedPath(path)
+      ? deleteSharedFile(files, path)
+      : files.deletePath(path);
+    return deletion.catch(crashReporter.recordError);
+  }
+
+  async function addFile(file: PickedFile) {
+    const validation = await validateFile(files, file);
+    if (typeof validation === 'string') {
+      refuseFile({
+        fileName: file.fileName,
+        description: describeFile(file, language),
+        reason: validation,
+      });
+      await deleteFile(file);
+    } else {
+      setAcceptedFiles(current => [...current, validation]);
+    }
+  }
+
+  useSharedFiles(isShared, async waitingFiles => {
+    const seenPaths = seenSharedPaths.current;
+    const newFiles = waitingFiles.filter(({ path }) => !seenPaths.has(path));
+    newFiles.forEach(({ path }) => seenPaths.add(path));
+    for (const file of newFiles) {
+      if (file.isReadable) {
+        await addFile(file);
+      } else {
+        refuseFile({ fileName: file.fileName, reason: 'unreadable' });
+        await deleteFile(file);
+      }
+    }
+  });
 
   /** Opens the picker and resolves to false if the user cancels it. */
   async function addFromPicker(kind: PickerKind): Promise<boolean> {
@@ -47,17 +85,7 @@ export function useFileSelection() {
       ? pickers.pickPhotos()
       : pickers.pickFiles());
     for (const file of result.files) {
-      const validation = await validateFile(files, file);
-      if (typeof validation === 'string') {
-        refuseFile({
-          fileName: file.fileName,
-          description: describeFile(file, language),
-          reason: validation,
-        });
-        await files.deletePath(file.path);
-      } else {
-        setAcceptedFiles(current => [...current, validation]);
-      }
+      await addFile(file);
     }
     result.unreadableFileNames.forEach(fileName =>
       refuseFile({ fileName, reason: 'unreadable' }),
@@ -68,7 +96,21 @@ export function useFileSelection() {
   function removeFile(file: PickedFile | RefusedFile) {
     setAcceptedFiles(current => current.filter(other => other !== file));
     setRefusedFiles(current => current.filter(other => other !== file));
+    if ('path' in file) {
+      deleteFile(file);
+    }
   }
 
-  return { acceptedFiles, refusedFiles, addFromPicker, removeFile };
+  /** A shared file is offered again, also after a restart, until it is deleted. */
+  async function deleteAcceptedFiles() {
+    await Promise.all(acceptedFiles.map(deleteFile));
+  }
+
+  return {
+    acceptedFiles,
+    refusedFiles,
+    addFromPicker,
+    removeFile,
+    deleteAcceptedFiles,
+  };
 }

@@ -46,5 +46,5 @@ export function useSaveToPostbox({
     t('scan.saveFailed'),
   );
 
-  return { saveDocuments, isSaving };
+  return { saveDocuments, isSaving, openPostbox, allowLeave };
 }

@@ -15,6 +15,7 @@ import { SwitchRow } from '../../components/ui/SwitchRow';
 import { useToast } from '../../context/ToastContext';
 import { useIsNarrowLayout } from '../../theme/useIsNarrowLayout';
 import { allowEmailWrapping } from '../../utils/emailWrapping';
+import { PhoneNotificationAlert } from './PhoneNotificationAlert';
 
 const NOTIFICATIONS = [
   { kind: 'newMail', icon: 'mail-unread-outline' },
@@ -39,6 +40,7 @@ export function NotificationsScreen() {
       <QueryState query={profileQuery}>
         {profile => (
           <ScrollContent>
+            <PhoneNotificationAlert />
             <AppText color="secondary">
               {t('settings.notifications.intro', {
                 email: allowEmailWrapping(profile.email),

@@ -1,6 +1,7 @@
 import Clipboard from '@react-native-clipboard/clipboard';
 
 import type { CrashReporter, DeviceServices } from '../types';
+import { appLock } from './appLock';
 import { cameraPermission } from './cameraPermission';
 import { CameraView } from './CameraView';
 import { createConnectivity } from './connectivity';
@@ -12,9 +13,11 @@ import { imageCompressor } from './imageCompressor';
 import { createKeyValueStore } from './keyValueStore';
 import { links } from './links';
 import { locale } from './locale';
+import { createNotifications } from './notifications';
 import { PdfView } from './PdfView';
 import { pickers } from './pickers';
 import { secureStore } from './secureStore';
+import { createSharedFiles } from './sharedFiles';
 import { sharing } from './sharing';
 
 export async function createNativeServices(
@@ -33,6 +36,9 @@ export async function createNativeServices(
     links,
     locale,
     deviceAuthentication,
+    appLock,
+    notifications: createNotifications(crashReporter),
+    sharedFiles: createSharedFiles(crashReporter),
     haptics,
     crashReporter,
     pickers,

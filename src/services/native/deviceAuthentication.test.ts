@@ -72,3 +72,24 @@ it('succeeds without a prompt on a phone without a screen lock', async () => {
   expect(await deviceAuthentication.authenticateUser(PROMPT)).toBe(true);
   expect(authenticateWithOptions).not.toHaveBeenCalled();
 });
+
+it.each([
+  ['faceId', { available: true, biometryType: 'FaceID', isDeviceSecure: true }],
+  [
+    'touchId',
+    { available: true, biometryType: 'TouchID', isDeviceSecure: true },
+  ],
+  [
+    'biometrics',
+    { available: true, biometryType: 'Biometrics', isDeviceSecure: true },
+  ],
+  [
+    'passcode',
+    { available: false, biometryType: 'None', isDeviceSecure: true },
+  ],
+  ['none', { available: false, isDeviceSecure: false }],
+] as const)('reports the method %s', async (expectedMethod, sensor) => {
+  jest.mocked(isSensorAvailable).mockResolvedValueOnce(sensor);
+
+  expect(await deviceAuthentication.getMethod()).toBe(expectedMethod);
+});

@@ -16,6 +16,22 @@ const CANCELLATION_CODES = [
 ];
 
 export const deviceAuthentication: DeviceAuthentication = {
+  async getMethod() {
+    const { available, biometryType, isDeviceSecure } =
+      await isSensorAvailable();
+    if (!available) {
+      return isDeviceSecure ? 'passcode' : 'none';
+    }
+    switch (biometryType) {
+      case 'FaceID':
+        return 'faceId';
+      case 'TouchID':
+        return 'touchId';
+      default:
+        return 'biometrics';
+    }
+  },
+
   async authenticateUser({ title, cancelLabel }) {
     const { isDeviceSecure } = await isSensorAvailable();
     if (!isDeviceSecure) {

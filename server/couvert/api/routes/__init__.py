@@ -31,6 +31,7 @@ from couvert.api.routes import (
     tax_returns,
     transaction_account,
     trash,
+    upcoming_dates,
     uploads,
 )
 
@@ -65,5 +66,6 @@ BLUEPRINTS = (
     tax_returns.blueprint,
     transaction_account.blueprint,
     trash.blueprint,
+    upcoming_dates.blueprint,
     uploads.blueprint,
 )

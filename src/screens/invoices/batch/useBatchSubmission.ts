@@ -11,7 +11,7 @@ import {
   type PaymentResult,
 } from '../../../api/paymentBatches';
 import { isRetryable } from '../../../api/retryableErrors';
-import { useServices } from '../../../context/ServicesContext';
+import { useAuthenticateUser } from '../../../context/AppLockContext';
 import { useDeviceAction } from '../../../hooks/useDeviceAction';
 import type { BatchDraft } from './batchDraft';
 import { formatCurrencyTotals } from './currencyTotals';
@@ -56,7 +56,7 @@ export function createBatch({
 /** Pays several invoices once the user has passed biometrics or the device passcode. */
 export function useBatchSubmission() {
   const { t } = useTranslation();
-  const { deviceAuthentication } = useServices();
+  const authenticateUser = useAuthenticateUser();
   const [batch, setBatch] = useState<Batch | null>(null);
   const [results, setResults] = useState<PaymentResult[]>([]);
   // Once a request has left the phone, "You're offline" would wrongly imply that nothing was paid.
@@ -74,7 +74,7 @@ export function useBatchSubmission() {
   const { runAction, isPending } = useDeviceAction(
     async (confirmedBatch: Batch, items: BatchItem[]) => {
       const totals = formatCurrencyTotals(items.map(({ invoice }) => invoice));
-      const isAuthenticated = await deviceAuthentication.authenticateUser({
+      const isAuthenticated = await authenticateUser({
         title: t('invoices.pay.withAmount', { amount: totals.join(' + ') }),
         cancelLabel: t('common.cancel'),
       });

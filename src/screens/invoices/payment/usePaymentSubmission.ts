@@ -7,6 +7,7 @@ import type { InvoiceDetail } from '../../../api/invoices';
 import { usePayInvoice, type PaymentRequest } from '../../../api/payments';
 import { isRetryable } from '../../../api/retryableErrors';
 import { getPayLabel } from '../../../components/invoices/invoiceTexts';
+import { useAuthenticateUser } from '../../../context/AppLockContext';
 import { useServices } from '../../../context/ServicesContext';
 import { useToast } from '../../../context/ToastContext';
 import { useDeviceAction } from '../../../hooks/useDeviceAction';
@@ -38,7 +39,8 @@ export function usePaymentSubmission(
 ) {
   const { t } = useTranslation();
   const { showToast, showInfoToast, showErrorToast } = useToast();
-  const { deviceAuthentication, haptics } = useServices();
+  const { haptics } = useServices();
+  const authenticateUser = useAuthenticateUser();
   const payment = usePayInvoice(detail.invoice.id);
   const { error, reportFailure, closeSheet } = useSheetFailure(onClose);
   const hasSentRequestRef = useRef(false);
@@ -70,7 +72,7 @@ export function usePaymentSubmission(
   }
 
   const { runAction, isPending } = useDeviceAction(async () => {
-    const isAuthenticated = await deviceAuthentication.authenticateUser({
+    const isAuthenticated = await authenticateUser({
       title: getPayLabel(detail.invoice, t),
       cancelLabel: t('common.cancel'),
     });

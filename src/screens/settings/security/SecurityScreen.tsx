@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { AppBar } from '../../../components/ui/AppBar';
 import { Screen } from '../../../components/ui/Screen';
 import { ScrollContent } from '../../../components/ui/ScrollContent';
+import { AppLockSection } from './AppLockSection';
 import { LoginSection } from './LoginSection';
 
 export function SecurityScreen() {
@@ -11,6 +12,7 @@ export function SecurityScreen() {
     <Screen>
       <AppBar title={t('security.title')} />
       <ScrollContent>
+        <AppLockSection />
         <LoginSection />
       </ScrollContent>
     </Screen>
