@@ -74,13 +74,17 @@ export async function expectInvoiceStatus(page: Page, status: string) {
   });
 }
 
-/** Clicks `trigger`, and answers the consent page that it opens. */
+/** Clicks `trigger`, and answers the consent page that it opens. `iban` can also be "all". */
 export async function answerConsentPage(
   trigger: Locator,
   decision: 'allow' | 'decline',
+  iban?: string,
 ) {
   const popupPromise = trigger.page().waitForEvent('popup');
   await trigger.click();
   const consentPage = await popupPromise;
+  if (iban) {
+    await consentPage.locator(`input[value="${iban}"]`).check();
+  }
   await consentPage.locator(`button[value="${decision}"]`).click();
 }

@@ -4,6 +4,8 @@ import { devApi } from './devApi';
 
 type Behavior =
   | 'hold'
+  | 'await_approval'
+  | 'lose_response'
   | 'reject'
   | 'execute_on_date'
   | 'time_out_before_accepting'

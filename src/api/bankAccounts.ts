@@ -9,6 +9,8 @@ import type { Schemas } from './types';
 
 export type Bank = Schemas['Bank'];
 export type BankAccount = Schemas['BankAccount'];
+export type ConsentResult = Schemas['ConsentResult'];
+export type OfferedAccount = Schemas['OfferedAccount'];
 
 export function useBanks() {
   const api = useApi();
@@ -65,6 +67,16 @@ export function useCompleteBankConsent() {
   return useMutation({
     mutationFn: (body: Schemas['ConsentCompletion']) =>
       api.post('/bank-consents/complete', { body }),
+    onSuccess: () => invalidate('bank_account_changed', 'invoice_changed'),
+  });
+}
+
+export function useSelectBankAccounts() {
+  const api = useApi();
+  const invalidate = useInvalidateAfterEvent();
+  return useMutation({
+    mutationFn: (body: Schemas['AccountSelection']) =>
+      api.post('/bank-consents/accounts', { body }),
     onSuccess: () => invalidate('bank_account_changed', 'invoice_changed'),
   });
 }

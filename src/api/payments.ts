@@ -59,6 +59,18 @@ export function useCancelPayment(paymentId: string) {
   );
 }
 
+/** Records the day on which the bank paid, or with null that it will never pay. */
+export function useSettlePayment(paymentId: string) {
+  const api = useApi();
+  return useInvoiceMutation((paidDate: string | null, accountId) =>
+    api.post('/payments/{payment_id}/settle', {
+      accountId,
+      path: { payment_id: paymentId },
+      body: { paidDate },
+    }),
+  );
+}
+
 export function useBusinessDay(date: string, isEnabled = true) {
   const api = useApi();
   const accountId = useActiveAccountId();

@@ -64,7 +64,10 @@ const VERSION_1_MIGRATIONS: Record<string, z.ZodType | undefined> = {
   ),
   profile: z
     .looseObject({
-      notifications: createExtendingSchema({ documentReminder: true }),
+      notifications: createExtendingSchema({
+        documentReminder: true,
+        paymentOverdue: true,
+      }),
     })
     .transform(profile => ({ ...profile, nextLetterAt: null })),
   'documents/list': createPagedSchema(

@@ -41,6 +41,7 @@ const appLinkSchema = z.discriminatedUnion('name', [
       state: z.string(),
       code: z.string().optional(),
       error: z.string().optional(),
+      iss: z.string().optional(),
     }),
   }),
   accountLinkSchema,

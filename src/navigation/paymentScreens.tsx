@@ -22,7 +22,7 @@ export type PaymentParamList = {
   BankAccounts: undefined;
   AddBank: undefined;
   /** The query parameters of the bank's OAuth 2.0 redirect. */
-  BankConsent: { state: string; code?: string; error?: string };
+  BankConsent: { state: string; code?: string; error?: string; iss?: string };
   TransactionAccount: undefined;
 };
 

@@ -2,7 +2,7 @@
 
 from datetime import date, datetime, time, timedelta
 
-from couvert.core.clock import ZURICH, get_now
+from couvert.core.clock import ZURICH
 
 # While a change is likely, the interval is this share of the payment's age, within the two bounds.
 POLL_INTERVAL_SHARE = 0.05
@@ -14,8 +14,7 @@ EXECUTION_PERIOD = timedelta(days=5)
 IDLE_POLL_INTERVAL = timedelta(hours=12)
 
 
-def compute_next_poll_time(created_at: datetime, execution_date: date) -> datetime:
-    now = get_now()
+def compute_next_poll_time(created_at: datetime, execution_date: date, now: datetime) -> datetime:
     age = now - created_at
     interval = min(max(age * POLL_INTERVAL_SHARE, MIN_POLL_INTERVAL), MAX_POLL_INTERVAL)
     execution_start = datetime.combine(execution_date, time.min, ZURICH)

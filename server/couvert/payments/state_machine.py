@@ -64,7 +64,7 @@ def apply_status_report(
     if payment.is_unsettled:
         set_notice(payment, report.notice)
         payment.next_poll_at = report.next_poll_at or compute_next_poll_time(
-            payment.created_at, payment.execution_date
+            payment.created_at, payment.execution_date, get_now()
         )
 
 

@@ -110,7 +110,9 @@ def handle_expired_consent(payment: Payment) -> None:
 
 
 def _schedule_retry(payment: Payment) -> None:
-    payment.next_poll_at = compute_next_poll_time(payment.created_at, payment.execution_date)
+    payment.next_poll_at = compute_next_poll_time(
+        payment.created_at, payment.execution_date, get_now()
+    )
 
 
 def _withdraw_attempt(payment: Payment) -> None:

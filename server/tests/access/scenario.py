@@ -20,8 +20,8 @@ from couvert.documents.models import Document
 from couvert.invoices.actions import mark_invoice_paid
 from couvert.invoices.models import Invoice
 from couvert.payments.consents import complete_consent, start_consent
-from couvert.payments.gateway import PaymentStatus
-from couvert.payments.models import BankAccount, Payment
+from couvert.payments.gateway import PaymentNotice, PaymentStatus
+from couvert.payments.models import Payment, SourceType
 from dev.fake_bank.banks import ALL_ACCOUNTS
 from dev.fake_bank.scenarios import approve_consent
 from tests.factories import accounts, documents, payment_files, payments, repeats
@@ -137,8 +137,11 @@ class Scenario:
         return {"state": parse_qs(urlsplit(url).query)["state"][0]}
 
     def lose_payment_response(self):
-        bank_account = db.session.get_one(BankAccount, self.bank_account_id)
-        self.payment_id = payments.create_unknown_payment(self.account, bank_account).id
+        payment = db.session.get_one(Payment, self.payment_id)
+        payment.bank_account_id, payment.source_type = self.bank_account_id, SourceType.BANK
+        payment.submission_attempted_at = payment.created_at
+        payment.notice = PaymentNotice.OUTCOME_UNKNOWN
+        db.session.commit()
 
     def offer_bank_accounts(self):
         """Complete a consent of the owner that offers two accounts, and select one."""

@@ -45,7 +45,9 @@ def test_scheduled_payment_is_polled_twice_a_day_after_its_first_hour(time_machi
     while get_today() < execution_date:
         if get_now() >= created_at + timedelta(hours=1):
             poll_counts[get_today()] += 1
-        time_machine.move_to(compute_next_poll_time(created_at, execution_date), tick=False)
+        time_machine.move_to(
+            compute_next_poll_time(created_at, execution_date, get_now()), tick=False
+        )
 
     assert max(poll_counts.values()) == 2
     assert get_now().isoformat() == "2027-02-09T23:00:00+00:00"
@@ -58,7 +60,7 @@ def test_scheduled_payment_is_polled_twice_a_day_after_its_first_hour(time_machi
 def test_payment_is_polled_every_half_hour_for_five_days_from_its_date(
     execution_date, expected_minutes
 ):
-    poll_time = compute_next_poll_time(get_now() - timedelta(days=20), execution_date)
+    poll_time = compute_next_poll_time(get_now() - timedelta(days=20), execution_date, get_now())
 
     assert poll_time - get_now() == timedelta(minutes=expected_minutes)
 

@@ -5,6 +5,7 @@ import { buildBankAccount } from '../../../test/factories/payments';
 import { fillFields, pressButton } from '../../../test/formActions';
 import { createMockServer } from '../../../test/mockServer';
 import { renderApp, type RenderAppOptions } from '../../../test/renderApp';
+import type { OfferedAccount } from '../../api/bankAccounts';
 
 const COMPLETION_PATH = '/bank-consents/complete';
 const CONSENT_RESULT = {
@@ -69,17 +70,78 @@ it('asks for the address verification first', async () => {
   ).toBeOnTheScreen();
 });
 
+it('points to the own e-banking when no bank is configured', async () => {
+  const server = createMockServer();
+  server.respond('get', '/banks', { items: [] });
+
+  await renderApp({ route: ['AddBank'], server });
+
+  expect(
+    await screen.findByText(/choose “Pay in your own e-banking”/),
+  ).toBeOnTheScreen();
+});
+
+describe('a consent with several accounts', () => {
+  const SELECTION_PATH = '/bank-consents/accounts';
+  const CURRENT = { iban: 'CH9300762011623852957', name: 'Current' };
+  const SAVINGS = { iban: 'CH5604835012345678009', name: 'Savings' };
+
+  async function renderOffer(offeredAccounts: OfferedAccount[]) {
+    const context = await renderWithBanks();
+    context.server.respond('post', COMPLETION_PATH, {
+      ...CONSENT_RESULT,
+      bankAccount: null,
+      offeredAccounts,
+    });
+    context.server.respond('post', SELECTION_PATH, CONSENT_RESULT);
+    await context.returnFromBank('state=s1&code=c1');
+    return context;
+  }
+
+  it('links the selected account', async () => {
+    const { user, server } = await renderOffer([
+      { ...CURRENT, isLinked: false },
+      { ...SAVINGS, isLinked: false },
+    ]);
+    await user.press(await screen.findByRole('checkbox', { name: /Savings/ }));
+
+    await pressButton('Link 1 account');
+
+    await screen.findByText('Bank Aarhorn is connected');
+    expect(server.getRequests('post', SELECTION_PATH)).toMatchObject([
+      { body: { state: 's1', ibans: [SAVINGS.iban] } },
+    ]);
+  });
+
+  it('preselects the account that is reconnected', async () => {
+    await renderOffer([
+      { ...CURRENT, isLinked: true },
+      { ...SAVINGS, isLinked: false },
+    ]);
+
+    expect(
+      await screen.findByRole('checkbox', { checked: true }),
+    ).toHaveTextContent(/Current/);
+  });
+
+  it('explains that none of them can pay', async () => {
+    await renderOffer([]);
+
+    expect(await screen.findByText(/no account that can/)).toBeOnTheScreen();
+  });
+});
+
 describe('the link from the bank', () => {
   it('completes the consent once', async () => {
     const { server, returnFromBank } = await renderWithBanks();
 
-    await returnFromBank('state=s1&code=c1');
+    await returnFromBank('state=s1&code=c1&iss=https%3A%2F%2Fbank.example');
 
     expect(
       await screen.findByText('Bank Aarhorn is connected'),
     ).toBeOnTheScreen();
     expect(server.getRequests('post', COMPLETION_PATH)).toMatchObject([
-      { body: { state: 's1', code: 'c1' } },
+      { body: { state: 's1', code: 'c1', issuer: 'https://bank.example' } },
     ]);
   });
 

@@ -30,6 +30,7 @@ import { StateMessage } from '../../components/ui/StateMessage';
 import { useToast } from '../../context/ToastContext';
 import { useFuzzySearch } from '../../hooks/useFuzzySearch';
 import { radii, sizes } from '../../theme/tokens';
+import { NoBanksMessage } from './NoBanksMessage';
 
 const SEARCH_KEYS = ['name'];
 
@@ -47,7 +48,13 @@ export function AddBankScreen() {
         </ScrollContent>
       ) : (
         <QueryState query={banksQuery} placeholder={<BankPickerPlaceholder />}>
-          {banks => <BankPicker banks={banks} />}
+          {banks =>
+            banks.length === 0 ? (
+              <NoBanksMessage />
+            ) : (
+              <BankPicker banks={banks} />
+            )
+          }
         </QueryState>
       )}
     </Screen>
@@ -79,7 +86,9 @@ function BankPicker({ banks }: BankPickerProps) {
           <StateMessage
             badge={{ icon: 'search-outline', tone: 'accent' }}
             title={t('banking.addBank.noMatchTitle')}
-            body={t('banking.addBank.noMatchBody')}
+            body={t('banking.addBank.noMatchBody', {
+              action: t('ebanking.title'),
+            })}
           />
         ) : (
           <Section title={t('banking.addBank.supported')}>

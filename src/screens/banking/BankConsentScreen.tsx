@@ -3,9 +3,11 @@ import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
-import { useCompleteBankConsent } from '../../api/bankAccounts';
+import {
+  useCompleteBankConsent,
+  type ConsentResult,
+} from '../../api/bankAccounts';
 import { isRetryable } from '../../api/retryableErrors';
-import type { Schemas } from '../../api/types';
 import { AppBar } from '../../components/ui/AppBar';
 import { Button } from '../../components/ui/Button';
 import { Screen } from '../../components/ui/Screen';
@@ -16,6 +18,7 @@ import { useToast } from '../../context/ToastContext';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import type { RootScreenProps } from '../../navigation/types';
 import { useTheme } from '../../theme/ThemeProvider';
+import { AccountPicker } from './AccountPicker';
 
 /** Returns to the screen that needed the bank. After a cold start there is none. */
 function createReturnAction({ routes }: NavigationState) {
@@ -24,6 +27,15 @@ function createReturnAction({ routes }: NavigationState) {
     return StackActions.replace('BankAccounts');
   }
   return StackActions.pop(previousRouteName === 'AddBank' ? 2 : 1);
+}
+
+function getFailureKey(result?: ConsentResult, redirectError?: string) {
+  if (result?.offeredAccounts) {
+    return 'banking.consent.noAccounts';
+  }
+  return redirectError === 'access_denied'
+    ? 'banking.consent.declined'
+    : 'banking.consent.bankError';
 }
 
 export function BankConsentScreen({
@@ -36,9 +48,9 @@ export function BankConsentScreen({
   const getErrorMessage = useErrorMessage();
   const activeAccountId = useActiveAccountId();
   const completion = useCompleteBankConsent();
-  const { state, code, error: redirectError } = route.params;
+  const { state, code, iss, error: redirectError } = route.params;
 
-  function handleResult({ accountId, bankAccount }: Schemas['ConsentResult']) {
+  function handleResult({ accountId, bankAccount }: ConsentResult) {
     if (bankAccount) {
       const messageKey =
         accountId === activeAccountId
@@ -50,18 +62,31 @@ export function BankConsentScreen({
   }
 
   function completeConsent() {
-    completion.mutate({ state, code }, { onSuccess: handleResult });
+    completion.mutate(
+      { state, code, issuer: iss },
+      { onSuccess: handleResult },
+    );
   }
 
   const handleRedirect = useEffectEvent(completeConsent);
   useEffect(() => handleRedirect(), [state]);
 
   const hasFailed = completion.isError || completion.data?.bankAccount === null;
-  const redirectMessage = t(
-    redirectError === 'access_denied'
-      ? 'banking.consent.declined'
-      : 'banking.consent.bankError',
-  );
+  const redirectMessage = t(getFailureKey(completion.data, redirectError));
+
+  if (completion.data?.offeredAccounts?.length) {
+    return (
+      <Screen>
+        <AppBar title={t('banking.selection.title')} backIcon="close" />
+        <AccountPicker
+          state={state}
+          bankName={completion.data.bankName}
+          accounts={completion.data.offeredAccounts}
+          onLinked={handleResult}
+        />
+      </Screen>
+    );
+  }
 
   return (
     <Screen>

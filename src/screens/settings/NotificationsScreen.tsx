@@ -23,6 +23,7 @@ const NOTIFICATIONS = [
   { kind: 'documentReminder', icon: 'alarm-outline' },
   { kind: 'invoiceDue', icon: 'receipt-outline' },
   { kind: 'paymentFailed', icon: 'alert-circle-outline' },
+  { kind: 'paymentOverdue', icon: 'hourglass-outline' },
   { kind: 'consentExpiring', icon: 'business-outline' },
 ] as const;
 

@@ -14,6 +14,7 @@ const NODE_SIZE = 32;
 const STATE_APPEARANCES = {
   done: { tone: 'success', isSolid: false, titleColor: 'primary' },
   current: { tone: 'accent', isSolid: true, titleColor: 'primary' },
+  attention: { tone: 'warning', isSolid: true, titleColor: 'warning' },
   upcoming: { tone: 'neutral', isSolid: false, titleColor: 'tertiary' },
   failed: { tone: 'danger', isSolid: true, titleColor: 'danger' },
 } as const;

@@ -5,10 +5,14 @@ import type { InvoiceDetail } from '../../../api/invoices';
 import { TagSheet } from '../../../components/documents/TagSheet';
 import { ActionBar } from '../../../components/ui/ActionBar';
 import { Button } from '../../../components/ui/Button';
+import { Footnote } from '../../../components/ui/Footnote';
 import { useToast } from '../../../context/ToastContext';
 import { useDisclosure } from '../../../hooks/useDisclosure';
 import { useDocumentSheet } from '../detail/useDocumentSheet';
+import { needsAttention } from './attentionStep';
 import { CancelPaymentSheet } from './CancelPaymentSheet';
+import { EBankingButton } from './EBankingButton';
+import { SettlePaymentSheet } from './SettlePaymentSheet';
 
 interface StatusActionsProps {
   detail: InvoiceDetail;
@@ -21,9 +25,15 @@ export function StatusActions({ detail }: StatusActionsProps) {
   const { invoice, payment, canMarkUnpaid } = detail;
   const reopening = useMarkInvoiceUnpaid(invoice.id);
   const cancellationSheet = useDisclosure();
+  const settlementSheet = useDisclosure();
   const tagSheet = useDocumentSheet();
   const cancellablePayment = detail.canCancel ? payment : null;
-  const archivableId = detail.canArchiveDocument ? invoice.documentId : null;
+  const bankAccountToCheck =
+    payment && needsAttention(payment) ? payment.bankAccount : null;
+  const archivableId =
+    detail.canArchiveDocument && !bankAccountToCheck
+      ? invoice.documentId
+      : null;
 
   // Success unmounts this footer, which would drop the callbacks of `mutate`.
   function markUnpaid() {
@@ -37,8 +47,30 @@ export function StatusActions({ detail }: StatusActionsProps) {
 
   return (
     <>
-      {(archivableId || canMarkUnpaid || cancellablePayment) && (
+      {(bankAccountToCheck ||
+        archivableId ||
+        canMarkUnpaid ||
+        cancellablePayment) && (
         <ActionBar>
+          {bankAccountToCheck && (
+            <>
+              <Footnote
+                text={t(
+                  payment?.notice === 'awaiting_approval'
+                    ? 'invoices.settlement.approvalHint'
+                    : 'invoices.settlement.checkHint',
+                )}
+              />
+              <EBankingButton bankId={bankAccountToCheck.bankId} />
+            </>
+          )}
+          {detail.canSettle && (
+            <Button
+              variant="tinted"
+              label={t('invoices.settlement.action')}
+              onPress={settlementSheet.open}
+            />
+          )}
           {archivableId && (
             <Button
               variant="tinted"
@@ -70,6 +102,9 @@ export function StatusActions({ detail }: StatusActionsProps) {
           payment={cancellablePayment}
           onClose={cancellationSheet.close}
         />
+      )}
+      {payment && detail.canSettle && settlementSheet.isOpen && (
+        <SettlePaymentSheet payment={payment} onClose={settlementSheet.close} />
       )}
       {tagSheet.document && (
         <TagSheet

@@ -3,12 +3,13 @@ import type { TFunction } from 'i18next';
 import type { Payment } from '../../../api/payments';
 import type { IconName } from '../../../components/ui/Icon';
 import { formatDate, formatDateTime, toZurichDate } from '../../../utils/dates';
+import { createAttentionStep, needsAttention } from './attentionStep';
 
 export type TimelineStep = {
   title: string;
   subtitle: string;
   icon: IconName;
-  state: 'done' | 'current' | 'upcoming' | 'failed';
+  state: 'done' | 'current' | 'attention' | 'upcoming' | 'failed';
 };
 
 type Viewer = { userId: string; canCancel: boolean };
@@ -74,7 +75,7 @@ function createPendingSteps(
 }
 
 function createOutcomeStep(
-  { status, settledAt }: Payment,
+  { status, settledAt, isSettledManually }: Payment,
   statusDate: string | null,
   t: TFunction,
 ): TimelineStep {
@@ -88,6 +89,10 @@ function createOutcomeStep(
   }
   if (status === 'executed') {
     const step = createDoneStep(t('invoices.timeline.paid'), settledAt);
+    if (isSettledManually) {
+      const date = formatDate(statusDate ?? toZurichDate(settledAt));
+      return { ...step, subtitle: t('invoices.timeline.recorded', { date }) };
+    }
     // `settledAt` is the time of the bank's report, which can follow days later.
     return statusDate === null || statusDate === toZurichDate(settledAt)
       ? step
@@ -113,15 +118,19 @@ export function buildTimelineSteps(
       payment.createdAt,
     ),
   ];
-  if (payment.status === 'pending') {
+  const sentTitle = t(`invoices.timeline.sent.${payment.sourceType}`);
+  if (needsAttention(payment)) {
+    // An accepted order from the transaction account can still wait in Couvert.
+    const sentAt =
+      payment.sentAt ?? (payment.bankAccount && payment.acceptedAt);
+    if (sentAt) {
+      steps.push(createDoneStep(sentTitle, sentAt));
+    }
+    steps.push(createAttentionStep(payment, t));
+  } else if (payment.status === 'pending') {
     steps.push(...createPendingSteps(payment, viewer.canCancel, t));
   } else if (payment.sentAt !== null) {
-    steps.push(
-      createDoneStep(
-        t(`invoices.timeline.sent.${payment.sourceType}`),
-        payment.sentAt,
-      ),
-    );
+    steps.push(createDoneStep(sentTitle, payment.sentAt));
   }
   return [...steps, createOutcomeStep(payment, statusDate, t)];
 }
