@@ -23,6 +23,7 @@ from couvert.documents.forwarding import report_failed_forwarding
 from couvert.ingestion.cli import cli as ingestion_cli
 from couvert.ingestion.txt_resolver import TxtResolver
 from couvert.maintenance.cli import cli as maintenance_cli
+from couvert.operator_actions.cli import cli as operator_cli
 from couvert.payments.gateway import BankGateway
 from couvert.subscriptions.cli import cli as subscriptions_cli
 from couvert.task_schedule import BEAT_SCHEDULE
@@ -35,6 +36,7 @@ CLI_GROUPS = (
     ingestion_cli,
     ledger_cli,
     maintenance_cli,
+    operator_cli,
     subscriptions_cli,
 )
 

@@ -48,6 +48,7 @@ const VERSION_1_MIGRATIONS: Record<string, z.ZodType | undefined> = {
     z.looseObject({ permissions: z.array(z.string()) }).transform(account => ({
       ...account,
       access: 'full',
+      businessAddress: null,
       forwardingLimitBytes: Number.MAX_SAFE_INTEGER,
       mailRefusal: null,
       // Every member of release 1.0.0 had these.
@@ -69,7 +70,11 @@ const VERSION_1_MIGRATIONS: Record<string, z.ZodType | undefined> = {
         paymentOverdue: true,
       }),
     })
-    .transform(profile => ({ ...profile, nextLetterAt: null })),
+    .transform(profile => ({
+      ...profile,
+      nextLetterAt: null,
+      recoveryUsableFrom: null,
+    })),
   'documents/list': createPagedSchema(
     createExtendingSchema(NEW_DOCUMENT_FIELDS),
   ),

@@ -30,6 +30,7 @@ export function buildAccount(overrides: Partial<Account> = {}): Account {
     id: ACCOUNT_ID,
     type: 'private',
     name: 'Lena Brändli',
+    businessAddress: null,
     postboxEmail: 'lena.braendli.k7m2x9@couvert.example',
     role: 'owner',
     access: 'full',
@@ -143,6 +144,7 @@ export function buildProfile(overrides: Partial<Profile> = {}): Profile {
       paymentOverdue: true,
       consentExpiring: true,
     },
+    recoveryUsableFrom: null,
     deletionDueAt: null,
     ...overrides,
   };

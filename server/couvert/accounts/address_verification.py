@@ -9,7 +9,7 @@ from couvert.accounts.errors import LetterLimitReachedError
 from couvert.accounts.events import AccountEvent, emit_account_event
 from couvert.accounts.models import Account, AccountType, Membership
 from couvert.accounts.queries import find_ownership_by_client_id, list_owned_accounts
-from couvert.accounts.redirecting import handle_address_change
+from couvert.accounts.redirecting import handle_recipient_change
 from couvert.auth.codes import verify_code
 from couvert.auth.errors import CodeExpiredError
 from couvert.auth.models import User
@@ -45,9 +45,14 @@ def change_private_address(user: User, address: PostalAddress) -> None:
     if address == user.private_address:
         return
     user.private_address = address
+    restart_verification(user, account)
+
+
+def restart_verification(user: User, account: Account) -> None:
+    """Send the locked `user` a new letter, after a change of the name or address of `account`."""
     user.address_verified = False
     queue_letter(user.id)
-    handle_address_change(account.id)
+    handle_recipient_change(account.id)
     emit_account_event(account.id, AccountEvent.ACCOUNT_CHANGED)
     emit_profile_changed(user.id)
 

@@ -59,7 +59,7 @@ def create_business_account(
     if ownership := find_ownership_by_client_id(owner.id, client_id):
         _correct_business_account(owner, ownership.account, name, address)
         return ownership
-    _require_unused_name(name, list_owned_accounts(owner.id))
+    require_unused_name(name, list_owned_accounts(owner.id))
     return _create_account(owner, AccountType.BUSINESS, name, client_id, address)
 
 
@@ -78,17 +78,7 @@ def add_member(
     return membership
 
 
-def _correct_business_account(
-    owner: User, account: Account, name: str, address: PostalAddress
-) -> None:
-    account.business_address = address
-    if name != account.name:
-        _require_unused_name(name, set(list_owned_accounts(owner.id)) - {account})
-        account.name = name
-        replace_postbox_email(account.id, account.postbox_email)
-
-
-def _require_unused_name(name: str, accounts: Iterable[Account]) -> None:
+def require_unused_name(name: str, accounts: Iterable[Account]) -> None:
     if any(
         account.type == AccountType.BUSINESS and account.name.casefold() == name.casefold()
         for account in accounts
@@ -97,6 +87,16 @@ def _require_unused_name(name: str, accounts: Iterable[Account]) -> None:
             "The user already owns a business account with this name",
             fields={"name": AccountFieldError.BUSINESS_NAME_TAKEN},
         )
+
+
+def _correct_business_account(
+    owner: User, account: Account, name: str, address: PostalAddress
+) -> None:
+    account.business_address = address
+    if name != account.name:
+        require_unused_name(name, set(list_owned_accounts(owner.id)) - {account})
+        account.name = name
+        replace_postbox_email(account.id, account.postbox_email)
 
 
 def _create_account(

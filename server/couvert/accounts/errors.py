@@ -39,6 +39,14 @@ class HouseholdFullError(ConflictError):
     code = "household_full"
 
 
+class DeletionPendingError(ConflictError):
+    code = "deletion_pending"
+
+
+class NewOwnerUnavailableError(ConflictError):
+    code = "new_owner_unavailable"
+
+
 class LetterLimitReachedError(RateLimitedError):
     code = "letter_limit_reached"
 

@@ -43,6 +43,14 @@ def get_account_list_page_url(
     return _get_page_url(f"open/accounts/{account_id}/{list_name}")
 
 
+def get_recovery_page_url() -> str:
+    return _get_page_url("recovery")
+
+
+def get_recovery_stop_page_url(token: str) -> str:
+    return _get_page_url(f"recovery/stop/{token}")
+
+
 def add_page_language(page_url: str, language: Language) -> str:
     separator = "&" if urlsplit(page_url).query else "?"
     return f"{page_url}{separator}language={language}"

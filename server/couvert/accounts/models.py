@@ -109,6 +109,12 @@ class Membership(Base):
             postgresql_where=text("status = 'active'"),
         ),
         Index(
+            "uq_memberships_owner",
+            "account_id",
+            unique=True,
+            postgresql_where=text("role = 'owner'"),
+        ),
+        Index(
             "uq_memberships_pending_invitation",
             "account_id",
             "invited_email_hash",

@@ -64,20 +64,20 @@ def stop_redirecting(account_id: UUID) -> None:
     )
 
 
-def handle_address_change(account_id: UUID) -> None:
+def handle_recipient_change(account_id: UUID) -> None:
     """Withdraw a pending request, or keep active redirecting for its `redirect_address`.
 
-    Both cases queue an e-mail to the operator.
+    Call it after a change of the account's name or address. Both cases notify the operator.
     """
     account = lock_account(account_id)
     if account.redirect_status == RedirectStatus.REQUESTED:
         stop_redirecting(account_id)
     elif account.redirect_status == RedirectStatus.ACTIVE:
         queue_operator_mail(
-            f"Address changed during mail redirecting: {account.redirect_code}",
-            f"The owner of account {account.id} has changed their address.",
-            "The redirection order stays active for the address that it was placed for. "
-            "Letters to the new address are redirected only after a new request.",
+            f"Name or address changed during mail redirecting: {account.redirect_code}",
+            f"The name or the address of account {account.id} has changed.",
+            "The redirection order stays active for the name and address that it was placed for. "
+            "Letters to the new ones are redirected only after a new request.",
         )
 
 

@@ -1,4 +1,4 @@
-"""The e-mailed code that confirms a registration, a sign-in or a password reset."""
+"""The e-mailed code that confirms a registration, a sign-in, a reset or a new address."""
 
 from datetime import timedelta
 from uuid import UUID
@@ -113,7 +113,11 @@ def redeem_challenge(
 ) -> UserSession:
     """Return the one session of the verified `challenge`, and bind its code to `client_id`."""
     if challenge.session is None:
-        challenge.session = create_session(db.session.get_one(User, challenge.user_id), kind)
+        user = db.session.get_one(User, challenge.user_id)
+        # A challenge that was created concurrently with an e-mail change escapes its deletion.
+        if challenge.email != user.email:
+            raise CodeExpiredError(f"The code of challenge {challenge.id} went to a former address")
+        challenge.session = create_session(user, kind)
     challenge.session.client_id = client_id
     return challenge.session
 
@@ -124,6 +128,12 @@ def delete_other_challenges(session: UserSession) -> None:
         delete(Challenge).where(
             Challenge.user_id == session.user_id, Challenge.session_id.is_distinct_from(session.id)
         )
+    )
+
+
+def delete_user_challenges(user_id: UUID, except_id: UUID) -> None:
+    db.session.execute(
+        delete(Challenge).where(Challenge.user_id == user_id, Challenge.id != except_id)
     )
 
 

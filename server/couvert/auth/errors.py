@@ -1,12 +1,14 @@
 from couvert.core.errors import (
     ConflictError,
     FieldErrorCode,
+    ForbiddenError,
     InvalidInputError,
     RateLimitedError,
 )
 
 
 class AuthFieldError(FieldErrorCode):
+    EMAIL_UNCHANGED = "email_unchanged"
     INVALID_EMAIL = "invalid_email"
     PASSWORD_ALREADY_CHANGED = "password_already_changed"
     PASSWORD_TOO_SHORT = "password_too_short"
@@ -40,3 +42,7 @@ class TooManyAttemptsError(RateLimitedError):
 
 class EmailTakenError(ConflictError):
     code = "email_taken"
+
+
+class LoginSuspendedError(ForbiddenError):
+    code = "login_suspended"

@@ -1,6 +1,7 @@
 """E-mails about a user's login."""
 
 from couvert.auth.models import Challenge, User
+from couvert.core.config import get_settings
 from couvert.core.mail import OutgoingMail, queue_mail
 from couvert.core.translations import Language, translate
 
@@ -17,11 +18,21 @@ def queue_password_changed_mail(user: User) -> None:
     _queue_login_mail(user.email, user.language, "password_changed")
 
 
+def queue_address_in_use_mail(user: User) -> None:
+    _queue_login_mail(user.email, user.language, "address_in_use")
+
+
+def queue_email_changed_mail(user: User) -> None:
+    """Notify the current address of `user`. Call it before the address is replaced."""
+    _queue_login_mail(user.email, user.language, "email_changed")
+
+
 def _queue_login_mail(
     recipient: str, language: Language, section: str, code: str | None = None
 ) -> None:
+    operator_email = get_settings().operator_email
     subject, body, advice = (
-        translate("couvert.auth", language, f"{section}.{key}")
+        translate("couvert.auth", language, f"{section}.{key}", operator_email=operator_email)
         for key in ("subject", "body", "advice")
     )
     queue_mail(OutgoingMail(recipient, language, subject, [body, advice], code=code))

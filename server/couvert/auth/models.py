@@ -28,6 +28,7 @@ class User(Base):
     terms_accepted_at: Mapped[datetime | None]
     terms_version: Mapped[str | None]
     deletion_due_at: Mapped[datetime | None]
+    suspended_at: Mapped[datetime | None]
     created_at: Mapped[CreatedAt]
 
 
@@ -46,6 +47,9 @@ class UserSession(Base):
     kind: Mapped[SessionKind]
     # A request that repeats this id and its credentials gets this session again.
     client_id: Mapped[UUID | None]
+    # Release 1.0.0 stored neither name.
+    device_name: Mapped[str | None] = mapped_column(EncryptedText)
+    browser_name: Mapped[str | None] = mapped_column(EncryptedText)
     last_used_at: Mapped[datetime]
     created_at: Mapped[CreatedAt]
 
@@ -56,6 +60,7 @@ class ChallengePurpose(StrEnum):
     REGISTRATION = "registration"
     SIGN_IN = "sign_in"
     PASSWORD_RESET = "password_reset"
+    EMAIL_CHANGE = "email_change"
 
 
 class Challenge(Base):

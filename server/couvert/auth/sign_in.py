@@ -12,7 +12,7 @@ from couvert.auth.challenges import (
 from couvert.auth.errors import InvalidCredentialsError
 from couvert.auth.models import Challenge, ChallengePurpose, SessionKind, UserSession
 from couvert.auth.passwords import verify_password_attempt
-from couvert.auth.users import find_user_by_email
+from couvert.auth.users import find_user_by_email, require_not_suspended
 
 PURPOSE = ChallengePurpose.SIGN_IN
 
@@ -22,11 +22,13 @@ def start_sign_in(email: str, password: str, client_id: UUID) -> Challenge:
 
     Raises:
         InvalidCredentialsError: If `email` is not registered or `password` does not match.
+        LoginSuspendedError: If both match, and the operator has suspended the user.
     """
     user = find_user_by_email(email)
     is_valid = verify_password_attempt(email, password, user.password_hash if user else None)
     if user is None or not is_valid:
         raise InvalidCredentialsError("email and password match no user")
+    require_not_suspended(user)
     if challenge := find_challenge(client_id, PURPOSE, email):
         return challenge
     challenge = create_challenge(client_id, PURPOSE, user.email, user.language, user.id)

@@ -2,10 +2,11 @@
 
 import unicodedata
 
+from email_validator import EmailNotValidError, validate_email
 from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 
-from couvert.auth.errors import EmailTakenError
+from couvert.auth.errors import EmailTakenError, LoginSuspendedError
 from couvert.auth.models import User
 from couvert.core.clock import get_now
 from couvert.core.config import get_settings
@@ -16,6 +17,14 @@ from couvert.core.translations import Language
 
 def normalize_email(email: str) -> str:
     return unicodedata.normalize("NFC", email).strip().lower()
+
+
+def is_email_valid(email: str) -> bool:
+    try:
+        validate_email(email, check_deliverability=False, allow_smtputf8=False)
+    except EmailNotValidError:
+        return False
+    return True
 
 
 def hash_email(email: str) -> bytes:
@@ -51,6 +60,12 @@ def create_user(email: str, name: str, password_hash: str, language: Language) -
     if user is None:
         raise EmailTakenError("email is already registered")
     return user
+
+
+def require_not_suspended(user: User) -> None:
+    """Raise `LoginSuspendedError`. Call this only after the caller has proved a credential."""
+    if user.suspended_at is not None:
+        raise LoginSuspendedError(f"User {user.id} is suspended")
 
 
 def lock_user(user: User) -> None:

@@ -8,6 +8,7 @@ from couvert.accounts.formats import format_date
 from couvert.accounts.links import get_open_app_page_url
 from couvert.accounts.mails import build_account_mail, queue_member_mails, queue_owner_mail
 from couvert.accounts.models import Account, Role
+from couvert.accounts.ownership import require_owner
 from couvert.accounts.queries import list_owned_accounts, lock_account
 from couvert.auth.models import User
 from couvert.auth.passwords import require_password
@@ -31,7 +32,9 @@ def request_account_deletion(
     """
     require_password(owner, password)
     lock_user(owner)
-    _schedule_account_deletion(lock_account(account_id))
+    account = lock_account(account_id)
+    require_owner(account_id, owner)
+    _schedule_account_deletion(account)
     if includes_login:
         _schedule_login_deletion(owner)
 

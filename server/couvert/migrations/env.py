@@ -16,6 +16,7 @@ from couvert.documents import models as documents_models
 from couvert.ingestion import models as ingestion_models
 from couvert.invoices import models as invoices_models
 from couvert.ledger import models as ledger_models
+from couvert.operator_actions import models as operator_actions_models
 from couvert.partners import models as partners_models
 from couvert.payments import models as payments_models
 from couvert.payments.ebanking import models as ebanking_models
@@ -33,6 +34,7 @@ MODEL_MODULES = (
     ingestion_models,
     invoices_models,
     ledger_models,
+    operator_actions_models,
     partners_models,
     payments_models,
     reminders_models,

@@ -1,11 +1,11 @@
-"""The web app: sign-in, plans and the pages that open the phone app."""
+"""The web app: sign-in, plans, recovery and the pages that open the phone app."""
 
 from flask import Blueprint, Flask
 from flask_wtf import CSRFProtect
 from werkzeug.exceptions import HTTPException
 
 from couvert.core.errors import ApplicationError
-from couvert.web import bank_return, operator_pages, plans, public_pages, sign_in
+from couvert.web import bank_return, operator_pages, plans, public_pages, recovery, sign_in
 from couvert.web.error_pages import raise_not_found, render_error_page
 from couvert.web.login import login_manager
 from couvert.web.page_context import get_page_context, store_language_choice
@@ -18,6 +18,7 @@ blueprint = Blueprint(
 blueprint.register_blueprint(sign_in.blueprint)
 blueprint.register_blueprint(plans.blueprint)
 blueprint.register_blueprint(public_pages.blueprint)
+blueprint.register_blueprint(recovery.blueprint)
 blueprint.register_blueprint(operator_pages.blueprint)
 blueprint.register_blueprint(bank_return.blueprint)
 # Without this rule, an unknown path would get the API's JSON error.

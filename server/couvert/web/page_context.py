@@ -55,6 +55,7 @@ def get_page_context() -> dict[str, object]:
         },
         "user": find_signed_in_user(),
         "get_app_url": get_app_url,
+        "operator_email": get_settings().operator_email,
         "client_id": uuid4(),
         "plan_limits": PLAN_LIMITS,
         "get_yearly_price": get_yearly_price,

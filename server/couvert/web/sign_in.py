@@ -1,8 +1,6 @@
 """Sign-in with the password and the e-mailed code, and sign-out."""
 
 import re
-from http import HTTPStatus
-from uuid import UUID, uuid4
 
 from flask import Blueprint, flash, redirect, render_template, request, session, url_for
 from flask.typing import ResponseReturnValue
@@ -13,13 +11,14 @@ from couvert.auth.errors import (
     CodeAttemptsExceededError,
     CodeExpiredError,
     InvalidCredentialsError,
+    LoginSuspendedError,
     TooManyAttemptsError,
     WrongCodeError,
 )
 from couvert.auth.models import SessionKind
 from couvert.auth.rate_limits import limit_client_attempts
 from couvert.auth.sign_in import complete_sign_in, start_sign_in
-from couvert.core.errors import ApplicationError
+from couvert.web.forms import get_form_client_id, render_form_error
 from couvert.web.login import WebLogin, end_login
 
 # Only a page of the web app can follow the sign-in, so that a link cannot redirect elsewhere.
@@ -39,9 +38,11 @@ def show_password_form() -> str:
 @limit_client_attempts
 def submit_password() -> ResponseReturnValue:
     try:
-        challenge = start_sign_in(request.form["email"], request.form["password"], _get_client_id())
-    except (InvalidCredentialsError, TooManyAttemptsError) as error:
-        return _render_form_error("web/password.html", error)
+        challenge = start_sign_in(
+            request.form["email"], request.form["password"], get_form_client_id()
+        )
+    except (InvalidCredentialsError, LoginSuspendedError, TooManyAttemptsError) as error:
+        return render_form_error("web/password.html", error.code)
     session["challenge_id"] = challenge.id
     return redirect(url_for(".show_code_form"))
 
@@ -61,10 +62,10 @@ def submit_code_form() -> ResponseReturnValue:
     try:
         return _resend_code() if "resend" in request.form else _confirm_code()
     except (WrongCodeError, CodeAttemptsExceededError, TooManyAttemptsError) as error:
-        return _render_form_error("web/code.html", error)
-    except CodeExpiredError as error:
+        return render_form_error("web/code.html", error.code)
+    except (CodeExpiredError, LoginSuspendedError) as error:
         del session["challenge_id"]
-        return _render_form_error("web/password.html", error)
+        return render_form_error("web/password.html", error.code)
 
 
 @blueprint.post("/sign-out")
@@ -75,7 +76,7 @@ def sign_out() -> ResponseReturnValue:
 
 def _confirm_code() -> ResponseReturnValue:
     user_session = complete_sign_in(
-        session["challenge_id"], request.form["code"], _get_client_id(), SessionKind.WEB
+        session["challenge_id"], request.form["code"], get_form_client_id(), SessionKind.WEB
     )
     login_user(WebLogin(user_session))
     del session["challenge_id"]
@@ -83,17 +84,6 @@ def _confirm_code() -> ResponseReturnValue:
 
 
 def _resend_code() -> ResponseReturnValue:
-    challenges.resend_code(session["challenge_id"], _get_client_id())
+    challenges.resend_code(session["challenge_id"], get_form_client_id())
     flash("code_sent")
     return redirect(url_for(".show_code_form"))
-
-
-def _get_client_id() -> UUID:
-    """Return the id of the rendered form, which the browser repeats when it submits again."""
-    return request.form.get("client_id", uuid4(), type=UUID)
-
-
-def _render_form_error(template_name: str, error: ApplicationError) -> ResponseReturnValue:
-    is_rate_limited = isinstance(error, TooManyAttemptsError)
-    status = HTTPStatus.TOO_MANY_REQUESTS if is_rate_limited else HTTPStatus.UNPROCESSABLE_ENTITY
-    return render_template(template_name, error_code=error.code), status

@@ -83,6 +83,10 @@ def build_address_replacement(scenario):
     return {"previousPostboxEmail": scenario.account.postbox_email}
 
 
+def build_handover(scenario):
+    return {"memberId": scenario.admin_member_id, "password": PASSWORD}
+
+
 def build_reconnection(scenario):
     return {"bankId": "aarhorn", "bankAccountId": scenario.bank_account_id}
 
@@ -148,6 +152,13 @@ ROUTES = [
     Route("PATCH /me/notifications", USERS, 200, {"newMail": False}),
     Route("GET /me/upcoming-dates", USERS, 200),
     Route("PUT /me/password", USERS, 204, PASSWORDS),
+    Route("POST /me/email", USERS, 202, Scenario.get_registration_form),
+    Route("POST /me/email/confirm", USERS, 200, Scenario.request_email_change_code),
+    Route("GET /me/sessions", USERS, 200),
+    Route("DELETE /me/sessions", USERS, 204),
+    Route("DELETE /me/sessions/{session_id}", USERS, 204),
+    Route("DELETE /me/recovery", USERS, 200),
+    Route("DELETE /me/memberships/{joined_account_id}", USERS, 204),
     Route("POST /me/private-account", USERS, 201, Scenario.get_registration_form),
     Route("PUT /me/address", USERS, 200, ADDRESS, arrange=Scenario.add_verified_address),
     Route(
@@ -159,6 +170,8 @@ ROUTES = [
     # Accounts and members
     Route("GET /accounts", USERS, 200),
     Route("POST /accounts", USERS, 201, BUSINESS, arrange=Scenario.add_verified_address),
+    Route("PATCH /account", ADMINS, 200, BUSINESS),
+    Route("POST /account/handover", OWNER, 200, build_handover),
     Route("POST /account/redirecting", ADMINS, 200),
     Route("DELETE /account/redirecting", ADMINS, 200),
     Route("POST /account/postbox-address", ADMINS, 200, build_address_replacement),

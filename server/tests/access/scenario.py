@@ -13,6 +13,7 @@ from couvert.accounts.models import Role
 from couvert.accounts.queries import list_owned_accounts, lock_account
 from couvert.auth.challenges import RESEND_DELAY
 from couvert.auth.models import Challenge
+from couvert.auth.sessions import create_session
 from couvert.core.clock import get_now, get_today
 from couvert.core.database import db
 from couvert.deletion.scheduling import DELETION_DELAY
@@ -101,6 +102,18 @@ class Scenario:
     def colleague_user_id(self):
         return accounts.create_member(self.account).user_id
 
+    @cached_property
+    def admin_member_id(self):
+        return accounts.create_member(self.account, Role.ADMIN).id
+
+    @cached_property
+    def session_id(self):
+        return create_session(self.user).id
+
+    @cached_property
+    def joined_account_id(self):
+        return accounts.create_member(accounts.create_business_account(), user=self.user).account_id
+
     def get_registration_form(self):
         return {
             "clientId": uuid4(),
@@ -124,6 +137,10 @@ class Scenario:
     def request_reset_code(self):
         confirmation = _request_code("/auth/password-reset", {"email": self.user.email})
         return confirmation | {"newPassword": accounts.PASSWORD}
+
+    def request_email_change_code(self):
+        body = {"email": self.new_email, "password": accounts.PASSWORD}
+        return _request_code("/me/email", body, accounts.create_user_client(self.user))
 
     def invite_user(self):
         return self._invite_to_other_business(self.user.email)
@@ -180,6 +197,6 @@ class Scenario:
         return {"token": read_invitation_token(email)}
 
 
-def _request_code(path, body):
-    challenge_id = current_app.test_client().post(path, json=body).json["challengeId"]
+def _request_code(path, body, client=None):
+    challenge_id = (client or current_app.test_client()).post(path, json=body).json["challengeId"]
     return {"clientId": uuid4(), "challengeId": challenge_id, "code": read_mail_code(body["email"])}

@@ -19,6 +19,8 @@ MUTATING_ROUTES = [route for route in ROUTES if not route.operation.startswith("
 # The first request deletes the row. The app treats this status as a success.
 REPEAT_STATUS_BY_OPERATION = {
     "DELETE /recent-searches/{search_id}": 404,
+    "DELETE /me/memberships/{joined_account_id}": 404,
+    "DELETE /me/sessions/{session_id}": 404,
     "DELETE /partners/{partner_id}": 404,
     "DELETE /tags/{tag_id}": 404,
     "DELETE /trash/{document_id}": 404,

@@ -53,6 +53,7 @@ BODY_REFERENCES = [
     ("PATCH /documents/{document_id}", "partner_id"),
     ("POST /documents/{document_id}/forward-to-member", "colleague_user_id"),
     ("POST /partners/{partner_id}/merge", "other_partner_id"),
+    ("POST /account/handover", "admin_member_id"),
     ("POST /trash", "document_id"),
     ("POST /trash/restore", "document_id"),
     ("POST /invoices/mark-paid", "invoice_id"),

@@ -80,7 +80,7 @@ def test_active_redirecting_names_the_previous_address():
     ("status", "expected_subject"),
     [
         (RedirectStatus.REQUESTED, "Mail redirecting stopped: K7M2X9PQ"),
-        (RedirectStatus.ACTIVE, "Address changed during mail redirecting: K7M2X9PQ"),
+        (RedirectStatus.ACTIVE, "Name or address changed during mail redirecting: K7M2X9PQ"),
     ],
 )
 def test_operator_is_notified_of_a_changed_address(status, expected_subject):

@@ -16,6 +16,7 @@ def describe_account(membership: Membership) -> dict[str, object]:
         "id": account.id,
         "type": account.type,
         "name": account.name,
+        "business_address": account.business_address,
         "postbox_email": account.postbox_email,
         "role": membership.role,
         "access": membership.access,

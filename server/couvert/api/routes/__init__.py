@@ -1,6 +1,7 @@
 """One module per resource. Each exports a `blueprint`, which `init_api` registers."""
 
 from couvert.api.routes import (
+    account_changes,
     accounts,
     auth,
     bank_accounts,
@@ -27,6 +28,7 @@ from couvert.api.routes import (
     repeats,
     scanning_centre,
     search,
+    sessions,
     tags,
     tax_returns,
     transaction_account,
@@ -36,6 +38,7 @@ from couvert.api.routes import (
 )
 
 BLUEPRINTS = (
+    account_changes.blueprint,
     accounts.blueprint,
     auth.blueprint,
     bank_accounts.blueprint,
@@ -62,6 +65,7 @@ BLUEPRINTS = (
     repeats.blueprint,
     scanning_centre.blueprint,
     search.blueprint,
+    sessions.blueprint,
     tags.blueprint,
     tax_returns.blueprint,
     transaction_account.blueprint,

@@ -83,7 +83,7 @@ def confirm_password_reset(body: PasswordResetConfirmation) -> UserSession:
 @blueprint.arguments(ChallengeReferenceSchema)
 @blueprint.response(202, ChallengeSchema)
 def resend_code(body: ChallengeReference) -> Challenge:
-    """Send a new code for a registration, sign-in or password reset."""
+    """Send a new code for a registration, sign-in, password reset or e-mail change."""
     return challenges.resend_code(**body)
 
 

@@ -1,4 +1,4 @@
-from couvert.accounts import address_verification
+from couvert.accounts import address_verification, profile_changes
 from couvert.accounts.models import NotificationKind
 from couvert.accounts.notifications import set_notification_switches
 from couvert.api.access import get_current_session, get_current_user, require_user
@@ -6,7 +6,15 @@ from couvert.api.blueprint import ApiBlueprint
 from couvert.api.responses.accounts import describe_account
 from couvert.api.responses.profile import describe_profile
 from couvert.api.schemas.accounts import AccountSchema
-from couvert.api.schemas.auth import CodeInput, CodeSchema
+from couvert.api.schemas.auth import (
+    ChallengeSchema,
+    CodeConfirmation,
+    CodeConfirmationSchema,
+    CodeInput,
+    CodeSchema,
+    Credentials,
+    CredentialsSchema,
+)
 from couvert.api.schemas.base import RetryableRequest, RetryableRequestSchema
 from couvert.api.schemas.personal_details import PostalAddressSchema
 from couvert.api.schemas.profile import (
@@ -22,9 +30,12 @@ from couvert.api.schemas.profile import (
     ProfileChangeSchema,
     ProfileSchema,
 )
-from couvert.auth import password_changes
+from couvert.auth import email_changes, password_changes
+from couvert.auth.models import Challenge
 from couvert.auth.postal_address import PostalAddress
+from couvert.auth.rate_limits import limit_client_attempts
 from couvert.deletion import scheduling
+from couvert.operator_actions import recovery
 
 blueprint = ApiBlueprint("profile", __name__)
 
@@ -42,9 +53,11 @@ def get_profile() -> dict[str, object]:
 @blueprint.arguments(ProfileChangeSchema)
 @blueprint.response(200, ProfileSchema)
 def update_profile(body: ProfileChange) -> dict[str, object]:
-    """Set the language of e-mails and letters."""
+    """Set the language of e-mails and letters, or the name, which needs a new verification."""
     user = get_current_user()
-    user.language = body["language"]
+    user.language = body.get("language", user.language)
+    if "name" in body:
+        profile_changes.change_name(user, body["name"])
     return describe_profile(user)
 
 
@@ -67,6 +80,38 @@ def update_notifications(body: NotificationChange) -> dict[str, object]:
 def change_password(body: PasswordChange) -> None:
     """Change the password and revoke the other sessions."""
     password_changes.change_password(get_current_session(), **body)
+
+
+@blueprint.post("/me/email")
+@limit_client_attempts
+@require_user
+@blueprint.arguments(CredentialsSchema)
+@blueprint.response(202, ChallengeSchema)
+def start_email_change(body: Credentials) -> Challenge:
+    """Check the current password, and send a code to the new e-mail address."""
+    return email_changes.start_email_change(get_current_user(), **body)
+
+
+@blueprint.post("/me/email/confirm")
+@limit_client_attempts
+@require_user
+@blueprint.arguments(CodeConfirmationSchema)
+@blueprint.response(200, ProfileSchema)
+def confirm_email_change(body: CodeConfirmation) -> dict[str, object]:
+    """Replace the e-mail address, and notify the previous one."""
+    user = get_current_user()
+    profile_changes.change_email(user, **body)
+    return describe_profile(user)
+
+
+@blueprint.delete("/me/recovery")
+@require_user
+@blueprint.response(200, ProfileSchema)
+def stop_login_recovery() -> dict[str, object]:
+    """Stop the open recovery of the login."""
+    user = get_current_user()
+    recovery.stop_recovery(user)
+    return describe_profile(user)
 
 
 @blueprint.post("/me/private-account")

@@ -37,6 +37,7 @@ class AccountSchema(ResponseSchema):
     id = fields.UUID()
     type = EnumField(AccountType)
     name = fields.String()
+    business_address = fields.Nested(PostalAddressSchema, allow_none=True)
     postbox_email = fields.String()
     role = EnumField(Role)
     access = EnumField(MemberAccess)

@@ -6,7 +6,6 @@ from datetime import date
 from typing import Any  # Any: marshmallow's own signatures take arbitrary options.
 
 from dateutil.relativedelta import relativedelta
-from email_validator import EmailNotValidError, validate_email
 from marshmallow import ValidationError, fields, post_load
 
 from couvert.accounts.errors import AccountFieldError
@@ -14,6 +13,7 @@ from couvert.api.schemas.base import RequestSchema, Text
 from couvert.auth.errors import AuthFieldError
 from couvert.auth.passwords import MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH
 from couvert.auth.postal_address import PostalAddress
+from couvert.auth.users import is_email_valid
 from couvert.core.clock import get_today
 from couvert.core.errors import CommonFieldError
 
@@ -43,10 +43,8 @@ class EmailAddress(Text):
         self, value: object, attr: str | None, data: Mapping[str, object] | None, **kwargs: object
     ) -> str:
         email = super()._deserialize(value, attr, data)
-        try:
-            validate_email(email, check_deliverability=False, allow_smtputf8=False)
-        except EmailNotValidError as error:
-            raise ValidationError(AuthFieldError.INVALID_EMAIL) from error
+        if not is_email_valid(email):
+            raise ValidationError(AuthFieldError.INVALID_EMAIL)
         return email
 
 

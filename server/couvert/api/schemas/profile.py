@@ -11,7 +11,9 @@ from couvert.api.schemas.base import (
     RetryableRequestSchema,
 )
 from couvert.api.schemas.personal_details import (
+    MAX_NAME_LENGTH,
     PostalAddressSchema,
+    SingleLineText,
     validate_birth_date,
     validate_new_password,
 )
@@ -63,14 +65,19 @@ class ProfileSchema(ResponseSchema):
     )
     notifications = fields.Nested(NotificationSwitchesSchema)
     deletion_due_at = fields.DateTime(allow_none=True)
+    recovery_usable_from = fields.DateTime(
+        allow_none=True, metadata={"description": "Set while a recovery by letter is open."}
+    )
 
 
-class ProfileChange(TypedDict):
+class ProfileChange(TypedDict, total=False):
+    name: str
     language: Language
 
 
 class ProfileChangeSchema(RequestSchema):
-    language = EnumField(Language, required=True)
+    name = SingleLineText(max_length=MAX_NAME_LENGTH)
+    language = EnumField(Language)
 
 
 class PasswordChange(RetryableRequest):

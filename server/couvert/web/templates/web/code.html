@@ -10,7 +10,7 @@
     {{ render_csrf_field() }}
     <input type="hidden" name="client_id" value="{{ client_id }}">
     <label class="field">
-      {{ t("code.label") }}
+      {% block code_label %}{{ t("code.label") }}{% endblock %}
       <input class="code-input" name="code" inputmode="numeric" autocomplete="one-time-code" placeholder="······"
              aria-invalid="{{ (error_code == 'wrong_code') | lower }}" required autofocus>
     </label>
