@@ -132,6 +132,7 @@ export function createTestServices() {
 
   return {
     apiUrl: 'https://api.couvert.test',
+    deviceName: 'iPhone',
     secureStore: createSecureStore(),
     keyValueStore: createKeyValueStore(),
     files,

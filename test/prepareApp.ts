@@ -61,6 +61,7 @@ export async function prepareApp({
 }: AppOptions) {
   const profile = buildProfile(profileOverrides);
   server.respondByDefault('/me', profile);
+  server.respondByDefault('/me/sessions', { items: [] });
   server.respondByDefault('/accounts', { items: accounts });
   server.respondByDefault('/me/upcoming-dates', NO_UPCOMING_DATES);
   serveEmptyTabs(server);

@@ -58,6 +58,7 @@ export async function createBrowserServices(): Promise<DeviceServices> {
   await files.deletePath('temporary');
   return {
     apiUrl: import.meta.env.API_URL,
+    deviceName: 'iPhone',
     secureStore,
     keyValueStore: localStorage,
     files,

@@ -43,6 +43,8 @@ type RequestArguments<Input> = object extends Input
 interface ApiClientOptions {
   baseUrl: string;
   token: string | null;
+  /** Names the session that a sign-in creates. */
+  deviceName?: string;
   /** Receives the error of every request that was sent and failed. */
   onError: (error: ApiError) => void;
   onSuccess?: () => void;
@@ -75,6 +77,7 @@ function isAlreadyDeleted(
 export function createApiClient({
   baseUrl,
   token,
+  deviceName,
   onError,
   onSuccess,
   confirmNetwork = async () => onlineManager.isOnline(),
@@ -90,6 +93,7 @@ export function createApiClient({
   function createHeaders(accountId?: string): Record<string, string> {
     return {
       ...(token && { Authorization: `Bearer ${token}` }),
+      ...(deviceName && { 'X-Device-Name': encodeURIComponent(deviceName) }),
       ...(accountId && { 'X-Account-Id': accountId }),
     };
   }

@@ -7,6 +7,7 @@ import {
 import { useApi } from './ApiContext';
 import { restartQueries } from './pendingRequests';
 import { PROFILE_KEY, UPCOMING_DATES_KEY } from './queryKeys';
+import { useRefetchSessions } from './sessions';
 import type { Schemas } from './types';
 import { useClientId } from './useClientId';
 
@@ -79,5 +80,6 @@ export function useChangePassword() {
       sendWithClientId(clientId =>
         api.put('/me/password', { body: { ...body, clientId } }),
       ),
+    onSuccess: useRefetchSessions(),
   });
 }

@@ -15,6 +15,8 @@ export type AccountResource =
 
 export const PROFILE_KEY = ['profile'] as const;
 
+export const SESSIONS_KEY = ['sessions'] as const;
+
 export const ACCOUNTS_KEY = ['accounts'] as const;
 
 export const UPCOMING_DATES_KEY = ['upcomingDates'] as const;

@@ -1,3 +1,5 @@
+import { EditBusinessScreen } from '../screens/settings/accountActions/EditBusinessScreen';
+import { HandOverScreen } from '../screens/settings/accountActions/HandOverScreen';
 import { BusinessAccountScreen } from '../screens/business/BusinessAccountScreen';
 import { CreateBusinessAccountScreen } from '../screens/business/CreateBusinessAccountScreen';
 import { HouseholdScreen } from '../screens/business/HouseholdScreen';
@@ -7,8 +9,12 @@ import { ChangeAddressScreen } from '../screens/settings/ChangeAddressScreen';
 import { ChangePasswordScreen } from '../screens/settings/ChangePasswordScreen';
 import { NotificationsScreen } from '../screens/settings/NotificationsScreen';
 import { PostboxAddressScreen } from '../screens/settings/postboxAddress/PostboxAddressScreen';
+import { ChangeEmailScreen } from '../screens/settings/profile/ChangeEmailScreen';
+import { ChangeNameScreen } from '../screens/settings/profile/ChangeNameScreen';
+import { ConfirmEmailScreen } from '../screens/settings/profile/ConfirmEmailScreen';
 import { SecurityScreen } from '../screens/settings/security/SecurityScreen';
 import type { PostalAddress } from '../api/addressVerification';
+import type { Challenge } from '../api/auth';
 import { Stack } from './stack';
 
 export type AccountParamList = {
@@ -19,6 +25,11 @@ export type AccountParamList = {
   CreateBusinessAccount: undefined;
   BusinessAccount: undefined;
   Household: undefined;
+  EditBusiness: undefined;
+  HandOverAccount: undefined;
+  ChangeName: undefined;
+  ChangeEmail: undefined;
+  ConfirmEmail: { email: string; challenge: Challenge };
   ChangePassword: undefined;
   Notifications: undefined;
   PostboxAddress: undefined;
@@ -48,6 +59,11 @@ export const settingsScreens = (
   <Stack.Group>
     <Stack.Screen name="BusinessAccount" component={BusinessAccountScreen} />
     <Stack.Screen name="Household" component={HouseholdScreen} />
+    <Stack.Screen name="EditBusiness" component={EditBusinessScreen} />
+    <Stack.Screen name="HandOverAccount" component={HandOverScreen} />
+    <Stack.Screen name="ChangeName" component={ChangeNameScreen} />
+    <Stack.Screen name="ChangeEmail" component={ChangeEmailScreen} />
+    <Stack.Screen name="ConfirmEmail" component={ConfirmEmailScreen} />
     <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
     <Stack.Screen name="Notifications" component={NotificationsScreen} />
     <Stack.Screen name="PostboxAddress" component={PostboxAddressScreen} />

@@ -73,7 +73,7 @@ interface SessionClientsProps {
 }
 
 function SessionClients({ monitor, persister, children }: SessionClientsProps) {
-  const { apiUrl } = useServices();
+  const { apiUrl, deviceName } = useServices();
   const { session, endSession } = useSession();
   const { showInfoToast } = useToast();
   const isMounted = useRef(false);
@@ -82,6 +82,7 @@ function SessionClients({ monitor, persister, children }: SessionClientsProps) {
     createApiClient({
       baseUrl: apiUrl,
       token: session?.token ?? null,
+      deviceName,
       onError: handleError,
       onSuccess: monitor.reportSuccess,
       confirmNetwork: monitor.confirmNetwork,

@@ -271,6 +271,8 @@ export interface DatePickerProps {
 export interface DeviceServices {
   /** The server's base URL, without a trailing slash. */
   apiUrl: string;
+  /** The name of this phone in the list of signed-in devices. */
+  deviceName: string;
   secureStore: SecureStore;
   keyValueStore: KeyValueStore;
   files: FileStore;

@@ -8,18 +8,20 @@ import { toZurichDate } from '../../utils/dates';
 import { InlineAlert } from '../ui/InlineAlert';
 import { DeletionBanner } from './DeletionBanner';
 import { MailRefusalBanner } from './MailRefusalBanner';
+import { RecoveryBanner } from './RecoveryBanner';
 
 interface AccountBannersProps {
   style?: StyleProp<ViewStyle>;
 }
 
-/** Shows a pending deletion, refused mail and an unverified address, or renders nothing. */
+/** Shows a pending recovery or deletion, refused mail and an unverified address, or renders nothing. */
 export function AccountBanners({ style }: AccountBannersProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const account = useActiveAccount();
   const { data: profile } = useProfile();
   const loginDeletionDueAt = profile?.deletionDueAt;
+  const recoveryUsableFrom = profile?.recoveryUsableFrom;
   const isVerificationRequired =
     account.needsAddressVerification &&
     (account.role !== 'member' || account.permissions.includes('pay_invoices'));
@@ -33,12 +35,14 @@ export function AccountBanners({ style }: AccountBannersProps) {
     !isVerificationRequired &&
     !account.deletionDueAt &&
     !account.mailRefusal &&
-    !loginDeletionDueAt
+    !loginDeletionDueAt &&
+    !recoveryUsableFrom
   ) {
     return null;
   }
   return (
     <View style={[styles.banners, style]}>
+      {recoveryUsableFrom && <RecoveryBanner usableFrom={recoveryUsableFrom} />}
       {loginDeletionDueAt && !isLoginDeletedWithAccount && (
         <DeletionBanner accountId={null} dueAt={loginDeletionDueAt} canCancel />
       )}

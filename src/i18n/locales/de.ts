@@ -1,3 +1,4 @@
+import accountActions from './de/accountActions.json';
 import accounts from './de/accounts.json';
 import appLock from './de/appLock.json';
 import archive from './de/archive.json';
@@ -21,6 +22,7 @@ import partners from './de/partners.json';
 import paySeveral from './de/paySeveral.json';
 import postbox from './de/postbox.json';
 import postboxAddress from './de/postboxAddress.json';
+import profile from './de/profile.json';
 import repeats from './de/repeats.json';
 import reminders from './de/reminders.json';
 import scan from './de/scan.json';
@@ -32,6 +34,7 @@ import taxReturn from './de/taxReturn.json';
 import ui from './de/ui.json';
 
 export const de = {
+  accountActions,
   accounts,
   appLock,
   archive,
@@ -55,6 +58,7 @@ export const de = {
   paySeveral,
   postbox,
   postboxAddress,
+  profile,
   repeats,
   reminders,
   scan,

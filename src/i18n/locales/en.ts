@@ -1,3 +1,4 @@
+import accountActions from './en/accountActions.json';
 import accounts from './en/accounts.json';
 import appLock from './en/appLock.json';
 import archive from './en/archive.json';
@@ -21,6 +22,7 @@ import partners from './en/partners.json';
 import paySeveral from './en/paySeveral.json';
 import postbox from './en/postbox.json';
 import postboxAddress from './en/postboxAddress.json';
+import profile from './en/profile.json';
 import repeats from './en/repeats.json';
 import reminders from './en/reminders.json';
 import scan from './en/scan.json';
@@ -32,6 +34,7 @@ import taxReturn from './en/taxReturn.json';
 import ui from './en/ui.json';
 
 export const en = {
+  accountActions,
   accounts,
   appLock,
   archive,
@@ -55,6 +58,7 @@ export const en = {
   paySeveral,
   postbox,
   postboxAddress,
+  profile,
   repeats,
   reminders,
   scan,

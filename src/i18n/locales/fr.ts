@@ -1,3 +1,4 @@
+import accountActions from './fr/accountActions.json';
 import accounts from './fr/accounts.json';
 import appLock from './fr/appLock.json';
 import archive from './fr/archive.json';
@@ -21,6 +22,7 @@ import partners from './fr/partners.json';
 import paySeveral from './fr/paySeveral.json';
 import postbox from './fr/postbox.json';
 import postboxAddress from './fr/postboxAddress.json';
+import profile from './fr/profile.json';
 import repeats from './fr/repeats.json';
 import reminders from './fr/reminders.json';
 import scan from './fr/scan.json';
@@ -32,6 +34,7 @@ import taxReturn from './fr/taxReturn.json';
 import ui from './fr/ui.json';
 
 export const fr = {
+  accountActions,
   accounts,
   appLock,
   archive,
@@ -55,6 +58,7 @@ export const fr = {
   paySeveral,
   postbox,
   postboxAddress,
+  profile,
   repeats,
   reminders,
   scan,

@@ -1,3 +1,4 @@
+import accountActions from './it/accountActions.json';
 import accounts from './it/accounts.json';
 import appLock from './it/appLock.json';
 import archive from './it/archive.json';
@@ -21,6 +22,7 @@ import partners from './it/partners.json';
 import paySeveral from './it/paySeveral.json';
 import postbox from './it/postbox.json';
 import postboxAddress from './it/postboxAddress.json';
+import profile from './it/profile.json';
 import repeats from './it/repeats.json';
 import reminders from './it/reminders.json';
 import scan from './it/scan.json';
@@ -32,6 +34,7 @@ import taxReturn from './it/taxReturn.json';
 import ui from './it/ui.json';
 
 export const it = {
+  accountActions,
   accounts,
   appLock,
   archive,
@@ -55,6 +58,7 @@ export const it = {
   paySeveral,
   postbox,
   postboxAddress,
+  profile,
   repeats,
   reminders,
   scan,

@@ -7,6 +7,7 @@ import { useIsOnline } from '../../api/useIsOnline';
 import { Logo } from '../../assets/Logo';
 import { DeletionBanner } from '../../components/accounts/DeletionBanner';
 import { DeletionSheet } from '../../components/accounts/DeletionSheet';
+import { RecoveryBanner } from '../../components/accounts/RecoveryBanner';
 import { SignOutButton } from '../../components/accounts/SignOutButton';
 import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
@@ -62,6 +63,9 @@ export function AccountPickerScreen() {
             </AppText>
           )}
         </View>
+        {profile?.recoveryUsableFrom && (
+          <RecoveryBanner usableFrom={profile.recoveryUsableFrom} />
+        )}
         {profile?.deletionDueAt && (
           <DeletionBanner
             accountId={null}

@@ -1,19 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 import { useCreateBusinessAccount } from '../../api/accounts';
-import { AddressFields } from '../../components/forms/AddressFields';
-import {
-  addressSchema,
-  EMPTY_ADDRESS,
-  nameSchema,
-} from '../../components/forms/fieldSchemas';
-import { FormTextField } from '../../components/forms/FormFields';
-import {
-  createNextKeyProps,
-  createSubmitKeyProps,
-} from '../../components/forms/inputProps';
+import { EMPTY_ADDRESS } from '../../components/forms/fieldSchemas';
+import { createSubmitKeyProps } from '../../components/forms/inputProps';
 import { SubmitBar } from '../../components/forms/SubmitBar';
 import { FormContent } from '../../components/ui/FormContent';
 import { InlineAlert } from '../../components/ui/InlineAlert';
@@ -21,15 +11,14 @@ import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
 import { accountSelected } from '../../store/activeAccountSlice';
 import { useAppDispatch } from '../../store/hooks';
-
-const formSchema = z.object({ name: nameSchema, address: addressSchema });
+import { BusinessFields, businessSchema } from './BusinessFields';
 
 export function BusinessAccountForm() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const creation = useCreateBusinessAccount();
   const form = useForm({
-    resolver: zodResolver(formSchema),
+    resolver: zodResolver(businessSchema),
     mode: 'onTouched',
     defaultValues: { name: '', address: EMPTY_ADDRESS },
   });
@@ -43,17 +32,7 @@ export function BusinessAccountForm() {
   return (
     <FormProvider {...form}>
       <FormContent>
-        <FormTextField
-          control={form.control}
-          name="name"
-          label={t('business.create.name')}
-          autoComplete="organization"
-          autoCapitalize="words"
-          autoCorrect={false}
-          {...createNextKeyProps(() => form.setFocus('address.street'))}
-        />
-        <AddressFields
-          streetLabel={t('business.create.address')}
+        <BusinessFields
           returnKeyProps={createSubmitKeyProps(submission.submitForm)}
         />
         <InlineAlert message={t('business.create.starterPlan')} />

@@ -9,8 +9,18 @@ export function PersonalSection() {
   const navigation = useNavigation();
 
   return (
-    <Section title={t('security.login')}>
+    <Section title={t('profile.title')}>
       <ListGroup>
+        <ListRow
+          icon="person-outline"
+          title={t('profile.name.title')}
+          onPress={() => navigation.navigate('ChangeName')}
+        />
+        <ListRow
+          icon="mail-outline"
+          title={t('profile.email.title')}
+          onPress={() => navigation.navigate('ChangeEmail')}
+        />
         <ListRow
           icon="shield-checkmark-outline"
           title={t('security.title')}

@@ -13,6 +13,7 @@ import { SignOutButton } from '../../components/accounts/SignOutButton';
 import { AppBar } from '../../components/ui/AppBar';
 import { Screen } from '../../components/ui/Screen';
 import { ScrollContent } from '../../components/ui/ScrollContent';
+import { AccountActions } from './accountActions/AccountActions';
 import { DataSection } from './DataSection';
 import { HelpSection } from './HelpSection';
 import { IdentityCard } from './IdentityCard';
@@ -50,6 +51,7 @@ export function SettingsScreen() {
         <ManagementSections />
         <PreferencesSection />
         <PersonalSection />
+        <AccountActions />
         <DataSection />
         <HelpSection />
         <SignOutButton variant="outlined" />

@@ -7,6 +7,7 @@ import { CameraView } from './CameraView';
 import { createConnectivity } from './connectivity';
 import { DatePicker } from './DatePicker';
 import { deviceAuthentication } from './deviceAuthentication';
+import { getDeviceName } from './deviceName';
 import { files, initializeFiles } from './files';
 import { haptics } from './haptics';
 import { imageCompressor } from './imageCompressor';
@@ -27,6 +28,7 @@ export async function createNativeServices(
   await initializeFiles();
   return {
     apiUrl,
+    deviceName: getDeviceName(),
     secureStore,
     keyValueStore: await createKeyValueStore(secureStore),
     files,
