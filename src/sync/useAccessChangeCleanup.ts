@@ -11,6 +11,10 @@ function isOpenDetail(query: Query): boolean {
   return kind === 'detail' && query.isActive();
 }
 
+function isFileQuery({ queryKey: [, , resource] }: Query): boolean {
+  return resource === 'files';
+}
+
 /**
  * Erases the stored data of an account in which the user has lost sight of documents, and refetches
  * it when their permissions change. The first `accounts` are the persisted ones, so this also
@@ -21,22 +25,23 @@ export function useAccessChangeCleanup(accounts: Account[] | undefined): void {
   const queryClient = useQueryClient();
   const previousAccounts = useRef<Account[]>([]);
 
+  /** A file query that ran before the deletion has ended would put its file back in the cache. */
+  async function eraseFiles(accountId: string) {
+    const queryKey = createAccountKey(accountId, 'files');
+    await queryClient.cancelQueries({ queryKey });
+    await eraseOfflineFiles(services, accountId);
+    await queryClient.resetQueries({ queryKey });
+  }
+
   const applyChange = useEffectEvent((previous: Account, account: Account) => {
     const queryKey = createAccountKeyPrefix(account.id);
     if (account.visibilityVersion !== previous.visibilityVersion) {
       queryClient.resetQueries({
         queryKey,
-        predicate: query => !isOpenDetail(query),
+        predicate: query => !isOpenDetail(query) && !isFileQuery(query),
       });
       queryClient.invalidateQueries({ queryKey, predicate: isOpenDetail });
-      // A file query that ran during the deletion can hold the URI of a deleted file.
-      eraseOfflineFiles(services, account.id)
-        .then(() =>
-          queryClient.resetQueries({
-            queryKey: createAccountKey(account.id, 'files'),
-          }),
-        )
-        .catch(services.crashReporter.recordError);
+      eraseFiles(account.id).catch(services.crashReporter.recordError);
     } else if (account.permissions.join() !== previous.permissions.join()) {
       queryClient.invalidateQueries({ queryKey });
     }

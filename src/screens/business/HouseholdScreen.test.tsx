@@ -35,13 +35,15 @@ it('warns the owner that earlier documents become visible', async () => {
   ).toBeOnTheScreen();
 });
 
-it('omits that warning for assigned access', async () => {
+it('replaces that warning for assigned access', async () => {
   const { user } = await renderHousehold(buildAccount());
   await pressButton('Invite by e-mail');
 
   await user.press(await screen.findByRole('radio', { name: /^Only mail/ }));
 
-  expect(screen.queryByText(/All earlier documents/)).toBeNull();
+  expect(
+    screen.getByText(/only the documents that you assign/),
+  ).toBeOnTheScreen();
 });
 
 it('disables inviting once four people share the postbox', async () => {

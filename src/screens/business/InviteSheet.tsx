@@ -68,6 +68,17 @@ function InviteForm({ onClose }: InviteFormProps) {
 
   return (
     <>
+      {isHousehold && (
+        <InlineAlert
+          tone="warning"
+          icon="eye"
+          message={t(
+            access === 'assigned'
+              ? 'business.household.assignedDocuments'
+              : 'business.household.earlierDocuments',
+          )}
+        />
+      )}
       <EmailField
         control={form.control}
         name="email"
@@ -79,13 +90,6 @@ function InviteForm({ onClose }: InviteFormProps) {
         rights={rights}
         onChange={change => setRights({ ...rights, ...change })}
       />
-      {isHousehold && access !== 'assigned' && (
-        <InlineAlert
-          tone="warning"
-          icon="eye"
-          message={t('business.household.earlierDocuments')}
-        />
-      )}
       <SubmitFooter
         label={t('business.invite.submit')}
         icon="paper-plane-outline"
