@@ -3,7 +3,6 @@
 from functools import partial
 
 from jinja2 import Environment, PackageLoader, StrictUndefined
-from weasyprint import HTML
 
 from couvert.accounts.formats import format_chf, format_date
 from couvert.core.config import get_settings
@@ -36,5 +35,8 @@ def render_letter_html(
 
 
 def convert_to_pdf(html: str) -> bytes:
+    # WeasyPrint takes 20 MB, and the SMTP and socket processes never render a PDF.
+    from weasyprint import HTML
+
     pdf: bytes = HTML(string=html).write_pdf()
     return pdf

@@ -5,8 +5,8 @@ from uuid import UUID
 
 from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
-from weasyprint import CSS, HTML
 
+from couvert.accounts.letterhead import convert_to_pdf
 from couvert.accounts.models import Membership
 from couvert.accounts.permissions import require_verified_address
 from couvert.core.config import get_settings
@@ -37,9 +37,7 @@ def get_top_up_bill(membership: Membership) -> QrBillContent:
 
 def render_top_up_pdf(bill: QrBillContent, language: Language) -> bytes:
     """Return `bill` as a PDF, which Swiss banking apps accept from the share sheet."""
-    html = HTML(string=render_payment_part_svg(bill, language))
-    pdf: bytes = html.write_pdf(stylesheets=[CSS(string=PAGE_STYLE)])
-    return pdf
+    return convert_to_pdf(f"<style>{PAGE_STYLE}</style>{render_payment_part_svg(bill, language)}")
 
 
 def get_operator_party() -> QrBillParty:

@@ -35,6 +35,8 @@ class Topology:
     gunicorn_worker_count: int = 2
     # One worker process, with a pool of one, for each entry.
     worker_queues: Sequence[Queue] = tuple(Queue)
+    # Whether one supervisor runs the workers and beat. Otherwise a test can kill each of them.
+    uses_supervisor: bool = False
     python_path: str = sys.executable
     has_linked_bank: bool = False
 
@@ -148,9 +150,13 @@ class ProductionStack:
             "--worker-class=gevent",
             SOCKET_ASYNC_MODE="gevent",
         )
-        for queue in self.topology.worker_queues:
-            self.start_worker(queue)
-        self._start_module("beat", *CELERY, "beat")
+        if self.topology.uses_supervisor:
+            roles = (f"{queue}=1" for queue in self.topology.worker_queues)
+            self._start_module("workers", "couvert.supervisor", *roles, "beat")
+        else:
+            for queue in self.topology.worker_queues:
+                self.start_worker(queue)
+            self._start_module("beat", *CELERY, "beat")
         self._start_module("smtp", "couvert.smtp")
         self.wait_until_ready()
 

@@ -18,6 +18,7 @@ def install_and_pay_bill(requirement, directory):
     topology = Topology(
         gunicorn_worker_count=1,
         worker_queues=(Queue.MAIL, Queue.DEFAULT, Queue.PAYMENTS),
+        uses_supervisor=True,
         python_path=python_path,
     )
     with start_temporary_stack(topology) as stack:
