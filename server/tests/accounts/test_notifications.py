@@ -95,6 +95,7 @@ def test_switch_can_be_turned_on_again(account):
         "documentReminder": True,
         "invoiceDue": False,
         "paymentFailed": True,
+        "paymentOverdue": True,
         "consentExpiring": True,
     }
 

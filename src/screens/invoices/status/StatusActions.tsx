@@ -52,17 +52,17 @@ export function StatusActions({ detail }: StatusActionsProps) {
         canMarkUnpaid ||
         cancellablePayment) && (
         <ActionBar>
+          {bankAccountToCheck && !cancellablePayment && (
+            <Footnote
+              text={t(
+                payment?.notice === 'awaiting_approval'
+                  ? 'invoices.settlement.approvalHint'
+                  : 'invoices.settlement.checkHint',
+              )}
+            />
+          )}
           {bankAccountToCheck && (
-            <>
-              <Footnote
-                text={t(
-                  payment?.notice === 'awaiting_approval'
-                    ? 'invoices.settlement.approvalHint'
-                    : 'invoices.settlement.checkHint',
-                )}
-              />
-              <EBankingButton bankId={bankAccountToCheck.bankId} />
-            </>
+            <EBankingButton bankId={bankAccountToCheck.bankId} />
           )}
           {detail.canSettle && (
             <Button

@@ -75,14 +75,18 @@ function createPendingSteps(
 }
 
 function createOutcomeStep(
-  { status, settledAt, isSettledManually }: Payment,
+  { status, notice, settledAt, isSettledManually }: Payment,
   statusDate: string | null,
   t: TFunction,
 ): TimelineStep {
   if (settledAt === null) {
     return {
       title: t('invoices.timeline.paid'),
-      subtitle: t('invoices.timeline.awaitingBank'),
+      subtitle: t(
+        notice === 'outcome_unknown'
+          ? 'invoices.timeline.awaitingOutcome'
+          : 'invoices.timeline.awaitingBank',
+      ),
       icon: 'checkmark-done-outline',
       state: 'upcoming',
     };
