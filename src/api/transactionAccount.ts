@@ -24,6 +24,13 @@ export function isBalanceBlocked(account: Balance): boolean {
   return getShortfallCents(account) > 0;
 }
 
+/** A disabled transaction account stays visible until its balance has been paid out. */
+export function isTransactionAccountVisible(
+  account: Schemas['Account'],
+): boolean {
+  return account.isTransactionAccountEnabled || toCents(account.balanceChf) > 0;
+}
+
 export function useMovements() {
   const api = useApi();
   const accountId = useActiveAccountId();

@@ -4,6 +4,7 @@ from couvert.core.errors import ConflictError, FieldErrorCode, UnavailableError
 class PaymentFieldError(FieldErrorCode):
     EXECUTION_DATE_IN_PAST = "execution_date_in_past"
     EXECUTION_DATE_TOO_LATE = "execution_date_too_late"
+    TRANSACTION_ACCOUNT_DISABLED = "transaction_account_disabled"
     TRANSACTION_ACCOUNT_CHF_ONLY = "transaction_account_chf_only"
     TRANSACTION_ACCOUNT_SWISS_IBAN_ONLY = "transaction_account_swiss_iban_only"
 

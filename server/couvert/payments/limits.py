@@ -5,6 +5,7 @@ from datetime import date
 from dateutil.relativedelta import relativedelta
 
 from couvert.core.clock import get_today
+from couvert.core.config import get_settings
 from couvert.invoices.models import Invoice
 from couvert.invoices.validation import LAST_EUR_QR_IBAN_DATE, is_eur_to_qr_iban
 from couvert.payments.errors import PaymentFieldError
@@ -32,6 +33,8 @@ def find_execution_date_error(invoice: Invoice, execution_date: date) -> Payment
 
 def find_transaction_account_error(invoice: Invoice) -> PaymentFieldError | None:
     """Return why the transaction account cannot pay `invoice`, whatever its balance."""
+    if not get_settings().transaction_account_enabled:
+        return PaymentFieldError.TRANSACTION_ACCOUNT_DISABLED
     if invoice.currency is Currency.EUR:
         return PaymentFieldError.TRANSACTION_ACCOUNT_CHF_ONLY
     if invoice.iban and not is_swiss_iban(invoice.iban):

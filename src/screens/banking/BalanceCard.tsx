@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import type { Account } from '../../api/accounts';
 import { useActiveAccount } from '../../api/ActiveAccountContext';
 import { isBalanceBlocked } from '../../api/transactionAccount';
 import { Logo } from '../../assets/Logo';
@@ -33,11 +34,7 @@ export function BalanceCard({ onTopUp }: BalanceCardProps) {
         color="onFill"
         style={styles.label}
       >
-        {t(
-          isBalanceBlocked(account)
-            ? 'banking.blocked.balance'
-            : 'banking.transactionAccount.availableBalance',
-        )}
+        {t(getLabelKey(account))}
       </AppText>
       <FittedText
         variant="display"
@@ -46,16 +43,27 @@ export function BalanceCard({ onTopUp }: BalanceCardProps) {
       >
         {formatMoney(account.balanceChf, 'CHF')}
       </FittedText>
-      <Button
-        variant="inverse"
-        size="small"
-        icon="qr-code-outline"
-        label={t('banking.transactionAccount.topUp')}
-        onPress={onTopUp}
-        style={styles.button}
-      />
+      {account.isTransactionAccountEnabled && (
+        <Button
+          variant="inverse"
+          size="small"
+          icon="qr-code-outline"
+          label={t('banking.transactionAccount.topUp')}
+          onPress={onTopUp}
+          style={styles.button}
+        />
+      )}
     </View>
   );
+}
+
+function getLabelKey(account: Account) {
+  if (!account.isTransactionAccountEnabled) {
+    return 'banking.discontinued.balance';
+  }
+  return isBalanceBlocked(account)
+    ? 'banking.blocked.balance'
+    : 'banking.transactionAccount.availableBalance';
 }
 
 const useStyles = createThemedStyles(({ tones, spacing, radii }) => ({

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useActiveAccount } from '../../api/ActiveAccountContext';
 import { useBankAccounts } from '../../api/bankAccounts';
+import { isTransactionAccountVisible } from '../../api/transactionAccount';
 import { useCanManageBanks } from '../../components/invoices/useCanManageBanks';
 import { ActionBar } from '../../components/ui/ActionBar';
 import { AppBar } from '../../components/ui/AppBar';
@@ -25,7 +26,7 @@ export function BankAccountsScreen() {
   const { t } = useTranslation();
   const hasLargeText = useHasLargeText();
   const navigation = useNavigation();
-  const { balanceChf } = useActiveAccount();
+  const account = useActiveAccount();
   const canManageBanks = useCanManageBanks();
   const bankAccountsQuery = useBankAccounts();
 
@@ -55,16 +56,20 @@ export function BankAccountsScreen() {
                   bankAccount={bankAccount}
                 />
               ))}
-              <ListGroup>
-                <ListRow
-                  title={t('banking.transactionAccount.title')}
-                  subtitle={t('banking.transactionAccount.balance', {
-                    amount: formatMoney(balanceChf, 'CHF'),
-                  })}
-                  leading={!hasLargeText && <IconTile icon="wallet-outline" />}
-                  onPress={() => navigation.navigate('TransactionAccount')}
-                />
-              </ListGroup>
+              {isTransactionAccountVisible(account) && (
+                <ListGroup>
+                  <ListRow
+                    title={t('banking.transactionAccount.title')}
+                    subtitle={t('banking.transactionAccount.balance', {
+                      amount: formatMoney(account.balanceChf, 'CHF'),
+                    })}
+                    leading={
+                      !hasLargeText && <IconTile icon="wallet-outline" />
+                    }
+                    onPress={() => navigation.navigate('TransactionAccount')}
+                  />
+                </ListGroup>
+              )}
               <Footnote
                 icon="shield-checkmark-outline"
                 text={t('banking.accounts.privacy')}

@@ -92,3 +92,14 @@ it('asks for the address verification before a top-up', async () => {
     await screen.findByText('Verify your address first'),
   ).toBeOnTheScreen();
 });
+
+it('keeps the balance of a disabled account, and offers no top-up', async () => {
+  await renderMovements([buildMovement()], {
+    balanceChf: '50.00',
+    isTransactionAccountEnabled: false,
+  });
+
+  expect(await screen.findByText('CHF 50.00')).toBeOnTheScreen();
+  expect(screen.getByText(/no longer offered/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /Top up by/ })).toBeNull();
+});

@@ -3,11 +3,13 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useActiveAccount } from '../../api/ActiveAccountContext';
 import { useInvalidateAfterEvent } from '../../api/invalidation';
 import { useMovements } from '../../api/transactionAccount';
 import { BlockedBalanceAlert } from '../../components/invoices/BlockedBalanceAlert';
 import { TopUpSheet } from '../../components/invoices/TopUpSheet';
 import { AppBar } from '../../components/ui/AppBar';
+import { InlineAlert } from '../../components/ui/InlineAlert';
 import { ListGroupPlaceholder } from '../../components/ui/ListGroupPlaceholder';
 import {
   LoadingPlaceholder,
@@ -55,12 +57,21 @@ export function TransactionAccountScreen() {
 }
 
 function BalanceHeader() {
+  const { t } = useTranslation();
+  const { isTransactionAccountEnabled } = useActiveAccount();
   const topUpSheet = useDisclosure();
 
   return (
     <View style={styles.header}>
       <BalanceCard onTopUp={topUpSheet.open} />
-      <BlockedBalanceAlert />
+      {isTransactionAccountEnabled ? (
+        <BlockedBalanceAlert />
+      ) : (
+        <InlineAlert
+          title={t('banking.discontinued.title')}
+          message={t('banking.discontinued.body')}
+        />
+      )}
       {topUpSheet.isOpen && <TopUpSheet onClose={topUpSheet.close} />}
     </View>
   );

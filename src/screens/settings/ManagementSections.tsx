@@ -4,6 +4,7 @@ import { useActiveAccount } from '../../api/ActiveAccountContext';
 import { useBankAccounts } from '../../api/bankAccounts';
 import { usePartners } from '../../api/partners';
 import { useTags } from '../../api/tags';
+import { isTransactionAccountVisible } from '../../api/transactionAccount';
 import { ListGroup } from '../../components/ui/ListGroup';
 import { ListRow } from '../../components/ui/ListRow';
 import { Section } from '../../components/ui/Section';
@@ -77,14 +78,16 @@ export function ManagementSections() {
             }
             onPress={() => navigation.navigate('BankAccounts')}
           />
-          <ListRow
-            icon="wallet-outline"
-            title={t('settings.manage.transactionAccount')}
-            {...(isBalanceBelowTitle
-              ? { subtitle: balance }
-              : { value: balance })}
-            onPress={() => navigation.navigate('TransactionAccount')}
-          />
+          {isTransactionAccountVisible(account) && (
+            <ListRow
+              icon="wallet-outline"
+              title={t('settings.manage.transactionAccount')}
+              {...(isBalanceBelowTitle
+                ? { subtitle: balance }
+                : { value: balance })}
+              onPress={() => navigation.navigate('TransactionAccount')}
+            />
+          )}
           <ListRow
             icon="people-outline"
             title={t('settings.manage.partners')}

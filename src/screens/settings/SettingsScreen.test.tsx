@@ -101,3 +101,19 @@ describe('language', () => {
     expect(screen.getByText('Réglages')).toBeOnTheScreen();
   });
 });
+
+it.each([
+  ['0.00', 0],
+  ['0.05', 1],
+])(
+  'with a disabled transaction account and a balance of %s, has %i row for it',
+  async (balanceChf, expectedCount) => {
+    await renderSettings({
+      account: { balanceChf, isTransactionAccountEnabled: false },
+    });
+
+    expect(screen.queryAllByText('Transaction Account')).toHaveLength(
+      expectedCount,
+    );
+  },
+);

@@ -8,6 +8,7 @@ import { useBankAccounts } from '../../../api/bankAccounts';
 import { translateFieldError } from '../../../api/errorMessages';
 import type { InvoiceDetail } from '../../../api/invoices';
 import { useCanManageBanks } from '../../../components/invoices/useCanManageBanks';
+import { Footnote } from '../../../components/ui/Footnote';
 import { IconTile } from '../../../components/ui/IconTile';
 import {
   LoadingPlaceholder,
@@ -38,6 +39,7 @@ export function PaymentSourcePicker({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const canManageBanks = useCanManageBanks();
+  const { isTransactionAccountEnabled } = useActiveAccount();
   const {
     data: bankAccounts,
     isPending,
@@ -93,7 +95,10 @@ export function PaymentSourcePicker({
             <ExpiredSourceCard key={bankAccount.id} bankAccount={bankAccount} />
           ),
         )}
-      {isVisible(TRANSACTION_SOURCE_ID) && (
+      {!isTransactionAccountEnabled && bankAccounts?.length === 0 && (
+        <Footnote text={t('banking.accounts.emptyTitle')} />
+      )}
+      {isTransactionAccountEnabled && isVisible(TRANSACTION_SOURCE_ID) && (
         <TransactionSourceCard
           isSelected={selectedId === TRANSACTION_SOURCE_ID}
           errorCode={transactionAccountError}

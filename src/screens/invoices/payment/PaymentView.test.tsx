@@ -222,3 +222,14 @@ it('links a possible duplicate to the earlier invoice', async () => {
     '/invoices/invoice-0',
   );
 });
+
+it('neither offers nor preselects a disabled transaction account', async () => {
+  await renderInvoiceDetail({
+    account: { balanceChf: '100.00', isTransactionAccountEnabled: false },
+    bankAccounts: [],
+  });
+
+  expect(await screen.findByText('No bank linked yet')).toBeOnTheScreen();
+  expect(screen.queryByText('Transaction Account')).toBeNull();
+  expect(queryPayButton()).toBeDisabled();
+});

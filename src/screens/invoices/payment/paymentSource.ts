@@ -34,7 +34,7 @@ export function resolveSourceId(input: SourceInput): string | null {
   const usableIds = (bankAccounts ?? [])
     .filter(({ status }) => status === 'active')
     .map(({ id }) => id);
-  if (input.debitCents !== null) {
+  if (input.account.isTransactionAccountEnabled && input.debitCents !== null) {
     usableIds.push(TRANSACTION_SOURCE_ID);
   }
 
