@@ -4,6 +4,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 
 from couvert.bank_adapters.files.gateway import FileBankGateway
+from couvert.bank_adapters.sfti.gateway import SftiBankGateway
 from couvert.payments.errors import BankNotReachedError
 from couvert.payments.gateway import (
     Bank,
@@ -22,7 +23,7 @@ class RoutingBankGateway:
     """`collection_account` is None for an operator who has none."""
 
     collection_account: FileBankGateway | None
-    linked_banks: BankGateway
+    linked_banks: SftiBankGateway | BankGateway
 
     def list_banks(self) -> Sequence[Bank]:
         return self.linked_banks.list_banks()
