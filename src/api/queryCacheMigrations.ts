@@ -50,6 +50,7 @@ const VERSION_1_MIGRATIONS: Record<string, z.ZodType | undefined> = {
       access: 'full',
       businessAddress: null,
       forwardingLimitBytes: Number.MAX_SAFE_INTEGER,
+      isTransactionAccountEnabled: true,
       mailRefusal: null,
       // Every member of release 1.0.0 had these.
       permissions: [
