@@ -8,6 +8,8 @@ import { createDocumentServer } from '../../test/documentServer';
 import { ACCOUNT_ID } from '../../test/factories/accounts';
 import { buildDocument, DOCUMENT_ID } from '../../test/factories/documents';
 import { pressButton } from '../../test/formActions';
+import { createMockServer } from '../../test/mockServer';
+import { NO_UPCOMING_DATES } from '../../test/prepareApp';
 import { renderApp, type RenderAppOptions } from '../../test/renderApp';
 import {
   appLockDelaySelected,
@@ -218,6 +220,23 @@ it('asks once when a prompt moves the app to the background, as on Android 10', 
 
   expect(await screen.findByRole('switch', SWITCH)).not.toBeChecked();
   expect(authenticateUser).toHaveBeenCalledTimes(1);
+});
+
+it('asks for the notification permission once, although that prompt covers the app', async () => {
+  const server = createMockServer();
+  server.respond('get', '/me/upcoming-dates', {
+    ...NO_UPCOMING_DATES,
+    hasOpenInvoices: true,
+  });
+  const { services, unlockApp } = await renderLockedApp(60, { server });
+  const { requestPermission } = services.notifications;
+  requestPermission.mockImplementation(async () => {});
+  await unlockApp();
+  await waitFor(() => expect(requestPermission).toHaveBeenCalled());
+
+  await changeAppState('background', 'active');
+
+  expect(requestPermission).toHaveBeenCalledTimes(1);
 });
 
 describe('the setting', () => {

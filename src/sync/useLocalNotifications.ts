@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
 
@@ -29,14 +29,17 @@ export function useLocalNotifications(): void {
     state => selectUserUploads(state, userId).map(({ accountId }) => accountId),
     shallowEqual,
   );
+  const hasRequestedPermission = useRef(false);
   const isGranted = permission === 'granted';
   const shouldRequestPermission =
     permission === 'undetermined' &&
     Boolean(hasOpenInvoices || reminders?.length) &&
     !isContentHidden;
 
+  // The prompt itself covers the app, and Android would show a second one after a denial.
   useEffect(() => {
-    if (shouldRequestPermission) {
+    if (shouldRequestPermission && !hasRequestedPermission.current) {
+      hasRequestedPermission.current = true;
       notifications.requestPermission().catch(crashReporter.recordError);
     }
   }, [shouldRequestPermission, notifications, crashReporter]);

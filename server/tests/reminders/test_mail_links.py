@@ -1,6 +1,7 @@
 """Each notification e-mail links to the page that opens its item in the app."""
 
 import re
+from datetime import timedelta
 from uuid import uuid4
 
 import pytest
@@ -51,6 +52,14 @@ def test_several_due_invoices_link_to_their_list(account, get_linked_path):
 
 def test_failed_payment_links_to_its_invoice(account, invoice, get_linked_path):
     reject_payment(create_accepted_payment(account, invoice), "Account closed")
+
+    assert get_linked_path() == f"invoices/{invoice.id}"
+
+
+def test_overdue_payment_links_to_its_invoice(account, invoice, get_linked_path, time_machine):
+    payment = create_accepted_payment(account, invoice)
+
+    time_machine.move_to(payment.execution_date + timedelta(days=14))
 
     assert get_linked_path() == f"invoices/{invoice.id}"
 
