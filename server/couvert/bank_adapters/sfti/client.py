@@ -7,7 +7,7 @@ from urllib.parse import quote
 
 from requests import Response
 
-from couvert.bank_adapters.sfti.oauth import Tokens, refresh_tokens
+from couvert.bank_adapters.sfti.oauth import Tokens, parse_tokens, refresh_tokens
 from couvert.bank_adapters.sfti.responses import Account, AccountPage, parse_response
 from couvert.bank_adapters.sfti.session import BankSession
 from couvert.payments.consent_tokens import renew_token
@@ -71,11 +71,11 @@ class PaymentClient:
         return response
 
     def _get_tokens(self) -> Tokens:
-        return Tokens.model_validate_json(self._consent.token)
+        return parse_tokens(self._consent.token)
 
     def _renew_tokens(self) -> None:
         def refresh_token(token: str) -> str:
-            tokens = refresh_tokens(self._session, Tokens.model_validate_json(token))
+            tokens = refresh_tokens(self._session, parse_tokens(token))
             return tokens.model_dump_json()
 
         try:

@@ -85,8 +85,8 @@ class SftiBankGateway:
             return ConsentGrant(tokens.model_dump_json(), get_now() + lifetime, accounts)
 
     def revoke_consent(self, bank_id: str, token: str) -> None:
-        with self._open_session(bank_id, user_device=None) as session:
-            oauth.revoke_tokens(session, oauth.Tokens.model_validate_json(token))
+        with self._open_session(bank_id, None) as session, suppress(ConsentExpiredError):
+            oauth.revoke_tokens(session, oauth.parse_tokens(token))
 
     def create_payment(self, consent: Consent, order: PaymentOrder) -> StatusReport:
         if order.is_resubmission:

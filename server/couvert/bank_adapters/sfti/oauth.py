@@ -8,7 +8,7 @@ from urllib.parse import parse_qsl, urlsplit
 
 from authlib.common.urls import add_params_to_uri
 from authlib.integrations.base_client import OAuthError
-from pydantic import BaseModel
+from pydantic import BaseModel, ValidationError
 from requests import HTTPError
 
 from couvert.bank_adapters.sfti.config import Identifier
@@ -29,6 +29,14 @@ class Tokens(BaseModel, hide_input_in_errors=True):
 
 class PushedRequest(BaseModel):
     request_uri: str
+
+
+def parse_tokens(token: str) -> Tokens:
+    """Raise `ConsentExpiredError` for a `token` of an adapter that the operator has replaced."""
+    try:
+        return Tokens.model_validate_json(token)
+    except ValidationError:
+        raise ConsentExpiredError("Another adapter stored the token") from None
 
 
 def create_authorization_url(session: BankSession, request: ConsentRequest) -> str:

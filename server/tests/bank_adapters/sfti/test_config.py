@@ -1,3 +1,6 @@
+import re
+from pathlib import Path
+
 import pytest
 import trustme
 
@@ -84,3 +87,12 @@ def test_repeated_id_is_refused(sfti_server, tmp_path):
 
     with pytest.raises(SystemExit, match="id rigiblick is used more than once"):
         load_bank_configs(tmp_path / "banks.toml")
+
+
+def test_example_of_the_docs_is_valid(sfti_server, tmp_path):
+    page = (Path(__file__).parents[4] / "docs" / "banks.md").read_text()
+    [example] = re.findall(r"```toml\n(.*?)```", page, re.DOTALL)
+    path = tmp_path / "banks.toml"
+    path.write_text(example.replace("/etc/couvert", str(sfti_server.banks_file.parent)))
+
+    assert [bank.id for bank in load_bank_configs(path)] == ["example"]

@@ -98,3 +98,12 @@ def test_failed_refresh_only_delays_a_submission(payment, sfti_bank, fault):
     poll_payment(payment)
 
     assert (payment.notice, len(sfti_bank.submissions)) == ("awaiting_approval", 1)
+
+
+def test_token_of_another_adapter_expires_the_bank_account(payment, bank_account):
+    bank_account.bank_consent.token = "opaque"
+    db.session.commit()
+
+    poll_payment(payment)
+
+    assert (payment.status, bank_account.status) == ("rejected", "expired")
