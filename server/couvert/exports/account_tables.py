@@ -55,7 +55,7 @@ def _describe_user(user: User) -> Cells:
         "name": user.name,
         "email": user.email,
         "birth_date": user.iso_birth_date and date.fromisoformat(user.iso_birth_date),
-        "address": address and f"{address.street}, {address.postal_code} {address.town}",
+        "address": f"{address.street}, {address.postal_code} {address.town}" if address else None,
         "registered_at": user.created_at,
         "terms_accepted_at": user.terms_accepted_at,
         "terms_version": user.terms_version,
@@ -117,7 +117,7 @@ def _describe_payments(account_id: UUID, language: Language) -> Iterator[Cells]:
             "amount": payment.amount,
             "currency": payment.currency,
             "source": describe_source(payment, language),
-            "payer": payment.confirmed_by and payment.confirmed_by.name,
+            "payer": payment.confirmed_by.name if payment.confirmed_by else None,
             "bank_message": payment.bank_message,
         }
         for payment in read_in_batches(statement, [Payment.created_at, Payment.id])

@@ -24,9 +24,11 @@ from tests.factories.documents import (
     create_recent_search,
     create_tag,
 )
+from tests.factories.payment_files import create_payment_file
 from tests.factories.payments import (
     create_accepted_payment,
     create_bank_account,
+    create_invoice,
     create_paid_invoice,
     create_top_up,
 )
@@ -47,6 +49,7 @@ def create_filled_account():
     create_partner(account)
     create_recent_search(get_owner_membership(account))
     create_paid_invoice(account)
+    create_payment_file(get_owner_membership(account), create_invoice(account))
     create_top_up(account, "80.00")
     execute_payment(create_accepted_payment(account))
     upgrade_plan(account.id, Plan.STANDARD)

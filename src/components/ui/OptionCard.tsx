@@ -14,6 +14,7 @@ interface OptionCardProps extends Pick<
   title: string;
   subtitle?: string;
   leading: ReactNode;
+  hasChevron?: boolean;
   isPending?: boolean;
   onPress: () => void;
 }
@@ -22,6 +23,7 @@ export function OptionCard({
   title,
   subtitle,
   leading,
+  hasChevron = true,
   isPending = false,
   disabled = false,
   ...cardProps
@@ -45,7 +47,7 @@ export function OptionCard({
         titleColor={disabled ? 'tertiary' : 'primary'}
       />
       {isPending && <ActivityIndicator aria-hidden color={textColors.accent} />}
-      {!isPending && !disabled && (
+      {!isPending && hasChevron && (
         <Icon name="chevron-forward" size={18} color="tertiary" />
       )}
     </Card>

@@ -55,7 +55,7 @@ def _build_content(transfer: CreditTransfer) -> QrBillContent:
         currency=transfer.currency,
         reference=None if transfer.reference_type is ReferenceType.NON else transfer.reference,
         message=transliterate_text(transfer.unstructured_text),
-        debtor=transfer.ultimate_debtor and _convert_party(transfer.ultimate_debtor),
+        debtor=_convert_party(transfer.ultimate_debtor) if transfer.ultimate_debtor else None,
     )
 
 

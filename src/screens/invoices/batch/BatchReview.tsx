@@ -41,7 +41,10 @@ export function BatchReview({ review, submission }: BatchReviewProps) {
   const [chosenDatesByInvoiceId, setChosenDatesByInvoiceId] = useState<
     Record<string, string>
   >({});
-  const [exportItems, setExportItems] = useState<ExportItem[] | null>(null);
+  const [exportSnapshot, setExportSnapshot] = useState<{
+    items: ExportItem[];
+    excludedCount: number;
+  } | null>(null);
   const draft = resolveBatchDraft({
     review,
     account,
@@ -63,15 +66,16 @@ export function BatchReview({ review, submission }: BatchReviewProps) {
   }
 
   function openEbankingSheet() {
-    setExportItems(
-      review.payable.map(item =>
+    setExportSnapshot({
+      items: review.payable.map(item =>
         createExportItem(item, chosenDatesByInvoiceId[item.invoice.id]),
       ),
-    );
+      excludedCount: review.excluded.length,
+    });
   }
 
   function closeEbankingSheet(hasExported: boolean) {
-    setExportItems(null);
+    setExportSnapshot(null);
     if (hasExported) {
       navigation.goBack();
     }
@@ -137,8 +141,8 @@ export function BatchReview({ review, submission }: BatchReviewProps) {
           onConfirm={confirmDraft}
         />
       )}
-      {exportItems && (
-        <EbankingSheet items={exportItems} onClose={closeEbankingSheet} />
+      {exportSnapshot && (
+        <EbankingSheet {...exportSnapshot} onClose={closeEbankingSheet} />
       )}
     </>
   );

@@ -21,11 +21,17 @@ import { useSharePaymentFile } from './useSharePaymentFile';
 interface EbankingSheetProps {
   /** A snapshot, so that the server refuses a version or a warning that was not shown. */
   items: ExportItem[];
+  /** The selected invoices that the review leaves out. */
+  excludedCount?: number;
   onClose: (hasExported: boolean) => void;
 }
 
 /** "Pay in your own e-banking": the choice of a format, the debtor's IBAN, and the finished file. */
-export function EbankingSheet({ items, onClose }: EbankingSheetProps) {
+export function EbankingSheet({
+  items,
+  excludedCount = 0,
+  onClose,
+}: EbankingSheetProps) {
   const { t } = useTranslation();
   const invoiceExport = buildInvoiceExport(items);
   const creation = useCreatePaymentFile(invoiceExport);
@@ -77,6 +83,7 @@ export function EbankingSheet({ items, onClose }: EbankingSheetProps) {
       {!file && !ibanForm.isOpen && (
         <ExportOptions
           items={items}
+          excludedCount={excludedCount}
           onShareQrBill={() => exportFile(null)}
           onExportFile={ibanForm.open}
           onMarkPaid={markPaid}

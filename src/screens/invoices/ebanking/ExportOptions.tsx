@@ -3,6 +3,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { describeInvoice } from '../../../components/invoices/invoiceTexts';
+import { AppText } from '../../../components/ui/AppText';
 import { Button } from '../../../components/ui/Button';
 import { Checkbox } from '../../../components/ui/Checkbox';
 import { Footnote } from '../../../components/ui/Footnote';
@@ -18,6 +20,7 @@ const CHECKBOX_WARNING_KINDS = ['possible_duplicate', 'new_iban'] as const;
 
 interface ExportOptionsProps {
   items: ExportItem[];
+  excludedCount: number;
   onShareQrBill: () => Promise<void>;
   onExportFile: () => void;
   onMarkPaid: () => void;
@@ -25,6 +28,7 @@ interface ExportOptionsProps {
 
 export function ExportOptions({
   items,
+  excludedCount,
   onShareQrBill,
   onExportFile,
   onMarkPaid,
@@ -42,7 +46,19 @@ export function ExportOptions({
 
   return (
     <>
-      <ExportWarnings items={items} />
+      {items.map(item => (
+        <ItemWarnings
+          key={item.invoice.id}
+          item={item}
+          hasCreditorName={count > 1}
+        />
+      ))}
+      {excludedCount > 0 && (
+        <InlineAlert
+          tone="warning"
+          title={t('ebanking.excluded', { count: excludedCount })}
+        />
+      )}
       {kindsToCheck.map(kind => (
         <Checkbox
           key={kind}
@@ -70,6 +86,7 @@ export function ExportOptions({
             />
           }
           isConfirmation
+          hasChevron={false}
           isPending={qrBillSharing.isPending}
           disabled={isBlocked || qrBillError !== null}
           onPress={() => qrBillSharing.mutate()}
@@ -79,6 +96,7 @@ export function ExportOptions({
           subtitle={t('ebanking.file.subtitle')}
           leading={<IconTile icon="download-outline" />}
           isConfirmation
+          hasChevron={false}
           disabled={isBlocked}
           onPress={onExportFile}
         />
@@ -98,30 +116,27 @@ export function ExportOptions({
   );
 }
 
-interface ExportWarningsProps {
-  items: ExportItem[];
+interface ItemWarningsProps {
+  item: ExportItem;
+  hasCreditorName: boolean;
 }
 
-/** The review behind the sheet shows each warning of a selection. */
-function ExportWarnings({ items }: ExportWarningsProps) {
+function ItemWarnings({
+  item: { invoice, warnings },
+  hasCreditorName,
+}: ItemWarningsProps) {
   const { t } = useTranslation();
-  const count = items.filter(({ warnings }) => warnings.length > 0).length;
-  const [{ invoice, warnings }] = items;
 
-  if (count === 0) {
+  if (warnings.length === 0) {
     return null;
   }
-  if (items.length > 1) {
-    return (
-      <InlineAlert
-        tone="warning"
-        title={t('paySeveral.review.warned', { count })}
-        message={t('ebanking.warningsInReview')}
-      />
-    );
-  }
   return (
-    <View style={styles.group}>
+    <View style={styles.warnings}>
+      {hasCreditorName && (
+        <AppText variant="label" weight="medium" color="secondary">
+          {describeInvoice(invoice, t)}
+        </AppText>
+      )}
       {warnings.map(warning => (
         <InvoiceWarningNotice
           key={warning.kind}
@@ -135,5 +150,6 @@ function ExportWarnings({ items }: ExportWarningsProps) {
 }
 
 const styles = StyleSheet.create({
+  warnings: { gap: spacing.xs },
   group: { gap: spacing.sm },
 });

@@ -75,3 +75,17 @@ it('exports the payable invoices of a review without a linked bank', async () =>
     invoiceIds: [ELECTRICITY.id, HOTEL.id],
   });
 });
+
+it('says how many invoices of the review are left out', async () => {
+  const review = buildPaymentReview([ELECTRICITY], {
+    excluded: [{ invoice: PHONE, reason: 'new_iban' }],
+  });
+  const { server } = await renderPaymentReview({ review });
+  server.respond('get', '/payment-files/defaults', { debtorIban: null });
+
+  await pressButton(/^Pay in your own e-banking/);
+
+  expect(
+    await screen.findByText('1 invoice is left out until you check it'),
+  ).toBeOnTheScreen();
+});
