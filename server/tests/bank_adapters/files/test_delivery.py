@@ -5,9 +5,11 @@ from decimal import Decimal
 import pytest
 from sqlalchemy import delete, text
 
-from couvert.bank_adapters.files.models import SpoolOrder
+from couvert.bank_adapters.files.models import SpoolOrder, find_spool_order
 from couvert.core.clock import ZURICH, get_now, get_today
 from couvert.core.database import db
+from couvert.core.encryption import KeyRing
+from couvert.maintenance.key_rotation import rotate_keys
 from couvert.payments.cancellation import cancel_payment
 from couvert.payments.errors import PaymentNotCancellableError, PaymentOutcomeUnknownError
 from couvert.payments.gateway import get_bank_gateway
@@ -215,6 +217,16 @@ def test_redelivery_repeats_the_same_bytes(file_bank, sent_payment, time_machine
     file_bank.collect_orders()
     first_content, second_content = file_bank.received_files
     assert second_content == first_content
+
+
+def test_stored_file_survives_a_key_rotation(app, settings, file_bank, sent_payment):
+    new_keys = {2: b"n" * 32}
+    app.extensions["key_ring"] = KeyRing(settings.encryption_keys | new_keys, active_version=2)
+
+    rotate_keys()
+
+    app.extensions["key_ring"] = KeyRing(new_keys, active_version=2)
+    assert [find_spool_order(sent_payment.id).content.encode()] == file_bank.received_files
 
 
 def test_refunded_payment_cannot_be_redelivered(file_bank, sent_payment):
