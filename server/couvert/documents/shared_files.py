@@ -2,8 +2,15 @@
 
 from dataclasses import dataclass
 
+from sqlalchemy import case, func
+
 from couvert.documents.models import Document, DocumentSource
 from couvert.extraction.file_types import FileType
+
+# The size of the file that `get_shared_file` returns.
+SHARED_SIZE_BYTES = func.coalesce(
+    case((Document.source == DocumentSource.SCAN, Document.viewer_size_bytes)), Document.size_bytes
+)
 
 
 @dataclass(frozen=True)

@@ -30,7 +30,11 @@ def stream_table(
     yield codecs.BOM_UTF8
     yield _encode_line(translate_label(language, f"column.{name}") for name in columns)
     for row in rows:
-        yield _encode_line(_format_cell(name, row.get(name)) for name in columns)
+        yield encode_row(columns, row)
+
+
+def encode_row(columns: Sequence[str], row: Cells) -> bytes:
+    return _encode_line(_format_cell(name, row.get(name)) for name in columns)
 
 
 def translate_label(language: Language, key: str) -> str:

@@ -6,7 +6,7 @@ from decimal import Decimal
 from couvert.core.clock import ZURICH
 from couvert.core.translations import Language
 from couvert.exports.confirmations import describe_source
-from couvert.exports.csv_format import Cells, stream_table, translate_label
+from couvert.exports.csv_format import Cells, encode_row, stream_table, translate_label
 from couvert.exports.entries import ExportEntry, ExportInvoice
 from couvert.extraction.results import DocumentCategory, VatLine
 from couvert.invoices.models import InvoiceStatus
@@ -21,7 +21,11 @@ _COLUMNS = (
 )
 
 
-def render_index(
+def render_index_header(language: Language) -> bytes:
+    return b"".join(stream_table(_COLUMNS, [], language))
+
+
+def render_index_rows(
     entries: Sequence[ExportEntry],
     documentless_invoices: Sequence[ExportInvoice],
     language: Language,
@@ -38,7 +42,7 @@ def render_index(
         _describe_missing_document(item, language) | _describe_invoice(item, language)
         for item in documentless_invoices
     ]
-    return b"".join(stream_table(_COLUMNS, rows, language))
+    return b"".join(encode_row(_COLUMNS, row) for row in rows)
 
 
 def _describe_entry(entry: ExportEntry, language: Language) -> Cells:

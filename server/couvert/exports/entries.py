@@ -1,15 +1,16 @@
-"""Loads what an export holds: files, invoices and payment confirmations."""
+"""Loads what an export holds, batch by batch: files, invoices and payment confirmations."""
 
 from collections import defaultdict
-from collections.abc import Sequence
+from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
 from itertools import count
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement, Select, func, select
 from sqlalchemy.orm import joinedload, load_only, selectinload
 
 from couvert.core.database import db
+from couvert.core.file_storage import StoredFile, get_stored_file
 from couvert.core.translations import Language
 from couvert.documents.file_names import sanitize_stem
 from couvert.documents.models import Document
@@ -17,6 +18,7 @@ from couvert.documents.queries import DATE_ORDER_COLUMNS
 from couvert.documents.search import resolve_criteria
 from couvert.documents.search_criteria import SearchCriteria
 from couvert.documents.shared_files import SharedFile, get_original_file, get_shared_file
+from couvert.exports import batches
 from couvert.exports.confirmations import select_executed_payments, write_confirmations
 from couvert.extraction.file_types import FileType
 from couvert.invoices.models import Invoice
@@ -24,8 +26,7 @@ from couvert.invoices.search import match_documentless
 from couvert.invoices.selection import HAS_ALTERNATIVE_SLIP
 from couvert.payments.models import Payment
 
-# An export can cover a whole account, so only the columns that it uses are held in memory.
-_DOCUMENT_COLUMNS = load_only(
+DOCUMENT_COLUMNS = load_only(
     Document.title,
     Document.sender_name,
     Document.sender_partner_id,
@@ -57,13 +58,14 @@ class ExportInvoice:
 @dataclass(frozen=True)
 class ExportEntry:
     file_name: str
-    file: SharedFile
+    size_bytes: int
+    file: StoredFile
     document: Document
     invoices: Sequence[ExportInvoice]
 
 
 @dataclass(frozen=True)
-class ExportContent:
+class ExportBatch:
     """`confirmations` maps each file name to its HTML."""
 
     entries: Sequence[ExportEntry]
@@ -71,29 +73,35 @@ class ExportContent:
     confirmations: dict[str, str]
 
 
-def load_content(account_id: UUID, criteria: SearchCriteria, language: Language) -> ExportContent:
-    conditions = resolve_criteria(account_id, criteria)
-    is_exported = Invoice.document_id.in_(select(Document.id).where(*conditions))
-    invoices = _list_invoices(account_id, is_exported | match_documentless(account_id, criteria))
-    invoices_by_document = defaultdict(list)
-    for item in invoices:
-        invoices_by_document[item.invoice.document_id].append(item)
-
+def load_batches(
+    account_id: UUID, criteria: SearchCriteria, language: Language
+) -> Iterator[ExportBatch]:
+    """Yield the documents by date, and then the invoices without a document."""
     used_names: set[str] = set()
-    entries = []
-    for document in list_documents(conditions):
-        file = choose_file(document, criteria)
-        description = " - ".join(filter(None, [document.sender_display_name, document.title]))
-        stem = sanitize_stem(f"{document.sort_date} {description}")
-        name = reserve_name(stem, file.file_type, used_names)
-        entries.append(ExportEntry(name, file, document, invoices_by_document[document.id]))
 
-    payments = [(item.invoice, item.payment) for item in invoices if item.payment]
-    confirmations = {
-        reserve_name(confirmation.file_stem, FileType.PDF, used_names): confirmation.html
-        for confirmation in write_confirmations(account_id, payments, language)
-    }
-    return ExportContent(entries, invoices_by_document[None], confirmations)
+    def name_confirmations(invoices: Sequence[ExportInvoice]) -> dict[str, str]:
+        payments = [(item.invoice, item.payment) for item in invoices if item.payment]
+        return {
+            reserve_name(confirmation.file_stem, FileType.PDF, used_names): confirmation.html
+            for confirmation in write_confirmations(account_id, payments, language)
+        }
+
+    matching_ids = select(Document.id).where(*resolve_criteria(account_id, criteria))
+    for document_ids in _split_ids(matching_ids.order_by(*DATE_ORDER_COLUMNS)):
+        invoices = _list_invoices(account_id, Invoice.document_id.in_(document_ids))
+        invoices_by_document = defaultdict(list)
+        for item in invoices:
+            invoices_by_document[item.invoice.document_id].append(item)
+        entries = [
+            _create_entry(document, invoices_by_document[document.id], criteria, used_names)
+            for document in _list_documents(document_ids)
+        ]
+        yield ExportBatch(entries, [], name_confirmations(invoices))
+
+    documentless_ids = select(Invoice.id).where(match_documentless(account_id, criteria))
+    for invoice_ids in _split_ids(documentless_ids.order_by(Invoice.sort_date)):
+        invoices = _list_invoices(account_id, Invoice.id.in_(invoice_ids))
+        yield ExportBatch([], invoices, name_confirmations(invoices))
 
 
 def choose_file(document: Document, criteria: SearchCriteria) -> SharedFile:
@@ -101,12 +109,34 @@ def choose_file(document: Document, criteria: SearchCriteria) -> SharedFile:
     return get_shared_file(document) if criteria.filters.tax_year else get_original_file(document)
 
 
-def list_documents(conditions: Sequence[ColumnElement[bool]]) -> Sequence[Document]:
+def _split_ids(id_query: Select[UUID]) -> Iterator[list[UUID]]:
+    """Read all ids at once, so that an edit during the download omits and repeats no row."""
+    # One text is read many times faster than one row for each id.
+    id_array = func.array(id_query.scalar_subquery())
+    ids = db.session.scalars(select(func.array_to_string(id_array, " "))).one().split()
+    for start in range(0, len(ids), batches.BATCH_SIZE):
+        yield list(map(UUID, ids[start : start + batches.BATCH_SIZE]))
+
+
+def _create_entry(
+    document: Document,
+    invoices: Sequence[ExportInvoice],
+    criteria: SearchCriteria,
+    used_names: set[str],
+) -> ExportEntry:
+    file = choose_file(document, criteria)
+    description = " - ".join(filter(None, [document.sender_display_name, document.title]))
+    stem = sanitize_stem(f"{document.sort_date} {description}")
+    name = reserve_name(stem, file.file_type, used_names)
+    return ExportEntry(name, file.size_bytes, get_stored_file(file.file_key), document, invoices)
+
+
+def _list_documents(document_ids: Sequence[UUID]) -> Sequence[Document]:
     return db.session.scalars(
         select(Document)
-        .where(*conditions)
+        .where(Document.id.in_(document_ids))
         .order_by(*DATE_ORDER_COLUMNS)
-        .options(_DOCUMENT_COLUMNS)
+        .options(DOCUMENT_COLUMNS)
         .options(selectinload(Document.sender_partner), selectinload(Document.tags))
     ).all()
 

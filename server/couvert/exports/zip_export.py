@@ -1,9 +1,8 @@
 """Streams the originals of a search result, their confirmations and an index as one ZIP file."""
 
 import logging
-import time
-from collections.abc import Iterable, Iterator, Mapping, Sequence
-from dataclasses import dataclass, replace
+from collections.abc import Iterable, Iterator, Mapping
+from dataclasses import replace
 from uuid import UUID
 
 from zipstream import ZipStream
@@ -12,29 +11,15 @@ from couvert.accounts.letterhead import convert_to_pdf
 from couvert.core.clock import get_today
 from couvert.core.file_storage import StoredFile, get_stored_file
 from couvert.core.translations import Language, translate
-from couvert.documents.search import resolve_criteria
 from couvert.documents.search_criteria import SearchCriteria
-from couvert.exports.csv_index import render_index
-from couvert.exports.entries import (
-    ExportContent,
-    choose_file,
-    list_documents,
-    load_content,
-)
+from couvert.exports.batches import load_in_contexts
+from couvert.exports.csv_index import render_index_header, render_index_rows
+from couvert.exports.entries import ExportBatch, ExportEntry, load_batches
 from couvert.exports.originals import list_originals
 
 logger = logging.getLogger(__name__)
 
 INDEX_FILE_NAME = "index.csv"
-# The summary must arrive within the app's request timeout. The download verifies every file.
-MAX_VERIFICATION_SECONDS = 3
-
-
-@dataclass(frozen=True)
-class ExportSummary:
-    document_count: int
-    size_bytes: int
-    unreadable_titles: list[str]
 
 
 def get_export_file_name(criteria: SearchCriteria, language: Language) -> str:
@@ -47,24 +32,6 @@ def get_account_file_name(language: Language) -> str:
     return translate("couvert.exports", language, "account_file_name", date=get_today())
 
 
-def summarize_export(account_id: UUID, criteria: SearchCriteria) -> ExportSummary:
-    """Count the originals that meet `criteria`, and verify them for `MAX_VERIFICATION_SECONDS`."""
-    documents = list_documents(resolve_criteria(account_id, criteria))
-    files = [choose_file(document, criteria) for document in documents]
-    originals = list_originals(account_id, criteria).values()
-    deadline = time.monotonic() + MAX_VERIFICATION_SECONDS
-    return ExportSummary(
-        document_count=len(documents),
-        size_bytes=sum(file.size_bytes for file in files)
-        + sum(item.size_bytes for item in originals),
-        unreadable_titles=[
-            document.title
-            for document, file in zip(documents, files, strict=True)
-            if time.monotonic() < deadline and not get_stored_file(file.file_key).is_readable()
-        ],
-    )
-
-
 def stream_export(
     account_id: UUID,
     criteria: SearchCriteria,
@@ -75,34 +42,32 @@ def stream_export(
 
     Iterating needs no application context.
     """
-    content = load_content(account_id, criteria, language)
-    files = [get_stored_file(entry.file.file_key) for entry in content.entries]
+    batches = load_in_contexts(load_batches(account_id, criteria, language))
     originals = {
         path: get_stored_file(original.file_key)
         for path, original in list_originals(account_id, criteria).items()
     }
-    return _stream_archive(content, files, originals, tables or {}, language)
+    return _stream_archive(batches, originals, tables or {}, language)
 
 
 def _stream_archive(
-    content: ExportContent,
-    files: Sequence[StoredFile],
+    batches: Iterable[ExportBatch],
     originals: Mapping[str, StoredFile],
     tables: Mapping[str, Iterable[bytes]],
     language: Language,
 ) -> Iterator[bytes]:
     """Write the index last, since it names the notices that replace unreadable originals."""
     archive = ZipStream()
-    written_entries = []
-    for entry, file in zip(content.entries, files, strict=True):
-        if file.is_readable():
-            archive.add(file.stream_segments(), entry.file_name, size=entry.file.size_bytes)
-            written_entries.append(entry)
-        else:
-            logger.error("The original of document %s is unreadable", entry.document.id)
-            notice_name = _add_notice(archive, entry.file_name, language)
-            written_entries.append(replace(entry, file_name=notice_name))
-        yield from archive.all_files()
+    index_chunks = [render_index_header(language)]
+    for batch in batches:
+        entries = []
+        for entry in batch.entries:
+            entries.append(_add_entry(archive, entry, language))
+            yield from archive.all_files()
+        for file_name, html in batch.confirmations.items():
+            archive.add(convert_to_pdf(html), file_name)
+            yield from archive.all_files()
+        index_chunks.append(render_index_rows(entries, batch.documentless_invoices, language))
     for path, file in originals.items():
         if file.is_readable():
             archive.add(file.stream_segments(), path)
@@ -110,14 +75,19 @@ def _stream_archive(
             logger.error("The original with file key %s is unreadable", file.file_key)
             _add_notice(archive, path, language)
         yield from archive.all_files()
-    for file_name, html in content.confirmations.items():
-        archive.add(convert_to_pdf(html), file_name)
-        yield from archive.all_files()
     for file_name, chunks in tables.items():
         archive.add(chunks, file_name)
-    index = render_index(written_entries, content.documentless_invoices, language)
-    archive.add(index, INDEX_FILE_NAME)
+    archive.add(iter(index_chunks), INDEX_FILE_NAME, size=sum(map(len, index_chunks)))
     yield from archive.finalize()
+
+
+def _add_entry(archive: ZipStream, entry: ExportEntry, language: Language) -> ExportEntry:
+    """Add the file of `entry` or a notice, and return the entry under the name that was added."""
+    if entry.file.is_readable():
+        archive.add(entry.file.stream_segments(), entry.file_name, size=entry.size_bytes)
+        return entry
+    logger.error("The original of document %s is unreadable", entry.document.id)
+    return replace(entry, file_name=_add_notice(archive, entry.file_name, language))
 
 
 def _add_notice(archive: ZipStream, file_name: str, language: Language) -> str:

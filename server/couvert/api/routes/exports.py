@@ -9,12 +9,12 @@ from couvert.api.schemas.exports import ExportSchema
 from couvert.api.schemas.search import SearchCriteriaInput, SearchCriteriaSchema, create_criteria
 from couvert.documents.search_criteria import SearchCriteria
 from couvert.exports.account_tables import stream_account_tables
+from couvert.exports.summary import summarize_export
 from couvert.exports.tokens import decode_export_token, encode_export_token
 from couvert.exports.zip_export import (
     get_account_file_name,
     get_export_file_name,
     stream_export,
-    summarize_export,
 )
 
 ZIP_MIME_TYPE = "application/zip"
