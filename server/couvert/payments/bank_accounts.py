@@ -6,6 +6,9 @@ from uuid import UUID
 from sqlalchemy import Select, exists, select
 
 from couvert.accounts.events import AccountEvent, emit_account_event
+from couvert.accounts.links import get_open_app_page_url
+from couvert.accounts.mails import queue_member_mails
+from couvert.accounts.models import Account, Role
 from couvert.core.clock import get_now
 from couvert.core.database import db
 from couvert.core.errors import NotFoundError
@@ -53,6 +56,14 @@ def remove_bank_account(account_id: UUID, bank_account_id: UUID) -> None:
     bank_account.bank_consent = None
     publish_bank_account(bank_account)
     release_consent(consent_id)
+    queue_bank_change_mails(bank_account, "bank_removed")
+
+
+def queue_bank_change_mails(bank_account: BankAccount, section: str) -> None:
+    """Send the mail of `section` to the owner and the admins. It cannot be switched off."""
+    account = db.session.get_one(Account, bank_account.account_id)
+    url = get_open_app_page_url()
+    queue_member_mails(account, [Role.OWNER, Role.ADMIN], section, url, bank=bank_account.bank_name)
 
 
 def mark_consent_expired(bank_account: BankAccount) -> None:

@@ -18,7 +18,11 @@ from couvert.core.database import db
 from couvert.core.encryption import compute_keyed_hash
 from couvert.core.errors import CommonFieldError, InvalidInputError
 from couvert.core.translations import Language
-from couvert.payments.bank_accounts import list_bank_accounts, lock_bank_account
+from couvert.payments.bank_accounts import (
+    list_bank_accounts,
+    lock_bank_account,
+    queue_bank_change_mails,
+)
 from couvert.payments.bank_linking import link_bank_accounts
 from couvert.payments.errors import InvalidConsentError
 from couvert.payments.gateway import Bank, ConsentRequest, ConsentResponse, get_bank_gateway
@@ -171,6 +175,7 @@ def _exchange_code(pending: PendingConsent, state: str, code: str, issuer: str |
 def _link_accounts(pending: PendingConsent, consent: BankConsent, ibans: list[str]) -> None:
     pending.bank_account = link_bank_accounts(consent, pending.bank_name, ibans)[0]
     pending.granted_accounts = None
+    queue_bank_change_mails(pending.bank_account, "bank_linked")
 
 
 def _build_result(pending: PendingConsent) -> ConsentResult:

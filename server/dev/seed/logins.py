@@ -28,6 +28,7 @@ from dev.seed.accounts import AccountState, seed_business_account, seed_private_
 from dev.seed.paperwork import add_paperwork
 from dev.seed.postboxes import fill_postbox
 from dev.seed.repeats import add_expense_refund, add_repeats
+from dev.seed.security import add_devices, seed_recovering_user, seed_suspended_user
 
 CONTACTS = (
     PartnerDetails("Flurina Cadalbert", PartnerKind.PERSON, email="flurina@cadalbert.example"),
@@ -39,6 +40,9 @@ def seed_logins() -> None:
     lena = _seed_private_user()
     _seed_business(admin=lena)
     _seed_starter_user()
+    add_devices(lena)
+    seed_recovering_user()
+    seed_suspended_user()
     db.session.commit()
 
 

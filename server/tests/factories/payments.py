@@ -5,8 +5,11 @@ from decimal import Decimal
 from itertools import count
 from uuid import uuid4
 
+from sqlalchemy import delete, select
+
 from couvert.core.clock import get_today
 from couvert.core.database import db
+from couvert.core.models import OutboxMail
 from couvert.extraction.results import PaymentSlip
 from couvert.invoices.queries import list_document_invoices
 from couvert.invoices.slips import save_slips
@@ -59,7 +62,12 @@ def create_invoice(account, document=None, **slip_values):
 
 
 def create_bank_account(account, bank_id="aarhorn"):
-    return scenarios.link_bank_account(get_owner_membership(account), bank_id)
+    """Link a bank account, and discard the e-mail that reports the link."""
+    earlier_mail_ids = db.session.scalars(select(OutboxMail.id)).all()
+    bank_account = scenarios.link_bank_account(get_owner_membership(account), bank_id)
+    db.session.execute(delete(OutboxMail).where(OutboxMail.id.not_in(earlier_mail_ids)))
+    db.session.commit()
+    return bank_account
 
 
 def create_top_up(account, amount):
