@@ -93,7 +93,7 @@ def init_task_queue(app: Flask, settings: Settings, beat_schedule: Mapping[str, 
         task_routes={
             name: {
                 "queue": QUEUE_BY_TASK_NAME.get(name, Queue.DEFAULT).value,
-                "priority": int(Priority.BULK if name in BULK_TASK_NAMES else Priority.NORMAL),
+                "priority": int(_get_default_priority(name)),
             }
             for name in TaskName
         },
@@ -113,5 +113,9 @@ def enqueue_after_commit(
 ) -> None:
     """Enqueue the task `task_name` with `row_ids` once the current transaction commits."""
     task = celery.tasks[task_name]
-    options = {} if priority is None else {"priority": int(priority)}
-    publish_after_commit(lambda: task.apply_async(row_ids, **options))
+    step = _get_default_priority(task_name) if priority is None else priority
+    publish_after_commit(lambda: task.apply_async(row_ids, priority=int(step)))
+
+
+def _get_default_priority(task_name: TaskName) -> Priority:
+    return Priority.BULK if task_name in BULK_TASK_NAMES else Priority.NORMAL
