@@ -10,6 +10,7 @@ function createClient(token: string | null = 'secret') {
   const api = createApiClient({
     baseUrl: 'https://api.couvert.example',
     token,
+    deviceName: 'Téléphone 8',
     onError: jest.fn(),
   });
   return { server, api };
@@ -35,6 +36,12 @@ it('sends no Authorization header without a session', async () => {
   expect(
     (await captureRequestConfig(null)).headers.Authorization,
   ).toBeUndefined();
+});
+
+it('sends the device name in ASCII, which Android requires', async () => {
+  expect((await captureRequestConfig(null)).headers['X-Device-Name']).toBe(
+    'T%C3%A9l%C3%A9phone%208',
+  );
 });
 
 it('limits a request to 15 seconds', async () => {

@@ -18,6 +18,7 @@ from tests.factories.accounts import (
 )
 from tests.support.events import capture_event_names, capture_events
 from tests.support.mailbox import get_wrong_code, list_subjects, read_mail_code
+from tests.support.tasks import run_queued_tasks
 
 OLD_EMAIL = "anna@example.ch"
 NEW_EMAIL = "anna@keller.example"
@@ -176,7 +177,7 @@ def test_invitation_of_the_new_address_to_a_joined_account_ends(user, phone):
     account = create_business_account()
     create_member(account, user=user)
     invitation = invite_member(get_owner_membership(account), NEW_EMAIL, Role.ADMIN, True, uuid4())
-    db.session.commit()
+    run_queued_tasks()
 
     change_email(phone)
 
