@@ -55,7 +55,7 @@ export default defineConfig({
   ],
   webServer: [
     {
-      command: 'node e2e/support/start-server.mjs',
+      command: 'node scripts/dev-server.mjs --reset --no-seed',
       url: `${API_URL}/ready`,
       env: {
         DATABASE_NAME: `couvert_e2e_${API_PORT}`,

@@ -1,30 +1,15 @@
-// Starts the server's processes, Metro and the browser preview. `--reset` reseeds the database.
-import {
-  prepareServer,
-  runProcesses,
-  SERVER_PROCESSES,
-} from './server-processes.mjs';
+// Starts the server, Metro and the browser preview. `--reset` reseeds the database.
+import { runProcesses } from './run-processes.mjs';
 
-const {
-  API_PORT = '8000',
-  SMTP_PORT = '2525',
-  PREVIEW_PORT = '5173',
-  RCT_METRO_PORT = '8081',
-} = process.env;
+const { API_PORT = '8000', PREVIEW_PORT = '5173' } = process.env;
 
-prepareServer(process.argv.slice(2));
-
-console.log(`
-  Preview      http://localhost:${PREVIEW_PORT}   (test logins: dev/README.md)
-  Dev console  http://localhost:${API_PORT}/dev
-  Web app      http://localhost:${API_PORT}/web
-  API          http://localhost:${API_PORT}
-  SMTP         localhost:${SMTP_PORT}
-  Metro        http://localhost:${RCT_METRO_PORT}
-`);
-
+// The bundlers start while the database is being seeded.
 runProcesses([
-  ...SERVER_PROCESSES,
+  {
+    name: 'server',
+    command: `node scripts/dev-server.mjs ${process.argv.slice(2).join(' ')}`,
+    raw: true,
+  },
   { name: 'metro', command: 'react-native start --no-interactive' },
   {
     name: 'preview',
