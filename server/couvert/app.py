@@ -23,8 +23,10 @@ from couvert.documents.forwarding import report_failed_forwarding
 from couvert.ingestion.cli import cli as ingestion_cli
 from couvert.ingestion.txt_resolver import TxtResolver
 from couvert.maintenance.cli import cli as maintenance_cli
+from couvert.monitoring.routes import blueprint as monitoring_blueprint
 from couvert.operator_actions.cli import cli as operator_cli
 from couvert.payments.gateway import BankGateway
+from couvert.restore.cli import cli as restore_cli
 from couvert.subscriptions.cli import cli as subscriptions_cli
 from couvert.task_schedule import BEAT_SCHEDULE
 from couvert.web import init_web
@@ -37,6 +39,7 @@ CLI_GROUPS = (
     ledger_cli,
     maintenance_cli,
     operator_cli,
+    restore_cli,
     subscriptions_cli,
 )
 
@@ -74,4 +77,5 @@ def create_app(settings: Settings, gateways: Gateways) -> Flask:
     init_rate_limits(app, settings)
     init_api(app)
     init_web(app)
+    app.register_blueprint(monitoring_blueprint)
     return app

@@ -42,6 +42,7 @@ INTERVAL_BY_TASK_NAME = {
     TaskName.DELETE_EXPIRED_CREDENTIALS: timedelta(hours=1),
     TaskName.ENQUEUE_DUE_PURGES: timedelta(hours=1),
     TaskName.ENQUEUE_ENDED_PERIODS: timedelta(hours=1),
+    TaskName.ENQUEUE_OVERDUE_BILLS: timedelta(hours=1),
     TaskName.PURGE_EXPIRED_DOCUMENTS: timedelta(hours=1),
 }
 # Without an expiry, a stopped worker would accumulate 1,800 of these tasks an hour.

@@ -24,6 +24,7 @@ FIXED_VALUES: dict[str, object] = {
     "lookup_key": base64.b64encode(b"development-only lookup key.....").decode(),
     "secret_key": "development-only secret key.....",
     "scanning_centre_token": "development-only-scanning-centre-token",
+    "metrics_token": "development-only-metrics-token..",
     "postbox_domain": "couvert.example",
     "mail_from": "no-reply@couvert.example",
     "operator_email": "operator@office.couvert.example",
@@ -32,12 +33,16 @@ FIXED_VALUES: dict[str, object] = {
     "operator_building_number": "7",
     "operator_postal_code": "3011",
     "operator_town": "Bern",
+    "operator_vat_number": "CHE-123.456.788",
+    "app_store_url": "https://www.couvert.example/app/ios",
+    "play_store_url": "https://www.couvert.example/app/android",
     "help_url": "https://www.couvert.example/{language}/help",
     "terms_url": "https://www.couvert.example/{language}/terms",
     "privacy_url": "https://www.couvert.example/{language}/privacy",
     "collection_iban": "CH6307990000471100815",
     "collection_qr_iban": "CH0331990000471100815",
     "billing_iban": create_iban("CH", "31990000471100900"),
+    "billing_account_iban": create_iban("CH", "07990000471100900"),
 }
 
 

@@ -14,3 +14,7 @@ def format_money(amount: Decimal, currency: str) -> str:
 
 def format_chf(amount: Decimal) -> str:
     return format_money(amount, "CHF")
+
+
+def format_percent(rate: Decimal) -> str:
+    return f"{rate.normalize():f}%"

@@ -4,14 +4,14 @@ from functools import partial
 
 from jinja2 import Environment, PackageLoader, StrictUndefined
 
-from couvert.accounts.formats import format_chf, format_date
+from couvert.accounts.formats import format_chf, format_date, format_percent
 from couvert.core.config import get_settings
 from couvert.core.translations import Language, translate
 
 _environment = Environment(
     loader=PackageLoader("couvert", "."), autoescape=True, undefined=StrictUndefined
 )
-_environment.filters.update(chf=format_chf, date=format_date)
+_environment.filters.update(chf=format_chf, date=format_date, percent=format_percent)
 
 
 def render_letter(feature: str, template_name: str, language: Language, **values: object) -> bytes:

@@ -1,5 +1,6 @@
 """Listing, changing and revoking the members of an account."""
 
+import logging
 from uuid import UUID
 
 from sqlalchemy import or_, select
@@ -10,8 +11,10 @@ from couvert.accounts.events import AccountEvent, emit_account_event, emit_membe
 from couvert.accounts.models import MemberAccess, Membership, MembershipStatus, Role
 from couvert.accounts.permissions import Permission, has_permission, require_permission
 from couvert.accounts.queries import lock_account
-from couvert.core.database import db
+from couvert.core.database import db, run_after_commit
 from couvert.core.errors import CommonFieldError, InvalidInputError, NotFoundError
+
+logger = logging.getLogger(__name__)
 
 
 def list_members(actor: Membership) -> list[Membership]:
@@ -148,3 +151,5 @@ def mark_revoked(member: Membership) -> None:
     emit_account_event(member.account_id, AccountEvent.MEMBER_CHANGED, member.id)
     if member.user_id is not None:
         emit_membership_revoked(member.account_id, member.user_id)
+        # After a restore, the operator repeats the revocation from this line.
+        run_after_commit(lambda: logger.info("Member revoked", extra={"id": member.id}))

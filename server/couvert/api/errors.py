@@ -1,5 +1,6 @@
 """Maps exceptions to HTTP statuses and to the error format `{code, message, fields}`."""
 
+import errno
 import logging
 from collections.abc import Iterator
 from http import HTTPStatus
@@ -36,6 +37,7 @@ def register_error_handlers(app: Flask) -> None:
     app.register_error_handler(HTTPException, handle_http_exception)
     app.register_error_handler(OperationalError, handle_lost_connection)
     app.register_error_handler(RedisError, handle_lost_connection)
+    app.register_error_handler(OSError, handle_full_volume)
 
 
 def get_error_status(error: ApplicationError) -> int:
@@ -70,6 +72,14 @@ def handle_http_exception(exception: HTTPException) -> Response:
 def handle_lost_connection(error: Exception) -> Response:
     logger.error("PostgreSQL or Redis is unavailable", exc_info=error)
     return handle_application_error(errors.UnavailableError("A backing service is unavailable"))
+
+
+def handle_full_volume(error: OSError) -> Response:
+    """A quota, or a lack of inodes, refuses a write although the volume reports free space."""
+    if error.errno not in (errno.ENOSPC, errno.EDQUOT):
+        raise error
+    logger.error("The volume is full", exc_info=error)
+    return handle_application_error(errors.UnavailableError("The volume is full"))
 
 
 def _convert_validation_error(error: ValidationError) -> errors.InvalidInputError:

@@ -12,6 +12,7 @@ from werkzeug.exceptions import RequestEntityTooLarge
 
 from couvert.api.blueprint import ApiBlueprint
 from couvert.api.errors import handle_application_error
+from couvert.core.file_storage import require_free_space
 from couvert.extraction.errors import InputRefusedError, RefusalReason
 from couvert.extraction.limits import MAX_FILE_BYTES, MEGABYTE
 from couvert.ingestion.errors import FileTooLargeError
@@ -36,8 +37,10 @@ def accept_uploads(blueprint: ApiBlueprint) -> None:
 
 
 def read_upload(file: FileStorage) -> bytes:
-    """Return the content of `file`. Unlike `read`, `getvalue` does not copy the buffer."""
+    """Return the content of `file`, or raise `UnavailableError` if the volume is full."""
+    require_free_space()
     assert isinstance(file.stream, BytesIO)
+    # Unlike `read`, this does not copy the buffer.
     return file.stream.getvalue()
 
 

@@ -7,6 +7,7 @@ from flask import Flask
 from flask_smorest import Api
 
 from couvert.api.access import SECURITY_SCHEMES, init_access
+from couvert.api.app_version import require_supported_app
 from couvert.api.errors import register_error_handlers
 from couvert.api.response_marker import add_response_marker
 from couvert.api.routes import BLUEPRINTS
@@ -42,6 +43,7 @@ def init_api(app: Flask) -> None:
         api.register_blueprint(blueprint)
     init_access(app)
     register_error_handlers(app)
+    app.before_request(require_supported_app)
     app.after_request(add_response_marker)
     register_socket_handlers()
 

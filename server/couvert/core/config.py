@@ -1,5 +1,6 @@
 """Settings, read from environment variables and validated at start."""
 
+import re
 from datetime import time
 from decimal import Decimal
 from typing import Annotated, Literal, Self, TypeVar
@@ -17,8 +18,10 @@ from pydantic import (
 )
 from pydantic_settings import BaseSettings, SettingsError
 from stdnum import iban
+from stdnum.ch import uid
 
 KEY_SIZE_BYTES = 32
+APP_VERSION_PATTERN = r"^[0-9]{1,4}\.[0-9]{1,4}\.[0-9]{1,4}$"
 
 
 def _check_key_size(key: bytes) -> bytes:
@@ -32,6 +35,10 @@ def _check_rate_limit(rate_limit: str) -> str:
     return rate_limit
 
 
+def _format_vat_number(value: str) -> str:
+    return uid.format(uid.validate(re.sub(r"(?i)(MWST|TVA|IVA)\s*$", "", value)))
+
+
 RateLimit = Annotated[str, AfterValidator(_check_rate_limit)]
 Key = Annotated[Base64Bytes, AfterValidator(_check_key_size)]
 KeyVersion = Annotated[int, Field(ge=1, le=65535)]
@@ -42,6 +49,7 @@ RegularSwissIban = Annotated[Iban, Field(pattern=r"^(CH|LI)\d\d([^3]|3[^01])")]
 EmailAddress = Annotated[str, Field(pattern=r"^[^@\s]+@[^@\s]+$")]
 RequiredText = Annotated[str, Field(pattern=r"\S")]
 PageUrl = Annotated[str, Field(pattern=r"^https?://[^/\s]+\S*$")]
+VatNumber = Annotated[str, AfterValidator(_format_vat_number)]
 Price = Annotated[Decimal, Field(gt=0, decimal_places=2)]
 
 
@@ -52,12 +60,14 @@ class Settings(BaseSettings):
     redis_url: str = Field(pattern=r"^rediss?://", repr=False)
     redis_key_prefix: str = "couvert"
     storage_directory: DirectoryPath
+    storage_reserve_megabytes: int = Field(default=500, ge=0)
 
     encryption_keys: dict[KeyVersion, Key] = Field(repr=False)
     encryption_key_version: KeyVersion = 1
     lookup_key: Key = Field(repr=False)
     secret_key: Secret
     scanning_centre_token: Secret
+    metrics_token: str | None = Field(default=None, min_length=32, repr=False)
 
     public_base_url: str = Field(pattern=r"^https?://[^/]+$")
     app_link_base_url: str = Field(default="couvert://", pattern=r"/$")
@@ -78,18 +88,26 @@ class Settings(BaseSettings):
     operator_building_number: str
     operator_postal_code: RequiredText
     operator_town: RequiredText
+    operator_vat_number: VatNumber
     # "{language}" in one of these is replaced by de, fr, it or en.
     help_url: PageUrl
     terms_url: PageUrl
     privacy_url: PageUrl
     terms_version: RequiredText = "1"
+    minimum_app_version: str | None = Field(default=None, pattern=APP_VERSION_PATTERN)
+    app_store_url: PageUrl | None = None
+    play_store_url: PageUrl | None = None
 
     # The collection account holds the users' top-ups. Statements name it by its regular IBAN;
-    # payers use its QR-IBAN. Subscription bills are paid to the operator's own QR-IBAN.
+    # payers use its QR-IBAN. Subscription bills are paid to the operator's own account,
+    # whose QR-IBAN is `billing_iban`.
     transaction_account_enabled: bool = True
     collection_iban: RegularSwissIban | None = None
     collection_qr_iban: QrIban | None = None
     billing_iban: QrIban
+    billing_account_iban: RegularSwissIban
+    # The prices include it.
+    vat_rate_percent: Decimal = Field(default=Decimal("8.1"), gt=0, lt=100, decimal_places=2)
     standard_price_chf: Price = Decimal("119.00")
     premium_price_chf: Price = Decimal("239.00")
 
@@ -120,6 +138,18 @@ class Settings(BaseSettings):
                 "COLLECTION_IBAN and COLLECTION_QR_IBAN are required "
                 "unless TRANSACTION_ACCOUNT_ENABLED is false"
             )
+        return self
+
+    @model_validator(mode="after")
+    def check_billing_account(self) -> Self:
+        if self.billing_account_iban == self.collection_iban:
+            raise ValueError("BILLING_ACCOUNT_IBAN must differ from COLLECTION_IBAN")
+        return self
+
+    @model_validator(mode="after")
+    def check_store_urls(self) -> Self:
+        if self.minimum_app_version and not (self.app_store_url and self.play_store_url):
+            raise ValueError("MINIMUM_APP_VERSION requires APP_STORE_URL and PLAY_STORE_URL")
         return self
 
     @model_validator(mode="after")

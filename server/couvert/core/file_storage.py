@@ -6,6 +6,7 @@ is shorter, and may be empty. The file key and the segment index are the associa
 a truncated, reordered or swapped file fails to decrypt.
 """
 
+import os
 import shutil
 from collections.abc import Iterable, Iterator
 from dataclasses import dataclass
@@ -16,6 +17,7 @@ from uuid import UUID, uuid4
 from couvert.core.atomic_files import TEMPORARY_SUFFIX, sync_directory, write_atomically
 from couvert.core.config import get_settings
 from couvert.core.encryption import CIPHERTEXT_OVERHEAD, DecryptionError, KeyRing, get_key_ring
+from couvert.core.errors import UnavailableError
 
 SEGMENT_SIZE = 1024 * 1024
 
@@ -46,6 +48,23 @@ class StoredFile:
         except (OSError, DecryptionError):
             return False
         return True
+
+
+def get_free_bytes() -> int:
+    return shutil.disk_usage(get_settings().storage_directory).free
+
+
+def require_free_space() -> None:
+    """Refuse new documents while only the reserve is free, which their renditions need.
+
+    Raises:
+        UnavailableError: If the volume is full, or not mounted.
+    """
+    settings = get_settings()
+    if not os.access(settings.storage_directory, os.W_OK):
+        raise UnavailableError("STORAGE_DIRECTORY is not writable")
+    if get_free_bytes() <= settings.storage_reserve_megabytes * 1024**2:
+        raise UnavailableError("STORAGE_DIRECTORY has less than STORAGE_RESERVE_MEGABYTES free")
 
 
 def store_file(account_id: UUID, content: bytes | memoryview) -> str:

@@ -13,13 +13,14 @@ from werkzeug.middleware.proxy_fix import ProxyFix
 from couvert.core.config import Settings, get_settings
 from couvert.core.database import db
 from couvert.core.logs import ExceptionInfo, request_id
+from couvert.core.request_metrics import record_request
 
 logger = logging.getLogger(__name__)
 
 # Routes that receive a file raise `request.max_content_length` before they read the body.
 DEFAULT_MAX_CONTENT_LENGTH = 1024 * 1024
-# The probes of a load balancer bypass the TLS proxy. They carry no credentials.
-PROBE_PATHS = ("/health", "/ready")
+# A load balancer's probes and Prometheus address one host, and bypass the TLS proxy.
+PROBE_PATHS = ("/health", "/ready", "/metrics")
 
 
 class InMemoryUploadRequest(Request):
@@ -87,6 +88,8 @@ def add_security_headers(response: Response) -> Response:
 
 def log_request(response: Response) -> Response:
     response.headers["X-Request-Id"] = str(request_id.get())
+    duration_seconds = time.perf_counter() - g.start_time
+    record_request(response, duration_seconds)
     # The rule, unlike the URL, contains no token and no search query.
     logger.info(
         "%s %s",
@@ -94,7 +97,7 @@ def log_request(response: Response) -> Response:
         request.url_rule,
         extra={
             "status": response.status_code,
-            "duration_ms": round((time.perf_counter() - g.start_time) * 1000),
+            "duration_ms": round(duration_seconds * 1000),
         },
     )
     return response

@@ -53,3 +53,5 @@ class TaskName(StrEnum):
     ENQUEUE_UNDELIVERED_BILLS = auto()
     CLOSE_PERIOD = auto()
     ENQUEUE_ENDED_PERIODS = auto()
+    COLLECT_BILLS = auto()
+    ENQUEUE_OVERDUE_BILLS = auto()

@@ -1,5 +1,6 @@
 """Removes an account's rows and files once its deletion is due."""
 
+import logging
 from datetime import timedelta
 from enum import StrEnum
 from uuid import UUID
@@ -12,7 +13,7 @@ from couvert.accounts.redirecting import stop_redirecting
 from couvert.auth.users import lock_user
 from couvert.core.clock import get_now
 from couvert.core.config import get_settings
-from couvert.core.database import db
+from couvert.core.database import db, run_after_commit
 from couvert.core.file_storage import delete_account_files
 from couvert.core.mail import queue_mail
 from couvert.core.task_names import TaskName
@@ -21,6 +22,8 @@ from couvert.deletion.login_purge import erase_private_details
 from couvert.deletion.models import PendingFilePurge
 from couvert.payments.retention import has_unsettled_payment
 from couvert.payments.revocations import revoke_account_consents
+
+logger = logging.getLogger(__name__)
 
 DELAY_NOTIFICATION_INTERVAL = timedelta(days=7)
 
@@ -75,6 +78,8 @@ def purge_account(account_id: UUID) -> None:
             )
         )
     db.session.delete(account)
+    # After a restore, the operator repeats the purge from this line.
+    run_after_commit(lambda: logger.info("Account purged", extra={"id": account_id}))
     # Deleting files cannot be rolled back, so it follows the commit and is retried from this row.
     db.session.add(PendingFilePurge(id=account_id))
     db.session.flush()

@@ -1,5 +1,6 @@
 """Removes a user's personal details and login."""
 
+import logging
 from uuid import UUID
 
 from sqlalchemy import delete
@@ -13,8 +14,10 @@ from couvert.auth.models import User
 from couvert.auth.session_events import emit_profile_changed
 from couvert.auth.sessions import revoke_user_sessions
 from couvert.core.clock import get_now
-from couvert.core.database import db
+from couvert.core.database import db, run_after_commit
 from couvert.core.mail import queue_mail
+
+logger = logging.getLogger(__name__)
 
 
 def erase_private_details(user: User) -> None:
@@ -39,3 +42,5 @@ def purge_login(user_id: UUID) -> None:
     queue_mail(build_account_mail(user.email, user.language, "login_deleted", None))
     revoke_user_sessions(user_id)
     db.session.delete(user)
+    # After a restore, the operator repeats the purge from this line.
+    run_after_commit(lambda: logger.info("Login purged", extra={"id": user_id}))

@@ -10,6 +10,7 @@ from uuid import UUID
 
 from couvert.core.config import get_settings
 from couvert.core.encryption import compute_keyed_hash
+from couvert.core.file_storage import require_free_space
 from couvert.core.mail_marker import MARKER_HEADER, contains_marker
 from couvert.documents.models import Document, DocumentSource
 from couvert.extraction.file_types import FileType
@@ -38,7 +39,9 @@ def deliver_message(account_id: UUID, raw_message: bytes) -> list[Document]:
     Raises:
         InputRefusedError: If `raw_message` exceeds a limit on messages.
         PlanLimitError: If its documents exceed a limit of the plan.
+        UnavailableError: If the volume is full.
     """
+    require_free_space()
     own_mail = OwnMailFilter(contains_marker, MARKER_HEADER, get_settings().mail_from)
     files = parse_message(raw_message, own_mail)
     if not files:

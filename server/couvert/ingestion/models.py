@@ -6,7 +6,7 @@ from sqlalchemy import Uuid
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
-from couvert.core.database import AccountId, Base
+from couvert.core.database import AccountId, Base, CreatedAt
 from couvert.core.encrypted_types import EncryptedText
 from couvert.documents.models import DocumentId
 
@@ -28,6 +28,7 @@ class ExtractionJob(Base):
     # A job of `flask ingestion reprocess` changes no title, invoice or extraction status.
     is_reprocessing: Mapped[bool] = mapped_column(server_default="false")
     enqueued_at: Mapped[datetime]
+    created_at: Mapped[CreatedAt]
 
 
 class PendingBody(Base):

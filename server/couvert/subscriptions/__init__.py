@@ -1,1 +1,1 @@
-"""Paid plans: upgrade, yearly renewal, cancellation and their QR-bills."""
+"""Paid plans: upgrade, yearly renewal, cancellation, and their QR-bills and collection."""

@@ -1,7 +1,6 @@
 """Renders a subscription's QR-bill and delivers it to the account's postbox."""
 
 import re
-from datetime import timedelta
 from uuid import UUID
 
 from couvert.accounts.letterhead import render_letter
@@ -14,21 +13,16 @@ from couvert.core.translations import Language, translate
 from couvert.documents.models import DocumentSource
 from couvert.ingestion.intake import IncomingDocument, ingest_document
 from couvert.ledger.top_up_instructions import get_operator_party
-from couvert.subscriptions.models import SubscriptionBill
+from couvert.subscriptions.models import PAYMENT_TERM, SubscriptionBill
 from couvert.swiss_payments.qr_bill_image import (
     QrBillContent,
     QrBillParty,
     render_payment_part_svg,
 )
-from couvert.swiss_payments.references import create_qr_reference
+from couvert.swiss_payments.swico import format_billing_information
 
-PAYMENT_TERM = timedelta(days=30)
 # Banks refuse a Swiss QR code with characters outside its Latin character set.
 UNPERMITTED_CHARACTER = re.compile(r"[^\u0020-\u007e\u00a0-\u017f\u0218-\u021b€]")
-
-
-def get_bill_reference(bill: SubscriptionBill) -> str:
-    return create_qr_reference(str(bill.number))
 
 
 def deliver_bill(bill_id: UUID) -> None:
@@ -68,7 +62,6 @@ def _render_bill(bill: SubscriptionBill, account: Account, language: Language) -
         recipient_name=account.name,
         address=address,
         letter_date=bill.issue_date,
-        due_date=bill.issue_date + PAYMENT_TERM,
         bill=bill,
         payment_part_svg=render_payment_part_svg(content, language),
     )
@@ -81,14 +74,28 @@ def _build_qr_bill_content(
         iban=get_settings().billing_iban,
         creditor=get_operator_party(),
         amount=bill.amount_chf,
-        reference=get_bill_reference(bill),
+        reference=bill.reference,
         message=f"Couvert {bill.plan.title()}",
+        billing_information=_format_billing_information(bill),
         debtor=QrBillParty(
             _restrict_characters(debtor_name),
             address.postal_code,
             _restrict_characters(address.town),
             _restrict_characters(address.street),
         ),
+    )
+
+
+def _format_billing_information(bill: SubscriptionBill) -> str:
+    if bill.vat_rate is None:
+        return ""
+    return format_billing_information(
+        invoice_number=bill.number,
+        invoice_date=bill.issue_date,
+        vat_number=get_settings().operator_vat_number,
+        service_period=(bill.period_start, bill.period_end),
+        vat_rate=bill.vat_rate,
+        net_term_days=PAYMENT_TERM.days,
     )
 
 

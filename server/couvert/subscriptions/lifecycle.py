@@ -19,17 +19,21 @@ from couvert.core.task_names import TaskName
 from couvert.core.task_queue import enqueue_after_commit
 from couvert.subscriptions.models import Subscription, SubscriptionBill
 from couvert.subscriptions.pricing import UPGRADES, build_bill, build_upgrade_bill
+from couvert.subscriptions.queries import find_subscription, list_overdue_bills
 
 
 def upgrade_plan(account_id: UUID, plan: Plan) -> None:
     """Apply `plan` at once, bill its first year, and confirm it to the owner and the admins.
 
     Raises:
-        ConflictError: If `plan` is not above the current plan, as when a form is sent twice.
+        ConflictError: If `plan` is not above the current plan, as when a form is sent twice,
+            or if a bill is overdue.
     """
     account = lock_account(account_id)
     if plan not in UPGRADES[account.plan]:
         raise ConflictError(f"{plan} is not an upgrade from {account.plan}")
+    if list_overdue_bills(account_id):
+        raise ConflictError(f"Account {account_id} has an overdue bill")
     bill = build_upgrade_bill(account, plan)
     set_plan(account_id, plan)
     db.session.add(Subscription(account_id=account_id, period_end=bill.period_end))
@@ -52,10 +56,6 @@ def set_plan(account_id: UUID, plan: Plan) -> None:
     if not PLAN_LIMITS[plan].allows_redirecting:
         stop_redirecting(account_id)
     emit_account_event(account_id, AccountEvent.ACCOUNT_CHANGED)
-
-
-def find_subscription(account_id: UUID) -> Subscription | None:
-    return db.session.get(Subscription, account_id)
 
 
 def set_cancellation(account_id: UUID, is_cancelled: bool) -> Subscription | None:

@@ -4,13 +4,12 @@ from datetime import date, timedelta
 from decimal import Decimal
 
 from dateutil.relativedelta import relativedelta
-from sqlalchemy import select
 
 from couvert.accounts.models import Account, Plan
 from couvert.core.clock import get_today
 from couvert.core.config import get_settings
-from couvert.core.database import db
-from couvert.subscriptions.models import Subscription, SubscriptionBill
+from couvert.subscriptions.models import GRACE_PERIOD, PAYMENT_TERM, SubscriptionBill
+from couvert.subscriptions.queries import find_subscription, get_latest_bill
 
 DAYS_PER_YEAR = 365
 NO_CHARGE = Decimal("0.00")
@@ -38,9 +37,11 @@ def build_bill(
         plan=plan,
         price_chf=get_yearly_price(plan),
         credit_chf=credit_chf,
+        vat_rate=get_settings().vat_rate_percent,
         period_start=period_start,
         period_end=period_start + relativedelta(years=1) - timedelta(days=1),
         issue_date=get_today(),
+        deadline=get_today() + PAYMENT_TERM + GRACE_PERIOD,
     )
 
 
@@ -51,11 +52,10 @@ def build_upgrade_bill(account: Account, plan: Plan) -> SubscriptionBill:
 
 
 def _compute_credit(account: Account) -> Decimal:
-    subscription = db.session.get(Subscription, account.id)
+    subscription = find_subscription(account.id)
     if subscription is None:
         return NO_CHARGE
-    bills = select(SubscriptionBill).filter_by(account_id=account.id)
-    latest_bill = db.session.scalars(bills.order_by(SubscriptionBill.number.desc()).limit(1)).one()
+    latest_bill = get_latest_bill(account.id)
     unused_days = (subscription.renewal_date - get_today()).days
     credited_days = max(0, min(unused_days, DAYS_PER_YEAR))
     return round(latest_bill.price_chf * credited_days / DAYS_PER_YEAR, 2)

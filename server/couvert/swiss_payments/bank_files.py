@@ -9,6 +9,7 @@ from zipfile import BadZipFile, ZipFile
 
 from couvert.swiss_payments import pain002
 from couvert.swiss_payments.camt.parser import parse_camt
+from couvert.swiss_payments.camt.periods import StatementPeriod, parse_statement_periods
 from couvert.swiss_payments.camt.transactions import CamtTransaction, MessageType
 from couvert.swiss_payments.xml_messages import InvalidMessageError, parse_document
 
@@ -18,10 +19,11 @@ MAX_UNPACKED_BYTES = 500 * 1000 * 1000
 
 @dataclass(frozen=True)
 class BankMessage:
-    """A camt message has `transactions`, and a pain.002 message has `statuses`."""
+    """A camt message has `transactions` and `periods`, and a pain.002 message has `statuses`."""
 
     name: str
     transactions: list[CamtTransaction] = field(default_factory=list)
+    periods: list[StatementPeriod] = field(default_factory=list)
     statuses: list[pain002.OrderStatus] = field(default_factory=list)
 
 
@@ -53,9 +55,9 @@ def _unpack_archive(path: Path, content: bytes) -> Iterator[tuple[str, bytes]]:
 
 def _parse_message(name: str, content: bytes) -> BankMessage:
     try:
-        _, message_type = parse_document(content, *MessageType, pain002.MESSAGE_TYPE)
+        root, message_type = parse_document(content, *MessageType, pain002.MESSAGE_TYPE)
         if message_type == pain002.MESSAGE_TYPE:
             return BankMessage(name, statuses=pain002.parse_pain002(content))
-        return BankMessage(name, transactions=parse_camt(content))
+        return BankMessage(name, parse_camt(content), parse_statement_periods(root))
     except InvalidMessageError as error:
         raise InvalidMessageError(f"{name}: {error}") from error

@@ -17,6 +17,7 @@ _INVOICE_NUMBER_TAG = "10"
 _INVOICE_DATE_TAG = "11"
 _VAT_NUMBER_TAG = "30"
 _VAT_RATES_TAG = "32"
+_SERVICE_PERIOD_TAG = "31"
 _CONDITIONS_TAG = "40"
 
 
@@ -57,6 +58,27 @@ def parse_billing_information(line: str) -> BillingInformation:
         vat_number=_parse_vat_number(values_by_tag.get(_VAT_NUMBER_TAG, "")),
         vat_rates=_parse_vat_rates(values_by_tag.get(_VAT_RATES_TAG, "")),
     )
+
+
+def format_billing_information(
+    *,
+    invoice_number: int,
+    invoice_date: date,
+    vat_number: str,
+    service_period: tuple[date, date],
+    vat_rate: Decimal,
+    net_term_days: int,
+) -> str:
+    """Return the line of a bill with one `vat_rate`, in percent, and a Swiss `vat_number`."""
+    values_by_tag = {
+        _INVOICE_NUMBER_TAG: invoice_number,
+        _INVOICE_DATE_TAG: f"{invoice_date:%y%m%d}",
+        _VAT_NUMBER_TAG: re.sub(r"\D", "", vat_number),
+        _SERVICE_PERIOD_TAG: "".join(f"{day:%y%m%d}" for day in service_period),
+        _VAT_RATES_TAG: f"{vat_rate.normalize():f}",
+        _CONDITIONS_TAG: f"0:{net_term_days}",
+    }
+    return _PREFIX + "".join(f"/{tag}/{value}" for tag, value in values_by_tag.items())
 
 
 def _parse_vat_number(value: str) -> str | None:

@@ -5,7 +5,7 @@ from uuid import uuid4
 
 from flask import request, session, url_for
 
-from couvert.accounts.formats import format_chf, format_date
+from couvert.accounts.formats import format_chf, format_date, format_percent
 from couvert.accounts.plans import BYTES_PER_GIGABYTE, PLAN_LIMITS
 from couvert.core.config import get_settings
 from couvert.core.translations import Language, translate
@@ -59,6 +59,9 @@ def get_page_context() -> dict[str, object]:
         "client_id": uuid4(),
         "plan_limits": PLAN_LIMITS,
         "get_yearly_price": get_yearly_price,
+        "vat_rate": get_settings().vat_rate_percent,
+        "vat_number": get_settings().operator_vat_number,
+        "format_percent": format_percent,
         "format_chf": format_chf,
         "format_date": format_date,
         "format_size": partial(format_size, language),

@@ -11,8 +11,9 @@ from couvert.accounts.permissions import Permission, has_permission, require_per
 from couvert.accounts.plans import INITIAL_PLANS
 from couvert.accounts.queries import get_membership, list_memberships
 from couvert.core.errors import ConflictError
-from couvert.subscriptions.lifecycle import find_subscription, set_cancellation, upgrade_plan
+from couvert.subscriptions.lifecycle import set_cancellation, upgrade_plan
 from couvert.subscriptions.pricing import UPGRADES, build_upgrade_bill
+from couvert.subscriptions.queries import find_plan_end, find_subscription, list_overdue_bills
 from couvert.web.login import get_signed_in_user, redirect_to_sign_in, require_login
 
 UPGRADE_RULE = "/upgrade/<any(standard, premium):plan>"
@@ -34,13 +35,17 @@ def show_plans(account_id: UUID) -> str:
     account = membership.account
     can_manage_plan = has_permission(membership, Permission.MANAGE_PLAN)
     initial_plan = INITIAL_PLANS[account.type]
+    sees_bills = has_permission(membership, Permission.VIEW_ALL_MAIL)
+    overdue_bills = list_overdue_bills(account_id) if sees_bills else []
     return render_template(
         "web/plans.html",
         account=account,
         memberships=list_memberships(user.id),
         subscription=find_subscription(account_id),
         plans=(initial_plan, *UPGRADES[initial_plan]),
-        upgrades=UPGRADES[account.plan] if can_manage_plan else (),
+        plan_end=find_plan_end(account) if sees_bills else None,
+        overdue_bills=overdue_bills,
+        upgrades=UPGRADES[account.plan] if can_manage_plan and not overdue_bills else (),
         can_manage_plan=can_manage_plan,
     )
 
@@ -48,7 +53,7 @@ def show_plans(account_id: UUID) -> str:
 @blueprint.get(UPGRADE_RULE)
 def show_upgrade_form(account_id: UUID, plan: str) -> ResponseReturnValue:
     account = _get_managed_account(account_id)
-    if Plan(plan) not in UPGRADES[account.plan]:
+    if Plan(plan) not in UPGRADES[account.plan] or list_overdue_bills(account_id):
         return _redirect_to_plans(account_id)
     bill = build_upgrade_bill(account, Plan(plan))
     return render_template("web/upgrade.html", account=account, bill=bill)
@@ -59,7 +64,7 @@ def submit_upgrade(account_id: UUID, plan: str) -> ResponseReturnValue:
     try:
         upgrade_plan(_get_managed_account(account_id).id, Plan(plan))
     except ConflictError:
-        # The form was sent twice, or another admin was first. The page shows the current plan.
+        # The page shows why: the plan is already active, or a bill is overdue.
         return _redirect_to_plans(account_id)
     flash("upgraded")
     return _redirect_to_plans(account_id)

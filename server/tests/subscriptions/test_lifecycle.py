@@ -8,8 +8,10 @@ from couvert.accounts.models import Plan, RedirectStatus
 from couvert.core.clock import get_now
 from couvert.core.database import db
 from couvert.core.errors import ConflictError
+from couvert.subscriptions.collection import set_paid_amount
 from couvert.subscriptions.lifecycle import set_cancellation, upgrade_plan
 from couvert.subscriptions.models import SubscriptionBill
+from couvert.subscriptions.queries import get_latest_bill
 from couvert.subscriptions.tasks import enqueue_ended_periods
 from tests.factories.accounts import create_account, create_business_account
 from tests.support.tasks import pop_queued_tasks, run_queued_tasks
@@ -37,6 +39,7 @@ def run_renewal(time_machine):
 
 def subscribe_account(account):
     upgrade_plan(account.id, Plan.STANDARD)
+    set_paid_amount(get_latest_bill(account.id), Decimal("119.00"))
     db.session.commit()
     pop_queued_tasks()
     return account

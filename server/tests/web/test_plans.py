@@ -3,9 +3,10 @@ from datetime import UTC, datetime, timedelta
 import pytest
 from sqlalchemy import select
 
-from couvert.accounts.models import Role
+from couvert.accounts.models import Plan, Role
 from couvert.accounts.queries import get_owner
 from couvert.core.database import db
+from couvert.subscriptions.lifecycle import upgrade_plan
 from couvert.subscriptions.models import SubscriptionBill
 from tests.factories.accounts import (
     create_business_account,
@@ -15,6 +16,7 @@ from tests.factories.accounts import (
 )
 from tests.support.events import capture_events
 from tests.support.mailbox import list_subjects
+from tests.support.tasks import run_queued_tasks
 
 
 @pytest.fixture
@@ -144,3 +146,22 @@ def test_expired_session_buys_nothing(browser, account, time_machine):
 
     assert "Your session has ended, and nothing was changed." in browser.text
     assert account.plan == "starter"
+
+
+def test_upgrade_form_shows_the_vat(browser, account):
+    open_plan_page(browser, account)
+
+    browser.follow_link("Upgrade to Standard")
+
+    assert "Includes 8.1% VAT (CHE-123.456.788 VAT) CHF 8.92" in browser.text
+
+
+def test_overdue_bill_replaces_the_upgrade(browser, account, time_machine):
+    upgrade_plan(account.id, Plan.STANDARD)
+    run_queued_tasks()
+    time_machine.shift(timedelta(days=31))
+
+    open_plan_page(browser, account)
+
+    assert "is overdue, with CHF 119.00 open" in browser.text
+    assert "Upgrade to Premium" not in browser.text

@@ -1,17 +1,25 @@
 from couvert.accounts.links import get_user_plan_page_url
 from couvert.accounts.mail_refusals import find_mail_refusal
 from couvert.accounts.models import Membership
-from couvert.accounts.permissions import get_permissions, needs_address_verification
+from couvert.accounts.permissions import (
+    Permission,
+    get_permissions,
+    has_permission,
+    needs_address_verification,
+)
 from couvert.accounts.plans import PLAN_LIMITS, STARTER_UPLOAD_LIMIT
 from couvert.core.config import get_settings
 from couvert.core.mail import get_attachment_limit_bytes
 from couvert.ledger.reversals import sum_uncovered_reversals
+from couvert.subscriptions.queries import find_plan_end
 
 
 def describe_account(membership: Membership) -> dict[str, object]:
     """Return the values of `AccountSchema`: the account as the holder of `membership` sees it."""
     account = membership.account
     limits = PLAN_LIMITS[account.plan]
+    # An unpaid bill is a document, which a member with assigned access does not see.
+    sees_bills = has_permission(membership, Permission.VIEW_ALL_MAIL)
     return {
         "id": account.id,
         "type": account.type,
@@ -24,6 +32,7 @@ def describe_account(membership: Membership) -> dict[str, object]:
         "permissions": get_permissions(membership),
         "needs_address_verification": needs_address_verification(membership),
         "plan": account.plan,
+        "plan_end": find_plan_end(account) if sees_bills else None,
         "starter_uploads_used": account.starter_uploads_used,
         "starter_upload_limit": STARTER_UPLOAD_LIMIT,
         "storage_used_bytes": account.storage_used_bytes,

@@ -24,6 +24,7 @@ from couvert.api.schemas.personal_details import (
 )
 from couvert.api.schemas.profile import PasswordConfirmation, PasswordConfirmationSchema
 from couvert.auth.postal_address import PostalAddress
+from couvert.subscriptions.queries import PlanEndCause
 
 
 class MailRefusalSchema(ResponseSchema):
@@ -31,6 +32,13 @@ class MailRefusalSchema(ResponseSchema):
 
     cause = EnumField(MailRefusalCause)
     refused_at = fields.DateTime()
+
+
+class PlanEndSchema(ResponseSchema):
+    """After lastDay, the account returns to its first plan."""
+
+    last_day = fields.Date()
+    cause = EnumField(PlanEndCause)
 
 
 class AccountSchema(ResponseSchema):
@@ -47,6 +55,7 @@ class AccountSchema(ResponseSchema):
     permissions = fields.List(EnumField(Permission))
     needs_address_verification = fields.Boolean()
     plan = EnumField(Plan)
+    plan_end = fields.Nested(PlanEndSchema, allow_none=True)
     starter_uploads_used = fields.Integer()
     starter_upload_limit = fields.Integer()
     storage_used_bytes = fields.Integer()

@@ -2,7 +2,9 @@
 
 from collections import Counter
 from collections.abc import Mapping
+from enum import StrEnum
 from pathlib import Path
+from typing import TypeVar
 from uuid import UUID
 
 import click
@@ -11,14 +13,17 @@ from couvert.bank_adapters.files.redelivery import request_redelivery
 from couvert.bank_adapters.files.status_import import StatusOutcome, import_status
 from couvert.core.database import db
 from couvert.ledger.review import list_unmatched_transactions
-from couvert.ledger.statement_import import ImportOutcome, import_transactions
+from couvert.ledger.statement_import import import_transactions
 from couvert.payments.cli import cli, commit_or_report_error
 from couvert.payments.debits import reconcile_debits
 from couvert.payments.reconciliation import refund_returned_payments
+from couvert.subscriptions.statement_import import import_billing_messages, is_billing_account
 from couvert.swiss_payments.bank_files import BankMessage, read_bank_file
 from couvert.swiss_payments.xml_messages import InvalidMessageError
 
 __all__ = ["cli"]
+
+OutcomeT = TypeVar("OutcomeT", bound=StrEnum)
 
 
 @cli.command("import")
@@ -34,6 +39,7 @@ def import_files(paths: tuple[Path, ...]) -> None:
         raise click.ClickException(str(error)) from error
     # Bookings come first, so that a payment with a debit is not refunded for a rejection.
     _import_bookings([message for message in messages if not message.statuses])
+    _import_billing_account(messages)
     _import_statuses([message for message in messages if message.statuses])
     click.echo(f"Transactions to review: {len(list_unmatched_transactions())}")
 
@@ -49,12 +55,24 @@ def redeliver_file(payment_id: UUID) -> None:
 
 def _import_bookings(messages: list[BankMessage]) -> None:
     for message in messages:
-        outcome_counts = import_transactions(message.transactions)
+        transactions = [
+            item for item in message.transactions if not is_billing_account(item.account_iban)
+        ]
+        if message.transactions and not transactions:
+            continue
+        outcome_counts = import_transactions(transactions)
         db.session.commit()
-        _print_summary(message, outcome_counts)
+        _print_summary(message.name, outcome_counts)
     with commit_or_report_error():
         click.echo(f"Debits matched to payments: {reconcile_debits()}")
         click.echo(f"Returned payments refunded: {refund_returned_payments()}")
+
+
+def _import_billing_account(messages: list[BankMessage]) -> None:
+    outcome_counts = import_billing_messages(messages)
+    db.session.commit()
+    if outcome_counts:
+        _print_summary("Billing account", outcome_counts)
 
 
 def _import_statuses(messages: list[BankMessage]) -> None:
@@ -63,11 +81,9 @@ def _import_statuses(messages: list[BankMessage]) -> None:
         for status in message.statuses:
             outcome_counts[import_status(status)] += 1
             db.session.commit()
-        _print_summary(message, outcome_counts)
+        _print_summary(message.name, outcome_counts)
 
 
-def _print_summary(
-    message: BankMessage, outcome_counts: Mapping[ImportOutcome, int] | Mapping[StatusOutcome, int]
-) -> None:
+def _print_summary(name: str, outcome_counts: Mapping[OutcomeT, int]) -> None:
     summary = ", ".join(f"{count} {outcome}" for outcome, count in outcome_counts.items())
-    click.echo(f"{message.name}: {summary or 'no transactions'}")
+    click.echo(f"{name}: {summary or 'no transactions'}")

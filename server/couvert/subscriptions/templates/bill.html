@@ -24,9 +24,15 @@
       <tr><td>{{ t("bill.credit") }}</td><td>− {{ bill.credit_chf | chf }}</td></tr>
     {% endif %}
     <tr class="total"><td>{{ t("bill.total") }}</td><td>{{ bill.amount_chf | chf }}</td></tr>
+    {% if bill.vat_rate %}
+      <tr class="note">
+        <td>{{ t("bill.vat", rate=bill.vat_rate | percent, number=settings.operator_vat_number) }}</td>
+        <td>{{ bill.vat_chf | chf }}</td>
+      </tr>
+    {% endif %}
   </table>
   <p>
-    <strong>{{ t("bill.due_date", date=due_date | date) }}</strong><br>
+    <strong>{{ t("bill.due_date", date=bill.due_date | date) }}</strong><br>
     <span class="note">{{ t("bill.renewal") }}</span>
   </p>
   <img class="payment-part" src="data:image/svg+xml,{{ payment_part_svg | urlencode }}" alt="">

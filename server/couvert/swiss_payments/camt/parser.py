@@ -57,10 +57,10 @@ def parse_camt(content: bytes) -> list[CamtTransaction]:
 def _parse_entry(
     entry: Element, message_type: MessageType, file_digest: str, account_iban: str
 ) -> list[CamtTransaction]:
-    amount, currency = _parse_amount(entry, "Amt")
+    amount, currency = parse_amount(entry, "Amt")
     booking_text = find_text(entry, "AddtlNtryInf") or ""
     batch_sizes = find_texts(entry, "NtryDtls/Btch/NbOfTxs")
-    booking_date = _parse_date(entry, "BookgDt")
+    booking_date = parse_date(entry, "BookgDt/Dt", "BookgDt/DtTm")
     total = CamtTransaction(
         message_type=message_type,
         file_digest=file_digest,
@@ -72,7 +72,7 @@ def _parse_entry(
         is_reversal=find_text(entry, "RvslInd") in ("true", "1"),
         reference=find_reference_in_text(booking_text),
         booking_date=booking_date,
-        value_date=_parse_date(entry, "ValDt") or booking_date,
+        value_date=parse_date(entry, "ValDt/Dt", "ValDt/DtTm") or booking_date,
         entry_id=find_text(entry, "AcctSvcrRef"),
         transaction_id=None,
         uetr=None,
@@ -161,13 +161,13 @@ def _parse_detail_amount(details: Element, total: CamtTransaction) -> tuple[Deci
     """A converted transfer states several amounts. The one in the entry's currency was booked."""
     paths = _list_amount_paths(details)
     for path in paths:
-        amount, currency = _parse_amount(details, path)
+        amount, currency = parse_amount(details, path)
         if currency == total.currency:
             return amount, currency
-    return _parse_amount(details, paths[0]) if paths else (total.amount, total.currency)
+    return parse_amount(details, paths[0]) if paths else (total.amount, total.currency)
 
 
-def _parse_amount(parent: Element, path: str) -> tuple[Decimal, str]:
+def parse_amount(parent: Element, path: str) -> tuple[Decimal, str]:
     """Return the amount at `path`, with two decimals, and its currency."""
     text = require_text(parent, path)
     currency = find_elements(parent, path)[0].get("Ccy", "")
@@ -187,9 +187,9 @@ def _parse_direction(text: str) -> Direction:
         raise InvalidMessageError(f"CdtDbtInd must be CRDT or DBIT, got {text!r}") from error
 
 
-def _parse_date(entry: Element, path: str) -> date | None:
-    text = find_text(entry, f"{path}/Dt", f"{path}/DtTm")
+def parse_date(parent: Element, *paths: str) -> date | None:
+    text = find_text(parent, *paths)
     try:
         return date.fromisoformat(text[:10]) if text else None
     except ValueError as error:
-        raise InvalidMessageError(f"{path} must be an ISO 8601 date, got {text!r}") from error
+        raise InvalidMessageError(f"{paths[0]} must be an ISO 8601 date, got {text!r}") from error

@@ -41,6 +41,7 @@
     </article>
   {% endfor %}
 </div>
+<p class="muted">{{ t("plans.vat", rate=format_percent(vat_rate), number=vat_number) }}</p>
 <ul class="columns billing-facts">
   {% for fact, icon_name in (("immediate", "flash"), ("bill", "qr-code"), ("renewal", "calendar")) %}
     <li class="cluster">

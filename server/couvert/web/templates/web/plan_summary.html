@@ -29,9 +29,15 @@
       <progress value="{{ account.storage_used_bytes }}" max="{{ limits.storage_bytes }}" aria-hidden="true"></progress>
     </div>
   </div>
+  {% set is_ending_unpaid = plan_end and plan_end.cause == "unpaid_bill" %}
+  {% if is_ending_unpaid %}
+    <p><span class="pill tone-warning">{{ t("account.ends_unpaid", date=format_date(plan_end.last_day)) }}</span></p>
+  {% endif %}
   {% if subscription and subscription.is_cancelled %}
     <div class="row">
-      <span class="pill tone-warning">{{ t("account.ends", date=format_date(subscription.period_end)) }}</span>
+      {% if not is_ending_unpaid %}
+        <span class="pill tone-warning">{{ t("account.ends", date=format_date(subscription.period_end)) }}</span>
+      {% endif %}
       {% if can_manage_plan %}
         <form method="post" action="{{ url_for('web.plans.resume_plan', account_id=account.id) }}">
           {{ render_csrf_field() }}
@@ -41,7 +47,9 @@
     </div>
   {% elif subscription %}
     <div class="row">
-      <span class="pill tone-success">{{ t("account.renews", date=format_date(subscription.renewal_date)) }}</span>
+      {% if not is_ending_unpaid %}
+        <span class="pill tone-success">{{ t("account.renews", date=format_date(subscription.renewal_date)) }}</span>
+      {% endif %}
       {% if can_manage_plan %}
         <a class="button text tone-danger" href="{{ url_for('web.plans.show_cancellation_form', account_id=account.id) }}">
           {{ t("account.cancel") }}

@@ -20,6 +20,9 @@
   {% endif %}
   {% include "web/messages.html" %}
   {% if not can_manage_plan %}{{ render_alert(t("account.read_only"), "info") }}{% endif %}
+  {% for bill in overdue_bills %}
+    {{ render_alert(t("account.overdue", number=bill.number, amount=format_chf(bill.open_chf)), "info", "warning") }}
+  {% endfor %}
   {% include "web/plan_summary.html" %}
   {% include "web/plan_comparison.html" %}
 {% endblock %}

@@ -19,6 +19,10 @@
       </div>
     {% endif %}
     <div class="row total"><dt>{{ t("upgrade.total") }}</dt><dd>{{ format_chf(bill.amount_chf) }}</dd></div>
+    <div class="row">
+      <dt>{{ t("upgrade.vat", rate=format_percent(bill.vat_rate), number=vat_number) }}</dt>
+      <dd>{{ format_chf(bill.vat_chf) }}</dd>
+    </div>
   </dl>
   {{ render_alert(t("upgrade.terms"), "qr-code") }}
   <form method="post">

@@ -1,0 +1,1 @@
+"""Steps after a database restore, which undoes every change since its backup."""

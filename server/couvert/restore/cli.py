@@ -1,0 +1,67 @@
+"""`flask restore …`"""
+
+from datetime import datetime
+from uuid import UUID
+
+import click
+from flask.cli import AppGroup
+
+from couvert.accounts.members import mark_revoked
+from couvert.accounts.models import Account, Membership, Role
+from couvert.auth.models import User
+from couvert.core.clock import get_now
+from couvert.core.database import db
+from couvert.restore import preparation
+
+cli = AppGroup("restore", help="Repeat or contain what a database restore has undone.")
+
+ids_argument = click.argument("row_ids", metavar="ID...", nargs=-1, required=True, type=click.UUID)
+
+
+@cli.command("prepare")
+def prepare_database() -> None:
+    """End all sessions and invitations, guard against second payments, and postpone deletions."""
+    preparation.prepare_restored_database()
+    db.session.commit()
+    click.echo("The database is prepared")
+
+
+@cli.command("revoke-members")
+@ids_argument
+def revoke_members(row_ids: tuple[UUID, ...]) -> None:
+    """Revoke again the memberships of the log lines "Member revoked"."""
+    for row_id in row_ids:
+        member = db.session.get(Membership, row_id)
+        if member is None:
+            click.echo(f"{row_id}: not in the backup")
+        elif member.role == Role.OWNER:
+            raise click.ClickException(
+                f"{row_id} owns account {member.account_id}; run 'operator transfer-account' first"
+            )
+        else:
+            mark_revoked(member)
+            db.session.commit()
+            click.echo(f"{row_id}: revoked")
+
+
+@cli.command("purge")
+@ids_argument
+def schedule_purges(row_ids: tuple[UUID, ...]) -> None:
+    """Purge again the ids of the log lines "Account purged" and "Login purged", within an hour."""
+    for row_id in row_ids:
+        row = db.session.get(Account, row_id) or db.session.get(User, row_id)
+        if row is None:
+            click.echo(f"{row_id}: not in the backup")
+        else:
+            row.deletion_due_at = get_now()
+            db.session.commit()
+            click.echo(f"{row_id}: due for its purge")
+
+
+@cli.command("notify-users")
+@click.argument("backup_time", type=click.DateTime(["%Y-%m-%dT%H:%M%z"]))
+def notify_users(backup_time: datetime) -> None:
+    """Tell every user that changes since BACKUP_TIME, such as 2027-01-09T14:30+01:00, are lost."""
+    user_count = preparation.notify_users(backup_time)
+    db.session.commit()
+    click.echo(f"Users notified: {user_count}")
