@@ -5,6 +5,7 @@ import axios, {
   HttpStatusCode,
   isAxiosError,
 } from 'axios';
+import { APP_VERSION } from '../config/appVersion';
 import {
   ApiError,
   convertAxiosError,
@@ -92,6 +93,7 @@ export function createApiClient({
 
   function createHeaders(accountId?: string): Record<string, string> {
     return {
+      'X-App-Version': APP_VERSION,
       ...(token && { Authorization: `Bearer ${token}` }),
       ...(deviceName && { 'X-Device-Name': encodeURIComponent(deviceName) }),
       ...(accountId && { 'X-Account-Id': accountId }),

@@ -2,6 +2,7 @@ import { onlineManager } from '@tanstack/react-query';
 import { Buffer } from 'buffer';
 
 import { createMemoryFileStore } from '../../test/createMemoryFileStore';
+import { APP_VERSION } from '../config/appVersion';
 import { createApiClient } from './client';
 import { downloadApiFile } from './downloads';
 
@@ -43,7 +44,11 @@ it('sends the token and the account id', async () => {
 
   expect(files.downloadFile.mock.calls[0][0]).toMatchObject({
     url: 'https://api.couvert.test/documents/1/pdf',
-    headers: { Authorization: 'Bearer token', 'X-Account-Id': 'account-1' },
+    headers: {
+      'X-App-Version': APP_VERSION,
+      Authorization: 'Bearer token',
+      'X-Account-Id': 'account-1',
+    },
   });
 });
 

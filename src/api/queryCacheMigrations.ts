@@ -59,6 +59,7 @@ const VERSION_1_MIGRATIONS: Record<string, z.ZodType | undefined> = {
         'manage_directory',
         'view_all_mail',
       ],
+      planEnd: null,
       redirectAddress: null,
       uncoveredReversalChf: '0.00',
       visibilityVersion: 0,

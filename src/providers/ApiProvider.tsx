@@ -23,6 +23,7 @@ import {
 import { useServices } from '../context/ServicesContext';
 import { useSession } from '../context/SessionContext';
 import { useToast } from '../context/ToastContext';
+import { UpdateRequiredScreen } from '../screens/update/UpdateRequiredScreen';
 import { eraseOfflineFiles } from '../services/offlineFiles';
 import {
   type ConnectionMonitor,
@@ -77,6 +78,7 @@ function SessionClients({ monitor, persister, children }: SessionClientsProps) {
   const { session, endSession } = useSession();
   const { showInfoToast } = useToast();
   const isMounted = useRef(false);
+  const [isUpdateRequired, setIsUpdateRequired] = useState(false);
   const [queryClient] = useState(createQueryClient);
   const [api] = useState(() =>
     createApiClient({
@@ -98,6 +100,9 @@ function SessionClients({ monitor, persister, children }: SessionClientsProps) {
 
   function handleError(error: ApiError) {
     monitor.reportError(error);
+    if (error.code === 'app_update_required') {
+      setIsUpdateRequired(true);
+    }
     // A late response to an ended session must not end the next one.
     if (!session || !isMounted.current) {
       return;
@@ -114,7 +119,12 @@ function SessionClients({ monitor, persister, children }: SessionClientsProps) {
     }
   }
 
-  const content = <ApiContext value={api}>{children}</ApiContext>;
+  // Unmounting `children` stops their requests. The session, the uploads and the drafts stay stored.
+  const content = isUpdateRequired ? (
+    <UpdateRequiredScreen onRetry={() => setIsUpdateRequired(false)} />
+  ) : (
+    <ApiContext value={api}>{children}</ApiContext>
+  );
 
   if (!session) {
     return (

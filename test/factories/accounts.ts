@@ -49,6 +49,7 @@ export function buildAccount(overrides: Partial<Account> = {}): Account {
     ],
     needsAddressVerification: false,
     plan: 'free',
+    planEnd: null,
     starterUploadsUsed: 0,
     starterUploadLimit: 25,
     storageUsedBytes: 0,

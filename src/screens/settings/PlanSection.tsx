@@ -14,6 +14,7 @@ import { formatFileSize } from '../../i18n/fileSize';
 import { useStarterAllowance } from '../../sync/uploadHooks';
 import type { StarterAllowance } from '../../sync/uploadQuota';
 import { spacing } from '../../theme/tokens';
+import { formatDate } from '../../utils/dates';
 import { RedirectingRow } from './RedirectingRow';
 
 export function PlanSection() {
@@ -35,7 +36,13 @@ export function PlanSection() {
           <ListRow
             icon="ribbon-outline"
             title={t(`common.plans.${account.plan}`)}
-            subtitle={t('settings.plan.managedInWebApp')}
+            subtitle={
+              account.planEnd
+                ? t(`settings.plan.ends.${account.planEnd.cause}`, {
+                    date: formatDate(account.planEnd.lastDay),
+                  })
+                : t('settings.plan.managedInWebApp')
+            }
             onPress={managePlan}
           />
         )}

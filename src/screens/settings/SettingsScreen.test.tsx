@@ -117,3 +117,17 @@ it.each([
     );
   },
 );
+
+it.each([
+  ['cancelled', 'Ends on 09.04.2027'],
+  ['unpaid_bill', 'Ends on 09.04.2027 unless its invoice is paid'],
+] as const)(
+  'shows the last day of a plan that ends as %s',
+  async (cause, text) => {
+    await renderSettings({
+      account: { plan: 'premium', planEnd: { lastDay: '2027-04-09', cause } },
+    });
+
+    expect(screen.getByText(text)).toBeOnTheScreen();
+  },
+);
