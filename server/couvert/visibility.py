@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement, false, select
 from sqlalchemy.orm import with_loader_criteria
 
 from couvert.accounts.models import Membership
@@ -12,7 +12,7 @@ from couvert.core.row_filters import set_row_filters
 from couvert.documents.models import Document, DocumentTag, Tag, TagAuthor
 from couvert.invoices.models import Invoice
 from couvert.invoices.repeat_models import InvoiceRepeat
-from couvert.partners.models import Partner
+from couvert.partners.models import Partner, PartnerAlias
 from couvert.payments.models import Payment
 
 
@@ -44,6 +44,8 @@ def _build_conditions(user_id: UUID | None) -> dict[type[Base], ColumnElement[bo
         Invoice: Invoice.document_id.in_(document_ids) | (Invoice.added_by_id == user_id),
         InvoiceRepeat: InvoiceRepeat.added_by_id == user_id,
         Partner: Partner.id.in_(sender_ids) | (Partner.added_by_id == user_id),
+        # Aliases decide the partner of hidden mail, so a new partner must not replace one.
+        PartnerAlias: false(),
         Payment: Payment.invoice_id.in_(select(Invoice.id).correlate(None)),
         Tag: Tag.id.in_(used_tag_ids) | Tag.id.in_(entered_tag_ids),
     }

@@ -21,7 +21,7 @@ from couvert.partners.models import IdentifierKind, Partner
 
 
 def change_partner(document: Document, actor_id: UUID, partner_id: UUID | None) -> None:
-    """Link the locked `document`, and its sender's later mail, to `partner_id` or to no partner.
+    """Link the locked `document` to `partner_id` or to no partner.
 
     Raises:
         PartnerNotFoundError: If `partner_id` is not a partner of the document's account.
@@ -36,6 +36,10 @@ def change_partner(document: Document, actor_id: UUID, partner_id: UUID | None) 
         emit_document_changed(document)
         emit_to_viewers(account_id, [document], AccountEvent.PARTNER_LIST_CHANGED)
 
+
+def apply_partner_to_sender(document: Document) -> None:
+    """Give the partner of `document`, or its lack of one, to its sender's other mail."""
+    account_id, partner = document.account_id, document.sender_partner
     identifiers = get_sender_identifiers(document)
     if document.is_invoice or _is_passed_on(account_id, identifiers):
         # A service can mail the bills of many creditors, and a partner the letters of others.

@@ -17,7 +17,7 @@ from couvert.exports.batches import read_in_batches
 from couvert.exports.confirmations import describe_source
 from couvert.exports.csv_format import Cells, stream_table, translate_label
 from couvert.ledger.models import TransactionMovement
-from couvert.partners.models import Partner
+from couvert.partners.directory import get_visible_details, list_partners
 from couvert.payments.models import Payment
 from couvert.swiss_payments.iban import format_iban
 from couvert.swiss_payments.references import format_reference
@@ -36,12 +36,12 @@ _MOVEMENT_COLUMNS = ("booking_date", "kind", "amount", "currency", "creditor", "
 
 
 def stream_account_tables(membership: Membership, user: User) -> dict[str, Iterator[bytes]]:
-    """Return the CSV files by name. Iterating reads the rows, and needs no application context."""
+    """Return the CSV files by name. Iterating needs no application context."""
     account_id, language = membership.account_id, user.language
     tables: dict[str, tuple[Sequence[str], Iterable[Cells]]] = {
         "profile.csv": (_PROFILE_COLUMNS, [_describe_user(user)]),
         "comments.csv": (_COMMENT_COLUMNS, _describe_comments(account_id)),
-        "partners.csv": (_PARTNER_COLUMNS, _describe_partners(account_id, language)),
+        "partners.csv": (_PARTNER_COLUMNS, _describe_partners(membership, language)),
         "payments.csv": (_PAYMENT_COLUMNS, _describe_payments(account_id, language)),
     }
     if has_permission(membership, Permission.VIEW_ALL_MAIL):
@@ -86,16 +86,17 @@ def _describe_comments(account_id: UUID) -> Iterator[Cells]:
     )
 
 
-def _describe_partners(account_id: UUID, language: Language) -> Iterator[Cells]:
-    statement = select(Partner).filter_by(account_id=account_id)
+def _describe_partners(membership: Membership, language: Language) -> Iterator[Cells]:
+    partners = list_partners(membership.account_id)
+    partner_details = [get_visible_details(partner, membership) for partner in partners]
     return (
         {
-            "name": partner.name,
-            "kind": translate_label(language, f"partner_kind.{partner.kind}"),
-            "iban": partner.iban and format_iban(partner.iban),
-            "email": partner.email,
+            "name": details.name,
+            "kind": translate_label(language, f"partner_kind.{details.kind}"),
+            "iban": details.iban and format_iban(details.iban),
+            "email": details.email,
         }
-        for partner in read_in_batches(statement, [Partner.created_at, Partner.id])
+        for details in partner_details
     )
 
 

@@ -7,11 +7,12 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, select
 from sqlalchemy.dialects.postgresql import distinct_on
 
+from couvert.accounts.models import Membership
 from couvert.core.database import db
 from couvert.invoices.changes import hash_iban
 from couvert.invoices.models import Invoice, InvoiceField, InvoiceFieldChange, InvoiceStatus
 from couvert.invoices.queries import get_invoice
-from couvert.partners.directory import get_partner
+from couvert.partners.directory import get_partner, get_visible_details
 from couvert.partners.models import Partner
 
 MAX_RECENT_INVOICE_COUNT = 100
@@ -32,12 +33,14 @@ class Template:
     changes: Sequence[InvoiceFieldChange] = ()
 
 
-def get_template(account_id: UUID, invoice_id: UUID | None, partner_id: UUID | None) -> Template:
+def get_template(
+    membership: Membership, invoice_id: UUID | None, partner_id: UUID | None
+) -> Template:
     """Return the template of `invoice_id`, else that of `partner_id`, else an empty one."""
     if invoice_id:
-        return create_invoice_template(get_invoice(account_id, invoice_id))
+        return create_invoice_template(get_invoice(membership.account_id, invoice_id))
     if partner_id:
-        return _create_partner_template(get_partner(account_id, partner_id))
+        return _create_partner_template(get_partner(membership.account_id, partner_id), membership)
     return Template({})
 
 
@@ -85,30 +88,31 @@ def list_recently_paid_invoices(account_id: UUID) -> Sequence[Invoice]:
     return db.session.scalars(statement.limit(MAX_RECENT_INVOICE_COUNT)).all()
 
 
-def _create_partner_template(partner: Partner) -> Template:
-    values = _find_address(partner) | {
+def _create_partner_template(partner: Partner, membership: Membership) -> Template:
+    iban = get_visible_details(partner, membership).iban
+    values = _find_address(partner.account_id, iban) | {
         InvoiceField.CREDITOR_NAME: partner.name,
-        InvoiceField.IBAN: partner.iban,
+        InvoiceField.IBAN: iban,
     }
-    if partner.iban_changed_at is None:
+    if iban is None or partner.iban_changed_at is None:
         return Template(values)
     iban_change = InvoiceFieldChange(
         field=InvoiceField.IBAN,
-        new_value=partner.iban,
+        new_value=iban,
         author_id=partner.iban_changed_by_id,
         changed_at=partner.iban_changed_at,
     )
     return Template(values, [iban_change])
 
 
-def _find_address(partner: Partner) -> dict[str, str | None]:
+def _find_address(account_id: UUID, iban: str | None) -> dict[str, str | None]:
     """A partner has no postal address, so use that of the latest invoice to its IBAN."""
-    if partner.iban is None:
+    if iban is None:
         return {}
     invoice = db.session.scalar(
         select(Invoice)
-        .where(Invoice.account_id == partner.account_id, ~Invoice.is_dismissed)
-        .where(Invoice.iban_hash == hash_iban(partner.account_id, partner.iban))
+        .where(Invoice.account_id == account_id, ~Invoice.is_dismissed)
+        .where(Invoice.iban_hash == hash_iban(account_id, iban))
         .order_by(Invoice.created_at.desc())
         .limit(1)
     )

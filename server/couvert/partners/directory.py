@@ -6,6 +6,8 @@ from uuid import UUID
 from sqlalchemy import func, select, update
 
 from couvert.accounts.events import AccountEvent, emit_account_event
+from couvert.accounts.models import Membership
+from couvert.accounts.permissions import Permission, has_permission
 from couvert.core.clock import get_now
 from couvert.core.database import db
 from couvert.partners.errors import PartnerExistsError, PartnerFieldError, PartnerNotFoundError
@@ -59,6 +61,14 @@ def find_partner_by_client_id(account_id: UUID, client_id: UUID) -> Partner | No
 
 def get_partner_details(partner: Partner) -> PartnerDetails:
     return PartnerDetails(partner.name, partner.kind, partner.iban, partner.email)
+
+
+def get_visible_details(partner: Partner, membership: Membership) -> PartnerDetails:
+    """Omit the IBAN and the e-mail address where they can come from mail that is hidden."""
+    is_own = partner.added_by_id == membership.user_id
+    if is_own or has_permission(membership, Permission.VIEW_ALL_MAIL):
+        return get_partner_details(partner)
+    return PartnerDetails(partner.name, partner.kind)
 
 
 def check_partner_is_distinct(

@@ -68,6 +68,16 @@ def test_postbox_holds_assigned_and_own_documents(account, client, document):
     assert list_titles(client) == ["Receipt", "Assigned"]
 
 
+def test_search_fills_its_page_past_hidden_matches(account, client, document):
+    for _ in range(3):
+        create_document(account, title="Assigned to nobody")
+
+    page = client.post("/search", json={"query": "assigned", "limit": 1}).json
+
+    assert [item["document"]["title"] for item in page["items"]] == ["Assigned"]
+    assert page["nextCursor"] is None
+
+
 def test_forwarded_document_appears_with_its_tag_and_partner(member, account, client):
     document = create_document(
         account, tags=[create_tag(account)], sender_partner_id=create_partner(account).id

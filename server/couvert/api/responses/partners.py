@@ -1,12 +1,10 @@
+from dataclasses import asdict
+
+from couvert.api.access import get_current_membership
+from couvert.partners.directory import get_visible_details
 from couvert.partners.models import Partner
 
 
 def describe_partner(partner: Partner, document_count: int) -> dict[str, object]:
-    return {
-        "id": partner.id,
-        "name": partner.name,
-        "kind": partner.kind,
-        "iban": partner.iban,
-        "email": partner.email,
-        "document_count": document_count,
-    }
+    details = get_visible_details(partner, get_current_membership())
+    return {"id": partner.id, **asdict(details), "document_count": document_count}

@@ -1,5 +1,6 @@
 from uuid import UUID
 
+from couvert.accounts.permissions import Permission, has_permission
 from couvert.api.access import get_current_membership, get_current_user, require_membership
 from couvert.api.blueprint import ApiBlueprint
 from couvert.api.responses.documents import describe_document_detail, describe_documents
@@ -22,7 +23,7 @@ from couvert.api.schemas.documents import (
 from couvert.documents import actions, comments, queries
 from couvert.documents.detail_edits import edit_details
 from couvert.documents.models import Comment
-from couvert.documents.partner_changes import change_partner
+from couvert.documents.partner_changes import apply_partner_to_sender, change_partner
 from couvert.documents.read_receipts import mark_opened
 
 blueprint = ApiBlueprint("documents", __name__)
@@ -78,6 +79,8 @@ def edit_document(body: DocumentEdit, document_id: UUID) -> dict[str, object]:
     edit_details(document, get_current_user().id, body)
     if "sender_partner_id" in body:
         change_partner(document, get_current_user().id, body["sender_partner_id"])
+        if has_permission(get_current_membership(), Permission.MANAGE_DIRECTORY):
+            apply_partner_to_sender(document)
     return _load_detail(document_id)
 
 

@@ -56,5 +56,5 @@ def create_new_payment(body: NewPaymentInput) -> InvoiceDetail:
 
 def _load_template(query: TemplateQuery) -> templates.Template:
     return templates.get_template(
-        get_current_membership().account_id, query["source_invoice_id"], query["partner_id"]
+        get_current_membership(), query["source_invoice_id"], query["partner_id"]
     )
