@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import {
   createBusiness,
@@ -15,7 +16,12 @@ import {
   openInvoice,
   payInvoice,
 } from '../actions/payments';
-import { addMember, createUser, openSignedIn } from '../support/accounts';
+import {
+  addMember,
+  createApiClient,
+  createUser,
+  openSignedIn,
+} from '../support/accounts';
 import { listBankPayments } from '../support/bank';
 import { deliverLetter } from '../support/incomingMail';
 import { getButton, getRadio, getRow } from '../support/locators';
@@ -101,6 +107,28 @@ test('an employee who is limited to assigned mail loses the other mail and gets 
   await expect(getRow(employeePage, 'Workshop electricity')).toBeVisible();
   await expect(employeePage.getByText('Payslips December')).toHaveCount(0);
   await employeePage.close();
+});
+
+test('an employee with assigned mail returns to the postbox after forwarding a letter away', async ({
+  page,
+}) => {
+  const { owner, business } = await createBusiness();
+  const employee = await createUser({ hasPrivateAccount: false });
+  await addMember(business, employee, { access: 'assigned' });
+  const { documentId, title } = await deliverLetter(business);
+  await createApiClient(owner, business).post(
+    `/documents/${documentId}/forward-to-member`,
+    { clientId: randomUUID(), userId: employee.userId },
+  );
+  await openSignedIn(page, employee, business);
+
+  await getRow(page, title).click();
+  await getButton(page, 'Forward').click();
+  await getRadio(page, owner.name).click();
+  await fillFields(page, { 'Message (optional)': 'This one is yours' });
+  await getButton(page, /^Forward to/).click();
+
+  await expect(page.getByText('No mail for you')).toBeVisible();
 });
 
 test('an accountant exports the mail and can change nothing', async ({

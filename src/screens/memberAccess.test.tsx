@@ -14,6 +14,7 @@ import {
   buildInvoiceDetail,
   buildInvoiceWarning,
 } from '../../test/factories/payments';
+import { pressButton } from '../../test/formActions';
 import { renderApp, type RenderAppOptions } from '../../test/renderApp';
 import type { Account } from '../api/accounts';
 import type { InvoiceDetail } from '../api/invoices';
@@ -111,6 +112,19 @@ describe('a member with assigned access', () => {
     expect(
       screen.queryByRole('button', { name: /Edit|Merge|Delete/ }),
     ).toBeNull();
+  });
+
+  it('is not told that a chosen partner applies to later mail', async () => {
+    await renderAs(buildAssignedAccount(), [
+      'DocumentDetail',
+      { documentId: DOCUMENT_ID },
+    ]);
+
+    await pressButton('More actions');
+    await pressButton('Change partner');
+
+    await screen.findByRole('radio', { name: 'No partner' });
+    expect(screen.queryByText(/later mail/)).toBeNull();
   });
 
   it('sees no movements', async () => {

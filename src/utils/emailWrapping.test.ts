@@ -18,6 +18,12 @@ describe('allowEmailWrapping', () => {
     );
   });
 
+  it('lets a row title wrap that would fit as text', () => {
+    expect(allowEmailWrapping('mia.vonallmen@mail.example', 'rowTitle')).toBe(
+      'mia.\u200Bvonallmen\u200B@mail.example',
+    );
+  });
+
   it('lets a short address wrap at a large font scale', () => {
     setFontScale(2);
 

@@ -33,6 +33,7 @@ function renderForwardSheet(type: 'private' | 'business', sizeBytes = 1000) {
   return renderComponent(
     <ForwardSheet
       onClose={jest.fn()}
+      onHandedOver={jest.fn()}
       document={buildDocument({
         sharedFile: { ...buildDocument().sharedFile, sizeBytes },
       })}

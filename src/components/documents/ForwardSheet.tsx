@@ -40,9 +40,15 @@ const forwardingSchema = z.discriminatedUnion('channel', [
 
 interface ForwardSheetProps extends SheetProps {
   document: DocumentDetail;
+  /** Called when a member with assigned access has passed the document to another member. */
+  onHandedOver: () => void;
 }
 
-export function ForwardSheet({ document, ...sheetProps }: ForwardSheetProps) {
+export function ForwardSheet({
+  document,
+  onHandedOver,
+  ...sheetProps
+}: ForwardSheetProps) {
   const { t } = useTranslation();
 
   return (
@@ -51,7 +57,11 @@ export function ForwardSheet({ document, ...sheetProps }: ForwardSheetProps) {
       title={t('postbox.actions.forward')}
       subtitle={document.title}
     >
-      <ForwardForm document={document} onSent={sheetProps.onClose} />
+      <ForwardForm
+        document={document}
+        onSent={sheetProps.onClose}
+        onHandedOver={onHandedOver}
+      />
     </BottomSheet>
   );
 }
@@ -59,9 +69,10 @@ export function ForwardSheet({ document, ...sheetProps }: ForwardSheetProps) {
 interface ForwardFormProps {
   document: DocumentDetail;
   onSent: () => void;
+  onHandedOver: () => void;
 }
 
-function ForwardForm({ document, onSent }: ForwardFormProps) {
+function ForwardForm({ document, onSent, onHandedOver }: ForwardFormProps) {
   const { t } = useTranslation();
   const { showToast, showInfoToast } = useToast();
   const account = useActiveAccount();
@@ -85,6 +96,8 @@ function ForwardForm({ document, onSent }: ForwardFormProps) {
     control,
     name: 'member',
   });
+  const isHandover =
+    channel.value === 'member' && account.access === 'assigned';
   const typedEmail = useWatch({ control, name: 'email' });
   useSheetDiscardGuard(
     'email' in formState.dirtyFields || 'message' in formState.dirtyFields,
@@ -102,6 +115,9 @@ function ForwardForm({ document, onSent }: ForwardFormProps) {
       showToast(t('postbox.forward.sent', { recipient: name }));
     }
     onSent();
+    if (isHandover) {
+      onHandedOver();
+    }
   });
 
   const channelControl = canAssign && (
@@ -163,9 +179,7 @@ function ForwardForm({ document, onSent }: ForwardFormProps) {
         autoComplete="off"
         multiline
       />
-      {channel.value === 'member' && account.access === 'assigned' && (
-        <Footnote text={t('business.access.forwardingNote')} />
-      )}
+      {isHandover && <Footnote text={t('business.access.forwardingNote')} />}
       <SubmitFooter
         submission={submission}
         icon="arrow-redo-outline"

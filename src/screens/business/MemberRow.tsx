@@ -31,7 +31,6 @@ export function MemberRow({
   const { t } = useTranslation();
   const isNarrow = useIsNarrowLayout();
   const name = member.name ?? member.email;
-  const email = allowEmailWrapping(member.email);
   const rowProps = {
     subtitleVariant: 'caption',
     wrapsTrailing: true,
@@ -47,7 +46,7 @@ export function MemberRow({
             <IconTile icon="mail-outline" tone="neutral" shape="circle" />
           )
         }
-        title={email}
+        title={allowEmailWrapping(member.email, 'rowTitle')}
         subtitle={t('business.members.invitedOn', {
           date: formatDate(member.invitedAt),
         })}
@@ -72,7 +71,7 @@ export function MemberRow({
           ? t('business.members.currentUser', { name })
           : name
       }
-      subtitle={email}
+      subtitle={allowEmailWrapping(member.email)}
       trailing={
         <View style={reservesChevronSpace && !onPress && styles.chevronSpace}>
           <StatusPill

@@ -6,6 +6,7 @@ import { AppBar } from '../../components/ui/AppBar';
 import { QueryState } from '../../components/ui/QueryState';
 import { Screen } from '../../components/ui/Screen';
 import { useToast } from '../../context/ToastContext';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import type { RootScreenProps } from '../../navigation/types';
 import { DetailActions } from './detail/DetailActions';
 import { DetailContent } from './detail/DetailContent';
@@ -14,26 +15,19 @@ import { DetailSheets, type DetailSheetName } from './detail/DetailSheets';
 
 export function DocumentDetailScreen({
   route,
-  navigation,
 }: RootScreenProps<'DocumentDetail'>) {
   const { t } = useTranslation();
   const query = useDocument(route.params.documentId);
   const [openSheet, setOpenSheet] = useState<DetailSheetName | null>(null);
   const [isTitleHidden, setIsTitleHidden] = useState(false);
   const { showErrorToast } = useToast();
+  const closeScreen = useCloseScreen();
 
   function requestSheet(sheet: DetailSheetName | null) {
     if (sheet === 'delete' && query.data?.hasScheduledPayment) {
       showErrorToast(t('errors.codes.document_has_scheduled_payment'));
     } else {
       setOpenSheet(sheet);
-    }
-  }
-
-  // The user may have left the screen while the request was pending.
-  function closeScreen() {
-    if (navigation.isFocused()) {
-      navigation.goBack();
     }
   }
 

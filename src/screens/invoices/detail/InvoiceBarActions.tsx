@@ -14,6 +14,7 @@ import {
   type SheetAction,
 } from '../../../components/ui/ActionSheet';
 import { IconButton } from '../../../components/ui/IconButton';
+import { useCloseScreen } from '../../../hooks/useCloseScreen';
 import { useDisclosure } from '../../../hooks/useDisclosure';
 import { useHasPermission } from '../../../hooks/useHasPermission';
 import { UnsavedEditContext } from '../form/UnsavedEditContext';
@@ -32,6 +33,7 @@ export function InvoiceBarActions({
   onDismiss,
 }: InvoiceBarActionsProps) {
   const { t } = useTranslation();
+  const closeScreen = useCloseScreen();
   const { invoice } = detail;
   // A copy of the detail, so that the menu cannot check a version that arrived behind it.
   const [menuDetail, setMenuDetail] = useState<InvoiceDetail | null>(null);
@@ -79,6 +81,7 @@ export function InvoiceBarActions({
         <ForwardSheet
           onClose={forwardSheet.close}
           document={forwardSheet.document}
+          onHandedOver={closeScreen}
         />
       )}
     </>

@@ -41,7 +41,7 @@ interface DetailSheetsProps {
   document: DocumentDetail;
   openSheet: DetailSheetName | null;
   onOpenSheet: (sheet: DetailSheetName | null) => void;
-  /** Called when the document is archived or deleted. */
+  /** Called when the document is archived, deleted or handed over. */
   onRemoved: () => void;
 }
 
@@ -144,7 +144,11 @@ export function DetailSheets({
         <TagSheet onClose={closeSheet} {...tagSheetProps} mode="edit" />
       )}
       {openSheet === 'forward' && (
-        <ForwardSheet onClose={closeSheet} document={document} />
+        <ForwardSheet
+          onClose={closeSheet}
+          document={document}
+          onHandedOver={onRemoved}
+        />
       )}
       {openSheet === 'reminder' && (
         <ReminderSheet onClose={closeSheet} document={document} />
@@ -161,7 +165,12 @@ export function DetailSheets({
           emptyLabel={t('partners.picker.none')}
           onSelect={linkPartner}
         >
-          <Footnote icon="mail-outline" text={t('partners.picker.laterMail')} />
+          {permissions.includes('manage_directory') && (
+            <Footnote
+              icon="mail-outline"
+              text={t('partners.picker.laterMail')}
+            />
+          )}
           <Button
             variant="tinted"
             size="small"
