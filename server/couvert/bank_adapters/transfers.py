@@ -1,3 +1,4 @@
+from couvert.core.clock import get_today
 from couvert.payments.gateway import PaymentOrder
 from couvert.swiss_payments.address import Party
 from couvert.swiss_payments.credit_transfer import CreditTransfer
@@ -11,7 +12,8 @@ def build_transfer(order: PaymentOrder) -> CreditTransfer:
         iban=order.iban,
         amount=order.amount,
         currency=order.currency,
-        execution_date=order.execution_date,
+        # After an outage the execution date can be past, which a bank may reject.
+        execution_date=max(order.execution_date, get_today()),
         reference=order.reference,
         message=order.message,
         ultimate_debtor=order.ultimate_debtor,

@@ -5,6 +5,7 @@ from uuid import UUID
 from couvert.core.database import db
 from couvert.payments.errors import (
     BankNotReachedError,
+    CancellationNotConfirmedError,
     ConsentExpiredError,
     PaymentNotCancellableError,
     PaymentOutcomeUnknownError,
@@ -24,6 +25,7 @@ def cancel_payment(account_id: UUID, payment_id: UUID, user_id: UUID | None = No
 
     Raises:
         PaymentNotCancellableError: If the payment is sent, executed or rejected.
+        CancellationNotConfirmedError: If the bank answers that it is still pending.
         PaymentOutcomeUnknownError: If the bank may hold it, and Couvert cannot find out.
         BankUnavailableError: If the bank's answer is unknown. The payment stays pending.
         ConsentExpiredError: If the bank account has to be reconnected first.
@@ -43,6 +45,8 @@ def cancel_payment(account_id: UUID, payment_id: UUID, user_id: UUID | None = No
 
     if payment.notice is PaymentNotice.OUTCOME_UNKNOWN:
         raise PaymentOutcomeUnknownError(f"The outcome of payment {payment_id} is unknown")
+    if payment.status is PaymentStatus.PENDING:
+        raise CancellationNotConfirmedError(f"The bank has not cancelled payment {payment_id}")
     if payment.status is not PaymentStatus.CANCELLED:
         raise PaymentNotCancellableError(f"Payment {payment_id} is {payment.status}")
     return payment

@@ -39,6 +39,12 @@ class PaymentNotCancellableError(ConflictError):
     code = "payment_not_cancellable"
 
 
+class CancellationNotConfirmedError(ConflictError):
+    """The bank still reports the payment as pending. It can be deleted later, or be executed."""
+
+    code = "cancellation_not_confirmed"
+
+
 class PaymentNotSettleableError(ConflictError):
     """The bank has settled the payment, or can still be expected to."""
 

@@ -13,7 +13,7 @@ from couvert.payments.bank_schedules import compute_bank_key, record_failure, re
 from couvert.payments.errors import BankNotReachedError, BankUnavailableError, ConsentExpiredError
 from couvert.payments.gateway import Consent, PaymentNotice, UserDevice, get_bank_gateway
 from couvert.payments.models import BankAccount, Payment
-from couvert.payments.poll_times import compute_next_poll_time
+from couvert.payments.poll_times import MAX_POLL_INTERVAL, compute_next_poll_time
 from couvert.payments.state_machine import (
     apply_status_report,
     lock_payment,
@@ -110,9 +110,11 @@ def handle_expired_consent(payment: Payment) -> None:
 
 
 def _schedule_retry(payment: Payment) -> None:
-    payment.next_poll_at = compute_next_poll_time(
-        payment.created_at, payment.execution_date, get_now()
-    )
+    retry_at = compute_next_poll_time(payment.created_at, payment.execution_date, get_now())
+    # A submission never waits for the idle interval: the user may have to approve it in time.
+    if payment.accepted_at is None:
+        retry_at = min(retry_at, get_now() + MAX_POLL_INTERVAL)
+    payment.next_poll_at = retry_at
 
 
 def _withdraw_attempt(payment: Payment) -> None:

@@ -19,7 +19,6 @@ from couvert.payments.bank_schedules import (
     TASK_LEASE,
     compute_bank_key,
     get_failure_count,
-    is_backing_off,
     lease_due_banks,
     set_lease,
 )
@@ -33,18 +32,9 @@ logger = logging.getLogger(__name__)
 
 @celery.task(name=TaskName.PROCESS_PAYMENT)
 def process_payment(payment_id: UUID) -> None:
-    """Submit a new payment. During its bank's backoff, leave it to `poll_bank`."""
-    payment = db.session.get(Payment, payment_id)
-    if payment is None:
-        return
-    bank_key = compute_bank_key(payment.bank_id)
-    if not is_backing_off(bank_key):
-        advance_payment(payment)
-        return
-    lock_payment(payment)
-    if payment.is_unsettled:
-        payment.bank_key = bank_key
-        payment.next_poll_at = get_now()
+    """Submit a new payment."""
+    if payment := db.session.get(Payment, payment_id):
+        _advance_without_lease(payment)
 
 
 @celery.task(name=TaskName.ENQUEUE_DUE_PAYMENTS)
@@ -62,7 +52,11 @@ def poll_bank(bank_key: UUID) -> None:
         return
     failure_count = get_failure_count(bank_key)
     try:
-        advance_payment(payment)
+        if compute_bank_key(payment.bank_id) == bank_key:
+            advance_payment(payment)
+        else:
+            # A payment has the default key until its first task, and after a migration.
+            _advance_without_lease(payment)
         db.session.commit()
     except Exception:
         # One payment must not stop the others of its bank. It is due again after its lease.
@@ -83,6 +77,18 @@ def delete_expired_consent_states() -> None:
     delete_expired_states()
     revocations.retry_revocations()
     revocations.release_unselected_consents()
+
+
+def _advance_without_lease(payment: Payment) -> None:
+    """Call the bank of `payment` if its last call succeeded, and else leave that to `poll_bank`."""
+    bank_key = compute_bank_key(payment.bank_id)
+    if get_failure_count(bank_key) == 0:
+        advance_payment(payment)
+        return
+    lock_payment(payment)
+    if payment.is_unsettled:
+        payment.bank_key = bank_key
+        payment.next_poll_at = get_now()
 
 
 def _lease_next_payment(bank_key: UUID) -> Payment | None:

@@ -30,6 +30,7 @@ from couvert.payments.cancellation import cancel_payment
 from couvert.payments.confirmation import PaymentRequest, confirm_payment
 from couvert.payments.errors import (
     BankUnavailableError,
+    CancellationNotConfirmedError,
     ConsentExpiredError,
     PaymentNotCancellableError,
     PaymentOutcomeUnknownError,
@@ -48,6 +49,7 @@ from tests.factories.repeats import create_repeat
 EFFECTIVE_STATUSES = ("pending", "sent", "executed")
 CANCELLATION_ERRORS = (
     BankUnavailableError,
+    CancellationNotConfirmedError,
     ConsentExpiredError,
     PaymentNotCancellableError,
     PaymentOutcomeUnknownError,

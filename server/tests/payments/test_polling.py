@@ -7,13 +7,20 @@ from unittest.mock import Mock
 import pytest
 
 from couvert.core.clock import get_now, get_today
+from couvert.core.database import db
 from couvert.core.task_queue import Queue
-from couvert.payments.errors import BankUnavailableError
+from couvert.payments.errors import BankNotReachedError, BankUnavailableError
 from couvert.payments.gateway import PaymentStatus, StatusReport
+from couvert.payments.models import DEFAULT_BANK_KEY
 from couvert.payments.poll_times import compute_next_poll_time
 from couvert.payments.tasks import enqueue_due_payments
 from dev.fake_bank.scenarios import poll_payment
-from tests.factories.payments import create_accepted_payment, create_bank_account, create_payment
+from tests.factories.payments import (
+    create_accepted_payment,
+    create_bank_account,
+    create_invoice,
+    create_payment,
+)
 from tests.support.tasks import pop_queued_tasks, run_queued_tasks
 
 TIMEOUT = BankUnavailableError("timeout")
@@ -157,6 +164,44 @@ def test_submission_waits_for_the_backoff_and_then_goes_first(
     run_beat_after(1)
 
     assert payment.accepted_at - payment.created_at == timedelta(seconds=1)
+
+
+def test_submission_to_a_failing_bank_occupies_no_second_worker(
+    account, bank_account, polled_payments, get_payment_status, run_beat_after, time_machine
+):
+    get_payment_status.side_effect = TIMEOUT
+    run_beat_after(1)
+    time_machine.shift(1)
+
+    payment = create_payment(account, bank_account=bank_account)
+    run_queued_tasks([Queue.PAYMENTS])
+
+    assert payment.submission_attempt_count == 0
+
+
+def test_backoff_covers_payments_without_a_bank_key(
+    polled_payments, get_payment_status, run_beat_after
+):
+    get_payment_status.side_effect = TIMEOUT
+    for payment in polled_payments:
+        payment.bank_key = DEFAULT_BANK_KEY
+    db.session.commit()
+
+    run_beat_after(1)
+
+    assert get_payment_status.call_count == 1
+
+
+def test_submission_is_retried_every_half_hour_in_a_long_outage(
+    account, bank, monkeypatch, time_machine
+):
+    monkeypatch.setattr(bank, "create_payment", Mock(side_effect=BankNotReachedError("refused")))
+    payment = create_payment(account, create_invoice(account, due_date=date(2027, 2, 10)))
+    time_machine.shift(timedelta(days=1))
+
+    poll_payment(payment)
+
+    assert payment.next_poll_at - get_now() == timedelta(minutes=30)
 
 
 def test_adapter_error_for_one_payment_does_not_stop_the_others(

@@ -1,14 +1,14 @@
 """The payment methods of `BankGateway` for the collection account."""
 
 import logging
-from dataclasses import dataclass, replace
+from dataclasses import dataclass
 from datetime import datetime, time
 from uuid import uuid4
 
 from couvert.bank_adapters.files.models import SpoolOrder, find_spool_order
 from couvert.bank_adapters.files.spool import PaymentSpool
 from couvert.bank_adapters.transfers import build_transfer
-from couvert.core.clock import ZURICH, get_now, get_today
+from couvert.core.clock import ZURICH, get_now
 from couvert.core.database import db
 from couvert.payments.errors import BankUnavailableError
 from couvert.payments.gateway import PaymentNotice, PaymentOrder, PaymentStatus, StatusReport
@@ -92,8 +92,6 @@ class FileBankGateway:
         spool_order.delivery_count += 1
 
     def _build_file(self, order: PaymentOrder) -> str:
-        # After an outage the execution date can be past, which a bank may reject.
-        execution_date = max(order.execution_date, get_today())
         content = build_pain001(
             # Banks check only this id across files. It keeps them from paying an order twice,
             # even one that is written again after the database was restored.
@@ -101,6 +99,6 @@ class FileBankGateway:
             created_at=get_now(),
             debtor_name=self.debtor_name,
             debtor_iban=self.debtor_iban,
-            transfers=[replace(build_transfer(order), execution_date=execution_date)],
+            transfers=[build_transfer(order)],
         )
         return content.decode()

@@ -8,7 +8,7 @@ from urllib.parse import quote
 from requests import Response
 
 from couvert.bank_adapters.sfti.oauth import Tokens, parse_tokens, refresh_tokens
-from couvert.bank_adapters.sfti.responses import Account, AccountPage, parse_response
+from couvert.bank_adapters.sfti.responses import Account, AccountPage, parse_problem, parse_response
 from couvert.bank_adapters.sfti.session import BankSession
 from couvert.payments.consent_tokens import renew_token
 from couvert.payments.errors import BankNotReachedError, BankUnavailableError, ConsentExpiredError
@@ -16,6 +16,8 @@ from couvert.payments.gateway import Consent
 
 ACCOUNT_PAGE_SIZE = 100
 ACCESS_DENIED_STATUSES = (HTTPStatus.UNAUTHORIZED, HTTPStatus.FORBIDDEN)
+# With one of these types, HTTP 403 refuses the order and not the consent.
+ORDER_PROBLEM_TYPES = ("/problems/INVALID_PAYLOAD", "/problems/MALFORMED_PAYLOAD")
 
 
 def send_request(
@@ -48,18 +50,26 @@ class PaymentClient:
         """Raise `BankNotReachedError` unless the API answers a request that changes nothing."""
         try:
             response = self._send_request("GET", "/accounts", params={"limit": 1})
+            _check_access(response)
             parse_response(response, HTTPStatus.OK, AccountPage)
         except BankUnavailableError as error:
             raise BankNotReachedError(error.message) from None
 
     def submit_payment(self, body: dict[str, object]) -> Response:
-        return self._send_request("POST", "/payments", json=body)
+        response = self._send_request("POST", "/payments", json=body)
+        if parse_problem(response.content).type not in ORDER_PROBLEM_TYPES:
+            _check_access(response)
+        return response
 
     def delete_payment(self, submission_id: str) -> Response:
         return self._send_request("DELETE", _build_payment_path(submission_id))
 
     def fetch_status(self, submission_id: str) -> Response:
-        return self._send_request("GET", f"{_build_payment_path(submission_id)}/status")
+        response = self._send_request("GET", f"{_build_payment_path(submission_id)}/status")
+        # A valid consent can lack access to a payment that an earlier consent has submitted.
+        if response.status_code == HTTPStatus.FORBIDDEN:
+            self.check_availability()
+        return response
 
     def _send_request(self, method: str, path: str, **options: Any) -> Response:
         response = send_request(self._session, self._get_tokens(), method, path, **options)
@@ -67,7 +77,8 @@ class PaymentClient:
         if response.status_code == HTTPStatus.UNAUTHORIZED:
             self._renew_tokens()
             response = send_request(self._session, self._get_tokens(), method, path, **options)
-        _check_access(response)
+        if response.status_code == HTTPStatus.UNAUTHORIZED:
+            raise ConsentExpiredError("The bank refused the renewed token")
         return response
 
     def _get_tokens(self) -> Tokens:

@@ -46,6 +46,7 @@ PAYMENT_ACCOUNT_TYPES = ("TRAN", "CACC")
 NOT_DELETED_STATUSES = (
     HTTPStatus.CREATED,
     HTTPStatus.BAD_REQUEST,
+    HTTPStatus.FORBIDDEN,
     HTTPStatus.NOT_FOUND,
     HTTPStatus.METHOD_NOT_ALLOWED,
     HTTPStatus.NOT_IMPLEMENTED,
@@ -103,7 +104,7 @@ class SftiBankGateway:
             # Without this, every payment during an outage would end with an unknown outcome.
             client.check_availability()
             response = client.submit_payment(body)
-        if response.status_code == HTTPStatus.BAD_REQUEST:
+        if response.status_code in (HTTPStatus.BAD_REQUEST, HTTPStatus.FORBIDDEN):
             return statuses.convert_bad_request(response.content)
         submission = parse_response(response, HTTPStatus.CREATED, Submission)
         report = statuses.build_pending_report(config.requires_approval)
@@ -137,12 +138,13 @@ class SftiBankGateway:
 
 
 def _list_payment_accounts(session: BankSession, tokens: oauth.Tokens) -> list[GrantedAccount]:
+    """Return each IBAN once, although a bank can list it for each of its currencies."""
+    accounts_by_iban: dict[str, GrantedAccount] = {}
     try:
-        return [
-            GrantedAccount(normalize_iban(item.account.identification), item.designation)
-            for item in list_accounts(session, tokens)
-            if item.account_type_code in PAYMENT_ACCOUNT_TYPES
-            and is_valid_iban(item.account.identification)
-        ]
+        for item in list_accounts(session, tokens):
+            iban = normalize_iban(item.account.identification)
+            if item.account_type_code in PAYMENT_ACCOUNT_TYPES and is_valid_iban(iban):
+                accounts_by_iban.setdefault(iban, GrantedAccount(iban, item.designation))
     except ConsentExpiredError:
         raise InvalidConsentError("The consent does not allow listing accounts") from None
+    return list(accounts_by_iban.values())

@@ -12,6 +12,7 @@ from couvert.swiss_payments.pain002 import DUPLICATE_REASON_CODES
 OUTCOME_UNKNOWN = StatusReport(PaymentStatus.PENDING, notice=PaymentNotice.OUTCOME_UNKNOWN)
 
 NO_STATUS_HTTP_STATUSES = (
+    HTTPStatus.FORBIDDEN,
     HTTPStatus.NOT_FOUND,
     HTTPStatus.METHOD_NOT_ALLOWED,
     HTTPStatus.NOT_IMPLEMENTED,
@@ -64,7 +65,7 @@ def convert_status(status: SubmissionStatus, requires_approval: bool) -> StatusR
 
 
 def convert_bad_request(response_body: bytes) -> StatusReport:
-    """Return the report for HTTP 400 to the first submission of a payment."""
+    """Return the report for HTTP 400 or 403 to the first submission of a payment."""
     problem = parse_problem(response_body)
     return _build_rejection_report([problem.detail, problem.title])
 

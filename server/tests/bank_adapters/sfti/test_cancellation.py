@@ -18,11 +18,11 @@ def test_deleted_payment_is_cancelled(owner_client, accepted_payment, sfti_bank)
 @pytest.mark.parametrize(
     ("status", "expected_code"),
     [
-        (201, "payment_not_cancellable"),
-        (404, "payment_not_cancellable"),
-        (405, "payment_not_cancellable"),
-        (501, "payment_not_cancellable"),
-        (403, "consent_expired"),
+        (201, "cancellation_not_confirmed"),
+        (403, "cancellation_not_confirmed"),
+        (404, "cancellation_not_confirmed"),
+        (405, "cancellation_not_confirmed"),
+        (501, "cancellation_not_confirmed"),
         (202, "bank_unavailable"),
         (503, "bank_unavailable"),
         (None, "bank_unavailable"),
@@ -34,6 +34,14 @@ def test_only_http_200_cancels(owner_client, accepted_payment, sfti_bank, status
     response = cancel_payment(owner_client, accepted_payment)
 
     assert (response.json["code"], accepted_payment.status) == (expected_code, "pending")
+
+
+def test_cancellation_needs_a_valid_consent(owner_client, accepted_payment, sfti_bank):
+    sfti_bank.expire_consents()
+
+    response = cancel_payment(owner_client, accepted_payment)
+
+    assert (response.json["code"], accepted_payment.status) == ("consent_expired", "pending")
 
 
 def test_refused_cancellation_stores_the_current_status(owner_client, accepted_payment, sfti_bank):

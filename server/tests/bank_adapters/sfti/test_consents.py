@@ -42,6 +42,14 @@ def list_valid_tokens(sfti_bank):
     return [token for pair in tokens for token in pair if token]
 
 
+def test_iban_with_several_currencies_is_offered_once(owner_client, sfti_bank):
+    accounts = [*DEFAULT_ACCOUNTS, build_account(PRIVATE_IBAN, "Privatkonto EUR")]
+
+    result = complete_consent(owner_client, approve_consent(owner_client, sfti_bank, accounts)).json
+
+    assert [item["name"] for item in result["offeredAccounts"]] == ["Privatkonto", "Haushaltskonto"]
+
+
 def test_link_pay_approve_and_remove(owner_client, sfti_bank, invoice):
     body = approve_consent(owner_client, sfti_bank)
     complete_consent(owner_client, body)

@@ -1,8 +1,10 @@
+from datetime import timedelta
 from threading import Event
 
 import pytest
 import trustme
 
+from couvert.core.clock import get_today
 from couvert.core.database import db
 from couvert.payments.submission import advance_payment
 from couvert.payments.tasks import process_payment
@@ -65,6 +67,26 @@ def test_denied_submission_fails_and_expires_the_bank_account(payment, bank_acco
     poll_payment(payment)
 
     assert (payment.status, bank_account.status) == ("rejected", "expired")
+
+
+def test_forbidden_order_is_rejected_and_keeps_the_consent(payment, bank_account, sfti_bank):
+    problem = {"type": "/problems/MALFORMED_PAYLOAD", "detail": "Datum nicht erlaubt"}
+    sfti_bank.add_fault("api.create_payment", Fault(403, problem))
+
+    poll_payment(payment)
+
+    assert (payment.status, payment.bank_message) == ("rejected", "Datum nicht erlaubt")
+    assert bank_account.status == "active"
+
+
+def test_past_execution_date_is_submitted_as_today(payment, sfti_bank):
+    payment.execution_date = get_today() - timedelta(days=1)
+    db.session.commit()
+
+    poll_payment(payment)
+
+    [submission] = sfti_bank.submissions.values()
+    assert submission.body["requestedExecutionDate"] == get_today().isoformat()
 
 
 @pytest.mark.parametrize(
@@ -201,6 +223,25 @@ def test_failed_poll_leaves_the_payment_pending(
     poll_payment(accepted_payment)
 
     assert get_state(accepted_payment) == ("pending", expected_notice)
+
+
+def test_forbidden_status_keeps_a_valid_consent(accepted_payment, bank_account, sfti_bank):
+    sfti_bank.add_fault("api.get_payment_status", Fault(403))
+
+    poll_payment(accepted_payment)
+
+    assert (accepted_payment.notice, bank_account.status) == ("outcome_unknown", "active")
+
+
+def test_forbidden_status_and_accounts_expire_the_consent(
+    accepted_payment, bank_account, sfti_bank
+):
+    sfti_bank.add_fault("api.get_payment_status", Fault(403))
+    sfti_bank.add_fault("api.list_accounts", Fault(403))
+
+    poll_payment(accepted_payment)
+
+    assert (accepted_payment.status, bank_account.status) == ("pending", "expired")
 
 
 def test_log_has_no_token_and_no_payment_detail(accepted_payment, sfti_bank, caplog):
