@@ -72,6 +72,19 @@ test('start page and sign-in', async ({ page, capturePage }) => {
   await capturePage('code-wrong');
 });
 
+test('return from a bank', async ({ page, capturePage }) => {
+  // Without its Refresh header, the page stays as in a browser that needs a tap to open the app.
+  await page.route('**/web/bank-consent?*', async route => {
+    const response = await route.fetch();
+    await route.fulfill({
+      contentType: 'text/html',
+      body: await response.text(),
+    });
+  });
+  await page.goto(`${API_URL}/web/bank-consent?state=state&code=code`);
+  await capturePage('bank-return');
+});
+
 test('upgrade and cancel', async ({ page, capturePage, usesExtremeData }) => {
   const user = await createUser({ name: 'Lena Brändli' });
   const business = await createBusinessAccount(user, {

@@ -51,6 +51,21 @@ it("shows the bank's later rejection", async () => {
   ).toBeOnTheScreen();
 });
 
+it.each([
+  ['awaiting_approval', /executes 1 payment only once you have approved it/],
+  ['outcome_unknown', 'Outcome unknown'],
+] as const)('shows the notice %s of a payment', async (notice, expected) => {
+  const { server, buildResult } = await renderPaymentReview();
+  server.respond('post', '/payments/lookup', {
+    payments: [{ ...buildResult('invoice-2').payment, notice }],
+    documentsToArchive: [],
+  });
+
+  await pressButton('Confirm and pay');
+
+  expect(await screen.findByText(expected)).toBeOnTheScreen();
+});
+
 it('does not call a payment failed when the response is lost', async () => {
   const { server } = await renderPaymentReview();
   server.timeOut('post', '/payments');

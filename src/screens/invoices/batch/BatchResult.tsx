@@ -20,6 +20,7 @@ import { useServices } from '../../../context/ServicesContext';
 import { useDisclosure } from '../../../hooks/useDisclosure';
 import { spacing } from '../../../theme/tokens';
 import { formatDate } from '../../../utils/dates';
+import { createAttentionStep, needsAttention } from '../status/attentionStep';
 import { getBatchOutcome } from './batchOutcome';
 import { BatchResultSummary } from './BatchResultSummary';
 import { formatCurrencyTotals } from './currencyTotals';
@@ -151,6 +152,17 @@ function ScheduledPaymentRow({ payment }: ScheduledPaymentRowProps) {
   const openInvoice = useOpenInvoice();
   const isExecuted = payment.status === 'executed';
 
+  function getSubtitle() {
+    if (isExecuted) {
+      return t('invoices.status.paid');
+    }
+    if (needsAttention(payment)) {
+      return createAttentionStep(payment, t).title;
+    }
+    const date = formatDate(payment.executionDate);
+    return t('paySeveral.result.scheduledFor', { date });
+  }
+
   return (
     <ListRow
       leading={
@@ -160,13 +172,7 @@ function ScheduledPaymentRow({ payment }: ScheduledPaymentRowProps) {
         />
       }
       title={payment.creditorName}
-      subtitle={
-        isExecuted
-          ? t('invoices.status.paid')
-          : t('paySeveral.result.scheduledFor', {
-              date: formatDate(payment.executionDate),
-            })
-      }
+      subtitle={getSubtitle()}
       trailing={<InvoiceAmount invoice={payment} variant="body" />}
       hasChevron={false}
       onPress={() => openInvoice(payment.invoiceId)}

@@ -34,6 +34,9 @@ export function BatchResultSummary({
   const getErrorMessage = useErrorMessage();
   const count = batch.items.length;
   const isOutcomeUnknown = hasLostResponse && unconfirmedItems.length > 0;
+  const approvalCount = payments.filter(
+    ({ notice }) => notice === 'awaiting_approval',
+  ).length;
   const heading = getHeading();
 
   function getHeading() {
@@ -80,6 +83,17 @@ export function BatchResultSummary({
         </View>
       </View>
       {isSending && <InlineAlert message={t('paySeveral.result.keepOpen')} />}
+      {approvalCount > 0 && batch.bankAccount && (
+        <InlineAlert
+          tone="warning"
+          icon="hourglass-outline"
+          title={t('invoices.timeline.approval.title')}
+          message={t('invoices.timeline.approval.count', {
+            count: approvalCount,
+            bankName: batch.bankAccount.bankName,
+          })}
+        />
+      )}
       {failures.length > 0 && (
         <InlineAlert
           tone="danger"

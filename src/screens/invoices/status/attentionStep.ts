@@ -9,30 +9,51 @@ export function needsAttention({ notice, isOverdue }: Payment): boolean {
   return notice !== null || isOverdue;
 }
 
+function getApprovalKey({ isOverdue, executionDate }: Payment) {
+  if (isOverdue) {
+    return 'overdue';
+  }
+  return executionDate > getToday() ? 'before' : 'now';
+}
+
+function getOverdueKey({ sourceType, acceptedAt }: Payment) {
+  // The e-banking does not show such a payment, although Couvert can still submit it.
+  return sourceType === 'bank' && acceptedAt === null
+    ? 'unaccepted'
+    : sourceType;
+}
+
 /** Returns the step of a payment for which `needsAttention` holds. */
 export function createAttentionStep(
-  { notice, sourceType, bankAccount, executionDate }: Payment,
+  payment: Payment,
   t: TFunction,
 ): TimelineStep {
+  const { notice, sourceType, bankAccount, executionDate } = payment;
   const bankName = bankAccount?.bankName ?? '';
   if (notice === 'awaiting_approval' && bankAccount) {
     return {
       title: t('invoices.timeline.approval.title'),
-      subtitle:
-        executionDate > getToday()
-          ? t('invoices.timeline.approval.before', {
-              bankName,
-              date: formatDate(executionDate),
-            })
-          : t('invoices.timeline.approval.now', { bankName }),
+      subtitle: t(`invoices.timeline.approval.${getApprovalKey(payment)}`, {
+        bankName,
+        date: formatDate(executionDate),
+      }),
       icon: 'hourglass-outline',
       state: 'attention',
     };
   }
-  const cause = notice === 'outcome_unknown' ? 'unknown' : 'overdue';
+  if (notice === 'outcome_unknown') {
+    return {
+      title: t('invoices.timeline.unknown.title'),
+      subtitle: t(`invoices.timeline.unknown.${sourceType}`, { bankName }),
+      icon: 'help',
+      state: 'attention',
+    };
+  }
   return {
-    title: t(`invoices.timeline.${cause}.title`),
-    subtitle: t(`invoices.timeline.${cause}.${sourceType}`, { bankName }),
+    title: t('invoices.timeline.overdue.title'),
+    subtitle: t(`invoices.timeline.overdue.${getOverdueKey(payment)}`, {
+      bankName,
+    }),
     icon: 'help',
     state: 'attention',
   };

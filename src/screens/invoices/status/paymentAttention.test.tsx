@@ -53,6 +53,20 @@ it('asks for the approval after the submission', async () => {
   );
 });
 
+it('says that the date of a payment that awaits approval has passed', async () => {
+  await renderPayment({ ...OVERDUE, notice: 'awaiting_approval' });
+
+  expect(screen.getByText(/execution date has passed/)).toBeOnTheScreen();
+});
+
+it('says that an overdue payment can still be submitted', async () => {
+  await renderPayment({ ...OVERDUE, acceptedAt: null });
+
+  expect(
+    screen.getByText(/keeps trying. Cancel it before you pay another way/),
+  ).toBeOnTheScreen();
+});
+
 it('opens the e-banking of the bank', async () => {
   const { services } = await renderPayment({ notice: 'awaiting_approval' });
 
