@@ -33,10 +33,14 @@ class ManagedProcess:
     def pid(self) -> int:
         return self._process.pid
 
+    def read_output(self) -> str:
+        """Return the output since the latest start."""
+        return self.log_path.read_bytes()[self._log_offset :].decode()
+
     def wait_until_ready(self, is_ready: Callable[[], object]) -> None:
         wait_until(lambda: self._process.poll() is not None or is_ready(), START_TIMEOUT_SECONDS)
         if self._process.returncode is not None:
-            raise RuntimeError(f"{self.arguments} exited:\n{self.log_path.read_text()}")
+            raise RuntimeError(f"{self.arguments} exited:\n{self.read_output()}")
 
     def signal_group(self, signal_number: signal.Signals) -> None:
         os.killpg(self.pid, signal_number)
@@ -52,6 +56,7 @@ class ManagedProcess:
 
     def _spawn_process(self) -> subprocess.Popen[bytes]:
         with self.log_path.open("ab") as log_file:
+            self._log_offset = log_file.tell()
             return subprocess.Popen(
                 self.arguments,
                 cwd=self.log_path.parent,

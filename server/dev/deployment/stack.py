@@ -198,4 +198,4 @@ def _is_api_ready(url: str) -> bool:
 
 
 def _is_worker_ready(process: ManagedProcess) -> bool:
-    return " ready." in process.log_path.read_text()
+    return " ready." in process.read_output()
