@@ -1,17 +1,21 @@
 import { useMutation } from '@tanstack/react-query';
+import { useOptionalActiveAccountId } from '../context/ActiveAccountIdContext';
 import { useApi } from './ApiContext';
-import { useInvalidateAfterEvent } from './invalidation';
+import { useInvalidator } from './invalidation';
 import { type Profile, useCacheProfile } from './profile';
 import type { Schemas } from './types';
 import { useClientId } from './useClientId';
 
 /** The name and the e-mail address also appear in the accounts and their member lists. */
 function useCacheIdentity() {
-  const invalidateAfterEvent = useInvalidateAfterEvent();
+  const accountId = useOptionalActiveAccountId();
+  const invalidateAfterEvents = useInvalidator();
   const cacheProfile = useCacheProfile();
 
   return async (profile: Profile) => {
-    await invalidateAfterEvent('member_changed');
+    if (accountId) {
+      await invalidateAfterEvents(accountId, [{ type: 'member_changed' }]);
+    }
     await cacheProfile(profile);
   };
 }

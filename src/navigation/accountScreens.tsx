@@ -52,6 +52,11 @@ export const userScreens = (
       name="CreateBusinessAccount"
       component={CreateBusinessAccountScreen}
     />
+    <Stack.Screen name="ChangeName" component={ChangeNameScreen} />
+    <Stack.Screen name="ChangeEmail" component={ChangeEmailScreen} />
+    <Stack.Screen name="ConfirmEmail" component={ConfirmEmailScreen} />
+    <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
+    <Stack.Screen name="Security" component={SecurityScreen} />
   </Stack.Group>
 );
 
@@ -61,12 +66,7 @@ export const settingsScreens = (
     <Stack.Screen name="Household" component={HouseholdScreen} />
     <Stack.Screen name="EditBusiness" component={EditBusinessScreen} />
     <Stack.Screen name="HandOverAccount" component={HandOverScreen} />
-    <Stack.Screen name="ChangeName" component={ChangeNameScreen} />
-    <Stack.Screen name="ChangeEmail" component={ChangeEmailScreen} />
-    <Stack.Screen name="ConfirmEmail" component={ConfirmEmailScreen} />
-    <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
     <Stack.Screen name="Notifications" component={NotificationsScreen} />
     <Stack.Screen name="PostboxAddress" component={PostboxAddressScreen} />
-    <Stack.Screen name="Security" component={SecurityScreen} />
   </Stack.Group>
 );

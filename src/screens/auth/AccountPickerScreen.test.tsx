@@ -59,3 +59,15 @@ it('lets a user without an account add one or delete the login', async () => {
     screen.getByRole('button', { name: 'Delete my login' }),
   ).toBeOnTheScreen();
 });
+
+it.each([
+  ['Change name', 'The postbox address stays the same.'],
+  ['Change e-mail address', 'New e-mail address'],
+  ['Security', 'Change password'],
+])('lets a user without an account open %s', async (rowTitle, expectedText) => {
+  await renderApp({ accounts: [] });
+
+  await pressButton(rowTitle);
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});

@@ -20,6 +20,8 @@ import { UploadQueueList } from '../../components/uploads/UploadQueueList';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { spacing } from '../../theme/tokens';
 import { useIsNarrowLayout } from '../../theme/useIsNarrowLayout';
+import { HelpSection } from '../settings/HelpSection';
+import { PersonalSection } from '../settings/PersonalSection';
 import { AccountSections } from './AccountSections';
 
 export function AccountPickerScreen() {
@@ -75,6 +77,13 @@ export function AccountPickerScreen() {
         )}
         <UploadQueueList />
         {accounts && <AccountSections accounts={accounts} />}
+        {/* Settings needs an account. */}
+        {hasNoAccount && (
+          <>
+            <PersonalSection />
+            <HelpSection />
+          </>
+        )}
         {loadingError && (
           <QueryError error={loadingError} onRetry={() => refetch()} />
         )}
