@@ -3,9 +3,10 @@
 from dataclasses import dataclass, field
 from datetime import date
 from enum import StrEnum
+from typing import Annotated
 from uuid import UUID
 
-from pydantic import TypeAdapter
+from pydantic import Field, TypeAdapter
 from sqlalchemy import ColumnElement, exists
 
 from couvert.documents.models import Document, DocumentTag
@@ -25,6 +26,7 @@ class SearchFilters:
     Attributes:
         sender_key: `Document.sender_hash` in hexadecimal.
         date_from: The first `Document.sort_date`. `date_to` is the last one.
+        includes_trash: Set only by the export of an account, so it is never stored.
     """
 
     tag_ids: list[UUID] = field(default_factory=list)
@@ -35,6 +37,7 @@ class SearchFilters:
     type: DocumentType | None = None
     category: DocumentCategory | None = None
     tax_year: int | None = None
+    includes_trash: Annotated[bool, Field(exclude=True)] = False
 
 
 @dataclass(frozen=True)
@@ -43,12 +46,15 @@ class SearchCriteria:
     filters: SearchFilters = field(default_factory=SearchFilters)
 
 
+ALL_DOCUMENTS = SearchCriteria(filters=SearchFilters(includes_trash=True))
 CRITERIA_SERIALIZER = TypeAdapter(SearchCriteria)
 
 
 def build_conditions(account_id: UUID, filters: SearchFilters) -> list[ColumnElement[bool]]:
-    """Return the conditions for the documents of postbox and archive that meet `filters`."""
-    conditions = [Document.account_id == account_id, IS_NOT_IN_TRASH]
+    """Return the conditions for the documents that meet `filters`."""
+    conditions = [Document.account_id == account_id]
+    if not filters.includes_trash:
+        conditions.append(IS_NOT_IN_TRASH)
     conditions += [
         exists().where(DocumentTag.document_id == Document.id, DocumentTag.tag_id == tag_id)
         for tag_id in filters.tag_ids

@@ -12,7 +12,6 @@ from couvert.accounts.permissions import Permission, has_permission
 from couvert.auth.models import User
 from couvert.core.translations import Language
 from couvert.documents.models import Comment, Document
-from couvert.documents.queries import IS_NOT_IN_TRASH
 from couvert.exports.batches import read_in_batches
 from couvert.exports.confirmations import describe_source
 from couvert.exports.csv_format import Cells, stream_table, translate_label
@@ -66,7 +65,7 @@ def _describe_comments(account_id: UUID) -> Iterator[Cells]:
     statement = (
         select(Comment)
         .join(Comment.document)
-        .where(Document.account_id == account_id, IS_NOT_IN_TRASH)
+        .where(Document.account_id == account_id)
         .options(
             contains_eager(Comment.document)
             .load_only(Document.title, Document.sender_name, Document.received_at)

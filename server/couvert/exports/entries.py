@@ -26,11 +26,13 @@ from couvert.invoices.search import match_documentless
 from couvert.invoices.selection import HAS_ALTERNATIVE_SLIP
 from couvert.payments.models import Payment
 
+TRASH_DIRECTORY = "trash"
 DOCUMENT_COLUMNS = load_only(
     Document.title,
     Document.sender_name,
     Document.sender_partner_id,
     Document.received_at,
+    Document.deleted_at,
     Document.document_date,
     Document.sort_date,
     Document.source,
@@ -127,6 +129,8 @@ def _create_entry(
     file = choose_file(document, criteria)
     description = " - ".join(filter(None, [document.sender_display_name, document.title]))
     stem = sanitize_stem(f"{document.sort_date} {description}")
+    if document.deleted_at is not None:
+        stem = f"{TRASH_DIRECTORY}/{stem}"
     name = reserve_name(stem, file.file_type, used_names)
     return ExportEntry(name, file.size_bytes, get_stored_file(file.file_key), document, invoices)
 

@@ -12,7 +12,7 @@ from couvert.core.row_filters import get_row_filters
 from couvert.documents.models import Document, OriginalFile
 from couvert.documents.originals import get_original_name
 from couvert.documents.search import resolve_criteria
-from couvert.documents.search_criteria import SearchCriteria
+from couvert.documents.search_criteria import ALL_DOCUMENTS, SearchCriteria
 from couvert.exports.entries import reserve_name
 from couvert.extraction.file_types import FileType
 
@@ -37,7 +37,7 @@ def list_originals(account_id: UUID, criteria: SearchCriteria) -> dict[str, Orig
     for original, document in rows:
         parts_by_original[original].append(document)
 
-    is_whole_account = criteria == SearchCriteria() and not get_row_filters()
+    is_whole_account = criteria in (SearchCriteria(), ALL_DOCUMENTS) and not get_row_filters()
     used_names: set[str] = set()
     originals = {}
     for original, parts in parts_by_original.items():

@@ -7,7 +7,7 @@ from couvert.api.blueprint import ApiBlueprint
 from couvert.api.file_transfers import BINARY_SCHEMA, create_download_response
 from couvert.api.schemas.exports import ExportSchema
 from couvert.api.schemas.search import SearchCriteriaInput, SearchCriteriaSchema, create_criteria
-from couvert.documents.search_criteria import SearchCriteria
+from couvert.documents.search_criteria import ALL_DOCUMENTS
 from couvert.exports.account_tables import stream_account_tables
 from couvert.exports.summary import summarize_export
 from couvert.exports.tokens import decode_export_token, encode_export_token
@@ -60,7 +60,7 @@ def get_account_export() -> dict[str, object]:
     return {
         "download_path": url_for(".download_account_export"),
         "file_name": get_account_file_name(get_current_user().language),
-        **asdict(summarize_export(get_current_membership().account_id, SearchCriteria())),
+        **asdict(summarize_export(get_current_membership().account_id, ALL_DOCUMENTS)),
     }
 
 
@@ -71,7 +71,7 @@ def download_account_export() -> Response:
     """Stream the export of every document, with comments, partners, payments and movements."""
     membership, user = get_current_membership(), get_current_user()
     tables = stream_account_tables(membership, user)
-    chunks = stream_export(membership.account_id, SearchCriteria(), user.language, tables)
+    chunks = stream_export(membership.account_id, ALL_DOCUMENTS, user.language, tables)
     return create_download_response(
         chunks,
         ZIP_MIME_TYPE,
