@@ -29,6 +29,7 @@ from couvert.accounts.members import (
     set_rights,
 )
 from couvert.accounts.models import AccountType, MemberAccess, Membership, MembershipStatus, Role
+from couvert.accounts.profile_changes import change_name
 from couvert.accounts.queries import find_membership
 from couvert.auth.models import User, UserSession
 from couvert.auth.passwords import hash_password, verify_password
@@ -138,8 +139,7 @@ def join_with_new_login(
     """
     membership = _lock_invited_membership(token)
     if session := _find_join_session(membership, client_id, password):
-        session.user.name = name
-        emit_account_event(membership.account_id, AccountEvent.MEMBER_CHANGED, membership.id)
+        change_name(session.user, name)
         return session, membership
     invitation = get_invitation(token)
     if invitation.has_login:

@@ -4,10 +4,12 @@ from uuid import uuid4
 import pytest
 
 from couvert.auth.passwords import verify_password
+from couvert.auth.users import find_user_by_email
 from couvert.core.clock import get_now
 from couvert.core.translations import Language
 from tests.factories.accounts import (
     PASSWORD,
+    create_account,
     create_business_account,
     create_client,
     create_member,
@@ -214,6 +216,18 @@ def test_repeated_join_applies_a_corrected_name(client, account):
     join_account(client, clientId=client_id, name="Nadia Caflisch")
 
     assert create_client(account).get("/members").json["items"][1]["name"] == "Nadia Caflisch"
+
+
+def test_name_in_a_repeated_join_needs_a_new_verification(client, account):
+    invite_member(account)
+    client_id = uuid4()
+    join_account(client, clientId=client_id)
+    user = find_user_by_email(EMAIL)
+    create_account(user)
+
+    join_account(client, clientId=client_id, name="Reto Zumbühl")
+
+    assert create_user_client(user).get("/me").json["addressVerified"] is False
 
 
 def test_repeated_join_needs_the_same_password(client, account):
