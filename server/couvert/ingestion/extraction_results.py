@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 
 from couvert.documents.details import apply_details
-from couvert.documents.models import Document
+from couvert.documents.models import Document, DocumentSource
 from couvert.documents.queries import lock_documents
 from couvert.documents.sender_links import link_creditor, link_sender
 from couvert.documents.term_lists import index_document
@@ -13,6 +13,7 @@ from couvert.ingestion.renditions import save_renditions
 from couvert.invoices.creditors import get_edited_creditor
 from couvert.invoices.part_slips import save_part_slips
 from couvert.invoices.slips import save_slips
+from couvert.operator_actions.redirected_letters import is_recovery_letter, stop_member_recoveries
 
 
 def save_pages(document: Document, extraction: Extraction) -> None:
@@ -39,6 +40,9 @@ def save_content(job: ExtractionJob, document: Document, content: DocumentConten
         save_slips(document, slips)
     _link_partner(document, slips, creditor_name)
     index_document(document)
+    is_new_paper_mail = document.source is DocumentSource.REDIRECT and not job.is_reprocessing
+    if is_new_paper_mail and is_recovery_letter(content.text):
+        stop_member_recoveries(document.account_id)
 
 
 def _get_creditor_name(document: Document, slips: Sequence[PaymentSlip]) -> str | None:

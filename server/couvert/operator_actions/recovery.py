@@ -103,13 +103,17 @@ def stop_recovery(user: User) -> None:
     recovery = find_open_recovery(user.id)
     if recovery is None:
         return
-    recovery.status, recovery.password_hash = RecoveryStatus.STOPPED, None
+    mark_stopped(recovery)
     queue_operator_mail(
         f"Login recovery stopped: user {user.id}",
         "The recovery was stopped from the login's mailbox or from a signed-in device. "
         "The code in its letter no longer works.",
     )
-    emit_profile_changed(user.id)
+
+
+def mark_stopped(recovery: LoginRecovery) -> None:
+    recovery.status, recovery.password_hash = RecoveryStatus.STOPPED, None
+    emit_profile_changed(recovery.user_id)
 
 
 def hash_recovery_code(code: str) -> bytes:
