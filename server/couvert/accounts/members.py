@@ -10,7 +10,7 @@ from couvert.accounts.errors import AccountNotFoundError, RoleForbiddenError
 from couvert.accounts.events import AccountEvent, emit_account_event, emit_membership_revoked
 from couvert.accounts.models import MemberAccess, Membership, MembershipStatus, Role
 from couvert.accounts.permissions import Permission, has_permission, require_permission
-from couvert.accounts.queries import lock_account
+from couvert.accounts.queries import list_memberships, lock_account
 from couvert.core.database import db, run_after_commit
 from couvert.core.errors import CommonFieldError, InvalidInputError, NotFoundError
 
@@ -121,7 +121,7 @@ def revoke_invitations_by(member: Membership) -> None:
 
     An invitation whose author was not recorded may be theirs, and is revoked too.
     """
-    if (member.role, member.status) != (Role.ADMIN, MembershipStatus.ACTIVE):
+    if member.role == Role.MEMBER or member.status != MembershipStatus.ACTIVE:
         return
     invitations = (
         select(Membership)
@@ -131,6 +131,12 @@ def revoke_invitations_by(member: Membership) -> None:
     )
     for invitation in db.session.scalars(invitations).all():
         mark_revoked(invitation)
+
+
+def revoke_user_invitations(user_id: UUID) -> None:
+    """Revoke the open invitations of `user_id` in every account."""
+    for membership in list_memberships(user_id):
+        revoke_invitations_by(membership)
 
 
 def _lock_member(actor: Membership, member_id: UUID) -> Membership:

@@ -31,6 +31,7 @@ DELAY_NOTIFICATION_INTERVAL = timedelta(days=7)
 class DelayReason(StrEnum):
     UNSETTLED_PAYMENT = "unsettled_payment"
     REMAINING_BALANCE = "remaining_balance"
+    SUSPENDED_OWNER = "suspended_owner"
 
 
 OPERATOR_INSTRUCTIONS = {
@@ -43,10 +44,16 @@ OPERATOR_INSTRUCTIONS = {
         "with the command 'deletion record-payout'. Transfer nothing while the command "
         "'ledger list-unmatched' lists a reversal_not_covered for this account."
     ),
+    DelayReason.SUSPENDED_OWNER: (
+        "The owner is suspended, and cannot cancel the deletion. The purge follows seven days "
+        "after the command 'operator reinstate-user', unless the owner cancels it."
+    ),
 }
 
 
 def find_delay_reason(account: Account) -> DelayReason | None:
+    if get_owner(account.id).suspended_at is not None:
+        return DelayReason.SUSPENDED_OWNER
     if has_unsettled_payment(account.id):
         return DelayReason.UNSETTLED_PAYMENT
     if account.balance_chf > 0:

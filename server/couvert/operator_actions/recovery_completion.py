@@ -4,6 +4,7 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, select
 
+from couvert.accounts.members import revoke_user_invitations
 from couvert.accounts.profile_changes import change_email
 from couvert.auth.challenges import delete_user_challenges
 from couvert.auth.email_changes import send_email_change_code
@@ -44,9 +45,9 @@ def submit_new_credentials(
 
 
 def complete_recovery(challenge_id: UUID, code: str, client_id: UUID) -> None:
-    """Replace the address and the password, and revoke every session. A repeat has no effect.
+    """Replace the address and the password, and revoke the user's sessions and invitations.
 
-    A wrong code commits its attempt.
+    A repeat has no effect. A wrong code commits its attempt.
 
     Raises:
         RecoveryEndedError: If the recovery was stopped or replaced, or has expired.
@@ -62,6 +63,7 @@ def complete_recovery(challenge_id: UUID, code: str, client_id: UUID) -> None:
     recovery.status, recovery.password_hash = RecoveryStatus.COMPLETED, None
     delete_user_challenges(user.id, except_id=challenge_id)
     revoke_user_sessions(user.id)
+    revoke_user_invitations(user.id)
     queue_password_changed_mail(user)
 
 

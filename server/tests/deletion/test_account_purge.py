@@ -177,6 +177,17 @@ def test_balance_delays_the_purge_and_is_given_as_the_reason():
     assert "There is still money in the transaction account" in read_last_mail(OWNER_EMAIL)
 
 
+def test_suspension_of_the_owner_delays_the_purge_and_is_given_as_the_reason():
+    account = create_account(
+        create_user(OWNER_EMAIL, suspended_at=get_now()), deletion_due_at=get_now()
+    )
+
+    run_purges()
+
+    assert list_account_ids() == [account.id]
+    assert "while your login is suspended" in read_last_mail(OWNER_EMAIL)
+
+
 def test_operator_is_notified_of_a_delay_once():
     account = create_due_account()
     create_top_up(account, "50.00")

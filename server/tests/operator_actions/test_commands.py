@@ -1,7 +1,8 @@
-from datetime import UTC, datetime
+from datetime import UTC, datetime, timedelta
 
 import pytest
 
+from couvert.accounts.models import Role
 from couvert.accounts.queries import get_owner
 from couvert.core.clock import get_now
 from couvert.core.database import db
@@ -18,6 +19,7 @@ from tests.factories.accounts import (
 from tests.factories.incoming import create_message
 from tests.support.documents import receive_message
 from tests.support.events import capture_event_names
+from tests.support.invitations import invite_admin, preview_invitation
 from tests.support.mailbox import read_mail_code
 from tests.support.web import Browser
 
@@ -95,6 +97,37 @@ def test_suspended_user_still_receives_mail(run_command, user):
     document = receive_message(account, create_message({"letter.txt": b"A letter"}))
 
     assert document.account_id == account.id
+
+
+def test_suspension_revokes_the_invitations_of_the_user(client, run_command, user):
+    token = invite_admin(create_account(user), user)
+
+    run_command(SUSPEND)
+
+    assert preview_invitation(client, token).json["code"] == "invitation_revoked"
+
+
+def test_suspension_keeps_the_invitations_of_other_admins(client, run_command, user):
+    account = create_business_account()
+    create_member(account, Role.ADMIN, user)
+    token = invite_admin(account, get_owner(account.id))
+
+    run_command(SUSPEND)
+
+    assert preview_invitation(client, token).status_code == 200
+
+
+@pytest.mark.parametrize(("remaining_day_count", "expected_day_count"), [(-3, 7), (20, 20)])
+def test_reinstated_user_has_at_least_a_week_to_cancel_a_deletion(
+    run_command, user, time_machine, remaining_day_count, expected_day_count
+):
+    time_machine.move_to(get_now(), tick=False)
+    account = create_account(user, deletion_due_at=get_now() + timedelta(days=remaining_day_count))
+    run_command(SUSPEND)
+
+    run_command(f"reinstate-user {EMAIL} --by mmuster")
+
+    assert account.deletion_due_at == get_now() + timedelta(days=expected_day_count)
 
 
 def test_reinstated_user_signs_in(client, run_command, user):

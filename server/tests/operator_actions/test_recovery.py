@@ -7,8 +7,15 @@ from couvert.auth.passwords import verify_password
 from couvert.core.clock import ZURICH
 from couvert.core.config import get_settings
 from couvert.core.letters import Letter, SpoolLetterSender
-from tests.factories.accounts import PASSWORD, create_account, create_user, create_user_client
+from tests.factories.accounts import (
+    PASSWORD,
+    create_account,
+    create_business_account,
+    create_user,
+    create_user_client,
+)
 from tests.support.events import capture_event_names
+from tests.support.invitations import invite_admin, preview_invitation
 from tests.support.mailbox import (
     get_wrong_code,
     list_letters,
@@ -125,6 +132,44 @@ def test_recovery_revokes_every_session(user, browser, usable_code):
     recover_login(browser, usable_code)
 
     assert phone.get("/me").status_code == 401
+
+
+def test_recovery_revokes_the_invitations_of_the_login(client, user, browser, usable_code):
+    token = invite_admin(create_business_account(user), user)
+
+    recover_login(browser, usable_code)
+
+    assert preview_invitation(client, token).json["code"] == "invitation_revoked"
+
+
+def test_recovery_ends_a_reset_code_in_the_previous_mailbox(client, browser, usable_code):
+    challenge = client.post("/auth/password-reset", json={"email": OLD_EMAIL}).json
+    body = {"challengeId": challenge["challengeId"], "code": read_mail_code(OLD_EMAIL)}
+
+    recover_login(browser, usable_code)
+
+    response = client.post("/auth/password-reset/confirm", json=body | {"newPassword": "x" * 10})
+    assert response.json["code"] == "code_expired"
+
+
+def test_email_change_does_not_end_a_recovery(user, browser, usable_code):
+    phone, email = create_user_client(user), "intruder@example.ch"
+    challenge = phone.post("/me/email", json={"email": email, "password": PASSWORD}).json
+    body = {"challengeId": challenge["challengeId"], "code": read_mail_code(email)}
+    assert phone.post("/me/email/confirm", json=body).json["email"] == email
+
+    recover_login(browser, usable_code)
+
+    assert user.email == NEW_EMAIL
+
+
+def test_recovery_does_not_end_a_suspension(client, run_command, browser, usable_code):
+    run_command(f"suspend-user {OLD_EMAIL} --by mmuster")
+
+    recover_login(browser, usable_code)
+
+    response = client.post("/auth/sign-in", json={"email": NEW_EMAIL, "password": NEW_PASSWORD})
+    assert response.json["code"] == "login_suspended"
 
 
 def test_repeated_confirmation_reports_the_success(browser, usable_code):
