@@ -1,5 +1,5 @@
 import { Buffer } from 'buffer';
-import { useEffect, useImperativeHandle, useState } from 'react';
+import { Fragment, useEffect, useImperativeHandle, useState } from 'react';
 import { Button, TextInput, View } from 'react-native';
 
 import type {
@@ -168,6 +168,7 @@ export function createTestServices() {
     CameraView,
     PdfView,
     DatePicker,
+    WindowOverlay: Fragment,
   } satisfies DeviceServices;
 }
 

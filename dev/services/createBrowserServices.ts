@@ -1,3 +1,5 @@
+import { Fragment } from 'react';
+
 import { getBaseName } from '../../src/services/filePaths';
 import type {
   CrashReporter,
@@ -97,5 +99,6 @@ export async function createBrowserServices(): Promise<DeviceServices> {
     CameraView,
     PdfView,
     DatePicker,
+    WindowOverlay: Fragment,
   };
 }

@@ -1,4 +1,4 @@
-import type { QueryClient } from '@tanstack/react-query';
+import { type QueryClient, useQueryClient } from '@tanstack/react-query';
 import { createContext, useCallback, useContext } from 'react';
 import { useActiveAccountId } from '../context/ActiveAccountIdContext';
 import type { ApiClient } from './client';
@@ -70,6 +70,10 @@ const UPCOMING_DATE_EVENT_TYPES: AccountEventType[] = [
   'membership_revoked',
 ];
 
+export function changesUpcomingDates({ type }: ResourceEvent): boolean {
+  return UPCOMING_DATE_EVENT_TYPES.includes(type);
+}
+
 export const ACCOUNT_EVENT_TYPES = Object.keys(
   RESOURCES_BY_EVENT_TYPE,
 ) as AccountEventType[];
@@ -100,11 +104,6 @@ export function createInvalidator(
         // A newer server can emit types that this release does not know.
         RESOURCES_BY_EVENT_TYPE[type]?.forEach(name => resources.add(name));
       }
-    }
-
-    // No screen shows these dates, so no mutation waits for them.
-    if (events.some(({ type }) => UPCOMING_DATE_EVENT_TYPES.includes(type))) {
-      restartQueries(queryClient, UPCOMING_DATES_KEY);
     }
 
     const refreshes = [...resources].map(resource =>
@@ -138,15 +137,19 @@ export function useInvalidator(): InvalidateAfterEvents {
 export function useInvalidateAfterEvent() {
   const invalidateAfterEvents = useInvalidator();
   const accountId = useActiveAccountId();
+  const queryClient = useQueryClient();
   return useCallback(
-    (...events: (AccountEventType | ResourceEvent)[]) =>
-      invalidateAfterEvents(
-        accountId,
-        events.map(event =>
-          typeof event === 'string' ? { type: event } : event,
-        ),
-      ),
-    [invalidateAfterEvents, accountId],
+    (...eventsOrTypes: (AccountEventType | ResourceEvent)[]) => {
+      const events = eventsOrTypes.map(event =>
+        typeof event === 'string' ? { type: event } : event,
+      );
+      // The user may leave the app at once. No screen shows these dates, so no mutation waits.
+      if (events.some(changesUpcomingDates)) {
+        restartQueries(queryClient, UPCOMING_DATES_KEY);
+      }
+      return invalidateAfterEvents(accountId, events);
+    },
+    [invalidateAfterEvents, accountId, queryClient],
   );
 }
 

@@ -14,6 +14,14 @@ export interface SheetHost {
   /** Marks the sheet `sheetId` as open until the returned function is called. */
   registerSheet: (sheetId: string) => () => void;
   confirmDiscard: (request: DiscardRequest) => void;
+  /** Records that a screen or sheet has unsaved changes, until the returned function is called. */
+  registerUnsavedChanges: () => () => void;
+  /** Calls `onLeave`, after a confirmation if any screen or sheet has unsaved changes. */
+  confirmLeave: (onLeave: () => void) => void;
+  /** Has `closeUnchangedSheets` call `onClose`, until the returned function is called. */
+  registerUnchangedSheet: (onClose: () => void) => () => void;
+  /** Closes the open sheets that have no unsaved changes. */
+  closeUnchangedSheets: () => void;
 }
 
 export const SheetHostContext = createContext<SheetHost | null>(null);

@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useCallback, useRef } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 
 import { useSheetHost, type DiscardPrompt } from '../context/SheetContext';
 
@@ -13,8 +13,15 @@ export function useDiscardGuard(
   onDiscard?: () => void,
 ): () => void {
   const navigation = useNavigation();
-  const { confirmDiscard } = useSheetHost();
+  const { confirmDiscard, registerUnsavedChanges } = useSheetHost();
   const isLeaveAllowed = useRef(false);
+
+  // An account switch unmounts the navigator, which `usePreventRemove` cannot prevent.
+  useEffect(() => {
+    if (hasUnsavedChanges) {
+      return registerUnsavedChanges();
+    }
+  }, [hasUnsavedChanges, registerUnsavedChanges]);
 
   usePreventRemove(hasUnsavedChanges, ({ data }) => {
     const leaveScreen = () => navigation.dispatch(data.action);

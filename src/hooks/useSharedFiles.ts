@@ -1,15 +1,17 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 
 import { useServices } from '../context/ServicesContext';
 import { listSharedFiles, type SharedFile } from '../services/sharedFiles';
+import type { FilePath } from '../services/types';
 
-/** While `isEnabled`, passes all waiting files to `onFiles`: at once, and after each share. */
+/** While `isEnabled`, passes each waiting file to `onFiles` once: at once, or after its share. */
 export function useSharedFiles(
   isEnabled: boolean,
-  onFiles: (waitingFiles: SharedFile[]) => void | Promise<void>,
+  onFiles: (newFiles: SharedFile[]) => void | Promise<void>,
 ): void {
   const { sharedFiles, files, crashReporter } = useServices();
   const handleFiles = useEffectEvent(onFiles);
+  const reportedPaths = useRef(new Set<FilePath>());
 
   useEffect(() => {
     if (!isEnabled) {
@@ -18,9 +20,12 @@ export function useSharedFiles(
     let isSubscribed = true;
 
     async function reportFiles() {
-      const waitingFiles = await listSharedFiles(files);
-      if (isSubscribed && waitingFiles.length > 0) {
-        await handleFiles(waitingFiles);
+      const newFiles = (await listSharedFiles(files)).filter(
+        ({ path }) => !reportedPaths.current.has(path),
+      );
+      if (isSubscribed && newFiles.length > 0) {
+        newFiles.forEach(({ path }) => reportedPaths.current.add(path));
+        await handleFiles(newFiles);
       }
     }
 

@@ -40,11 +40,6 @@ function AccountNavigationContainer({
   const theme = useTheme();
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
   const [isReady, setIsReady] = useState(false);
-  // A document that opened behind the lock screen would be marked as read.
-  const canNavigate = !useIsContentHidden() && isReady;
-
-  usePendingLink(canNavigate);
-  usePendingShare(canNavigate);
 
   return (
     <NavigationContainer
@@ -54,10 +49,23 @@ function AccountNavigationContainer({
     >
       {/* Sheets render outside their screen, and so outside its boundary. */}
       <ScreenBoundary>
-        <SheetProvider>{children}</SheetProvider>
+        <SheetProvider>
+          {children}
+          {isReady && <PendingNavigation />}
+        </SheetProvider>
       </ScreenBoundary>
     </NavigationContainer>
   );
+}
+
+/** Opens the links and shared files that wait. */
+function PendingNavigation() {
+  // A document that opened behind the lock screen would be marked as read.
+  const canNavigate = !useIsContentHidden();
+
+  usePendingLink(canNavigate);
+  usePendingShare(canNavigate);
+  return null;
 }
 
 function createNavigationTheme({

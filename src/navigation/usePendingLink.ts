@@ -1,30 +1,33 @@
 import { CommonActions, StackActions } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAccounts } from '../api/accounts';
+import { type Account, useAccounts } from '../api/accounts';
 import { useOptionalActiveAccountId } from '../context/ActiveAccountIdContext';
+import { useSheetHost } from '../context/SheetContext';
 import { useToast } from '../context/ToastContext';
 import { accountSelected } from '../store/activeAccountSlice';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
-import { linkHandled } from '../store/pendingLinkSlice';
+import { linkHandled, linkReceived } from '../store/pendingLinkSlice';
 import { type AccountLink, isAccountLink } from './appLinks';
 import { navigationRef } from './navigationRef';
 
-/** Opens the pending link as soon as the navigator is ready and contains the link's route. */
-export function usePendingLink(isNavigatorReady: boolean): void {
+/** Opens the pending link once `canNavigate` is true and the navigator contains the link's route. */
+export function usePendingLink(canNavigate: boolean): void {
   const link = useAppSelector(state => state.pendingLink.link);
   const dispatch = useAppDispatch();
-  useAccountLink(isNavigatorReady);
+  const { closeUnchangedSheets } = useSheetHost();
+  useAccountLink(canNavigate);
 
   useEffect(() => {
     if (
       !link ||
       isAccountLink(link) ||
-      !isNavigatorReady ||
+      !canNavigate ||
       !navigationRef.getRootState()?.routeNames.includes(link.name)
     ) {
       return;
     }
+    closeUnchangedSheets();
     navigationRef.dispatch(
       CommonActions.navigate(link.name, link.params, { pop: true }),
     );
@@ -32,7 +35,7 @@ export function usePendingLink(isNavigatorReady: boolean): void {
     if (link.name !== 'InvitationJoin') {
       dispatch(linkHandled());
     }
-  }, [link, isNavigatorReady, dispatch]);
+  }, [link, canNavigate, closeUnchangedSheets, dispatch]);
 }
 
 function createNavigationAction(link: AccountLink) {
@@ -56,35 +59,46 @@ function createNavigationAction(link: AccountLink) {
 }
 
 /** Opens a link into an account, after switching to that account, which remounts the navigator. */
-function useAccountLink(isNavigatorReady: boolean): void {
+function useAccountLink(canNavigate: boolean): void {
   const { t } = useTranslation();
   const { showErrorToast } = useToast();
+  const { closeUnchangedSheets, confirmLeave } = useSheetHost();
   const link = useAppSelector(state => state.pendingLink.link);
   const dispatch = useAppDispatch();
   const activeAccountId = useOptionalActiveAccountId();
-  const { data: accounts } = useAccounts();
+  const accountsQuery = useAccounts();
+  const hasAccounts = accountsQuery.data !== undefined;
 
-  useEffect(() => {
-    if (!link || !isAccountLink(link) || !isNavigatorReady || !accounts) {
+  async function switchAccount(accountLink: AccountLink) {
+    const { accountId } = accountLink.params;
+    const isLinked = ({ id }: Account) => id === accountId;
+    // The cached list lacks an account that the user has joined on another device.
+    const { data: accounts, error } = accountsQuery.data?.some(isLinked)
+      ? accountsQuery
+      : await accountsQuery.refetch();
+    if (!accounts?.some(isLinked)) {
+      showErrorToast(error ?? t('errors.codes.account_not_found'));
       return;
     }
-    const { accountId } = link.params;
-    if (accountId === activeAccountId) {
-      navigationRef.dispatch(createNavigationAction(link));
-      dispatch(linkHandled());
-    } else if (accounts.some(({ id }) => id === accountId)) {
+    confirmLeave(() => {
       dispatch(accountSelected(accountId));
+      dispatch(linkReceived(accountLink));
+    });
+  }
+
+  const openLink = useEffectEvent((accountLink: AccountLink) => {
+    dispatch(linkHandled());
+    if (accountLink.params.accountId === activeAccountId) {
+      closeUnchangedSheets();
+      navigationRef.dispatch(createNavigationAction(accountLink));
     } else {
-      showErrorToast(t('errors.codes.account_not_found'));
-      dispatch(linkHandled());
+      switchAccount(accountLink);
     }
-  }, [
-    link,
-    isNavigatorReady,
-    accounts,
-    activeAccountId,
-    dispatch,
-    showErrorToast,
-    t,
-  ]);
+  });
+
+  useEffect(() => {
+    if (link && isAccountLink(link) && canNavigate && hasAccounts) {
+      openLink(link);
+    }
+  }, [link, canNavigate, hasAccounts]);
 }

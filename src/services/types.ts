@@ -1,4 +1,4 @@
-import type { ComponentType, Ref } from 'react';
+import type { ComponentType, ReactNode, Ref } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 export type Unsubscribe = () => void;
@@ -268,6 +268,10 @@ export interface DatePickerProps {
 }
 
 /** Everything that the app needs from the device. The entry point provides it. */
+export interface WindowOverlayProps {
+  children: ReactNode;
+}
+
 export interface DeviceServices {
   /** The server's base URL, without a trailing slash. */
   apiUrl: string;
@@ -293,4 +297,6 @@ export interface DeviceServices {
   CameraView: ComponentType<CameraViewProps>;
   PdfView: ComponentType<PdfViewProps>;
   DatePicker: ComponentType<DatePickerProps>;
+  /** Renders its children above the app, and above a picker or share sheet that is open. */
+  WindowOverlay: ComponentType<WindowOverlayProps>;
 }

@@ -6,13 +6,20 @@ import type { ApiClient } from '../api/client';
 import {
   ACCOUNT_EVENT_TYPES,
   type AccountEvent,
+  changesUpcomingDates,
   type InvalidateAfterEvents,
 } from '../api/invalidation';
 import { restartQueries } from '../api/pendingRequests';
-import { ACCOUNTS_KEY, PROFILE_KEY } from '../api/queryKeys';
+import {
+  ACCOUNTS_KEY,
+  PROFILE_KEY,
+  UPCOMING_DATES_KEY,
+} from '../api/queryKeys';
 
 /** One incoming bill causes several events. Those within this window share their refetches. */
 const BATCH_WINDOW_MS = 150;
+/** The upcoming dates span all accounts, so an import refetches them at most this often. */
+const UPCOMING_DATES_DELAY_MS = 3000;
 const RECONNECT_DELAY_MS = 5000;
 
 /**
@@ -76,6 +83,7 @@ export function connectLiveUpdates({
   });
 
   let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
+  let upcomingDatesTimer: ReturnType<typeof setTimeout> | undefined;
 
   function handleConnectionLoss() {
     // This request reveals the cause: a revoked session or an unreachable server.
@@ -93,7 +101,21 @@ export function connectLiveUpdates({
     restartQueries(queryClient, PROFILE_KEY);
   }
 
-  socket.on('account_event', batcher.addEvent);
+  function refetchUpcomingDates() {
+    clearTimeout(upcomingDatesTimer);
+    upcomingDatesTimer = undefined;
+    restartQueries(queryClient, UPCOMING_DATES_KEY);
+  }
+
+  socket.on('account_event', (event: AccountEvent) => {
+    batcher.addEvent(event);
+    if (changesUpcomingDates(event)) {
+      upcomingDatesTimer ??= setTimeout(
+        refetchUpcomingDates,
+        UPCOMING_DATES_DELAY_MS,
+      );
+    }
+  });
   socket.on('profile_changed', refetchProfile);
   socket.on('session_revoked', () =>
     api.reportError(new ApiError('unauthenticated', 401)),
@@ -101,6 +123,7 @@ export function connectLiveUpdates({
   socket.on('connect', () => {
     // The server does not replay the events that it emitted while the socket was closed.
     refetchProfile();
+    refetchUpcomingDates();
     for (const { id: accountId } of getCachedAccounts(queryClient)) {
       ACCOUNT_EVENT_TYPES.forEach(type =>
         batcher.addEvent({ accountId, type }),
@@ -112,6 +135,7 @@ export function connectLiveUpdates({
 
   return () => {
     clearTimeout(reconnectTimer);
+    clearTimeout(upcomingDatesTimer);
     socket.off();
     socket.disconnect();
     batcher.discardEvents();

@@ -111,6 +111,33 @@ it('withdraws the notifications of a paid bill', async () => {
   await waitForCount(0);
 });
 
+it('does not read the dates after a denial', async () => {
+  const { server } = await renderWithBill('denied');
+
+  await waitForLiveUpdates(server);
+
+  expect(server.getRequests('get', '/me/upcoming-dates')).toEqual([]);
+});
+
+it('updates the count on the icon without a live event when the user reads a document', async () => {
+  const services = createTestServices();
+  services.notifications.setPermission('granted');
+  const server = createDocumentServer({
+    documents: [buildDocument({ isUnread: true })],
+  });
+  server.respond('get', '/me/upcoming-dates', ONE_BILL);
+  server.respond('post', '/documents/{document_id}/read', undefined);
+  await renderApp({ services, server });
+  await waitFor(() => expect(services.notifications.getBadgeCount()).toBe(3));
+  server.respond('get', '/me/upcoming-dates', { ...ONE_BILL, unreadCount: 2 });
+
+  await act(async () =>
+    navigationRef.navigate('DocumentDetail', { documentId: DOCUMENT_ID }),
+  );
+
+  await waitFor(() => expect(services.notifications.getBadgeCount()).toBe(2));
+});
+
 it('withdraws the notifications of an account whose access is lost', async () => {
   const { server, waitForCount } = await renderWithBill();
   server.respond('get', '/accounts', { items: [buildAccount()] });
@@ -162,6 +189,20 @@ it('schedules a notification for an upload that waits offline', async () => {
       { title: 'Open Couvert to send a waiting document' },
     ]),
   );
+});
+
+it('schedules no notification for an upload that will not be sent again', async () => {
+  const services = createTestServices();
+  services.notifications.setPermission('granted');
+  await storeQueuedScan(services, {
+    errorCode: 'recovered',
+    nextAttemptAt: null,
+  });
+
+  const { server } = await renderApp({ services });
+  await waitForLiveUpdates(server);
+
+  expect(services.notifications.getNotifications()).toEqual([]);
 });
 
 it('opens the document of a press that started the app', async () => {

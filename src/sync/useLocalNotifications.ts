@@ -22,11 +22,16 @@ export function useLocalNotifications(): void {
   const isContentHidden = useIsContentHidden();
   const isInForeground = useIsInForeground();
   const { data: accounts } = useAccounts();
-  const { data: upcomingDates } = useUpcomingDates();
+  const { data: upcomingDates } = useUpcomingDates(
+    permission === 'granted' || permission === 'undetermined',
+  );
   const { dueDates, reminders, unreadCount, hasOpenInvoices } =
     upcomingDates ?? {};
   const uploadAccountIds = useAppSelector(
-    state => selectUserUploads(state, userId).map(({ accountId }) => accountId),
+    state =>
+      selectUserUploads(state, userId)
+        .filter(({ nextAttemptAt }) => nextAttemptAt !== null)
+        .map(({ accountId }) => accountId),
     shallowEqual,
   );
   const hasRequestedPermission = useRef(false);

@@ -1,7 +1,7 @@
-import { act, screen } from '@testing-library/react-native';
-import { BackHandler, Platform } from 'react-native';
+import { screen } from '@testing-library/react-native';
 
 import { pressButton } from '../../../test/formActions';
+import { mockHardwareBack } from '../../../test/hardwareBack';
 import { renderComponent } from '../../../test/renderComponent';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useSheetDiscardGuard } from '../../hooks/useSheetDiscardGuard';
@@ -59,13 +59,10 @@ it('closes with its close button', async () => {
 });
 
 it('closes with the Android back button', async () => {
-  jest.replaceProperty(Platform, 'OS', 'android');
-  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  const pressBack = mockHardwareBack();
   await openSheet();
 
-  await act(async () =>
-    addListener.mock.lastCall![1]({ type: 'hardwareBackPress', timeStamp: 0 }),
-  );
+  await pressBack();
 
   expect(screen.queryByText('Sheet content')).toBeNull();
 });

@@ -3,6 +3,7 @@ import { usePortal } from '@gorhom/portal';
 import {
   useContext,
   useEffect,
+  useEffectEvent,
   useLayoutEffect,
   useMemo,
   useRef,
@@ -66,7 +67,8 @@ export function SheetFrame({
   const insets = useSafeAreaInsets();
   const maxHeight = useWindowDimensions().height * MAX_HEIGHT_RATIO;
   const isMotionReduced = useReducedMotion();
-  const { confirmDiscard } = useSheetHost();
+  const { confirmDiscard, registerUnsavedChanges, registerUnchangedSheet } =
+    useSheetHost();
   const { removePortal } = usePortal();
   const openSheetIds = useContext(OpenSheetIdsContext);
   const isOpen = openSheetIds.includes(sheetId);
@@ -123,6 +125,20 @@ export function SheetFrame({
       sheetRef.current?.forceClose();
     }
   }, [isOpen]);
+
+  const closeSheet = useEffectEvent(onClose);
+  useEffect(() => {
+    if (isOpen) {
+      return hasUnsavedChanges
+        ? registerUnsavedChanges()
+        : registerUnchangedSheet(() => closeSheet());
+    }
+  }, [
+    isOpen,
+    hasUnsavedChanges,
+    registerUnsavedChanges,
+    registerUnchangedSheet,
+  ]);
 
   return (
     <Animated.View

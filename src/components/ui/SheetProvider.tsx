@@ -1,5 +1,5 @@
 import { PortalProvider } from '@gorhom/portal';
-import { useLayoutEffect, useMemo, useState, type ReactNode } from 'react';
+import { useLayoutEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import {
@@ -29,16 +29,33 @@ export function SheetProvider({ children }: SheetProviderProps) {
     return () => setIsSheetOpen(false);
   }, [setIsSheetOpen, isSheetOpen]);
 
-  const host = useMemo<SheetHost>(
-    () => ({
+  const [host] = useState((): SheetHost => {
+    const closeHandlers = new Set<() => void>();
+    let unsavedCount = 0;
+
+    return {
       registerSheet: sheetId => {
         setOpenSheetIds(ids => [...ids, sheetId]);
         return () => setOpenSheetIds(ids => ids.filter(id => id !== sheetId));
       },
       confirmDiscard: setDiscardRequest,
-    }),
-    [],
-  );
+      registerUnsavedChanges: () => {
+        unsavedCount += 1;
+        return () => {
+          unsavedCount -= 1;
+        };
+      },
+      confirmLeave: onLeave =>
+        unsavedCount > 0
+          ? setDiscardRequest({ onDiscard: onLeave })
+          : onLeave(),
+      registerUnchangedSheet: onClose => {
+        closeHandlers.add(onClose);
+        return () => closeHandlers.delete(onClose);
+      },
+      closeUnchangedSheets: () => closeHandlers.forEach(onClose => onClose()),
+    };
+  });
 
   return (
     <SheetHostContext value={host}>

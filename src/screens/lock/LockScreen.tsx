@@ -1,7 +1,13 @@
 import { noop } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  Keyboard,
+  ScrollView,
+  StatusBar,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Logo } from '../../assets/Logo';
@@ -9,21 +15,22 @@ import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
 import { InlineAlert } from '../../components/ui/InlineAlert';
 import { useAuthenticateUser } from '../../context/AppLockContext';
-import { useSession } from '../../context/SessionContext';
 import { useAuthenticationMethod } from '../../hooks/useAuthenticationMethod';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { createThemedStyles } from '../../theme/createThemedStyles';
+import { useTheme } from '../../theme/ThemeProvider';
 import { spacing } from '../../theme/tokens';
 
 interface LockScreenProps {
   isInForeground: boolean;
+  onSignOut(): void;
 }
 
-export function LockScreen({ isInForeground }: LockScreenProps) {
+export function LockScreen({ isInForeground, onSignOut }: LockScreenProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { isDark } = useTheme();
   const insets = useSafeAreaInsets();
-  const { signOut } = useSession();
   const authenticateUser = useAuthenticateUser();
   const method = useAuthenticationMethod();
   const [hasFailed, setHasFailed] = useState(false);
@@ -56,6 +63,8 @@ export function LockScreen({ isInForeground }: LockScreenProps) {
 
   return (
     <View style={styles.screen}>
+      {/* The offline bar of a hidden screen may have set another style. */}
+      <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
       <ScrollView
         bounces={false}
         contentContainerStyle={[
@@ -96,7 +105,7 @@ export function LockScreen({ isInForeground }: LockScreenProps) {
         <Button
           variant="text"
           label={t('accounts.signOut.action')}
-          onPress={signOut}
+          onPress={onSignOut}
         />
       </ScrollView>
     </View>

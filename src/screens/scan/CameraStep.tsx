@@ -1,10 +1,17 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useState, useSyncExternalStore } from 'react';
+import { View } from 'react-native';
 
+import { useIsContentHidden } from '../../context/AppLockContext';
 import { useServices } from '../../context/ServicesContext';
+import { createThemedStyles } from '../../theme/createThemedStyles';
 import { CameraAccessMessage } from './CameraAccessMessage';
 import { PageCamera, type PageCameraProps } from './PageCamera';
 
 export function CameraStep(props: Omit<PageCameraProps, 'onUnavailable'>) {
+  const styles = useStyles();
+  const isFocused = useIsFocused();
+  const isContentHidden = useIsContentHidden();
   const { cameraPermission } = useServices();
   const permissionStatus = useSyncExternalStore(
     cameraPermission.subscribe,
@@ -14,7 +21,12 @@ export function CameraStep(props: Omit<PageCameraProps, 'onUnavailable'>) {
   const handleUnavailable = useCallback(() => setIsAvailable(false), []);
 
   if (permissionStatus === 'granted' && isAvailable) {
-    return <PageCamera {...props} onUnavailable={handleUnavailable} />;
+    // The camera and its torch must not run below another screen or the lock screen.
+    return isFocused && !isContentHidden ? (
+      <PageCamera {...props} onUnavailable={handleUnavailable} />
+    ) : (
+      <View style={styles.placeholder} />
+    );
   }
   return (
     <CameraAccessMessage
@@ -23,3 +35,7 @@ export function CameraStep(props: Omit<PageCameraProps, 'onUnavailable'>) {
     />
   );
 }
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  placeholder: { flex: 1, backgroundColor: colors.cameraBackground },
+}));

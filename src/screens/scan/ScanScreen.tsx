@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -45,7 +46,7 @@ function ScanSteps({ startsWithDraft }: ScanStepsProps) {
     },
     onDiscard: draft.discardDraft,
   });
-  useHardwareBack(step === 'review', () => setStep('camera'));
+  useHardwareBack(useIsFocused() && step === 'review', () => setStep('camera'));
 
   async function addPage(image: StoredFile) {
     await draft.addPage(image);

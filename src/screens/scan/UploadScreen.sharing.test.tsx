@@ -1,9 +1,6 @@
-import { act, screen, waitFor, within } from '@testing-library/react-native';
+import { screen, waitFor, within } from '@testing-library/react-native';
 
-import {
-  createTestServices,
-  type TestServices,
-} from '../../../test/createTestServices';
+import { createTestServices } from '../../../test/createTestServices';
 import {
   ACCOUNT_ID,
   buildAccount,
@@ -15,25 +12,10 @@ import {
   getUploadRequests,
 } from '../../../test/factories/uploads';
 import { pressButton } from '../../../test/formActions';
+import { mockHardwareBack } from '../../../test/hardwareBack';
 import { renderApp, type RenderAppOptions } from '../../../test/renderApp';
+import { shareFiles } from '../../../test/shareFiles';
 import { navigationRef } from '../../navigation/navigationRef';
-import { storeSharedFile } from '../../services/sharedFiles';
-
-const ZIP_SIGNATURE = Uint8Array.of(0x50, 0x4b, 3, 4);
-
-async function shareFiles(
-  { files, sharedFiles }: TestServices,
-  ...fileNames: string[]
-) {
-  for (const fileName of fileNames) {
-    await storeSharedFile(files, { fileName }, path =>
-      fileName === 'Cloud.pdf'
-        ? Promise.reject(new Error('The provider is offline'))
-        : files.writeBytes(path, ZIP_SIGNATURE),
-    );
-  }
-  await act(async () => sharedFiles.emitShare());
-}
 
 /** Starts the app by a share of `fileNames`. */
 async function renderShare(fileNames: string[], options?: RenderAppOptions) {
@@ -177,6 +159,45 @@ it('returns to the screen that the share interrupted', async () => {
 
   await screen.findByText('Document saved');
   expect(navigationRef.getCurrentRoute()?.name).toBe('CreateBusinessAccount');
+});
+
+it('closes a sheet that would cover the shared files', async () => {
+  const { services } = await renderApp();
+  await pressButton('Add');
+  await screen.findByText(/Paper letters/);
+
+  await shareFiles(services, 'Rent.pdf');
+
+  expect(
+    await screen.findByRole('button', { name: 'Save 1 file' }),
+  ).toBeOnTheScreen();
+});
+
+it('turns the camera off while the shared files cover it', async () => {
+  const { services } = await renderApp({ route: ['Scan'] });
+  await screen.findByTestId('camera-view', { includeHiddenElements: true });
+
+  await shareFiles(services, 'Rent.pdf');
+
+  await screen.findByText('Rent.pdf');
+  expect(
+    screen.queryByTestId('camera-view', { includeHiddenElements: true }),
+  ).toBeNull();
+});
+
+it('gets the Android back button from a scan review that it covers', async () => {
+  const pressBack = mockHardwareBack();
+  const { services } = await renderApp({ route: ['Scan'] });
+  await pressButton('Capture page');
+  await pressButton('Review');
+  await shareFiles(services, 'Rent.pdf');
+  await screen.findByText('Rent.pdf');
+
+  await pressBack();
+
+  expect(
+    await screen.findByRole('button', { name: 'Discard' }),
+  ).toBeOnTheScreen();
 });
 
 it('keeps the files of a signed-out start until the sign-in', async () => {

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { v4 as createUuid } from 'uuid';
 
 import { joinDetails } from '../../components/documents/documentStatus';
@@ -8,7 +8,7 @@ import { useSharedFiles } from '../../hooks/useSharedFiles';
 import { formatFileSize } from '../../i18n/fileSize';
 import type { Language } from '../../i18n/languages';
 import { deleteSharedFile, isSharedPath } from '../../services/sharedFiles';
-import type { FilePath, PickedFile } from '../../services/types';
+import type { PickedFile } from '../../services/types';
 import {
   getTypeLabel,
   validateFile,
@@ -37,7 +37,6 @@ export function useFileSelection(isShared: boolean) {
   const language = useLanguage();
   const [acceptedFiles, setAcceptedFiles] = useState<PickedFile[]>([]);
   const [refusedFiles, setRefusedFiles] = useState<RefusedFile[]>([]);
-  const seenSharedPaths = useRef(new Set<FilePath>());
 
   function refuseFile(file: Omit<RefusedFile, 'id'>) {
     const id = createUuid();
@@ -65,10 +64,7 @@ export function useFileSelection(isShared: boolean) {
     }
   }
 
-  useSharedFiles(isShared, async waitingFiles => {
-    const seenPaths = seenSharedPaths.current;
-    const newFiles = waitingFiles.filter(({ path }) => !seenPaths.has(path));
-    newFiles.forEach(({ path }) => seenPaths.add(path));
+  useSharedFiles(isShared, async newFiles => {
     for (const file of newFiles) {
       if (file.isReadable) {
         await addFile(file);

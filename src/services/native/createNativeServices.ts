@@ -20,6 +20,7 @@ import { pickers } from './pickers';
 import { secureStore } from './secureStore';
 import { createSharedFiles } from './sharedFiles';
 import { sharing } from './sharing';
+import { WindowOverlay } from './WindowOverlay';
 
 export async function createNativeServices(
   apiUrl: string,
@@ -49,5 +50,6 @@ export async function createNativeServices(
     CameraView,
     PdfView,
     DatePicker,
+    WindowOverlay,
   };
 }
