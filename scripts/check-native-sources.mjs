@@ -16,6 +16,11 @@ const PROJECT_SETTINGS = [
   [INFO_PLIST, /<key>LSSupportsOpeningDocumentsInPlace<\/key>\s*<false\/>/],
   [MANIFEST, /configChanges="[^"]*fontScale/],
   [MANIFEST, /action\.SEND"[^]*action\.SEND_MULTIPLE"/],
+  [MANIFEST, /mimeType="text\/plain"/],
+  ...['values', 'values-de', 'values-fr', 'values-it'].map(directory => [
+    `android/app/src/main/res/${directory}/strings.xml`,
+    /name="share_without_file"/,
+  ]),
   [MANIFEST, /SCHEDULE_EXACT_ALARM" tools:node="remove"/],
   [`${KOTLIN_DIRECTORY}/MainApplication.kt`, /add\(AppLockPackage\(\)\)/],
   [`${KOTLIN_DIRECTORY}/SharedFiles.kt`, /"couvert\/shared"[^]*-descriptor"/],

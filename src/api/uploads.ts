@@ -23,7 +23,11 @@ interface UploadRequest {
   onProgress(percent: number): void;
 }
 
-/** A byte counts as sent once it is in the socket buffer, which then drains without an event. */
+/**
+ * A byte counts as sent once it is in the socket buffer, which then drains without an event. Any
+ * event can be followed by such a gap: a full buffer accepts more only after a large part of it has
+ * drained, and Android emits no event for the last bytes.
+ */
 function getDrainTimeMs({ total = 0 }: AxiosProgressEvent): number {
   return Math.min(total, SOCKET_BUFFER_BYTES) / MIN_BYTES_PER_MS;
 }
