@@ -7,7 +7,7 @@ import pypdfium2 as pdfium
 import pypdfium2.raw as pdfium_raw
 from PIL import Image, ImageChops, ImageDraw
 
-from couvert.extraction.pdf_pages import open_pdf
+from couvert.extraction.render_process import render_in_child_process
 from couvert.extraction.results import Box
 
 EXCERPT_MIME_TYPE = "image/jpeg"
@@ -28,9 +28,13 @@ def render_excerpt(content: bytes, page_index: int, box: Box) -> bytes:
     """Return a JPEG of the strip around `box`. It includes the text to the left, if there is room.
 
     Raises:
-        PdfiumError: If `content` is damaged or has no page at `page_index`.
+        PdfiumError: If `content` is damaged, lacks the page `page_index` or renders too slowly.
     """
-    with open_pdf(content) as pdf:
+    return render_in_child_process(_render_excerpt, content, page_index, box)
+
+
+def _render_excerpt(content: bytes, page_index: int, box: Box) -> bytes:
+    with pdfium.PdfDocument(content) as pdf:
         pdf.init_forms()
         with closing(pdf[page_index]) as page:
             width, height = _get_rendered_size(page, box)

@@ -1,8 +1,7 @@
-"""Thread-safe use of PDFium, for requests that count, read or render the pages of a PDF."""
+"""Thread-safe use of PDFium, for requests that count or read the pages of a PDF."""
 
 from collections.abc import Iterator
 from contextlib import closing, contextmanager, suppress
-from io import BytesIO
 from threading import Lock
 
 import pypdfium2 as pdfium
@@ -38,16 +37,3 @@ def read_first_pages(content: bytes, max_length: int) -> list[PageText]:
                     break
                 page_texts.append(read_text_layer(page))
     return page_texts
-
-
-def render_page_thumbnail(content: bytes, page_index: int, long_edge: int) -> bytes:
-    """Return a JPEG of the page at `page_index`, whose longer edge has `long_edge` pixels."""
-    output = BytesIO()
-    with open_pdf(content) as pdf:
-        pdf.init_forms()
-        with (
-            closing(pdf[page_index]) as page,
-            closing(page.render(scale=long_edge / max(page.get_size()))) as bitmap,
-        ):
-            bitmap.to_pil().save(output, "JPEG")
-    return output.getvalue()

@@ -17,7 +17,7 @@ from couvert.core.errors import NotFoundError
 from couvert.core.file_storage import read_file, stream_file
 from couvert.documents.originals import get_original_name, may_see_original
 from couvert.documents.queries import get_document, lock_editable_document
-from couvert.extraction.pdf_pages import render_page_thumbnail
+from couvert.extraction.page_images import render_page_image
 from couvert.extraction.results import THUMBNAIL_MIME_TYPE
 from couvert.ingestion import page_editing, unlocking
 
@@ -87,7 +87,7 @@ def _create_page_response(document_id: UUID, page_number: int, long_edge: int) -
         raise NotFoundError(f"Document {document_id} has no page {page_number}")
     pdf = read_file(document.viewer_file_key)
     try:
-        image = render_page_thumbnail(pdf, page_number - 1, long_edge)
+        image = render_page_image(pdf, page_number - 1, long_edge)
     except PdfiumError as error:
-        raise NotFoundError(f"Page {page_number} of document {document_id} is damaged") from error
+        raise NotFoundError(f"Page {page_number} of {document_id} cannot be rendered") from error
     return Response(image, content_type=THUMBNAIL_MIME_TYPE)
