@@ -25,8 +25,10 @@ from couvert.extraction.margin_images import add_margin_text, needs_margin_ocr
 from couvert.extraction.page_recognition import get_max_image_bytes, recognize_page
 from couvert.extraction.results import DocumentContent, Extraction, Recognition, Renditions
 from couvert.extraction.tokens.page import TokenPage, tokenize_pages
-from couvert.extraction.yield_points import add_yield_points
+from couvert.extraction.yield_points import add_yield_points, call_at_yield_points
 
+# Before the first stage, the length of a waiting document is unknown. It can have 500 pages.
+_MAX_UNINTERRUPTED_PAGE_COUNT = 10
 _PARSERS: dict[FileType, Callable[[bytes], ParsedFile]] = {
     FileType.PDF: parse_pdf,
     FileType.JPG: parse_image,
@@ -47,6 +49,13 @@ def extract_document(content: bytes, file_type: FileType) -> Extraction:
         UnreadableFileError: If `content` is password-protected or damaged.
     """
     parsed_file = _PARSERS[file_type](content)
+    if parsed_file.page_count > _MAX_UNINTERRUPTED_PAGE_COUNT:
+        return _extract_pages(parsed_file)
+    with call_at_yield_points(lambda: None):
+        return _extract_pages(parsed_file)
+
+
+def _extract_pages(parsed_file: ParsedFile) -> Extraction:
     thumbnail = b""
     pages: list[PageContent] = []
     first_page = None

@@ -20,7 +20,8 @@ def call_at_yield_points(callback: Callable[[], None]) -> Iterator[None]:
 
 
 def add_yield_points(items: Iterable[ItemT]) -> Iterator[ItemT]:
-    """Iterate `items`, and call the callback after the work on each of them."""
-    for item in items:
+    """Iterate `items`, and call the callback before each of them but the first."""
+    for index, item in enumerate(items):
+        if index > 0:
+            _callback.get()()
         yield item
-        _callback.get()()

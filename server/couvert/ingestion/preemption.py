@@ -2,7 +2,7 @@
 
 import logging
 import time
-from dataclasses import dataclass, field
+from dataclasses import dataclass, field, replace
 from functools import partial
 from uuid import UUID
 
@@ -23,6 +23,10 @@ TIME_SLICE_SECONDS = 0.3
 MAX_SUSPENDED_JOB_COUNT = 2
 
 
+class _TimeoutExhaustedError(Exception):
+    """The jobs that interrupted a job have left it less than half of the task's timeout."""
+
+
 @dataclass
 class _RunningJob:
     """`suspended_ids` are the documents whose extraction waits for this one."""
@@ -30,18 +34,24 @@ class _RunningJob:
     document_id: UUID
     stage: ExtractionStage
     preemption_deadline: float
+    resumption_deadline: float
     suspended_ids: tuple[UUID, ...] = ()
     resumed_at: float = field(default_factory=time.monotonic)
 
 
 def run_preemptible_stage(document_id: UUID, stage: ExtractionStage, timeout_seconds: int) -> None:
     """Call `run_stage`. Other jobs interrupt it only in the first quarter of `timeout_seconds`."""
-    _run_job(_RunningJob(document_id, stage, time.monotonic() + timeout_seconds / 4))
+    now = time.monotonic()
+    _run_job(_RunningJob(document_id, stage, now + timeout_seconds / 4, now + timeout_seconds / 2))
 
 
 def _run_job(job: _RunningJob) -> None:
-    with call_at_yield_points(partial(_yield_to_waiting_job, job)):
-        run_stage(job.document_id, job.stage)
+    try:
+        with call_at_yield_points(partial(_yield_to_waiting_job, job)):
+            run_stage(job.document_id, job.stage)
+    except _TimeoutExhaustedError:
+        # A timeout would mark the document as failed. Beat enqueues the job again instead.
+        db.session.rollback()
 
 
 def _yield_to_waiting_job(job: _RunningJob) -> None:
@@ -55,12 +65,16 @@ def _yield_to_waiting_job(job: _RunningJob) -> None:
     with current_app.app_context():
         try:
             if next_id := _find_waiting_document(job, suspended_ids):
-                _run_job(_RunningJob(next_id, job.stage, job.preemption_deadline, suspended_ids))
+                _run_job(
+                    replace(job, document_id=next_id, suspended_ids=suspended_ids, resumed_at=now)
+                )
                 db.session.commit()
         except Exception:
             # The suspended job must not fail for it. Beat enqueues the failed one again.
             logger.exception("A job that interrupted document %s failed", job.document_id)
     job.resumed_at = time.monotonic()
+    if job.resumed_at > job.resumption_deadline:
+        raise _TimeoutExhaustedError
 
 
 def _find_waiting_document(job: _RunningJob, suspended_ids: tuple[UUID, ...]) -> UUID | None:

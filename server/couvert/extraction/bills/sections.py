@@ -15,6 +15,7 @@ from couvert.extraction.bills.titles import (
 )
 from couvert.extraction.layout import group_into_rows
 from couvert.extraction.tokens.page import TokenPage
+from couvert.extraction.yield_points import add_yield_points
 
 Section = list[TokenPage]
 
@@ -25,16 +26,16 @@ _MAX_BILLS_ON_PAGE = 4
 
 def split_into_sections(pages: Sequence[TokenPage]) -> list[Section]:
     """Return the pages of each document in the file. Two bills on a page get a part each."""
-    has_totals = [may_have_total(page) for page in pages]
+    has_totals = [may_have_total(page) for page in add_yield_points(pages)]
     runs: list[Section] = []
-    for index, page in enumerate(pages):
+    for index, page in enumerate(add_yield_points(pages)):
         can_start = any(has_totals[index : index + _EDGE_PAGE_COUNT]) and may_have_title(page)
         for part in _split_page(page) if can_start and has_totals[index] else [page]:
             if not runs or (can_start and find_largest_titles(part)):
                 runs.append([])
             runs[-1].append(part)
     sections = runs[:1]
-    for run in runs[1:]:
+    for run in add_yield_points(runs[1:]):
         if _is_another_bill(_select_edges(sections[-1]), _select_edges(run)):
             sections.append(run)
         else:

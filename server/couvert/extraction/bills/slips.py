@@ -18,6 +18,7 @@ from couvert.extraction.e_invoices.parser import EInvoice
 from couvert.extraction.layout import PageText
 from couvert.extraction.results import PaymentSlip, Rejection, SlipField
 from couvert.extraction.tokens.page import TokenPage, tokenize_text
+from couvert.extraction.yield_points import add_yield_points
 from couvert.swiss_payments.qr_payload import parse_qr_payload
 
 # A bill states its terms at its start, at its end or beside a slip. Itemised pages lie between.
@@ -52,7 +53,7 @@ def find_slips(
     slips += read_epc_slips(pages, [content.qr_payloads for content in contents], slips)
     text_slips: list[PaymentSlip] = []
     if is_text_complete:
-        for page, bills in zip(pages, bills_by_page, strict=True):
+        for page, bills in zip(add_yield_points(pages), bills_by_page, strict=True):
             slips += _read_undecoded_parts(page, len(bills), slips)
     if e_invoice and slips:
         slips = apply_to_codes(slips, e_invoice)
@@ -123,7 +124,7 @@ def _select_text_sections(pages: Sequence[TokenPage], slips: list[PaymentSlip]) 
 
 def _read_text_slips(sections: list[Section]) -> list[PaymentSlip]:
     slips_by_identity: dict[tuple[object, ...], PaymentSlip] = {}
-    for section in sections:
+    for section in add_yield_points(sections):
         pages = _select_summary_pages(section, [])
         if isinstance(slip := read_text_bill(pages), PaymentSlip):
             slips_by_identity.setdefault(_get_identity(slip), assign_due_dates([slip], pages)[0])

@@ -45,7 +45,7 @@ def render_sections(sections: Iterable[str]) -> ParsedFile:
     Raises:
         UnreadableFileError: If a section cannot be laid out.
     """
-    return parse_pdfs(add_yield_points(_render_pdfs(iter(sections))), is_rendition=True)
+    return parse_pdfs(_render_pdfs(add_yield_points(sections)), is_rendition=True)
 
 
 def group_blocks(blocks: Iterable[str]) -> Iterator[str]:
