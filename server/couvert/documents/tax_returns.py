@@ -4,11 +4,11 @@ import re
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date
+from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import delete, func, select
+from sqlalchemy import ColumnElement, delete, func, select
 from sqlalchemy.dialects.postgresql import insert
-from sqlalchemy.orm import joinedload, load_only
 
 from couvert.core.clock import get_today
 from couvert.core.database import db
@@ -58,7 +58,7 @@ def summarize_tax_years(account_id: UUID) -> list[TaxYearSummary]:
         .group_by(Document.tax_year)
     )
     document_counts = {get_current_tax_year(): 0} | {year: count for year, count in rows if year}
-    certificates = _Certificates.load(account_id)
+    certificates = _Certificates.load(account_id, Document.tax_year.is_not(None))
     return [
         TaxYearSummary(
             year,
@@ -78,7 +78,8 @@ def list_tax_documents(account_id: UUID, user_id: UUID, year: int) -> Sequence[D
 
 def list_missing_certificates(account_id: UUID, year: int) -> list[MissingCertificate]:
     """Return the senders with fewer certificates for `year` than for the year before."""
-    return _Certificates.load(account_id).list_missing(year)
+    certificates = _Certificates.load(account_id, Document.tax_year.between(year - 1, year))
+    return certificates.list_missing(year)
 
 
 def dismiss_hint(certificate: Document, year: int) -> None:
@@ -94,33 +95,42 @@ def restore_hint(certificate: Document, year: int) -> None:
     emit_document_changed(certificate)
 
 
+class _Certificate(NamedTuple):
+    id: UUID
+    title: str
+    tax_year: int | None
+    sort_date: date
+    sender_name: str | None
+    partner_name: str | None
+
+
 @dataclass(frozen=True)
 class _Certificates:
     """The certificates of an account, newest first, and the id and year of each dismissal."""
 
-    documents: Sequence[Document]
+    documents: Sequence[_Certificate]
     dismissals: set[tuple[UUID, int]]
 
     @classmethod
-    def load(cls, account_id: UUID) -> "_Certificates":
-        documents = db.session.scalars(
-            select(Document)
-            .filter_by(account_id=account_id, category=DocumentCategory.CERTIFICATE)
-            .where(IS_NOT_IN_TRASH, Document.tax_year.is_not(None), ~Document.is_invoice)
+    def load(cls, account_id: UUID, has_year: ColumnElement[bool]) -> "_Certificates":
+        columns = (Document.id, Document.title, Document.tax_year, Document.sort_date)
+        rows = db.session.execute(
+            select(*columns, Document.sender_name, Partner.name)
+            .outerjoin(Document.sender_partner)
+            .where(Document.account_id == account_id)
+            .where(Document.category == DocumentCategory.CERTIFICATE)
+            .where(IS_NOT_IN_TRASH, has_year, ~Document.is_invoice)
             .order_by(*_NEWEST_FIRST)
-            .options(
-                load_only(
-                    Document.title, Document.sender_name, Document.tax_year, Document.sort_date
-                ),
-                joinedload(Document.sender_partner).load_only(Partner.name),
-            )
-        ).all()
-        dismissals = db.session.execute(
-            select(DismissedTaxHint.document_id, DismissedTaxHint.tax_year).where(
-                DismissedTaxHint.document_id.in_([document.id for document in documents])
-            )
         )
-        return cls(documents, {(document_id, year) for document_id, year in dismissals})
+        dismissals = db.session.execute(
+            select(DismissedTaxHint.document_id, DismissedTaxHint.tax_year)
+            .join(Document, Document.id == DismissedTaxHint.document_id)
+            .where(Document.account_id == account_id, IS_NOT_IN_TRASH, has_year)
+        )
+        return cls(
+            [_Certificate(*row) for row in rows],
+            {(document_id, year) for document_id, year in dismissals},
+        )
 
     def list_missing(self, year: int) -> list[MissingCertificate]:
         # Certificates are issued after the end of their year.
@@ -141,7 +151,7 @@ class _Certificates:
             missing.append(
                 MissingCertificate(
                     document.id,
-                    document.sender_display_name or "",
+                    document.partner_name or document.sender_name or "",
                     document.sort_date,
                     received_count=len(received_titles),
                     expected_count=len(expected_titles),
@@ -151,22 +161,22 @@ class _Certificates:
         return sorted(missing, key=lambda certificate: certificate.last_date, reverse=True)
 
 
-def _group_by_sender(documents: Sequence[Document]) -> list[list[Document]]:
+def _group_by_sender(documents: Sequence[_Certificate]) -> list[list[_Certificate]]:
     """A sender is identified by the name that was read, and by the name of its partner."""
-    groups: dict[frozenset[str], list[Document]] = {}
+    groups: dict[frozenset[str], list[_Certificate]] = {}
     partner_keys = {
-        get_name_key(document.sender_name): get_name_key(document.sender_partner.name)
+        get_name_key(document.sender_name): get_name_key(document.partner_name)
         for document in documents
-        if document.sender_name and document.sender_partner
+        if document.sender_name and document.partner_name
     }
     for document in documents:
-        if name := document.sender_display_name:
+        if name := document.partner_name or document.sender_name:
             key = get_name_key(name)
-            key = key if document.sender_partner else partner_keys.get(key, key)
+            key = key if document.partner_name else partner_keys.get(key, key)
             groups.setdefault(key, []).append(document)
     return list(groups.values())
 
 
-def _get_title_key(document: Document) -> tuple[str, ...]:
+def _get_title_key(document: _Certificate) -> tuple[str, ...]:
     """Return the words of the title without numbers, which a copy and a successor share."""
     return tuple(re.findall(r"[^\W\d_]+", fold_letters(document.title)))

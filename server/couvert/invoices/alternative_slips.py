@@ -6,7 +6,7 @@ from decimal import Decimal
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import any_, func, literal_column, select
 
 from couvert.core.database import db
 from couvert.invoices.models import UNPAID_STATUSES, Invoice, InvoiceStatus
@@ -16,6 +16,8 @@ from couvert.swiss_payments.currency import Currency
 MAX_INSTALMENT_SURCHARGE = Decimal("0.1")
 
 _GROUP_ID = func.coalesce(Invoice.slip_group_id, Invoice.document_id)
+# Every group of several slips has one. The literal lets a prepared statement use its index.
+_IS_FURTHER_SLIP = (Invoice.slip_index > literal_column("0")) | Invoice.slip_group_id.is_not(None)
 _CREDITOR_HASH = func.coalesce(Invoice.creditor_hash, Invoice.iban_hash)
 
 
@@ -46,16 +48,20 @@ def list_uncounted_slip_ids(account_id: UUID) -> list[UUID]:
 
 def _load_slip_groups(account_id: UUID) -> list[list[_Slip]]:
     """Group by creditor the slips of each document that has several, of which one is unpaid."""
+    further_slips = select(_GROUP_ID).where(Invoice.account_id == account_id, _IS_FURTHER_SLIP)
+    # With an array, PostgreSQL reads two indexes instead of every invoice of the account.
+    candidate_ids = any_(func.array(further_slips.correlate(None).scalar_subquery()))
+    is_candidate = (Invoice.document_id == candidate_ids) | (Invoice.slip_group_id == candidate_ids)
     group_ids = (
         select(_GROUP_ID)
-        .where(Invoice.account_id == account_id)
+        .where(is_candidate)
         .group_by(_GROUP_ID)
         .having(func.count() > 1, func.bool_or(Invoice.status.in_(UNPAID_STATUSES)))
         .correlate(None)
     )
     rows = db.session.execute(
         select(_GROUP_ID, _CREDITOR_HASH, *(getattr(Invoice, name) for name in _Slip._fields))
-        .where(Invoice.account_id == account_id, _GROUP_ID.in_(group_ids))
+        .where(is_candidate, _GROUP_ID.in_(group_ids))
         .where(Invoice.amount.is_not(None), Invoice.currency.is_not(None))
     )
     slips_by_key = defaultdict(list)

@@ -75,6 +75,11 @@ class Invoice(Base):
     __table_args__ = (
         UniqueConstraint("document_id", "slip_index"),
         Index("ix_invoices_list", "account_id", "status", "sort_date", "created_at", "id"),
+        Index(
+            "ix_invoices_further_slips",
+            "account_id",
+            postgresql_where=text("slip_index > 0 OR slip_group_id IS NOT NULL"),
+        ),
         Index("ix_invoices_iban", "iban_hash"),
         Index("uq_invoices_client_id", "account_id", "client_id", unique=True),
         Index("uq_invoices_repeat", "repeat_id", "repeat_date", unique=True),

@@ -4,22 +4,27 @@ from functools import partial
 import pytest
 import time_machine
 from flask import current_app
-from sqlalchemy import func, select
+from sqlalchemy import func, select, text
 
 from couvert.core.clock import get_now
+from couvert.core.config import get_settings
 from couvert.core.database import db
+from couvert.core.encryption import KeyRing
 from couvert.core.task_names import TaskName
 from couvert.core.task_queue import enqueue_after_commit
 from couvert.documents import index_lookup, index_merging, index_segments
 from couvert.documents.index_lookup import find_matches
 from couvert.documents.index_merging import merge_next_segment
 from couvert.documents.models import IndexSegment, TermList
+from couvert.maintenance.key_rotation import rotate_keys
 from couvert.search_terms import segment_format
 from tests.factories.accounts import create_account, create_client
 from tests.factories.documents import create_document
 from tests.support.concurrency import run_concurrently
 from tests.support.documents import merge_index, search_items, search_titles
 from tests.support.tasks import run_queued_tasks
+
+NEW_KEY = bytes(range(32))
 
 
 def count_rows(model):
@@ -137,6 +142,29 @@ def test_search_survives_a_merge_that_replaces_its_segment(account, monkeypatch)
     call_before(monkeypatch, index_lookup, "load_segment", lambda: merge_index(account))
 
     assert list(find_matches(account.id, "lease")) == [1]
+
+
+def test_segment_survives_a_key_rotation(app, account, monkeypatch):
+    create_document(account, title="Lease")
+    merge_index(account)
+    old_keys = get_settings().encryption_keys
+    monkeypatch.setitem(app.extensions, "key_ring", KeyRing(old_keys | {2: NEW_KEY}, 2))
+
+    rotate_keys()
+
+    monkeypatch.setitem(app.extensions, "key_ring", KeyRing({2: NEW_KEY}, 2))
+    assert list(find_matches(account.id, "lease")) == [1]
+
+
+def test_stored_index_contains_no_plaintext(account):
+    create_document(account, text_content="lastenvelo")
+    merge_index(account)
+
+    ciphertexts = db.session.scalars(
+        text("SELECT ciphertext FROM index_segment_parts UNION ALL SELECT text FROM passages")
+    )
+
+    assert [b"lastenvelo" in ciphertext for ciphertext in ciphertexts] == [False, False]
 
 
 def test_few_recent_term_lists_are_not_merged(account):

@@ -5,6 +5,7 @@ from hashlib import sha256
 import pytest
 from sqlalchemy import func, inspect, select, table
 
+from couvert.accounts.models import Account
 from couvert.core.database import Base, db
 from couvert.core.encryption import KeyRing
 from couvert.core.migration import upgrade_database
@@ -12,6 +13,7 @@ from couvert.core.task_names import TaskName
 from couvert.core.task_queue import enqueue_after_commit
 from couvert.maintenance.key_rotation import rotate_keys
 from couvert.maintenance.storage_checks import find_unreadable_documents
+from tests.support.documents import merge_index, search_items, search_titles
 from tests.support.tasks import run_queued_tasks
 
 BUSINESS_DOCUMENT_NAMES = {"edited", "redirected_letter", "subscription_bill"}
@@ -167,6 +169,22 @@ def test_search_finds_titles_texts_and_comments(release, query, expected_title):
     response = release.create_client().post("/search", json={"query": query})
 
     assert [hit["document"]["title"] for hit in response.json["items"]] == [expected_title]
+
+
+def test_search_finds_a_text_once_the_term_lists_are_merged(release):
+    merge_index(db.session.get_one(Account, release.accounts["private"]))
+
+    assert search_titles(release.create_client(), "lastenvelo") == ["Household policy"]
+
+
+def test_search_has_snippets_once_the_term_lists_are_refreshed(release):
+    merge_index(db.session.get_one(Account, release.accounts["private"]))
+    enqueue_after_commit(TaskName.REFRESH_TERM_LISTS)
+    run_queued_tasks()
+
+    [item] = search_items(release.create_client(), "lastenvelo")
+
+    assert {"text": "Lastenvelo", "isMatch": True} in item["snippet"]
 
 
 def test_search_finds_a_tag_once_the_term_lists_are_refreshed(release):
