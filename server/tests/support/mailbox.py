@@ -26,7 +26,8 @@ def read_last_mail(recipient):
 
 
 def read_mail_code(recipient):
-    return CODE_PATTERN.search(read_last_mail(recipient))[0]
+    """Return the latest code. It can overtake a notice that was queued before it."""
+    return CODE_PATTERN.findall("\n".join(map(get_mail_body, list_mails(recipient))))[-1]
 
 
 def read_invitation_token(recipient):
