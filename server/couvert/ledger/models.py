@@ -91,8 +91,12 @@ class StatementTransaction(Base):
     file_digest: Mapped[str | None]
     is_batch_total: Mapped[bool]
     is_reversal: Mapped[bool]
+    # Whether both a statement and a notification have stated it, under the same ids.
+    is_restated: Mapped[bool] = mapped_column(default=False, server_default="false")
     # Negative for a debit.
     amount: Mapped[Decimal]
+    # What the payer ordered, if the bank states it. It excludes fees, and is never negative.
+    instructed_amount: Mapped[Decimal | None]
     currency: Mapped[str]
     booking_date: Mapped[date | None]
     value_date: Mapped[date] = mapped_column(index=True)

@@ -64,6 +64,9 @@ def import_transactions(transactions: Sequence[CamtTransaction]) -> Counter[Impo
         if row.review_reason:
             # The earlier file can have lacked the id that identifies the payment.
             row.add_order_ids(transaction.order_ids)
+            row.instructed_amount = row.instructed_amount or transaction.instructed_amount
+        if row.message_type != transaction.message_type:
+            row.is_restated = True
         matched_row_ids.add(row.id)
         outcomes.append(ImportOutcome.ALREADY_IMPORTED)
 
@@ -96,6 +99,7 @@ def _add_row(
         is_batch_total=transaction.is_batch_total,
         is_reversal=transaction.is_reversal,
         amount=transaction.signed_amount,
+        instructed_amount=transaction.instructed_amount,
         currency=transaction.currency,
         booking_date=transaction.booking_date,
         value_date=transaction.value_date or get_today(),

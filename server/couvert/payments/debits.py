@@ -2,8 +2,6 @@
 
 from datetime import date
 
-from sqlalchemy import select
-
 from couvert.core.clock import ZURICH
 from couvert.core.database import db
 from couvert.ledger.models import ReviewReason, StatementTransaction
@@ -15,7 +13,9 @@ from couvert.payments.statement_matching import (
     REFUNDED_STATUSES,
     find_named_payment,
     find_payments_by_reference,
+    list_bookings,
 )
+from couvert.swiss_payments.business_days import get_previous_business_day
 
 DEBIT_REASONS = (ReviewReason.UNEXPLAINED_DEBIT, ReviewReason.POSSIBLE_DUPLICATE)
 
@@ -37,7 +37,7 @@ def reconcile_debits() -> int:
 
 def _reconcile_debit(debit: StatementTransaction) -> bool:
     payment = find_named_payment(debit) or _find_unnamed_payment(debit)
-    if payment is None or payment.amount != -debit.amount:
+    if payment is None or not _has_amount(debit, payment):
         return False
     lock_payment(payment)
     if not _is_explained(debit, payment):
@@ -50,8 +50,14 @@ def _reconcile_debit(debit: StatementTransaction) -> bool:
     return True
 
 
+def _has_amount(debit: StatementTransaction, payment: Payment) -> bool:
+    """The operator bears a fee that the bank has added to the instructed amount."""
+    includes_fee = debit.instructed_amount == payment.amount and -debit.amount > payment.amount
+    return includes_fee or -debit.amount == payment.amount
+
+
 def _is_explained(debit: StatementTransaction, payment: Payment) -> bool:
-    rows = db.session.scalars(select(StatementTransaction).filter_by(payment_id=payment.id)).all()
+    rows = list_bookings(payment)
     if not payment.is_reconciled:
         # A return can be imported before its debit. Any other refund means that none was due.
         is_returned = any(row.amount > 0 for row in rows)
@@ -59,7 +65,9 @@ def _is_explained(debit: StatementTransaction, payment: Payment) -> bool:
     # A statement and a notification can each state the debit once. Any other is a second debit.
     earlier_debits = [row for row in rows if row.amount < 0]
     return bool(earlier_debits) and all(
-        row.message_type != debit.message_type and row.value_date == debit.value_date
+        not row.is_restated
+        and row.message_type != debit.message_type
+        and row.value_date == debit.value_date
         for row in earlier_debits
     )
 
@@ -79,8 +87,14 @@ def _find_unnamed_payment(debit: StatementTransaction) -> Payment | None:
     if payment.status is PaymentStatus.EXECUTED:
         return payment
     is_unambiguous = debit.reference is not None and len(payments) == 1
-    follows_confirmation = _get_booking_date(debit) >= payment.created_at.astimezone(ZURICH).date()
-    return payment if is_unambiguous and follows_confirmation else None
+    is_in_time = _get_booking_date(debit) >= _get_earliest_booking_date(payment)
+    return payment if is_unambiguous and is_in_time else None
+
+
+def _get_earliest_booking_date(payment: Payment) -> date:
+    """If banks are closed on the execution date, some execute on the business day before."""
+    confirmation_date = payment.created_at.astimezone(ZURICH).date()
+    return max(confirmation_date, get_previous_business_day(payment.execution_date))
 
 
 def _get_booking_date(debit: StatementTransaction) -> date:

@@ -126,6 +126,8 @@ class PaymentOrder:
         ultimate_debtor: Whom the creditor sees as the payer. Its address can be incomplete. None
             for a payment that release 1.0.0 confirmed.
         is_resubmission: For `create_payment`: whether an earlier call may have reached the bank.
+        is_from_other_adapter: For `create_payment`: whether another adapter, or release 1.0.0,
+            made the first of those calls.
         bank_reference: The latest `StatusReport.bank_reference`.
     """
 
@@ -141,6 +143,7 @@ class PaymentOrder:
     execution_date: date
     ultimate_debtor: Party | None = None
     is_resubmission: bool = False
+    is_from_other_adapter: bool = False
     bank_reference: str | None = None
 
 

@@ -19,6 +19,8 @@ from couvert.payments.statement_matching import (
     TRANSACTION_PAYMENTS,
     find_named_payment,
     find_payments_by_reference,
+    has_unmatched_debit,
+    list_bookings,
 )
 
 
@@ -88,4 +90,12 @@ def _find_returned_payments(transaction: StatementTransaction) -> list[Payment]:
 def _is_certain_match(transaction: StatementTransaction, payment: Payment) -> bool:
     """The amount alone identifies no payment."""
     is_identified = bool(transaction.reference) or payment is find_named_payment(transaction)
-    return is_identified and transaction.amount == payment.amount
+    is_returned = any(row.amount > 0 for row in list_bookings(payment))
+    # Then the credit can be the bank's correction, and the creditor is still paid.
+    is_debited_twice = payment.is_reconciled and has_unmatched_debit(payment)
+    return (
+        is_identified
+        and transaction.amount == payment.amount
+        and not is_returned
+        and not is_debited_twice
+    )

@@ -1,6 +1,6 @@
 """Finds the transaction-account payments that a bank's file can refer to."""
 
-from collections.abc import Iterable
+from collections.abc import Iterable, Sequence
 from contextlib import suppress
 from uuid import UUID
 
@@ -8,6 +8,7 @@ from sqlalchemy import select
 
 from couvert.core.database import db
 from couvert.ledger.models import StatementTransaction
+from couvert.ledger.review import list_unmatched_transactions
 from couvert.payments.gateway import PaymentStatus
 from couvert.payments.models import Payment, SourceType
 from couvert.swiss_payments.references import ReferenceType, get_reference_type
@@ -41,6 +42,17 @@ def find_payments_by_reference(transaction: StatementTransaction) -> list[Paymen
     )
     reference = transaction.reference
     return [payment for payment in payments if _get_structured_reference(payment) == reference]
+
+
+def list_bookings(payment: Payment) -> Sequence[StatementTransaction]:
+    """Return the debits and returns that have been matched to `payment`."""
+    return db.session.scalars(select(StatementTransaction).filter_by(payment_id=payment.id)).all()
+
+
+def has_unmatched_debit(payment: Payment) -> bool:
+    """Return whether a debit under review has the id of `payment`."""
+    debits = (row for row in list_unmatched_transactions() if row.amount < 0)
+    return any(find_named_payment(debit) is payment for debit in debits)
 
 
 def _get_structured_reference(payment: Payment) -> str | None:

@@ -1,5 +1,6 @@
 """Parses a pain.002 payment status report."""
 
+import re
 from dataclasses import dataclass
 from xml.etree.ElementTree import Element
 
@@ -14,6 +15,8 @@ from couvert.swiss_payments.xml_messages import (
 MESSAGE_TYPE = "pain.002"
 # The bank has received an identifier twice. It can still execute the first copy.
 DUPLICATE_REASON_CODES = frozenset({"AM05", "DU01", "DU02", "DU03", "DU04", "DU05", "DUPL", "RF01"})
+# A bank can state the cause only in the text of a general code, in any of its languages.
+DUPLICATE_TEXT_PATTERN = re.compile("dupli[ck]|dopp(el|i)|doubl", re.IGNORECASE)
 
 
 @dataclass(frozen=True)
@@ -38,7 +41,8 @@ class OrderStatus:
 
     @property
     def is_duplicate(self) -> bool:
-        return not DUPLICATE_REASON_CODES.isdisjoint(self.reason_codes)
+        has_code = not DUPLICATE_REASON_CODES.isdisjoint(self.reason_codes)
+        return has_code or bool(DUPLICATE_TEXT_PATTERN.search(self.reason_text or ""))
 
 
 def parse_pain002(content: bytes) -> list[OrderStatus]:

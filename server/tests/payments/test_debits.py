@@ -15,6 +15,8 @@ from tests.factories.payments import (
 from tests.support.file_bank import create_delivered_payment, install_file_bank
 from tests.support.ledger import get_result
 
+INSTRUCTED_AMOUNT = '<AmtDtls><InstdAmt><Amt Ccy="CHF">80.00</Amt></InstdAmt></AmtDtls>'
+
 
 @pytest.fixture
 def create_sent_payment(app, tmp_path):
@@ -54,6 +56,32 @@ def test_batch_id_of_an_entry_without_details_settles_the_payment(payment, tag):
 
 def test_debit_of_another_amount_waits_for_the_operator(account, payment):
     import_debit(build_details(amount="79.00", end_to_end_id=payment.id.hex), amount="79.00")
+
+    assert (payment.status, get_result(account)) == ("sent", ("20.00", ["unexplained_debit"]))
+
+
+@pytest.mark.parametrize(
+    "amounts",
+    [
+        f'<Amt Ccy="CHF">80.50</Amt>{INSTRUCTED_AMOUNT}',
+        f'<Amt Ccy="CHF">80.00</Amt>{INSTRUCTED_AMOUNT}',
+        INSTRUCTED_AMOUNT,
+    ],
+    ids=["fee in the transaction", "fee in the entry", "only the instructed amount"],
+)
+def test_debit_that_includes_a_fee_settles_the_payment(account, payment, amounts):
+    references = f"<Refs><EndToEndId>{payment.id.hex}</EndToEndId></Refs>"
+
+    import_debit(f"<TxDtls>{references}{amounts}</TxDtls>", amount="80.50")
+
+    assert (payment.status, get_result(account)) == ("executed", ("20.00", []))
+
+
+def test_debit_below_its_instructed_amount_waits_for_the_operator(account, payment):
+    references = f"<Refs><EndToEndId>{payment.id.hex}</EndToEndId></Refs>"
+    amounts = f'<Amt Ccy="CHF">30.00</Amt>{INSTRUCTED_AMOUNT}'
+
+    import_debit(f"<TxDtls>{references}{amounts}</TxDtls>", amount="30.00")
 
     assert (payment.status, get_result(account)) == ("sent", ("20.00", ["unexplained_debit"]))
 

@@ -4,8 +4,9 @@ from enum import StrEnum
 
 from couvert.bank_adapters.files.models import find_spool_order
 from couvert.payments.gateway import PaymentStatus, StatusReport
+from couvert.payments.models import Payment
 from couvert.payments.state_machine import apply_status_report, lock_payment
-from couvert.payments.statement_matching import find_payment_by_order_ids
+from couvert.payments.statement_matching import has_unmatched_debit
 from couvert.swiss_payments.pain002 import OrderStatus
 
 
@@ -19,12 +20,15 @@ class StatusOutcome(StrEnum):
     UNKNOWN_ORDER = "not an order from the spool"
 
 
-def import_status(status: OrderStatus) -> StatusOutcome:
-    """Reject and refund the payment of `status`, if it is certain that the bank will not pay it.
+# Rejections that the operator may have to clarify with the bank.
+UNREFUNDED_OUTCOMES = (StatusOutcome.DUPLICATE, StatusOutcome.AMBIGUOUS, StatusOutcome.DEBITED)
+
+
+def import_status(status: OrderStatus, payment: Payment | None) -> StatusOutcome:
+    """Reject and refund the `payment` of `status`, if the bank will certainly not pay it.
 
     An acceptance changes nothing: only the debit in a camt file proves the execution.
     """
-    payment = find_payment_by_order_ids(status.order_ids)
     if payment is None:
         return StatusOutcome.UNKNOWN_ORDER
     lock_payment(payment)
@@ -39,6 +43,8 @@ def import_status(status: OrderStatus) -> StatusOutcome:
         return StatusOutcome.DEBITED
     if not payment.is_unsettled:
         return StatusOutcome.ALREADY_SETTLED
+    if has_unmatched_debit(payment):
+        return StatusOutcome.DEBITED
     if spool_order.delivery_count > 1:
         # The bank can have accepted one copy, and rejected the other for its past date.
         return StatusOutcome.AMBIGUOUS

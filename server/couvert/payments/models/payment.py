@@ -102,6 +102,8 @@ class Payment(Base):
     # Both are committed before the bank is called. From then on the bank may hold the payment.
     submission_attempted_at: Mapped[datetime | None]
     submission_attempt_count: Mapped[int] = mapped_column(default=0)
+    # The class of the `BankGateway` at the first attempt. None if release 1.0.0 made that.
+    gateway_name: Mapped[str | None]
     accepted_at: Mapped[datetime | None]
     sent_at: Mapped[datetime | None]
     settled_at: Mapped[datetime | None]

@@ -42,6 +42,7 @@ class CamtTransaction:
         description: The other party's name and the free text, for the operator's review.
         is_batch_total: Whether this is the sum of several transactions without details.
         has_sum_mismatch: Whether the entry's transactions differ from the entry's amount.
+        instructed_amount: The `InstdAmt`, if it is in the entry's currency. It excludes fees.
     """
 
     message_type: MessageType
@@ -63,6 +64,7 @@ class CamtTransaction:
     description: str
     is_batch_total: bool
     has_sum_mismatch: bool
+    instructed_amount: Decimal | None = None
 
     @property
     def signed_amount(self) -> Decimal:

@@ -44,6 +44,17 @@ def due_payment(waiting_payment, time_machine):
     return waiting_payment
 
 
+@pytest.fixture(params=[None, "OwnGateway"], ids=["release 1.0.0", "BANK_GATEWAY"])
+def unanswered_payment(request, account):
+    """Another adapter has submitted it, and got no response."""
+    payment = create_payment(account)
+    payment.gateway_name = request.param
+    payment.submission_attempted_at = get_now()
+    payment.submission_attempt_count = 1
+    db.session.commit()
+    return payment
+
+
 def list_spool(bank):
     return [path.name for path in bank.spool_directory.iterdir()]
 
@@ -115,10 +126,13 @@ def test_order_that_no_bank_would_accept_is_rejected_and_refunded(account):
     assert (payment.status, account.balance_chf) == ("rejected", Decimal("100.00"))
 
 
-def test_cancelled_order_is_refunded_and_never_written(file_bank, account, due_payment):
-    cancel_payment(account.id, due_payment.id)
+def test_cancelled_order_is_refunded_and_never_written(
+    file_bank, account, waiting_payment, time_machine
+):
+    cancel_payment(account.id, waiting_payment.id)
 
-    deliver_file(due_payment)
+    time_machine.move_to(CUT_OFF)
+    deliver_file(waiting_payment)
 
     assert (account.balance_chf, list_spool(file_bank)) == (Decimal("100.00"), [])
 
@@ -144,12 +158,10 @@ def test_crash_before_the_commit_delivers_one_file(file_bank, due_payment):
     assert list_spool(file_bank) == [f"{due_payment.id.hex}.xml"]
 
 
-def test_cancellation_after_a_crash_leaves_no_file(file_bank, account, due_payment):
-    poll_and_crash(due_payment)
-
-    cancel_payment(account.id, due_payment.id)
-
-    assert list_spool(file_bank) == []
+def test_order_from_a_backup_cannot_be_cancelled_after_its_cut_off(account, due_payment):
+    """Its row has no file, but the bank can have one that was written after the backup."""
+    with pytest.raises(PaymentNotCancellableError):
+        cancel_payment(account.id, due_payment.id)
 
 
 def test_crash_after_the_rename_does_not_repeat_a_collected_file(file_bank, due_payment):
@@ -205,6 +217,26 @@ def test_order_of_another_adapter_is_not_cancelled(account, waiting_payment):
 
     with pytest.raises(PaymentOutcomeUnknownError):
         cancel_payment(account.id, waiting_payment.id)
+
+
+def test_unanswered_order_of_another_adapter_is_not_written(file_bank, unanswered_payment):
+    deliver_file(unanswered_payment)
+
+    assert (unanswered_payment.notice, list_spool(file_bank)) == ("outcome_unknown", [])
+
+
+def test_unanswered_order_of_another_adapter_is_not_cancelled(account, unanswered_payment):
+    with pytest.raises(PaymentOutcomeUnknownError):
+        cancel_payment(account.id, unanswered_payment.id)
+
+
+def test_crash_during_the_submission_delivers_one_file(file_bank, account):
+    payment = create_payment(account)
+    poll_and_crash(payment)
+
+    deliver_file(payment)
+
+    assert list_spool(file_bank) == [f"{payment.id.hex}.xml"]
 
 
 def test_redelivery_repeats_the_same_bytes(file_bank, sent_payment, time_machine):
