@@ -19,6 +19,7 @@
         <header>
           <p>{{ t("qr_bill.title") }}</p>
           <h1>{{ transfer.creditor.name }}</h1>
+          <p><strong>{{ t("qr_bill.execution_date", date=transfer.execution_date | date) }}</strong></p>
           <p>{{ t("qr_bill.note") }}</p>
         </header>
         <img src="data:image/svg+xml,{{ payment_part_svg | urlencode }}" alt="">

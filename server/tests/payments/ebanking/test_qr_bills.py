@@ -1,9 +1,11 @@
+from datetime import timedelta
 from decimal import Decimal
 
 import pypdfium2
 import pytest
 import zxingcpp
 
+from couvert.core.clock import get_today
 from couvert.swiss_payments.address import Address
 from couvert.swiss_payments.currency import Currency
 from couvert.swiss_payments.qr_payload import parse_qr_payload
@@ -42,6 +44,15 @@ def test_code_has_exactly_the_edited_details(account, owner_client):
         *("S", "Zoë Müller", "Seeweg", "2", "8008", "Zürich", "CH"),
         *("QRR", QR_REFERENCE, "<b>Strom</b> & Gas", "EPD"),
     ]
+
+
+def test_page_names_the_execution_date(account, owner_client):
+    due_date = get_today() + timedelta(days=20)
+    response = post_qr_bills(owner_client, create_invoice(account, due_date=due_date))
+
+    [page] = pypdfium2.PdfDocument(download_file(owner_client, response).data)
+
+    assert f"{due_date:%d.%m.%Y}" in page.get_textpage().get_text_range()
 
 
 def test_selection_has_a_page_for_each_invoice(account, owner_client, invoice):
