@@ -16,6 +16,7 @@ from tests.support.file_bank import create_delivered_payment, install_file_bank
 from tests.support.ledger import get_result
 
 INSTRUCTED_AMOUNT = '<AmtDtls><InstdAmt><Amt Ccy="CHF">80.00</Amt></InstdAmt></AmtDtls>'
+CHARGES = '<Chrgs><TtlChrgsAndTaxAmt Ccy="CHF">0.50</TtlChrgsAndTaxAmt></Chrgs>'
 
 
 @pytest.fixture
@@ -64,8 +65,8 @@ def test_debit_of_another_amount_waits_for_the_operator(account, payment):
     "amounts",
     [
         f'<Amt Ccy="CHF">80.50</Amt>{INSTRUCTED_AMOUNT}',
-        f'<Amt Ccy="CHF">80.00</Amt>{INSTRUCTED_AMOUNT}',
-        INSTRUCTED_AMOUNT,
+        f'<Amt Ccy="CHF">80.00</Amt>{INSTRUCTED_AMOUNT}{CHARGES}',
+        f"{INSTRUCTED_AMOUNT}{CHARGES}",
     ],
     ids=["fee in the transaction", "fee in the entry", "only the instructed amount"],
 )

@@ -10,13 +10,18 @@ from uuid import UUID
 import click
 
 from couvert.bank_adapters.files.redelivery import request_redelivery
-from couvert.bank_adapters.files.status_import import StatusOutcome, import_status
+from couvert.bank_adapters.files.status_import import (
+    UNREFUNDED_OUTCOMES,
+    StatusOutcome,
+    import_status,
+)
 from couvert.core.database import db
 from couvert.ledger.review import list_unmatched_transactions
 from couvert.ledger.statement_import import import_transactions
 from couvert.payments.cli import cli, commit_or_report_error
 from couvert.payments.debits import reconcile_debits
 from couvert.payments.reconciliation import refund_returned_payments
+from couvert.payments.statement_matching import find_payment_by_order_ids
 from couvert.subscriptions.statement_import import import_billing_messages, is_billing_account
 from couvert.swiss_payments.bank_files import BankMessage, read_bank_file
 from couvert.swiss_payments.xml_messages import InvalidMessageError
@@ -79,8 +84,12 @@ def _import_statuses(messages: list[BankMessage]) -> None:
     for message in messages:
         outcome_counts: Counter[StatusOutcome] = Counter()
         for status in message.statuses:
-            outcome_counts[import_status(status)] += 1
+            payment = find_payment_by_order_ids(status.order_ids)
+            outcome = import_status(status, payment)
             db.session.commit()
+            outcome_counts[outcome] += 1
+            if payment and outcome in UNREFUNDED_OUTCOMES:
+                click.echo(f"Payment {payment.id}: {outcome}")
         _print_summary(message.name, outcome_counts)
 
 

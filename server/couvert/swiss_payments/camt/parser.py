@@ -86,7 +86,8 @@ def _parse_entry(
     if not all_details:
         return [total]
     if len(all_details) == 1:
-        return [_parse_only_details(all_details[0], total)]
+        has_charges = bool(find_elements(entry, ".//Chrgs"))
+        return [_parse_only_details(all_details[0], total, has_charges)]
     return _parse_batch(all_details, total)
 
 
@@ -104,7 +105,9 @@ def _parse_batch(all_details: list[Element], total: CamtTransaction) -> list[Cam
     return mismatches if len(transactions) == len(all_details) else [total, *mismatches]
 
 
-def _parse_only_details(details: Element, total: CamtTransaction) -> CamtTransaction:
+def _parse_only_details(
+    details: Element, total: CamtTransaction, has_charges: bool
+) -> CamtTransaction:
     transaction = _parse_details(details, total)
     if total.is_batch_total and transaction.amount == total.amount:
         # Another file itemizes this batch.
@@ -115,7 +118,15 @@ def _parse_only_details(details: Element, total: CamtTransaction) -> CamtTransac
         and total.direction is Direction.CREDIT
         and transaction.amount > total.amount
     )
-    if not total.is_batch_total and (is_converted or has_deducted_fee):
+    # Without stated charges, the entry can be an unmarked batch.
+    has_added_fee = (
+        has_charges
+        and transaction.amount == transaction.instructed_amount
+        and total.direction is Direction.DEBIT
+        and not total.is_reversal
+        and transaction.amount < total.amount
+    )
+    if not total.is_batch_total and (is_converted or has_deducted_fee or has_added_fee):
         # The entry holds the amount that the bank has booked.
         return replace(transaction, amount=total.amount, currency=total.currency)
     return replace(transaction, has_sum_mismatch=transaction.signed_amount != total.signed_amount)
@@ -143,7 +154,15 @@ def _parse_details(details: Element, total: CamtTransaction) -> CamtTransaction:
         order_ids=(*find_texts(details, *_DETAIL_ID_PATHS), *total.order_ids),
         description="; ".join(filter(None, [*party_names, message, total.description])),
         is_batch_total=False,
+        instructed_amount=_parse_instructed_amount(details, total.currency),
     )
+
+
+def _parse_instructed_amount(details: Element, entry_currency: str) -> Decimal | None:
+    elements = find_elements(details, _INSTRUCTED_AMOUNT_PATH)
+    if not elements or elements[0].get("Ccy") != entry_currency:
+        return None
+    return parse_amount(details, _INSTRUCTED_AMOUNT_PATH)[0]
 
 
 def _get_detail_level(details: Element) -> DetailLevel:
@@ -192,4 +211,5 @@ def parse_date(parent: Element, *paths: str) -> date | None:
     try:
         return date.fromisoformat(text[:10]) if text else None
     except ValueError as error:
-        raise InvalidMessageError(f"{paths[0]} must be an ISO 8601 date, got {text!r}") from error
+        name = paths[0].removesuffix("/Dt")
+        raise InvalidMessageError(f"{name} must be an ISO 8601 date, got {text!r}") from error

@@ -29,8 +29,11 @@ def test_credit_less_a_fee_has_its_booked_amount():
     assert parse_entry(build_instructed_details("87")) == ["80.00"]
 
 
-def test_instructed_amount_below_an_unmarked_total_is_kept():
-    assert parse_entry(build_instructed_details("30"), batch_size="") == ["30.00 mismatch"]
+@pytest.mark.parametrize("direction", ["CRDT", "DBIT"])
+def test_instructed_amount_below_an_unmarked_total_is_kept(direction):
+    details = build_instructed_details("30")
+
+    assert parse_entry(details, batch_size="", direction=direction) == ["30.00 mismatch"]
 
 
 @pytest.mark.parametrize(
