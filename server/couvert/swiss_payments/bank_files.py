@@ -4,6 +4,7 @@ import zlib
 from collections.abc import Iterator
 from dataclasses import dataclass, field
 from io import BytesIO
+from lzma import LZMAError
 from pathlib import Path, PurePosixPath
 from zipfile import BadZipFile, ZipFile
 
@@ -37,8 +38,16 @@ def read_bank_file(path: Path) -> list[BankMessage]:
         content = path.read_bytes()
         is_archive = content.startswith(ZIP_SIGNATURE)
         members = list(_unpack_archive(path, content)) if is_archive else [(str(path), content)]
-    # RuntimeError: a password, or an unsupported compression method.
-    except (OSError, BadZipFile, EOFError, RuntimeError, zlib.error) as error:
+    # RuntimeError: a password, or an unsupported compression method. ValueError: a bad offset.
+    except (
+        OSError,
+        BadZipFile,
+        EOFError,
+        RuntimeError,
+        ValueError,
+        LZMAError,
+        zlib.error,
+    ) as error:
         raise InvalidMessageError(f"{path}: {error}") from error
     return [_parse_message(name, member_content) for name, member_content in members]
 
@@ -46,7 +55,7 @@ def read_bank_file(path: Path) -> list[BankMessage]:
 def _unpack_archive(path: Path, content: bytes) -> Iterator[tuple[str, bytes]]:
     with ZipFile(BytesIO(content)) as archive:
         if sum(member.file_size for member in archive.infolist()) > MAX_UNPACKED_BYTES:
-            raise InvalidMessageError(f"{path}: more than {MAX_UNPACKED_BYTES} bytes unpacked")
+            raise BadZipFile(f"more than {MAX_UNPACKED_BYTES} bytes unpacked")
         for member in archive.infolist():
             # macOS adds hidden files with metadata.
             if not member.is_dir() and not PurePosixPath(member.filename).name.startswith("."):

@@ -31,6 +31,15 @@ def test_truncated_archive_is_refused(archive_path):
         read_bank_file(archive_path)
 
 
+def test_archive_with_a_damaged_directory_offset_is_refused(archive_path):
+    content = bytearray(archive_path.read_bytes())
+    content[-3] = 0x7F
+    archive_path.write_bytes(content)
+
+    with pytest.raises(InvalidMessageError, match="download: "):
+        read_bank_file(archive_path)
+
+
 def test_archive_above_the_size_limit_is_refused(archive_path, monkeypatch):
     monkeypatch.setattr(bank_files, "MAX_UNPACKED_BYTES", 100)
 

@@ -31,7 +31,9 @@ def build_booking(order, amount, **values):
     return Booking(Decimal(amount), get_today(), order.reference, order, **values)
 
 
-def test_second_debit_in_a_statement_waits_for_the_operator(file_bank, account, order, sent_payment):
+def test_second_debit_in_a_statement_waits_for_the_operator(
+    file_bank, account, order, sent_payment
+):
     run_ledger_command("import", file_bank.execute_order(sent_payment.id))
     file_bank.bookings.append(build_booking(order, "-80.00"))
 
