@@ -60,7 +60,11 @@ def submit_payment(payment: Payment) -> None:
     the bank may hold the payment. An attempt that sent nothing is withdrawn; the caller commits
     that also after `BankNotReachedError`.
     """
+    gateway = get_bank_gateway()
+    gateway_name = type(gateway).__name__
     is_resubmission = payment.submission_attempt_count > 0
+    if not is_resubmission:
+        payment.gateway_name = gateway_name
     payment.submission_attempted_at = payment.submission_attempted_at or get_now()
     payment.submission_attempt_count += 1
     db.session.commit()
@@ -69,9 +73,13 @@ def submit_payment(payment: Payment) -> None:
     if not payment.is_unsettled or payment.accepted_at is not None:
         return
     consent = load_consent(payment, payment.user_device)
-    order = replace(payment.order, is_resubmission=is_resubmission)
+    order = replace(
+        payment.order,
+        is_resubmission=is_resubmission,
+        is_from_other_adapter=payment.gateway_name != gateway_name,
+    )
     try:
-        report = get_bank_gateway().create_payment(consent, order)
+        report = gateway.create_payment(consent, order)
     except BankNotReachedError:
         _withdraw_attempt(payment)
         raise

@@ -13,10 +13,9 @@ from couvert.swiss_payments.xml_messages import (
 )
 
 MESSAGE_TYPE = "pain.002"
-# The bank has received an identifier twice. It can still execute the first copy.
-DUPLICATE_REASON_CODES = frozenset({"AM05", "DU01", "DU02", "DU03", "DU04", "DU05", "DUPL", "RF01"})
-# A bank can state the cause only in the text of a general code, in any of its languages.
-DUPLICATE_TEXT_PATTERN = re.compile("dupli[ck]|dopp(el|i)|doubl", re.IGNORECASE)
+# The bank has received an identifier twice, and can still execute the first copy. It states that
+# by a reason code, or only in the reason's text, in any of its languages.
+DUPLICATE_PATTERN = re.compile(r"\b(AM05|DU0[1-5]|DUPL|RF01)\b|(?i:dupli[ck]|dopp(el|i)|doubl)")
 
 
 @dataclass(frozen=True)
@@ -41,8 +40,8 @@ class OrderStatus:
 
     @property
     def is_duplicate(self) -> bool:
-        has_code = not DUPLICATE_REASON_CODES.isdisjoint(self.reason_codes)
-        return has_code or bool(DUPLICATE_TEXT_PATTERN.search(self.reason_text or ""))
+        reasons = (*self.reason_codes, self.reason_text or "")
+        return any(DUPLICATE_PATTERN.search(reason) for reason in reasons)
 
 
 def parse_pain002(content: bytes) -> list[OrderStatus]:

@@ -39,6 +39,8 @@ class FileBankGateway:
     debtor_iban: str
 
     def create_payment(self, order: PaymentOrder) -> StatusReport:
+        if order.is_from_other_adapter:
+            return FOREIGN_ORDER_REPORT
         try:
             validate_transfer(build_transfer(order))
         except InvalidTransferError as error:
@@ -55,9 +57,9 @@ class FileBankGateway:
         spool_order = find_spool_order(order.payment_id)
         if spool_order is None:
             return FOREIGN_ORDER_REPORT
-        if spool_order.content is not None:
-            return StatusReport(PaymentStatus.SENT)
-        self.spool.delete_uncommitted_files(order.payment_id, delivery_id=None)
+        # After the cut-off, a row without a file proves nothing: it can be from a backup.
+        if self._is_due(spool_order, order):
+            return self.get_payment_status(order)
         return StatusReport(PaymentStatus.CANCELLED)
 
     def get_payment_status(self, order: PaymentOrder) -> StatusReport:
@@ -65,9 +67,8 @@ class FileBankGateway:
         spool_order = find_spool_order(order.payment_id)
         if spool_order is None:
             return FOREIGN_ORDER_REPORT
-        cut_off = self._get_cut_off(order)
-        if spool_order.content is None and get_now() < cut_off:
-            return StatusReport(PaymentStatus.PENDING, next_poll_at=cut_off)
+        if not self._is_due(spool_order, order):
+            return StatusReport(PaymentStatus.PENDING, next_poll_at=self._get_cut_off(order))
         try:
             if spool_order.delivery_id is None:
                 self._stage_file(spool_order, order)
@@ -78,6 +79,9 @@ class FileBankGateway:
             logger.exception("PAYMENT_SPOOL_DIRECTORY is not writable")
             raise BankUnavailableError("The payment spool is not writable") from error
         return StatusReport(PaymentStatus.SENT)
+
+    def _is_due(self, spool_order: SpoolOrder, order: PaymentOrder) -> bool:
+        return spool_order.content is not None or get_now() >= self._get_cut_off(order)
 
     def _get_cut_off(self, order: PaymentOrder) -> datetime:
         day = get_previous_business_day(order.execution_date)

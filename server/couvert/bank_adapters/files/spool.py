@@ -33,9 +33,9 @@ class PaymentSpool:
             staged_path.replace(self.directory / f"{payment_id.hex}.xml")
         sync_directory(self.directory)
 
-    def delete_uncommitted_files(self, payment_id: UUID, delivery_id: UUID | None) -> None:
+    def delete_uncommitted_files(self, payment_id: UUID, delivery_id: UUID) -> None:
         """Delete the staged files of `payment_id`, except that of `delivery_id`."""
-        committed_path = delivery_id and self._get_staged_path(payment_id, delivery_id)
+        committed_path = self._get_staged_path(payment_id, delivery_id)
         for path in self.directory.glob(f".{payment_id.hex}.*.staged"):
             if path != committed_path:
                 path.unlink(missing_ok=True)

@@ -1,13 +1,12 @@
 """Maps the bank's answers about a payment to a `StatusReport`."""
 
-import re
 from http import HTTPStatus
 
 from requests import Response
 
 from couvert.bank_adapters.sfti.responses import SubmissionStatus, parse_problem, parse_response
 from couvert.payments.gateway import PaymentNotice, PaymentStatus, StatusReport
-from couvert.swiss_payments.pain002 import DUPLICATE_REASON_CODES
+from couvert.swiss_payments.pain002 import DUPLICATE_PATTERN
 
 OUTCOME_UNKNOWN = StatusReport(PaymentStatus.PENDING, notice=PaymentNotice.OUTCOME_UNKNOWN)
 
@@ -19,8 +18,6 @@ NO_STATUS_HTTP_STATUSES = (
 )
 EXECUTED_CODES = {"ACSC", "ACCC"}
 PENDING_CODES = {"RCVD", "PDNG", "ACTC", "ACCP", "ACWC", "PART"}
-# The error object of HTTP 400 has no reason code, so a duplicate is also recognised by its text.
-DUPLICATE_PATTERN = re.compile(rf"\b({'|'.join(DUPLICATE_REASON_CODES)})\b|(?i:dupli[ck]at)")
 
 
 def build_pending_report(requires_approval: bool) -> StatusReport:

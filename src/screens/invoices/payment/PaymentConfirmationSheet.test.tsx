@@ -48,6 +48,17 @@ it('schedules the payment from the bank account for the due date', async () => {
   ]);
 });
 
+it('states the cut-off of the transaction account', async () => {
+  await openPaymentConfirmation({
+    bankAccounts: [],
+    account: { balanceChf: '80.00' },
+  });
+
+  expect(
+    await screen.findByText(/business day before its date, or at once/),
+  ).toBeOnTheScreen();
+});
+
 it('pays from the transaction account without a bank account id', async () => {
   const { getPaymentBodies } = await openPaymentConfirmation({
     bankAccounts: [],

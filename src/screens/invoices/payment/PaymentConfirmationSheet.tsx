@@ -46,6 +46,11 @@ export function PaymentConfirmationSheet({
   const { invoice, warnings } = detail;
   const hasAvatar = !isNarrow && warnings.length === 0;
   const creditorName = getCreditorName(invoice, t);
+  const cancellationNote = t(
+    draft.bankAccount
+      ? 'invoices.confirmation.cancellable'
+      : 'invoices.confirmation.cancellableUntilCutOff',
+  );
   const properties = [
     ...listPaymentProperties(invoice, t),
     {
@@ -94,7 +99,7 @@ export function PaymentConfirmationSheet({
           <PropertyRow key={property.label} layout="stacked" {...property} />
         ))}
       </ListGroup>
-      {!error && <Footnote text={t('invoices.confirmation.cancellable')} />}
+      {!error && <Footnote text={cancellationNote} />}
       <SheetFooter error={error}>
         <Button
           icon="lock-closed"
