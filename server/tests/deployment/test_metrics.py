@@ -3,11 +3,12 @@ import math
 import pytest
 import requests
 
+from couvert.core.task_queue import Queue
 from dev.deployment.processes import wait_until
 from dev.deployment.stack import Topology, start_temporary_stack
 from tests.support.metrics import METRICS_HEADERS, find_sample
 
-TOPOLOGY = Topology(gunicorn_worker_count=3, worker_queues=(), uses_supervisor=True)
+TOPOLOGY = Topology(gunicorn_worker_count=3, worker_queues=(Queue.MAIL,), uses_supervisor=True)
 
 
 @pytest.fixture(scope="module")
@@ -29,7 +30,7 @@ def test_requests_of_all_workers_are_added(api_url):
     assert get_sample(api_url, name, route="GET /health", status="204") == 60
 
 
-def test_beat_records_its_ticks_without_a_worker(api_url):
+def test_beat_records_its_ticks(api_url):
     wait_until(lambda: math.isfinite(get_sample(api_url, "couvert_beat_tick_age_seconds")))
 
     assert get_sample(api_url, "couvert_beat_tick_age_seconds") < 60
