@@ -1,4 +1,4 @@
-"""Follows the backup and restore procedure of docs/deployment.md."""
+"""Follows the backup and restore procedure of docs/backups.md."""
 
 import subprocess
 
