@@ -6,13 +6,14 @@ A bank can skip `sent`. The only transition from a final status is `mark_rejecte
 payment that the bank has returned. Callers hold the lock from `lock_payment`.
 """
 
+import logging
 from datetime import date
 from uuid import UUID
 
 from sqlalchemy import select
 
 from couvert.core.clock import get_now, get_today
-from couvert.core.database import db
+from couvert.core.database import db, run_after_commit
 from couvert.core.errors import NotFoundError
 from couvert.documents.models import DocumentEventKind
 from couvert.invoices.changes import emit_invoices_changed, set_status
@@ -23,6 +24,8 @@ from couvert.ledger.movements import refund_payment
 from couvert.payments.gateway import PaymentNotice, PaymentStatus, StatusReport
 from couvert.payments.models import DEFAULT_BANK_KEY, Payment
 from couvert.payments.poll_times import compute_next_poll_time
+
+logger = logging.getLogger(__name__)
 
 
 def lock_payment(payment: Payment) -> None:
@@ -97,6 +100,9 @@ def mark_cancelled(payment: Payment, cancelled_by_id: UUID | None) -> None:
     set_status(invoice, InvoiceStatus.OPEN)
     record_invoice_event(invoice, DocumentEventKind.PAYMENT_CANCELLED, cancelled_by_id)
     refund_payment(payment.account_id, payment.id)
+    # After a restore, the operator repeats the cancellation from this line.
+    payment_id = payment.id
+    run_after_commit(lambda: logger.info("Payment cancelled", extra={"id": payment_id}))
 
 
 def _mark_accepted(payment: Payment) -> None:

@@ -11,6 +11,8 @@ from couvert.accounts.models import Account, Membership, Role
 from couvert.auth.models import User
 from couvert.core.clock import get_now
 from couvert.core.database import db
+from couvert.payments.models import Payment
+from couvert.payments.state_machine import lock_payment, mark_cancelled
 from couvert.restore import preparation
 
 cli = AppGroup("restore", help="Repeat or contain what a database restore has undone.")
@@ -42,6 +44,22 @@ def revoke_members(row_ids: tuple[UUID, ...]) -> None:
             mark_revoked(member)
             db.session.commit()
             click.echo(f"{row_id}: revoked")
+
+
+@cli.command("cancel-payments")
+@ids_argument
+def cancel_payments(row_ids: tuple[UUID, ...]) -> None:
+    """Cancel again the payments of the log lines "Payment cancelled". No bank is called."""
+    for row_id in row_ids:
+        payment = db.session.get(Payment, row_id)
+        if payment is None:
+            click.echo(f"{row_id}: not in the backup")
+            continue
+        lock_payment(payment)
+        if payment.is_unsettled:
+            mark_cancelled(payment, cancelled_by_id=None)
+        db.session.commit()
+        click.echo(f"{row_id}: {payment.status}")
 
 
 @cli.command("purge")

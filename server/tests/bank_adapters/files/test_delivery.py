@@ -164,6 +164,22 @@ def test_order_from_a_backup_cannot_be_cancelled_after_its_cut_off(account, due_
         cancel_payment(account.id, due_payment.id)
 
 
+def test_cancellation_is_logged_for_a_restore(account, waiting_payment, caplog):
+    with caplog.at_level("INFO"):
+        cancel_payment(account.id, waiting_payment.id)
+
+    logged_ids = [record.id for record in caplog.records if record.msg == "Payment cancelled"]
+    assert logged_ids == [waiting_payment.id]
+
+
+def test_cancellation_that_a_restore_repeats_is_never_written(app, file_bank, due_payment):
+    app.test_cli_runner().invoke(args=["restore", "cancel-payments", str(due_payment.id)])
+
+    deliver_file(due_payment)
+
+    assert (due_payment.status, list_spool(file_bank)) == ("cancelled", [])
+
+
 def test_crash_after_the_rename_does_not_repeat_a_collected_file(file_bank, due_payment):
     poll_payment(due_payment)
     poll_and_crash(due_payment)
