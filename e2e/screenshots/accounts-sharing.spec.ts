@@ -123,7 +123,7 @@ test('a member with assigned access', async ({ page, t, captureState }) => {
   await getRow(page, t('settings.manage.transactionAccount')).click();
   await captureState(
     'assigned-balance',
-    t('business.access.hiddenMovements.title'),
+    t('business.access.hiddenBalance.title'),
   );
 });
 

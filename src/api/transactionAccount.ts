@@ -15,9 +15,12 @@ export const TOP_UP_SLIP_PATH: ApiPath<'get'> =
 
 type Balance = Pick<Schemas['Account'], 'balanceChf' | 'uncoveredReversalChf'>;
 
-/** Returns the amount by which the reversed top-ups exceed the balance. */
-export function getShortfallCents(account: Balance): number {
-  return toCents(account.uncoveredReversalChf) - toCents(account.balanceChf);
+/** Returns the amount by which the reversed top-ups exceed the balance, or 0 if both are hidden. */
+export function getShortfallCents({
+  balanceChf,
+  uncoveredReversalChf,
+}: Balance): number {
+  return toCents(uncoveredReversalChf ?? '0') - toCents(balanceChf ?? '0');
 }
 
 export function isBalanceBlocked(account: Balance): boolean {
@@ -28,7 +31,10 @@ export function isBalanceBlocked(account: Balance): boolean {
 export function isTransactionAccountVisible(
   account: Schemas['Account'],
 ): boolean {
-  return account.isTransactionAccountEnabled || toCents(account.balanceChf) > 0;
+  return (
+    account.isTransactionAccountEnabled ||
+    toCents(account.balanceChf ?? '0') > 0
+  );
 }
 
 export function useMovements() {

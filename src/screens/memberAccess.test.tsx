@@ -127,11 +127,27 @@ describe('a member with assigned access', () => {
     expect(screen.queryByText(/later mail/)).toBeNull();
   });
 
-  it('sees no movements', async () => {
+  it('sees neither balance nor movements', async () => {
     await renderAs(buildAssignedAccount(), ['TransactionAccount']);
 
+    expect(await screen.findByText('Balance not shown')).toBeOnTheScreen();
+  });
+
+  it('can pay from the transaction account without seeing its balance', async () => {
+    await renderInvoiceAs(
+      {
+        ...buildAssignedAccount(),
+        permissions: ['change_content', 'pay_invoices'],
+      },
+      buildInvoiceDetail(),
+    );
+
+    await screen.findByRole('radio', {
+      name: /Balance not shown/,
+      checked: true,
+    });
     expect(
-      await screen.findByText('Movements are not shown'),
+      await screen.findByRole('button', { name: /^Pay CHF/, disabled: false }),
     ).toBeOnTheScreen();
   });
 

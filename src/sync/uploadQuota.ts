@@ -10,12 +10,12 @@ export interface StarterAllowance {
   remainingCount: number;
 }
 
-/** Returns what `uploads` will leave of the allowance, or null unless `account` is on the starter plan. */
+/** Returns what `uploads` will leave of the allowance, or null if `account` shows the user none. */
 export function getStarterAllowance(
   account: Account,
   uploads: QueuedUpload[],
 ): StarterAllowance | null {
-  if (account.plan !== 'starter') {
+  if (account.plan !== 'starter' || account.starterUploadsUsed === null) {
     return null;
   }
   const totalCount = account.starterUploadLimit;
@@ -36,6 +36,7 @@ export function getStarterAllowance(
   };
 }
 
+/** A usage that is hidden from the user counts as 0, which leaves the decision to the server. */
 export function hasQuotaForUpload(
   account: Account,
   upload: QueuedUpload,
@@ -43,7 +44,8 @@ export function hasQuotaForUpload(
   return (
     account.id === upload.accountId &&
     getStarterAllowance(account, [])?.remainingCount !== 0 &&
-    account.storageUsedBytes + upload.sizeBytes <= account.storageLimitBytes
+    (account.storageUsedBytes ?? 0) + upload.sizeBytes <=
+      account.storageLimitBytes
   );
 }
 

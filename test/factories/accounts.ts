@@ -99,6 +99,10 @@ export function buildAssignedAccount(): Account {
     role: 'member',
     access: 'assigned',
     permissions: ['change_content'],
+    starterUploadsUsed: null,
+    storageUsedBytes: null,
+    balanceChf: null,
+    uncoveredReversalChf: null,
   });
 }
 

@@ -10,7 +10,7 @@ class Permission(StrEnum):
     """An action that not every member may take.
 
     Attributes:
-        VIEW_ALL_MAIL: See every document, the movements, blocked senders and whole originals.
+        VIEW_ALL_MAIL: See every document, and what reveals them, such as the balance and usage.
         CHANGE_CONTENT: Add and process documents and invoices.
         MANAGE_DIRECTORY: Change, merge and delete tags and partners, which affects all mail.
     """

@@ -35,18 +35,19 @@ def show_plans(account_id: UUID) -> str:
     account = membership.account
     can_manage_plan = has_permission(membership, Permission.MANAGE_PLAN)
     initial_plan = INITIAL_PLANS[account.type]
-    sees_bills = has_permission(membership, Permission.VIEW_ALL_MAIL)
-    overdue_bills = list_overdue_bills(account_id) if sees_bills else []
+    sees_all_mail = has_permission(membership, Permission.VIEW_ALL_MAIL)
+    overdue_bills = list_overdue_bills(account_id) if sees_all_mail else []
     return render_template(
         "web/plans.html",
         account=account,
         memberships=list_memberships(user.id),
         subscription=find_subscription(account_id),
         plans=(initial_plan, *UPGRADES[initial_plan]),
-        plan_end=find_plan_end(account) if sees_bills else None,
+        plan_end=find_plan_end(account) if sees_all_mail else None,
         overdue_bills=overdue_bills,
         upgrades=UPGRADES[account.plan] if can_manage_plan and not overdue_bills else (),
         can_manage_plan=can_manage_plan,
+        sees_all_mail=sees_all_mail,
     )
 
 

@@ -71,7 +71,7 @@ def plant_marked_mail(account):
     manual_invoice = repeats.create_manual_invoice(account, creditorName=MARKER)
     repeat = repeats.create_repeat(account, manual_invoice, get_today())
     block_sender(account.id, f"{MARKER}@example.ch")
-    payments.create_top_up(account, MARKED_AMOUNT)
+    payments.create_top_up(account, "9000.00")
     payment = payments.create_accepted_payment(account, invoices[1])
     scenarios.execute_payment(payment)
     rows = [tag, partner, document, unlinked_document, manual_invoice, repeat, payment, *invoices]

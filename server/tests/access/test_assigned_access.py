@@ -136,6 +136,13 @@ def test_forwarding_away_with_a_comment_keeps_the_tags_searchable(member, accoun
     assert search_titles(create_client(account), "insurance") == ["Household policy"]
 
 
+@pytest.mark.parametrize(
+    "field", ["balanceChf", "uncoveredReversalChf", "starterUploadsUsed", "storageUsedBytes"]
+)
+def test_account_omits_a_total_that_hidden_mail_changes(client, field):
+    assert client.get("/accounts").json["items"][0][field] is None
+
+
 def test_tag_counts_only_visible_documents(member, account, client):
     tag = create_tag(account)
     create_document(account, tags=[tag], assignee_id=member.user_id)

@@ -3,7 +3,7 @@ from datetime import UTC, datetime, timedelta
 import pytest
 from sqlalchemy import select
 
-from couvert.accounts.models import Plan, Role
+from couvert.accounts.models import MemberAccess, Plan, Role
 from couvert.accounts.queries import get_owner
 from couvert.core.database import db
 from couvert.subscriptions.lifecycle import upgrade_plan
@@ -102,6 +102,13 @@ def test_form_without_csrf_token_changes_nothing(browser, account):
     browser.open_url(f"/web/accounts/{account.id}/upgrade/standard", method="POST")
 
     assert (browser.heading, account.plan) == ("This page has expired", "starter")
+
+
+def test_member_with_assigned_access_sees_no_usage(browser, account):
+    open_plan_page(browser, account, create_member(account, access=MemberAccess.ASSIGNED).user)
+
+    assert "18 of 25" not in browser.text
+    assert "48 MB" not in browser.text
 
 
 def test_member_is_offered_no_upgrade(browser, account):

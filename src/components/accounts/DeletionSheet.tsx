@@ -94,7 +94,7 @@ export function DeletionSheet({ onClose, account }: DeletionSheetProps) {
         <FactList facts={account ? ACCOUNT_FACTS : LOGIN_FACTS} />
       </Section>
       {account?.type === 'private' && <HouseholdDeletionAlert />}
-      {account && toCents(account.balanceChf) > 0 && (
+      {account?.balanceChf && toCents(account.balanceChf) > 0 && (
         <InlineAlert
           icon="wallet"
           message={t('accounts.deletion.balance', {

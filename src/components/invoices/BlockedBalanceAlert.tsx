@@ -13,7 +13,7 @@ export function BlockedBalanceAlert() {
   const { t } = useTranslation();
   const account = useActiveAccount();
 
-  if (!isBalanceBlocked(account)) {
+  if (account.uncoveredReversalChf === null || !isBalanceBlocked(account)) {
     return null;
   }
   const shortfall = (getShortfallCents(account) / 100).toFixed(2);

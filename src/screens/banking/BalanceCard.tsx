@@ -23,6 +23,9 @@ export function BalanceCard({ onTopUp }: BalanceCardProps) {
   const styles = useStyles();
   const account = useActiveAccount();
 
+  if (account.balanceChf === null) {
+    return null;
+  }
   return (
     <View style={styles.card}>
       <View style={styles.logo}>

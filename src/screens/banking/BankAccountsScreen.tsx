@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useActiveAccount } from '../../api/ActiveAccountContext';
 import { useBankAccounts } from '../../api/bankAccounts';
 import { isTransactionAccountVisible } from '../../api/transactionAccount';
+import { describeBalance } from '../../components/invoices/balanceTexts';
 import { useCanManageBanks } from '../../components/invoices/useCanManageBanks';
 import { ActionBar } from '../../components/ui/ActionBar';
 import { AppBar } from '../../components/ui/AppBar';
@@ -19,7 +20,6 @@ import { Screen } from '../../components/ui/Screen';
 import { ScrollContent } from '../../components/ui/ScrollContent';
 import { StateMessage } from '../../components/ui/StateMessage';
 import { useHasLargeText } from '../../theme/useHasLargeText';
-import { formatMoney } from '../../utils/money';
 import { BankAccountCard } from './BankAccountCard';
 
 export function BankAccountsScreen() {
@@ -60,9 +60,7 @@ export function BankAccountsScreen() {
                 <ListGroup>
                   <ListRow
                     title={t('banking.transactionAccount.title')}
-                    subtitle={t('banking.transactionAccount.balance', {
-                      amount: formatMoney(account.balanceChf, 'CHF'),
-                    })}
+                    subtitle={describeBalance(account.balanceChf, t)}
                     leading={
                       !hasLargeText && <IconTile icon="wallet-outline" />
                     }

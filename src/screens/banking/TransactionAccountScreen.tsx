@@ -9,6 +9,7 @@ import { useMovements } from '../../api/transactionAccount';
 import { BlockedBalanceAlert } from '../../components/invoices/BlockedBalanceAlert';
 import { TopUpSheet } from '../../components/invoices/TopUpSheet';
 import { AppBar } from '../../components/ui/AppBar';
+import { Button } from '../../components/ui/Button';
 import { InlineAlert } from '../../components/ui/InlineAlert';
 import { ListGroupPlaceholder } from '../../components/ui/ListGroupPlaceholder';
 import {
@@ -40,19 +41,34 @@ export function TransactionAccountScreen() {
   return (
     <Screen>
       <AppBar title={t('banking.transactionAccount.title')} />
-      {seesMovements ? (
-        <MovementList />
-      ) : (
-        <ScrollContent>
-          <BalanceHeader />
-          <StateMessage
-            badge={{ icon: 'eye-off-outline', tone: 'neutral' }}
-            title={t('business.access.hiddenMovements.title')}
-            body={t('business.access.hiddenMovements.body')}
-          />
-        </ScrollContent>
-      )}
+      {seesMovements ? <MovementList /> : <HiddenBalance />}
     </Screen>
+  );
+}
+
+function HiddenBalance() {
+  const { t } = useTranslation();
+  const { isTransactionAccountEnabled } = useActiveAccount();
+  const topUpSheet = useDisclosure();
+
+  return (
+    <ScrollContent>
+      <StateMessage
+        badge={{ icon: 'eye-off-outline', tone: 'neutral' }}
+        title={t('business.access.hiddenBalance.title')}
+        body={t('business.access.hiddenBalance.body')}
+      >
+        {isTransactionAccountEnabled && (
+          <Button
+            variant="tinted"
+            icon="qr-code-outline"
+            label={t('banking.transactionAccount.topUp')}
+            onPress={topUpSheet.open}
+          />
+        )}
+      </StateMessage>
+      {topUpSheet.isOpen && <TopUpSheet onClose={topUpSheet.close} />}
+    </ScrollContent>
   );
 }
 

@@ -24,7 +24,9 @@ export function ManagementSections() {
   const expiredCount = bankAccounts.filter(
     ({ status }) => status === 'expired',
   ).length;
-  const balance = formatMoney(account.balanceChf, 'CHF');
+  const balance = account.balanceChf
+    ? formatMoney(account.balanceChf, 'CHF')
+    : '';
   const isBalanceBelowTitle =
     useIsNarrowLayout() || balance.length > MAX_INLINE_BALANCE_LENGTH;
 

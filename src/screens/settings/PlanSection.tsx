@@ -46,14 +46,16 @@ export function PlanSection() {
             onPress={managePlan}
           />
         )}
-        <ListRow
-          icon="server-outline"
-          title={t('settings.plan.storage')}
-          value={t('settings.plan.storageUsage', {
-            used: formatFileSize(account.storageUsedBytes, language),
-            total: formatFileSize(account.storageLimitBytes, language),
-          })}
-        />
+        {account.storageUsedBytes !== null && (
+          <ListRow
+            icon="server-outline"
+            title={t('settings.plan.storage')}
+            value={t('settings.plan.storageUsage', {
+              used: formatFileSize(account.storageUsedBytes, language),
+              total: formatFileSize(account.storageLimitBytes, language),
+            })}
+          />
+        )}
         <RedirectingRow />
       </ListGroup>
     </Section>

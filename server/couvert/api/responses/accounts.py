@@ -18,8 +18,8 @@ def describe_account(membership: Membership) -> dict[str, object]:
     """Return the values of `AccountSchema`: the account as the holder of `membership` sees it."""
     account = membership.account
     limits = PLAN_LIMITS[account.plan]
-    # An unpaid bill is a document, which a member with assigned access does not see.
-    sees_bills = has_permission(membership, Permission.VIEW_ALL_MAIL)
+    # Each of the totals, and an unpaid subscription bill, would reveal hidden mail or payments.
+    sees_all = has_permission(membership, Permission.VIEW_ALL_MAIL)
     return {
         "id": account.id,
         "type": account.type,
@@ -32,10 +32,10 @@ def describe_account(membership: Membership) -> dict[str, object]:
         "permissions": get_permissions(membership),
         "needs_address_verification": needs_address_verification(membership),
         "plan": account.plan,
-        "plan_end": find_plan_end(account) if sees_bills else None,
-        "starter_uploads_used": account.starter_uploads_used,
+        "plan_end": find_plan_end(account) if sees_all else None,
+        "starter_uploads_used": account.starter_uploads_used if sees_all else None,
         "starter_upload_limit": STARTER_UPLOAD_LIMIT,
-        "storage_used_bytes": account.storage_used_bytes,
+        "storage_used_bytes": account.storage_used_bytes if sees_all else None,
         "storage_limit_bytes": limits.storage_bytes,
         "mail_refusal": find_mail_refusal(account),
         "forwarding_limit_bytes": get_attachment_limit_bytes(),
@@ -44,8 +44,8 @@ def describe_account(membership: Membership) -> dict[str, object]:
         "redirect_address": account.redirect_address,
         "redirect_code": account.redirect_code,
         "is_transaction_account_enabled": get_settings().transaction_account_enabled,
-        "balance_chf": account.balance_chf,
-        "uncovered_reversal_chf": sum_uncovered_reversals(account.id),
+        "balance_chf": account.balance_chf if sees_all else None,
+        "uncovered_reversal_chf": sum_uncovered_reversals(account.id) if sees_all else None,
         "deletion_due_at": account.deletion_due_at,
         "web_app_url": get_user_plan_page_url(account.id, membership.user_id),
     }

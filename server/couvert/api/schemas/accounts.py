@@ -42,6 +42,8 @@ class PlanEndSchema(ResponseSchema):
 
 
 class AccountSchema(ResponseSchema):
+    """The usage and the amounts are null without the permission view_all_mail."""
+
     id = fields.UUID()
     type = EnumField(AccountType)
     name = fields.String()
@@ -56,9 +58,9 @@ class AccountSchema(ResponseSchema):
     needs_address_verification = fields.Boolean()
     plan = EnumField(Plan)
     plan_end = fields.Nested(PlanEndSchema, allow_none=True)
-    starter_uploads_used = fields.Integer()
+    starter_uploads_used = fields.Integer(allow_none=True)
     starter_upload_limit = fields.Integer()
-    storage_used_bytes = fields.Integer()
+    storage_used_bytes = fields.Integer(allow_none=True)
     storage_limit_bytes = fields.Integer()
     mail_refusal = fields.Nested(MailRefusalSchema, allow_none=True)
     forwarding_limit_bytes = fields.Integer()
@@ -69,9 +71,10 @@ class AccountSchema(ResponseSchema):
     is_transaction_account_enabled = fields.Boolean(
         metadata={"description": "If false, the balance can be neither topped up nor spent."}
     )
-    balance_chf = Money()
+    balance_chf = Money(allow_none=True)
     uncovered_reversal_chf = Money(
-        metadata={"description": "Reversed top-ups. The balance is blocked until it covers them."}
+        allow_none=True,
+        metadata={"description": "Reversed top-ups. The balance is blocked until it covers them."},
     )
     deletion_due_at = fields.DateTime(allow_none=True)
     web_app_url = fields.String()

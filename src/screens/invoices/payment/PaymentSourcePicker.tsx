@@ -7,6 +7,7 @@ import { useActiveAccount } from '../../../api/ActiveAccountContext';
 import { useBankAccounts } from '../../../api/bankAccounts';
 import { translateFieldError } from '../../../api/errorMessages';
 import type { InvoiceDetail } from '../../../api/invoices';
+import { describeBalance } from '../../../components/invoices/balanceTexts';
 import { useCanManageBanks } from '../../../components/invoices/useCanManageBanks';
 import { Footnote } from '../../../components/ui/Footnote';
 import { IconTile } from '../../../components/ui/IconTile';
@@ -18,7 +19,6 @@ import { RadioCard } from '../../../components/ui/RadioCard';
 import { RetryAlert } from '../../../components/ui/RetryAlert';
 import { Section } from '../../../components/ui/Section';
 import { radii } from '../../../theme/tokens';
-import { formatMoney } from '../../../utils/money';
 import { ExpiredSourceCard } from './ExpiredSourceCard';
 import { TRANSACTION_SOURCE_ID } from './paymentSource';
 
@@ -122,9 +122,7 @@ function TransactionSourceCard({
 }: TransactionSourceCardProps) {
   const { t } = useTranslation();
   const { balanceChf } = useActiveAccount();
-  const balanceText = t('banking.transactionAccount.balance', {
-    amount: formatMoney(balanceChf, 'CHF'),
-  });
+  const balanceText = describeBalance(balanceChf, t);
 
   return (
     <RadioCard

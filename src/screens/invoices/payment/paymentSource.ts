@@ -63,11 +63,13 @@ export function resolvePaymentSource(
   };
 }
 
+/** Only the server can check a balance that is hidden from the user. */
 function findBalanceBlocker({ account, debitCents }: SourceInput) {
   if (isBalanceBlocked(account)) {
     return 'balanceBlocked';
   }
-  return (debitCents ?? 0) > toCents(account.balanceChf)
+  return account.balanceChf !== null &&
+    (debitCents ?? 0) > toCents(account.balanceChf)
     ? 'balanceTooLow'
     : null;
 }

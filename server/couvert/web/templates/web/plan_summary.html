@@ -8,27 +8,29 @@
       <p class="muted">{{ t("account." ~ account.type) }} · {{ account.plan | title }}</p>
     </div>
   </div>
-  <div class="columns">
-    {% if limits.upload_count %}
-      {% set used_count = account.starter_uploads_used %}
+  {% if sees_all_mail %}
+    <div class="columns">
+      {% if limits.upload_count %}
+        {% set used_count = account.starter_uploads_used %}
+        <div class="meter">
+          <p class="row">
+            <strong>{{ t("account.uploads") }}</strong>
+            {{ t("account.uploads_used", used=used_count, limit=limits.upload_count) }}
+          </p>
+          <div class="segments{% if used_count >= limits.upload_count %} exhausted{% endif %}" aria-hidden="true">
+            {% for index in range(limits.upload_count) %}<span{% if index < used_count %} class="used"{% endif %}></span>{% endfor %}
+          </div>
+        </div>
+      {% endif %}
       <div class="meter">
         <p class="row">
-          <strong>{{ t("account.uploads") }}</strong>
-          {{ t("account.uploads_used", used=used_count, limit=limits.upload_count) }}
+          <strong>{{ t("account.storage") }}</strong>
+          {{ t("account.storage_used", used=format_size(account.storage_used_bytes), limit=format_size(limits.storage_bytes)) }}
         </p>
-        <div class="segments{% if used_count >= limits.upload_count %} exhausted{% endif %}" aria-hidden="true">
-          {% for index in range(limits.upload_count) %}<span{% if index < used_count %} class="used"{% endif %}></span>{% endfor %}
-        </div>
+        <progress value="{{ account.storage_used_bytes }}" max="{{ limits.storage_bytes }}" aria-hidden="true"></progress>
       </div>
-    {% endif %}
-    <div class="meter">
-      <p class="row">
-        <strong>{{ t("account.storage") }}</strong>
-        {{ t("account.storage_used", used=format_size(account.storage_used_bytes), limit=format_size(limits.storage_bytes)) }}
-      </p>
-      <progress value="{{ account.storage_used_bytes }}" max="{{ limits.storage_bytes }}" aria-hidden="true"></progress>
     </div>
-  </div>
+  {% endif %}
   {% set is_ending_unpaid = plan_end and plan_end.cause == "unpaid_bill" %}
   {% if is_ending_unpaid %}
     <p><span class="pill tone-warning">{{ t("account.ends_unpaid", date=format_date(plan_end.last_day)) }}</span></p>
