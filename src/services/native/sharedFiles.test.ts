@@ -1,35 +1,49 @@
+import { Buffer } from 'buffer';
 import { DeviceEventEmitter, Linking, Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 
-import { createMemoryFileStore } from '../../../test/createMemoryFileStore';
 import { initializeI18n } from '../../i18n/initializeI18n';
 import { listSharedFiles } from '../sharedFiles';
-import type { FilePath } from '../types';
+import { files } from './files';
 import { createSharedFiles } from './sharedFiles';
 
 const INBOX = '/documents/Inbox';
-const mockFiles = createMemoryFileStore();
-const mockInboxPaths = new Set<string>();
 
-jest.mock('./files', () => ({
-  get files() {
-    return mockFiles;
-  },
-  prepareDestination: async (path: string) => path,
-}));
+/** The content of each file, by its absolute path. */
+const mockContents = new Map<string, Buffer>();
+
+function mockDecodeBase64(base64: string): Buffer {
+  return Buffer.from(base64, 'base64');
+}
+
+function mockListPaths(root: string): string[] {
+  return [...mockContents.keys()].filter(
+    path => path === root || path.startsWith(`${root}/`),
+  );
+}
+
 jest.mock('react-native-blob-util', () => ({
   fs: {
-    dirs: { DocumentDir: '/documents' },
-    exists: async (path: string) =>
-      [...mockInboxPaths].some(inboxPath => inboxPath.startsWith(path)),
-    ls: async () => [...mockInboxPaths].map(path => path.split('/').at(-1)),
-    mv: jest.fn(async (source: string, destination: FilePath) => {
-      mockInboxPaths.delete(source);
-      await mockFiles.writeBytes(destination, Uint8Array.of(1, 2, 3));
+    dirs: { DocumentDir: '/documents', CacheDir: '/caches' },
+    mkdir: async () => {},
+    exists: async (path: string) => mockListPaths(path).length > 0,
+    ls: async (directory: string) =>
+      mockListPaths(directory).map(path => path.split('/').at(-1)),
+    stat: async (path: string) => ({ size: mockContents.get(path)?.length }),
+    readFile: async (path: string) => mockContents.get(path)?.toString(),
+    writeFile: async (path: string, base64: string) =>
+      mockContents.set(path, mockDecodeBase64(base64)),
+    mv: jest.fn(async (source: string, destination: string) => {
+      mockContents.set(destination, mockContents.get(source)!);
+      mockContents.delete(source);
     }),
-    unlink: async (path: string) => mockInboxPaths.delete(path),
+    unlink: async (path: string) => mockContents.delete(path),
   },
 }));
+
+function addToInbox(fileName: string) {
+  mockContents.set(`${INBOX}/${fileName}`, Buffer.from('abc'));
+}
 
 const crashReporter = { recordError: console.error };
 
@@ -42,15 +56,16 @@ function openUrl(url: string) {
 }
 
 beforeAll(() => initializeI18n('en'));
-beforeEach(() => mockFiles.deletePath('shared'));
+beforeEach(() => mockContents.clear());
 
 describe('on iOS', () => {
   it('imports every document of a cold start', async () => {
-    mockInboxPaths.add(`${INBOX}/Zürich #1.pdf`).add(`${INBOX}/Dentist.jpg`);
+    addToInbox('Zürich #1.pdf');
+    addToInbox('Dentist.jpg');
 
     await waitForShare();
 
-    expect(await listSharedFiles(mockFiles)).toMatchObject([
+    expect(await listSharedFiles(files)).toMatchObject([
       { fileName: 'Zürich #1.pdf', sizeBytes: 3, isReadable: true },
       { fileName: 'Dentist.jpg', sizeBytes: 3, isReadable: true },
     ]);
@@ -58,26 +73,26 @@ describe('on iOS', () => {
 
   it('imports only the inbox, whatever file a URL names', async () => {
     const share = waitForShare();
-    mockInboxPaths.add(`${INBOX}/Rent.pdf`);
+    addToInbox('Rent.pdf');
 
     openUrl('file:///documents/couvert/mmkv');
     await share;
 
-    expect(await listSharedFiles(mockFiles)).toMatchObject([
+    expect(await listSharedFiles(files)).toMatchObject([
       { fileName: 'Rent.pdf' },
     ]);
   });
 
   it('names a document that cannot be moved, and empties the inbox', async () => {
-    mockInboxPaths.add(`${INBOX}/Rent.pdf`);
+    addToInbox('Rent.pdf');
     jest.mocked(BlobUtil.fs.mv).mockRejectedValueOnce(new Error('ENOENT'));
 
     await waitForShare();
 
-    expect(await listSharedFiles(mockFiles)).toMatchObject([
+    expect(await listSharedFiles(files)).toMatchObject([
       { fileName: 'Rent.pdf', isReadable: false },
     ]);
-    expect(mockInboxPaths.size).toBe(0);
+    expect(mockListPaths(INBOX)).toEqual([]);
   });
 });
 
@@ -85,7 +100,7 @@ describe('on Android', () => {
   const PATH = 'shared/1799636400000-7d9f';
 
   function writeDescriptor(json: string) {
-    return mockFiles.writeBytes(
+    return files.writeBytes(
       `${PATH}-descriptor`,
       new TextEncoder().encode(json),
     );
@@ -103,12 +118,12 @@ describe('on Android', () => {
   });
 
   it('reads the files that SharedFiles.kt writes', async () => {
-    await mockFiles.writeBytes(PATH, Uint8Array.of(1, 2));
+    await files.writeBytes(PATH, Uint8Array.of(1, 2));
     await writeDescriptor(
       '{"fileName":"..\\/Rent","mimeType":"application\\/pdf"}',
     );
 
-    expect(await listSharedFiles(mockFiles)).toEqual([
+    expect(await listSharedFiles(files)).toEqual([
       {
         path: PATH,
         fileName: '../Rent',
@@ -122,15 +137,15 @@ describe('on Android', () => {
   it('names a refused URI that has no name', async () => {
     await writeDescriptor('{}');
 
-    expect(await listSharedFiles(mockFiles)).toMatchObject([
+    expect(await listSharedFiles(files)).toMatchObject([
       { fileName: 'Document', isReadable: false },
     ]);
   });
 
   it('omits a file whose descriptor is still being written', async () => {
-    await mockFiles.writeBytes(PATH, Uint8Array.of(1, 2));
+    await files.writeBytes(PATH, Uint8Array.of(1, 2));
     await writeDescriptor('');
 
-    expect(await listSharedFiles(mockFiles)).toEqual([]);
+    expect(await listSharedFiles(files)).toEqual([]);
   });
 });
