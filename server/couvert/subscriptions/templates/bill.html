@@ -4,7 +4,7 @@
 
 {% block style %}
   table { width: 100%; margin-bottom: 4mm; border-collapse: collapse; }
-  td { padding: 2.5mm 4mm; border-top: 0.3mm solid #E1E7EF; vertical-align: top; }
+  td { padding: 1.8mm 4mm; border-top: 0.3mm solid #E1E7EF; vertical-align: top; }
   td:last-child { text-align: right; white-space: nowrap; }
   .total td { background: #E8F0FE; font-weight: 700; }
   .payment-part { position: absolute; top: 191mm; left: 0; width: 210mm; height: 106mm; }
