@@ -141,3 +141,13 @@ def test_member_with_assigned_access_gets_no_movements():
     member = create_member(account, access=MemberAccess.ASSIGNED)
 
     assert "movements.csv" not in download_archive(create_client(account, member.user)).namelist()
+
+
+def test_member_with_assigned_access_gets_no_hidden_document_from_the_trash():
+    account = create_business_account()
+    member = create_member(account, access=MemberAccess.ASSIGNED)
+    create_document(account, deleted_at=get_now())
+
+    file_names = download_archive(create_client(account, member.user)).namelist()
+
+    assert [name for name in file_names if name.startswith("trash/")] == []
