@@ -2,12 +2,13 @@
 
 from dataclasses import dataclass
 from decimal import Decimal
-from io import StringIO
 from xml.etree import ElementTree
 
 from qrbill.bill import QRBill, mm
 from svgwrite import Drawing
 
+BILL_SIZE_MM = (210, 106)
+RECEIPT_WIDTH_MM = 62
 QR_CODE_SIZE_MM = 46
 QUIET_ZONE_MM = 5
 
@@ -60,9 +61,18 @@ def render_payment_part_svg(content: QrBillContent, language: str) -> str:
 
     The image is 210 mm wide and 106 mm high, of which the top millimetre holds the scissors.
     """
-    output = StringIO()
-    _create_bill(content, language).as_svg(output)
-    return output.getvalue()
+    width, height = BILL_SIZE_MM
+    drawing = Drawing(
+        size=(f"{width}mm", f"{height}mm"), viewBox=f"0 0 {mm(width)} {mm(height)}", debug=False
+    )
+    drawing.add(drawing.rect(size=("100%", "100%"), fill="white"))
+    elements = _create_bill(content, language).draw_bill(drawing).elements
+    # qrbill breaks no long word, so the receipt's text can reach the code. It precedes the lines.
+    first_line_index = [element.elementname for element in elements].index("line")
+    cover = drawing.rect(insert=(mm(RECEIPT_WIDTH_MM), 0), size=("100%", "100%"), fill="white")
+    elements.insert(first_line_index, cover)
+    svg: str = drawing.tostring()
+    return svg
 
 
 def _create_bill(content: QrBillContent, language: str) -> QRBill:

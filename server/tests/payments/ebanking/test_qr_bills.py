@@ -86,6 +86,12 @@ def test_name_is_written_in_the_swiss_character_set(account, owner_client):
     assert decode_bill(owner_client, invoice).creditor_name == "L'Étoile - Sàrl"
 
 
+def test_long_word_on_the_receipt_does_not_cover_the_code(account, owner_client):
+    invoice = create_invoice(account, creditor_name="W" * 70)
+
+    assert decode_bill(owner_client, invoice).creditor_name == "W" * 70
+
+
 def test_debtor_without_an_address_is_left_out(account, owner_client):
     invoice = create_invoice(account, debtor_name="Anna Keller")
 
