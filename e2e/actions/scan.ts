@@ -24,6 +24,18 @@ export async function capturePages(page: Page, pageCount: number) {
   await getButton(page, 'Review').click();
 }
 
+/** Presses and holds the first of several pages. */
+export async function holdFirstPage(page: Page) {
+  const firstPage = getButton(page, 'Enlarge page 1');
+  // The grid ignores a press until it has positioned each page absolutely.
+  const positionedItem = page
+    .locator('[style*="position: absolute"]')
+    .filter({ has: firstPage, hasNot: getButton(page, 'Enlarge page 2') });
+  await expect(positionedItem).toBeAttached();
+  await firstPage.hover();
+  await page.mouse.down();
+}
+
 export async function saveScan(page: Page, name: string) {
   await getField(page, 'Name').fill(name);
   await getButton(page, 'Save').click();

@@ -4,6 +4,7 @@ import { setDeviceSwitch } from '../actions/device';
 import { openNewInvoice, payInvoice } from '../actions/payments';
 import {
   capturePages,
+  holdFirstPage,
   listDocuments,
   openScan,
   queueScan,
@@ -75,8 +76,7 @@ test('capturing and dragging a page give haptic feedback', async ({ page }) => {
   await openSignedIn(page, await createUser());
   await capturePages(page, 2);
 
-  await getButton(page, 'Enlarge page 1').hover();
-  await page.mouse.down();
+  await holdFirstPage(page);
 
   await expect
     .poll(() => listHaptics(page))

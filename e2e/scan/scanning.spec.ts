@@ -1,5 +1,10 @@
 import { PDFDocument } from 'pdf-lib';
-import { capturePages, listDocuments, saveScan } from '../actions/scan';
+import {
+  capturePages,
+  holdFirstPage,
+  listDocuments,
+  saveScan,
+} from '../actions/scan';
 import {
   createApiClient,
   createUser,
@@ -45,8 +50,7 @@ test('dragging a page changes the order in the PDF', async ({ page }) => {
   const firstPage = getButton(page, 'Enlarge page 1');
   const { x, y, width, height } = (await firstPage.boundingBox())!;
 
-  await firstPage.hover();
-  await page.mouse.down();
+  await holdFirstPage(page);
   // The page grows once the long press has started the drag.
   await expect
     .poll(async () => (await firstPage.boundingBox())!.width)

@@ -117,7 +117,9 @@ describe('New payment', () => {
   ])(
     'is in the Add sheet with the permissions %j %i times',
     async (permissions, expectedCount) => {
-      await renderApp({ account: { permissions } });
+      await renderApp({
+        account: { permissions: ['change_content', ...permissions] },
+      });
 
       await pressButton('Add');
 
