@@ -18,7 +18,7 @@ import {
 import { waitForMail, waitForMailCode } from '../support/outgoingMail';
 import { expect, test } from '../support/test';
 
-test('a changed e-mail address signs in, and the old one is told', async ({
+test('a changed e-mail address signs in, and the old one is notified', async ({
   page,
 }) => {
   const user = await createUser();

@@ -53,7 +53,7 @@ def _create_bank_gateway(settings: ProductionSettings) -> BankGateway:
 
 
 def _create_file_gateway(settings: ProductionSettings) -> FileBankGateway | None:
-    """Also while the transaction account is disabled: confirmed orders are still delivered."""
+    """Ignores `transaction_account_enabled`, since confirmed orders must still be delivered."""
     if settings.payment_spool_directory is None or settings.collection_iban is None:
         return None
     return FileBankGateway(

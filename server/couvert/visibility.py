@@ -1,4 +1,4 @@
-"""The rows that exist for a member whose access is `assigned`."""
+"""The rows that are visible to a member whose access is `assigned`."""
 
 from uuid import UUID
 

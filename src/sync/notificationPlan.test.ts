@@ -30,7 +30,7 @@ function createPlan(
 
 beforeAll(() => initializeI18n('en'));
 
-it('announces an invoice at 9:00, three days before its due date and on it', () => {
+it('notifies at 9:00, three days before a due date and on it', () => {
   const shared = { body: 'Anna Keller', linkPath: 'accounts/a1/invoices/i1' };
 
   expect(createPlan({ dueDates: [DUE_DATE] })).toMatchObject([
@@ -56,7 +56,7 @@ it('links several invoices of one day to their list', () => {
   });
 });
 
-it('announces the waiting uploads of an account after 30 minutes', () => {
+it('notifies of the waiting uploads of an account after 30 minutes', () => {
   expect(createPlan({}, ['a1', 'a1'])).toMatchObject([
     {
       title: 'Open Couvert to send 2 waiting documents',

@@ -16,7 +16,7 @@ function isFileQuery({ queryKey: [, , resource] }: Query): boolean {
 }
 
 /**
- * Erases the stored data of an account in which the user has lost sight of documents, and refetches
+ * Erases the stored data of an account whose documents became hidden from the user, and refetches
  * it when their permissions change. The first `accounts` are the persisted ones, so this also
  * covers a change while the app was closed or offline.
  */

@@ -6,7 +6,7 @@ from jinja2 import Environment, PackageLoader, StrictUndefined
 
 from couvert.accounts.formats import format_chf, format_date, format_percent
 from couvert.core.config import get_settings
-from couvert.core.translations import Language, translate
+from couvert.core.translations import Language, translate_key
 
 _environment = Environment(
     loader=PackageLoader("couvert", "."), autoescape=True, undefined=StrictUndefined
@@ -27,7 +27,7 @@ def render_letter_html(
     `letter_date` in `values`.
     """
     return _environment.get_template(f"{feature}/templates/{template_name}").render(
-        t=partial(translate, f"couvert.{feature}", language),
+        t=partial(translate_key, f"couvert.{feature}", language),
         language=language,
         settings=get_settings(),
         **values,

@@ -8,7 +8,7 @@ from couvert.accounts.queries import select_member_users
 from couvert.core.config import get_settings
 from couvert.core.database import db
 from couvert.core.mail import MailAction, OutgoingMail, queue_mail
-from couvert.core.translations import Language, translate
+from couvert.core.translations import Language, translate_key
 
 
 def build_account_mail(
@@ -20,7 +20,7 @@ def build_account_mail(
     """
 
     def get_text(key: str) -> str:
-        return translate("couvert.accounts", language, f"{section}.{key}", **values)
+        return translate_key("couvert.accounts", language, f"{section}.{key}", **values)
 
     action = None
     if action_url is not None:

@@ -130,7 +130,7 @@ class Membership(Base):
     status: Mapped[MembershipStatus]
     may_pay_invoices: Mapped[bool] = mapped_column(default=False)
     access: Mapped[MemberAccess] = mapped_column(default=MemberAccess.FULL, server_default="full")
-    # Grows when the member loses sight of a document. The app then erases its copy of the account.
+    # Incremented when a document becomes hidden from the member. The app then erases its cache.
     visibility_version: Mapped[int] = mapped_column(default=0, server_default="0")
     # The request and the member that sent the latest link. Release 1.0.0 stored neither.
     client_id: Mapped[UUID | None]

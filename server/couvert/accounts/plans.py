@@ -80,5 +80,5 @@ def release_storage(account_id: UUID, size_bytes: int) -> None:
 
 
 def _emit_usage_changed(account_id: UUID) -> None:
-    # The event would tell a member with assigned access that a hidden document has arrived.
+    # The event would reveal the arrival of a hidden document to a member with assigned access.
     emit_account_event(account_id, AccountEvent.ACCOUNT_CHANGED, viewer_ids=())

@@ -114,7 +114,7 @@ def redeem_challenge(
     """Return the one session of the verified `challenge`, and bind its code to `client_id`."""
     if challenge.session is None:
         user = db.session.get_one(User, challenge.user_id)
-        # A challenge that was created concurrently with an e-mail change escapes its deletion.
+        # A challenge that was created concurrently with an e-mail change is not deleted by it.
         if challenge.email != user.email:
             raise CodeExpiredError(f"The code of challenge {challenge.id} went to a former address")
         challenge.session = create_session(user, kind)

@@ -3,7 +3,7 @@
 from couvert.auth.models import Challenge, User
 from couvert.core.config import get_settings
 from couvert.core.mail import OutgoingMail, queue_mail
-from couvert.core.translations import Language, translate
+from couvert.core.translations import Language, translate_key
 
 
 def queue_code_mail(challenge: Challenge, code: str) -> None:
@@ -32,7 +32,7 @@ def _queue_login_mail(
 ) -> None:
     operator_email = get_settings().operator_email
     subject, body, advice = (
-        translate("couvert.auth", language, f"{section}.{key}", operator_email=operator_email)
+        translate_key("couvert.auth", language, f"{section}.{key}", operator_email=operator_email)
         for key in ("subject", "body", "advice")
     )
     queue_mail(OutgoingMail(recipient, language, subject, [body, advice], code=code))

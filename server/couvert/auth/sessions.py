@@ -72,7 +72,7 @@ def resume_session(session_id: UUID, kind: SessionKind = SessionKind.APP) -> Use
     session = db.session.scalar(
         select(UserSession).filter_by(id=session_id, kind=kind).where(is_session_live())
     )
-    # A sign-in that ran concurrently with a suspension can have escaped its revocation.
+    # A suspension does not revoke the session of a concurrent sign-in.
     if session is None or session.user.suspended_at is not None:
         return None
     if get_now() - session.last_used_at > LAST_USE_RESOLUTIONS[kind]:

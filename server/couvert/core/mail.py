@@ -64,7 +64,7 @@ def check_attachment_size(size_bytes: int) -> None:
 def queue_mail(mail: OutgoingMail, account_id: UUID | None = None) -> UUID:
     """Send `mail` once the transaction commits, and return its id.
 
-    A mail with a code passes all others. Purging `account_id` drops it if it is still unsent.
+    A mail with a code has the highest priority. Purging `account_id` deletes an unsent `mail`.
     """
     backlog = select(OutboxMail).filter_by(account_id=account_id)
     priority = Priority.URGENT if mail.code else choose_priority(backlog)

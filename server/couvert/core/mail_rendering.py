@@ -13,7 +13,7 @@ from couvert.core.config import get_settings
 from couvert.core.file_storage import read_file
 from couvert.core.mail import OutgoingMail
 from couvert.core.mail_marker import MARKER_HEADER, create_marker
-from couvert.core.translations import translate
+from couvert.core.translations import translate_key
 
 
 def render_mail(mail: OutgoingMail, mail_id: UUID) -> EmailMessage:
@@ -37,8 +37,8 @@ def render_mail(mail: OutgoingMail, mail_id: UUID) -> EmailMessage:
     context = {
         "mail": mail,
         "marker": marker,
-        "marker_label": translate("couvert.core", mail.language, "mail.marker_label"),
-        "footer": translate("couvert.core", mail.language, "mail.footer"),
+        "marker_label": translate_key("couvert.core", mail.language, "mail.marker_label"),
+        "footer": translate_key("couvert.core", mail.language, "mail.footer"),
         "settings": settings,
     }
     message.set_content(render_template("mail/message.txt", **context))

@@ -11,7 +11,7 @@ LARGE_BACKLOG_SIZE = 20
 
 
 class Priority(IntEnum):
-    """The four steps that Celery has on Redis."""
+    """The four priority levels of Celery's Redis transport."""
 
     URGENT = 0
     NORMAL = 3

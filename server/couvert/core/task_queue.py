@@ -113,8 +113,8 @@ def enqueue_after_commit(
 ) -> None:
     """Enqueue the task `task_name` with `row_ids` once the current transaction commits."""
     task = celery.tasks[task_name]
-    step = _get_default_priority(task_name) if priority is None else priority
-    publish_after_commit(lambda: task.apply_async(row_ids, priority=int(step)))
+    level = _get_default_priority(task_name) if priority is None else priority
+    publish_after_commit(lambda: task.apply_async(row_ids, priority=int(level)))
 
 
 def _get_default_priority(task_name: TaskName) -> Priority:

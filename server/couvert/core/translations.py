@@ -14,7 +14,7 @@ class Language(StrEnum):
     EN = "en"
 
 
-def translate(package: str, language: Language, key: str, /, **values: object) -> str:
+def translate_key(package: str, language: Language, key: str, /, **values: object) -> str:
     """Return the text of the dotted `key`, with its `{placeholders}` replaced by `values`."""
     return load_catalog(package, language)[key].format(**values)
 

@@ -24,7 +24,7 @@ from couvert.core.mail import (
 )
 from couvert.core.models import OutboxMail
 from couvert.core.rate_limits import limiter
-from couvert.core.translations import translate
+from couvert.core.translations import translate_key
 from couvert.documents.events import emit_document_changed
 from couvert.documents.file_names import get_shared_name
 from couvert.documents.history import record_event
@@ -106,7 +106,7 @@ def _build_forwarding_mail(
 ) -> OutgoingMail:
     def get_text(key: str) -> str:
         values = {"name": user.name, "email": user.email, "title": document.title}
-        return translate("couvert.documents", user.language, f"forwarding_mail.{key}", **values)
+        return translate_key("couvert.documents", user.language, f"forwarding_mail.{key}", **values)
 
     return OutgoingMail(
         recipient=recipient,

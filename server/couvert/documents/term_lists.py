@@ -31,7 +31,7 @@ def index_document(document: Document) -> None:
 
 
 def remove_from_index(document: Document) -> None:
-    """Have the next merge erase the terms of `document`."""
+    """Mark the terms of `document` for removal by the next merge."""
     _save_term_list(document, b"")
 
 

@@ -15,7 +15,7 @@ from couvert.accounts.queries import get_postal_address
 from couvert.core.clock import get_today
 from couvert.core.database import db
 from couvert.core.errors import NotFoundError
-from couvert.core.translations import Language, translate
+from couvert.core.translations import Language, translate_key
 from couvert.documents.file_names import sanitize_stem
 from couvert.invoices.models import Invoice
 from couvert.payments.gateway import PaymentStatus
@@ -45,7 +45,7 @@ def write_confirmations(
         address=get_postal_address(account),
         letter_date=get_today(),
     )
-    title = translate("couvert.exports", language, "confirmation.title")
+    title = translate_key("couvert.exports", language, "confirmation.title")
     return [
         Confirmation(
             sanitize_stem(f"{invoice.status_date} {title} - {payment.creditor_name}"),
@@ -79,7 +79,7 @@ def get_confirmation(account_id: UUID, payment_id: UUID, language: Language) -> 
 def describe_source(payment: Payment, language: Language) -> str:
     if bank_account := payment.bank_account:
         return f"{bank_account.bank_name}, {bank_account.iban_masked}"
-    return translate("couvert.exports", language, "source.transaction")
+    return translate_key("couvert.exports", language, "source.transaction")
 
 
 def _list_rows(invoice: Invoice, payment: Payment, language: Language) -> dict[str, str | None]:

@@ -10,7 +10,7 @@ from io import StringIO
 
 from couvert.accounts.formats import format_date
 from couvert.core.clock import ZURICH
-from couvert.core.translations import Language, translate
+from couvert.core.translations import Language, translate_key
 
 _FORMULA_PREFIXES = ("=", "+", "-", "@")
 _IDENTIFIER_COLUMNS = ("invoice_number", "reference")
@@ -38,7 +38,7 @@ def encode_row(columns: Sequence[str], row: Cells) -> bytes:
 
 
 def translate_label(language: Language, key: str) -> str:
-    return translate("couvert.exports", language, key)
+    return translate_key("couvert.exports", language, key)
 
 
 def _encode_line(texts: Iterable[str]) -> bytes:

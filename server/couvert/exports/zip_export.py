@@ -10,7 +10,7 @@ from zipstream import ZipStream
 from couvert.accounts.letterhead import convert_to_pdf
 from couvert.core.clock import get_today
 from couvert.core.file_storage import StoredFile, get_stored_file
-from couvert.core.translations import Language, translate
+from couvert.core.translations import Language, translate_key
 from couvert.documents.search_criteria import SearchCriteria
 from couvert.exports.batches import load_in_contexts
 from couvert.exports.csv_index import render_index_header, render_index_rows
@@ -24,12 +24,12 @@ INDEX_FILE_NAME = "index.csv"
 
 def get_export_file_name(criteria: SearchCriteria, language: Language) -> str:
     if tax_year := criteria.filters.tax_year:
-        return translate("couvert.exports", language, "tax_return_file_name", year=tax_year)
+        return translate_key("couvert.exports", language, "tax_return_file_name", year=tax_year)
     return f"Couvert-{get_today()}.zip"
 
 
 def get_account_file_name(language: Language) -> str:
-    return translate("couvert.exports", language, "account_file_name", date=get_today())
+    return translate_key("couvert.exports", language, "account_file_name", date=get_today())
 
 
 def stream_export(
@@ -92,7 +92,7 @@ def _add_entry(archive: ZipStream, entry: ExportEntry, language: Language) -> Ex
 
 def _add_notice(archive: ZipStream, file_name: str, language: Language) -> str:
     """Add a text file in place of the unreadable `file_name`, and return its name."""
-    suffix = translate("couvert.exports", language, "unreadable.suffix")
+    suffix = translate_key("couvert.exports", language, "unreadable.suffix")
     notice_name = f"{file_name} - {suffix}.txt"
-    archive.add(translate("couvert.exports", language, "unreadable.notice"), notice_name)
+    archive.add(translate_key("couvert.exports", language, "unreadable.notice"), notice_name)
     return notice_name

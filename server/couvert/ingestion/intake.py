@@ -15,7 +15,7 @@ from couvert.accounts.queries import get_owner, lock_account
 from couvert.core.clock import get_now
 from couvert.core.database import db
 from couvert.core.file_storage import store_file
-from couvert.core.translations import translate
+from couvert.core.translations import translate_key
 from couvert.documents.events import emit_content_changed
 from couvert.documents.history import record_event
 from couvert.documents.models import Document, DocumentEventKind, DocumentSource
@@ -132,7 +132,7 @@ def _store_document(account_id: UUID, incoming: IncomingDocument, file_type: Fil
     mail = incoming.mail
     subject = mail.subject if mail.is_only_document else None
     chosen_title = choose_title(incoming.title, subject, incoming.file_name)
-    title = chosen_title.text or translate(
+    title = chosen_title.text or translate_key(
         "couvert.ingestion", get_owner(account_id).language, "untitled_document"
     )
     document = Document(

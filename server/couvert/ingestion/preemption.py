@@ -17,14 +17,14 @@ from couvert.ingestion.models import ExtractionJob, ExtractionStage
 
 logger = logging.getLogger(__name__)
 
-# A job that needs less than this is never suspended.
+# A job that runs for less than this time is never suspended.
 TIME_SLICE_SECONDS = 0.3
 # Each suspended job keeps its memory and a database connection.
 MAX_SUSPENDED_JOB_COUNT = 2
 
 
 class _TimeoutExhaustedError(Exception):
-    """The jobs that interrupted a job have left it less than half of the task's timeout."""
+    """Less than half of the task's timeout remains when a suspended job resumes."""
 
 
 @dataclass
@@ -70,7 +70,7 @@ def _yield_to_waiting_job(job: _RunningJob) -> None:
                 )
                 db.session.commit()
         except Exception:
-            # The suspended job must not fail for it. Beat enqueues the failed one again.
+            # The error must not fail the suspended job. Beat enqueues the failed one again.
             logger.exception("A job that interrupted document %s failed", job.document_id)
     job.resumed_at = time.monotonic()
     if job.resumed_at > job.resumption_deadline:

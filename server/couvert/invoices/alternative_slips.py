@@ -16,7 +16,7 @@ from couvert.swiss_payments.currency import Currency
 MAX_INSTALMENT_SURCHARGE = Decimal("0.1")
 
 _GROUP_ID = func.coalesce(Invoice.slip_group_id, Invoice.document_id)
-# Every group of several slips has one. The literal lets a prepared statement use its index.
+# True for a slip of every multi-slip group. The literal lets a prepared statement use its index.
 _IS_FURTHER_SLIP = (Invoice.slip_index > literal_column("0")) | Invoice.slip_group_id.is_not(None)
 _CREDITOR_HASH = func.coalesce(Invoice.creditor_hash, Invoice.iban_hash)
 

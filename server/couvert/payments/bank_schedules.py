@@ -83,7 +83,7 @@ def lease_due_banks() -> Sequence[UUID]:
 
 
 def set_lease(bank_key: UUID, duration: timedelta) -> None:
-    """Let the bank's lease end after `duration`."""
+    """Set the bank's lease to expire after `duration`."""
     db.session.execute(
         update(BankSchedule).filter_by(id=bank_key).values(available_at=get_now() + duration)
     )

@@ -1,4 +1,4 @@
-"""`flask ledger …`, but for the commands that `bank_adapters.files.cli` adds."""
+"""`flask ledger …`, except the commands that `bank_adapters.files.cli` adds."""
 
 from collections.abc import Iterator
 from contextlib import contextmanager

@@ -18,7 +18,7 @@ from couvert.payments.state_machine import apply_manual_outcome, lock_account_pa
 
 
 def is_settleable_by_user(payment: Payment) -> bool:
-    """Only the user can look into their e-banking, and only the operator into its own."""
+    """Only the user can verify a linked bank's payment, and only the operator any other."""
     return (
         payment.source_type is SourceType.BANK
         and payment.submission_attempted_at is not None

@@ -79,7 +79,7 @@ def schedule_purges(row_ids: tuple[UUID, ...]) -> None:
 @cli.command("notify-users")
 @click.argument("backup_time", type=click.DateTime(["%Y-%m-%dT%H:%M%z"]))
 def notify_users(backup_time: datetime) -> None:
-    """Tell every user that changes since BACKUP_TIME, such as 2027-01-09T14:30+01:00, are lost."""
+    """Notify all users that changes since BACKUP_TIME (2027-01-09T14:30+01:00) are lost."""
     user_count = preparation.notify_users(backup_time)
     db.session.commit()
     click.echo(f"Users notified: {user_count}")

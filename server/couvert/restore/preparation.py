@@ -30,7 +30,7 @@ def prepare_restored_database() -> None:
 
 
 def notify_users(backup_time: datetime) -> int:
-    """Tell every user what to check, and return their number."""
+    """E-mail every user a list of what to check, and return the number of users."""
     local_time = backup_time.astimezone(ZURICH)
     time_text = f"{format_date(local_time.date())}, {local_time:%H:%M}"
     users = db.session.scalars(select(User)).all()

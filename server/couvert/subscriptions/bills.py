@@ -9,7 +9,7 @@ from couvert.accounts.queries import get_owner, get_postal_address
 from couvert.auth.postal_address import PostalAddress
 from couvert.core.config import get_settings
 from couvert.core.database import db
-from couvert.core.translations import Language, translate
+from couvert.core.translations import Language, translate_key
 from couvert.documents.models import DocumentSource
 from couvert.ingestion.intake import IncomingDocument, ingest_document
 from couvert.ledger.top_up_instructions import get_operator_party
@@ -32,7 +32,7 @@ def deliver_bill(bill_id: UUID) -> None:
         return
     account = db.session.get_one(Account, bill.account_id)
     language = get_owner(account.id).language
-    title = translate(
+    title = translate_key(
         "couvert.subscriptions",
         language,
         "bill.document_title",

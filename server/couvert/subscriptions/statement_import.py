@@ -53,7 +53,7 @@ def import_billing_messages(messages: Sequence[BankMessage]) -> Counter[BillingO
             outcome_counts[_get_outcome(row)] += 1
             if row.bill_id:
                 bill_ids.add(row.bill_id)
-    # Only now, so that a payment and its reversal in two files cause no notice.
+    # After all files, so that a payment and its reversal in two files cause no notice.
     bills = select(SubscriptionBill).where(SubscriptionBill.id.in_(bill_ids))
     for bill in db.session.scalars(bills.order_by(SubscriptionBill.account_id)).all():
         lock_account(bill.account_id)

@@ -99,7 +99,7 @@ def _build_payment(transfer: CreditTransfer, debtor_name: str, debtor_iban: str)
 
 
 def _build_party(tag: str, party: Party | None) -> list[Element]:
-    """Return no element for a party without a name. An incomplete address is left out."""
+    """Return no element for a party without a name. An incomplete address is omitted."""
     if party is None or not (name := _build_text("Nm", party.name, MAX_NAME_LENGTH)):
         return []
     if not is_complete_address(party.address):

@@ -67,7 +67,7 @@ def render_payment_part_svg(content: QrBillContent, language: str) -> str:
     )
     drawing.add(drawing.rect(size=("100%", "100%"), fill="white"))
     elements = _create_bill(content, language).draw_bill(drawing).elements
-    # qrbill breaks no long word, so the receipt's text can reach the code. It precedes the lines.
+    # qrbill wraps no long word, so the receipt's text can reach the code. It precedes the lines.
     first_line_index = [element.elementname for element in elements].index("line")
     cover = drawing.rect(insert=(mm(RECEIPT_WIDTH_MM), 0), size=("100%", "100%"), fill="white")
     elements.insert(first_line_index, cover)

@@ -8,7 +8,7 @@ from flask import request, session, url_for
 from couvert.accounts.formats import format_chf, format_date, format_percent
 from couvert.accounts.plans import BYTES_PER_GIGABYTE, PLAN_LIMITS
 from couvert.core.config import get_settings
-from couvert.core.translations import Language, translate
+from couvert.core.translations import Language, translate_key
 from couvert.subscriptions.pricing import get_yearly_price
 from couvert.web.login import find_signed_in_user
 
@@ -42,16 +42,17 @@ def format_size(language: Language, size_bytes: int) -> str:
         unit, count = "megabytes", size_bytes / BYTES_PER_MEGABYTE
     else:
         unit, count = "gigabytes", size_bytes / BYTES_PER_GIGABYTE
-    return translate("couvert.web", language, f"size.{unit}", count=f"{round(count, 1):g}")
+    return translate_key("couvert.web", language, f"size.{unit}", count=f"{round(count, 1):g}")
 
 
 def get_page_context() -> dict[str, object]:
     language = get_page_language()
     return {
-        "t": partial(translate, "couvert.web", language),
+        "t": partial(translate_key, "couvert.web", language),
         "language": language,
         "language_names": {
-            option: translate("couvert.web", option, "layout.language_name") for option in Language
+            option: translate_key("couvert.web", option, "layout.language_name")
+            for option in Language
         },
         "user": find_signed_in_user(),
         "get_app_url": get_app_url,

@@ -7,7 +7,7 @@ from flask import Blueprint, abort, redirect, render_template, request
 from pydantic import TypeAdapter, ValidationError
 from werkzeug import Response
 
-from couvert.core.translations import translate
+from couvert.core.translations import translate_key
 from couvert.payments.consents import get_bank_return_url
 from couvert.payments.gateway import ConsentRequest
 from couvert.swiss_payments.iban import format_iban
@@ -34,7 +34,7 @@ def show_consent_page() -> str:
         all_accounts=ALL_ACCOUNTS,
         language=consent_request.language,
         lifetime_days=CONSENT_LIFETIME.days,
-        translate=partial(translate, "dev.fake_bank", consent_request.language),
+        translate=partial(translate_key, "dev.fake_bank", consent_request.language),
         format_iban=format_iban,
     )
 

@@ -40,7 +40,7 @@ def make_account_visible(member):
     db.session.commit()
 
 
-def plant_marked_mail(account):
+def create_marked_mail(account):
     """Add a bill with all that can belong to one, and return the texts that would reveal it.
 
     It matches the searches of the route table.

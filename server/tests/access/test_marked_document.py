@@ -9,8 +9,8 @@ import pytest
 
 from tests.access.assigned_member import (
     create_assigned_member,
+    create_marked_mail,
     make_account_visible,
-    plant_marked_mail,
 )
 from tests.access.route_table import ROUTES, Audience
 from tests.access.scenario import Scenario
@@ -80,7 +80,7 @@ def test_response_events_and_mails_contain_no_marker(member, route):
     client = create_client(member.account, member.user)
 
     with capture_events(member.user) as events:
-        markers = plant_marked_mail(member.account)
+        markers = create_marked_mail(member.account)
         response = client.open(**request)
         mails = [mail.as_string() for mail in list_mails(member.user.email)]
 
@@ -103,7 +103,7 @@ def test_marked_document_changes_no_list_count_or_total(member, route):
         return response.status if is_pdf else UNSTABLE_FIELDS.sub("", read_content(response))
 
     expected_content = read_stable_content()
-    plant_marked_mail(member.account)
+    create_marked_mail(member.account)
 
     assert read_stable_content() == expected_content
 
@@ -136,7 +136,7 @@ def test_change_of_hidden_mail_sends_no_event_and_no_mail(member, route):
 
 
 def test_owner_sees_every_marker(member):
-    markers = plant_marked_mail(member.account)
+    markers = create_marked_mail(member.account)
     client = create_client(member.account)
     paths = [
         "/documents",

@@ -89,7 +89,7 @@ def test_address_change_of_a_member_leaves_the_redirecting_of_the_owner(account)
     assert account.redirect_status is RedirectStatus.REQUESTED
 
 
-def test_member_is_told_of_the_deletion(account):
+def test_member_is_notified_of_the_deletion(account):
     member = create_member(account)
 
     create_client(account).post("/account/deletion", json={"password": PASSWORD})

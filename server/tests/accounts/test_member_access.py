@@ -36,7 +36,7 @@ def test_change_of_access_applies_to_the_next_request(account):
     ("previous_access", "access", "expected_version"),
     [("full", "assigned", 1), ("assigned", "assigned", 0), ("full", "read_only", 0)],
 )
-def test_visibility_version_grows_when_documents_become_hidden(
+def test_visibility_version_increases_when_documents_become_hidden(
     account, previous_access, access, expected_version
 ):
     member = create_member(account, access=MemberAccess(previous_access))

@@ -63,7 +63,7 @@ def test_new_owner_may_pay(account, admin):
     assert admin.may_pay_invoices
 
 
-def test_both_are_told(account, owner, admin):
+def test_both_owners_are_notified(account, owner, admin):
     hand_over(account, admin)
 
     assert [list_subjects(member.user.email) for member in (owner, admin)] == [

@@ -63,7 +63,7 @@ def test_only_the_new_address_signs_in(client, phone):
     assert statuses == [422, 202]
 
 
-def test_old_address_is_told(phone):
+def test_old_address_is_notified(phone):
     change_email(phone)
 
     assert list_subjects(OLD_EMAIL) == ["Your e-mail address was changed"]
@@ -141,7 +141,7 @@ def test_open_reset_gets_no_new_code_at_the_old_address(client, phone, time_mach
     assert client.post("/auth/resend-code", json=reset).json["code"] == "code_expired"
 
 
-def test_reset_that_escaped_the_change_is_refused(client, user):
+def test_reset_concurrent_with_the_change_is_refused(client, user):
     reset = request_reset_confirmation(client)
     user.email, user.email_hash = NEW_EMAIL, hash_email(NEW_EMAIL)
     db.session.commit()

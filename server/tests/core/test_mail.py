@@ -120,7 +120,7 @@ def test_attachment_is_the_stored_file(mail_sender):
     assert (part.get_filename(), part.get_content()) == ("Zürich.pdf", b"%PDF-1.7")
 
 
-def test_code_passes_waiting_mail(mail_sender):
+def test_code_is_sent_before_waiting_mail(mail_sender):
     queue_mail(MAIL)
     queue_mail(replace(MAIL, subject="Code", code="123456"))
 
@@ -129,7 +129,7 @@ def test_code_passes_waiting_mail(mail_sender):
     assert [message["Subject"] for message in mail_sender.messages] == ["Code", "Neue Post"]
 
 
-def test_mail_passes_the_mailing_of_another_account(mail_sender):
+def test_mail_is_sent_before_the_mailing_of_another_account(mail_sender):
     mailing_account_id = create_account().id
     for _ in range(10):
         queue_mail(MAIL, mailing_account_id)

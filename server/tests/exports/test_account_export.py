@@ -111,7 +111,7 @@ def test_movements_keep_their_sign(account, client):
     ]
 
 
-def test_rows_of_another_account_are_left_out(client):
+def test_rows_of_another_account_are_omitted(client):
     other_account = create_account()
     create_top_up(other_account, "100.00")
     create_payment(other_account)

@@ -74,7 +74,7 @@ def test_document_whose_date_changes_during_the_download_appears_once(account, c
     ]
 
 
-def test_document_that_is_purged_during_the_download_is_left_out(account, client):
+def test_document_that_is_purged_during_the_download_is_omitted(account, client):
     create_dated_document(account, "Premium", day=1)
     document = create_dated_document(account, "Lease", day=2)
     download = start_download(client)

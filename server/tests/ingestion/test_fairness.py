@@ -40,7 +40,7 @@ def get_status(client, document_id):
     return get_detail(client, document_id)["extractionStatus"]
 
 
-def test_document_passes_the_backlog_of_another_account(client, other_client):
+def test_document_is_read_before_the_backlog_of_another_account(client, other_client):
     for _ in range(10):
         upload(other_client)
     document_id = upload(client)

@@ -52,7 +52,7 @@ def test_suspension_signs_out_open_apps(run_command, user):
     assert event_names == ["session_revoked"]
 
 
-def test_session_that_escaped_the_suspension_is_refused(user):
+def test_session_concurrent_with_the_suspension_is_refused(user):
     phone = create_user_client(user)
     user.suspended_at = get_now()
     db.session.commit()
@@ -181,7 +181,7 @@ def test_private_account_is_not_transferred(run_command, user):
     assert (result.exit_code, "is private" in result.output) == (1, True)
 
 
-def test_log_has_who_what_and_when(run_command, user, time_machine):
+def test_log_has_operator_command_and_time(run_command, user, time_machine):
     create_account(user)
     account = create_business_account()
     commands = ["suspend-user", "reinstate-user", "recover-login", f"transfer-account {account.id}"]

@@ -107,7 +107,7 @@ def test_user_without_a_verified_address_gets_no_letter(run_command):
     assert "invite an employee again" in result.output
 
 
-def test_mailbox_and_open_apps_are_told(user, start_recovery):
+def test_mailbox_and_open_apps_are_notified(user, start_recovery):
     with capture_event_names(user) as event_names:
         start_recovery()
 
@@ -283,7 +283,7 @@ def test_session_stops_a_recovery_that_awaits_its_mail_code(user, browser, usabl
 
 
 @pytest.mark.usefixtures("letter_code")
-def test_operator_is_told_of_a_stop(user):
+def test_operator_is_notified_of_a_stop(user):
     create_user_client(user).delete("/me/recovery")
 
     assert list_subjects(get_settings().operator_email) == [

@@ -134,7 +134,7 @@ def test_simultaneous_tasks_submit_once_to_a_bank_without_idempotency(account, b
     assert (payment.bank_reference, payment.notice) == ("S-17", None)
 
 
-def test_payment_that_never_left_is_cancelled_during_the_outage(account, owner_client, bank):
+def test_unsubmitted_payment_is_cancelled_during_the_outage(account, owner_client, bank):
     bank.create_payment.side_effect = BankNotReachedError("connection refused")
     payment = create_payment(account)
     poll_payment(payment)

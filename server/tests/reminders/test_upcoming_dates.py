@@ -85,7 +85,7 @@ def test_dates_and_unread_count_span_the_accounts(account, owner_client):
 @pytest.mark.parametrize(
     "columns", [{"access": MemberAccess.ASSIGNED}, {"status": MembershipStatus.REVOKED}]
 )
-def test_invoice_that_the_user_cannot_see_leaves_no_trace(account, owner_client, columns):
+def test_hidden_invoice_does_not_affect_the_response(account, owner_client, columns):
     create_invoice(join_business(account, **columns).account, due_date=DUE_DATE)
 
     assert get_dates(owner_client) == {

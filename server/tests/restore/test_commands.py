@@ -34,13 +34,13 @@ from tests.support.tasks import run_queued_tasks
 
 @pytest.fixture
 def run_command(app):
-    def run(arguments):
+    def invoke_command(arguments):
         db.session.commit()
         result = app.test_cli_runner().invoke(args=f"restore {arguments}", catch_exceptions=False)
         db.session.expire_all()
         return result
 
-    return run
+    return invoke_command
 
 
 def run_purges():
@@ -139,7 +139,7 @@ def test_account_and_login_are_purged_again(run_command, caplog):
     assert list_logged_ids(caplog, "Login purged") == [user_id]
 
 
-def test_users_are_told_the_time_of_the_backup(run_command):
+def test_users_are_notified_of_the_time_of_the_backup(run_command):
     create_user("anna@example.ch")
 
     run_command("notify-users 2027-01-09T13:30+00:00")

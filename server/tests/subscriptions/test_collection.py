@@ -128,7 +128,7 @@ def test_executed_payment_keeps_the_plan_until_its_statement(
     assert account.plan == Plan.STANDARD
 
 
-def test_operator_is_told_to_stop_redirecting(settings, account, end_plan):
+def test_operator_is_notified_to_stop_redirecting(settings, account, end_plan):
     account.redirect_status = RedirectStatus.ACTIVE
 
     end_plan()

@@ -61,7 +61,7 @@ def test_transfer_in_a_statement_and_a_notification_counts_once(bill, import_fil
     assert bill.open_chf == Decimal("69.00")
 
 
-def test_operator_is_told_of_a_second_payment(settings, bill, import_file):
+def test_operator_is_notified_of_a_second_payment(settings, bill, import_file):
     import_file(build_billing_notification(build_credit(bill.reference)))
 
     import_file(build_billing_notification(build_credit(bill.reference, transaction_id="T2")))

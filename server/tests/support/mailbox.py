@@ -26,7 +26,7 @@ def read_last_mail(recipient):
 
 
 def read_mail_code(recipient):
-    """Return the latest code. It can overtake a notice that was queued before it."""
+    """Return the latest code. It can be sent before a notice that was queued before it."""
     return CODE_PATTERN.findall("\n".join(map(get_mail_body, list_mails(recipient))))[-1]
 
 

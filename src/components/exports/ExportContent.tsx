@@ -40,7 +40,7 @@ export function ExportContent({
     startExport,
     cancelExport,
   } = useExport(summaryQuery, onFinished);
-  // `sizeBytes` leaves out the index and the ZIP headers.
+  // `sizeBytes` excludes the index and the ZIP headers.
   const exportedBytes = Math.min(receivedBytes ?? 0, summary?.sizeBytes ?? 0);
 
   return (

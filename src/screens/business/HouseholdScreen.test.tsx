@@ -54,7 +54,7 @@ it('disables inviting once four people share the postbox', async () => {
   ).toBeDisabled();
 });
 
-it('lets a household member invite nobody', async () => {
+it('offers a household member no invitation', async () => {
   await renderHousehold(buildSharedAccount());
 
   expect(screen.queryByText('Invite by e-mail')).toBeNull();

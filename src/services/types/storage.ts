@@ -1,6 +1,6 @@
 /** Holds secrets, such as the session token, in the keychain. */
 export interface SecureStore {
-  /** Resolves to null if the entry is missing or lost for good. Rejects if a retry may succeed. */
+  /** Resolves to null if the entry is missing or unrecoverable. Rejects if a retry may succeed. */
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;
   removeItem(key: string): Promise<void>;

@@ -72,7 +72,7 @@ class FileBank:
         )
 
     def return_order(self, payment_id: UUID) -> Path:
-        """Credit an executed order, as when the creditor's bank sends the money back."""
+        """Credit an executed order, as when the creditor's bank returns the payment."""
         order = self._change_status(payment_id, PaymentStatus.EXECUTED, PaymentStatus.REJECTED)
         return self._book(
             Booking(order.amount, get_today(), order.reference, order, True, "Account closed")

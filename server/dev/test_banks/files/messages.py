@@ -45,12 +45,14 @@ def build_status_report(
         ids = [E.OrgnlInstrId(order.instruction_id), E.OrgnlEndToEndId(order.end_to_end_id)]
         payment.append(E.TxInfAndSts(*ids, E.TxSts(code), *reasons))
     report = E.CstmrPmtStsRpt(_build_header(), group, *([] if level == "group" else [payment]))
-    return _serialize("pain.002.001.10", report)
+    return _serialize_message("pain.002.001.10", report)
 
 
 def build_notification(iban: str, booking: Booking) -> bytes:
     notification = E.Ntfctn(E.Id(uuid4().hex), E.Acct(E.Id(E.IBAN(iban))), _build_entry(booking))
-    return _serialize("camt.054.001.08", E.BkToCstmrDbtCdtNtfctn(_build_header(), notification))
+    return _serialize_message(
+        "camt.054.001.08", E.BkToCstmrDbtCdtNtfctn(_build_header(), notification)
+    )
 
 
 def build_statement(iban: str, bookings: Sequence[Booking]) -> bytes:
@@ -61,7 +63,7 @@ def build_statement(iban: str, bookings: Sequence[Booking]) -> bytes:
     )
     account = E.Acct(E.Id(E.IBAN(iban)))
     statement = E.Stmt(E.Id(uuid4().hex), account, balance, *map(_build_entry, bookings))
-    return _serialize("camt.053.001.08", E.BkToCstmrStmt(_build_header(), statement))
+    return _serialize_message("camt.053.001.08", E.BkToCstmrStmt(_build_header(), statement))
 
 
 def _build_entry(booking: Booking) -> Element:
@@ -107,6 +109,6 @@ def _build_header() -> Element:
     return header
 
 
-def _serialize(message_name: str, message: Element) -> bytes:
+def _serialize_message(message_name: str, message: Element) -> bytes:
     document = E.Document(message, xmlns=f"urn:iso:std:iso:20022:tech:xsd:{message_name}")
     return etree.tostring(document, encoding="UTF-8", xml_declaration=True)

@@ -75,7 +75,7 @@ def test_cancellation_does_not_repeat_a_lost_submission(owner_client, payment, s
     assert len(sfti_bank.submissions) == 1
 
 
-def test_payment_that_an_outage_kept_back_is_cancelled(owner_client, payment, sfti_bank):
+def test_payment_unsubmitted_during_an_outage_is_cancelled(owner_client, payment, sfti_bank):
     sfti_bank.add_fault("api.list_accounts", Fault(503))
     poll_payment(payment)
 

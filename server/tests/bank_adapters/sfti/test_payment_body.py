@@ -121,7 +121,7 @@ def test_franc_transfer_abroad_is_not_a_sepa_transfer():
 
 
 @pytest.mark.parametrize("debtor", [None, Party("Lena Brändli", Address(street="Lindmattweg"))])
-def test_ultimate_debtor_without_a_town_is_left_out(debtor):
+def test_ultimate_debtor_without_a_town_is_omitted(debtor):
     assert "ultimateDebtor" not in build_transaction(ultimate_debtor=debtor)["qrDetails"]
 
 

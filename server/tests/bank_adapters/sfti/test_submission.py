@@ -107,7 +107,7 @@ def test_submission_without_a_reference_is_never_repeated(payment, sfti_bank, fa
     assert len(sfti_bank.submissions) == 1
 
 
-def test_submission_that_was_lost_on_its_way_is_never_repeated(payment, sfti_bank):
+def test_submission_that_was_lost_in_transit_is_never_repeated(payment, sfti_bank):
     sfti_bank.add_fault("api.create_payment", Fault())
 
     poll_repeatedly(payment)

@@ -92,7 +92,7 @@ def test_long_word_on_the_receipt_does_not_cover_the_code(account, owner_client)
     assert decode_bill(owner_client, invoice).creditor_name == "W" * 70
 
 
-def test_debtor_without_an_address_is_left_out(account, owner_client):
+def test_debtor_without_an_address_is_omitted(account, owner_client):
     invoice = create_invoice(account, debtor_name="Anna Keller")
 
     assert decode_bill(owner_client, invoice).debtor_name is None

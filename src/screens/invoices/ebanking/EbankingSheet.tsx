@@ -21,7 +21,7 @@ import { useSharePaymentFile } from './useSharePaymentFile';
 interface EbankingSheetProps {
   /** A snapshot, so that the server refuses a version or a warning that was not shown. */
   items: ExportItem[];
-  /** The selected invoices that the review leaves out. */
+  /** The selected invoices that the review excludes. */
   excludedCount?: number;
   onClose: (hasExported: boolean) => void;
 }

@@ -76,7 +76,7 @@ it('exports the payable invoices of a review without a linked bank', async () =>
   });
 });
 
-it('says how many invoices of the review are left out', async () => {
+it('shows the number of excluded invoices of the review', async () => {
   const review = buildPaymentReview([ELECTRICITY], {
     excluded: [{ invoice: PHONE, reason: 'new_iban' }],
   });

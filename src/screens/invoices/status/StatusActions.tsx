@@ -11,7 +11,7 @@ import { useDisclosure } from '../../../hooks/useDisclosure';
 import { useDocumentSheet } from '../detail/useDocumentSheet';
 import { needsAttention } from './attentionStep';
 import { CancelPaymentSheet } from './CancelPaymentSheet';
-import { EBankingButton } from './EBankingButton';
+import { EbankingButton } from './EbankingButton';
 import { SettlePaymentSheet } from './SettlePaymentSheet';
 
 interface StatusActionsProps {
@@ -62,7 +62,7 @@ export function StatusActions({ detail }: StatusActionsProps) {
             />
           )}
           {bankAccountToCheck && (
-            <EBankingButton bankId={bankAccountToCheck.bankId} />
+            <EbankingButton bankId={bankAccountToCheck.bankId} />
           )}
           {detail.canSettle && (
             <Button

@@ -6,26 +6,10 @@ from zipfile import ZipFile
 
 import pytest
 
-from tests.access.assigned_member import create_assigned_member
 from tests.factories.accounts import create_client
 from tests.factories.documents import create_document, create_partner
 from tests.factories.payments import REGULAR_IBAN
 from tests.partners.test_aliases import ADDRESS, change_partner, receive_letter
-
-
-@pytest.fixture
-def member():
-    return create_assigned_member()
-
-
-@pytest.fixture
-def account(member):
-    return member.account
-
-
-@pytest.fixture
-def client(member):
-    return create_client(member.account, member.user)
 
 
 @pytest.fixture

@@ -5,12 +5,12 @@ import { Button } from '../../../components/ui/Button';
 import { useServices } from '../../../context/ServicesContext';
 import { useToast } from '../../../context/ToastContext';
 
-interface EBankingButtonProps {
+interface EbankingButtonProps {
   bankId: string;
 }
 
 /** Opens the bank's e-banking. It is omitted if the server has no address for that. */
-export function EBankingButton({ bankId }: EBankingButtonProps) {
+export function EbankingButton({ bankId }: EbankingButtonProps) {
   const { t } = useTranslation();
   const { links } = useServices();
   const { showErrorToast } = useToast();

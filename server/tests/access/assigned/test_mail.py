@@ -12,7 +12,6 @@ from couvert.core.clock import get_now, get_today
 from couvert.documents.models import DocumentSource
 from couvert.reminders.document_reminders import send_document_reminders
 from couvert.reminders.sending import send_reminders
-from tests.access.assigned_member import create_assigned_member
 from tests.factories import payments, repeats
 from tests.factories.accounts import create_client
 from tests.factories.documents import create_document, create_partner, create_tag
@@ -26,21 +25,6 @@ from tests.support.documents import (
 )
 from tests.support.events import capture_events
 from tests.support.mailbox import list_mails, read_last_mail
-
-
-@pytest.fixture
-def member():
-    return create_assigned_member()
-
-
-@pytest.fixture
-def account(member):
-    return member.account
-
-
-@pytest.fixture
-def client(member):
-    return create_client(member.account, member.user)
 
 
 @pytest.fixture
@@ -70,7 +54,7 @@ def test_postbox_holds_assigned_and_own_documents(account, client, document):
 
 def test_search_fills_its_page_past_hidden_matches(account, client, document):
     for _ in range(3):
-        create_document(account, title="Assigned to nobody")
+        create_document(account, title="Assigned elsewhere")
 
     page = client.post("/search", json={"query": "assigned", "limit": 1}).json
 
@@ -105,7 +89,7 @@ def test_forwarded_document_refreshes_the_lists_of_the_member(member, account):
     }
 
 
-def test_reassignment_tells_the_app_to_erase_the_document(member, account, client, document):
+def test_reassignment_increments_the_visibility_version(member, account, client, document):
     with capture_events(member.user) as events:
         forward_document(create_client(account), document.id, get_owner(account.id).id)
 
