@@ -6,7 +6,9 @@ import {
   runOperatorCommand,
 } from '../support/accounts';
 import { API_URL } from '../support/addresses';
+import { fulfillAsApi } from '../support/apiResponses';
 import { deliverLetter } from '../support/incomingMail';
+import { getHeading } from '../support/locators';
 import { expect, test } from '../support/test';
 
 test('a scan whose response is lost is stored once, even as the last starter upload', async ({
@@ -53,6 +55,26 @@ test('a scan that the allowance refuses is kept and sent after an upgrade', asyn
   await expect
     .poll(() => listDocuments(user))
     .toMatchObject([{ title: 'Tax letter' }, { title: 'Last free upload' }]);
+});
+
+test('a scan that an outdated app cannot send arrives after the update', async ({
+  page,
+}) => {
+  const user = await createUser();
+  await openSignedIn(page, user);
+  await queueScan(page, 'Tax letter');
+  await page.route(`${API_URL}/documents`, route =>
+    fulfillAsApi(route, { status: 503, json: { code: 'app_update_required' } }),
+  );
+  await setDeviceSwitch(page, 'connectivity', 'online');
+  await expect(getHeading(page, 'Please update Couvert')).toBeVisible();
+
+  await page.unroute(`${API_URL}/documents`);
+  await page.reload();
+
+  await expect
+    .poll(() => listDocuments(user))
+    .toMatchObject([{ title: 'Tax letter' }]);
 });
 
 const PROXY_RESPONSES = {

@@ -2,7 +2,7 @@
 
 from datetime import datetime, timedelta
 
-from sqlalchemy import delete, func, select, update
+from sqlalchemy import delete, func, or_, select, update
 
 from couvert.accounts.formats import format_date
 from couvert.accounts.links import get_open_app_page_url
@@ -33,7 +33,9 @@ def notify_users(backup_time: datetime) -> int:
     """E-mail every user a list of what to check, and return the number of users."""
     local_time = backup_time.astimezone(ZURICH)
     time_text = f"{format_date(local_time.date())}, {local_time:%H:%M}"
-    users = db.session.scalars(select(User)).all()
+    # After `prepare_restored_database`, only a login to purge again has a deletion that is due.
+    is_kept = or_(User.deletion_due_at.is_(None), User.deletion_due_at > get_now())
+    users = db.session.scalars(select(User).where(is_kept)).all()
     url = get_open_app_page_url()
     for user in users:
         queue_mail(

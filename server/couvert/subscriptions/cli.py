@@ -11,6 +11,7 @@ from couvert.core.database import db
 from couvert.subscriptions import collection, lifecycle
 from couvert.subscriptions.coverage import find_last_covered_day
 from couvert.subscriptions.models import SubscriptionBill
+from couvert.subscriptions.pending_payments import find_pending_payment_date
 
 cli = AppGroup("subscriptions", help="Set plans and collect their bills.")
 
@@ -46,7 +47,7 @@ def list_bills(is_unsettled: bool) -> None:
 @cli.command("collect")
 @numbers_argument
 def collect_bills(numbers: tuple[int, ...]) -> None:
-    """Start to collect bills of release 1.0.0, or closed ones, with 60 days from today."""
+    """Collect closed or written-off bills, or those of release 1.0.0, with 60 days from today."""
     for number in numbers:
         collection.start_collecting(_lock_bill(number))
     db.session.commit()
@@ -56,11 +57,21 @@ def collect_bills(numbers: tuple[int, ...]) -> None:
 @cli.command("close")
 @numbers_argument
 def close_bills(numbers: tuple[int, ...]) -> None:
-    """Stop collecting bills that were paid in another way, or are written off."""
+    """Treat bills as paid in another way. A plan that they have ended is restored."""
+    for number in numbers:
+        collection.close_bill(_lock_bill(number))
+    db.session.commit()
+    click.echo(f"Bills that are now closed: {len(numbers)}")
+
+
+@cli.command("write-off")
+@numbers_argument
+def write_off_bills(numbers: tuple[int, ...]) -> None:
+    """Stop collecting unpaid bills. The account's plan stays as it is."""
     for number in numbers:
         collection.stop_collecting(_lock_bill(number))
     db.session.commit()
-    click.echo(f"Bills that are now closed: {len(numbers)}")
+    click.echo(f"Bills that are now written off: {len(numbers)}")
 
 
 def _lock_bill(number: int) -> SubscriptionBill:
@@ -79,5 +90,7 @@ def _describe_state(bill: SubscriptionBill) -> str:
         return "not collected"
     if bill.has_ended_plan:
         return "plan ended"
+    if payment_date := find_pending_payment_date(bill):
+        return f"deadline {bill.deadline}, payment pending for {payment_date}"
     covered_day = find_last_covered_day(bill.issue_date)
     return f"deadline {bill.deadline}, statements until {covered_day or '-'}"

@@ -5,8 +5,6 @@ from decimal import Decimal
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import or_, select
-
 from couvert.accounts.events import AccountEvent, emit_account_event
 from couvert.accounts.formats import format_chf, format_date
 from couvert.accounts.links import get_account_list_page_url, get_plan_page_url
@@ -14,20 +12,21 @@ from couvert.accounts.mails import queue_member_mails, queue_operator_mail
 from couvert.accounts.models import Account, Role
 from couvert.accounts.plans import INITIAL_PLANS
 from couvert.accounts.queries import lock_account
-from couvert.core.clock import ZURICH, get_today
+from couvert.core.clock import get_today
 from couvert.core.config import get_settings
 from couvert.core.database import db
-from couvert.payments.gateway import PaymentStatus
-from couvert.payments.models import UNSETTLED_STATUSES, Payment
 from couvert.subscriptions.coverage import find_last_covered_day
 from couvert.subscriptions.lifecycle import set_plan
 from couvert.subscriptions.models import GRACE_PERIOD, Subscription, SubscriptionBill
+from couvert.subscriptions.pending_payments import find_pending_payment_date
 from couvert.subscriptions.queries import (
     find_subscription,
     get_latest_bill,
     list_open_bills,
     list_overdue_bills,
 )
+from couvert.swiss_payments.iban import format_iban
+from couvert.swiss_payments.references import format_reference
 
 
 class Reminder(NamedTuple):
@@ -42,8 +41,6 @@ REMINDERS = (
     Reminder("first_bill_reminder", lead_time=timedelta(days=50), min_notice=timedelta(days=28)),
     Reminder("last_bill_reminder", lead_time=timedelta(days=14), min_notice=timedelta(days=14)),
 )
-# An executed payment is credited to the billing account within this time.
-MAX_TRANSFER_DURATION = timedelta(days=5)
 NOTIFIED_ROLES = (Role.OWNER, Role.ADMIN)
 
 
@@ -53,9 +50,9 @@ def collect_bills(account_id: UUID) -> None:
     if find_subscription(account_id) is None:
         return
     for bill in list_overdue_bills(account_id):
-        covered_day = find_last_covered_day(bill.issue_date)
-        if bill.deadline is None or _has_pending_payment(bill, covered_day):
+        if bill.deadline is None or find_pending_payment_date(bill):
             continue
+        covered_day = find_last_covered_day(bill.issue_date)
         if bill.reminder_count < len(REMINDERS):
             _send_due_reminder(account, bill, bill.deadline)
         elif covered_day and covered_day >= bill.deadline and get_today() > bill.deadline:
@@ -86,10 +83,26 @@ def start_collecting(bill: SubscriptionBill) -> None:
 
 
 def stop_collecting(bill: SubscriptionBill) -> None:
-    """Treat `bill` as paid. The caller holds the account's lock."""
+    """Stop collecting `bill`, without a change of the plan. The caller holds the lock."""
     bill.deadline = None
-    _close_claim(bill)
+    bill.reminder_count = 0
     emit_account_event(bill.account_id, AccountEvent.ACCOUNT_CHANGED)
+
+
+def close_bill(bill: SubscriptionBill) -> None:
+    """Treat `bill` as paid, which restores a plan that it has ended. The caller holds the lock."""
+    stop_collecting(bill)
+    _close_claim(bill)
+
+
+def format_payment_details(bill: SubscriptionBill) -> dict[str, str]:
+    """Return the values that pay `bill` without its document, which a user can have deleted."""
+    return {
+        "number": str(bill.number),
+        "amount": format_chf(bill.open_chf),
+        "iban": format_iban(get_settings().billing_iban),
+        "reference": format_reference(bill.reference),
+    }
 
 
 def _close_claim(bill: SubscriptionBill) -> None:
@@ -98,26 +111,6 @@ def _close_claim(bill: SubscriptionBill) -> None:
     if bill.has_ended_plan:
         bill.has_ended_plan = False
         _restore_plan(db.session.get_one(Account, bill.account_id))
-
-
-def _has_pending_payment(bill: SubscriptionBill, covered_day: date | None) -> bool:
-    """Return whether a payment in Couvert, of any account, is not on the statements yet."""
-    payments = select(Payment).where(
-        or_(Payment.account_id == bill.account_id, Payment.amount == bill.open_chf),
-        Payment.status.in_([*UNSETTLED_STATUSES, PaymentStatus.EXECUTED]),
-        Payment.execution_date >= bill.issue_date,
-    )
-    return any(
-        (payment.iban, payment.reference) == (get_settings().billing_iban, bill.reference)
-        and not _is_covered(payment, covered_day)
-        for payment in db.session.scalars(payments)
-    )
-
-
-def _is_covered(payment: Payment, covered_day: date | None) -> bool:
-    if payment.settled_at is None or covered_day is None:
-        return False
-    return payment.settled_at.astimezone(ZURICH).date() + MAX_TRANSFER_DURATION <= covered_day
 
 
 def _send_due_reminder(account: Account, bill: SubscriptionBill, deadline: date) -> None:
@@ -131,8 +124,7 @@ def _send_due_reminder(account: Account, bill: SubscriptionBill, deadline: date)
         NOTIFIED_ROLES,
         reminder.section,
         get_account_list_page_url(account.id, "invoices"),
-        number=bill.number,
-        amount=format_chf(bill.open_chf),
+        **format_payment_details(bill),
         date=format_date(bill.deadline),
         plan=account.plan.title(),
         initial_plan=INITIAL_PLANS[account.type].title(),

@@ -1,6 +1,7 @@
 """Up to which day the imported statements show every payment to the billing account."""
 
 from datetime import date, timedelta
+from decimal import Decimal
 
 from sqlalchemy import case, func, select
 
@@ -19,31 +20,24 @@ def find_last_covered_day(first_day: date) -> date | None:
 
 
 def _find_last_stated_day(first_day: date) -> date | None:
-    # The statement before `first_day` shows whether the next one is missing.
-    previous_last_day = db.session.scalar(
-        select(func.max(BillingStatement.last_day)).where(BillingStatement.last_day < first_day)
-    )
-    statements = db.session.scalars(
-        select(BillingStatement)
-        .where(BillingStatement.last_day >= (previous_last_day or first_day))
-        .order_by(BillingStatement.last_day, BillingStatement.first_day)
-    ).all()
-    if not statements:
-        return None
+    statements = select(BillingStatement).where(BillingStatement.last_day >= first_day)
+    last_day = first_day - ONE_DAY
+    balance = _get_last_balance_before(first_day)
     # A longer statement, which the bank issues on request, can close an earlier gap.
-    latest = statements[0]
-    for statement in statements:
-        if _is_continuation(statement, latest):
-            latest = statement
-    return latest.last_day
+    for statement in db.session.scalars(
+        statements.order_by(BillingStatement.last_day, BillingStatement.first_day)
+    ):
+        # A bank can omit the days without a booking. The balance is then unchanged.
+        if statement.first_day <= last_day + ONE_DAY or statement.opening_balance == balance:
+            last_day, balance = statement.last_day, statement.closing_balance
+    return last_day if last_day >= first_day else None
 
 
-def _is_continuation(statement: BillingStatement, previous: BillingStatement) -> bool:
-    """A bank can omit the days without a booking. The balance is then unchanged."""
-    return (
-        statement.first_day <= previous.last_day + ONE_DAY
-        or statement.opening_balance == previous.closing_balance
-    )
+def _get_last_balance_before(day: date) -> Decimal:
+    """Without an earlier statement, this is the balance of a new account."""
+    balances = select(BillingStatement.closing_balance).where(BillingStatement.last_day < day)
+    latest_balance = balances.order_by(BillingStatement.last_day.desc()).limit(1)
+    return db.session.scalar(latest_balance) or Decimal(0)
 
 
 def _find_first_day_without_details(first_day: date) -> date | None:

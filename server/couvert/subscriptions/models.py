@@ -50,7 +50,7 @@ class SubscriptionBill(Base):
     is_delivered: Mapped[bool] = mapped_column(default=False)
     paid_chf: Mapped[Decimal] = mapped_column(server_default="0")
     # The plan's last day unless the bill is paid. None if the bill is not collected: release 1.0.0
-    # issued it, or the operator has closed it.
+    # issued it, or the operator has closed it or written it off.
     deadline: Mapped[date | None]
     reminder_count: Mapped[int] = mapped_column(server_default="0")
     # Whether the plan was ended while this bill was open. Paying it then restores the plan.

@@ -13,6 +13,7 @@ from couvert.accounts.plans import INITIAL_PLANS
 from couvert.core.clock import get_today
 from couvert.core.database import db
 from couvert.subscriptions.models import Subscription, SubscriptionBill
+from couvert.subscriptions.pending_payments import find_pending_payment_date
 
 OPEN_BILLS = (
     select(SubscriptionBill)
@@ -51,7 +52,7 @@ def list_overdue_bills(account_id: UUID) -> list[SubscriptionBill]:
 
 
 def find_plan_end(account: Account) -> PlanEnd | None:
-    """Return the earliest end by a cancellation, or by a bill that has had a reminder."""
+    """Return the earliest end by a cancellation, or by a reminded bill that nobody is paying."""
     if account.plan == INITIAL_PLANS[account.type]:
         return None
     subscription = find_subscription(account.id)
@@ -60,7 +61,7 @@ def find_plan_end(account: Account) -> PlanEnd | None:
     ends = [
         PlanEnd(max(bill.deadline, get_today()), PlanEndCause.UNPAID_BILL)
         for bill in list_open_bills(account.id)
-        if bill.deadline and bill.reminder_count > 0
+        if bill.deadline and bill.reminder_count > 0 and not find_pending_payment_date(bill)
     ]
     if subscription.is_cancelled:
         ends.append(PlanEnd(subscription.period_end, PlanEndCause.CANCELLED))

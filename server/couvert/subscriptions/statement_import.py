@@ -73,11 +73,10 @@ def _build_rows(transactions: Sequence[CamtTransaction]) -> Iterator[BillingTran
     """Equal transactions within one file differ by their occurrence index."""
     occurrence_counts: Counter[str] = Counter()
     for transaction in filter(_is_payment_or_reversal, transactions):
-        value_date = transaction.value_date or get_today()
         parts = (
             transaction.message_type,
             transaction.transaction_id or transaction.entry_id,
-            value_date,
+            transaction.value_date,
             transaction.reference,
             transaction.signed_amount,
         )
@@ -89,7 +88,7 @@ def _build_rows(transactions: Sequence[CamtTransaction]) -> Iterator[BillingTran
             deduplication_key=key_hash.hex(),
             bill_id=None if is_batch_total else _find_bill_id(transaction.reference),
             message_type=transaction.message_type,
-            value_date=value_date,
+            value_date=transaction.value_date or get_today(),
             amount=transaction.signed_amount,
             is_batch_total=is_batch_total,
         )

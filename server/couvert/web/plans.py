@@ -11,9 +11,15 @@ from couvert.accounts.permissions import Permission, has_permission, require_per
 from couvert.accounts.plans import INITIAL_PLANS
 from couvert.accounts.queries import get_membership, list_memberships
 from couvert.core.errors import ConflictError
+from couvert.subscriptions.collection import format_payment_details
 from couvert.subscriptions.lifecycle import set_cancellation, upgrade_plan
 from couvert.subscriptions.pricing import UPGRADES, build_upgrade_bill
-from couvert.subscriptions.queries import find_plan_end, find_subscription, list_overdue_bills
+from couvert.subscriptions.queries import (
+    find_plan_end,
+    find_subscription,
+    list_open_bills,
+    list_overdue_bills,
+)
 from couvert.web.login import get_signed_in_user, redirect_to_sign_in, require_login
 
 UPGRADE_RULE = "/upgrade/<any(standard, premium):plan>"
@@ -45,6 +51,7 @@ def show_plans(account_id: UUID) -> str:
         plans=(initial_plan, *UPGRADES[initial_plan]),
         plan_end=find_plan_end(account) if sees_all_mail else None,
         overdue_bills=overdue_bills,
+        format_payment_details=format_payment_details,
         upgrades=UPGRADES[account.plan] if can_manage_plan and not overdue_bills else (),
         can_manage_plan=can_manage_plan,
         sees_all_mail=sees_all_mail,
@@ -57,7 +64,9 @@ def show_upgrade_form(account_id: UUID, plan: str) -> ResponseReturnValue:
     if Plan(plan) not in UPGRADES[account.plan] or list_overdue_bills(account_id):
         return _redirect_to_plans(account_id)
     bill = build_upgrade_bill(account, Plan(plan))
-    return render_template("web/upgrade.html", account=account, bill=bill)
+    return render_template(
+        "web/upgrade.html", account=account, bill=bill, open_bills=list_open_bills(account_id)
+    )
 
 
 @blueprint.post(UPGRADE_RULE)

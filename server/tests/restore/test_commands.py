@@ -28,7 +28,7 @@ from tests.factories.payments import (
     post_payment,
 )
 from tests.support.invoices import list_warning_kinds
-from tests.support.mailbox import read_last_mail
+from tests.support.mailbox import list_subjects, read_last_mail
 from tests.support.tasks import run_queued_tasks
 
 
@@ -145,3 +145,12 @@ def test_users_are_notified_of_the_time_of_the_backup(run_command):
     run_command("notify-users 2027-01-09T13:30+00:00")
 
     assert "09.01.2027, 14:30" in " ".join(read_last_mail("anna@example.ch").split())
+
+
+def test_user_whose_login_is_purged_again_is_not_told(run_command):
+    user = create_user("anna@example.ch")
+    run_command(f"purge {user.id}")
+
+    run_command("notify-users 2027-01-09T13:30+00:00")
+
+    assert list_subjects("anna@example.ch") == []

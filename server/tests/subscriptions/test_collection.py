@@ -10,6 +10,9 @@ from couvert.invoices.models import Invoice
 from couvert.payments.gateway import PaymentStatus, StatusReport
 from couvert.payments.state_machine import apply_status_report
 from couvert.subscriptions.lifecycle import set_cancellation, set_plan, upgrade_plan
+from couvert.subscriptions.queries import get_latest_bill, list_open_bills
+from couvert.swiss_payments.iban import format_iban
+from couvert.swiss_payments.references import format_reference
 from tests.factories.accounts import create_client, create_member
 from tests.factories.billing import (
     build_billing_notification,
@@ -17,7 +20,7 @@ from tests.factories.billing import (
     build_credit,
     build_reversal,
 )
-from tests.factories.payments import create_payment, create_top_up
+from tests.factories.payments import create_invoice, create_payment, create_top_up
 from tests.support.mailbox import list_subjects, read_last_mail
 
 OWNER_EMAIL = "anna@example.ch"
@@ -75,6 +78,14 @@ def test_reminder_names_the_open_amount_and_the_consequences(bill, import_file, 
     assert "returns to Free: its limits apply to new documents, and mail redirecting stops" in text
 
 
+def test_reminder_can_be_paid_without_the_document(settings, bill, collect_on):
+    collect_on("2027-02-18")
+
+    iban, reference = format_iban(settings.billing_iban), format_reference(bill.reference)
+    text = " ".join(read_last_mail(OWNER_EMAIL).split())
+    assert f"{iban} with the reference {reference}" in text
+
+
 def test_paid_bill_keeps_the_plan_without_a_reminder(account, bill, import_file, end_plan):
     import_file(build_billing_notification(build_credit(bill.reference)))
 
@@ -114,6 +125,34 @@ def test_scheduled_payment_keeps_the_plan(account, bill, import_file, collect_on
     collect_on(DAY_AFTER_DEADLINE)
 
     assert account.plan == Plan.STANDARD
+
+
+def test_scheduled_payment_of_a_part_does_not_keep_the_plan(settings, account, bill, end_plan):
+    create_top_up(account, "0.05")
+    slip_values = {"amount": "0.05", "iban": settings.billing_iban, "reference": bill.reference}
+    create_payment(account, create_invoice(account, **slip_values))
+
+    end_plan()
+
+    assert account.plan == Plan.FREE
+
+
+def test_operator_sees_the_payment_that_keeps_the_plan(app, account, bill):
+    pay_from_transaction_account(account)
+
+    result = app.test_cli_runner().invoke(args="subscriptions list-bills")
+
+    assert "payment pending for 2027-" in result.output
+
+
+def test_paid_upgrade_ends_with_the_unpaid_bill_that_it_credited(account, import_file, end_plan):
+    upgrade_plan(account.id, Plan.PREMIUM)
+    upgrade_reference = get_latest_bill(account.id).reference
+    import_file(build_billing_notification(build_credit(upgrade_reference, "120.00")))
+
+    end_plan()
+
+    assert account.plan == Plan.FREE
 
 
 def test_executed_payment_keeps_the_plan_until_its_statement(
@@ -180,6 +219,24 @@ def test_closing_a_bill_allows_an_upgrade(app, account, bill, collect_on):
     assert account.plan == Plan.PREMIUM
 
 
+def test_closing_a_bill_restores_the_plan(app, account, bill, end_plan):
+    end_plan()
+
+    app.test_cli_runner().invoke(args=f"subscriptions close {bill.number}")
+
+    db.session.refresh(account)
+    assert account.plan == Plan.STANDARD
+
+
+def test_writing_off_a_bill_does_not_restore_the_plan(app, account, bill, end_plan):
+    end_plan()
+
+    app.test_cli_runner().invoke(args=f"subscriptions write-off {bill.number}")
+
+    db.session.refresh(account)
+    assert (account.plan, list_open_bills(account.id)) == (Plan.FREE, [])
+
+
 def test_renewing_plan_has_no_end(account, bill):
     assert get_plan_end(account) is None
 
@@ -195,6 +252,14 @@ def test_app_gets_the_deadline_after_a_reminder(account, bill, collect_on):
     collect_on("2027-02-18")
 
     assert get_plan_end(account) == {"lastDay": "2027-04-09", "cause": "unpaid_bill"}
+
+
+def test_app_gets_no_deadline_once_the_payment_is_scheduled(account, bill, collect_on):
+    collect_on("2027-02-18")
+
+    pay_from_transaction_account(account)
+
+    assert get_plan_end(account) is None
 
 
 def test_member_with_assigned_access_does_not_learn_of_the_bill(account, bill, collect_on):

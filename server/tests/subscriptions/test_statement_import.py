@@ -1,4 +1,4 @@
-from datetime import date
+from datetime import date, timedelta
 from decimal import Decimal
 
 import pytest
@@ -50,6 +50,17 @@ def test_repeated_import_counts_once(bill, import_file):
     import_file(content)
 
     assert bill.open_chf == Decimal("69.00")
+
+
+def test_credit_without_a_date_counts_once_on_a_later_day(bill, import_file, time_machine):
+    content = build_billing_notification(build_credit(bill.reference, value_date=""))
+    import_file(content)
+    time_machine.shift(timedelta(days=1))
+
+    import_file(content)
+
+    db.session.refresh(bill)
+    assert bill.open_chf == 0
 
 
 def test_transfer_in_a_statement_and_a_notification_counts_once(bill, import_file):
@@ -125,6 +136,19 @@ def test_coverage_ends_at_a_missing_statement(
     import_file(build_billing_statement("2027-01-01", "2027-01-31"))
 
     assert find_last_covered_day(FIRST_DAY) == expected_day
+
+
+def test_coverage_needs_the_statements_since_the_first_day(import_file):
+    import_file(build_billing_statement("2027-02-01", "2027-04-30", opening="119.00"))
+
+    assert find_last_covered_day(FIRST_DAY) is None
+
+
+def test_missing_statement_before_the_first_day_is_no_gap(import_file):
+    import_file(build_billing_statement("2027-01-01", "2027-01-04"))
+    import_file(build_billing_statement("2027-01-08", "2027-01-31", opening="119.00"))
+
+    assert find_last_covered_day(FIRST_DAY) == date(2027, 1, 31)
 
 
 def import_batch_total(import_file):

@@ -160,7 +160,17 @@ def test_upgrade_form_shows_the_vat(browser, account):
 
     browser.follow_link("Upgrade to Standard")
 
-    assert "Includes 8.1% VAT (CHE-123.456.788 VAT) CHF 8.92" in browser.text
+    assert "Includes 8.1% VAT (CHE-123.456.788 MWST) CHF 8.92" in browser.text
+
+
+def test_upgrade_form_names_the_bill_that_stays_open(browser, account):
+    upgrade_plan(account.id, Plan.STANDARD)
+    run_queued_tasks()
+    open_plan_page(browser, account)
+
+    browser.follow_link("Upgrade to Premium")
+
+    assert "remains payable too, with CHF 119.00 open" in browser.text
 
 
 def test_overdue_bill_replaces_the_upgrade(browser, account, time_machine):

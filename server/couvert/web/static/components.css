@@ -210,6 +210,10 @@ form.card {
   gap: 4px 12px;
 }
 
+.properties dt {
+  flex: 1;
+}
+
 .properties dd {
   color: var(--foreground);
   font-weight: 500;

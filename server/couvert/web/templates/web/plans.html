@@ -21,7 +21,7 @@
   {% include "web/messages.html" %}
   {% if not can_manage_plan %}{{ render_alert(t("account.read_only"), "info") }}{% endif %}
   {% for bill in overdue_bills %}
-    {{ render_alert(t("account.overdue", number=bill.number, amount=format_chf(bill.open_chf)), "info", "warning") }}
+    {{ render_alert(t("account.overdue", **format_payment_details(bill)), "info", "warning") }}
   {% endfor %}
   {% include "web/plan_summary.html" %}
   {% include "web/plan_comparison.html" %}

@@ -24,6 +24,9 @@
       <dd>{{ format_chf(bill.vat_chf) }}</dd>
     </div>
   </dl>
+  {% for open_bill in open_bills %}
+    {{ render_alert(t("upgrade.open_bill", number=open_bill.number, amount=format_chf(open_bill.open_chf)), "info", "warning") }}
+  {% endfor %}
   {{ render_alert(t("upgrade.terms"), "qr-code") }}
   <form method="post">
     {{ render_csrf_field() }}
