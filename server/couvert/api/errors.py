@@ -75,7 +75,7 @@ def handle_lost_connection(error: Exception) -> Response:
 
 
 def handle_full_volume(error: OSError) -> Response:
-    """A quota, or a lack of inodes, refuses a write although the volume reports free space."""
+    """A quota, or a file larger than the free space, fails after `require_free_space`."""
     if error.errno not in (errno.ENOSPC, errno.EDQUOT):
         raise error
     logger.error("The volume is full", exc_info=error)

@@ -51,7 +51,11 @@ class StoredFile:
 
 
 def get_free_bytes() -> int:
-    return shutil.disk_usage(get_settings().storage_directory).free
+    """Return 0 without a free inode. A file system without an inode limit has `f_files` 0."""
+    statistics = os.statvfs(get_settings().storage_directory)
+    if statistics.f_files > 0 and statistics.f_favail == 0:
+        return 0
+    return statistics.f_bavail * statistics.f_frsize
 
 
 def require_free_space() -> None:

@@ -15,6 +15,7 @@ from couvert.core.models import OutboxMail
 from couvert.ingestion.models import ExtractionJob
 from couvert.monitoring.beat_ticks import find_last_tick
 from couvert.payments.models import Payment
+from couvert.subscriptions.models import BillingStatement
 
 EXECUTION_START = func.timezone(ZURICH.key, cast(Payment.execution_date, DateTime))
 # Only an unsettled payment has `next_poll_at`, which is indexed.
@@ -33,6 +34,9 @@ OLDEST_TIME_QUERIES = {
     ),
     "unsent_mail": select(func.min(OutboxMail.created_at)),
 }
+STATEMENT_END_QUERY = select(
+    func.timezone(ZURICH.key, cast(func.max(BillingStatement.last_day) + 1, DateTime))
+)
 
 
 class StateCollector(Collector):
@@ -44,12 +48,16 @@ class StateCollector(Collector):
                 "0 if there is none.",
                 _compute_age(oldest_time) if oldest_time else 0,
             )
-        last_tick = find_last_tick()
-        yield GaugeMetricFamily(
-            "couvert_beat_tick_age_seconds",
-            "+Inf before the first tick.",
-            _compute_age(last_tick) if last_tick else math.inf,
-        )
+        latest_times = {
+            "beat_tick": find_last_tick(),
+            "billing_statement": db.session.scalar(STATEMENT_END_QUERY),
+        }
+        for name, latest_time in latest_times.items():
+            yield GaugeMetricFamily(
+                f"couvert_{name}_age_seconds",
+                "+Inf before the first one.",
+                _compute_age(latest_time) if latest_time else math.inf,
+            )
         yield GaugeMetricFamily(
             "couvert_storage_free_bytes", "The free space of the volume.", get_free_bytes()
         )

@@ -1,4 +1,6 @@
 import errno
+import os
+from types import SimpleNamespace
 
 import pytest
 
@@ -15,6 +17,17 @@ def full_volume(app, settings):
 
 def test_server_is_not_ready(client, full_volume):
     assert client.get("/ready").status_code == 503
+
+
+@pytest.mark.parametrize(
+    ("inode_count", "expected_status"),
+    [pytest.param(1000, 503, id="all used"), pytest.param(0, 204, id="no limit")],
+)
+def test_readiness_without_a_free_inode(client, monkeypatch, inode_count, expected_status):
+    statistics = SimpleNamespace(f_files=inode_count, f_favail=0, f_bavail=10**9, f_frsize=4096)
+    monkeypatch.setattr(os, "statvfs", lambda _: statistics)
+
+    assert client.get("/ready").status_code == expected_status
 
 
 def test_upload_gets_503(client, full_volume):

@@ -1,5 +1,5 @@
 import math
-from datetime import UTC, datetime, timedelta
+from datetime import UTC, date, datetime, timedelta
 
 import pytest
 
@@ -7,6 +7,7 @@ from couvert.accounts.mails import queue_operator_mail
 from couvert.core.database import db
 from couvert.ingestion.jobs import enqueue_stale_jobs
 from couvert.monitoring.beat_ticks import record_tick
+from couvert.subscriptions.models import BillingStatement
 from tests.factories.accounts import create_account, create_client
 from tests.factories.payments import create_accepted_payment, create_funded_account, create_payment
 from tests.support.documents import upload_file
@@ -90,3 +91,11 @@ def test_age_of_the_last_tick(get_age_after_five_minutes):
 
 def test_tick_age_is_infinite_until_beat_runs(get_age_after_five_minutes):
     assert get_age_after_five_minutes("beat_tick") == math.inf
+
+
+def test_age_of_the_last_billing_statement(get_age_after_five_minutes):
+    day = date(2027, 1, 11)
+    db.session.add(BillingStatement(first_day=day, last_day=day, closing_balance=0))
+
+    # Its last day ended at 23:00 UTC.
+    assert get_age_after_five_minutes("billing_statement") == 13 * 3600 + 300
