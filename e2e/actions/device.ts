@@ -23,3 +23,11 @@ export async function setDeviceSwitch<Name extends SwitchName>(
 export function readDeviceStorage(page: Page) {
   return page.evaluate(() => JSON.stringify(localStorage));
 }
+
+/** Sends a link to the running app, without restarting it. */
+export function sendAppLink(page: Page, linkPath: string) {
+  return page.evaluate(path => {
+    const url = new URL(path, location.origin).href;
+    new BroadcastChannel('app-links').postMessage(url);
+  }, linkPath);
+}

@@ -3,7 +3,7 @@ import {
   inviteMember,
   NEW_PASSWORD,
 } from '../actions/accounts';
-import { setDeviceSwitch } from '../actions/device';
+import { sendAppLink, setDeviceSwitch } from '../actions/device';
 import {
   addMember,
   createApiClient,
@@ -13,7 +13,7 @@ import {
 } from '../support/accounts';
 import { API_URL } from '../support/addresses';
 import { fulfillAsApi } from '../support/apiResponses';
-import { getButton, getField, getRow } from '../support/locators';
+import { getButton, getField, getHeading, getRow } from '../support/locators';
 import { waitForMailCode } from '../support/outgoingMail';
 import { test } from './accountsFixtures';
 
@@ -143,9 +143,11 @@ test('usable invitations', async ({
   await captureState('invitation-has-login', t('auth.invitation.signIn'));
 
   await openSignedIn(page, user);
-  await page.goto(existingLogin.linkPath);
+  // The navigator is mounted again once the accounts have loaded.
+  await getHeading(page, t('common.tabs.postbox')).first().waitFor();
+  await sendAppLink(page, existingLogin.linkPath);
   await captureState('invitation-signed-in', t('auth.invitation.submit'));
-  await page.goto(newLogin.linkPath);
+  await sendAppLink(page, newLogin.linkPath);
   await captureState('invitation-other-user', t('accounts.signOut.action'));
 
   await createApiClient(owner, business).delete(

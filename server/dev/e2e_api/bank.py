@@ -32,6 +32,7 @@ def reverse_top_up(account_id: UUID) -> dict[str, object]:
         deduplication_key=uuid4().hex,
         detail_level=DetailLevel.ENTRY_ONLY,
         is_batch_total=False,
+        is_reversal=True,
         amount=-Decimal(request.get_json()["amount"]),
         currency=Currency.CHF,
         value_date=get_today(),
