@@ -54,7 +54,7 @@ def get_payment_file_defaults() -> dict[str, object]:
 
 @blueprint.get("/payment-files/<uuid:payment_file_id>")
 @require_membership(Permission.PAY_INVOICES)
-@blueprint.response(200, BINARY_SCHEMA, content_type="application/octet-stream")
+@blueprint.response(200, BINARY_SCHEMA, content_type="*/*")
 def download_payment_file(payment_file_id: UUID) -> Response:
     """Return the stored XML or PDF file: the same bytes each time."""
     payment_file = get_payment_file(get_current_membership(), payment_file_id)
