@@ -6,7 +6,7 @@ import {
   createUser,
   openSignedIn,
 } from '../support/accounts';
-import { getButton, getRow, getTab } from '../support/locators';
+import { getButton, getHeading, getRow } from '../support/locators';
 import { expect } from '../support/test';
 import { test } from './accountsFixtures';
 
@@ -47,7 +47,7 @@ test('shared files', async ({ page, t, person, captureWithText }) => {
   const user = await createUser(person);
   await createBusinessAccount(user, { name: 'Atelier Lindhorn GmbH' });
   await openSignedIn(page, user);
-  await expect(getTab(page, t('common.tabs.postbox'))).toBeVisible();
+  await expect(getHeading(page, t('common.tabs.postbox'))).toBeVisible();
 
   await shareFiles(page, {
     'Mietvertrag 2027.pdf': '%PDF-1.7',
