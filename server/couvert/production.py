@@ -1,16 +1,18 @@
 """Builds the application from environment variables, with the real gateways."""
 
+from collections.abc import Callable
 from pkgutil import resolve_name
 
 from flask import Flask
+from sqlalchemy.orm import configure_mappers
 
-from couvert.app import Gateways, create_app
 from couvert.bank_adapters.files.gateway import FileBankGateway
 from couvert.bank_adapters.files.spool import PaymentSpool
 from couvert.bank_adapters.gateway import RoutingBankGateway
 from couvert.bank_adapters.sfti.config import load_bank_configs
 from couvert.bank_adapters.sfti.gateway import SftiBankGateway
-from couvert.core.config import ProductionSettings, load_settings
+from couvert.base_app import Gateways
+from couvert.core.config import ProductionSettings, Settings, load_settings
 from couvert.core.letters import SpoolLetterSender
 from couvert.core.logs import configure_logging
 from couvert.core.mail_sender import RelayMailSender
@@ -18,8 +20,8 @@ from couvert.ingestion.txt_resolver import DnsTxtResolver
 from couvert.payments.gateway import BankGateway
 
 
-def create_production_app() -> Flask:
-    """Return the application.
+def create_production_app(app_factory: Callable[[Settings, Gateways], Flask]) -> Flask:
+    """Return the application that `app_factory` creates.
 
     Raises:
         SystemExit: If a setting is missing or invalid.
@@ -37,7 +39,9 @@ def create_production_app() -> Flask:
         letter_sender=SpoolLetterSender(settings.letter_spool_directory),
         txt_resolver=DnsTxtResolver(),
     )
-    return create_app(settings, gateways)
+    # Otherwise each forked process would configure, and hold, its own copy.
+    configure_mappers()
+    return app_factory(settings, gateways)
 
 
 def _create_bank_gateway(settings: ProductionSettings) -> BankGateway:

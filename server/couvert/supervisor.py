@@ -9,13 +9,24 @@ import signal
 import sys
 from collections.abc import Sequence
 from contextlib import suppress
+from importlib import import_module
 from multiprocessing.connection import wait
 
 import click
 
+from couvert.base_app import create_base_app
 from couvert.core.task_queue import Queue, celery
 from couvert.ingestion.tasks import preload_parsers
 from couvert.production import create_production_app
+
+# Celery imports these only when a worker starts, which is after the fork.
+CELERY_MODULES = (
+    "celery.apps.worker",
+    "celery.bin.celery",
+    "celery.concurrency.prefork",
+    "celery.worker.consumer",
+    "kombu.transport.redis",
+)
 
 
 def build_celery_arguments(role: str) -> list[str]:
@@ -54,8 +65,10 @@ def run_processes(command_lines: Sequence[list[str]]) -> int:
 def main(roles: tuple[str, ...]) -> None:
     """Run each of ROLES: `beat`, or a worker as `QUEUE=POOL_SIZE`."""
     command_lines = list(map(build_celery_arguments, roles))
-    create_production_app()
+    create_production_app(create_base_app)
     preload_parsers()
+    for module_name in CELERY_MODULES:
+        import_module(module_name)
     sys.exit(run_processes(command_lines))
 
 

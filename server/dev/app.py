@@ -8,7 +8,8 @@ from flask_cors import CORS
 from werkzeug.exceptions import MethodNotAllowed, NotFound
 
 from couvert.api.response_marker import RESPONSE_MARKER_HEADER
-from couvert.app import Gateways, create_app
+from couvert.app import create_app
+from couvert.base_app import Gateways
 from dev import environment
 from dev.console import page
 from dev.databases import build_database_url

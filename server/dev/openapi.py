@@ -5,7 +5,8 @@ from datetime import timedelta
 from pathlib import Path
 from tempfile import TemporaryDirectory
 
-from couvert.app import Gateways, create_app
+from couvert.app import create_app
+from couvert.base_app import Gateways
 from dev.fake_bank.gateway import FakeBankGateway
 from dev.mail_signing import LocalTxtResolver
 from dev.outbox import DirectoryOutbox

@@ -10,7 +10,8 @@ from hypothesis import settings as hypothesis_settings
 from redis import Redis
 from sqlalchemy import text
 
-from couvert.app import Gateways, create_app
+from couvert.app import create_app
+from couvert.base_app import Gateways
 from couvert.core.database import Base, db
 from couvert.core.migration import upgrade_database
 from dev.databases import create_temporary_database

@@ -18,7 +18,7 @@ from couvert.ingestion.models import ExtractionJob, ExtractionStage
 logger = logging.getLogger(__name__)
 
 # A job that runs for less than this time is never suspended.
-TIME_SLICE_SECONDS = 0.3
+TIME_SLICE_SECONDS = 0.2
 # Each suspended job keeps its memory and a database connection.
 MAX_SUSPENDED_JOB_COUNT = 2
 

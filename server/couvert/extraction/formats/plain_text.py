@@ -12,7 +12,7 @@ from couvert.extraction.text_cleanup import clean_text, decode_text
 # 91 characters fill a line. Lines are wrapped here, so that a section is whole pages.
 _LINE = re.compile(r"(?!\Z)(?:[^\r\n]{0,91}+(?:\r\n?|\n|\Z)|[^\r\n]{1,91} |[^\r\n]{91})")
 _TERMINAL_COLOR_CODE = re.compile(r"\x1b\[[0-9;]*m")
-_LINES_PER_SECTION = 183  # Three full pages.
+_LINES_PER_SECTION = 122  # Two full pages.
 
 
 def parse_plain_text(content: bytes) -> ParsedFile:
