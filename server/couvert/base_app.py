@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 
+from celery.signals import beat_init
 from flask import Flask
 
 from couvert.core.config import Settings
@@ -15,6 +16,7 @@ from couvert.core.sockets import init_sockets
 from couvert.core.task_queue import init_task_queue
 from couvert.documents.forwarding import report_failed_forwarding
 from couvert.ingestion.txt_resolver import TxtResolver
+from couvert.monitoring.beat_ticks import start_recording_ticks
 from couvert.payments.gateway import BankGateway
 from couvert.task_schedule import BEAT_SCHEDULE
 
@@ -44,5 +46,6 @@ def create_base_app(settings: Settings, gateways: Gateways) -> Flask:
     db.init_app(app)
     init_sockets(app, settings)
     init_task_queue(app, settings, BEAT_SCHEDULE)
+    beat_init.connect(start_recording_ticks)
     init_rate_limits(app, settings)
     return app

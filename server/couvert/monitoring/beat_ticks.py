@@ -2,7 +2,7 @@
 
 from datetime import datetime
 
-from celery.signals import after_task_publish, beat_init
+from celery.signals import after_task_publish
 from flask import current_app
 from redis import Redis
 
@@ -11,7 +11,6 @@ from couvert.core.config import get_settings
 from couvert.core.task_queue import celery
 
 
-@beat_init.connect
 def start_recording_ticks(**_: object) -> None:
     after_task_publish.connect(record_tick)
 
